@@ -1,0 +1,11 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_SEARCH_LENGTH = 100;
+export const MAX_CONTACT_COUNT = 10;
+export const MAX_INVITATIONS_PER_DAY = 20;
+export const MAX_LOCATION_MESSAGES_PER_DAY = 100;
+export const MAX_FEATURE_COUNT = 50_000;
+export const MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M = 2_000;
+export const MAX_BOUNDARY_VERTEX_COUNT = 1_000;
+export const MAX_IMPORT_FILE_BYTES = 25 * 1024 * 1024;
+export const MAX_STREET_DISTANCE_M = 300;

@@ -1,0 +1,35 @@
+import { calculateDistanceM } from '../geometry/coordinates';
+import type { LocationFix, PingContext } from '../schemas/location';
+import { MINUTE_MS, SECOND_MS } from '../time';
+
+const PING_INTERVAL_MS = 30 * SECOND_MS;
+const SOS_PING_INTERVAL_MS = 10 * SECOND_MS;
+const PING_DISTANCE_M = 25;
+const STALE_LOCATION_MS = 2 * MINUTE_MS;
+
+export interface PingDemand {
+  isSosInProgress: boolean;
+  isCheckRunning: boolean;
+  hasWatchers: boolean;
+  isFollowingRoute: boolean;
+}
+
+/** Returns null when nothing needs the walker's position, so none leaves the phone. */
+export function selectPingContext(demand: PingDemand): PingContext | null {
+  if (demand.isSosInProgress) return 'sos';
+  if (demand.isCheckRunning) return 'check';
+  if (!demand.hasWatchers) return null;
+  return demand.isFollowingRoute ? 'route' : 'share';
+}
+
+export function isPingDue(lastPing: LocationFix, fix: LocationFix, context: PingContext): boolean {
+  const intervalMs = context === 'sos' ? SOS_PING_INTERVAL_MS : PING_INTERVAL_MS;
+  return (
+    fix.recordedAt - lastPing.recordedAt >= intervalMs ||
+    calculateDistanceM(lastPing, fix) >= PING_DISTANCE_M
+  );
+}
+
+export function isLocationStale(recordedAt: number, now: number): boolean {
+  return now - recordedAt > STALE_LOCATION_MS;
+}

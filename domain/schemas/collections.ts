@@ -1,0 +1,22 @@
+/** Firestore collections. A document's `id` field is its document id and is not stored in it. */
+export const COLLECTIONS = {
+  users: 'users',
+  contactLinks: 'contactLinks',
+  locationAccess: 'locationAccess',
+  locationPings: 'locationPings',
+  liveLocations: 'liveLocations',
+  routePlans: 'routePlans',
+  sosEvents: 'sosEvents',
+  sosTriggers: 'sosTriggers',
+  alertDeliveries: 'alertDeliveries',
+  securityChecks: 'securityChecks',
+  safetyFeatures: 'safetyFeatures',
+  featureImports: 'featureImports',
+  areaBoundaries: 'areaBoundaries',
+  linkTokens: 'linkTokens',
+  outgoingMessages: 'outgoingMessages',
+  rateCounters: 'rateCounters',
+} as const;
+
+/** The id of the only document in `areaBoundaries`. */
+export const BOUNDARY_ID = 'town';

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import { MAX_CONTACT_COUNT } from '../limits';
+import {
+  emailSchema,
+  emptySchema,
+  idSchema,
+  nameSchema,
+  optionalPhoneSchema,
+  timestampSchema,
+} from './fields';
+import { locationFixSchema } from './location';
+import { sosTriggerSchema } from './sos';
+
+/** The walker's current or most recently resolved SOS, as an accepted contact may see it. */
+export const sosSummarySchema = z.object({
+  sosId: idSchema,
+  state: z.enum(['active', 'resolved']),
+  trigger: sosTriggerSchema,
+  isPractice: z.boolean(),
+  note: z.string().nullable(),
+  /** The time of the latest alert. It advances when a new trigger alerts everyone again. */
+  alertedAt: timestampSchema,
+  resolvedAt: timestampSchema.nullable(),
+  /** When this contact answered "I'm on my way". */
+  acknowledgedAt: timestampSchema.nullable(),
+});
+export type SosSummary = z.infer<typeof sosSummarySchema>;
+
+export const contactStatusSchema = z.enum(['invited', 'accepted', 'declined', 'removed']);
+export type ContactStatus = z.infer<typeof contactStatusSchema>;
+
+export const contactLinkSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  name: z.string(),
+  /** Lower case. */
+  email: z.string(),
+  phone: z.string().nullable(),
+  /** Null until the contact has both accepted and signed in with this verified e-mail. */
+  contactUserId: idSchema.nullable(),
+  status: contactStatusSchema,
+  shareLocation: z.boolean(),
+  createdAt: timestampSchema,
+  /** Whether the SMTP server has accepted the latest invitation. */
+  invitationState: z.enum(['queued', 'sent', 'failed']),
+  ownerName: z.string(),
+  // updateContactAccess maintains the remaining fields. They are null or false unless accepted.
+  ownerPhone: z.string().nullable(),
+  canWatch: z.boolean(),
+  sos: sosSummarySchema.nullable(),
+});
+export type ContactLink = z.infer<typeof contactLinkSchema>;
+
+export const contactInputSchema = z.object({
+  name: nameSchema,
+  email: emailSchema,
+  phone: optionalPhoneSchema,
+  shareLocation: z.boolean(),
+});
+
+const linkRequestSchema = z.object({ contactLinkId: idSchema });
+
+export const contactCallables = {
+  addContact: { request: contactInputSchema, response: linkRequestSchema },
+  /** A changed `email` makes a new invitation. */
+  updateContact: {
+    request: contactInputSchema.extend(linkRequestSchema.shape),
+    response: emptySchema,
+  },
+  setContactSharing: {
+    request: linkRequestSchema.extend({ shareLocation: z.boolean() }),
+    response: emptySchema,
+  },
+  removeContact: { request: linkRequestSchema, response: emptySchema },
+  resendInvitation: { request: linkRequestSchema, response: emptySchema },
+  answerInvitation: {
+    request: linkRequestSchema.extend({ isAccepted: z.boolean() }),
+    response: emptySchema,
+  },
+  stopFollowing: { request: linkRequestSchema, response: emptySchema },
+  /**
+   * Links invitations that the caller's verified e-mail accepted on the web page, and copies the
+   * caller's current name and phone onto their own links. Called after sign-in and a profile edit.
+   */
+  syncContactLinks: { request: emptySchema, response: emptySchema },
+  sendLocationMessage: {
+    request: z.object({
+      contactLinkIds: z.array(idSchema).min(1).max(MAX_CONTACT_COUNT),
+      fix: locationFixSchema,
+      /** The safe space that the walker is going to, for "Tell contacts". */
+      safeSpaceName: nameSchema.nullable(),
+    }),
+    /** Only the links whose message a channel accepted. */
+    response: z.object({ sentContactLinkIds: z.array(idSchema) }),
+  },
+};

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import {
+  boundsSchema,
+  coordinatesSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../geometry/coordinates';
+import { idSchema, timestampSchema } from './fields';
+
+export const FEATURE_TYPES = ['cctv', 'light', 'guardian', 'safe_space'] as const;
+export const featureTypeSchema = z.enum(FEATURE_TYPES);
+export type FeatureType = z.infer<typeof featureTypeSchema>;
+
+const clockTimeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+
+/**
+ * Seven days, Monday first, each a list of [open, close] in the town's time zone. A period whose
+ * close is not after its open ends on the next day. All day is ["00:00", "24:00"].
+ */
+export const openingHoursSchema = z
+  .array(z.array(z.tuple([clockTimeSchema, clockTimeSchema])))
+  .length(7);
+export type OpeningHours = z.infer<typeof openingHoursSchema>;
+
+/** Firestore forbids nested arrays, so it stores a day as "09:00-12:00,18:00-02:00". */
+const storedOpeningHoursSchema = z.codec(z.array(z.string()), openingHoursSchema, {
+  decode: (days) =>
+    days.map((day) =>
+      day === ''
+        ? []
+        : day.split(',').map((period): [string, string] => [period.slice(0, 5), period.slice(6)]),
+    ),
+  encode: (days) => days.map((periods) => periods.map((period) => period.join('-')).join(',')),
+});
+
+/** `parse` reads a Firestore document, and `encode` gives one. */
+export const safetyFeatureSchema = coordinatesSchema.extend({
+  id: idSchema,
+  type: featureTypeSchema,
+  name: z.string(),
+  openingHours: storedOpeningHoursSchema.nullable(),
+  phone: z.string().nullable(),
+  active: z.boolean(),
+  note: z.string().nullable(),
+  /** A tombstone, kept so that caches learn of the deletion. */
+  deleted: z.boolean(),
+  /** The import that created the feature. */
+  importId: idSchema.nullable(),
+  updatedBy: z.string(),
+  updatedAt: timestampSchema,
+});
+export type SafetyFeature = z.infer<typeof safetyFeatureSchema>;
+
+/** What the map, the cache and the planner keep of a feature. */
+export type MapFeature = Omit<SafetyFeature, 'deleted' | 'importId' | 'updatedBy' | 'updatedAt'>;
+
+export const polygonSchema = z.object({
+  type: z.literal('Polygon'),
+  coordinates: z.array(z.array(z.tuple([longitudeSchema, latitudeSchema])).min(4)).min(1),
+});
+export type Polygon = z.infer<typeof polygonSchema>;
+
+/** `parse` reads the Firestore document, which holds the polygon as JSON text. */
+export const areaBoundarySchema = z.object({
+  polygon: z.codec(z.string(), polygonSchema, {
+    decode: (json) => JSON.parse(json),
+    encode: (polygon) => JSON.stringify(polygon),
+  }),
+  /** The polygon's bounding box widened by 2 km. The security rules check features against it. */
+  featureBounds: boundsSchema,
+  updatedBy: z.string(),
+  updatedAt: timestampSchema,
+});
+export type AreaBoundary = z.infer<typeof areaBoundarySchema>;

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+
+import { MAX_CONTACT_COUNT } from '../limits';
+import { SECOND_MS } from '../time';
+import { emptySchema, idSchema, timestampSchema } from './fields';
+import { locationFixSchema } from './location';
+
+export const SOS_CANCEL_WINDOW_MS = 5 * SECOND_MS;
+
+export const sosTriggerSchema = z.enum(['button', 'voice', 'check']);
+export type SosTrigger = z.infer<typeof sosTriggerSchema>;
+
+export const sosStateSchema = z.enum(['pending', 'active', 'resolved', 'cancelled']);
+export type SosState = z.infer<typeof sosStateSchema>;
+
+export const sosEventSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  trigger: sosTriggerSchema,
+  state: sosStateSchema,
+  startedAt: timestampSchema,
+  activatedAt: timestampSchema.nullable(),
+  resolvedAt: timestampSchema.nullable(),
+  /** The four `last…` position fields are null together when the location is unavailable. */
+  lastLat: z.number().nullable(),
+  lastLon: z.number().nullable(),
+  lastAccuracyM: z.number().nullable(),
+  lastFixAt: timestampSchema.nullable(),
+  note: z.string().nullable(),
+  /** The id of the newest press or check that started or joined this event. */
+  lastTriggerId: idSchema,
+  /** Increases each time contacts are alerted. Zero until activation. */
+  alertRound: z.number().int(),
+  /** The time of the latest alert round. */
+  alertedAt: timestampSchema.nullable(),
+  /** The contacts picked for a practice. Null for a real SOS. */
+  practiceContactLinkIds: z.array(idSchema).nullable(),
+});
+export type SosEvent = z.infer<typeof sosEventSchema>;
+
+export const alertDeliverySchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  sosId: idSchema,
+  contactLinkId: idSchema,
+  kind: z.enum(['alert', 'resolved']),
+  alertRound: z.number().int(),
+  channel: z.enum(['push', 'email']),
+  /** `sent`: the channel accepted it. `failed`: every retry failed, and it is still retried. */
+  state: z.enum(['queued', 'sent', 'failed', 'viewed']),
+  attempts: z.number().int(),
+  /** Null once nothing more will be attempted. */
+  nextAttemptAt: timestampSchema.nullable(),
+  acknowledgedAt: timestampSchema.nullable(),
+  updatedAt: timestampSchema,
+});
+export type AlertDelivery = z.infer<typeof alertDeliverySchema>;
+
+const sosPressSchema = z.object({
+  /** Generated on the device at the press. */
+  sosId: idSchema,
+  trigger: sosTriggerSchema.exclude(['check']),
+  /** Time since the press. */
+  elapsedMs: z.number().min(0),
+  /** An invalid fix becomes null, because it must never cause an SOS to be refused. */
+  fix: locationFixSchema.nullable().catch(null),
+  practiceContactLinkIds: z.array(idSchema).min(1).max(MAX_CONTACT_COUNT).nullable(),
+});
+
+export const sosStatusSchema = z.object({
+  /** The event to follow. It differs from the request's id when the press joined an active SOS. */
+  sosId: idSchema,
+  state: sosStateSchema,
+  lastTriggerId: idSchema,
+});
+export type SosStatus = z.infer<typeof sosStatusSchema>;
+
+export const sosCallables = {
+  startSos: { request: sosPressSchema, response: sosStatusSchema },
+  /** Carries the whole press, so it works when `startSos` was lost. */
+  activateSos: { request: sosPressSchema, response: sosStatusSchema },
+  /** Answers `active` when contacts have already been alerted. */
+  cancelSos: { request: z.object({ sosId: idSchema }), response: sosStatusSchema },
+  /** Answers `active` with the newer `lastTriggerId` when another trigger has joined since. */
+  resolveSos: {
+    request: z.object({ sosId: idSchema, lastTriggerId: idSchema }),
+    response: sosStatusSchema,
+  },
+  /** Called by a contact: marks their delivery seen, and acknowledged when `isOnMyWay`. */
+  markAlertSeen: {
+    request: z.object({ contactLinkId: idSchema, sosId: idSchema, isOnMyWay: z.boolean() }),
+    response: emptySchema,
+  },
+};

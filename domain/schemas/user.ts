@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { emptySchema, idSchema, nameSchema, optionalPhoneSchema, timestampSchema } from './fields';
+import { checkDurationSchema } from './check';
+
+export const VOICE_PHRASES = [
+  'red lantern',
+  'help me now',
+  'call my sister',
+  'purple umbrella',
+] as const;
+
+/** The fields of `users/{userId}` that its owner may write. */
+export const userSettingsSchema = z.object({
+  displayName: nameSchema,
+  phone: z.string().nullable(),
+  pushHandle: z.string().nullable(),
+  voiceEnabled: z.boolean(),
+  voicePhrase: z.string(),
+  defaultCheckMinutes: checkDurationSchema,
+});
+export type UserSettings = z.infer<typeof userSettingsSchema>;
+
+export const userSchema = userSettingsSchema.extend({
+  id: idSchema,
+  email: z.string(),
+  role: z.enum(['walker', 'editor']),
+  createdAt: timestampSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const profileInputSchema = z.object({ displayName: nameSchema, phone: optionalPhoneSchema });
+
+export const accountCallables = {
+  /** Idempotent: an existing profile is left as it is. */
+  createProfile: { request: profileInputSchema, response: emptySchema },
+  deleteAccount: { request: emptySchema, response: emptySchema },
+};

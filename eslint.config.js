@@ -1,0 +1,85 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+/** The app's layers. Each may import only those after it. */
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'stores',
+  'services',
+  'storage',
+];
+const SHARED_DIRECTORIES = ['constants', 'types', 'utils'];
+
+const toSourcePath = (directory) => `./src/${directory}`;
+const LAYER_PATHS = APP_LAYERS.map(toSourcePath);
+
+const importZones = [
+  ...LAYER_PATHS.slice(1).map((target, index) => ({
+    target,
+    from: LAYER_PATHS.slice(0, index + 1),
+  })),
+  { target: SHARED_DIRECTORIES.map(toSourcePath), from: LAYER_PATHS },
+  {
+    target: [...LAYER_PATHS, ...SHARED_DIRECTORIES.map(toSourcePath), './src/App.tsx'],
+    from: './src/adapters',
+    message: 'Only an entry imports an adapter.',
+  },
+  { target: './src', from: ['./functions', './scripts', './town', './bundled-town.ts'] },
+  {
+    target: './domain',
+    from: ['./src', './functions', './scripts', './town', './bundled-town.ts'],
+  },
+  { target: ['./functions'], from: ['./src', './scripts'] },
+  {
+    target: ['./index.ts', './src', './domain', './functions', './scripts'],
+    from: ['./dev', './tests', './benchmarks'],
+    message: 'Product code works with dev/, tests/ and benchmarks/ deleted.',
+  },
+];
+
+module.exports = defineConfig([
+  expoConfig,
+  {
+    ignores: [
+      'build',
+      '**/dist',
+      '**/.expo',
+      'screenshots',
+      'test-results',
+      'playwright-report',
+      'town',
+    ],
+  },
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'no-empty': 'error',
+      // tsc makes these checks, and here they would parse every imported package.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['domain/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native*', 'expo*', 'firebase*', 'node:*'] },
+      ],
+    },
+  },
+  {
+    files: ['**/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);

@@ -1,0 +1,218 @@
+rules_version = '2';
+
+// Anything not allowed here is denied. The server writes with the Admin SDK, which these rules do
+// not apply to. Field shapes mirror domain/schemas/.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function getProfilePath() {
+      return /databases/$(database)/documents/users/$(request.auth.uid);
+    }
+
+    // A deleted account's ID token stays valid for up to an hour, but its profile is gone at once.
+    function canWriteAs(userId) {
+      return isUser(userId) && exists(getProfilePath());
+    }
+
+    // The claim outlives a revocation by up to an hour, so the profile must agree with it.
+    function isEditor() {
+      return isSignedIn()
+        && request.auth.token.get('role', null) == 'editor'
+        && get(getProfilePath()).data.role == 'editor';
+    }
+
+    function hasExactly(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isOptionalText(value, maxLength) {
+      return value == null || isText(value, 1, maxLength);
+    }
+
+    function isOptionalPhone(value) {
+      return value == null || (value is string && value.matches('[+(0-9][0-9 ()+.-]{2,29}'));
+    }
+
+    function isBetween(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    function isFix(data) {
+      return isBetween(data.lat, -90, 90)
+        && isBetween(data.lon, -180, 180)
+        && isBetween(data.accuracyM, 0, 40000000)
+        && data.recordedAt is timestamp;
+    }
+
+    function isStampedByEditor(data) {
+      return isEditor() && data.updatedBy == request.auth.uid && data.updatedAt == request.time;
+    }
+
+    match /users/{userId} {
+      function hasValidSettings(data) {
+        return isText(data.displayName, 1, 80)
+          && isOptionalPhone(data.phone)
+          && isOptionalText(data.pushHandle, 4096)
+          && data.voiceEnabled is bool
+          && isText(data.voicePhrase, 1, 80)
+          && data.defaultCheckMinutes is int
+          && isBetween(data.defaultCheckMinutes, 5, 240);
+      }
+
+      allow get: if isUser(userId);
+      allow update: if isUser(userId)
+        && changesOnly(['displayName', 'phone', 'pushHandle', 'voiceEnabled', 'voicePhrase', 'defaultCheckMinutes'])
+        && hasValidSettings(request.resource.data);
+    }
+
+    match /contactLinks/{linkId} {
+      function isInvitedPerson() {
+        return isSignedIn()
+          && request.auth.token.get('email_verified', false) == true
+          && resource.data.email == request.auth.token.email.lower()
+          && resource.data.status == 'invited';
+      }
+
+      allow read: if isUser(resource.data.ownerId)
+        || isUser(resource.data.contactUserId)
+        || isInvitedPerson();
+    }
+
+    match /locationAccess/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /locationPings/{pingId} {
+      allow read: if isUser(resource.data.userId);
+      allow create: if canWriteAs(request.resource.data.userId)
+        && hasExactly(request.resource.data, ['userId', 'lat', 'lon', 'accuracyM', 'recordedAt', 'context'])
+        && isFix(request.resource.data)
+        && request.resource.data.context in ['share', 'route', 'sos', 'check'];
+    }
+
+    match /liveLocations/{userId} {
+      function isWatcher() {
+        return isSignedIn()
+          && request.auth.uid in get(/databases/$(database)/documents/locationAccess/$(userId)).data.watcherIds;
+      }
+
+      function isLiveLocation(data) {
+        return hasExactly(data, ['lat', 'lon', 'accuracyM', 'recordedAt', 'batteryLevel', 'routePolyline'])
+          && isFix(data)
+          && (data.batteryLevel == null || isBetween(data.batteryLevel, 0, 1))
+          && isOptionalText(data.routePolyline, 50000);
+      }
+
+      // A stored time in the future came from a wrong phone clock, and must not block later fixes.
+      function isInOrder() {
+        return request.resource.data.recordedAt >= resource.data.recordedAt
+          || resource.data.recordedAt > request.time + duration.value(1, 'm');
+      }
+
+      allow get: if isUser(userId) || isWatcher();
+      allow create: if canWriteAs(userId) && isLiveLocation(request.resource.data);
+      allow update: if canWriteAs(userId) && isLiveLocation(request.resource.data) && isInOrder();
+      allow delete: if canWriteAs(userId);
+    }
+
+    match /routePlans/{planId} {
+      function hasValidProgress(data) {
+        return data.chosenIndex is int
+          && isBetween(data.chosenIndex, 0, data.candidates.size() - 1)
+          && data.state in ['planned', 'active', 'arrived', 'cancelled']
+          && (data.startedAt == null || data.startedAt is timestamp);
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow update: if canWriteAs(resource.data.userId)
+        && changesOnly(['chosenIndex', 'state', 'startedAt'])
+        && hasValidProgress(request.resource.data);
+    }
+
+    // Listen to these three with a query on userId: a document that does not exist has no owner.
+    match /sosEvents/{sosId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /alertDeliveries/{deliveryId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /securityChecks/{checkId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    // A feature is never deleted. It becomes a tombstone, so that caches learn of the deletion.
+    match /safetyFeatures/{featureId} {
+      function isOpeningHours(days) {
+        return days is list
+          && days.size() == 7
+          && days[0] is string && days[1] is string && days[2] is string && days[3] is string
+          && days[4] is string && days[5] is string && days[6] is string
+          && days.join(';').matches(
+            '(((([01][0-9]|2[0-3]):[0-5][0-9])-(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)(,|;|$))|;){0,80}'
+          )
+          && !days.join(';').matches('.*,(;.*)?');
+      }
+
+      function isFeature(data) {
+        return hasExactly(data, ['type', 'name', 'lat', 'lon', 'openingHours', 'phone', 'active', 'note', 'deleted', 'importId', 'updatedBy', 'updatedAt'])
+          && data.type in ['cctv', 'light', 'guardian', 'safe_space']
+          && isText(data.name, 1, 80)
+          && isBetween(data.lat, -90, 90)
+          && isBetween(data.lon, -180, 180)
+          && (data.openingHours == null || isOpeningHours(data.openingHours))
+          && isOptionalPhone(data.phone)
+          && data.active is bool
+          && isOptionalText(data.note, 500)
+          && data.deleted is bool
+          && isOptionalText(data.importId, 200);
+      }
+
+      function isNearBoundary(data) {
+        let bounds = get(/databases/$(database)/documents/areaBoundaries/town).data.featureBounds;
+        return isBetween(data.lat, bounds.minLat, bounds.maxLat)
+          && isBetween(data.lon, bounds.minLon, bounds.maxLon);
+      }
+
+      allow read: if isSignedIn();
+      // A feature that a changed boundary has left far away can still be deleted.
+      allow create, update: if isStampedByEditor(request.resource.data)
+        && featureId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+        && isFeature(request.resource.data)
+        && (request.resource.data.deleted || isNearBoundary(request.resource.data));
+    }
+
+    match /areaBoundaries/{boundaryId} {
+      function isBoundary(data) {
+        return hasExactly(data, ['polygon', 'featureBounds', 'updatedBy', 'updatedAt'])
+          && isText(data.polygon, 1, 60000)
+          && hasExactly(data.featureBounds, ['minLat', 'minLon', 'maxLat', 'maxLon'])
+          && isBetween(data.featureBounds.minLat, -90, data.featureBounds.maxLat)
+          && isBetween(data.featureBounds.maxLat, -90, 90)
+          && isBetween(data.featureBounds.minLon, -180, data.featureBounds.maxLon)
+          && isBetween(data.featureBounds.maxLon, -180, 180);
+      }
+
+      allow read: if isSignedIn();
+      allow create, update: if boundaryId == 'town'
+        && isStampedByEditor(request.resource.data)
+        && isBoundary(request.resource.data);
+    }
+  }
+}

@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from '../dependencies';
+
+export function createCheckFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}

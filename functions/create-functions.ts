@@ -1,0 +1,23 @@
+import { createAccountFunctions } from './account';
+import { createCheckFunctions } from './checks';
+import { createContactFunctions } from './contacts';
+import type { FunctionDependencies } from './dependencies';
+import { createDueWorkFunctions } from './due-work';
+import { createEditorFunctions } from './editors';
+import { createPageFunctions } from './pages';
+import { createRouteFunctions } from './routes';
+import { createSosFunctions } from './sos';
+
+/** Returns every Cloud Function by its deployed name. It performs no I/O. */
+export function createFunctions(dependencies: FunctionDependencies) {
+  return {
+    ...createAccountFunctions(dependencies),
+    ...createCheckFunctions(dependencies),
+    ...createContactFunctions(dependencies),
+    ...createDueWorkFunctions(dependencies),
+    ...createEditorFunctions(dependencies),
+    ...createPageFunctions(dependencies),
+    ...createRouteFunctions(dependencies),
+    ...createSosFunctions(dependencies),
+  };
+}

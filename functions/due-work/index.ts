@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from '../dependencies';
+
+export function createDueWorkFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from '../dependencies';
+
+export function createPageFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}

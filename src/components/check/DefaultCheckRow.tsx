@@ -1,0 +1,3 @@
+export function DefaultCheckRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SosButton(_props: { size?: 'small' | 'medium' | 'large' }) {
+  return null;
+}

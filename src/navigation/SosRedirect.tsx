@@ -1,0 +1,3 @@
+export function SosRedirect() {
+  return null;
+}

@@ -1,0 +1,8 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { StackParams } from '@/types/navigation';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+export const navigationRef = createNavigationContainerRef<StackParams>();

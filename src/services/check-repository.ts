@@ -1,0 +1,7 @@
+import type { Firestore } from 'firebase/firestore';
+
+export type CheckRepository = object;
+
+export function createCheckRepository(_firestore: Firestore): CheckRepository {
+  return {};
+}

@@ -1,0 +1,166 @@
+import type { PushChannel } from '@domain/push-channel';
+import type { LocationFix } from '@domain/schemas/location';
+import type { Clock } from '@domain/time';
+
+import type { KeyValueStorage } from '@/storage/stored-value';
+
+export type Unsubscribe = () => void;
+
+/** `blocked` means that the system will not ask again, so only its settings app can grant it. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface LocationPermissions {
+  foreground: PermissionStatus;
+  background: PermissionStatus;
+  /** False when the user allowed only an approximate position. */
+  isPrecise: boolean;
+  /** False when location is switched off for the whole phone. */
+  isServiceEnabled: boolean;
+}
+
+export type FixListener = (fixes: LocationFix[]) => Promise<void>;
+
+export interface LocationProvider {
+  getPermissions(): Promise<LocationPermissions>;
+  requestForegroundPermission(): Promise<void>;
+  requestBackgroundPermission(): Promise<void>;
+  getLastKnownFix(): Promise<LocationFix | null>;
+  /** Delivers about one fix a second while the app is in the foreground. */
+  watchFixes(listener: FixListener): Promise<Unsubscribe>;
+  /** Registers the background task. The entry calls it once, at module scope. */
+  setBackgroundListener(listener: FixListener): void;
+  /** Rejects on Android unless the app is in the foreground. */
+  startBackgroundUpdates(): Promise<void>;
+  stopBackgroundUpdates(): Promise<void>;
+}
+
+export type SpeechFailure = 'permission_denied' | 'unavailable' | 'interrupted';
+
+export interface SpeechListener {
+  /** `transcript` is the current utterance so far. Interim results repeat and revise it. */
+  onTranscript(transcript: string, isFinal: boolean): void;
+  /** The session ended by itself. `failure` is null after silence. */
+  onEnd(failure: SpeechFailure | null): void;
+}
+
+export interface SpeechRecognizer {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** False when the phone's recogniser would send audio to its vendor. */
+  supportsOnDeviceRecognition(): Promise<boolean>;
+  /** Starts one session, biased towards `phrase`. Unsubscribing stops it without `onEnd`. */
+  startListening(phrase: string, listener: SpeechListener): Promise<Unsubscribe>;
+}
+
+export interface MicrophoneMeter {
+  /** Reports the input level from 0 to 1. It must be stopped before the recogniser starts. */
+  startMetering(onLevel: (level: number) => void): Promise<() => Promise<void>>;
+}
+
+export interface SpeechSynthesizer {
+  speak(text: string): void;
+  stop(): void;
+}
+
+export interface Messaging {
+  /** Resolves to whether the composer could open. It says nothing about whether a text was sent. */
+  openSmsComposer(phones: string[], body: string): Promise<boolean>;
+  /** Resolves to whether the dialler could open. */
+  openDialler(phone: string): Promise<boolean>;
+}
+
+export interface SystemLinks {
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+  openExactAlarmSettings(): Promise<void>;
+}
+
+export interface LocalNotification {
+  /** A later notification with the same id replaces this one. */
+  id: string;
+  title: string;
+  body: string;
+  /** The deep link path that a tap opens, such as `check`. */
+  path: string;
+  /** An SOS makes no sound on the walker's own phone. */
+  isSilent?: boolean;
+}
+
+export interface Notifier {
+  /** True on Android 12 and later, where a scheduled notification may be late without the setting. */
+  readonly hasExactAlarmSetting: boolean;
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Shows `notification` after `delayMs`, or at once when it is 0. */
+  schedule(notification: LocalNotification, delayMs: number): Promise<void>;
+  /** Removes it whether it is scheduled or already shown. */
+  cancel(id: string): Promise<void>;
+  /** Returns the path of the notification that launched the app. */
+  getLaunchPath(): string | null;
+  subscribeToTaps(listener: (path: string) => void): Unsubscribe;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and then on each change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Battery {
+  /** From 0 to 1, or null when unknown. */
+  getLevel(): Promise<number | null>;
+}
+
+export type HapticKind = 'selection' | 'tick' | 'success' | 'warning';
+
+export interface Haptics {
+  play(kind: HapticKind): void;
+}
+
+export interface WakeLock {
+  /** Keeps the screen on until the returned function is called. */
+  acquire(): Unsubscribe;
+}
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+export interface FilePicker {
+  /** Resolves to null when the user dismisses the picker. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+export interface UncaughtErrorSource {
+  subscribe(listener: (error: unknown, isFatal: boolean) => void): void;
+}
+
+/** Every capability that differs between a phone and the preview. The entry supplies them. */
+export interface Device {
+  appLifecycle: AppLifecycle;
+  appVersion: string;
+  battery: Battery;
+  /** The phone's own clock, which may be wrong. Deadlines use `Services.serverClock`. */
+  clock: Clock;
+  createId(): string;
+  filePicker: FilePicker;
+  haptics: Haptics;
+  location: LocationProvider;
+  messaging: Messaging;
+  microphone: MicrophoneMeter;
+  network: NetworkMonitor;
+  notifier: Notifier;
+  pushChannel: Pick<PushChannel, 'register'>;
+  speechRecognizer: SpeechRecognizer;
+  speechSynthesizer: SpeechSynthesizer;
+  storage: KeyValueStorage;
+  systemLinks: SystemLinks;
+  uncaughtErrors: UncaughtErrorSource;
+  wakeLock: WakeLock;
+}

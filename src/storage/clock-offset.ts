@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+import { createStoredValue, type KeyValueStorage } from './stored-value';
+
+/** Server time minus phone time, in milliseconds. */
+export function createStoredClockOffset(storage: KeyValueStorage) {
+  return createStoredValue(storage, 'device.clockOffsetMs', z.number());
+}

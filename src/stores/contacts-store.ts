@@ -1,0 +1,106 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ContactLink } from '@domain/schemas/contact';
+
+import type { Services } from '@/services/create-services';
+import type { Unsubscribe } from '@/services/device';
+import { createContactsCache } from '@/storage/contacts-cache';
+import { logFailure } from '@/utils/log-failure';
+
+import { type DeviceStatusStore, subscribeToResume } from './device-status-store';
+import type { SessionStore } from './session-store';
+
+export interface ContactsState {
+  /** The user's own contacts, oldest first. Null until the cache or the server has answered. */
+  contacts: ContactLink[] | null;
+  /** Walkers whose invitation the user has accepted. Null until the server has answered. */
+  followedWalkers: ContactLink[] | null;
+  invitations: ContactLink[];
+  hasFailed: boolean;
+  retry(): void;
+}
+
+export type ContactsStore = StoreApi<ContactsState>;
+
+function sortByCreation(links: ContactLink[]): ContactLink[] {
+  return [...links].sort((first, second) => first.createdAt - second.createdAt);
+}
+
+export function createContactsStore(
+  services: Services,
+  stores: { deviceStatus: DeviceStatusStore; session: SessionStore },
+): ContactsStore {
+  const cache = createContactsCache(services.device.storage);
+  let subscriptions: Unsubscribe[] = [];
+
+  const store = createStore<ContactsState>(() => ({
+    contacts: null,
+    followedWalkers: null,
+    invitations: [],
+    hasFailed: false,
+    retry: subscribeToLinks,
+  }));
+
+  function handleError(error: Error) {
+    logFailure('Contact subscription')(error);
+    store.setState({ hasFailed: true });
+  }
+
+  function subscribeToLinks() {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    subscriptions = [];
+    store.setState({ hasFailed: false });
+    const { session } = stores.session.getState();
+    if (!session) return;
+
+    subscriptions.push(
+      services.contacts.subscribeToContacts(session.user.id, {
+        onValue(links) {
+          const contacts = sortByCreation(links);
+          store.setState({ contacts });
+          cache.save(contacts).catch(logFailure('Caching contacts'));
+        },
+        onError: handleError,
+      }),
+      services.contacts.subscribeToFollowedWalkers(session.user.id, {
+        onValue: (links) => store.setState({ followedWalkers: sortByCreation(links) }),
+        onError: handleError,
+      }),
+    );
+    if (!session.isEmailVerified) return;
+    subscriptions.push(
+      services.contacts.subscribeToInvitations(session.user.email, {
+        onValue: (links) => store.setState({ invitations: sortByCreation(links) }),
+        onError: handleError,
+      }),
+    );
+  }
+
+  async function restoreContacts() {
+    const contacts = await cache.load();
+    if (stores.session.getState().session && !store.getState().contacts)
+      store.setState({ contacts });
+  }
+
+  function syncLinks() {
+    services.functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
+  }
+
+  stores.session.subscribe(({ session }, previous) => {
+    const hasUserChanged = session?.user.id !== previous.session?.user.id;
+    const hasVerificationChanged = session?.isEmailVerified !== previous.session?.isEmailVerified;
+    if (hasUserChanged) store.setState({ contacts: null, followedWalkers: null, invitations: [] });
+    if (hasUserChanged && session) void restoreContacts();
+    if (!hasUserChanged && !hasVerificationChanged) return;
+    subscribeToLinks();
+    if (session) syncLinks();
+  });
+
+  subscribeToResume(stores.deviceStatus, () => {
+    if (store.getState().hasFailed) subscribeToLinks();
+    // An invitation may have been accepted on the web page while the app was in the background.
+    if (stores.session.getState().session) syncLinks();
+  });
+
+  return store;
+}

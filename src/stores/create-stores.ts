@@ -1,0 +1,23 @@
+import type { Services } from '@/services/create-services';
+
+import { createCheckStore } from './check-store';
+import { createCoreStores } from './core-stores';
+import { createFeaturesStore } from './features-store';
+import { createSharingStore } from './sharing-store';
+import { createSosStore } from './sos-store';
+import { createVoiceStore } from './voice-store';
+import { createWalkStore } from './walk-store';
+
+/** Creates and starts the app's state. It is free of React, so it also runs in a background launch. */
+export function createStores(services: Services) {
+  const core = createCoreStores(services);
+  const sos = createSosStore(services, core);
+  const check = createCheckStore(services, core);
+  const features = createFeaturesStore(services, core);
+  const walk = createWalkStore(services, core);
+  const voice = createVoiceStore(services, { ...core, sos });
+  const sharing = createSharingStore(services, { ...core, check, sos, walk });
+  return { ...core, check, features, sharing, sos, voice, walk };
+}
+
+export type Stores = ReturnType<typeof createStores>;

@@ -1,0 +1,80 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Services } from '@/services/create-services';
+import type { LocationPermissions, PermissionStatus } from '@/services/device';
+import { logFailure } from '@/utils/log-failure';
+
+import { type DeviceStatusStore, subscribeToResume } from './device-status-store';
+
+export type PermissionName = 'location' | 'backgroundLocation' | 'notifications';
+
+export interface PermissionsState {
+  /** False until the system has first answered. */
+  isLoaded: boolean;
+  location: LocationPermissions;
+  notifications: PermissionStatus;
+  refresh(): Promise<void>;
+  /** Shows the system's prompt, or its settings app when it will not ask again. */
+  request(name: PermissionName): Promise<void>;
+}
+
+export type PermissionsStore = StoreApi<PermissionsState>;
+
+export function createPermissionsStore(
+  { device }: Services,
+  stores: { deviceStatus: DeviceStatusStore },
+): PermissionsStore {
+  async function promptForPermission(name: PermissionName) {
+    const { location, notifications } = store.getState();
+    // The system offers background location only after foreground location.
+    if (name !== 'notifications' && location.foreground !== 'granted') {
+      if (location.foreground === 'blocked') return device.systemLinks.openAppSettings();
+      return device.location.requestForegroundPermission();
+    }
+    if (name === 'backgroundLocation' && location.background !== 'blocked') {
+      return device.location.requestBackgroundPermission();
+    }
+    if (name === 'notifications' && notifications !== 'blocked') {
+      return device.notifier.requestPermission();
+    }
+    return device.systemLinks.openAppSettings();
+  }
+
+  const store: PermissionsStore = createStore<PermissionsState>((set, get) => ({
+    isLoaded: false,
+    location: {
+      foreground: 'undetermined',
+      background: 'undetermined',
+      isPrecise: true,
+      isServiceEnabled: true,
+    },
+    notifications: 'undetermined',
+    async refresh() {
+      const [location, notifications] = await Promise.all([
+        device.location.getPermissions(),
+        device.notifier.getPermission(),
+      ]);
+      set({ isLoaded: true, location, notifications });
+    },
+    async request(name) {
+      await promptForPermission(name);
+      await get().refresh();
+    },
+  }));
+
+  function refreshPermissions() {
+    store.getState().refresh().catch(logFailure('Reading permissions'));
+  }
+
+  refreshPermissions();
+  subscribeToResume(stores.deviceStatus, refreshPermissions);
+  return store;
+}
+
+export function canLocate({ location }: PermissionsState): boolean {
+  return location.foreground === 'granted' && location.isServiceEnabled;
+}
+
+export function canLocateInBackground(permissions: PermissionsState): boolean {
+  return canLocate(permissions) && permissions.location.background === 'granted';
+}

@@ -1,0 +1,148 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { CallableInput } from '@domain/schemas/callables';
+import type { UserSettings } from '@domain/schemas/user';
+import { SECOND_MS } from '@domain/time';
+import { applyTimeout } from '@domain/timeout';
+
+import type { Account } from '@/services/auth-service';
+import type { Services } from '@/services/create-services';
+import type { Unsubscribe } from '@/services/device';
+import { createSessionCache, type Session } from '@/storage/session-cache';
+import { removePersonalData } from '@/storage/stored-value';
+import { logFailure } from '@/utils/log-failure';
+
+type ProfileInput = CallableInput<'createProfile'>;
+
+export interface SessionState {
+  /** True until the cached session has been read. It never waits for the network. */
+  isRestoring: boolean;
+  session: Session | null;
+  waitForRestore(): Promise<void>;
+  createAccount(email: string, password: string, profile: ProfileInput): Promise<void>;
+  signIn(email: string, password: string): Promise<void>;
+  signOut(): Promise<void>;
+  updateSettings(settings: Partial<UserSettings>): Promise<void>;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+const SIGN_OUT_CLEANUP_TIMEOUT_MS = 3 * SECOND_MS;
+
+export function createSessionStore({
+  auth,
+  device,
+  functions,
+  locations,
+  users,
+}: Services): SessionStore {
+  const cache = createSessionCache(device.storage);
+
+  const store = createStore<SessionState>(() => ({
+    isRestoring: true,
+    session: null,
+    waitForRestore: () => restoration,
+    async createAccount(email, password, profile) {
+      await openSession(await auth.createAccount(email, password), profile);
+      auth.sendVerificationEmail().catch(logFailure('Sending the verification e-mail'));
+    },
+    async signIn(email, password) {
+      // The profile is used only when an interrupted sign-up left the account without one.
+      const profile = { displayName: email.slice(0, email.indexOf('@')), phone: null };
+      await openSession(await auth.signIn(email, password), profile);
+    },
+    async signOut() {
+      const user = store.getState().session?.user;
+      if (!user) return;
+      // Ending the session first stops the pings, so none follows the deletion.
+      await closeSession();
+      const cleanup = Promise.all([
+        locations.deleteLiveLocation(user.id),
+        user.pushHandle && users.updateSettings(user.id, { pushHandle: null }),
+      ]);
+      await applyTimeout(cleanup, SIGN_OUT_CLEANUP_TIMEOUT_MS).catch(
+        logFailure('Sign-out clean-up'),
+      );
+      if (!store.getState().session) await auth.signOut();
+    },
+    async updateSettings(settings) {
+      const user = store.getState().session?.user;
+      if (user) await users.updateSettings(user.id, settings);
+    },
+  }));
+
+  function saveSession(session: Session) {
+    store.setState({ session });
+    cache.save(session).catch(logFailure('Caching the session'));
+  }
+
+  function updateSession(changes: Partial<Session>) {
+    const { session } = store.getState();
+    if (session) saveSession({ ...session, ...changes });
+  }
+
+  async function openSession(account: Account, profile: ProfileInput) {
+    let user = await users.getUser(account.id);
+    if (!user) {
+      await functions.call('createProfile', profile);
+      user = await users.getUser(account.id);
+    }
+    if (!user) throw new Error(`users/${account.id} is missing after createProfile`);
+    saveSession({
+      user,
+      isEmailVerified: account.isEmailVerified,
+      hasEditorClaim: account.hasEditorClaim,
+    });
+  }
+
+  async function closeSession() {
+    store.setState({ session: null });
+    await removePersonalData(device.storage);
+  }
+
+  function handleAccountChange(account: Account | null) {
+    const { session } = store.getState();
+    if (!session) return;
+    if (account?.id === session.user.id) {
+      updateSession({
+        isEmailVerified: account.isEmailVerified,
+        hasEditorClaim: account.hasEditorClaim,
+      });
+    } else {
+      closeSession().catch(logFailure('Closing the session'));
+    }
+  }
+
+  const restoration: Promise<void> = cache.load().then((session) => {
+    store.setState({ isRestoring: false, session });
+    auth.subscribe(handleAccountChange);
+  });
+
+  runWhileSignedIn(store, (userId) =>
+    users.subscribeToUser(userId, {
+      onValue: (user) => user && updateSession({ user }),
+      onError: logFailure('Profile subscription'),
+    }),
+  );
+
+  return store;
+}
+
+/** Calls `start` for each signed-in user, and the function that it returns when they sign out. */
+export function runWhileSignedIn(
+  sessionStore: SessionStore,
+  start: (userId: string) => Unsubscribe,
+): void {
+  let currentUserId: string | undefined;
+  let stop: Unsubscribe | undefined;
+
+  function handleSessionChange({ session }: SessionState) {
+    if (session?.user.id === currentUserId) return;
+    currentUserId = session?.user.id;
+    stop?.();
+    stop = currentUserId === undefined ? undefined : start(currentUserId);
+  }
+
+  handleSessionChange(sessionStore.getState());
+  sessionStore.subscribe(handleSessionChange);
+}

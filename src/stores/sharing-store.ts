@@ -1,0 +1,117 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isPingDue, selectPingContext } from '@domain/location/ping-policy';
+import type { LocationFix, PingContext } from '@domain/schemas/location';
+import { SECOND_MS } from '@domain/time';
+
+import type { Services } from '@/services/create-services';
+import { logFailure } from '@/utils/log-failure';
+
+import { createBackgroundUpdates } from './background-updates';
+import type { CheckStore } from './check-store';
+import type { CoreStores } from './core-stores';
+import type { SosStore } from './sos-store';
+import type { WalkStore } from './walk-store';
+
+export interface SharingState {
+  /** Why the position is being sent, or null when it is not. */
+  context: PingContext | null;
+  /** The `recordedAt` of the newest position that the server has confirmed. */
+  confirmedFixAt: number | null;
+  /** Resolves when the latest ping has been confirmed or has timed out. */
+  waitForPing(): Promise<void>;
+}
+
+export type SharingStore = StoreApi<SharingState>;
+
+/**
+ * How long nothing must need the position before tracking stops. It covers the moment between a
+ * check's expiry and its SOS arriving, because Android cannot restart tracking from the background.
+ */
+const STOP_DELAY_MS = 15 * SECOND_MS;
+
+export function createSharingStore(
+  services: Services,
+  stores: CoreStores & { check: CheckStore; sos: SosStore; walk: WalkStore },
+): SharingStore {
+  const { device, locations } = services;
+  const backgroundUpdates = createBackgroundUpdates(services, stores);
+  let lastPing: { fix: LocationFix; context: PingContext; routePolyline: string | null } | null =
+    null;
+  let pendingPing = Promise.resolve();
+  let idleSince: number | null = null;
+  let isStopped = false;
+
+  const store = createStore<SharingState>(() => ({
+    context: null,
+    confirmedFixAt: null,
+    waitForPing: () => pendingPing,
+  }));
+
+  async function sendPing(
+    userId: string,
+    fix: LocationFix,
+    context: PingContext,
+    routePolyline: string | null,
+  ) {
+    const batteryLevel = await device.battery.getLevel().catch(() => null);
+    await Promise.all([
+      locations.addPing({ ...fix, userId, context }),
+      locations.setLiveLocation(userId, { ...fix, batteryLevel, routePolyline }),
+    ]);
+    if (lastPing) store.setState({ confirmedFixAt: fix.recordedAt });
+  }
+
+  function sendPingIfDue(userId: string, context: PingContext) {
+    const { fix } = stores.position.getState();
+    const { routePolyline } = stores.walk.getState();
+    if (!fix) return;
+    const isUnchanged = lastPing?.context === context && lastPing.routePolyline === routePolyline;
+    if (lastPing && isUnchanged && !isPingDue(lastPing.fix, fix, context)) return;
+    lastPing = { fix, context, routePolyline };
+    pendingPing = sendPing(userId, fix, context, routePolyline).catch(logFailure('Sending a ping'));
+  }
+
+  function stopSharing() {
+    isStopped = true;
+    lastPing = null;
+    backgroundUpdates.setNeeded(false);
+    store.setState({ context: null, confirmedFixAt: null });
+  }
+
+  function stopSharingIfIdle(userId: string) {
+    idleSince ??= device.clock.now();
+    if (isStopped || device.clock.now() - idleSince < STOP_DELAY_MS) return;
+    // Only a phone that was publishing deletes the position: another may be in an SOS.
+    if (lastPing)
+      locations.deleteLiveLocation(userId).catch(logFailure('Deleting the live location'));
+    stopSharing();
+  }
+
+  function updateSharing() {
+    const { isRestoring, session } = stores.session.getState();
+    if (isRestoring) return;
+    if (!session) {
+      if (!isStopped) stopSharing();
+      return;
+    }
+    const context = selectPingContext({
+      isSosInProgress: stores.sos.getState().isInProgress,
+      isCheckRunning: stores.check.getState().runningCheck !== null,
+      hasWatchers: stores.contacts.getState().contacts?.some((link) => link.canWatch) ?? false,
+      isFollowingRoute: stores.walk.getState().routePolyline !== null,
+    });
+    if (context !== store.getState().context) store.setState({ context });
+    if (!context) return stopSharingIfIdle(session.user.id);
+
+    idleSince = null;
+    isStopped = false;
+    backgroundUpdates.setNeeded(true);
+    sendPingIfDue(session.user.id, context);
+  }
+
+  const { check, contacts, position, session, sos, walk } = stores;
+  for (const source of [check, contacts, position, session, sos, walk])
+    source.subscribe(updateSharing);
+  return store;
+}

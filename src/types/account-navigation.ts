@@ -1,0 +1,4 @@
+export type AccountScreenParams = {
+  Welcome: undefined;
+  Readiness: undefined;
+};

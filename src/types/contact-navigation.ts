@@ -1,0 +1,6 @@
+export type ContactScreenParams = {
+  /** Edits the contact with `contactLinkId`, or adds one. */
+  ContactForm: { contactLinkId: string } | undefined;
+  WatchWalker: { contactLinkId: string };
+  SafeSpaces: undefined;
+};

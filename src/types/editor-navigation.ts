@@ -1,0 +1,3 @@
+export type EditorScreenParams = {
+  Editor: undefined;
+};

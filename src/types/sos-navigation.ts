@@ -1,0 +1,5 @@
+export type SosScreenParams = {
+  Sos: undefined;
+  PracticeSos: undefined;
+  VoiceSettings: undefined;
+};
