@@ -1,0 +1,93 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { COLLECTIONS } from '@domain/schemas/collections';
+import { type ContactLink, contactLinkSchema, type SosSummary } from '@domain/schemas/contact';
+import type { SosEvent } from '@domain/schemas/sos';
+import type { User } from '@domain/schemas/user';
+
+import { parseDocuments } from '../common/documents';
+
+const accessFieldsSchema = contactLinkSchema.pick({
+  ownerName: true,
+  ownerPhone: true,
+  canWatch: true,
+  sos: true,
+});
+
+/** Returns the links of `ownerId` that are not removed. */
+export async function readContactLinks(
+  firestore: Firestore,
+  transaction: Transaction,
+  ownerId: string,
+): Promise<ContactLink[]> {
+  const query = firestore
+    .collection(COLLECTIONS.contactLinks)
+    .where('ownerId', '==', ownerId)
+    .where('status', 'in', ['invited', 'accepted', 'declined']);
+  return parseDocuments(contactLinkSchema, await transaction.get(query));
+}
+
+function isRealSosActive(summary: SosSummary | null): boolean {
+  return summary?.state === 'active' && !summary.isPractice;
+}
+
+/** Returns the summary that an accepted `link` holds once `event` is applied to it. */
+function calculateSosSummary(link: ContactLink, event: SosEvent | null): SosSummary | null {
+  if (!event || event.alertedAt === null) return link.sos;
+  if (event.state !== 'active' && event.state !== 'resolved') return link.sos;
+
+  const previous = link.sos?.sosId === event.id ? link.sos : null;
+  if (event.state === 'resolved' && !previous) return link.sos;
+
+  const practiceLinkIds = event.practiceContactLinkIds;
+  if (practiceLinkIds && (!practiceLinkIds.includes(link.id) || isRealSosActive(link.sos))) {
+    return link.sos;
+  }
+  return {
+    sosId: event.id,
+    state: event.state,
+    trigger: event.trigger,
+    isPractice: practiceLinkIds !== null,
+    note: event.note,
+    alertedAt: event.alertedAt,
+    resolvedAt: event.resolvedAt,
+    acknowledgedAt: previous?.acknowledgedAt ?? null,
+  };
+}
+
+function calculateAccessFields(walker: User, link: ContactLink, event: SosEvent | null) {
+  if (link.status !== 'accepted') {
+    return { ownerName: walker.displayName, ownerPhone: null, canWatch: false, sos: null };
+  }
+  const sos = calculateSosSummary(link, event);
+  return {
+    ownerName: walker.displayName,
+    ownerPhone: walker.phone,
+    canWatch: link.shareLocation || isRealSosActive(sos),
+    sos,
+  };
+}
+
+/**
+ * Recomputes who can read the walker's live location, and what each link shows its contact. Call it
+ * in every transaction that changes a link or an SOS, with all of the walker's `links` and the
+ * `event` as they are after the change. It only writes, so it can follow the transaction's reads.
+ */
+export function updateContactAccess(
+  firestore: Firestore,
+  transaction: Transaction,
+  walker: User,
+  links: readonly ContactLink[],
+  event: SosEvent | null,
+): void {
+  const watcherIds: string[] = [];
+  for (const link of links) {
+    const fields = calculateAccessFields(walker, link, event);
+    if (fields.canWatch && link.contactUserId) watcherIds.push(link.contactUserId);
+    transaction.update(
+      firestore.collection(COLLECTIONS.contactLinks).doc(link.id),
+      accessFieldsSchema.encode(fields),
+    );
+  }
+  transaction.set(firestore.collection(COLLECTIONS.locationAccess).doc(walker.id), { watcherIds });
+}

@@ -1,0 +1,137 @@
+import { html, raw } from 'hono/html';
+
+import type { EmailMessage } from '../dependencies';
+import { DARK_COLORS, LIGHT_COLORS, type Tone, TONES } from './palette';
+import { formatSingleLine } from './wording';
+
+export type EmailBlock =
+  | { kind: 'fact'; title: string; detail: string }
+  | { kind: 'paragraph'; text: string }
+  | { kind: 'quote'; text: string }
+  | { kind: 'steps'; title: string; steps: string[] }
+  | { kind: 'button' | 'link'; label: string; url: string };
+
+/** One description gives both the HTML part and the text part, so that they cannot disagree. */
+export interface EmailContent {
+  to: string;
+  subject: string;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  blocks: EmailBlock[];
+  footer: string;
+}
+
+// Many mail clients drop <style>, so the light theme is inline and only the dark theme is here.
+const DARK_STYLE = `@media (prefers-color-scheme: dark) {
+  .page { background: ${DARK_COLORS.background} !important; color: ${DARK_COLORS.text} !important }
+  .card { background: ${DARK_COLORS.surface} !important; color: ${DARK_COLORS.text} !important }
+  .inset { background: ${DARK_COLORS.surfaceVariant} !important; color: ${DARK_COLORS.text} !important }
+  .secondary { color: ${DARK_COLORS.textSecondary} !important }
+}`;
+
+const FONT_FAMILY = "Figtree,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
+const BLOCK = 'margin:0 0 20px';
+const LABEL = 'margin:0;font-size:17px;font-weight:700';
+const INSET = `background:${LIGHT_COLORS.surfaceVariant};color:${LIGHT_COLORS.text}`;
+const BUTTON = `${BLOCK};display:block;padding:15px 16px;border-radius:14px;font-size:17px;font-weight:700;text-align:center;text-decoration:none`;
+const STYLES = {
+  page: `margin:0;padding:16px;background:${LIGHT_COLORS.background};color:${LIGHT_COLORS.text};font:500 16px/1.4 ${FONT_FAMILY}`,
+  table: 'max-width:520px;margin:0 auto;table-layout:fixed;overflow-wrap:break-word',
+  brand: 'padding:4px 4px 12px;font-size:17px;font-weight:800',
+  header: 'padding:24px 20px;border-radius:20px 20px 0 0',
+  title: 'margin:0 0 2px;font-size:28px;line-height:1.15;font-weight:800;letter-spacing:-0.5px',
+  card: `padding:20px;border-radius:0 0 20px 20px;background:${LIGHT_COLORS.surface}`,
+  detail: `${BLOCK};font-size:14px;color:${LIGHT_COLORS.textSecondary}`,
+  quote: `${BLOCK};${INSET};padding:12px 16px;border-radius:14px;white-space:pre-line`,
+  steps: `${BLOCK};padding-left:22px`,
+  footer: `margin:0;font-size:13px;color:${LIGHT_COLORS.textSecondary}`,
+};
+
+function getToneStyle(tone: Tone): string {
+  return `background:${TONES[tone].fill};color:${TONES[tone].text}`;
+}
+
+function renderHtmlBlock(block: EmailBlock, tone: Tone) {
+  switch (block.kind) {
+    case 'fact':
+      return html`<p style="${LABEL}">${block.title}</p>
+        <p class="secondary" style="${STYLES.detail}">${block.detail}</p>`;
+    case 'paragraph':
+      return html`<p style="${BLOCK}">${block.text}</p>`;
+    case 'quote':
+      return html`<p class="inset" style="${STYLES.quote}">“${block.text}”</p>`;
+    case 'steps':
+      return html`<p style="${LABEL}">${block.title}</p>
+        <ol style="${STYLES.steps}">
+          ${block.steps.map((step) => html`<li>${step}</li>`)}
+        </ol>`;
+    case 'button':
+      return html`<a href="${block.url}" style="${BUTTON};${getToneStyle(tone)}"
+        >${block.label}</a
+      >`;
+    case 'link':
+      return html`<a class="inset" href="${block.url}" style="${BUTTON};${INSET}"
+        >${block.label}</a
+      >`;
+  }
+}
+
+function renderHtml({ subject, tone, title, subtitle, blocks, footer }: EmailContent) {
+  return html`<!doctype html>
+    <html lang="en-GB">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light dark" />
+        <title>${subject}</title>
+        ${raw(`<style>${DARK_STYLE}</style>`)}
+      </head>
+      <body class="page" style="${STYLES.page}">
+        <table role="presentation" width="100%" cellspacing="0" style="${STYLES.table}">
+          <tr>
+            <td style="${STYLES.brand}">Waylight</td>
+          </tr>
+          <tr>
+            <td style="${STYLES.header};${getToneStyle(tone)}">
+              <h1 style="${STYLES.title}">${title}</h1>
+              ${subtitle}
+            </td>
+          </tr>
+          <tr>
+            <td class="card" style="${STYLES.card}">
+              ${blocks.map((block) => renderHtmlBlock(block, tone))}
+              <p class="secondary" style="${STYLES.footer}">${footer}</p>
+            </td>
+          </tr>
+        </table>
+      </body>
+    </html>`;
+}
+
+function renderTextBlock(block: EmailBlock): string {
+  switch (block.kind) {
+    case 'fact':
+      return `${block.title}\n${block.detail}`;
+    case 'paragraph':
+      return block.text;
+    case 'quote':
+      // On one line, so that a user's text cannot imitate the message's own lines.
+      return `“${formatSingleLine(block.text)}”`;
+    case 'steps':
+      return [block.title, ...block.steps.map((step, index) => `${index + 1}. ${step}`)].join('\n');
+    case 'button':
+    case 'link':
+      return `${block.label}:\n${block.url}`;
+  }
+}
+
+export function renderEmail(content: EmailContent): EmailMessage {
+  const { to, subject, title, subtitle, blocks, footer } = content;
+  return {
+    to,
+    subject: formatSingleLine(subject),
+    text: [`${title}\n${subtitle}`, ...blocks.map(renderTextBlock), footer].join('\n\n'),
+    html: String(renderHtml(content)),
+  };
+}

@@ -1,0 +1,47 @@
+import type { ContactLink } from '@domain/schemas/contact';
+import type { SosEvent } from '@domain/schemas/sos';
+import type { User } from '@domain/schemas/user';
+
+import type { EmailMessage, FunctionDependencies } from '../dependencies';
+import { renderEmail } from './render-email';
+import { formatName, formatTownTime } from './wording';
+
+export function buildResolvedEmail(
+  dependencies: FunctionDependencies,
+  walker: User,
+  link: ContactLink,
+  event: SosEvent,
+): EmailMessage {
+  const name = formatName(walker);
+  const time = formatTownTime(dependencies, event.resolvedAt ?? dependencies.clock.now());
+  const footer = `You’re getting this because ${name} named you as a contact.`;
+
+  if (event.practiceContactLinkIds) {
+    return renderEmail({
+      to: link.email,
+      subject: `Test: ${name} has finished practising`,
+      tone: 'practice',
+      title: 'The test is over',
+      subtitle: `${name} ended the practice SOS at ${time}`,
+      blocks: [{ kind: 'paragraph', text: 'This was only a test. There is nothing to do.' }],
+      footer,
+    });
+  }
+
+  const callAdvice = walker.phone ? `call ${name} on ${walker.phone}` : `call ${name}`;
+  return renderEmail({
+    to: link.email,
+    subject: `SOS resolved: ${name} is safe`,
+    tone: 'safe',
+    title: `${name} is safe`,
+    subtitle: `SOS resolved at ${time}`,
+    blocks: [
+      {
+        kind: 'paragraph',
+        text: `${name} ended the SOS with “I’m safe”. The link in the alert no longer shows a position.`,
+      },
+      { kind: 'paragraph', text: `If you’re still worried, ${callAdvice}.` },
+    ],
+    footer,
+  });
+}

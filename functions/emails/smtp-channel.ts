@@ -1,0 +1,39 @@
+import { createTransport } from 'nodemailer';
+
+import { SECOND_MS } from '@domain/time';
+
+import type { EmailChannel } from '../dependencies';
+
+/** nodemailer's defaults are minutes, which is longer than a delivery's lease. */
+const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+
+export interface SmtpSettings {
+  /** For example `smtps://user:password@host:465`. */
+  url: string;
+  sender: string;
+}
+
+/**
+ * `getSettings` is called at each send, because deploy parameters have no value at module load.
+ * Each message has its own connection, so that a slow recipient delays no other.
+ */
+export function createSmtpChannel(getSettings: () => SmtpSettings): EmailChannel {
+  return {
+    async send(message) {
+      const { url, sender } = getSettings();
+      const transport = createTransport({
+        url,
+        dnsTimeout: SMTP_TIMEOUT_MS,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+      });
+      await transport.sendMail({
+        ...message,
+        from: sender,
+        // RFC 3834: suppresses out-of-office replies.
+        headers: { 'Auto-Submitted': 'auto-generated' },
+      });
+    },
+  };
+}

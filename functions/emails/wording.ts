@@ -1,0 +1,66 @@
+// Phrases that the e-mails, the push payloads and the public pages share.
+import { tz } from '@date-fns/tz';
+import { format, formatDistanceStrict, isSameDay } from 'date-fns';
+
+import { type Coordinates, isWithinBounds } from '@domain/geometry/coordinates';
+import { isLocationStale } from '@domain/location/ping-policy';
+import type { LocationFix } from '@domain/schemas/location';
+import type { SosEvent, SosTrigger } from '@domain/schemas/sos';
+import type { User } from '@domain/schemas/user';
+import type { Town } from '@domain/town/town';
+
+import type { FunctionDependencies } from '../dependencies';
+
+type TownAndClock = Pick<FunctionDependencies, 'town' | 'clock'>;
+
+export const LOCATION_UNAVAILABLE = 'Location unavailable';
+
+export const TRIGGER_PHRASES: Record<SosTrigger, string> = {
+  button: 'Pressed SOS',
+  voice: 'Raised an SOS by voice',
+  check: 'Missed a security check',
+};
+
+/** Replaces line breaks and control characters, so that `text` cannot start a header or a line. */
+export function formatSingleLine(text: string): string {
+  return text.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ').trim();
+}
+
+export function formatName(walker: User): string {
+  return formatSingleLine(walker.displayName);
+}
+
+/** Returns "22:41" in the town's time zone, with the date when that is not today. */
+export function formatTownTime({ town, clock }: TownAndClock, time: number): string {
+  const options = { in: tz(town.config.timeZone) };
+  const isToday = isSameDay(time, clock.now(), options);
+  return format(time, isToday ? 'HH:mm' : "HH:mm 'on' d MMMM", options);
+}
+
+export function describeTrigger(dependencies: TownAndClock, event: SosEvent): string {
+  const time = formatTownTime(dependencies, event.alertedAt ?? event.startedAt);
+  return `${TRIGGER_PHRASES[event.trigger]} at ${time}`;
+}
+
+export function describePlace(town: Town, position: Coordinates): string {
+  const streetName = town.findNearestStreetName(position);
+  if (streetName) return `Near ${streetName}`;
+  const { bounds, name } = town.config;
+  return isWithinBounds(position, bounds) ? `In ${name}` : `Outside the ${name} street map`;
+}
+
+export function describeAccuracy(fix: LocationFix): string {
+  return `accurate to ${Math.max(1, Math.round(fix.accuracyM))} m`;
+}
+
+export function describeFix(dependencies: TownAndClock, fix: LocationFix): string {
+  const now = dependencies.clock.now();
+  const time = formatTownTime(dependencies, Math.min(fix.recordedAt, now));
+  const isStale = isLocationStale(fix.recordedAt, now);
+  const age = isStale ? ` (${formatDistanceStrict(fix.recordedAt, now)} old)` : '';
+  return `Position from ${time}${age}, ${describeAccuracy(fix)}`;
+}
+
+export function formatCoordinates({ lat, lon }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
