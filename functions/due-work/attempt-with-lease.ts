@@ -1,0 +1,82 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions';
+import type { z } from 'zod';
+
+import { isDue } from '@domain/due-time';
+import type { SendOutcome } from '@domain/sos/send-outcome';
+import { SECOND_MS } from '@domain/time';
+import { applyTimeout, TimeoutError } from '@domain/timeout';
+
+import { parseDocument } from '../common/documents';
+import type { DueWork, FunctionDependencies } from '../dependencies';
+import { scheduleWork } from './schedule-work';
+
+/** Shorter than the lease, so that an attempt has ended before another can start. */
+const SEND_TIMEOUT_MS = 15 * SECOND_MS;
+const LEASE_MS = 30 * SECOND_MS;
+
+interface RetriedItem {
+  attempts: number;
+  nextAttemptAt: number | null;
+}
+
+export interface SendJob<Item extends RetriedItem> {
+  work: DueWork;
+  reference: DocumentReference;
+  schema: z.ZodType<Item>;
+  /** Rejects when the channel does. `item.attempts` includes this attempt. */
+  send(item: Item): Promise<'sent' | 'dropped'>;
+  /** Writes the outcome, `nextAttemptAt` included, and returns that `nextAttemptAt`. */
+  recordOutcome(transaction: Transaction, item: Item, outcome: SendOutcome): Promise<number | null>;
+}
+
+function acquireLease<Item extends RetriedItem>(
+  { firestore, clock }: FunctionDependencies,
+  { reference, schema }: SendJob<Item>,
+): Promise<Item | null> {
+  return firestore.runTransaction(async (transaction) => {
+    const item = parseDocument(schema, await transaction.get(reference));
+    if (!item || !isDue(item.nextAttemptAt, clock.now())) return null;
+    const attempts = item.attempts + 1;
+    const nextAttemptAt = clock.now() + LEASE_MS;
+    transaction.update(reference, { attempts, nextAttemptAt: new Date(nextAttemptAt) });
+    return { ...item, attempts, nextAttemptAt };
+  });
+}
+
+async function sendWithTimeout<Item extends RetriedItem>(
+  job: SendJob<Item>,
+  item: Item,
+): Promise<SendOutcome> {
+  try {
+    return await applyTimeout(job.send(item), SEND_TIMEOUT_MS);
+  } catch (error) {
+    logger.warn(`Attempt ${item.attempts} of ${job.work.kind} ${job.work.id} failed`, error);
+    return error instanceof TimeoutError ? 'timed_out' : 'rejected';
+  }
+}
+
+/**
+ * Makes one attempt if the document is due, and schedules the next. The lease advances
+ * `nextAttemptAt`, so a concurrent call does nothing and an attempt that crashes becomes due again.
+ * Returns null when no attempt was due.
+ */
+export async function attemptWithLease<Item extends RetriedItem>(
+  dependencies: FunctionDependencies,
+  job: SendJob<Item>,
+): Promise<SendOutcome | null> {
+  const leasedItem = await acquireLease(dependencies, job);
+  if (!leasedItem) return null;
+
+  const outcome = await sendWithTimeout(job, leasedItem);
+
+  const nextAttemptAt = await dependencies.firestore.runTransaction(async (transaction) => {
+    const item = parseDocument(job.schema, await transaction.get(job.reference));
+    if (!item) return null;
+    // A failure must not reschedule an item that was dropped or leased again during the send.
+    const hasLease = item.nextAttemptAt === leasedItem.nextAttemptAt;
+    return hasLease || outcome === 'sent' ? job.recordOutcome(transaction, item, outcome) : null;
+  });
+  await scheduleWork(dependencies, job.work, nextAttemptAt);
+  return outcome;
+}

@@ -1,0 +1,25 @@
+import { logger } from 'firebase-functions';
+
+import { SECOND_MS } from '@domain/time';
+import { applyTimeout } from '@domain/timeout';
+
+import type { DueWork, FunctionDependencies } from '../dependencies';
+
+const SCHEDULE_TIMEOUT_MS = 3 * SECOND_MS;
+
+/**
+ * Schedules a task for `dueAt`, or nothing when it is null. It never rejects: the due time is
+ * already in Firestore, so `processOverdueWork` recovers work that has no task.
+ */
+export async function scheduleWork(
+  { taskScheduler }: FunctionDependencies,
+  work: DueWork,
+  dueAt: number | null,
+): Promise<void> {
+  if (dueAt === null) return;
+  try {
+    await applyTimeout(taskScheduler.schedule(work, dueAt), SCHEDULE_TIMEOUT_MS);
+  } catch (error) {
+    logger.error(`Scheduling ${work.kind} ${work.id} failed`, error);
+  }
+}
