@@ -1,0 +1,51 @@
+import type { Device } from '@/services/device';
+
+import { version } from '../../package.json';
+import { FakeClock } from './fake-clock';
+import { FakeAppLifecycle, FakeNetworkMonitor } from './fake-device-status';
+import {
+  FakeBattery,
+  FakeFilePicker,
+  FakeMicrophoneMeter,
+  FakeUncaughtErrorSource,
+} from './fake-inputs';
+import { FakeLocationProvider } from './fake-location-provider';
+import { FakeNotifier } from './fake-notifier';
+import {
+  FakeHaptics,
+  FakeMessaging,
+  FakeSpeechSynthesizer,
+  FakeSystemLinks,
+  FakeWakeLock,
+} from './fake-outputs';
+import { FakePushChannel } from './fake-push-channel';
+import { FakeSpeechRecognizer } from './fake-speech-recognizer';
+import { FakeStorage } from './fake-storage';
+
+/** Creates a phone that is online, in the foreground, with every permission and no position yet. */
+export function createFakeDevice() {
+  const clock = new FakeClock();
+  return {
+    appLifecycle: new FakeAppLifecycle(),
+    appVersion: version,
+    battery: new FakeBattery(),
+    clock,
+    createId: (): string => crypto.randomUUID(),
+    filePicker: new FakeFilePicker(),
+    haptics: new FakeHaptics(),
+    location: new FakeLocationProvider(clock),
+    messaging: new FakeMessaging(),
+    microphone: new FakeMicrophoneMeter(),
+    network: new FakeNetworkMonitor(),
+    notifier: new FakeNotifier(clock),
+    pushChannel: new FakePushChannel(),
+    speechRecognizer: new FakeSpeechRecognizer(),
+    speechSynthesizer: new FakeSpeechSynthesizer(),
+    storage: new FakeStorage(),
+    systemLinks: new FakeSystemLinks(),
+    uncaughtErrors: new FakeUncaughtErrorSource(),
+    wakeLock: new FakeWakeLock(),
+  } satisfies Device;
+}
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -1,0 +1,57 @@
+import type {
+  PermissionStatus,
+  SpeechFailure,
+  SpeechListener,
+  SpeechRecognizer,
+} from '@/services/device';
+
+export class FakeSpeechRecognizer implements SpeechRecognizer {
+  permission: PermissionStatus = 'granted';
+  promptAnswer: PermissionStatus = 'granted';
+  isOnDevice = true;
+  sessionCount = 0;
+  private listener: SpeechListener | null = null;
+
+  get isListening(): boolean {
+    return this.listener !== null;
+  }
+
+  async getPermission() {
+    return this.permission;
+  }
+
+  async requestPermission() {
+    this.permission = this.promptAnswer;
+    return this.permission;
+  }
+
+  async supportsOnDeviceRecognition() {
+    return this.isOnDevice;
+  }
+
+  async startListening(_phrase: string, listener: SpeechListener) {
+    this.sessionCount += 1;
+    this.listener = listener;
+    if (this.permission !== 'granted')
+      void Promise.resolve().then(() => this.endSession('permission_denied'));
+    return () => {
+      if (this.listener === listener) this.listener = null;
+    };
+  }
+
+  emitTranscript(transcript: string, isFinal: boolean): void {
+    this.listener?.onTranscript(transcript, isFinal);
+  }
+
+  /** Delivers `text` as a recogniser does: an interim result, then the final one. */
+  sayText(text: string): void {
+    this.emitTranscript(text, false);
+    this.emitTranscript(text, true);
+  }
+
+  endSession(failure: SpeechFailure | null = null): void {
+    const { listener } = this;
+    this.listener = null;
+    listener?.onEnd(failure);
+  }
+}

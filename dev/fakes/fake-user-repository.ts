@@ -1,0 +1,26 @@
+import type { User, UserSettings } from '@domain/schemas/user';
+
+import type { Observer } from '@/services/firestore-access';
+import type { UserRepository } from '@/services/user-repository';
+
+import { FakeSubscription } from './fake-subscription';
+
+export class FakeUserRepository implements UserRepository {
+  /** The error with which every request rejects. */
+  error: Error | null = null;
+  readonly user = new FakeSubscription<User | null>();
+
+  async getUser() {
+    if (this.error) throw this.error;
+    return this.user.value ?? null;
+  }
+
+  subscribeToUser(_userId: string, observer: Observer<User | null>) {
+    return this.user.subscribe(observer);
+  }
+
+  async updateSettings(_userId: string, settings: Partial<UserSettings>) {
+    const user = await this.getUser();
+    if (user) this.user.emit({ ...user, ...settings });
+  }
+}

@@ -1,0 +1,81 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+  '^@domain/(.*)$': '<rootDir>/domain/$1',
+};
+
+/** Packages that ship only ES modules, which Jest must transform. */
+const ES_MODULE_PACKAGES = [
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'supercluster',
+  'osm-pbf-parser-node',
+  'pbf',
+  'jose',
+];
+const NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  'standard-navigation',
+];
+
+const transformOnly = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
+
+const NATIVE_TESTS = [
+  '<rootDir>/tests/unit/**/*.test.tsx',
+  '<rootDir>/tests/unit/src/adapters/**/*.test.ts',
+];
+
+const commonOptions = {
+  moduleNameMapper,
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/.*package.json'],
+  restoreMocks: true,
+};
+
+function createNodeProject(displayName, directory, options = {}) {
+  return {
+    ...commonOptions,
+    displayName,
+    testMatch: [`<rootDir>/tests/${directory}/**/*.test.ts`],
+    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: transformOnly(ES_MODULE_PACKAGES),
+    ...options,
+  };
+}
+
+function createEmulatorProject(name) {
+  return createNodeProject(name, name, {
+    setupFilesAfterEnv: ['<rootDir>/tests/functions/support/environment.ts'],
+  });
+}
+
+function createNativeProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    restoreMocks: false,
+    testMatch: NATIVE_TESTS,
+    setupFilesAfterEnv: ['<rootDir>/tests/support/native-setup.ts'],
+    transformIgnorePatterns: transformOnly([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
+  };
+}
+
+module.exports = {
+  // The first screen test of a run transforms React Native.
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('node', 'unit', { testPathIgnorePatterns: ['/tests/unit/src/adapters/'] }),
+    createNativeProject('ios'),
+    createNativeProject('android'),
+    createEmulatorProject('rules'),
+    createEmulatorProject('functions'),
+    createEmulatorProject('faults'),
+  ],
+};

@@ -1,0 +1,2 @@
+// The Admin SDK would otherwise probe the cloud metadata address for credentials.
+process.env.METADATA_SERVER_DETECTION = 'none';

@@ -1,0 +1,66 @@
+import type { ContactLink } from '@domain/schemas/contact';
+import type { User } from '@domain/schemas/user';
+
+import { createSessionCache } from '@/storage/session-cache';
+import { handleBackgroundFixes } from '@/stores/background-task';
+import { createStores } from '@/stores/create-stores';
+
+import { buildUser, START_TIME } from './builders';
+import { createFakeServices, type FakeServices } from './fake-services';
+
+export interface LaunchOptions {
+  user?: User;
+  isSignedIn?: boolean;
+  contacts?: ContactLink[];
+  /** Arranges the fakes before the stores start. */
+  arrange?(services: FakeServices): void | Promise<void>;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START_TIME });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
+
+/** Advances timers and the clock, and settles the promises that result. */
+export async function advanceTime(durationMs = 0) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Starts the app's stores on fakes and Jest's fake timers, signed in from the cached session. */
+export async function launchApp({
+  user = buildUser(),
+  isSignedIn = true,
+  contacts,
+  arrange,
+}: LaunchOptions = {}) {
+  const services = createFakeServices(user);
+  if (isSignedIn) {
+    const session = { user, isEmailVerified: true, hasEditorClaim: user.role === 'editor' };
+    await createSessionCache(services.device.storage).save(session);
+  }
+  if (contacts) services.contacts.contacts.emit(contacts);
+  await arrange?.(services);
+
+  const stores = createStores(services);
+  services.device.location.setBackgroundListener((fixes) => handleBackgroundFixes(stores, fixes));
+  await advanceTime();
+  return { services, stores, device: services.device };
+}
+
+export type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;
+
+/** Ends `app`'s timers and starts a new process that has only its stored data. */
+export function relaunchApp(app: LaunchedApp, options: LaunchOptions = {}) {
+  jest.clearAllTimers();
+  return launchApp({
+    ...options,
+    async arrange(services) {
+      for (const [key, value] of app.device.storage.items)
+        services.device.storage.items.set(key, value);
+      await options.arrange?.(services);
+    },
+  });
+}
