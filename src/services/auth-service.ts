@@ -12,6 +12,7 @@ import {
   type User as AuthUser,
 } from 'firebase/auth';
 
+import { AuthError, type AuthFailure } from '@domain/auth-error';
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';
 
@@ -25,17 +26,6 @@ export interface Account {
   email: string;
   isEmailVerified: boolean;
   hasEditorClaim: boolean;
-}
-
-export type AuthFailure =
-  'wrong_credentials' | 'email_in_use' | 'weak_password' | 'too_many_attempts' | 'account_disabled';
-
-export class AuthError extends Error {
-  override readonly name = 'AuthError';
-
-  constructor(readonly failure: AuthFailure) {
-    super(`Authentication was refused: ${failure}`);
-  }
 }
 
 /** Requests reject with an AuthError when refused, and with a ConnectionError otherwise. */

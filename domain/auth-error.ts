@@ -1,0 +1,11 @@
+export type AuthFailure =
+  'wrong_credentials' | 'email_in_use' | 'weak_password' | 'too_many_attempts' | 'account_disabled';
+
+/** The sign-in service understood a request and refused it. */
+export class AuthError extends Error {
+  override readonly name = 'AuthError';
+
+  constructor(readonly failure: AuthFailure) {
+    super(`Authentication was refused: ${failure}`);
+  }
+}

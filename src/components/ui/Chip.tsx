@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { COLOR_NAME_BY_TONE, SIZES, SPACING, type Tone } from '@/constants/theme';
+
+import { FloatingSurface } from './FloatingSurface';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  onPress?(): void;
+  /** Makes the chip a toggle. When false, its label is struck through. */
+  isSelected?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  icon,
+  tone = 'accent',
+  leading,
+  onPress,
+  isSelected,
+  'aria-label': accessibilityLabel = label,
+  style,
+}: ChipProps) {
+  const isOff = isSelected === false;
+  const pill = (
+    <FloatingSurface shape="pill" style={styles.pill}>
+      {leading}
+      {icon && <Icon name={icon} size={17} color={COLOR_NAME_BY_TONE[isOff ? 'neutral' : tone]} />}
+      <Text
+        variant="captionStrong"
+        color={isOff ? 'textSecondary' : 'text'}
+        style={[styles.label, isOff && styles.offLabel]}
+      >
+        {label}
+      </Text>
+    </FloatingSurface>
+  );
+
+  if (!onPress) return <View style={[styles.target, style]}>{pill}</View>;
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.target, style]}
+    >
+      {pill}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+  },
+  pill: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 5,
+    minHeight: 36,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+  },
+  label: { flexShrink: 1 },
+  offLabel: { textDecorationLine: 'line-through' },
+});

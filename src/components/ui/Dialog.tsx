@@ -1,0 +1,96 @@
+import { NavigationRouteContext, useIsFocused } from '@react-navigation/native';
+import { type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useHomeBarInset } from '@/hooks/use-bottom-inset';
+import { useSosStart } from '@/hooks/use-sos-start';
+import { useStyles } from '@/hooks/use-theme';
+
+import { ButtonRowContext } from './Button';
+import { Text } from './Text';
+
+interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function Dialog({ isVisible, ...props }: DialogProps) {
+  return isVisible ? <OpenDialog {...props} /> : null;
+}
+
+/**
+ * A Modal lies above every screen, so it must not outlive its own: it closes when an SOS starts,
+ * and hides while its screen is unfocused or, when no screen owns it, during an SOS.
+ */
+function OpenDialog({ title, onClose, children }: Omit<DialogProps, 'isVisible'>) {
+  const styles = useStyles(createStyles);
+  const padding = {
+    paddingTop: useSafeAreaInsets().top + SPACING.lg,
+    paddingBottom: useHomeBarInset(),
+  };
+  const isFocused = useIsFocused();
+  const isInScreen = use(NavigationRouteContext) !== undefined;
+  const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
+  useSosStart(onClose);
+
+  if (isInScreen ? !isFocused : isSosInProgress) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={[styles.frame, padding]}>
+          <View onAccessibilityEscape={onClose} style={styles.panel}>
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              <ButtonRowContext value={false}>{children}</ButtonRowContext>
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const createStyles = ({ colors, shadows }: Theme) =>
+  StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: colors.scrim },
+    frame: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: SCREEN_MARGIN,
+      pointerEvents: 'box-none',
+    },
+    panel: {
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: 358,
+      borderRadius: RADIUS.sheet,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.floating,
+    },
+    content: { gap: SPACING.md, padding: SPACING.xxl },
+  });

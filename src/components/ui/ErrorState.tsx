@@ -1,0 +1,27 @@
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useAnnouncement } from '@/hooks/use-announcement';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry(): void;
+}
+
+export function ErrorState({
+  title = COMMON_STRINGS.errorTitle,
+  message,
+  onRetry,
+}: ErrorStateProps) {
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={title}
+      message={message}
+      action={{ label: COMMON_STRINGS.retry, icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import {
+  getToneColor,
+  getToneTint,
+  RADIUS,
+  SPACING,
+  type Theme,
+  type Tone,
+} from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useStyles, useTheme } from '@/hooks/use-theme';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export type NoticeTone = 'info' | 'warning' | 'danger' | 'success' | 'offline';
+
+export interface NoticeProps {
+  tone?: NoticeTone;
+  title?: string;
+  message?: string;
+  icon?: IconName;
+  action?: { label: string; onPress(): void; isLoading?: boolean };
+  onDismiss?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const APPEARANCE_BY_TONE: Record<NoticeTone, { tone: Tone; icon: IconName }> = {
+  info: { tone: 'info', icon: 'information' },
+  warning: { tone: 'accent', icon: 'alert-circle' },
+  danger: { tone: 'danger', icon: 'alert' },
+  success: { tone: 'success', icon: 'check-circle' },
+  offline: { tone: 'neutral', icon: 'cloud-off-outline' },
+};
+
+export function Notice({
+  tone = 'info',
+  title,
+  message,
+  icon,
+  action,
+  onDismiss,
+  style,
+}: NoticeProps) {
+  const theme = useTheme();
+  const styles = useStyles(createStyles);
+  const appearance = APPEARANCE_BY_TONE[tone];
+  const color = getToneColor(theme, appearance.tone);
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? (title ?? message) : null);
+
+  // The opaque base keeps the tint readable over a map.
+  return (
+    <View role={isAlert ? 'alert' : undefined} style={[styles.base, style]}>
+      <View style={[styles.notice, { backgroundColor: getToneTint(theme, appearance.tone) }]}>
+        <Icon name={icon ?? appearance.icon} color={color} />
+        <View style={styles.body}>
+          <View style={styles.texts}>
+            {title && (
+              <Text variant="strong" color={tone === 'offline' ? 'text' : color}>
+                {title}
+              </Text>
+            )}
+            {message && <Text variant={title ? 'caption' : 'body'}>{message}</Text>}
+          </View>
+          {action && (
+            <Button {...action} variant="secondary" size="compact" style={styles.action} />
+          )}
+        </View>
+        {onDismiss && (
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={COMMON_STRINGS.dismiss}
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    base: { borderRadius: RADIUS.card, backgroundColor: colors.background },
+    notice: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      padding: SPACING.md,
+      paddingLeft: SPACING.lg,
+      borderRadius: RADIUS.card,
+    },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: SPACING.sm,
+    },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 1 },
+    action: { maxWidth: '100%', backgroundColor: colors.surface },
+    dismiss: { margin: -SPACING.sm },
+  });

@@ -1,0 +1,121 @@
+import { Picker as NativePicker } from '@react-native-picker/picker';
+import { type ReactNode, useState } from 'react';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { FONTS, RADIUS, SIZES, SPACING, type Theme } from '@/constants/theme';
+import { useStyles } from '@/hooks/use-theme';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface PickerProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  isLabelHidden?: boolean;
+  /** Replaces the labelled field that opens the picker. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The iOS wheel opens in a dialog. Android's own control lies, transparent, over the field. */
+export function Picker<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isLabelHidden,
+  children,
+  style,
+}: PickerProps<Value>) {
+  const styles = useStyles(createStyles);
+  const [isWheelOpen, setIsWheelOpen] = useState(false);
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+  const hasWheel = Platform.OS === 'ios';
+
+  const nativePicker = (
+    <NativePicker
+      aria-label={label}
+      prompt={label}
+      selectedValue={value}
+      onValueChange={(_value, index) => {
+        const option = options[index];
+        if (option) onChange(option.value);
+      }}
+      itemStyle={styles.wheelItem}
+      style={!hasWheel && styles.overlay}
+    >
+      {options.map((option) => (
+        <NativePicker.Item key={option.value} label={option.label} value={option.value} />
+      ))}
+    </NativePicker>
+  );
+
+  const field = children ?? (
+    <View style={styles.field}>
+      {!isLabelHidden && <Text variant="strong">{label}</Text>}
+      <View style={styles.box}>
+        <Text variant="label" isTabular style={styles.value}>
+          {selectedLabel}
+        </Text>
+        <Icon name="chevron-down" color="textSecondary" />
+      </View>
+    </View>
+  );
+
+  if (!hasWheel) {
+    return (
+      <View style={style}>
+        <View aria-hidden>{field}</View>
+        {nativePicker}
+      </View>
+    );
+  }
+  return (
+    <View style={style}>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={selectedLabel}
+        onPress={() => setIsWheelOpen(true)}
+      >
+        {field}
+      </Touchable>
+      <Dialog isVisible={isWheelOpen} title={label} onClose={() => setIsWheelOpen(false)}>
+        {nativePicker}
+        <Button label={COMMON_STRINGS.done} onPress={() => setIsWheelOpen(false)} />
+      </Dialog>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: { gap: 6 },
+    box: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: SIZES.button - 2,
+      paddingLeft: 14,
+      paddingRight: SPACING.sm,
+      borderWidth: 1.5,
+      borderRadius: RADIUS.control,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    value: { flexGrow: 1, flexShrink: 1, fontFamily: FONTS.medium },
+    // Android's screen reader skips a view whose opacity is 0.
+    overlay: {
+      position: 'absolute',
+      width: '100%',
+      height: '100%',
+      opacity: 0.01,
+      color: colors.text,
+      backgroundColor: colors.surface,
+    },
+    wheelItem: { fontFamily: FONTS.medium, color: colors.text },
+  });

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visibility';
+import { useStyles } from '@/hooks/use-theme';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Replaces the standard header. */
+  header?: ReactNode;
+  /** Pinned above the keyboard, the tab bar or the home bar. */
+  footer?: ReactNode;
+  /** Set it to false when the body is a list that scrolls itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const paddingBottom = useIsKeyboardVisible() ? SPACING.md : bottomInset;
+  const bodyStyle = [styles.body, { paddingBottom: footer ? SPACING.md : paddingBottom }];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
+        {header ?? <ScreenHeader {...headerProps} />}
+      </View>
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={bodyStyle}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[bodyStyle, styles.fixedBody]}>{children}</View>
+      )}
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    header: { zIndex: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+    body: {
+      flexGrow: 1,
+      gap: SPACING.md,
+      paddingHorizontal: SCREEN_MARGIN,
+      paddingTop: SPACING.xs,
+    },
+    fixedBody: { flex: 1 },
+    footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  });

@@ -1,0 +1,168 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SCREEN_MARGIN, SPACING, SPRING, type Theme } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visibility';
+import { useStyles, useTheme } from '@/hooks/use-theme';
+
+import { Text } from './Text';
+
+interface SheetProps {
+  children: ReactNode;
+  title?: string;
+  titleAccessory?: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Reports the height that the sheet covers, for the map's padding. */
+  onHeightChange?(height: number): void;
+  /** The share of the parent's height past which the content scrolls. */
+  maxHeightRatio?: number;
+  background?: 'surface' | 'background';
+}
+
+const HANDLE_HEIGHT = 20;
+/** The strip under the status bar that holds the back and SOS buttons. */
+const TOP_CONTROLS_HEIGHT = 72;
+
+/** A panel at the bottom of its parent, as tall as its content. */
+export function Sheet({
+  children,
+  title,
+  titleAccessory,
+  footer,
+  onHeightChange,
+  maxHeightRatio = 0.62,
+  background = 'surface',
+}: SheetProps) {
+  const styles = useStyles(createStyles);
+  const backgroundColor = useTheme().colors[background];
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = useBottomInset();
+  const topInset = useSafeAreaInsets().top + TOP_CONTROLS_HEIGHT;
+  const [parentHeight, setParentHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const availableHeight = parentHeight - topInset;
+  const maxHeight = isKeyboardVisible
+    ? availableHeight
+    : Math.min(availableHeight, parentHeight * maxHeightRatio);
+  const isMeasured = parentHeight > 0 && contentHeight > 0;
+  const height = Math.round(Math.min(maxHeight, HANDLE_HEIGHT + contentHeight));
+  const paddingBottom = isKeyboardVisible ? SPACING.md : bottomInset;
+
+  const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
+  useEffect(() => {
+    if (isMeasured) reportHeight(height);
+  }, [height, isMeasured]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <View
+        style={styles.container}
+        onLayout={(event) => setParentHeight(event.nativeEvent.layout.height)}
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={SPRING}
+          enableOverDrag={false}
+          maxDynamicContentSize={parentHeight > 0 ? maxHeight : undefined}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
+          backgroundStyle={[styles.background, { backgroundColor }]}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+              style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}
+            >
+              {title && (
+                <View style={styles.header}>
+                  <Text role="heading" variant="heading" style={styles.title}>
+                    {title}
+                  </Text>
+                  {titleAccessory}
+                </View>
+              )}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        {footer && (
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { backgroundColor, paddingBottom }]}
+          >
+            {footer}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+// The library's own handle and background announce themselves as adjustable, which this sheet is not.
+function SheetHandle() {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} />;
+}
+
+const createStyles = ({ colors, shadows }: Theme) =>
+  StyleSheet.create({
+    layer: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      pointerEvents: 'box-none',
+    },
+    container: { flex: 1, pointerEvents: 'box-none' },
+    background: {
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      boxShadow: shadows.floating,
+    },
+    handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+    handleIndicator: {
+      width: 44,
+      height: 4,
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.border,
+    },
+    content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+    header: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: SPACING.md,
+      paddingHorizontal: SPACING.xs,
+    },
+    title: { flexShrink: 1 },
+    footer: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      gap: SPACING.sm,
+      paddingTop: SPACING.md,
+      paddingHorizontal: SCREEN_MARGIN,
+    },
+  });

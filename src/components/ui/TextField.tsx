@@ -1,0 +1,138 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { FONTS, RADIUS, SIZES, SPACING, type Theme, TYPOGRAPHY } from '@/constants/theme';
+import { useStyles, useTheme } from '@/hooks/use-theme';
+
+import { FieldMessage } from './FieldMessage';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  isLabelHidden?: boolean;
+  isOptional?: boolean;
+  hint?: string;
+  error?: string | null;
+  icon?: IconName;
+  isPassword?: boolean;
+  trailing?: ReactNode;
+  shape?: 'control' | 'pill';
+  ref?: Ref<TextInput>;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  isOptional,
+  hint,
+  error,
+  icon,
+  isPassword,
+  trailing,
+  shape = 'control',
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors, scheme } = useTheme();
+  const styles = useStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="strong">
+          {label}
+          {isOptional && <Text color="textSecondary"> {COMMON_STRINGS.optional}</Text>}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          { borderRadius: RADIUS[shape] },
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} color={isFocused ? 'accentText' : 'textSecondary'} />}
+        <TextInput
+          aria-label={isOptional ? `${label} ${COMMON_STRINGS.optional}` : label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primary}
+          {...(isPassword && {
+            secureTextEntry: !isRevealed,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          {...inputProps}
+        />
+        {isPassword && (
+          <IconButton
+            variant="plain"
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={isRevealed ? COMMON_STRINGS.hidePassword : COMMON_STRINGS.showPassword}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+        {trailing}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: { gap: 6 },
+    box: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.sm,
+      paddingLeft: 14,
+      paddingRight: SPACING.xs,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    focused: { borderColor: colors.primary },
+    invalid: { borderColor: colors.danger },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: SIZES.button - 4,
+      paddingLeft: 0,
+      paddingRight: SPACING.sm,
+      fontFamily: FONTS.medium,
+      fontSize: TYPOGRAPHY.label.fontSize,
+      color: colors.text,
+      // The box's border is the focus indicator.
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    multilineInput: { maxHeight: 140, paddingVertical: 14, textAlignVertical: 'top' },
+  });

@@ -1,0 +1,23 @@
+export const COMMON_STRINGS = {
+  appName: 'Waylight',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading',
+  optional: '(optional)',
+  retry: 'Try again',
+  save: 'Save',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  errorTitle: 'That didn’t work',
+  offlineTitle: 'You’re offline',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you’ve entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  tabs: { Map: 'Map', Contacts: 'Contacts', Check: 'Check', Settings: 'Settings' },
+} as const;
