@@ -59,6 +59,14 @@ service cloud.firestore {
         && data.recordedAt is timestamp;
     }
 
+    function isId(value) {
+      return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+    }
+
+    function isFeatureType(value) {
+      return value in ['cctv', 'light', 'guardian', 'safe_space'];
+    }
+
     function isStampedByEditor(data) {
       return isEditor() && data.updatedBy == request.auth.uid && data.updatedAt == request.time;
     }
@@ -172,7 +180,7 @@ service cloud.firestore {
 
       function isFeature(data) {
         return hasExactly(data, ['type', 'name', 'lat', 'lon', 'openingHours', 'phone', 'active', 'note', 'deleted', 'importId', 'updatedBy', 'updatedAt'])
-          && data.type in ['cctv', 'light', 'guardian', 'safe_space']
+          && isFeatureType(data.type)
           && isText(data.name, 1, 80)
           && isBetween(data.lat, -90, 90)
           && isBetween(data.lon, -180, 180)
@@ -190,12 +198,41 @@ service cloud.firestore {
           && isBetween(data.lon, bounds.minLon, bounds.maxLon);
       }
 
-      allow read: if isSignedIn();
       // A feature that a changed boundary has left far away can still be deleted.
-      allow create, update: if isStampedByEditor(request.resource.data)
-        && featureId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
-        && isFeature(request.resource.data)
-        && (request.resource.data.deleted || isNearBoundary(request.resource.data));
+      function isValidWrite(data) {
+        return isStampedByEditor(data) && isFeature(data) && (data.deleted || isNearBoundary(data));
+      }
+
+      // An import cannot overwrite a feature, and a stale form cannot restore a deleted one. Only
+      // the tombstone of an undone import, which has no importId, can be imported again.
+      function isAllowedTransition(before, after) {
+        return after.deleted
+          ? changesOnly(['deleted', 'importId', 'updatedBy', 'updatedAt'])
+          : before.deleted
+            ? before.importId == null && after.importId != null
+            : before.importId == after.importId;
+      }
+
+      allow read: if isSignedIn();
+      allow create: if isId(featureId) && isValidWrite(request.resource.data);
+      allow update: if isValidWrite(request.resource.data)
+        && isAllowedTransition(resource.data, request.resource.data);
+    }
+
+    match /featureImports/{importId} {
+      function isFeatureImport(data) {
+        return hasExactly(data, ['fileName', 'type', 'featureCount', 'state', 'updatedBy', 'updatedAt'])
+          && isText(data.fileName, 1, 255)
+          && isFeatureType(data.type)
+          && data.featureCount is int
+          && data.featureCount >= 0
+          && data.state in ['importing', 'complete', 'undoing', 'undone'];
+      }
+
+      allow read: if isEditor();
+      allow create, update: if isId(importId)
+        && isStampedByEditor(request.resource.data)
+        && isFeatureImport(request.resource.data);
     }
 
     match /areaBoundaries/{boundaryId} {

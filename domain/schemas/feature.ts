@@ -23,6 +23,8 @@ export const openingHoursSchema = z
   .length(7);
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
+export const MAX_PERIODS_PER_DAY = 6;
+
 /** Firestore forbids nested arrays, so it stores a day as "09:00-12:00,18:00-02:00". */
 const storedOpeningHoursSchema = z.codec(z.array(z.string()), openingHoursSchema, {
   decode: (days) =>
@@ -45,7 +47,7 @@ export const safetyFeatureSchema = coordinatesSchema.extend({
   note: z.string().nullable(),
   /** A tombstone, kept so that caches learn of the deletion. */
   deleted: z.boolean(),
-  /** The import that created the feature. */
+  /** The import that created the feature. Undoing that import clears it. */
   importId: idSchema.nullable(),
   updatedBy: z.string(),
   updatedAt: timestampSchema,
@@ -54,6 +56,16 @@ export type SafetyFeature = z.infer<typeof safetyFeatureSchema>;
 
 /** What the map, the cache and the planner keep of a feature. */
 export type MapFeature = Omit<SafetyFeature, 'deleted' | 'importId' | 'updatedBy' | 'updatedAt'>;
+
+/** What an editor or an import file says about a feature. `encode` gives the stored form. */
+export const featureFieldsSchema = safetyFeatureSchema.omit({
+  id: true,
+  deleted: true,
+  importId: true,
+  updatedBy: true,
+  updatedAt: true,
+});
+export type FeatureFields = z.infer<typeof featureFieldsSchema>;
 
 export const polygonSchema = z.object({
   type: z.literal('Polygon'),

@@ -1,0 +1,94 @@
+import { DAY_PATTERNS } from './day-names';
+
+/** `either` is a pair of axes whose unit only the values reveal, as with "X" and "Y". */
+export type CoordinateSystem = 'degrees' | 'grid' | 'either';
+
+export interface AxisColumns {
+  system: CoordinateSystem;
+  x: number;
+  y: number;
+}
+
+/** Column indexes by meaning. Lists are in order of preference: a row uses the first with a value. */
+export interface ColumnMapping {
+  axes: AxisColumns[];
+  /** Columns that hold both coordinates. */
+  point: number[];
+  name: number[];
+  phone: number[];
+  note: number[];
+  weekHours: number[];
+  /** Monday first. A day has one column of periods, or pairs of opening and closing times. */
+  dayHours: number[][];
+}
+
+// The patterns match a header as `normalizeHeader` returns it, and earlier patterns are preferred.
+const AXIS_PATTERNS: { system: CoordinateSystem; x: RegExp[]; y: RegExp[] }[] = [
+  {
+    system: 'degrees',
+    x: [/^(lon|long|lng|longitude)$/, /longitude|\b(lon|lng)\b|\blong( wgs| dd| deg|$)/],
+    y: [/^(lat|latitude)$/, /latitude|\blat\b/],
+  },
+  { system: 'grid', x: [/easting/, /\beast$/], y: [/northing/, /\bnorth$/] },
+  {
+    system: 'either',
+    x: [/^x$/, /^(geo|point|os|grid)? ?x ?(co ?ord.*|ref)?$/, /\bx$/],
+    y: [/^y$/, /^(geo|point|os|grid)? ?y ?(co ?ord.*|ref)?$/, /\by$/],
+  },
+];
+const POINT_PATTERNS = [
+  /^(geo ?point.*|lat(itude)? ?(lon|long|lng|longitude)|co ?ordinates|wkt|geom|geometry)$/,
+];
+const NAME_PATTERNS = [
+  /^(name|title|label)$/,
+  /^(?!.*(area|ward|parish|district|town|city|county|council|authority|owner|contact|operator|manager|officer|user|first|last|sur|street|road|file|layer|type) ?name).+name$/,
+  /^(venue|premises|site|library|business|organisation)$/,
+  /location( description)?$/,
+  /^description$/,
+  /^address( line)?( ?1)?$/,
+  /^(street|road) ?(name)?$/,
+];
+const PHONE_PATTERNS = [/^(contact )?(tel|telephone|phone) ?(no|number)?$/];
+const NOTE_PATTERNS = [/^notes?$/];
+const WEEK_HOURS_PATTERNS = [/^(opening|open) ?(hours|times)$/, /^hours$/];
+const DAY_SUFFIX_PATTERN = '( ?(hours|times?|open(s|ing)?|clos(es?|ing)|from|to|\\d))*';
+
+/** Returns lower-case words: "FEAT_CENT_EAST" gives "feat cent east". A bracketed unit is dropped. */
+export function normalizeHeader(header: string): string {
+  return header
+    .toLowerCase()
+    .replace(/(?!^)[([].*[)\]]/, '')
+    .replace(/[^a-z0-9\u00C0-\uFFFF]+/g, ' ')
+    .trim();
+}
+
+function findColumns(headers: readonly string[], patterns: readonly RegExp[]): number[] {
+  const indexes = patterns.flatMap((pattern) =>
+    headers.flatMap((header, index) => (pattern.test(header) ? [index] : [])),
+  );
+  return [...new Set(indexes)];
+}
+
+export function mapColumns(columns: readonly string[]): ColumnMapping {
+  const headers = columns.map(normalizeHeader);
+  return {
+    axes: AXIS_PATTERNS.flatMap(({ system, ...patterns }) => {
+      const [x] = findColumns(headers, patterns.x);
+      const [y] = findColumns(headers, patterns.y);
+      return x === undefined || y === undefined || x === y ? [] : [{ system, x, y }];
+    }),
+    point: findColumns(headers, POINT_PATTERNS),
+    name: findColumns(headers, NAME_PATTERNS),
+    phone: findColumns(headers, PHONE_PATTERNS),
+    note: findColumns(headers, NOTE_PATTERNS),
+    weekHours: findColumns(headers, WEEK_HOURS_PATTERNS),
+    dayHours: DAY_PATTERNS.map((day) =>
+      findColumns(headers, [new RegExp(`^((opening )?hours )?(${day})${DAY_SUFFIX_PATTERN}$`)]),
+    ),
+  };
+}
+
+export function hasPositionColumns(columns: readonly string[]): boolean {
+  const { axes, point } = mapColumns(columns);
+  return axes.length > 0 || point.length > 0;
+}

@@ -1,0 +1,72 @@
+import {
+  MAX_FEATURE_COUNT,
+  MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M,
+  MAX_IMPORT_FILE_BYTES,
+  MAX_NOTE_LENGTH,
+} from '../limits';
+import type { FeatureType } from '../schemas/feature';
+
+const MAX_QUOTED_LENGTH = 60;
+
+const quoteValue = (value: string) =>
+  value.length > MAX_QUOTED_LENGTH ? `“${value.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${value}”`;
+
+export const formatCount = (count: number) => count.toLocaleString('en-GB');
+
+/** The name of a feature whose row gives none. */
+export const DEFAULT_FEATURE_NAMES: Record<FeatureType, string> = {
+  cctv: 'CCTV camera',
+  light: 'Street light',
+  guardian: 'Community guardian',
+  safe_space: 'Safe space',
+};
+
+/** Text for the person importing, shown by both the app and the command. */
+export const importMessages = {
+  line: (lineNumber: number) => `Line ${lineNumber}`,
+  feature: (featureNumber: number) => `Feature ${featureNumber}`,
+
+  fileTooLarge: `The file is larger than ${MAX_IMPORT_FILE_BYTES / 1024 / 1024} MB. Split it into smaller files.`,
+  fileEmpty: 'The file has no rows to import.',
+  fileIsArchive: 'This is a workbook or a zip file. Save the sheet as “CSV UTF-8” and try again.',
+  fileNotUtf8: 'The file is not UTF-8 text. Save it as “CSV UTF-8” and try again.',
+  headerMissing:
+    'No position columns were found. The file needs headers such as “latitude” and “longitude”, or “easting” and “northing”.',
+  quoteUnmatched: (lineNumber: number) =>
+    `Line ${lineNumber} has a quotation mark that is not closed properly. Correct it and try again.`,
+  jsonInvalid: (detail: string) => `The file is not valid GeoJSON: ${detail}`,
+  featureCollectionMissing: 'The file is JSON, but not a GeoJSON FeatureCollection.',
+  coordinateSystemUnsupported: (name: string) =>
+    `The file uses the coordinate system ${quoteValue(name)}. Export it as WGS 84 or British National Grid.`,
+  filterColumnMissing: (column: string, columns: readonly string[]) =>
+    `There is no column ${quoteValue(column)}. The columns are: ${columns.join(', ')}.`,
+  filterUnmatched: (column: string, value: string) =>
+    `No row has ${quoteValue(value)} in the column ${quoteValue(column)}.`,
+  featureLimitExceeded: (newCount: number, existingCount: number) =>
+    `A town can have ${formatCount(MAX_FEATURE_COUNT)} features. It has ${formatCount(existingCount)}, and this would add ${formatCount(newCount)}. Filter the rows or use a smaller file.`,
+
+  tooManyValues: (valueCount: number, columnCount: number) =>
+    `It has ${valueCount} values, but there are ${columnCount} headers. Put quotation marks around any value that contains the separator.`,
+  notAFeature: 'It is not a GeoJSON feature.',
+  geometryUnsupported: (type: string) => `It is a ${type}. Only single points can be imported.`,
+  positionMissing: 'It has no position.',
+  coordinateMissing: 'One of its two coordinates is missing.',
+  coordinateUnreadable: (value: string) => `The coordinate ${quoteValue(value)} is not a number.`,
+  degreesSwapped: (lat: number, lon: number) =>
+    `Latitude and longitude look swapped: latitude is ${lat} and longitude is ${lon}.`,
+  degreesOutOfRange: (lat: number, lon: number) =>
+    `Latitude ${lat} and longitude ${lon} are not a place on Earth.`,
+  gridSwapped: (easting: number, northing: number) =>
+    `Easting and northing look swapped: easting is ${easting} and northing is ${northing}.`,
+  gridOutOfRange: (easting: number, northing: number) =>
+    `Easting ${easting} and northing ${northing} are not on the British National Grid.`,
+  textNotUtf8: (value: string) =>
+    `Some letters in ${quoteValue(value)} could not be read. Check them, and save the file as “CSV UTF-8”.`,
+  phoneUnreadable: (value: string) => `${quoteValue(value)} is not a phone number.`,
+  noteTooLong: `Its note is longer than ${MAX_NOTE_LENGTH} characters.`,
+  hoursUnreadable: (value: string) =>
+    `The opening hours ${quoteValue(value)} could not be read. Write times like 09:00-17:30.`,
+  daysUnreadable: (value: string) =>
+    `The opening hours ${quoteValue(value)} could not be read. Write them like Mon-Fri 09:00-17:30; Sat 10:00-14:00.`,
+  tooFarFromBoundary: `It is more than ${MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M / 1000} km from the town-centre boundary.`,
+};

@@ -1,0 +1,9 @@
+export const hoursStrings = {
+  dayNames: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
+  shortDayNames: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
+  notListed: 'Hours not listed',
+  closedAllWeek: 'Closed all week',
+  closed: 'Closed',
+  allDay: '24 hours',
+  everyDay: 'Every day',
+};

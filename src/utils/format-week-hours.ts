@@ -1,0 +1,39 @@
+import type { OpeningHours } from '@domain/schemas/feature';
+
+import { hoursStrings } from '@/constants/strings/hours';
+
+interface DayRange {
+  firstDay: number;
+  lastDay: number;
+  text: string;
+}
+
+export function formatDayHours(periods: OpeningHours[number]): string {
+  if (periods.length === 0) return hoursStrings.closed;
+  return periods
+    .map(([open, close]) =>
+      open === '00:00' && close === '24:00' ? hoursStrings.allDay : `${open}–${close}`,
+    )
+    .join(', ');
+}
+
+function formatDayRange({ firstDay, lastDay }: DayRange): string {
+  const { everyDay, shortDayNames } = hoursStrings;
+  if (lastDay - firstDay === shortDayNames.length - 1) return everyDay;
+  return [...new Set([shortDayNames[firstDay], shortDayNames[lastDay]])].join('–');
+}
+
+/** Returns one line such as "Mon–Fri 09:00–17:00 · Sat 10:00–02:00". Closed days are left out. */
+export function formatWeekHours(hours: OpeningHours | null): string {
+  if (!hours) return hoursStrings.notListed;
+  const ranges: DayRange[] = [];
+  hours.forEach((periods, day) => {
+    if (periods.length === 0) return;
+    const text = formatDayHours(periods);
+    const previous = ranges[ranges.length - 1];
+    if (previous?.text === text && previous.lastDay === day - 1) previous.lastDay = day;
+    else ranges.push({ firstDay: day, lastDay: day, text });
+  });
+  const summary = ranges.map((range) => `${formatDayRange(range)} ${range.text}`).join(' · ');
+  return summary || hoursStrings.closedAllWeek;
+}
