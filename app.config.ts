@@ -1,0 +1,125 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const REQUIRED_SETTINGS = [
+  'EXPO_PUBLIC_FIREBASE_API_KEY',
+  'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+  'EXPO_PUBLIC_FIREBASE_APP_ID',
+  'GOOGLE_MAPS_ANDROID_API_KEY',
+  'GOOGLE_MAPS_IOS_API_KEY',
+  'APP_IDENTIFIER',
+];
+
+const AMBER = '#F7A93B';
+const MICROPHONE_PURPOSE =
+  'Waylight listens for your SOS phrase while it is open, if you switch on Voice SOS.';
+
+export interface NativeSettings {
+  identifier?: string;
+  androidMapsKey?: string;
+  iosMapsKey?: string;
+  /** The path of `assets/` from the Expo project root. */
+  assetsDirectory: string;
+}
+
+/** The native project. A development build shares it, so that it has the same permissions. */
+export function createNativeConfig({
+  identifier,
+  androidMapsKey,
+  iosMapsKey,
+  assetsDirectory,
+}: NativeSettings): ExpoConfig {
+  const notificationIcon = `${assetsDirectory}/notification-icon.png`;
+  return {
+    name: 'Waylight',
+    slug: 'waylight',
+    scheme: 'waylight',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetsDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: identifier,
+      config: { usesNonExemptEncryption: false },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
+    android: {
+      package: identifier,
+      // A backup would copy the sign-in, the contacts and a queued SOS to another phone.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetsDirectory}/adaptive-icon-monochrome.png`,
+        backgroundColor: AMBER,
+      },
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetsDirectory}/splash-icon.png`,
+          imageWidth: 120,
+          backgroundColor: '#F4EEDF',
+          dark: { backgroundColor: '#15140F' },
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Waylight uses your location to plan safer routes, find safe spaces and show your contacts where you are in an SOS.',
+          locationAlwaysAndWhenInUsePermission:
+            'Waylight keeps sharing your location with the contacts you choose, and during a security check or an SOS, while your phone is in your pocket.',
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+          androidForegroundServiceIcon: notificationIcon,
+        },
+      ],
+      [
+        'expo-audio',
+        {
+          microphonePermission: MICROPHONE_PURPOSE,
+          enableBackgroundPlayback: false,
+          enableBackgroundRecording: false,
+        },
+      ],
+      [
+        'expo-speech-recognition',
+        {
+          microphonePermission: MICROPHONE_PURPOSE,
+          speechRecognitionPermission: 'Waylight uses speech recognition to hear your SOS phrase.',
+        },
+      ],
+      ['expo-notifications', { icon: notificationIcon, color: AMBER }],
+      [
+        'react-native-maps',
+        { androidGoogleMapsApiKey: androidMapsKey, iosGoogleMapsApiKey: iosMapsKey },
+      ],
+    ],
+  };
+}
+
+/** The release app. Without a Maps key it would build, and then crash when the map opens. */
+export default function createReleaseConfig(): ExpoConfig {
+  const missingSettings = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
+  if (missingSettings.length > 0) {
+    throw new Error(`A release build needs ${missingSettings.join(', ')}. See .env.example.`);
+  }
+  return createNativeConfig({
+    identifier: process.env.APP_IDENTIFIER,
+    androidMapsKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+    iosMapsKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+    assetsDirectory: './assets',
+  });
+}

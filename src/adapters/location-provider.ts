@@ -1,0 +1,106 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+
+import type { LocationFix } from '@domain/schemas/location';
+import { SECOND_MS } from '@domain/time';
+
+import { systemStrings } from '@/constants/strings/system';
+import type { LocationProvider } from '@/services/device';
+import { logFailure } from '@/utils/log-failure';
+
+import { convertPermission } from './permission-status';
+
+const BACKGROUND_TASK_NAME = 'waylight-location';
+/** Stands for an accuracy that the system did not report. */
+const UNKNOWN_ACCURACY_M = 1_000;
+
+// Android requires both timeInterval and distanceInterval to be met and iOS ignores timeInterval,
+// so fixes are requested often and the ping policy thins them.
+const FOREGROUND_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: SECOND_MS,
+  distanceInterval: 0,
+  mayShowUserSettingsDialog: false,
+};
+
+const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
+  ...FOREGROUND_OPTIONS,
+  timeInterval: 2 * SECOND_MS,
+  activityType: Location.ActivityType.Fitness,
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  foregroundService: {
+    notificationTitle: systemStrings.trackingTitle,
+    notificationBody: systemStrings.trackingBody,
+    killServiceOnDestroy: false,
+  },
+};
+
+function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
+  // iOS reports a negative accuracy for a position that it cannot vouch for.
+  const accuracyM =
+    coords.accuracy !== null && coords.accuracy >= 0 ? coords.accuracy : UNKNOWN_ACCURACY_M;
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM,
+    recordedAt: Math.round(timestamp),
+  };
+}
+
+export const locationProvider: LocationProvider = {
+  async getPermissions() {
+    const [foreground, background, isServiceEnabled] = await Promise.all([
+      Location.getForegroundPermissionsAsync(),
+      Location.getBackgroundPermissionsAsync(),
+      Location.hasServicesEnabledAsync(),
+    ]);
+    return {
+      foreground: convertPermission(foreground),
+      background: convertPermission(background),
+      isPrecise:
+        foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
+      isServiceEnabled,
+    };
+  },
+
+  async requestForegroundPermission() {
+    await Location.requestForegroundPermissionsAsync();
+  },
+
+  async requestBackgroundPermission() {
+    await Location.requestBackgroundPermissionsAsync();
+  },
+
+  async getLastKnownFix() {
+    const location = await Location.getLastKnownPositionAsync();
+    return location && convertLocation(location);
+  },
+
+  async watchFixes(listener) {
+    const subscription = await Location.watchPositionAsync(FOREGROUND_OPTIONS, (location) =>
+      listener([convertLocation(location)]),
+    );
+    return () => subscription.remove();
+  },
+
+  setBackgroundListener(listener) {
+    TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
+      BACKGROUND_TASK_NAME,
+      async ({ data, error }) => {
+        if (error) logFailure('Background location')(error);
+        // The listener also retries queued commands, so it runs even without a fix.
+        await listener(data?.locations?.map(convertLocation) ?? []);
+      },
+    );
+  },
+
+  startBackgroundUpdates: () =>
+    Location.startLocationUpdatesAsync(BACKGROUND_TASK_NAME, BACKGROUND_OPTIONS),
+
+  async stopBackgroundUpdates() {
+    if (await TaskManager.isTaskRegisteredAsync(BACKGROUND_TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(BACKGROUND_TASK_NAME);
+    }
+  },
+};

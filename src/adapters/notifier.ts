@@ -1,0 +1,101 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { SECOND_MS } from '@domain/time';
+
+import { systemStrings } from '@/constants/strings/system';
+import type { Notifier } from '@/services/device';
+
+import { convertPermission } from './permission-status';
+
+const ALERT_CHANNEL_ID = 'alerts';
+const SILENT_CHANNEL_ID = 'silent';
+const ANDROID_12_API_LEVEL = 31;
+
+/** Idempotent. Android 13 shows no permission prompt until a channel exists. */
+async function createChannels() {
+  if (Platform.OS !== 'android') return;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Promise.all([
+    Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
+      name: systemStrings.alertChannelName,
+      importance,
+      enableVibrate: true,
+    }),
+    Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, {
+      name: systemStrings.silentChannelName,
+      importance,
+      sound: null,
+    }),
+  ]);
+}
+
+function getPath(response: Notifications.NotificationResponse | null): string | null {
+  const path = response?.notification.request.content.data?.path;
+  return typeof path === 'string' ? path : null;
+}
+
+/** Notifications have no actions, so nothing can be ended from a locked phone. */
+export function createNotifier(): Notifier {
+  Notifications.setNotificationHandler({
+    handleNotification: async ({ request }) => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: request.content.data?.isSilent !== true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
+
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      await createChannels();
+      return convertPermission(await Notifications.requestPermissionsAsync());
+    },
+
+    async schedule({ id, title, body, path, isSilent = false }, delayMs) {
+      await createChannels();
+      const channelId = isSilent ? SILENT_CHANNEL_ID : ALERT_CHANNEL_ID;
+      const seconds = Math.floor(delayMs / SECOND_MS);
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: {
+          title,
+          body,
+          data: { path, isSilent },
+          sound: !isSilent,
+          interruptionLevel: 'timeSensitive',
+        },
+        trigger:
+          seconds > 0
+            ? { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds, channelId }
+            : { channelId },
+      });
+    },
+
+    async cancel(id) {
+      await Promise.all([
+        Notifications.cancelScheduledNotificationAsync(id),
+        Notifications.dismissNotificationAsync(id),
+      ]);
+    },
+
+    getLaunchPath() {
+      const path = getPath(Notifications.getLastNotificationResponse());
+      // Otherwise the same tap would open its screen again after the next sign-in.
+      Notifications.clearLastNotificationResponse();
+      return path;
+    },
+
+    subscribeToTaps(listener) {
+      const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+        const path = getPath(response);
+        if (path) listener(path);
+      });
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import NetInfo from '@react-native-community/netinfo';
+import { getBatteryLevelAsync } from 'expo-battery';
+import * as ExpoHaptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
+
+import { appLifecycle } from '@/adapters/app-lifecycle';
+import { battery } from '@/adapters/battery';
+import { haptics } from '@/adapters/haptics';
+import { createNetworkMonitor } from '@/adapters/network-monitor';
+import { uncaughtErrors } from '@/adapters/uncaught-errors';
+import { wakeLock } from '@/adapters/wake-lock';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+jest.mock('expo-battery', () => ({ getBatteryLevelAsync: jest.fn() }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+
+it.each([
+  [true, true],
+  [null, true],
+  [false, false],
+])('reports isConnected=%s as isOnline=%s', (isConnected, expectedIsOnline) => {
+  const listener = jest.fn();
+  createNetworkMonitor().subscribe(listener);
+
+  jest.mocked(NetInfo.addEventListener).mock.lastCall[0]({ isConnected });
+
+  expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+});
+
+it.each([
+  ['active', true],
+  ['inactive', true],
+  ['background', false],
+])('reports the app state %s as isForeground=%s', (state, expectedIsForeground) => {
+  const listener = jest.fn();
+  appLifecycle.subscribe(listener);
+
+  jest.mocked(AppState.addEventListener).mock.lastCall[1](state);
+
+  expect(listener).toHaveBeenCalledWith(expectedIsForeground);
+});
+
+it('reports an unknown battery level as null', async () => {
+  jest.mocked(getBatteryLevelAsync).mockResolvedValue(-1);
+
+  expect(await battery.getLevel()).toBeNull();
+});
+
+it('plays a countdown tick as a heavy impact', () => {
+  jest.mocked(ExpoHaptics.impactAsync).mockResolvedValue();
+
+  haptics.play('tick');
+
+  expect(ExpoHaptics.impactAsync).toHaveBeenCalledWith('heavy');
+});
+
+it('releases only the wake lock of its own holder', () => {
+  const releaseFirst = wakeLock.acquire();
+  wakeLock.acquire();
+  const [[firstTag], [secondTag]] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+
+  releaseFirst();
+
+  expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([[firstTag]]);
+  expect(firstTag).not.toBe(secondTag);
+});
+
+it('passes an uncaught error to the listener and then to the previous handler', () => {
+  const handlerNames = [];
+  ErrorUtils.setGlobalHandler(() => handlerNames.push('previous'));
+  uncaughtErrors.subscribe(() => handlerNames.push('listener'));
+
+  ErrorUtils.getGlobalHandler()(new Error('Uncaught'), true);
+
+  expect(handlerNames).toEqual(['listener', 'previous']);
+});

@@ -1,0 +1,78 @@
+import * as Notifications from 'expo-notifications';
+
+import { createNotifier } from '@/adapters/notifier';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+
+const reminder = { id: 'reminder', title: 'Are you OK?', body: 'Two minutes left.', path: 'check' };
+const tapResponse = { notification: { request: { content: { data: { path: 'check' } } } } };
+
+function getScheduledRequest() {
+  return jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall[0];
+}
+
+it('schedules after a delay, so a wrong phone clock has no effect', async () => {
+  await createNotifier().schedule(reminder, 180_900);
+
+  expect(getScheduledRequest()).toMatchObject({
+    identifier: 'reminder',
+    trigger: { type: 'timeInterval', seconds: 180, channelId: 'alerts' },
+  });
+});
+
+it('shows at once when the delay is under a second', async () => {
+  await createNotifier().schedule(reminder, 400);
+
+  expect(getScheduledRequest().trigger).toEqual({ channelId: 'alerts' });
+});
+
+it('makes no sound for a silent notification', async () => {
+  await createNotifier().schedule({ ...reminder, isSilent: true }, 0);
+
+  expect(getScheduledRequest()).toMatchObject({
+    content: { sound: false },
+    trigger: { channelId: 'silent' },
+  });
+});
+
+it('shows notifications while the app is open', async () => {
+  createNotifier();
+  const { handleNotification } = jest.mocked(Notifications.setNotificationHandler).mock.lastCall[0];
+
+  expect(await handleNotification(tapResponse.notification)).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  });
+});
+
+it('dismisses a cancelled notification that is already shown', async () => {
+  await createNotifier().cancel('reminder');
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('reminder');
+});
+
+it('returns the path of the notification that launched the app', () => {
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValue(tapResponse);
+
+  expect(createNotifier().getLaunchPath()).toBe('check');
+});
+
+it('reports the path of a tapped notification', () => {
+  const listener = jest.fn();
+  createNotifier().subscribeToTaps(listener);
+
+  jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall[0](tapResponse);
+
+  expect(listener).toHaveBeenCalledWith('check');
+});

@@ -1,0 +1,130 @@
+import { AudioModule } from 'expo-audio';
+import * as Speech from 'expo-speech';
+import { ExpoSpeechRecognitionModule as recognizerModule } from 'expo-speech-recognition';
+
+import { microphoneMeter } from '@/adapters/microphone-meter';
+import { speechRecognizer } from '@/adapters/speech-recognizer';
+import { speechSynthesizer } from '@/adapters/speech-synthesizer';
+
+const mockListeners = new Map();
+
+function mockAddListener(eventName, listener) {
+  mockListeners.set(eventName, listener);
+  return { remove: () => mockListeners.delete(eventName) };
+}
+
+jest.mock('expo-speech', () => ({ speak: jest.fn() }));
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: {
+    addListener: (eventName, listener) => mockAddListener(eventName, listener),
+    supportsOnDeviceRecognition: () => true,
+    getSupportedLocales: jest.fn(),
+    start: jest.fn(),
+    abort: jest.fn(),
+  },
+}));
+jest.mock('expo-audio', () => ({
+  AudioModule: {
+    AudioStream: jest.fn(() => ({
+      addListener: mockAddListener,
+      start: jest.fn(),
+      stop: jest.fn(),
+      release: jest.fn(),
+    })),
+  },
+}));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockListeners.clear();
+});
+
+async function startListening(installedLocales = ['en-GB']) {
+  jest
+    .mocked(recognizerModule.getSupportedLocales)
+    .mockResolvedValue({ locales: [], installedLocales });
+  const listener = { onTranscript: jest.fn(), onEnd: jest.fn() };
+  const stopListening = await speechRecognizer.startListening('red lantern', listener);
+  return { ...listener, stopListening };
+}
+
+describe('speechRecognizer', () => {
+  it('recognises on the device with an installed English model', async () => {
+    await startListening(['fi-FI', 'en-US']);
+
+    expect(recognizerModule.start).toHaveBeenCalledWith(
+      expect.objectContaining({ lang: 'en-US', requiresOnDeviceRecognition: true }),
+    );
+  });
+
+  it('uses the network recogniser when no English model is installed', async () => {
+    await startListening(['fi-FI']);
+
+    expect(recognizerModule.start).toHaveBeenCalledWith(
+      expect.objectContaining({ lang: 'en-GB', requiresOnDeviceRecognition: false }),
+    );
+  });
+
+  it('passes on interim transcripts', async () => {
+    const { onTranscript } = await startListening();
+
+    mockListeners.get('result')({ isFinal: false, results: [{ transcript: 'red' }] });
+
+    expect(onTranscript).toHaveBeenCalledWith('red', false);
+  });
+
+  it.each([
+    ['no-speech', null],
+    ['not-allowed', 'permission_denied'],
+    ['service-not-allowed', 'unavailable'],
+    ['network', 'interrupted'],
+  ])('ends after the error %s with the failure %s', async (error, expectedFailure) => {
+    const { onEnd } = await startListening();
+
+    mockListeners.get('error')({ error });
+    mockListeners.get('end')();
+
+    expect(onEnd).toHaveBeenCalledWith(expectedFailure);
+  });
+
+  it('does not abort a later session when an ended one is stopped', async () => {
+    const { stopListening } = await startListening();
+    mockListeners.get('end')();
+
+    stopListening();
+
+    expect(recognizerModule.abort).not.toHaveBeenCalled();
+  });
+});
+
+describe('microphoneMeter', () => {
+  it.each([
+    [0, 0],
+    [0.001, 0],
+    [0.0316, 0.5],
+    [1, 1],
+  ])('reports the amplitude %d as the level %d', async (amplitude, expectedLevel) => {
+    const onLevel = jest.fn();
+    await microphoneMeter.startMetering(onLevel);
+
+    mockListeners.get('audioStreamBuffer')({
+      data: new Float32Array([amplitude, -amplitude]).buffer,
+    });
+
+    expect(onLevel).toHaveBeenCalledWith(expect.closeTo(expectedLevel, 2));
+  });
+
+  it('releases the microphone when stopped', async () => {
+    const stopMetering = await microphoneMeter.startMetering(jest.fn());
+
+    await stopMetering();
+
+    expect(jest.mocked(AudioModule.AudioStream).mock.results[0].value.stop).toHaveBeenCalled();
+  });
+});
+
+it('speaks in British English', () => {
+  speechSynthesizer.speak('Turn left');
+
+  expect(Speech.speak).toHaveBeenCalledWith('Turn left', { language: 'en-GB' });
+});
