@@ -1,5 +1,27 @@
-import type { FunctionDependencies } from '../dependencies';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { onTaskDispatched } from 'firebase-functions/tasks';
 
-export function createDueWorkFunctions(_dependencies: FunctionDependencies) {
-  return {};
+import { FUNCTIONS_REGION } from '@domain/schemas/callables';
+
+import { EMAIL_OPTIONS, TIME_CRITICAL_OPTIONS } from '../common/deploy-parameters';
+import type { FunctionDependencies } from '../dependencies';
+import { deleteExpiredData } from './delete-expired-data';
+import { dueWorkSchema, processDueWork, processOverdueWork } from './process-due-work';
+
+const region = FUNCTIONS_REGION;
+
+export function createDueWorkFunctions(dependencies: FunctionDependencies) {
+  return {
+    processDueWork: onTaskDispatched<unknown>(
+      { region, ...TIME_CRITICAL_OPTIONS, retryConfig: { maxAttempts: 5, minBackoffSeconds: 1 } },
+      async ({ data }) => processDueWork(dependencies, dueWorkSchema.parse(data)),
+    ),
+    processOverdueWork: onSchedule({ region, ...EMAIL_OPTIONS, schedule: 'every 1 minutes' }, () =>
+      processOverdueWork(dependencies),
+    ),
+    deleteExpiredData: onSchedule(
+      { region, schedule: 'every 1 hours', timeoutSeconds: 540, retryCount: 3 },
+      () => deleteExpiredData(dependencies),
+    ),
+  };
 }

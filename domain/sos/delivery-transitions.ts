@@ -1,0 +1,108 @@
+import type { DeliveryRecord } from '../schemas/sos-record';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import type { SendOutcome } from './send-outcome';
+
+const RETRY_COUNT = 3;
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+const FAILED_RETRY_INTERVAL_MS = MINUTE_MS;
+/** About a day of retries. An alert has no such limit: it is retried while its SOS is active. */
+const MAX_RESOLVED_FAILURE_COUNT = 24 * 60;
+
+type Channel = DeliveryRecord['channel'];
+type DeliveryFields = Pick<
+  DeliveryRecord,
+  'id' | 'userId' | 'sosId' | 'contactLinkId' | 'kind' | 'alertRound' | 'channel'
+>;
+
+export function createDelivery(fields: DeliveryFields, now: number): DeliveryRecord {
+  return {
+    ...fields,
+    state: 'queued',
+    attempts: 0,
+    recordedAttempts: 0,
+    failureCount: 0,
+    mayHaveArrived: false,
+    nextAttemptAt: now,
+    acknowledgedAt: null,
+    updatedAt: now,
+  };
+}
+
+/**
+ * Carries a contact's delivery into the round of `next`. One that is still being retried keeps its
+ * progress, or an alert each minute would restart the push retries and never reach the e-mail.
+ */
+export function renewDelivery(previous: DeliveryRecord, next: DeliveryRecord): DeliveryRecord {
+  if (previous.nextAttemptAt === null) {
+    const { acknowledgedAt, mayHaveArrived } = previous;
+    return { ...next, acknowledgedAt, mayHaveArrived };
+  }
+  const state = previous.state === 'failed' ? 'failed' : 'queued';
+  return { ...previous, state, alertRound: next.alertRound, updatedAt: next.updatedAt };
+}
+
+/** Only a new round changes the state of a delivery that the contact has seen. */
+function setState(delivery: DeliveryRecord, state: DeliveryRecord['state']): DeliveryRecord {
+  return delivery.state === 'viewed' ? delivery : { ...delivery, state };
+}
+
+export function dropDelivery(delivery: DeliveryRecord, now: number): DeliveryRecord {
+  if (delivery.nextAttemptAt === null) return delivery;
+  return { ...setState(delivery, 'failed'), nextAttemptAt: null, updatedAt: now };
+}
+
+function applyFailure(delivery: DeliveryRecord, now: number): DeliveryRecord {
+  const failureCount = delivery.failureCount + 1;
+  if (failureCount <= RETRY_COUNT)
+    return { ...delivery, failureCount, nextAttemptAt: now + RETRY_INTERVAL_MS };
+  if (delivery.channel === 'push')
+    return { ...delivery, channel: 'email', failureCount: 0, nextAttemptAt: now };
+  const isAbandoned = delivery.kind === 'resolved' && failureCount >= MAX_RESOLVED_FAILURE_COUNT;
+  const nextAttemptAt = isAbandoned ? null : now + FAILED_RETRY_INTERVAL_MS;
+  return { ...setState(delivery, 'failed'), failureCount, nextAttemptAt };
+}
+
+/** `channel` is the one used: e-mail in place of push when the contact's handle has gone. */
+export function applyOutcome(
+  delivery: DeliveryRecord,
+  channel: Channel,
+  outcome: SendOutcome,
+  now: number,
+): DeliveryRecord {
+  const hasCrashedAttempt = delivery.attempts > delivery.recordedAttempts + 1;
+  const recordedDelivery = {
+    ...delivery,
+    channel,
+    failureCount: channel === delivery.channel ? delivery.failureCount : 0,
+    recordedAttempts: delivery.attempts,
+    mayHaveArrived:
+      delivery.mayHaveArrived || hasCrashedAttempt || outcome === 'sent' || outcome === 'timed_out',
+    updatedAt: now,
+  };
+  if (outcome === 'sent') return { ...setState(recordedDelivery, 'sent'), nextAttemptAt: null };
+  if (outcome === 'dropped') return dropDelivery(recordedDelivery, now);
+  return applyFailure(recordedDelivery, now);
+}
+
+/** Attempts continue, because the message holds a link that the app's banner does not. */
+export function applySeen(
+  delivery: DeliveryRecord,
+  isOnMyWay: boolean,
+  now: number,
+): DeliveryRecord {
+  const acknowledgedAt = delivery.acknowledgedAt ?? (isOnMyWay ? now : null);
+  return { ...delivery, state: 'viewed', mayHaveArrived: true, acknowledgedAt, updatedAt: now };
+}
+
+/** Returns the "resolved" delivery that follows `alert`, or null when no alert can have arrived. */
+export function createResolvedDelivery(
+  alert: DeliveryRecord,
+  id: string,
+  now: number,
+): DeliveryRecord | null {
+  const isInFlight = alert.attempts > alert.recordedAttempts;
+  if (!isInFlight && !alert.mayHaveArrived) return null;
+  const delivery = createDelivery({ ...alert, id, kind: 'resolved' }, now);
+  // It waits for the alert's lease to end, so that the alert cannot be the last message to arrive.
+  return isInFlight ? { ...delivery, nextAttemptAt: alert.nextAttemptAt ?? now } : delivery;
+}

@@ -1,0 +1,68 @@
+import { logger } from 'firebase-functions';
+import { z } from 'zod';
+
+import { COLLECTIONS } from '@domain/schemas/collections';
+import { idSchema } from '@domain/schemas/fields';
+
+import { expireCheckIfOverdue } from '../checks/check-transaction';
+import { processOutgoingMessage } from '../contacts/outgoing-messages';
+import type { DueWork, FunctionDependencies } from '../dependencies';
+import { attemptDelivery } from '../sos/attempt-delivery';
+import { processDueSos } from '../sos/process-due-sos';
+
+/** Bounds one run. The oldest come first, and the next run takes the remainder. */
+const MAX_OVERDUE_COUNT_PER_KIND = 500;
+
+export const dueWorkSchema = z.object({
+  kind: z.enum(['sos', 'delivery', 'check', 'message']),
+  id: idSchema,
+});
+
+const PROCESSORS = {
+  sos: processDueSos,
+  delivery: attemptDelivery,
+  check: expireCheckIfOverdue,
+  message: processOutgoingMessage,
+};
+
+/** Does nothing unless `work` is due and not yet done, so a late or duplicate call is harmless. */
+export async function processDueWork(
+  dependencies: FunctionDependencies,
+  work: DueWork,
+): Promise<void> {
+  await PROCESSORS[work.kind](dependencies, work.id);
+}
+
+/** Processes everything that is due, concurrently. One item's error affects no other. */
+export async function processOverdueWork(dependencies: FunctionDependencies): Promise<void> {
+  const { firestore, clock } = dependencies;
+  const now = new Date(clock.now());
+  const queries = {
+    sos: firestore.collection(COLLECTIONS.sosEvents).where('dueAt', '<=', now),
+    delivery: firestore.collection(COLLECTIONS.alertDeliveries).where('nextAttemptAt', '<=', now),
+    check: firestore
+      .collection(COLLECTIONS.securityChecks)
+      .where('state', '==', 'running')
+      .where('dueAt', '<=', now),
+    message: firestore.collection(COLLECTIONS.outgoingMessages).where('nextAttemptAt', '<=', now),
+  };
+
+  async function processKind(kind: DueWork['kind']) {
+    const snapshot = await queries[kind].select().limit(MAX_OVERDUE_COUNT_PER_KIND).get();
+    await Promise.all(
+      snapshot.docs.map(({ id }) =>
+        processDueWork(dependencies, { kind, id }).catch((error: unknown) =>
+          logger.error(`Processing overdue ${kind} ${id} failed`, error),
+        ),
+      ),
+    );
+  }
+
+  await Promise.all(
+    dueWorkSchema.shape.kind.options.map((kind) =>
+      processKind(kind).catch((error: unknown) =>
+        logger.error(`Querying overdue work of kind ${kind} failed`, error),
+      ),
+    ),
+  );
+}

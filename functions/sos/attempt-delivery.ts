@@ -1,0 +1,139 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions';
+
+import { isDue } from '@domain/due-time';
+import { COLLECTIONS } from '@domain/schemas/collections';
+import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
+import { type SosEvent, sosEventSchema } from '@domain/schemas/sos';
+import { type DeliveryRecord, deliveryRecordSchema } from '@domain/schemas/sos-record';
+import { type User, userSchema } from '@domain/schemas/user';
+import { applyOutcome } from '@domain/sos/delivery-transitions';
+import { isPractice } from '@domain/sos/event-transitions';
+
+import { parseDocument, parseDocuments } from '../common/documents';
+import type { FunctionDependencies } from '../dependencies';
+import { attemptWithLease } from '../due-work/attempt-with-lease';
+import { scheduleWork } from '../due-work/schedule-work';
+import { buildAlertEmail } from '../emails/alert-email';
+import { buildAlertPush, buildResolvedPush } from '../emails/push-payloads';
+import { buildResolvedEmail } from '../emails/resolved-email';
+import {
+  getDeliveriesQuery,
+  getDeliveryReference,
+  readPushHandle,
+  writeDelivery,
+} from './delivery-documents';
+import { getSosReference } from './sos-documents';
+
+interface Message {
+  kind: DeliveryRecord['kind'];
+  walker: User;
+  link: ContactLink;
+  event: SosEvent;
+  /** Null when the message goes by e-mail. */
+  pushHandle: string | null;
+}
+
+async function hasActiveRealSos(firestore: Firestore, userId: string): Promise<boolean> {
+  const snapshot = await firestore
+    .collection(COLLECTIONS.sosEvents)
+    .where('userId', '==', userId)
+    .where('state', '==', 'active')
+    .get();
+  return parseDocuments(sosEventSchema, snapshot).some((event) => !isPractice(event));
+}
+
+/** Returns null when the delivery must no longer be sent. */
+async function readMessage(
+  firestore: Firestore,
+  { kind, userId, contactLinkId, sosId, channel }: DeliveryRecord,
+): Promise<Message | null> {
+  const [walkerSnapshot, linkSnapshot, eventSnapshot] = await Promise.all([
+    firestore.collection(COLLECTIONS.users).doc(userId).get(),
+    firestore.collection(COLLECTIONS.contactLinks).doc(contactLinkId).get(),
+    getSosReference(firestore, sosId).get(),
+  ]);
+  const walker = parseDocument(userSchema, walkerSnapshot);
+  const link = parseDocument(contactLinkSchema, linkSnapshot);
+  const event = parseDocument(sosEventSchema, eventSnapshot);
+  if (!walker || !event || !link || link.status === 'removed') return null;
+
+  // A late "resolved" would say that the walker is safe during their next SOS.
+  const isObsolete =
+    kind === 'alert' ? event.state !== 'active' : await hasActiveRealSos(firestore, userId);
+  if (isObsolete) return null;
+
+  const pushHandle = channel === 'push' ? await readPushHandle(firestore, link) : null;
+  return { kind, walker, link, event, pushHandle };
+}
+
+async function sendMessage(
+  dependencies: FunctionDependencies,
+  { kind, walker, link, event, pushHandle }: Message,
+): Promise<void> {
+  if (pushHandle) {
+    const buildPush = kind === 'alert' ? buildAlertPush : buildResolvedPush;
+    return dependencies.pushChannel.send(pushHandle, buildPush(walker, link, event));
+  }
+  const buildEmail = kind === 'alert' ? buildAlertEmail : buildResolvedEmail;
+  return dependencies.emailChannel.send(await buildEmail(dependencies, walker, link, event));
+}
+
+async function attemptIfDue(
+  dependencies: FunctionDependencies,
+  delivery: DeliveryRecord,
+): Promise<void> {
+  const { firestore, clock } = dependencies;
+  if (!isDue(delivery.nextAttemptAt, clock.now())) return;
+  const message = await readMessage(firestore, delivery);
+  const channel = message?.pushHandle ? 'push' : 'email';
+
+  await attemptWithLease(dependencies, {
+    work: { kind: 'delivery', id: delivery.id },
+    reference: getDeliveryReference(firestore, delivery),
+    schema: deliveryRecordSchema,
+    async send() {
+      if (!message) return 'dropped';
+      await sendMessage(dependencies, message);
+      return 'sent';
+    },
+    async recordOutcome(transaction, leasedDelivery, outcome) {
+      const recordedDelivery = applyOutcome(leasedDelivery, channel, outcome, clock.now());
+      writeDelivery(firestore, transaction, recordedDelivery);
+      return recordedDelivery.nextAttemptAt;
+    },
+  });
+}
+
+/** Makes one attempt if the delivery exists and is due. */
+export async function attemptDelivery(
+  dependencies: FunctionDependencies,
+  deliveryId: string,
+): Promise<void> {
+  const reference = dependencies.firestore.collection(COLLECTIONS.alertDeliveries).doc(deliveryId);
+  const delivery = parseDocument(deliveryRecordSchema, await reference.get());
+  if (delivery) await attemptIfDue(dependencies, delivery);
+}
+
+/**
+ * Attempts an event's due deliveries concurrently. An error in one is logged and affects no other;
+ * that delivery stays due, so `processOverdueWork` recovers it.
+ */
+export async function attemptDeliveries(
+  dependencies: FunctionDependencies,
+  sosId: string,
+): Promise<void> {
+  const snapshot = await getDeliveriesQuery(dependencies.firestore, sosId).get();
+  await Promise.all(
+    parseDocuments(deliveryRecordSchema, snapshot).map((delivery) => {
+      const { id, attempts, nextAttemptAt } = delivery;
+      const isFirstAttemptDelayed =
+        attempts === 0 && !isDue(nextAttemptAt, dependencies.clock.now());
+      if (isFirstAttemptDelayed)
+        return scheduleWork(dependencies, { kind: 'delivery', id }, nextAttemptAt);
+      return attemptIfDue(dependencies, delivery).catch((error: unknown) =>
+        logger.error(`Attempting delivery ${id} failed`, error),
+      );
+    }),
+  );
+}

@@ -1,0 +1,65 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { ContactLink } from '@domain/schemas/contact';
+import { type DeliveryRecord, deliveryRecordSchema } from '@domain/schemas/sos-record';
+import {
+  createResolvedDelivery,
+  dropDelivery,
+  renewDelivery,
+} from '@domain/sos/delivery-transitions';
+import type { SosChange } from '@domain/sos/trigger-transitions';
+
+import { parseDocuments } from '../common/documents';
+import type { FunctionDependencies } from '../dependencies';
+import {
+  createAlertDelivery,
+  getDeliveriesQuery,
+  getDeliveryId,
+  readPushHandle,
+} from './delivery-documents';
+
+export function isNewAlertRound({ previous, event }: SosChange): boolean {
+  return event.alertRound > (previous?.alertRound ?? 0);
+}
+
+export function isNewlyResolved({ previous, event }: SosChange): boolean {
+  return previous?.state === 'active' && event.state === 'resolved';
+}
+
+/** Returns the deliveries that `change` creates or updates. It only reads. */
+export async function planDeliveries(
+  { firestore, clock }: FunctionDependencies,
+  transaction: Transaction,
+  change: SosChange,
+  links: readonly ContactLink[],
+): Promise<DeliveryRecord[]> {
+  const { previous, event } = change;
+  const alerts =
+    previous?.state === 'active'
+      ? parseDocuments(
+          deliveryRecordSchema,
+          await transaction.get(getDeliveriesQuery(firestore, event.id)),
+        )
+      : [];
+  const now = clock.now();
+
+  if (isNewlyResolved(change)) {
+    return alerts.flatMap((alert) => {
+      const id = getDeliveryId({ ...alert, kind: 'resolved' });
+      const isRemoved = !links.some((link) => link.id === alert.contactLinkId);
+      const resolvedDelivery = isRemoved ? null : createResolvedDelivery(alert, id, now);
+      return [dropDelivery(alert, now), ...(resolvedDelivery ? [resolvedDelivery] : [])];
+    });
+  }
+  if (!isNewAlertRound(change)) return [];
+
+  const recipients = links.filter(({ id }) => event.practiceContactLinkIds?.includes(id) ?? true);
+  return Promise.all(
+    recipients.map(async (link) => {
+      const channel = (await readPushHandle(firestore, link)) ? 'push' : 'email';
+      const delivery = createAlertDelivery(event, link, channel, now);
+      const previousDelivery = alerts.find(({ id }) => id === delivery.id);
+      return previousDelivery ? renewDelivery(previousDelivery, delivery) : delivery;
+    }),
+  );
+}

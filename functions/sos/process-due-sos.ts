@@ -1,0 +1,27 @@
+import { isDue } from '@domain/due-time';
+import { applyActiveDueWork, applyFix, isSosOpen } from '@domain/sos/event-transitions';
+import { applyTrigger } from '@domain/sos/trigger-transitions';
+
+import type { FunctionDependencies } from '../dependencies';
+import { runSosTransaction } from './sos-change';
+import { readLiveFix, readOpenSosEvents, readSos } from './sos-documents';
+
+/** Activates a pending event whose phone has gone silent, or does an active event's due work. */
+export async function processDueSos(
+  dependencies: FunctionDependencies,
+  sosId: string,
+): Promise<void> {
+  const { firestore, clock } = dependencies;
+  await runSosTransaction(dependencies, async (transaction) => {
+    const event = await readSos(firestore, transaction, sosId);
+    if (!event || !isSosOpen(event)) return null;
+    const now = clock.now();
+    if (!isDue(event.dueAt, now)) return { previous: event, event };
+
+    const liveFix = await readLiveFix(firestore, event.userId);
+    if (event.state === 'active')
+      return { previous: event, event: applyActiveDueWork(event, liveFix, now) };
+    const openEvents = await readOpenSosEvents(firestore, transaction, event.userId);
+    return applyTrigger(openEvents, applyFix(event, liveFix, now), true, now);
+  });
+}

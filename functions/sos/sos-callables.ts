@@ -1,0 +1,84 @@
+import type { CallableRequest } from '@domain/schemas/callables';
+import { SOS_CANCEL_WINDOW_MS, type SosStatus } from '@domain/schemas/sos';
+import type { SosRecord } from '@domain/schemas/sos-record';
+import {
+  applyCancel,
+  applyFix,
+  applyResolve,
+  createPendingSos,
+} from '@domain/sos/event-transitions';
+import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
+import { DAY_MS } from '@domain/time';
+
+import type { CallableHandler } from '../common/define-callable';
+import type { FunctionDependencies } from '../dependencies';
+import { runSosTransaction } from './sos-change';
+import { readLiveFix, readOpenSosEvents, readOwnSos } from './sos-documents';
+
+/** Bounds `startedAt` when a phone's clock has jumped since the press. */
+const MAX_ELAPSED_MS = DAY_MS;
+
+function getStatus({ event }: SosChange): SosStatus {
+  return { sosId: event.id, state: event.state, lastTriggerId: event.lastTriggerId };
+}
+
+async function handlePress(
+  dependencies: FunctionDependencies,
+  userId: string,
+  { sosId, trigger, elapsedMs, fix, practiceContactLinkIds }: CallableRequest<'startSos'>,
+  shouldActivate: boolean,
+): Promise<SosStatus> {
+  const { firestore, clock } = dependencies;
+  const startedAt = clock.now() - Math.min(Math.round(elapsedMs), MAX_ELAPSED_MS);
+
+  const change = await runSosTransaction(dependencies, async (transaction) => {
+    const [knownEvent, openEvents, liveFix] = await Promise.all([
+      readOwnSos(firestore, transaction, userId, sosId),
+      readOpenSosEvents(firestore, transaction, userId),
+      readLiveFix(firestore, userId),
+    ]);
+    const now = clock.now();
+    const applyFixes = (event: SosRecord) => applyFix(applyFix(event, liveFix, now), fix, now);
+
+    if (knownEvent && knownEvent.state !== 'pending') {
+      const needsPosition = knownEvent.state === 'active' && knownEvent.lastFixAt === null;
+      return { previous: knownEvent, event: needsPosition ? applyFixes(knownEvent) : knownEvent };
+    }
+    const candidate =
+      knownEvent ??
+      createPendingSos({ id: sosId, userId, trigger, startedAt, practiceContactLinkIds });
+    return applyTrigger(openEvents, applyFixes(candidate), shouldActivate, now);
+  });
+  return getStatus(change);
+}
+
+/** An end that arrives before its start is stored as an ended event, so the start does nothing. */
+async function handleEnd(
+  dependencies: FunctionDependencies,
+  userId: string,
+  sosId: string,
+  endEvent: (event: SosRecord, now: number) => SosRecord,
+): Promise<SosStatus> {
+  const change = await runSosTransaction(dependencies, async (transaction) => {
+    const previous = await readOwnSos(dependencies.firestore, transaction, userId, sosId);
+    const now = dependencies.clock.now();
+    const event =
+      previous ?? createPendingSos({ id: sosId, userId, trigger: 'button', startedAt: now });
+    return { previous, event: endEvent(event, now) };
+  });
+  return getStatus(change);
+}
+
+export const startSos: CallableHandler<'startSos'> = (dependencies, { user }, press) =>
+  handlePress(dependencies, user.id, press, press.elapsedMs >= SOS_CANCEL_WINDOW_MS);
+
+export const activateSos: CallableHandler<'activateSos'> = (dependencies, { user }, press) =>
+  handlePress(dependencies, user.id, press, true);
+
+export const cancelSos: CallableHandler<'cancelSos'> = (dependencies, { user }, { sosId }) =>
+  handleEnd(dependencies, user.id, sosId, applyCancel);
+
+export const resolveSos: CallableHandler<'resolveSos'> = (dependencies, { user }, request) =>
+  handleEnd(dependencies, user.id, request.sosId, (event, now) =>
+    applyResolve(event, request.lastTriggerId, now),
+  );

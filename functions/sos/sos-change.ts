@@ -1,0 +1,92 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { RefusalError } from '@domain/refusal';
+import { COLLECTIONS } from '@domain/schemas/collections';
+import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
+import { userSchema } from '@domain/schemas/user';
+import type { SosChange } from '@domain/sos/trigger-transitions';
+
+import { encodeDocument, parseDocument } from '../common/documents';
+import { readContactLinks, updateContactAccess } from '../contacts/contact-access';
+import type { FunctionDependencies } from '../dependencies';
+import { scheduleWork } from '../due-work/schedule-work';
+import { attemptDeliveries } from './attempt-delivery';
+import { writeDelivery } from './delivery-documents';
+import { isNewAlertRound, isNewlyResolved, planDeliveries } from './plan-deliveries';
+import { getSosReference, getTriggerReference } from './sos-documents';
+
+async function writeContactChanges(
+  dependencies: FunctionDependencies,
+  transaction: Transaction,
+  change: SosChange,
+): Promise<void> {
+  const { firestore } = dependencies;
+  const { event, endedPractice } = change;
+  const [walkerSnapshot, links] = await Promise.all([
+    transaction.get(firestore.collection(COLLECTIONS.users).doc(event.userId)),
+    readContactLinks(firestore, transaction, event.userId),
+  ]);
+  const walker = parseDocument(userSchema, walkerSnapshot);
+  if (!walker) throw new RefusalError('profile_missing', `users/${event.userId} does not exist`);
+
+  for (const delivery of await planDeliveries(dependencies, transaction, change, links))
+    writeDelivery(firestore, transaction, delivery);
+
+  const linksWithoutPractice = links.map((link) =>
+    endedPractice && link.sos?.sosId === endedPractice.id ? { ...link, sos: null } : link,
+  );
+  updateContactAccess(firestore, transaction, walker, linksWithoutPractice, event);
+}
+
+/**
+ * Writes the event together with its deliveries and its contacts' access. It reads first, so it must
+ * precede the transaction's other writes. Pass `change` to `runSosFollowUp` after the commit.
+ */
+export async function writeSosChange(
+  dependencies: FunctionDependencies,
+  transaction: Transaction,
+  change: SosChange,
+): Promise<void> {
+  const { firestore } = dependencies;
+  const { previous, event, joinedIds = [], endedPractice } = change;
+  if (isNewAlertRound(change) || isNewlyResolved(change) || endedPractice)
+    await writeContactChanges(dependencies, transaction, change);
+
+  const writeEvent = (record: SosRecord) =>
+    transaction.set(getSosReference(firestore, record.id), encodeDocument(sosRecordSchema, record));
+  if (event !== previous) writeEvent(event);
+  if (endedPractice) writeEvent(endedPractice);
+  for (const id of joinedIds) {
+    transaction.delete(getSosReference(firestore, id));
+    transaction.set(getTriggerReference(firestore, id), { userId: event.userId, sosId: event.id });
+  }
+}
+
+/**
+ * Schedules the event's next task and attempts its due deliveries, concurrently. It also runs for a
+ * call that changed nothing, so that a repeated call completes the work of one that crashed.
+ */
+export async function runSosFollowUp(
+  dependencies: FunctionDependencies,
+  { previous, event }: SosChange,
+): Promise<void> {
+  const newDueAt = event.dueAt === previous?.dueAt ? null : event.dueAt;
+  await Promise.all([
+    scheduleWork(dependencies, { kind: 'sos', id: event.id }, newDueAt),
+    event.alertRound > 0 && attemptDeliveries(dependencies, event.id),
+  ]);
+}
+
+/** Commits the change that `decideChange` returns, if any, and then runs its follow-up. */
+export async function runSosTransaction<Change extends SosChange | null>(
+  dependencies: FunctionDependencies,
+  decideChange: (transaction: Transaction) => Promise<Change>,
+): Promise<Change> {
+  const committedChange = await dependencies.firestore.runTransaction(async (transaction) => {
+    const change = await decideChange(transaction);
+    if (change) await writeSosChange(dependencies, transaction, change);
+    return change;
+  });
+  if (committedChange) await runSosFollowUp(dependencies, committedChange);
+  return committedChange;
+}

@@ -1,0 +1,76 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { RefusalError } from '@domain/refusal';
+import { COLLECTIONS } from '@domain/schemas/collections';
+import { type LocationFix, locationFixSchema } from '@domain/schemas/location';
+import { joinedTriggerSchema, type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
+
+import { parseDocument, parseDocuments } from '../common/documents';
+
+export function getSosReference(firestore: Firestore, sosId: string) {
+  return firestore.collection(COLLECTIONS.sosEvents).doc(sosId);
+}
+
+export function getTriggerReference(firestore: Firestore, triggerId: string) {
+  return firestore.collection(COLLECTIONS.sosTriggers).doc(triggerId);
+}
+
+export async function readSos(
+  firestore: Firestore,
+  transaction: Transaction,
+  sosId: string,
+): Promise<SosRecord | null> {
+  return parseDocument(sosRecordSchema, await transaction.get(getSosReference(firestore, sosId)));
+}
+
+/** Returns the event that `triggerId` started or joined. Refuses another user's id. */
+export async function readOwnSos(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+  triggerId: string,
+): Promise<SosRecord | null> {
+  const joinedTrigger = parseDocument(
+    joinedTriggerSchema,
+    await transaction.get(getTriggerReference(firestore, triggerId)),
+  );
+  const event = await readSos(firestore, transaction, joinedTrigger?.sosId ?? triggerId);
+  if (event && event.userId !== userId)
+    throw new RefusalError('permission_denied', `sosId ${triggerId} belongs to another user`);
+  return event;
+}
+
+/** Returns the user's pending and active events, practices included. */
+export async function readOpenSosEvents(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<SosRecord[]> {
+  const query = firestore
+    .collection(COLLECTIONS.sosEvents)
+    .where('userId', '==', userId)
+    .where('state', 'in', ['pending', 'active']);
+  return parseDocuments(sosRecordSchema, await transaction.get(query));
+}
+
+/** A user has at most one active event. It may be a practice. */
+export async function readActiveSos(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<SosRecord | null> {
+  const openEvents = await readOpenSosEvents(firestore, transaction, userId);
+  return openEvents.find(({ state }) => state === 'active') ?? null;
+}
+
+/**
+ * Reads outside any transaction, so that pings and alerts never wait for each other. The app writes
+ * this document, so an invalid one counts as no position and cannot fail an SOS.
+ */
+export async function readLiveFix(
+  firestore: Firestore,
+  userId: string,
+): Promise<LocationFix | null> {
+  const snapshot = await firestore.collection(COLLECTIONS.liveLocations).doc(userId).get();
+  return locationFixSchema.safeParse(snapshot.data()).data ?? null;
+}
