@@ -1,0 +1,103 @@
+import type { ContactLink } from '../schemas/contact';
+import type { AlertDelivery, SosEvent } from '../schemas/sos';
+import { MINUTE_MS } from '../time';
+import type { SosPhase } from './sos-phase';
+import type { TrackedSos } from './tracked-sos';
+
+export const UNSEEN_ALERT_TIMEOUT_MS = MINUTE_MS;
+
+/** `waiting`: the SOS is still on the phone. `not_alerted`: the contact was added after the alert. */
+export type DeliveryStatus =
+  | 'waiting'
+  | 'sending'
+  | 'retrying'
+  | 'failed'
+  | 'push_sent'
+  | 'email_sent'
+  | 'seen'
+  | 'on_the_way'
+  | 'not_alerted';
+
+export interface ContactProgress {
+  contact: ContactLink;
+  status: DeliveryStatus;
+}
+
+/** Returns everyone for a real SOS, and the picked contacts for a practice. */
+export function selectRecipients(
+  { practiceContactLinkIds }: Pick<TrackedSos, 'practiceContactLinkIds'>,
+  contacts: ContactLink[],
+): ContactLink[] {
+  return contacts.filter(({ id }) => practiceContactLinkIds?.includes(id) ?? true);
+}
+
+function getDeliveryStatus({ state, channel, attempts }: AlertDelivery): DeliveryStatus {
+  if (state === 'viewed') return 'seen';
+  if (state === 'sent') return channel === 'push' ? 'push_sent' : 'email_sent';
+  if (state === 'failed') return 'failed';
+  // `attempts` counts the attempt in flight.
+  return attempts > 1 ? 'retrying' : 'sending';
+}
+
+function getAlertStatus(contact: ContactLink, deliveries: AlertDelivery[]): DeliveryStatus {
+  const alerts = deliveries
+    .filter(({ kind, contactLinkId }) => kind === 'alert' && contactLinkId === contact.id)
+    .sort((first, second) => second.alertRound - first.alertRound);
+  if (alerts.some(({ acknowledgedAt }) => acknowledgedAt !== null)) return 'on_the_way';
+  if (alerts[0]) return getDeliveryStatus(alerts[0]);
+  // A round's deliveries are created in one transaction, so none at all means not yet loaded.
+  return deliveries.length === 0 ? 'sending' : 'not_alerted';
+}
+
+/** Returns how far the latest alert has got to each recipient. */
+export function getAlertProgress(
+  phase: SosPhase,
+  recipients: ContactLink[],
+  deliveries: AlertDelivery[],
+  event: SosEvent | null,
+): ContactProgress[] {
+  return recipients.map((contact) => {
+    if (phase === 'unsent') return { contact, status: 'waiting' };
+    if (phase === 'refused') return { contact, status: 'not_alerted' };
+    const status = getAlertStatus(contact, deliveries);
+    const isAddedLater = contact.createdAt > (event?.alertedAt ?? Infinity);
+    return { contact, status: isAddedLater && deliveries.length === 0 ? 'not_alerted' : status };
+  });
+}
+
+/** Returns how far the "resolved" message has got, for the contacts who are due one. */
+export function getResolutionProgress(
+  recipients: ContactLink[],
+  deliveries: AlertDelivery[],
+): ContactProgress[] {
+  return recipients.flatMap((contact) => {
+    const delivery = deliveries.find(
+      ({ kind, contactLinkId }) => kind === 'resolved' && contactLinkId === contact.id,
+    );
+    return delivery ? [{ contact, status: getDeliveryStatus(delivery) }] : [];
+  });
+}
+
+function hasSeen({ status }: ContactProgress): boolean {
+  return status === 'seen' || status === 'on_the_way';
+}
+
+/** Counts only the contacts whose message a channel has accepted. */
+export function countReached(progress: ContactProgress[]): number {
+  return progress.filter(
+    (entry) => hasSeen(entry) || entry.status === 'push_sent' || entry.status === 'email_sent',
+  ).length;
+}
+
+/**
+ * True when the walker should phone someone. It counts from activation, so alerting everyone again
+ * does not hide the prompt.
+ */
+export function isAlertUnseen(
+  progress: ContactProgress[],
+  event: SosEvent | null,
+  now: number,
+): boolean {
+  if (!event?.activatedAt || progress.length === 0) return false;
+  return now - event.activatedAt >= UNSEEN_ALERT_TIMEOUT_MS && !progress.some(hasSeen);
+}

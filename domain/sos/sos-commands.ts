@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { idSchema } from '../schemas/fields';
+import { SOS_CANCEL_WINDOW_MS, type SosStatus } from '../schemas/sos';
+import {
+  applyStatus,
+  devicePressSchema,
+  getElapsedMs,
+  hasEnded,
+  type TrackedSos,
+} from './tracked-sos';
+
+export const sosCommandSchema = z.discriminatedUnion('kind', [
+  devicePressSchema.extend({ kind: z.enum(['start', 'activate']) }),
+  z.object({ id: idSchema, kind: z.literal('cancel') }),
+  z.object({ id: idSchema, kind: z.literal('resolve'), lastTriggerId: idSchema }),
+]);
+export type SosCommand = z.infer<typeof sosCommandSchema>;
+
+/** Returns the command that brings the server in line with the walker's intent, if one is needed. */
+export function getDesiredCommand(sos: TrackedSos, deviceNow: number): SosCommand | null {
+  const { sosId, lastTriggerId, serverState, unconfirmedPress: press } = sos;
+  if (hasEnded(serverState)) return null;
+  if (sos.intent === 'cancel') return { id: sosId, kind: 'cancel' };
+  if (sos.intent === 'resolve') return { id: sosId, kind: 'resolve', lastTriggerId };
+  if (!press || sos.rejection === 'press_refused') return null;
+  if (serverState === 'active' || getElapsedMs(press, deviceNow) >= SOS_CANCEL_WINDOW_MS) {
+    return { ...press, kind: 'activate' };
+  }
+  return serverState === null ? { ...press, kind: 'start' } : null;
+}
+
+export function isSameCommand(first: SosCommand, second: SosCommand): boolean {
+  if (first.id !== second.id) return false;
+  if (first.kind === 'resolve' && second.kind === 'resolve') {
+    return first.lastTriggerId === second.lastTriggerId;
+  }
+  return first.kind === second.kind;
+}
+
+/** Commands outlive the SOS that queued them, so an answer may concern an earlier one. */
+function isCommandOf(sos: TrackedSos, command: SosCommand): boolean {
+  return command.id === sos.sosId || command.id === sos.unconfirmedPress?.id;
+}
+
+export function applyAcknowledgement(
+  sos: TrackedSos,
+  command: SosCommand,
+  status: SosStatus,
+): TrackedSos {
+  if (!isCommandOf(sos, command)) return sos;
+  const isPressConfirmed = command.id === sos.unconfirmedPress?.id && status.state !== 'pending';
+  return applyStatus(isPressConfirmed ? { ...sos, unconfirmedPress: null } : sos, status);
+}
+
+/** A refused cancel or resolve gives null: the server holds no SOS for this account to end. */
+export function applyRefusal(sos: TrackedSos, command: SosCommand): TrackedSos | null {
+  if (!isCommandOf(sos, command)) return sos;
+  if (command.kind === 'cancel' || command.kind === 'resolve') return null;
+  return { ...sos, rejection: 'press_refused' };
+}

@@ -1,0 +1,180 @@
+import type { DeliveryStatus } from '@domain/sos/delivery-progress';
+import type { SosPhase } from '@domain/sos/sos-phase';
+
+const formatContactCount = (count: number) => (count === 1 ? '1 contact' : `${count} contacts`);
+
+export const sosStrings = {
+  button: { label: 'SOS', activeLabel: 'Return to your SOS' },
+  titles: {
+    countdown: 'Sending SOS',
+    sending: 'Sending your SOS…',
+    unsent: 'Not sent, retrying',
+    refused: 'Not sent',
+    active: 'SOS is active',
+    cancelling: 'Cancelling…',
+    cancelled: 'SOS cancelled',
+    resolving: 'Ending your SOS…',
+    resolved: 'SOS ended',
+  } satisfies Record<SosPhase, string>,
+  countdown: {
+    recipients: (names: string) => `${names} will be alerted and shown where you are.`,
+    recipientsWithoutPosition: (names: string) =>
+      `${names} will be alerted. Your location is unavailable.`,
+    unknownRecipients: 'Your contacts will be alerted.',
+    noRecipients: 'No one will be alerted, because you have no contacts.',
+    secondsLeft: (count: number) => (count === 1 ? '1 second left' : `${count} seconds left`),
+    cancel: 'Cancel SOS',
+  },
+  subtitles: {
+    sending: 'Waiting for confirmation.',
+    offline: 'No signal. Your SOS goes as soon as you reconnect.',
+    unreachable: 'We can’t get through yet. We’ll keep trying.',
+    refused: 'Waylight can’t send an SOS from this account. Text or call instead.',
+    noContacts: 'No one has been alerted.',
+    notShared: 'Contacts who accept your invitation can follow you live.',
+  },
+  location: {
+    live: (age: string) => `Sharing your live location · updated ${age}`,
+    stale: (age: string) => `Your location isn’t updating · last position ${age}`,
+    connecting: 'Sending your location…',
+    unavailable: 'Location unavailable. We’ll send it as soon as we have it.',
+    map: 'Map of your position',
+    denied: { title: 'Location is off', message: 'Your contacts can’t see where you are.' },
+    allow: 'Turn on',
+    foregroundOnly: {
+      title: 'Keep Waylight open',
+      message: 'Sharing pauses when you close the app or lock your phone.',
+    },
+  },
+  notices: {
+    cancel_too_late: {
+      title: 'Too late to cancel',
+      message: 'Your SOS had already gone to your contacts. If you’re safe, hold “I’m safe”.',
+    },
+    newer_trigger: {
+      title: 'Your SOS is still active',
+      message: 'It was raised again before you ended it. If you’re safe, hold “I’m safe” again.',
+    },
+    missedCheck: {
+      title: 'You missed your security check',
+      message: 'That started this SOS. If you’re safe, hold “I’m safe”.',
+    },
+    noContacts: {
+      title: 'No one will be alerted',
+      message: (number: string) => `You have no contacts. If you’re in danger, call ${number}.`,
+    },
+    unseen: {
+      title: 'No one has seen your alert yet',
+      message: 'A phone call is harder to miss.',
+    },
+    offline: 'What you see here may be out of date.',
+  },
+  contacts: {
+    waiting: 'No one alerted yet',
+    alerting: (total: number) => `Alerting ${formatContactCount(total)}…`,
+    alerted: (count: number, total: number) =>
+      `${count < total ? `${count} of ` : ''}${formatContactCount(total)} alerted`,
+    telling: (total: number) => `Telling ${formatContactCount(total)}…`,
+    told: (count: number, total: number) =>
+      `${count < total ? `${count} of ` : ''}${formatContactCount(total)} told it’s over`,
+    call: (name: string) => `Call ${name}`,
+    text: (names: string) => `Text ${names}`,
+    noPhone: 'No phone number',
+    alertAgain: 'Alert everyone again',
+    alertAgainIn: (seconds: number) => `Alert again in ${seconds} s`,
+    alertingAgain: 'New alert not sent yet',
+  },
+  deliveryStatuses: {
+    waiting: 'Waiting',
+    sending: 'Sending',
+    retrying: 'Retrying',
+    failed: 'Failed, retrying',
+    push_sent: 'Alert sent',
+    email_sent: 'E-mail sent',
+    seen: 'Seen',
+    on_the_way: 'On the way',
+    not_alerted: 'Not alerted',
+  } satisfies Record<DeliveryStatus, string>,
+  textCard: {
+    title: 'Send a text instead',
+    subtitle: 'Texts often get through when data can’t.',
+    mapLink: 'Map link',
+  },
+  sms: {
+    withPosition: (name: string, street: string | null, time: string) =>
+      `SOS from ${name}. I need help. ${street ? `I'm near ${street}` : "I'm here"} (${time}).`,
+    withoutPosition: (name: string, time: string) =>
+      `SOS from ${name}. I need help. Location unavailable (${time}).`,
+    practice: (name: string) =>
+      `Test: ${name} is practising an SOS in Waylight. No help is needed.`,
+    safe: (name: string) => `It's ${name}. I'm safe, so you can ignore my SOS.`,
+  },
+  emergency: {
+    call: (number: string) => `Call ${number}`,
+    defaultAdvice: 'Waylight alerts your contacts, not the police.',
+  },
+  hold: {
+    label: 'I’m safe',
+    instruction: 'hold for 2 seconds',
+    keepHolding: 'keep holding',
+    hint: 'Ends your SOS after you confirm.',
+    confirmTitle: 'End your SOS?',
+    confirmMessage: 'Only end it if you’re safe.',
+    confirm: 'Yes, I’m safe',
+    keep: 'Keep it active',
+  },
+  ending: {
+    unconfirmed: 'Not confirmed yet.',
+    offline: 'No signal. We’ll keep trying.',
+    cancelling: 'Until this gets through, your contacts may still be alerted.',
+    resolving: 'Your contacts haven’t been told that you’re safe yet.',
+    resolvingUnsent: 'If your SOS did get through, your contacts will be told that you’re safe.',
+    pendingTitle: 'Waiting to get through',
+    cancelled: 'No one was alerted.',
+    cancelledTitle: 'Nothing was sent',
+    cancelledMessage: 'If you need help, SOS is still one tap away.',
+    resolved: 'Your SOS is no longer active.',
+    resolvedTitle: 'Glad you’re safe',
+    resolvedMessage: 'If you texted or called anyone, let them know too.',
+    textSafe: 'Text that I’m safe',
+    leave: 'Keep trying in the background',
+  },
+  returnToRoute: 'Back to your route',
+  notification: { title: 'Your SOS is active', body: 'Open Waylight to see who has been alerted.' },
+  practice: {
+    badge: 'Test only',
+    titles: {
+      countdown: 'Sending a test SOS',
+      sending: 'Sending your test…',
+      unsent: 'Test not sent, retrying',
+      refused: 'Test not sent',
+      active: 'Test SOS is active',
+      cancelling: 'Cancelling…',
+      cancelled: 'Test cancelled',
+      resolving: 'Ending your test…',
+      resolved: 'Test ended',
+    } satisfies Record<SosPhase, string>,
+    recipients: (names: string) => `${names} will get an alert that is marked as a test.`,
+    subtitle: 'Your location isn’t shared. For real help, tap SOS.',
+    emergencyAdvice: 'This is the real number. Don’t call it for a test.',
+    resolvedTitle: 'That’s all there is to it',
+    resolvedMessage: 'A real SOS also shows your contacts where you are.',
+    title: 'Practise an SOS',
+    introTitle: 'See it work before you need it',
+    steps: {
+      countdown: { title: 'The real countdown', subtitle: '5 seconds, with time to cancel' },
+      alert: { title: 'A real alert, marked as a test', subtitle: 'Only to the people you pick' },
+      location: { title: 'No location is shared', subtitle: 'And no one calls the police' },
+    },
+    pickTitle: 'Who should get the test?',
+    start: 'Start the test',
+    pickFirst: 'Pick at least one contact',
+    empty: {
+      title: 'Add a contact first',
+      message: 'A test needs someone to send the alert to.',
+      action: 'Go to Contacts',
+    },
+    loadFailure: 'We couldn’t load your contacts.',
+    offline: 'The test will wait on your phone until you reconnect, as a real SOS would.',
+  },
+};

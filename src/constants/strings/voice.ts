@@ -1,0 +1,51 @@
+export const voiceStrings = {
+  title: 'Voice SOS',
+  instruction: (phrase: string) => `Say “${phrase}” twice`,
+  openSettings: 'Voice SOS settings',
+  switchLabel: 'Start an SOS by voice',
+  switchDescription: 'Say your phrase twice within 5 seconds. It works only while the app is open.',
+  indicator: {
+    listening: 'Voice SOS is listening',
+    starting: 'Voice SOS is starting',
+    notListening: 'Voice SOS isn’t listening',
+  },
+  problems: {
+    permission_denied: 'Not listening: the microphone is off',
+    unavailable: 'Not listening: speech recognition is unavailable',
+    interrupted: 'Not listening: the microphone is busy',
+  },
+  denied: {
+    title: 'The microphone is off',
+    message: 'Waylight can’t hear your phrase until you allow it.',
+    allow: 'Allow',
+    openSettings: 'Open settings',
+  },
+  unavailable: {
+    title: 'Not listening right now',
+    message: 'The microphone is busy or speech recognition is unavailable. We’ll keep trying.',
+  },
+  phraseTitle: 'Your phrase',
+  quotePhrase: (phrase: string) => `“${phrase}”`,
+  onDevice: {
+    title: 'Your voice stays on this phone',
+    message: 'Speech is recognised on the phone, and Waylight keeps no recording.',
+  },
+  offDevice: {
+    title: 'This phone recognises speech online',
+    message:
+      'What the microphone hears goes to your phone’s speech service, so Voice SOS needs a signal. Waylight keeps no recording.',
+  },
+  test: {
+    title: 'Test it',
+    idle: { title: 'Try your phrase', subtitle: 'The test sends nothing to anyone.' },
+    level: { title: 'Step 1: say something', subtitle: 'The bar moves when we can hear you.' },
+    phrase: { title: (phrase: string) => `Step 2: say “${phrase}” twice`, subtitle: 'Listening…' },
+    heardOnce: 'Heard it once. Say it twice within 5 seconds.',
+    notListening: 'Not listening yet…',
+    passed: { title: 'That would have started an SOS', subtitle: 'Nothing was sent.' },
+    levelLabel: 'Microphone level',
+    start: 'Start test',
+    next: 'Next',
+    stop: 'Stop test',
+  },
+};
