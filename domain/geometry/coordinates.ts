@@ -70,3 +70,15 @@ export function isWithinBounds({ lat, lon }: Coordinates, bounds: Bounds): boole
     lat >= bounds.minLat && lat <= bounds.maxLat && lon >= bounds.minLon && lon <= bounds.maxLon
   );
 }
+
+/** Returns the turn from one bearing to another in [-180, 180). A right turn is positive. */
+export function calculateTurnDeg(fromBearingDeg: number, toBearingDeg: number): number {
+  const turnDeg = toBearingDeg - fromBearingDeg;
+  if (turnDeg >= 180) return turnDeg - 360;
+  return turnDeg < -180 ? turnDeg + 360 : turnDeg;
+}
+
+/** Rounds to 6 decimal places (about 0.1 m), the precision of polylines and of `town/`. */
+export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
+  return { lat: Math.round(lat * 1e6) / 1e6, lon: Math.round(lon * 1e6) / 1e6 };
+}

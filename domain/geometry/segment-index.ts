@@ -1,0 +1,70 @@
+import Flatbush from 'flatbush';
+
+import { calculateDistanceM, type Coordinates, expandBounds, calculateBounds } from './coordinates';
+import { interpolateCoordinates, projectOntoSegment } from './polyline';
+
+export interface Segment<Owner> {
+  owner: Owner;
+  from: Coordinates;
+  to: Coordinates;
+}
+
+export interface SegmentMatch<Owner> extends Segment<Owner> {
+  /** The point of the segment that is nearest. */
+  position: Coordinates;
+  distanceM: number;
+}
+
+export interface SegmentIndex<Owner> {
+  findNearest(
+    point: Coordinates,
+    maxDistanceM: number,
+    isAccepted?: (segment: Segment<Owner>) => boolean,
+  ): SegmentMatch<Owner> | null;
+}
+
+/** Most points have a match this near, which spares a scan of the full radius. */
+const INITIAL_RADIUS_M = 30;
+
+/** Indexes every segment of each owner's `line`. */
+export function createSegmentIndex<Owner extends { line: readonly Coordinates[] }>(
+  owners: readonly Owner[],
+): SegmentIndex<Owner> {
+  const segments: Segment<Owner>[] = [];
+  for (const owner of owners) {
+    owner.line.forEach((from, index) => {
+      const to = owner.line[index + 1];
+      if (to) segments.push({ owner, from, to });
+    });
+  }
+  if (segments.length === 0) return { findNearest: () => null };
+
+  const tree = new Flatbush(segments.length);
+  for (const { from, to } of segments) {
+    const { minLon, minLat, maxLon, maxLat } = calculateBounds([from, to]);
+    tree.add(minLon, minLat, maxLon, maxLat);
+  }
+  tree.finish();
+
+  const findWithinRadius: SegmentIndex<Owner>['findNearest'] = (point, radiusM, isAccepted) => {
+    const { minLon, minLat, maxLon, maxLat } = expandBounds(calculateBounds([point]), radiusM);
+    let nearest: SegmentMatch<Owner> | null = null;
+    for (const index of tree.search(minLon, minLat, maxLon, maxLat)) {
+      const segment = segments[index];
+      if (!segment || isAccepted?.(segment) === false) continue;
+      const { owner, from, to } = segment;
+      const position = interpolateCoordinates(from, to, projectOntoSegment(point, from, to));
+      const distanceM = calculateDistanceM(point, position);
+      if (distanceM <= (nearest?.distanceM ?? radiusM)) {
+        nearest = { owner, from, to, position, distanceM };
+      }
+    }
+    return nearest;
+  };
+
+  return {
+    findNearest: (point, maxDistanceM, isAccepted) =>
+      findWithinRadius(point, Math.min(INITIAL_RADIUS_M, maxDistanceM), isAccepted) ??
+      (maxDistanceM > INITIAL_RADIUS_M ? findWithinRadius(point, maxDistanceM, isAccepted) : null),
+  };
+}
