@@ -1,4 +1,11 @@
 export type AccountScreenParams = {
   Welcome: undefined;
+  CreateAccount: undefined;
+  SignIn: undefined;
+  ResetPassword: { email: string };
   Readiness: undefined;
+  Profile: undefined;
+  Privacy: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
 };

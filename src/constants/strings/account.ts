@@ -1,0 +1,34 @@
+import { MIN_PASSWORD_LENGTH } from '@domain/schemas/credentials';
+
+export const ACCOUNT_STRINGS = {
+  welcome: {
+    tagline: 'The well-lit way through town.',
+    routes: { title: 'Safer routes', subtitle: 'By street lights, CCTV and open safe spaces' },
+    sos: { title: 'One-tap SOS', subtitle: 'Your contacts see where you are' },
+    checks: { title: 'Security checks', subtitle: 'Miss one and we alert your contacts' },
+  },
+  createAccount: 'Create account',
+  signIn: 'Sign in',
+  forgotPassword: 'Forgot your password?',
+  fields: {
+    name: 'Name',
+    nameHint: 'Your contacts see this in an alert.',
+    email: 'E-mail',
+    emailHint: 'We’ll send a link to check that it’s yours.',
+    password: 'Password',
+    passwordHint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
+    phone: 'Phone',
+    phoneHint: 'So that your contacts can call you from an alert.',
+  },
+  slowRequest: 'This is taking longer than usual. We’re still trying.',
+  needsConnection: 'You need a connection for this.',
+  resetPassword: {
+    title: 'Reset password',
+    explanation: 'Enter your e-mail and we’ll send you a link to choose a new password.',
+    submit: 'Send reset link',
+    sentTitle: 'Check your e-mail',
+    formatSentMessage: (email: string) =>
+      `If ${email} has an account, a link is on its way. Look in your junk folder too.`,
+    backToSignIn: 'Back to sign in',
+  },
+} as const;

@@ -1,0 +1,62 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { CheckPrompt } from '@/components/check/CheckPrompt';
+import { WalkerAlertBanner } from '@/components/contacts/WalkerAlertBanner';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useAppStore } from '@/hooks/use-app-context';
+
+import { signedOutScreens } from './account-screens';
+import { contactScreens } from './contact-screens';
+import { editorScreens } from './editor-screens';
+import { routeScreens } from './route-screens';
+import { sosScreens } from './sos-screens';
+import { SosRedirect } from './SosRedirect';
+import { navigationRef, Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+import { useDeepLinks } from './use-deep-links';
+import { useNavigationTheme } from './use-navigation-theme';
+import { WalkRedirect } from './WalkRedirect';
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
+  const isSignedIn = useAppStore('session', (state) => state.session !== null);
+  const [isReady, setIsReady] = useState(false);
+  useDeepLinks(isReady && isSignedIn);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ formatter: () => COMMON_STRINGS.appName }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      >
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {routeScreens}
+            {sosScreens}
+            {contactScreens}
+            {editorScreens}
+          </>
+        ) : (
+          signedOutScreens
+        )}
+      </Stack.Navigator>
+      {isReady && isSignedIn && (
+        <>
+          {/* Effects run in this order, so a restored SOS opens above a restored walk. */}
+          <WalkRedirect />
+          <SosRedirect />
+          <WalkerAlertBanner />
+          <CheckPrompt />
+        </>
+      )}
+    </NavigationContainer>
+  );
+}
