@@ -88,15 +88,25 @@ export function projectOntoLine(point: Coordinates, line: readonly Coordinates[]
   return nearest;
 }
 
+/** Measures `line` once, and returns a function that gives the point at an offset along it. */
+export function createLineLocator(line: readonly Coordinates[]): (offsetM: number) => Coordinates {
+  const segments: { from: Coordinates; to: Coordinates; startM: number; lengthM: number }[] = [];
+  visitSegments(line, (from, to, startM, lengthM) => segments.push({ from, to, startM, lengthM }));
+  const lastPoint = line[line.length - 1] ?? getFirstPoint(line);
+
+  return (offsetM) => {
+    const segment = segments.find(({ startM, lengthM }) => offsetM < startM + lengthM);
+    if (!segment) return lastPoint;
+    const { from, to, startM, lengthM } = segment;
+    return offsetM <= startM
+      ? from
+      : interpolateCoordinates(from, to, (offsetM - startM) / lengthM);
+  };
+}
+
 /** Returns the point `offsetM` along `line`, clamped to its ends. */
 export function getPointAtOffset(line: readonly Coordinates[], offsetM: number): Coordinates {
-  let point = getFirstPoint(line);
-  visitSegments(line, (from, to, startM, lengthM) => {
-    if (offsetM >= startM + lengthM) point = to;
-    else if (offsetM > startM)
-      point = interpolateCoordinates(from, to, (offsetM - startM) / lengthM);
-  });
-  return point;
+  return createLineLocator(line)(offsetM);
 }
 
 /** Returns the part of `line` between two offsets, clamped to its ends, as two or more points. */
@@ -105,11 +115,12 @@ export function sliceLine(
   fromM: number,
   toM = Infinity,
 ): Coordinates[] {
-  const slice = [getPointAtOffset(line, fromM)];
+  const locatePoint = createLineLocator(line);
+  const slice = [locatePoint(fromM)];
   visitSegments(line, (from, _to, startM) => {
     if (startM > Math.max(fromM, 0) && startM < toM) slice.push(from);
   });
-  slice.push(getPointAtOffset(line, toM));
+  slice.push(locatePoint(toM));
   return slice;
 }
 

@@ -1,0 +1,156 @@
+import { calculateBearingDeg, calculateTurnDeg, type Coordinates } from '../geometry/coordinates';
+import { createLineLocator } from '../geometry/polyline';
+import type { Maneuver, RouteStep } from '../schemas/route';
+import type { Arc, Edge } from '../streets/street-graph';
+import type { StreetPath } from '../streets/street-path';
+
+/** An arc and the stretch of the route that it covers. */
+interface Leg {
+  arc: Arc;
+  startM: number;
+  endM: number;
+}
+
+/** Junctions so close together that one prompt covers them. */
+interface DecisionPoint {
+  startM: number;
+  endM: number;
+  hasCrossing: boolean;
+}
+
+type Way = Pick<RouteStep, 'streetName' | 'wayKind'>;
+
+/** Bearings are taken over this distance, so that a kink at a kerb is not a turn. */
+const BEARING_WINDOW_M = 12;
+const MAX_JOG_M = 14;
+const MAX_CROSSING_M = 30;
+/** A step is named after the way that covers most of this distance after it. */
+const NAMING_WINDOW_M = 60;
+/** No prompt is given this near either end. */
+const END_MARGIN_M = 6;
+const SLIGHT_TURN_DEG = 30;
+const TURN_DEG = 55;
+const SHARP_TURN_DEG = 135;
+
+function classifyTurn(turnDeg: number): Maneuver {
+  const side = turnDeg < 0 ? 'left' : 'right';
+  const angleDeg = Math.abs(turnDeg);
+  if (angleDeg < SLIGHT_TURN_DEG) return 'straight';
+  if (angleDeg < TURN_DEG) return `slight_${side}`;
+  return angleDeg < SHARP_TURN_DEG ? side : `sharp_${side}`;
+}
+
+function listLegs({ arcs, skippedM, lengthM }: StreetPath): Leg[] {
+  let offsetM = -skippedM;
+  return arcs.map((arc) => {
+    const startM = Math.max(0, offsetM);
+    offsetM += arc.edge.lengthM;
+    return { arc, startM, endM: Math.min(lengthM, offsetM) };
+  });
+}
+
+function isSameWay(first: Edge, second: Edge): boolean {
+  return first.name === second.name && (first.kind === 'steps') === (second.kind === 'steps');
+}
+
+/** Returns the way with the greatest length between two offsets. */
+function findMainWay(legs: readonly Leg[], fromM: number, toM: number): Way {
+  const lengthByWay = new Map<string, number>();
+  let main = { edge: legs[0]?.arc.edge, lengthM: 0 };
+  for (const { arc, startM, endM } of legs) {
+    const overlapM = Math.min(toM, endM) - Math.max(fromM, startM);
+    if (overlapM <= 0) continue;
+    const key = arc.edge.name ?? arc.edge.kind;
+    const lengthM = (lengthByWay.get(key) ?? 0) + overlapM;
+    lengthByWay.set(key, lengthM);
+    if (lengthM > main.lengthM) main = { edge: arc.edge, lengthM };
+  }
+  const streetName = main.edge?.name ?? null;
+  const wayKind = main.edge?.kind ?? 'street';
+  return { streetName, wayKind: streetName && wayKind !== 'steps' ? 'street' : wayKind };
+}
+
+/** Returns where the route turns at a junction or changes way. */
+function listDecisionPoints(
+  legs: readonly Leg[],
+  lengthM: number,
+  getManeuver: (startM: number, endM: number) => Maneuver,
+): DecisionPoint[] {
+  const points: DecisionPoint[] = [];
+  let hasCrossing = false;
+  legs.forEach(({ arc, startM }, index) => {
+    const previousArc = legs[index - 1]?.arc;
+    if (!previousArc || startM < END_MARGIN_M || startM > lengthM - END_MARGIN_M) return;
+    hasCrossing ||= previousArc.edge.kind === 'crossing';
+    const isTurn = arc.from.arcs.length > 2 && getManeuver(startM, startM) !== 'straight';
+    if (!isTurn && isSameWay(previousArc.edge, arc.edge)) return;
+
+    const last = points[points.length - 1];
+    hasCrossing ||= last?.hasCrossing ?? false;
+    if (last && startM - last.startM <= (hasCrossing ? MAX_CROSSING_M : MAX_JOG_M)) {
+      Object.assign(last, { endM: startM, hasCrossing });
+    } else {
+      points.push({ startM, endM: startM, hasCrossing: false });
+    }
+    hasCrossing = false;
+  });
+  return points;
+}
+
+/** Returns the turn prompts for `path`, whose geometry is `line`. */
+export function buildRouteSteps(path: StreetPath, line: readonly Coordinates[]): RouteStep[] {
+  const legs = listLegs(path);
+  const locatePoint = createLineLocator(line);
+  const getBearingDeg = (fromM: number, toM: number) =>
+    calculateBearingDeg(locatePoint(fromM), locatePoint(toM));
+  const getManeuver = (startM: number, endM: number) =>
+    classifyTurn(
+      calculateTurnDeg(
+        getBearingDeg(startM - BEARING_WINDOW_M, startM),
+        getBearingDeg(endM, endM + BEARING_WINDOW_M),
+      ),
+    );
+
+  const points = listDecisionPoints(legs, path.lengthM, getManeuver).map((point) => ({
+    ...point,
+    maneuver: getManeuver(point.startM, point.endM),
+  }));
+  function findWayAfter(offsetM: number): Way {
+    const nextTurn = points.find(
+      ({ startM, maneuver }) => startM > offsetM && maneuver !== 'straight',
+    );
+    return findMainWay(
+      legs,
+      offsetM,
+      Math.min(offsetM + NAMING_WINDOW_M, nextTurn?.startM ?? Infinity),
+    );
+  }
+
+  let currentWay = findWayAfter(0);
+  const steps: RouteStep[] = [{ maneuver: 'depart', ...currentWay, offsetM: 0 }];
+  for (const { startM, endM, hasCrossing, maneuver } of points) {
+    const way = findWayAfter(endM);
+    const offsetM = Math.round(startM);
+    const isNewWay =
+      way.streetName === null
+        ? way.wayKind === 'steps' && currentWay.wayKind !== 'steps'
+        : way.streetName !== currentWay.streetName;
+    const isChangeOfSide =
+      hasCrossing &&
+      Math.abs(
+        calculateTurnDeg(
+          getBearingDeg(startM - BEARING_WINDOW_M, startM),
+          getBearingDeg(startM, endM),
+        ),
+      ) >= TURN_DEG;
+
+    if (maneuver !== 'straight' || isNewWay) {
+      steps.push({ maneuver, ...way, offsetM });
+      currentWay = way;
+    } else if (isChangeOfSide) {
+      steps.push({ maneuver, streetName: null, wayKind: 'crossing', offsetM });
+    }
+  }
+  const offsetM = Math.round(path.lengthM);
+  return [...steps, { maneuver: 'arrive', streetName: null, wayKind: currentWay.wayKind, offsetM }];
+}

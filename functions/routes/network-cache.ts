@@ -1,0 +1,87 @@
+import { FieldPath, type Firestore, Timestamp } from 'firebase-admin/firestore';
+
+import {
+  EMPTY_FEATURE_REPLICA,
+  type FeatureCursor,
+  synchronizeFeatures,
+} from '@domain/features/feature-sync';
+import { createSafetyNetwork, type SafetyNetwork } from '@domain/routing/safety-network';
+import { selectScoringFeatures } from '@domain/routing/scoring';
+import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
+import { areaBoundarySchema, type MapFeature } from '@domain/schemas/feature';
+
+import { parseDocument } from '../common/documents';
+import type { FunctionDependencies } from '../dependencies';
+
+export interface NetworkCache {
+  /** Reflects every write committed before the call. Returns null when there is no boundary. */
+  getCurrentNetwork(): Promise<SafetyNetwork | null>;
+}
+
+async function fetchFeaturePage(
+  firestore: Firestore,
+  cursor: FeatureCursor | null,
+  pageSize: number,
+) {
+  const firstPage = firestore
+    .collection(COLLECTIONS.safetyFeatures)
+    .orderBy('updatedAt')
+    .orderBy(FieldPath.documentId())
+    .limit(pageSize);
+  const page = cursor
+    ? firstPage.startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)
+    : firstPage;
+  return (await page.get()).docs;
+}
+
+function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
+/** Keeps the features in memory, so that an unchanged town costs one empty query and one read. */
+export function createNetworkCache({ firestore, clock, town }: FunctionDependencies): NetworkCache {
+  let replica = EMPTY_FEATURE_REPLICA;
+  let bulkLoad: Promise<void> | undefined;
+  let cached: { features: MapFeature[]; boundaryJson: string; network: SafetyNetwork } | undefined;
+
+  async function synchronizeReplica() {
+    const previous = replica;
+    const current = await synchronizeFeatures(previous, (cursor, pageSize) =>
+      fetchFeaturePage(firestore, cursor, pageSize),
+    );
+    // A concurrent call may have stored a later state.
+    if (replica === previous) replica = current;
+    return current;
+  }
+
+  async function loadFeatures() {
+    // Calls that reach a cold instance together share one read of the whole collection. It may have
+    // begun before their own request, so each still runs its own query.
+    if (!replica.cursor) {
+      bulkLoad ??= synchronizeReplica()
+        .then(() => undefined)
+        .finally(() => (bulkLoad = undefined));
+      await bulkLoad;
+    }
+    return (await synchronizeReplica()).features.values();
+  }
+
+  return {
+    async getCurrentNetwork() {
+      const [allFeatures, boundarySnapshot] = await Promise.all([
+        loadFeatures(),
+        firestore.collection(COLLECTIONS.areaBoundaries).doc(BOUNDARY_ID).get(),
+      ]);
+      const boundary = parseDocument(areaBoundarySchema, boundarySnapshot)?.polygon;
+      if (!boundary) return null;
+
+      const features = selectScoringFeatures(allFeatures, clock.now(), town.config.timeZone);
+      const boundaryJson = JSON.stringify(boundary);
+      if (cached?.boundaryJson !== boundaryJson || !hasSameItems(cached.features, features)) {
+        const network = createSafetyNetwork(town.getStreetGraph(), features, boundary);
+        cached = { features, boundaryJson, network };
+      }
+      return cached.network;
+    },
+  };
+}
