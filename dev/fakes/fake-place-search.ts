@@ -1,1 +1,17 @@
-export class FakePlaceSearch {}
+import { calculateDistanceM, type Coordinates } from '@domain/geometry/coordinates';
+import type { Place } from '@domain/places/place';
+
+import type { PlaceSearch } from '@/services/place-search';
+
+/** Matches `places` by substring, in the order given. */
+export class FakePlaceSearch implements PlaceSearch {
+  places: Place[] = [];
+
+  prepare() {}
+
+  search(text: string, near: Coordinates | null) {
+    return this.places
+      .filter(({ name }) => name.toLowerCase().includes(text.toLowerCase()))
+      .map((place) => ({ place, distanceM: near && calculateDistanceM(near, place) }));
+  }
+}

@@ -14,7 +14,7 @@ export function createStores(services: Services) {
   const sos = createSosStore(services, core);
   const check = createCheckStore(services, core);
   const features = createFeaturesStore(services, core);
-  const walk = createWalkStore(services, core);
+  const walk = createWalkStore(services, { ...core, check, sos });
   const voice = createVoiceStore(services, { ...core, sos });
   const sharing = createSharingStore(services, { ...core, check, sos, walk });
   return { ...core, check, features, sharing, sos, voice, walk };

@@ -1,10 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import {
+  EMPTY_FEATURE_REPLICA,
+  type FeatureReplica,
+  synchronizeFeatures,
+} from '@domain/features/feature-sync';
 import type { MapFeature, Polygon } from '@domain/schemas/feature';
 
 import type { Services } from '@/services/create-services';
+import type { Unsubscribe } from '@/services/device';
+import { createFeaturesCache } from '@/storage/features-cache';
+import { logFailure } from '@/utils/log-failure';
 
 import type { CoreStores } from './core-stores';
+import { subscribeToResume } from './device-status-store';
+import { runWhileSignedIn } from './session-store';
 
 export interface FeaturesState {
   /** Every feature that is not deleted, inactive ones included. */
@@ -16,19 +26,123 @@ export interface FeaturesState {
   isLoaded: boolean;
   /** When the server last confirmed the data. */
   syncedAt: number | null;
-  /** Fetches what has changed since the last call. */
+  /** True when the latest synchronisation failed. The data is then the cached copy. */
+  hasFailed: boolean;
+  /** Fetches what has changed since the last call. A failure sets `hasFailed` and does not reject. */
   synchronize(): Promise<void>;
 }
 
 export type FeaturesStore = StoreApi<FeaturesState>;
 
-export function createFeaturesStore(_services: Services, _stores: CoreStores): FeaturesStore {
-  return createStore<FeaturesState>(() => ({
+function selectSafeSpaces(features: readonly MapFeature[]): MapFeature[] {
+  return features.filter(({ type, active }) => type === 'safe_space' && active);
+}
+
+export function createFeaturesStore(
+  services: Services,
+  stores: Pick<CoreStores, 'deviceStatus' | 'session'>,
+): FeaturesStore {
+  const cache = createFeaturesCache(services.device.storage);
+  let replica = EMPTY_FEATURE_REPLICA;
+  let hasServerBoundary = false;
+  let subscriptions: Unsubscribe[] = [];
+  let lastTask: Promise<void> | null = null;
+  let queuedSynchronization: Promise<void> | null = null;
+
+  const store = createStore<FeaturesState>(() => ({
     features: [],
     safeSpaces: [],
     boundary: null,
     isLoaded: false,
     syncedAt: null,
-    synchronize: async () => undefined,
+    hasFailed: false,
+    synchronize,
   }));
+
+  function publishReplica(nextReplica: FeatureReplica) {
+    replica = nextReplica;
+    const features = [...replica.features.values()];
+    store.setState({ features, safeSpaces: selectSafeSpaces(features) });
+  }
+
+  async function restoreCache() {
+    const [safeSpaces, boundary, syncedAt] = await Promise.all([
+      cache.loadSafeSpaces(),
+      cache.boundary.load(),
+      cache.syncedAt.load(),
+    ]);
+    if (!hasServerBoundary) store.setState({ boundary });
+    if (!safeSpaces) return;
+    store.setState({ safeSpaces: selectSafeSpaces(safeSpaces), syncedAt, isLoaded: true });
+    publishReplica(await cache.loadReplica());
+  }
+
+  async function fetchChanges() {
+    const nextReplica = await synchronizeFeatures(replica, services.features.fetchPage);
+    const hasChanged = nextReplica !== replica;
+    const syncedAt = services.serverClock.now();
+    if (hasChanged) publishReplica(nextReplica);
+    store.setState({ syncedAt, isLoaded: true, hasFailed: false });
+    try {
+      if (hasChanged) await cache.saveReplica(nextReplica);
+      await cache.syncedAt.save(syncedAt);
+    } catch (error) {
+      logFailure('Caching features')(error);
+    }
+  }
+
+  function handleFailure(error: unknown) {
+    if (!stores.session.getState().session) return;
+    logFailure('Synchronising features')(error);
+    store.setState({ hasFailed: true });
+  }
+
+  /** Runs one synchronisation at a time. Calls made during one share the next. */
+  function synchronize(): Promise<void> {
+    if (subscriptions.length === 0) subscribeToServer();
+    queuedSynchronization ??= (lastTask ?? restoreCache()).then(() => {
+      queuedSynchronization = null;
+      return fetchChanges().catch(handleFailure);
+    });
+    lastTask = queuedSynchronization;
+    return queuedSynchronization;
+  }
+
+  function unsubscribeFromServer() {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    subscriptions = [];
+  }
+
+  function subscribeToServer() {
+    function handleSubscriptionError(error: Error) {
+      unsubscribeFromServer();
+      handleFailure(error);
+    }
+    subscriptions.push(
+      services.features.subscribeToBoundary({
+        onValue(areaBoundary) {
+          const boundary = areaBoundary?.polygon ?? null;
+          hasServerBoundary = true;
+          store.setState({ boundary });
+          cache.boundary.save(boundary).catch(logFailure('Caching the boundary'));
+        },
+        onError: handleSubscriptionError,
+      }),
+    );
+    subscriptions.push(
+      services.features.subscribeToChanges({
+        onValue: () => void synchronize(),
+        onError: handleSubscriptionError,
+      }),
+    );
+  }
+
+  runWhileSignedIn(stores.session, () => {
+    void synchronize();
+    return unsubscribeFromServer;
+  });
+  subscribeToResume(stores.deviceStatus, () => {
+    if (stores.session.getState().session && store.getState().hasFailed) void synchronize();
+  });
+  return store;
 }

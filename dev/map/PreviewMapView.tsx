@@ -1,0 +1,155 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './preview-map.css';
+
+import { type GeoJSONSource, Map as MapLibreMap, type MapMouseEvent } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { calculateBounds } from '@domain/geometry/coordinates';
+
+import {
+  CAMERA_ANIMATION_MS,
+  FIT_MARGIN,
+  getAccuracyCircle,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from '@/adapters/map/overlay-styles';
+import { useTheme } from '@/hooks/use-theme';
+import type { MapCamera, MapViewport, MapViewProps } from '@/types/map';
+
+import { buildBasemapStyle, OVERLAY_SOURCE_ID, SOLID_LINE_LAYER_ID } from './basemap-style';
+import { buildOverlayFeatures, convertToLngLat } from './overlay-features';
+import { PreviewMarker, PreviewPosition } from './PreviewMarkers';
+
+/** MapLibre's tiles are twice the size of Google's, so its zoom is one less. */
+const ZOOM_OFFSET = 1;
+const LINE_HIT_SLOP = 12;
+const CONTAINER_STYLE = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
+
+function convertCamera({ centre, zoom, headingDeg = 0 }: MapCamera) {
+  return { center: convertToLngLat(centre), zoom: zoom - ZOOM_OFFSET, bearing: headingDeg };
+}
+
+/** As on the phone, the bounds are those of the area that the padding leaves. */
+function getViewport(map: MapLibreMap): MapViewport {
+  const { top = 0, bottom = 0 } = map.getPadding();
+  const { clientWidth, clientHeight } = map.getCanvas();
+  const corners = [0, clientWidth].flatMap((x) =>
+    [top, clientHeight - bottom].map((y) => map.unproject([x, y])),
+  );
+  const { lat, lng } = map.getCenter();
+  return {
+    centre: { lat, lon: lng },
+    bounds: calculateBounds(corners.map((corner) => ({ lat: corner.lat, lon: corner.lng }))),
+    zoom: map.getZoom() + ZOOM_OFFSET,
+  };
+}
+
+/** Stands in for GoogleMapView in a browser, drawing the bundled town with no network. */
+export function PreviewMapView({ ref, ...props }: MapViewProps) {
+  const { markers, lines, circle, position, onMarkerPress, onMarkerDragEnd } = props;
+  const { top = 0, bottom = 0 } = props.padding ?? {};
+  const theme = useTheme();
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+
+  const handleClick = useEffectEvent(({ target, point, lngLat, originalEvent }: MapMouseEvent) => {
+    if (originalEvent.target !== target.getCanvas()) return;
+    const hits = target.queryRenderedFeatures(
+      [
+        [point.x - LINE_HIT_SLOP, point.y - LINE_HIT_SLOP],
+        [point.x + LINE_HIT_SLOP, point.y + LINE_HIT_SLOP],
+      ],
+      { layers: [SOLID_LINE_LAYER_ID] },
+    );
+    const lineId = hits.map(({ properties }) => properties.lineId).find(Boolean);
+    if (lineId) props.onLinePress?.(String(lineId));
+    else props.onPress?.({ lat: lngLat.lat, lon: lngLat.lng });
+  });
+  const reportUserPan = useEffectEvent(() => props.onUserPan?.());
+  const reportViewport = useEffectEvent((source: MapLibreMap) => {
+    props.onViewportChange?.(getViewport(source));
+  });
+  const reportReady = useEffectEvent((source: MapLibreMap) => {
+    setMap(source);
+    props.onReady?.();
+    props.onViewportChange?.(getViewport(source));
+  });
+  const getMapOptions = useEffectEvent(() => ({
+    ...convertCamera(map ? getViewport(map) : props.initialCamera),
+    interactive: props.isInteractive ?? true,
+    locale: { 'Map.Title': props.accessibilityLabel },
+  }));
+
+  useEffect(() => {
+    const container = containerRef.current;
+    if (!container) return;
+    const newMap = new MapLibreMap({
+      ...getMapOptions(),
+      container,
+      style: buildBasemapStyle(theme),
+      minZoom: MIN_ZOOM - ZOOM_OFFSET,
+      maxZoom: MAX_ZOOM - ZOOM_OFFSET,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      fadeDuration: 0,
+      renderWorldCopies: false,
+      validateStyle: false,
+      trackResize: false,
+    });
+    newMap.on('style.load', () => reportReady(newMap));
+    newMap.on('moveend', () => reportViewport(newMap));
+    newMap.on('movestart', ({ originalEvent }) => originalEvent && reportUserPan());
+    newMap.on('click', (event) => handleClick(event));
+    // A screen beneath another has no size, and must keep its viewport.
+    const resizeObserver = new ResizeObserver(() => container.clientWidth > 0 && newMap.resize());
+    resizeObserver.observe(container);
+    return () => {
+      resizeObserver.disconnect();
+      newMap.remove();
+    };
+  }, [theme]);
+
+  useEffect(() => void map?.setPadding({ top, bottom, left: 0, right: 0 }), [map, top, bottom]);
+
+  const inaccuratePosition = position && getAccuracyCircle(position) ? position : null;
+  useEffect(() => {
+    const circles = [circle, inaccuratePosition && getAccuracyCircle(inaccuratePosition)];
+    const features = buildOverlayFeatures(
+      lines ?? [],
+      circles.flatMap((item) => item ?? []),
+      theme,
+    );
+    void map?.getSource<GeoJSONSource>(OVERLAY_SOURCE_ID)?.setData(features);
+  }, [map, lines, circle, inaccuratePosition, theme]);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: (camera) =>
+      map?.easeTo({ ...convertCamera(camera), duration: CAMERA_ANIMATION_MS }),
+    fitBounds: ({ minLon, minLat, maxLon, maxLat }) =>
+      map?.fitBounds([minLon, minLat, maxLon, maxLat], {
+        padding: FIT_MARGIN,
+        linear: true,
+        duration: CAMERA_ANIMATION_MS,
+      }),
+  }));
+
+  return (
+    <View style={props.style}>
+      <div ref={containerRef} style={{ ...CONTAINER_STYLE, background: theme.map.land }} />
+      {map &&
+        markers?.map((marker) => (
+          <PreviewMarker
+            key={marker.id}
+            {...marker}
+            map={map}
+            scheme={theme.scheme}
+            onMarkerPress={onMarkerPress}
+            onMarkerDragEnd={onMarkerDragEnd}
+          />
+        ))}
+      {map && position && <PreviewPosition map={map} position={position} />}
+    </View>
+  );
+}

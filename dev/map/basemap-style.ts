@@ -1,0 +1,107 @@
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+
+import type { BasemapProperties } from '@domain/town/basemap';
+
+import { CIRCLE_FILL_ALPHA } from '@/adapters/map/overlay-styles';
+import { FONTS, type Theme } from '@/constants/theme';
+
+type BasemapKind = BasemapProperties['kind'];
+
+export const OVERLAY_SOURCE_ID = 'overlays';
+export const SOLID_LINE_LAYER_ID = 'solid-lines';
+
+const basemap: GeoJSON.FeatureCollection = require('../../town/basemap.json');
+
+function matchKinds(...kinds: BasemapKind[]): ExpressionSpecification {
+  return ['in', ['get', 'kind'], ['literal', kinds]];
+}
+
+function buildAreaLayer(kind: BasemapKind, color: string): LayerSpecification {
+  const paint = { 'fill-color': color };
+  return { id: kind, type: 'fill', source: 'town', filter: matchKinds(kind), paint };
+}
+
+/** `width` is in pixels at MapLibre's zoom 15. */
+function buildWayLayer(kind: BasemapKind, color: string, width: number): LayerSpecification {
+  return {
+    id: kind,
+    type: 'line',
+    source: 'town',
+    filter: matchKinds(kind),
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': ['interpolate', ['exponential', 1.7], ['zoom'], 12, width / 5, 19, width * 8],
+    },
+  };
+}
+
+function buildOverlayLineLayer(id: string, isDashed: boolean): LayerSpecification {
+  return {
+    id,
+    type: 'line',
+    source: OVERLAY_SOURCE_ID,
+    filter: ['==', ['get', 'isDashed'], isDashed],
+    layout: {
+      'line-cap': isDashed ? 'butt' : 'round',
+      'line-join': 'round',
+      'line-sort-key': ['get', 'zIndex'],
+    },
+    paint: {
+      'line-color': ['get', 'color'],
+      'line-width': ['get', 'width'],
+      ...(isDashed && { 'line-dasharray': [3, 2] }),
+    },
+  };
+}
+
+/** It names no `glyphs` URL, so MapLibre draws labels with the font that the app has loaded. */
+export function buildBasemapStyle({ colors, map }: Theme): StyleSpecification {
+  return {
+    version: 8,
+    transition: { duration: 0 },
+    sources: {
+      town: { type: 'geojson', data: basemap, maxzoom: 16 },
+      [OVERLAY_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+    },
+    layers: [
+      { id: 'land', type: 'background', paint: { 'background-color': map.land } },
+      buildAreaLayer('park', map.park),
+      buildAreaLayer('water', map.water),
+      buildAreaLayer('building', map.building),
+      buildWayLayer('rail', colors.border, 0.8),
+      buildWayLayer('path', map.road, 0.9),
+      buildWayLayer('road', map.road, 5),
+      buildWayLayer('major_road', map.road, 8),
+      {
+        id: 'street-names',
+        type: 'symbol',
+        source: 'town',
+        minzoom: 14,
+        filter: ['all', matchKinds('major_road', 'road'), ['has', 'name']],
+        layout: {
+          'symbol-placement': 'line',
+          'symbol-spacing': 320,
+          'text-field': ['get', 'name'],
+          'text-font': [FONTS.medium],
+          'text-size': ['interpolate', ['linear'], ['zoom'], 14, 10, 17, 13],
+          'text-padding': 12,
+        },
+        paint: {
+          'text-color': colors.textSecondary,
+          'text-halo-color': map.road,
+          'text-halo-width': 1.2,
+        },
+      },
+      {
+        id: 'circles',
+        type: 'fill',
+        source: OVERLAY_SOURCE_ID,
+        filter: ['==', ['geometry-type'], 'Polygon'],
+        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': CIRCLE_FILL_ALPHA },
+      },
+      buildOverlayLineLayer('dashed-lines', true),
+      buildOverlayLineLayer(SOLID_LINE_LAYER_ID, false),
+    ],
+  };
+}

@@ -1,0 +1,97 @@
+import { memo, useEffect, useState } from 'react';
+import { Marker } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { ColorScheme } from '@/constants/theme';
+import type { MapMarker, MapPosition, MapViewProps } from '@/types/map';
+
+import { convertFromLatLng, convertToLatLng } from './lat-lng';
+import {
+  getMarkerImage,
+  getPositionImage,
+  getPulseImage,
+  type MarkerImage,
+  Z_INDEX,
+} from './marker-images';
+import { WalkerBadge } from './WalkerBadge';
+
+type GoogleMarkerProps = MapMarker &
+  Pick<MapViewProps, 'onMarkerPress' | 'onMarkerDragEnd'> & { scheme: ColorScheme };
+
+const PULSE_FRAME_MS = 125;
+const PULSE_FRAME_COUNT = 16;
+
+function getImageProps({ source, anchor, zIndex }: MarkerImage) {
+  return { image: source, anchor, zIndex, tracksViewChanges: false };
+}
+
+/** Its props are primitives, so a marker that stays in view is not rendered again after a pan. */
+export const GoogleMarker = memo(function GoogleMarker(props: GoogleMarkerProps) {
+  const { id, onMarkerPress, onMarkerDragEnd } = props;
+  return (
+    <Marker
+      {...getImageProps(getMarkerImage(props, props.scheme))}
+      identifier={id}
+      accessibilityLabel={props.accessibilityLabel}
+      coordinate={convertToLatLng(props)}
+      draggable={props.isDraggable}
+      stopPropagation
+      onPress={() => onMarkerPress?.(id)}
+      onDragEnd={({ nativeEvent }) =>
+        onMarkerDragEnd?.(id, convertFromLatLng(nativeEvent.coordinate))
+      }
+    />
+  );
+});
+
+/** A marker's opacity has no native animation, so it is stepped at a low frame rate. */
+function Pulse({ position, image }: { position: MapPosition; image: MarkerImage }) {
+  const isMotionReduced = useReducedMotion();
+  const [frame, setFrame] = useState(0);
+
+  useEffect(() => {
+    if (isMotionReduced) return;
+    const timer = setInterval(() => setFrame((previous) => previous + 1), PULSE_FRAME_MS);
+    return () => clearInterval(timer);
+  }, [isMotionReduced]);
+
+  const opacity = 0.7 + 0.3 * Math.cos((2 * Math.PI * frame) / PULSE_FRAME_COUNT);
+  return (
+    <Marker
+      {...getImageProps(image)}
+      coordinate={convertToLatLng(position)}
+      opacity={opacity}
+      tappable={false}
+    />
+  );
+}
+
+export function GooglePosition({ position }: { position: MapPosition }) {
+  const coordinate = convertToLatLng(position);
+  if (!position.initial) {
+    return (
+      <Marker
+        {...getImageProps(getPositionImage(position))}
+        coordinate={coordinate}
+        rotation={position.headingDeg ?? 0}
+        flat
+        tappable={false}
+      />
+    );
+  }
+
+  const pulseImage = getPulseImage(position);
+  return (
+    <>
+      {pulseImage && <Pulse position={position} image={pulseImage} />}
+      <Marker
+        coordinate={coordinate}
+        anchor={{ x: 0.5, y: 0.5 }}
+        zIndex={Z_INDEX.position}
+        tappable={false}
+      >
+        <WalkerBadge {...position} />
+      </Marker>
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { convertRingToCoordinates } from '@domain/geometry/polygon';
+import { isNearTown } from '@domain/navigation/town-proximity';
+import type { MapFeature } from '@domain/schemas/feature';
+
+import { Text } from '@/components/ui/Text';
+import { MAP_STRINGS } from '@/constants/strings/map';
+import { FONTS, RADIUS, SPACING, type Theme, withAlpha } from '@/constants/theme';
+import { useAppContext, useAppStore } from '@/hooks/use-app-context';
+import { useStableCallback } from '@/hooks/use-stable-callback';
+import { useStyles } from '@/hooks/use-theme';
+import type { MapCamera, MapLine, MapViewProps } from '@/types/map';
+
+import { type MarkerArea, updateMarkerArea } from './marker-area';
+import { type FeatureMarkerOptions, useFeatureMarkers } from './use-feature-markers';
+import { useMapHandle } from './use-map-handle';
+
+export interface FeatureMapProps
+  extends FeatureMarkerOptions, Partial<Omit<MapViewProps, 'markers'>> {
+  showsBoundary?: boolean;
+  /** Draws the user's own position. The parent is not rendered again for each fix. */
+  showsUserPosition?: boolean;
+  onFeaturePress?(feature: MapFeature): void;
+}
+
+/** Shows a few streets in each direction. */
+export const STREET_ZOOM = 16;
+const CLUSTER_ZOOM_STEP = 2;
+
+/** The town's map with its safety features and boundary. It fills its parent. */
+export function FeatureMap({ ref, ...props }: FeatureMapProps) {
+  const { lines, showsBoundary = true, showsUserPosition } = props;
+  const { MapView, services, stores } = useAppContext();
+  const { config } = services.town;
+  const styles = useStyles(createStyles);
+  const { mapRef, markReady } = useMapHandle(ref);
+  const [area, setArea] = useState<MarkerArea | null>(null);
+  const { markers, clusterById } = useFeatureMarkers(area, props);
+  const boundary = useAppStore('features', (state) => (showsBoundary ? state.boundary : null));
+  const userFix = useAppStore('position', (state) => (showsUserPosition ? state.fix : null));
+
+  const [initialCamera] = useState((): MapCamera => {
+    const { fix } = stores.position.getState();
+    const centre = fix && isNearTown(fix, config) ? fix : config.centre;
+    return props.initialCamera ?? { centre, zoom: STREET_ZOOM };
+  });
+
+  const boundaryLines = useMemo(
+    () =>
+      (boundary?.coordinates ?? []).map((ring, ringIndex): MapLine => {
+        const points = convertRingToCoordinates(ring);
+        return { id: `boundary:${ringIndex}`, kind: 'boundary', points };
+      }),
+    [boundary],
+  );
+  const allLines = useMemo(() => [...boundaryLines, ...(lines ?? [])], [boundaryLines, lines]);
+
+  const handleMarkerPress = useStableCallback((markerId: string) => {
+    const cluster = clusterById.get(markerId);
+    if (!cluster || !area) return props.onMarkerPress?.(markerId);
+    if (cluster.count === 1) return props.onFeaturePress?.(cluster.feature);
+    if (props.isInteractive === false) return;
+    props.onUserPan?.();
+    const zoom = area.zoomLevel + CLUSTER_ZOOM_STEP;
+    mapRef.current?.moveCamera({ centre: cluster.feature, zoom });
+  });
+  const handleMarkerDragEnd = useStableCallback(props.onMarkerDragEnd);
+
+  return (
+    <View style={props.style ?? StyleSheet.absoluteFill}>
+      <MapView
+        {...props}
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        accessibilityLabel={props.accessibilityLabel ?? MAP_STRINGS.mapLabel(config.name)}
+        initialCamera={initialCamera}
+        markers={markers}
+        lines={allLines}
+        position={props.position ?? userFix}
+        onReady={() => {
+          markReady();
+          props.onReady?.();
+        }}
+        onViewportChange={(viewport) => {
+          setArea((current) => updateMarkerArea(current, viewport));
+          props.onViewportChange?.(viewport);
+        }}
+        onMarkerPress={handleMarkerPress}
+        onMarkerDragEnd={handleMarkerDragEnd}
+      />
+      <View style={[styles.credit, { bottom: (props.padding?.bottom ?? 0) + SPACING.xs }]}>
+        <Text variant="tab" color="textSecondary" style={styles.creditText}>
+          {config.credit}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ map }: Theme) =>
+  StyleSheet.create({
+    // Google's logo takes the opposite corner.
+    credit: {
+      position: 'absolute',
+      right: SPACING.lg,
+      paddingHorizontal: SPACING.xs,
+      borderRadius: RADIUS.pill,
+      backgroundColor: withAlpha(map.land, 0.85),
+      pointerEvents: 'none',
+    },
+    creditText: { fontFamily: FONTS.medium, fontSize: 10 },
+  });

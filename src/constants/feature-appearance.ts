@@ -1,0 +1,10 @@
+import type { FeatureType } from '@domain/schemas/feature';
+
+import type { Tone } from './theme';
+
+export const FEATURE_APPEARANCE = {
+  cctv: { icon: 'cctv', tone: 'info' },
+  light: { icon: 'lightbulb-on', tone: 'accent' },
+  guardian: { icon: 'shield-account', tone: 'guardian' },
+  safe_space: { icon: 'home-heart', tone: 'success' },
+} as const satisfies Record<FeatureType, { icon: string; tone: Tone }>;

@@ -1,0 +1,77 @@
+import { FEATURE_RADIUS_M } from '@domain/routing/scoring';
+import type { FeatureType } from '@domain/schemas/feature';
+
+type TextByType = Record<FeatureType, string>;
+
+const TYPE_NAMES: TextByType = {
+  cctv: 'CCTV camera',
+  light: 'Street light',
+  guardian: 'Guardian',
+  safe_space: 'Safe space',
+};
+
+const SINGULAR_NOUNS: TextByType = {
+  cctv: 'CCTV camera',
+  light: 'street light',
+  guardian: 'guardian',
+  safe_space: 'safe space',
+};
+
+const LAYER_NAMES: TextByType = {
+  cctv: 'CCTV',
+  light: 'Lights',
+  guardian: 'Guardians',
+  safe_space: 'Safe spaces',
+};
+
+const TYPE_DESCRIPTIONS: TextByType = {
+  cctv: `Routes score higher within ${FEATURE_RADIUS_M.cctv} m of a camera. It may not be watched live.`,
+  light: `Routes score higher within ${FEATURE_RADIUS_M.light} m of a light.`,
+  guardian: 'Someone from the partnership whom you can ask for help.',
+  safe_space: 'Somewhere you can go in and ask for help while it’s open.',
+};
+
+export const MAP_STRINGS = {
+  mapLabel: (townName: string) => `Map of ${townName}`,
+  typeNames: TYPE_NAMES,
+  layerNames: LAYER_NAMES,
+  typeDescriptions: TYPE_DESCRIPTIONS,
+  featureLabel: (name: string, type: FeatureType, isActive: boolean) =>
+    `${name}, ${isActive ? '' : 'inactive '}${SINGULAR_NOUNS[type]}`,
+  clusterLabel: (count: number, type: FeatureType) => `${count} ${SINGULAR_NOUNS[type]}s. Zoom in`,
+  searchPrompt: 'Where are you walking to?',
+  layersLabel: 'Map layers',
+  showPosition: 'Show where I am',
+  showTownCentre: 'Show the town centre',
+  zoomInForLights: 'Zoom in to see lights',
+  walkThere: 'Walk there',
+  callVenue: 'Call venue',
+  callFailed: (phone: string) => `This phone can’t make calls. The number is ${phone}.`,
+  distanceAway: (distance: string) => `${distance} away`,
+  notices: {
+    locationOff: {
+      title: 'Location is off',
+      message: 'An SOS can’t say where you are.',
+      action: 'Turn on',
+    },
+    locationApproximate: {
+      title: 'Location is approximate',
+      message: 'Routes and SOS need your precise location.',
+      action: 'Change',
+    },
+    backgroundOff: {
+      title: 'Sharing pauses when the app is closed',
+      message: 'Allow location all the time to keep it going.',
+      action: 'Allow',
+    },
+    farFromTown: {
+      title: (townName: string) => `You’re outside ${townName}`,
+      message: 'SOS and checks still work. For a route, choose a start in town.',
+    },
+    offlineTitle: 'You’re offline',
+    updateFailedTitle: 'The map couldn’t be updated',
+    cacheAge: (age: string) => `Showing the map as saved ${age}.`,
+    noCache: 'Lights, cameras and safe spaces appear once you’re connected.',
+    loading: 'Loading lights, cameras and safe spaces…',
+  },
+} as const;
