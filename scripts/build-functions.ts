@@ -1,0 +1,22 @@
+// Builds the directory that `firebase deploy` uploads.
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { build } from 'esbuild';
+
+import firebaseConfig from '../firebase.json';
+import { createBundleOptions, writePackageManifest } from './functions-bundle';
+
+async function buildFunctions() {
+  const outputDirectory = firebaseConfig.functions.source;
+  // The rest of the directory is kept, because the Firebase CLI saves deploy parameters in it.
+  await rm(path.join(outputDirectory, 'data'), { recursive: true, force: true });
+  await build({ ...createBundleOptions('functions/index.ts', outputDirectory), sourcemap: true });
+  await writePackageManifest(outputDirectory);
+  console.log(`Built the functions in ${outputDirectory}`);
+}
+
+buildFunctions().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});
