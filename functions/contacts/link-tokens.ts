@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
 import { idSchema, timestampSchema } from '@domain/schemas/fields';
-import { type LocationFix, locationFixSchema } from '@domain/schemas/location';
 import { type User, userSchema } from '@domain/schemas/user';
 import { DAY_MS } from '@domain/time';
 
@@ -23,16 +22,15 @@ const linkTokenSchema = z.object({
   contactLinkId: idSchema,
   /** Null for an invitation. */
   sosId: idSchema.nullable(),
-  /** The position in the alert, which is all that a contact who has not accepted may see. */
-  alertFix: locationFixSchema.nullable(),
   expiresAt: timestampSchema,
 });
-type LinkToken = z.infer<typeof linkTokenSchema>;
 
 /** What a valid token gives access to. */
-export interface TokenGrant extends Pick<LinkToken, 'sosId' | 'alertFix'> {
+export interface TokenGrant {
   walker: User;
   link: ContactLink;
+  /** Null for an invitation. */
+  sosId: string | null;
 }
 
 function getTokenReference({ firestore }: FunctionDependencies, token: string) {
@@ -43,12 +41,12 @@ function getTokenReference({ firestore }: FunctionDependencies, token: string) {
 async function createToken(
   dependencies: FunctionDependencies,
   link: ContactLink,
-  scope: Pick<LinkToken, 'sosId' | 'alertFix'>,
+  sosId: string | null,
 ): Promise<string> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   await getTokenReference(dependencies, token).create(
     encodeDocument(linkTokenSchema, {
-      ...scope,
+      sosId,
       userId: link.ownerId,
       contactLinkId: link.id,
       expiresAt: dependencies.clock.now() + TOKEN_LIFETIME_MS,
@@ -61,7 +59,7 @@ export async function createInvitationUrl(
   dependencies: FunctionDependencies,
   link: ContactLink,
 ): Promise<string> {
-  const token = await createToken(dependencies, link, { sosId: null, alertFix: null });
+  const token = await createToken(dependencies, link, null);
   return `${dependencies.getPagesUrl()}/invitation/${token}`;
 }
 
@@ -69,9 +67,8 @@ export async function createSosUrl(
   dependencies: FunctionDependencies,
   link: ContactLink,
   sosId: string,
-  alertFix: LocationFix | null,
 ): Promise<string> {
-  const token = await createToken(dependencies, link, { sosId, alertFix });
+  const token = await createToken(dependencies, link, sosId);
   return `${dependencies.getPagesUrl()}/sos/${token}`;
 }
 
@@ -92,7 +89,7 @@ export async function readTokenGrant(
   const walker = parseDocument(userSchema, walkerSnapshot);
   const link = parseDocument(contactLinkSchema, linkSnapshot);
   if (!walker || !link || link.status === 'removed') return null;
-  return { walker, link, sosId: stored.sosId, alertFix: stored.alertFix };
+  return { walker, link, sosId: stored.sosId };
 }
 
 /** Deletes the tokens of a removed link. `readTokenGrant` already refuses them. */

@@ -2,6 +2,7 @@ import type { ContactLink } from '@domain/schemas/contact';
 import type { LocationFix } from '@domain/schemas/location';
 import type { SosEvent } from '@domain/schemas/sos';
 import type { User } from '@domain/schemas/user';
+import { isPractice } from '@domain/sos/event-transitions';
 
 import { createInvitationUrl, createSosUrl } from '../contacts/link-tokens';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
@@ -75,15 +76,13 @@ export async function buildAlertEmail(
   event: SosEvent,
 ): Promise<EmailMessage> {
   const name = formatName(walker);
-  const isPractice = event.practiceContactLinkIds !== null;
-  const fix = isPractice ? null : getEventFix(event);
   const [url, invitationBlocks] = await Promise.all([
-    createSosUrl(dependencies, link, event.id, fix),
+    createSosUrl(dependencies, link, event.id),
     buildInvitationBlocks(dependencies, name, link),
   ]);
   const reason = `You’re getting this because ${name} named you as a contact.`;
 
-  if (isPractice) {
+  if (isPractice(event)) {
     const time = formatTownTime(dependencies, event.alertedAt ?? event.startedAt);
     return renderEmail({
       to: link.email,
@@ -103,6 +102,7 @@ export async function buildAlertEmail(
     });
   }
 
+  const fix = getEventFix(event);
   const blocks = [buildPositionBlock(dependencies, name, fix)];
   if (event.note) blocks.push({ kind: 'quote', text: event.note });
   blocks.push(

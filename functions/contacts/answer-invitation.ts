@@ -1,0 +1,67 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+
+import { RefusalError } from '@domain/refusal';
+import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
+
+import type { CallableHandler } from '../common/define-callable';
+import { parseDocument } from '../common/documents';
+import type { FunctionDependencies } from '../dependencies';
+import { createLinkNotFoundError, getLinkReference, runLinkTransaction } from './link-documents';
+
+export function getVerifiedEmail(token: DecodedIdToken): string | null {
+  return token.email_verified && token.email ? token.email.toLowerCase() : null;
+}
+
+async function readLink({ firestore }: FunctionDependencies, contactLinkId: string) {
+  return parseDocument(contactLinkSchema, await getLinkReference(firestore, contactLinkId).get());
+}
+
+/**
+ * Records the invited person's answer, and returns the link's new status. `contactUserId` is null
+ * for an answer on the web page. A declined link stays declined until the walker invites again.
+ */
+export function recordAnswer(
+  dependencies: FunctionDependencies,
+  { id, ownerId }: ContactLink,
+  { isAccepted, contactUserId }: { isAccepted: boolean; contactUserId: string | null },
+): Promise<'accepted' | 'declined'> {
+  return runLinkTransaction(dependencies, ownerId, ({ getLink, saveLink }) => {
+    const link = getLink(id);
+    if (!isAccepted || link.status === 'declined') {
+      saveLink({ ...link, status: 'declined', contactUserId: null, shareLocation: false });
+      return 'declined';
+    }
+    saveLink({ ...link, status: 'accepted', contactUserId: contactUserId ?? link.contactUserId });
+    return 'accepted';
+  });
+}
+
+export const answerInvitation: CallableHandler<'answerInvitation'> = async (
+  dependencies,
+  { user, token },
+  { contactLinkId, isAccepted },
+) => {
+  const email = getVerifiedEmail(token);
+  if (!email) {
+    throw new RefusalError('email_not_verified', 'answerInvitation requires a verified e-mail');
+  }
+  const link = await readLink(dependencies, contactLinkId);
+  if (link?.email !== email) throw createLinkNotFoundError(contactLinkId);
+
+  const status = await recordAnswer(dependencies, link, { isAccepted, contactUserId: user.id });
+  if (isAccepted && status === 'declined') {
+    throw new RefusalError('not_found', `The invitation of link ${contactLinkId} was declined`);
+  }
+  return {};
+};
+
+export const stopFollowing: CallableHandler<'stopFollowing'> = async (
+  dependencies,
+  { user },
+  { contactLinkId },
+) => {
+  const link = await readLink(dependencies, contactLinkId);
+  if (link?.contactUserId !== user.id) throw createLinkNotFoundError(contactLinkId);
+  await recordAnswer(dependencies, link, { isAccepted: false, contactUserId: null });
+  return {};
+};

@@ -1,0 +1,72 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { RefusalError } from '@domain/refusal';
+import { COLLECTIONS } from '@domain/schemas/collections';
+import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
+import type { SosEvent } from '@domain/schemas/sos';
+import { type User, userSchema } from '@domain/schemas/user';
+
+import { encodeDocument, parseDocument } from '../common/documents';
+import type { FunctionDependencies } from '../dependencies';
+import { readActiveSos } from '../sos/sos-documents';
+import { readContactLinks, updateContactAccess } from './contact-access';
+
+export interface LinkTransaction {
+  transaction: Transaction;
+  walker: User;
+  /** The walker's links before the change, without the removed ones. */
+  links: readonly ContactLink[];
+  activeSos: SosEvent | null;
+  /** Returns the walker's link, or throws a RefusalError. */
+  getLink(contactLinkId: string): ContactLink;
+  /** Creates or updates a link. No read can follow it. */
+  saveLink(link: ContactLink): void;
+}
+
+export function getLinkReference(firestore: Firestore, contactLinkId: string) {
+  return firestore.collection(COLLECTIONS.contactLinks).doc(contactLinkId);
+}
+
+export function createLinkNotFoundError(contactLinkId: string): RefusalError {
+  return new RefusalError('not_found', `The caller has no contact link ${contactLinkId}`);
+}
+
+/**
+ * Runs `changeLinks` in a transaction, and then recomputes access from the changed links. Every
+ * such transaction reads the whole list, so concurrent calls cannot pass a limit or add a duplicate.
+ */
+export function runLinkTransaction<Result>(
+  { firestore }: FunctionDependencies,
+  walkerId: string,
+  changeLinks: (context: LinkTransaction) => Result | Promise<Result>,
+): Promise<Result> {
+  return firestore.runTransaction(async (transaction) => {
+    const [walkerSnapshot, links, activeSos] = await Promise.all([
+      transaction.get(firestore.collection(COLLECTIONS.users).doc(walkerId)),
+      readContactLinks(firestore, transaction, walkerId),
+      readActiveSos(firestore, transaction, walkerId),
+    ]);
+    const walker = parseDocument(userSchema, walkerSnapshot);
+    if (!walker) throw new RefusalError('not_found', `users/${walkerId} does not exist`);
+
+    const linksById = new Map(links.map((link) => [link.id, link]));
+    const result = await changeLinks({
+      transaction,
+      walker,
+      links,
+      activeSos,
+      getLink(contactLinkId) {
+        const link = linksById.get(contactLinkId);
+        if (!link) throw createLinkNotFoundError(contactLinkId);
+        return link;
+      },
+      saveLink(link) {
+        linksById.set(link.id, link);
+        const reference = getLinkReference(firestore, link.id);
+        transaction.set(reference, encodeDocument(contactLinkSchema, link));
+      },
+    });
+    updateContactAccess(firestore, transaction, walker, [...linksById.values()], activeSos);
+    return result;
+  });
+}

@@ -1,0 +1,47 @@
+import { logger } from 'firebase-functions';
+
+import { RefusalError } from '@domain/refusal';
+import { SECOND_MS } from '@domain/time';
+import { applyTimeout } from '@domain/timeout';
+
+import type { CallableHandler } from '../common/define-callable';
+import { buildLocationEmail } from '../emails/location-email';
+import { readContactLinks } from './contact-access';
+import { consumeDailyLimit } from './daily-limit';
+
+const SEND_TIMEOUT_MS = 10 * SECOND_MS;
+
+/**
+ * Sends by e-mail, which every contact can receive. It is not retried, because a late message would
+ * give an old position: the response tells the walker whom it reached.
+ */
+export const sendLocationMessage: CallableHandler<'sendLocationMessage'> = async (
+  dependencies,
+  { user },
+  { contactLinkIds, ...message },
+) => {
+  const { firestore, emailChannel } = dependencies;
+  const recipients = await firestore.runTransaction(async (transaction) => {
+    const links = await readContactLinks(firestore, transaction, user.id);
+    const namedLinks = links.filter((link) => contactLinkIds.includes(link.id));
+    if (namedLinks.length === 0) {
+      throw new RefusalError('not_found', 'contactLinkIds names none of the caller’s contacts');
+    }
+    await consumeDailyLimit(dependencies, transaction, user.id, 'location', namedLinks.length);
+    return namedLinks;
+  });
+
+  const sentContactLinkIds: string[] = [];
+  await Promise.all(
+    recipients.map(async (link) => {
+      const email = buildLocationEmail(dependencies, user, link, message);
+      try {
+        await applyTimeout(emailChannel.send(email), SEND_TIMEOUT_MS);
+        sentContactLinkIds.push(link.id);
+      } catch (error) {
+        logger.warn(`The location message to contact link ${link.id} failed`, error);
+      }
+    }),
+  );
+  return { sentContactLinkIds };
+};

@@ -1,0 +1,43 @@
+import { logger } from 'firebase-functions';
+
+import type { Bounds } from '@domain/geometry/coordinates';
+import { getOpeningStatus } from '@domain/hours/opening-hours';
+import { COLLECTIONS } from '@domain/schemas/collections';
+import { type MapFeature, safetyFeatureSchema } from '@domain/schemas/feature';
+import { SECOND_MS } from '@domain/time';
+import { applyTimeout } from '@domain/timeout';
+
+import { parseDocuments } from '../common/documents';
+import type { FunctionDependencies } from '../dependencies';
+
+const MAX_DRAWN_FEATURE_COUNT = 2_000;
+const QUERY_TIMEOUT_MS = 2 * SECOND_MS;
+
+/**
+ * Returns the active features within `bounds`, without closed safe spaces. A failed or slow query
+ * gives none, because the walker's position must not wait for them.
+ */
+export async function readNearbyFeatures(
+  { firestore, clock, town }: FunctionDependencies,
+  bounds: Bounds,
+): Promise<MapFeature[]> {
+  const query = firestore
+    .collection(COLLECTIONS.safetyFeatures)
+    .where('lat', '>=', bounds.minLat)
+    .where('lat', '<=', bounds.maxLat)
+    .where('lon', '>=', bounds.minLon)
+    .where('lon', '<=', bounds.maxLon)
+    .limit(MAX_DRAWN_FEATURE_COUNT);
+  try {
+    const snapshot = await applyTimeout(query.get(), QUERY_TIMEOUT_MS);
+    return parseDocuments(safetyFeatureSchema, snapshot).filter(
+      ({ active, deleted, openingHours }) =>
+        active &&
+        !deleted &&
+        getOpeningStatus(openingHours, clock.now(), town.config.timeZone).state !== 'closed',
+    );
+  } catch (error) {
+    logger.warn('Reading the features for the SOS page failed', error);
+    return [];
+  }
+}

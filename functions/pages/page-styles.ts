@@ -1,0 +1,121 @@
+import { DARK_COLORS, LIGHT_COLORS, TONES } from '../emails/palette';
+import { MAP_RADIUS_PX } from './map-projection';
+
+const LIGHT_MAP_COLORS = {
+  land: '#F0E9D6',
+  building: '#E4DAC1',
+  road: '#FFFDF6',
+  casing: '#DDD2B6',
+  park: '#D5E2B8',
+  water: '#BFDCE6',
+};
+const DARK_MAP_COLORS = {
+  land: '#191811',
+  building: '#232119',
+  road: '#3B382C',
+  casing: '#14130E',
+  park: '#1D2A1A',
+  water: '#16262E',
+};
+
+function declareVariables(colors: Record<string, string>): string {
+  return Object.entries(colors)
+    .map(([name, color]) => `--${name}: ${color};`)
+    .join(' ');
+}
+
+const TONE_STYLES = Object.entries(TONES)
+  .map(([tone, { fill, text }]) => `.tone-${tone} { background: ${fill}; color: ${text} }`)
+  .join('\n');
+
+// Every page is two path segments below the function's URL, so the font's URL is relative.
+const BASE_STYLES = `
+@font-face { font-family: Figtree; font-weight: 300 900; font-display: swap; src: url(../assets/figtree.woff2) }
+:root { color-scheme: light dark; ${declareVariables({ ...LIGHT_COLORS, ...LIGHT_MAP_COLORS })} }
+@media (prefers-color-scheme: dark) { :root { ${declareVariables({ ...DARK_COLORS, ...DARK_MAP_COLORS })} } }
+* { box-sizing: border-box; margin: 0 }
+[hidden] { display: none !important }
+body { background: var(--background); color: var(--text); font: 500 0.9375rem/1.35 Figtree, system-ui, sans-serif; overflow-wrap: anywhere }
+h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.15; letter-spacing: -0.02em }
+h2, strong { display: block; font-size: 1.0625rem; font-weight: 700 }
+small { display: block; font-size: 0.8125rem; color: var(--textSecondary) }
+:focus-visible { outline: 3px solid var(--info); outline-offset: 2px }
+.secondary { color: var(--textSecondary) }
+.icon { flex: none; width: 1.375rem; height: 1.375rem; fill: currentColor }
+.stack { display: grid; gap: 12px; grid-template-columns: minmax(0, 1fr) }
+.row { display: flex; align-items: center; gap: 12px; text-align: left }
+.button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 54px; padding: 8px 14px; border: 0; border-radius: 14px; background: var(--surfaceVariant); color: var(--text); font: inherit; font-size: 1.0625rem; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer }
+.button:hover { filter: brightness(0.97) }
+.button:active { filter: brightness(0.9) }
+.tile { display: grid; flex: none; place-items: center; width: 44px; height: 44px; border-radius: 14px }
+.tile, .notice { background: color-mix(in srgb, currentColor 13%, transparent) }
+.notice { padding: 10px 14px; border-radius: 14px }
+.notice div { color: var(--text) }
+.danger { color: var(--danger) }
+.info { color: var(--info) }
+.success { color: var(--success) }
+.warning { color: var(--accentText) }
+.visually-hidden { position: absolute; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%) }
+`;
+
+const CARD_STYLES = `
+.card-page { max-width: 460px; margin: 0 auto; padding: clamp(20px, 100vw - 460px, 10vh) 16px 32px }
+.brand { gap: 10px; margin-bottom: 20px; font-size: 1.25rem; font-weight: 800 }
+.brand .tile { width: 34px; height: 34px; border-radius: 10px }
+.card { gap: 16px; padding: 32px 20px 20px; border-radius: 20px; background: var(--surface); text-align: center; box-shadow: 0 2px 12px #0000000d }
+.emblem { display: grid; place-items: center; width: 84px; height: 84px; margin: 0 auto; border-radius: 50%; background: var(--surfaceVariant); font-size: 34px; font-weight: 800 }
+.emblem .icon { width: 40px; height: 40px }
+.card ul { padding: 4px 0 }
+`;
+
+const SOS_STYLES = `
+.sos-page { display: flex; flex-direction: column; min-height: 100dvh }
+.banner { z-index: 1; padding: 24px 20px 20px; border-radius: 0 0 28px 28px }
+.map { position: relative; display: grid; flex: 1; min-height: 300px; margin: -28px 0; overflow: hidden; background: var(--land) }
+.map > svg { position: absolute; top: 50%; left: 50%; width: ${2 * MAP_RADIUS_PX}px; height: ${2 * MAP_RADIUS_PX}px; margin: -${MAP_RADIUS_PX}px }
+.map-credit { position: absolute; right: 20px; bottom: 32px; padding: 1px 6px; border-radius: 6px; background: var(--land); font-size: 0.6875rem }
+.map-message { place-self: center; justify-items: center; max-width: 340px; padding: 52px 20px; text-align: center }
+.sheet { z-index: 1; align-content: start; padding: 20px 16px; border-radius: 28px 28px 0 0; background: var(--surface); box-shadow: 0 -4px 20px #0000001f }
+.position, .calls { display: flex; flex-wrap: wrap; align-items: center; gap: 8px }
+.position > div { flex: 1 1 9rem }
+.position .button { width: auto; min-height: 44px; font-size: 0.9375rem }
+.calls .button { flex: 1 1 8rem; align-self: stretch }
+.note { padding: 10px 14px; border-radius: 14px; background: var(--surfaceVariant); white-space: pre-line }
+.stack > [data-region]:empty { display: none }
+body:not(.disconnected) .when-disconnected, .disconnected .when-connected { display: none }
+@media (min-width: 800px) {
+  .sos-page { display: grid; grid-template: auto 1fr / 400px 1fr; max-width: 1200px; min-height: min(100dvh - 48px, 800px); margin: 24px auto; overflow: hidden; border-radius: 28px; box-shadow: 0 4px 28px #0000001f }
+  .banner { padding: 32px 24px; border-radius: 0 }
+  .map { grid-area: 1 / 2 / 3; margin: 0 }
+  .map-credit { bottom: 12px }
+  .sheet { gap: 16px; padding: 24px; border-radius: 0; box-shadow: none }
+}
+`;
+
+const MAP_STYLES = `
+.park { fill: var(--park) }
+.water { fill: var(--water) }
+.building { fill: var(--building) }
+.park, .water, .building { fill-rule: evenodd }
+.rail, .footpath, .road, .major-road { fill: none; stroke: var(--road); stroke-linecap: round; stroke-linejoin: round }
+.rail { stroke: var(--casing); stroke-dasharray: 6 4 }
+.footpath { stroke-width: 1.5; opacity: 0.8 }
+.road { stroke-width: 9 }
+.major-road { stroke-width: 14 }
+.road.casing { stroke: var(--casing); stroke-width: 11 }
+.major-road.casing { stroke: var(--casing); stroke-width: 16 }
+.light { fill: ${TONES.primary.fill}; stroke: ${TONES.primary.fill}38; stroke-width: 8 }
+.map text { text-anchor: middle; dominant-baseline: central }
+.street-name { fill: var(--textSecondary); stroke: var(--land); stroke-width: 3; stroke-linejoin: round; paint-order: stroke; font-size: 12px; font-weight: 600 }
+.safe-space { fill: #FFFFFF }
+.safe-space .pin { fill: ${TONES.safe.fill}; stroke: #FFFFFF; stroke-width: 2 }
+.safe-space .street-name { fill: var(--success); font-weight: 700 }
+.accuracy, .halo { fill: ${TONES.sos.fill}; opacity: 0.2 }
+.accuracy { opacity: 0.12 }
+.avatar { fill: ${TONES.walker.fill}; stroke: #FFFFFF; stroke-width: 3 }
+.initial { fill: #FFFFFF; font-size: 17px; font-weight: 800 }
+@media (prefers-reduced-motion: no-preference) { body:not(.disconnected) .live .pulse { animation: pulse 2s ease-out infinite } }
+@keyframes pulse { from { opacity: 0.4; scale: 0.55 } to { opacity: 0; scale: 1.3 } }
+`;
+
+export const PAGE_STYLES = [BASE_STYLES, CARD_STYLES, SOS_STYLES, MAP_STYLES, TONE_STYLES].join('');

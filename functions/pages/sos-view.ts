@@ -1,0 +1,66 @@
+import { COLLECTIONS } from '@domain/schemas/collections';
+import type { LocationFix } from '@domain/schemas/location';
+import {
+  type AlertDelivery,
+  alertDeliverySchema,
+  type SosEvent,
+  sosEventSchema,
+} from '@domain/schemas/sos';
+import { isPractice } from '@domain/sos/event-transitions';
+
+import { parseDocument, parseDocuments } from '../common/documents';
+import type { TokenGrant } from '../contacts/link-tokens';
+import type { FunctionDependencies } from '../dependencies';
+import { getEventFix } from '../emails/alert-email';
+import { getDeliveryReference } from '../sos/delivery-documents';
+import { getSosReference, readLiveFix } from '../sos/sos-documents';
+
+/** What the holder of an SOS link may see now. */
+export interface SosView extends Pick<TokenGrant, 'walker' | 'link'> {
+  event: SosEvent;
+  delivery: AlertDelivery | null;
+  /** Live for an accepted contact, the alert's position for any other, and null once resolved. */
+  fix: LocationFix | null;
+}
+
+/** Returns the id of the walker's active SOS, or null when there is none or it is a practice. */
+export async function readRealSosId(
+  { firestore }: FunctionDependencies,
+  walkerId: string,
+): Promise<string | null> {
+  const snapshot = await firestore
+    .collection(COLLECTIONS.sosEvents)
+    .where('userId', '==', walkerId)
+    .where('state', '==', 'active')
+    .get();
+  return parseDocuments(sosEventSchema, snapshot).find((event) => !isPractice(event))?.id ?? null;
+}
+
+async function readVisibleFix(
+  { firestore }: FunctionDependencies,
+  { walker, link }: TokenGrant,
+  event: SosEvent,
+): Promise<LocationFix | null> {
+  if (event.state !== 'active' || isPractice(event)) return null;
+  const alertFix = getEventFix(event);
+  const liveFix = link.status === 'accepted' ? await readLiveFix(firestore, walker.id) : null;
+  return liveFix && liveFix.recordedAt >= (alertFix?.recordedAt ?? 0) ? liveFix : alertFix;
+}
+
+/** Returns null when `grant` is an invitation's, or its event has been deleted. */
+export async function readSosView(
+  dependencies: FunctionDependencies,
+  grant: TokenGrant,
+): Promise<SosView | null> {
+  const { firestore } = dependencies;
+  const { walker, link, sosId } = grant;
+  if (!sosId) return null;
+  const [eventSnapshot, deliverySnapshot] = await Promise.all([
+    getSosReference(firestore, sosId).get(),
+    getDeliveryReference(firestore, { sosId, contactLinkId: link.id, kind: 'alert' }).get(),
+  ]);
+  const event = parseDocument(sosEventSchema, eventSnapshot);
+  if (!event) return null;
+  const delivery = parseDocument(alertDeliverySchema, deliverySnapshot);
+  return { walker, link, event, delivery, fix: await readVisibleFix(dependencies, grant, event) };
+}
