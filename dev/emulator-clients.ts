@@ -1,0 +1,33 @@
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import type { FirebaseClients } from '@/services/create-services';
+
+import {
+  getFunctionsUrl,
+  getPort,
+  getServerUrl,
+  PROJECT_ID,
+  type StackAddress,
+} from './stack-address';
+
+export function createEmulatorClients(
+  address: StackAddress,
+  sandboxId: string,
+  persistence: Persistence,
+): FirebaseClients {
+  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'demo-key' });
+  const auth = initializeAuth(app, { persistence });
+  connectAuthEmulator(auth, getServerUrl(address, 'auth'), { disableWarnings: true });
+  const firestore = getFirestore(app);
+  connectFirestoreEmulator(firestore, address.host, getPort(address, 'firestore'));
+  const functionsUrl = getFunctionsUrl(address, sandboxId);
+  return {
+    auth,
+    firestore,
+    functions: getFunctions(app, functionsUrl),
+    crashReportUrl: `${functionsUrl}/reportCrash`,
+  };
+}

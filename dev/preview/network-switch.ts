@@ -1,0 +1,39 @@
+import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+
+import { getServerUrl, type StackAddress } from '../stack-address';
+
+/**
+ * Cuts the app off from the backend while the page and the control server stay reachable. Auth and
+ * Functions use `fetch`; Firestore has its own switch.
+ */
+export class NetworkSwitch {
+  private isConnected = true;
+  private requestAborter = new AbortController();
+
+  constructor(
+    address: StackAddress,
+    private readonly firestore: Firestore,
+  ) {
+    const origins = [getServerUrl(address, 'auth'), getServerUrl(address, 'functions')];
+    const sendRequest = window.fetch.bind(window);
+    window.fetch = (input, options) => {
+      const url = input instanceof Request ? input.url : String(input);
+      if (!origins.some((origin) => url.startsWith(origin))) return sendRequest(input, options);
+      const signals = [this.requestAborter.signal, ...(options?.signal ? [options.signal] : [])];
+      return sendRequest(input, { ...options, signal: AbortSignal.any(signals) });
+    };
+  }
+
+  async setConnected(isConnected: boolean): Promise<void> {
+    if (isConnected === this.isConnected) return;
+    this.isConnected = isConnected;
+    if (isConnected) {
+      this.requestAborter = new AbortController();
+      await enableNetwork(this.firestore);
+    } else {
+      // This rejects requests in flight and every later one with the error of a failed `fetch`.
+      this.requestAborter.abort(new TypeError('Failed to fetch'));
+      await disableNetwork(this.firestore);
+    }
+  }
+}

@@ -1,0 +1,123 @@
+import { browserSessionPersistence } from 'firebase/auth';
+
+import {
+  calculateLineLengthM,
+  decodePolyline,
+  getPointAtOffset,
+  projectOntoLine,
+} from '@domain/geometry/polyline';
+import { SECOND_MS } from '@domain/time';
+
+import { createServices, type Services } from '@/services/create-services';
+import { handleBackgroundFixes } from '@/stores/background-task';
+import { createStores, type Stores } from '@/stores/create-stores';
+
+import { bundledTown } from '../../bundled-town';
+import { createPushHandle } from '../control/sandbox';
+import { createEmulatorClients } from '../emulator-clients';
+import type { StackAddress } from '../stack-address';
+import { NetworkSwitch } from './network-switch';
+import { type PhoneSettings, savePhoneSettings } from './phone-settings';
+import { configureDevice, createPreviewDevice, readPermissions } from './preview-device';
+
+const MAX_STEP_M = 15;
+
+declare global {
+  interface Window {
+    /** Set in the window that runs the app, for the control panel and the browser tests. */
+    phone?: PreviewPhone;
+  }
+}
+
+/** A simulated phone that runs the app's real services and stores on fakes. */
+export class PreviewPhone {
+  readonly device = createPreviewDevice();
+  readonly services: Services;
+  readonly stores: Stores;
+  private readonly networkSwitch: NetworkSwitch;
+  private currentWalk: symbol | null = null;
+
+  constructor(
+    address: StackAddress,
+    private settings: PhoneSettings,
+    private clockOffsetMs: number,
+  ) {
+    const { device } = this;
+    const firebase = createEmulatorClients(address, settings.sandboxId, browserSessionPersistence);
+    this.networkSwitch = new NetworkSwitch(address, firebase.firestore);
+    device.pushChannel.register = async () => this.getPushHandle();
+    this.applySettings();
+
+    this.services = createServices(firebase, device, bundledTown);
+    this.stores = createStores(this.services);
+    device.location.setBackgroundListener((fixes) => handleBackgroundFixes(this.stores, fixes));
+
+    this.emitFix();
+    setInterval(() => this.emitFix(), SECOND_MS);
+    window.addEventListener('pagehide', () => savePhoneSettings(this.getSettings()));
+  }
+
+  get isWalking(): boolean {
+    return this.currentWalk !== null;
+  }
+
+  getSettings(): PhoneSettings {
+    return { ...this.settings, ...readPermissions(this.device) };
+  }
+
+  async updateSettings(changes: Partial<PhoneSettings>): Promise<void> {
+    if ('position' in changes) this.stopWalking();
+    this.settings = { ...this.getSettings(), ...changes };
+    this.applySettings();
+    // On a phone, the user returns from the settings app, and that resume refreshes the permissions.
+    await this.stores.permissions.getState().refresh();
+    this.emitFix();
+  }
+
+  /** Follows the sandbox's clock, which never goes back. */
+  setClockOffset(clockOffsetMs: number): void {
+    if (clockOffsetMs <= this.clockOffsetMs) return;
+    this.clockOffsetMs = clockOffsetMs;
+    this.device.clock.offsetMs = clockOffsetMs + this.settings.clockSkewMs;
+  }
+
+  /** Moves along the route being followed, from the point on it that is nearest to the phone. */
+  async walkRoute(speedMPerS: number, distanceM = Infinity): Promise<void> {
+    const { routePolyline } = this.stores.walk.getState();
+    if (!routePolyline) throw new Error('walkRoute needs a route, but routePolyline is null');
+    const line = decodePolyline(routePolyline);
+    const { position } = this.settings;
+    let offsetM = position ? projectOntoLine(position, line).offsetM : 0;
+    const endOffsetM = Math.min(offsetM + distanceM, calculateLineLengthM(line));
+    const stepM = Math.min(speedMPerS, MAX_STEP_M);
+
+    const walk = (this.currentWalk = Symbol('walk'));
+    while (this.currentWalk === walk && offsetM < endOffsetM) {
+      offsetM = Math.min(offsetM + stepM, endOffsetM);
+      this.settings.position = getPointAtOffset(line, offsetM);
+      this.emitFix();
+      await new Promise((resolve) => setTimeout(resolve, (stepM / speedMPerS) * SECOND_MS));
+    }
+    if (this.currentWalk === walk) this.stopWalking();
+  }
+
+  stopWalking(): void {
+    this.currentWalk = null;
+  }
+
+  private getPushHandle(): string | null {
+    const email = this.stores.session.getState().session?.user.email;
+    return this.settings.canReceivePush && email ? createPushHandle(email) : null;
+  }
+
+  private applySettings(): void {
+    void this.networkSwitch.setConnected(this.settings.connection === 'online');
+    this.device.clock.offsetMs = this.clockOffsetMs + this.settings.clockSkewMs;
+    configureDevice(this.device, this.settings);
+  }
+
+  private emitFix(): void {
+    const { position, accuracyM } = this.settings;
+    if (position) void this.device.location.emitPosition(position, accuracyM);
+  }
+}

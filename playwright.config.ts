@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/runner/prerequisites';
+
+const EXPECT_TIMEOUT_MS = 20_000;
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: EXPECT_TIMEOUT_MS, toPass: { timeout: EXPECT_TIMEOUT_MS } },
+  use: {
+    actionTimeout: EXPECT_TIMEOUT_MS,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-quic',
+        '--disable-sync',
+        // The preview's map needs WebGL, also on a machine with no GPU.
+        '--enable-unsafe-swiftshader',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      timeout: 600_000,
+      use: { deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1) },
+    },
+  ],
+});

@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '@domain/time';
+
+import { createContact, createUser, expect, test, type TestApp, waitForEmail } from './support';
+
+const getSignedInName = (app: TestApp) =>
+  app.evaluate(async ({ stores }) => {
+    await stores.session.getState().waitForRestore();
+    return stores.session.getState().session?.user.displayName;
+  });
+
+const callServer = (app: TestApp) =>
+  app.evaluate(({ services }) =>
+    services.functions.call('getServerTime', {}).then(
+      () => 'answered',
+      (error) => error.name,
+    ),
+  );
+
+test('an offline phone stays signed in and cut off after a relaunch', async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex'));
+
+  await app.goOffline();
+  await app.launch();
+
+  expect(await getSignedInName(app)).toBe('Alex');
+  expect(await callServer(app)).toBe('ConnectionError');
+  await app.goOnline();
+  expect(await callServer(app)).toBe('answered');
+});
+
+test('advancing the clock runs the tasks that become due', async ({ server }) => {
+  const walker = await createUser('Alex');
+  const mum = await createContact(walker, 'Mum');
+  await server.callAs(walker, 'startCheck', {
+    checkId: walker.id,
+    deadline: { durationMin: 5 },
+    note: null,
+    isArrivalCheck: false,
+  });
+
+  await server.advanceClock(5 * MINUTE_MS);
+
+  expect((await waitForEmail(mum.email)).subject).toContain('Alex');
+});
