@@ -54,6 +54,7 @@ export class FakeAuthService implements AuthService {
     this.throwIfFailing();
     this.refreshCount += 1;
     this.emitAccount(this.account);
+    return this.account;
   }
 
   private throwIfFailing() {

@@ -7,7 +7,7 @@ import { WalkerAlertBanner } from '@/components/contacts/WalkerAlertBanner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useAppStore } from '@/hooks/use-app-context';
 
-import { signedOutScreens } from './account-screens';
+import { settingsScreens, signedOutScreens } from './account-screens';
 import { contactScreens } from './contact-screens';
 import { editorScreens } from './editor-screens';
 import { routeScreens } from './route-screens';
@@ -43,6 +43,7 @@ export function RootNavigator() {
             {sosScreens}
             {contactScreens}
             {editorScreens}
+            {settingsScreens}
           </>
         ) : (
           signedOutScreens

@@ -2,9 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { usePermissionToExplain } from '@/hooks/use-permission-to-explain';
 import { CheckScreen } from '@/screens/CheckScreen';
 import { ContactsScreen } from '@/screens/ContactsScreen';
 import { MapScreen } from '@/screens/MapScreen';
+import { PermissionScreen } from '@/screens/PermissionScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import type { TabParams } from '@/types/navigation';
 
@@ -19,7 +21,11 @@ const ICON_BY_TAB: Record<keyof TabParams, IconName> = {
   Settings: 'cog',
 };
 
+/** A permission's explanation takes the place of the tabs, so the SOS screen opens above it. */
 export function TabNavigator() {
+  const permissionName = usePermissionToExplain();
+  if (permissionName) return <PermissionScreen key={permissionName} name={permissionName} />;
+
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -1,4 +1,9 @@
 import { CreateAccountScreen } from '@/screens/CreateAccountScreen';
+import { CreditsScreen } from '@/screens/CreditsScreen';
+import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { ProfileScreen } from '@/screens/ProfileScreen';
+import { ReadinessScreen } from '@/screens/ReadinessScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
@@ -11,5 +16,15 @@ export const signedOutScreens = (
     <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+  </Stack.Group>
+);
+
+export const settingsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Readiness" component={ReadinessScreen} />
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Credits" component={CreditsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </Stack.Group>
 );

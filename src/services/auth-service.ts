@@ -39,7 +39,7 @@ export interface AuthService {
   sendVerificationEmail(): Promise<void>;
   sendPasswordResetEmail(email: string): Promise<void>;
   /** Fetches a new ID token, so that a verified e-mail or a new role takes effect. */
-  refreshAccount(): Promise<void>;
+  refreshAccount(): Promise<Account>;
 }
 
 const AUTH_TIMEOUT_MS = 15 * SECOND_MS;
@@ -111,10 +111,16 @@ export function createAuthService(auth: Auth): AuthService {
     },
     sendVerificationEmail: async () =>
       awaitAuthRequest(sendEmailVerification(await getCurrentUser())),
-    sendPasswordResetEmail: (email) => awaitAuthRequest(sendPasswordResetEmail(auth, email)),
+    async sendPasswordResetEmail(email) {
+      await awaitAuthRequest(sendPasswordResetEmail(auth, email)).catch((error: unknown) => {
+        // An unknown address gets the same answer, so that the form does not reveal who has an account.
+        if (!(error instanceof AuthError && error.failure === 'wrong_credentials')) throw error;
+      });
+    },
     async refreshAccount() {
       const user = await getCurrentUser();
       await awaitAuthRequest(user.getIdToken(true));
+      return readAccount(user);
     },
   };
 }

@@ -1,7 +1,34 @@
+import { buildCrashReport } from '@domain/account/build-crash-report';
+
+import { ConnectionError, logFailure } from '@/utils/log-failure';
+
 import type { Device } from './device';
 
-export type CrashReporter = object;
+export interface CrashReporter {
+  /** Never throws. A report that cannot be delivered is dropped. */
+  report(error: unknown, isFatal: boolean): void;
+}
 
-export function createCrashReporter(_endpointUrl: string, _device: Device): CrashReporter {
-  return {};
+const MAX_REPORTS_PER_LAUNCH = 10;
+
+/** Creates the reporter, and subscribes it to the device's uncaught errors. */
+export function createCrashReporter(endpointUrl: string, device: Device): CrashReporter {
+  let reportCount = 0;
+
+  async function postReport(error: unknown, isFatal: boolean) {
+    const body = JSON.stringify(buildCrashReport(error, isFatal, device.appVersion));
+    const headers = { 'Content-Type': 'application/json' };
+    await fetch(endpointUrl, { method: 'POST', headers, body }).catch((cause: unknown) => {
+      throw new ConnectionError('reportCrash is unreachable', { cause });
+    });
+  }
+
+  function report(error: unknown, isFatal: boolean) {
+    reportCount += 1;
+    if (reportCount > MAX_REPORTS_PER_LAUNCH) return;
+    postReport(error, isFatal).catch(logFailure('Reporting a crash'));
+  }
+
+  device.uncaughtErrors.subscribe(report);
+  return { report };
 }

@@ -3,6 +3,7 @@ import type { Services } from '@/services/create-services';
 import { createCheckStore } from './check-store';
 import { createCoreStores } from './core-stores';
 import { createFeaturesStore } from './features-store';
+import { createPermissionIntroStore } from './permission-intro-store';
 import { createSharingStore } from './sharing-store';
 import { createSosStore } from './sos-store';
 import { createVoiceStore } from './voice-store';
@@ -17,7 +18,8 @@ export function createStores(services: Services) {
   const walk = createWalkStore(services, { ...core, check, sos });
   const voice = createVoiceStore(services, { ...core, sos });
   const sharing = createSharingStore(services, { ...core, check, sos, walk });
-  return { ...core, check, features, sharing, sos, voice, walk };
+  const permissionIntro = createPermissionIntroStore(services, core);
+  return { ...core, check, features, permissionIntro, sharing, sos, voice, walk };
 }
 
 export type Stores = ReturnType<typeof createStores>;

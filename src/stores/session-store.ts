@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { RefusalError } from '@domain/refusal';
 import type { CallableInput } from '@domain/schemas/callables';
-import type { UserSettings } from '@domain/schemas/user';
+import type { User, UserSettings } from '@domain/schemas/user';
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';
 
@@ -22,12 +23,17 @@ export interface SessionState {
   createAccount(email: string, password: string, profile: ProfileInput): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   signOut(): Promise<void>;
+  /** Can be called again after a failure. */
+  deleteAccount(password: string): Promise<void>;
   updateSettings(settings: Partial<UserSettings>): Promise<void>;
+  /** Also copies the name and phone to the links that the user's contacts read. */
+  updateProfile(profile: ProfileInput): Promise<void>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
 
 const SIGN_OUT_CLEANUP_TIMEOUT_MS = 3 * SECOND_MS;
+const DELETION_TIMEOUT_MS = 60 * SECOND_MS;
 
 export function createSessionStore({
   auth,
@@ -37,6 +43,7 @@ export function createSessionStore({
   users,
 }: Services): SessionStore {
   const cache = createSessionCache(device.storage);
+  let deletionState: 'idle' | 'requested' | 'profile_deleted' = 'idle';
 
   const store = createStore<SessionState>(() => ({
     isRestoring: true,
@@ -65,9 +72,26 @@ export function createSessionStore({
       );
       if (!store.getState().session) await auth.signOut();
     },
+    async deleteAccount(password) {
+      // A call whose answer was lost may have deleted the sign-in, which then accepts no password.
+      if (deletionState !== 'profile_deleted') {
+        await auth.reauthenticate(password);
+        deletionState = 'requested';
+      }
+      await functions.call('deleteAccount', {}, DELETION_TIMEOUT_MS).catch((error: unknown) => {
+        if (error instanceof RefusalError) deletionState = 'idle';
+        throw error;
+      });
+      await closeDeletedSession();
+    },
     async updateSettings(settings) {
       const user = store.getState().session?.user;
       if (user) await users.updateSettings(user.id, settings);
+    },
+    async updateProfile(profile) {
+      await store.getState().updateSettings(profile);
+      // The contacts store repeats this call at each resume, so a failure here is temporary.
+      functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
     },
   }));
 
@@ -96,8 +120,20 @@ export function createSessionStore({
   }
 
   async function closeSession() {
+    deletionState = 'idle';
     store.setState({ session: null });
     await removePersonalData(device.storage);
+  }
+
+  async function closeDeletedSession() {
+    await Promise.all([closeSession(), auth.signOut()]);
+  }
+
+  /** Without a profile the server refuses an SOS, so the app must not go on looking signed in. */
+  function handleProfileChange(user: User | null) {
+    if (user) updateSession({ user });
+    else if (deletionState !== 'idle') deletionState = 'profile_deleted';
+    else closeDeletedSession().catch(logFailure('Closing the session'));
   }
 
   function handleAccountChange(account: Account | null) {
@@ -120,7 +156,7 @@ export function createSessionStore({
 
   runWhileSignedIn(store, (userId) =>
     users.subscribeToUser(userId, {
-      onValue: (user) => user && updateSession({ user }),
+      onValue: handleProfileChange,
       onError: logFailure('Profile subscription'),
     }),
   );

@@ -1,0 +1,68 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { RefusalError } from '@domain/refusal';
+import { COLLECTIONS } from '@domain/schemas/collections';
+import { MINUTE_MS, SECOND_MS, systemClock } from '@domain/time';
+
+import type { CallableHandler } from '../common/define-callable';
+import { readEditors } from '../editors/editor-role';
+import { readOpenSosEvents } from '../sos/sos-documents';
+import { eraseUserData } from './erase-user-data';
+
+const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
+
+function assertRecentSignIn(token: DecodedIdToken): void {
+  // Auth stamps auth_time with the system time, whichever clock the functions were given.
+  const signInAgeMs = systemClock.now() - token.auth_time * SECOND_MS;
+  if (signInAgeMs <= MAX_SIGN_IN_AGE_MS) return;
+  throw new RefusalError(
+    'recent_sign_in_required',
+    `auth_time must be at most ${MAX_SIGN_IN_AGE_MS} ms old, received ${signInAgeMs} ms`,
+  );
+}
+
+/** Once the profile is gone, the rules and the other callables refuse the account's ID token. */
+function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<void> {
+  const reference = firestore.collection(COLLECTIONS.users).doc(token.uid);
+  const runningChecks = firestore
+    .collection(COLLECTIONS.securityChecks)
+    .where('userId', '==', token.uid)
+    .where('state', '==', 'running');
+
+  return firestore.runTransaction(async (transaction) => {
+    const profile = await transaction.get(reference);
+    // An earlier call passed these checks and then failed.
+    if (!profile.exists) return;
+    assertRecentSignIn(token);
+
+    const openEvents = await readOpenSosEvents(firestore, transaction, token.uid);
+    const hasRealSos = openEvents.some((event) => event.practiceContactLinkIds === null);
+    if (hasRealSos || !(await transaction.get(runningChecks)).empty) {
+      throw new RefusalError(
+        'sos_or_check_in_progress',
+        `users/${token.uid} has an open SOS or a running check`,
+      );
+    }
+    if (
+      profile.get('role') === 'editor' &&
+      (await readEditors(firestore, transaction)).length === 1
+    ) {
+      throw new RefusalError('last_editor', `users/${token.uid} is the only editor`);
+    }
+    transaction.delete(reference);
+  });
+}
+
+/** The sign-in is deleted last, so that the user can call this again after a failure. */
+export const deleteAccount: CallableHandler<'deleteAccount', DecodedIdToken> = async (
+  dependencies,
+  token,
+) => {
+  const { auth, firestore } = dependencies;
+  await deleteProfile(firestore, token);
+  await eraseUserData(dependencies, token.uid);
+  const { users } = await auth.getUsers([{ uid: token.uid }]);
+  if (users.length > 0) await auth.deleteUser(token.uid);
+  return {};
+};

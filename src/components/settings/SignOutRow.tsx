@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { SETTINGS_STRINGS } from '@/constants/strings/settings';
+import { useAccountBlocker } from '@/hooks/use-account-blocker';
+import { useAction } from '@/hooks/use-action';
+import { useAppStore } from '@/hooks/use-app-context';
+
+const strings = SETTINGS_STRINGS.signOut;
+
+export function SignOutRow() {
+  const [isAsking, setIsAsking] = useState(false);
+  const blocker = useAccountBlocker();
+  const signOut = useAction(useAppStore('session', (state) => state.signOut));
+
+  function confirmDialog() {
+    setIsAsking(false);
+    if (blocker) blocker.action.onPress();
+    else void signOut.run();
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="logout"
+        tone="neutral"
+        title={strings.title}
+        hasChevron={false}
+        onPress={() => setIsAsking(true)}
+      />
+      <ConfirmDialog
+        isVisible={isAsking}
+        title={blocker?.title ?? strings.question}
+        message={blocker?.message ?? strings.message}
+        confirmLabel={blocker?.action.label ?? strings.title}
+        onConfirm={confirmDialog}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

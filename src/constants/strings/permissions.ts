@@ -1,0 +1,24 @@
+export const PERMISSION_STRINGS = {
+  title: 'Get ready',
+  formatStep: (step: number, stepCount: number) => `Step ${step} of ${stepCount}`,
+  allow: 'Continue',
+  skip: 'Not now',
+  location: {
+    title: 'Let Waylight see where you are',
+    message:
+      'It starts your routes from where you stand, finds the nearest safe space and tells your contacts where you are in an SOS.',
+    promptHint: 'Your phone will ask next. Allow precise location while using the app.',
+  },
+  backgroundLocation: {
+    title: 'Stay findable with your phone away',
+    message:
+      'Your location keeps updating with the screen off, but only during an SOS or a check, or while you share with a contact.',
+    promptHint: 'Your phone will ask next. Choose “Always” or “Allow all the time”.',
+  },
+  notifications: {
+    title: 'Get a reminder before a check ends',
+    message:
+      'We remind you 2 minutes before a security check runs out, so that your contacts aren’t alerted by accident.',
+    promptHint: 'Your phone will ask next. Choose “Allow”.',
+  },
+} as const;

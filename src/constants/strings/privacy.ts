@@ -1,0 +1,41 @@
+export const PRIVACY_STRINGS = {
+  title: 'Privacy',
+  whoSees: 'Who sees what',
+  sharing: {
+    title: 'Contacts you share with',
+    subtitle:
+      'Your live location, route and battery level, once they have accepted. Never your history.',
+  },
+  sos: {
+    title: 'Contacts in an SOS',
+    subtitle:
+      'Those who accepted follow you live until you’re safe. The others are e-mailed where you were at the time.',
+  },
+  editors: {
+    title: 'Map editors',
+    subtitle: 'They can’t see your location, routes or contacts in the app.',
+  },
+  voice: {
+    title: 'Voice SOS',
+    subtitle:
+      'It listens only while the app is open, and Waylight keeps no audio. Some phones send speech to their maker to recognise it.',
+  },
+  retention: 'How long we keep it',
+  locations: {
+    title: 'Locations and routes: 24 hours',
+    subtitle:
+      'Your location is sent when you plan a route or send it yourself, while someone can watch, and during a check or an SOS.',
+  },
+  sosLocations: {
+    title: 'SOS locations: 30 days',
+    subtitle: 'In case you need to show where you were.',
+  },
+  account: {
+    title: 'The rest: until you delete it',
+    subtitle: 'Your profile, contacts, and past checks and alerts go when you delete your account.',
+  },
+  crashes: {
+    title: 'Crash reports',
+    subtitle: 'They say which code failed, and nothing about you or where you are.',
+  },
+} as const;

@@ -1,0 +1,80 @@
+import type { ReadinessItem, ReadinessProblem } from '@domain/account/readiness';
+
+const ITEMS: Record<ReadinessItem, { title: string; readyText: string }> = {
+  location: { title: 'Location', readyText: 'An SOS says where you are' },
+  contact: { title: 'A contact', readyText: 'Someone has accepted your invitation' },
+  backgroundLocation: {
+    title: 'Location all the time',
+    readyText: 'Keeps updating with the screen off',
+  },
+  notifications: { title: 'Notifications', readyText: 'You’re reminded before a check ends' },
+  email: { title: 'Verified e-mail', readyText: 'You can accept invitations' },
+};
+
+const PROBLEMS: Record<ReadinessProblem, { advice: string; consequence: string; fix: string }> = {
+  location_denied: {
+    advice: 'Allow location',
+    consequence: 'An SOS can’t say where you are.',
+    fix: 'Allow location',
+  },
+  location_switched_off: {
+    advice: 'Switch on your phone’s location',
+    consequence: 'Location is off for the whole phone, so an SOS can’t say where you are.',
+    fix: 'Open phone settings',
+  },
+  location_approximate: {
+    advice: 'Allow precise location',
+    consequence: 'Your contacts would see only a rough area. Switch on precise location.',
+    fix: 'Open phone settings',
+  },
+  no_contacts: {
+    advice: 'Add a contact',
+    consequence: 'No one will be alerted.',
+    fix: 'Add contact',
+  },
+  no_accepted_contact: {
+    advice: 'Ask a contact to accept',
+    consequence: 'They get your SOS by e-mail, but can’t follow you until they accept.',
+    fix: 'See contacts',
+  },
+  background_denied: {
+    advice: 'Allow location all the time',
+    consequence: 'Sharing pauses when the app is closed.',
+    fix: 'Allow all the time',
+  },
+  notifications_denied: {
+    advice: 'Allow notifications',
+    consequence: 'You get no reminder before a check ends unless the app is open.',
+    fix: 'Allow notifications',
+  },
+  email_unverified: {
+    advice: 'Verify your e-mail',
+    consequence:
+      'Open the link we e-mailed you. Until then you can’t accept invitations in the app.',
+    fix: 'I’ve verified it',
+  },
+};
+
+export const READINESS_STRINGS = {
+  title: 'Readiness',
+  items: ITEMS,
+  problems: PROBLEMS,
+  ready: 'Ready',
+  readySubtitle: 'Everything an SOS needs is set up',
+  almostReady: 'Almost ready',
+  notReady: 'Not ready yet',
+  formatCount: (readyCount: number, itemCount: number) => `${readyCount} of ${itemCount} ready`,
+  toFix: 'To fix',
+  inPlace: 'In place',
+  worthChecking: 'Worth checking',
+  offline: 'An SOS waits until you reconnect, and offers a text meanwhile.',
+  resendEmail: 'Send again',
+  formatEmailSent: (email: string) => `Link sent to ${email}`,
+  emailVerified: 'Your e-mail is verified',
+  emailStillUnverified: 'Not verified yet. Open the link in the e-mail first.',
+  exactAlarm: {
+    title: 'Reminders on time',
+    subtitle:
+      'Android may delay a check’s reminder unless “Alarms & reminders” is on for Waylight.',
+  },
+} as const;

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+
+import { ICON_BY_READINESS_ITEM } from '@/components/settings/ReadinessList';
+import { SosButton } from '@/components/sos/SosButton';
+import { Button } from '@/components/ui/Button';
+import { IconHalo } from '@/components/ui/IconHalo';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { PERMISSION_STRINGS as strings } from '@/constants/strings/permissions';
+import { SPACING } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppStore } from '@/hooks/use-app-context';
+import { PERMISSION_STEPS } from '@/stores/permission-intro-store';
+import type { PermissionName } from '@/stores/permissions-store';
+
+/** Explains one permission before the system asks for it. */
+export function PermissionScreen({ name }: { name: PermissionName }) {
+  const requestPermission = useAppStore('permissions', (state) => state.request);
+  const markExplained = useAppStore('permissionIntro', (state) => state.markExplained);
+  const allow = useAction(async () => {
+    await requestPermission(name);
+    markExplained(name);
+  });
+  const { title, message, promptHint } = strings[name];
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      title={strings.title}
+      subtitle={strings.formatStep(PERMISSION_STEPS.indexOf(name) + 1, PERMISSION_STEPS.length)}
+      trailing={<SosButton />}
+      footer={
+        <>
+          <Button label={strings.allow} isLoading={allow.isPending} onPress={allow.run} />
+          <Button label={strings.skip} variant="secondary" onPress={() => markExplained(name)} />
+        </>
+      }
+    >
+      <Stack gap={SPACING.lg} style={styles.explanation}>
+        <IconHalo icon={ICON_BY_READINESS_ITEM[name]} />
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Stack>
+      <Notice icon="cellphone-check" tone="warning" message={promptHint} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+});
