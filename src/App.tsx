@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '@/components/account/ErrorBoundary';
 import { ToastProvider } from '@/components/ui/ToastProvider';
-import { AppContext, type AppDependencies } from '@/hooks/use-app-context';
+import { AppContext, type AppDependencies, useServices } from '@/hooks/use-app-context';
 import { useIsLaunched } from '@/hooks/use-launch';
+import { CrashNavigator } from '@/navigation/CrashNavigator';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { logFailure } from '@/utils/log-failure';
 
@@ -26,10 +28,16 @@ export function App(dependencies: AppDependencies) {
 }
 
 function AppContent() {
+  const { crashReporter } = useServices();
   if (!useIsLaunched()) return null;
   return (
     <ToastProvider>
-      <RootNavigator />
+      <ErrorBoundary
+        onError={(error) => crashReporter.report(error, false)}
+        renderFallback={(reset) => <CrashNavigator onReopen={reset} />}
+      >
+        <RootNavigator />
+      </ErrorBoundary>
     </ToastProvider>
   );
 }

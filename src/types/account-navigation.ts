@@ -8,4 +8,5 @@ export type AccountScreenParams = {
   Privacy: undefined;
   Credits: undefined;
   DeleteAccount: undefined;
+  Crash: undefined;
 };

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { isAlerting } from '@domain/sos/tracked-sos';
+
+import { HoldToEndButton } from '@/components/sos/HoldToEndButton';
+import { SosButton } from '@/components/sos/SosButton';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { sosStrings } from '@/constants/strings/sos';
+import { SPACING } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useSosView } from '@/hooks/use-sos-view';
+
+/** Starts, reports and ends an SOS without the SOS screen, which may be what failed. */
+export function CrashSosControls() {
+  const view = useSosView();
+  const { cancel, resolve } = useAppStore('sos', (state) => state);
+  const isAlertOn = view !== null && isAlerting(view.sos);
+  const isCountingDown = view?.phase === 'countdown';
+  const hasNoRecipients = isAlertOn && view.recipients?.length === 0;
+
+  return (
+    <>
+      {view && (
+        <Notice
+          tone={isAlertOn ? 'danger' : 'info'}
+          title={view.title}
+          message={hasNoRecipients ? sosStrings.countdown.noRecipients : undefined}
+        />
+      )}
+      {isCountingDown && (
+        <Button
+          variant="secondary"
+          icon="close"
+          label={sosStrings.countdown.cancel}
+          onPress={cancel}
+        />
+      )}
+      {isAlertOn && !isCountingDown && <HoldToEndButton onComplete={resolve} />}
+      {(!isAlertOn || view.isPractice) && (
+        <View style={styles.button}>
+          <SosButton size="large" />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignItems: 'center', paddingBottom: SPACING.lg } });

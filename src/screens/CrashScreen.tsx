@@ -1,0 +1,39 @@
+import { CrashSosControls } from '@/components/account/CrashSosControls';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { CRASH_STRINGS as strings } from '@/constants/strings/crash';
+import { sosStrings } from '@/constants/strings/sos';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { useMessaging } from '@/hooks/use-messaging';
+
+export function CrashScreen({ onReopen }: { onReopen(): void }) {
+  const { emergencyNumber } = useServices().town.config;
+  const { callPhone } = useMessaging();
+  const isSignedIn = useAppStore('session', (state) => state.session !== null);
+
+  return (
+    <Screen
+      title={COMMON_STRINGS.appName}
+      footer={
+        <>
+          {isSignedIn && <CrashSosControls />}
+          <Button
+            variant="danger"
+            icon="phone"
+            label={sosStrings.emergency.call(emergencyNumber)}
+            onPress={() => callPhone(emergencyNumber)}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon="lightbulb-off-outline"
+        title={strings.title}
+        message={isSignedIn ? strings.signedInMessage : strings.message}
+        action={{ label: strings.reopen, icon: 'refresh', onPress: onReopen }}
+      />
+    </Screen>
+  );
+}
