@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
 import { calculateDistanceM } from '@domain/geometry/coordinates';
-import { type Destination, destinationSchema } from '@domain/schemas/route';
+import { destinationSchema } from '@domain/schemas/route';
 
 import { createStoredValue, type KeyValueStorage } from './stored-value';
 
-const recentDestinationSchema = destinationSchema.extend({ usedAt: z.number() });
+const recentDestinationSchema = destinationSchema.extend({
+  isSafeSpace: z.boolean(),
+  usedAt: z.number(),
+});
 export type RecentDestination = z.infer<typeof recentDestinationSchema>;
 
 const MAX_RECENT_COUNT = 6;
@@ -22,13 +25,13 @@ export function createRecentDestinations(storage: KeyValueStorage) {
   return {
     load,
     clear: stored.remove,
-    async add({ label, lat, lon }: Destination, usedAt: number): Promise<void> {
+    async add(destination: RecentDestination): Promise<void> {
       const others = (await load()).filter(
         (recent) =>
-          recent.label !== label ||
-          calculateDistanceM(recent, { lat, lon }) > SAME_PLACE_DISTANCE_M,
+          recent.label !== destination.label ||
+          calculateDistanceM(recent, destination) > SAME_PLACE_DISTANCE_M,
       );
-      await stored.save([{ label, lat, lon, usedAt }, ...others].slice(0, MAX_RECENT_COUNT));
+      await stored.save([destination, ...others].slice(0, MAX_RECENT_COUNT));
     },
   };
 }

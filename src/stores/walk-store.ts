@@ -26,6 +26,11 @@ import type { SosStore } from './sos-store';
 
 type WalkTarget = Pick<Walk, 'destination' | 'isSafeSpace'>;
 
+export interface Arrival {
+  destination: Walk['destination'];
+  arrivedAt: number;
+}
+
 export interface WalkState {
   walk: Walk | null;
   /** The line of the route being followed, or null. */
@@ -36,7 +41,7 @@ export interface WalkState {
   progress: RouteProgress;
   isRerouting: boolean;
   /** The walk that has just reached its destination, until it is dismissed. */
-  arrival: (Walk & { arrivedAt: number }) | null;
+  arrival: Arrival | null;
   /** Starts to follow `options.candidates[chosenIndex]`, in place of any current walk. */
   start(target: WalkTarget, options: RouteOptions, chosenIndex: number): void;
   cancel(): void;
@@ -118,8 +123,8 @@ export function createWalkStore(
   function finishWalk(state: 'arrived' | 'cancelled') {
     const { walk } = store.getState();
     if (!walk) return;
-    const arrival = state === 'arrived' ? { ...walk, arrivedAt: serverClock.now() } : null;
-    store.setState({ ...NO_WALK, arrival });
+    const arrival = { destination: walk.destination, arrivedAt: serverClock.now() };
+    store.setState({ ...NO_WALK, arrival: state === 'arrived' ? arrival : null });
     endPlan(walk, state);
     storedWalk.remove().catch(logFailure('Removing the walk'));
     stores.check.getState().promptForArrival();

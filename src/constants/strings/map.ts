@@ -43,11 +43,8 @@ export const MAP_STRINGS = {
   layersLabel: 'Map layers',
   showPosition: 'Show where I am',
   showTownCentre: 'Show the town centre',
-  zoomInForLights: 'Zoom in to see lights',
   walkThere: 'Walk there',
   callVenue: 'Call venue',
-  callFailed: (phone: string) => `This phone can’t make calls. The number is ${phone}.`,
-  distanceAway: (distance: string) => `${distance} away`,
   notices: {
     locationOff: {
       title: 'Location is off',
@@ -68,10 +65,9 @@ export const MAP_STRINGS = {
       title: (townName: string) => `You’re outside ${townName}`,
       message: 'SOS and checks still work. For a route, choose a start in town.',
     },
-    offlineTitle: 'You’re offline',
     updateFailedTitle: 'The map couldn’t be updated',
     cacheAge: (age: string) => `Showing the map as saved ${age}.`,
     noCache: 'Lights, cameras and safe spaces appear once you’re connected.',
-    loading: 'Loading lights, cameras and safe spaces…',
+    loading: 'Loading the safety map…',
   },
 } as const;

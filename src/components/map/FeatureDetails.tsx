@@ -1,0 +1,70 @@
+import type { MapFeature } from '@domain/schemas/feature';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { MAP_STRINGS } from '@/constants/strings/map';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useMessaging } from '@/hooks/use-messaging';
+import { useWalkToSafeSpace } from '@/hooks/use-walk-to-safe-space';
+import { formatWeekHours } from '@/utils/format-week-hours';
+
+import { SafeSpaceCaption } from './SafeSpaceCaption';
+
+export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onClose(): void }) {
+  const { type, name, note, phone, openingHours } = feature;
+  const walkToSafeSpace = useWalkToSafeSpace();
+  const { callPhone } = useMessaging();
+  const isSafeSpace = type === 'safe_space';
+  const typeName = MAP_STRINGS.typeNames[type];
+  useAnnouncement(MAP_STRINGS.featureLabel(name, type, true));
+
+  function walkThere() {
+    onClose();
+    walkToSafeSpace(feature);
+  }
+
+  return (
+    <>
+      <ListRow
+        {...FEATURE_APPEARANCE[type]}
+        isPadded={false}
+        title={name}
+        subtitle={
+          isSafeSpace ? <SafeSpaceCaption safeSpace={feature} /> : name !== typeName && typeName
+        }
+        trailing={
+          <IconButton
+            variant="filled"
+            icon="close"
+            label={COMMON_STRINGS.close}
+            onPress={onClose}
+          />
+        }
+      />
+      <Text>{note ?? MAP_STRINGS.typeDescriptions[type]}</Text>
+      {openingHours && (
+        <Text variant="caption" color="textSecondary">
+          {formatWeekHours(openingHours)}
+        </Text>
+      )}
+      {isSafeSpace && (
+        <ButtonRow>
+          <Button icon="walk" label={MAP_STRINGS.walkThere} onPress={walkThere} />
+          {phone && (
+            <Button
+              variant="secondary"
+              icon="phone"
+              label={MAP_STRINGS.callVenue}
+              onPress={() => callPhone(phone)}
+            />
+          )}
+        </ButtonRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CheckTimePill } from '@/components/check/CheckTimePill';
+import { SharingIndicator } from '@/components/contacts/SharingIndicator';
+import { NearestSafeSpaceChip } from '@/components/safe-spaces/NearestSafeSpaceChip';
+import { SosButton } from '@/components/sos/SosButton';
+import { VoiceIndicator } from '@/components/sos/VoiceIndicator';
+import { IconButton } from '@/components/ui/IconButton';
+import { MAP_STRINGS } from '@/constants/strings/map';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+
+interface MapControlsProps {
+  isUserInTown: boolean;
+  onRecentre(): void;
+  onHeightChange(height: number): void;
+}
+
+/** The Map's lower half: status pills, the nearest safe space and the SOS button. */
+export function MapControls({ isUserInTown, onRecentre, onHeightChange }: MapControlsProps) {
+  const paddingBottom = useBottomInset();
+  return (
+    <View
+      style={[styles.controls, { paddingBottom }]}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+    >
+      <View style={styles.statusColumn}>
+        <View style={styles.pills}>
+          <VoiceIndicator />
+          <CheckTimePill />
+          <SharingIndicator />
+        </View>
+        <NearestSafeSpaceChip />
+      </View>
+      <View style={styles.buttonColumn}>
+        <IconButton
+          icon={isUserInTown ? 'crosshairs-gps' : 'city-variant-outline'}
+          label={isUserInTown ? MAP_STRINGS.showPosition : MAP_STRINGS.showTownCentre}
+          onPress={onRecentre}
+        />
+        <SosButton size="large" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  statusColumn: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
+  pills: { alignItems: 'flex-start', pointerEvents: 'box-none' },
+  buttonColumn: { alignItems: 'flex-end', gap: SPACING.lg, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,40 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import { SosButton } from '@/components/sos/SosButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+
+interface MapSheetProps {
+  height: number;
+  onHeightChange(height: number): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A sheet on the Map. It takes the place of the controls, so it carries the SOS button above it. */
+export function MapSheet({ height, onHeightChange, onClose, children }: MapSheetProps) {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <>
+      <Sheet maxHeightRatio={0.5} onHeightChange={onHeightChange}>
+        {children}
+      </Sheet>
+      <View style={[styles.sosButton, { bottom: height + SPACING.xxxl }]}>
+        <SosButton size="medium" />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ sosButton: { position: 'absolute', right: SCREEN_MARGIN } });

@@ -1,0 +1,19 @@
+import { getOpeningStatus } from '@domain/hours/opening-hours';
+import type { MapFeature } from '@domain/schemas/feature';
+import { MINUTE_MS } from '@domain/time';
+
+import { OpeningStatusText } from '@/components/safe-spaces/OpeningStatusText';
+import { Text } from '@/components/ui/Text';
+import { MAP_STRINGS } from '@/constants/strings/map';
+import { useServices } from '@/hooks/use-app-context';
+import { useNow } from '@/hooks/use-now';
+
+export function SafeSpaceCaption({ safeSpace }: { safeSpace: MapFeature }) {
+  const { timeZone } = useServices().town.config;
+  const status = getOpeningStatus(safeSpace.openingHours, useNow(MINUTE_MS), timeZone);
+  return (
+    <Text variant="caption" color="textSecondary">
+      {MAP_STRINGS.typeNames.safe_space} · <OpeningStatusText status={status} />
+    </Text>
+  );
+}

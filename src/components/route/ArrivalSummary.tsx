@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { FOLLOWING_STRINGS } from '@/constants/strings/route';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { useClockTime } from '@/hooks/use-clock-time';
+import type { Arrival } from '@/stores/walk-store';
+
+export function ArrivalSummary({ arrival }: { arrival: Arrival }) {
+  const { haptics } = useServices().device;
+  const formatTime = useClockTime();
+  const dismissArrival = useAppStore('walk', (state) => state.dismissArrival);
+  useAnnouncement(FOLLOWING_STRINGS.arrived);
+  useEffect(() => haptics.play('success'), [haptics]);
+
+  return (
+    <>
+      <Stack direction="row">
+        <IconTile icon="flag-checkered" tone="success" size={56} />
+        <Stack gap={0} style={{ flex: 1 }}>
+          <Text role="heading" variant="heading">
+            {FOLLOWING_STRINGS.arrived}
+          </Text>
+          <Text color="textSecondary">
+            {arrival.destination.label} · {formatTime(arrival.arrivedAt)}
+          </Text>
+        </Stack>
+      </Stack>
+      <Button label={COMMON_STRINGS.done} onPress={dismissArrival} />
+    </>
+  );
+}

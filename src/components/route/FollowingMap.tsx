@@ -1,0 +1,79 @@
+import { useEffect, useMemo, useRef } from 'react';
+
+import {
+  type Coordinates,
+  offsetCoordinates,
+  RADIANS_PER_DEGREE,
+} from '@domain/geometry/coordinates';
+import { getPointAtOffset, sliceLine } from '@domain/geometry/polyline';
+import { calculateHeadingDeg } from '@domain/navigation/guidance';
+import { isNearTown } from '@domain/navigation/town-proximity';
+
+import { FeatureMap } from '@/components/map/FeatureMap';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import type { WalkState } from '@/stores/walk-store';
+import type { Walk } from '@/storage/stored-walk';
+import type { MapCamera, MapHandle, MapLine, MapPadding } from '@/types/map';
+
+import { buildDestinationMarker } from './route-markers';
+
+interface FollowingMapProps extends Pick<WalkState, 'line' | 'progress'> {
+  walk: Walk;
+  padding: MapPadding;
+  isCameraFollowing: boolean;
+  onUserPan(): void;
+}
+
+const FOLLOWING_ZOOM = 17.25;
+/** The camera centres this far ahead of the walker, to show more of what is coming. */
+const LOOK_AHEAD_M = 45;
+
+function buildCamera(position: Coordinates, headingDeg: number, lookAheadM: number): MapCamera {
+  const angle = headingDeg * RADIANS_PER_DEGREE;
+  const [eastM, northM] = [Math.sin(angle) * lookAheadM, Math.cos(angle) * lookAheadM];
+  return { centre: offsetCoordinates(position, eastM, northM), zoom: FOLLOWING_ZOOM, headingDeg };
+}
+
+export function FollowingMap(props: FollowingMapProps) {
+  const { walk, line, progress, padding, isCameraFollowing, onUserPan } = props;
+  const { offsetM } = progress;
+  const { config } = useServices().town;
+  const mapRef = useRef<MapHandle>(null);
+  const fix = useAppStore('position', (state) =>
+    state.fix && isNearTown(state.fix, config) ? state.fix : null,
+  );
+
+  // On the line, the walker is drawn at their progress, which hides GPS noise.
+  const detourFix = progress.status === 'on_route' ? null : fix;
+  const headingDeg = calculateHeadingDeg(line, offsetM);
+  const linePoint = useMemo(() => getPointAtOffset(line, offsetM), [line, offsetM]);
+  const camera = useMemo(
+    () => buildCamera(detourFix ?? linePoint, headingDeg, detourFix ? 0 : LOOK_AHEAD_M),
+    [detourFix, linePoint, headingDeg],
+  );
+
+  useEffect(() => {
+    if (isCameraFollowing) mapRef.current?.moveCamera(camera);
+  }, [camera, isCameraFollowing, padding.top, padding.bottom]);
+
+  const lines = useMemo(
+    (): MapLine[] => [
+      { id: 'walked', kind: 'walked', points: offsetM > 0 ? sliceLine(line, 0, offsetM) : [] },
+      { id: 'remaining', kind: 'route', points: sliceLine(line, offsetM) },
+    ],
+    [line, offsetM],
+  );
+  const markers = useMemo(() => [buildDestinationMarker(walk.destination)], [walk.destination]);
+
+  return (
+    <FeatureMap
+      ref={mapRef}
+      initialCamera={camera}
+      padding={padding}
+      lines={lines}
+      extraMarkers={markers}
+      position={detourFix ?? { ...linePoint, headingDeg, accuracyM: fix?.accuracyM ?? 0 }}
+      onUserPan={onUserPan}
+    />
+  );
+}

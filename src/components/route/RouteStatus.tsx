@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { RefusalError } from '@domain/refusal';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { ROUTE_STRINGS } from '@/constants/strings/route';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import type { RoutePlanning } from '@/hooks/use-route-options';
+import { formatError } from '@/utils/format-error';
+
+interface RouteStatusProps {
+  planning: RoutePlanning;
+  onChooseStart(): void;
+  onRetry(): void;
+}
+
+function RouteSkeleton({ label }: { label: string }) {
+  return (
+    <Stack accessible role="progressbar" aria-label={label} gap={SPACING.sm}>
+      <Skeleton height={112} radius={RADIUS.card} />
+      <Skeleton height={54} radius={RADIUS.card} />
+      <Skeleton height={54} radius={RADIUS.card} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {label}
+      </Text>
+    </Stack>
+  );
+}
+
+function RouteFailure({
+  error,
+  ...props
+}: Omit<RouteStatusProps, 'planning'> & { error: unknown }) {
+  const navigation = useNavigation();
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+
+  if (error instanceof RefusalError) {
+    return (
+      <>
+        <Notice tone="warning" title={ROUTE_STRINGS.noRouteTitle} message={formatError(error)} />
+        {error.reason === 'origin_off_street' ? (
+          <Button label={ROUTE_STRINGS.chooseStart} onPress={props.onChooseStart} />
+        ) : (
+          <Button label={ROUTE_STRINGS.chooseAnotherPlace} onPress={navigation.goBack} />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      {isOnline ? (
+        <Notice tone="danger" title={ROUTE_STRINGS.failedTitle} message={formatError(error)} />
+      ) : (
+        <Notice
+          tone="offline"
+          title={COMMON_STRINGS.offlineTitle}
+          message={ROUTE_STRINGS.offlineMessage}
+        />
+      )}
+      <Button icon="refresh" label={COMMON_STRINGS.retry} onPress={props.onRetry} />
+      <Button
+        variant="secondary"
+        icon="home-heart"
+        label={ROUTE_STRINGS.findSafeSpace}
+        onPress={() => navigation.navigate('SafeSpaces')}
+      />
+    </>
+  );
+}
+
+/** Says why there is no route to show yet, and what the user can do about it. */
+export function RouteStatus({ planning, onChooseStart, onRetry }: RouteStatusProps) {
+  const townName = useServices().town.config.name;
+  const permissionRequest = useAction(useAppStore('permissions', (state) => state.request));
+  const chooseStartProps = {
+    icon: 'map-marker',
+    label: ROUTE_STRINGS.chooseStart,
+    onPress: onChooseStart,
+  } as const;
+
+  switch (planning.status) {
+    case 'ready':
+      return null;
+    case 'planning':
+      return <RouteSkeleton label={ROUTE_STRINGS.planning} />;
+    case 'failed':
+      return (
+        <RouteFailure error={planning.error} onChooseStart={onChooseStart} onRetry={onRetry} />
+      );
+    case 'locating':
+      return (
+        <>
+          <RouteSkeleton label={ROUTE_STRINGS.locating} />
+          <Button {...chooseStartProps} variant="secondary" />
+        </>
+      );
+    case 'far_from_town':
+      return (
+        <>
+          <Notice
+            icon="map-marker-distance"
+            title={ROUTE_STRINGS.farFromTown.title(townName)}
+            message={ROUTE_STRINGS.farFromTown.message}
+          />
+          <Button {...chooseStartProps} />
+        </>
+      );
+    case 'location_off':
+      return (
+        <>
+          <Notice tone="warning" icon="crosshairs-off" {...ROUTE_STRINGS.locationOff} />
+          <Button {...chooseStartProps} />
+          <Button
+            variant="secondary"
+            label={ROUTE_STRINGS.turnOnLocation}
+            onPress={() => permissionRequest.run('location')}
+          />
+        </>
+      );
+  }
+}

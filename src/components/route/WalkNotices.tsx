@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Guidance } from '@domain/navigation/guidance';
+import { isWeakFix } from '@domain/navigation/route-progress';
+import { isNearTown } from '@domain/navigation/town-proximity';
+import { SECOND_MS } from '@domain/time';
+
+import { Notice } from '@/components/ui/Notice';
+import { FOLLOWING_STRINGS } from '@/constants/strings/route';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { useNow } from '@/hooks/use-now';
+
+const SIGNAL_CHECK_INTERVAL_MS = 5 * SECOND_MS;
+
+/** Says when the phone cannot follow the walker, and then lets them step through the turns. */
+export function SignalNotice({ guidance }: { guidance: Guidance }) {
+  const { config } = useServices().town;
+  const now = useNow(SIGNAL_CHECK_INTERVAL_MS);
+  const skipStep = useAppStore('walk', (state) => state.skipStep);
+  const problem = useAppStore('position', ({ fix }) => {
+    if (!fix || !isNearTown(fix, config)) return FOLLOWING_STRINGS.noPosition;
+    return isWeakFix(fix, now) ? FOLLOWING_STRINGS.weakSignal : null;
+  });
+  useAnnouncement(problem?.title);
+  if (!problem) return null;
+
+  const isLastStep = guidance.step.maneuver === 'arrive';
+  const label = isLastStep ? FOLLOWING_STRINGS.finish : FOLLOWING_STRINGS.nextTurn;
+  return (
+    <Notice
+      tone="warning"
+      icon="crosshairs-question"
+      {...problem}
+      action={{ label, onPress: skipStep }}
+    />
+  );
+}
+
+export function SosNotice() {
+  const navigation = useNavigation();
+  const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
+  if (!isSosInProgress) return null;
+  return (
+    <Notice
+      tone="danger"
+      title={FOLLOWING_STRINGS.sosActive}
+      action={{ label: FOLLOWING_STRINGS.openSos, onPress: () => navigation.navigate('Sos') }}
+    />
+  );
+}

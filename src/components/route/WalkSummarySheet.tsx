@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Guidance } from '@domain/navigation/guidance';
+import { SECOND_MS } from '@domain/time';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { FOLLOWING_STRINGS } from '@/constants/strings/route';
+import { SPACING } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useClockTime } from '@/hooks/use-clock-time';
+import { useNow } from '@/hooks/use-now';
+import { formatDistance } from '@/utils/format-distance';
+import { formatDuration } from '@/utils/format-time';
+
+interface WalkSummarySheetProps {
+  guidance: Guidance;
+  onHeightChange(height: number): void;
+}
+
+const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
+
+export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetProps) {
+  const navigation = useNavigation();
+  const formatTime = useClockTime();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const cancelWalk = useAppStore('walk', (state) => state.cancel);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const remainingMs = guidance.remainingDurationS * SECOND_MS;
+
+  return (
+    <>
+      <Sheet onHeightChange={onHeightChange}>
+        <Stack direction="row" gap={SPACING.sm} isWrapping style={styles.row}>
+          <View style={styles.texts}>
+            <Text variant="title" isTabular>
+              {formatDuration(remainingMs)}
+            </Text>
+            <Text color="textSecondary">
+              {FOLLOWING_STRINGS.remaining(
+                formatDistance(guidance.remainingDistanceM),
+                formatTime(now + remainingMs),
+              )}
+            </Text>
+          </View>
+          <Stack direction="row" gap={SPACING.sm}>
+            <IconButton
+              {...FEATURE_APPEARANCE.safe_space}
+              variant="filled"
+              label={FOLLOWING_STRINGS.safeSpaces}
+              onPress={() => navigation.navigate('SafeSpaces')}
+            />
+            <Button
+              variant="secondary"
+              size="compact"
+              label={FOLLOWING_STRINGS.endWalk}
+              onPress={() => setIsConfirming(true)}
+            />
+          </Stack>
+        </Stack>
+        <View style={styles.row}>
+          <ProgressBar progress={guidance.completedRatio} label={FOLLOWING_STRINGS.progressLabel} />
+        </View>
+      </Sheet>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={FOLLOWING_STRINGS.endDialog.title}
+        message={FOLLOWING_STRINGS.endDialog.message}
+        confirmLabel={FOLLOWING_STRINGS.endWalk}
+        cancelLabel={FOLLOWING_STRINGS.endDialog.cancel}
+        onConfirm={cancelWalk}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.xs },
+  texts: { flexGrow: 1, flexBasis: 130 },
+});

@@ -1,0 +1,14 @@
+import type { Destination } from '@domain/schemas/route';
+
+import { ROUTE_STRINGS } from '@/constants/strings/route';
+import type { MapMarker } from '@/types/map';
+
+export function buildDestinationMarker({ label, lat, lon }: Destination): MapMarker {
+  const accessibilityLabel = ROUTE_STRINGS.destinationMarker(label);
+  return { id: 'destination', icon: 'destination', lat, lon, accessibilityLabel };
+}
+
+export function buildOriginMarker({ label, lat, lon }: Destination): MapMarker {
+  const accessibilityLabel = ROUTE_STRINGS.originMarker(label);
+  return { id: 'origin', icon: 'origin', lat, lon, accessibilityLabel };
+}

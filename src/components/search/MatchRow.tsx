@@ -1,0 +1,60 @@
+import type { DestinationMatch } from '@domain/navigation/destination-matches';
+import type { PlaceCategory } from '@domain/places/place';
+
+import { SafeSpaceCaption } from '@/components/map/SafeSpaceCaption';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { SEARCH_STRINGS } from '@/constants/strings/search';
+import { formatDistance } from '@/utils/format-distance';
+
+const ICON_BY_CATEGORY: Record<PlaceCategory, IconName> = {
+  street: 'map-marker',
+  address: 'home',
+  station: 'train',
+  bus_stop: 'bus',
+  park: 'tree',
+  square: 'fountain',
+  restaurant: 'silverware-fork-knife',
+  cafe: 'coffee',
+  bar: 'glass-mug-variant',
+  shop: 'shopping',
+  hotel: 'bed',
+  health: 'hospital-box',
+  education: 'school',
+  culture: 'drama-masks',
+  worship: 'hands-pray',
+  sport: 'run',
+  parking: 'parking',
+  police: 'police-badge',
+  service: 'storefront',
+  area: 'map',
+  building: 'office-building',
+};
+
+export function MatchRow({ match, onPress }: { match: DestinationMatch; onPress(): void }) {
+  const { place, distanceM, safeSpace } = match;
+  const rowProps = {
+    title: place.name,
+    value: distanceM === null ? undefined : formatDistance(distanceM),
+    hasChevron: distanceM === null,
+    onPress,
+  };
+  if (safeSpace) {
+    const subtitle = <SafeSpaceCaption safeSpace={safeSpace} />;
+    return <ListRow {...rowProps} {...FEATURE_APPEARANCE.safe_space} subtitle={subtitle} />;
+  }
+
+  const details = [
+    SEARCH_STRINGS.categoryNames[place.category],
+    place.englishName ?? place.address,
+  ];
+  return (
+    <ListRow
+      {...rowProps}
+      icon={ICON_BY_CATEGORY[place.category]}
+      tone="accent"
+      subtitle={details.filter(Boolean).join(' · ')}
+    />
+  );
+}

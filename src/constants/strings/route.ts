@@ -1,0 +1,115 @@
+import type { Maneuver, RouteStep } from '@domain/schemas/route';
+
+const MANEUVER_VERBS: Record<Exclude<Maneuver, 'arrive'>, string> = {
+  depart: 'Set off',
+  straight: 'Carry on',
+  slight_left: 'Bear left',
+  left: 'Turn left',
+  sharp_left: 'Turn sharp left',
+  slight_right: 'Bear right',
+  right: 'Turn right',
+  sharp_right: 'Turn sharp right',
+};
+
+const UNNAMED_WAY_PHRASES: Record<RouteStep['wayKind'], string> = {
+  street: '',
+  path: ' onto the path',
+  steps: ' and take the steps',
+  crossing: ' and cross the road',
+};
+
+function composeInstruction({ maneuver, streetName, wayKind }: RouteStep, destination: string) {
+  if (maneuver === 'arrive') return `Arrive at ${destination}`;
+  const verb = MANEUVER_VERBS[maneuver];
+  if (streetName && wayKind !== 'steps') return `${verb} onto ${streetName}`;
+  if (maneuver === 'straight' && wayKind === 'crossing') return 'Cross the road';
+  return verb + UNNAMED_WAY_PHRASES[wayKind];
+}
+
+export const ROUTE_STRINGS = {
+  title: (destination: string) => `To ${destination}`,
+  origin: (origin: string) => `From ${origin}`,
+  destinationMarker: (destination: string) => `Destination: ${destination}`,
+  originMarker: (origin: string) => `Start: ${origin}`,
+  changeStart: 'Change',
+  changeStartLabel: 'Change the start point',
+  routesLabel: 'Routes',
+  planning: 'Finding the safest route',
+  locating: 'Finding where you are…',
+  score: (score: number) => `Safety score ${score} out of 100`,
+  safest: 'Safest',
+  fastest: 'Fastest',
+  openSafeSpaces: (count: number) =>
+    count === 0
+      ? 'Passes no open safe spaces'
+      : `Passes ${count} open safe ${count === 1 ? 'space' : 'spaces'}`,
+  lit: (percent: number) => `${percent}% lit`,
+  cctv: (percent: number) => `${percent}% CCTV`,
+  longestGap: (distance: string) => `Longest gap ${distance}`,
+  noGaps: 'No gaps',
+  scoreCaveat: 'Scores describe what’s mapped. They can’t promise safety.',
+  unscored: {
+    outside_area: {
+      title: 'Fastest route, unscored outside area',
+      message: 'We only map lights, cameras and safe spaces in the town centre.',
+    },
+    no_boundary: {
+      title: 'Fastest route, unscored',
+      message: 'The partnership hasn’t mapped the town centre yet.',
+    },
+    offline: {
+      title: 'Shortest route, unscored',
+      message: 'We couldn’t reach Waylight, so your phone found the way.',
+    },
+    sos: { title: 'Shortest route, unscored', message: 'Your SOS stays active while you walk.' },
+  },
+  startWalking: 'Start walking',
+  chooseStart: 'Choose a start point',
+  turnOnLocation: 'Turn on location',
+  locationOff: {
+    title: 'Location is off',
+    message: 'Tell us where you’re starting from, or turn location on.',
+  },
+  farFromTown: {
+    title: (townName: string) => `You’re outside ${townName}`,
+    message: 'Choose where in town your walk starts.',
+  },
+  noRouteTitle: 'No route found',
+  failedTitle: 'We couldn’t plan your route',
+  offlineMessage: 'Routes need a connection. You can still walk to a safe space.',
+  chooseAnotherPlace: 'Choose another place',
+  findSafeSpace: 'Find a safe space',
+} as const;
+
+export const FOLLOWING_STRINGS = {
+  instruction: composeInstruction,
+  now: 'Now',
+  then: 'Then',
+  thenLabel: (instruction: string) => `Then: ${instruction}`,
+  spokenPrompt: (distance: string, instruction: string) =>
+    `In ${distance.replace(/ m$/, ' metres').replace(/ km$/, ' kilometres')}. ${instruction}`,
+  approaching: { title: 'Head to the route', message: 'Prompts start when you reach the line.' },
+  rerouting: { title: 'You’re off the route', message: 'Finding a new one…' },
+  offRoute: { title: 'You’re off the route', message: 'Head back to the line on the map.' },
+  weakSignal: { title: 'Weak GPS signal', message: 'Prompts may be late. Check the street names.' },
+  noPosition: { title: 'We can’t follow you', message: 'Move through the turns yourself.' },
+  nextTurn: 'Next turn',
+  finish: 'I’m there',
+  sosActive: 'SOS is active',
+  openSos: 'Open SOS',
+  speechOn: 'Speak the turns',
+  speechOff: 'Stop speaking the turns',
+  recentre: 'Re-centre',
+  remaining: (distance: string, arrivalTime: string) => `${distance} · arrive ${arrivalTime}`,
+  progressLabel: 'Progress along the route',
+  safeSpaces: 'Nearest safe spaces',
+  endWalk: 'End walk',
+  endDialog: {
+    title: 'End this walk?',
+    message: 'Directions will stop. Sharing, a security check and an SOS all carry on.',
+    cancel: 'Keep walking',
+  },
+  walkingTo: (destination: string) => `Walking to ${destination}`,
+  resume: 'Back to directions',
+  arrived: 'You’ve arrived',
+} as const;

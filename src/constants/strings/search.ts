@@ -1,0 +1,61 @@
+import type { PlaceCategory } from '@domain/places/place';
+
+const CATEGORY_NAMES: Record<PlaceCategory, string> = {
+  street: 'Street',
+  address: 'Address',
+  station: 'Station',
+  bus_stop: 'Bus or tram stop',
+  park: 'Park',
+  square: 'Square',
+  restaurant: 'Restaurant',
+  cafe: 'Café',
+  bar: 'Bar or pub',
+  shop: 'Shop',
+  hotel: 'Hotel',
+  health: 'Health',
+  education: 'Education',
+  culture: 'Arts and culture',
+  worship: 'Place of worship',
+  sport: 'Sport',
+  parking: 'Parking',
+  police: 'Police',
+  service: 'Service',
+  area: 'Area',
+  building: 'Building',
+};
+
+export const SEARCH_STRINGS = {
+  categoryNames: CATEGORY_NAMES,
+  destination: {
+    fieldLabel: 'Destination',
+    placeholder: 'Where to?',
+    introTitle: 'Where are you walking to?',
+    mapTitle: 'Choose where to go',
+    confirm: 'Walk here',
+  },
+  start: {
+    fieldLabel: 'Start point',
+    placeholder: 'Where from?',
+    introTitle: 'Where are you starting from?',
+    mapTitle: 'Choose your start',
+    confirm: 'Start here',
+  },
+  introMessage: (townName: string) =>
+    `Search for a street, a place or a safe space in ${townName}.`,
+  clearText: 'Clear search',
+  places: 'Places',
+  resultCount: (count: number) => (count === 1 ? '1 place found' : `${count} places found`),
+  noMatchTitle: 'No places match',
+  noMatchMessage: (townName: string) =>
+    `We search ${townName} only. Check the spelling, or try the street’s name.`,
+  recent: 'Recent',
+  clearRecent: 'Clear',
+  clearRecentLabel: 'Clear recent places',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  chooseOnMap: 'Choose on the map',
+  moveMapHint: 'Move the map to put the pin in place',
+  pointLabel: (streetName: string | null) => streetName ?? 'Point on the map',
+  outsideTown: (townName: string) => `That’s outside ${townName}. Move the pin closer.`,
+  offlineMessage: 'You can still search, and walk to a safe space. Other routes need a connection.',
+} as const;
