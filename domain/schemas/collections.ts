@@ -16,6 +16,7 @@ export const COLLECTIONS = {
   linkTokens: 'linkTokens',
   outgoingMessages: 'outgoingMessages',
   rateCounters: 'rateCounters',
+  userLocks: 'userLocks',
 } as const;
 
 /** The id of the only document in `areaBoundaries`. */

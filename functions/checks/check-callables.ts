@@ -4,12 +4,9 @@ import {
   createRunningCheck,
 } from '@domain/check/check-transitions';
 import { RefusalError } from '@domain/refusal';
-import { securityCheckSchema } from '@domain/schemas/check';
-import { COLLECTIONS } from '@domain/schemas/collections';
 
 import type { CallableHandler } from '../common/define-callable';
-import { parseDocuments } from '../common/documents';
-import { runCheckTransaction } from './check-transaction';
+import { readRunningCheck, runCheckTransaction } from './check-transaction';
 
 export const startCheck: CallableHandler<'startCheck'> = async (
   dependencies,
@@ -17,21 +14,15 @@ export const startCheck: CallableHandler<'startCheck'> = async (
   { checkId, deadline, note, isArrivalCheck },
 ) => {
   const { firestore, clock } = dependencies;
-  const runningChecksQuery = firestore
-    .collection(COLLECTIONS.securityChecks)
-    .where('userId', '==', user.id)
-    .where('state', '==', 'running');
   const details = { id: checkId, userId: user.id, note: note || null, isArrivalCheck };
 
   const check = await runCheckTransaction(
     dependencies,
     { userId: user.id, checkId },
-    async (running, transaction) => {
-      if (running) return running;
-      const snapshot = await transaction.get(runningChecksQuery);
-      const [otherCheck] = parseDocuments(securityCheckSchema, snapshot);
-      return otherCheck ?? createRunningCheck(details, deadline, clock.now());
-    },
+    async (running, transaction) =>
+      running ??
+      (await readRunningCheck(firestore, transaction, user.id)) ??
+      createRunningCheck(details, deadline, clock.now()),
   );
   return { check };
 };

@@ -8,6 +8,7 @@ import { applyFix, createPendingSos } from '@domain/sos/event-transitions';
 import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
 
 import { encodeDocument, parseDocument } from '../common/documents';
+import { readUnderUserLock, writeUserLock } from '../common/user-lock';
 import type { FunctionDependencies } from '../dependencies';
 import { scheduleWork } from '../due-work/schedule-work';
 import { runSosFollowUp, writeSosChange } from '../sos/sos-change';
@@ -22,9 +23,24 @@ async function readCheck(firestore: Firestore, transaction: Transaction, checkId
   return parseDocument(securityCheckSchema, snapshot);
 }
 
+/** A user has at most one running check. */
+export async function readRunningCheck(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<SecurityCheck | null> {
+  const query = firestore
+    .collection(COLLECTIONS.securityChecks)
+    .where('userId', '==', userId)
+    .where('state', '==', 'running');
+  const [check] = await readUnderUserLock(transaction, userId, query, securityCheckSchema);
+  return check ?? null;
+}
+
 function writeCheck(firestore: Firestore, transaction: Transaction, check: SecurityCheck) {
   const reference = getCheckReference(firestore, check.id);
   transaction.set(reference, encodeDocument(securityCheckSchema, check));
+  writeUserLock(firestore, transaction, check.userId);
 }
 
 /** Writes the expired check and its active SOS in one transaction, so neither exists alone. */

@@ -9,7 +9,7 @@ import {
 } from '@domain/sos/delivery-transitions';
 import type { SosChange } from '@domain/sos/trigger-transitions';
 
-import { parseDocuments } from '../common/documents';
+import { readUnderUserLock } from '../common/user-lock';
 import type { FunctionDependencies } from '../dependencies';
 import {
   createAlertDelivery,
@@ -36,9 +36,11 @@ export async function planDeliveries(
   const { previous, event } = change;
   const alerts =
     previous?.state === 'active'
-      ? parseDocuments(
+      ? await readUnderUserLock(
+          transaction,
+          event.userId,
+          getDeliveriesQuery(firestore, event.id),
           deliveryRecordSchema,
-          await transaction.get(getDeliveriesQuery(firestore, event.id)),
         )
       : [];
   const now = clock.now();

@@ -7,6 +7,7 @@ import { userSchema } from '@domain/schemas/user';
 import type { SosChange } from '@domain/sos/trigger-transitions';
 
 import { encodeDocument, parseDocument } from '../common/documents';
+import { writeUserLock } from '../common/user-lock';
 import { readContactLinks, updateContactAccess } from '../contacts/contact-access';
 import type { FunctionDependencies } from '../dependencies';
 import { scheduleWork } from '../due-work/schedule-work';
@@ -49,12 +50,14 @@ export async function writeSosChange(
 ): Promise<void> {
   const { firestore } = dependencies;
   const { previous, event, joinedIds = [], endedPractice } = change;
+  if (event === previous) return;
   if (isNewAlertRound(change) || isNewlyResolved(change) || endedPractice)
     await writeContactChanges(dependencies, transaction, change);
 
   const writeEvent = (record: SosRecord) =>
     transaction.set(getSosReference(firestore, record.id), encodeDocument(sosRecordSchema, record));
-  if (event !== previous) writeEvent(event);
+  writeUserLock(firestore, transaction, event.userId);
+  writeEvent(event);
   if (endedPractice) writeEvent(endedPractice);
   for (const id of joinedIds) {
     transaction.delete(getSosReference(firestore, id));

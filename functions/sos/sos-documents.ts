@@ -5,7 +5,8 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { type LocationFix, locationFixSchema } from '@domain/schemas/location';
 import { joinedTriggerSchema, type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 
-import { parseDocument, parseDocuments } from '../common/documents';
+import { parseDocument } from '../common/documents';
+import { readUnderUserLock } from '../common/user-lock';
 
 export function getSosReference(firestore: Firestore, sosId: string) {
   return firestore.collection(COLLECTIONS.sosEvents).doc(sosId);
@@ -41,7 +42,7 @@ export async function readOwnSos(
 }
 
 /** Returns the user's pending and active events, practices included. */
-export async function readOpenSosEvents(
+export function readOpenSosEvents(
   firestore: Firestore,
   transaction: Transaction,
   userId: string,
@@ -50,7 +51,7 @@ export async function readOpenSosEvents(
     .collection(COLLECTIONS.sosEvents)
     .where('userId', '==', userId)
     .where('state', 'in', ['pending', 'active']);
-  return parseDocuments(sosRecordSchema, await transaction.get(query));
+  return readUnderUserLock(transaction, userId, query, sosRecordSchema);
 }
 
 /** A user has at most one active event. It may be a practice. */
