@@ -1,1 +1,17 @@
-export const contactScreens = null;
+import { ContactFormScreen } from '@/screens/ContactFormScreen';
+import { SafeSpacesScreen } from '@/screens/SafeSpacesScreen';
+import { WatchWalkerScreen } from '@/screens/WatchWalkerScreen';
+
+import { Stack } from './stack';
+
+export const contactScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="ContactForm"
+      component={ContactFormScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    <Stack.Screen name="WatchWalker" component={WatchWalkerScreen} />
+    <Stack.Screen name="SafeSpaces" component={SafeSpacesScreen} />
+  </Stack.Group>
+);

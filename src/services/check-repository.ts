@@ -1,7 +1,31 @@
-import type { Firestore } from 'firebase/firestore';
+import { collection, type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
 
-export type CheckRepository = object;
+import { type SecurityCheck, securityCheckSchema } from '@domain/schemas/check';
+import { COLLECTIONS } from '@domain/schemas/collections';
 
-export function createCheckRepository(_firestore: Firestore): CheckRepository {
-  return {};
+import type { Unsubscribe } from './device';
+import { type Observer, subscribeToQuery } from './firestore-access';
+
+export interface CheckRepository {
+  subscribeToRecentChecks(userId: string, observer: Observer<SecurityCheck[]>): Unsubscribe;
+}
+
+/** More than one, because the record of a withdrawn start can be newer than the running check. */
+const RECENT_CHECK_COUNT = 5;
+
+export function createCheckRepository(firestore: Firestore): CheckRepository {
+  const checks = collection(firestore, COLLECTIONS.securityChecks);
+  return {
+    subscribeToRecentChecks: (userId, observer) =>
+      subscribeToQuery(
+        query(
+          checks,
+          where('userId', '==', userId),
+          orderBy('startedAt', 'desc'),
+          limit(RECENT_CHECK_COUNT),
+        ),
+        securityCheckSchema,
+        observer,
+      ),
+  };
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ContactLink } from '@domain/schemas/contact';
+import { getAlertKey } from '@domain/location/watch-status';
+import type { ContactLink, SosSummary } from '@domain/schemas/contact';
 
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
@@ -17,6 +18,9 @@ export interface ContactsState {
   followedWalkers: ContactLink[] | null;
   invitations: ContactLink[];
   hasFailed: boolean;
+  /** The followed walkers' alerts whose banner has been opened or dismissed. */
+  dismissedAlertKeys: string[];
+  dismissAlert(sos: SosSummary): void;
   retry(): void;
 }
 
@@ -33,11 +37,14 @@ export function createContactsStore(
   const cache = createContactsCache(services.device.storage);
   let subscriptions: Unsubscribe[] = [];
 
-  const store = createStore<ContactsState>(() => ({
+  const store = createStore<ContactsState>((set) => ({
     contacts: null,
     followedWalkers: null,
     invitations: [],
     hasFailed: false,
+    dismissedAlertKeys: [],
+    dismissAlert: (sos) =>
+      set((state) => ({ dismissedAlertKeys: [...state.dismissedAlertKeys, getAlertKey(sos)] })),
     retry: subscribeToLinks,
   }));
 

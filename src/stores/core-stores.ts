@@ -6,6 +6,7 @@ import { createDeviceStatusStore } from './device-status-store';
 import { createPermissionsStore } from './permissions-store';
 import { createPositionStore } from './position-store';
 import { createSessionStore } from './session-store';
+import { startWalkerNotifications } from './walker-notifications';
 
 /** Creates the stores that every feature's store may depend on. */
 export function createCoreStores(services: Services) {
@@ -15,6 +16,7 @@ export function createCoreStores(services: Services) {
   const position = createPositionStore(services, { deviceStatus, permissions, session });
   const contacts = createContactsStore(services, { deviceStatus, session });
   startAccountSync(services, { deviceStatus, session });
+  startWalkerNotifications(services, contacts);
   return { contacts, deviceStatus, permissions, position, session };
 }
 

@@ -1,3 +1,56 @@
+import { StyleSheet } from 'react-native';
+
+import { SosButton } from '@/components/sos/SosButton';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { checkStrings } from '@/constants/strings/check';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useCheckPrompt } from '@/hooks/use-check-prompt';
+import { useClockTime } from '@/hooks/use-clock-time';
+
+import { CheckAnswerButtons } from './CheckAnswerButtons';
+import { UnsentAnswerNotice } from './UnsentAnswerNotice';
+
+const strings = checkStrings.prompt;
+
+/** Asks for an answer over any screen. It does not depend on a notification arriving. */
 export function CheckPrompt() {
-  return null;
+  const prompt = useCheckPrompt();
+  const formatTime = useClockTime();
+  if (!prompt) return null;
+
+  const { check, reason, dismiss } = prompt;
+  const dueTime = formatTime(check.dueAt);
+  const text = {
+    arrival: { title: strings.arrivalTitle, message: strings.describeArrival(dueTime) },
+    due_soon: {
+      title: checkStrings.running.titles.due_soon,
+      message: checkStrings.running.describeDueTime(dueTime),
+    },
+    unsent: { title: checkStrings.title, message: null },
+  }[reason];
+
+  return (
+    <Dialog isVisible title={text.title} onClose={dismiss}>
+      {text.message && <Text color="textSecondary">{text.message}</Text>}
+      <UnsentAnswerNotice check={check} />
+      <CheckAnswerButtons check={check}>
+        <Button
+          variant="secondary"
+          label={reason === 'unsent' ? COMMON_STRINGS.close : strings.dismiss}
+          onPress={dismiss}
+        />
+      </CheckAnswerButtons>
+      <Stack direction="row">
+        <Text color="textSecondary" style={styles.hint}>
+          {strings.helpHint}
+        </Text>
+        <SosButton />
+      </Stack>
+    </Dialog>
+  );
 }
+
+const styles = StyleSheet.create({ hint: { flex: 1 } });

@@ -1,3 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { SecurityCheck } from '@domain/schemas/check';
+
+import { Chip } from '@/components/ui/Chip';
+import { checkStrings } from '@/constants/strings/check';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useClockTime } from '@/hooks/use-clock-time';
+import { useNow } from '@/hooks/use-now';
+import { formatDuration } from '@/utils/format-time';
+
+const strings = checkStrings.pill;
+
+/** The time left of a running check, for the screens outside the Check tab. */
 export function CheckTimePill() {
-  return null;
+  const check = useAppStore('check', (state) => state.runningCheck);
+  return check && <RunningCheckPill check={check} />;
+}
+
+function RunningCheckPill({ check }: { check: SecurityCheck }) {
+  const navigation = useNavigation();
+  const phase = useAppStore('check', (state) => state.phase);
+  const isAnswerUnsent = useAppStore('check', (state) => state.isAnswerUnsent);
+  const dueTime = useClockTime()(check.dueAt);
+  const remainingMs = check.dueAt - useNow();
+
+  function getLabel() {
+    if (isAnswerUnsent) return strings.unsent;
+    return phase === 'overdue'
+      ? strings.overdue
+      : strings.describeEnd(dueTime, formatDuration(remainingMs));
+  }
+
+  const isUrgent = isAnswerUnsent || phase !== 'running';
+  return (
+    <Chip
+      icon={isUrgent ? 'timer-alert-outline' : 'timer-outline'}
+      tone={isUrgent ? 'danger' : 'accent'}
+      label={getLabel()}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Check' }, { pop: true })}
+    />
+  );
 }

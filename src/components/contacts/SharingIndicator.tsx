@@ -1,3 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { hasRealActiveSos, selectWatchers } from '@domain/location/watch-status';
+import type { ContactLink } from '@domain/schemas/contact';
+
+import { AvatarStack } from '@/components/ui/AvatarStack';
+import { Chip } from '@/components/ui/Chip';
+import { contactStrings } from '@/constants/strings/contacts';
+import { watchStrings } from '@/constants/strings/watch';
+import { useAppStore } from '@/hooks/use-app-context';
+import { canLocate } from '@/stores/permissions-store';
+import { formatNameList } from '@/utils/format-names';
+
+const strings = contactStrings.sharing;
+
+/** The Map's chips: who can see the user now, and any followed walker who needs help. */
 export function SharingIndicator() {
-  return null;
+  const navigation = useNavigation();
+  const contacts = useAppStore('contacts', (state) => state.contacts);
+  const followedWalkers = useAppStore('contacts', (state) => state.followedWalkers);
+  return (
+    <>
+      {followedWalkers?.filter(hasRealActiveSos).map(({ id, ownerName }) => (
+        <Chip
+          key={id}
+          icon="bell-ring"
+          tone="danger"
+          label={watchStrings.describeSos(ownerName)}
+          onPress={() => navigation.navigate('WatchWalker', { contactLinkId: id })}
+        />
+      ))}
+      {contacts && <WatcherChips contacts={contacts} />}
+    </>
+  );
+}
+
+function WatcherChips({ contacts }: { contacts: ContactLink[] }) {
+  const navigation = useNavigation();
+  const hasLocation = useAppStore('permissions', canLocate);
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+
+  const onPress = () =>
+    navigation.navigate('Tabs', { screen: 'Contacts', params: { section: 'mine' } });
+  const names = selectWatchers(contacts).map(({ name }) => name);
+  const nameList = formatNameList(names, names.length);
+
+  if (contacts.length === 0)
+    return (
+      <Chip icon="alert" tone="danger" label={contactStrings.noContacts.title} onPress={onPress} />
+    );
+  if (names.length === 0)
+    return <Chip icon="eye-off-outline" tone="neutral" label={strings.nobody} onPress={onPress} />;
+  if (!hasLocation)
+    return (
+      <Chip icon="map-marker-off" label={strings.describeNoLocation(nameList)} onPress={onPress} />
+    );
+  if (!isOnline)
+    return (
+      <Chip icon="cloud-off-outline" label={strings.describeOffline(nameList)} onPress={onPress} />
+    );
+  return (
+    <Chip
+      leading={<AvatarStack names={names} size={26} />}
+      label={strings.describeWatchers(nameList)}
+      onPress={onPress}
+    />
+  );
 }

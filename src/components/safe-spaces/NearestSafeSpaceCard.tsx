@@ -1,3 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
+import { useWalkToSafeSpace } from '@/hooks/use-walk-to-safe-space';
+
+import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
+import { OpeningStatusText } from './OpeningStatusText';
+
 export function NearestSafeSpaceCard() {
-  return null;
+  const navigation = useNavigation();
+  const walkToSafeSpace = useWalkToSafeSpace();
+  const safeSpaces = useRankedSafeSpaces();
+  if (!safeSpaces?.length) return null;
+
+  const nearest = selectNearestSafeSpace(safeSpaces);
+  if (!nearest) {
+    return (
+      <Card isPadded={false}>
+        <ListRow
+          {...FEATURE_APPEARANCE.safe_space}
+          title={safeSpaceStrings.unsortedTitle}
+          subtitle={describeNoNearest(safeSpaces)}
+          onPress={() => navigation.navigate('SafeSpaces')}
+        />
+      </Card>
+    );
+  }
+
+  const { feature, status } = nearest.safeSpace;
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        {...FEATURE_APPEARANCE.safe_space}
+        title={feature.name}
+        subtitle={
+          <>
+            <Text variant="caption" color="textSecondary">
+              {safeSpaceStrings.nearest}
+            </Text>
+            <OpeningStatusText status={status} detail={nearest.distanceText} />
+          </>
+        }
+        trailing={
+          <Button
+            variant="secondary"
+            size="compact"
+            label={safeSpaceStrings.walkThere}
+            onPress={() => walkToSafeSpace(feature)}
+          />
+        }
+      />
+    </Card>
+  );
 }

@@ -1,3 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
+
+import { FloatingSurface } from '@/components/ui/FloatingSurface';
+import { IconTile } from '@/components/ui/IconTile';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SPACING } from '@/constants/theme';
+import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
+
+import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
+import { OpeningStatusText } from './OpeningStatusText';
+
 export function NearestSafeSpaceChip() {
-  return null;
+  const navigation = useNavigation();
+  const safeSpaces = useRankedSafeSpaces();
+  return (
+    <FloatingSurface onPress={() => navigation.navigate('SafeSpaces')} style={styles.chip}>
+      <IconTile {...FEATURE_APPEARANCE.safe_space} />
+      <View style={styles.texts}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {safeSpaceStrings.nearest}
+        </Text>
+        {safeSpaces ? (
+          <NearestSummary safeSpaces={safeSpaces} />
+        ) : (
+          <Skeleton width="70%" height={20} />
+        )}
+      </View>
+    </FloatingSurface>
+  );
 }
+
+function NearestSummary({ safeSpaces }: { safeSpaces: RankedSafeSpace[] }) {
+  const nearest = selectNearestSafeSpace(safeSpaces);
+  return (
+    <>
+      <Text variant="label" numberOfLines={1}>
+        {nearest?.safeSpace.feature.name ?? describeNoNearest(safeSpaces)}
+      </Text>
+      {nearest && (
+        <OpeningStatusText status={nearest.safeSpace.status} detail={nearest.distanceText} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: SPACING.md,
+    minHeight: 76,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Stack } from '@/components/ui/Stack';
+import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import { checkStrings } from '@/constants/strings/check';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+import type { ArrivalCheck } from '@/hooks/use-arrival-check';
+import { useClockTime } from '@/hooks/use-clock-time';
+import { canLocateInBackground } from '@/stores/permissions-store';
+
+const strings = checkStrings.arrival;
+
+export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalCheck }) {
+  const { isEnabled, setEnabled } = arrivalCheck;
+  const formatTime = useClockTime();
+  const runningCheck = useAppStore('check', (state) => state.runningCheck);
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const hasNoContacts = useAppStore('contacts', (state) => state.contacts?.length === 0);
+  const hasBackgroundLocation = useAppStore('permissions', canLocateInBackground);
+
+  function getWarning() {
+    if (!isOnline) return strings.offlineHint;
+    if (hasNoContacts) return strings.noContactsHint;
+    return hasBackgroundLocation ? null : checkStrings.warnings.noBackgroundLocation.message;
+  }
+
+  const warning = getWarning();
+  return (
+    <Stack direction="row" style={styles.row}>
+      <Icon name="timer-outline" color="accentText" />
+      <Stack gap={0} style={styles.texts}>
+        <Text>
+          {runningCheck
+            ? strings.describeRunningCheck(formatTime(runningCheck.dueAt))
+            : strings.label}
+        </Text>
+        {isEnabled && !runningCheck && (
+          <Text variant="caption" color={warning ? 'danger' : 'textSecondary'}>
+            {warning ?? strings.enabledHint}
+          </Text>
+        )}
+      </Stack>
+      {!runningCheck && <Switch label={strings.label} value={isEnabled} onChange={setEnabled} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.xs },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { SecurityCheck } from '@domain/schemas/check';
+import { HOUR_MS } from '@domain/time';
+
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Text } from '@/components/ui/Text';
+import { checkStrings } from '@/constants/strings/check';
+import { SPACING } from '@/constants/theme';
+import { useClockTime } from '@/hooks/use-clock-time';
+import { useNow } from '@/hooks/use-now';
+import { formatCountdown, formatDuration } from '@/utils/format-time';
+
+const MAX_RING_SIZE = 264;
+const MIN_RING_SIZE = 190;
+const RING_HEIGHT_RATIO = 0.32;
+const TICK_INTERVAL_MS = 250;
+
+export function CheckCountdown({ check, isUrgent }: { check: SecurityCheck; isUrgent: boolean }) {
+  const { height } = useWindowDimensions();
+  const dueTime = useClockTime()(check.dueAt);
+  const totalMs = check.dueAt - check.startedAt;
+  const remainingMs = Math.min(totalMs, check.dueAt - useNow(TICK_INTERVAL_MS));
+  const size = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO));
+  const hasLongFigure = remainingMs >= HOUR_MS && size < MAX_RING_SIZE;
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={checkStrings.running.describeTimeLeft(formatDuration(remainingMs), dueTime)}
+      style={styles.countdown}
+    >
+      <ProgressRing
+        progress={remainingMs / totalMs}
+        size={size}
+        thickness={14}
+        color={isUrgent ? 'danger' : 'primary'}
+      >
+        <Text
+          variant={hasLongFigure ? 'title' : 'display'}
+          color={isUrgent ? 'danger' : 'text'}
+          isTabular
+          maxFontSizeMultiplier={1}
+        >
+          {formatCountdown(remainingMs)}
+        </Text>
+        <Text color="textSecondary" maxFontSizeMultiplier={1.5}>
+          {checkStrings.running.describeUntil(dueTime)}
+        </Text>
+      </ProgressRing>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { alignItems: 'center', paddingVertical: SPACING.md },
+});

@@ -1,0 +1,32 @@
+import { Notice } from '@/components/ui/Notice';
+import { checkStrings } from '@/constants/strings/check';
+import { useAction } from '@/hooks/use-action';
+import { useAppStore } from '@/hooks/use-app-context';
+import { canLocate, canLocateInBackground, type PermissionName } from '@/stores/permissions-store';
+
+const strings = checkStrings.warnings;
+
+export function CheckPermissionNotices() {
+  const permissions = useAppStore('permissions', (state) => state);
+  const requestPermission = useAction(permissions.request);
+  if (!permissions.isLoaded) return null;
+
+  const renderNotice = (text: { title: string; message: string }, name: PermissionName) => (
+    <Notice
+      tone="warning"
+      {...text}
+      action={{ label: strings.allow, onPress: () => requestPermission.run(name) }}
+    />
+  );
+
+  return (
+    <>
+      {!canLocate(permissions) && renderNotice(strings.noLocation, 'location')}
+      {canLocate(permissions) &&
+        !canLocateInBackground(permissions) &&
+        renderNotice(strings.noBackgroundLocation, 'backgroundLocation')}
+      {permissions.notifications !== 'granted' &&
+        renderNotice(strings.noNotifications, 'notifications')}
+    </>
+  );
+}

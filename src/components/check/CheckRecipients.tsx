@@ -1,0 +1,25 @@
+import { NoContactsNotice } from '@/components/contacts/NoContactsNotice';
+import { AvatarStack } from '@/components/ui/AvatarStack';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { checkStrings } from '@/constants/strings/check';
+import { useAppStore } from '@/hooks/use-app-context';
+import { formatNameList } from '@/utils/format-names';
+
+export function CheckRecipients() {
+  const contacts = useAppStore('contacts', (state) => state.contacts);
+  if (!contacts) return <SkeletonList rowCount={1} />;
+  if (contacts.length === 0) return <NoContactsNotice offersAdd />;
+
+  const names = contacts.map(({ name }) => name);
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={<AvatarStack names={names} />}
+        title={formatNameList(names)}
+        subtitle={checkStrings.recipientsSubtitle}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import { CHECK_REMINDER_LEAD_MS } from '@domain/schemas/check';
+import { MINUTE_MS } from '@domain/time';
+
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { checkStrings } from '@/constants/strings/check';
+import { ERROR_STRINGS } from '@/constants/strings/errors';
+import { SPACING } from '@/constants/theme';
+import type { CheckForm } from '@/hooks/use-check-form';
+import { useClockTime } from '@/hooks/use-clock-time';
+import { formatDuration, padTwoDigits } from '@/utils/format-time';
+
+import { ClockTimeChooser } from './ClockTimeChooser';
+import { DurationChooser } from './DurationChooser';
+
+export function DeadlineCard({ form }: { form: CheckForm }) {
+  const formatTime = useClockTime();
+  const { mode, durationMin, clockTime, result } = form;
+
+  function describeDeadline() {
+    if (!result.isValid) return ERROR_STRINGS.refusals[result.reason];
+    const reminderTime = formatTime(result.dueAt - CHECK_REMINDER_LEAD_MS);
+    return mode === 'duration'
+      ? checkStrings.describeEnd(formatTime(result.dueAt), reminderTime)
+      : checkStrings.describeWait(formatDuration(result.durationMin * MINUTE_MS), reminderTime);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Stack gap={0}>
+        <Stack direction="row" gap={SPACING.sm} style={styles.figure}>
+          <Text variant="display" isTabular>
+            {mode === 'duration'
+              ? durationMin
+              : `${padTwoDigits(clockTime.hour)}:${padTwoDigits(clockTime.minute)}`}
+          </Text>
+          {mode === 'duration' && <Text variant="heading">{checkStrings.minuteUnit}</Text>}
+        </Stack>
+        <Text
+          role={result.isValid ? undefined : 'alert'}
+          color={result.isValid ? 'textSecondary' : 'danger'}
+          align="center"
+        >
+          {describeDeadline()}
+        </Text>
+      </Stack>
+      {mode === 'duration' ? (
+        <DurationChooser durationMin={durationMin} onChange={form.setDurationMin} />
+      ) : (
+        <ClockTimeChooser clockTime={clockTime} onChange={form.setClockTime} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.lg },
+  figure: { alignItems: 'baseline', justifyContent: 'center' },
+});

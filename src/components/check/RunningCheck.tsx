@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import { getExtensionMinutes } from '@domain/check/deadline';
+import { CHECK_REMINDER_LEAD_MS, type SecurityCheck } from '@domain/schemas/check';
+
+import { NoContactsNotice } from '@/components/contacts/NoContactsNotice';
+import { SosButton } from '@/components/sos/SosButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { checkStrings } from '@/constants/strings/check';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useClockTime } from '@/hooks/use-clock-time';
+
+import { CheckAnswerButtons } from './CheckAnswerButtons';
+import { CheckCountdown } from './CheckCountdown';
+import { CheckPermissionNotices } from './CheckPermissionNotices';
+import { UnsentAnswerNotice } from './UnsentAnswerNotice';
+
+const strings = checkStrings.running;
+
+export function RunningCheck({ check }: { check: SecurityCheck }) {
+  const formatTime = useClockTime();
+  const phase = useAppStore('check', (state) => state.phase ?? 'running');
+  const pendingAction = useAppStore('check', (state) => state.pendingAction);
+  const answer = useAppStore('check', (state) => state.answer);
+  const [isCancelDialogOpen, setIsCancelDialogOpen] = useState(false);
+
+  const subtitle = {
+    running: strings.describeReminder(formatTime(check.dueAt - CHECK_REMINDER_LEAD_MS)),
+    due_soon: strings.describeDueTime(formatTime(check.dueAt)),
+    overdue: strings.overdue,
+  }[phase];
+  useAnnouncement(`${strings.titles[phase]} ${subtitle}`);
+
+  const footer = (
+    <CheckAnswerButtons check={check}>
+      <Button
+        variant="secondary"
+        label={strings.cancel}
+        isLoading={pendingAction === 'cancel'}
+        onPress={() => setIsCancelDialogOpen(true)}
+      />
+    </CheckAnswerButtons>
+  );
+
+  return (
+    <Screen
+      title={strings.titles[phase]}
+      subtitle={subtitle}
+      trailing={<SosButton />}
+      footer={footer}
+    >
+      <UnsentAnswerNotice check={check} />
+      {!pendingAction && <OfflineNotice message={strings.offline} />}
+      <CheckCountdown check={check} isUrgent={phase !== 'running'} />
+      {getExtensionMinutes(check) === 0 && <Notice message={strings.atMaximum} />}
+      {check.note && (
+        <Card isPadded={false}>
+          <ListRow icon="note-text-outline" title={strings.noteTitle} subtitle={check.note} />
+        </Card>
+      )}
+      <NoContactsNotice offersAdd />
+      <CheckPermissionNotices />
+      <ConfirmDialog
+        isVisible={isCancelDialogOpen}
+        title={strings.cancelDialog.title}
+        message={strings.cancelDialog.message}
+        confirmLabel={strings.cancelDialog.confirm}
+        cancelLabel={strings.cancelDialog.cancel}
+        onConfirm={() => {
+          setIsCancelDialogOpen(false);
+          answer('cancel');
+        }}
+        onCancel={() => setIsCancelDialogOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { SecurityCheck } from '@domain/schemas/check';
+
+import { Notice } from '@/components/ui/Notice';
+import { checkStrings } from '@/constants/strings/check';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useClockTime } from '@/hooks/use-clock-time';
+import { useMessaging } from '@/hooks/use-messaging';
+import { getPhones } from '@/services/sos-text';
+import { formatNameList } from '@/utils/format-names';
+
+const strings = checkStrings.unsent;
+
+export function UnsentAnswerNotice({ check }: { check: SecurityCheck }) {
+  const action = useAppStore('check', (state) =>
+    state.isAnswerUnsent ? state.pendingAction : null,
+  );
+  const isOverdue = useAppStore('check', (state) => state.phase === 'overdue');
+  const contacts = useAppStore('contacts', (state) => state.contacts);
+  const walkerName = useAppStore('session', (state) => state.session?.user.displayName ?? '');
+  const dueTime = useClockTime()(check.dueAt);
+  const { composeText } = useMessaging();
+  if (!action) return null;
+
+  function describeRisk() {
+    if (isOverdue) return strings.describeMissedTime(dueTime);
+    return contacts?.length === 0
+      ? strings.describeRiskWithoutContacts(dueTime)
+      : strings.describeRisk(dueTime);
+  }
+
+  const textableContacts = contacts?.filter(({ phone }) => phone) ?? [];
+  const textAction = {
+    label: strings.describeTextButton(formatNameList(textableContacts.map(({ name }) => name))),
+    onPress: () =>
+      composeText(getPhones(textableContacts), strings.composeText(walkerName, dueTime)),
+  };
+  return (
+    <Notice
+      tone="danger"
+      icon="cloud-off-outline"
+      title={strings.titles[action]}
+      message={describeRisk()}
+      action={textableContacts.length > 0 ? textAction : undefined}
+    />
+  );
+}

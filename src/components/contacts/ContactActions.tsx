@@ -1,0 +1,66 @@
+import type { ContactLink } from '@domain/schemas/contact';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { contactStrings } from '@/constants/strings/contacts';
+import { useAction } from '@/hooks/use-action';
+import { useServices } from '@/hooks/use-app-context';
+import { useLocationMessage } from '@/hooks/use-location-message';
+import { useMessaging } from '@/hooks/use-messaging';
+import { useToast } from '@/hooks/use-toast';
+
+const strings = contactStrings.actions;
+const BUTTON_STYLE = { variant: 'secondary', size: 'compact' } as const;
+
+export function ContactActions({ contact }: { contact: ContactLink }) {
+  const { id, name, phone, status } = contact;
+  const { functions } = useServices();
+  const { callPhone, composeText } = useMessaging();
+  const showToast = useToast();
+  const locationMessage = useLocationMessage();
+  const invitation = useAction(async () => {
+    await functions.call('resendInvitation', { contactLinkId: id });
+    showToast(contactStrings.describeInviting(name), 'info');
+  });
+
+  return (
+    <ButtonRow>
+      {phone && (
+        <>
+          <Button
+            {...BUTTON_STYLE}
+            icon="phone"
+            label={strings.call}
+            aria-label={strings.describeCall(name)}
+            onPress={() => callPhone(phone)}
+          />
+          <Button
+            {...BUTTON_STYLE}
+            icon="message-text"
+            label={strings.text}
+            aria-label={strings.describeText(name)}
+            onPress={() => composeText([phone])}
+          />
+        </>
+      )}
+      <Button
+        {...BUTTON_STYLE}
+        icon="map-marker"
+        label={strings.sendLocation}
+        aria-label={strings.describeSendLocation(name)}
+        isLoading={locationMessage.isPending}
+        onPress={() => locationMessage.run([contact], null)}
+      />
+      {status !== 'accepted' && (
+        <Button
+          {...BUTTON_STYLE}
+          icon="email-outline"
+          label={strings.inviteAgain}
+          aria-label={strings.describeInviteAgain(name)}
+          isLoading={invitation.isPending}
+          onPress={invitation.run}
+        />
+      )}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { ContactLink, ContactStatus } from '@domain/schemas/contact';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Switch } from '@/components/ui/Switch';
+import { contactStrings } from '@/constants/strings/contacts';
+import type { Tone } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useServices } from '@/hooks/use-app-context';
+
+import { ContactActions } from './ContactActions';
+
+const TONE_BY_STATUS: Record<ContactStatus, Tone> = {
+  invited: 'accent',
+  accepted: 'success',
+  declined: 'danger',
+  removed: 'neutral',
+};
+
+function describeAccess({ status, invitationState, contactUserId, shareLocation }: ContactLink) {
+  const { access } = contactStrings;
+  if (status === 'invited') {
+    return {
+      queued: access.invitationQueued,
+      sent: access.invited,
+      failed: access.invitationFailed,
+    }[invitationState];
+  }
+  if (status !== 'accepted') return access.declined;
+  if (!contactUserId) return access.withoutApp;
+  return shareLocation ? access.always : access.sosOnly;
+}
+
+export function ContactCard({ contact }: { contact: ContactLink }) {
+  const navigation = useNavigation();
+  const { functions } = useServices();
+  // The switch moves only when the server has the change, so it never shows access that is not so.
+  const sharing = useAction((shareLocation: boolean) =>
+    functions.call('setContactSharing', { contactLinkId: contact.id, shareLocation }),
+  );
+
+  const statusLabel = contactStrings.statuses[contact.status];
+  const accessText = sharing.isPending ? contactStrings.access.saving : describeAccess(contact);
+  return (
+    <Card>
+      <ListRow
+        isPadded={false}
+        leading={<Avatar name={contact.name} />}
+        title={contact.name}
+        titleAccessory={
+          <>
+            <Badge label={statusLabel} tone={TONE_BY_STATUS[contact.status]} />
+            <Icon name="pencil-outline" size={16} color="textSecondary" />
+          </>
+        }
+        subtitle={accessText}
+        aria-label={contactStrings.actions.describeEdit(contact.name, statusLabel, accessText)}
+        onPress={() => navigation.navigate('ContactForm', { contactLinkId: contact.id })}
+        trailing={
+          <Switch
+            label={contactStrings.actions.describeSharing(contact.name)}
+            value={contact.shareLocation}
+            isDisabled={sharing.isPending || contact.status === 'declined'}
+            onChange={sharing.run}
+          />
+        }
+      />
+      <ContactActions contact={contact} />
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { contactStrings } from '@/constants/strings/contacts';
+import { useAction } from '@/hooks/use-action';
+import { useAppStore } from '@/hooks/use-app-context';
+import { canLocateInBackground } from '@/stores/permissions-store';
+
+import { ContactCard } from './ContactCard';
+import { LinksLoadingState } from './LinksLoadingState';
+import { NoContactsNotice } from './NoContactsNotice';
+
+export function ContactList() {
+  const navigation = useNavigation();
+  const contacts = useAppStore('contacts', (state) => state.contacts);
+  const hasBackgroundLocation = useAppStore('permissions', canLocateInBackground);
+  const requestPermission = useAction(useAppStore('permissions', (state) => state.request));
+  if (!contacts) return <LinksLoadingState />;
+
+  if (contacts.length === 0) {
+    return (
+      <>
+        <EmptyState
+          icon="account-multiple"
+          {...contactStrings.empty}
+          action={{
+            icon: 'account-plus',
+            label: contactStrings.add,
+            onPress: () => navigation.navigate('ContactForm'),
+          }}
+        />
+        <NoContactsNotice />
+      </>
+    );
+  }
+
+  const { paused, pausedAdvice, allow } = contactStrings.sharing;
+  return (
+    <>
+      <OfflineNotice message={contactStrings.offline} />
+      {!hasBackgroundLocation && contacts.some(({ canWatch }) => canWatch) && (
+        <Notice
+          tone="warning"
+          title={paused}
+          message={pausedAdvice}
+          action={{ label: allow, onPress: () => requestPermission.run('backgroundLocation') }}
+        />
+      )}
+      {contacts.map((contact) => (
+        <ContactCard key={contact.id} contact={contact} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Notice } from '@/components/ui/Notice';
+import { contactStrings } from '@/constants/strings/contacts';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+
+/** Renders only when the user is known to have no contacts. */
+export function NoContactsNotice({ offersAdd = false }: { offersAdd?: boolean }) {
+  const navigation = useNavigation();
+  const { emergencyNumber, emergencyAdvice } = useServices().town.config;
+  const hasNoContacts = useAppStore('contacts', (state) => state.contacts?.length === 0);
+  if (!hasNoContacts) return null;
+
+  const { title, describeEmergency } = contactStrings.noContacts;
+  const addAction = {
+    label: contactStrings.add,
+    onPress: () => navigation.navigate('ContactForm'),
+  };
+  return (
+    <Notice
+      tone="danger"
+      title={title}
+      message={`${describeEmergency(emergencyNumber)} ${emergencyAdvice ?? ''}`.trim()}
+      action={offersAdd ? addAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { Stack } from '@/components/ui/Stack';
+import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { useServices } from '@/hooks/use-app-context';
+
+import { SafeSpaceCard } from './SafeSpaceCard';
+import { SafeSpaceNotices } from './SafeSpaceNotices';
+
+const PAGE_SIZE = 30;
+
+interface SafeSpaceListProps {
+  safeSpaces: RankedSafeSpace[] | null;
+  selectedId: string | undefined;
+  onSelect(featureId: string): void;
+}
+
+export function SafeSpaceList({ safeSpaces, selectedId, onSelect }: SafeSpaceListProps) {
+  const { emergencyNumber } = useServices().town.config;
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  if (!safeSpaces) {
+    return (
+      <>
+        <OfflineNotice message={safeSpaceStrings.notLoadedOffline} />
+        <SkeletonList />
+      </>
+    );
+  }
+
+  const [first] = safeSpaces;
+  if (!first) {
+    const { title, describeAdvice } = safeSpaceStrings.empty;
+    return (
+      <EmptyState
+        {...FEATURE_APPEARANCE.safe_space}
+        title={title}
+        message={describeAdvice(emergencyNumber)}
+      />
+    );
+  }
+
+  const nextPageCount = Math.min(PAGE_SIZE, safeSpaces.length - shownCount);
+  return (
+    <>
+      <SafeSpaceNotices first={first} />
+      <Stack role="list">
+        {safeSpaces
+          .filter(({ feature }, index) => index < shownCount || feature.id === selectedId)
+          .map((safeSpace) => (
+            <SafeSpaceCard
+              key={safeSpace.feature.id}
+              safeSpace={safeSpace}
+              isExpanded={safeSpace.feature.id === selectedId}
+              onPress={() => onSelect(safeSpace.feature.id)}
+            />
+          ))}
+      </Stack>
+      {nextPageCount > 0 && (
+        <Button
+          variant="secondary"
+          label={safeSpaceStrings.describeShowMore(nextPageCount)}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ContactLink } from '@domain/schemas/contact';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { watchStrings } from '@/constants/strings/watch';
+import { useAction } from '@/hooks/use-action';
+import { useServices } from '@/hooks/use-app-context';
+
+const strings = watchStrings.invitation;
+
+export function InvitationCard({ link }: { link: ContactLink }) {
+  const { functions } = useServices();
+  const answerInvitation = (isAccepted: boolean) =>
+    functions.call('answerInvitation', { contactLinkId: link.id, isAccepted });
+  const acceptance = useAction(() => answerInvitation(true));
+  const refusal = useAction(() => answerInvitation(false));
+
+  return (
+    <Card variant="selected">
+      <ListRow
+        isPadded={false}
+        leading={<Avatar name={link.ownerName} />}
+        title={strings.describeTitle(link.ownerName)}
+        subtitle={strings.message}
+      />
+      <ButtonRow>
+        <Button
+          size="compact"
+          label={strings.accept}
+          isLoading={acceptance.isPending}
+          isDisabled={refusal.isPending}
+          onPress={acceptance.run}
+        />
+        <Button
+          size="compact"
+          variant="secondary"
+          label={strings.decline}
+          isLoading={refusal.isPending}
+          isDisabled={acceptance.isPending}
+          onPress={refusal.run}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

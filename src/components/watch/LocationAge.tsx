@@ -1,0 +1,15 @@
+import type { LocationFix } from '@domain/schemas/location';
+
+import { Text } from '@/components/ui/Text';
+import { watchStrings } from '@/constants/strings/watch';
+import { useNow } from '@/hooks/use-now';
+import { formatAge } from '@/utils/format-time';
+
+export function LocationAge({ location }: { location: LocationFix }) {
+  const age = formatAge(useNow() - location.recordedAt);
+  return (
+    <Text variant="caption" color="textSecondary">
+      {watchStrings.describeAge(age, `${Math.ceil(location.accuracyM)} m`)}
+    </Text>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import type { ContactLink } from '@domain/schemas/contact';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { watchStrings } from '@/constants/strings/watch';
+import { useAction } from '@/hooks/use-action';
+import { useServices } from '@/hooks/use-app-context';
+
+const strings = watchStrings.stopFollowing;
+
+export function StopFollowingButton({ link }: { link: ContactLink }) {
+  const { functions } = useServices();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const request = useAction(() => functions.call('stopFollowing', { contactLinkId: link.id }), {
+    errorDisplay: 'inline',
+  });
+  return (
+    <>
+      <Button
+        variant="text"
+        size="compact"
+        label={strings.label}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      <ConfirmDialog
+        isVisible={isDialogOpen}
+        isDestructive
+        title={strings.describeTitle(link.ownerName)}
+        message={strings.message}
+        confirmLabel={strings.label}
+        isPending={request.isPending}
+        errorMessage={request.errorMessage}
+        onConfirm={request.run}
+        onCancel={() => setIsDialogOpen(false)}
+      />
+    </>
+  );
+}

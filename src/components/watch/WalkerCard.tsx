@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { selectCurrentSos } from '@domain/location/watch-status';
+import type { ContactLink } from '@domain/schemas/contact';
+import { MINUTE_MS } from '@domain/time';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { watchStrings } from '@/constants/strings/watch';
+import { RADIUS } from '@/constants/theme';
+import { useLiveLocation } from '@/hooks/use-live-location';
+import { useIsLocationStale } from '@/hooks/use-location-staleness';
+import { useNow } from '@/hooks/use-now';
+
+import { LocationAge } from './LocationAge';
+import { SosSummaryBanner } from './SosSummaryBanner';
+import { WalkerMap } from './WalkerMap';
+
+const SUBTITLE_BY_STATUS = {
+  not_shared: watchStrings.sosOnly,
+  loading: COMMON_STRINGS.loading,
+  no_position: watchStrings.noPosition.title,
+  failed: watchStrings.loadFailed,
+};
+
+export function WalkerCard({ link }: { link: ContactLink }) {
+  const navigation = useNavigation();
+  const live = useLiveLocation(link);
+  const isStale = useIsLocationStale(live.location);
+  const sos = selectCurrentSos(link, useNow(MINUTE_MS));
+  const openWalker = () => navigation.navigate('WatchWalker', { contactLinkId: link.id });
+
+  return (
+    <Card>
+      {sos && <SosSummaryBanner walkerName={link.ownerName} sos={sos} onPress={openWalker} />}
+      <ListRow
+        isPadded={false}
+        leading={<Avatar name={link.ownerName} />}
+        title={link.ownerName}
+        titleAccessory={
+          live.location && (
+            <Badge
+              tone={isStale ? 'accent' : 'success'}
+              label={isStale ? watchStrings.stale.badge : watchStrings.live}
+            />
+          )
+        }
+        subtitle={
+          live.status === 'located' ? (
+            <LocationAge location={live.location} />
+          ) : (
+            SUBTITLE_BY_STATUS[live.status]
+          )
+        }
+        onPress={openWalker}
+      />
+      {live.location && (
+        <View style={styles.map}>
+          <WalkerMap link={link} location={live.location} isInteractive={false} />
+          <Touchable
+            aria-label={watchStrings.describeOpen(link.ownerName)}
+            onPress={openWalker}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 160, borderRadius: RADIUS.control, overflow: 'hidden' },
+});

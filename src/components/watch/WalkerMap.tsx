@@ -1,0 +1,61 @@
+import { useEffect, useMemo, useRef } from 'react';
+
+import { decodePolyline } from '@domain/geometry/polyline';
+import { hasRealActiveSos } from '@domain/location/watch-status';
+import type { ContactLink } from '@domain/schemas/contact';
+import type { LiveLocation } from '@domain/schemas/location';
+
+import { FeatureMap } from '@/components/map/FeatureMap';
+import { getAvatarColor } from '@/components/ui/Avatar';
+import { watchStrings } from '@/constants/strings/watch';
+import { useIsLocationStale } from '@/hooks/use-location-staleness';
+import type { MapHandle, MapLine, MapPosition, MapViewProps } from '@/types/map';
+import { formatInitial } from '@/utils/format-names';
+
+const WALKER_ZOOM = 16.5;
+
+interface WalkerMapProps extends Pick<MapViewProps, 'padding' | 'isInteractive' | 'onUserPan'> {
+  link: ContactLink;
+  location: LiveLocation;
+  /** Keeps the camera on the walker. */
+  isFollowing?: boolean;
+}
+
+export function WalkerMap({ link, location, isFollowing = true, ...mapProps }: WalkerMapProps) {
+  const mapRef = useRef<MapHandle>(null);
+  const { lat, lon, accuracyM, routePolyline } = location;
+  const liveTone = hasRealActiveSos(link) ? 'sos' : 'normal';
+  const tone = useIsLocationStale(location) ? 'stale' : liveTone;
+
+  const position = useMemo<MapPosition>(
+    () => ({
+      lat,
+      lon,
+      accuracyM,
+      tone,
+      initial: formatInitial(link.ownerName),
+      color: getAvatarColor(link.ownerName),
+    }),
+    [accuracyM, lat, link.ownerName, lon, tone],
+  );
+  const lines = useMemo<MapLine[]>(
+    () =>
+      routePolyline ? [{ id: 'route', kind: 'route', points: decodePolyline(routePolyline) }] : [],
+    [routePolyline],
+  );
+
+  useEffect(() => {
+    if (isFollowing) mapRef.current?.moveCamera({ centre: { lat, lon }, zoom: WALKER_ZOOM });
+  }, [isFollowing, lat, lon, mapProps.padding]);
+
+  return (
+    <FeatureMap
+      ref={mapRef}
+      accessibilityLabel={watchStrings.describeMap(link.ownerName)}
+      initialCamera={{ centre: location, zoom: WALKER_ZOOM }}
+      position={position}
+      lines={lines}
+      {...mapProps}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { hasRealActiveSos } from '@domain/location/watch-status';
+import type { ContactLink } from '@domain/schemas/contact';
+import type { LiveLocation } from '@domain/schemas/location';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { watchStrings } from '@/constants/strings/watch';
+import { useServices } from '@/hooks/use-app-context';
+import type { useLiveLocation } from '@/hooks/use-live-location';
+import { useIsLocationStale } from '@/hooks/use-location-staleness';
+
+import { LocationAge } from './LocationAge';
+
+const LOW_BATTERY_PERCENT = 20;
+
+interface WalkerPositionProps {
+  link: ContactLink;
+  live: ReturnType<typeof useLiveLocation>;
+}
+
+/** Says where the walker is, or why that is not known. */
+export function WalkerPosition({ link, live }: WalkerPositionProps) {
+  const renderRow = (title: string, subtitle: string) => (
+    <ListRow
+      isPadded={false}
+      leading={<Avatar name={link.ownerName} />}
+      title={title}
+      subtitle={subtitle}
+    />
+  );
+
+  switch (live.status) {
+    case 'located':
+      return <KnownPosition walkerName={link.ownerName} location={live.location} />;
+    case 'loading':
+      return <SkeletonList rowCount={1} />;
+    case 'failed':
+      return (
+        <Notice
+          tone="danger"
+          message={watchStrings.loadFailed}
+          action={{ label: COMMON_STRINGS.retry, onPress: live.retry }}
+        />
+      );
+    case 'no_position':
+      return renderRow(
+        hasRealActiveSos(link) ? watchStrings.unavailableTitle : watchStrings.noPosition.title,
+        watchStrings.noPosition.message,
+      );
+    case 'not_shared':
+      return renderRow(
+        watchStrings.notShared.describeTitle(link.ownerName),
+        watchStrings.notShared.message,
+      );
+  }
+}
+
+function KnownPosition({ walkerName, location }: { walkerName: string; location: LiveLocation }) {
+  const { town } = useServices();
+  const isStale = useIsLocationStale(location);
+  const street = useMemo(() => town.findNearestStreetName(location), [location, town]);
+  return (
+    <>
+      <ListRow
+        isPadded={false}
+        leading={<Avatar name={walkerName} />}
+        title={street ? watchStrings.describeStreet(street) : watchStrings.unnamedPosition}
+        subtitle={<LocationAge location={location} />}
+        trailing={
+          location.batteryLevel !== null && (
+            <BatteryBadge percent={Math.round(location.batteryLevel * 100)} />
+          )
+        }
+      />
+      {isStale && (
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          title={watchStrings.stale.title}
+          message={watchStrings.stale.describeCause(walkerName)}
+        />
+      )}
+    </>
+  );
+}
+
+function BatteryBadge({ percent }: { percent: number }) {
+  const isLow = percent <= LOW_BATTERY_PERCENT;
+  return (
+    <View accessible role="img" aria-label={watchStrings.describeBattery(percent)}>
+      <Badge
+        icon={isLow ? 'battery-alert' : 'battery-50'}
+        tone={isLow ? 'danger' : 'neutral'}
+        label={`${percent}%`}
+      />
+    </View>
+  );
+}

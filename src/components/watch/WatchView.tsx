@@ -1,0 +1,100 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectCurrentSos } from '@domain/location/watch-status';
+import type { ContactLink } from '@domain/schemas/contact';
+import { MINUTE_MS } from '@domain/time';
+
+import { MapTopBar } from '@/components/map/MapTopBar';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconHalo } from '@/components/ui/IconHalo';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { watchStrings } from '@/constants/strings/watch';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useAlertReceipt } from '@/hooks/use-alert-receipt';
+import { useLiveLocation } from '@/hooks/use-live-location';
+import { useNow } from '@/hooks/use-now';
+
+import { WalkerMap } from './WalkerMap';
+import { WalkerPosition } from './WalkerPosition';
+import { WatchActions } from './WatchActions';
+import { WatchSosHeader } from './WatchSosHeader';
+
+/** The height of the header or top bar, which the camera keeps clear of. */
+const TOP_PADDING = 120;
+
+export function WatchView({ link }: { link: ContactLink }) {
+  const live = useLiveLocation(link);
+  const sos = selectCurrentSos(link, useNow(MINUTE_MS));
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const padding = useMemo(() => ({ top: TOP_PADDING, bottom: sheetHeight }), [sheetHeight]);
+  useAlertReceipt(link);
+
+  return (
+    <View style={styles.screen}>
+      {live.location ? (
+        <WalkerMap
+          link={link}
+          location={live.location}
+          padding={padding}
+          isFollowing={isFollowing}
+          onUserPan={() => setIsFollowing(false)}
+        />
+      ) : (
+        <View style={[styles.noMap, { bottom: sheetHeight }]}>
+          <IconHalo icon={link.canWatch ? 'map-marker-question' : 'eye-off-outline'} />
+        </View>
+      )}
+      {sos ? <WatchSosHeader walkerName={link.ownerName} sos={sos} /> : <MapTopBar />}
+      {live.location && !isFollowing && (
+        <View style={[styles.centreButton, { bottom: sheetHeight + SPACING.md }]}>
+          <IconButton
+            icon="crosshairs-gps"
+            label={watchStrings.centre}
+            onPress={() => setIsFollowing(true)}
+          />
+        </View>
+      )}
+      <Sheet
+        title={sos ? undefined : link.ownerName}
+        titleAccessory={
+          live.location?.routePolyline && (
+            <Badge tone="accent" icon="walk" label={watchStrings.onRoute} />
+          )
+        }
+        onHeightChange={setSheetHeight}
+      >
+        <OfflineNotice message={watchStrings.offline} />
+        <WalkerPosition link={link} live={live} />
+        {sos?.state === 'active' && sos.note && (
+          <Card variant="muted" style={styles.note}>
+            <Icon name="note-text-outline" color="textSecondary" />
+            <Text style={styles.noteText}>“{sos.note}”</Text>
+          </Card>
+        )}
+        <WatchActions link={link} position={live.location} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  noMap: {
+    position: 'absolute',
+    top: TOP_PADDING,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  centreButton: { position: 'absolute', right: SCREEN_MARGIN },
+  note: { flexDirection: 'row', alignItems: 'center' },
+  noteText: { flex: 1 },
+});

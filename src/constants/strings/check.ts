@@ -1,0 +1,125 @@
+export const checkStrings = {
+  title: 'Security check',
+  subtitle: 'No answer in time starts an SOS.',
+  modes: { label: 'How long', duration: 'For a while', clockTime: 'Until a time' },
+  durationLabel: 'Check length',
+  minuteUnit: 'min',
+  describeMinutes: (count: number) => `${count} minutes`,
+  otherDuration: 'Other',
+  hourLabel: 'Hour',
+  minuteLabel: 'Minute',
+  describeEnd: (endTime: string, reminderTime: string) =>
+    `Ends at ${endTime} · reminder at ${reminderTime}`,
+  describeWait: (duration: string, reminderTime: string) =>
+    `In ${duration} · reminder at ${reminderTime}`,
+  noteTitle: 'Note for your contacts',
+  notePlaceholder: 'Where you’re going, what you’re wearing',
+  recipientsSubtitle: 'Alerted even if your phone is off',
+  start: 'Start check',
+  offline: 'A check can’t start without a connection, because our server keeps the time.',
+  startFailedTitle: 'Your check hasn’t started',
+  alreadyRunning: 'A check was already running, so it carries on unchanged.',
+  warnings: {
+    noLocation: {
+      title: 'Location is off',
+      message: 'If you miss the check, your contacts won’t be told where you are.',
+    },
+    noBackgroundLocation: {
+      title: 'Your position may be out of date',
+      message: 'Waylight can’t see where you are once it’s closed. Allow location all the time.',
+    },
+    noNotifications: {
+      title: 'Reminders are off',
+      message: 'We can remind you only while Waylight is open.',
+    },
+    allow: 'Allow',
+  },
+
+  running: {
+    titles: { running: 'Check running', due_soon: 'Are you OK?', overdue: 'Time is up' },
+    describeReminder: (time: string) => `We’ll remind you at ${time}.`,
+    describeDueTime: (time: string) => `An SOS starts at ${time} unless you answer.`,
+    overdue: 'If we haven’t heard from you, an SOS is starting.',
+    describeUntil: (time: string) => `until ${time}`,
+    describeTimeLeft: (duration: string, time: string) => `${duration} left, until ${time}`,
+    noteTitle: 'Your note',
+    confirm: 'I’m OK',
+    describeExtension: (minutes: number) => `Extend +${minutes} min`,
+    atMaximum: 'This check is at its limit of 4 hours. To go on longer, end it and start another.',
+    offline: 'The check keeps running. Your answer needs a connection to reach us.',
+    cancel: 'Cancel',
+    cancelDialog: {
+      title: 'Cancel this check?',
+      message: 'The timer stops and no one is alerted.',
+      confirm: 'Cancel check',
+      cancel: 'Keep it running',
+    },
+  },
+
+  unsent: {
+    titles: {
+      confirm: '“I’m OK” not sent, retrying',
+      cancel: 'Not cancelled yet, retrying',
+      extend: 'Not extended yet, retrying',
+    },
+    describeRisk: (time: string) =>
+      `Your contacts will be alerted at ${time} unless this gets through.`,
+    describeRiskWithoutContacts: (time: string) =>
+      `An SOS starts at ${time} unless this gets through.`,
+    describeMissedTime: (time: string) =>
+      `The check was due at ${time}, so an SOS has probably started.`,
+    describeTextButton: (names: string) => `Text ${names}`,
+    composeText: (name: string, time: string) =>
+      `It’s ${name}. I’m OK, but I have no data connection. Waylight may send you an SOS at ${time} because my answer can’t get through.`,
+  },
+
+  outcomes: {
+    confirmed: { title: 'Glad you’re OK', message: 'The check has ended and no one was alerted.' },
+    cancelled: {
+      title: 'Check cancelled',
+      message: 'The timer has stopped and no one was alerted.',
+    },
+    expired: {
+      title: 'You missed your check',
+      message: 'It ran out before we heard from you, so an SOS started.',
+    },
+    openSos: 'Open SOS',
+  },
+
+  prompt: {
+    arrivalTitle: 'Are you safely there?',
+    describeArrival: (time: string) =>
+      `Your check runs until ${time}. Answer once you’re safely inside.`,
+    dismiss: 'Not yet',
+    helpHint: 'Not OK? Start an SOS now.',
+  },
+
+  pill: {
+    describeEnd: (time: string, timeLeft: string) => `Check ends at ${time} · ${timeLeft} left`,
+    overdue: 'Security check: time is up',
+    unsent: 'Security check: answer not sent',
+  },
+
+  arrival: {
+    label: 'Alert my contacts if I don’t arrive',
+    describeRunningCheck: (time: string) => `Your security check already runs until ${time}`,
+    enabledHint: 'Starts a check for the walking time plus a margin',
+    offlineHint: 'Needs a connection',
+    noContactsHint: 'No one will be alerted: you have no contacts',
+    composeNote: (destination: string) => `Walking to ${destination}`,
+    startFailed: 'The check didn’t start. Try again, or switch it off to walk without one.',
+  },
+
+  defaultRow: 'Default check',
+
+  notifications: {
+    reminderTitle: 'Are you OK?',
+    earlyReminderTitle: 'Your security check ends soon',
+    describeReminder: (time: string) =>
+      `Open Waylight and answer before ${time}, or an SOS starts.`,
+    unsentTitle: 'Your answer hasn’t got through',
+    describeUnsent: (time: string) => `Find a connection before ${time}, or an SOS starts.`,
+    lateTitle: 'Your answer came too late',
+    lateBody: 'An SOS had already started. Open it, and hold “I’m safe” to end it.',
+  },
+};

@@ -1,0 +1,102 @@
+export const contactStrings = {
+  title: 'Contacts',
+  emptySubtitle: 'People who hear from you in an SOS',
+  describeCount: (count: number, maxCount: number) =>
+    `${count} of ${maxCount} · ${count === 1 ? 'alerted' : 'all are alerted'} in an SOS`,
+  watchingSubtitle: 'People who chose you as a contact',
+  sections: { label: 'Contact lists', mine: 'My contacts', watching: 'Watching' },
+  add: 'Add contact',
+  limitReached: 'You have 10 contacts. Remove one to add another.',
+  offline: 'You can still call and text. Changes need a connection.',
+  loadFailed: 'We couldn’t load your contacts.',
+  notLoadedOffline: 'This list loads when you reconnect.',
+  empty: {
+    title: 'Who should we tell?',
+    message: 'Add someone you trust. They don’t need the app: we can reach them by e-mail.',
+  },
+  noContacts: {
+    title: 'No one will be alerted',
+    describeEmergency: (emergencyNumber: string) => `In an emergency, call ${emergencyNumber}.`,
+  },
+
+  statuses: { invited: 'Invited', accepted: 'Accepted', declined: 'Declined', removed: 'Removed' },
+  access: {
+    always: 'Can see you all the time',
+    sosOnly: 'Sees you only in an SOS',
+    withoutApp: 'SOS alerts only: not using the app',
+    invited: 'Can’t see you until they accept',
+    invitationQueued: 'Sending the invitation…',
+    invitationFailed: 'Invitation not sent. Check the address.',
+    declined: 'Can’t see you. Still gets your SOS e-mails.',
+    saving: 'Saving…',
+  },
+  actions: {
+    call: 'Call',
+    text: 'Text',
+    sendLocation: 'Send location',
+    inviteAgain: 'Invite again',
+    describeCall: (name: string) => `Call ${name}`,
+    describeText: (name: string) => `Text ${name}`,
+    describeSendLocation: (name: string) => `Send location to ${name}`,
+    describeInviteAgain: (name: string) => `Invite again: ${name}`,
+    describeEdit: (name: string, status: string, access: string) =>
+      `Edit ${name}. ${status}. ${access}`,
+    describeSharing: (name: string) => `Share my location with ${name} all the time`,
+  },
+  describeInviting: (name: string) => `Inviting ${name} again.`,
+
+  form: {
+    addTitle: 'Add contact',
+    editTitle: 'Edit contact',
+    name: 'Name',
+    email: 'E-mail',
+    phone: 'Phone',
+    phoneHint: 'So you can call or text them, even with no data.',
+    emailChanged: 'A new address gets a new invitation, and sharing switches off.',
+    share: 'Share all the time',
+    shareOn: 'On: they see you in the app once they accept',
+    shareOff: 'Off: they see you only in an SOS',
+    describeDelivery: (name: string) =>
+      `Alerts arrive by e-mail. Ask ${name || 'them'} to turn on e-mail notifications.`,
+    offline: 'What you’ve typed stays here. Save it when you reconnect.',
+    send: 'Send invitation',
+    save: 'Save changes',
+    saved: 'Contact saved.',
+    remove: 'Remove contact',
+    describeRemoveTitle: (name: string) => `Remove ${name}?`,
+    removeMessage: 'They stop seeing your location at once, and won’t be alerted in an SOS.',
+    removeConfirm: 'Remove',
+    describeRemoved: (name: string) => `${name} has been removed.`,
+  },
+
+  locationMessage: {
+    noPosition: 'We don’t know where you are yet, so nothing was sent.',
+    noContacts: 'You have no contacts to tell yet.',
+    describeSent: (names: string) => `Location sent to ${names}.`,
+    describeNotSent: (names: string) => `Not sent to ${names}. Try a call or a text.`,
+    composeText: (details: {
+      name: string;
+      street: string | null;
+      time: string;
+      safeSpaceName: string | null;
+      link: string;
+    }) =>
+      [
+        `It’s ${details.name}. I’m ${details.street ? `near ${details.street}` : 'here'} (${details.time}).`,
+        details.safeSpaceName && `I’m going to ${details.safeSpaceName}, a safe space.`,
+        details.link,
+      ]
+        .filter(Boolean)
+        .join(' '),
+  },
+
+  sharing: {
+    nobody: 'No one can see you',
+    describeWatchers: (names: string) => `${names} can see you`,
+    describeNoLocation: (names: string) => `Location is off: ${names} can’t see you`,
+    describeOffline: (names: string) => `Offline: your position isn’t reaching ${names}`,
+    paused: 'Sharing pauses when the app is closed',
+    pausedAdvice: 'Allow location all the time to keep sharing from your pocket.',
+    allow: 'Allow',
+  },
+};

@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+
+import type { ContactLink } from '@domain/schemas/contact';
+import type { LiveLocation } from '@domain/schemas/location';
+
+import { useServices } from './use-app-context';
+
+export type LiveLocationState =
+  | { status: 'not_shared' | 'loading' | 'no_position' | 'failed'; location: null }
+  | { status: 'located'; location: LiveLocation };
+
+const LOADING: LiveLocationState = { status: 'loading', location: null };
+const NOT_SHARED: LiveLocationState = { status: 'not_shared', location: null };
+
+/**
+ * Follows a walker's position while `link.canWatch`. The link decides when access ends, because a
+ * revoked listener learns of it only at the document's next change.
+ */
+export function useLiveLocation({ ownerId, canWatch }: ContactLink) {
+  const { locations } = useServices();
+  const [state, setState] = useState<LiveLocationState>(LOADING);
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    if (!canWatch) return;
+    const unsubscribe = locations.subscribeToLiveLocation(ownerId, {
+      onValue: (location) =>
+        setState(location ? { status: 'located', location } : { status: 'no_position', location }),
+      onError: () => setState({ status: 'failed', location: null }),
+    });
+    return () => {
+      unsubscribe();
+      setState(LOADING);
+    };
+  }, [attemptCount, canWatch, locations, ownerId]);
+
+  return { ...(canWatch ? state : NOT_SHARED), retry: () => setAttemptCount((count) => count + 1) };
+}

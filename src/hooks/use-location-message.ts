@@ -1,0 +1,58 @@
+import { buildMapLink } from '@domain/geometry/map-link';
+import type { ContactLink } from '@domain/schemas/contact';
+import type { LocationFix } from '@domain/schemas/location';
+
+import { contactStrings } from '@/constants/strings/contacts';
+import { getPhones } from '@/services/sos-text';
+import { formatNameList } from '@/utils/format-names';
+
+import { useAction } from './use-action';
+import { useAppContext } from './use-app-context';
+import { useClockTime } from './use-clock-time';
+import { useMessaging } from './use-messaging';
+import { useToast } from './use-toast';
+
+const strings = contactStrings.locationMessage;
+
+const formatContactNames = (contacts: ContactLink[]) =>
+  formatNameList(contacts.map(({ name }) => name));
+
+/** Sends the walker's position through the server or, offline, opens it as a text. */
+export function useLocationMessage() {
+  const { services, stores } = useAppContext();
+  const formatTime = useClockTime();
+  const { composeText } = useMessaging();
+  const showToast = useToast();
+
+  function composeLocationText(fix: LocationFix, safeSpaceName: string | null) {
+    return strings.composeText({
+      name: stores.session.getState().session?.user.displayName ?? '',
+      street: services.town.findNearestStreetName(fix),
+      time: formatTime(fix.recordedAt),
+      safeSpaceName,
+      link: buildMapLink(fix),
+    });
+  }
+
+  return useAction(async (contacts: ContactLink[], safeSpaceName: string | null) => {
+    const { fix } = stores.position.getState();
+    if (contacts.length === 0) return showToast(strings.noContacts, 'danger');
+    if (!fix) return showToast(strings.noPosition, 'danger');
+
+    const phones = getPhones(contacts);
+    if (!stores.deviceStatus.getState().isOnline && phones.length > 0) {
+      return composeText(phones, composeLocationText(fix, safeSpaceName));
+    }
+
+    const contactLinkIds = contacts.map(({ id }) => id);
+    const { sentContactLinkIds } = await services.functions.call('sendLocationMessage', {
+      contactLinkIds,
+      fix,
+      safeSpaceName,
+    });
+    const unsentContacts = contacts.filter(({ id }) => !sentContactLinkIds.includes(id));
+    if (unsentContacts.length > 0)
+      showToast(strings.describeNotSent(formatContactNames(unsentContacts)), 'danger');
+    else showToast(strings.describeSent(formatContactNames(contacts)), 'success');
+  });
+}

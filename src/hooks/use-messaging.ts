@@ -1,0 +1,26 @@
+import { messagingStrings } from '@/constants/strings/messaging';
+import { logFailure } from '@/utils/log-failure';
+
+import { useServices } from './use-app-context';
+import { useToast } from './use-toast';
+
+/** Opens the dialler or the SMS composer, and tells the user when the device cannot. */
+export function useMessaging() {
+  const { messaging } = useServices().device;
+  const showToast = useToast();
+
+  function reportIfUnopened(opening: Promise<boolean>, failureText: string) {
+    opening.then((isOpen) => {
+      if (!isOpen) showToast(failureText, 'danger');
+    }, logFailure('Opening the dialler or composer'));
+  }
+
+  return {
+    callPhone(phone: string) {
+      reportIfUnopened(messaging.openDialler(phone), messagingStrings.describeCallFailure(phone));
+    },
+    composeText(phones: string[], body = '') {
+      reportIfUnopened(messaging.openSmsComposer(phones, body), messagingStrings.textFailure);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { type RankedSafeSpace, rankSafeSpaces } from '@domain/routing/safe-space-ranking';
+import { SECOND_MS } from '@domain/time';
+
+import type { PositionState } from '@/stores/position-store';
+
+import { useAppStore, useServices } from './use-app-context';
+import { useNow } from './use-now';
+
+const HOURS_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+
+/** Rounds to about 10 m, so that most fixes do not cause a new search. */
+function selectRoundedPosition({ fix }: PositionState) {
+  return fix && { lat: Number(fix.lat.toFixed(4)), lon: Number(fix.lon.toFixed(4)) };
+}
+
+/** Returns the safe spaces, open and nearest first, or null until they have loaded. */
+export function useRankedSafeSpaces(): RankedSafeSpace[] | null {
+  const { town } = useServices();
+  const atMs = useNow(HOURS_REFRESH_INTERVAL_MS);
+  const position = useAppStore('position', useShallow(selectRoundedPosition));
+  const loadedSafeSpaces = useAppStore('features', (state) =>
+    state.isLoaded || state.safeSpaces.length > 0 ? state.safeSpaces : null,
+  );
+  // Deferred, so that the SOS button is drawn before the street graph loads.
+  const features = useDeferredValue(loadedSafeSpaces, null);
+
+  return useMemo(
+    () =>
+      features &&
+      rankSafeSpaces({
+        features,
+        position,
+        atMs,
+        graph: town.getStreetGraph(),
+        timeZone: town.config.timeZone,
+      }),
+    [atMs, features, position, town],
+  );
+}

@@ -1,0 +1,61 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
+import { isNearTown } from '@domain/navigation/town-proximity';
+
+import { FeatureMap } from '@/components/map/FeatureMap';
+import { MapTopBar, useMapTopBarHeight } from '@/components/map/MapTopBar';
+import { SafeSpaceList } from '@/components/safe-spaces/SafeSpaceList';
+import { Sheet } from '@/components/ui/Sheet';
+import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { useAppContext, useAppStore } from '@/hooks/use-app-context';
+import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
+import type { MapHandle } from '@/types/map';
+
+const FEATURE_TYPES = ['safe_space', 'light'] as const;
+const FRAME_MARGIN_M = 60;
+
+export function SafeSpacesScreen() {
+  const { services, stores } = useAppContext();
+  const safeSpaces = useRankedSafeSpaces();
+  const hasPosition = useAppStore('position', (state) => state.fix !== null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const selected = (safeSpaces?.find(({ feature }) => feature.id === chosenId) ?? safeSpaces?.[0])
+    ?.feature;
+
+  const mapRef = useRef<MapHandle>(null);
+  const top = useMapTopBarHeight();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const padding = useMemo(() => ({ top, bottom: sheetHeight }), [sheetHeight, top]);
+
+  useEffect(() => {
+    if (!selected) return;
+    const { fix } = stores.position.getState();
+    const points = fix && isNearTown(fix, services.town.config) ? [selected, fix] : [selected];
+    mapRef.current?.fitBounds(expandBounds(calculateBounds(points), FRAME_MARGIN_M));
+  }, [padding, selected, services, stores]);
+
+  return (
+    <View style={styles.screen}>
+      <FeatureMap
+        ref={mapRef}
+        accessibilityLabel={safeSpaceStrings.mapLabel}
+        featureTypes={FEATURE_TYPES}
+        padding={padding}
+        showsUserPosition
+        onFeaturePress={({ id, type }) => type === 'safe_space' && setChosenId(id)}
+      />
+      <MapTopBar />
+      <Sheet
+        background="background"
+        title={hasPosition ? safeSpaceStrings.title : safeSpaceStrings.unsortedTitle}
+        onHeightChange={setSheetHeight}
+      >
+        <SafeSpaceList safeSpaces={safeSpaces} selectedId={selected?.id} onSelect={setChosenId} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
