@@ -45,7 +45,7 @@ service cloud.firestore {
     }
 
     function isOptionalPhone(value) {
-      return value == null || (value is string && value.matches('[+(0-9][0-9 ()+.-]{2,29}'));
+      return value == null || (value is string && value.matches('[+\\(0-9][0-9 \\(\\)+.-]{2,29}'));
     }
 
     function isBetween(value, min, max) {
