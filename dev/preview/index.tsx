@@ -1,4 +1,16 @@
+import { registerRootComponent } from 'expo';
+
+import { Workbench } from '../panel/Workbench';
 import { parseStackAddress } from '../stack-address';
 import { launchApp } from './launch-app';
 
-void launchApp(parseStackAddress(window.location.href));
+const MIN_WORKBENCH_WIDTH = 820;
+
+const address = parseStackAddress(window.location.href);
+
+// The workbench loads this entry again in a frame as narrow as a phone.
+if (window.innerWidth >= MIN_WORKBENCH_WIDTH && window.self === window.top) {
+  registerRootComponent(() => <Workbench address={address} />);
+} else {
+  void launchApp(address);
+}

@@ -1,13 +1,6 @@
 :root {
   --status-bar-height: 47px;
   --home-bar-height: 34px;
-  --system-bar-colour: #1c1a14;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --system-bar-colour: #f5f0e1;
-  }
 }
 
 /* The smallest phones have a short status bar and no home bar. */
@@ -48,7 +41,7 @@ body > div[style*='safe-area-inset-top'] {
     bottom: 8px;
     width: 134px;
     height: 5px;
-    background: var(--system-bar-colour);
+    background: #858072;
   }
 }
 

@@ -1,5 +1,5 @@
 import { calculateLineLengthM, decodePolyline, getPointAtOffset } from '@domain/geometry/polyline';
-import { planShortestRoute } from '@domain/routing/shortest-route';
+import { planShortestRoute, WALKING_SPEED_M_PER_S } from '@domain/routing/shortest-route';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { liveLocationSchema } from '@domain/schemas/location';
 import { SECOND_MS } from '@domain/time';
@@ -10,8 +10,6 @@ import { getAdminClients } from '../admin-clients';
 import { createControlClient } from '../control/control-client';
 import { DEFAULT_SANDBOX_ID, type StackAddress } from '../stack-address';
 import { findSamplePosition } from './sample-town';
-
-const SPEED_M_PER_S = 1.4;
 
 /** Returns a function that writes the current position of a walker who paces a route. */
 export function createMovingWalker(address: StackAddress, userId: string): () => Promise<void> {
@@ -27,7 +25,7 @@ export function createMovingWalker(address: StackAddress, userId: string): () =>
   const startedAt = Date.now();
 
   return async () => {
-    const walkedM = ((Date.now() - startedAt) / SECOND_MS) * SPEED_M_PER_S;
+    const walkedM = ((Date.now() - startedAt) / SECOND_MS) * WALKING_SPEED_M_PER_S;
     const offsetM = lengthM - Math.abs((walkedM % (2 * lengthM)) - lengthM);
     const { clockOffsetMs } = await control.getSandbox();
     const liveLocation = encodeDocument(liveLocationSchema, {

@@ -10,7 +10,7 @@ const VARIANTS = {
   '430-light': { width: 430, height: 932, colorScheme: 'light', textScale: 1 },
   '430-dark': { width: 430, height: 932, colorScheme: 'dark', textScale: 1 },
   dark: { width: 390, height: 844, colorScheme: 'dark', textScale: 1 },
-  desktop: { width: 1280, height: 800, colorScheme: 'light', textScale: 1 },
+  desktop: { width: 1280, height: 900, colorScheme: 'light', textScale: 1 },
 } as const;
 type VariantName = keyof typeof VARIANTS;
 

@@ -1,0 +1,20 @@
+import { expect, type Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function openSearch(page: Page) {
+  await getButton(page, 'Where are you walking to?').click();
+}
+
+/** Types `text` into the open search, and chooses the first result whose name matches `result`. */
+export async function choosePlace(page: Page, text: string, result: RegExp) {
+  await page.getByRole('textbox').fill(text);
+  await getButton(page, result).first().click();
+}
+
+export async function startWalking(page: Page) {
+  await getButton(page, 'Start walking').click();
+  await expect(getButton(page, 'End walk')).toBeVisible();
+}

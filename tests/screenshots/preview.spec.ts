@@ -1,0 +1,15 @@
+import { captureState, expect, test } from '../e2e/support';
+import { APP_URL } from '../e2e/support/stack';
+
+test('control panel', async ({ openPage }) => {
+  const page = await openPage();
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto(APP_URL);
+  await page.getByLabel('Location', { exact: true }).selectOption('granted');
+  await page.getByLabel('Background location').selectOption('granted');
+  await page.getByLabel('Notifications').selectOption('granted');
+  await page.getByRole('button', { name: 'Alex' }).click();
+  await expect(page.frameLocator('iframe').getByRole('tab', { name: 'Map' })).toBeVisible();
+
+  await captureState(page, 'preview', { variants: ['desktop'] });
+});
