@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../time';
 import type { SosPhase } from './sos-phase';
 import type { TrackedSos } from './tracked-sos';
 
-export const UNSEEN_ALERT_TIMEOUT_MS = MINUTE_MS;
+const UNSEEN_ALERT_TIMEOUT_MS = MINUTE_MS;
 
 /** `waiting`: the SOS is still on the phone. `not_alerted`: the contact was added after the alert. */
 export type DeliveryStatus =
@@ -39,14 +39,26 @@ function getDeliveryStatus({ state, channel, attempts }: AlertDelivery): Deliver
   return attempts > 1 ? 'retrying' : 'sending';
 }
 
-function getAlertStatus(contact: ContactLink, deliveries: AlertDelivery[]): DeliveryStatus {
-  const alerts = deliveries
-    .filter(({ kind, contactLinkId }) => kind === 'alert' && contactLinkId === contact.id)
-    .sort((first, second) => second.alertRound - first.alertRound);
-  if (alerts.some(({ acknowledgedAt }) => acknowledgedAt !== null)) return 'on_the_way';
-  if (alerts[0]) return getDeliveryStatus(alerts[0]);
+function findDelivery(
+  deliveries: AlertDelivery[],
+  contact: ContactLink,
+  kind: AlertDelivery['kind'],
+) {
+  return deliveries.find(
+    (delivery) => delivery.kind === kind && delivery.contactLinkId === contact.id,
+  );
+}
+
+function getAlertStatus(
+  contact: ContactLink,
+  deliveries: AlertDelivery[],
+  event: SosEvent | null,
+): DeliveryStatus {
+  const alert = findDelivery(deliveries, contact, 'alert');
+  if (alert) return alert.acknowledgedAt === null ? getDeliveryStatus(alert) : 'on_the_way';
   // A round's deliveries are created in one transaction, so none at all means not yet loaded.
-  return deliveries.length === 0 ? 'sending' : 'not_alerted';
+  const isAddedLater = deliveries.length > 0 || contact.createdAt > (event?.alertedAt ?? Infinity);
+  return isAddedLater ? 'not_alerted' : 'sending';
 }
 
 /** Returns how far the latest alert has got to each recipient. */
@@ -59,9 +71,7 @@ export function getAlertProgress(
   return recipients.map((contact) => {
     if (phase === 'unsent') return { contact, status: 'waiting' };
     if (phase === 'refused') return { contact, status: 'not_alerted' };
-    const status = getAlertStatus(contact, deliveries);
-    const isAddedLater = contact.createdAt > (event?.alertedAt ?? Infinity);
-    return { contact, status: isAddedLater && deliveries.length === 0 ? 'not_alerted' : status };
+    return { contact, status: getAlertStatus(contact, deliveries, event) };
   });
 }
 
@@ -71,9 +81,7 @@ export function getResolutionProgress(
   deliveries: AlertDelivery[],
 ): ContactProgress[] {
   return recipients.flatMap((contact) => {
-    const delivery = deliveries.find(
-      ({ kind, contactLinkId }) => kind === 'resolved' && contactLinkId === contact.id,
-    );
+    const delivery = findDelivery(deliveries, contact, 'resolved');
     return delivery ? [{ contact, status: getDeliveryStatus(delivery) }] : [];
   });
 }

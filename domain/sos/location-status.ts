@@ -4,7 +4,7 @@ import { SECOND_MS } from '../time';
 const LIVE_LOCATION_MAX_AGE_MS = 30 * SECOND_MS;
 
 export type LocationStatus =
-  { state: 'unavailable' | 'connecting' } | { state: 'live' | 'stale'; ageMs: number };
+  { state: 'unavailable' } | { state: 'connecting' } | { state: 'live' | 'stale'; ageMs: number };
 
 /** Says whether the walker's position is reaching the server. `confirmedFixAt` is server time. */
 export function getLocationStatus(

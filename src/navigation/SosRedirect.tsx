@@ -1,3 +1,36 @@
+import { useEffect } from 'react';
+
+import { isAlerting } from '@domain/sos/tracked-sos';
+
+import { useAppContext, useAppStore } from '@/hooks/use-app-context';
+
+import { navigationRef } from './stack';
+
+function openSosScreen() {
+  navigationRef.navigate('Sos', undefined, { pop: true });
+}
+
+/** Opens the SOS screen when the store asks for it, and keeps it in the stack until the SOS is ended. */
 export function SosRedirect() {
+  const sosStore = useAppContext().stores.sos;
+  const screenRequestCount = useAppStore('sos', (state) => state.screenRequestCount);
+
+  useEffect(() => {
+    const { sos } = sosStore.getState();
+    if (sos && !sos.isDismissed) openSosScreen();
+  }, [screenRequestCount, sosStore]);
+
+  // A screen opened above the SOS may return straight to the tabs, which removes the SOS screen.
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        const { sos } = sosStore.getState();
+        if (!sos || !isAlerting(sos)) return;
+        if (!navigationRef.getRootState()?.routes.some(({ name }) => name === 'Sos'))
+          openSosScreen();
+      }),
+    [sosStore],
+  );
+
   return null;
 }

@@ -1,7 +1,7 @@
 import type { LocationFix } from '@domain/schemas/location';
 import type { SosStatus } from '@domain/schemas/sos';
 import type { SosCommand } from '@domain/sos/sos-commands';
-import { getElapsedMs } from '@domain/sos/tracked-sos';
+import { getElapsedMs, isPractice } from '@domain/sos/tracked-sos';
 
 import type { Services } from './create-services';
 
@@ -18,7 +18,7 @@ export function sendSosCommand(
   }
   return functions.call(command.kind === 'start' ? 'startSos' : 'activateSos', {
     sosId,
-    fix,
+    fix: isPractice(command) ? null : fix,
     trigger: command.trigger,
     elapsedMs: getElapsedMs(command, device.clock.now()),
     practiceContactLinkIds: command.practiceContactLinkIds,

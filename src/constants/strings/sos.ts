@@ -79,7 +79,7 @@ export const sosStrings = {
       `${count < total ? `${count} of ` : ''}${formatContactCount(total)} told it’s over`,
     call: (name: string) => `Call ${name}`,
     text: (names: string) => `Text ${names}`,
-    noPhone: 'No phone number',
+    phone: (name: string) => `Phone ${name}`,
     alertAgain: 'Alert everyone again',
     alertAgainIn: (seconds: number) => `Alert again in ${seconds} s`,
     alertingAgain: 'New alert not sent yet',
@@ -100,6 +100,7 @@ export const sosStrings = {
     subtitle: 'Texts often get through when data can’t.',
     mapLink: 'Map link',
   },
+  // Plain apostrophes keep a text in the GSM alphabet, which needs fewer segments.
   sms: {
     withPosition: (name: string, street: string | null, time: string) =>
       `SOS from ${name}. I need help. ${street ? `I'm near ${street}` : "I'm here"} (${time}).`,
@@ -116,7 +117,6 @@ export const sosStrings = {
   hold: {
     label: 'I’m safe',
     instruction: 'hold for 2 seconds',
-    keepHolding: 'keep holding',
     hint: 'Ends your SOS after you confirm.',
     confirmTitle: 'End your SOS?',
     confirmMessage: 'Only end it if you’re safe.',
@@ -130,19 +130,22 @@ export const sosStrings = {
     resolving: 'Your contacts haven’t been told that you’re safe yet.',
     resolvingUnsent: 'If your SOS did get through, your contacts will be told that you’re safe.',
     pendingTitle: 'Waiting to get through',
-    cancelled: 'No one was alerted.',
-    cancelledTitle: 'Nothing was sent',
-    cancelledMessage: 'If you need help, SOS is still one tap away.',
-    resolved: 'Your SOS is no longer active.',
-    resolvedTitle: 'Glad you’re safe',
-    resolvedMessage: 'If you texted or called anyone, let them know too.',
+    cancelled: {
+      subtitle: 'No one was alerted.',
+      title: 'Nothing was sent',
+      message: 'If you need help, SOS is still one tap away.',
+    },
+    resolved: {
+      subtitle: 'Your SOS is no longer active.',
+      title: 'Glad you’re safe',
+      message: 'If you texted or called anyone, let them know too.',
+    },
     textSafe: 'Text that I’m safe',
     leave: 'Keep trying in the background',
   },
   returnToRoute: 'Back to your route',
   notification: { title: 'Your SOS is active', body: 'Open Waylight to see who has been alerted.' },
   practice: {
-    badge: 'Test only',
     titles: {
       countdown: 'Sending a test SOS',
       sending: 'Sending your test…',
@@ -157,10 +160,13 @@ export const sosStrings = {
     recipients: (names: string) => `${names} will get an alert that is marked as a test.`,
     subtitle: 'Your location isn’t shared. For real help, tap SOS.',
     emergencyAdvice: 'This is the real number. Don’t call it for a test.',
-    resolvedTitle: 'That’s all there is to it',
-    resolvedMessage: 'A real SOS also shows your contacts where you are.',
+    cancel: 'Cancel test',
+    resolved: {
+      subtitle: 'This was only a test.',
+      title: 'That’s all there is to it',
+      message: 'A real SOS also shows your contacts where you are.',
+    },
     title: 'Practise an SOS',
-    introTitle: 'See it work before you need it',
     steps: {
       countdown: { title: 'The real countdown', subtitle: '5 seconds, with time to cancel' },
       alert: { title: 'A real alert, marked as a test', subtitle: 'Only to the people you pick' },

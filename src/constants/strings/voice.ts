@@ -24,6 +24,7 @@ export const voiceStrings = {
     title: 'Not listening right now',
     message: 'The microphone is busy or speech recognition is unavailable. We’ll keep trying.',
   },
+  offline: 'Changes to these settings need a connection.',
   phraseTitle: 'Your phrase',
   quotePhrase: (phrase: string) => `“${phrase}”`,
   onDevice: {

@@ -1,0 +1,85 @@
+import { StyleSheet } from 'react-native';
+
+import type { ContactProgress, DeliveryStatus } from '@domain/sos/delivery-progress';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { sosStrings } from '@/constants/strings/sos';
+import type { Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useMessaging } from '@/hooks/use-messaging';
+
+const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { icon: IconName; tone: Tone }> = {
+  waiting: { icon: 'cloud-off-outline', tone: 'neutral' },
+  sending: { icon: 'clock-outline', tone: 'neutral' },
+  retrying: { icon: 'refresh', tone: 'accent' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+  push_sent: { icon: 'check', tone: 'info' },
+  email_sent: { icon: 'check', tone: 'info' },
+  seen: { icon: 'check-all', tone: 'success' },
+  on_the_way: { icon: 'walk', tone: 'success' },
+  not_alerted: { icon: 'bell-off', tone: 'neutral' },
+};
+
+interface ContactProgressListProps {
+  title: string;
+  progress: ContactProgress[];
+  textBody: string;
+}
+
+export function ContactProgressList({ title, progress, textBody }: ContactProgressListProps) {
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListGroup>
+        {progress.map((entry) => (
+          <ContactProgressRow key={entry.contact.id} {...entry} textBody={textBody} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+function ContactProgressRow({ contact, status, textBody }: ContactProgress & { textBody: string }) {
+  const { callPhone, composeText } = useMessaging();
+  const { name, phone } = contact;
+  const statusLabel = sosStrings.deliveryStatuses[status];
+  // The screen's title already announces these two.
+  const isInitialStatus = status === 'waiting' || status === 'sending';
+  useAnnouncement(isInitialStatus ? null : `${name}: ${statusLabel}`);
+
+  return (
+    <ListRow
+      title={name}
+      leading={<Avatar name={name} size={40} />}
+      subtitle={
+        <Badge label={statusLabel} {...APPEARANCE_BY_STATUS[status]} style={styles.badge} />
+      }
+      trailing={
+        phone && (
+          <>
+            <IconButton
+              variant="filled"
+              icon="phone"
+              label={sosStrings.contacts.call(name)}
+              onPress={() => callPhone(phone)}
+            />
+            <IconButton
+              variant="filled"
+              icon="message-text"
+              label={sosStrings.contacts.text(name)}
+              onPress={() => composeText([phone], textBody)}
+            />
+          </>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ badge: { marginTop: 1 } });

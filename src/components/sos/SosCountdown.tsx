@@ -1,0 +1,101 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import { Button } from '@/components/ui/Button';
+import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { sosStrings } from '@/constants/strings/sos';
+import { FILLS, FONTS, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useHomeBarInset } from '@/hooks/use-bottom-inset';
+import type { SosView } from '@/hooks/use-sos-view';
+import { formatNameList } from '@/utils/format-names';
+
+import { CountdownRing } from './CountdownRing';
+import { SosButton } from './SosButton';
+
+const MAX_RING_SIZE = 250;
+const SOS_GRADIENT = { centre: FILLS.sos, edge: FILLS.sosDeep };
+const PRACTICE_GRADIENT = { centre: FILLS.cctv, edge: '#173F82' };
+
+function describeRecipients({ recipients, isPractice }: SosView, hasFix: boolean): string {
+  const strings = sosStrings.countdown;
+  if (!recipients) return strings.unknownRecipients;
+  if (recipients.length === 0) return strings.noRecipients;
+  const names = formatNameList(recipients.map(({ name }) => name));
+  if (isPractice) return sosStrings.practice.recipients(names);
+  return hasFix ? strings.recipients(names) : strings.recipientsWithoutPosition(names);
+}
+
+export function SosCountdown({ view }: { view: SosView }) {
+  const cancel = useAppStore('sos', (state) => state.cancel);
+  const hasFix = useAppStore('position', (state) => state.fix !== null);
+  const { height } = useWindowDimensions();
+  const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useHomeBarInset() };
+  const gradient = view.isPractice ? PRACTICE_GRADIENT : SOS_GRADIENT;
+  const press = view.sos.unconfirmedPress;
+
+  return (
+    <View style={[styles.screen, padding, { backgroundColor: gradient.centre }]}>
+      <FocusedStatusBar style="light" />
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <RadialGradient id="countdown" cx="50%" cy="45%" r="75%">
+              <Stop offset="0" stopColor={gradient.centre} />
+              <Stop offset="1" stopColor={gradient.edge} />
+            </RadialGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill="url(#countdown)" />
+        </Svg>
+      </View>
+      {view.isPractice && (
+        <View style={styles.sosButton}>
+          <SosButton />
+        </View>
+      )}
+      <ScrollView contentContainerStyle={styles.body}>
+        <View style={styles.spacer} />
+        <Stack gap={SPACING.md}>
+          <Text role="heading" variant="title" color="white" align="center">
+            {view.title}
+          </Text>
+          <Text
+            variant="label"
+            color="white"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.recipients}
+          >
+            {describeRecipients(view, hasFix)}
+          </Text>
+        </Stack>
+        <View style={styles.spacer} />
+        {press && (
+          <CountdownRing key={press.id} press={press} size={Math.min(MAX_RING_SIZE, height / 3)} />
+        )}
+        <View style={styles.lowerSpacer} />
+      </ScrollView>
+      <Button
+        variant="white"
+        size="large"
+        icon="close"
+        label={view.isPractice ? sosStrings.practice.cancel : sosStrings.countdown.cancel}
+        onPress={cancel}
+        style={styles.cancel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
+  sosButton: { alignSelf: 'flex-end', marginTop: SPACING.md },
+  body: { flexGrow: 1, alignItems: 'center', paddingVertical: SPACING.lg },
+  spacer: { flexGrow: 1, minHeight: SPACING.lg },
+  lowerSpacer: { flexGrow: 3 },
+  recipients: { maxWidth: 300, fontFamily: FONTS.medium },
+  cancel: { borderRadius: RADIUS.pill },
+});

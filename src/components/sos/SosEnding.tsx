@@ -1,0 +1,93 @@
+import { countReached, getResolutionProgress } from '@domain/sos/delivery-progress';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { sosStrings } from '@/constants/strings/sos';
+import { FILLS, THEMES } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useMessaging } from '@/hooks/use-messaging';
+import type { SosView } from '@/hooks/use-sos-view';
+import { getPhones } from '@/services/sos-text';
+
+import { ContactProgressList } from './ContactProgressList';
+import { SosLayout } from './SosLayout';
+
+/** Neither the red of an alert nor the green of a confirmed end. */
+const UNCONFIRMED_HEADER_COLOR = THEMES.light.colors.textSecondary;
+
+function describeEnding({ phase, sos, isPractice }: SosView, isOnline: boolean) {
+  const { ending, practice } = sosStrings;
+  if (phase === 'cancelled') return { icon: 'bell-off' as const, ...ending.cancelled };
+  if (phase === 'resolved') {
+    return { icon: 'shield-check' as const, ...(isPractice ? practice.resolved : ending.resolved) };
+  }
+  const resolvingMessage = sos.serverState === 'active' ? ending.resolving : ending.resolvingUnsent;
+  return {
+    icon: isOnline ? ('timer-sand' as const) : ('cloud-off-outline' as const),
+    subtitle: isOnline ? ending.unconfirmed : ending.offline,
+    title: ending.pendingTitle,
+    message: phase === 'cancelling' ? ending.cancelling : resolvingMessage,
+  };
+}
+
+/** The screen from a cancel or "I'm safe" onwards, before and after the server confirms it. */
+export function SosEnding({ view }: { view: SosView }) {
+  const { phase, sos, isPractice, deliveries } = view;
+  const { composeText } = useMessaging();
+  const dismiss = useAppStore('sos', (state) => state.dismiss);
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const walkerName = useAppStore('session', ({ session }) => session?.user.displayName ?? '');
+  const { contacts, ending, sms } = sosStrings;
+
+  const isConfirmed = phase === 'cancelled' || phase === 'resolved';
+  const { subtitle, ...summary } = describeEnding(view, isOnline);
+  const recipients = view.recipients ?? [];
+  const progress = phase === 'resolved' ? getResolutionProgress(recipients, deliveries) : [];
+  const toldCount = countReached(progress);
+  const phones = getPhones(recipients);
+  const textBody = isPractice ? sms.practice(walkerName) : sms.safe(walkerName);
+  const offersText = !isPractice && phones.length > 0 && (!isConfirmed || sos.hasOpenedComposer);
+
+  return (
+    <SosLayout
+      hasSosButton
+      title={view.title}
+      subtitle={subtitle}
+      headerColor={isConfirmed ? FILLS.safeSpace : UNCONFIRMED_HEADER_COLOR}
+      footer={
+        <Button
+          variant={isConfirmed ? 'primary' : 'secondary'}
+          label={isConfirmed ? COMMON_STRINGS.done : ending.leave}
+          onPress={dismiss}
+        />
+      }
+    >
+      <EmptyState
+        {...summary}
+        tone={isConfirmed ? 'success' : 'neutral'}
+        action={
+          offersText
+            ? {
+                label: ending.textSafe,
+                icon: 'message-text',
+                variant: isConfirmed ? 'secondary' : 'primary',
+                onPress: () => composeText(phones, textBody),
+              }
+            : undefined
+        }
+      />
+      {progress.length > 0 && (
+        <ContactProgressList
+          title={
+            toldCount > 0
+              ? contacts.told(toldCount, progress.length)
+              : contacts.telling(progress.length)
+          }
+          progress={progress}
+          textBody={textBody}
+        />
+      )}
+    </SosLayout>
+  );
+}

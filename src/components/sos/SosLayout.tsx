@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
+import { useHomeBarInset } from '@/hooks/use-bottom-inset';
+import { useStyles } from '@/hooks/use-theme';
+
+import { SosButton } from './SosButton';
+
+interface SosLayoutProps {
+  title: string;
+  subtitle: ReactNode;
+  headerColor: string;
+  hasSosButton: boolean;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A coloured header and pinned actions around a scrolling body. */
+export function SosLayout(props: SosLayoutProps) {
+  const { title, subtitle, headerColor, hasSosButton, footer, children } = props;
+  const styles = useStyles(createStyles);
+  const paddingTop = useSafeAreaInsets().top + SPACING.xl;
+  const paddingBottom = useHomeBarInset();
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar style="light" />
+      <View style={[styles.header, { paddingTop, backgroundColor: headerColor }]}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" color="white" maxFontSizeMultiplier={1.2}>
+            {title}
+          </Text>
+          <Text color="white" isTabular maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        </View>
+        {hasSosButton && (
+          <View style={styles.sosButtonRing}>
+            <SosButton />
+          </View>
+        )}
+      </View>
+      <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.xl,
+      paddingBottom: SPACING.xl,
+      borderBottomLeftRadius: RADIUS.sheet,
+      borderBottomRightRadius: RADIUS.sheet,
+    },
+    titles: { flex: 1, gap: 2 },
+    sosButtonRing: { padding: 5, borderRadius: RADIUS.pill, backgroundColor: colors.surface },
+    body: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_MARGIN },
+    footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  });

@@ -1,0 +1,51 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LocationFix } from '@domain/schemas/location';
+
+import { FeatureMap, STREET_ZOOM } from '@/components/map/FeatureMap';
+import { sosStrings } from '@/constants/strings/sos';
+import { RADIUS } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+import type { MapHandle } from '@/types/map';
+
+const FEATURE_TYPES = ['safe_space'] as const;
+
+/** The walker's position and the safe spaces around it. It is absent while there is no position. */
+export function SosMap() {
+  const fix = useAppStore('position', (state) => state.fix);
+  return fix && <FollowingMap fix={fix} />;
+}
+
+function FollowingMap({ fix }: { fix: LocationFix }) {
+  const { lat, lon } = fix;
+  const mapRef = useRef<MapHandle>(null);
+  useEffect(
+    () => mapRef.current?.moveCamera({ centre: { lat, lon }, zoom: STREET_ZOOM }),
+    [lat, lon],
+  );
+
+  return (
+    <View style={styles.frame}>
+      <FeatureMap
+        ref={mapRef}
+        accessibilityLabel={sosStrings.location.map}
+        initialCamera={{ centre: fix, zoom: STREET_ZOOM }}
+        position={fix}
+        featureTypes={FEATURE_TYPES}
+        showsBoundary={false}
+        isInteractive={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    minHeight: 112,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,51 @@
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { sosStrings } from '@/constants/strings/sos';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import type { SosView } from '@/hooks/use-sos-view';
+import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
+
+function selectCause({ sos, event }: SosView) {
+  const { notices } = sosStrings;
+  if (sos.rejection && sos.rejection !== 'press_refused') return notices[sos.rejection];
+  return event?.trigger === 'check' ? notices.missedCheck : null;
+}
+
+/** Why the SOS is active when the walker may not expect it, and what limits it. */
+export function SosNotices({ view }: { view: SosView }) {
+  const { emergencyNumber } = useServices().town.config;
+  const { notices } = sosStrings;
+  const cause = selectCause(view);
+  useAnnouncement(cause?.title);
+
+  return (
+    <>
+      {cause && <Notice tone="warning" {...cause} />}
+      {view.recipients?.length === 0 && (
+        <Notice
+          tone="danger"
+          title={notices.noContacts.title}
+          message={notices.noContacts.message(emergencyNumber)}
+        />
+      )}
+      {view.phase === 'active' && <OfflineNotice message={notices.offline} />}
+      {!view.isPractice && view.recipients?.length !== 0 && <LocationPermissionNotice />}
+    </>
+  );
+}
+
+function LocationPermissionNotice() {
+  const permissions = useAppStore('permissions', (state) => state);
+  const { denied, allow, foregroundOnly } = sosStrings.location;
+  if (!permissions.isLoaded || canLocateInBackground(permissions)) return null;
+  if (canLocate(permissions)) return <Notice tone="info" icon="cellphone" {...foregroundOnly} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="map-marker-off"
+      {...denied}
+      action={{ label: allow, onPress: () => void permissions.request('location') }}
+    />
+  );
+}

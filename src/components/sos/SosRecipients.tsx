@@ -1,0 +1,51 @@
+import type { ContactLink } from '@domain/schemas/contact';
+import { countReached, getAlertProgress, isAlertUnseen } from '@domain/sos/delivery-progress';
+
+import { Notice } from '@/components/ui/Notice';
+import { sosStrings } from '@/constants/strings/sos';
+import { useMessaging } from '@/hooks/use-messaging';
+import { useNow } from '@/hooks/use-now';
+import { useSosText } from '@/hooks/use-sos-text';
+import type { SosView } from '@/hooks/use-sos-view';
+
+import { ContactProgressList } from './ContactProgressList';
+import { TextFallbackCard } from './TextFallbackCard';
+
+/** Who has been reached, and what the walker can do about those who have not. */
+export function SosRecipients({ view, recipients }: { view: SosView; recipients: ContactLink[] }) {
+  const { phase, deliveries, event } = view;
+  const { callPhone } = useMessaging();
+  const now = useNow();
+  const text = useSosText(view.isPractice);
+  const strings = sosStrings.contacts;
+
+  const progress = getAlertProgress(phase, recipients, deliveries, event);
+  const reachedCount = countReached(progress);
+  const isUnsent = phase === 'unsent' || phase === 'refused';
+  const pendingTitle = isUnsent ? strings.waiting : strings.alerting(progress.length);
+  const { name, phone } = recipients.find((contact) => contact.phone) ?? {};
+
+  return (
+    <>
+      {isUnsent && phone && <TextFallbackCard recipients={recipients} text={text} />}
+      {isAlertUnseen(progress, event, now) && (
+        <Notice
+          tone="danger"
+          icon="phone-alert"
+          title={sosStrings.notices.unseen.title}
+          message={sosStrings.notices.unseen.message}
+          action={
+            name && phone
+              ? { label: strings.phone(name), onPress: () => callPhone(phone) }
+              : undefined
+          }
+        />
+      )}
+      <ContactProgressList
+        title={reachedCount > 0 ? strings.alerted(reachedCount, progress.length) : pendingTitle}
+        progress={progress}
+        textBody={text.body}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { getLocationStatus } from '@domain/sos/location-status';
+
+import { sosStrings } from '@/constants/strings/sos';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useNow } from '@/hooks/use-now';
+import type { SosView } from '@/hooks/use-sos-view';
+import { formatAge } from '@/utils/format-time';
+
+/** The line under the title: why the SOS is unsent, or whether the position is getting through. */
+export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view: SosView }) {
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const hasFix = useAppStore('position', (state) => state.fix !== null);
+  const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);
+  const location = getLocationStatus(hasFix, confirmedFixAt, useNow());
+  const { subtitles } = sosStrings;
+
+  if (phase === 'sending' || phase === 'refused') return subtitles[phase];
+  if (phase === 'unsent') return isOnline ? subtitles.unreachable : subtitles.offline;
+  if (isPractice) return sosStrings.practice.subtitle;
+  if (recipients?.length === 0) return subtitles.noContacts;
+  if (location.state === 'unavailable') return sosStrings.location.unavailable;
+  if (recipients?.every(({ status }) => status !== 'accepted')) return subtitles.notShared;
+  if (location.state === 'connecting') return sosStrings.location.connecting;
+  return sosStrings.location[location.state](formatAge(location.ageMs));
+}

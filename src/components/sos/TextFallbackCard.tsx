@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+
+import type { ContactLink } from '@domain/schemas/contact';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { sosStrings } from '@/constants/strings/sos';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useMessaging } from '@/hooks/use-messaging';
+import { getPhones, type SosText } from '@/services/sos-text';
+import { formatNameList } from '@/utils/format-names';
+
+/** It never shows a text as sent, because the composer does not report that. */
+export function TextFallbackCard({
+  recipients,
+  text,
+}: {
+  recipients: ContactLink[];
+  text: SosText;
+}) {
+  const { composeText } = useMessaging();
+  const strings = sosStrings.textCard;
+  const names = recipients.filter(({ phone }) => phone).map(({ name }) => name);
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        isPadded={false}
+        icon="message-text"
+        title={strings.title}
+        subtitle={strings.subtitle}
+      />
+      <Card variant="muted" style={styles.preview}>
+        <Text>
+          {text.summary}
+          {text.body !== text.summary && <Text color="info">{` ${strings.mapLink}`}</Text>}
+        </Text>
+      </Card>
+      <Button
+        icon="send"
+        label={sosStrings.contacts.text(formatNameList(names))}
+        onPress={() => composeText(getPhones(recipients), text.body)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.lg },
+  preview: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.control },
+});

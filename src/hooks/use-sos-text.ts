@@ -1,0 +1,11 @@
+import { composeSosText, type SosText } from '@/services/sos-text';
+
+import { useAppStore, useServices } from './use-app-context';
+
+/** Returns the SOS text for the current position. The caller renders again with each fix. */
+export function useSosText(isPractice: boolean): SosText {
+  const services = useServices();
+  const walkerName = useAppStore('session', ({ session }) => session?.user.displayName ?? '');
+  const fix = useAppStore('position', (state) => state.fix);
+  return composeSosText(services, { walkerName, fix, isPractice });
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import { SelectableRow } from '@/components/sos/SelectableRow';
+import { SosButton } from '@/components/sos/SosButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { sosStrings } from '@/constants/strings/sos';
+import { useAppStore } from '@/hooks/use-app-context';
+import type { StackScreenProps } from '@/types/navigation';
+
+const strings = sosStrings.practice;
+
+export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'>) {
+  const { contacts, hasFailed, retry } = useAppStore('contacts', (state) => state);
+  const startPractice = useAppStore('sos', (state) => state.startPractice);
+  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  // A contact may be removed on another phone after being picked.
+  const recipientIds = pickedIds.filter((id) => contacts?.some((contact) => contact.id === id));
+  const hasContacts = contacts !== null && contacts.length > 0;
+
+  function toggleContact(id: string) {
+    setPickedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  }
+
+  return (
+    <Screen
+      title={strings.title}
+      navigationAction="back"
+      trailing={<SosButton />}
+      footer={
+        hasContacts && (
+          <Button
+            icon="bell-ring"
+            label={recipientIds.length > 0 ? strings.start : strings.pickFirst}
+            isDisabled={recipientIds.length === 0}
+            onPress={() => startPractice(recipientIds)}
+          />
+        )
+      }
+    >
+      <OfflineNotice message={strings.offline} />
+      <ListGroup>
+        <ListRow icon="timer-outline" {...strings.steps.countdown} />
+        <ListRow icon="bell-ring" tone="info" {...strings.steps.alert} />
+        <ListRow icon="map-marker-off" tone="success" {...strings.steps.location} />
+      </ListGroup>
+      {contacts?.length !== 0 && <SectionHeader title={strings.pickTitle} />}
+      {!contacts && hasFailed && <ErrorState message={strings.loadFailure} onRetry={retry} />}
+      {!contacts && !hasFailed && <SkeletonList />}
+      {contacts?.length === 0 && (
+        <EmptyState
+          icon="account-plus"
+          title={strings.empty.title}
+          message={strings.empty.message}
+          action={{
+            label: strings.empty.action,
+            onPress: () => navigation.popTo('Tabs', { screen: 'Contacts' }),
+          }}
+        />
+      )}
+      {hasContacts && (
+        <ListGroup>
+          {contacts.map(({ id, name, email }) => (
+            <SelectableRow
+              key={id}
+              role="checkbox"
+              title={name}
+              subtitle={email}
+              leading={<Avatar name={name} />}
+              isSelected={recipientIds.includes(id)}
+              onPress={() => toggleContact(id)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { BackHandler } from 'react-native';
+
+import { isAlerting } from '@domain/sos/tracked-sos';
+
+import { SosAlerting } from '@/components/sos/SosAlerting';
+import { SosCountdown } from '@/components/sos/SosCountdown';
+import { SosEnding } from '@/components/sos/SosEnding';
+import { Screen } from '@/components/ui/Screen';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { useSosView } from '@/hooks/use-sos-view';
+import type { StackScreenProps } from '@/types/navigation';
+
+export function SosScreen({ navigation }: StackScreenProps<'Sos'>) {
+  const view = useSosView();
+  const { wakeLock } = useServices().device;
+  const dismiss = useAppStore('sos', (state) => state.dismiss);
+  const isFocused = useIsFocused();
+  const isAlertOn = view !== null && isAlerting(view.sos);
+  const shouldLeave = isFocused && view === null;
+  useAnnouncement(view?.title);
+
+  useEffect(() => {
+    if (shouldLeave) navigation.goBack();
+  }, [navigation, shouldLeave]);
+
+  // A locked phone stops the retry timer, and the position unless background location is allowed.
+  useEffect(() => (isAlertOn ? wakeLock.acquire() : undefined), [isAlertOn, wakeLock]);
+
+  useFocusEffect(
+    useCallback(() => {
+      // `dismiss` does nothing until the walker has ended the SOS, so Back cannot end or hide it.
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        dismiss();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [dismiss]),
+  );
+
+  if (!view) return <Screen />;
+  if (view.phase === 'countdown') return <SosCountdown view={view} />;
+  return isAlertOn ? <SosAlerting view={view} /> : <SosEnding view={view} />;
+}

@@ -1,0 +1,50 @@
+import { getLocationStatus } from '@domain/sos/location-status';
+import { getSosPhase, type SosPhase } from '@domain/sos/sos-phase';
+import { type TrackedSos, trackPress } from '@domain/sos/tracked-sos';
+
+const pressedSos = trackPress({
+  id: 'a',
+  trigger: 'button',
+  pressedAt: 0,
+  practiceContactLinkIds: null,
+});
+
+describe('getSosPhase', () => {
+  it.each<[SosPhase, number, Partial<TrackedSos>]>([
+    ['countdown', 0, {}],
+    ['countdown', 4_999, { serverState: 'pending' }],
+    ['countdown', 4_999, { rejection: 'press_refused' }],
+    ['unsent', 5_000, {}],
+    ['sending', 5_000, { serverState: 'pending' }],
+    ['unsent', 9_000, { serverState: 'pending' }],
+    ['refused', 5_000, { rejection: 'press_refused' }],
+    ['active', 1_000, { serverState: 'active' }],
+    ['cancelling', 6_000, { intent: 'cancel', serverState: 'pending' }],
+    ['cancelled', 6_000, { intent: 'cancel', serverState: 'cancelled' }],
+    ['resolving', 6_000, { intent: 'resolve', serverState: 'active' }],
+    ['resolved', 6_000, { intent: 'resolve', serverState: 'resolved' }],
+    ['resolved', 6_000, { serverState: 'resolved' }],
+  ])('is %s %i ms after the press with %j', (expected, elapsedMs, fields) => {
+    expect(getSosPhase({ ...pressedSos, ...fields }, elapsedMs, true)).toBe(expected);
+  });
+
+  it('is unsent at 5 s when the phone went offline after the start arrived', () => {
+    expect(getSosPhase({ ...pressedSos, serverState: 'pending' }, 5_000, false)).toBe('unsent');
+  });
+
+  it('ends the countdown when the clock is set back', () => {
+    expect(getSosPhase(pressedSos, -3_600_000, true)).toBe('unsent');
+  });
+});
+
+describe('getLocationStatus', () => {
+  it.each([
+    [{ state: 'unavailable' }, false, null],
+    [{ state: 'connecting' }, true, null],
+    [{ state: 'live', ageMs: 30_000 }, true, 70_000],
+    [{ state: 'stale', ageMs: 30_001 }, true, 69_999],
+    [{ state: 'stale', ageMs: 1_000 }, false, 99_000],
+  ])('is %j when hasFix is %s and confirmedFixAt is %s', (expected, hasFix, confirmedFixAt) => {
+    expect(getLocationStatus(hasFix, confirmedFixAt, 100_000)).toEqual(expected);
+  });
+});

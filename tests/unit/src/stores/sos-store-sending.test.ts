@@ -1,0 +1,323 @@
+import { RefusalError } from '@domain/refusal';
+
+import { bundledTown } from '../../../../bundled-town';
+import { buildFix, START_TIME } from '../../../support/builders';
+import { advanceTime, relaunchApp } from '../../../support/launch-app';
+import {
+  arrangeSosServer,
+  emitEvents,
+  getSosState,
+  launchOffline,
+  launchSosApp,
+  launchWithActiveSos,
+  listSosCalls,
+  pressSos,
+  reconnect,
+  setConnected,
+} from '../../../support/sos-app';
+import { TOM } from '../../../support/sos-builders';
+
+const neverSettle = () => new Promise<never>(() => undefined);
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('a press', () => {
+  it('starts the countdown before anything has been awaited', async () => {
+    const app = await launchSosApp();
+
+    getSosState(app).press('button');
+
+    expect(getSosState(app)).toMatchObject({ phase: 'countdown', isInProgress: true });
+  });
+
+  it('calls startSos at once with the cached fix', async () => {
+    const app = await launchSosApp();
+    await app.device.location.emitFixes([buildFix()]);
+
+    await pressSos(app);
+
+    expect(app.services.functions.getRequests('startSos')).toEqual([
+      {
+        sosId: 'sos-1',
+        trigger: 'button',
+        elapsedMs: 0,
+        fix: buildFix(),
+        practiceContactLinkIds: null,
+      },
+    ]);
+  });
+
+  it('is not activated before 5 s', async () => {
+    const app = await launchSosApp();
+
+    await pressSos(app, 4_999);
+
+    expect(listSosCalls(app)).toEqual(['startSos sos-1']);
+  });
+
+  it('is active at 5 s with no fix when the position request never settles', async () => {
+    const app = await launchSosApp({
+      arrange(services) {
+        arrangeSosServer(services);
+        services.device.location.getLastKnownFix = neverSettle;
+        services.device.location.watchFixes = neverSettle;
+      },
+    });
+
+    await pressSos(app, 5_000);
+
+    expect(app.services.functions.getRequests('activateSos')).toMatchObject([
+      { elapsedMs: 5_000, fix: null },
+    ]);
+    expect(getSosState(app).phase).toBe('active');
+  });
+
+  it('is activated while startSos is still unanswered', async () => {
+    const app = await launchSosApp();
+    app.services.functions.handlers.startSos = neverSettle;
+
+    await pressSos(app, 5_000);
+
+    expect(getSosState(app).phase).toBe('active');
+  });
+
+  it('is active once the listener says so, while activateSos is still unanswered', async () => {
+    const app = await launchSosApp();
+    app.services.functions.handlers.activateSos = neverSettle;
+    await pressSos(app, 5_000);
+
+    await emitEvents(app, { id: 'sos-1' });
+
+    expect(getSosState(app).phase).toBe('active');
+  });
+
+  it('is sent before Auth has restored', async () => {
+    const app = await launchSosApp({
+      arrange(services) {
+        arrangeSosServer(services);
+        services.auth.subscribe = () => () => undefined;
+      },
+    });
+
+    await pressSos(app, 5_000);
+
+    expect(getSosState(app).phase).toBe('active');
+  });
+
+  it('is sent with no contacts', async () => {
+    const app = await launchSosApp({ contacts: [] });
+
+    await pressSos(app, 5_000);
+
+    expect(getSosState(app).phase).toBe('active');
+  });
+
+  it('is sent when storage fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const app = await launchSosApp();
+    app.device.storage.isWriteFailing = true;
+
+    await pressSos(app, 5_000);
+
+    expect(getSosState(app).phase).toBe('active');
+  });
+
+  it('is activated by the background task while timers are stopped', async () => {
+    const app = await launchSosApp();
+    await pressSos(app);
+    app.device.appLifecycle.setForeground(false);
+    app.device.clock.advance(5_000);
+
+    await app.device.location.emitFixes([buildFix()]);
+
+    expect(getSosState(app).phase).toBe('active');
+  });
+
+  it('does not restart the countdown when repeated', async () => {
+    const app = await launchSosApp();
+    await pressSos(app, 3_000);
+
+    await pressSos(app, 2_000);
+
+    expect(listSosCalls(app)).toEqual(['startSos sos-1', 'activateSos sos-1']);
+  });
+
+  it('is shown as refused, and not retried, when the server refuses it', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const app = await launchSosApp();
+    app.services.functions.handlers.startSos = () => {
+      throw new RefusalError('profile_missing', 'users/walker does not exist');
+    };
+
+    await pressSos(app, 30_000);
+
+    expect(getSosState(app).phase).toBe('refused');
+    expect(listSosCalls(app)).toEqual(['startSos sos-1']);
+  });
+
+  it('queues nothing while signed out', async () => {
+    const app = await launchSosApp({ isSignedIn: false });
+
+    await pressSos(app, 5_000);
+
+    expect(listSosCalls(app)).toEqual([]);
+  });
+});
+
+describe('with no connection', () => {
+  it('is unsent when the countdown ends', async () => {
+    const app = await launchOffline();
+
+    await pressSos(app, 5_000);
+
+    expect(getSosState(app).phase).toBe('unsent');
+  });
+
+  it('is unsent by its own timer when the activation is never answered', async () => {
+    const app = await launchSosApp();
+    app.services.functions.handlers.activateSos = neverSettle;
+
+    await pressSos(app, 9_000);
+
+    expect(getSosState(app).phase).toBe('unsent');
+  });
+
+  it('activates with the elapsed time and the newest fix when the connection returns', async () => {
+    const app = await launchOffline();
+    await pressSos(app, 61_000);
+    const fix = buildFix({ recordedAt: START_TIME + 61_000 });
+    await app.device.location.emitFixes([fix]);
+
+    await reconnect(app);
+
+    expect(app.services.functions.getRequests('activateSos')).toMatchObject([
+      { elapsedMs: 61_000, fix },
+    ]);
+  });
+
+  it('opens the composer once, with the street, the time and a map link', async () => {
+    jest.spyOn(bundledTown, 'findNearestStreetName').mockReturnValue('Bridge Street');
+    const app = await launchOffline();
+    await app.device.location.emitFixes([buildFix({ lat: 60.17, lon: 24.94 })]);
+
+    await pressSos(app, 60_000);
+
+    expect(app.device.messaging.composedTexts).toEqual([
+      {
+        phones: ['07700 900123', '07700 900789'],
+        body: "SOS from Alex. I need help. I'm near Bridge Street (22:00). https://www.google.com/maps/search/?api=1&query=60.17000%2C24.94000",
+      },
+    ]);
+  });
+
+  it('says "Location unavailable" in the text when there is no fix', async () => {
+    const app = await launchOffline();
+
+    await pressSos(app, 5_000);
+
+    expect(app.device.messaging.composedTexts[0]?.body).toBe(
+      'SOS from Alex. I need help. Location unavailable (22:00).',
+    );
+  });
+
+  it('opens no composer when no contact has a phone number', async () => {
+    const app = await launchOffline({ contacts: [TOM] });
+
+    await pressSos(app, 5_000);
+
+    expect(app.device.messaging.composedTexts).toEqual([]);
+  });
+
+  it('opens the composer on return when the countdown ended in the background', async () => {
+    const app = await launchOffline();
+    await pressSos(app);
+    app.device.appLifecycle.setForeground(false);
+    await advanceTime(5_000);
+    expect(app.device.messaging.composedTexts).toHaveLength(0);
+
+    app.device.appLifecycle.setForeground(true);
+
+    expect(app.device.messaging.composedTexts).toHaveLength(1);
+  });
+
+  it('is blocked by neither a pending Firestore write nor an open composer', async () => {
+    const app = await launchOffline();
+    app.services.locations.addPing = neverSettle;
+    const openSmsComposer = jest
+      .spyOn(app.device.messaging, 'openSmsComposer')
+      .mockImplementation(neverSettle);
+    await app.device.location.emitFixes([buildFix()]);
+    await pressSos(app, 5_000);
+
+    await reconnect(app);
+
+    expect(openSmsComposer).toHaveBeenCalledTimes(1);
+    expect(getSosState(app).phase).toBe('active');
+  });
+
+  it('stays unsent after the composer has answered', async () => {
+    const app = await launchOffline();
+
+    await pressSos(app, 20_000);
+
+    expect(app.device.messaging.composedTexts).toHaveLength(1);
+    expect(getSosState(app).phase).toBe('unsent');
+  });
+});
+
+describe('after a relaunch', () => {
+  const offlineOptions = {
+    arrange: (services: Parameters<typeof setConnected>[0]) => setConnected(services, false),
+  };
+
+  it('resumes the same active event without a call', async () => {
+    const app = await relaunchApp(await launchWithActiveSos(), offlineOptions);
+
+    expect(getSosState(app)).toMatchObject({
+      phase: 'active',
+      sos: { sosId: 'sos-1' },
+      screenRequestCount: 1,
+    });
+    expect(listSosCalls(app)).toEqual([]);
+  });
+
+  it('continues the countdown from the time of the press', async () => {
+    const firstLaunch = await launchSosApp();
+    await pressSos(firstLaunch, 3_000);
+    const app = await relaunchApp(firstLaunch, { arrange: arrangeSosServer });
+
+    await advanceTime(2_000);
+
+    expect(listSosCalls(app)).toEqual(['activateSos sos-1']);
+  });
+
+  it('sends an unsent SOS', async () => {
+    const firstLaunch = await launchOffline();
+    await pressSos(firstLaunch, 6_000);
+
+    const app = await relaunchApp(firstLaunch, { arrange: arrangeSosServer });
+
+    expect(getSosState(app)).toMatchObject({ phase: 'active', sos: { sosId: 'sos-1' } });
+  });
+
+  it('opens the composer from cached contacts', async () => {
+    const firstLaunch = await launchOffline();
+    await pressSos(firstLaunch, 1_000);
+    const app = await relaunchApp(firstLaunch, offlineOptions);
+
+    await advanceTime(4_000);
+
+    expect(app.device.messaging.composedTexts).toMatchObject([
+      { phones: ['07700 900123', '07700 900789'] },
+    ]);
+  });
+
+  it('does not open the composer a second time', async () => {
+    const firstLaunch = await launchOffline();
+    await pressSos(firstLaunch, 6_000);
+
+    const app = await relaunchApp(firstLaunch, offlineOptions);
+
+    expect(app.device.messaging.composedTexts).toEqual([]);
+  });
+});
