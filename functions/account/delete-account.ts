@@ -5,6 +5,7 @@ import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { MINUTE_MS, SECOND_MS, systemClock } from '@domain/time';
 
+import { readRunningCheck } from '../checks/check-transaction';
 import type { CallableHandler } from '../common/define-callable';
 import { readEditors } from '../editors/editor-role';
 import { readOpenSosEvents } from '../sos/sos-documents';
@@ -25,10 +26,6 @@ function assertRecentSignIn(token: DecodedIdToken): void {
 /** Once the profile is gone, the rules and the other callables refuse the account's ID token. */
 function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<void> {
   const reference = firestore.collection(COLLECTIONS.users).doc(token.uid);
-  const runningChecks = firestore
-    .collection(COLLECTIONS.securityChecks)
-    .where('userId', '==', token.uid)
-    .where('state', '==', 'running');
 
   return firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(reference);
@@ -38,7 +35,7 @@ function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<voi
 
     const openEvents = await readOpenSosEvents(firestore, transaction, token.uid);
     const hasRealSos = openEvents.some((event) => event.practiceContactLinkIds === null);
-    if (hasRealSos || !(await transaction.get(runningChecks)).empty) {
+    if (hasRealSos || (await readRunningCheck(firestore, transaction, token.uid))) {
       throw new RefusalError(
         'sos_or_check_in_progress',
         `users/${token.uid} has an open SOS or a running check`,

@@ -19,6 +19,7 @@ const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECT
     users: 'documentId',
     locationAccess: 'documentId',
     liveLocations: 'documentId',
+    userLocks: 'documentId',
     contactLinks: 'ownerId',
     linkTokens: 'userId',
     outgoingMessages: 'userId',

@@ -12,7 +12,7 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-const padTwoDigits = (value: number) => String(value).padStart(2, '0');
+export const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** Returns "18:24" or "1:05:00". It rounds up, so "0:00" means that the time has passed. */
 export function formatCountdown(remainingMs: number): string {

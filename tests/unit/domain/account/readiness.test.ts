@@ -1,0 +1,42 @@
+import { assessReadiness } from '@domain/account/readiness';
+
+const LOCATION = {
+  foreground: 'granted',
+  background: 'granted',
+  isPrecise: true,
+  isServiceEnabled: true,
+};
+const READY_INPUT = {
+  location: LOCATION,
+  hasNotificationPermission: true,
+  contacts: [{ status: 'accepted' }],
+  isEmailVerified: true,
+};
+
+it('finds no problem when everything is set up', () => {
+  expect(assessReadiness(READY_INPUT)).toMatchObject({ readyCount: 5, firstProblem: null });
+});
+
+it.each([
+  ['location_switched_off', { location: { ...LOCATION, isServiceEnabled: false } }],
+  ['location_approximate', { location: { ...LOCATION, isPrecise: false } }],
+  ['background_denied', { location: { ...LOCATION, background: 'blocked' } }],
+  ['notifications_denied', { hasNotificationPermission: false }],
+  ['no_contacts', { contacts: [] }],
+  ['no_accepted_contact', { contacts: [{ status: 'invited' }, { status: 'declined' }] }],
+  ['email_unverified', { isEmailVerified: false }],
+])('finds %s', (firstProblem, changes) => {
+  expect(assessReadiness({ ...READY_INPUT, ...changes })).toMatchObject({
+    readyCount: 4,
+    firstProblem,
+  });
+});
+
+it('does not count background location without foreground location', () => {
+  const location = { ...LOCATION, foreground: 'denied' };
+
+  expect(assessReadiness({ ...READY_INPUT, location })).toMatchObject({
+    readyCount: 3,
+    firstProblem: 'location_denied',
+  });
+});

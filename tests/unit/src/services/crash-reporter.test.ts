@@ -1,0 +1,74 @@
+import { createCrashReporter } from '@/services/crash-reporter';
+
+import { createFakeDevice } from '../../../../dev/fakes/fake-device';
+
+const HERMES_STACK = `TypeError: mum@example.test is at 60.16952, 24.93545
+    at renderRow (address at /data/user/0/index.android.bundle:1:20456)
+    at map (native)
+    at http://192.168.1.20:8081/index.bundle?platform=android:88:7`;
+
+function setUpReporter() {
+  const fetchMock = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(null));
+  const device = { ...createFakeDevice(), appVersion: '1.2.3' };
+  const reporter = createCrashReporter('https://functions.example.test/reportCrash', device);
+  return {
+    device,
+    fetchMock,
+    reporter,
+    getReport: () => JSON.parse(fetchMock.mock.calls[0][1].body),
+  };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('posts the type and frames of an uncaught error, without its message or paths', () => {
+  const { device, getReport } = setUpReporter();
+
+  device.uncaughtErrors.listeners.emit(
+    Object.assign(new TypeError(), { stack: HERMES_STACK }),
+    true,
+  );
+
+  expect(getReport()).toEqual({
+    errorName: 'TypeError',
+    isFatal: true,
+    appVersion: '1.2.3',
+    frames: [
+      { functionName: 'renderRow', line: 1, column: 20456 },
+      { functionName: 'anonymous', line: 88, column: 7 },
+    ],
+  });
+});
+
+it('reports a thrown value that is not an Error without its contents', () => {
+  const { reporter, getReport } = setUpReporter();
+
+  reporter.report({ lat: 60.17 }, false);
+
+  expect(getReport()).toEqual({
+    errorName: 'NonError',
+    frames: [],
+    isFatal: false,
+    appVersion: '1.2.3',
+  });
+});
+
+it('posts at most 10 reports per launch', () => {
+  const { reporter, fetchMock } = setUpReporter();
+
+  for (let index = 0; index < 15; index += 1) reporter.report(new Error(), false);
+
+  expect(fetchMock).toHaveBeenCalledTimes(10);
+});
+
+it('drops a report when the endpoint is unreachable', async () => {
+  const { reporter, fetchMock } = setUpReporter();
+  const warn = jest.spyOn(console, 'warn');
+  fetchMock.mockRejectedValue(new TypeError('Network request failed'));
+
+  reporter.report(new Error(), false);
+  await new Promise(setImmediate);
+
+  expect(fetchMock).toHaveBeenCalledTimes(1);
+  expect(warn).not.toHaveBeenCalled();
+});
