@@ -63,3 +63,12 @@ export function createPositionCheck(boundary: Polygon): (position: Coordinates) 
     isWithinBounds(position, bounds) &&
     calculateDistanceToPolygonM(position, boundary) <= MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M;
 }
+
+export function listCorners({ minLat, minLon, maxLat, maxLon }: Bounds): Coordinates[] {
+  return [
+    { lat: minLat, lon: minLon },
+    { lat: minLat, lon: maxLon },
+    { lat: maxLat, lon: maxLon },
+    { lat: maxLat, lon: minLon },
+  ];
+}

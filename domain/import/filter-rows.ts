@@ -12,6 +12,8 @@ export interface ValueCount {
   rowCount: number;
 }
 
+const MAX_FILTER_VALUE_COUNT = 500;
+
 const createValueKey = (value = '') => normalizeWhitespace(value).toLowerCase();
 
 function findColumnIndex({ columns }: ImportTable, column: string): number {
@@ -43,4 +45,13 @@ export function countColumnValues(table: ImportTable, column: string): ValueCoun
     counts.set(valueKey, { ...count, rowCount: count.rowCount + 1 });
   }
   return [...counts.values()].sort((first, second) => second.rowCount - first.rowCount);
+}
+
+/** Returns the columns that divide the rows into a number of groups small enough to choose from. */
+export function listFilterColumns(table: ImportTable): string[] {
+  return [...new Set(table.columns)].filter((column) => {
+    const columnIndex = table.columns.indexOf(column);
+    const { size } = new Set(table.rows.map((row) => row.values[columnIndex]));
+    return column !== '' && size > 1 && size <= MAX_FILTER_VALUE_COUNT;
+  });
 }

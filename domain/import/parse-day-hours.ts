@@ -73,6 +73,7 @@ export function normalizeHoursText(text: string): string {
     .replace(/([ap])\.m\.?/g, '$1m')
     .replace(/(12 ?)?(noon|midday)/g, '12pm')
     .replace(/(12 ?)?midnight/g, '12am')
+    .replace(/\.$/, '')
     .trim();
 }
 

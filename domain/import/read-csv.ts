@@ -43,7 +43,7 @@ export function readCsv(fileText: string): ImportTable {
   const text = fileText.replace(/\r*\n|\r/g, '\n');
   const { delimiter, rowIndex: headerIndex, columns } = findHeader(text);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const columnCount = data[headerIndex]?.length ?? 0;
+  const headerCellCount = data[headerIndex]?.length ?? 0;
   const headerKey = columns.join();
   const invalidRowIndex = errors.find(({ row = 0 }) => row >= headerIndex)?.row;
 
@@ -62,8 +62,8 @@ export function readCsv(fileText: string): ImportTable {
       label: importMessages.line(lineNumber),
       values,
       rejectionReason:
-        values.length > columnCount
-          ? importMessages.tooManyValues(values.length, columnCount)
+        values.length > columns.length && cells.length > headerCellCount
+          ? importMessages.tooManyValues(values.length, columns.length)
           : undefined,
     });
   });

@@ -39,7 +39,7 @@ export async function changeEditorRole(
   const [account] = (await auth.getUsers([{ email }])).users;
   if (!account) throw new RefusalError('account_not_found', `No account has the e-mail ${email}`);
   if (isEditor && !account.emailVerified) {
-    throw new RefusalError('email_not_verified', `The e-mail ${email} is not verified`);
+    throw new RefusalError('account_not_found', `The e-mail ${email} is not verified`);
   }
 
   const profile = firestore.collection(COLLECTIONS.users).doc(account.uid);

@@ -1,1 +1,22 @@
-export const editorScreens = null;
+import { EditorGate } from '@/components/editor/EditorGate';
+import { EditorAccountsScreen } from '@/screens/EditorAccountsScreen';
+import { EditorBoundaryScreen } from '@/screens/EditorBoundaryScreen';
+import { EditorFeatureScreen } from '@/screens/EditorFeatureScreen';
+import { EditorImportScreen } from '@/screens/EditorImportScreen';
+import { EditorScreen } from '@/screens/EditorScreen';
+import { EditorSearchScreen } from '@/screens/EditorSearchScreen';
+
+import { Stack } from './stack';
+
+export const editorScreens = (
+  <Stack.Group screenLayout={({ children }) => <EditorGate>{children}</EditorGate>}>
+    <Stack.Screen name="Editor" component={EditorScreen} />
+    <Stack.Screen name="EditorSearch" component={EditorSearchScreen} />
+    <Stack.Screen name="EditorImport" component={EditorImportScreen} />
+    <Stack.Screen name="EditorAccounts" component={EditorAccountsScreen} />
+    <Stack.Group screenOptions={{ animation: 'fade' }}>
+      <Stack.Screen name="EditorFeature" component={EditorFeatureScreen} />
+      <Stack.Screen name="EditorBoundary" component={EditorBoundaryScreen} />
+    </Stack.Group>
+  </Stack.Group>
+);

@@ -38,7 +38,7 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
     checks: createCheckRepository(firestore),
     contacts: createContactRepository(firestore),
     crashReporter: createCrashReporter(firebase.crashReportUrl, device),
-    editor: createEditorRepository(firestore),
+    editor: createEditorRepository(firestore, () => firebase.auth.currentUser?.uid),
     features: createFeatureRepository(firestore),
     locations: createLocationRepository(firestore),
     placeSearch: createPlaceSearch(town),

@@ -1,0 +1,38 @@
+import { FEATURE_TYPES, type FeatureType, type MapFeature } from '../schemas/feature';
+
+export interface FeatureFilter {
+  types: readonly FeatureType[];
+  includesInactive: boolean;
+}
+
+export const FULL_FILTER: FeatureFilter = { types: FEATURE_TYPES, includesInactive: true };
+
+const foldText = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase();
+
+/**
+ * Returns a search for features whose name or note contains every word. Inactive features come
+ * first, because they wait for attention, and then the types of which a town has fewest.
+ */
+export function createFeatureSearch(features: readonly MapFeature[]) {
+  const typeOrder: FeatureType[] = ['safe_space', 'guardian', 'cctv', 'light'];
+  const entries = features
+    .map((feature) => ({ feature, text: foldText(`${feature.name} ${feature.note ?? ''}`) }))
+    .sort(
+      (first, second) =>
+        Number(first.feature.active) - Number(second.feature.active) ||
+        typeOrder.indexOf(first.feature.type) - typeOrder.indexOf(second.feature.type) ||
+        Number(first.text > second.text) - Number(first.text < second.text),
+    );
+
+  return (query: string, { types, includesInactive }: FeatureFilter): MapFeature[] => {
+    const words = foldText(query).split(/\s+/);
+    return entries
+      .filter(({ feature }) => types.includes(feature.type) && (feature.active || includesInactive))
+      .filter(({ text }) => words.every((word) => text.includes(word)))
+      .map(({ feature }) => feature);
+  };
+}

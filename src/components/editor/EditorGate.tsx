@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { editorStrings } from '@/constants/strings/editor';
+import { useAppStore } from '@/hooks/use-app-context';
+
+/** Renders its children only for an account with both the claim and the role, as the rules require. */
+export function EditorGate({ children }: { children: ReactNode }) {
+  const isEditor = useAppStore(
+    'session',
+    ({ session }) => session?.hasEditorClaim === true && session.user.role === 'editor',
+  );
+  if (isEditor) return children;
+  return (
+    <Screen title={editorStrings.title} navigationAction="back">
+      <EmptyState icon="lock-outline" {...editorStrings.noAccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { MAX_FEATURE_COUNT } from '@domain/limits';
+import type { FeatureType } from '@domain/schemas/feature';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { editorStrings } from '@/constants/strings/editor';
+import { RADIUS } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+
+import { AddFeatureButtons } from './AddFeatureButtons';
+import { SetupSteps } from './SetupSteps';
+
+interface EditorHomeSheetProps {
+  onAdd(type: FeatureType): void;
+  onHeightChange(height: number): void;
+}
+
+const strings = editorStrings.map;
+
+export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps) {
+  const navigation = useNavigation();
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const { features, boundary, isLoaded, hasFailed, synchronize } = useAppStore(
+    'features',
+    (state) => state,
+  );
+  const needsSetup = isLoaded && (boundary === null || features.length === 0);
+  const isFull = features.length >= MAX_FEATURE_COUNT;
+
+  return (
+    <Sheet
+      title={needsSetup ? editorStrings.setup.title : strings.addTitle}
+      titleAccessory={
+        <Button
+          variant="secondary"
+          size="compact"
+          icon="account-multiple"
+          label={strings.editors}
+          aria-label={strings.manageEditors}
+          onPress={() => navigation.navigate('EditorAccounts')}
+        />
+      }
+      onHeightChange={onHeightChange}
+    >
+      <OfflineNotice message={editorStrings.offline} />
+      {hasFailed && isOnline && (
+        <Notice
+          tone="warning"
+          title={strings.loadFailed}
+          action={{ label: COMMON_STRINGS.retry, onPress: synchronize }}
+        />
+      )}
+      {!isLoaded && !hasFailed && <Skeleton height={92} radius={RADIUS.card} />}
+      {needsSetup && <SetupSteps hasBoundary={boundary !== null} />}
+      {isFull && <Notice tone="warning" message={strings.limitReached} />}
+      {isLoaded && boundary && !isFull && <AddFeatureButtons onAdd={onAdd} />}
+      {isLoaded && !needsSetup && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {strings.summary(features.length)}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

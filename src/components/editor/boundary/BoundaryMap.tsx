@@ -1,0 +1,73 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { closeRing } from '@domain/editor/boundary';
+import { type Bounds, calculateBounds, isWithinBounds } from '@domain/geometry/coordinates';
+
+import { FeatureMap } from '@/components/map/FeatureMap';
+import { editorStrings } from '@/constants/strings/editor';
+import { useServices } from '@/hooks/use-app-context';
+import type { BoundaryDraft } from '@/hooks/use-boundary-draft';
+import type { MapHandle, MapLine, MapMarker, MapPadding } from '@/types/map';
+
+interface BoundaryMapProps {
+  draft: BoundaryDraft;
+  padding: MapPadding;
+}
+
+/** Native markers are slow, so a detailed boundary shows its vertices only when zoomed in. */
+export const MAX_VERTEX_MARKER_COUNT = 100;
+
+const NO_FEATURE_TYPES = [] as const;
+const strings = editorStrings.boundary;
+
+export function BoundaryMap({ draft, padding }: BoundaryMapProps) {
+  const { config } = useServices().town;
+  const mapRef = useRef<MapHandle>(null);
+  const [visibleBounds, setVisibleBounds] = useState<Bounds | null>(null);
+  const { vertices, selectedIndex } = draft;
+
+  const markers = useMemo(() => {
+    const allMarkers = vertices.map((vertex, index): MapMarker => ({
+      ...vertex,
+      id: String(index),
+      icon: index === selectedIndex ? 'origin' : 'vertex',
+      accessibilityLabel: strings.vertex(index + 1),
+      isDraggable: true,
+    }));
+    if (allMarkers.length <= MAX_VERTEX_MARKER_COUNT) return allMarkers;
+    const visible = allMarkers.filter(
+      (marker) => visibleBounds && isWithinBounds(marker, visibleBounds),
+    );
+    return visible.length <= MAX_VERTEX_MARKER_COUNT ? visible : [];
+  }, [selectedIndex, vertices, visibleBounds]);
+
+  const lines = useMemo<MapLine[]>(
+    () =>
+      vertices.length > 1 ? [{ id: 'draft', kind: 'route', points: closeRing(vertices) }] : [],
+    [vertices],
+  );
+
+  const [initialBounds] = useState(() =>
+    vertices.length > 0 ? calculateBounds(vertices) : config.bounds,
+  );
+  const isMeasured = padding.top > 0 && padding.bottom > 0;
+  useEffect(() => {
+    if (isMeasured) mapRef.current?.fitBounds(initialBounds);
+  }, [initialBounds, isMeasured]);
+
+  return (
+    <FeatureMap
+      ref={mapRef}
+      accessibilityLabel={strings.mapLabel}
+      padding={padding}
+      featureTypes={NO_FEATURE_TYPES}
+      showsBoundary={false}
+      extraMarkers={markers}
+      lines={lines}
+      onViewportChange={({ bounds }) => setVisibleBounds(bounds)}
+      onPress={draft.addVertex}
+      onMarkerPress={(markerId) => draft.selectVertex(Number(markerId))}
+      onMarkerDragEnd={(markerId, position) => draft.moveVertex(Number(markerId), position)}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { createPolygon, listCorners } from '@domain/editor/boundary';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { editorStrings } from '@/constants/strings/editor';
+import { useAction } from '@/hooks/use-action';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import type { BoundaryDraft } from '@/hooks/use-boundary-draft';
+import { useToast } from '@/hooks/use-toast';
+
+import { MAX_VERTEX_MARKER_COUNT } from './BoundaryMap';
+
+interface BoundarySheetProps {
+  draft: BoundaryDraft;
+  onSaved(): void;
+  onHeightChange(height: number): void;
+}
+
+const strings = editorStrings.boundary;
+
+export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetProps) {
+  const { editor, town } = useServices();
+  const showToast = useToast();
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const { vertices, isDrawing, problem, selectedIndex } = draft;
+
+  const saving = useAction(
+    async () => {
+      await editor.saveBoundary(createPolygon(vertices));
+      showToast(strings.saved, 'success');
+      onSaved();
+    },
+    { errorDisplay: 'inline' },
+  );
+
+  function getSecondAction() {
+    if (selectedIndex !== null) {
+      return {
+        label: strings.removeVertex(selectedIndex + 1),
+        onPress: draft.removeSelectedVertex,
+      };
+    }
+    if (vertices.length > 0)
+      return { label: strings.restart, onPress: () => draft.replaceVertices([]) };
+    return {
+      label: strings.coverStreets,
+      onPress: () => draft.replaceVertices(listCorners(town.config.bounds)),
+    };
+  }
+
+  // Too few vertices is the normal start of a drawing, so it is not reported as an error then.
+  const showsProblem = problem !== null && !(isDrawing && problem === 'too_few_vertices');
+
+  return (
+    <Sheet
+      title={isDrawing ? strings.drawTitle : strings.editTitle}
+      titleAccessory={
+        <Text variant="caption" color="textSecondary" isTabular>
+          {strings.vertexCount(vertices.length)}
+        </Text>
+      }
+      footer={
+        <Button
+          label={strings.save}
+          isLoading={saving.isPending}
+          isDisabled={!isOnline || !draft.isDirty || problem !== null}
+          onPress={saving.run}
+        />
+      }
+      onHeightChange={onHeightChange}
+    >
+      {showsProblem ? (
+        <Notice tone="danger" message={strings.problems[problem]} />
+      ) : (
+        <Text color="textSecondary">
+          {isDrawing ? strings.drawHint : strings.editHint}
+          {vertices.length > MAX_VERTEX_MARKER_COUNT && ` ${strings.zoomHint}`}
+        </Text>
+      )}
+      <OfflineNotice message={editorStrings.offline} />
+      {saving.errorMessage && (
+        <Notice tone="danger" title={editorStrings.notSaved} message={saving.errorMessage} />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          size="compact"
+          icon="undo"
+          label={strings.undo}
+          isDisabled={!draft.isDirty}
+          onPress={draft.undo}
+        />
+        <Button variant="secondary" size="compact" {...getSecondAction()} />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,102 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findInvalidDayIndex, normalizeWeek } from '@domain/editor/week-draft';
+import { FEATURE_RADIUS_M } from '@domain/routing/scoring';
+import type { FeatureType, Polygon } from '@domain/schemas/feature';
+
+import { FeatureMap } from '@/components/map/FeatureMap';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { editorStrings } from '@/constants/strings/editor';
+import { getToneColor } from '@/constants/theme';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useFeatureForm } from '@/hooks/use-feature-form';
+import { useTheme } from '@/hooks/use-theme';
+import type { EditorScreenParams } from '@/types/editor-navigation';
+import type { MapHandle, MapMarker } from '@/types/map';
+
+import { EditorTopBar } from '../EditorTopBar';
+import { HoursSheet } from '../hours/HoursSheet';
+import { FeatureFormSheet } from './FeatureFormSheet';
+
+interface FeatureEditorProps {
+  params: EditorScreenParams['EditorFeature'];
+  boundary: Polygon;
+}
+
+/** The closest zoom at which each type's scoring radius fits above the form. */
+const ZOOM_BY_TYPE: Record<FeatureType, number> = {
+  cctv: 17.5,
+  light: 17.5,
+  guardian: 16.3,
+  safe_space: 15.8,
+};
+
+export function FeatureEditor({ params, boundary }: FeatureEditorProps) {
+  const theme = useTheme();
+  const mapRef = useRef<MapHandle>(null);
+  const [topHeight, setTopHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [isEditingHours, setIsEditingHours] = useState(false);
+  const form = useFeatureForm(params, boundary);
+  const guard = useDiscardGuard(form.isDirty && !isEditingHours);
+  const { type, active, openingHours } = form.values;
+  const { lat, lon } = form.values.position;
+  const camera = { centre: { lat, lon }, zoom: ZOOM_BY_TYPE[type] };
+
+  function closeHours() {
+    if (openingHours && findInvalidDayIndex(openingHours) >= 0) return;
+    form.setOpeningHours(openingHours && normalizeWeek(openingHours));
+    setIsEditingHours(false);
+  }
+  usePreventRemove(isEditingHours, closeHours);
+
+  const markers = useMemo<MapMarker[]>(
+    () => [
+      {
+        id: form.id,
+        lat,
+        lon,
+        icon: active ? type : `${type}_inactive`,
+        accessibilityLabel: editorStrings.feature.pin,
+        isDraggable: true,
+      },
+    ],
+    [active, form.id, lat, lon, type],
+  );
+  const color = getToneColor(theme, active ? FEATURE_APPEARANCE[type].tone : 'neutral');
+
+  return (
+    <View style={styles.screen}>
+      <FeatureMap
+        ref={mapRef}
+        accessibilityLabel={editorStrings.map.label}
+        initialCamera={camera}
+        padding={{ top: topHeight, bottom: sheetHeight }}
+        showsInactive
+        hiddenFeatureId={form.id}
+        extraMarkers={markers}
+        circle={{ lat, lon, color, radiusM: FEATURE_RADIUS_M[type] }}
+        onPress={form.setPosition}
+        onMarkerDragEnd={(_markerId, position) => form.setPosition(position)}
+      />
+      <EditorTopBar onHeightChange={setTopHeight} />
+      {isEditingHours ? (
+        <HoursSheet week={openingHours} onChange={form.setOpeningHours} onClose={closeHours} />
+      ) : (
+        <FeatureFormSheet
+          form={form}
+          onEditHours={() => setIsEditingHours(true)}
+          onPositionEntered={() => mapRef.current?.moveCamera(camera)}
+          onFinished={guard.leave}
+          onHeightChange={setSheetHeight}
+        />
+      )}
+      <DiscardDialog guard={guard} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

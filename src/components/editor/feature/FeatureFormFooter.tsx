@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Stack } from '@/components/ui/Stack';
+import { editorStrings } from '@/constants/strings/editor';
+import { SPACING } from '@/constants/theme';
+import { useAppStore } from '@/hooks/use-app-context';
+import type { FeatureForm } from '@/hooks/use-feature-form';
+
+interface FeatureFormFooterProps {
+  form: FeatureForm;
+  onFinished(): void;
+}
+
+const strings = editorStrings.feature;
+
+export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) {
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const { saving, deleting, positionProblem } = form;
+
+  const saveFeature = form.handleSubmit(async (fields) => {
+    if (await saving.run(fields)) onFinished();
+  });
+
+  async function deleteFeature() {
+    if (await deleting.run()) onFinished();
+  }
+
+  return (
+    <>
+      <OfflineNotice message={editorStrings.offline} />
+      {positionProblem && <Notice tone="danger" title={strings.tooFar} message={positionProblem} />}
+      {saving.errorMessage && (
+        <Notice
+          tone="danger"
+          title={editorStrings.notSaved}
+          message={form.isDeletedByOther ? strings.deletedByOther : saving.errorMessage}
+        />
+      )}
+      <Stack direction="row" gap={SPACING.sm}>
+        {!form.isNew && (
+          <IconButton
+            variant="danger"
+            icon="delete"
+            label={strings.deleteLabel}
+            isDisabled={!isOnline || saving.isPending}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+        <Button
+          label={form.isNew ? strings.add : strings.save}
+          isLoading={saving.isPending}
+          isDisabled={!isOnline || positionProblem !== null}
+          onPress={saveFeature}
+          style={styles.saveButton}
+        />
+      </Stack>
+      <ConfirmDialog
+        isVisible={isConfirmingDeletion}
+        isDestructive
+        title={strings.deleteTitle(form.savedName)}
+        message={strings.deleteMessage}
+        confirmLabel={strings.delete}
+        isPending={deleting.isPending}
+        errorMessage={deleting.errorMessage}
+        onConfirm={deleteFeature}
+        onCancel={() => setIsConfirmingDeletion(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ saveButton: { flex: 1 } });

@@ -1,0 +1,51 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
+import type { MapFeature } from '@domain/schemas/feature';
+
+import { FeatureMap } from '@/components/map/FeatureMap';
+import { importStrings } from '@/constants/strings/editor-import';
+import { RADIUS } from '@/constants/theme';
+import type { MapHandle, MapMarker } from '@/types/map';
+
+const MAX_MARKER_COUNT = 120;
+const MARGIN_M = 60;
+const NO_FEATURE_TYPES = [] as const;
+
+/** Shows an even sample of `additions`, which is enough to see that they land in the right streets. */
+export function AdditionsMap({ additions }: { additions: readonly MapFeature[] }) {
+  const mapRef = useRef<MapHandle>(null);
+  const markers = useMemo(() => {
+    const step = Math.ceil(additions.length / MAX_MARKER_COUNT);
+    return additions
+      .filter((_, index) => index % step === 0)
+      .map(({ id, lat, lon, type, name }): MapMarker => ({
+        id,
+        lat,
+        lon,
+        icon: type,
+        accessibilityLabel: name,
+      }));
+  }, [additions]);
+
+  useEffect(() => {
+    mapRef.current?.fitBounds(expandBounds(calculateBounds(additions), MARGIN_M));
+  }, [additions]);
+
+  return (
+    <View style={styles.frame}>
+      <FeatureMap
+        ref={mapRef}
+        accessibilityLabel={importStrings.preview.mapLabel}
+        isInteractive={false}
+        featureTypes={NO_FEATURE_TYPES}
+        extraMarkers={markers}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: 220, borderRadius: RADIUS.card, overflow: 'hidden' },
+});

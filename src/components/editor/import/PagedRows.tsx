@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { importStrings } from '@/constants/strings/editor-import';
+
+interface PagedRowsProps<Item> {
+  title: string;
+  items: readonly Item[];
+  renderItem(item: Item): ReactElement;
+}
+
+const INITIAL_ROW_COUNT = 3;
+const PAGE_ROW_COUNT = 50;
+
+/** A titled list that starts short, because a file can have thousands of rows. */
+export function PagedRows<Item>({ title, items, renderItem }: PagedRowsProps<Item>) {
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+  if (items.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListGroup>
+        {items.slice(0, visibleCount).map(renderItem)}
+        {items.length > visibleCount && (
+          <Button
+            variant="text"
+            size="compact"
+            label={importStrings.preview.showMore(items.length - visibleCount)}
+            onPress={() => setVisibleCount(visibleCount + PAGE_ROW_COUNT)}
+          />
+        )}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+
+import { countColumnValues, listFilterColumns, type RowFilter } from '@domain/import/filter-rows';
+import type { ImportTable } from '@domain/import/import-table';
+
+import { Picker } from '@/components/ui/Picker';
+import { importStrings } from '@/constants/strings/editor-import';
+
+interface RowFilterFieldsProps {
+  table: ImportTable;
+  filter: RowFilter | null;
+  onChange(filter: RowFilter | null): void;
+}
+
+const NO_COLUMN = '';
+const strings = importStrings.preview;
+
+export function RowFilterFields({ table, filter, onChange }: RowFilterFieldsProps) {
+  const columns = useMemo(() => listFilterColumns(table), [table]);
+  const column = filter?.column ?? NO_COLUMN;
+  const valueCounts = useMemo(
+    () => (column ? countColumnValues(table, column) : []),
+    [column, table],
+  );
+  if (columns.length === 0) return null;
+
+  function selectColumn(nextColumn: string) {
+    const [commonest] = nextColumn ? countColumnValues(table, nextColumn) : [];
+    onChange(commonest ? { column: nextColumn, value: commonest.value } : null);
+  }
+
+  return (
+    <>
+      <Picker
+        label={strings.filterColumn}
+        options={[
+          { value: NO_COLUMN, label: strings.everyRow(table.rows.length) },
+          ...columns.map((value) => ({ value, label: strings.byColumn(value) })),
+        ]}
+        value={column}
+        onChange={selectColumn}
+      />
+      {filter && (
+        <Picker
+          label={strings.filterValue}
+          options={valueCounts.map(({ value, rowCount }) => ({
+            value,
+            label: strings.valueOption(value, rowCount),
+          }))}
+          value={filter.value}
+          onChange={(value) => onChange({ column, value })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,171 @@
+import type { BoundaryProblem } from '@domain/editor/boundary';
+import type { DayMode, PeriodProblem } from '@domain/editor/week-draft';
+import { formatCount } from '@domain/import/import-messages';
+import { MAX_BOUNDARY_VERTEX_COUNT, MAX_FEATURE_COUNT } from '@domain/limits';
+import type { FeatureType } from '@domain/schemas/feature';
+
+const TYPE_LABELS: Record<FeatureType, string> = {
+  cctv: 'CCTV',
+  light: 'Light',
+  guardian: 'Guardian',
+  safe_space: 'Safe space',
+};
+
+const TYPE_NOUNS: Record<FeatureType, string> = {
+  cctv: 'camera',
+  light: 'street light',
+  guardian: 'guardian',
+  safe_space: 'safe space',
+};
+
+const BOUNDARY_PROBLEMS: Record<BoundaryProblem, string> = {
+  too_few_vertices: 'A boundary needs at least 3 points.',
+  too_many_vertices: `A boundary can have up to ${formatCount(MAX_BOUNDARY_VERTEX_COUNT)} points. Remove some.`,
+  self_crossing: 'The boundary crosses itself. Move or remove a point, or undo.',
+};
+
+const DAY_MODES: Record<DayMode, string> = {
+  closed: 'Closed',
+  timed: 'Set times',
+  all_day: 'All day',
+};
+
+const PERIOD_PROBLEMS: Record<PeriodProblem, string> = {
+  open_unreadable: 'Enter the opening time, like 09:00 or 1730.',
+  close_unreadable: 'Enter the closing time, like 23:00 or 0200.',
+  zero_length: 'The two times are the same. For 24 hours, choose “All day”.',
+};
+
+export const formatQuantity = (count: number, noun: string) =>
+  `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+export const editorStrings = {
+  title: 'Map editor',
+  typeLabels: TYPE_LABELS,
+  typeNouns: TYPE_NOUNS,
+  offline: 'You can look around, but changes can’t be saved until you’re back online.',
+  notSaved: 'Not saved',
+  noAccess: {
+    title: 'For editors only',
+    message:
+      'Your account can’t edit the map. One of the partnership’s editors can give you access.',
+  },
+  map: {
+    label: 'Map of safety features',
+    search: 'Search features',
+    editBoundary: 'Edit the boundary',
+    importFile: 'Import a file',
+    manageEditors: 'Manage editors',
+    editors: 'Editors',
+    inactive: 'Inactive',
+    addTitle: 'Add to the map',
+    add: (type: FeatureType) => `Add ${TYPE_NOUNS[type]}`,
+    summary: (count: number) => `${formatQuantity(count, 'feature')} · tap one to edit it`,
+    limitReached: `The town has ${formatCount(MAX_FEATURE_COUNT)} features, which is the limit. Delete some to add more.`,
+    loadFailed: 'The map couldn’t be brought up to date',
+  },
+  setup: {
+    title: 'Set up your town',
+    message: 'Until this is done, walkers get routes without a safety score.',
+    boundaryTitle: '1. Draw the boundary',
+    boundaryPending: 'Routes are scored inside it',
+    boundaryDone: 'Done',
+    featuresTitle: '2. Import lights and cameras',
+    featuresMessage: 'From your council’s CSV or GeoJSON file',
+    addByHand: 'Or add them one at a time',
+  },
+  search: {
+    placeholder: 'Search by name or note',
+    resultCount: (count: number) => formatQuantity(count, 'feature'),
+    noMatch: { title: 'Nothing matches', message: 'Try fewer words, or switch a filter back on.' },
+    noFeatures: {
+      title: 'No features yet',
+      message: 'Go back to the map to add one or to import a file.',
+    },
+  },
+  feature: {
+    addTitle: (type: FeatureType) => `Add ${TYPE_NOUNS[type]}`,
+    editTitle: (type: FeatureType) => `Edit ${TYPE_NOUNS[type]}`,
+    moveHint: 'Drag the pin or tap the map',
+    pin: 'Position of this feature',
+    type: 'Type',
+    name: 'Name',
+    optionalName: 'Name (optional)',
+    hours: 'Opening hours',
+    hoursMissing: 'Not listed, so not counted in routes',
+    active: 'Active',
+    activeOn: (radiusM: number) => `Shown, and counted in routes within ${radiusM} m`,
+    activeOff: 'Hidden from walkers and not counted',
+    details: 'Position, phone and note',
+    position: 'Latitude, longitude',
+    phone: 'Phone',
+    note: 'Note',
+    publicHint: 'Walkers can read the name, phone and note.',
+    tooFar: 'Too far from the boundary',
+    add: 'Add to the map',
+    save: 'Save changes',
+    added: 'Added to the map',
+    saved: 'Changes saved',
+    delete: 'Delete',
+    deleteLabel: 'Delete this feature',
+    deleteTitle: (name: string) => `Delete “${name}”?`,
+    deleteMessage:
+      'It will leave the map and stop counting in routes. To hide it for a while, make it inactive instead.',
+    deleted: 'Deleted from the map',
+    deletedByOther: 'Another editor has deleted this feature, so your change was refused.',
+    noBoundaryTitle: 'Draw the boundary first',
+    noBoundaryMessage: 'Every feature has to be within 2 km of the town-centre boundary.',
+    drawBoundary: 'Draw the boundary',
+  },
+  hours: {
+    modes: DAY_MODES,
+    problems: PERIOD_PROBLEMS,
+    opens: 'Opens',
+    closes: 'Closes',
+    timeLabel: (field: string, periodNumber: number) => `${field}, period ${periodNumber}`,
+    nextDay: 'Closes the next day',
+    addPeriod: 'Add a period',
+    removePeriod: (periodNumber: number) => `Remove period ${periodNumber}`,
+    copyTo: 'Copy to',
+    copyLabel: (target: string) => `Copy to ${target}`,
+    copyTargets: { weekdays: 'Mon–Fri', weekend: 'Sat–Sun', everyDay: 'Every day' },
+    clear: 'Clear hours',
+    notSet: 'Not set',
+    invalid: 'Check the times',
+  },
+  boundary: {
+    mapLabel: 'Map of the town-centre boundary',
+    problems: BOUNDARY_PROBLEMS,
+    drawTitle: 'Draw the boundary',
+    editTitle: 'Edit the boundary',
+    drawHint: 'Tap the map at each corner, going round the town centre in order.',
+    editHint: 'Drag a point to move it, or tap the map to add one. Tap a point to remove it.',
+    zoomHint: 'Zoom in to see the points.',
+    vertexCount: (count: number) => formatQuantity(count, 'point'),
+    vertex: (vertexNumber: number) => `Boundary point ${vertexNumber}`,
+    removeVertex: (vertexNumber: number) => `Remove point ${vertexNumber}`,
+    undo: 'Undo',
+    restart: 'Start again',
+    coverStreets: 'Cover the whole street map',
+    save: 'Save boundary',
+    saved: 'Boundary saved',
+  },
+  accounts: {
+    title: 'Editors',
+    subtitle: 'They can change the map for everyone',
+    you: 'You',
+    listTitle: 'Current editors',
+    addTitle: 'Add an editor',
+    email: 'E-mail',
+    emailHint: 'They need a Waylight account with this address verified.',
+    add: 'Make editor',
+    added: (email: string) => `${email} is now an editor`,
+    removeLabel: (name: string) => `Remove ${name}`,
+    removeTitle: (name: string) => `Remove ${name} as an editor?`,
+    removeMessage: 'They keep their account, and their changes stay on the map.',
+    removeSelfMessage: 'You’ll lose the map editor at once. Only another editor can give it back.',
+    remove: 'Remove',
+    removed: (name: string) => `${name} is no longer an editor`,
+    lastEditor: 'The map needs at least one editor, so the last one can’t be removed.',
+  },
+};

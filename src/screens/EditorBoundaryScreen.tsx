@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BoundaryMap } from '@/components/editor/boundary/BoundaryMap';
+import { BoundarySheet } from '@/components/editor/boundary/BoundarySheet';
+import { EditorTopBar } from '@/components/editor/EditorTopBar';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useBoundaryDraft } from '@/hooks/use-boundary-draft';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+
+export function EditorBoundaryScreen() {
+  const draft = useBoundaryDraft(useAppStore('features', (state) => state.boundary));
+  const guard = useDiscardGuard(draft.isDirty);
+  const [topHeight, setTopHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      <BoundaryMap draft={draft} padding={{ top: topHeight, bottom: sheetHeight }} />
+      <EditorTopBar onHeightChange={setTopHeight} />
+      <BoundarySheet
+        draft={draft}
+        onSaved={guard.leave}
+        // The map centres between the panels, so following the sheet would move it between taps.
+        onHeightChange={(height) => setSheetHeight((firstHeight) => firstHeight || height)}
+      />
+      <DiscardDialog guard={guard} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
