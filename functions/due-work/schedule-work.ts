@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';

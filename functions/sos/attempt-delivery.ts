@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import { isDue } from '@domain/due-time';
 import { COLLECTIONS } from '@domain/schemas/collections';

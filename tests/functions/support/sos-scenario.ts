@@ -7,6 +7,7 @@ import { alertDeliverySchema, sosEventSchema } from '@domain/schemas/sos';
 
 import { encodeDocument, parseDocument, parseDocuments } from '../../../functions/common/documents';
 import { buildContactLink, buildFix } from '../../support/builders';
+import { muteLogger } from './mute-logger';
 import type { TestServer, TestUser } from './test-server';
 
 export const ALERT_SUBJECT = 'SOS: Alex needs help';
@@ -106,6 +107,7 @@ function createScenario(server: TestServer, walker: TestUser) {
 export function setUpSosScenario(server: TestServer) {
   const scenario = {} as ReturnType<typeof createScenario>;
   beforeEach(async () => {
+    muteLogger();
     Object.assign(scenario, createScenario(server, await server.createUser({ id: 'walker' })));
     await scenario.addLink('mum');
   });

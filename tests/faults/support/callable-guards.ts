@@ -1,0 +1,126 @@
+import type { CallableInput, CallableName } from '@domain/schemas/callables';
+
+import { buildCheckRequest, buildPress } from '../../functions/support/sos-scenario';
+import type { TestServer, TestUser } from '../../functions/support/test-server';
+import { buildFix, buildPosition } from '../../support/builders';
+
+const contact = { name: 'Mum', email: 'mum@example.test', phone: null, shareLocation: false };
+const link = { contactLinkId: 'link-1' };
+const check = { checkId: 'check-1' };
+
+/** A request that passes validation, for every callable. A new callable must be added here. */
+const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
+  createProfile: { displayName: 'Alex', phone: null },
+  deleteAccount: {},
+  startCheck: buildCheckRequest({ note: 'Walking home' }),
+  confirmCheck: check,
+  cancelCheck: check,
+  extendCheck: { ...check, extensionId: 'extension-1' },
+  getServerTime: {},
+  addContact: contact,
+  updateContact: { ...contact, ...link },
+  setContactSharing: { ...link, shareLocation: true },
+  removeContact: link,
+  resendInvitation: link,
+  answerInvitation: { ...link, isAccepted: true },
+  stopFollowing: link,
+  syncContactLinks: {},
+  sendLocationMessage: { contactLinkIds: ['link-1'], fix: buildFix(), safeSpaceName: 'Library' },
+  listEditors: {},
+  setEditorRole: { email: 'sam@example.test', isEditor: true },
+  planRoute: { origin: buildPosition(), destination: { ...buildPosition(200, 0), label: 'Home' } },
+  startSos: buildPress({ practiceContactLinkIds: ['link-1'] }),
+  activateSos: buildPress({ practiceContactLinkIds: ['link-1'] }),
+  cancelSos: { sosId: 'sos-1' },
+  resolveSos: { sosId: 'sos-1', lastTriggerId: 'sos-1' },
+  markAlertSeen: { ...link, sosId: 'sos-1', isOnMyWay: true },
+};
+
+const OVERSIZED_TEXT = 'x'.repeat(1_000_000);
+
+/** Returns a copy of the valid request for each field, with `value` in that field. */
+function replaceEachField(name: CallableName, value: unknown): object[] {
+  const isSosPress = name === 'startSos' || name === 'activateSos';
+  return (
+    Object.keys(VALID_REQUESTS[name])
+      // By design, an invalid fix is ignored and the SOS goes ahead.
+      .filter((field) => !(isSosPress && field === 'fix'))
+      .map((field) => ({ ...VALID_REQUESTS[name], [field]: value }))
+  );
+}
+
+/** Returns when each stored document was last written, and what was sent or scheduled. */
+async function readEffects({ firestore, emailChannel, pushChannel, taskScheduler }: TestServer) {
+  const snapshots = await Promise.all(
+    (await firestore.listCollections()).map((collection) => collection.get()),
+  );
+  return {
+    documents: snapshots.flatMap(({ docs }) =>
+      docs.map(({ ref, updateTime }) => [ref.path, updateTime]),
+    ),
+    sendCount: emailChannel.attemptCount + pushChannel.attemptCount,
+    taskCount: taskScheduler.tasks.length,
+  };
+}
+
+export function defineCallableGuardTests(server: TestServer) {
+  const names = Object.keys(VALID_REQUESTS) as CallableName[];
+
+  async function expectRefusals(
+    caller: TestUser | null,
+    code: string,
+    buildRequests: (name: CallableName) => unknown[],
+    callableNames = names,
+  ) {
+    const effects = await readEffects(server);
+    for (const name of callableNames) {
+      for (const request of buildRequests(name)) {
+        const outcome = await server.callFunction(caller, name, request as never).then(
+          () => 'accepted',
+          (error) => error.code,
+        );
+        expect({ name, outcome }).toEqual({ name, outcome: code });
+      }
+    }
+    expect(await readEffects(server)).toEqual(effects);
+  }
+
+  const buildValidRequests = (name: CallableName) => [VALID_REQUESTS[name]];
+
+  describe('every callable refuses, and stores nothing, for', () => {
+    it('a caller who is not signed in', async () => {
+      await expectRefusals(null, 'unauthenticated', buildValidRequests);
+    });
+
+    it('a deleted account, unless the call needs no profile', async () => {
+      const caller = await server.createUser();
+      await server.firestore.doc(`users/${caller.id}`).delete();
+      await server.auth.deleteUser(caller.id);
+      const profileNames = names.filter(
+        (name) => name !== 'deleteAccount' && name !== 'getServerTime',
+      );
+
+      await expectRefusals(caller, 'failed-precondition', buildValidRequests, profileNames);
+    });
+
+    it('a request that is not an object', async () => {
+      await expectRefusals(await server.createUser(), 'invalid-argument', () => [
+        null,
+        7,
+        'text',
+        [],
+      ]);
+    });
+
+    it.each([
+      ['a missing field', undefined],
+      ['a field of the wrong type', { nested: true }],
+      ['an oversized text', OVERSIZED_TEXT],
+      ['an oversized list', Array(10_000).fill('link-1')],
+    ])('%s', async (_description, value) => {
+      await expectRefusals(await server.createUser(), 'invalid-argument', (name) =>
+        replaceEachField(name, value),
+      );
+    });
+  });
+}

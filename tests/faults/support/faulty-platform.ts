@@ -1,0 +1,120 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { SECOND_MS } from '@domain/time';
+
+import { createCheckFunctions } from '../../../functions/checks';
+import type { DueWork, FunctionDependencies } from '../../../functions/dependencies';
+import { createDueWorkFunctions } from '../../../functions/due-work';
+import { createSosFunctions } from '../../../functions/sos';
+import type { TestServer } from '../../functions/support/test-server';
+import type { Random } from './random';
+
+const FAULT_RATES = {
+  droppedTasks: 0.25,
+  duplicatedTasks: 0.2,
+  delayedTasks: 0.2,
+  failedPushes: 0.6,
+  failedEmails: 0.35,
+  /** At each boundary before and after a transaction, a send or a scheduler call. */
+  crashes: 0.02,
+};
+const MAX_TASK_DELAY_MS = 90 * SECOND_MS;
+
+type Fault = keyof typeof FAULT_RATES;
+
+export class CrashError extends Error {}
+
+export interface AcceptedMessage {
+  /** The id of the contact's link. */
+  recipient: string;
+  kind: 'alert' | 'resolved';
+  acceptedAt: number;
+  instance: { hasCrashed: boolean };
+}
+
+/** Runs each invocation on a new instance of the real functions, with failing dependencies. */
+export class FaultyPlatform {
+  hasFaults = true;
+  tasks: { work: DueWork; runAt: number }[] = [];
+  readonly messages: AcceptedMessage[] = [];
+  readonly faultCounts: Partial<Record<Fault, number>> = {};
+
+  constructor(
+    private readonly server: TestServer,
+    private readonly random: Random,
+  ) {}
+
+  private drawFault(fault: Fault, key: string): boolean {
+    if (!this.hasFaults || !this.random.drawChance(`${fault}/${key}`, FAULT_RATES[fault]))
+      return false;
+    this.faultCounts[fault] = (this.faultCounts[fault] ?? 0) + 1;
+    return true;
+  }
+
+  private enqueueTask(work: DueWork, dueAt: number) {
+    if (this.drawFault('droppedTasks', work.kind)) return;
+    const copyCount = this.drawFault('duplicatedTasks', work.kind) ? 2 : 1;
+    for (let copy = 0; copy < copyCount; copy += 1) {
+      const isDelayed = this.drawFault('delayedTasks', work.kind);
+      const delayMs = isDelayed ? this.random.drawInteger('taskDelay', 0, MAX_TASK_DELAY_MS) : 0;
+      this.tasks.push({ work, runAt: dueAt + delayMs });
+    }
+  }
+
+  createInstance() {
+    const { firestore, clock } = this.server;
+    const instance = { hasCrashed: false };
+
+    // A crashed instance can have no further effect, because every later operation throws.
+    const passBoundary = () => {
+      instance.hasCrashed ||= this.drawFault('crashes', 'boundary');
+      if (instance.hasCrashed) throw new CrashError('The instance has crashed');
+    };
+    async function runOperation<Result>(operation: () => Promise<Result> | Result) {
+      passBoundary();
+      const result = await operation();
+      passBoundary();
+      return result;
+    }
+    const sendMessage = (fault: Fault, recipient: string, isResolved: boolean) =>
+      runOperation(() => {
+        if (this.drawFault(fault, recipient)) throw new Error(`Injected fault: ${fault}`);
+        const kind = isResolved ? 'resolved' : 'alert';
+        this.messages.push({ recipient, kind, acceptedAt: clock.now(), instance });
+      });
+    const runTransaction: Firestore['runTransaction'] = (update) =>
+      runOperation(() => firestore.runTransaction(update));
+
+    const dependencies: FunctionDependencies = {
+      ...this.server.dependencies,
+      firestore: Object.create(firestore, { runTransaction: { value: runTransaction } }),
+      taskScheduler: {
+        schedule: (work, dueAt) => runOperation(() => this.enqueueTask(work, dueAt)),
+      },
+      pushChannel: {
+        send: (_handle, { contactLinkId, kind }) =>
+          sendMessage('failedPushes', contactLinkId, kind === 'resolved'),
+      },
+      emailChannel: {
+        send: ({ to, subject }) =>
+          sendMessage(
+            'failedEmails',
+            to.replace('@example.test', ''),
+            subject.includes('resolved'),
+          ),
+      },
+    };
+    const functions = {
+      ...createSosFunctions(dependencies),
+      ...createCheckFunctions(dependencies),
+      ...createDueWorkFunctions(dependencies),
+    };
+    return { instance, functions };
+  }
+
+  takeDueWork(now: number): DueWork[] {
+    const dueTasks = this.tasks.filter(({ runAt }) => runAt <= now);
+    this.tasks = this.tasks.filter(({ runAt }) => runAt > now);
+    return dueTasks.map(({ work }) => work);
+  }
+}

@@ -1,0 +1,13 @@
+import { defineCallableGuardTests } from '../faults/support/callable-guards';
+import { runFaults } from '../faults/support/run-faults';
+import { setUpTestServer } from './support/test-server';
+
+const server = setUpTestServer();
+
+it('violates no invariant in 24 SOS events and checks under faults', async () => {
+  const { violations } = await runFaults(server, { seed: 1, walkerCount: 24, isConcurrent: false });
+
+  expect(violations).toEqual([]);
+});
+
+defineCallableGuardTests(server);
