@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { LANTERN } from '@/constants/logo';
+import { LANTERN } from '@domain/logo';
+
 import { FILLS, RADIUS, THEMES } from '@/constants/theme';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets');

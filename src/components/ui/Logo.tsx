@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { LANTERN } from '@/constants/logo';
+import { LANTERN } from '@domain/logo';
+
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -1,5 +1,5 @@
 import { Picker as NativePicker } from '@react-native-picker/picker';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -35,11 +35,13 @@ export function Picker<Value extends string | number>({
 }: PickerProps<Value>) {
   const styles = useStyles(createStyles);
   const [isWheelOpen, setIsWheelOpen] = useState(false);
+  const pickerRef = useRef<NativePicker<Value>>(null);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const hasWheel = Platform.OS === 'ios';
 
   const nativePicker = (
     <NativePicker
+      ref={pickerRef}
       aria-label={label}
       prompt={label}
       selectedValue={value}
@@ -71,7 +73,14 @@ export function Picker<Value extends string | number>({
   if (!hasWheel) {
     return (
       <View style={style}>
-        <View aria-hidden>{field}</View>
+        {/* TalkBack skips the transparent control, so it opens it through the field. */}
+        <View
+          accessible
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={() => pickerRef.current?.focus()}
+        >
+          {field}
+        </View>
         {nativePicker}
       </View>
     );
@@ -108,12 +117,11 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
     },
     value: { flexGrow: 1, flexShrink: 1, fontFamily: FONTS.medium },
-    // Android's screen reader skips a view whose opacity is 0.
     overlay: {
       position: 'absolute',
       width: '100%',
       height: '100%',
-      opacity: 0.01,
+      opacity: 0,
       color: colors.text,
       backgroundColor: colors.surface,
     },

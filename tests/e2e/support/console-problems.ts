@@ -10,6 +10,7 @@ const THIRD_PARTY_MESSAGES = [
   /props\.pointerEvents is deprecated/,
   /`useNativeDriver` is not supported/,
   /Reduced motion setting is enabled/,
+  /non-boolean attribute.*collapsable/s,
 ];
 
 /** Collects the errors and warnings that the pages of a test log. */

@@ -1,4 +1,4 @@
-/** The lantern, on a square canvas. The app and the icon renderer both fill `path` even-odd. */
+/** The lantern, on a square canvas. Fill `path` with the even-odd rule. */
 export const LANTERN = {
   canvasSize: 48,
   path: [
