@@ -5,7 +5,7 @@ import type { SosRecord } from '../schemas/sos-record';
 import { MINUTE_MS, SECOND_MS } from '../time';
 
 const SERVER_ACTIVATION_DELAY_MS = 10 * SECOND_MS;
-const MIN_ALERT_INTERVAL_MS = MINUTE_MS;
+export const MIN_ALERT_INTERVAL_MS = MINUTE_MS;
 const MAX_PRACTICE_DURATION_MS = 15 * MINUTE_MS;
 /** An event with no position looks for one at the SOS ping rate, and after a while each minute. */
 const FAST_POSITION_POLL_INTERVAL_MS = 10 * SECOND_MS;
@@ -13,7 +13,7 @@ const FAST_POSITION_POLL_DURATION_MS = 10 * MINUTE_MS;
 
 export const NO_POSITION = { lastLat: null, lastLon: null, lastAccuracyM: null, lastFixAt: null };
 
-export function isPractice(event: SosEvent): boolean {
+export function isPractice(event: Pick<SosEvent, 'practiceContactLinkIds'>): boolean {
   return event.practiceContactLinkIds !== null;
 }
 
