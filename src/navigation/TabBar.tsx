@@ -76,6 +76,7 @@ const createStyles = ({ colors }: Theme) =>
       right: SCREEN_MARGIN,
       height: SIZES.tabBar,
       padding: 5,
+      backgroundColor: colors.surface,
     },
     tabs: { flex: 1, flexDirection: 'row' },
     indicator: {

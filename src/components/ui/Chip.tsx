@@ -34,7 +34,7 @@ export function Chip({
   const pill = (
     <FloatingSurface shape="pill" style={styles.pill}>
       {leading}
-      {icon && <Icon name={icon} size={17} color={COLOR_NAME_BY_TONE[isOff ? 'neutral' : tone]} />}
+      {icon && <Icon name={icon} size={16} color={COLOR_NAME_BY_TONE[isOff ? 'neutral' : tone]} />}
       <Text
         variant="captionStrong"
         color={isOff ? 'textSecondary' : 'text'}
@@ -70,9 +70,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    gap: 5,
+    gap: SPACING.xs,
     minHeight: 36,
-    paddingHorizontal: 10,
+    paddingLeft: SPACING.sm,
+    paddingRight: 9,
     paddingVertical: SPACING.xs,
   },
   label: { flexShrink: 1 },

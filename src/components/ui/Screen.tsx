@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { SCREEN_MARGIN, SIZES, SPACING, type Theme } from '@/constants/theme';
+import { useBottomInset, useHomeBarInset, useIsInTab } from '@/hooks/use-bottom-inset';
 import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visibility';
 import { useStyles } from '@/hooks/use-theme';
 
@@ -29,7 +29,10 @@ export function Screen({
   const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const paddingBottom = useIsKeyboardVisible() ? SPACING.md : bottomInset;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isUnderTabBar = useIsInTab() && !footer && !isKeyboardVisible;
+  const tabBarMaskHeight = useHomeBarInset() + SIZES.tabBar / 2;
+  const paddingBottom = isKeyboardVisible ? SPACING.md : bottomInset;
   const bodyStyle = [styles.body, { paddingBottom: footer ? SPACING.md : paddingBottom }];
 
   return (
@@ -45,6 +48,7 @@ export function Screen({
         <View style={[bodyStyle, styles.fixedBody]}>{children}</View>
       )}
       {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      {isUnderTabBar && <View style={[styles.tabBarMask, { height: tabBarMaskHeight }]} />}
     </KeyboardAvoidingView>
   );
 }
@@ -58,6 +62,14 @@ const createStyles = ({ colors }: Theme) =>
       gap: SPACING.md,
       paddingHorizontal: SCREEN_MARGIN,
       paddingTop: SPACING.xs,
+    },
+    // Content scrolls behind the floating tab bar without reappearing below it.
+    tabBarMask: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      backgroundColor: colors.background,
     },
     fixedBody: { flex: 1 },
     footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },

@@ -28,7 +28,7 @@ export const ACCOUNT_STRINGS = {
     submit: 'Send reset link',
     sentTitle: 'Check your e-mail',
     formatSentMessage: (email: string) =>
-      `If ${email} has an account, a link is on its way. Look in your junk folder too.`,
+      `If ${email} has an account, a link is on its way. If you can’t find it, look in your junk folder.`,
     backToSignIn: 'Back to sign in',
   },
 } as const;

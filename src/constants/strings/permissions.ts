@@ -10,7 +10,7 @@ export const PERMISSION_STRINGS = {
     promptHint: 'Your phone will ask next. Allow precise location while using the app.',
   },
   backgroundLocation: {
-    title: 'Stay findable with your phone away',
+    title: 'Keep sharing from your pocket',
     message:
       'Your location keeps updating with the screen off, but only during an SOS or a check, or while you share with a contact.',
     promptHint: 'Your phone will ask next. Choose “Always” or “Allow all the time”.',

@@ -34,17 +34,17 @@ export const SETTINGS_STRINGS = {
     title: 'Delete account',
     warning: {
       title: 'This can’t be undone',
-      message: 'SOS and security checks stop working for you at once.',
+      message: 'SOS and checks stop working at once.',
     },
     consequences: {
       contacts: { title: 'Your contacts', subtitle: 'Removed, and they can no longer see you' },
       history: {
         title: 'Your history',
-        subtitle: 'Locations, routes, checks and SOS alerts are erased',
+        subtitle: 'Locations, routes, checks and alerts go',
       },
       followed: {
         title: 'People you watch',
-        subtitle: 'You can’t see them, but still get their SOS e-mails',
+        subtitle: 'You stop seeing them. Their SOS still reaches you by e-mail',
       },
     },
     passwordHint: 'Enter your password to confirm that it’s you.',
