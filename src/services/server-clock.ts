@@ -10,6 +10,8 @@ export interface ServerClock extends Clock {
   /** Converts a time read from the phone's clock. */
   convertDeviceTime(deviceTime: number): number;
   synchronize(): Promise<void>;
+  /** Calls `listener` after each synchronisation that changed the correction. */
+  subscribeToCorrections(listener: () => void): void;
 }
 
 /** An offset within the measurement error means that the phone's clock is right. */
@@ -20,6 +22,7 @@ export function createServerClock(
   functions: FunctionsClient,
 ): ServerClock {
   const storedOffset = createStoredClockOffset(device.storage);
+  const correctionListeners: (() => void)[] = [];
   let offsetMs = 0;
   const restoration = storedOffset.load().then((storedOffsetMs) => {
     offsetMs = storedOffsetMs ?? 0;
@@ -28,6 +31,7 @@ export function createServerClock(
   return {
     now: () => device.clock.now() + offsetMs,
     convertDeviceTime: (deviceTime) => deviceTime + offsetMs,
+    subscribeToCorrections: (listener) => void correctionListeners.push(listener),
     async synchronize() {
       await restoration;
       const sentAt = device.clock.now();
@@ -37,7 +41,10 @@ export function createServerClock(
       // its clock close to `receivedAt`, and at the earliest at `sentAt`.
       const isClockRight =
         serverTime >= sentAt - MIN_OFFSET_MS && serverTime <= receivedAt + MIN_OFFSET_MS;
-      offsetMs = isClockRight ? 0 : serverTime - receivedAt;
+      const measuredOffsetMs = isClockRight ? 0 : serverTime - receivedAt;
+      if (measuredOffsetMs === offsetMs) return;
+      offsetMs = measuredOffsetMs;
+      correctionListeners.forEach((listener) => listener());
       await storedOffset.save(offsetMs);
     },
   };

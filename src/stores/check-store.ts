@@ -109,7 +109,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     try {
       const { check } = await functions.call('startCheck', { ...request, checkId });
       receiveCheck(check);
-      serverClock.synchronize().then(updateReminders, logFailure('Clock synchronisation'));
+      serverClock.synchronize().catch(logFailure('Clock synchronisation'));
       return check.id === checkId;
     } catch (error) {
       if (latestCheck?.id === checkId) return true;
@@ -157,6 +157,8 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     clearInterval(ticker);
     if (runningCheck) ticker = setInterval(updateState, SECOND_MS);
   });
+
+  serverClock.subscribeToCorrections(updateReminders);
 
   subscribeToResume(stores.deviceStatus, () => {
     void queue.flush();

@@ -1,6 +1,6 @@
 import { offsetCoordinates } from '@domain/geometry/coordinates';
 import type { SecurityCheck } from '@domain/schemas/check';
-import type { ContactLink } from '@domain/schemas/contact';
+import type { ContactLink, SosSummary } from '@domain/schemas/contact';
 import type { MapFeature } from '@domain/schemas/feature';
 import type { LocationFix } from '@domain/schemas/location';
 import type { User } from '@domain/schemas/user';
@@ -53,6 +53,20 @@ export function buildContactLink(overrides: Partial<ContactLink> = {}): ContactL
     ownerPhone: '07700 900456',
     canWatch: false,
     sos: null,
+    ...overrides,
+  };
+}
+
+export function buildSosSummary(overrides: Partial<SosSummary> = {}): SosSummary {
+  return {
+    sosId: 'sos-1',
+    state: 'active',
+    trigger: 'button',
+    isPractice: false,
+    note: null,
+    alertedAt: START_TIME,
+    resolvedAt: null,
+    acknowledgedAt: null,
     ...overrides,
   };
 }

@@ -1,0 +1,40 @@
+import { advanceTime, launchApp } from '../../../support/launch-app';
+
+function launchWithLocationPermissions(permissions) {
+  return launchApp({
+    arrange: ({ device }) => void Object.assign(device.location.permissions, permissions),
+  });
+}
+
+it('opens the settings app for a permission that the system will not ask for again', async () => {
+  const { device, stores } = await launchWithLocationPermissions({ foreground: 'blocked' });
+
+  await stores.permissions.getState().request('location');
+
+  expect(device.systemLinks.openedTargets).toEqual(['app-settings']);
+});
+
+it('asks for foreground location before background location', async () => {
+  const { stores } = await launchWithLocationPermissions({
+    foreground: 'undetermined',
+    background: 'undetermined',
+  });
+
+  await stores.permissions.getState().request('backgroundLocation');
+
+  expect(stores.permissions.getState().location).toMatchObject({
+    foreground: 'granted',
+    background: 'undetermined',
+  });
+});
+
+it('notices a change made in the settings app', async () => {
+  const { device, stores } = await launchWithLocationPermissions({ background: 'blocked' });
+  device.appLifecycle.setForeground(false);
+
+  device.location.permissions.background = 'granted';
+  device.appLifecycle.setForeground(true);
+  await advanceTime();
+
+  expect(stores.permissions.getState().location.background).toBe('granted');
+});
