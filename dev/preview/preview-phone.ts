@@ -9,12 +9,13 @@ import {
 import { SECOND_MS } from '@domain/time';
 
 import { createServices, type Services } from '@/services/create-services';
-import { handleBackgroundFixes } from '@/stores/background-task';
-import { createStores, type Stores } from '@/stores/create-stores';
+import { startApp } from '@/start-app';
+import type { Stores } from '@/stores/create-stores';
 
 import { bundledTown } from '../../bundled-town';
 import { createPushHandle } from '../control/sandbox';
 import { createEmulatorClients } from '../emulator-clients';
+import { PreviewMapView } from '../map/PreviewMapView';
 import type { StackAddress } from '../stack-address';
 import { NetworkSwitch } from './network-switch';
 import { type PhoneSettings, savePhoneSettings } from './phone-settings';
@@ -29,7 +30,7 @@ declare global {
   }
 }
 
-/** A simulated phone that runs the app's real services and stores on fakes. */
+/** A simulated phone that runs the real app on fakes. */
 export class PreviewPhone {
   readonly device = createPreviewDevice();
   readonly services: Services;
@@ -49,8 +50,7 @@ export class PreviewPhone {
     this.applySettings();
 
     this.services = createServices(firebase, device, bundledTown);
-    this.stores = createStores(this.services);
-    device.location.setBackgroundListener((fixes) => handleBackgroundFixes(this.stores, fixes));
+    this.stores = startApp(this.services, PreviewMapView);
 
     this.emitFix();
     setInterval(() => this.emitFix(), SECOND_MS);

@@ -17,8 +17,9 @@ type VariantName = keyof typeof VARIANTS;
 const PHONE_VARIANT_NAMES = Object.keys(VARIANTS).filter((name) => name !== 'desktop');
 /** Contrast differs between these two, and nothing else that axe checks differs between variants. */
 const AUDITED_VARIANT_NAMES = ['light', 'dark'];
-/** Springs and the map's redraw give no signal when they end. */
+/** Springs give no signal when they end. */
 const SETTLE_DURATION_MS = 400;
+const MAP_TIMEOUT_MS = 10_000;
 
 interface CaptureOptions {
   /** Defaults to every phone variant. The VARIANTS environment variable narrows it. */
@@ -35,6 +36,17 @@ export async function findAccessibilityProblems(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
+/** A map that follows a moving position may never be idle, and is then captured as it is. */
+async function waitForMaps(page: Page) {
+  const deadline = Date.now() + MAP_TIMEOUT_MS;
+  const loadingMaps = page.locator('[data-loading="true"]:visible');
+  await expect
+    .poll(async () => Date.now() > deadline || (await loadingMaps.count()) === 0, {
+      intervals: [100],
+    })
+    .toBe(true);
+}
+
 async function captureVariant(
   page: Page,
   stateName: string,
@@ -48,6 +60,7 @@ async function captureVariant(
   const undoTextScale =
     textScale === 1 ? null : await page.evaluateHandle(applyTextScale, textScale);
   if (undoTextScale) await page.waitForTimeout(SETTLE_DURATION_MS);
+  await waitForMaps(page);
 
   await page.screenshot({
     path: `screenshots/${stateName}.${variantName}.png`,

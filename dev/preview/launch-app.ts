@@ -1,13 +1,8 @@
 import './system-bars.css';
 
-import { registerRootComponent } from 'expo';
-
 import { SECOND_MS } from '@domain/time';
 
-import { App } from '@/App';
-
 import { createControlClient } from '../control/control-client';
-import { PreviewMapView } from '../map/PreviewMapView';
 import type { StackAddress } from '../stack-address';
 import { loadPhoneSettings } from './phone-settings';
 import { PreviewPhone } from './preview-phone';
@@ -26,8 +21,5 @@ export async function launchApp(address: StackAddress): Promise<void> {
     );
   }, SECOND_MS);
 
-  registerRootComponent(() => (
-    <App services={phone.services} stores={phone.stores} MapView={PreviewMapView} />
-  ));
   window.phone = phone;
 }
