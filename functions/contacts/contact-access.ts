@@ -5,7 +5,7 @@ import { type ContactLink, contactLinkSchema, type SosSummary } from '@domain/sc
 import type { SosEvent } from '@domain/schemas/sos';
 import type { User } from '@domain/schemas/user';
 
-import { parseDocuments } from '../common/documents';
+import { readUnderUserLock, writeUserLock } from '../common/user-lock';
 
 const accessFieldsSchema = contactLinkSchema.pick({
   ownerName: true,
@@ -24,7 +24,7 @@ export async function readContactLinks(
     .collection(COLLECTIONS.contactLinks)
     .where('ownerId', '==', ownerId)
     .where('status', 'in', ['invited', 'accepted', 'declined']);
-  return parseDocuments(contactLinkSchema, await transaction.get(query));
+  return readUnderUserLock(transaction, ownerId, query, contactLinkSchema);
 }
 
 function isRealSosActive(summary: SosSummary | null): boolean {
@@ -90,4 +90,5 @@ export function updateContactAccess(
     );
   }
   transaction.set(firestore.collection(COLLECTIONS.locationAccess).doc(walker.id), { watcherIds });
+  writeUserLock(firestore, transaction, walker.id);
 }

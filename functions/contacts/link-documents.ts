@@ -33,7 +33,7 @@ export function createLinkNotFoundError(contactLinkId: string): RefusalError {
 
 /**
  * Runs `changeLinks` in a transaction, and then recomputes access from the changed links. Every
- * such transaction reads the whole list, so concurrent calls cannot pass a limit or add a duplicate.
+ * such transaction holds the user's lock, so concurrent calls cannot pass a limit or add a duplicate.
  */
 export function runLinkTransaction<Result>(
   { firestore }: FunctionDependencies,

@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 
 import { SECOND_MS } from '@domain/time';
+import { TimeoutError } from '@domain/timeout';
 
 import type { EmailChannel } from '../dependencies';
 
@@ -28,12 +29,15 @@ export function createSmtpChannel(getSettings: () => SmtpSettings): EmailChannel
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
       });
-      await transport.sendMail({
-        ...message,
-        from: sender,
-        // RFC 3834: suppresses out-of-office replies.
-        headers: { 'Auto-Submitted': 'auto-generated' },
-      });
+      try {
+        // RFC 3834: Auto-Submitted suppresses out-of-office replies.
+        const headers = { 'Auto-Submitted': 'auto-generated' };
+        await transport.sendMail({ ...message, from: sender, headers });
+      } catch (error) {
+        // The server may have accepted the message before it went silent, so callers must know.
+        const isTimeout = error instanceof Error && 'code' in error && error.code === 'ETIMEDOUT';
+        throw isTimeout ? new TimeoutError(`SMTP: ${error.message}`, { cause: error }) : error;
+      }
     },
   };
 }
