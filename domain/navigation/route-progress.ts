@@ -28,7 +28,7 @@ const ARRIVAL_DISTANCE_M = 15;
 
 // A fix is matched only near the current offset, so that a later part of the route that passes
 // close by is not taken for progress.
-const LOOK_BEHIND_M = 60;
+const LOOK_BEHIND_M = 30;
 const LOOK_AHEAD_M = 30;
 /** Smaller backward movements are GPS noise, and would repeat a turn that was just made. */
 const MIN_BACKTRACK_M = 15;

@@ -1,9 +1,15 @@
 import { z } from 'zod';
 
-import { featureTypeSchema, type MapFeature, openingHoursSchema } from '@domain/schemas/feature';
+import { type FeatureType, type MapFeature, openingHoursSchema } from '@domain/schemas/feature';
 
 /** Coordinates are stored as integers with a resolution of about 1 cm. */
 const UNITS_PER_DEGREE = 1e7;
+
+const CODE_BY_TYPE = { cctv: 0, light: 1, guardian: 2, safe_space: 3 } as const satisfies Record<
+  FeatureType,
+  number
+>;
+const TYPE_BY_CODE = ['cctv', 'light', 'guardian', 'safe_space'] as const;
 
 const detailsSchema = z.object({
   active: z.boolean().optional(),
@@ -12,10 +18,10 @@ const detailsSchema = z.object({
   openingHours: openingHoursSchema.optional(),
 });
 
-/** `[id, type, name, lat, lon, details]`. Most features have no details and omit them. */
+/** `[id, typeCode, name, lat, lon, details]`. Most features have no details and omit them. */
 const rowSchema = z.tuple([
   z.string(),
-  featureTypeSchema,
+  z.literal([0, 1, 2, 3]),
   z.string(),
   z.number(),
   z.number(),
@@ -26,23 +32,24 @@ export const featureRowsSchema = z.array(rowSchema);
 type FeatureRow = z.infer<typeof rowSchema>;
 
 function encodeRow(feature: MapFeature): FeatureRow {
-  const { id, type, name, active, note, phone, openingHours } = feature;
+  const { id, name, active, note, phone, openingHours } = feature;
+  const typeCode = CODE_BY_TYPE[feature.type];
   const lat = Math.round(feature.lat * UNITS_PER_DEGREE);
   const lon = Math.round(feature.lon * UNITS_PER_DEGREE);
-  if (active && !note && !phone && !openingHours) return [id, type, name, lat, lon];
+  if (active && !note && !phone && !openingHours) return [id, typeCode, name, lat, lon];
   const details = {
     active: active ? undefined : false,
     note: note ?? undefined,
     phone: phone ?? undefined,
     openingHours: openingHours ?? undefined,
   };
-  return [id, type, name, lat, lon, details];
+  return [id, typeCode, name, lat, lon, details];
 }
 
-export function decodeRow([id, type, name, lat, lon, details]: FeatureRow): MapFeature {
+export function decodeRow([id, typeCode, name, lat, lon, details]: FeatureRow): MapFeature {
   return {
     id,
-    type,
+    type: TYPE_BY_CODE[typeCode],
     name,
     lat: lat / UNITS_PER_DEGREE,
     lon: lon / UNITS_PER_DEGREE,

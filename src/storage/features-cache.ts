@@ -9,8 +9,8 @@ import { createStoredValue, type KeyValueStorage, type StorageKey } from './stor
 // Android limits a value to 2 MB and the store to 6 MB. These sizes total 5 MB, so that the SOS
 // queue can always be written.
 const SHARD_COUNT = 16;
-const MAX_SHARD_BYTES = 280_000;
-const MAX_SAFE_SPACE_BYTES = 520_000;
+const MAX_SHARD_BYTES = 290_000;
+const MAX_SAFE_SPACE_BYTES = 400_000;
 
 /**
  * A feature always maps to the same shard. After an interrupted save, each shard is therefore at
