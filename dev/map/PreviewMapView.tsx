@@ -17,7 +17,12 @@ import {
 import { useTheme } from '@/hooks/use-theme';
 import type { MapCamera, MapViewport, MapViewProps } from '@/types/map';
 
-import { buildBasemapStyle, OVERLAY_SOURCE_ID, SOLID_LINE_LAYER_ID } from './basemap-style';
+import {
+  applyTheme,
+  buildBasemapStyle,
+  OVERLAY_SOURCE_ID,
+  SOLID_LINE_LAYER_ID,
+} from './basemap-style';
 import { buildOverlayFeatures, convertToLngLat } from './overlay-features';
 import { PreviewMarker, PreviewPosition } from './PreviewMarkers';
 
@@ -76,7 +81,8 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
     props.onViewportChange?.(getViewport(source));
   });
   const getMapOptions = useEffectEvent(() => ({
-    ...convertCamera(map ? getViewport(map) : props.initialCamera),
+    ...convertCamera(props.initialCamera),
+    style: buildBasemapStyle(theme),
     interactive: props.isInteractive ?? true,
     locale: { 'Map.Title': props.accessibilityLabel },
   }));
@@ -87,7 +93,6 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
     const newMap = new MapLibreMap({
       ...getMapOptions(),
       container,
-      style: buildBasemapStyle(theme),
       minZoom: MIN_ZOOM - ZOOM_OFFSET,
       maxZoom: MAX_ZOOM - ZOOM_OFFSET,
       attributionControl: false,
@@ -102,6 +107,12 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
     newMap.on('moveend', () => reportViewport(newMap));
     newMap.on('movestart', ({ originalEvent }) => originalEvent && reportUserPan());
     newMap.on('click', (event) => handleClick(event));
+    // Screenshots wait until no map has this attribute.
+    const markLoading = () => container.setAttribute('data-loading', 'true');
+    markLoading();
+    newMap.on('dataloading', markLoading);
+    newMap.on('movestart', markLoading);
+    newMap.on('idle', () => container.removeAttribute('data-loading'));
     // A screen beneath another has no size, and must keep its viewport.
     const resizeObserver = new ResizeObserver(() => container.clientWidth > 0 && newMap.resize());
     resizeObserver.observe(container);
@@ -109,7 +120,11 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
       resizeObserver.disconnect();
       newMap.remove();
     };
-  }, [theme]);
+  }, []);
+
+  useEffect(() => {
+    if (map) applyTheme(map, theme);
+  }, [map, theme]);
 
   useEffect(() => void map?.setPadding({ top, bottom, left: 0, right: 0 }), [map, top, bottom]);
 

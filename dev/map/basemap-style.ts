@@ -1,4 +1,9 @@
-import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  Map as MapLibreMap,
+  StyleSpecification,
+} from 'maplibre-gl';
 
 import type { BasemapProperties } from '@domain/town/basemap';
 
@@ -104,4 +109,11 @@ export function buildBasemapStyle({ colors, map }: Theme): StyleSpecification {
       buildOverlayLineLayer(SOLID_LINE_LAYER_ID, false),
     ],
   };
+}
+
+/** Repaints the layers in place, which keeps the camera and the loaded tiles. */
+export function applyTheme(map: MapLibreMap, theme: Theme): void {
+  for (const { id, paint = {} } of buildBasemapStyle(theme).layers) {
+    for (const [name, value] of Object.entries(paint)) map.setPaintProperty(id, name, value);
+  }
 }

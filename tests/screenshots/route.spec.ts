@@ -29,7 +29,7 @@ async function waitForFeatures({ page }: TestApp) {
 
 async function planRouteToStation({ page }: TestApp) {
   await openSearch(page);
-  await choosePlace(page, 'railway station', /^Helsinki.*railway station/);
+  await choosePlace(page, 'railway square', /^Rautatientori/);
 }
 
 async function captureText({ page }: TestApp, text: string | RegExp, stateName: string) {
@@ -104,7 +104,7 @@ test('search', async ({ openApp }) => {
   await page.getByRole('textbox').fill('qqqq');
   await captureText(app, 'No places match', 'search-no-match');
 
-  await choosePlace(page, 'railway station', /^Helsinki.*railway station/);
+  await choosePlace(page, 'railway square', /^Rautatientori/);
   await expect(getButton(page, 'Start walking')).toBeVisible();
   await getButton(page, 'Back').click();
   await page.getByRole('textbox').fill('stat');
@@ -163,7 +163,7 @@ test('routes without a score', async ({ openApp }) => {
 
   await getButton(page, 'Back').click();
   await app.goOffline();
-  await choosePlace(page, 'railway station', /^Helsinki.*railway station/);
+  await choosePlace(page, 'railway square', /^Rautatientori/);
   await captureText(app, /^Routes need a connection/, 'route-offline');
 
   await getButton(page, 'Back').click();

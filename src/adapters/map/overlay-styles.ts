@@ -10,7 +10,7 @@ export interface LineStroke {
 
 export const CAMERA_ANIMATION_MS = 600;
 /** The space left around fitted bounds, in points. The top leaves room for a pin. */
-export const FIT_MARGIN = { top: 52, right: 44, bottom: 32, left: 44 };
+export const FIT_MARGIN = { top: 40, right: 48, bottom: 32, left: 48 };
 export const MIN_ZOOM = 10;
 export const MAX_ZOOM = 20;
 
@@ -26,7 +26,7 @@ export function getLineStrokes(kind: MapLine['kind'], { colors, map }: Theme): L
     case 'alternative':
       return [{ color: map.routeAlternative, width: 6, zIndex: 2 }];
     case 'walked':
-      return [{ color: withAlpha(map.route, 0.35), width: 7, zIndex: 3 }];
+      return [{ color: withAlpha(map.route, 0.45), width: 7, zIndex: 3 }];
     case 'route':
       return [
         { color: map.routeOutline, width: 10, zIndex: 4 },

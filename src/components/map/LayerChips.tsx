@@ -5,7 +5,7 @@ import { FEATURE_TYPES, type FeatureType } from '@domain/schemas/feature';
 import { Chip } from '@/components/ui/Chip';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { MAP_STRINGS } from '@/constants/strings/map';
-import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { SCREEN_MARGIN } from '@/constants/theme';
 
 interface LayerChipsProps {
   visibleTypes: readonly FeatureType[];
@@ -43,5 +43,5 @@ export function LayerChips({ visibleTypes, onChange }: LayerChipsProps) {
 // A scroll view clips its content, so it extends past the chips to make room for their shadows.
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, margin: -SCREEN_MARGIN },
-  chips: { gap: SPACING.xs, padding: SCREEN_MARGIN },
+  chips: { gap: 6, padding: SCREEN_MARGIN },
 });

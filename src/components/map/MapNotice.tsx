@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { isNearTown } from '@domain/navigation/town-proximity';
 import { MINUTE_MS } from '@domain/time';
 
-import { Notice, type NoticeProps } from '@/components/ui/Notice';
+import type { NoticeProps } from '@/components/ui/Notice';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { useAction } from '@/hooks/use-action';
@@ -11,6 +11,8 @@ import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useNow } from '@/hooks/use-now';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
+
+import { FloatingNotice } from './FloatingNotice';
 
 type MapNoticeProps = NoticeProps & { title: string };
 
@@ -72,6 +74,9 @@ export function MapNotice() {
   );
   if (!notice) return null;
   return (
-    <Notice {...notice} onDismiss={() => setDismissedTitles([...dismissedTitles, notice.title])} />
+    <FloatingNotice
+      {...notice}
+      onDismiss={() => setDismissedTitles([...dismissedTitles, notice.title])}
+    />
   );
 }

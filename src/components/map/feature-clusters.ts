@@ -26,7 +26,7 @@ const MAX_CLUSTER_ZOOM_LEVEL = 18;
 const TILE_SIZE = 256;
 /** In points on the screen. */
 const CLUSTER_RADIUS: Record<FeatureType, number> = {
-  cctv: 56,
+  cctv: 76,
   light: 8,
   guardian: 28,
   safe_space: 28,

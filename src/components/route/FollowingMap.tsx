@@ -1,6 +1,8 @@
 import { useEffect, useMemo, useRef } from 'react';
 
 import {
+  calculateBounds,
+  calculateDistanceM,
   type Coordinates,
   offsetCoordinates,
   RADIANS_PER_DEGREE,
@@ -27,6 +29,8 @@ interface FollowingMapProps extends Pick<WalkState, 'line' | 'progress'> {
 const FOLLOWING_ZOOM = 17.25;
 /** The camera centres this far ahead of the walker, to show more of what is coming. */
 const LOOK_AHEAD_M = 45;
+/** Past this distance, the camera zooms out to keep both the walker and the line in view. */
+const MAX_VISIBLE_DETOUR_M = 100;
 
 function buildCamera(position: Coordinates, headingDeg: number, lookAheadM: number): MapCamera {
   const angle = headingDeg * RADIANS_PER_DEGREE;
@@ -53,8 +57,13 @@ export function FollowingMap(props: FollowingMapProps) {
   );
 
   useEffect(() => {
-    if (isCameraFollowing) mapRef.current?.moveCamera(camera);
-  }, [camera, isCameraFollowing, padding.top, padding.bottom]);
+    if (!isCameraFollowing) return;
+    if (detourFix && calculateDistanceM(detourFix, linePoint) > MAX_VISIBLE_DETOUR_M) {
+      mapRef.current?.fitBounds(calculateBounds([detourFix, linePoint]));
+    } else {
+      mapRef.current?.moveCamera(camera);
+    }
+  }, [camera, detourFix, linePoint, isCameraFollowing, padding.top, padding.bottom]);
 
   const lines = useMemo(
     (): MapLine[] => [

@@ -5,7 +5,7 @@ import { isWeakFix } from '@domain/navigation/route-progress';
 import { isNearTown } from '@domain/navigation/town-proximity';
 import { SECOND_MS } from '@domain/time';
 
-import { Notice } from '@/components/ui/Notice';
+import { FloatingNotice } from '@/components/map/FloatingNotice';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
@@ -28,7 +28,7 @@ export function SignalNotice({ guidance }: { guidance: Guidance }) {
   const isLastStep = guidance.step.maneuver === 'arrive';
   const label = isLastStep ? FOLLOWING_STRINGS.finish : FOLLOWING_STRINGS.nextTurn;
   return (
-    <Notice
+    <FloatingNotice
       tone="warning"
       icon="crosshairs-question"
       {...problem}
@@ -42,10 +42,13 @@ export function SosNotice() {
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
   if (!isSosInProgress) return null;
   return (
-    <Notice
+    <FloatingNotice
       tone="danger"
       title={FOLLOWING_STRINGS.sosActive}
-      action={{ label: FOLLOWING_STRINGS.openSos, onPress: () => navigation.navigate('Sos') }}
+      action={{
+        label: FOLLOWING_STRINGS.openSos,
+        onPress: () => navigation.navigate('Sos', undefined, { pop: true }),
+      }}
     />
   );
 }
