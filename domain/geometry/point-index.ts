@@ -10,6 +10,20 @@ export interface PointIndex<Point> {
 /** Covers the difference between the planar bounding box and the great-circle radius. */
 const BOX_MARGIN_FACTOR = 1.001;
 
+/** Returns Flatbush's arguments for a circle: its bounding box, and a filter. */
+function buildQuery(centre: Coordinates, radiusM: number) {
+  const extentM = radiusM * BOX_MARGIN_FACTOR;
+  const max = offsetCoordinates(centre, extentM, extentM);
+  return [
+    2 * centre.lon - max.lon,
+    2 * centre.lat - max.lat,
+    max.lon,
+    max.lat,
+    (_index: number, lon: number, lat: number) =>
+      calculateDistanceM(centre, { lat, lon }) <= radiusM,
+  ] as const;
+}
+
 export function createPointIndex<Point extends Coordinates>(
   points: readonly Point[],
 ): PointIndex<Point> {
@@ -18,15 +32,6 @@ export function createPointIndex<Point extends Coordinates>(
   const tree = new Flatbush(points.length);
   for (const { lat, lon } of points) tree.add(lon, lat);
   tree.finish();
-
-  function buildQuery(centre: Coordinates, radiusM: number) {
-    const extentM = radiusM * BOX_MARGIN_FACTOR;
-    const min = offsetCoordinates(centre, -extentM, -extentM);
-    const max = offsetCoordinates(centre, extentM, extentM);
-    const isWithinRadius = (_index: number, lon: number, lat: number) =>
-      calculateDistanceM(centre, { lat, lon }) <= radiusM;
-    return [min.lon, min.lat, max.lon, max.lat, isWithinRadius] as const;
-  }
 
   return {
     findWithin: (centre, radiusM) =>

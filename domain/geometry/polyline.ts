@@ -93,10 +93,14 @@ export function createLineLocator(line: readonly Coordinates[]): (offsetM: numbe
   const segments: { from: Coordinates; to: Coordinates; startM: number; lengthM: number }[] = [];
   visitSegments(line, (from, to, startM, lengthM) => segments.push({ from, to, startM, lengthM }));
   const lastPoint = line[line.length - 1] ?? getFirstPoint(line);
+  let index = 0;
 
   return (offsetM) => {
-    const segment = segments.find(({ startM, lengthM }) => offsetM < startM + lengthM);
-    if (!segment) return lastPoint;
+    // Callers ask for nearby offsets in turn, so the scan resumes from the last segment found.
+    while (index > 0 && offsetM < (segments[index]?.startM ?? 0)) index--;
+    while (offsetM >= (segments[index + 1]?.startM ?? Infinity)) index++;
+    const segment = segments[index];
+    if (!segment || offsetM >= segment.startM + segment.lengthM) return lastPoint;
     const { from, to, startM, lengthM } = segment;
     return offsetM <= startM
       ? from

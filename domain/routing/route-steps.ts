@@ -1,12 +1,15 @@
 import { calculateBearingDeg, calculateTurnDeg, type Coordinates } from '../geometry/coordinates';
 import { createLineLocator } from '../geometry/polyline';
 import type { Maneuver, RouteStep } from '../schemas/route';
-import type { Arc, Edge } from '../streets/street-graph';
-import type { StreetPath } from '../streets/street-path';
+import { type Edge, getEdge, type StreetGraph } from '../streets/street-graph';
+import { getSkippedM, type StreetPath } from '../streets/street-path';
+import { countArcs, getEdgeIndex, getStartJunction } from '../streets/topology';
 
-/** An arc and the stretch of the route that it covers. */
+/** An edge and the stretch of the route that it covers. */
 interface Leg {
-  arc: Arc;
+  edge: Edge;
+  /** Whether another way leaves the junction at its start. */
+  startsAtFork: boolean;
   startM: number;
   endM: number;
 }
@@ -40,12 +43,14 @@ function classifyTurn(turnDeg: number): Maneuver {
   return angleDeg < SHARP_TURN_DEG ? side : `sharp_${side}`;
 }
 
-function listLegs({ arcs, skippedM, lengthM }: StreetPath): Leg[] {
-  let offsetM = -skippedM;
-  return arcs.map((arc) => {
+function listLegs(graph: StreetGraph, path: StreetPath): Leg[] {
+  let offsetM = -getSkippedM(path);
+  return path.arcs.map((arc) => {
+    const edge = getEdge(graph, getEdgeIndex(arc));
+    const startsAtFork = countArcs(graph.topology, getStartJunction(graph.topology, arc)) > 2;
     const startM = Math.max(0, offsetM);
-    offsetM += arc.edge.lengthM;
-    return { arc, startM, endM: Math.min(lengthM, offsetM) };
+    offsetM += edge.lengthM;
+    return { edge, startsAtFork, startM, endM: Math.min(path.lengthM, offsetM) };
   });
 }
 
@@ -56,14 +61,14 @@ function isSameWay(first: Edge, second: Edge): boolean {
 /** Returns the way with the greatest length between two offsets. */
 function findMainWay(legs: readonly Leg[], fromM: number, toM: number): Way {
   const lengthByWay = new Map<string, number>();
-  let main = { edge: legs[0]?.arc.edge, lengthM: 0 };
-  for (const { arc, startM, endM } of legs) {
+  let main = { edge: legs[0]?.edge, lengthM: 0 };
+  for (const { edge, startM, endM } of legs) {
     const overlapM = Math.min(toM, endM) - Math.max(fromM, startM);
     if (overlapM <= 0) continue;
-    const key = arc.edge.name ?? arc.edge.kind;
+    const key = edge.name ?? edge.kind;
     const lengthM = (lengthByWay.get(key) ?? 0) + overlapM;
     lengthByWay.set(key, lengthM);
-    if (lengthM > main.lengthM) main = { edge: arc.edge, lengthM };
+    if (lengthM > main.lengthM) main = { edge, lengthM };
   }
   const streetName = main.edge?.name ?? null;
   const wayKind = main.edge?.kind ?? 'street';
@@ -78,12 +83,12 @@ function listDecisionPoints(
 ): DecisionPoint[] {
   const points: DecisionPoint[] = [];
   let hasCrossing = false;
-  legs.forEach(({ arc, startM }, index) => {
-    const previousArc = legs[index - 1]?.arc;
-    if (!previousArc || startM < END_MARGIN_M || startM > lengthM - END_MARGIN_M) return;
-    hasCrossing ||= previousArc.edge.kind === 'crossing';
-    const isTurn = arc.from.arcs.length > 2 && getManeuver(startM, startM) !== 'straight';
-    if (!isTurn && isSameWay(previousArc.edge, arc.edge)) return;
+  legs.forEach(({ edge, startsAtFork, startM }, index) => {
+    const previousEdge = legs[index - 1]?.edge;
+    if (!previousEdge || startM < END_MARGIN_M || startM > lengthM - END_MARGIN_M) return;
+    hasCrossing ||= previousEdge.kind === 'crossing';
+    const isTurn = startsAtFork && getManeuver(startM, startM) !== 'straight';
+    if (!isTurn && isSameWay(previousEdge, edge)) return;
 
     const last = points[points.length - 1];
     hasCrossing ||= last?.hasCrossing ?? false;
@@ -98,8 +103,12 @@ function listDecisionPoints(
 }
 
 /** Returns the turn prompts for `path`, whose geometry is `line`. */
-export function buildRouteSteps(path: StreetPath, line: readonly Coordinates[]): RouteStep[] {
-  const legs = listLegs(path);
+export function buildRouteSteps(
+  graph: StreetGraph,
+  path: StreetPath,
+  line: readonly Coordinates[],
+): RouteStep[] {
+  const legs = listLegs(graph, path);
   const locatePoint = createLineLocator(line);
   const getBearingDeg = (fromM: number, toM: number) =>
     calculateBearingDeg(locatePoint(fromM), locatePoint(toM));

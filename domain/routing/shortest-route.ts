@@ -1,4 +1,4 @@
-import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
+import type { Coordinates } from '../geometry/coordinates';
 import { encodePolyline } from '../geometry/polyline';
 import { MAX_STREET_DISTANCE_M } from '../limits';
 import { RefusalError } from '../refusal';
@@ -6,6 +6,7 @@ import type { RouteCandidate } from '../schemas/route';
 import { snapToStreet, type StreetGraph, type StreetPosition } from '../streets/street-graph';
 import { findPathInTree, getPathLine, type StreetPath } from '../streets/street-path';
 import { searchStreets } from '../streets/street-search';
+import { estimateDistanceM } from '../streets/topology';
 import { buildRouteSteps } from './route-steps';
 
 export const WALKING_SPEED_M_PER_S = 1.35;
@@ -25,29 +26,23 @@ export function snapEndpoint(
 }
 
 export function findShortestPath(
-  graph: StreetGraph,
+  { topology }: StreetGraph,
   start: StreetPosition,
   end: StreetPosition,
 ): StreetPath {
-  let upperBoundM = Infinity;
-  const tree = searchStreets(graph, start, {
-    getCost: (_arc, lengthM) => lengthM,
-    estimateRemainingCost: ({ to }) => calculateDistanceM(to, end),
-    isFinished({ arc, lengthM }, priority) {
-      if (arc.to.arcs.some(({ edge }) => edge === end.edge)) {
-        upperBoundM = Math.min(upperBoundM, lengthM + end.edge.lengthM);
-      }
-      return priority > upperBoundM;
-    },
+  const tree = searchStreets(topology, start, {
+    goal: end,
+    getRemainingM: (junction) => estimateDistanceM(topology, junction, end),
   });
-  const path = findPathInTree(graph, tree, start, end);
+  const path = findPathInTree(topology, tree, end);
   if (!path) throw new RefusalError('no_route', 'No path connects origin and destination');
   return path;
 }
 
 export function createUnscoredCandidate(
+  graph: StreetGraph,
   path: StreetPath,
-  line = getPathLine(path),
+  line = getPathLine(graph, path),
 ): RouteCandidate {
   return {
     polyline: encodePolyline(line),
@@ -55,7 +50,7 @@ export function createUnscoredCandidate(
     durationS: Math.round(path.lengthM / WALKING_SPEED_M_PER_S),
     score: null,
     coverage: null,
-    steps: buildRouteSteps(path, line),
+    steps: buildRouteSteps(graph, path, line),
   };
 }
 
@@ -67,5 +62,5 @@ export function planShortestRoute(
 ): RouteCandidate {
   const start = snapEndpoint(graph, origin, 'origin');
   const end = snapEndpoint(graph, destination, 'destination');
-  return createUnscoredCandidate(findShortestPath(graph, start, end));
+  return createUnscoredCandidate(graph, findShortestPath(graph, start, end));
 }

@@ -1,113 +1,150 @@
-import { calculateDistanceM, calculateTurnDeg } from '../geometry/coordinates';
-import { type Arc, getArc, type StreetPosition } from '../streets/street-graph';
-import { createPath, type StreetPath } from '../streets/street-path';
-import { type Label, searchStreets, type SearchTree, traceArcs } from '../streets/street-search';
+import type { StreetPosition } from '../streets/street-graph';
+import type { StreetPath } from '../streets/street-path';
+import {
+  getDistanceToArcEndM,
+  searchStreets,
+  type SearchTree,
+  traceArcs,
+} from '../streets/street-search';
+import {
+  type Arc,
+  estimateDistanceM,
+  getEdgeIndex,
+  getEndJunction,
+  getStartJunction,
+  reverseArc,
+} from '../streets/topology';
+import { calculateMerit } from './route-merit';
 import type { SafetyNetwork } from './safety-network';
+import { MAX_LENGTH_RATIO } from './scoring';
 
-export const T = {
-  k: [0.4],
-  turn: 15,
-  plateau: 0.1,
-  exp: 0.25,
-  turnMerit: 15,
-  tries: 30,
-  exact: 4,
-  distinct: 0.2,
-  bestDistinct: 0.1,
-  base: 0.01,
-  floor: 0,
-  tunnel: 2,
-};
-
-const MIN_TURN_DEG = 40;
-
-export function isTurn(previousArc: Arc | null, arc: Arc): boolean {
-  return (
-    previousArc !== null &&
-    Math.abs(calculateTurnDeg(previousArc.endBearingDeg, arc.startBearingDeg)) >= MIN_TURN_DEG
-  );
+/** A path that follows the forward tree, takes `arc`, then follows the backward tree. */
+interface ViaArc {
+  arc: Arc;
+  lengthM: number;
+  merit: number;
 }
 
-export function calculateMerit(meanPoints: number, lengthM: number, turnCount: number): number {
-  const effM = lengthM + turnCount * T.turnMerit;
-  return (meanPoints + T.base) / Math.max(1, effM) ** T.exp;
+const TURN_COST = 5;
+/** Streets are not straight. Assuming so keeps the forward tree out of areas too far to use. */
+const TYPICAL_DETOUR_RATIO = 1.15;
+/**
+ * A plateau is a stretch that both trees share. A path with a long one is the best way through its
+ * area, while a path without one is another path plus a pointless detour.
+ */
+const MIN_PLATEAU_RATIO = 0.03;
+/** An edge with no junction on it is in neither tree, so part of its length counts as plateau. */
+const VIA_ARC_PLATEAU_SHARE = 0.2;
+
+/** Returns, by junction, the sum of `points × metres` along the tree's path. */
+function accumulatePoints({ graph, getEdgePoints }: SafetyNetwork, tree: SearchTree): Float64Array {
+  const { start, lastArcs, lengthsM, settledJunctions } = tree;
+  const totals = new Float64Array(graph.topology.junctionCount);
+  for (const junction of settledJunctions) {
+    const arc = lastArcs[junction]!;
+    const points = getEdgePoints(getEdgeIndex(arc));
+    const parent = getStartJunction(graph.topology, arc);
+    totals[junction] =
+      getEdgeIndex(arc) === start.edge.index
+        ? points * lengthsM[junction]!
+        : totals[parent]! + points * (lengthsM[junction]! - lengthsM[parent]!);
+  }
+  return totals;
 }
 
-export function listViaPaths(
+/** Returns, by junction, the length of the forward path's end that the backward tree shares. */
+function measurePlateausM({ graph }: SafetyNetwork, forward: SearchTree, backward: SearchTree) {
+  const plateausM = new Float64Array(graph.topology.junctionCount);
+  for (const junction of forward.settledJunctions) {
+    const arc = forward.lastArcs[junction]!;
+    const parent = getStartJunction(graph.topology, arc);
+    if (backward.lastArcs[parent] === reverseArc(arc)) {
+      plateausM[junction] = plateausM[parent]! + graph.topology.lengthsM[getEdgeIndex(arc)]!;
+    }
+  }
+  return plateausM;
+}
+
+function listViaArcs(
+  network: SafetyNetwork,
+  forward: SearchTree,
+  backward: SearchTree,
+  shortestM: number,
+): ViaArc[] {
+  const { topology } = network.graph;
+  const { arcOffsets, outgoingArcs } = topology;
+  const end = backward.start;
+  const forwardPoints = accumulatePoints(network, forward);
+  const backwardPoints = accumulatePoints(network, backward);
+  const plateausM = measurePlateausM(network, forward, backward);
+
+  const viaArcs: ViaArc[] = [];
+  for (const junction of backward.settledJunctions) {
+    const previousEdgeIndex = getEdgeIndex(forward.lastArcs[junction]!);
+    for (let offset = arcOffsets[junction]!; offset < arcOffsets[junction + 1]!; offset++) {
+      const arc = outgoingArcs[offset]!;
+      const edgeIndex = getEdgeIndex(arc);
+      const next = getEndJunction(topology, arc);
+      const isLast = edgeIndex === end.edge.index;
+      const isUTurn =
+        edgeIndex === previousEdgeIndex || (!isLast && backward.lastArcs[next] === arc);
+      // An arc of the forward tree gives the same path as the first arc after it that is not.
+      if (isUTurn || (!isLast && forward.lastArcs[next] === arc)) continue;
+
+      const arcM = isLast
+        ? getDistanceToArcEndM(end, reverseArc(arc))
+        : topology.lengthsM[edgeIndex]!;
+      const lengthM = forward.lengthsM[junction]! + arcM + (isLast ? 0 : backward.lengthsM[next]!);
+      const plateauM = backward.lastArcs[junction] === reverseArc(arc) ? plateausM[junction]! : 0;
+      if (lengthM > MAX_LENGTH_RATIO * shortestM) continue;
+      if (!isLast && plateauM + VIA_ARC_PLATEAU_SHARE * arcM < MIN_PLATEAU_RATIO * shortestM)
+        continue;
+
+      const totalPoints =
+        forwardPoints[junction]! +
+        network.getEdgePoints(edgeIndex) * arcM +
+        (isLast ? 0 : backwardPoints[next]!);
+      viaArcs.push({ arc, lengthM, merit: calculateMerit(totalPoints / lengthM, lengthM) });
+    }
+  }
+  return viaArcs;
+}
+
+/**
+ * Yields loop-free paths in order of estimated merit. Two searches that prefer covered streets, one
+ * from each end, give a path through every arc that both reach.
+ */
+export function* generateViaPaths(
   network: SafetyNetwork,
   start: StreetPosition,
   end: StreetPosition,
-  maxLengthM: number,
-  k: number,
-) {
-  const { graph, getEdgePoints } = network;
-  const getCost = (arc: Arc, lengthM: number, previousArc: Arc | null) =>
-    lengthM * (arc.edge.isTunnel ? T.tunnel : T.floor + Math.exp(-k * getEdgePoints(arc.edge))) +
-    (isTurn(previousArc, arc) ? T.turn : 0);
-  const forward = searchStreets(graph, start, {
-    getCost,
-    isAllowed: ({ to }, lengthM) => lengthM + calculateDistanceM(to, end) <= maxLengthM,
-  });
-  const backward = searchStreets(graph, end, {
-    getCost,
-    isAllowed: ({ to }, lengthM) => lengthM + calculateDistanceM(to, start) <= maxLengthM,
-  });
-  const out: { merit: number; build(): StreetPath }[] = [];
-  const totals = (label: Label) => {
-    let p = 0,
-      t = 0;
-    for (let c: Label | null = label; c; c = c.parent) {
-      p += getEdgePoints(c.arc.edge) * (c.lengthM - (c.parent?.lengthM ?? 0));
-      if (isTurn(c.parent?.arc ?? null, c.arc)) t++;
-    }
-    return [p, t] as const;
+  shortestM: number,
+): Generator<StreetPath> {
+  const { topology } = network.graph;
+  const options = {
+    getEdgeWeight: network.getEdgeWeight,
+    turnCost: TURN_COST,
+    maxLengthM: MAX_LENGTH_RATIO * shortestM,
   };
-  forward.forEach((head) => {
-    if (!head) return;
-    for (const arc of head.arc.to.arcs) {
-      const tail = backward[arc.to.index];
-      const isLast = arc.edge === end.edge;
-      if (arc.edge === head.arc.edge) continue;
-      if (!isLast && (!tail || tail.arc.edge === arc.edge || forward[arc.to.index]?.arc === arc))
-        continue;
-      const lastM = isLast
-        ? arc.isReversed
-          ? arc.edge.lengthM - end.offsetM
-          : end.offsetM
-        : arc.edge.lengthM;
-      const lengthM = head.lengthM + lastM + (isLast ? 0 : tail!.lengthM);
-      if (lengthM > maxLengthM) continue;
-      let plateauM = 0;
-      if (backward[arc.from.index]?.arc.edge === arc.edge) {
-        for (
-          let c: Label = head;
-          c.parent && backward[c.arc.from.index]?.arc.edge === c.arc.edge;
-          c = c.parent
-        )
-          plateauM += c.arc.edge.lengthM;
-      }
-      if (plateauM < (T.plateau * maxLengthM) / 1.5 && !isLast) continue;
-      const [hp, ht] = totals(head);
-      const [tp, tt] = isLast ? [0, 0] : totals(tail!);
-      const mean = (hp + tp + getEdgePoints(arc.edge) * lastM) / lengthM;
-      out.push({
-        merit: calculateMerit(mean, lengthM, ht + tt + Number(isTurn(head.arc, arc))),
-        build: () =>
-          createPath(
-            [
-              ...traceArcs(head),
-              arc,
-              ...(isLast
-                ? []
-                : traceArcs(tail!)
-                    .reverse()
-                    .map((a) => getArc(graph, a.edge, !a.isReversed))),
-            ],
-            start,
-            end,
-          ),
-      });
-    }
+  const forward = searchStreets(topology, start, {
+    ...options,
+    getRemainingM: (junction) => TYPICAL_DETOUR_RATIO * estimateDistanceM(topology, junction, end),
   });
-  return out;
+  const backward = searchStreets(topology, end, {
+    ...options,
+    getRemainingM: (junction) => forward.lengthsM[junction]!,
+  });
+
+  const viaArcs = listViaArcs(network, forward, backward, shortestM);
+  for (const { arc, lengthM } of viaArcs.sort((first, second) => second.merit - first.merit)) {
+    const head = traceArcs(topology, forward, getStartJunction(topology, arc));
+    const tail =
+      getEdgeIndex(arc) === end.edge.index
+        ? []
+        : traceArcs(topology, backward, getEndJunction(topology, arc));
+    const arcs = [...head, arc, ...tail.reverse().map(reverseArc)];
+    const junctions = arcs.slice(1).map((arc) => getStartJunction(topology, arc));
+    const hasLoop = new Set(junctions).size < junctions.length;
+    if (!hasLoop) yield { arcs, start, lengthM };
+  }
 }

@@ -1,51 +1,59 @@
 import { type Coordinates, roundCoordinates } from '../geometry/coordinates';
 import { sliceLine } from '../geometry/polyline';
-import { type Arc, getArc, type StreetGraph, type StreetPosition } from './street-graph';
+import { getEdge, type StreetGraph, type StreetPosition } from './street-graph';
 import { getDistanceToArcEndM, type SearchTree, traceArcs } from './street-search';
+import {
+  type Arc,
+  getArc,
+  getEdgeIndex,
+  getStartJunction,
+  isReversedArc,
+  reverseArc,
+  type Topology,
+} from './topology';
 
-/** A walk along `arcs` that starts part of the way along the first and ends within the last. */
+/** A walk that starts within the first of `arcs` and ends within the last. */
 export interface StreetPath {
   arcs: Arc[];
-  /** The length of the first arc that lies before the start. */
-  skippedM: number;
+  start: StreetPosition;
   lengthM: number;
 }
 
-export function createPath(arcs: Arc[], start: StreetPosition, end: StreetPosition): StreetPath {
-  const firstArc = arcs[0];
-  const lastArc = arcs[arcs.length - 1];
-  if (!firstArc || !lastArc) throw new RangeError('arcs must not be empty');
-  const skippedM = firstArc.edge.lengthM - getDistanceToArcEndM(start, firstArc);
-  const totalM = arcs.reduce((sumM, { edge }) => sumM + edge.lengthM, 0);
-  const lengthM = Math.max(0, totalM - skippedM - getDistanceToArcEndM(end, lastArc));
-  return { arcs, skippedM, lengthM };
-}
-
-/** Returns the shortest path to `end` in a tree searched from `start`, or null if it has none. */
+/** Returns the shortest path of `tree` to `end`, or null when the search did not reach it. */
 export function findPathInTree(
-  graph: StreetGraph,
+  topology: Topology,
   tree: SearchTree,
-  start: StreetPosition,
   end: StreetPosition,
 ): StreetPath | null {
-  const paths: StreetPath[] = [];
+  const { start } = tree;
+  let shortest: StreetPath | null = null;
   if (start.edge === end.edge) {
-    paths.push(createPath([getArc(graph, end.edge, end.offsetM < start.offsetM)], start, end));
+    const arcs = [getArc(end.edge.index, end.offsetM < start.offsetM)];
+    shortest = { arcs, start, lengthM: Math.abs(end.offsetM - start.offsetM) };
   }
-  for (const isReversed of [false, true]) {
-    const lastArc = getArc(graph, end.edge, isReversed);
-    const label = tree[lastArc.from.index];
-    if (label) paths.push(createPath([...traceArcs(label), lastArc], start, end));
+  for (const lastArc of [getArc(end.edge.index, false), getArc(end.edge.index, true)]) {
+    const junction = getStartJunction(topology, lastArc);
+    const lengthM = tree.lengthsM[junction]! + getDistanceToArcEndM(end, reverseArc(lastArc));
+    if (lengthM < (shortest?.lengthM ?? Infinity)) {
+      shortest = { arcs: [...traceArcs(topology, tree, junction), lastArc], start, lengthM };
+    }
   }
-  return paths.sort((first, second) => first.lengthM - second.lengthM)[0] ?? null;
+  return shortest;
+}
+
+/** Returns the length of the path's first arc that lies before its start. */
+export function getSkippedM({ arcs, start }: StreetPath): number {
+  return getDistanceToArcEndM(start, reverseArc(arcs[0]!));
 }
 
 /** Returns the path's geometry at polyline precision, so that encoding it changes nothing. */
-export function getPathLine({ arcs, skippedM, lengthM }: StreetPath): Coordinates[] {
+export function getPathLine(graph: StreetGraph, path: StreetPath): Coordinates[] {
   const line: Coordinates[] = [];
-  for (const { edge, isReversed } of arcs) {
+  for (const arc of path.arcs) {
+    const edgeLine = getEdge(graph, getEdgeIndex(arc)).line;
     line.pop();
-    line.push(...(isReversed ? [...edge.line].reverse() : edge.line));
+    line.push(...(isReversedArc(arc) ? [...edgeLine].reverse() : edgeLine));
   }
-  return sliceLine(line, skippedM, skippedM + lengthM).map(roundCoordinates);
+  const skippedM = getSkippedM(path);
+  return sliceLine(line, skippedM, skippedM + path.lengthM).map(roundCoordinates);
 }

@@ -1,75 +1,109 @@
 import FlatQueue from 'flatqueue';
 
-import { type Arc, getArc, type StreetGraph, type StreetPosition } from './street-graph';
+import type { StreetPosition } from './street-graph';
+import {
+  type Arc,
+  getArc,
+  getEdgeIndex,
+  getStartJunction,
+  isReversedArc,
+  isTurn,
+  type Topology,
+} from './topology';
 
-/** The end of a path from the search's start to the junction `arc.to`. */
-export interface Label {
-  arc: Arc;
-  /** Null on the start's own edge, of which only a part is walked. */
-  parent: Label | null;
-  cost: number;
-  lengthM: number;
+/** The cheapest path found from `start` to each junction. Dead ends are left out. */
+export interface SearchTree {
+  start: StreetPosition;
+  /** By junction: the path's last arc, or NO_ARC. A path's first arc is on `start.edge`. */
+  lastArcs: Int32Array;
+  /** By junction: the path's length, or Infinity. */
+  lengthsM: Float64Array;
+  /** The junctions whose path is final. Each comes after the junctions on its path. */
+  settledJunctions: number[];
 }
 
-/** The cheapest label found for each junction, by junction index. */
-export type SearchTree = (Label | undefined)[];
-
-export interface SearchStrategy {
-  /** Returns the cost of walking `lengthM` of `arc` after `previousArc`. */
-  getCost(arc: Arc, lengthM: number, previousArc: Arc | null): number;
-  /** For A*: returns a lower bound on the cost that remains after `arc`. */
-  estimateRemainingCost?(arc: Arc): number;
-  /** Returns whether a path of `lengthM` that ends with `arc` is worth keeping. */
-  isAllowed?(arc: Arc, lengthM: number): boolean;
-  /** Called for each junction in order of `priority`. Returning true ends the search. */
-  isFinished?(label: Label, priority: number): boolean;
+export interface SearchOptions {
+  /** Returns the cost of a metre of an edge. The default is 1. */
+  getEdgeWeight?(edgeIndex: number): number;
+  turnCost?: number;
+  /** Returns the distance that remains after a junction, or a lower bound. The default is 0. */
+  getRemainingM?(junction: number): number;
+  /** A path is dropped when its length plus the remaining distance exceeds this. */
+  maxLengthM?: number;
+  /** Makes the search A*, which ends once the shortest path here is known. Weights must be 1. */
+  goal?: StreetPosition;
 }
+
+export const NO_ARC = -1;
 
 /** Returns the distance from `position` to the end of `arc`, which lies on the position's edge. */
 export function getDistanceToArcEndM(position: StreetPosition, arc: Arc): number {
-  return arc.isReversed ? position.offsetM : arc.edge.lengthM - position.offsetM;
+  return isReversedArc(arc) ? position.offsetM : position.edge.lengthM - position.offsetM;
 }
 
-/** Runs Dijkstra's algorithm, or A* when `strategy` has an estimate, outwards from `start`. */
+/** Runs Dijkstra's algorithm from `start`. A turn is judged from the cheapest arc into a junction. */
 export function searchStreets(
-  graph: StreetGraph,
+  topology: Topology,
   start: StreetPosition,
-  strategy: SearchStrategy,
+  options: SearchOptions = {},
 ): SearchTree {
-  const tree: SearchTree = new Array(graph.junctionCount);
-  const queue = new FlatQueue<Label>();
+  const { getEdgeWeight, turnCost = 0, getRemainingM, maxLengthM = Infinity, goal } = options;
+  const { junctionCount, arcOffsets, outgoingArcs, endJunctions } = topology;
+  const lastArcs = new Int32Array(junctionCount).fill(NO_ARC);
+  const lengthsM = new Float64Array(junctionCount).fill(Infinity);
+  const costs = new Float64Array(junctionCount).fill(Infinity);
+  const isSettled = new Uint8Array(junctionCount);
+  const settledJunctions: number[] = [];
+  const queue = new FlatQueue<number>();
 
-  function relaxArc(arc: Arc, arcLengthM: number, parent: Label | null) {
-    const best = tree[arc.to.index];
-    const parentCost = parent?.cost ?? 0;
-    if (best && best.cost <= parentCost) return;
-    const lengthM = (parent?.lengthM ?? 0) + arcLengthM;
-    if (strategy.isAllowed?.(arc, lengthM) === false) return;
-    const cost = parentCost + strategy.getCost(arc, arcLengthM, parent?.arc ?? null);
-    if (best && best.cost <= cost) return;
-    const label = { arc, parent, cost, lengthM };
-    tree[arc.to.index] = label;
-    queue.push(label, cost + (strategy.estimateRemainingCost?.(arc) ?? 0));
+  function relaxArc(arc: Arc, arcLengthM: number, previousLengthM: number, previousCost: number) {
+    const junction = endJunctions[arc]!;
+    const lengthM = previousLengthM + arcLengthM;
+    const remainingM = getRemainingM ? getRemainingM(junction) : 0;
+    if (lengthM + remainingM > maxLengthM) return;
+    const cost = previousCost + arcLengthM * (getEdgeWeight ? getEdgeWeight(getEdgeIndex(arc)) : 1);
+    if (cost >= costs[junction]!) return;
+    costs[junction] = cost;
+    lengthsM[junction] = lengthM;
+    lastArcs[junction] = arc;
+    queue.push(junction, goal ? cost + remainingM : cost);
   }
 
-  for (const isReversed of [false, true]) {
-    const arc = getArc(graph, start.edge, isReversed);
-    relaxArc(arc, getDistanceToArcEndM(start, arc), null);
+  for (const arc of [getArc(start.edge.index, false), getArc(start.edge.index, true)]) {
+    relaxArc(arc, getDistanceToArcEndM(start, arc), 0, 0);
   }
-  for (;;) {
-    const priority = queue.peekValue();
-    const label = queue.pop();
-    if (!label || priority === undefined) return tree;
-    const isSuperseded = tree[label.arc.to.index] !== label;
-    if (isSuperseded) continue;
-    if (strategy.isFinished?.(label, priority)) return tree;
-    for (const arc of label.arc.to.arcs) relaxArc(arc, arc.edge.lengthM, label);
+  let goalLengthM = Infinity;
+  while (queue.length > 0 && queue.peekValue()! < goalLengthM) {
+    const junction = queue.pop()!;
+    if (isSettled[junction]) continue;
+    isSettled[junction] = 1;
+    settledJunctions.push(junction);
+
+    const lengthM = lengthsM[junction]!;
+    for (let offset = arcOffsets[junction]!; offset < arcOffsets[junction + 1]!; offset++) {
+      const arc = outgoingArcs[offset]!;
+      const edgeIndex = getEdgeIndex(arc);
+      const arcLengthM = topology.lengthsM[edgeIndex]!;
+      if (edgeIndex === goal?.edge.index) {
+        goalLengthM = Math.min(goalLengthM, lengthM + arcLengthM - getDistanceToArcEndM(goal, arc));
+      }
+      const next = endJunctions[arc]!;
+      const isDeadEnd = arcOffsets[next + 1]! - arcOffsets[next]! === 1;
+      if (isSettled[next] || isDeadEnd || edgeIndex === start.edge.index) continue;
+      const arcTurnCost = turnCost > 0 && isTurn(topology, lastArcs[junction]!, arc) ? turnCost : 0;
+      relaxArc(arc, arcLengthM, lengthM, costs[junction]! + arcTurnCost);
+    }
   }
+  return { start, lastArcs, lengthsM, settledJunctions };
 }
 
-/** Returns the arcs from the search's start to `label`. */
-export function traceArcs(label: Label): Arc[] {
-  const arcs: Arc[] = [];
-  for (let current: Label | null = label; current; current = current.parent) arcs.push(current.arc);
+/** Returns the arcs from the tree's start to `junction`, which the search must have reached. */
+export function traceArcs(topology: Topology, tree: SearchTree, junction: number): Arc[] {
+  let arc = tree.lastArcs[junction]!;
+  const arcs = [arc];
+  while (getEdgeIndex(arc) !== tree.start.edge.index) {
+    arc = tree.lastArcs[getStartJunction(topology, arc)]!;
+    arcs.push(arc);
+  }
   return arcs.reverse();
 }

@@ -15,10 +15,10 @@ export function calculateWalkedDistancesM(
   const start = snapToStreet(graph, origin);
   if (!start || destinations.length === 0) return destinations.map(() => null);
 
-  const tree = searchStreets(graph, start, { getCost: (_arc, lengthM) => lengthM });
+  const tree = searchStreets(graph.topology, start);
   return destinations.map((destination) => {
     const end = snapToStreet(graph, destination);
-    const path = end && findPathInTree(graph, tree, start, end);
+    const path = end && findPathInTree(graph.topology, tree, end);
     return path && start.snapDistanceM + path.lengthM + end.snapDistanceM;
   });
 }

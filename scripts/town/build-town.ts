@@ -47,7 +47,7 @@ function listPositions(extract: Extract, name: string, isMatch: (tags: Tags) => 
 function findCentre(graph: StreetGraph, places: PlaceData): Coordinates {
   const namedPlaces = parsePlaces(places).filter(({ category }) => category !== 'address');
   const points: Coordinates[] =
-    namedPlaces.length > 0 ? namedPlaces : graph.arcs.map(({ from }) => from);
+    namedPlaces.length > 0 ? namedPlaces : graph.edges.flatMap(({ line }) => line.slice(0, 1));
   const index = createPointIndex(points);
   const { point } = points
     .map((point) => ({ point, count: index.findWithin(point, CLUSTER_RADIUS_M).length }))
@@ -64,7 +64,7 @@ export function buildTown(extract: Extract, settings: TownSettings): TownData {
       formatVersion: 1,
       ...settings,
       credit: CREDIT,
-      bounds: calculateBounds(graph.arcs.flatMap(({ edge }) => edge.line)),
+      bounds: calculateBounds(graph.edges.flatMap(({ line }) => line)),
       centre: findCentre(graph, places),
     },
     streets,

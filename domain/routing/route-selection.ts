@@ -1,0 +1,112 @@
+import type { Coordinates } from '../geometry/coordinates';
+import { getEdge, type StreetGraph } from '../streets/street-graph';
+import { getPathLine, type StreetPath } from '../streets/street-path';
+import { type Arc, getEdgeIndex } from '../streets/topology';
+import { calculateMerit } from './route-merit';
+import {
+  calculateDistinctRatio,
+  createRouteShape,
+  hasBacktrack,
+  type RouteShape,
+} from './route-shape';
+import type { SafetyNetwork } from './safety-network';
+import {
+  calculateRouteScore,
+  compareRoutes,
+  rankRoutes,
+  type RouteSample,
+  sampleRoute,
+  type ScoringArea,
+} from './scoring';
+
+interface TracedRoute {
+  path: StreetPath;
+  line: Coordinates[];
+  shape: RouteShape;
+}
+
+export interface ScoredRoute extends TracedRoute {
+  arcs: Set<Arc>;
+  samples: RouteSample[];
+  score: number;
+  distanceM: number;
+  merit: number;
+}
+
+const MAX_ROUTE_COUNT = 3;
+/** These bound the work spent on a pair that has few real alternatives. */
+const MAX_CANDIDATE_COUNT = 200;
+const MAX_TRACED_COUNT = 20;
+/** The share of a route that must be away from each other one. A safer route needs less. */
+const MIN_SECOND_ROUTE_DISTINCT_RATIO = 0.1;
+const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
+/** Routes split and merge gradually, so the share on other edges must be higher than that. */
+const UNSHARED_EDGE_MARGIN = 1.4;
+
+function traceRoute(graph: StreetGraph, path: StreetPath): TracedRoute {
+  const line = getPathLine(graph, path);
+  return { path, line, shape: createRouteShape(line) };
+}
+
+function scoreRoute(area: ScoringArea, route: TracedRoute): ScoredRoute {
+  const { arcs, lengthM } = route.path;
+  const samples = sampleRoute(area, route.line);
+  // Unlike the score, merit counts samples outside the boundary, so leaving the area never pays.
+  const meanPoints = samples.reduce((sum, { points }) => sum + points, 0) / samples.length;
+  return {
+    ...route,
+    arcs: new Set(arcs),
+    samples,
+    score: calculateRouteScore(samples),
+    distanceM: Math.round(lengthM),
+    merit: calculateMerit(meanPoints, lengthM),
+  };
+}
+
+function calculateUnsharedRatio(graph: StreetGraph, path: StreetPath, other: ScoredRoute): number {
+  let unsharedM = 0;
+  for (const arc of path.arcs) {
+    if (!other.arcs.has(arc)) unsharedM += getEdge(graph, getEdgeIndex(arc)).lengthM;
+  }
+  return unsharedM / path.lengthM;
+}
+
+/** Returns whether `route` would rank first only because it is padded. */
+function isPadded(route: ScoredRoute, selected: readonly ScoredRoute[]): boolean {
+  const [safest] = rankRoutes(selected);
+  return safest !== undefined && compareRoutes(route, safest) < 0 && route.merit <= safest.merit;
+}
+
+/** Returns the shortest route and up to two clearly different `candidates`, safest first. */
+export function selectRoutes(
+  { graph, area }: SafetyNetwork,
+  shortestPath: StreetPath,
+  candidates: Iterable<StreetPath>,
+): ScoredRoute[] {
+  const shortest = scoreRoute(area, traceRoute(graph, shortestPath));
+  const isBacktrackAllowed = hasBacktrack(shortest.shape);
+  const selected = [shortest];
+  let candidateCount = 0;
+  let tracedCount = 0;
+
+  for (const path of candidates) {
+    if (++candidateCount > MAX_CANDIDATE_COUNT || tracedCount === MAX_TRACED_COUNT) break;
+    const minRatio =
+      selected.length === 1 ? MIN_SECOND_ROUTE_DISTINCT_RATIO : MIN_THIRD_ROUTE_DISTINCT_RATIO;
+    // Comparing edges is cheap, and rejects most candidates before their geometry is built.
+    const minUnsharedRatio = UNSHARED_EDGE_MARGIN * minRatio;
+    if (selected.some((other) => calculateUnsharedRatio(graph, path, other) < minUnsharedRatio))
+      continue;
+
+    tracedCount++;
+    const traced = traceRoute(graph, path);
+    if (selected.some(({ shape }) => calculateDistinctRatio(traced.shape, shape) < minRatio))
+      continue;
+    if (!isBacktrackAllowed && hasBacktrack(traced.shape)) continue;
+
+    const route = scoreRoute(area, traced);
+    if (!isPadded(route, selected)) selected.push(route);
+    if (selected.length === MAX_ROUTE_COUNT) break;
+  }
+  return rankRoutes(selected);
+}
