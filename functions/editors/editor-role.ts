@@ -29,8 +29,8 @@ export async function readEditors(
 }
 
 /**
- * Sets `users.role` and then the claim. Access needs both, so a failure between the two writes
- * leaves the account without access, and repeating the call completes the change.
+ * Changes `users.role` and the claim. Access needs both, so a failure between the two writes leaves
+ * the account without access, and repeating the call completes the change.
  */
 export async function changeEditorRole(
   { auth, firestore }: AdminClients,
@@ -42,6 +42,7 @@ export async function changeEditorRole(
     throw new RefusalError('account_not_found', `The e-mail ${email} is not verified`);
   }
 
+  const { role: _role, ...otherClaims } = account.customClaims ?? {};
   const profile = firestore.collection(COLLECTIONS.users).doc(account.uid);
   await firestore.runTransaction(async (transaction) => {
     const editorIds = (await readEditors(firestore, transaction)).map(({ id }) => id);
@@ -54,12 +55,10 @@ export async function changeEditorRole(
     if (!(await transaction.get(profile)).exists) {
       throw new RefusalError('account_not_found', `${email} has not finished creating an account`);
     }
+    // The app fetches a new ID token when it sees the role change, so the claim must be there first.
+    if (isEditor) await auth.setCustomUserClaims(account.uid, { ...otherClaims, role: 'editor' });
     transaction.update(profile, { role: isEditor ? 'editor' : 'walker' });
   });
-
-  const { role: _role, ...otherClaims } = account.customClaims ?? {};
-  await auth.setCustomUserClaims(
-    account.uid,
-    isEditor ? { ...otherClaims, role: 'editor' } : otherClaims,
-  );
+  // This waits for the commit, because a retried transaction may yet find the last editor.
+  if (!isEditor) await auth.setCustomUserClaims(account.uid, otherClaims);
 }

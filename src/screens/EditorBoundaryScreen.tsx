@@ -22,8 +22,10 @@ export function EditorBoundaryScreen() {
       <BoundarySheet
         draft={draft}
         onSaved={guard.leave}
-        // The map centres between the panels, so following the sheet would move it between taps.
-        onHeightChange={(height) => setSheetHeight((firstHeight) => firstHeight || height)}
+        onHeightChange={(height) => {
+          // The map is fitted between the panels, and must stay still once editing has begun.
+          if (!draft.isDirty) setSheetHeight(height);
+        }}
       />
       <DiscardDialog guard={guard} />
     </View>

@@ -22,7 +22,7 @@ export function FeatureRow({ feature, onPress }: FeatureRowProps) {
       tone={active ? tone : 'neutral'}
       title={name}
       titleAccessory={!active && <Badge label={editorStrings.map.inactive} tone="neutral" />}
-      subtitle={[summary, phone, note].filter(Boolean).join(' · ')}
+      subtitle={[summary, phone, note].filter(Boolean).join('\n')}
       onPress={onPress}
     />
   );

@@ -71,7 +71,7 @@ export const editorStrings = {
     boundaryPending: 'Routes are scored inside it',
     boundaryDone: 'Done',
     featuresTitle: '2. Import lights and cameras',
-    featuresMessage: 'From your council’s CSV or GeoJSON file',
+    featuresMessage: 'From a CSV or GeoJSON file',
     addByHand: 'Or add them one at a time',
   },
   search: {
@@ -94,7 +94,7 @@ export const editorStrings = {
     hours: 'Opening hours',
     hoursMissing: 'Not listed, so not counted in routes',
     active: 'Active',
-    activeOn: (radiusM: number) => `Shown, and counted in routes within ${radiusM} m`,
+    activeOn: (radiusM: number) => `Shown and counted within ${radiusM}\u00A0m`,
     activeOff: 'Hidden from walkers and not counted',
     details: 'Position, phone and note',
     position: 'Latitude, longitude',

@@ -50,10 +50,9 @@ export function BoundaryMap({ draft, padding }: BoundaryMapProps) {
   const [initialBounds] = useState(() =>
     vertices.length > 0 ? calculateBounds(vertices) : config.bounds,
   );
-  const isMeasured = padding.top > 0 && padding.bottom > 0;
   useEffect(() => {
-    if (isMeasured) mapRef.current?.fitBounds(initialBounds);
-  }, [initialBounds, isMeasured]);
+    if (padding.top > 0 && padding.bottom > 0) mapRef.current?.fitBounds(initialBounds);
+  }, [initialBounds, padding.top, padding.bottom]);
 
   return (
     <FeatureMap

@@ -31,7 +31,7 @@ const ZOOM_BY_TYPE: Record<FeatureType, number> = {
   cctv: 17.5,
   light: 17.5,
   guardian: 16.3,
-  safe_space: 15.8,
+  safe_space: 15.6,
 };
 
 export function FeatureEditor({ params, boundary }: FeatureEditorProps) {

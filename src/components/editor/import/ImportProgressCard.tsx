@@ -1,12 +1,9 @@
-import { StyleSheet } from 'react-native';
-
 import type { ImportProgress } from '@domain/import/run-import';
 
-import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { importStrings } from '@/constants/strings/editor-import';
-import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface ImportProgressCardProps {
@@ -14,25 +11,19 @@ interface ImportProgressCardProps {
   progress: ImportProgress;
 }
 
+const strings = importStrings.progress;
+
 export function ImportProgressCard({ title, progress }: ImportProgressCardProps) {
   const { doneCount, totalCount } = progress;
   useAnnouncement(title);
   return (
-    <Card style={styles.card}>
-      <Text role="heading" variant="label">
-        {title}
-      </Text>
+    <EmptyState icon="cloud-sync-outline" title={title} message={strings.keepOpen}>
       {totalCount > 0 && (
-        <Text variant="title" isTabular>
-          {importStrings.progress.count(progress)}
+        <Text variant="title" align="center" isTabular>
+          {strings.count(progress)}
         </Text>
       )}
       <ProgressBar label={title} progress={totalCount > 0 ? doneCount / totalCount : 0} />
-      <Text variant="caption" color="textSecondary">
-        {importStrings.progress.keepOpen}
-      </Text>
-    </Card>
+    </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: SPACING.xl } });
