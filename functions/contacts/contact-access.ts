@@ -48,7 +48,7 @@ function calculateSosSummary(link: ContactLink, event: SosEvent | null): SosSumm
     state: event.state,
     trigger: event.trigger,
     isPractice: practiceLinkIds !== null,
-    note: event.note,
+    note: event.state === 'active' ? event.note : null,
     alertedAt: event.alertedAt,
     resolvedAt: event.resolvedAt,
     acknowledgedAt: previous?.acknowledgedAt ?? null,

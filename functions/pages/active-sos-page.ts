@@ -51,7 +51,7 @@ function renderPosition(
   if (!fix) return html`<h2>${LOCATION_UNAVAILABLE}</h2>`;
   const { town, clock } = dependencies;
   const freshness = isLive
-    ? `Live · updated ${formatAge(fix, clock.now())} ago · ${describeAccuracy(fix)}`
+    ? `Live · updated ${formatAge(fix, clock.now())} ago`
     : describeFix(dependencies, fix);
   // The link is a region of its own, so that it keeps the keyboard focus while the age changes.
   return html`<div class="position">
@@ -59,7 +59,7 @@ function renderPosition(
       <h2>${describePlace(town, fix)}</h2>
       <small class="when-connected">${freshness}</small>
       <small class="when-disconnected">
-        Position from ${formatTownTime(dependencies, fix.recordedAt)}, ${describeAccuracy(fix)}
+        Position from ${formatTownTime(dependencies, fix.recordedAt)}
       </small>
     </div>
     <a
@@ -141,7 +141,7 @@ export async function renderActiveSosPage(
         ${renderResponseError()}
         <small data-region="coordinates">
           Waylight has not called the police.
-          ${fix && `To tell them where: ${formatCoordinates(fix)}`}
+          ${fix && `The position is ${formatCoordinates(fix)}, ${describeAccuracy(fix)}.`}
         </small>
       </section>`,
   );

@@ -1,5 +1,7 @@
-import { mdiAlertOutline, mdiCoachLamp, mdiPhone } from '@mdi/js';
+import { mdiAlertOutline, mdiPhone } from '@mdi/js';
 import { html, raw } from 'hono/html';
+
+import { LANTERN } from '@domain/logo';
 
 import type { Tone } from '../emails/palette';
 import { PAGE_SCRIPT } from './page-script';
@@ -97,7 +99,14 @@ export function renderCardPage({ emblem, tone, subtitle, content, ...page }: Car
     page,
     'card-page',
     html`<p class="brand row">
-        <span class="tile tone-primary">${renderIcon(mdiCoachLamp)}</span>Waylight
+        <svg
+          class="tone-primary"
+          viewBox="0 0 ${LANTERN.canvasSize} ${LANTERN.canvasSize}"
+          aria-hidden="true"
+        >
+          <path d="${LANTERN.path}" />
+        </svg>
+        Waylight
       </p>
       <div class="card stack">
         <div class="emblem ${tone && `tone-${tone}`}" aria-hidden="true">${emblem}</div>

@@ -4,7 +4,7 @@
  */
 export const PAGE_SCRIPT = `
 const REFRESH_INTERVAL_MS = 4000;
-const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 12000;
 const FINAL_STATES = ['resolved', 'superseded', 'expired'];
 let seenAlertRound = null;
 let latestRequestIndex = 0;
@@ -12,6 +12,13 @@ let refreshTimer;
 
 const getMain = (root) => root.querySelector('main');
 const announce = (text) => (document.querySelector('#announcer').textContent = text);
+
+// AbortSignal.timeout needs iOS 16, and a contact's phone may be older.
+function fetchWithTimeout(url, options) {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  return fetch(url, { ...options, signal: controller.signal });
+}
 
 function setConnected(isConnected) {
   const wasConnected = !document.body.classList.contains('disconnected');
@@ -42,7 +49,7 @@ async function refreshPage() {
   const requestIndex = ++latestRequestIndex;
   const mapKey = document.querySelector('[data-map-key]')?.dataset.mapKey ?? '';
   try {
-    const response = await fetch('?map=' + mapKey, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+    const response = await fetchWithTimeout('?map=' + mapKey);
     const page = new DOMParser().parseFromString(await response.text(), 'text/html');
     if (requestIndex !== latestRequestIndex) return;
     // An error page, or a Wi-Fi sign-in page, has no state.
@@ -56,11 +63,11 @@ async function refreshPage() {
   refreshTimer = setTimeout(refreshPage, REFRESH_INTERVAL_MS);
 }
 
+// Resolves to true when the server stored the response, which it confirms with a redirect.
 function postResponse(response) {
   const body = new URLSearchParams({ response });
-  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
   // keepalive: the tap may open the dialler or the maps app.
-  return fetch(location.pathname, { method: 'POST', body, signal, keepalive: true, redirect: 'manual' })
+  return fetchWithTimeout(location.pathname, { method: 'POST', body, keepalive: true, redirect: 'manual' })
     .then(({ type }) => type === 'opaqueredirect', () => false);
 }
 
@@ -80,8 +87,10 @@ addEventListener('submit', async (event) => {
   event.preventDefault();
   const error = document.querySelector('#response-error');
   error.hidden = true;
+  document.body.classList.add('sending');
   error.hidden = await postResponse(new FormData(event.target).get('response'));
-  refreshPage();
+  await refreshPage();
+  document.body.classList.remove('sending');
 });
 
 addEventListener('offline', () => setConnected(false));

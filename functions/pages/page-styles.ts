@@ -47,6 +47,9 @@ small { display: block; font-size: 0.8125rem; color: var(--textSecondary) }
 .button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 54px; padding: 8px 14px; border: 0; border-radius: 14px; background: var(--surfaceVariant); color: var(--text); font: inherit; font-size: 1.0625rem; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer }
 .button:hover { filter: brightness(0.97) }
 .button:active { filter: brightness(0.9) }
+.sending button { opacity: 0.6; pointer-events: none }
+/* A response that timed out may still have arrived, and its form is then gone. */
+main:not(:has(form)) #response-error { display: none }
 .tile { display: grid; flex: none; place-items: center; width: 44px; height: 44px; border-radius: 14px }
 .tile, .notice { background: color-mix(in srgb, currentColor 13%, transparent) }
 .notice { padding: 10px 14px; border-radius: 14px }
@@ -61,7 +64,7 @@ small { display: block; font-size: 0.8125rem; color: var(--textSecondary) }
 const CARD_STYLES = `
 .card-page { max-width: 460px; margin: 0 auto; padding: clamp(20px, 100vw - 460px, 10vh) 16px 32px }
 .brand { gap: 10px; margin-bottom: 20px; font-size: 1.25rem; font-weight: 800 }
-.brand .tile { width: 34px; height: 34px; border-radius: 10px }
+.brand svg { flex: none; width: 36px; height: 36px; border-radius: 10px; fill: currentColor; fill-rule: evenodd }
 .card { gap: 16px; padding: 32px 20px 20px; border-radius: 20px; background: var(--surface); text-align: center; box-shadow: 0 2px 12px #0000000d }
 .emblem { display: grid; place-items: center; width: 84px; height: 84px; margin: 0 auto; border-radius: 50%; background: var(--surfaceVariant); font-size: 34px; font-weight: 800 }
 .emblem .icon { width: 40px; height: 40px }
@@ -69,7 +72,7 @@ const CARD_STYLES = `
 `;
 
 const SOS_STYLES = `
-.sos-page { display: flex; flex-direction: column; min-height: 100dvh }
+.sos-page { display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh }
 .banner { z-index: 1; padding: 24px 20px 20px; border-radius: 0 0 28px 28px }
 .map { position: relative; display: grid; flex: 1; min-height: 300px; margin: -28px 0; overflow: hidden; background: var(--land) }
 .map > svg { position: absolute; top: 50%; left: 50%; width: ${2 * MAP_RADIUS_PX}px; height: ${2 * MAP_RADIUS_PX}px; margin: -${MAP_RADIUS_PX}px }
@@ -79,12 +82,12 @@ const SOS_STYLES = `
 .position, .calls { display: flex; flex-wrap: wrap; align-items: center; gap: 8px }
 .position > div { flex: 1 1 9rem }
 .position .button { width: auto; min-height: 44px; font-size: 0.9375rem }
-.calls .button { flex: 1 1 8rem; align-self: stretch }
+.calls .button { flex: 1 1 7.5em; align-self: stretch }
 .note { padding: 10px 14px; border-radius: 14px; background: var(--surfaceVariant); white-space: pre-line }
 .stack > [data-region]:empty { display: none }
 body:not(.disconnected) .when-disconnected, .disconnected .when-connected { display: none }
 @media (min-width: 800px) {
-  .sos-page { display: grid; grid-template: auto 1fr / 400px 1fr; max-width: 1200px; min-height: min(100dvh - 48px, 800px); margin: 24px auto; overflow: hidden; border-radius: 28px; box-shadow: 0 4px 28px #0000001f }
+  .sos-page { display: grid; grid-template: auto 1fr / 400px 1fr; max-width: 1200px; min-height: min(100vh - 48px, 800px); margin: 24px auto; overflow: hidden; border-radius: 28px; box-shadow: 0 4px 28px #0000001f }
   .banner { padding: 32px 24px; border-radius: 0 }
   .map { grid-area: 1 / 2 / 3; margin: 0 }
   .map-credit { bottom: 12px }
@@ -100,6 +103,7 @@ const MAP_STYLES = `
 .rail, .footpath, .road, .major-road { fill: none; stroke: var(--road); stroke-linecap: round; stroke-linejoin: round }
 .rail { stroke: var(--casing); stroke-dasharray: 6 4 }
 .footpath { stroke-width: 1.5; opacity: 0.8 }
+.footpath .named { stroke-width: 6 }
 .road { stroke-width: 9 }
 .major-road { stroke-width: 14 }
 .road.casing { stroke: var(--casing); stroke-width: 11 }
@@ -110,7 +114,7 @@ const MAP_STYLES = `
 .safe-space { fill: #FFFFFF }
 .safe-space .pin { fill: ${TONES.safe.fill}; stroke: #FFFFFF; stroke-width: 2 }
 .safe-space .street-name { fill: var(--success); font-weight: 700 }
-.accuracy, .halo { fill: ${TONES.sos.fill}; opacity: 0.2 }
+.accuracy, .halo { fill: var(--danger); opacity: 0.2 }
 .accuracy { opacity: 0.12 }
 .avatar { fill: ${TONES.walker.fill}; stroke: #FFFFFF; stroke-width: 3 }
 .initial { fill: #FFFFFF; font-size: 17px; font-weight: 800 }

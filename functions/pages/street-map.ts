@@ -56,7 +56,10 @@ function renderLayers(shapes: Shape[]) {
   return LAYERS.map(([className, kind]) => {
     const paths = shapes
       .filter((shape) => shape.kind === kind)
-      .map((shape) => html`<path d="${formatPathData(shape.lines)}" />`);
+      .map(
+        (shape) =>
+          html`<path class="${shape.name && 'named'}" d="${formatPathData(shape.lines)}" />`,
+      );
     return html`<g class="${className}">${paths}</g>`;
   });
 }

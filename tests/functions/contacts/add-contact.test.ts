@@ -54,7 +54,7 @@ describe('addContact', () => {
     await expect(inviteContact()).rejects.toMatchObject(buildRefusal('contact_limit_reached'));
   });
 
-  it('gives the tenth place to one of two concurrent calls', async () => {
+  it('accepts the tenth contact from only one of two concurrent calls', async () => {
     await inviteContacts(9);
 
     const results = await Promise.allSettled([

@@ -19,8 +19,8 @@ export function buildProfile(id: string, overrides: Partial<User> = {}) {
   return encodeDocument(userSchema, buildUser({ id, email: `${id}@example.test`, ...overrides }));
 }
 
-/** Loads firestore.rules into a new emulator project for the calling file. */
-export function setUpRulesEnvironment() {
+/** Loads firestore.rules into an emulator project, new by default, for the calling file. */
+export function setUpRulesEnvironment(projectId = `demo-${randomUUID().slice(0, 13)}`) {
   let environment: RulesTestEnvironment;
   const clients = new Map<string, Firestore>();
 
@@ -28,7 +28,7 @@ export function setUpRulesEnvironment() {
     // The SDK logs each denied write, and these tests expect them.
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: `demo-${randomUUID().slice(0, 13)}`,
+      projectId,
       firestore: { rules: readFileSync(join(__dirname, '../../../firestore.rules'), 'utf8') },
     });
   });

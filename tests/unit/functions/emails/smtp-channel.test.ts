@@ -1,7 +1,10 @@
-import type { AddressInfo } from 'node:net';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
 
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+
+import { TimeoutError } from '@domain/timeout';
 
 import { createSmtpChannel } from '../../../../functions/emails/smtp-channel';
 
@@ -84,4 +87,15 @@ it('rejects when the server refuses the recipient', async () => {
 
 it('rejects when the server refuses the credentials', async () => {
   await expect(createChannel('wrong').send(MESSAGE)).rejects.toThrow('Wrong password');
+});
+
+it('rejects with a TimeoutError when the server does not answer', async () => {
+  const silentServer = createServer((socket) => socket.resume()).listen(0, '127.0.0.1');
+  await once(silentServer, 'listening');
+  const { port } = silentServer.address() as AddressInfo;
+  const url = `smtp://127.0.0.1:${port}?greetingTimeout=20`;
+
+  const sending = createSmtpChannel(() => ({ url, sender: 'alerts@example.test' })).send(MESSAGE);
+
+  await expect(sending.finally(() => silentServer.close())).rejects.toThrow(TimeoutError);
 });
