@@ -1,6 +1,10 @@
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// react-native-maps requires its native module at import.
+NativeModules.RNMapsAirModule = {};
