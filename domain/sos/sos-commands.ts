@@ -57,5 +57,6 @@ export function applyAcknowledgement(
 export function applyRefusal(sos: TrackedSos, command: SosCommand): TrackedSos | null {
   if (!isCommandOf(sos, command)) return sos;
   if (command.kind === 'cancel' || command.kind === 'resolve') return null;
+  if (sos.serverState === 'active') return { ...sos, unconfirmedPress: null };
   return { ...sos, rejection: 'press_refused' };
 }

@@ -32,6 +32,11 @@ export function getSosPhase(sos: TrackedSos, deviceNow: number, isOnline: boolea
   return isServerReachable && elapsedMs < ACTIVATION_TIMEOUT_MS ? 'sending' : 'unsent';
 }
 
+/** True when the countdown has ended and the server does not have the SOS. */
+export function isUnsent(phase: SosPhase | null): boolean {
+  return phase === 'unsent' || phase === 'refused';
+}
+
 /** Returns the delay until time alone can change the phase, or null when it cannot. */
 export function getPhaseChangeDelayMs(sos: TrackedSos, deviceNow: number): number | null {
   if (!sos.unconfirmedPress) return null;

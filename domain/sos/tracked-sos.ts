@@ -9,6 +9,7 @@ import {
   type SosStatus,
   sosTriggerSchema,
 } from '../schemas/sos';
+import { isPractice } from './event-transitions';
 
 export const devicePressSchema = z.object({
   id: idSchema,
@@ -50,10 +51,6 @@ const STATE_ORDER: Record<SosState, number> = { pending: 0, active: 1, resolved:
 
 export function hasEnded(state: SosState | null): boolean {
   return state === 'resolved' || state === 'cancelled';
-}
-
-export function isPractice(sos: Pick<TrackedSos, 'practiceContactLinkIds'>): boolean {
-  return sos.practiceContactLinkIds !== null;
 }
 
 /** True while the walker is asking for help, whether or not the server knows yet. */

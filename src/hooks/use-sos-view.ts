@@ -1,8 +1,9 @@
 import type { ContactLink } from '@domain/schemas/contact';
 import type { AlertDelivery, SosEvent } from '@domain/schemas/sos';
 import { selectRecipients } from '@domain/sos/delivery-progress';
+import { isPractice } from '@domain/sos/event-transitions';
 import type { SosPhase } from '@domain/sos/sos-phase';
-import { isPractice, type TrackedSos } from '@domain/sos/tracked-sos';
+import { type TrackedSos } from '@domain/sos/tracked-sos';
 
 import { sosStrings } from '@/constants/strings/sos';
 

@@ -1,7 +1,8 @@
 import type { LocationFix } from '@domain/schemas/location';
 import type { SosStatus } from '@domain/schemas/sos';
+import { isPractice } from '@domain/sos/event-transitions';
 import type { SosCommand } from '@domain/sos/sos-commands';
-import { getElapsedMs, isPractice } from '@domain/sos/tracked-sos';
+import { getElapsedMs } from '@domain/sos/tracked-sos';
 
 import type { Services } from './create-services';
 

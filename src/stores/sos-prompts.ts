@@ -1,6 +1,7 @@
 import { selectRecipients } from '@domain/sos/delivery-progress';
-import type { SosPhase } from '@domain/sos/sos-phase';
-import { isAlerting, isPractice, needsAttention, type TrackedSos } from '@domain/sos/tracked-sos';
+import { isPractice } from '@domain/sos/event-transitions';
+import { isUnsent, type SosPhase } from '@domain/sos/sos-phase';
+import { isAlerting, needsAttention, type TrackedSos } from '@domain/sos/tracked-sos';
 
 import { sosStrings } from '@/constants/strings/sos';
 import type { Services } from '@/services/create-services';
@@ -22,8 +23,7 @@ export function createSosPrompts(services: Services, stores: CoreStores) {
   return {
     /** The composer can open only in the foreground, and never opens by itself in a practice. */
     isComposerDue(sos: TrackedSos, phase: SosPhase | null): boolean {
-      if (phase !== 'unsent' && phase !== 'refused') return false;
-      if (sos.hasOpenedComposer || isPractice(sos)) return false;
+      if (!isUnsent(phase) || sos.hasOpenedComposer || isPractice(sos)) return false;
       return stores.deviceStatus.getState().isForeground && getRecipientPhones(sos).length > 0;
     },
 

@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AlertDelivery, SosEvent } from '@domain/schemas/sos';
+import { isPractice } from '@domain/sos/event-transitions';
 import { getPhaseChangeDelayMs, getSosPhase, type SosPhase } from '@domain/sos/sos-phase';
 import {
   addPress,
   type DevicePress,
   hasEnded,
   isAlerting,
-  isPractice,
   needsAttention,
   requestEnd,
   type TrackedSos,

@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
+import { isUnsent } from '@domain/sos/sos-phase';
+
+import { ErrorBoundary } from '@/components/account/ErrorBoundary';
 import { NearestSafeSpaceCard } from '@/components/safe-spaces/NearestSafeSpaceCard';
 import { Button } from '@/components/ui/Button';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
+import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { sosStrings } from '@/constants/strings/sos';
 import { FILLS } from '@/constants/theme';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
@@ -17,13 +22,13 @@ import { SosMap } from './SosMap';
 import { SosNotices } from './SosNotices';
 import { SosRecipients } from './SosRecipients';
 import { SosSubtitle } from './SosSubtitle';
+import { TextFallbackCard } from './TextFallbackCard';
 
 /** The screen from the end of the countdown until the walker holds "I'm safe". */
 export function SosAlerting({ view }: { view: SosView }) {
   const { phase, isPractice, recipients } = view;
-  const navigation = useNavigation();
   const resolve = useAppStore('sos', (state) => state.resolve);
-  const isWalking = useAppStore('walk', (state) => state.routePolyline !== null);
+  const isRealAndActive = phase === 'active' && !isPractice;
   const hasRecipients = recipients !== null && recipients.length > 0;
 
   return (
@@ -40,23 +45,52 @@ export function SosAlerting({ view }: { view: SosView }) {
       }
     >
       <SosNotices view={view} />
+      {isUnsent(phase) && (
+        <>
+          <TextFallbackCard view={view} />
+          <SafeSpaceActions />
+        </>
+      )}
       {!recipients && <SkeletonList rowCount={2} />}
       {hasRecipients && <SosRecipients view={view} recipients={recipients} />}
+      {isRealAndActive && hasRecipients && <AlertAgainButton view={view} />}
+      {!isUnsent(phase) && <SafeSpaceActions />}
+      {isRealAndActive && (
+        <SectionBoundary>
+          <SosMap />
+        </SectionBoundary>
+      )}
+    </SosLayout>
+  );
+}
+
+/** An error in `children` removes only them, so the emergency call and the hold stay usable. */
+function SectionBoundary({ children }: { children: ReactNode }) {
+  const { crashReporter } = useServices();
+  return (
+    <ErrorBoundary
+      onError={(error) => crashReporter.report(error, false)}
+      renderFallback={() => null}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+function SafeSpaceActions() {
+  const navigation = useNavigation();
+  const isWalking = useAppStore('walk', (state) => state.routePolyline !== null);
+  return (
+    <SectionBoundary>
       {isWalking && (
         <Button
           icon="navigation"
-          label={sosStrings.returnToRoute}
+          label={FOLLOWING_STRINGS.resume}
           onPress={() => navigation.navigate('Following')}
         />
       )}
       <NearestSafeSpaceCard />
-      {phase === 'active' && !isPractice && (
-        <>
-          <SosMap />
-          {hasRecipients && <AlertAgainButton view={view} />}
-        </>
-      )}
-    </SosLayout>
+    </SectionBoundary>
   );
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { isAlerting, isPractice } from '@domain/sos/tracked-sos';
+import { isPractice } from '@domain/sos/event-transitions';
+import { isAlerting } from '@domain/sos/tracked-sos';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -65,5 +65,11 @@ const createStyles = ({ colors }: Theme) =>
     titles: { flex: 1, gap: 2 },
     sosButtonRing: { padding: 5, borderRadius: RADIUS.pill, backgroundColor: colors.surface },
     body: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_MARGIN },
-    footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+    footer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SCREEN_MARGIN,
+      paddingTop: SPACING.md,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
+    },
   });

@@ -1,5 +1,6 @@
 import type { ContactLink } from '@domain/schemas/contact';
 import { countReached, getAlertProgress, isAlertUnseen } from '@domain/sos/delivery-progress';
+import { isUnsent } from '@domain/sos/sos-phase';
 
 import { Notice } from '@/components/ui/Notice';
 import { sosStrings } from '@/constants/strings/sos';
@@ -9,7 +10,6 @@ import { useSosText } from '@/hooks/use-sos-text';
 import type { SosView } from '@/hooks/use-sos-view';
 
 import { ContactProgressList } from './ContactProgressList';
-import { TextFallbackCard } from './TextFallbackCard';
 
 /** Who has been reached, and what the walker can do about those who have not. */
 export function SosRecipients({ view, recipients }: { view: SosView; recipients: ContactLink[] }) {
@@ -21,13 +21,11 @@ export function SosRecipients({ view, recipients }: { view: SosView; recipients:
 
   const progress = getAlertProgress(phase, recipients, deliveries, event);
   const reachedCount = countReached(progress);
-  const isUnsent = phase === 'unsent' || phase === 'refused';
-  const pendingTitle = isUnsent ? strings.waiting : strings.alerting(progress.length);
+  const pendingTitle = isUnsent(phase) ? strings.waiting : strings.alerting(progress.length);
   const { name, phone } = recipients.find((contact) => contact.phone) ?? {};
 
   return (
     <>
-      {isUnsent && phone && <TextFallbackCard recipients={recipients} text={text} />}
       {isAlertUnseen(progress, event, now) && (
         <Notice
           tone="danger"

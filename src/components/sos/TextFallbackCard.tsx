@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import type { ContactLink } from '@domain/schemas/contact';
-
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -9,20 +7,18 @@ import { Text } from '@/components/ui/Text';
 import { sosStrings } from '@/constants/strings/sos';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useMessaging } from '@/hooks/use-messaging';
-import { getPhones, type SosText } from '@/services/sos-text';
+import { useSosText } from '@/hooks/use-sos-text';
+import type { SosView } from '@/hooks/use-sos-view';
+import { getPhones } from '@/services/sos-text';
 import { formatNameList } from '@/utils/format-names';
 
 /** It never shows a text as sent, because the composer does not report that. */
-export function TextFallbackCard({
-  recipients,
-  text,
-}: {
-  recipients: ContactLink[];
-  text: SosText;
-}) {
+export function TextFallbackCard({ view }: { view: SosView }) {
+  const text = useSosText(view.isPractice);
   const { composeText } = useMessaging();
   const strings = sosStrings.textCard;
-  const names = recipients.filter(({ phone }) => phone).map(({ name }) => name);
+  const recipients = view.recipients?.filter(({ phone }) => phone) ?? [];
+  if (recipients.length === 0) return null;
 
   return (
     <Card style={styles.card}>
@@ -40,7 +36,7 @@ export function TextFallbackCard({
       </Card>
       <Button
         icon="send"
-        label={sosStrings.contacts.text(formatNameList(names))}
+        label={sosStrings.contacts.text(formatNameList(recipients.map(({ name }) => name)))}
         onPress={() => composeText(getPhones(recipients), text.body)}
       />
     </Card>

@@ -37,7 +37,7 @@ export const sosStrings = {
     live: (age: string) => `Sharing your live location · updated ${age}`,
     stale: (age: string) => `Your location isn’t updating · last position ${age}`,
     connecting: 'Sending your location…',
-    unavailable: 'Location unavailable. We’ll send it as soon as we have it.',
+    unavailable: 'Location unavailable · we’ll keep trying',
     map: 'Map of your position',
     denied: { title: 'Location is off', message: 'Your contacts can’t see where you are.' },
     allow: 'Turn on',
@@ -81,7 +81,6 @@ export const sosStrings = {
     text: (names: string) => `Text ${names}`,
     phone: (name: string) => `Phone ${name}`,
     alertAgain: 'Alert everyone again',
-    alertAgainIn: (seconds: number) => `Alert again in ${seconds} s`,
     alertingAgain: 'New alert not sent yet',
   },
   deliveryStatuses: {
@@ -143,7 +142,6 @@ export const sosStrings = {
     textSafe: 'Text that I’m safe',
     leave: 'Keep trying in the background',
   },
-  returnToRoute: 'Back to your route',
   notification: { title: 'Your SOS is active', body: 'Open Waylight to see who has been alerted.' },
   practice: {
     titles: {

@@ -1,0 +1,17 @@
+import { expect, type Page } from '@playwright/test';
+
+export const getHeading = (page: Page, name: string | RegExp) =>
+  page.getByRole('heading', { name, exact: true });
+
+export async function pressSos(page: Page) {
+  await page.getByRole('button', { name: 'SOS', exact: true }).click();
+  await expect(getHeading(page, 'Sending SOS')).toBeVisible();
+}
+
+/** Presses "I'm safe" until the screen shows that the SOS is ending or has ended. */
+export async function holdImSafe(page: Page) {
+  await page.getByRole('button', { name: 'I’m safe', exact: true }).hover();
+  await page.mouse.down();
+  await expect(getHeading(page, /^Ending your|ended$/)).toBeVisible();
+  await page.mouse.up();
+}

@@ -1,0 +1,198 @@
+import type { Page } from '@playwright/test';
+
+import {
+  captureState,
+  createContact,
+  createUser,
+  expect,
+  test,
+  type TestApp,
+} from '../e2e/support';
+import { getHeading, holdImSafe, pressSos } from '../e2e/support/sos-steps';
+
+async function createWalker() {
+  const [alex, mum, priya] = await Promise.all([
+    createUser('Alex'),
+    createUser('Mum', { canReceivePush: true }),
+    createUser('Priya'),
+  ]);
+  const mumLink = await createContact(alex, mum, { phone: '07700 900123' });
+  const priyaLink = await createContact(alex, priya, { phone: '07700 900789' });
+  const tomLink = await createContact(alex, 'Tom', { phone: null });
+  return { alex, mum, priya, mumLink, priyaLink, tomLink };
+}
+
+async function waitForContacts(app: TestApp) {
+  await expect
+    .poll(() => app.evaluate(({ stores }) => stores.contacts.getState().contacts))
+    .not.toBeNull();
+}
+
+/** Holds the countdown at 3. The phone must be unreachable, or the server activates the SOS. */
+function freezeCountdown(app: TestApp) {
+  return app.evaluate(({ device, stores }) => {
+    const frozenTime = stores.sos.getState().sos!.unconfirmedPress!.pressedAt + 2_000;
+    device.clock.now = () => frozenTime;
+  });
+}
+
+async function captureWhenShown(page: Page, text: string | RegExp, stateName: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({
+    timeout: 30_000,
+  });
+  await captureState(page, stateName);
+}
+
+async function openSetting(page: Page, name: RegExp) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+test('countdown and cancel', async ({ openApp }) => {
+  const app = await openApp((await createWalker()).alex);
+  await waitForContacts(app);
+  await app.goOffline();
+  await pressSos(app.page);
+  await freezeCountdown(app);
+  await captureState(app.page, 'sos-countdown');
+
+  await app.page.getByRole('button', { name: 'Cancel SOS' }).click();
+  await captureWhenShown(app.page, 'Cancelling…', 'sos-cancelling');
+  await app.goOnline();
+  await captureWhenShown(app.page, 'SOS cancelled', 'sos-cancelled');
+});
+
+test('active and resolved', async ({ openApp, server }) => {
+  const { alex, mum, priya, mumLink, priyaLink } = await createWalker();
+  const app = await openApp(alex);
+  await pressSos(app.page);
+  await server.advanceClock(5_000);
+  await captureWhenShown(app.page, '3 contacts alerted', 'sos-sent');
+
+  const sosId = await app.evaluate(({ stores }) => stores.sos.getState().sos!.sosId);
+  await server.callAs(mum, 'markAlertSeen', { sosId, contactLinkId: mumLink.id, isOnMyWay: false });
+  await server.callAs(priya, 'markAlertSeen', {
+    sosId,
+    contactLinkId: priyaLink.id,
+    isOnMyWay: true,
+  });
+  await captureWhenShown(app.page, 'On the way', 'sos-active');
+
+  await app.goOffline();
+  await holdImSafe(app.page);
+  await captureWhenShown(app.page, 'Ending your SOS…', 'sos-resolving-offline');
+  await app.goOnline();
+  await captureWhenShown(app.page, '3 contacts told it’s over', 'sos-resolved');
+});
+
+test('failing deliveries that nobody has seen', async ({ openApp, server }) => {
+  const { alex, tomLink } = await createWalker();
+  await server.setPushFailing(true);
+  await server.setFailingEmails([tomLink.email]);
+  const { page } = await openApp(alex);
+  await pressSos(page);
+  await server.advanceClock(5_000);
+  await expect(getHeading(page, '1 of 3 contacts alerted')).toBeVisible();
+
+  await server.advanceClock(30_000);
+  await captureWhenShown(page, 'Retrying', 'sos-retrying');
+  await server.advanceClock(30_000);
+  await server.advanceClock(30_000);
+  await expect(page.getByText('Failed, retrying')).toBeVisible();
+  await captureWhenShown(page, 'No one has seen your alert yet', 'sos-unseen');
+});
+
+test('offline', async ({ openApp, server }) => {
+  const app = await openApp((await createWalker()).alex);
+  await waitForContacts(app);
+  await expect(app.page.getByText('The Corn Exchange')).toBeVisible();
+  await app.goOffline();
+  await pressSos(app.page);
+  await server.advanceClock(5_000);
+  await captureWhenShown(app.page, 'Not sent, retrying', 'sos-offline');
+});
+
+test('no contacts', async ({ openApp, server }) => {
+  const { page } = await openApp(await createUser('Robin'));
+  await pressSos(page);
+  await server.advanceClock(5_000);
+  await captureWhenShown(page, 'SOS is active', 'sos-no-contacts');
+});
+
+test('location unavailable', async ({ openApp, server }) => {
+  const app = await openApp((await createWalker()).alex, { position: null });
+  await pressSos(app.page);
+  await server.advanceClock(5_000);
+  await expect(getHeading(app.page, '3 contacts alerted')).toBeVisible();
+  await app.updateSettings({ locationPermission: 'denied' });
+  await captureWhenShown(app.page, 'Location is off', 'sos-location-unavailable');
+});
+
+test('cancel too late', async ({ openApp, server }) => {
+  const app = await openApp((await createWalker()).alex);
+  await pressSos(app.page);
+  await freezeCountdown(app);
+  await expect
+    .poll(() => app.evaluate(({ stores }) => stores.sos.getState().sos?.serverState))
+    .toBe('pending');
+  await app.goOffline();
+  await app.page.getByRole('button', { name: 'Cancel SOS' }).click();
+  await server.advanceClock(10_000);
+  await app.launch();
+  await app.goOnline();
+  await captureWhenShown(app.page, 'Too late to cancel', 'sos-cancel-too-late');
+});
+
+test('practice', async ({ openApp, server }) => {
+  const { page } = await openApp((await createWalker()).alex);
+  await openSetting(page, /Practise an SOS/);
+  await page.getByRole('checkbox', { name: 'Priya' }).click();
+  await captureState(page, 'sos-practice-pick');
+
+  await page.getByRole('button', { name: 'Start the test' }).click();
+  await server.advanceClock(5_000);
+  await captureWhenShown(page, '1 contact alerted', 'sos-practice-active');
+  await holdImSafe(page);
+  await captureWhenShown(page, '1 contact told it’s over', 'sos-practice-ended');
+});
+
+test('practice countdown', async ({ openApp }) => {
+  const app = await openApp((await createWalker()).alex);
+  await openSetting(app.page, /Practise an SOS/);
+  await app.page.getByRole('checkbox', { name: 'Priya' }).click();
+  await app.goOffline();
+  await app.page.getByRole('button', { name: 'Start the test' }).click();
+  await freezeCountdown(app);
+  await captureState(app.page, 'sos-practice-countdown');
+});
+
+test('practice with no contacts', async ({ openApp }) => {
+  const { page } = await openApp(await createUser('Robin'));
+  await openSetting(page, /Practise an SOS/);
+  await captureWhenShown(page, 'Add a contact first', 'sos-practice-no-contacts');
+});
+
+test('voice set-up and test', async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex', { voiceEnabled: true }));
+  const { page } = app;
+  await captureWhenShown(page, 'Voice SOS is listening', 'voice-listening');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await captureWhenShown(page, 'Say “red lantern” twice', 'voice-row');
+  await page.getByRole('button', { name: /Voice SOS settings/ }).click();
+  await captureWhenShown(page, 'Your phrase', 'voice-settings');
+
+  await page.getByRole('button', { name: 'Start test' }).click();
+  await captureWhenShown(page, 'Step 1: say something', 'voice-test-level');
+  await page.getByRole('button', { name: 'Next' }).click();
+  await captureWhenShown(page, 'Listening…', 'voice-test-phrase');
+  await app.sayText('red lantern red lantern');
+  await captureWhenShown(page, 'Nothing was sent.', 'voice-test-passed');
+});
+
+test('microphone denied', async ({ openApp }) => {
+  const alex = await createUser('Alex', { voiceEnabled: true });
+  const { page } = await openApp(alex, { microphonePermission: 'blocked' });
+  await captureWhenShown(page, 'Voice SOS isn’t listening', 'voice-not-listening');
+  await page.getByRole('button', { name: 'Voice SOS isn’t listening' }).click();
+  await captureWhenShown(page, 'The microphone is off', 'voice-denied');
+});

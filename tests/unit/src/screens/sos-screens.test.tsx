@@ -1,0 +1,319 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+
+import { navigationRef } from '@/navigation/stack';
+
+import { buildFix, buildUser, START_TIME } from '../../../support/builders';
+import type { LaunchOptions } from '../../../support/launch-app';
+import { openScreen, renderApp, updateApp } from '../../../support/render-app';
+import { answerWith, setConnected, SOS_LAUNCH_OPTIONS } from '../../../support/sos-app';
+import { buildDelivery, buildSosEvent, PRIYA, TOM } from '../../../support/sos-builders';
+
+const pressControl = (name: string | RegExp, role = 'button') =>
+  updateApp(() => fireEvent.press(screen.getByRole(role, { name })));
+const getHeading = (name: string) => screen.getByRole('heading', { name });
+const renderSosApp = (options: LaunchOptions = {}) =>
+  renderApp({ ...SOS_LAUNCH_OPTIONS, ...options });
+
+/** Moves the clock without rendering each frame in between. */
+function skipTime(durationMs: number) {
+  return updateApp(() => jest.setSystemTime(Date.now() + durationMs - 1_000), 1_000);
+}
+
+async function renderActiveSos(options: LaunchOptions = {}, event = buildSosEvent()) {
+  const app = await renderSosApp(options);
+  await updateApp(() => app.services.sos.events.emit([event]));
+  return app;
+}
+
+async function renderUnsentSos() {
+  const app = await renderSosApp();
+  await updateApp(() => setConnected(app.services, false));
+  await pressControl('SOS');
+  await updateApp(undefined, 5_000);
+  return app;
+}
+
+async function endWithScreenReader() {
+  await updateApp(() =>
+    fireEvent(screen.getByRole('button', { name: 'I’m safe' }), 'accessibilityTap'),
+  );
+  await pressControl('Yes, I’m safe');
+}
+
+describe('the countdown', () => {
+  it('names who will be alerted', async () => {
+    const { device } = await renderSosApp();
+    await updateApp(() => device.location.emitFixes([buildFix()]));
+
+    await pressControl('SOS');
+
+    expect(
+      screen.getByText('Mum, Priya and Tom will be alerted and shown where you are.'),
+    ).toBeVisible();
+  });
+
+  it('plays a haptic each second', async () => {
+    const { device } = await renderSosApp();
+
+    await pressControl('SOS');
+    for (let second = 0; second < 4; second += 1) await updateApp(undefined, 1_000);
+
+    expect(device.haptics.playedKinds).toEqual(['tick', 'tick', 'tick', 'tick', 'tick']);
+  });
+
+  it('returns to the map after a cancel', async () => {
+    await renderSosApp();
+    await pressControl('SOS');
+    await pressControl('Cancel SOS');
+
+    await pressControl('Done');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Map');
+  });
+
+  it('says that a cancel came too late', async () => {
+    const { services } = await renderSosApp();
+    services.functions.handlers.cancelSos = answerWith('active');
+    await pressControl('SOS');
+
+    await pressControl('Cancel SOS');
+
+    expect(screen.getByText('Too late to cancel')).toBeVisible();
+  });
+});
+
+describe('an active SOS', () => {
+  it('counts only the contacts whose alert was accepted', async () => {
+    const { services } = await renderActiveSos();
+
+    await updateApp(() =>
+      services.sos.deliveries.emit([
+        buildDelivery(),
+        buildDelivery({ contactLinkId: PRIYA.id, state: 'queued' }),
+        buildDelivery({ contactLinkId: TOM.id, state: 'failed' }),
+      ]),
+    );
+
+    expect(getHeading('1 of 3 contacts alerted')).toBeVisible();
+  });
+
+  it('announces a change of delivery state', async () => {
+    const { services } = await renderActiveSos();
+
+    await updateApp(() =>
+      services.sos.deliveries.emit([buildDelivery({ acknowledgedAt: START_TIME })]),
+    );
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Mum: On the way');
+  });
+
+  it('offers a phone call when nobody has seen it after 60 s', async () => {
+    const { device } = await renderActiveSos();
+    await skipTime(60_000);
+
+    await pressControl('Phone Mum');
+
+    expect(device.messaging.dialledPhones).toEqual(['07700 900123']);
+  });
+
+  it('alerts everyone again after a minute', async () => {
+    const { services } = await renderActiveSos();
+    await skipTime(60_000);
+
+    await pressControl('Alert everyone again');
+
+    expect(services.functions.getRequests('activateSos')).toHaveLength(1);
+  });
+
+  it('stops claiming a live location when no ping is confirmed', async () => {
+    const { device } = await renderActiveSos();
+    await updateApp(() => device.location.emitFixes([buildFix()]));
+    expect(screen.getByText(/^Sharing your live location/)).toBeVisible();
+
+    await skipTime(31_000);
+
+    expect(screen.getByText(/^Your location isn’t updating/)).toBeVisible();
+  });
+
+  it('says that the location is unavailable', async () => {
+    await renderActiveSos();
+
+    expect(screen.getByText(/^Location unavailable/)).toBeVisible();
+  });
+
+  it('offers the emergency call when there are no contacts', async () => {
+    const { device, services } = await renderActiveSos({ contacts: [] });
+
+    await pressControl(`Call ${services.town.config.emergencyNumber}`);
+
+    expect(screen.getByText('No one has been alerted.')).toBeVisible();
+    expect(device.messaging.dialledPhones).toEqual([services.town.config.emergencyNumber]);
+  });
+
+  it('explains that a missed check started it', async () => {
+    await renderActiveSos({}, buildSosEvent({ trigger: 'check' }));
+
+    expect(screen.getByText('You missed your security check')).toBeVisible();
+  });
+
+  it("stays open after Android's back button", async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderActiveSos();
+    const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean;
+
+    let isHandled = false;
+    await updateApp(() => (isHandled = handleBackPress()));
+
+    expect(isHandled).toBe(true);
+    expect(getHeading('SOS is active')).toBeVisible();
+  });
+
+  it('opens again when navigation removes it', async () => {
+    await renderActiveSos();
+
+    await updateApp(() => navigationRef.goBack());
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Sos');
+  });
+
+  it('can be ended with a screen reader', async () => {
+    await renderActiveSos();
+
+    await endWithScreenReader();
+
+    expect(getHeading('SOS ended')).toBeVisible();
+  });
+
+  it('says that contacts have not been told when it is ended offline', async () => {
+    const { services } = await renderActiveSos();
+    await updateApp(() => setConnected(services, false));
+
+    await endWithScreenReader();
+
+    expect(screen.getByText('Your contacts haven’t been told that you’re safe yet.')).toBeVisible();
+  });
+});
+
+describe('an unsent SOS', () => {
+  it('reopens the composer for everyone with a phone number', async () => {
+    const { device } = await renderUnsentSos();
+
+    await pressControl('Text Mum and Priya');
+
+    expect(getHeading('Not sent, retrying')).toBeVisible();
+    expect(device.messaging.composedTexts[1]?.phones).toEqual(['07700 900123', '07700 900789']);
+  });
+
+  it('has a text button for each contact, in case the composer keeps only the first', async () => {
+    const { device } = await renderUnsentSos();
+
+    await pressControl('Text Priya');
+
+    expect(device.messaging.composedTexts[1]).toEqual({
+      phones: ['07700 900789'],
+      body: 'SOS from Alex. I need help. Location unavailable (22:00).',
+    });
+  });
+});
+
+describe('a practice', () => {
+  async function renderActivePractice() {
+    await renderSosApp();
+    await openScreen('PracticeSos');
+    await pressControl('Priya', 'checkbox');
+    await pressControl('Start the test');
+    await updateApp(undefined, 5_000);
+  }
+
+  it('is marked as a test and lists only the picked contact', async () => {
+    await renderActivePractice();
+
+    expect(getHeading('Test SOS is active')).toBeVisible();
+    expect(getHeading('Alerting 1 contact…')).toBeVisible();
+  });
+
+  it('leaves a real SOS one tap away', async () => {
+    await renderActivePractice();
+
+    await pressControl('SOS');
+
+    expect(getHeading('Sending SOS')).toBeVisible();
+  });
+});
+
+describe('Voice SOS', () => {
+  const user = buildUser({ voiceEnabled: true });
+
+  it('is switched on from Settings', async () => {
+    const { device } = await renderSosApp();
+    await openScreen('Tabs', { screen: 'Settings' });
+
+    await pressControl('Voice SOS', 'switch');
+
+    expect(device.speechRecognizer.isListening).toBe(true);
+  });
+
+  it('explains a denied microphone when it is switched on', async () => {
+    await renderSosApp({
+      arrange({ device }) {
+        device.speechRecognizer.permission = 'undetermined';
+        device.speechRecognizer.promptAnswer = 'denied';
+      },
+    });
+    await openScreen('Tabs', { screen: 'Settings' });
+
+    await pressControl('Voice SOS', 'switch');
+
+    expect(screen.getByText('The microphone is off')).toBeVisible();
+  });
+
+  it('says on the map when it is not listening', async () => {
+    const { device } = await renderSosApp({ user });
+
+    await updateApp(() => device.speechRecognizer.endSession('interrupted'));
+
+    expect(screen.getByText('Voice SOS isn’t listening')).toBeVisible();
+  });
+
+  it('saves the chosen phrase', async () => {
+    const { services } = await renderSosApp({ user });
+    await openScreen('VoiceSettings');
+
+    await pressControl('“purple umbrella”', 'radio');
+
+    expect(services.users.user.value?.voicePhrase).toBe('purple umbrella');
+  });
+
+  it('says when speech is not recognised on the phone', async () => {
+    await renderSosApp({
+      arrange: ({ device }) => void (device.speechRecognizer.isOnDevice = false),
+    });
+
+    await openScreen('VoiceSettings');
+
+    expect(screen.getByText('This phone recognises speech online')).toBeVisible();
+  });
+
+  it('passes the test', async () => {
+    const { device } = await renderSosApp({ user });
+    await openScreen('VoiceSettings');
+    await pressControl('Start test');
+    await pressControl('Next');
+
+    await updateApp(() => device.speechRecognizer.sayText('red lantern red lantern'));
+
+    expect(screen.getByText('That would have started an SOS')).toBeVisible();
+  });
+
+  it('restores the real trigger when the test is left unfinished', async () => {
+    const { device } = await renderSosApp({ user });
+    await openScreen('VoiceSettings');
+    await pressControl('Start test');
+    await pressControl('Back');
+
+    await updateApp(() => device.speechRecognizer.sayText('red lantern red lantern'));
+
+    expect(getHeading('Sending SOS')).toBeVisible();
+  });
+});
