@@ -1,7 +1,7 @@
+import { FirebaseError } from 'firebase/app';
 import {
   type DocumentReference,
   type DocumentSnapshot,
-  FirestoreError,
   onSnapshot,
   type Query,
 } from 'firebase/firestore';
@@ -75,7 +75,7 @@ export async function awaitRequest<Value>(
   try {
     return await applyTimeout(request, timeoutMs);
   } catch (error) {
-    if (error instanceof FirestoreError && error.code === 'permission-denied') {
+    if (error instanceof FirebaseError && error.code === 'permission-denied') {
       throw new RefusalError('permission_denied', error.message);
     }
     throw new ConnectionError('Firestore request got no answer from the server', { cause: error });
