@@ -54,7 +54,9 @@ export type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;
 
 /** Ends `app`'s timers and starts a new process that has only its stored data. */
 export function relaunchApp(app: LaunchedApp, options: LaunchOptions = {}) {
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   return launchApp({
     ...options,
     async arrange(services) {
