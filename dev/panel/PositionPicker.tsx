@@ -42,8 +42,7 @@ export function PositionPicker({ position, routePolyline, onPick }: PositionPick
     () =>
       bundledTown
         .getStreetGraph()
-        .arcs.filter((arc) => !arc.isReversed)
-        .map(({ edge }) => createPathData(edge.line))
+        .edges.map(({ line }) => createPathData(line))
         .join(''),
     [],
   );

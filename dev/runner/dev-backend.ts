@@ -18,7 +18,7 @@ import { getStackPath } from './stack-directory';
 const addressOptionsSchema = z.object({
   host: z.ipv4('--host must be an IPv4 address of this computer').default(DEV_ADDRESS.host),
   port: z.coerce
-    .number('--port must be a number')
+    .number('--port must be a whole number from 1024 to 65000')
     .int()
     .min(1024)
     .max(65_000)
@@ -28,7 +28,7 @@ const addressOptionsSchema = z.object({
 export function parseAddressOptions(): StackAddress {
   const { values } = parseArgs({ options: { host: { type: 'string' }, port: { type: 'string' } } });
   const result = addressOptionsSchema.safeParse(values);
-  if (!result.success) throw new Error(z.prettifyError(result.error));
+  if (!result.success) throw new Error(result.error.issues[0]?.message);
   return { host: result.data.host, basePort: result.data.port };
 }
 

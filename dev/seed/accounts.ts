@@ -60,7 +60,7 @@ async function fetchIdToken(address: StackAddress, email: string): Promise<strin
   return signInResponseSchema.parse(await response.json()).idToken;
 }
 
-/** Returns a function that calls the real callables as any account made by `createAccount`. */
+/** Returns a function that calls the real callables as an account made by `createAccount`. */
 export function createCaller(address: StackAddress, sandboxId: string) {
   return async <Name extends CallableName>(
     user: Pick<User, 'email'>,

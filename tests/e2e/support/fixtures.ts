@@ -1,3 +1,4 @@
+/* eslint no-empty-pattern: ['error', { allowObjectPatternsAsParameters: true }] -- Playwright reads a fixture's dependencies from the pattern. */
 import { type BrowserContext, test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { User } from '@domain/schemas/user';
