@@ -21,8 +21,9 @@ export function SafeSpacesScreen() {
   const safeSpaces = useRankedSafeSpaces();
   const hasPosition = useAppStore('position', (state) => state.fix !== null);
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const selected = (safeSpaces?.find(({ feature }) => feature.id === chosenId) ?? safeSpaces?.[0])
-    ?.feature;
+  const selected = safeSpaces?.find(({ feature, status }) =>
+    chosenId ? feature.id === chosenId : status.state !== 'closed',
+  )?.feature;
 
   const mapRef = useRef<MapHandle>(null);
   const top = useMapTopBarHeight();

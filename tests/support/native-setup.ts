@@ -8,3 +8,8 @@ jest.mock(
 
 // react-native-maps requires its native module at import.
 NativeModules.RNMapsAirModule = {};
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));

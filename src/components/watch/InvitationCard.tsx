@@ -19,7 +19,7 @@ export function InvitationCard({ link }: { link: ContactLink }) {
   const refusal = useAction(() => answerInvitation(false));
 
   return (
-    <Card variant="selected">
+    <Card>
       <ListRow
         isPadded={false}
         leading={<Avatar name={link.ownerName} />}

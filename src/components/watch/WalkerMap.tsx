@@ -13,6 +13,7 @@ import type { MapHandle, MapLine, MapPosition, MapViewProps } from '@/types/map'
 import { formatInitial } from '@/utils/format-names';
 
 const WALKER_ZOOM = 16.5;
+const FEATURE_TYPES = ['light', 'guardian', 'safe_space'] as const;
 
 interface WalkerMapProps extends Pick<MapViewProps, 'padding' | 'isInteractive' | 'onUserPan'> {
   link: ContactLink;
@@ -53,6 +54,7 @@ export function WalkerMap({ link, location, isFollowing = true, ...mapProps }: W
       ref={mapRef}
       accessibilityLabel={watchStrings.describeMap(link.ownerName)}
       initialCamera={{ centre: location, zoom: WALKER_ZOOM }}
+      featureTypes={FEATURE_TYPES}
       position={position}
       lines={lines}
       {...mapProps}

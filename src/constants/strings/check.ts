@@ -13,7 +13,7 @@ export const checkStrings = {
   describeWait: (duration: string, reminderTime: string) =>
     `In ${duration} · reminder at ${reminderTime}`,
   noteTitle: 'Note for your contacts',
-  notePlaceholder: 'Where you’re going, what you’re wearing',
+  notePlaceholder: 'Your route, what you’re wearing',
   recipientsSubtitle: 'Alerted even if your phone is off',
   start: 'Start check',
   offline: 'A check can’t start without a connection, because our server keeps the time.',

@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCheck, buildContactLink, buildUser, START_TIME } from '../../../support/builders';
+import { openScreen, renderApp, updateApp } from '../../../support/render-app';
+
+const MINUTE_MS = 60_000;
+
+async function renderCheckTab(options = {}) {
+  const app = await renderApp({ contacts: [buildContactLink()], ...options });
+  await openScreen('Tabs', { screen: 'Check' });
+  return app;
+}
+
+const arrangeRunningCheck = (fields) => ({
+  arrange: ({ checks }) => checks.recentChecks.emit([buildCheck(fields)]),
+});
+const pressButton = (name) =>
+  updateApp(() => fireEvent.press(screen.getByRole('button', { name })));
+
+describe('before a check', () => {
+  it('starts with the default length', async () => {
+    const { services } = await renderCheckTab({ user: buildUser({ defaultCheckMinutes: 45 }) });
+
+    await pressButton('Start check');
+
+    expect(services.functions.getRequests('startCheck')).toMatchObject([
+      { deadline: { durationMin: 45 } },
+    ]);
+  });
+
+  it('warns that no one will be alerted, with the emergency number', async () => {
+    const { services } = await renderCheckTab({ contacts: [] });
+
+    expect(
+      screen.getByText(new RegExp(`In an emergency, call ${services.town.config.emergencyNumber}`)),
+    ).toBeVisible();
+  });
+
+  it('warns when there is no position in the background', async () => {
+    await renderCheckTab({
+      arrange: ({ device }) => void (device.location.permissions.background = 'blocked'),
+    });
+
+    expect(screen.getByText('Your position may be out of date')).toBeVisible();
+  });
+
+  it('cannot start offline', async () => {
+    await renderCheckTab({ arrange: ({ device }) => device.network.setOnline(false) });
+
+    expect(screen.getByRole('button', { name: 'Start check' })).toBeDisabled();
+  });
+});
+
+describe('during a check', () => {
+  it('cannot be extended past 240 minutes', async () => {
+    await renderCheckTab(
+      arrangeRunningCheck({ durationMin: 240, dueAt: START_TIME + 240 * MINUTE_MS }),
+    );
+
+    expect(screen.getByRole('button', { name: 'Extend +15 min' })).toBeDisabled();
+  });
+
+  it('offers a text to contacts when "I’m OK" cannot be sent', async () => {
+    const { device } = await renderCheckTab(arrangeRunningCheck({}));
+    await updateApp(() => device.network.setOnline(false));
+    await pressButton('I’m OK');
+
+    await pressButton('Text Mum');
+
+    expect(device.messaging.composedTexts).toEqual([
+      { phones: ['07700 900123'], body: expect.stringContaining('I’m OK') },
+    ]);
+  });
+
+  it('asks on another tab 2 minutes before the due time, with no notification', async () => {
+    const { device } = await renderApp(arrangeRunningCheck({}));
+
+    await updateApp(() => device.clock.advance(28 * MINUTE_MS), 1_000);
+
+    expect(screen.getByRole('heading', { name: 'Are you OK?' })).toBeOnTheScreen();
+  });
+
+  it('opens the Check tab from its reminder', async () => {
+    const { device } = await renderApp(arrangeRunningCheck({}));
+
+    await updateApp(() => device.notifier.tapNotification('check-reminder'));
+
+    expect(screen.getByRole('heading', { name: 'Check running' })).toBeVisible();
+  });
+});
