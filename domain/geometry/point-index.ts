@@ -35,7 +35,7 @@ export function createPointIndex<Point extends Coordinates>(
 
   return {
     findWithin: (centre, radiusM) =>
-      tree.search(...buildQuery(centre, radiusM)).flatMap((index) => points[index] ?? []),
+      tree.search(...buildQuery(centre, radiusM)).map((index) => points[index]!),
     hasPointWithin: (centre, radiusM) => tree.collides(...buildQuery(centre, radiusM)),
   };
 }

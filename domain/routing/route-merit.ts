@@ -1,3 +1,6 @@
+import { listPathLegs, type StreetPath } from '../streets/street-path';
+import type { SafetyNetwork } from './safety-network';
+
 const LENGTH_EXPONENT = 0.25;
 /** Makes the shorter of two uncovered routes the better one. */
 const BASE_POINTS = 0.01;
@@ -8,4 +11,16 @@ const BASE_POINTS = 0.01;
  */
 export function calculateMerit(meanPoints: number, lengthM: number): number {
   return (meanPoints + BASE_POINTS) / Math.max(1, lengthM) ** LENGTH_EXPONENT;
+}
+
+/** Uses the edges' points, so that neither a tunnel nor leaving the boundary ever adds merit. */
+export function calculatePathMerit(
+  { graph, getEdgePoints }: SafetyNetwork,
+  path: StreetPath,
+): number {
+  const totalPoints = listPathLegs(graph, path).reduce(
+    (sum, { edge, startM, endM }) => sum + getEdgePoints(edge.index) * (endM - startM),
+    0,
+  );
+  return calculateMerit(totalPoints / Math.max(1, path.lengthM), path.lengthM);
 }

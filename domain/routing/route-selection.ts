@@ -2,7 +2,7 @@ import type { Coordinates } from '../geometry/coordinates';
 import { getEdge, type StreetGraph } from '../streets/street-graph';
 import { getPathLine, type StreetPath } from '../streets/street-path';
 import { type Arc, getEdgeIndex } from '../streets/topology';
-import { calculateMerit } from './route-merit';
+import { calculatePathMerit } from './route-merit';
 import {
   calculateDistinctRatio,
   createRouteShape,
@@ -16,7 +16,6 @@ import {
   rankRoutes,
   type RouteSample,
   sampleRoute,
-  type ScoringArea,
 } from './scoring';
 
 interface TracedRoute {
@@ -48,18 +47,16 @@ function traceRoute(graph: StreetGraph, path: StreetPath): TracedRoute {
   return { path, line, shape: createRouteShape(line) };
 }
 
-function scoreRoute(area: ScoringArea, route: TracedRoute): ScoredRoute {
+function scoreRoute(network: SafetyNetwork, route: TracedRoute): ScoredRoute {
   const { arcs, lengthM } = route.path;
-  const samples = sampleRoute(area, route.line);
-  // Unlike the score, merit counts samples outside the boundary, so leaving the area never pays.
-  const meanPoints = samples.reduce((sum, { points }) => sum + points, 0) / samples.length;
+  const samples = sampleRoute(network.area, route.line);
   return {
     ...route,
     arcs: new Set(arcs),
     samples,
     score: calculateRouteScore(samples),
     distanceM: Math.round(lengthM),
-    merit: calculateMerit(meanPoints, lengthM),
+    merit: calculatePathMerit(network, route.path),
   };
 }
 
@@ -79,11 +76,12 @@ function isPadded(route: ScoredRoute, selected: readonly ScoredRoute[]): boolean
 
 /** Returns the shortest route and up to two clearly different `candidates`, safest first. */
 export function selectRoutes(
-  { graph, area }: SafetyNetwork,
+  network: SafetyNetwork,
   shortestPath: StreetPath,
   candidates: Iterable<StreetPath>,
 ): ScoredRoute[] {
-  const shortest = scoreRoute(area, traceRoute(graph, shortestPath));
+  const { graph } = network;
+  const shortest = scoreRoute(network, traceRoute(graph, shortestPath));
   const isBacktrackAllowed = hasBacktrack(shortest.shape);
   const selected = [shortest];
   let candidateCount = 0;
@@ -104,7 +102,7 @@ export function selectRoutes(
       continue;
     if (!isBacktrackAllowed && hasBacktrack(traced.shape)) continue;
 
-    const route = scoreRoute(area, traced);
+    const route = scoreRoute(network, traced);
     if (!isPadded(route, selected)) selected.push(route);
     if (selected.length === MAX_ROUTE_COUNT) break;
   }

@@ -1,18 +1,9 @@
 import { calculateBearingDeg, calculateTurnDeg, type Coordinates } from '../geometry/coordinates';
 import { createLineLocator } from '../geometry/polyline';
 import type { Maneuver, RouteStep } from '../schemas/route';
-import { type Edge, getEdge, type StreetGraph } from '../streets/street-graph';
-import { getSkippedM, type StreetPath } from '../streets/street-path';
-import { countArcs, getEdgeIndex, getStartJunction } from '../streets/topology';
-
-/** An edge and the stretch of the route that it covers. */
-interface Leg {
-  edge: Edge;
-  /** Whether another way leaves the junction at its start. */
-  startsAtFork: boolean;
-  startM: number;
-  endM: number;
-}
+import type { Edge, StreetGraph } from '../streets/street-graph';
+import { listPathLegs, type PathLeg, type StreetPath } from '../streets/street-path';
+import { countArcs, getStartJunction, type Topology } from '../streets/topology';
 
 /** Junctions so close together that one prompt covers them. */
 interface DecisionPoint {
@@ -43,23 +34,12 @@ function classifyTurn(turnDeg: number): Maneuver {
   return angleDeg < SHARP_TURN_DEG ? side : `sharp_${side}`;
 }
 
-function listLegs(graph: StreetGraph, path: StreetPath): Leg[] {
-  let offsetM = -getSkippedM(path);
-  return path.arcs.map((arc) => {
-    const edge = getEdge(graph, getEdgeIndex(arc));
-    const startsAtFork = countArcs(graph.topology, getStartJunction(graph.topology, arc)) > 2;
-    const startM = Math.max(0, offsetM);
-    offsetM += edge.lengthM;
-    return { edge, startsAtFork, startM, endM: Math.min(path.lengthM, offsetM) };
-  });
-}
-
 function isSameWay(first: Edge, second: Edge): boolean {
   return first.name === second.name && (first.kind === 'steps') === (second.kind === 'steps');
 }
 
 /** Returns the way with the greatest length between two offsets. */
-function findMainWay(legs: readonly Leg[], fromM: number, toM: number): Way {
+function findMainWay(legs: readonly PathLeg[], fromM: number, toM: number): Way {
   const lengthByWay = new Map<string, number>();
   let main = { edge: legs[0]?.edge, lengthM: 0 };
   for (const { edge, startM, endM } of legs) {
@@ -77,17 +57,20 @@ function findMainWay(legs: readonly Leg[], fromM: number, toM: number): Way {
 
 /** Returns where the route turns at a junction or changes way. */
 function listDecisionPoints(
-  legs: readonly Leg[],
+  topology: Topology,
+  legs: readonly PathLeg[],
   lengthM: number,
   getManeuver: (startM: number, endM: number) => Maneuver,
 ): DecisionPoint[] {
   const points: DecisionPoint[] = [];
   let hasCrossing = false;
-  legs.forEach(({ edge, startsAtFork, startM }, index) => {
+  legs.forEach(({ arc, edge, startM }, index) => {
     const previousEdge = legs[index - 1]?.edge;
     if (!previousEdge || startM < END_MARGIN_M || startM > lengthM - END_MARGIN_M) return;
     hasCrossing ||= previousEdge.kind === 'crossing';
-    const isTurn = startsAtFork && getManeuver(startM, startM) !== 'straight';
+    const isAtCrossing = previousEdge.kind === 'crossing' || edge.kind === 'crossing';
+    const isAtFork = countArcs(topology, getStartJunction(topology, arc)) > 2;
+    const isTurn = (isAtFork || isAtCrossing) && getManeuver(startM, startM) !== 'straight';
     if (!isTurn && isSameWay(previousEdge, edge)) return;
 
     const last = points[points.length - 1];
@@ -108,7 +91,7 @@ export function buildRouteSteps(
   path: StreetPath,
   line: readonly Coordinates[],
 ): RouteStep[] {
-  const legs = listLegs(graph, path);
+  const legs = listPathLegs(graph, path);
   const locatePoint = createLineLocator(line);
   const getBearingDeg = (fromM: number, toM: number) =>
     calculateBearingDeg(locatePoint(fromM), locatePoint(toM));
@@ -120,10 +103,12 @@ export function buildRouteSteps(
       ),
     );
 
-  const points = listDecisionPoints(legs, path.lengthM, getManeuver).map((point) => ({
-    ...point,
-    maneuver: getManeuver(point.startM, point.endM),
-  }));
+  const points = listDecisionPoints(graph.topology, legs, path.lengthM, getManeuver).map(
+    (point) => ({
+      ...point,
+      maneuver: getManeuver(point.startM, point.endM),
+    }),
+  );
   function findWayAfter(offsetM: number): Way {
     const nextTurn = points.find(
       ({ startM, maneuver }) => startM > offsetM && maneuver !== 'straight',

@@ -114,13 +114,19 @@ export function calculateCoverage(
 ): NonNullable<RouteCandidate['coverage']> {
   const calculateRatio = (type: FeatureType) =>
     calculateMean(samples, ({ types }) => Number(types.includes(type)));
-  const safeSpaces = samples
-    .filter(({ types }) => types.includes('safe_space'))
-    .flatMap((sample) => area.indexes.safe_space.findWithin(sample, FEATURE_RADIUS_M.safe_space));
+  const safeSpaces = new Set<ScoringFeature>();
+  for (const sample of samples.filter(({ types }) => types.includes('safe_space'))) {
+    for (const safeSpace of area.indexes.safe_space.findWithin(
+      sample,
+      FEATURE_RADIUS_M.safe_space,
+    )) {
+      safeSpaces.add(safeSpace);
+    }
+  }
   return {
     litRatio: calculateRatio('light'),
     cctvRatio: calculateRatio('cctv'),
-    openSafeSpaceCount: new Set(safeSpaces).size,
+    openSafeSpaceCount: safeSpaces.size,
     maxUncoveredDistanceM: Math.min(distanceM, calculateMaxUncoveredDistanceM(samples)),
   };
 }

@@ -15,7 +15,6 @@ export interface Edge extends TopologyEdge {
 
 export interface StreetGraph {
   edges: Edge[];
-  arcs: { edge: Edge; isReversed: boolean }[];
   topology: Topology;
   /** Leaves out tunnels, because a position above one is not in it. */
   surfaceIndex: SegmentIndex<Edge>;
@@ -43,7 +42,6 @@ export function createStreetGraph(data: StreetData): StreetGraph {
   );
   return {
     edges,
-    arcs: edges.map((edge) => ({ edge, isReversed: false })),
     topology: createTopology(data.junctionCount, edges),
     surfaceIndex: createSegmentIndex(edges.filter(({ isTunnel }) => !isTunnel)),
   };

@@ -1,6 +1,6 @@
 import { type Coordinates, roundCoordinates } from '../geometry/coordinates';
 import { sliceLine } from '../geometry/polyline';
-import { getEdge, type StreetGraph, type StreetPosition } from './street-graph';
+import { type Edge, getEdge, type StreetGraph, type StreetPosition } from './street-graph';
 import { getDistanceToArcEndM, type SearchTree, traceArcs } from './street-search';
 import {
   type Arc,
@@ -41,19 +41,43 @@ export function findPathInTree(
   return shortest;
 }
 
+/** An edge, and the stretch of a path that lies on it. */
+export interface PathLeg {
+  arc: Arc;
+  edge: Edge;
+  startM: number;
+  endM: number;
+}
+
 /** Returns the length of the path's first arc that lies before its start. */
-export function getSkippedM({ arcs, start }: StreetPath): number {
+function getSkippedM({ arcs, start }: StreetPath): number {
   return getDistanceToArcEndM(start, reverseArc(arcs[0]!));
+}
+
+export function listPathLegs(graph: StreetGraph, path: StreetPath): PathLeg[] {
+  let offsetM = -getSkippedM(path);
+  return path.arcs.map((arc) => {
+    const edge = getEdge(graph, getEdgeIndex(arc));
+    const startM = Math.max(0, offsetM);
+    offsetM += edge.lengthM;
+    return { arc, edge, startM, endM: Math.min(path.lengthM, offsetM) };
+  });
 }
 
 /** Returns the path's geometry at polyline precision, so that encoding it changes nothing. */
 export function getPathLine(graph: StreetGraph, path: StreetPath): Coordinates[] {
   const line: Coordinates[] = [];
-  for (const arc of path.arcs) {
-    const edgeLine = getEdge(graph, getEdgeIndex(arc)).line;
+  const legs = listPathLegs(graph, path);
+  legs.forEach(({ arc, edge, startM, endM }, index) => {
+    const arcLine = isReversedArc(arc) ? [...edge.line].reverse() : edge.line;
+    const fromM = index === 0 ? getSkippedM(path) : 0;
+    const isWhole = index > 0 && index < legs.length - 1;
     line.pop();
-    line.push(...(isReversedArc(arc) ? [...edgeLine].reverse() : edgeLine));
-  }
-  const skippedM = getSkippedM(path);
-  return sliceLine(line, skippedM, skippedM + path.lengthM).map(roundCoordinates);
+    line.push(
+      ...(isWhole
+        ? arcLine
+        : sliceLine(arcLine, fromM, fromM + endM - startM).map(roundCoordinates)),
+    );
+  });
+  return line;
 }

@@ -1,0 +1,197 @@
+import { FieldValue, Query } from 'firebase-admin/firestore';
+
+import { calculateBounds } from '@domain/geometry/coordinates';
+import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
+import { areaBoundarySchema, safetyFeatureSchema } from '@domain/schemas/feature';
+import { routePlanSchema } from '@domain/schemas/route';
+import { HOUR_MS } from '@domain/time';
+import { createTown } from '@domain/town/town';
+
+import { bundledTown } from '../../../bundled-town';
+import { encodeDocument, parseDocument } from '../../../functions/common/documents';
+import { buildStreets } from '../../../scripts/town/build-streets';
+import { buildFeature } from '../../support/builders';
+import { buildRectangle, createGrid, getPoint, WIDE_BOUNDARY } from '../../support/street-grid';
+import { createTestServer } from '../support/test-server';
+
+const grid = createGrid(
+  `
+  a-b-------------------------c-z
+    |                         |
+    d-------------------------e`,
+  { abcz: {}, bdec: {} },
+);
+const REQUEST = { origin: grid.nodes.a, destination: { ...grid.nodes.z, label: 'Market Hall' } };
+const CAMERAS = [100, 200, 300, 400, 500].map((eastM) => ({
+  id: `camera-${eastM}`,
+  type: 'cctv',
+  ...getPoint(eastM, -80),
+}));
+
+let server;
+let walker;
+
+beforeEach(async () => {
+  const town = createTown({
+    config: { ...bundledTown.config, timeZone: 'Asia/Tokyo' },
+    loadStreets: () => buildStreets(grid.extract),
+    loadPlaces: () => [],
+  });
+  server = createTestServer({ town });
+  walker = await server.createUser();
+});
+afterEach(() => server.close());
+
+function saveBoundary(polygon = WIDE_BOUNDARY) {
+  const boundary = {
+    polygon,
+    featureBounds: calculateBounds([getPoint(0)]),
+    updatedBy: 'editor',
+    updatedAt: 0,
+  };
+  return server.firestore
+    .collection(COLLECTIONS.areaBoundaries)
+    .doc(BOUNDARY_ID)
+    .set(encodeDocument(areaBoundarySchema, boundary));
+}
+
+function saveFeatures(features, changes = {}) {
+  const batch = server.firestore.batch();
+  for (const fields of features) {
+    const feature = {
+      ...buildFeature(fields),
+      deleted: false,
+      importId: null,
+      updatedBy: 'editor',
+      updatedAt: 0,
+      ...changes,
+    };
+    batch.set(server.firestore.collection(COLLECTIONS.safetyFeatures).doc(feature.id), {
+      ...encodeDocument(safetyFeatureSchema, feature),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
+  }
+  return batch.commit();
+}
+
+const planRoute = async (request = REQUEST) =>
+  (await server.callFunction(walker, 'planRoute', request)).plan;
+const planSafest = async () => grid.describeRoute((await planRoute()).candidates[0]);
+
+/** Returns the number of documents that each query of `action` returned. */
+async function recordQuerySizes(action) {
+  const getSpy = jest.spyOn(Query.prototype, 'get');
+  await action();
+  return Promise.all(getSpy.mock.results.map(async ({ value }) => (await value).size));
+}
+
+it("stores the plan as the caller's", async () => {
+  await saveBoundary();
+
+  const plan = await planRoute();
+
+  const snapshot = await server.firestore.collection(COLLECTIONS.routePlans).doc(plan.id).get();
+  expect(parseDocument(routePlanSchema, snapshot)).toEqual(plan);
+  expect(plan).toMatchObject({
+    userId: walker.id,
+    destLabel: 'Market Hall',
+    state: 'planned',
+    chosenIndex: 0,
+    unscoredReason: null,
+  });
+});
+
+it('counts new cameras in the very next route', async () => {
+  await saveBoundary();
+  const before = await planSafest();
+
+  await saveFeatures(CAMERAS);
+
+  expect([before, await planSafest()]).toEqual(['abcz', 'abdecz']);
+});
+
+it.each([{ deleted: true }, { active: false }])(
+  'drops cameras changed to %j from the very next route',
+  async (changes) => {
+    await Promise.all([saveBoundary(), saveFeatures(CAMERAS)]);
+    const before = await planSafest();
+
+    await saveFeatures(CAMERAS, changes);
+
+    expect([before, await planSafest()]).toEqual(['abdecz', 'abcz']);
+  },
+);
+
+it("stops counting a safe space when it closes in the town's time zone", async () => {
+  server.clock.advance(Date.parse('2030-01-01T21:30+09:00') - server.clock.now());
+  const safeSpace = { ...getPoint(300, 100), openingHours: Array(7).fill([['09:00', '22:00']]) };
+  await Promise.all([saveBoundary(), saveFeatures([safeSpace])]);
+  const before = await planRoute();
+
+  server.clock.advance(HOUR_MS);
+
+  const plans = [before, await planRoute()];
+  expect(plans.map(({ candidates }) => candidates[0].coverage.openSafeSpaceCount)).toEqual([1, 0]);
+});
+
+it('runs one empty query for an unchanged town', async () => {
+  await Promise.all([saveBoundary(), saveFeatures(CAMERAS)]);
+  await planRoute();
+
+  expect(await recordQuerySizes(planRoute)).toEqual([0]);
+});
+
+it('reads the features once when calls reach a cold instance together', async () => {
+  await Promise.all([saveBoundary(), saveFeatures(CAMERAS)]);
+
+  const sizes = await recordQuerySizes(() => Promise.all([planRoute(), planRoute(), planRoute()]));
+
+  expect(sizes.filter((size) => size > 0)).toEqual([5]);
+});
+
+it('gives one unscored route once the boundary excludes the destination', async () => {
+  await saveBoundary();
+  await planRoute();
+
+  await saveBoundary(buildRectangle(-10, -100, 500, 10));
+
+  expect(await planRoute()).toMatchObject({
+    unscoredReason: 'outside_area',
+    candidates: [{ score: null, distanceM: 600 }],
+  });
+});
+
+it('gives one unscored route when there is no boundary', async () => {
+  expect(await planRoute()).toMatchObject({
+    unscoredReason: 'no_boundary',
+    candidates: [{ score: null, distanceM: 600 }],
+  });
+});
+
+it.each([
+  ['a latitude of 91', { origin: { lat: 91, lon: 0 } }, 'invalid_request'],
+  ['text for a coordinate', { origin: { lat: '51', lon: 0 } }, 'invalid_request'],
+  [
+    'an 81-character label',
+    { destination: { ...grid.nodes.z, label: 'x'.repeat(81) } },
+    'invalid_request',
+  ],
+  ['an origin far from any street', { origin: getPoint(0, 400) }, 'origin_off_street'],
+  [
+    'a destination at the pole',
+    { destination: { lat: 90, lon: 0, label: 'Pole' } },
+    'destination_off_street',
+  ],
+])('refuses %s and stores nothing', async (_name, fields, reason) => {
+  await saveBoundary();
+
+  await expect(planRoute({ ...REQUEST, ...fields })).rejects.toMatchObject({ details: { reason } });
+
+  expect((await server.firestore.collection(COLLECTIONS.routePlans).get()).size).toBe(0);
+});
+
+it('refuses a caller who is signed out', async () => {
+  await expect(server.callFunction(null, 'planRoute', REQUEST)).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});

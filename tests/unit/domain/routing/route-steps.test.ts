@@ -1,0 +1,70 @@
+import { planShortestRoute } from '@domain/routing/shortest-route';
+
+import { createGrid } from '../../../support/street-grid';
+
+const FOOTWAY = { highway: 'footway' };
+const CROSSING = { highway: 'footway', footway: 'crossing' };
+
+function listPrompts(drawing, ways, from = 'a', to = 'z') {
+  const { getGraph, nodes } = createGrid(drawing, ways);
+  return planShortestRoute(getGraph(), nodes[from], nodes[to]).steps.map(
+    ({ offsetM, maneuver, streetName, wayKind }) =>
+      `${offsetM} ${maneuver} ${streetName ?? wayKind}`,
+  );
+}
+
+const CORNER = `
+  a----b----c
+       |
+       z`;
+const CORNER_WAYS = { abc: { name: 'High Street' }, bz: { name: 'Mill Lane' } };
+
+it('names the street that a turn leads onto', () => {
+  expect(listPrompts(CORNER, CORNER_WAYS)).toEqual([
+    '0 depart High Street',
+    '100 right Mill Lane',
+    '180 arrive street',
+  ]);
+});
+
+it('turns the other way in the other direction', () => {
+  expect(listPrompts(CORNER, CORNER_WAYS, 'z', 'a')[1]).toBe('80 left High Street');
+});
+
+it('gives no prompt at a side street that is passed', () => {
+  expect(listPrompts(CORNER, CORNER_WAYS, 'a', 'c')).toEqual([
+    '0 depart High Street',
+    '200 arrive street',
+  ]);
+});
+
+it('gives no prompt at a bend with no other way', () => {
+  expect(listPrompts(CORNER, { abz: { name: 'High Street' } })).toHaveLength(2);
+});
+
+it('announces a change of name', () => {
+  expect(
+    listPrompts('a----b----z', { ab: { name: 'High Street' }, bz: { name: 'Bridge Street' } })[1],
+  ).toBe('100 straight Bridge Street');
+});
+
+it('announces steps', () => {
+  expect(listPrompts('a----b-z', { ab: FOOTWAY, bz: { highway: 'steps' } })[1]).toBe(
+    '100 straight steps',
+  );
+});
+
+it('merges the two turns of a crossing into one prompt', () => {
+  const drawing = `
+     a
+     |
+    cb
+    |
+    z`;
+
+  expect(listPrompts(drawing, { ab: FOOTWAY, bc: CROSSING, cz: FOOTWAY })).toEqual([
+    '0 depart path',
+    '80 straight crossing',
+    '180 arrive path',
+  ]);
+});

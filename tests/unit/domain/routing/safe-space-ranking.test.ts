@@ -1,0 +1,80 @@
+import { rankSafeSpaces } from '@domain/routing/safe-space-ranking';
+
+import { buildFeature } from '../../../support/builders';
+import { createGrid, getPoint } from '../../../support/street-grid';
+
+// A river separates a from d.
+const { nodes, getGraph } = createGrid(
+  `
+  a---------b
+  ~~~~~~~~~ |
+  d---------c`,
+  { abcd: {} },
+);
+const OPEN = Array(7).fill([['09:00', '17:00']]);
+const CLOSED = Array(7).fill([['18:00', '23:00']]);
+
+const buildSafeSpace = (name, point, fields = {}) =>
+  buildFeature({ name, ...point, openingHours: OPEN, ...fields });
+
+function rank(features, position = nodes.a) {
+  const atMs = Date.parse('2027-01-15T12:00Z');
+  return rankSafeSpaces({
+    features,
+    position,
+    graph: getGraph(),
+    atMs,
+    timeZone: 'Europe/London',
+  }).map(({ feature, distanceM, isStraightLine }) => [feature.name, distanceM, isStraightLine]);
+}
+
+it('orders by walked distance', () => {
+  expect(rank([buildSafeSpace('Across', nodes.d), buildSafeSpace('Along', nodes.b)])).toEqual([
+    ['Along', 200, false],
+    ['Across', 480, false],
+  ]);
+});
+
+it('adds the distance to and from the street', () => {
+  expect(rank([buildSafeSpace('Set back', getPoint(100, 30))], getPoint(0, 10))).toEqual([
+    ['Set back', 140, false],
+  ]);
+});
+
+it('lists open, then hours not listed, then closed', () => {
+  const ranked = rank([
+    buildSafeSpace('Closed', nodes.b, { openingHours: CLOSED }),
+    buildSafeSpace('Not listed', nodes.c, { openingHours: null }),
+    buildSafeSpace('Open', nodes.d),
+  ]);
+
+  expect(ranked.map(([name]) => name)).toEqual(['Open', 'Not listed', 'Closed']);
+});
+
+it('flags a straight-line distance from a position off the graph', () => {
+  expect(rank([buildSafeSpace('Library', nodes.a)], getPoint(0, 1000))).toEqual([
+    ['Library', 1000, true],
+  ]);
+});
+
+it('flags a straight-line distance to a safe space off the graph', () => {
+  expect(rank([buildSafeSpace('Farm', getPoint(0, 1000))])).toEqual([['Farm', 1000, true]]);
+});
+
+it('orders by name when there is no position', () => {
+  expect(
+    rank([buildSafeSpace('Theatre', nodes.b), buildSafeSpace('Library', nodes.d)], null),
+  ).toEqual([
+    ['Library', null, false],
+    ['Theatre', null, false],
+  ]);
+});
+
+it('leaves out inactive safe spaces and other types', () => {
+  expect(
+    rank([
+      buildSafeSpace('Shut', nodes.b, { active: false }),
+      buildSafeSpace('Camera', nodes.b, { type: 'cctv' }),
+    ]),
+  ).toEqual([]);
+});

@@ -1,0 +1,49 @@
+import { destinationSchema } from '@domain/schemas/route';
+import { calculateWalkedDistancesM } from '@domain/streets/walked-distances';
+import { createTown } from '@domain/town/town';
+
+import { bundledTown } from '../../../../bundled-town';
+import { buildStreets } from '../../../../scripts/town/build-streets';
+import { createGrid, getPoint } from '../../../support/street-grid';
+
+function createGridTown() {
+  const { extract } = createGrid('a----b\n     c', { ab: { name: 'High Street' }, bc: { highway: 'footway' } });
+  const files = { config: bundledTown.config, loadStreets: jest.fn(() => buildStreets(extract)), loadPlaces: jest.fn(() => []) };
+  return { files, town: createTown(files) };
+}
+
+it('loads no large file at creation', () => {
+  const { files } = createGridTown();
+
+  expect(files.loadStreets).not.toHaveBeenCalled();
+  expect(files.loadPlaces).not.toHaveBeenCalled();
+});
+
+it('loads the street graph once', () => {
+  const { town } = createGridTown();
+
+  expect(town.getStreetGraph()).toBe(town.getStreetGraph());
+});
+
+it('names the nearest street from an unnamed path', () => {
+  expect(createGridTown().town.findNearestStreetName(getPoint(100, -40))).toBe('High Street');
+});
+
+it('names no street from far away', () => {
+  expect(createGridTown().town.findNearestStreetName(getPoint(0, 200))).toBeNull();
+});
+
+describe('the bundled town', () => {
+  const places = bundledTown.getPlaces();
+
+  it('has a walk from the centre to every place', () => {
+    const distancesM = calculateWalkedDistancesM(bundledTown.getStreetGraph(), bundledTown.config.centre, places);
+
+    expect(places.length).toBeGreaterThan(0);
+    expect(places.filter((_place, index) => distancesM[index] === null)).toEqual([]);
+  });
+
+  it('has only places that are valid destinations', () => {
+    expect(places.filter((place) => !destinationSchema.safeParse({ ...place, label: place.name }).success)).toEqual([]);
+  });
+});
