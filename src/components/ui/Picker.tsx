@@ -4,6 +4,7 @@ import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'reac
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FONTS, RADIUS, SIZES, SPACING, type Theme } from '@/constants/theme';
+import { useSosStart } from '@/hooks/use-sos-start';
 import { useStyles } from '@/hooks/use-theme';
 
 import { Button } from './Button';
@@ -38,6 +39,8 @@ export function Picker<Value extends string | number>({
   const pickerRef = useRef<NativePicker<Value>>(null);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const hasWheel = Platform.OS === 'ios';
+  // Android's open list is a native dialog, which would cover the SOS screen.
+  useSosStart(() => pickerRef.current?.blur());
 
   const nativePicker = (
     <NativePicker

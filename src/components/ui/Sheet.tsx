@@ -54,8 +54,9 @@ export function Sheet({
     ? availableHeight
     : Math.min(availableHeight, parentHeight * maxHeightRatio);
   const isMeasured = parentHeight > 0 && contentHeight > 0;
-  const height = Math.round(Math.min(maxHeight, HANDLE_HEIGHT + contentHeight));
   const paddingBottom = isKeyboardVisible ? SPACING.md : bottomInset;
+  const spacerHeight = footer ? footerHeight : paddingBottom;
+  const height = Math.round(Math.min(maxHeight, HANDLE_HEIGHT + contentHeight + spacerHeight));
 
   const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
   useEffect(() => {
@@ -82,7 +83,7 @@ export function Sheet({
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-              style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}
+              style={styles.content}
             >
               {title && (
                 <View style={styles.header}>
@@ -94,6 +95,7 @@ export function Sheet({
               )}
               {children}
             </View>
+            <View style={{ height: spacerHeight }} />
           </BottomSheetScrollView>
         </BottomSheet>
         {footer && (
