@@ -3,12 +3,13 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { FONTS, RADIUS, SIZES, SPACING, type Theme } from '@/constants/theme';
+import { FONTS, type Theme } from '@/constants/theme';
 import { useSosStart } from '@/hooks/use-sos-start';
 import { useStyles } from '@/hooks/use-theme';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { createFieldStyles } from './field-styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,6 +36,7 @@ export function Picker<Value extends string | number>({
   style,
 }: PickerProps<Value>) {
   const styles = useStyles(createStyles);
+  const fieldStyles = useStyles(createFieldStyles);
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const pickerRef = useRef<NativePicker<Value>>(null);
   const selectedLabel = options.find((option) => option.value === value)?.label;
@@ -62,9 +64,9 @@ export function Picker<Value extends string | number>({
   );
 
   const field = children ?? (
-    <View style={styles.field}>
+    <View style={fieldStyles.field}>
       {!isLabelHidden && <Text variant="strong">{label}</Text>}
-      <View style={styles.box}>
+      <View style={fieldStyles.box}>
         <Text variant="label" isTabular style={styles.value}>
           {selectedLabel}
         </Text>
@@ -107,18 +109,6 @@ export function Picker<Value extends string | number>({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    field: { gap: 6 },
-    box: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      minHeight: SIZES.button - 2,
-      paddingLeft: 14,
-      paddingRight: SPACING.sm,
-      borderWidth: 1.5,
-      borderRadius: RADIUS.control,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
-    },
     value: { flexGrow: 1, flexShrink: 1, fontFamily: FONTS.medium },
     overlay: {
       position: 'absolute',

@@ -13,6 +13,7 @@ import { FONTS, RADIUS, SIZES, SPACING, type Theme, TYPOGRAPHY } from '@/constan
 import { useStyles, useTheme } from '@/hooks/use-theme';
 
 import { FieldMessage } from './FieldMessage';
+import { createFieldStyles } from './field-styles';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -48,11 +49,12 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, scheme } = useTheme();
   const styles = useStyles(createStyles);
+  const fieldStyles = useStyles(createFieldStyles);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={[fieldStyles.field, style]}>
       {!isLabelHidden && (
         <Text aria-hidden variant="strong">
           {label}
@@ -61,7 +63,7 @@ export function TextField({
       )}
       <View
         style={[
-          styles.box,
+          fieldStyles.box,
           { borderRadius: RADIUS[shape] },
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
@@ -108,17 +110,6 @@ export function TextField({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    field: { gap: 6 },
-    box: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.sm,
-      paddingLeft: 14,
-      paddingRight: SPACING.xs,
-      borderWidth: 1.5,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
-    },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.danger },
     input: {
