@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { isAlerting } from '@domain/sos/tracked-sos';
 
@@ -7,6 +8,8 @@ import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { navigationRef } from './stack';
 
 function openSosScreen() {
+  // An open keyboard would cover "Cancel SOS".
+  Keyboard.dismiss();
   navigationRef.navigate('Sos', undefined, { pop: true });
 }
 

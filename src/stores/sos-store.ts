@@ -76,9 +76,11 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     },
     startPractice(contactLinkIds) {
       const sos = tracker.getSos();
-      if (!sos || hasEnded(sos.serverState) || (isPractice(sos) && !isAlerting(sos))) {
-        tracker.setSos(trackPress(createPress('button', contactLinkIds)));
-      }
+      const isOpen = sos && (store.getState().isInProgress || isAlerting(sos));
+      // An open SOS is shown instead, even one that the walker left while it was ending.
+      tracker.setSos(
+        isOpen ? { ...sos, isDismissed: false } : trackPress(createPress('button', contactLinkIds)),
+      );
       requestScreen();
     },
     alertAgain: () => alertAgain('button'),

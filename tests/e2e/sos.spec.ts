@@ -53,7 +53,7 @@ test('acceptance 7: both contacts are alerted, and Watch shows the SOS with a li
 
   await expect(getHeading(walker.page, '2 contacts alerted')).toBeVisible({ timeout: 30_000 });
   expect(await listField('alertDeliveries', alex)).toEqual(['sent', 'sent']);
-  await contact.page.getByRole('button', { name: /Alex needs help/ }).click();
+  await contact.page.getByRole('button', { name: /^Alex needs help\. Pressed SOS/ }).click();
   await expect(getHeading(contact.page, 'Alex needs help')).toBeVisible();
   await expect(contact.page.getByText(/^Last seen (just now|\d+ s ago)/)).toBeVisible();
   await expect(walker.page.getByText('Seen', { exact: true })).toBeVisible();

@@ -1,6 +1,7 @@
 import { getLocationStatus } from '@domain/sos/location-status';
 
 import { sosStrings } from '@/constants/strings/sos';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useNow } from '@/hooks/use-now';
 import type { SosView } from '@/hooks/use-sos-view';
@@ -13,6 +14,8 @@ export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view:
   const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);
   const location = getLocationStatus(hasFix, confirmedFixAt, useNow());
   const { subtitles } = sosStrings;
+  const isStale = phase === 'active' && !isPractice && location.state === 'stale';
+  useAnnouncement(isStale ? sosStrings.location.staleAnnouncement : null);
 
   if (phase === 'sending' || phase === 'refused') return subtitles[phase];
   if (phase === 'unsent') return isOnline ? subtitles.unreachable : subtitles.offline;

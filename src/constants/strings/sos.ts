@@ -23,6 +23,7 @@ export const sosStrings = {
     unknownRecipients: 'Your contacts will be alerted.',
     noRecipients: 'No one will be alerted, because you have no contacts.',
     secondsLeft: (count: number) => (count === 1 ? '1 second left' : `${count} seconds left`),
+    announcement: (title: string) => `${title}. You have 5 seconds to cancel.`,
     cancel: 'Cancel SOS',
   },
   subtitles: {
@@ -36,6 +37,7 @@ export const sosStrings = {
   location: {
     live: (age: string) => `Sharing your live location · updated ${age}`,
     stale: (age: string) => `Your location isn’t updating · last position ${age}`,
+    staleAnnouncement: 'Your location isn’t updating.',
     connecting: 'Sending your location…',
     unavailable: 'Location unavailable · we’ll keep trying',
     map: 'Map of your position',
