@@ -1,5 +1,5 @@
 export interface PushPayload {
-  kind: 'sos' | 'resolved' | 'location';
+  kind: 'sos' | 'resolved';
   title: string;
   body: string;
   /** Identifies the walker to the contact's app. */
