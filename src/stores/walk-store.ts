@@ -154,13 +154,13 @@ export function createWalkStore(
 
   function handleFix(fix: LocationFix) {
     const { walk, line, progress, isRerouting } = store.getState();
-    if (!walk) return;
+    // A walker far from town chose their start, and steps through the route with `skipStep`.
+    if (!walk || !isNearTown(fix, services.town.config)) return;
     const now = serverClock.now();
     const nextProgress = advanceProgress(line, progress, fix, now);
     if (nextProgress === progress) return;
     setProgress(walk, nextProgress);
-    const canReroute =
-      !isRerouting && now >= nextRerouteAt && isNearTown(fix, services.town.config);
+    const canReroute = !isRerouting && now >= nextRerouteAt;
     if (nextProgress.status === 'off_route' && canReroute) void reroute(walk, fix);
   }
 

@@ -7,7 +7,7 @@ import {
   offsetCoordinates,
   RADIANS_PER_DEGREE,
 } from '@domain/geometry/coordinates';
-import { getPointAtOffset, sliceLine } from '@domain/geometry/polyline';
+import { calculateLineLengthM, getPointAtOffset, sliceLine } from '@domain/geometry/polyline';
 import { calculateHeadingDeg } from '@domain/navigation/guidance';
 import { isNearTown } from '@domain/navigation/town-proximity';
 
@@ -15,7 +15,7 @@ import { FeatureMap } from '@/components/map/FeatureMap';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import type { WalkState } from '@/stores/walk-store';
 import type { Walk } from '@/storage/stored-walk';
-import type { MapCamera, MapHandle, MapLine, MapPadding } from '@/types/map';
+import type { MapCamera, MapHandle, MapLine, MapPadding, MapPosition } from '@/types/map';
 
 import { buildDestinationMarker } from './route-markers';
 
@@ -68,11 +68,18 @@ export function FollowingMap(props: FollowingMapProps) {
   const lines = useMemo(
     (): MapLine[] => [
       { id: 'walked', kind: 'walked', points: offsetM > 0 ? sliceLine(line, 0, offsetM) : [] },
-      { id: 'remaining', kind: 'route', points: sliceLine(line, offsetM) },
+      {
+        id: 'remaining',
+        kind: 'route',
+        points: sliceLine(line, offsetM, calculateLineLengthM(line)),
+      },
     ],
     [line, offsetM],
   );
   const markers = useMemo(() => [buildDestinationMarker(walk.destination)], [walk.destination]);
+  const linePosition: MapPosition = fix
+    ? { ...linePoint, headingDeg, accuracyM: fix.accuracyM }
+    : { ...linePoint, accuracyM: 0, tone: 'stale' };
 
   return (
     <FeatureMap
@@ -81,7 +88,7 @@ export function FollowingMap(props: FollowingMapProps) {
       padding={padding}
       lines={lines}
       extraMarkers={markers}
-      position={detourFix ?? { ...linePoint, headingDeg, accuracyM: fix?.accuracyM ?? 0 }}
+      position={detourFix ?? linePosition}
       onUserPan={onUserPan}
     />
   );

@@ -127,6 +127,15 @@ describe('leaving the route', () => {
     expect(getState(app).routePolyline).toBe(buildRoute().polyline);
   });
 
+  it('ignores a position far from town', async () => {
+    const app = await launchWalk();
+    await advanceTime(60_000);
+
+    await emitPositions(app, Array(10).fill(buildPosition(50_000, 0)));
+
+    expect(getState(app).progress.status).toBe('on_route');
+  });
+
   it('does not revive a walk that ended while the request was in flight', async () => {
     const app = await launchWalk();
     jest.spyOn(app.services.routeProvider, 'planRoute').mockImplementation(async () => {

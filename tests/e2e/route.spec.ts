@@ -1,0 +1,83 @@
+import { COLLECTIONS } from '@domain/schemas/collections';
+
+import {
+  auth,
+  createEmailAddress,
+  createUser,
+  expect,
+  firestore,
+  getPosition,
+  test,
+  TOWN_LOCK,
+} from './support';
+import { choosePlace, getButton, openSearch, startWalking } from './support/route-steps';
+
+const START = getPosition(330, 60);
+
+async function listPlanStates(userId: string) {
+  const plans = await firestore
+    .collection(COLLECTIONS.routePlans)
+    .where('userId', '==', userId)
+    .get();
+  return plans.docs.map((plan) => plan.get('state'));
+}
+
+test(
+  'a new walker signs up, finds a place and follows the safest route to it',
+  TOWN_LOCK,
+  async ({ openApp }) => {
+    const email = createEmailAddress('Robin');
+    const app = await openApp(null, { position: START });
+    const { page } = app;
+    await getButton(page, 'Create account').click();
+    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Robin');
+    await page.getByRole('textbox', { name: 'E-mail', exact: true }).fill(email);
+    await page.getByRole('textbox', { name: 'Password', exact: true }).fill('a long password');
+    await getButton(page, 'Create account').click();
+
+    await openSearch(page);
+    await choosePlace(page, 'railway sqare', /^Rautatientori/);
+    await expect(page.getByRole('radio', { name: /^Safest/ })).toBeChecked();
+    await startWalking(page);
+    await app.walkRoute();
+
+    await expect(page.getByRole('heading', { name: 'You’ve arrived' })).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+    const { uid } = await auth.getUserByEmail(email);
+    await expect.poll(() => listPlanStates(uid)).toEqual(['arrived']);
+  },
+);
+
+test(
+  'acceptance 5: a destination outside the boundary gets one unscored route',
+  TOWN_LOCK,
+  async ({ openApp }) => {
+    const { page } = await openApp(await createUser('Alex'), { position: START });
+
+    await openSearch(page);
+    await choosePlace(page, 'Scandic Hakaniemi', /^Scandic Hakaniemi/);
+
+    await expect(page.getByText('unscored outside area')).toBeVisible();
+    await expect(page.getByRole('radio')).toHaveCount(1);
+    await expect(page.getByRole('radio')).not.toHaveAccessibleName(/Safety score/);
+  },
+);
+
+test(
+  'an offline relaunch resumes a walk to a cached safe space',
+  TOWN_LOCK,
+  async ({ openApp }) => {
+    const app = await openApp(await createUser('Alex'), { position: getPosition(200, 120) });
+    const { page } = app;
+    await getButton(page, 'The Corn Exchange, safe space').click();
+    await app.goOffline();
+    await getButton(page, 'Walk there').click();
+    await expect(page.getByText('Shortest route, unscored')).toBeVisible();
+    await startWalking(page);
+
+    await app.launch();
+
+    await expect(getButton(page, 'End walk')).toBeVisible();
+    await expect(getButton(page, 'The Corn Exchange, safe space').last()).toBeAttached();
+  },
+);

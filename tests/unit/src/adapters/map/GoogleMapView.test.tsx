@@ -1,0 +1,96 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import MapView, { Marker, Polyline } from 'react-native-maps';
+
+import { GoogleMapView } from '@/adapters/map/GoogleMapView';
+import type { MapViewProps } from '@/types/map';
+
+const CENTRE = { lat: 51.45, lon: -2.59 };
+const coordinate = { latitude: 51.46, longitude: -2.58 };
+
+beforeEach(() => {
+  const camera = { center: coordinate, zoom: 17, heading: 0, pitch: 0 };
+  jest.spyOn(MapView.prototype, 'getCamera').mockResolvedValue(camera);
+  jest.spyOn(MapView.prototype, 'getMapBoundaries').mockResolvedValue({
+    southWest: { latitude: 51.4, longitude: -2.6 },
+    northEast: { latitude: 51.5, longitude: -2.5 },
+  });
+});
+
+function renderMap(props: Partial<MapViewProps>) {
+  const initialCamera = { centre: CENTRE, zoom: 16 };
+  render(<GoogleMapView accessibilityLabel="Map" initialCamera={initialCamera} {...props} />);
+}
+
+const getMapProps = () => screen.UNSAFE_getByType(MapView).props;
+
+function sendNativeEvent(name: string, nativeEvent = {}) {
+  const nativeView = screen.UNSAFE_getByType(MapView).find(({ type }) => typeof type === 'string');
+  return act(async () => fireEvent(nativeView, name, { nativeEvent }));
+}
+
+it('reports the viewport when the map is ready', async () => {
+  const onViewportChange = jest.fn();
+  renderMap({ onViewportChange });
+
+  await sendNativeEvent('mapReady');
+
+  expect(onViewportChange).toHaveBeenCalledWith({
+    centre: { lat: 51.46, lon: -2.58 },
+    bounds: { minLat: 51.4, minLon: -2.6, maxLat: 51.5, maxLon: -2.5 },
+    zoom: 17,
+  });
+});
+
+it('applies padding only once the map is ready', async () => {
+  renderMap({ padding: { top: 10, bottom: 20 } });
+  expect(getMapProps().mapPadding).toBeUndefined();
+
+  await sendNativeEvent('mapReady');
+
+  expect(getMapProps().mapPadding).toEqual({ top: 10, bottom: 20, left: 0, right: 0 });
+});
+
+it.each([
+  [true, 1],
+  [false, 0],
+])('with isGesture %s, reports %d user pans', async (isGesture, expectedCount) => {
+  const onUserPan = jest.fn();
+  renderMap({ onUserPan });
+
+  await sendNativeEvent('regionChangeStart', { region: {}, isGesture });
+
+  expect(onUserPan).toHaveBeenCalledTimes(expectedCount);
+});
+
+it.each([
+  [undefined, 1],
+  ['press', 1],
+  ['marker-press', 0],
+  ['polyline-press', 0],
+])('with action %s, reports %d map presses', async (action, expectedCount) => {
+  const onPress = jest.fn();
+  renderMap({ onPress });
+
+  await sendNativeEvent('press', { action, coordinate });
+
+  expect(onPress).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('mounts no polyline for a line with no points', async () => {
+  renderMap({ lines: [{ id: 'walked', kind: 'walked', points: [] }] });
+
+  await sendNativeEvent('mapReady');
+
+  expect(screen.UNSAFE_queryAllByType(Polyline)).toEqual([]);
+});
+
+it('reports where a marker was dropped', async () => {
+  const onMarkerDragEnd = jest.fn();
+  const marker = { ...CENTRE, id: 'pin', icon: 'cctv', accessibilityLabel: 'Camera' } as const;
+  renderMap({ markers: [{ ...marker, isDraggable: true }], onMarkerDragEnd });
+  await sendNativeEvent('mapReady');
+
+  fireEvent(screen.UNSAFE_getByType(Marker), 'dragEnd', { nativeEvent: { coordinate } });
+
+  expect(onMarkerDragEnd).toHaveBeenCalledWith('pin', { lat: 51.46, lon: -2.58 });
+});
