@@ -2,7 +2,6 @@ import { CrashSosControls } from '@/components/account/CrashSosControls';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { COMMON_STRINGS } from '@/constants/strings/common';
 import { CRASH_STRINGS as strings } from '@/constants/strings/crash';
 import { sosStrings } from '@/constants/strings/sos';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
@@ -15,7 +14,7 @@ export function CrashScreen({ onReopen }: { onReopen(): void }) {
 
   return (
     <Screen
-      title={COMMON_STRINGS.appName}
+      header={<></>}
       footer={
         <>
           {isSignedIn && <CrashSosControls />}

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   auth,
   createEmailAddress,
@@ -11,12 +9,7 @@ import {
   TEST_PASSWORD,
   waitForEmail,
 } from './support';
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-const fillField = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
-const openSettings = (page: Page) => page.getByRole('tab', { name: 'Settings' }).click();
+import { clickButton, fillField, openSettings } from './support/account-steps';
 
 test('a new walker verifies their e-mail with the link that sign-up sent', async ({ openApp }) => {
   const email = createEmailAddress('Robin');

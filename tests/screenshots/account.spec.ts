@@ -1,12 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { captureState, createContact, createUser, expect, test } from '../e2e/support';
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-const fillField = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
-const openSettings = (page: Page) => page.getByRole('tab', { name: 'Settings' }).click();
+import { clickButton, fillField, openSettings } from '../e2e/support/account-steps';
 
 test('welcome and create account', async ({ openApp }) => {
   const { page } = await openApp(null);

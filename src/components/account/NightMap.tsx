@@ -18,7 +18,7 @@ export const NightMap = memo(function NightMap() {
         width="100%"
         height="100%"
         viewBox={`0 0 ${width} ${height}`}
-        preserveAspectRatio="xMidYMid slice"
+        preserveAspectRatio="xMidYMin slice"
       >
         <Rect width={width} height={height} fill={map.land} />
         <G transform={`rotate(${rotationDeg} ${width / 2} ${height / 2})`}>

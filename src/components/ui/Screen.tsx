@@ -41,7 +41,11 @@ export function Screen({
         {header ?? <ScreenHeader {...headerProps} />}
       </View>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={bodyStyle}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={bodyStyle}
+        >
           {children}
         </ScrollView>
       ) : (

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
 });

@@ -60,7 +60,7 @@ export const READINESS_STRINGS = {
   items: ITEMS,
   problems: PROBLEMS,
   ready: 'Ready',
-  readySubtitle: 'Everything an SOS needs is set up',
+  readySubtitle: 'Your SOS is fully set up',
   almostReady: 'Almost ready',
   notReady: 'Not ready yet',
   formatCount: (readyCount: number, itemCount: number) => `${readyCount} of ${itemCount} ready`,

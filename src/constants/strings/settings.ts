@@ -3,7 +3,7 @@ export const SETTINGS_STRINGS = {
   formatSubtitle: (name: string) => `Signed in as ${name}`,
   sections: { safety: 'Safety', partnership: 'Partnership', account: 'Account', about: 'About' },
   practice: { title: 'Practise an SOS', subtitle: 'Clearly marked as a test' },
-  editor: { title: 'Map editor', subtitle: 'Lights, CCTV, guardians and safe spaces' },
+  editor: { title: 'Map editor', subtitle: 'Safety features and the boundary' },
   version: 'Version',
   offline: 'Changing a setting needs a connection.',
   profile: {
@@ -63,10 +63,10 @@ export const SETTINGS_STRINGS = {
       subtitle: 'Kept up to date by your community safety partnership',
     },
     map: { title: 'Map', subtitle: 'Google Maps' },
-    typeface: { title: 'Figtree', subtitle: 'By Erik Kennedy, under the SIL Open Font License' },
+    typeface: { title: 'Figtree', subtitle: 'Erik Kennedy · SIL Open Font License' },
     icons: {
       title: 'Material Design Icons',
-      subtitle: 'By Pictogrammers, under the Apache License 2.0',
+      subtitle: 'Pictogrammers · Apache License 2.0',
     },
     disclaimer:
       'A route’s score describes mapped features and is no promise of safety. An SOS alerts your contacts, not the police.',
