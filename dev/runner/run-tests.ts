@@ -11,7 +11,7 @@ import { runJest, runPlaywright } from './test-runners';
 
 const REUSE_FLAG = '--reuse-dev';
 const UNIT_PROJECTS = ['node', 'ios', 'android'];
-const EMULATOR_PROJECTS = ['rules', 'functions', 'faults'];
+const EMULATOR_PROJECTS = ['rules', 'functions'];
 
 const [suiteName = '', ...commandArguments] = process.argv.slice(2);
 const shouldReuseDev = commandArguments.includes(REUSE_FLAG);

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@domain/time';
 
 import { createContact, createUser, expect, test, type TestApp, waitForEmail } from './support';
+import { APP_URL } from './support/stack';
 
 const getSignedInName = (app: TestApp) =>
   app.evaluate(async ({ stores }) => {
@@ -41,4 +42,18 @@ test('advancing the clock runs the tasks that become due', async ({ server }) =>
   await server.advanceClock(5 * MINUTE_MS);
 
   expect((await waitForEmail(mum.email)).subject).toContain('Alex');
+});
+
+test('the control panel takes the phone offline', async ({ openPage }) => {
+  const page = await openPage();
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto(APP_URL);
+
+  await page.getByLabel('Connection').selectOption('offline');
+
+  const isOnline = await page
+    .frameLocator('iframe')
+    .locator('body')
+    .evaluate(() => window.phone?.stores.deviceStatus.getState().isOnline);
+  expect(isOnline).toBe(false);
 });
