@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, UIManager } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock(
@@ -13,3 +13,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+// On iOS, react-native-maps renders markers and lines only in a build that links Google Maps.
+const { hasViewManagerConfig } = UIManager;
+UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap' || hasViewManagerConfig(name);
