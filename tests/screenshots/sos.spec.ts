@@ -99,7 +99,7 @@ test('failing deliveries that nobody has seen', async ({ openApp, server }) => {
   await server.advanceClock(30_000);
   await server.advanceClock(30_000);
   await expect(page.getByText('Failed, retrying')).toBeVisible();
-  await captureWhenShown(page, 'No one has seen your alert yet', 'sos-unseen');
+  await captureWhenShown(page, 'No one has seen it yet', 'sos-unseen');
 });
 
 test('offline', async ({ openApp, server }) => {
@@ -182,6 +182,7 @@ test('voice set-up and test', async ({ openApp }) => {
   await captureWhenShown(page, 'Your phrase', 'voice-settings');
 
   await page.getByRole('button', { name: 'Start test' }).click();
+  await app.evaluate(({ device }) => device.microphone.levelListeners.emit(0.6));
   await captureWhenShown(page, 'Step 1: say something', 'voice-test-level');
   await page.getByRole('button', { name: 'Next' }).click();
   await captureWhenShown(page, 'Listening…', 'voice-test-phrase');

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ContactProgress, DeliveryStatus } from '@domain/sos/delivery-progress';
 
@@ -13,6 +13,9 @@ import { sosStrings } from '@/constants/strings/sos';
 import type { Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useMessaging } from '@/hooks/use-messaging';
+
+/** On a narrower screen, the status needs the avatar's space to stay on one line. */
+const MIN_WIDTH_WITH_AVATAR = 350;
 
 const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { icon: IconName; tone: Tone }> = {
   waiting: { icon: 'cloud-off-outline', tone: 'neutral' },
@@ -47,6 +50,8 @@ export function ContactProgressList({ title, progress, textBody }: ContactProgre
 
 function ContactProgressRow({ contact, status, textBody }: ContactProgress & { textBody: string }) {
   const { callPhone, composeText } = useMessaging();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
   const { name, phone } = contact;
   const statusLabel = sosStrings.deliveryStatuses[status];
   // The screen's title already announces these two.
@@ -56,7 +61,7 @@ function ContactProgressRow({ contact, status, textBody }: ContactProgress & { t
   return (
     <ListRow
       title={name}
-      leading={<Avatar name={name} size={40} />}
+      leading={hasRoomForAvatar ? <Avatar name={name} size={40} /> : undefined}
       subtitle={
         <Badge label={statusLabel} {...APPEARANCE_BY_STATUS[status]} style={styles.badge} />
       }

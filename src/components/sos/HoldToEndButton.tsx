@@ -78,12 +78,12 @@ export function HoldToEndButton({ onComplete }: { onComplete(): void }) {
         >
           <Animated.View style={[styles.fill, fillStyle]} />
           <Icon name="shield-check" color="white" />
-          <Text variant="label" color="white" maxFontSizeMultiplier={1.4} style={styles.label}>
+          <Text variant="label" color="white" maxFontSizeMultiplier={1.2} style={styles.label}>
             {strings.label}
             <Text
               variant="label"
               color="white"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.2}
               style={styles.instruction}
             >
               {` · ${strings.instruction}`}
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: 64,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADIUS.pill,
     backgroundColor: FILLS.safeSpace,

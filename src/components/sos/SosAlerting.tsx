@@ -28,7 +28,6 @@ import { TextFallbackCard } from './TextFallbackCard';
 export function SosAlerting({ view }: { view: SosView }) {
   const { phase, isPractice, recipients } = view;
   const resolve = useAppStore('sos', (state) => state.resolve);
-  const isRealAndActive = phase === 'active' && !isPractice;
   const hasRecipients = recipients !== null && recipients.length > 0;
 
   return (
@@ -53,9 +52,9 @@ export function SosAlerting({ view }: { view: SosView }) {
       )}
       {!recipients && <SkeletonList rowCount={2} />}
       {hasRecipients && <SosRecipients view={view} recipients={recipients} />}
-      {isRealAndActive && hasRecipients && <AlertAgainButton view={view} />}
+      {phase === 'active' && !isPractice && hasRecipients && <AlertAgainButton view={view} />}
       {!isUnsent(phase) && <SafeSpaceActions />}
-      {isRealAndActive && (
+      {phase === 'active' && (
         <SectionBoundary>
           <SosMap />
         </SectionBoundary>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
+import { FILLS, RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
 import { useHomeBarInset } from '@/hooks/use-bottom-inset';
 import { useStyles } from '@/hooks/use-theme';
 
@@ -63,7 +63,7 @@ const createStyles = ({ colors }: Theme) =>
       borderBottomRightRadius: RADIUS.sheet,
     },
     titles: { flex: 1, gap: 2 },
-    sosButtonRing: { padding: 5, borderRadius: RADIUS.pill, backgroundColor: colors.surface },
+    sosButtonRing: { padding: 4, borderRadius: RADIUS.pill, backgroundColor: FILLS.white },
     body: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_MARGIN },
     footer: {
       gap: SPACING.sm,

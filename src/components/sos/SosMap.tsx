@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,9 @@ const FEATURE_TYPES = ['safe_space'] as const;
 /** The walker's position and the safe spaces around it. It is absent while there is no position. */
 export function SosMap() {
   const fix = useAppStore('position', (state) => state.fix);
-  return fix && <FollowingMap fix={fix} />;
+  // While the walker follows a route, a second moving map would only drain the battery.
+  const isFocused = useIsFocused();
+  return isFocused && fix && <FollowingMap fix={fix} />;
 }
 
 function FollowingMap({ fix }: { fix: LocationFix }) {

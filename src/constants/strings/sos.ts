@@ -66,7 +66,7 @@ export const sosStrings = {
       message: (number: string) => `You have no contacts. If you’re in danger, call ${number}.`,
     },
     unseen: {
-      title: 'No one has seen your alert yet',
+      title: 'No one has seen it yet',
       message: 'A phone call is harder to miss.',
     },
     offline: 'What you see here may be out of date.',
@@ -90,7 +90,7 @@ export const sosStrings = {
     sending: 'Sending',
     retrying: 'Retrying',
     failed: 'Failed, retrying',
-    push_sent: 'Alert sent',
+    push_sent: 'Sent to app',
     email_sent: 'E-mail sent',
     seen: 'Seen',
     on_the_way: 'On the way',
@@ -128,7 +128,7 @@ export const sosStrings = {
     unconfirmed: 'Not confirmed yet.',
     offline: 'No signal. We’ll keep trying.',
     cancelling: 'Until this gets through, your contacts may still be alerted.',
-    resolving: 'Your contacts haven’t been told that you’re safe yet.',
+    resolving: 'Your contacts haven’t been told yet.',
     resolvingUnsent: 'If your SOS did get through, your contacts will be told that you’re safe.',
     pendingTitle: 'Waiting to get through',
     cancelled: {
@@ -139,10 +139,10 @@ export const sosStrings = {
     resolved: {
       subtitle: 'Your SOS is no longer active.',
       title: 'Glad you’re safe',
-      message: 'If you texted or called anyone, let them know too.',
+      message: 'If you texted or called anyone, tell them too.',
     },
     textSafe: 'Text that I’m safe',
-    leave: 'Keep trying in the background',
+    leave: 'Close and keep trying',
   },
   notification: { title: 'Your SOS is active', body: 'Open Waylight to see who has been alerted.' },
   practice: {
@@ -158,7 +158,7 @@ export const sosStrings = {
       resolved: 'Test ended',
     } satisfies Record<SosPhase, string>,
     recipients: (names: string) => `${names} will get an alert that is marked as a test.`,
-    subtitle: 'Your location isn’t shared. For real help, tap SOS.',
+    subtitle: 'For real help, tap SOS.',
     emergencyAdvice: 'This is the real number. Don’t call it for a test.',
     cancel: 'Cancel test',
     resolved: {
@@ -170,7 +170,7 @@ export const sosStrings = {
     steps: {
       countdown: { title: 'The real countdown', subtitle: '5 seconds, with time to cancel' },
       alert: { title: 'A real alert, marked as a test', subtitle: 'Only to the people you pick' },
-      location: { title: 'No location is shared', subtitle: 'And no one calls the police' },
+      location: { title: 'The test shares no location', subtitle: 'And no one calls the police' },
     },
     pickTitle: 'Who should get the test?',
     start: 'Start the test',

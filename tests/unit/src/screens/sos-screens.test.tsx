@@ -191,7 +191,7 @@ describe('an active SOS', () => {
 
     await endWithScreenReader();
 
-    expect(screen.getByText('Your contacts haven’t been told that you’re safe yet.')).toBeVisible();
+    expect(screen.getByText('Your contacts haven’t been told yet.')).toBeVisible();
   });
 });
 
