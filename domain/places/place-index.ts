@@ -1,9 +1,8 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
-
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
 import { MAX_SEARCH_LENGTH } from '../limits';
 import type { Place, PlaceCategory } from './place';
-import { splitIntoTerms } from './search-terms';
+import { hasDigit, splitIntoTerms } from './search-terms';
+import { createTextSearch, type TextSearch } from './text-index';
 
 export interface PlaceMatch {
   place: Place;
@@ -17,40 +16,46 @@ export interface PlaceIndex {
 }
 
 interface Entry {
-  id: number;
   place: Place;
   /** The place's names as normalised terms joined by spaces. */
   names: string[];
-  text: string;
+  terms: string[];
 }
 
 const DEFAULT_LIMIT = 20;
 /** People search for these by kind, and their names often omit it. */
 const SEARCHABLE_CATEGORIES: PlaceCategory[] = ['station', 'police'];
 
-const hasDigit = (text: string) => /\d/.test(text);
-
-/** A number or a short word with one edit is a different word, not a typo. */
-function allowEdits(editCount: number): SearchOptions {
-  return { fuzzy: (term) => (term.length >= editCount + 3 && !hasDigit(term) ? editCount : false) };
+function createEntry(place: Place): Entry {
+  const termsByName = [place.name, place.englishName].flatMap((name) =>
+    name ? [splitIntoTerms(name)] : [],
+  );
+  const keywords = SEARCHABLE_CATEGORIES.includes(place.category) ? [place.category] : [];
+  return {
+    place,
+    names: termsByName.map((terms) => terms.join(' ')),
+    terms: [...termsByName.flat(), ...keywords],
+  };
 }
 
-function createTextIndex(places: readonly Place[]) {
-  const entries = places.map((place, id): Entry => {
-    const names = [place.name, place.englishName].flatMap((name) =>
-      name ? [splitIntoTerms(name).join(' ')] : [],
+/** Indexes each street once, and matches house numbers exactly within the streets that it finds. */
+function createAddressSearch(addresses: readonly Place[]): TextSearch<Entry> {
+  const streets = new Map<string, { terms: string[]; entries: Entry[] }>();
+  for (const entry of addresses.map(createEntry)) {
+    const terms = entry.terms.filter((term) => !hasDigit(term));
+    const street = streets.get(terms.join()) ?? { terms, entries: [] };
+    street.entries.push(entry);
+    streets.set(terms.join(), street);
+  }
+  const searchStreets = createTextSearch([...streets.values()]);
+
+  return (terms, maxEditCount) => {
+    const numbers = terms.filter(hasDigit);
+    const words = terms.filter((term) => !hasDigit(term));
+    return searchStreets(words, maxEditCount).flatMap(({ entries }) =>
+      entries.filter((entry) => numbers.every((number) => entry.terms.includes(number))),
     );
-    const keyword = SEARCHABLE_CATEGORIES.includes(place.category) ? [place.category] : [];
-    return { id, place, names, text: [...names, ...keyword].join(' ') };
-  });
-  const index = new MiniSearch<Entry>({
-    fields: ['text'],
-    tokenize: (text) => text.split(' '),
-    searchOptions: { combineWith: 'AND', prefix: true },
-  });
-  index.addAll(entries);
-  return (query: string, options: SearchOptions) =>
-    index.search(query, options).flatMap(({ id }) => entries[id] ?? []);
+  };
 }
 
 /** Lower is better: the whole name, then a station or police station, then any other match. */
@@ -61,29 +66,30 @@ function getMatchRank({ names, place }: Entry, query: string): number {
 }
 
 export function createPlaceIndex(places: readonly Place[]): PlaceIndex {
-  const searchNames = createTextIndex(places.filter(({ category }) => category !== 'address'));
+  const isAddress = ({ category }: Place) => category === 'address';
+  const searchNames = createTextSearch(
+    places.filter((place) => !isAddress(place)).map(createEntry),
+  );
   // Addresses are most of a town's places, so they are indexed only once a query needs them.
-  let searchAddresses: typeof searchNames | undefined;
+  let searchAddresses: TextSearch<Entry> | undefined;
 
-  function findEntries(query: string, options: SearchOptions): Entry[] {
-    const entries = searchNames(query, options);
-    if (!hasDigit(query) || !/[^\d ]/.test(query)) return entries;
-    searchAddresses ??= createTextIndex(places.filter(({ category }) => category === 'address'));
-    // House number 1 must not match 10 to 199.
-    return [
-      ...entries,
-      ...searchAddresses(query, { ...options, prefix: (term) => !hasDigit(term) }),
-    ];
+  function findEntries(terms: readonly string[], maxEditCount: number): Entry[] {
+    const entries = searchNames(terms, maxEditCount);
+    const hasNumberAndWord = terms.some(hasDigit) && !terms.every(hasDigit);
+    if (!hasNumberAndWord) return entries;
+    searchAddresses ??= createAddressSearch(places.filter(isAddress));
+    return [...entries, ...searchAddresses(terms, maxEditCount)];
   }
 
   return {
     search(text, near, limit = DEFAULT_LIMIT) {
-      const query = splitIntoTerms(text.slice(0, MAX_SEARCH_LENGTH)).join(' ');
+      const terms = splitIntoTerms(text.slice(0, MAX_SEARCH_LENGTH));
+      const query = terms.join(' ');
       if (query === '') return [];
 
       const matches = new Map<Place, PlaceMatch>();
-      function addMatches(options: SearchOptions) {
-        findEntries(query, options)
+      function addMatches(maxEditCount: number) {
+        findEntries(terms, maxEditCount)
           .map((entry) => ({
             place: entry.place,
             rank: getMatchRank(entry, query),
@@ -96,9 +102,9 @@ export function createPlaceIndex(places: readonly Place[]): PlaceIndex {
           .forEach(({ place, distanceM }) => matches.set(place, { place, distanceM }));
       }
 
-      addMatches({});
-      if (matches.size < limit) addMatches(allowEdits(1));
-      if (matches.size === 0) addMatches(allowEdits(2));
+      addMatches(0);
+      if (matches.size < limit) addMatches(1);
+      if (matches.size === 0) addMatches(2);
       return [...matches.values()].slice(0, limit);
     },
   };

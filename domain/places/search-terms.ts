@@ -19,3 +19,7 @@ export function splitIntoTerms(text: string): string[] {
     .split(/[\s!-/:-@[-_{-~–—“”]+/)
     .filter((term) => term !== '');
 }
+
+export function hasDigit(term: string): boolean {
+  return /\d/.test(term);
+}

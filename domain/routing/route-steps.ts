@@ -138,11 +138,14 @@ export function buildRouteSteps(
         ),
       ) >= TURN_DEG;
 
-    if (maneuver !== 'straight' || isNewWay) {
+    const isBendOfSameStreet =
+      maneuver.startsWith('slight') && way.streetName !== null && !isNewWay;
+
+    if ((maneuver !== 'straight' && !isBendOfSameStreet) || isNewWay) {
       steps.push({ maneuver, ...way, offsetM });
       currentWay = way;
     } else if (isChangeOfSide) {
-      steps.push({ maneuver, streetName: null, wayKind: 'crossing', offsetM });
+      steps.push({ maneuver: 'straight', streetName: null, wayKind: 'crossing', offsetM });
     }
   }
   const offsetM = Math.round(path.lengthM);

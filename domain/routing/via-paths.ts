@@ -32,7 +32,7 @@ const TYPICAL_DETOUR_RATIO = 1.15;
  * A plateau is a stretch that both trees share. A path with a long one is the best way through its
  * area, while a path without one is another path plus a pointless detour.
  */
-const MIN_PLATEAU_RATIO = 0.03;
+const MIN_PLATEAU_RATIO = 0.02;
 /** An edge with no junction on it is in neither tree, so part of its length counts as plateau. */
 const VIA_ARC_PLATEAU_SHARE = 0.2;
 

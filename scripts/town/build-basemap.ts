@@ -1,9 +1,9 @@
 import type { Position } from 'geojson';
 
-import type { Coordinates } from '@domain/geometry/coordinates';
-import { isInsidePolygon } from '@domain/geometry/polygon';
+import type { Bounds } from '@domain/geometry/coordinates';
 import type { Basemap, BasemapProperties } from '@domain/town/basemap';
 
+import { buildSeaPolygons } from './build-sea';
 import {
   type Extract,
   type OsmMultipolygon,
@@ -11,6 +11,7 @@ import {
   splitAtMissingNodes,
   type Tags,
 } from './extract';
+import { assignHoles, convertToPosition, joinWays, type Ring } from './rings';
 import { isTunnel, MAJOR_HIGHWAYS, MINOR_HIGHWAYS, PATH_HIGHWAYS } from './walking-rules';
 
 type Kind = BasemapProperties['kind'];
@@ -43,34 +44,8 @@ function getLineKind(tags: Tags): Kind | null {
   return tags.railway === 'rail' ? 'rail' : null;
 }
 
-function convertToPosition({ lat, lon }: Coordinates): [number, number] {
-  return [lon, lat];
-}
-
-/** Joins ways that share end nodes. A chain stays open where the extract lacks a way. */
-function joinWays(ways: readonly number[][]): number[][] {
-  const remaining = new Set(ways);
-  const chains: number[][] = [];
-  for (const seed of remaining) {
-    remaining.delete(seed);
-    let chain = seed;
-    for (let endIndex = 0; endIndex < 2; endIndex++) {
-      while (chain[0] !== chain.at(-1)) {
-        const end = chain.at(-1);
-        const next = [...remaining].find((refs) => refs[0] === end || refs.at(-1) === end);
-        if (!next) break;
-        remaining.delete(next);
-        chain = [...chain, ...(next[0] === end ? next : [...next].reverse()).slice(1)];
-      }
-      chain = [...chain].reverse();
-    }
-    chains.push(chain);
-  }
-  return chains;
-}
-
 /** Closes each chain with a straight line, which follows the edge of a clipped extract. */
-function buildRings(extract: Extract, ways: readonly number[][]): [number, number][][] {
+function buildRings(extract: Extract, ways: readonly number[][]): Ring[] {
   return joinWays(ways).flatMap((refs) => {
     const nodes = resolveNodes(extract, refs);
     const [first] = nodes;
@@ -85,18 +60,10 @@ function buildPolygons(extract: Extract, { members }: OsmMultipolygon): Position
       .filter((member) => member.isHole === isHole)
       .map(({ wayId }) => extract.ways.get(wayId)?.refs ?? [])
       .filter(({ length }) => length >= 2);
-  const holes = buildRings(extract, getWays(true));
-  return buildRings(extract, getWays(false)).map((outline) => [
-    outline,
-    ...holes.filter((hole) =>
-      hole.some(([lon, lat]) =>
-        isInsidePolygon({ lat, lon }, { type: 'Polygon', coordinates: [outline] }),
-      ),
-    ),
-  ]);
+  return assignHoles(buildRings(extract, getWays(false)), buildRings(extract, getWays(true)));
 }
 
-export function buildBasemap(extract: Extract): Basemap {
+export function buildBasemap(extract: Extract, bounds: Bounds): Basemap {
   const features: BasemapFeature[] = [];
   function addFeature(kind: Kind, { name }: Tags, geometry: BasemapFeature['geometry']) {
     const properties = name && kind !== 'building' && kind !== 'rail' ? { kind, name } : { kind };
@@ -123,6 +90,9 @@ export function buildBasemap(extract: Extract): Basemap {
     for (const coordinates of buildPolygons(extract, multipolygon)) {
       addFeature(kind, multipolygon.tags, { type: 'Polygon', coordinates });
     }
+  }
+  for (const coordinates of buildSeaPolygons(extract, bounds)) {
+    addFeature('water', {}, { type: 'Polygon', coordinates });
   }
 
   const getDrawIndex = ({ properties }: BasemapFeature) => DRAW_ORDER.indexOf(properties.kind);

@@ -59,17 +59,18 @@ export function buildTown(extract: Extract, settings: TownSettings): TownData {
   const streets = buildStreets(extract);
   const graph = createStreetGraph(streets);
   const places = buildPlaces(extract, graph);
+  const bounds = calculateBounds(graph.edges.flatMap(({ line }) => line));
   return {
     config: {
       formatVersion: 1,
       ...settings,
       credit: CREDIT,
-      bounds: calculateBounds(graph.edges.flatMap(({ line }) => line)),
+      bounds,
       centre: findCentre(graph, places),
     },
     streets,
     places,
-    basemap: buildBasemap(extract),
+    basemap: buildBasemap(extract, bounds),
     lights: listPositions(extract, 'Street light', (tags) => tags.highway === 'street_lamp'),
     cameras: listPositions(extract, 'CCTV camera', isCamera),
   };

@@ -42,6 +42,12 @@ it('gives no prompt at a bend with no other way', () => {
   expect(listPrompts(CORNER, { abz: { name: 'High Street' } })).toHaveLength(2);
 });
 
+it('gives no prompt where a street bends slightly past a side street', () => {
+  const ways = { abz: { name: 'High Street' }, bc: { name: 'Mill Lane' } };
+
+  expect(listPrompts('a----b\n     c z', ways)).toHaveLength(2);
+});
+
 it('announces a change of name', () => {
   expect(
     listPrompts('a----b----z', { ab: { name: 'High Street' }, bz: { name: 'Bridge Street' } })[1],
