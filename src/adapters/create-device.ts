@@ -16,7 +16,7 @@ import { messaging } from './messaging';
 import { microphoneMeter } from './microphone-meter';
 import { createNetworkMonitor } from './network-monitor';
 import { createNotifier } from './notifier';
-import { speechRecognizer } from './speech-recognizer';
+import { createSpeechRecognizer } from './speech-recognizer';
 import { speechSynthesizer } from './speech-synthesizer';
 import { systemLinks } from './system-links';
 import { uncaughtErrors } from './uncaught-errors';
@@ -37,7 +37,7 @@ export function createDevice(): Device {
     network: createNetworkMonitor(),
     notifier: createNotifier(),
     pushChannel: noVendorPushChannel,
-    speechRecognizer,
+    speechRecognizer: createSpeechRecognizer(),
     speechSynthesizer,
     storage: AsyncStorage,
     systemLinks,

@@ -3,7 +3,12 @@ import {
   ExpoSpeechRecognitionModule,
 } from 'expo-speech-recognition';
 
-import type { SpeechFailure, SpeechRecognizer } from '@/services/device';
+import type {
+  SpeechFailure,
+  SpeechListener,
+  SpeechRecognizer,
+  Unsubscribe,
+} from '@/services/device';
 
 import { convertPermission } from './permission-status';
 
@@ -34,34 +39,43 @@ async function findOnDeviceLocale(): Promise<string | null> {
   return englishLocales.includes(LOCALE) ? LOCALE : (englishLocales[0] ?? null);
 }
 
-export const speechRecognizer: SpeechRecognizer = {
-  getPermission: async () =>
-    convertPermission(await ExpoSpeechRecognitionModule.getPermissionsAsync()),
-  requestPermission: async () =>
-    convertPermission(await ExpoSpeechRecognitionModule.requestPermissionsAsync()),
-  supportsOnDeviceRecognition: async () => (await findOnDeviceLocale()) !== null,
+/**
+ * Resolves once the microphone is open or the session has ended, because on iOS an earlier `abort`
+ * can overtake `start` and leave the microphone on. `onClosed` also follows an abort.
+ */
+async function startSession(
+  phrase: string,
+  listener: SpeechListener,
+  onClosed: () => void,
+): Promise<Unsubscribe> {
+  const onDeviceLocale = await findOnDeviceLocale();
+  let failure: SpeechFailure | null = null;
+  let isActive = true;
 
-  async startListening(phrase, listener) {
-    const onDeviceLocale = await findOnDeviceLocale();
-    let failure: SpeechFailure | null = null;
+  function abortSession() {
+    if (!isActive) return;
+    isActive = false;
+    ExpoSpeechRecognitionModule.abort();
+  }
 
+  return new Promise((resolve) => {
     const subscriptions = [
+      ExpoSpeechRecognitionModule.addListener('audiostart', () => resolve(abortSession)),
       ExpoSpeechRecognitionModule.addListener('result', ({ results, isFinal }) => {
-        listener.onTranscript(results[0]?.transcript ?? '', isFinal);
+        if (isActive) listener.onTranscript(results[0]?.transcript ?? '', isFinal);
       }),
       // An `end` event follows every `error` event.
       ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
         failure = convertErrorCode(error);
       }),
       ExpoSpeechRecognitionModule.addListener('end', () => {
-        removeListeners();
-        listener.onEnd(failure);
+        subscriptions.forEach((subscription) => subscription.remove());
+        if (isActive) listener.onEnd(failure);
+        isActive = false;
+        resolve(abortSession);
+        onClosed();
       }),
     ];
-
-    function removeListeners() {
-      subscriptions.splice(0).forEach((subscription) => subscription.remove());
-    }
 
     ExpoSpeechRecognitionModule.start({
       lang: onDeviceLocale ?? LOCALE,
@@ -77,11 +91,32 @@ export const speechRecognizer: SpeechRecognizer = {
         mode: 'default',
       },
     });
+  });
+}
 
-    return () => {
-      if (subscriptions.length === 0) return;
-      removeListeners();
-      ExpoSpeechRecognitionModule.abort();
-    };
-  },
-};
+export function createSpeechRecognizer(): SpeechRecognizer {
+  // Events carry no session id, so a session must not start before the previous one's `end`.
+  let lastSessionEnd = Promise.resolve();
+
+  return {
+    getPermission: async () =>
+      convertPermission(await ExpoSpeechRecognitionModule.getPermissionsAsync()),
+    requestPermission: async () =>
+      convertPermission(await ExpoSpeechRecognitionModule.requestPermissionsAsync()),
+    supportsOnDeviceRecognition: async () => (await findOnDeviceLocale()) !== null,
+
+    startListening(phrase, listener) {
+      let markClosed: () => void;
+      const closure = new Promise<void>((resolve) => {
+        markClosed = resolve;
+      });
+      const start = lastSessionEnd.then(() => startSession(phrase, listener, markClosed));
+      // The caller receives the rejection of a failed start, which no `end` follows.
+      lastSessionEnd = start.then(
+        () => closure,
+        () => undefined,
+      );
+      return start;
+    },
+  };
+}

@@ -3,10 +3,13 @@ import * as Speech from 'expo-speech';
 import { ExpoSpeechRecognitionModule as recognizerModule } from 'expo-speech-recognition';
 
 import { microphoneMeter } from '@/adapters/microphone-meter';
-import { speechRecognizer } from '@/adapters/speech-recognizer';
+import { createSpeechRecognizer } from '@/adapters/speech-recognizer';
 import { speechSynthesizer } from '@/adapters/speech-synthesizer';
 
 const mockListeners = new Map();
+let speechRecognizer;
+
+jest.useFakeTimers();
 
 function mockAddListener(eventName, listener) {
   mockListeners.set(eventName, listener);
@@ -37,6 +40,8 @@ jest.mock('expo-audio', () => ({
 beforeEach(() => {
   jest.clearAllMocks();
   mockListeners.clear();
+  jest.mocked(recognizerModule.start).mockImplementation(() => mockListeners.get('audiostart')());
+  speechRecognizer = createSpeechRecognizer();
 });
 
 async function startListening(installedLocales = ['en-GB']) {
@@ -94,6 +99,47 @@ describe('speechRecognizer', () => {
     stopListening();
 
     expect(recognizerModule.abort).not.toHaveBeenCalled();
+  });
+
+  it('does not give a new session the end event of an aborted one', async () => {
+    const firstSession = await startListening();
+    firstSession.stopListening();
+    const secondStart = startListening();
+    await jest.advanceTimersByTimeAsync(0);
+
+    mockListeners.get('end')();
+
+    expect((await secondStart).onEnd).not.toHaveBeenCalled();
+  });
+
+  it('does not report the end of a session that it aborted', async () => {
+    const { onEnd, stopListening } = await startListening();
+
+    stopListening();
+    mockListeners.get('end')();
+
+    expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  it('does not resolve before the microphone is open', async () => {
+    jest.mocked(recognizerModule.start).mockImplementation(() => undefined);
+    const onStarted = jest.fn();
+
+    void startListening().then(onStarted);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onStarted).not.toHaveBeenCalled();
+  });
+
+  it('resolves when the session ends before the microphone opens', async () => {
+    jest.mocked(recognizerModule.start).mockImplementation(() => {
+      mockListeners.get('error')({ error: 'not-allowed' });
+      mockListeners.get('end')();
+    });
+
+    const { onEnd } = await startListening();
+
+    expect(onEnd).toHaveBeenCalledWith('permission_denied');
   });
 });
 
