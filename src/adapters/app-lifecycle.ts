@@ -1,4 +1,4 @@
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 
 import type { AppLifecycle } from '@/services/device';
 
@@ -10,9 +10,17 @@ function isForegroundState(state: AppStateStatus): boolean {
 export const appLifecycle: AppLifecycle = {
   isForeground: () => isForegroundState(AppState.currentState),
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (state) =>
+    // Android's quick settings, which can switch location on, take the focus but change no state.
+    const focusSubscription =
+      Platform.OS === 'android'
+        ? AppState.addEventListener('focus', () => listener(appLifecycle.isForeground()))
+        : null;
+    const changeSubscription = AppState.addEventListener('change', (state) =>
       listener(isForegroundState(state)),
     );
-    return () => subscription.remove();
+    return () => {
+      focusSubscription?.remove();
+      changeSubscription.remove();
+    };
   },
 };

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState, Linking } from 'react-native';
 
 import type { LocationFix } from '@domain/schemas/location';
 import { SECOND_MS } from '@domain/time';
@@ -9,6 +10,7 @@ import type { LocationProvider } from '@/services/device';
 import { logFailure } from '@/utils/log-failure';
 
 import { convertPermission } from './permission-status';
+import { createTaskEventHolder } from './task-event-holder';
 
 const BACKGROUND_TASK_NAME = 'waylight-location';
 /** Stands for an accuracy that the system did not report. */
@@ -65,11 +67,24 @@ export const locationProvider: LocationProvider = {
   },
 
   async requestForegroundPermission() {
-    await Location.requestForegroundPermissionsAsync();
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    // Only Android grants it while location is off. The dialog rejects when the user declines.
+    if (granted && !(await Location.hasServicesEnabledAsync())) {
+      await Location.enableNetworkProviderAsync().catch(logFailure('Switching location on'));
+    }
   },
 
   async requestBackgroundPermission() {
-    await Location.requestBackgroundPermissionsAsync();
+    // iOS prompts only once, and never after "Allow Once", but the status is `undetermined` again at
+    // each launch. A prompt changes the app state, so without a change only Settings can grant it.
+    let hasPrompted = false;
+    const subscription = AppState.addEventListener('change', () => {
+      hasPrompted = true;
+    });
+    const { granted } = await Location.requestBackgroundPermissionsAsync().finally(() =>
+      subscription.remove(),
+    );
+    if (!granted && !hasPrompted) await Linking.openSettings();
   },
 
   async getLastKnownFix() {
@@ -85,12 +100,13 @@ export const locationProvider: LocationProvider = {
   },
 
   setBackgroundListener(listener) {
+    const holdEvent = createTaskEventHolder();
     TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
       BACKGROUND_TASK_NAME,
       async ({ data, error }) => {
         if (error) logFailure('Background location')(error);
         // The listener also retries queued commands, so it runs even without a fix.
-        await listener(data?.locations?.map(convertLocation) ?? []);
+        await holdEvent(listener(data?.locations?.map(convertLocation) ?? []));
       },
     );
   },

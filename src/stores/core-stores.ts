@@ -12,7 +12,7 @@ import { startWalkerNotifications } from './walker-notifications';
 export function createCoreStores(services: Services) {
   const deviceStatus = createDeviceStatusStore(services);
   const session = createSessionStore(services);
-  const permissions = createPermissionsStore(services, { deviceStatus });
+  const permissions = createPermissionsStore(services);
   const position = createPositionStore(services, { deviceStatus, permissions, session });
   const contacts = createContactsStore(services, { deviceStatus, session });
   startAccountSync(services, { deviceStatus, session });

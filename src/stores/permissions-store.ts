@@ -4,8 +4,6 @@ import type { Services } from '@/services/create-services';
 import type { LocationPermissions, PermissionStatus } from '@/services/device';
 import { logFailure } from '@/utils/log-failure';
 
-import { type DeviceStatusStore, subscribeToResume } from './device-status-store';
-
 export type PermissionName = 'location' | 'backgroundLocation' | 'notifications';
 
 export interface PermissionsState {
@@ -20,14 +18,11 @@ export interface PermissionsState {
 
 export type PermissionsStore = StoreApi<PermissionsState>;
 
-export function createPermissionsStore(
-  { device }: Services,
-  stores: { deviceStatus: DeviceStatusStore },
-): PermissionsStore {
+export function createPermissionsStore({ device }: Services): PermissionsStore {
   async function promptForPermission(name: PermissionName) {
     const { location, notifications } = store.getState();
     // The system offers background location only after foreground location.
-    if (name !== 'notifications' && location.foreground !== 'granted') {
+    if (name !== 'notifications' && !canLocate(store.getState())) {
       if (location.foreground === 'blocked') return device.systemLinks.openAppSettings();
       return device.location.requestForegroundPermission();
     }
@@ -67,7 +62,10 @@ export function createPermissionsStore(
   }
 
   refreshPermissions();
-  subscribeToResume(stores.deviceStatus, refreshPermissions);
+  // Unlike a resume, this also fires when a system panel over the app closes.
+  device.appLifecycle.subscribe((isForeground) => {
+    if (isForeground) refreshPermissions();
+  });
   return store;
 }
 

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { getBatteryLevelAsync } from 'expo-battery';
 import * as ExpoHaptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { appLifecycle } from '@/adapters/app-lifecycle';
 import { battery } from '@/adapters/battery';
@@ -47,6 +47,18 @@ it.each([
   jest.mocked(AppState.addEventListener).mock.lastCall[1](state);
 
   expect(listener).toHaveBeenCalledWith(expectedIsForeground);
+});
+
+it('reports a regained focus on Android, the only platform with that event', () => {
+  const listener = jest.fn();
+  jest.mocked(AppState.addEventListener).mockClear();
+  appLifecycle.subscribe(listener);
+
+  for (const [eventName, handler] of jest.mocked(AppState.addEventListener).mock.calls) {
+    if (eventName === 'focus') handler();
+  }
+
+  expect(listener.mock.calls).toEqual(Platform.OS === 'android' ? [[true]] : []);
 });
 
 it('reports an unknown battery level as null', async () => {

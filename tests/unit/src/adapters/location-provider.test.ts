@@ -1,13 +1,16 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState, Linking } from 'react-native';
 
 import { locationProvider } from '@/adapters/location-provider';
 
 jest.mock('expo-location');
 jest.mock('expo-task-manager');
+jest.useFakeTimers();
 
 const location = { coords: { latitude: 60.17, longitude: 24.94, accuracy: 6 }, timestamp: 1_000.4 };
 const granted = { granted: true, status: 'granted', canAskAgain: true };
+const blocked = { granted: false, status: 'denied', canAskAgain: false };
 
 function mockPermissions(foreground, background = granted) {
   jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(foreground);
@@ -16,9 +19,10 @@ function mockPermissions(foreground, background = granted) {
 }
 
 async function runBackgroundTask(body) {
-  const listener = jest.fn();
+  const listener = jest.fn(async () => undefined);
   locationProvider.setBackgroundListener(listener);
-  await jest.mocked(TaskManager.defineTask).mock.lastCall[1](body);
+  void jest.mocked(TaskManager.defineTask).mock.lastCall[1](body);
+  await jest.runAllTimersAsync();
   return listener;
 }
 
@@ -37,9 +41,38 @@ it.each([
 });
 
 it('reports a permission that cannot be asked for again as blocked', async () => {
-  mockPermissions(granted, { granted: false, status: 'denied', canAskAgain: false });
+  mockPermissions(granted, blocked);
 
   expect(await locationProvider.getPermissions()).toMatchObject({ background: 'blocked' });
+});
+
+it('offers to switch location on when it is permitted but off', async () => {
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(granted);
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
+  jest.mocked(Location.enableNetworkProviderAsync).mockResolvedValue();
+
+  await locationProvider.requestForegroundPermission();
+
+  expect(Location.enableNetworkProviderAsync).toHaveBeenCalled();
+});
+
+it('opens the settings app when the system shows no background prompt', async () => {
+  jest.mocked(Location.requestBackgroundPermissionsAsync).mockResolvedValue(blocked);
+
+  await locationProvider.requestBackgroundPermission();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+it('does not open the settings app after the user declines the background prompt', async () => {
+  jest.mocked(Location.requestBackgroundPermissionsAsync).mockImplementation(async () => {
+    jest.mocked(AppState.addEventListener).mock.lastCall[1]('inactive');
+    return blocked;
+  });
+
+  await locationProvider.requestBackgroundPermission();
+
+  expect(Linking.openSettings).not.toHaveBeenCalled();
 });
 
 it('requests background fixes that neither distance nor a pause can suppress', async () => {

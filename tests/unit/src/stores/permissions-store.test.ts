@@ -38,3 +38,22 @@ it('notices a change made in the settings app', async () => {
 
   expect(stores.permissions.getState().location.background).toBe('granted');
 });
+
+it('notices location being switched on while the app stays in the foreground', async () => {
+  const { device, stores } = await launchWithLocationPermissions({ isServiceEnabled: false });
+
+  device.location.permissions.isServiceEnabled = true;
+  device.appLifecycle.setForeground(true);
+  await advanceTime();
+
+  expect(stores.permissions.getState().location.isServiceEnabled).toBe(true);
+});
+
+it('prompts when location is switched off, which the app settings cannot change', async () => {
+  const { device, stores } = await launchWithLocationPermissions({ isServiceEnabled: false });
+  const requestPermission = jest.spyOn(device.location, 'requestForegroundPermission');
+
+  await stores.permissions.getState().request('location');
+
+  expect(requestPermission).toHaveBeenCalled();
+});
