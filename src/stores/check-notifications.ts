@@ -25,8 +25,10 @@ export function createCheckNotifications({ device, serverClock, town }: Services
   }
 
   async function replaceReminders(check: SecurityCheck | null, isAnswerPending: boolean) {
-    await Promise.all([notifier.cancel(REMINDER_ID), notifier.cancel(EARLY_REMINDER_ID)]);
-    if (!check) return;
+    if (!check) {
+      await Promise.all([notifier.cancel(REMINDER_ID), notifier.cancel(EARLY_REMINDER_ID)]);
+      return;
+    }
 
     const dueTime = formatClockTime(check.dueAt, town.config.timeZone);
     const body = isAnswerPending
@@ -44,7 +46,9 @@ export function createCheckNotifications({ device, serverClock, town }: Services
     }
     for (const { id, title, leadMs } of reminders) {
       const delayMs = check.dueAt - leadMs - serverClock.now();
+      // A reminder that is already due stays: it is on the lock screen, or Android is late with it.
       if (delayMs <= 0) continue;
+      await notifier.cancel(id);
       await notifier.schedule(
         { id, title: isAnswerPending ? strings.unsentTitle : title, body, path: 'check' },
         delayMs,

@@ -181,6 +181,18 @@ describe('the reminder', () => {
     expect(getReminder(app)).toMatchObject({ showAt: START_TIME + 43 * MINUTE_MS });
   });
 
+  it('stays on the lock screen when the connection returns after it was shown', async () => {
+    const app = await launchWithCheck();
+    app.device.appLifecycle.setForeground(false);
+    app.device.network.setOnline(false);
+    await advanceTime(29 * MINUTE_MS);
+
+    app.device.network.setOnline(true);
+    await advanceTime();
+
+    expect(getReminder(app)).toMatchObject({ showAt: START_TIME + 28 * MINUTE_MS });
+  });
+
   it('is removed when the check is confirmed', async () => {
     const app = await launchWithCheck();
     app.services.functions.handlers.confirmCheck = () => ({
