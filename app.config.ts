@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -23,6 +24,16 @@ export interface NativeSettings {
   assetsDirectory: string;
 }
 
+/** expo-task-manager's plugin always adds the `fetch` mode, and App Review rejects an unused one. */
+function removeBackgroundFetchMode(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes?.filter(
+      (mode) => mode !== 'fetch',
+    );
+    return mod;
+  });
+}
+
 /** The native project. A development build shares it, so that it has the same permissions. */
 export function createNativeConfig({
   identifier,
@@ -31,7 +42,7 @@ export function createNativeConfig({
   assetsDirectory,
 }: NativeSettings): ExpoConfig {
   const notificationIcon = `${assetsDirectory}/notification-icon.png`;
-  return {
+  return removeBackgroundFetchMode({
     name: 'Waylight',
     slug: 'waylight',
     scheme: 'waylight',
@@ -43,6 +54,8 @@ export function createNativeConfig({
     ios: {
       bundleIdentifier: identifier,
       config: { usesNonExemptEncryption: false },
+      // `Linking.canOpenURL` rejects for a scheme that is not listed.
+      infoPlist: { LSApplicationQueriesSchemes: ['tel'] },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
@@ -79,7 +92,8 @@ export function createNativeConfig({
           locationAlwaysAndWhenInUsePermission:
             'Waylight keeps sharing your location with the contacts you choose, and during a security check or an SOS, while your phone is in your pocket.',
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // App Store Connect rejects the upload without it, because expo-location links Core Motion.
+          motionUsagePermission: 'Waylight does not read your motion or fitness activity.',
           isIosBackgroundLocationEnabled: true,
           isAndroidBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
@@ -107,7 +121,7 @@ export function createNativeConfig({
         { androidGoogleMapsApiKey: androidMapsKey, iosGoogleMapsApiKey: iosMapsKey },
       ],
     ],
-  };
+  });
 }
 
 /** The release app. Without a Maps key it would build, and then crash when the map opens. */
@@ -116,10 +130,13 @@ export default function createReleaseConfig(): ExpoConfig {
   if (missingSettings.length > 0) {
     throw new Error(`A release build needs ${missingSettings.join(', ')}. See .env.example.`);
   }
-  return createNativeConfig({
+  const config = createNativeConfig({
     identifier: process.env.APP_IDENTIFIER,
     androidMapsKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
     iosMapsKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
     assetsDirectory: './assets',
   });
+  // The development launcher's URL scheme would otherwise be registered in a release too.
+  config.plugins?.push(['expo-dev-client', { addGeneratedScheme: false }]);
+  return config;
 }

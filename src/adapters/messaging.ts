@@ -17,9 +17,12 @@ export const messaging: Messaging = {
     return true;
   },
 
-  openDialler: (phone) =>
-    Linking.openURL(`tel:${toDialledNumber(phone)}`).then(
+  openDialler(phone) {
+    const url = `tel:${toDialledNumber(phone)}`;
+    // iOS also rejects when the user cancels its call confirmation.
+    return Linking.openURL(url).then(
       () => true,
-      () => false,
-    ),
+      () => Linking.canOpenURL(url),
+    );
+  },
 };

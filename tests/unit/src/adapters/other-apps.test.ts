@@ -14,8 +14,11 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ size: 12, text: async () => `text of ${uri}` })),
 }));
-jest.mock('expo-intent-launcher');
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
+}));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), canOpenURL: jest.fn() }));
 jest.mock('expo-sms', () => ({
   isAvailableAsync: jest.fn(async () => true),
   sendSMSAsync: jest.fn(),
@@ -46,8 +49,16 @@ describe('messaging', () => {
 
   it('reports a device that cannot make calls', async () => {
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler for tel:'));
+    jest.mocked(Linking.canOpenURL).mockResolvedValueOnce(false);
 
     expect(await messaging.openDialler('112')).toBe(false);
+  });
+
+  it('does not report a cancelled call confirmation as a failure', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL: tel:112'));
+    jest.mocked(Linking.canOpenURL).mockResolvedValueOnce(true);
+
+    expect(await messaging.openDialler('112')).toBe(true);
   });
 });
 
@@ -62,12 +73,10 @@ it('opens the exact-alarm setting of this app', async () => {
 
 describe('filePicker', () => {
   it('reads the picked file', async () => {
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ name: 'lights.csv', uri: 'file:///lights.csv' }],
-      });
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'lights.csv', uri: 'file:///lights.csv' }],
+    });
 
     const file = await filePicker.pickFile();
 
