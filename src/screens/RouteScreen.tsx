@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArrivalCheckSwitch } from '@/components/check/ArrivalCheckSwitch';
-import { MapTopBar, useMapTopBarHeight } from '@/components/map/MapTopBar';
+import { MapTopBar } from '@/components/map/MapTopBar';
 import { RouteChoices } from '@/components/route/RouteChoices';
 import { RoutePreviewMap } from '@/components/route/RoutePreviewMap';
 import { RouteStatus } from '@/components/route/RouteStatus';
@@ -33,7 +34,8 @@ function RoutePlanner({ params }: { params: RouteParams }) {
   const arrivalCheck = useArrivalCheck();
   const [chosenIndex, setChosenIndex] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const topBarHeight = useMapTopBarHeight();
+  // The top bar's buttons cover only the corners, so the route may reach up between them.
+  const paddingTop = useSafeAreaInsets().top + SPACING.lg;
   const options = planning.status === 'ready' ? planning.options : null;
   const chooseStart = () => navigation.navigate('Search', { startFor: params });
 
@@ -66,7 +68,7 @@ function RoutePlanner({ params }: { params: RouteParams }) {
         origin={origin}
         candidates={options?.candidates}
         chosenIndex={chosenIndex}
-        padding={{ top: topBarHeight, bottom: sheetHeight }}
+        padding={{ top: paddingTop, bottom: sheetHeight }}
         onChoose={setChosenIndex}
       />
       <MapTopBar />

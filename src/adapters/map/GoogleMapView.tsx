@@ -15,7 +15,7 @@ import type { MapCamera, MapViewProps } from '@/types/map';
 import { logFailure } from '@/utils/log-failure';
 
 import { buildGoogleMapStyle } from './google-map-style';
-import { GoogleMarker, GooglePosition } from './GoogleMarkers';
+import { GoogleMarkers, GooglePosition } from './GoogleMarkers';
 import { GoogleCircle, GoogleLine } from './GoogleShapes';
 import { convertFromLatLng, convertToLatLng } from './lat-lng';
 import {
@@ -88,19 +88,6 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
     props.onPress?.(convertFromLatLng(nativeEvent.coordinate));
   }
 
-  const markerElements = useMemo(
-    () =>
-      markers?.map((marker) => (
-        <GoogleMarker
-          key={marker.id}
-          {...marker}
-          scheme={theme.scheme}
-          onMarkerPress={onMarkerPress}
-          onMarkerDragEnd={onMarkerDragEnd}
-        />
-      )),
-    [markers, theme.scheme, onMarkerPress, onMarkerDragEnd],
-  );
   const accuracyCircle = position && getAccuracyCircle(position);
 
   return (
@@ -137,7 +124,11 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
       {lines?.map((line) => (
         <GoogleLine key={line.id} {...line} theme={theme} onLinePress={onLinePress} />
       ))}
-      {markerElements}
+      <GoogleMarkers
+        markers={markers}
+        onMarkerPress={onMarkerPress}
+        onMarkerDragEnd={onMarkerDragEnd}
+      />
       {position && <GooglePosition position={position} />}
     </MapView>
   );

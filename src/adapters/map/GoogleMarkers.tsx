@@ -3,6 +3,7 @@ import { Marker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ColorScheme } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 import type { MapMarker, MapPosition, MapViewProps } from '@/types/map';
 
 import { convertFromLatLng, convertToLatLng } from './lat-lng';
@@ -15,8 +16,8 @@ import {
 } from './marker-images';
 import { WalkerBadge } from './WalkerBadge';
 
-type GoogleMarkerProps = MapMarker &
-  Pick<MapViewProps, 'onMarkerPress' | 'onMarkerDragEnd'> & { scheme: ColorScheme };
+type MarkerHandlers = Pick<MapViewProps, 'onMarkerPress' | 'onMarkerDragEnd'>;
+type GoogleMarkerProps = MapMarker & MarkerHandlers & { scheme: ColorScheme };
 
 const PULSE_FRAME_MS = 125;
 const PULSE_FRAME_COUNT = 16;
@@ -26,7 +27,7 @@ function getImageProps({ source, anchor, zIndex }: MarkerImage) {
 }
 
 /** Its props are primitives, so a marker that stays in view is not rendered again after a pan. */
-export const GoogleMarker = memo(function GoogleMarker(props: GoogleMarkerProps) {
+const GoogleMarker = memo(function GoogleMarker(props: GoogleMarkerProps) {
   const { id, onMarkerPress, onMarkerDragEnd } = props;
   return (
     <Marker
@@ -42,6 +43,16 @@ export const GoogleMarker = memo(function GoogleMarker(props: GoogleMarkerProps)
       }
     />
   );
+});
+
+export const GoogleMarkers = memo(function GoogleMarkers({
+  markers,
+  ...handlers
+}: MarkerHandlers & Pick<MapViewProps, 'markers'>) {
+  const { scheme } = useTheme();
+  return markers?.map((marker) => (
+    <GoogleMarker key={marker.id} {...marker} {...handlers} scheme={scheme} />
+  ));
 });
 
 /** A marker's opacity has no native animation, so it is stepped at a low frame rate. */

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { convertRingToCoordinates } from '@domain/geometry/polygon';
 import { isNearTown } from '@domain/navigation/town-proximity';
@@ -11,7 +11,7 @@ import { FONTS, RADIUS, SPACING, type Theme, withAlpha } from '@/constants/theme
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useStyles } from '@/hooks/use-theme';
-import type { MapCamera, MapLine, MapViewProps } from '@/types/map';
+import type { MapCamera, MapLine, MapPadding, MapViewProps } from '@/types/map';
 
 import { type MarkerArea, updateMarkerArea } from './marker-area';
 import { type FeatureMarkerOptions, useFeatureMarkers } from './use-feature-markers';
@@ -28,6 +28,14 @@ export interface FeatureMapProps
 /** Shows a few streets in each direction. */
 export const STREET_ZOOM = 16;
 const CLUSTER_ZOOM_STEP = 2;
+/** A map cannot fit bounds into less than its margins, which large text could otherwise cause. */
+const MIN_VIEWPORT_HEIGHT = 120;
+
+function limitPadding({ top, bottom }: MapPadding, windowHeight: number): MapPadding {
+  const maxTotal = Math.max(0, windowHeight - MIN_VIEWPORT_HEIGHT);
+  const limitedBottom = Math.min(bottom, maxTotal);
+  return { top: Math.min(top, maxTotal - limitedBottom), bottom: limitedBottom };
+}
 
 /** The town's map with its safety features and boundary. It fills its parent. */
 export function FeatureMap({ ref, ...props }: FeatureMapProps) {
@@ -35,6 +43,7 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
   const { MapView, services, stores } = useAppContext();
   const { config } = services.town;
   const styles = useStyles(createStyles);
+  const windowHeight = useWindowDimensions().height;
   const { mapRef, markReady } = useMapHandle(ref);
   const [area, setArea] = useState<MarkerArea | null>(null);
   const { markers, clusterById } = useFeatureMarkers(area, props);
@@ -76,6 +85,7 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
         style={StyleSheet.absoluteFill}
         accessibilityLabel={props.accessibilityLabel ?? MAP_STRINGS.mapLabel(config.name)}
         initialCamera={initialCamera}
+        padding={props.padding && limitPadding(props.padding, windowHeight)}
         markers={markers}
         lines={allLines}
         position={props.position ?? userFix}

@@ -28,8 +28,8 @@ const TILE_SIZE = 256;
 const CLUSTER_RADIUS: Record<FeatureType, number> = {
   cctv: 76,
   light: 8,
-  guardian: 28,
-  safe_space: 28,
+  guardian: 36,
+  safe_space: 36,
 };
 /** The share of `maxCount` that the other types may take when lights are shown too. */
 const MAX_PIN_SHARE = 0.5;

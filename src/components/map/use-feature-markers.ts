@@ -13,6 +13,8 @@ import type { MarkerArea } from './marker-area';
 export interface FeatureMarkerOptions {
   featureTypes?: readonly FeatureType[];
   showsInactive?: boolean;
+  /** Hides every feature at a lower zoom level, where pins would cover a route. */
+  minFeatureZoomLevel?: number;
   /** Leaves out one feature, such as the one that an extra marker stands in for. */
   hiddenFeatureId?: string | null;
   /** Drawn in addition to the features. The array must keep its identity between renders. */
@@ -44,7 +46,7 @@ function buildMarker(cluster: FeatureCluster): MapMarker {
 /** Returns the markers to mount in `area`, and the cluster behind each feature marker's id. */
 export function useFeatureMarkers(area: MarkerArea | null, options: FeatureMarkerOptions) {
   const { featureTypes = FEATURE_TYPES, showsInactive = false } = options;
-  const { hiddenFeatureId, extraMarkers = NO_MARKERS } = options;
+  const { hiddenFeatureId, minFeatureZoomLevel = 0, extraMarkers = NO_MARKERS } = options;
   const features = useAppStore('features', (state) => state.features);
 
   return useMemo(() => {
@@ -54,7 +56,7 @@ export function useFeatureMarkers(area: MarkerArea | null, options: FeatureMarke
       .slice(0, MAX_MARKER_COUNT);
     const clusters = selectFeatureClusters(features, {
       ...area,
-      types: featureTypes,
+      types: area.zoomLevel >= minFeatureZoomLevel ? featureTypes : [],
       includesInactive: showsInactive,
       maxCount: MAX_MARKER_COUNT - visibleExtraMarkers.length,
     }).filter(({ feature, count }) => count > 1 || feature.id !== hiddenFeatureId);
@@ -62,5 +64,13 @@ export function useFeatureMarkers(area: MarkerArea | null, options: FeatureMarke
       markers: [...clusters.map(buildMarker), ...visibleExtraMarkers],
       clusterById: new Map(clusters.map((cluster) => [getMarkerId(cluster), cluster])),
     };
-  }, [area, features, featureTypes, showsInactive, hiddenFeatureId, extraMarkers]);
+  }, [
+    area,
+    features,
+    featureTypes,
+    showsInactive,
+    hiddenFeatureId,
+    minFeatureZoomLevel,
+    extraMarkers,
+  ]);
 }

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   calculateBounds,
@@ -27,8 +28,9 @@ interface FollowingMapProps extends Pick<WalkState, 'line' | 'progress'> {
 }
 
 const FOLLOWING_ZOOM = 17.25;
-/** The camera centres this far ahead of the walker, to show more of what is coming. */
-const LOOK_AHEAD_M = 45;
+/** On a map taller than this, the camera centres ahead of the walker to show more of the way. */
+const MIN_LOOK_AHEAD_HEIGHT = 300;
+const LOOK_AHEAD_M_PER_POINT = 0.2;
 /** Past this distance, the camera zooms out to keep both the walker and the line in view. */
 const MAX_VISIBLE_DETOUR_M = 100;
 
@@ -51,9 +53,11 @@ export function FollowingMap(props: FollowingMapProps) {
   const detourFix = progress.status === 'on_route' ? null : fix;
   const headingDeg = calculateHeadingDeg(line, offsetM);
   const linePoint = useMemo(() => getPointAtOffset(line, offsetM), [line, offsetM]);
+  const visibleHeight = useWindowDimensions().height - padding.top - padding.bottom;
+  const lookAheadM = Math.max(0, visibleHeight - MIN_LOOK_AHEAD_HEIGHT) * LOOK_AHEAD_M_PER_POINT;
   const camera = useMemo(
-    () => buildCamera(detourFix ?? linePoint, headingDeg, detourFix ? 0 : LOOK_AHEAD_M),
-    [detourFix, linePoint, headingDeg],
+    () => buildCamera(detourFix ?? linePoint, headingDeg, detourFix ? 0 : lookAheadM),
+    [detourFix, linePoint, headingDeg, lookAheadM],
   );
 
   useEffect(() => {

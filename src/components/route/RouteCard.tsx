@@ -11,8 +11,8 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
-import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { SPACING, type Theme, withAlpha } from '@/constants/theme';
+import { useStyles, useTheme } from '@/hooks/use-theme';
 import { formatDistance } from '@/utils/format-distance';
 import { formatDuration } from '@/utils/format-time';
 
@@ -43,6 +43,7 @@ function formatCoverage(coverage: NonNullable<RouteCandidate['coverage']>) {
 /** One candidate route. The selected one also shows the reasons for its score. */
 export function RouteCard({ route, isSafest, isFastest, isSelected, onSelect }: RouteCardProps) {
   const { map } = useTheme();
+  const styles = useStyles(createStyles);
   const score = route.score === null ? null : Math.round(route.score);
   const duration = formatDuration(route.durationS * SECOND_MS);
   const distance = formatDistance(route.distanceM);
@@ -113,16 +114,22 @@ export function RouteCard({ route, isSafest, isFastest, isSelected, onSelect }: 
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.md + 1, paddingVertical: 7 },
-  selectedCard: { gap: SPACING.sm, padding: SPACING.md },
-  scoreColumn: { width: RING_SIZE, alignItems: 'center' },
-  summary: { flex: 1 },
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: { paddingHorizontal: SPACING.md + 1, paddingVertical: 7 },
+    // The tint is lighter than Card's own, so that the badges on it keep a contrast of 4.5.
+    selectedCard: {
+      gap: SPACING.sm,
+      padding: SPACING.md,
+      backgroundColor: withAlpha(colors.primary, 0.08),
+    },
+    scoreColumn: { width: RING_SIZE, alignItems: 'center' },
+    summary: { flex: 1 },
+    headline: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: SPACING.sm,
+    },
+  });

@@ -4,6 +4,7 @@ import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
 import { decodePolyline } from '@domain/geometry/polyline';
 import type { RouteCandidate } from '@domain/schemas/route';
 
+import { MIN_LIGHT_ZOOM_LEVEL } from '@/components/map/feature-clusters';
 import { FeatureMap, STREET_ZOOM } from '@/components/map/FeatureMap';
 import type { MapHandle, MapLine, MapPadding } from '@/types/map';
 import type { RouteParams } from '@/types/route-navigation';
@@ -18,7 +19,7 @@ interface RoutePreviewMapProps extends Pick<RouteParams, 'destination' | 'origin
 }
 
 /** Keeps a very short route from filling the screen. */
-const FIT_MARGIN_M = 20;
+const FIT_MARGIN_M = 10;
 
 /** Shows every candidate, with the chosen one in colour, in the space above the sheet. */
 export function RoutePreviewMap(props: RoutePreviewMapProps) {
@@ -50,6 +51,7 @@ export function RoutePreviewMap(props: RoutePreviewMapProps) {
     <FeatureMap
       ref={mapRef}
       showsUserPosition
+      minFeatureZoomLevel={MIN_LIGHT_ZOOM_LEVEL}
       initialCamera={{ centre: destination, zoom: STREET_ZOOM }}
       padding={padding}
       lines={lines}
