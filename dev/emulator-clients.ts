@@ -17,8 +17,9 @@ export function createEmulatorClients(
   address: StackAddress,
   sandboxId: string,
   persistence: Persistence,
+  appName?: string,
 ): FirebaseClients {
-  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'demo-key' });
+  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'demo-key' }, appName);
   const auth = initializeAuth(app, { persistence });
   connectAuthEmulator(auth, getServerUrl(address, 'auth'), { disableWarnings: true });
   const firestore = getFirestore(app);

@@ -7,7 +7,7 @@ import { forwardAuthEmails, startInbox } from './inbox';
 import { waitUntilReady } from './processes';
 
 /** Calls a callable without an ID token. Only a bundle that has loaded answers `UNAUTHENTICATED`. */
-async function probeFunctions(address: StackAddress) {
+export async function probeFunctions(address: StackAddress) {
   const url = `${getFunctionsUrl(address, DEFAULT_SANDBOX_ID)}/createProfile`;
   await callFunction(url, {}).catch((error: unknown) => {
     if (!String(error).includes('UNAUTHENTICATED')) throw error;

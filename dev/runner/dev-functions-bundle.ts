@@ -21,7 +21,10 @@ async function publishBundle(address: StackAddress) {
   await cp(stagingDirectory, getFunctionsDirectory(address), { recursive: true });
 }
 
-export async function buildDevFunctions(address: StackAddress): Promise<void> {
+export async function buildDevFunctions(
+  address: StackAddress,
+  entryPath = ENTRY_PATH,
+): Promise<void> {
   const outputDirectory = getFunctionsDirectory(address);
   await writePackageManifest(outputDirectory);
   // The emulator prompts for a deploy parameter that has no value here.
@@ -31,7 +34,7 @@ export async function buildDevFunctions(address: StackAddress): Promise<void> {
     'MIN_INSTANCES=0',
   ];
   await writeFile(path.join(outputDirectory, '.env.local'), environmentLines.join('\n'));
-  await build(createBundleOptions(ENTRY_PATH, getStagingDirectory(address)));
+  await build(createBundleOptions(entryPath, getStagingDirectory(address)));
   await publishBundle(address);
 }
 
