@@ -1,11 +1,20 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { logFailure } from '@/utils/log-failure';
+
 import { useAppContext } from './use-app-context';
 
 /** Calls `listener` each time a real SOS begins while the caller is mounted. */
 export function useSosStart(listener: () => void): void {
   const { sos } = useAppContext().stores;
-  const handleStart = useEffectEvent(listener);
+  const handleStart = useEffectEvent(() => {
+    // This runs inside the SOS press, which an exception would interrupt.
+    try {
+      listener();
+    } catch (error) {
+      logFailure('An SOS start listener')(error);
+    }
+  });
 
   useEffect(
     () =>

@@ -54,5 +54,5 @@ export function PermissionScreen({ name }: { name: PermissionName }) {
 }
 
 const styles = StyleSheet.create({
-  explanation: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  explanation: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
 });

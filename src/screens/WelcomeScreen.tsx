@@ -66,7 +66,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  map: { flexGrow: 1, marginBottom: -SPACING.xxxl },
+  map: { flexGrow: 1, marginBottom: -SPACING.lg },
   introduction: { paddingHorizontal: SPACING.xxl },
   logoGlow: { borderRadius: RADIUS.card, boxShadow: `0 0 36px ${withAlpha(colors.primary, 0.4)}` },
   wordmark: { fontSize: 36, lineHeight: 44 },

@@ -37,18 +37,22 @@ export function Picker<Value extends string | number>({
 }: PickerProps<Value>) {
   const styles = useStyles(createStyles);
   const fieldStyles = useStyles(createFieldStyles);
-  const [isWheelOpen, setIsWheelOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const pickerRef = useRef<NativePicker<Value>>(null);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const hasWheel = Platform.OS === 'ios';
   // Android's open list is a native dialog, which would cover the SOS screen.
-  useSosStart(() => pickerRef.current?.blur());
+  useSosStart(() => {
+    if (isOpen) pickerRef.current?.blur();
+  });
 
   const nativePicker = (
     <NativePicker
       ref={pickerRef}
       aria-label={label}
       prompt={label}
+      onFocus={() => setIsOpen(true)}
+      onBlur={() => setIsOpen(false)}
       selectedValue={value}
       onValueChange={(_value, index) => {
         const option = options[index];
@@ -92,16 +96,12 @@ export function Picker<Value extends string | number>({
   }
   return (
     <View style={style}>
-      <Touchable
-        aria-label={label}
-        aria-valuetext={selectedLabel}
-        onPress={() => setIsWheelOpen(true)}
-      >
+      <Touchable aria-label={label} aria-valuetext={selectedLabel} onPress={() => setIsOpen(true)}>
         {field}
       </Touchable>
-      <Dialog isVisible={isWheelOpen} title={label} onClose={() => setIsWheelOpen(false)}>
+      <Dialog isVisible={isOpen} title={label} onClose={() => setIsOpen(false)}>
         {nativePicker}
-        <Button label={COMMON_STRINGS.done} onPress={() => setIsWheelOpen(false)} />
+        <Button label={COMMON_STRINGS.done} onPress={() => setIsOpen(false)} />
       </Dialog>
     </View>
   );

@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { renderHook, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { AppContext } from '@/hooks/use-app-context';
+import { useSosStart } from '@/hooks/use-sos-start';
 import { navigationRef } from '@/navigation/stack';
 
+import { launchApp } from '../../../support/launch-app';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
 import { fillField, pressButton } from '../../../support/screen-actions';
 
@@ -74,6 +77,23 @@ describe('the start of an SOS', () => {
     await pressSos(app);
 
     expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('is sent even when a view’s listener throws', async () => {
+    const { services, stores } = await launchApp();
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const wrapper = ({ children }) => (
+      <AppContext value={{ services, stores }}>{children}</AppContext>
+    );
+    const throwError = () => {
+      throw new Error('The listener failed');
+    };
+    renderHook(() => useSosStart(throwError), { wrapper });
+
+    await pressSos({ stores });
+
+    expect(services.functions.getRequests('startSos')).toHaveLength(1);
+    warn.mockRestore();
   });
 
   it('removes a toast', async () => {
