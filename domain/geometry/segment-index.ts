@@ -23,8 +23,8 @@ export interface SegmentIndex<Owner> {
   ): SegmentMatch<Owner> | null;
 }
 
-/** Most points have a match this near, which spares a scan of the full radius. */
-const INITIAL_RADIUS_M = 30;
+/** Most points have a match this near, so the radius starts here and doubles. */
+const INITIAL_RADIUS_M = 20;
 
 /** Indexes every segment of each owner's `line`. */
 export function createSegmentIndex<Owner extends { line: readonly Coordinates[] }>(
@@ -63,8 +63,12 @@ export function createSegmentIndex<Owner extends { line: readonly Coordinates[] 
   };
 
   return {
-    findNearest: (point, maxDistanceM, isAccepted) =>
-      findWithinRadius(point, Math.min(INITIAL_RADIUS_M, maxDistanceM), isAccepted) ??
-      (maxDistanceM > INITIAL_RADIUS_M ? findWithinRadius(point, maxDistanceM, isAccepted) : null),
+    findNearest(point, maxDistanceM, isAccepted) {
+      for (let radiusM = INITIAL_RADIUS_M; radiusM < maxDistanceM; radiusM *= 2) {
+        const nearest = findWithinRadius(point, radiusM, isAccepted);
+        if (nearest) return nearest;
+      }
+      return findWithinRadius(point, maxDistanceM, isAccepted);
+    },
   };
 }

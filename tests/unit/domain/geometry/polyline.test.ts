@@ -36,6 +36,10 @@ it('slices across a corner', () => {
   expect(calculateLineLengthM(slice)).toBeCloseTo(40, 1);
 });
 
+it('slices to the end of the line by default', () => {
+  expect(calculateLineLengthM(sliceLine(CORNER_LINE, 50))).toBeCloseTo(100, 1);
+});
+
 it('clamps a slice to the ends of the line', () => {
   expect(sliceLine(CORNER_LINE, -10, 500)).toEqual(CORNER_LINE);
 });
