@@ -8,19 +8,13 @@ import { featureFieldsSchema } from '@domain/schemas/feature';
 import { createEditorRepository } from '@/services/editor-repository';
 
 import { buildFeature, buildPosition } from '../support/builders';
+import { IMPORT_RECORD } from '../support/import-builders';
 import { buildProfile, setUpRulesEnvironment } from './support/rules-environment';
 
 const rules = setUpRulesEnvironment();
 
 const EDITOR_CLAIM = { role: 'editor' };
 const BOUNDARY = createPolygon([buildPosition(0, 0), buildPosition(500, 0), buildPosition(0, 500)]);
-const RECORD = {
-  id: 'first',
-  fileName: 'a.csv',
-  type: 'light',
-  featureCount: 1,
-  state: 'complete',
-} as const;
 const LAMP = buildFeature({ id: 'lamp', type: 'light' });
 const REFUSAL = { reason: 'permission_denied' };
 
@@ -46,7 +40,7 @@ beforeEach(async () => {
     'users/walker': buildProfile('walker'),
   });
   await createRepository().saveBoundary(BOUNDARY);
-  await createRepository().addImportedFeatures(RECORD, [LAMP]);
+  await createRepository().addImportedFeatures(IMPORT_RECORD, [LAMP]);
 });
 
 describe.each([
@@ -60,7 +54,7 @@ describe.each([
     ['edit a feature', (repository) => repository.updateFeature('lamp', LAMP)],
     ['delete a feature', (repository) => repository.deleteFeature('lamp')],
     ['write the boundary', (repository) => repository.saveBoundary(BOUNDARY)],
-    ['record an import', (repository) => repository.addImportedFeatures(RECORD, [])],
+    ['record an import', (repository) => repository.addImportedFeatures(IMPORT_RECORD, [])],
     ['list the imports', (repository) => repository.listImports()],
   ])('cannot %s', async (_action, sendRequest) => {
     await expect(sendRequest(createRepository(userId, claims))).rejects.toMatchObject(REFUSAL);
@@ -139,7 +133,7 @@ describe('an editor', () => {
 
 describe('a second import', () => {
   const importAgain = () =>
-    createRepository().addImportedFeatures({ ...RECORD, id: 'second' }, [LAMP]);
+    createRepository().addImportedFeatures({ ...IMPORT_RECORD, id: 'second' }, [LAMP]);
 
   it('cannot overwrite a feature', async () => {
     await expect(importAgain()).rejects.toMatchObject(REFUSAL);
@@ -152,7 +146,7 @@ describe('a second import', () => {
   });
 
   it('can restore a feature whose import was undone', async () => {
-    await undoImport(createRepository(), RECORD, jest.fn());
+    await undoImport(createRepository(), IMPORT_RECORD, jest.fn());
 
     await importAgain();
 

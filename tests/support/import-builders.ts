@@ -3,6 +3,14 @@ import { readImportFile } from '@domain/import/read-import-file';
 
 export const BRISTOL_BOUNDS = { minLat: 51.44, minLon: -2.62, maxLat: 51.47, maxLon: -2.57 };
 
+export const IMPORT_RECORD = {
+  id: 'first',
+  fileName: 'a.csv',
+  type: 'light',
+  featureCount: 1,
+  state: 'complete',
+} as const;
+
 export function buildFile(text: string, name = 'lights.csv') {
   return { name, sizeBytes: text.length, readText: async () => text };
 }

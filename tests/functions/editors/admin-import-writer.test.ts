@@ -3,22 +3,16 @@ import {
   readTownSnapshot,
 } from '../../../scripts/features/admin-import-writer';
 import { buildFeature } from '../../support/builders';
+import { IMPORT_RECORD } from '../../support/import-builders';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
 
-const RECORD = {
-  id: 'first',
-  fileName: 'a.csv',
-  type: 'light',
-  featureCount: 1,
-  state: 'complete',
-} as const;
-
 const addFeature = (importId: string, name: string) =>
-  createAdminImportWriter(server.firestore).addImportedFeatures({ ...RECORD, id: importId }, [
-    buildFeature({ id: 'lamp', name }),
-  ]);
+  createAdminImportWriter(server.firestore).addImportedFeatures(
+    { ...IMPORT_RECORD, id: importId },
+    [buildFeature({ id: 'lamp', name })],
+  );
 
 const readFeature = async () => (await server.firestore.doc('safetyFeatures/lamp').get()).data();
 
@@ -31,7 +25,9 @@ describe('the import command', () => {
       importId: 'first',
       deleted: false,
     });
-    expect(await createAdminImportWriter(server.firestore).listImports()).toMatchObject([RECORD]);
+    expect(await createAdminImportWriter(server.firestore).listImports()).toMatchObject([
+      IMPORT_RECORD,
+    ]);
   });
 
   it('does not overwrite a feature that appeared after planning', async () => {

@@ -1,0 +1,67 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Coordinates } from '@domain/geometry/coordinates';
+import { decodePolyline, projectOntoLine } from '@domain/geometry/polyline';
+
+import { createUser, expect, firestore, getPosition, test, TOWN_LOCK } from './support';
+import { openEditor } from './support/editor-steps';
+import { choosePlace, getButton, openSearch } from './support/route-steps';
+
+// The sample town has no safe space with varying hours near this walk, so time does not affect it.
+const START = getPosition(500, 850);
+const DESTINATION = { label: 'Kotkia', lat: 60.176011, lon: 24.944909 };
+const CAMERAS_ON_ROUTE_B = [
+  { lat: 60.17466, lon: 24.94914 },
+  { lat: 60.1746, lon: 24.94834 },
+  { lat: 60.17454, lon: 24.94754 },
+  { lat: 60.17453, lon: 24.94673 },
+  { lat: 60.17449, lon: 24.94592 },
+];
+
+async function addCamera(page: Page, { lat, lon }: Coordinates) {
+  await getButton(page, 'Add camera').click();
+  await getButton(page, 'Position, phone and note').click();
+  await page.getByRole('textbox', { name: 'Latitude, longitude' }).fill(`${lat}, ${lon}`);
+  await getButton(page, 'Add to the map').click();
+  await expect(getButton(page, 'Add to the map')).toBeHidden();
+}
+
+function countCamerasPassed({ polyline }: { polyline: string }) {
+  const line = decodePolyline(polyline);
+  return CAMERAS_ON_ROUTE_B.filter((camera) => projectOntoLine(camera, line).distanceM < 30).length;
+}
+
+async function readScore(routeCard: Locator) {
+  return Number((await routeCard.getAttribute('aria-label'))?.match(/Safety score (\d+)/)?.[1]);
+}
+
+test(
+  'acceptance 4: five cameras on the longer route make it the safest',
+  TOWN_LOCK,
+  async ({ openApp, server, town: _town }) => {
+    const [morgan, alex] = await Promise.all([
+      createUser('Morgan', { role: 'editor' }),
+      createUser('Alex'),
+    ]);
+    const before = await server.callAs(morgan, 'planRoute', {
+      origin: START,
+      destination: DESTINATION,
+    });
+    expect(countCamerasPassed(before.plan.candidates[0])).toBe(0);
+    const editorApp = await openApp(morgan);
+    await openEditor(editorApp.page);
+    for (const camera of CAMERAS_ON_ROUTE_B) await addCamera(editorApp.page, camera);
+    await editorApp.close();
+
+    const { page } = await openApp(alex, { position: START });
+    await openSearch(page);
+    await choosePlace(page, DESTINATION.label, /^Kotkia/);
+
+    const routeB = page.getByRole('radio', { name: /^Safest, Safety score/ });
+    const routeA = page.getByRole('radio', { name: /^Fastest/ });
+    await expect(routeB).toBeChecked();
+    expect(await readScore(routeB)).toBeGreaterThan(await readScore(routeA));
+    const plans = await firestore.collection('routePlans').where('userId', '==', alex.id).get();
+    expect(countCamerasPassed(plans.docs[0].get('candidates')[0])).toBe(5);
+  },
+);

@@ -1,0 +1,166 @@
+import type { Page } from '@playwright/test';
+
+import { captureState, createUser, expect, getPosition, test, TOWN_LOCK } from '../e2e/support';
+import { chooseFile, openEditor } from '../e2e/support/editor-steps';
+import { getButton } from '../e2e/support/route-steps';
+
+async function launchEditor(openApp) {
+  const app = await openApp(await createUser('Morgan', { role: 'editor' }));
+  await openEditor(app.page);
+  return app;
+}
+
+async function openFeature(page: Page, name: string) {
+  await getButton(page, 'Search features').click();
+  await page.getByRole('textbox', { name: 'Search features' }).fill(name);
+  await getButton(page, new RegExp(name)).click();
+}
+
+function buildLightsFile() {
+  const rows = Array.from({ length: 640 }, (_, index) => {
+    const { lat, lon } = getPosition((index % 32) * 23 - 360, Math.floor(index / 32) * 31 - 300);
+    return `Column ${index + 1},${index % 8 ? 'Street light' : 'Bollard'},${lat},${lon}`;
+  });
+  const { lat, lon } = getPosition(0, 0);
+  const badRows = [`Mill Lane,Street light,${lon},${lat}`, 'Quay steps,Street light,,'];
+  return ['Location,Unit type,Latitude,Longitude', ...rows, ...badRows].join('\n');
+}
+
+test('editor map and search', async ({ openApp }) => {
+  const app = await launchEditor(openApp);
+  const { page } = app;
+  await expect(page.getByText(/tap one to edit it/)).toBeVisible();
+  await captureState(page, 'editor-map');
+
+  await getButton(page, 'Search features').click();
+  await captureState(page, 'editor-search');
+  await page.getByRole('textbox', { name: 'Search features' }).fill('lighthouse');
+  await captureState(page, 'editor-search-no-match');
+
+  await getButton(page, 'Back').click();
+  await app.goOffline();
+  await captureState(page, 'editor-offline');
+});
+
+test('editor form', async ({ openApp }) => {
+  const { page } = await launchEditor(openApp);
+  await getButton(page, 'Add camera').click();
+  await captureState(page, 'editor-add');
+  await getButton(page, 'Position, phone and note').click();
+  await captureState(page, 'editor-details');
+  const { lat, lon } = getPosition(0, 3_500);
+  await page
+    .getByRole('textbox', { name: 'Latitude, longitude' })
+    .fill(`${lat.toFixed(5)}, ${lon.toFixed(5)}`);
+  await captureState(page, 'editor-too-far');
+  await getButton(page, 'Back').click();
+  await captureState(page, 'editor-discard');
+  await getButton(page, 'Discard').click();
+
+  await openFeature(page, 'Night Owl');
+  await captureState(page, 'editor-edit');
+  await getButton(page, 'Position of this feature').hover();
+  await page.mouse.down();
+  await page.mouse.move(250, 230, { steps: 5 });
+  await page.mouse.up();
+  await captureState(page, 'editor-move');
+  await getButton(page, /Opening hours/).click();
+  await captureState(page, 'editor-hours');
+  await getButton(page, 'Add a period').click();
+  await captureState(page, 'editor-hours-invalid');
+  await getButton(page, 'Remove period 2').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Delete this feature').click();
+  await captureState(page, 'editor-delete');
+});
+
+test('editor refused write', TOWN_LOCK, async ({ openApp, town }) => {
+  const feature = {
+    id: 'kiosk',
+    type: 'guardian',
+    name: 'Kiosk staff',
+    ...getPosition(40, 40),
+  } as const;
+  await town.saveFeatures([feature]);
+  const { page } = await launchEditor(openApp);
+  await openFeature(page, 'Kiosk staff');
+  await page.getByRole('switch', { name: 'Active' }).click();
+  await town.saveFeatures([{ ...feature, deleted: true }]);
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByText(/Another editor has deleted/)).toBeVisible();
+  await captureState(page, 'editor-refused');
+});
+
+test('editor boundary and first run', async ({ openApp }) => {
+  const app = await launchEditor(openApp);
+  const { page } = app;
+  await expect(page.getByText(/tap one to edit it/)).toBeVisible();
+  await getButton(page, 'Edit the boundary').click();
+  await captureState(page, 'editor-boundary');
+  await getButton(page, 'Start again').click();
+  await captureState(page, 'editor-boundary-empty');
+  for (const [index, [x, y]] of [
+    [90, 200],
+    [300, 220],
+    [100, 480],
+    [310, 460],
+  ].entries()) {
+    await page.mouse.click(x, y);
+    await expect(page.getByText(new RegExp(`^${index + 1} points?$`))).toBeVisible();
+  }
+  await captureState(page, 'editor-boundary-crossing');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+
+  // Other tests share the town, so only this phone's copy of it is emptied.
+  await app.evaluate(({ stores }) => stores.features.setState({ features: [], boundary: null }));
+  await captureState(page, 'editor-first-run');
+  await getButton(page, 'Import a file').click();
+  await captureState(page, 'editor-import-no-boundary');
+});
+
+test('editor import', TOWN_LOCK, async ({ openApp, town: _town }) => {
+  const { page } = await launchEditor(openApp);
+  await getButton(page, 'Import a file').click();
+  await captureState(page, 'editor-import');
+  await chooseFile(page, 'postcodes.csv', 'name,postcode\nHall,BS1 1AA');
+  await captureState(page, 'editor-import-unreadable');
+
+  await chooseFile(page, 'street-lights.csv', buildLightsFile());
+  await page.getByLabel('Rows to import').selectOption({ label: 'By Unit type' });
+  await getButton(page, /^Add \d+ street lights/).waitFor();
+  await captureState(page, 'editor-import-preview');
+  await page.getByText('Line 643').scrollIntoViewIfNeeded();
+  await captureState(page, 'editor-import-rejected');
+
+  // The second batch is held back until the progress has been captured.
+  let releaseBatch;
+  const batchRelease = new Promise((resolve) => (releaseBatch = resolve));
+  await page.route('**/Write/channel*', async (route) => {
+    if (route.request().postData()?.includes('Column%20400')) await batchRelease;
+    await route.continue();
+  });
+  await getButton(page, /^Add \d+ street lights/).click();
+  await page.getByText(/^250 of/).waitFor();
+  await captureState(page, 'editor-import-progress');
+  releaseBatch();
+  await page.getByText(/street lights added/).waitFor();
+  await captureState(page, 'editor-import-done');
+
+  await getButton(page, 'Undo street-lights.csv').first().click();
+  await captureState(page, 'editor-import-undo');
+  await getButton(page, 'Undo import').click();
+  await page.getByText('Undone', { exact: true }).first().waitFor();
+  await captureState(page, 'editor-import-undone');
+});
+
+test('editor accounts', async ({ openApp }) => {
+  const { page } = await launchEditor(openApp);
+  await getButton(page, 'Manage editors').click();
+  await page.getByText('You', { exact: true }).waitFor();
+  await captureState(page, 'editor-accounts');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('nobody@example.test');
+  await getButton(page, 'Make editor').click();
+  await page.getByText(/No Waylight account/).waitFor();
+  await captureState(page, 'editor-accounts-refused');
+});
