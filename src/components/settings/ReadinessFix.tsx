@@ -18,12 +18,12 @@ export function ReadinessFix({ problem }: { problem: ReadinessProblem }) {
   const fixProblem = useAction(async () => {
     switch (problem) {
       case 'location_denied':
+      case 'location_switched_off':
         return requestPermission('location');
       case 'background_denied':
         return requestPermission('backgroundLocation');
       case 'notifications_denied':
         return requestPermission('notifications');
-      case 'location_switched_off':
       case 'location_approximate':
         return systemLinks.openAppSettings();
       case 'no_contacts':

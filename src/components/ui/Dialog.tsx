@@ -1,6 +1,14 @@
 import { NavigationRouteContext, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
@@ -39,6 +47,40 @@ function OpenDialog({ title, onClose, children }: Omit<DialogProps, 'isVisible'>
   useSosStart(onClose);
 
   if (isInScreen ? !isFocused : isSosInProgress) return null;
+
+  const content = (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.frame, padding]}>
+        <View onAccessibilityEscape={onClose} style={styles.panel}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <ButtonRowContext value={false}>{children}</ButtonRowContext>
+          </ScrollView>
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+
+  // iOS presents one Modal at a time and drops a second, and a dialog that no screen owns can open at any moment.
+  if (Platform.OS === 'ios' && !isInScreen) {
+    return (
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
@@ -48,28 +90,7 @@ function OpenDialog({ title, onClose, children }: Omit<DialogProps, 'isVisible'>
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={[styles.frame, padding]}>
-          <View onAccessibilityEscape={onClose} style={styles.panel}>
-            <ScrollView
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              <ButtonRowContext value={false}>{children}</ButtonRowContext>
-            </ScrollView>
-          </View>
-        </View>
-      </KeyboardAvoidingView>
+      {content}
     </Modal>
   );
 }

@@ -20,7 +20,7 @@ const PROBLEMS: Record<ReadinessProblem, { advice: string; consequence: string; 
   location_switched_off: {
     advice: 'Switch on your phone’s location',
     consequence: 'Location is off for the whole phone, so an SOS can’t say where you are.',
-    fix: 'Open phone settings',
+    fix: 'Switch on location',
   },
   location_approximate: {
     advice: 'Allow precise location',
