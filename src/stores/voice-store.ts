@@ -63,6 +63,8 @@ export function createVoiceStore(
     const { permission, testStep } = store.getState();
     const user = stores.session.getState().session?.user;
     if (!user || !permission || !stores.deviceStatus.getState().isForeground) return 'none';
+    // iOS mutes haptics while an app records, and they are the only sign of a voice-started SOS.
+    if (stores.sos.getState().phase === 'countdown') return 'none';
     if (testStep === 'passed' || (!testStep && !user.voiceEnabled)) return 'none';
     if (permission !== 'granted') return 'denied';
     if (!testStep) return 'trigger';
@@ -111,6 +113,7 @@ export function createVoiceStore(
   const logRefreshFailure = logFailure('Reading the microphone permission');
   store.subscribe(updateMicrophone);
   stores.session.subscribe(updateMicrophone);
+  stores.sos.subscribe(updateMicrophone);
   stores.deviceStatus.subscribe(({ isForeground }, previous) => {
     if (isForeground === previous.isForeground) return;
     if (isForeground) refreshPermission().catch(logRefreshFailure);

@@ -9,6 +9,7 @@ import { useAppStore } from '@/hooks/use-app-context';
 import { useMessaging } from '@/hooks/use-messaging';
 import type { SosView } from '@/hooks/use-sos-view';
 import { getPhones } from '@/services/sos-text';
+import { canLocateInBackground } from '@/stores/permissions-store';
 
 import { ContactProgressList } from './ContactProgressList';
 import { SosLayout } from './SosLayout';
@@ -16,16 +17,21 @@ import { SosLayout } from './SosLayout';
 /** Neither the red of an alert nor the green of a confirmed end. */
 const UNCONFIRMED_HEADER_COLOR = THEMES.light.colors.textSecondary;
 
-function describeEnding({ phase, sos, isPractice }: SosView, isOnline: boolean) {
+function describeEnding(
+  { phase, sos, isPractice }: SosView,
+  isOnline: boolean,
+  canRunInBackground: boolean,
+) {
   const { ending, practice } = sosStrings;
   if (phase === 'cancelled') return { icon: 'bell-off' as const, ...ending.cancelled };
   if (phase === 'resolved') {
     return { icon: 'shield-check' as const, ...(isPractice ? practice.resolved : ending.resolved) };
   }
   const resolvingMessage = sos.serverState === 'active' ? ending.resolving : ending.resolvingUnsent;
+  const offlineSubtitle = canRunInBackground ? ending.offline : sosStrings.subtitles.keepOpen;
   return {
     icon: isOnline ? ('timer-sand' as const) : ('cloud-off-outline' as const),
-    subtitle: isOnline ? ending.unconfirmed : ending.offline,
+    subtitle: isOnline ? ending.unconfirmed : offlineSubtitle,
     title: ending.pendingTitle,
     message: phase === 'cancelling' ? ending.cancelling : resolvingMessage,
   };
@@ -37,11 +43,12 @@ export function SosEnding({ view }: { view: SosView }) {
   const { composeText } = useMessaging();
   const dismiss = useAppStore('sos', (state) => state.dismiss);
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
   const walkerName = useAppStore('session', ({ session }) => session?.user.displayName ?? '');
   const { contacts, ending, sms } = sosStrings;
 
   const isConfirmed = phase === 'cancelled' || phase === 'resolved';
-  const { subtitle, ...summary } = describeEnding(view, isOnline);
+  const { subtitle, ...summary } = describeEnding(view, isOnline, canRunInBackground);
   const recipients = view.recipients ?? [];
   const progress = phase === 'resolved' ? getResolutionProgress(recipients, deliveries) : [];
   const toldCount = countReached(progress);

@@ -5,11 +5,13 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useNow } from '@/hooks/use-now';
 import type { SosView } from '@/hooks/use-sos-view';
+import { canLocateInBackground } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
 
 /** The line under the title: why the SOS is unsent, or whether the position is getting through. */
 export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view: SosView }) {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
   const hasFix = useAppStore('position', (state) => state.fix !== null);
   const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);
   const location = getLocationStatus(hasFix, confirmedFixAt, useNow());
@@ -18,6 +20,8 @@ export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view:
   useAnnouncement(isStale ? sosStrings.location.staleAnnouncement : null);
 
   if (phase === 'sending' || phase === 'refused') return subtitles[phase];
+  // Without the background location task, a locked phone suspends the app and its retries.
+  if (phase === 'unsent' && !canRunInBackground) return subtitles.keepOpen;
   if (phase === 'unsent') return isOnline ? subtitles.unreachable : subtitles.offline;
   if (isPractice) return sosStrings.practice.subtitle;
   if (recipients?.length === 0) return subtitles.noContacts;

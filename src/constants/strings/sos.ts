@@ -30,6 +30,7 @@ export const sosStrings = {
     sending: 'Waiting for confirmation.',
     offline: 'No signal. Your SOS goes as soon as you reconnect.',
     unreachable: 'We can’t get through yet. We’ll keep trying.',
+    keepOpen: 'Keep Waylight open, so that it can keep trying.',
     refused: 'Waylight can’t send an SOS from this account. Text or call instead.',
     noContacts: 'No one has been alerted.',
     notShared: 'Contacts who accept your invitation can follow you live.',
@@ -142,7 +143,7 @@ export const sosStrings = {
       message: 'If you texted or called anyone, tell them too.',
     },
     textSafe: 'Text that I’m safe',
-    leave: 'Close and keep trying',
+    leave: 'Go back and keep trying',
   },
   notification: { title: 'Your SOS is active', body: 'Open Waylight to see who has been alerted.' },
   practice: {

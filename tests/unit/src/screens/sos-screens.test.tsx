@@ -205,6 +205,15 @@ describe('an unsent SOS', () => {
     expect(device.messaging.composedTexts[1]?.phones).toEqual(['07700 900123', '07700 900789']);
   });
 
+  it('asks the walker to keep the app open when it cannot retry in the background', async () => {
+    const { device, stores } = await renderUnsentSos();
+    device.location.permissions.background = 'blocked';
+
+    await updateApp(() => stores.permissions.getState().refresh());
+
+    expect(screen.getByText('Keep Waylight open, so that it can keep trying.')).toBeVisible();
+  });
+
   it('has a text button for each contact, in case the composer keeps only the first', async () => {
     const { device } = await renderUnsentSos();
 

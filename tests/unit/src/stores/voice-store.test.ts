@@ -2,7 +2,7 @@ import type { PermissionStatus } from '@/services/device';
 
 import { buildUser } from '../../../support/builders';
 import { advanceTime } from '../../../support/launch-app';
-import { arrangeSosServer, getSosState, launchSosApp } from '../../../support/sos-app';
+import { arrangeSosServer, getSosState, launchSosApp, pressSos } from '../../../support/sos-app';
 
 async function launchWithVoice(permission: PermissionStatus = 'granted', voiceEnabled = true) {
   const app = await launchSosApp({
@@ -25,6 +25,22 @@ it('starts the countdown when the phrase is said twice', async () => {
 
   expect(getSosState(app).phase).toBe('countdown');
   expect(app.services.functions.getRequests('startSos')).toMatchObject([{ trigger: 'voice' }]);
+});
+
+it('releases the microphone for the countdown, so that haptics play', async () => {
+  const { app, recognizer } = await launchWithVoice();
+
+  await pressSos(app);
+
+  expect(recognizer.isListening).toBe(false);
+});
+
+it('listens again once the SOS is active', async () => {
+  const { app, recognizer } = await launchWithVoice();
+
+  await pressSos(app, 5_000);
+
+  expect(recognizer.isListening).toBe(true);
 });
 
 it('starts nothing when the phrase is said once', async () => {
