@@ -98,7 +98,7 @@ export function createLineLocator(line: readonly Coordinates[]): (offsetM: numbe
   return (offsetM) => {
     // Callers ask for nearby offsets in turn, so the scan resumes from the last segment found.
     while (index > 0 && offsetM < (segments[index]?.startM ?? 0)) index--;
-    while (offsetM > (segments[index + 1]?.startM ?? Infinity)) index++;
+    while (index + 1 < segments.length && offsetM >= (segments[index + 1]?.startM ?? 0)) index++;
     const segment = segments[index];
     if (!segment || offsetM >= segment.startM + segment.lengthM) return lastPoint;
     const { from, to, startM, lengthM } = segment;

@@ -57,6 +57,7 @@ export const routePlanSchema = z.object({
   destLon: z.number(),
   /** Safest first. */
   candidates: z.array(routeCandidateSchema).min(1).max(3),
+  /** `no_boundary` means that the town has no boundary, or no features, yet. */
   unscoredReason: z.enum(['outside_area', 'no_boundary']).nullable(),
   chosenIndex: z.number().int(),
   state: z.enum(['planned', 'active', 'arrived', 'cancelled']),

@@ -14,7 +14,7 @@ import { parseDocument } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
 
 export interface NetworkCache {
-  /** Reflects every write committed before the call. Returns null when there is no boundary. */
+  /** Reflects every write before the call. Returns null until a boundary and a feature exist. */
   getCurrentNetwork(): Promise<SafetyNetwork | null>;
 }
 
@@ -63,7 +63,7 @@ export function createNetworkCache({ firestore, clock, town }: FunctionDependenc
         .finally(() => (bulkLoad = undefined));
       await bulkLoad;
     }
-    return (await synchronizeReplica()).features.values();
+    return (await synchronizeReplica()).features;
   }
 
   return {
@@ -73,9 +73,13 @@ export function createNetworkCache({ firestore, clock, town }: FunctionDependenc
         firestore.collection(COLLECTIONS.areaBoundaries).doc(BOUNDARY_ID).get(),
       ]);
       const boundary = parseDocument(areaBoundarySchema, boundarySnapshot)?.polygon;
-      if (!boundary) return null;
+      if (!boundary || allFeatures.size === 0) return null;
 
-      const features = selectScoringFeatures(allFeatures, clock.now(), town.config.timeZone);
+      const features = selectScoringFeatures(
+        allFeatures.values(),
+        clock.now(),
+        town.config.timeZone,
+      );
       const boundaryJson = JSON.stringify(boundary);
       if (cached?.boundaryJson !== boundaryJson || !hasSameItems(cached.features, features)) {
         const network = createSafetyNetwork(town.getStreetGraph(), features, boundary);

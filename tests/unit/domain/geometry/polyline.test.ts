@@ -44,6 +44,12 @@ it('clamps a slice to the ends of the line', () => {
   expect(sliceLine(CORNER_LINE, -10, 500)).toEqual(CORNER_LINE);
 });
 
+it('locates an offset that is exactly at a vertex', () => {
+  const cornerM = calculateDistanceM(CORNER_LINE[0], CORNER_LINE[1]);
+
+  expect(createLineLocator(CORNER_LINE)(cornerM)).toEqual(CORNER_LINE[1]);
+});
+
 it('locates an offset that is before the previous one', () => {
   const locatePoint = createLineLocator(CORNER_LINE);
   locatePoint(140);
