@@ -1,4 +1,5 @@
-import type { SosEvent } from '@domain/schemas/sos';
+import type { SosEvent, SosStatus } from '@domain/schemas/sos';
+import { isPractice } from '@domain/sos/event-transitions';
 import {
   applyAcknowledgement,
   applyRefusal,
@@ -12,7 +13,7 @@ import { createCommandQueue } from '@/services/command-queue';
 import type { Services } from '@/services/create-services';
 import { sendSosCommand } from '@/services/send-sos-command';
 import { createStoredSos, createStoredSosCommands } from '@/storage/sos-storage';
-import { logFailure } from '@/utils/log-failure';
+import { ConnectionError, logFailure } from '@/utils/log-failure';
 
 import type { PositionStore } from './position-store';
 
@@ -31,7 +32,7 @@ export function createSosTracker(
   const queue = createCommandQueue({
     clock,
     storedCommands: createStoredSosCommands(storage),
-    send: (command: SosCommand) => sendSosCommand(services, command, position.getState().fix),
+    send: sendCommand,
     onAcknowledged(command, status) {
       if (hasEnded(status.state)) endedSosIds.add(status.sosId);
       if (sos) setSos(applyAcknowledgement(sos, command, status));
@@ -46,6 +47,18 @@ export function createSosTracker(
     // A press made while storage was being read wins. The server joins it to the stored SOS.
     if (restored && !sos) setSos(restored);
   });
+
+  async function sendCommand(command: SosCommand): Promise<SosStatus> {
+    // Contacts must not be told "safe" after a newer press. Once that press has joined the event,
+    // the server refuses the older resolve.
+    const isAlertQueued = queue
+      .getCommands()
+      .some((queued) => queued.kind === 'activate' && !isPractice(queued));
+    if (command.kind === 'resolve' && isAlertQueued) {
+      throw new ConnectionError(`resolve of ${command.id} waits for a queued activation`);
+    }
+    return sendSosCommand(services, command, position.getState().fix);
+  }
 
   function enqueueDesiredCommand() {
     const command = sos && getDesiredCommand(sos, clock.now());

@@ -193,6 +193,18 @@ describe('resolve', () => {
     expect(getSosState(app).phase).toBe('resolved');
   });
 
+  it('is not sent while a newer press is unacknowledged', async () => {
+    const app = await launchWithActiveSos();
+    app.services.functions.handlers.activateSos = () => new Promise(() => undefined);
+    setConnected(app.services, false);
+    await runAction(app, 'resolve');
+    await pressSos(app, 5_000);
+
+    await reconnect(app);
+
+    expect(listSosCalls(app)).toEqual(['activateSos sos-2']);
+  });
+
   it('is not undone by a snapshot that lags behind it', async () => {
     const app = await launchWithActiveSos();
     await runAction(app, 'resolve');
