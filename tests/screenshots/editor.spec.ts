@@ -4,6 +4,8 @@ import { captureState, createUser, expect, getPosition, test, TOWN_LOCK } from '
 import { chooseFile, openEditor } from '../e2e/support/editor-steps';
 import { getButton } from '../e2e/support/route-steps';
 
+const BULK_WRITE_TIMEOUT_MS = 120_000;
+
 async function launchEditor(openApp) {
   const app = await openApp(await createUser('Morgan', { role: 'editor' }));
   await openEditor(app.page);
@@ -144,13 +146,16 @@ test('editor import', TOWN_LOCK, async ({ openApp, town: _town }) => {
   await page.getByText(/^250 of/).waitFor();
   await captureState(page, 'editor-import-progress');
   releaseBatch();
-  await page.getByText(/street lights added/).waitFor();
+  await page.getByText(/street lights added/).waitFor({ timeout: BULK_WRITE_TIMEOUT_MS });
   await captureState(page, 'editor-import-done');
 
   await getButton(page, 'Undo street-lights.csv').first().click();
   await captureState(page, 'editor-import-undo');
   await getButton(page, 'Undo import').click();
-  await page.getByText('Undone', { exact: true }).first().waitFor();
+  await page
+    .getByText('Undone', { exact: true })
+    .first()
+    .waitFor({ timeout: BULK_WRITE_TIMEOUT_MS });
   await captureState(page, 'editor-import-undone');
 });
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/ui/BackButton';
@@ -18,6 +18,9 @@ interface EditorTopBarProps {
   onHeightChange(height: number): void;
 }
 
+/** Below this width, the title does not fit between the buttons and the search icon. */
+const MIN_TITLE_WINDOW_WIDTH = 375;
+
 export function EditorTopBar({
   onSearchPress,
   actions,
@@ -25,6 +28,7 @@ export function EditorTopBar({
   onHeightChange,
 }: EditorTopBarProps) {
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
+  const isNarrow = useWindowDimensions().width < MIN_TITLE_WINDOW_WIDTH;
   return (
     <View
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
@@ -39,7 +43,7 @@ export function EditorTopBar({
           style={[styles.title, onSearchPress && styles.searchTitle]}
         >
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
-            {editorStrings.title}
+            {onSearchPress && isNarrow ? editorStrings.map.shortSearch : editorStrings.title}
           </Text>
           {onSearchPress && <Icon name="magnify" color="textSecondary" />}
         </FloatingSurface>

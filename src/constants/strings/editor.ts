@@ -53,6 +53,7 @@ export const editorStrings = {
   map: {
     label: 'Map of safety features',
     search: 'Search features',
+    shortSearch: 'Search',
     editBoundary: 'Edit the boundary',
     importFile: 'Import a file',
     manageEditors: 'Manage editors',
