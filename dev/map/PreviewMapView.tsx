@@ -15,7 +15,7 @@ import {
   MIN_ZOOM,
 } from '@/adapters/map/overlay-styles';
 import { useTheme } from '@/hooks/use-theme';
-import type { MapCamera, MapPadding, MapViewport, MapViewProps } from '@/types/map';
+import type { MapCamera, MapViewport, MapViewProps } from '@/types/map';
 
 import {
   applyTheme,
@@ -35,19 +35,17 @@ function convertCamera({ centre, zoom, headingDeg = 0 }: MapCamera) {
   return { center: convertToLngLat(centre), zoom: zoom - ZOOM_OFFSET, bearing: headingDeg };
 }
 
-/** As on the phone, the viewport is the area that `padding` leaves. */
-function getViewport(map: MapLibreMap, { top, bottom }: MapPadding): MapViewport {
+/** As on the phone, the bounds are those of the area that the padding leaves. */
+function getViewport(map: MapLibreMap): MapViewport {
+  const { top = 0, bottom = 0 } = map.getPadding();
   const { clientWidth, clientHeight } = map.getCanvas();
-  function getCoordinates(x: number, y: number) {
-    const { lat, lng } = map.unproject([x, y]);
-    return { lat, lon: lng };
-  }
   const corners = [0, clientWidth].flatMap((x) =>
-    [top, clientHeight - bottom].map((y) => getCoordinates(x, y)),
+    [top, clientHeight - bottom].map((y) => map.unproject([x, y])),
   );
+  const { lat, lng } = map.getCenter();
   return {
-    centre: getCoordinates(clientWidth / 2, (clientHeight + top - bottom) / 2),
-    bounds: calculateBounds(corners),
+    centre: { lat, lon: lng },
+    bounds: calculateBounds(corners.map((corner) => ({ lat: corner.lat, lon: corner.lng }))),
     zoom: map.getZoom() + ZOOM_OFFSET,
   };
 }
@@ -75,12 +73,12 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
   });
   const reportUserPan = useEffectEvent(() => props.onUserPan?.());
   const reportViewport = useEffectEvent((source: MapLibreMap) => {
-    props.onViewportChange?.(getViewport(source, { top, bottom }));
+    props.onViewportChange?.(getViewport(source));
   });
   const reportReady = useEffectEvent((source: MapLibreMap) => {
     setMap(source);
     props.onReady?.();
-    props.onViewportChange?.(getViewport(source, { top, bottom }));
+    props.onViewportChange?.(getViewport(source));
   });
   const getMapOptions = useEffectEvent(() => ({
     ...convertCamera(props.initialCamera),
@@ -128,14 +126,7 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
     if (map) applyTheme(map, theme);
   }, [map, theme]);
 
-  // MapLibre's own padding leaves tiles unloaded when it is large, so the camera is offset instead.
-  const offsetY = (top - bottom) / 2;
-  const appliedOffsetYRef = useRef(0);
-  useEffect(() => {
-    if (!map) return;
-    map.panBy([0, appliedOffsetYRef.current - offsetY], { animate: false });
-    appliedOffsetYRef.current = offsetY;
-  }, [map, offsetY]);
+  useEffect(() => void map?.setPadding({ top, bottom, left: 0, right: 0 }), [map, top, bottom]);
 
   const inaccuratePosition = position && getAccuracyCircle(position) ? position : null;
   useEffect(() => {
@@ -149,18 +140,13 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
   }, [map, lines, circle, inaccuratePosition, theme]);
 
   useImperativeHandle(ref, () => ({
-    moveCamera(camera) {
-      map?.easeTo({
-        ...convertCamera(camera),
-        offset: [0, offsetY],
-        duration: CAMERA_ANIMATION_MS,
-      });
-    },
+    moveCamera: (camera) =>
+      map?.easeTo({ ...convertCamera(camera), duration: CAMERA_ANIMATION_MS }),
     fitBounds({ minLon, minLat, maxLon, maxLat }) {
       // The map of a screen beneath another has no size to fit to.
       if (!map?.getContainer().clientWidth) return;
       map.resize().fitBounds([minLon, minLat, maxLon, maxLat], {
-        padding: { ...FIT_MARGIN, top: FIT_MARGIN.top + top, bottom: FIT_MARGIN.bottom + bottom },
+        padding: FIT_MARGIN,
         linear: true,
         duration: CAMERA_ANIMATION_MS,
       });

@@ -31,3 +31,9 @@
     opacity: 0.4;
   }
 }
+
+/* Without a GPU, Chromium crops the wrong edge of a WebGL canvas that an opaque panel overlaps.
+   It does not crop a rotated one. */
+.maplibregl-canvas {
+  rotate: 0.001deg;
+}

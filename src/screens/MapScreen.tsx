@@ -22,12 +22,12 @@ import { useTheme } from '@/hooks/use-theme';
 export function MapScreen() {
   const theme = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
-  const { mapRef, isUserInTown, recentre, handleUserPan } = useHomeCamera();
   const arrival = useAppStore('walk', (state) => state.arrival);
   const dismissArrival = useAppStore('walk', (state) => state.dismissArrival);
   const [visibleTypes, setVisibleTypes] = useState<readonly FeatureType[]>(FEATURE_TYPES);
   const [feature, setFeature] = useState<MapFeature | null>(null);
   const [bottomHeight, setBottomHeight] = useState(0);
+  const { mapRef, isUserInTown, recentre, handleUserPan } = useHomeCamera(bottomHeight);
 
   const coverage = useMemo(() => {
     if (!feature) return null;

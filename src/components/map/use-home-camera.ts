@@ -7,8 +7,11 @@ import type { MapHandle } from '@/types/map';
 
 import { STREET_ZOOM } from './FeatureMap';
 
-/** Centres the Map on the user when they are first located, and again after each walk. */
-export function useHomeCamera() {
+/**
+ * Centres the Map on the user when they are first located, and again after each walk. A change of
+ * `paddingBottom` interrupts a camera animation, so it centres the Map again too.
+ */
+export function useHomeCamera(paddingBottom: number) {
   const { services, stores } = useAppContext();
   const { config } = services.town;
   const mapRef = useRef<MapHandle>(null);
@@ -30,7 +33,7 @@ export function useHomeCamera() {
     if (isWalking) hasUserPannedRef.current = false;
     if (!hasUserPannedRef.current) recentre();
   });
-  useEffect(() => recentreUnlessPanned(), [isUserInTown, isWalking]);
+  useEffect(() => recentreUnlessPanned(), [isUserInTown, isWalking, paddingBottom]);
 
   function handleUserPan() {
     hasUserPannedRef.current = true;

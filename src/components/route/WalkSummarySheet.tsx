@@ -44,7 +44,7 @@ export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetP
             <Text variant="title" isTabular>
               {formatDuration(remainingMs)}
             </Text>
-            <Text color="textSecondary">
+            <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
               {FOLLOWING_STRINGS.remaining(
                 formatDistance(guidance.remainingDistanceM),
                 formatTime(now + remainingMs),
