@@ -15,7 +15,7 @@ import { MapSheet } from '@/components/map/MapSheet';
 import { useHomeCamera } from '@/components/map/use-home-camera';
 import { ArrivalSummary } from '@/components/route/ArrivalSummary';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { getToneColor, SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
+import { getToneColor, SIZES, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -75,5 +75,5 @@ export function MapScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  header: { gap: SPACING.xs, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
 });

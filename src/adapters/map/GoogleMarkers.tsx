@@ -1,4 +1,5 @@
 import { memo, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -23,7 +24,9 @@ const PULSE_FRAME_MS = 125;
 const PULSE_FRAME_COUNT = 16;
 
 function getImageProps({ source, anchor, zIndex }: MarkerImage) {
-  return { image: source, anchor, zIndex, tracksViewChanges: false };
+  // On iOS, `image` makes a view that is redrawn continuously, and `icon` a plain bitmap.
+  const bitmap = Platform.OS === 'ios' ? { icon: source } : { image: source };
+  return { ...bitmap, anchor, zIndex, tracksViewChanges: false };
 }
 
 /** Its props are primitives, so a marker that stays in view is not rendered again after a pan. */

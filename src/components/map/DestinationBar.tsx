@@ -24,7 +24,7 @@ export function DestinationBar() {
         onPress={() => navigation.navigate('Search')}
       >
         <Icon name="magnify" size={26} color="accentText" />
-        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.text}>
+        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.text}>
           {MAP_STRINGS.searchPrompt}
         </Text>
       </FloatingSurface>

@@ -5,7 +5,7 @@ import { FEATURE_TYPES, type FeatureType } from '@domain/schemas/feature';
 import { Chip } from '@/components/ui/Chip';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { MAP_STRINGS } from '@/constants/strings/map';
-import { SCREEN_MARGIN } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 
 interface LayerChipsProps {
   visibleTypes: readonly FeatureType[];
@@ -42,6 +42,6 @@ export function LayerChips({ visibleTypes, onChange }: LayerChipsProps) {
 
 // A scroll view clips its content, so it extends past the chips to make room for their shadows.
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, margin: -SCREEN_MARGIN },
-  chips: { gap: 6, padding: SCREEN_MARGIN },
+  scroller: { flexGrow: 0, flexShrink: 0, margin: -SPACING.md },
+  chips: { gap: 3, padding: SPACING.md },
 });

@@ -27,7 +27,7 @@ export function MapSheet({ height, onHeightChange, onClose, children }: MapSheet
 
   return (
     <>
-      <Sheet maxHeightRatio={0.5} onHeightChange={onHeightChange}>
+      <Sheet maxHeightRatio={0.58} onHeightChange={onHeightChange}>
         {children}
       </Sheet>
       <View style={[styles.sosButton, { bottom: height + SPACING.xxxl }]}>

@@ -8,7 +8,7 @@ import {
   offsetCoordinates,
   RADIANS_PER_DEGREE,
 } from '@domain/geometry/coordinates';
-import { calculateLineLengthM, getPointAtOffset, sliceLine } from '@domain/geometry/polyline';
+import { getPointAtOffset, sliceLine } from '@domain/geometry/polyline';
 import { calculateHeadingDeg } from '@domain/navigation/guidance';
 import { isNearTown } from '@domain/navigation/town-proximity';
 
@@ -72,11 +72,7 @@ export function FollowingMap(props: FollowingMapProps) {
   const lines = useMemo(
     (): MapLine[] => [
       { id: 'walked', kind: 'walked', points: offsetM > 0 ? sliceLine(line, 0, offsetM) : [] },
-      {
-        id: 'remaining',
-        kind: 'route',
-        points: sliceLine(line, offsetM, calculateLineLengthM(line)),
-      },
+      { id: 'remaining', kind: 'route', points: sliceLine(line, offsetM) },
     ],
     [line, offsetM],
   );
