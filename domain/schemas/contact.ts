@@ -16,7 +16,9 @@ import { sosTriggerSchema } from './sos';
 export const sosSummarySchema = z.object({
   sosId: idSchema,
   state: z.enum(['active', 'resolved']),
+  /** The kind and the time of the newest trigger. */
   trigger: sosTriggerSchema,
+  triggeredAt: timestampSchema,
   isPractice: z.boolean(),
   note: z.string().nullable(),
   /** The time of the latest alert. It advances when a new trigger alerts everyone again. */
@@ -47,6 +49,7 @@ export const contactLinkSchema = z.object({
   ownerName: z.string(),
   // updateContactAccess maintains the remaining fields. They are null or false unless accepted.
   ownerPhone: z.string().nullable(),
+  /** Whether the contact can see the live location in the app. False without `contactUserId`. */
   canWatch: z.boolean(),
   sos: sosSummarySchema.nullable(),
 });

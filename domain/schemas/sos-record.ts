@@ -2,9 +2,12 @@
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
-import { alertDeliverySchema, sosEventSchema } from './sos';
+import { alertDeliverySchema, sosEventSchema, sosTriggerSchema } from './sos';
 
 export const sosRecordSchema = sosEventSchema.extend({
+  /** The kind and the time of `lastTriggerId`. Alerts describe these, not the first trigger. */
+  lastTrigger: sosTriggerSchema,
+  lastTriggeredAt: timestampSchema,
   /** When `processDueWork` next acts on this event. */
   dueAt: timestampSchema.nullable(),
   /** A trigger joined within a minute of the latest alert, so its own alert is still to come. */

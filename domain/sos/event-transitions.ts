@@ -1,4 +1,5 @@
 // Transitions of one SOS event. Each returns the event itself when it changes nothing.
+import { isLocationStale } from '../location/ping-policy';
 import type { LocationFix } from '../schemas/location';
 import type { SosEvent } from '../schemas/sos';
 import type { SosRecord } from '../schemas/sos-record';
@@ -7,7 +8,7 @@ import { MINUTE_MS, SECOND_MS } from '../time';
 const SERVER_ACTIVATION_DELAY_MS = 10 * SECOND_MS;
 export const MIN_ALERT_INTERVAL_MS = MINUTE_MS;
 const MAX_PRACTICE_DURATION_MS = 15 * MINUTE_MS;
-/** An event with no position looks for one at the SOS ping rate, and after a while each minute. */
+/** An event that needs a position polls for one at the SOS ping rate, and after a while each minute. */
 const FAST_POSITION_POLL_INTERVAL_MS = 10 * SECOND_MS;
 const FAST_POSITION_POLL_DURATION_MS = 10 * MINUTE_MS;
 
@@ -34,6 +35,8 @@ export function createPendingSos(
     resolvedAt: null,
     note: null,
     lastTriggerId: fields.id,
+    lastTrigger: fields.trigger,
+    lastTriggeredAt: fields.startedAt,
     alertRound: 0,
     alertedAt: null,
     practiceContactLinkIds: null,
@@ -64,7 +67,14 @@ export function mergeTrigger(event: SosRecord, joiningEvent: SosRecord): SosReco
     lastFixAt,
     note: joiningEvent.note ?? event.note,
     lastTriggerId: joiningEvent.lastTriggerId,
+    lastTrigger: joiningEvent.lastTrigger,
+    lastTriggeredAt: joiningEvent.lastTriggeredAt,
   };
+}
+
+/** True when the event has no position, or one that was already stale at its latest alert. */
+export function needsPosition({ lastFixAt, alertedAt, startedAt }: SosRecord): boolean {
+  return lastFixAt === null || isLocationStale(lastFixAt, alertedAt ?? startedAt);
 }
 
 function getEarliestAlertAt({ alertedAt }: SosRecord): number {
@@ -74,7 +84,7 @@ function getEarliestAlertAt({ alertedAt }: SosRecord): number {
 function calculateDueAt(event: SosRecord, now: number): number | null {
   if (isPractice(event)) return now + MAX_PRACTICE_DURATION_MS;
   const dueTimes = event.hasDelayedAlert ? [getEarliestAlertAt(event)] : [];
-  if (event.lastFixAt === null) {
+  if (needsPosition(event)) {
     const isRecent = now - (event.alertedAt ?? now) < FAST_POSITION_POLL_DURATION_MS;
     dueTimes.push(now + (isRecent ? FAST_POSITION_POLL_INTERVAL_MS : MINUTE_MS));
   }

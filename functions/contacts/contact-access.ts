@@ -2,7 +2,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema, type SosSummary } from '@domain/schemas/contact';
-import type { SosEvent } from '@domain/schemas/sos';
+import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
 
 import { readUnderUserLock, writeUserLock } from '../common/user-lock';
@@ -32,7 +32,7 @@ function isRealSosActive(summary: SosSummary | null): boolean {
 }
 
 /** Returns the summary that an accepted `link` holds once `event` is applied to it. */
-function calculateSosSummary(link: ContactLink, event: SosEvent | null): SosSummary | null {
+function calculateSosSummary(link: ContactLink, event: SosRecord | null): SosSummary | null {
   if (!event || event.alertedAt === null) return link.sos;
   if (event.state !== 'active' && event.state !== 'resolved') return link.sos;
 
@@ -46,7 +46,8 @@ function calculateSosSummary(link: ContactLink, event: SosEvent | null): SosSumm
   return {
     sosId: event.id,
     state: event.state,
-    trigger: event.trigger,
+    trigger: event.lastTrigger,
+    triggeredAt: event.lastTriggeredAt,
     isPractice: practiceLinkIds !== null,
     note: event.state === 'active' ? event.note : null,
     alertedAt: event.alertedAt,
@@ -55,7 +56,7 @@ function calculateSosSummary(link: ContactLink, event: SosEvent | null): SosSumm
   };
 }
 
-function calculateAccessFields(walker: User, link: ContactLink, event: SosEvent | null) {
+function calculateAccessFields(walker: User, link: ContactLink, event: SosRecord | null) {
   if (link.status !== 'accepted') {
     return { ownerName: walker.displayName, ownerPhone: null, canWatch: false, sos: null };
   }
@@ -63,7 +64,7 @@ function calculateAccessFields(walker: User, link: ContactLink, event: SosEvent 
   return {
     ownerName: walker.displayName,
     ownerPhone: walker.phone,
-    canWatch: link.shareLocation || isRealSosActive(sos),
+    canWatch: link.contactUserId !== null && (link.shareLocation || isRealSosActive(sos)),
     sos,
   };
 }
@@ -72,14 +73,15 @@ function calculateAccessFields(walker: User, link: ContactLink, event: SosEvent 
  * Recomputes who can read the walker's live location, and what each link shows its contact. Call it
  * in every transaction that changes a link or an SOS, with all of the walker's `links` and the
  * `event` as they are after the change. It only writes, so it can follow the transaction's reads.
+ * Returns the new `watcherIds`.
  */
 export function updateContactAccess(
   firestore: Firestore,
   transaction: Transaction,
   walker: User,
   links: readonly ContactLink[],
-  event: SosEvent | null,
-): void {
+  event: SosRecord | null,
+): string[] {
   const watcherIds: string[] = [];
   for (const link of links) {
     const fields = calculateAccessFields(walker, link, event);
@@ -91,4 +93,5 @@ export function updateContactAccess(
   }
   transaction.set(firestore.collection(COLLECTIONS.locationAccess).doc(walker.id), { watcherIds });
   writeUserLock(firestore, transaction, walker.id);
+  return watcherIds;
 }

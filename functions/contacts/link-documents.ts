@@ -3,9 +3,11 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
-import type { SosEvent } from '@domain/schemas/sos';
+import type { SosRecord } from '@domain/schemas/sos-record';
 import { type User, userSchema } from '@domain/schemas/user';
+import { isPractice } from '@domain/sos/event-transitions';
 
+import { readRunningCheck } from '../checks/check-transaction';
 import { encodeDocument, parseDocument } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
 import { readActiveSos } from '../sos/sos-documents';
@@ -16,7 +18,7 @@ export interface LinkTransaction {
   walker: User;
   /** The walker's links before the change, without the removed ones. */
   links: readonly ContactLink[];
-  activeSos: SosEvent | null;
+  activeSos: SosRecord | null;
   /** Returns the walker's link, or throws a RefusalError. */
   getLink(contactLinkId: string): ContactLink;
   /** Creates or updates a link. No read can follow it. */
@@ -41,10 +43,11 @@ export function runLinkTransaction<Result>(
   changeLinks: (context: LinkTransaction) => Result | Promise<Result>,
 ): Promise<Result> {
   return firestore.runTransaction(async (transaction) => {
-    const [walkerSnapshot, links, activeSos] = await Promise.all([
+    const [walkerSnapshot, links, activeSos, runningCheck] = await Promise.all([
       transaction.get(firestore.collection(COLLECTIONS.users).doc(walkerId)),
       readContactLinks(firestore, transaction, walkerId),
       readActiveSos(firestore, transaction, walkerId),
+      readRunningCheck(firestore, transaction, walkerId),
     ]);
     const walker = parseDocument(userSchema, walkerSnapshot);
     if (!walker) throw new RefusalError('not_found', `users/${walkerId} does not exist`);
@@ -66,7 +69,17 @@ export function runLinkTransaction<Result>(
         transaction.set(reference, encodeDocument(contactLinkSchema, link));
       },
     });
-    updateContactAccess(firestore, transaction, walker, [...linksById.values()], activeSos);
+    const changedLinks = [...linksById.values()];
+    const watcherIds = updateContactAccess(firestore, transaction, walker, changedLinks, activeSos);
+
+    // A phone that is closed or offline when a check, an SOS or sharing ends leaves its last
+    // position behind. The first new watcher must not see it.
+    const wasPositionNeeded =
+      links.some(({ canWatch }) => canWatch) ||
+      runningCheck !== null ||
+      (activeSos !== null && !isPractice(activeSos));
+    if (watcherIds.length > 0 && !wasPositionNeeded)
+      transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(walkerId));
     return result;
   });
 }

@@ -1,6 +1,7 @@
+import { isLocationStale } from '@domain/location/ping-policy';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LocationFix } from '@domain/schemas/location';
-import type { SosEvent } from '@domain/schemas/sos';
+import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
 import { isPractice } from '@domain/sos/event-transitions';
 
@@ -17,7 +18,7 @@ import {
   LOCATION_UNAVAILABLE,
 } from './wording';
 
-export function getEventFix(event: SosEvent): LocationFix | null {
+export function getEventFix(event: SosRecord): LocationFix | null {
   const { lastLat: lat, lastLon: lon, lastAccuracyM: accuracyM, lastFixAt: recordedAt } = event;
   if (lat === null || lon === null || accuracyM === null || recordedAt === null) return null;
   return { lat, lon, accuracyM, recordedAt };
@@ -35,19 +36,29 @@ function buildPositionBlock(
   };
 }
 
+function describeEmergencyDetails(
+  dependencies: FunctionDependencies,
+  fix: LocationFix | null,
+): string {
+  if (!fix) return 'say what you know';
+  const isStale = isLocationStale(fix.recordedAt, dependencies.clock.now());
+  const time = isStale ? ` from ${formatTownTime(dependencies, fix.recordedAt)}` : '';
+  return `give them this position${time}: ${formatCoordinates(fix)}`;
+}
+
 function buildStepsBlock(
-  { town }: FunctionDependencies,
+  dependencies: FunctionDependencies,
   walker: User,
   fix: LocationFix | null,
 ): EmailBlock {
   const name = formatName(walker);
-  const details = fix ? `give them this position: ${formatCoordinates(fix)}` : 'say what you know';
+  const details = describeEmergencyDetails(dependencies, fix);
   return {
     kind: 'steps',
     title: 'What to do',
     steps: [
       walker.phone ? `Call ${name} on ${walker.phone}.` : `Call ${name}.`,
-      `No answer? Call ${town.config.emergencyNumber} and ${details}.`,
+      `No answer? Call ${dependencies.town.config.emergencyNumber} and ${details}.`,
     ],
   };
 }
@@ -73,7 +84,7 @@ export async function buildAlertEmail(
   dependencies: FunctionDependencies,
   walker: User,
   link: ContactLink,
-  event: SosEvent,
+  event: SosRecord,
 ): Promise<EmailMessage> {
   const name = formatName(walker);
   const [url, invitationBlocks] = await Promise.all([

@@ -1,24 +1,24 @@
 import type { PushPayload } from '@domain/push-channel';
 import type { ContactLink } from '@domain/schemas/contact';
-import type { SosEvent } from '@domain/schemas/sos';
+import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
 
 import { formatName, TRIGGER_PHRASES } from './wording';
 
 // These payloads hold no position, because a push is readable on a locked phone.
 
-export function buildAlertPush(walker: User, link: ContactLink, event: SosEvent): PushPayload {
+export function buildAlertPush(walker: User, link: ContactLink, event: SosRecord): PushPayload {
   const name = formatName(walker);
   const text = event.practiceContactLinkIds
     ? { title: `Test: ${name} is practising an SOS`, body: 'This is only a test.' }
     : {
         title: `SOS: ${name} needs help`,
-        body: `${TRIGGER_PHRASES[event.trigger]}. Tap to see where they are.`,
+        body: `${TRIGGER_PHRASES[event.lastTrigger]}. Tap to see where they are.`,
       };
   return { kind: 'sos', contactLinkId: link.id, ...text };
 }
 
-export function buildResolvedPush(walker: User, link: ContactLink, event: SosEvent): PushPayload {
+export function buildResolvedPush(walker: User, link: ContactLink, event: SosRecord): PushPayload {
   const name = formatName(walker);
   const text = event.practiceContactLinkIds
     ? { title: `Test: ${name} has finished practising`, body: 'This was only a test.' }

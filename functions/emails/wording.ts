@@ -5,7 +5,8 @@ import { format, formatDistanceStrict, isSameDay } from 'date-fns';
 import { type Coordinates, isWithinBounds } from '@domain/geometry/coordinates';
 import { isLocationStale } from '@domain/location/ping-policy';
 import type { LocationFix } from '@domain/schemas/location';
-import type { SosEvent, SosTrigger } from '@domain/schemas/sos';
+import type { SosTrigger } from '@domain/schemas/sos';
+import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
 import type { Town } from '@domain/town/town';
 
@@ -37,9 +38,9 @@ export function formatTownTime({ town, clock }: TownAndClock, time: number): str
   return format(time, isToday ? 'HH:mm' : "HH:mm 'on' d MMMM", options);
 }
 
-export function describeTrigger(dependencies: TownAndClock, event: SosEvent): string {
-  const time = formatTownTime(dependencies, event.alertedAt ?? event.startedAt);
-  return `${TRIGGER_PHRASES[event.trigger]} at ${time}`;
+export function describeTrigger(dependencies: TownAndClock, event: SosRecord): string {
+  const time = formatTownTime(dependencies, event.lastTriggeredAt);
+  return `${TRIGGER_PHRASES[event.lastTrigger]} at ${time}`;
 }
 
 export function describePlace(town: Town, position: Coordinates): string {

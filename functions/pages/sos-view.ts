@@ -1,11 +1,7 @@
 import { COLLECTIONS } from '@domain/schemas/collections';
 import type { LocationFix } from '@domain/schemas/location';
-import {
-  type AlertDelivery,
-  alertDeliverySchema,
-  type SosEvent,
-  sosEventSchema,
-} from '@domain/schemas/sos';
+import { type AlertDelivery, alertDeliverySchema, sosEventSchema } from '@domain/schemas/sos';
+import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { isPractice } from '@domain/sos/event-transitions';
 
 import { parseDocument, parseDocuments } from '../common/documents';
@@ -17,7 +13,7 @@ import { getSosReference, readLiveFix } from '../sos/sos-documents';
 
 /** What the holder of an SOS link may see now. */
 export interface SosView extends Pick<TokenGrant, 'walker' | 'link'> {
-  event: SosEvent;
+  event: SosRecord;
   delivery: AlertDelivery | null;
   /** Live for an accepted contact, the alert's position for any other, and null once resolved. */
   fix: LocationFix | null;
@@ -39,7 +35,7 @@ export async function readRealSosId(
 async function readVisibleFix(
   { firestore }: FunctionDependencies,
   { walker, link }: TokenGrant,
-  event: SosEvent,
+  event: SosRecord,
 ): Promise<LocationFix | null> {
   if (event.state !== 'active' || isPractice(event)) return null;
   const alertFix = getEventFix(event);
@@ -59,7 +55,7 @@ export async function readSosView(
     getSosReference(firestore, sosId).get(),
     getDeliveryReference(firestore, { sosId, contactLinkId: link.id, kind: 'alert' }).get(),
   ]);
-  const event = parseDocument(sosEventSchema, eventSnapshot);
+  const event = parseDocument(sosRecordSchema, eventSnapshot);
   if (!event) return null;
   const delivery = parseDocument(alertDeliverySchema, deliverySnapshot);
   return { walker, link, event, delivery, fix: await readVisibleFix(dependencies, grant, event) };

@@ -4,8 +4,13 @@ import { logger } from 'firebase-functions/logger';
 import { isDue } from '@domain/due-time';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
-import { type SosEvent, sosEventSchema } from '@domain/schemas/sos';
-import { type DeliveryRecord, deliveryRecordSchema } from '@domain/schemas/sos-record';
+import { sosEventSchema } from '@domain/schemas/sos';
+import {
+  type DeliveryRecord,
+  deliveryRecordSchema,
+  type SosRecord,
+  sosRecordSchema,
+} from '@domain/schemas/sos-record';
 import { type User, userSchema } from '@domain/schemas/user';
 import { applyOutcome } from '@domain/sos/delivery-transitions';
 import { isPractice } from '@domain/sos/event-transitions';
@@ -29,7 +34,7 @@ interface Message {
   kind: DeliveryRecord['kind'];
   walker: User;
   link: ContactLink;
-  event: SosEvent;
+  event: SosRecord;
   /** Null when the message goes by e-mail. */
   pushHandle: string | null;
 }
@@ -55,7 +60,7 @@ async function readMessage(
   ]);
   const walker = parseDocument(userSchema, walkerSnapshot);
   const link = parseDocument(contactLinkSchema, linkSnapshot);
-  const event = parseDocument(sosEventSchema, eventSnapshot);
+  const event = parseDocument(sosRecordSchema, eventSnapshot);
   if (!walker || !event || !link || link.status === 'removed') return null;
 
   // A late "resolved" would say that the walker is safe during their next SOS.

@@ -6,6 +6,7 @@ import {
   applyFix,
   applyResolve,
   createPendingSos,
+  needsPosition,
 } from '@domain/sos/event-transitions';
 import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
 import { DAY_MS } from '@domain/time';
@@ -41,8 +42,11 @@ async function handlePress(
     const applyFixes = (event: SosRecord) => applyFix(applyFix(event, liveFix, now), fix, now);
 
     if (knownEvent && knownEvent.state !== 'pending') {
-      const needsPosition = knownEvent.state === 'active' && knownEvent.lastFixAt === null;
-      return { previous: knownEvent, event: needsPosition ? applyFixes(knownEvent) : knownEvent };
+      const shouldApplyFixes = knownEvent.state === 'active' && needsPosition(knownEvent);
+      return {
+        previous: knownEvent,
+        event: shouldApplyFixes ? applyFixes(knownEvent) : knownEvent,
+      };
     }
     const candidate =
       knownEvent ??

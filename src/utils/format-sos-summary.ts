@@ -11,7 +11,7 @@ export function formatSosSummary(walkerName: string, sos: SosSummary, timeZone: 
       sos.state === 'active' ? watchStrings.describePractice : watchStrings.describePracticeEnd;
     return { title: describeTitle(walkerName), detail: watchStrings.practiceDetail };
   }
-  const time = formatClockTime(sos.resolvedAt ?? sos.alertedAt, timeZone);
+  const time = formatClockTime(sos.resolvedAt ?? sos.triggeredAt, timeZone);
   return sos.state === 'active'
     ? {
         title: watchStrings.describeSos(walkerName),

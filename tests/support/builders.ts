@@ -62,6 +62,7 @@ export function buildSosSummary(overrides: Partial<SosSummary> = {}): SosSummary
     sosId: 'sos-1',
     state: 'active',
     trigger: 'button',
+    triggeredAt: START_TIME,
     isPractice: false,
     note: null,
     alertedAt: START_TIME,

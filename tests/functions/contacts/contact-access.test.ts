@@ -1,8 +1,20 @@
 import { START_TIME } from '../../support/builders';
 import { setUpWalker } from '../support/contact-helpers';
+import { buildCheckRequest } from '../support/sos-scenario';
 
-const { server, walker, inviteContact, addAcceptedContact, raiseSos, readLink, readWatcherIds } =
-  setUpWalker();
+const {
+  server,
+  walker,
+  inviteContact,
+  addAcceptedContact,
+  raiseSos,
+  setLiveFix,
+  findPagePath,
+  postResponse,
+  readLink,
+  readWatcherIds,
+  readDocuments,
+} = setUpWalker();
 
 describe('outside an SOS', () => {
   it('lets an accepted contact watch once sharing is on', async () => {
@@ -25,6 +37,40 @@ describe('outside an SOS', () => {
     expect(await readLink(await inviteContact({ shareLocation: true }))).toMatchObject({
       canWatch: false,
     });
+  });
+
+  it('does not count a contact without the app as watching when sharing is on', async () => {
+    const contactLinkId = await inviteContact({ shareLocation: true });
+
+    await postResponse(findPagePath('invitation'), 'accept');
+
+    expect(await readLink(contactLinkId)).toMatchObject({ status: 'accepted', canWatch: false });
+  });
+});
+
+describe('the live location, when a contact gains access', () => {
+  it('is deleted when it was left from a time when no one could watch', async () => {
+    await setLiveFix({});
+
+    await addAcceptedContact({ shareLocation: true });
+
+    expect(await readDocuments('liveLocations')).toEqual([]);
+  });
+
+  it.each([
+    [
+      'another contact is watching',
+      () => addAcceptedContact({ email: 'dad@example.test', shareLocation: true }),
+    ],
+    ['a check is running', () => server.callFunction(walker, 'startCheck', buildCheckRequest())],
+    ['an SOS is active', () => raiseSos()],
+  ])('is kept while %s', async (_description, arrange) => {
+    await arrange();
+    await setLiveFix({});
+
+    await addAcceptedContact({ shareLocation: true });
+
+    expect(await readDocuments('liveLocations')).toHaveLength(1);
   });
 });
 

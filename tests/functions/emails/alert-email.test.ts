@@ -31,7 +31,7 @@ function buildEmail(eventFields = {}, linkFields = {}) {
 }
 
 it('says who, why, when, where and what to do', async () => {
-  const { text } = await buildEmail({ trigger: 'check', note: 'Green coat.' });
+  const { text } = await buildEmail({ lastTrigger: 'check', note: 'Green coat.' });
 
   expect(text.replace(/sos\/[\w-]{32}/, 'sos/TOKEN').split('\n\n')).toEqual([
     'Alex needs help\nMissed a security check at 22:00',
@@ -48,6 +48,12 @@ it.each([
   [23 * 3_600_000, 'Position from 23:00 on 14 January (23 hours old)'],
 ])('gives the age of a position that is %i ms old', async (ageMs, expectedText) => {
   expect((await buildEmail({ lastFixAt: START_TIME - ageMs })).text).toContain(expectedText);
+});
+
+it('tells the contact to pass on the time of a stale position', async () => {
+  expect((await buildEmail({ lastFixAt: START_TIME - 15 * 60_000 })).text).toContain(
+    'give them this position from 21:45: 60.16800, 24.94500',
+  );
 });
 
 it('says when the location is unavailable', async () => {

@@ -58,6 +58,16 @@ it('takes the first live location within 10 s when it had no position', async ()
   expect(server.taskScheduler.tasks).toEqual([]);
 });
 
+it('takes the first recent live location when the position in its alert was stale', async () => {
+  await scenario.activateSos({ fix: buildFix({ lat: 51.1, recordedAt: START_TIME - 3_600_000 }) });
+  await scenario.setLiveLocation(newerFix);
+
+  await server.advanceTime(10_000);
+
+  expect(await scenario.readEvents()).toMatchObject([{ lastLat: 51.2 }]);
+  expect(server.taskScheduler.tasks).toEqual([]);
+});
+
 it('takes the fix of a repeated activation when it had no position', async () => {
   await scenario.activateSos({ fix: null });
 
