@@ -24,8 +24,9 @@ export function selectPingContext(demand: PingDemand): PingContext | null {
 
 export function isPingDue(lastPing: LocationFix, fix: LocationFix, context: PingContext): boolean {
   const intervalMs = context === 'sos' ? SOS_PING_INTERVAL_MS : PING_INTERVAL_MS;
+  // The difference is negative after a correction of a phone clock that was ahead.
   return (
-    fix.recordedAt - lastPing.recordedAt >= intervalMs ||
+    Math.abs(fix.recordedAt - lastPing.recordedAt) >= intervalMs ||
     calculateDistanceM(lastPing, fix) >= PING_DISTANCE_M
   );
 }

@@ -85,6 +85,20 @@ describe('pings', () => {
 
     expect(getPingSeconds(app)).toEqual([0]);
   });
+
+  it('sends one at once when the clock is corrected after a ping dated in the future', async () => {
+    const app = await launchApp({
+      contacts: [watcher],
+      arrange: ({ device }) => device.clock.advance(3_600_000),
+    });
+    await emitFixes(app, 0);
+    app.services.functions.handlers.getServerTime = () => ({ serverTime: Date.now() });
+    await app.services.serverClock.synchronize();
+
+    await emitFixes(app, 0);
+
+    expect(getPingSeconds(app)).toEqual([3_600, 1]);
+  });
 });
 
 describe('the live location', () => {
