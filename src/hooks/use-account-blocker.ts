@@ -16,13 +16,16 @@ export function useAccountBlocker(): AccountBlocker | null {
   const navigation = useNavigation();
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
   const isCheckRunning = useAppStore('check', (state) => state.runningCheck !== null);
-  if (!isSosInProgress && !isCheckRunning) return null;
+  const isWithdrawingStart = useAppStore('check', (state) => state.isWithdrawingStart);
+  if (!isSosInProgress && !isCheckRunning && !isWithdrawingStart) return null;
 
   function openBlockingScreen() {
     if (isSosInProgress) navigation.navigate('Sos', undefined, { pop: true });
     else navigation.navigate('Tabs', { screen: 'Check' }, { pop: true });
   }
 
-  const { title, message, action } = SETTINGS_STRINGS.blockers[isSosInProgress ? 'sos' : 'check'];
+  const { blockers } = SETTINGS_STRINGS;
+  const checkBlocker = isCheckRunning ? blockers.check : blockers.unconfirmedCheck;
+  const { title, message, action } = isSosInProgress ? blockers.sos : checkBlocker;
   return { title, message, action: { label: action, onPress: openBlockingScreen } };
 }

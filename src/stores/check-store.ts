@@ -32,6 +32,8 @@ export interface CheckState {
   pendingAction: CheckAction | null;
   /** True once `pendingAction` has waited long enough that the walker must be told. */
   isAnswerUnsent: boolean;
+  /** True while a start that got no answer may be running, because its cancel is unacknowledged. */
+  isWithdrawingStart: boolean;
   /** How the last running check ended, until it is dismissed. */
   outcome: CheckOutcome | null;
   /** True from the end of a walk until the walker answers or dismisses the prompt. */
@@ -78,6 +80,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     phase: null,
     pendingAction: null,
     isAnswerUnsent: false,
+    isWithdrawingStart: false,
     outcome: null,
     isArrivalPromptOpen: false,
     isTabFocused: false,
@@ -143,6 +146,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
       pendingAction,
       phase: runningCheck && getCheckPhase(runningCheck, serverClock.now()),
       isAnswerUnsent: pendingAction !== null && isDelayed,
+      isWithdrawingStart: queue.getCommands().some(({ id }) => id !== latestCheck?.id),
     });
   }
 

@@ -14,9 +14,8 @@ import { canLocateInBackground } from '@/stores/permissions-store';
 const strings = checkStrings.arrival;
 
 export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalCheck }) {
-  const { isEnabled, setEnabled } = arrivalCheck;
+  const { coveringCheck, isEnabled, setEnabled } = arrivalCheck;
   const formatTime = useClockTime();
-  const runningCheck = useAppStore('check', (state) => state.runningCheck);
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const hasNoContacts = useAppStore('contacts', (state) => state.contacts?.length === 0);
   const hasBackgroundLocation = useAppStore('permissions', canLocateInBackground);
@@ -33,17 +32,17 @@ export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalChec
       <Icon name="timer-outline" color="accentText" />
       <Stack gap={0} style={styles.texts}>
         <Text>
-          {runningCheck
-            ? strings.describeRunningCheck(formatTime(runningCheck.dueAt))
+          {coveringCheck
+            ? strings.describeRunningCheck(formatTime(coveringCheck.dueAt))
             : strings.label}
         </Text>
-        {isEnabled && !runningCheck && (
+        {isEnabled && !coveringCheck && (
           <Text variant="caption" color={warning ? 'danger' : 'textSecondary'}>
             {warning ?? strings.enabledHint}
           </Text>
         )}
       </Stack>
-      {!runningCheck && <Switch label={strings.label} value={isEnabled} onChange={setEnabled} />}
+      {!coveringCheck && <Switch label={strings.label} value={isEnabled} onChange={setEnabled} />}
     </Stack>
   );
 }

@@ -26,11 +26,12 @@ export function CheckSetup() {
   const form = useCheckForm();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const hasNoContacts = useAppStore('contacts', (state) => state.contacts?.length === 0);
+  const isWithdrawingStart = useAppStore('check', (state) => state.isWithdrawingStart);
   const { run, isPending, errorMessage } = form.submission;
 
   const footer = (
     <>
-      {errorMessage && isOnline && (
+      {errorMessage && isOnline && !isWithdrawingStart && (
         <Notice tone="danger" title={checkStrings.startFailedTitle} message={errorMessage} />
       )}
       <Button
@@ -51,6 +52,9 @@ export function CheckSetup() {
       trailing={<SosButton />}
       footer={footer}
     >
+      {isWithdrawingStart && (
+        <Notice tone="danger" icon="cloud-off-outline" {...checkStrings.unconfirmedStart} />
+      )}
       <CheckOutcomeNotice />
       <OfflineNotice message={checkStrings.offline} />
       {hasNoContacts && <CheckRecipients />}

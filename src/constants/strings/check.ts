@@ -18,6 +18,11 @@ export const checkStrings = {
   start: 'Start check',
   offline: 'A check can’t start without a connection, because our server keeps the time.',
   startFailedTitle: 'Your check hasn’t started',
+  unconfirmedStart: {
+    title: 'We couldn’t confirm your check',
+    message:
+      'Don’t rely on it. In case it did start, we’re cancelling it. Keep Waylight open until this message goes, or your contacts may be alerted.',
+  },
   alreadyRunning: 'A check was already running, so it carries on unchanged.',
   warnings: {
     noLocation: {

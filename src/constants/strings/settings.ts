@@ -29,6 +29,11 @@ export const SETTINGS_STRINGS = {
       message: 'Your security check is still running, and will alert your contacts if you miss it.',
       action: 'Open check',
     },
+    unconfirmedCheck: {
+      title: 'Find a connection first',
+      message: 'A security check may have started, and we haven’t been able to cancel it yet.',
+      action: 'Open check',
+    },
   },
   deleteAccount: {
     title: 'Delete account',

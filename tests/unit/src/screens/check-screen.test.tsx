@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCheck, buildContactLink, buildUser, START_TIME } from '../../../support/builders';
+import {
+  buildCheck,
+  buildContactLink,
+  buildFix,
+  buildUser,
+  START_TIME,
+} from '../../../support/builders';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
+import { buildPlan, STATION } from '../../../support/route-builders';
 
 const MINUTE_MS = 60_000;
 
@@ -48,6 +55,45 @@ describe('before a check', () => {
     await renderCheckTab({ arrange: ({ device }) => device.network.setOnline(false) });
 
     expect(screen.getByRole('button', { name: 'Start check' })).toBeDisabled();
+  });
+});
+
+describe('a start that got no answer', () => {
+  it('warns that the check may be running until its withdrawal is acknowledged', async () => {
+    await renderCheckTab();
+
+    await pressButton('Start check');
+
+    expect(screen.getByText('We couldn’t confirm your check')).toBeVisible();
+  });
+
+  it('blocks sign-out, which would drop its withdrawal', async () => {
+    await renderCheckTab();
+    await pressButton('Start check');
+    await openScreen('Tabs', { screen: 'Settings' });
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Find a connection first')).toBeOnTheScreen();
+  });
+});
+
+describe('the arrival check', () => {
+  it('is offered while "I’m OK" is queued for the running check', async () => {
+    const { stores } = await renderApp({
+      arrange({ checks, device, routeProvider }) {
+        checks.recentChecks.emit([buildCheck()]);
+        device.location.lastKnownFix = buildFix();
+        routeProvider.answer = buildPlan();
+      },
+    });
+    await openScreen('Route', { destination: STATION });
+
+    await updateApp(() => stores.check.getState().answer('confirm'));
+
+    expect(
+      screen.getByRole('switch', { name: 'Alert my contacts if I don’t arrive' }),
+    ).toBeOnTheScreen();
   });
 });
 
