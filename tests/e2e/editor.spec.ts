@@ -39,6 +39,8 @@ test(
   'acceptance 4: five cameras on the longer route make it the safest',
   TOWN_LOCK,
   async ({ openApp, server, town: _town }) => {
+    // It opens eight maps, which is slow without a GPU.
+    test.slow();
     const [morgan, alex] = await Promise.all([
       createUser('Morgan', { role: 'editor' }),
       createUser('Alex'),
