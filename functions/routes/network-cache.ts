@@ -39,7 +39,11 @@ function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): bo
 }
 
 /** Keeps the features in memory, so that an unchanged town costs one empty query and one read. */
-export function createNetworkCache({ firestore, clock, town }: FunctionDependencies): NetworkCache {
+export function createNetworkCache({
+  firestore,
+  clock,
+  town,
+}: Pick<FunctionDependencies, 'firestore' | 'clock' | 'town'>): NetworkCache {
   let replica = EMPTY_FEATURE_REPLICA;
   let bulkLoad: Promise<void> | undefined;
   let cached: { features: MapFeature[]; boundaryJson: string; network: SafetyNetwork } | undefined;
