@@ -2,14 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Polyline } from 'react-native-maps';
 
 import { createPolygon } from '@domain/editor/boundary';
-import { sampleLine, sliceLine } from '@domain/geometry/polyline';
 import { RefusalError } from '@domain/refusal';
 
 import { THEMES } from '@/constants/theme';
 
-import { buildContactLink, buildFeature, buildFix, buildPosition } from '../../../support/builders';
-import type { FakeServices } from '../../../support/fake-services';
-import type { LaunchedApp } from '../../../support/launch-app';
+import { buildFeature, buildPosition } from '../../../support/builders';
 import {
   getMap,
   listMarkerLabels,
@@ -17,74 +14,21 @@ import {
   loadMap,
   stubNativeMap,
 } from '../../../support/native-map';
-import { openScreen, renderApp, updateApp } from '../../../support/render-app';
+import { openScreen, updateApp } from '../../../support/render-app';
 import {
-  buildLine,
-  buildPlan,
-  buildRoute,
-  CORNER_LINE,
-  STATION,
-} from '../../../support/route-builders';
-
-const fastestRoute = buildRoute(
-  { score: 52, distanceM: 280 },
-  buildLine([0, 0], [100, 0], [100, 200]),
-);
-const hall = buildFeature({ id: 'hall', note: 'Ask at the desk.', ...buildPosition(80, 0) });
-const camera = buildFeature({ id: 'camera', type: 'cctv', name: 'Camera 4' });
+  denyLocation,
+  pressControl,
+  renderRoute,
+  renderTown,
+  renderWalk,
+  walkTo,
+} from '../../../support/render-route';
+import { CORNER_LINE, STATION } from '../../../support/route-builders';
 
 let nativeMap: ReturnType<typeof stubNativeMap>;
 beforeEach(() => {
   nativeMap = stubNativeMap();
 });
-
-const press = (name: string | RegExp, role = 'button') =>
-  updateApp(() => fireEvent.press(screen.getByRole(role, { name })));
-
-function renderTown(arrange?: (services: FakeServices) => void) {
-  return renderApp({
-    contacts: [buildContactLink({ canWatch: true })],
-    arrange(services) {
-      services.device.location.lastKnownFix = buildFix();
-      services.features.saveFeatures([hall, camera]);
-      services.routeProvider.answer = buildPlan({ candidates: [buildRoute(), fastestRoute] });
-      services.placeSearch.places = [
-        {
-          ...STATION,
-          id: '1',
-          name: STATION.label,
-          englishName: null,
-          category: 'station',
-          address: null,
-        },
-      ];
-      arrange?.(services);
-    },
-  });
-}
-
-async function renderRoute(arrange?: (services: FakeServices) => void) {
-  const app = await renderTown(arrange);
-  await openScreen('Route', { destination: STATION });
-  return app;
-}
-
-async function renderWalk() {
-  const app = await renderRoute();
-  await press('Start walking');
-  return app;
-}
-
-async function walkTo({ device }: LaunchedApp, offsetM: number) {
-  for (const position of sampleLine(sliceLine(CORNER_LINE, 0, offsetM + 1), 10)) {
-    await updateApp(undefined, 1_000);
-    await updateApp(() => device.location.emitPosition(position));
-  }
-}
-
-function denyLocation({ device }: FakeServices) {
-  device.location.permissions.foreground = 'denied';
-}
 
 describe('Map', () => {
   it('draws the features and the dashed boundary without tiles', async () => {
@@ -127,7 +71,7 @@ describe('Map', () => {
     await renderTown();
     await loadMap();
 
-    await press('CCTV', 'checkbox');
+    await pressControl('CCTV', 'checkbox');
 
     expect(listMarkerLabels()).toEqual(['The Corn Exchange, safe space']);
   });
@@ -137,7 +81,7 @@ describe('Map', () => {
     await loadMap();
     await updateApp(() => fireEvent.press(listMarkers()[1]));
 
-    await press('Walk there');
+    await pressControl('Walk there');
 
     expect(screen.getByText('To The Corn Exchange')).toBeOnTheScreen();
   });
@@ -174,9 +118,9 @@ describe('Search', () => {
   it('lists a chosen place as recent', async () => {
     await renderTown();
     await searchFor('central');
-    await press(/Central Station/);
+    await pressControl(/Central Station/);
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Today')).toBeOnTheScreen();
   });
@@ -228,11 +172,11 @@ describe('Route', () => {
 
   it('plans from a start chosen on the map when location is denied', async () => {
     const { services } = await renderRoute(denyLocation);
-    await press('Choose a start point');
-    await press('Choose on the map');
+    await pressControl('Choose a start point');
+    await pressControl('Choose on the map');
     await loadMap();
 
-    await press('Start here');
+    await pressControl('Start here');
 
     expect(services.routeProvider.requests).toEqual([
       { origin: buildPosition(), destination: STATION },
@@ -241,9 +185,9 @@ describe('Route', () => {
 
   it('stays open when the arrival check cannot start', async () => {
     const { stores } = await renderRoute();
-    await press('Alert my contacts if I don’t arrive', 'switch');
+    await pressControl('Alert my contacts if I don’t arrive', 'switch');
 
-    await press('Start walking');
+    await pressControl('Start walking');
 
     expect(stores.walk.getState().walk).toBeNull();
   });
@@ -269,7 +213,7 @@ describe('Following', () => {
   it('speaks the turns once speech is switched on', async () => {
     const app = await renderWalk();
 
-    await press('Speak the turns');
+    await pressControl('Speak the turns');
     await walkTo(app, 180);
 
     expect(app.device.speechSynthesizer.spokenTexts).toEqual([
@@ -280,9 +224,9 @@ describe('Following', () => {
 
   it('speaks nothing during an SOS', async () => {
     const app = await renderWalk();
-    await press('Speak the turns');
+    await pressControl('Speak the turns');
 
-    await press('SOS');
+    await pressControl('SOS');
     await walkTo(app, 180);
 
     expect(app.device.speechSynthesizer.spokenTexts).toHaveLength(1);
@@ -300,7 +244,7 @@ describe('Following', () => {
     const { device } = await renderWalk();
     expect(device.wakeLock.holderCount).toBe(1);
 
-    await press('End walk');
+    await pressControl('End walk');
     await updateApp(() =>
       fireEvent.press(screen.getAllByRole('button', { name: 'End walk' }).at(-1)),
     );
@@ -319,11 +263,11 @@ describe('Following', () => {
 
   it('keeps an SOS active and one tap away on the way to a safe space', async () => {
     const { stores } = await renderTown();
-    await press('SOS');
+    await pressControl('SOS');
     await updateApp(undefined, 6_000);
     await openScreen('Route', { destination: STATION, isSafeSpace: true });
 
-    await press('Start walking');
+    await pressControl('Start walking');
 
     expect(screen.getByRole('button', { name: 'Open SOS' })).toBeOnTheScreen();
     expect(stores.sos.getState().isInProgress).toBe(true);
