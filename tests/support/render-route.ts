@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { sampleLine, sliceLine } from '@domain/geometry/polyline';
 
 import { buildContactLink, buildFeature, buildFix, buildPosition } from './builders';
@@ -7,6 +5,7 @@ import type { FakeServices } from './fake-services';
 import type { LaunchedApp } from './launch-app';
 import { openScreen, renderApp, updateApp } from './render-app';
 import { buildLine, buildPlan, buildRoute, CORNER_LINE, STATION } from './route-builders';
+import { pressButton } from './screen-actions';
 
 const fastestRoute = buildRoute(
   { score: 52, distanceM: 280 },
@@ -14,9 +13,6 @@ const fastestRoute = buildRoute(
 );
 const hall = buildFeature({ id: 'hall', note: 'Ask at the desk.', ...buildPosition(80, 0) });
 const camera = buildFeature({ id: 'camera', type: 'cctv', name: 'Camera 4' });
-
-export const pressControl = (name: string | RegExp, role = 'button') =>
-  updateApp(() => fireEvent.press(screen.getByRole(role, { name })));
 
 export function renderTown(arrange?: (services: FakeServices) => void) {
   return renderApp({
@@ -48,7 +44,7 @@ export async function renderRoute(arrange?: (services: FakeServices) => void) {
 
 export async function renderWalk() {
   const app = await renderRoute();
-  await pressControl('Start walking');
+  await pressButton('Start walking');
   return app;
 }
 

@@ -2,12 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { updateApp } from './render-app';
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await updateApp();
+export function pressControl(name: string | RegExp, role: string) {
+  return updateApp(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await updateApp();
+export function pressButton(name: string | RegExp) {
+  return pressControl(name, 'button');
+}
+
+export function fillField(label: string, text: string) {
+  return updateApp(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -11,13 +11,18 @@ import { formatDuration } from '@/utils/format-time';
 
 const strings = checkStrings.pill;
 
-/** The time left of a running check, for the screens outside the Check tab. */
-export function CheckTimePill() {
-  const check = useAppStore('check', (state) => state.runningCheck);
-  return check && <RunningCheckPill check={check} />;
+interface CheckTimePillProps {
+  /** Called after a press has opened the Check tab. */
+  onCheckOpened?(): void;
 }
 
-function RunningCheckPill({ check }: { check: SecurityCheck }) {
+/** The time left of a running check, for the screens outside the Check tab. */
+export function CheckTimePill(props: CheckTimePillProps) {
+  const check = useAppStore('check', (state) => state.runningCheck);
+  return check && <RunningCheckPill check={check} {...props} />;
+}
+
+function RunningCheckPill({ check, onCheckOpened }: CheckTimePillProps & { check: SecurityCheck }) {
   const navigation = useNavigation();
   const phase = useAppStore('check', (state) => state.phase);
   const isAnswerUnsent = useAppStore('check', (state) => state.isAnswerUnsent);
@@ -31,13 +36,18 @@ function RunningCheckPill({ check }: { check: SecurityCheck }) {
       : strings.describeEnd(dueTime, formatDuration(remainingMs));
   }
 
+  function openCheck() {
+    navigation.navigate('Tabs', { screen: 'Check' }, { pop: true });
+    onCheckOpened?.();
+  }
+
   const isUrgent = isAnswerUnsent || phase !== 'running';
   return (
     <Chip
       icon={isUrgent ? 'timer-alert-outline' : 'timer-outline'}
       tone={isUrgent ? 'danger' : 'accent'}
       label={getLabel()}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Check' }, { pop: true })}
+      onPress={openCheck}
     />
   );
 }

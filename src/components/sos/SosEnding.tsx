@@ -1,5 +1,6 @@
 import { countReached, getResolutionProgress } from '@domain/sos/delivery-progress';
 
+import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -70,6 +71,7 @@ export function SosEnding({ view }: { view: SosView }) {
         />
       }
     >
+      <CheckTimePill onCheckOpened={dismiss} />
       <EmptyState
         {...summary}
         tone={isConfirmed ? 'success' : 'neutral'}

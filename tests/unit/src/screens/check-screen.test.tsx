@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildCheck,
@@ -8,7 +8,9 @@ import {
   START_TIME,
 } from '../../../support/builders';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
+import { renderRoute, walkTo } from '../../../support/render-route';
 import { buildPlan, STATION } from '../../../support/route-builders';
+import { pressButton, pressControl } from '../../../support/screen-actions';
 
 const MINUTE_MS = 60_000;
 
@@ -21,8 +23,6 @@ async function renderCheckTab(options = {}) {
 const arrangeRunningCheck = (fields) => ({
   arrange: ({ checks }) => checks.recentChecks.emit([buildCheck(fields)]),
 });
-const pressButton = (name) =>
-  updateApp(() => fireEvent.press(screen.getByRole('button', { name })));
 
 describe('before a check', () => {
   it('starts with the default length', async () => {
@@ -79,6 +79,42 @@ describe('a start that got no answer', () => {
 });
 
 describe('the arrival check', () => {
+  async function startWalkWithCheck() {
+    const app = await renderRoute(({ functions }) => {
+      functions.handlers.startCheck = ({ checkId }) => ({
+        check: buildCheck({ id: checkId, isArrivalCheck: true }),
+      });
+    });
+    await pressControl('Alert my contacts if I don’t arrive', 'switch');
+    await pressButton('Start walking');
+    return app;
+  }
+
+  it('starts with the walk, for the walking time plus a margin', async () => {
+    const { services } = await startWalkWithCheck();
+
+    expect(services.functions.getRequests('startCheck')).toMatchObject([
+      { deadline: { durationMin: 14 }, note: 'Walking to Central Station', isArrivalCheck: true },
+    ]);
+  });
+
+  it('asks for an answer on arrival', async () => {
+    const app = await startWalkWithCheck();
+
+    await walkTo(app, 300);
+
+    expect(screen.getByRole('heading', { name: 'Are you safely there?' })).toBeOnTheScreen();
+  });
+
+  it('is confirmed from its prompt', async () => {
+    const app = await startWalkWithCheck();
+    await walkTo(app, 300);
+
+    await pressButton('I’m OK');
+
+    expect(app.services.functions.getRequests('confirmCheck')).toHaveLength(1);
+  });
+
   it('is offered while "I’m OK" is queued for the running check', async () => {
     const { stores } = await renderApp({
       arrange({ checks, device, routeProvider }) {
@@ -94,6 +130,24 @@ describe('the arrival check', () => {
     expect(
       screen.getByRole('switch', { name: 'Alert my contacts if I don’t arrive' }),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('the time-left pill', () => {
+  it('counts down on the Map', async () => {
+    const { device } = await renderApp(arrangeRunningCheck({}));
+
+    await updateApp(() => device.clock.advance(12 * MINUTE_MS), 1_000);
+
+    expect(screen.getByRole('button', { name: 'Check ends at 22:30 · 18 min left' })).toBeVisible();
+  });
+
+  it('opens the Check tab', async () => {
+    await renderApp(arrangeRunningCheck({}));
+
+    await pressButton(/^Check ends at/);
+
+    expect(screen.getByRole('heading', { name: 'Check running' })).toBeVisible();
   });
 });
 

@@ -10,9 +10,7 @@ import {
   buildSosSummary,
 } from '../../../support/builders';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
-
-const pressButton = (name) =>
-  updateApp(() => fireEvent.press(screen.getByRole('button', { name })));
+import { pressButton } from '../../../support/screen-actions';
 
 describe('the sharing indicator', () => {
   it('names only the contacts who can watch', async () => {

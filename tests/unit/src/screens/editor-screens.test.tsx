@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 
 import { createPolygon } from '@domain/editor/boundary';
@@ -6,6 +6,7 @@ import { createPolygon } from '@domain/editor/boundary';
 import { buildFeature, buildPosition, buildUser } from '../../../support/builders';
 import { buildFile } from '../../../support/import-builders';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
+import { fillField, pressButton, pressControl } from '../../../support/screen-actions';
 
 const CORNERS = [
   buildPosition(-500, -500),
@@ -35,10 +36,6 @@ async function renderHallForm() {
 }
 
 const getButton = (name) => screen.getByRole('button', { name });
-const pressButton = (name) => updateApp(() => fireEvent.press(getButton(name)));
-const pressTab = (name) => updateApp(() => fireEvent.press(screen.getByRole('tab', { name })));
-const enterText = (label, text) =>
-  updateApp(() => fireEvent.changeText(screen.getByLabelText(label), text));
 
 function pressMap({ lat, lon }) {
   const map = screen.UNSAFE_getAllByType(MapView).at(-1);
@@ -93,8 +90,8 @@ describe('the feature form', () => {
     const { services } = await renderHallForm();
 
     await pressButton(/Opening hours/);
-    await pressTab('Set times');
-    await enterText('Closes, period 1', '230');
+    await pressControl('Set times', 'tab');
+    await fillField('Closes, period 1', '230');
     await pressButton('Copy to Mon–Fri');
     await pressButton('Done');
     await pressButton('Save changes');
@@ -136,7 +133,7 @@ describe('the feature form', () => {
 
   it('asks before discarding a change', async () => {
     await renderHallForm();
-    await enterText('Name', 'Town hall');
+    await fillField('Name', 'Town hall');
 
     await pressButton('Back');
 
@@ -229,7 +226,7 @@ it('grants the editor role by e-mail', async () => {
   services.functions.handlers.listEditors = () => ({ editors: [] });
   await openScreen('EditorAccounts');
 
-  await enterText('E-mail', ' Sam@Example.test');
+  await fillField('E-mail', ' Sam@Example.test');
   await pressButton('Make editor');
 
   expect(services.functions.getRequests('setEditorRole')).toEqual([

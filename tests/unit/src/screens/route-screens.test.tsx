@@ -17,13 +17,13 @@ import {
 import { openScreen, updateApp } from '../../../support/render-app';
 import {
   denyLocation,
-  pressControl,
   renderRoute,
   renderTown,
   renderWalk,
   walkTo,
 } from '../../../support/render-route';
 import { CORNER_LINE, STATION } from '../../../support/route-builders';
+import { fillField, pressButton, pressControl } from '../../../support/screen-actions';
 
 let nativeMap: ReturnType<typeof stubNativeMap>;
 beforeEach(() => {
@@ -81,7 +81,7 @@ describe('Map', () => {
     await loadMap();
     await updateApp(() => fireEvent.press(listMarkers()[1]));
 
-    await pressControl('Walk there');
+    await pressButton('Walk there');
 
     expect(screen.getByText('To The Corn Exchange')).toBeOnTheScreen();
   });
@@ -104,7 +104,7 @@ describe('Map', () => {
 describe('Search', () => {
   async function searchFor(text: string) {
     await openScreen('Search');
-    await updateApp(() => fireEvent.changeText(screen.getByLabelText('Destination'), text));
+    await fillField('Destination', text);
   }
 
   it('finds a safe space despite a typo', async () => {
@@ -118,9 +118,9 @@ describe('Search', () => {
   it('lists a chosen place as recent', async () => {
     await renderTown();
     await searchFor('central');
-    await pressControl(/Central Station/);
+    await pressButton(/Central Station/);
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(screen.getByText('Today')).toBeOnTheScreen();
   });
@@ -172,11 +172,11 @@ describe('Route', () => {
 
   it('plans from a start chosen on the map when location is denied', async () => {
     const { services } = await renderRoute(denyLocation);
-    await pressControl('Choose a start point');
-    await pressControl('Choose on the map');
+    await pressButton('Choose a start point');
+    await pressButton('Choose on the map');
     await loadMap();
 
-    await pressControl('Start here');
+    await pressButton('Start here');
 
     expect(services.routeProvider.requests).toEqual([
       { origin: buildPosition(), destination: STATION },
@@ -187,7 +187,7 @@ describe('Route', () => {
     const { stores } = await renderRoute();
     await pressControl('Alert my contacts if I don’t arrive', 'switch');
 
-    await pressControl('Start walking');
+    await pressButton('Start walking');
 
     expect(stores.walk.getState().walk).toBeNull();
   });
@@ -213,7 +213,7 @@ describe('Following', () => {
   it('speaks the turns once speech is switched on', async () => {
     const app = await renderWalk();
 
-    await pressControl('Speak the turns');
+    await pressButton('Speak the turns');
     await walkTo(app, 180);
 
     expect(app.device.speechSynthesizer.spokenTexts).toEqual([
@@ -224,9 +224,9 @@ describe('Following', () => {
 
   it('speaks nothing during an SOS', async () => {
     const app = await renderWalk();
-    await pressControl('Speak the turns');
+    await pressButton('Speak the turns');
 
-    await pressControl('SOS');
+    await pressButton('SOS');
     await walkTo(app, 180);
 
     expect(app.device.speechSynthesizer.spokenTexts).toHaveLength(1);
@@ -244,7 +244,7 @@ describe('Following', () => {
     const { device } = await renderWalk();
     expect(device.wakeLock.holderCount).toBe(1);
 
-    await pressControl('End walk');
+    await pressButton('End walk');
     await updateApp(() =>
       fireEvent.press(screen.getAllByRole('button', { name: 'End walk' }).at(-1)),
     );
@@ -263,11 +263,11 @@ describe('Following', () => {
 
   it('keeps an SOS active and one tap away on the way to a safe space', async () => {
     const { stores } = await renderTown();
-    await pressControl('SOS');
+    await pressButton('SOS');
     await updateApp(undefined, 6_000);
     await openScreen('Route', { destination: STATION, isSafeSpace: true });
 
-    await pressControl('Start walking');
+    await pressButton('Start walking');
 
     expect(screen.getByRole('button', { name: 'Open SOS' })).toBeOnTheScreen();
     expect(stores.sos.getState().isInProgress).toBe(true);

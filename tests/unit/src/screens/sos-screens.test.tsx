@@ -3,14 +3,13 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { navigationRef } from '@/navigation/stack';
 
-import { buildFix, START_TIME } from '../../../support/builders';
+import { buildCheck, buildFix, START_TIME } from '../../../support/builders';
 import type { LaunchOptions } from '../../../support/launch-app';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
+import { pressButton, pressControl } from '../../../support/screen-actions';
 import { answerWith, setConnected, SOS_LAUNCH_OPTIONS } from '../../../support/sos-app';
 import { buildDelivery, buildSosEvent, PRIYA, TOM } from '../../../support/sos-builders';
 
-const pressControl = (name: string | RegExp, role = 'button') =>
-  updateApp(() => fireEvent.press(screen.getByRole(role, { name })));
 const getHeading = (name: string) => screen.getByRole('heading', { name });
 const renderSosApp = (options: LaunchOptions = {}) =>
   renderApp({ ...SOS_LAUNCH_OPTIONS, ...options });
@@ -29,7 +28,7 @@ async function renderActiveSos(options: LaunchOptions = {}, event = buildSosEven
 async function renderUnsentSos() {
   const app = await renderSosApp();
   await updateApp(() => setConnected(app.services, false));
-  await pressControl('SOS');
+  await pressButton('SOS');
   await updateApp(undefined, 5_000);
   return app;
 }
@@ -38,7 +37,7 @@ async function endWithScreenReader() {
   await updateApp(() =>
     fireEvent(screen.getByRole('button', { name: 'I’m safe' }), 'accessibilityTap'),
   );
-  await pressControl('Yes, I’m safe');
+  await pressButton('Yes, I’m safe');
 }
 
 describe('the countdown', () => {
@@ -46,7 +45,7 @@ describe('the countdown', () => {
     const { device } = await renderSosApp();
     await updateApp(() => device.location.emitFixes([buildFix()]));
 
-    await pressControl('SOS');
+    await pressButton('SOS');
 
     expect(
       screen.getByText('Mum, Priya and Tom will be alerted and shown where you are.'),
@@ -56,7 +55,7 @@ describe('the countdown', () => {
   it('plays a haptic each second', async () => {
     const { device } = await renderSosApp();
 
-    await pressControl('SOS');
+    await pressButton('SOS');
     for (let second = 0; second < 4; second += 1) await updateApp(undefined, 1_000);
 
     expect(device.haptics.playedKinds).toEqual(['tick', 'tick', 'tick', 'tick', 'tick']);
@@ -64,10 +63,10 @@ describe('the countdown', () => {
 
   it('returns to the map after a cancel', async () => {
     await renderSosApp();
-    await pressControl('SOS');
-    await pressControl('Cancel SOS');
+    await pressButton('SOS');
+    await pressButton('Cancel SOS');
 
-    await pressControl('Done');
+    await pressButton('Done');
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Map');
   });
@@ -75,9 +74,9 @@ describe('the countdown', () => {
   it('says that a cancel came too late', async () => {
     const { services } = await renderSosApp();
     services.functions.handlers.cancelSos = answerWith('active');
-    await pressControl('SOS');
+    await pressButton('SOS');
 
-    await pressControl('Cancel SOS');
+    await pressButton('Cancel SOS');
 
     expect(screen.getByText('Too late to cancel')).toBeVisible();
   });
@@ -112,7 +111,7 @@ describe('an active SOS', () => {
     const { device } = await renderActiveSos();
     await skipTime(60_000);
 
-    await pressControl('Phone Mum');
+    await pressButton('Phone Mum');
 
     expect(device.messaging.dialledPhones).toEqual(['07700 900123']);
   });
@@ -121,7 +120,7 @@ describe('an active SOS', () => {
     const { services } = await renderActiveSos();
     await skipTime(60_000);
 
-    await pressControl('Alert everyone again');
+    await pressButton('Alert everyone again');
 
     expect(services.functions.getRequests('activateSos')).toHaveLength(1);
   });
@@ -145,7 +144,7 @@ describe('an active SOS', () => {
   it('offers the emergency call when there are no contacts', async () => {
     const { device, services } = await renderActiveSos({ contacts: [] });
 
-    await pressControl(`Call ${services.town.config.emergencyNumber}`);
+    await pressButton(`Call ${services.town.config.emergencyNumber}`);
 
     expect(screen.getByText('No one has been alerted.')).toBeVisible();
     expect(device.messaging.dialledPhones).toEqual([services.town.config.emergencyNumber]);
@@ -195,11 +194,43 @@ describe('an active SOS', () => {
   });
 });
 
+describe('an SOS that ends while a check is running', () => {
+  async function renderEndedSos() {
+    const app = await renderActiveSos();
+    await updateApp(() => app.services.checks.recentChecks.emit([buildCheck()]));
+    await endWithScreenReader();
+    return app;
+  }
+
+  it('shows the time left of the check', async () => {
+    await renderEndedSos();
+
+    expect(getHeading('SOS ended')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Check ends at 22:30 · 30 min left' })).toBeVisible();
+  });
+
+  it('opens the Check tab from the pill', async () => {
+    await renderEndedSos();
+
+    await pressButton(/^Check ends at/);
+
+    expect(getHeading('Check running')).toBeVisible();
+  });
+
+  it('is dismissed by opening the Check tab', async () => {
+    const { stores } = await renderEndedSos();
+
+    await pressButton(/^Check ends at/);
+
+    expect(stores.sos.getState().sos).toBeNull();
+  });
+});
+
 describe('an unsent SOS', () => {
   it('reopens the composer for everyone with a phone number', async () => {
     const { device } = await renderUnsentSos();
 
-    await pressControl('Text Mum and Priya');
+    await pressButton('Text Mum and Priya');
 
     expect(getHeading('Not sent, retrying')).toBeVisible();
     expect(device.messaging.composedTexts[1]?.phones).toEqual(['07700 900123', '07700 900789']);
@@ -217,7 +248,7 @@ describe('an unsent SOS', () => {
   it('has a text button for each contact, in case the composer keeps only the first', async () => {
     const { device } = await renderUnsentSos();
 
-    await pressControl('Text Priya');
+    await pressButton('Text Priya');
 
     expect(device.messaging.composedTexts[1]).toEqual({
       phones: ['07700 900789'],
@@ -231,7 +262,7 @@ describe('a practice', () => {
     await renderSosApp();
     await openScreen('PracticeSos');
     await pressControl('Priya', 'checkbox');
-    await pressControl('Start the test');
+    await pressButton('Start the test');
     await updateApp(undefined, 5_000);
   }
 
@@ -245,7 +276,7 @@ describe('a practice', () => {
   it('leaves a real SOS one tap away', async () => {
     await renderActivePractice();
 
-    await pressControl('SOS');
+    await pressButton('SOS');
 
     expect(getHeading('Sending SOS')).toBeVisible();
   });

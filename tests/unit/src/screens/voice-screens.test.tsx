@@ -1,10 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../support/builders';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
-
-const pressControl = (name: string, role = 'button') =>
-  updateApp(() => fireEvent.press(screen.getByRole(role, { name })));
+import { pressButton, pressControl } from '../../../support/screen-actions';
 
 const user = buildUser({ voiceEnabled: true });
 
@@ -61,8 +59,8 @@ it('says when speech is not recognised on the phone', async () => {
 it('passes the test', async () => {
   const { device } = await renderApp({ user });
   await openScreen('VoiceSettings');
-  await pressControl('Start test');
-  await pressControl('Next');
+  await pressButton('Start test');
+  await pressButton('Next');
 
   await updateApp(() => device.speechRecognizer.sayText('red lantern red lantern'));
 
@@ -72,8 +70,8 @@ it('passes the test', async () => {
 it('restores the real trigger when the test is left unfinished', async () => {
   const { device } = await renderApp({ user });
   await openScreen('VoiceSettings');
-  await pressControl('Start test');
-  await pressControl('Back');
+  await pressButton('Start test');
+  await pressButton('Back');
 
   await updateApp(() => device.speechRecognizer.sayText('red lantern red lantern'));
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 
 import { GoogleMapView } from '@/adapters/map/GoogleMapView';
@@ -82,6 +83,16 @@ it('mounts no polyline for a line with no points', async () => {
   await sendNativeEvent('mapReady');
 
   expect(screen.UNSAFE_queryAllByType(Polyline)).toEqual([]);
+});
+
+it('passes a marker’s bitmap as `icon` on iOS and as `image` on Android', async () => {
+  renderMap({ markers: [{ ...CENTRE, id: 'pin', icon: 'cctv', accessibilityLabel: 'Camera' }] });
+
+  await sendNativeEvent('mapReady');
+
+  const { props } = screen.UNSAFE_getByType(Marker);
+  const bitmapPropNames = ['icon', 'image'].filter((name) => name in props);
+  expect(bitmapPropNames).toEqual([Platform.OS === 'ios' ? 'icon' : 'image']);
 });
 
 it('reports where a marker was dropped', async () => {
