@@ -5,7 +5,7 @@ import { AppState, Linking } from 'react-native';
 import type { LocationFix } from '@domain/schemas/location';
 import { SECOND_MS } from '@domain/time';
 
-import { systemStrings } from '@/constants/strings/system';
+import { SYSTEM_STRINGS } from '@/constants/strings/system';
 import type { LocationProvider } from '@/services/device';
 import { logFailure } from '@/utils/log-failure';
 
@@ -32,8 +32,8 @@ const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
-    notificationTitle: systemStrings.trackingTitle,
-    notificationBody: systemStrings.trackingBody,
+    notificationTitle: SYSTEM_STRINGS.trackingTitle,
+    notificationBody: SYSTEM_STRINGS.trackingBody,
     killServiceOnDestroy: false,
   },
 };

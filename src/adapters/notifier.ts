@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { SECOND_MS } from '@domain/time';
 
-import { systemStrings } from '@/constants/strings/system';
+import { SYSTEM_STRINGS } from '@/constants/strings/system';
 import type { Notifier } from '@/services/device';
 
 import { convertPermission } from './permission-status';
@@ -18,12 +18,12 @@ async function createChannels() {
   const importance = Notifications.AndroidImportance.HIGH;
   await Promise.all([
     Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-      name: systemStrings.alertChannelName,
+      name: SYSTEM_STRINGS.alertChannelName,
       importance,
       enableVibrate: true,
     }),
     Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, {
-      name: systemStrings.silentChannelName,
+      name: SYSTEM_STRINGS.silentChannelName,
       importance,
       sound: null,
     }),

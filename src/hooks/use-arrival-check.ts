@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { calculateArrivalCheckMinutes } from '@domain/check/check-progress';
 import type { SecurityCheck } from '@domain/schemas/check';
 
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import type { CheckState } from '@/stores/check-store';
 import { logFailure } from '@/utils/log-failure';
 
@@ -39,13 +39,13 @@ export function useArrivalCheck(): ArrivalCheck {
       try {
         await startCheck({
           deadline: { durationMin: calculateArrivalCheckMinutes(durationS) },
-          note: checkStrings.arrival.composeNote(destinationLabel),
+          note: CHECK_STRINGS.arrival.composeNote(destinationLabel),
           isArrivalCheck: true,
         });
         return true;
       } catch (error) {
         logFailure('Starting the arrival check')(error);
-        showToast(checkStrings.arrival.startFailed, 'danger');
+        showToast(CHECK_STRINGS.arrival.startFailed, 'danger');
         return false;
       }
     },

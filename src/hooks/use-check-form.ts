@@ -5,7 +5,7 @@ import { type CheckDeadline, resolveClockTime, resolveDeadline } from '@domain/c
 import { DEFAULT_CHECK_MINUTES } from '@domain/schemas/check';
 import { MINUTE_MS } from '@domain/time';
 
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 
 import { useAction } from './use-action';
 import { useAppStore, useServices } from './use-app-context';
@@ -56,7 +56,7 @@ export function useCheckForm() {
         note: note.trim() || null,
         isArrivalCheck: false,
       });
-      if (!isNew) showToast(checkStrings.alreadyRunning, 'info');
+      if (!isNew) showToast(CHECK_STRINGS.alreadyRunning, 'info');
     },
     { errorDisplay: 'inline' },
   );

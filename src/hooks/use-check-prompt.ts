@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import type { CheckState } from '@/stores/check-store';
 
 import { useAppContext, useAppStore } from './use-app-context';
@@ -31,7 +31,7 @@ export function useCheckPrompt() {
       stores.check.subscribe((state, previous) => {
         const isNewlyConfirmed = state.outcome === 'confirmed' && previous.outcome !== 'confirmed';
         if (isNewlyConfirmed && !state.isTabFocused)
-          showToast(checkStrings.outcomes.confirmed.message, 'success');
+          showToast(CHECK_STRINGS.outcomes.confirmed.message, 'success');
       }),
     [showToast, stores],
   );

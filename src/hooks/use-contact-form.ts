@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { RefusalError } from '@domain/refusal';
 import { contactInputSchema, type ContactLink } from '@domain/schemas/contact';
 
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { formatError } from '@/utils/format-error';
 
 import { useAction } from './use-action';
@@ -42,7 +42,7 @@ export function useContactForm(contact: ContactLink | null) {
       if (!isEmailRefusal(error)) throw error;
       return form.setError('email', { message: formatError(error) }, { shouldFocus: true });
     }
-    showToast(contactStrings.form.saved, 'success');
+    showToast(CONTACT_STRINGS.form.saved, 'success');
     guard.leave();
   }
 
@@ -51,7 +51,7 @@ export function useContactForm(contact: ContactLink | null) {
   const removal = useAction(
     async ({ id, name }: ContactLink) => {
       await functions.call('removeContact', { contactLinkId: id });
-      showToast(contactStrings.form.describeRemoved(name), 'success');
+      showToast(CONTACT_STRINGS.form.describeRemoved(name), 'success');
       guard.leave();
     },
     { errorDisplay: 'inline' },

@@ -13,7 +13,7 @@ import {
 import type { Coordinates } from '@domain/geometry/coordinates';
 import type { FeatureFields, Polygon } from '@domain/schemas/feature';
 
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import type { EditorScreenParams } from '@/types/editor-navigation';
 
 import { useAction } from './use-action';
@@ -48,14 +48,14 @@ export function useFeatureForm(
   const saving = useAction(
     async (values: FeatureFields) => {
       await (isNew ? editor.createFeature(id, values) : editor.updateFeature(id, values));
-      showToast(isNew ? editorStrings.feature.added : editorStrings.feature.saved, 'success');
+      showToast(isNew ? EDITOR_STRINGS.feature.added : EDITOR_STRINGS.feature.saved, 'success');
     },
     { errorDisplay: 'inline' },
   );
   const deleting = useAction(
     async () => {
       await editor.deleteFeature(id);
-      showToast(editorStrings.feature.deleted, 'success');
+      showToast(EDITOR_STRINGS.feature.deleted, 'success');
     },
     { errorDisplay: 'inline' },
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { ImportProgress } from '@domain/import/run-import';
 
-import { importStrings } from '@/constants/strings/editor-import';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 
 import { useAction } from './use-action';
 import { useAppStore, useServices } from './use-app-context';
@@ -28,7 +28,7 @@ export function useImportTask<Input>(
     { errorDisplay: 'inline' },
   );
   usePreventRemove(action.isPending && !isSosInProgress, () =>
-    showToast(importStrings.progress.keepOpen, 'info'),
+    showToast(IMPORT_STRINGS.progress.keepOpen, 'info'),
   );
 
   return { ...action, progress };

@@ -2,7 +2,7 @@ import { buildMapLink } from '@domain/geometry/map-link';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LocationFix } from '@domain/schemas/location';
 
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { getPhones } from '@/services/sos-text';
 import { formatNameList } from '@/utils/format-names';
 
@@ -12,7 +12,7 @@ import { useClockTime } from './use-clock-time';
 import { useMessaging } from './use-messaging';
 import { useToast } from './use-toast';
 
-const strings = contactStrings.locationMessage;
+const strings = CONTACT_STRINGS.locationMessage;
 
 const formatContactNames = (contacts: ContactLink[]) =>
   formatNameList(contacts.map(({ name }) => name));

@@ -1,4 +1,4 @@
-import { messagingStrings } from '@/constants/strings/messaging';
+import { MESSAGING_STRINGS } from '@/constants/strings/messaging';
 import { logFailure } from '@/utils/log-failure';
 
 import { useServices } from './use-app-context';
@@ -17,10 +17,10 @@ export function useMessaging() {
 
   return {
     callPhone(phone: string) {
-      reportIfUnopened(messaging.openDialler(phone), messagingStrings.describeCallFailure(phone));
+      reportIfUnopened(messaging.openDialler(phone), MESSAGING_STRINGS.describeCallFailure(phone));
     },
     composeText(phones: string[], body = '') {
-      reportIfUnopened(messaging.openSmsComposer(phones, body), messagingStrings.textFailure);
+      reportIfUnopened(messaging.openSmsComposer(phones, body), MESSAGING_STRINGS.textFailure);
     },
   };
 }

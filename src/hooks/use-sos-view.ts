@@ -5,7 +5,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 import type { SosPhase } from '@domain/sos/sos-phase';
 import { type TrackedSos } from '@domain/sos/tracked-sos';
 
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 
 import { useAppStore } from './use-app-context';
 
@@ -30,7 +30,7 @@ export function useSosView(): SosView | null {
     sos,
     phase,
     deliveries,
-    title: (isPractice(sos) ? sosStrings.practice : sosStrings).titles[phase],
+    title: (isPractice(sos) ? SOS_STRINGS.practice : SOS_STRINGS).titles[phase],
     isPractice: isPractice(sos),
     event: recentEvents.find(({ id }) => id === sos.sosId) ?? null,
     recipients: contacts && selectRecipients(sos, contacts),

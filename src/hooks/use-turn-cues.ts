@@ -25,9 +25,9 @@ function useSpeechSetting() {
 }
 
 function composeCue({ step, distanceToStepM, isImminent }: Guidance, walk: Walk): string {
-  const instruction = FOLLOWING_STRINGS.instruction(step, walk.destination.label);
+  const instruction = FOLLOWING_STRINGS.composeInstruction(step, walk.destination.label);
   if (isImminent) return instruction;
-  return FOLLOWING_STRINGS.spokenPrompt(formatDistance(distanceToStepM), instruction);
+  return FOLLOWING_STRINGS.composeSpokenPrompt(formatDistance(distanceToStepM), instruction);
 }
 
 /**

@@ -27,7 +27,7 @@ export function ChooseOnMapScreen({ route: { params } }: StackScreenProps<'Choos
   const centre = viewport?.centre;
   const isOutsideTown = centre !== undefined && !isNearTown(centre, town.config);
   const label = useMemo(
-    () => SEARCH_STRINGS.pointLabel(centre ? town.findNearestStreetName(centre) : null),
+    () => SEARCH_STRINGS.describePoint(centre ? town.findNearestStreetName(centre) : null),
     [centre, town],
   );
   useAnnouncement(label);
@@ -55,7 +55,7 @@ export function ChooseOnMapScreen({ route: { params } }: StackScreenProps<'Choos
           title={label}
           subtitle={
             isOutsideTown
-              ? SEARCH_STRINGS.outsideTown(town.config.name)
+              ? SEARCH_STRINGS.describeOutsideTown(town.config.name)
               : SEARCH_STRINGS.moveMapHint
           }
         />

@@ -10,12 +10,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useContactForm } from '@/hooks/use-contact-form';
 import type { StackScreenProps } from '@/types/navigation';
 
-const strings = contactStrings.form;
+const strings = CONTACT_STRINGS.form;
 
 export function ContactFormScreen({ route }: StackScreenProps<'ContactForm'>) {
   const { stores } = useAppContext();

@@ -11,11 +11,11 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { WatchingList } from '@/components/watch/WatchingList';
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { TabParams } from '@/types/navigation';
 
-const { sections } = contactStrings;
+const { sections } = CONTACT_STRINGS;
 
 export function ContactsScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'Contacts'>) {
   const rootNavigation = useNavigation();
@@ -28,22 +28,22 @@ export function ContactsScreen({ navigation, route }: BottomTabScreenProps<TabPa
   const isFull = contactCount >= MAX_CONTACT_COUNT;
 
   function getSubtitle() {
-    if (section === 'watching') return contactStrings.watchingSubtitle;
+    if (section === 'watching') return CONTACT_STRINGS.watchingSubtitle;
     return contactCount > 0
-      ? contactStrings.describeCount(contactCount, MAX_CONTACT_COUNT)
-      : contactStrings.emptySubtitle;
+      ? CONTACT_STRINGS.describeCount(contactCount, MAX_CONTACT_COUNT)
+      : CONTACT_STRINGS.emptySubtitle;
   }
 
   const footer = section === 'mine' && contactCount > 0 && (
     <>
       {isFull && (
         <Text variant="caption" color="textSecondary" align="center">
-          {contactStrings.limitReached}
+          {CONTACT_STRINGS.limitReached}
         </Text>
       )}
       <Button
         icon="account-plus"
-        label={contactStrings.add}
+        label={CONTACT_STRINGS.add}
         isDisabled={isFull}
         onPress={() => rootNavigation.navigate('ContactForm')}
       />
@@ -52,7 +52,7 @@ export function ContactsScreen({ navigation, route }: BottomTabScreenProps<TabPa
 
   return (
     <Screen
-      title={contactStrings.title}
+      title={CONTACT_STRINGS.title}
       subtitle={getSubtitle()}
       trailing={<SosButton />}
       footer={footer}

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { CRASH_STRINGS as strings } from '@/constants/strings/crash';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useMessaging } from '@/hooks/use-messaging';
 
@@ -21,7 +21,7 @@ export function CrashScreen({ onReopen }: { onReopen(): void }) {
           <Button
             variant="danger"
             icon="phone"
-            label={sosStrings.emergency.call(emergencyNumber)}
+            label={SOS_STRINGS.emergency.describeCall(emergencyNumber)}
             onPress={() => callPhone(emergencyNumber)}
           />
         </>

@@ -17,7 +17,7 @@ export function CreditsScreen() {
       <ListGroup>
         <ListRow
           icon="road-variant"
-          title={strings.formatStreetsTitle(town.config.name)}
+          title={strings.describeStreetsTitle(town.config.name)}
           subtitle={town.config.credit}
           onPress={openLicence.run}
         />

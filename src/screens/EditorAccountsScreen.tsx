@@ -7,11 +7,11 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useServices } from '@/hooks/use-app-context';
 import { useServerData } from '@/hooks/use-server-data';
 
-const strings = editorStrings.accounts;
+const strings = EDITOR_STRINGS.accounts;
 
 export function EditorAccountsScreen() {
   const { functions } = useServices();
@@ -20,7 +20,7 @@ export function EditorAccountsScreen() {
 
   return (
     <Screen title={strings.title} subtitle={strings.subtitle} navigationAction="back">
-      <OfflineNotice message={editorStrings.offline} />
+      <OfflineNotice message={EDITOR_STRINGS.offline} />
       <SectionHeader title={strings.addTitle} />
       <AddEditorForm onAdded={reload} />
       <SectionHeader title={strings.listTitle} />

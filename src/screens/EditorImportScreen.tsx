@@ -12,14 +12,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
-import { editorStrings } from '@/constants/strings/editor';
-import { importStrings } from '@/constants/strings/editor-import';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { useAction } from '@/hooks/use-action';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
-const { start, result } = importStrings;
+const { start, result } = IMPORT_STRINGS;
 
 export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImport'>) {
   const { filePicker } = useServices().device;
@@ -27,7 +27,7 @@ export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImpor
   const [source, setSource] = useState<ImportSource | null>(null);
   const [fileProblem, setFileProblem] = useState<string | null>(null);
   const [finished, setFinished] = useState<FeatureImportRecord | null>(null);
-  const resultTitle = finished && result.title(finished.featureCount, finished.type);
+  const resultTitle = finished && result.describeTitle(finished.featureCount, finished.type);
   useAnnouncement(resultTitle);
 
   const choosing = useAction(async () => {
@@ -43,7 +43,7 @@ export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImpor
     }
   });
 
-  if (!boundary) return <BoundaryRequired title={importStrings.title} />;
+  if (!boundary) return <BoundaryRequired title={IMPORT_STRINGS.title} />;
   if (source) {
     return (
       <ImportPreview
@@ -60,8 +60,8 @@ export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImpor
 
   const chooseAction = { isLoading: choosing.isPending, onPress: choosing.run };
   return (
-    <Screen title={importStrings.title} navigationAction="back">
-      <OfflineNotice message={editorStrings.offline} />
+    <Screen title={IMPORT_STRINGS.title} navigationAction="back">
+      <OfflineNotice message={EDITOR_STRINGS.offline} />
       {fileProblem && <Notice tone="danger" title={start.unreadable} message={fileProblem} />}
       {resultTitle ? (
         <EmptyState

@@ -10,11 +10,11 @@ import { EditorTopBar } from '@/components/editor/EditorTopBar';
 import { FeatureFilterChips } from '@/components/editor/FeatureFilterChips';
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { IconButton } from '@/components/ui/IconButton';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useServices } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
-const strings = editorStrings.map;
+const strings = EDITOR_STRINGS.map;
 
 export function EditorScreen({ navigation }: StackScreenProps<'Editor'>) {
   const mapCentreRef = useRef(useServices().town.config.centre);

@@ -15,12 +15,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
-const strings = editorStrings.search;
+const strings = EDITOR_STRINGS.search;
 
 export function EditorSearchScreen({ navigation }: StackScreenProps<'EditorSearch'>) {
   const features = useAppStore('features', (state) => state.features);
@@ -39,7 +39,7 @@ export function EditorSearchScreen({ navigation }: StackScreenProps<'EditorSearc
         <Stack direction="row" gap={SPACING.sm}>
           <BackButton />
           <TextField
-            label={editorStrings.map.search}
+            label={EDITOR_STRINGS.map.search}
             isLabelHidden
             shape="pill"
             icon="magnify"
@@ -58,7 +58,7 @@ export function EditorSearchScreen({ navigation }: StackScreenProps<'EditorSearc
       <View style={styles.fullWidth}>
         <FeatureFilterChips filter={filter} onChange={setFilter} />
       </View>
-      <OfflineNotice message={editorStrings.offline} />
+      <OfflineNotice message={EDITOR_STRINGS.offline} />
       <FlatList
         data={results}
         keyboardShouldPersistTaps="handled"
@@ -66,7 +66,9 @@ export function EditorSearchScreen({ navigation }: StackScreenProps<'EditorSearc
         style={styles.fullWidth}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          results.length > 0 ? <SectionHeader title={strings.resultCount(results.length)} /> : null
+          results.length > 0 ? (
+            <SectionHeader title={strings.describeResultCount(results.length)} />
+          ) : null
         }
         ListEmptyComponent={
           isLoaded ? <EmptyState icon="magnify" {...emptyText} /> : <SkeletonList />

@@ -30,7 +30,7 @@ export function PermissionScreen({ name }: { name: PermissionName }) {
   return (
     <Screen
       title={strings.title}
-      subtitle={strings.formatStep(PERMISSION_STEPS.indexOf(name) + 1, PERMISSION_STEPS.length)}
+      subtitle={strings.describeStep(PERMISSION_STEPS.indexOf(name) + 1, PERMISSION_STEPS.length)}
       trailing={<SosButton />}
       footer={
         <>

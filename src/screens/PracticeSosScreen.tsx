@@ -12,11 +12,11 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
-const strings = sosStrings.practice;
+const strings = SOS_STRINGS.practice;
 
 export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'>) {
   const { contacts, hasFailed, retry } = useAppStore('contacts', (state) => state);

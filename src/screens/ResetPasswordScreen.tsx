@@ -42,7 +42,7 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
         <EmptyState
           icon="email-fast-outline"
           title={strings.sentTitle}
-          message={strings.formatSentMessage(recipient)}
+          message={strings.describeSentMessage(recipient)}
           action={{ label: strings.backToSignIn, onPress: navigation.goBack }}
         />
       </Screen>

@@ -73,14 +73,14 @@ function RoutePlanner({ params }: { params: RouteParams }) {
       />
       <MapTopBar />
       <Sheet
-        title={ROUTE_STRINGS.title(destination.label)}
+        title={ROUTE_STRINGS.describeTitle(destination.label)}
         footer={footer}
         onHeightChange={setSheetHeight}
       >
         {origin && (
           <Stack direction="row" style={styles.origin}>
             <Text color="textSecondary" style={styles.originLabel}>
-              {ROUTE_STRINGS.origin(origin.label)}
+              {ROUTE_STRINGS.describeOrigin(origin.label)}
             </Text>
             <Button
               variant="text"

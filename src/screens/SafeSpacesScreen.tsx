@@ -8,7 +8,7 @@ import { FeatureMap } from '@/components/map/FeatureMap';
 import { MapTopBar, useMapTopBarHeight } from '@/components/map/MapTopBar';
 import { SafeSpaceList } from '@/components/safe-spaces/SafeSpaceList';
 import { Sheet } from '@/components/ui/Sheet';
-import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
 import type { MapHandle } from '@/types/map';
@@ -41,7 +41,7 @@ export function SafeSpacesScreen() {
     <View style={styles.screen}>
       <FeatureMap
         ref={mapRef}
-        accessibilityLabel={safeSpaceStrings.mapLabel}
+        accessibilityLabel={SAFE_SPACE_STRINGS.mapLabel}
         featureTypes={FEATURE_TYPES}
         padding={padding}
         showsUserPosition
@@ -50,7 +50,7 @@ export function SafeSpacesScreen() {
       <MapTopBar />
       <Sheet
         background="background"
-        title={hasPosition ? safeSpaceStrings.title : safeSpaceStrings.unsortedTitle}
+        title={hasPosition ? SAFE_SPACE_STRINGS.title : SAFE_SPACE_STRINGS.unsortedTitle}
         onHeightChange={setSheetHeight}
       >
         <SafeSpaceList safeSpaces={safeSpaces} selectedId={selected?.id} onSelect={setChosenId} />

@@ -25,7 +25,7 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
   const matches = useDestinationMatches(query);
   const { recents, clearRecents } = useRecentDestinations();
   const choosePlace = usePlaceChoice(params);
-  useAnnouncement(query && SEARCH_STRINGS.resultCount(matches.length));
+  useAnnouncement(query && SEARCH_STRINGS.describeResultCount(matches.length));
 
   const chooseOnMapRow = (
     <ListGroup>
@@ -73,14 +73,14 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
           icon="map-search"
           tone="neutral"
           title={SEARCH_STRINGS.noMatchTitle}
-          message={SEARCH_STRINGS.noMatchMessage(townName)}
+          message={SEARCH_STRINGS.describeNoMatchMessage(townName)}
         />
       )}
       {query === '' && recents?.length === 0 && (
         <EmptyState
           icon="map-marker-path"
           title={strings.introTitle}
-          message={SEARCH_STRINGS.introMessage(townName)}
+          message={SEARCH_STRINGS.describeIntroMessage(townName)}
         />
       )}
       {recents && recents.length > 0 && (

@@ -27,7 +27,7 @@ export function SettingsScreen() {
   return (
     <Screen
       title={strings.title}
-      subtitle={strings.formatSubtitle(displayName)}
+      subtitle={strings.describeSubtitle(displayName)}
       trailing={<SosButton />}
     >
       <CheckTimePill />

@@ -8,7 +8,7 @@ import { SosAlerting } from '@/components/sos/SosAlerting';
 import { SosCountdown } from '@/components/sos/SosCountdown';
 import { SosEnding } from '@/components/sos/SosEnding';
 import { Screen } from '@/components/ui/Screen';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useSosView } from '@/hooks/use-sos-view';
@@ -22,7 +22,9 @@ export function SosScreen({ navigation }: StackScreenProps<'Sos'>) {
   const isAlertOn = view !== null && isAlerting(view.sos);
   const shouldLeave = isFocused && view === null;
   useAnnouncement(
-    view?.phase === 'countdown' ? sosStrings.countdown.announcement(view.title) : view?.title,
+    view?.phase === 'countdown'
+      ? SOS_STRINGS.countdown.describeAnnouncement(view.title)
+      : view?.title,
   );
 
   useEffect(() => {

@@ -12,7 +12,7 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Switch } from '@/components/ui/Switch';
-import { voiceStrings } from '@/constants/strings/voice';
+import { VOICE_STRINGS } from '@/constants/strings/voice';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useVoiceSwitch } from '@/hooks/use-voice-switch';
@@ -25,36 +25,36 @@ export function VoiceSettingsScreen() {
   const choosePhrase = useAction((voicePhrase: string) => updateSettings({ voicePhrase }));
 
   return (
-    <Screen title={voiceStrings.title} navigationAction="back" trailing={<SosButton />}>
-      <OfflineNotice message={voiceStrings.offline} />
+    <Screen title={VOICE_STRINGS.title} navigationAction="back" trailing={<SosButton />}>
+      <OfflineNotice message={VOICE_STRINGS.offline} />
       <MicrophoneNotice />
       <ListGroup>
         <ListRow
           icon="microphone"
-          title={voiceStrings.switchLabel}
-          subtitle={voiceStrings.switchDescription}
-          trailing={<Switch label={voiceStrings.switchLabel} {...voiceSwitch} />}
+          title={VOICE_STRINGS.switchLabel}
+          subtitle={VOICE_STRINGS.switchDescription}
+          trailing={<Switch label={VOICE_STRINGS.switchLabel} {...voiceSwitch} />}
         />
       </ListGroup>
-      <SectionHeader title={voiceStrings.phraseTitle} />
-      <View role="radiogroup" aria-label={voiceStrings.phraseTitle}>
+      <SectionHeader title={VOICE_STRINGS.phraseTitle} />
+      <View role="radiogroup" aria-label={VOICE_STRINGS.phraseTitle}>
         <ListGroup>
           {VOICE_PHRASES.map((option) => (
             <SelectableRow
               key={option}
               role="radio"
-              title={voiceStrings.quotePhrase(option)}
+              title={VOICE_STRINGS.quotePhrase(option)}
               isSelected={option === phrase}
               onPress={() => void choosePhrase.run(option)}
             />
           ))}
         </ListGroup>
       </View>
-      <SectionHeader title={voiceStrings.test.title} />
+      <SectionHeader title={VOICE_STRINGS.test.title} />
       <VoiceTestCard phrase={phrase} />
-      {isOnDevice === true && <Notice tone="success" icon="lock" {...voiceStrings.onDevice} />}
+      {isOnDevice === true && <Notice tone="success" icon="lock" {...VOICE_STRINGS.onDevice} />}
       {isOnDevice === false && (
-        <Notice tone="warning" icon="cloud-upload" {...voiceStrings.offDevice} />
+        <Notice tone="warning" icon="cloud-upload" {...VOICE_STRINGS.offDevice} />
       )}
     </Screen>
   );
@@ -64,7 +64,7 @@ function MicrophoneNotice() {
   const permission = useAppStore('voice', (state) => state.permission);
   const status = useAppStore('voice', (state) => state.status);
   const request = useAction(useAppStore('voice', (state) => state.requestPermission));
-  const { title, message, allow, openSettings } = voiceStrings.denied;
+  const { title, message, allow, openSettings } = VOICE_STRINGS.denied;
 
   if (status === 'permission_denied' || permission === 'denied' || permission === 'blocked') {
     return (
@@ -78,5 +78,7 @@ function MicrophoneNotice() {
     );
   }
   const isFailing = status === 'unavailable' || status === 'interrupted';
-  return isFailing && <Notice tone="warning" icon="microphone-off" {...voiceStrings.unavailable} />;
+  return (
+    isFailing && <Notice tone="warning" icon="microphone-off" {...VOICE_STRINGS.unavailable} />
+  );
 }

@@ -4,8 +4,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { WatchView } from '@/components/watch/WatchView';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { contactStrings } from '@/constants/strings/contacts';
-import { watchStrings } from '@/constants/strings/watch';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -16,7 +16,7 @@ export function WatchWalkerScreen({ navigation, route }: StackScreenProps<'Watch
 
   return (
     <Screen
-      title={contactStrings.sections.watching}
+      title={CONTACT_STRINGS.sections.watching}
       navigationAction="back"
       trailing={<SosButton />}
     >
@@ -24,7 +24,7 @@ export function WatchWalkerScreen({ navigation, route }: StackScreenProps<'Watch
         <EmptyState
           icon="eye-off-outline"
           tone="neutral"
-          {...watchStrings.ended}
+          {...WATCH_STRINGS.ended}
           action={{ label: COMMON_STRINGS.done, onPress: navigation.goBack }}
         />
       ) : (

@@ -2,7 +2,7 @@ import { buildMapLink } from '@domain/geometry/map-link';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LocationFix } from '@domain/schemas/location';
 
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { formatClockTime } from '@/utils/format-time';
 
 import type { Services } from './create-services';
@@ -23,16 +23,16 @@ export function composeSosText(
   details: { walkerName: string; fix: LocationFix | null; isPractice: boolean },
 ): SosText {
   const { walkerName, fix, isPractice } = details;
-  const strings = sosStrings.sms;
+  const strings = SOS_STRINGS.sms;
   if (isPractice) {
-    const summary = strings.practice(walkerName);
+    const summary = strings.composePractice(walkerName);
     return { summary, body: summary };
   }
   const time = formatClockTime(fix?.recordedAt ?? serverClock.now(), town.config.timeZone);
   if (!fix) {
-    const summary = strings.withoutPosition(walkerName, time);
+    const summary = strings.composeWithoutPosition(walkerName, time);
     return { summary, body: summary };
   }
-  const summary = strings.withPosition(walkerName, town.findNearestStreetName(fix), time);
+  const summary = strings.composeWithPosition(walkerName, town.findNearestStreetName(fix), time);
   return { summary, body: `${summary} ${buildMapLink(fix)}` };
 }

@@ -1,7 +1,7 @@
 import { CHECK_REMINDER_LEAD_MS, type SecurityCheck } from '@domain/schemas/check';
 import { MINUTE_MS } from '@domain/time';
 
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import type { Services } from '@/services/create-services';
 import { formatClockTime } from '@/utils/format-time';
 import { logFailure } from '@/utils/log-failure';
@@ -13,7 +13,7 @@ const LATE_ANSWER_ID = 'check-late-answer';
 /** Without the exact-alarm setting, Android may hold a notification back for about this long. */
 const EARLY_REMINDER_LEAD_MS = 10 * MINUTE_MS;
 
-const strings = checkStrings.notifications;
+const strings = CHECK_STRINGS.notifications;
 
 export function createCheckNotifications({ device, serverClock, town }: Services) {
   const { notifier } = device;

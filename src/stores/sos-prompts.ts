@@ -3,7 +3,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 import { isUnsent, type SosPhase } from '@domain/sos/sos-phase';
 import { isAlerting, needsAttention, type TrackedSos } from '@domain/sos/tracked-sos';
 
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import type { Services } from '@/services/create-services';
 import { composeSosText, getPhones } from '@/services/sos-text';
 import { logFailure } from '@/utils/log-failure';
@@ -46,7 +46,7 @@ export function createSosPrompts(services: Services, stores: CoreStores) {
       if (stores.deviceStatus.getState().isForeground) return;
       notifier
         .schedule(
-          { id: NOTIFICATION_ID, ...sosStrings.notification, path: 'sos', isSilent: true },
+          { id: NOTIFICATION_ID, ...SOS_STRINGS.notification, path: 'sos', isSilent: true },
           0,
         )
         .catch(logFailure('Showing the SOS notification'));

@@ -1,6 +1,6 @@
 import type { SosSummary } from '@domain/schemas/contact';
 
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 
 import { formatClockTime } from './format-time';
 
@@ -8,14 +8,17 @@ import { formatClockTime } from './format-time';
 export function formatSosSummary(walkerName: string, sos: SosSummary, timeZone: string) {
   if (sos.isPractice) {
     const describeTitle =
-      sos.state === 'active' ? watchStrings.describePractice : watchStrings.describePracticeEnd;
-    return { title: describeTitle(walkerName), detail: watchStrings.practiceDetail };
+      sos.state === 'active' ? WATCH_STRINGS.describePractice : WATCH_STRINGS.describePracticeEnd;
+    return { title: describeTitle(walkerName), detail: WATCH_STRINGS.practiceDetail };
   }
   const time = formatClockTime(sos.resolvedAt ?? sos.triggeredAt, timeZone);
   return sos.state === 'active'
     ? {
-        title: watchStrings.describeSos(walkerName),
-        detail: watchStrings.triggers[sos.trigger](time),
+        title: WATCH_STRINGS.describeSos(walkerName),
+        detail: WATCH_STRINGS.triggers[sos.trigger](time),
       }
-    : { title: watchStrings.describeSafe(walkerName), detail: watchStrings.describeResolved(time) };
+    : {
+        title: WATCH_STRINGS.describeSafe(walkerName),
+        detail: WATCH_STRINGS.describeResolved(time),
+      };
 }

@@ -1,6 +1,6 @@
 import type { OpeningHours } from '@domain/schemas/feature';
 
-import { hoursStrings } from '@/constants/strings/hours';
+import { HOURS_STRINGS } from '@/constants/strings/hours';
 
 interface DayRange {
   firstDay: number;
@@ -9,23 +9,23 @@ interface DayRange {
 }
 
 export function formatDayHours(periods: OpeningHours[number]): string {
-  if (periods.length === 0) return hoursStrings.closed;
+  if (periods.length === 0) return HOURS_STRINGS.closed;
   return periods
     .map(([open, close]) =>
-      open === '00:00' && close === '24:00' ? hoursStrings.allDay : `${open}–${close}`,
+      open === '00:00' && close === '24:00' ? HOURS_STRINGS.allDay : `${open}–${close}`,
     )
     .join(', ');
 }
 
 function formatDayRange({ firstDay, lastDay }: DayRange): string {
-  const { everyDay, shortDayNames } = hoursStrings;
+  const { everyDay, shortDayNames } = HOURS_STRINGS;
   if (lastDay - firstDay === shortDayNames.length - 1) return everyDay;
   return [...new Set([shortDayNames[firstDay], shortDayNames[lastDay]])].join('–');
 }
 
 /** Returns one line such as "Mon–Fri 09:00–17:00 · Sat 10:00–02:00". Closed days are left out. */
 export function formatWeekHours(hours: OpeningHours | null): string {
-  if (!hours) return hoursStrings.notListed;
+  if (!hours) return HOURS_STRINGS.notListed;
   const ranges: DayRange[] = [];
   hours.forEach((periods, day) => {
     if (periods.length === 0) return;
@@ -35,5 +35,5 @@ export function formatWeekHours(hours: OpeningHours | null): string {
     else ranges.push({ firstDay: day, lastDay: day, text });
   });
   const summary = ranges.map((range) => `${formatDayRange(range)} ${range.text}`).join(' · ');
-  return summary || hoursStrings.closedAllWeek;
+  return summary || HOURS_STRINGS.closedAllWeek;
 }

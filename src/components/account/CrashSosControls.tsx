@@ -6,7 +6,7 @@ import { HoldToEndButton } from '@/components/sos/HoldToEndButton';
 import { SosButton } from '@/components/sos/SosButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useSosView } from '@/hooks/use-sos-view';
@@ -25,14 +25,14 @@ export function CrashSosControls() {
         <Notice
           tone={isAlertOn ? 'danger' : 'info'}
           title={view.title}
-          message={hasNoRecipients ? sosStrings.countdown.noRecipients : undefined}
+          message={hasNoRecipients ? SOS_STRINGS.countdown.noRecipients : undefined}
         />
       )}
       {isCountingDown && (
         <Button
           variant="secondary"
           icon="close"
-          label={sosStrings.countdown.cancel}
+          label={SOS_STRINGS.countdown.cancel}
           onPress={cancel}
         />
       )}

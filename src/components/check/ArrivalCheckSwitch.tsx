@@ -4,14 +4,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { ArrivalCheck } from '@/hooks/use-arrival-check';
 import { useClockTime } from '@/hooks/use-clock-time';
 import { canLocateInBackground } from '@/stores/permissions-store';
 
-const strings = checkStrings.arrival;
+const strings = CHECK_STRINGS.arrival;
 
 export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalCheck }) {
   const { coveringCheck, isEnabled, setEnabled } = arrivalCheck;
@@ -23,7 +23,7 @@ export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalChec
   function getWarning() {
     if (!isOnline) return strings.offlineHint;
     if (hasNoContacts) return strings.noContactsHint;
-    return hasBackgroundLocation ? null : checkStrings.warnings.noBackgroundLocation.message;
+    return hasBackgroundLocation ? null : CHECK_STRINGS.warnings.noBackgroundLocation.message;
   }
 
   const warning = getWarning();

@@ -6,11 +6,11 @@ import { CHECK_EXTENSION_MINUTES, type SecurityCheck } from '@domain/schemas/che
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Stack } from '@/components/ui/Stack';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 
-const strings = checkStrings.running;
+const strings = CHECK_STRINGS.running;
 
 /** "I'm OK" and "Extend", with `children` as the third button. */
 export function CheckAnswerButtons({

@@ -5,7 +5,7 @@ import { HOUR_MS } from '@domain/time';
 
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SPACING } from '@/constants/theme';
 import { useClockTime } from '@/hooks/use-clock-time';
 import { useNow } from '@/hooks/use-now';
@@ -28,7 +28,7 @@ export function CheckCountdown({ check, isUrgent }: { check: SecurityCheck; isUr
     <View
       accessible
       role="timer"
-      aria-label={checkStrings.running.describeTimeLeft(formatDuration(remainingMs), dueTime)}
+      aria-label={CHECK_STRINGS.running.describeTimeLeft(formatDuration(remainingMs), dueTime)}
       style={styles.countdown}
     >
       <ProgressRing
@@ -46,7 +46,7 @@ export function CheckCountdown({ check, isUrgent }: { check: SecurityCheck; isUr
           {formatCountdown(remainingMs)}
         </Text>
         <Text color="textSecondary" maxFontSizeMultiplier={1.5}>
-          {checkStrings.running.describeUntil(dueTime)}
+          {CHECK_STRINGS.running.describeUntil(dueTime)}
         </Text>
       </ProgressRing>
     </View>

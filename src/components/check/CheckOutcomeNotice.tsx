@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@/components/ui/Notice';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 
@@ -12,17 +12,17 @@ export function CheckOutcomeNotice() {
   const outcome = useAppStore('check', (state) => state.outcome);
   const dismissOutcome = useAppStore('check', (state) => state.dismissOutcome);
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
-  useAnnouncement(outcome && checkStrings.outcomes[outcome].message);
+  useAnnouncement(outcome && CHECK_STRINGS.outcomes[outcome].message);
   if (!outcome) return null;
 
   const openSosAction = {
-    label: checkStrings.outcomes.openSos,
+    label: CHECK_STRINGS.outcomes.openSos,
     onPress: () => navigation.navigate('Sos'),
   };
   return (
     <Notice
       tone={TONE_BY_OUTCOME[outcome]}
-      {...checkStrings.outcomes[outcome]}
+      {...CHECK_STRINGS.outcomes[outcome]}
       action={outcome === 'expired' && isSosInProgress ? openSosAction : undefined}
       onDismiss={dismissOutcome}
     />

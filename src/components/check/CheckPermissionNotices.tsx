@@ -1,10 +1,10 @@
 import { Notice } from '@/components/ui/Notice';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 import { canLocate, canLocateInBackground, type PermissionName } from '@/stores/permissions-store';
 
-const strings = checkStrings.warnings;
+const strings = CHECK_STRINGS.warnings;
 
 export function CheckPermissionNotices() {
   const permissions = useAppStore('permissions', (state) => state);

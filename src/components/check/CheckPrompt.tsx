@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useCheckPrompt } from '@/hooks/use-check-prompt';
 import { useClockTime } from '@/hooks/use-clock-time';
@@ -13,7 +13,7 @@ import { useClockTime } from '@/hooks/use-clock-time';
 import { CheckAnswerButtons } from './CheckAnswerButtons';
 import { UnsentAnswerNotice } from './UnsentAnswerNotice';
 
-const strings = checkStrings.prompt;
+const strings = CHECK_STRINGS.prompt;
 
 /** Asks for an answer over any screen. It does not depend on a notification arriving. */
 export function CheckPrompt() {
@@ -26,10 +26,10 @@ export function CheckPrompt() {
   const text = {
     arrival: { title: strings.arrivalTitle, message: strings.describeArrival(dueTime) },
     due_soon: {
-      title: checkStrings.running.titles.due_soon,
-      message: checkStrings.running.describeDueTime(dueTime),
+      title: CHECK_STRINGS.running.titles.due_soon,
+      message: CHECK_STRINGS.running.describeDueTime(dueTime),
     },
-    unsent: { title: checkStrings.title, message: null },
+    unsent: { title: CHECK_STRINGS.title, message: null },
   }[reason];
 
   return (

@@ -3,7 +3,7 @@ import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAppStore } from '@/hooks/use-app-context';
 import { formatNameList } from '@/utils/format-names';
 
@@ -18,7 +18,7 @@ export function CheckRecipients() {
       <ListRow
         leading={<AvatarStack names={names} />}
         title={formatNameList(names)}
-        subtitle={checkStrings.recipientsSubtitle}
+        subtitle={CHECK_STRINGS.recipientsSubtitle}
       />
     </Card>
   );

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAppStore } from '@/hooks/use-app-context';
 import { type DeadlineMode, useCheckForm } from '@/hooks/use-check-form';
 
@@ -18,8 +18,8 @@ import { CheckRecipients } from './CheckRecipients';
 import { DeadlineCard } from './DeadlineCard';
 
 const MODE_OPTIONS = [
-  { value: 'duration', label: checkStrings.modes.duration },
-  { value: 'clockTime', label: checkStrings.modes.clockTime },
+  { value: 'duration', label: CHECK_STRINGS.modes.duration },
+  { value: 'clockTime', label: CHECK_STRINGS.modes.clockTime },
 ] as const;
 
 export function CheckSetup() {
@@ -32,11 +32,11 @@ export function CheckSetup() {
   const footer = (
     <>
       {errorMessage && isOnline && !isWithdrawingStart && (
-        <Notice tone="danger" title={checkStrings.startFailedTitle} message={errorMessage} />
+        <Notice tone="danger" title={CHECK_STRINGS.startFailedTitle} message={errorMessage} />
       )}
       <Button
         icon="timer-outline"
-        label={checkStrings.start}
+        label={CHECK_STRINGS.start}
         isLoading={isPending}
         isDisabled={!isOnline || !form.result.isValid}
         onPress={run}
@@ -47,31 +47,31 @@ export function CheckSetup() {
   // Warnings come first, so that they are read without scrolling before a check starts.
   return (
     <Screen
-      title={checkStrings.title}
-      subtitle={checkStrings.subtitle}
+      title={CHECK_STRINGS.title}
+      subtitle={CHECK_STRINGS.subtitle}
       trailing={<SosButton />}
       footer={footer}
     >
       {isWithdrawingStart && (
-        <Notice tone="danger" icon="cloud-off-outline" {...checkStrings.unconfirmedStart} />
+        <Notice tone="danger" icon="cloud-off-outline" {...CHECK_STRINGS.unconfirmedStart} />
       )}
       <CheckOutcomeNotice />
-      <OfflineNotice message={checkStrings.offline} />
+      <OfflineNotice message={CHECK_STRINGS.offline} />
       {hasNoContacts && <CheckRecipients />}
       <CheckPermissionNotices />
       <SegmentedControl<DeadlineMode>
-        label={checkStrings.modes.label}
+        label={CHECK_STRINGS.modes.label}
         options={MODE_OPTIONS}
         value={form.mode}
         onChange={form.setMode}
       />
       <DeadlineCard form={form} />
-      <SectionHeader title={checkStrings.noteTitle} />
+      <SectionHeader title={CHECK_STRINGS.noteTitle} />
       <TextField
         isLabelHidden
-        label={checkStrings.noteTitle}
+        label={CHECK_STRINGS.noteTitle}
         icon="note-text-outline"
-        placeholder={checkStrings.notePlaceholder}
+        placeholder={CHECK_STRINGS.notePlaceholder}
         maxLength={MAX_NOTE_LENGTH}
         returnKeyType="done"
         value={form.note}

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { SecurityCheck } from '@domain/schemas/check';
 
 import { Chip } from '@/components/ui/Chip';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useClockTime } from '@/hooks/use-clock-time';
 import { useNow } from '@/hooks/use-now';
 import { formatDuration } from '@/utils/format-time';
 
-const strings = checkStrings.pill;
+const strings = CHECK_STRINGS.pill;
 
 interface CheckTimePillProps {
   /** Called after a press has opened the Check tab. */

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Picker } from '@/components/ui/Picker';
 import { Stack } from '@/components/ui/Stack';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { type ClockTime, PICKER_STEP_MIN } from '@/hooks/use-check-form';
 import { padTwoDigits } from '@/utils/format-time';
 
@@ -25,14 +25,14 @@ export function ClockTimeChooser({ clockTime, onChange }: ClockTimeChooserProps)
   return (
     <Stack direction="row">
       <Picker
-        label={checkStrings.hourLabel}
+        label={CHECK_STRINGS.hourLabel}
         options={HOUR_OPTIONS}
         value={clockTime.hour}
         onChange={(hour) => onChange({ ...clockTime, hour })}
         style={styles.picker}
       />
       <Picker
-        label={checkStrings.minuteLabel}
+        label={CHECK_STRINGS.minuteLabel}
         options={MINUTE_OPTIONS}
         value={clockTime.minute}
         onChange={(minute) => onChange({ ...clockTime, minute })}

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@domain/time';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { ERROR_STRINGS } from '@/constants/strings/errors';
 import { SPACING } from '@/constants/theme';
 import type { CheckForm } from '@/hooks/use-check-form';
@@ -24,8 +24,8 @@ export function DeadlineCard({ form }: { form: CheckForm }) {
     if (!result.isValid) return ERROR_STRINGS.refusals[result.reason];
     const reminderTime = formatTime(result.dueAt - CHECK_REMINDER_LEAD_MS);
     return mode === 'duration'
-      ? checkStrings.describeEnd(formatTime(result.dueAt), reminderTime)
-      : checkStrings.describeWait(formatDuration(result.durationMin * MINUTE_MS), reminderTime);
+      ? CHECK_STRINGS.describeEnd(formatTime(result.dueAt), reminderTime)
+      : CHECK_STRINGS.describeWait(formatDuration(result.durationMin * MINUTE_MS), reminderTime);
   }
 
   return (
@@ -37,7 +37,7 @@ export function DeadlineCard({ form }: { form: CheckForm }) {
               ? durationMin
               : `${padTwoDigits(clockTime.hour)}:${padTwoDigits(clockTime.minute)}`}
           </Text>
-          {mode === 'duration' && <Text variant="heading">{checkStrings.minuteUnit}</Text>}
+          {mode === 'duration' && <Text variant="heading">{CHECK_STRINGS.minuteUnit}</Text>}
         </Stack>
         <Text
           role={result.isValid ? undefined : 'alert'}

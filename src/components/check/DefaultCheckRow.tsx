@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@domain/time';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Picker } from '@/components/ui/Picker';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 import { formatDuration } from '@/utils/format-time';
@@ -18,14 +18,14 @@ export function DefaultCheckRow() {
   const saveSettings = useAction(useAppStore('session', (state) => state.updateSettings));
   return (
     <Picker
-      label={checkStrings.defaultRow}
+      label={CHECK_STRINGS.defaultRow}
       options={DURATION_OPTIONS}
       value={minutes}
       onChange={(defaultCheckMinutes) => saveSettings.run({ defaultCheckMinutes })}
     >
       <ListRow
         icon="timer-outline"
-        title={checkStrings.defaultRow}
+        title={CHECK_STRINGS.defaultRow}
         value={formatDuration(minutes * MINUTE_MS)}
         hasChevron
       />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Picker } from '@/components/ui/Picker';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 
 import { DURATION_OPTIONS } from './duration-options';
 
@@ -12,9 +12,9 @@ const CHOICES = [
   ...PRESET_MINUTES.map((value) => ({
     value,
     label: String(value),
-    accessibilityLabel: checkStrings.describeMinutes(value),
+    accessibilityLabel: CHECK_STRINGS.describeMinutes(value),
   })),
-  { value: 'other' as const, label: checkStrings.otherDuration },
+  { value: 'other' as const, label: CHECK_STRINGS.otherDuration },
 ];
 
 interface DurationChooserProps {
@@ -34,7 +34,7 @@ export function DurationChooser({ durationMin, onChange }: DurationChooserProps)
   return (
     <>
       <ChoiceGroup<number | 'other'>
-        label={checkStrings.modes.label}
+        label={CHECK_STRINGS.modes.label}
         options={CHOICES}
         value={showsPicker ? 'other' : durationMin}
         onChange={handleChoice}
@@ -42,7 +42,7 @@ export function DurationChooser({ durationMin, onChange }: DurationChooserProps)
       {showsPicker && (
         <Picker
           isLabelHidden
-          label={checkStrings.durationLabel}
+          label={CHECK_STRINGS.durationLabel}
           options={DURATION_OPTIONS}
           value={durationMin}
           onChange={onChange}

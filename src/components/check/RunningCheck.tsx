@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useClockTime } from '@/hooks/use-clock-time';
@@ -22,7 +22,7 @@ import { CheckCountdown } from './CheckCountdown';
 import { CheckPermissionNotices } from './CheckPermissionNotices';
 import { UnsentAnswerNotice } from './UnsentAnswerNotice';
 
-const strings = checkStrings.running;
+const strings = CHECK_STRINGS.running;
 
 export function RunningCheck({ check }: { check: SecurityCheck }) {
   const formatTime = useClockTime();

@@ -1,14 +1,14 @@
 import type { SecurityCheck } from '@domain/schemas/check';
 
 import { Notice } from '@/components/ui/Notice';
-import { checkStrings } from '@/constants/strings/check';
+import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useClockTime } from '@/hooks/use-clock-time';
 import { useMessaging } from '@/hooks/use-messaging';
 import { getPhones } from '@/services/sos-text';
 import { formatNameList } from '@/utils/format-names';
 
-const strings = checkStrings.unsent;
+const strings = CHECK_STRINGS.unsent;
 
 export function UnsentAnswerNotice({ check }: { check: SecurityCheck }) {
   const action = useAppStore('check', (state) =>

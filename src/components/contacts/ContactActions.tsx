@@ -2,14 +2,14 @@ import type { ContactLink } from '@domain/schemas/contact';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-app-context';
 import { useLocationMessage } from '@/hooks/use-location-message';
 import { useMessaging } from '@/hooks/use-messaging';
 import { useToast } from '@/hooks/use-toast';
 
-const strings = contactStrings.actions;
+const strings = CONTACT_STRINGS.actions;
 const BUTTON_STYLE = { variant: 'secondary', size: 'compact' } as const;
 
 export function ContactActions({ contact }: { contact: ContactLink }) {
@@ -20,7 +20,7 @@ export function ContactActions({ contact }: { contact: ContactLink }) {
   const locationMessage = useLocationMessage();
   const invitation = useAction(async () => {
     await functions.call('resendInvitation', { contactLinkId: id });
-    showToast(contactStrings.describeInviting(name), 'info');
+    showToast(CONTACT_STRINGS.describeInviting(name), 'info');
   });
 
   return (

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import type { Tone } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-app-context';
@@ -23,7 +23,7 @@ const TONE_BY_STATUS: Record<ContactStatus, Tone> = {
 };
 
 function describeAccess({ status, invitationState, contactUserId, shareLocation }: ContactLink) {
-  const { access } = contactStrings;
+  const { access } = CONTACT_STRINGS;
   if (status === 'invited') {
     return {
       queued: access.invitationQueued,
@@ -44,8 +44,8 @@ export function ContactCard({ contact }: { contact: ContactLink }) {
     functions.call('setContactSharing', { contactLinkId: contact.id, shareLocation }),
   );
 
-  const statusLabel = contactStrings.statuses[contact.status];
-  const accessText = sharing.isPending ? contactStrings.access.saving : describeAccess(contact);
+  const statusLabel = CONTACT_STRINGS.statuses[contact.status];
+  const accessText = sharing.isPending ? CONTACT_STRINGS.access.saving : describeAccess(contact);
   return (
     <Card>
       <ListRow
@@ -59,11 +59,11 @@ export function ContactCard({ contact }: { contact: ContactLink }) {
           </>
         }
         subtitle={accessText}
-        aria-label={contactStrings.actions.describeEdit(contact.name, statusLabel, accessText)}
+        aria-label={CONTACT_STRINGS.actions.describeEdit(contact.name, statusLabel, accessText)}
         onPress={() => navigation.navigate('ContactForm', { contactLinkId: contact.id })}
         trailing={
           <Switch
-            label={contactStrings.actions.describeSharing(contact.name)}
+            label={CONTACT_STRINGS.actions.describeSharing(contact.name)}
             value={contact.shareLocation}
             isDisabled={sharing.isPending || contact.status === 'declined'}
             onChange={sharing.run}

@@ -7,10 +7,10 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Switch } from '@/components/ui/Switch';
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import type { useContactForm } from '@/hooks/use-contact-form';
 
-const strings = contactStrings.form;
+const strings = CONTACT_STRINGS.form;
 
 interface ContactFieldsProps {
   control: ReturnType<typeof useContactForm>['control'];

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 import { canLocateInBackground } from '@/stores/permissions-store';
@@ -24,10 +24,10 @@ export function ContactList() {
       <>
         <EmptyState
           icon="account-multiple"
-          {...contactStrings.empty}
+          {...CONTACT_STRINGS.empty}
           action={{
             icon: 'account-plus',
-            label: contactStrings.add,
+            label: CONTACT_STRINGS.add,
             onPress: () => navigation.navigate('ContactForm'),
           }}
         />
@@ -36,10 +36,10 @@ export function ContactList() {
     );
   }
 
-  const { paused, pausedAdvice, allow } = contactStrings.sharing;
+  const { paused, pausedAdvice, allow } = CONTACT_STRINGS.sharing;
   return (
     <>
-      <OfflineNotice message={contactStrings.offline} />
+      <OfflineNotice message={CONTACT_STRINGS.offline} />
       {!hasBackgroundLocation && contacts.some(({ canWatch }) => canWatch) && (
         <Notice
           tone="warning"

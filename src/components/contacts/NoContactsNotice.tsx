@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@/components/ui/Notice';
-import { contactStrings } from '@/constants/strings/contacts';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 /** Renders only when the user is known to have no contacts. */
@@ -11,9 +11,9 @@ export function NoContactsNotice({ offersAdd = false }: { offersAdd?: boolean })
   const hasNoContacts = useAppStore('contacts', (state) => state.contacts?.length === 0);
   if (!hasNoContacts) return null;
 
-  const { title, describeEmergency } = contactStrings.noContacts;
+  const { title, describeEmergency } = CONTACT_STRINGS.noContacts;
   const addAction = {
-    label: contactStrings.add,
+    label: CONTACT_STRINGS.add,
     onPress: () => navigation.navigate('ContactForm'),
   };
   return (

@@ -5,13 +5,13 @@ import type { ContactLink } from '@domain/schemas/contact';
 
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Chip } from '@/components/ui/Chip';
-import { contactStrings } from '@/constants/strings/contacts';
-import { watchStrings } from '@/constants/strings/watch';
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAppStore } from '@/hooks/use-app-context';
 import { canLocate } from '@/stores/permissions-store';
 import { formatNameList } from '@/utils/format-names';
 
-const strings = contactStrings.sharing;
+const strings = CONTACT_STRINGS.sharing;
 
 /** The Map's chips: who can see the user now, and any followed walker who needs help. */
 export function SharingIndicator() {
@@ -25,7 +25,7 @@ export function SharingIndicator() {
           key={id}
           icon="bell-ring"
           tone="danger"
-          label={watchStrings.describeSos(ownerName)}
+          label={WATCH_STRINGS.describeSos(ownerName)}
           onPress={() => navigation.navigate('WatchWalker', { contactLinkId: id })}
         />
       ))}
@@ -46,7 +46,7 @@ function WatcherChips({ contacts }: { contacts: ContactLink[] }) {
 
   if (contacts.length === 0)
     return (
-      <Chip icon="alert" tone="danger" label={contactStrings.noContacts.title} onPress={onPress} />
+      <Chip icon="alert" tone="danger" label={CONTACT_STRINGS.noContacts.title} onPress={onPress} />
     );
   if (names.length === 0)
     return <Chip icon="eye-off-outline" tone="neutral" label={strings.nobody} onPress={onPress} />;

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
 
 export function AddFeatureButtons({ onAdd }: { onAdd(type: FeatureType): void }) {
@@ -17,13 +17,13 @@ export function AddFeatureButtons({ onAdd }: { onAdd(type: FeatureType): void })
           key={type}
           variant="outlined"
           isPadded={false}
-          aria-label={editorStrings.map.add(type)}
+          aria-label={EDITOR_STRINGS.map.describeAdd(type)}
           onPress={() => onAdd(type)}
           style={styles.button}
         >
           <IconTile {...FEATURE_APPEARANCE[type]} />
           <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.1}>
-            {editorStrings.typeLabels[type]}
+            {EDITOR_STRINGS.typeLabels[type]}
           </Text>
         </Card>
       ))}

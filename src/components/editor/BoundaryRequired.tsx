@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 
-const strings = editorStrings.feature;
+const strings = EDITOR_STRINGS.feature;
 
 /** Stands in for a screen that cannot work until the town has a boundary. */
 export function BoundaryRequired({ title }: { title: string }) {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useAppStore } from '@/hooks/use-app-context';
 
 /** Renders its children only for an account with both the claim and the role, as the rules require. */
@@ -13,8 +13,8 @@ export function EditorGate({ children }: { children: ReactNode }) {
   );
   if (isEditor) return children;
   return (
-    <Screen title={editorStrings.title} navigationAction="back">
-      <EmptyState icon="lock-outline" {...editorStrings.noAccess} />
+    <Screen title={EDITOR_STRINGS.title} navigationAction="back">
+      <EmptyState icon="lock-outline" {...EDITOR_STRINGS.noAccess} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { RADIUS } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 
@@ -22,7 +22,7 @@ interface EditorHomeSheetProps {
   onHeightChange(height: number): void;
 }
 
-const strings = editorStrings.map;
+const strings = EDITOR_STRINGS.map;
 
 export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps) {
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
 
   return (
     <Sheet
-      title={needsSetup ? editorStrings.setup.title : strings.addTitle}
+      title={needsSetup ? EDITOR_STRINGS.setup.title : strings.addTitle}
       titleAccessory={
         <Button
           variant="secondary"
@@ -49,7 +49,7 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
       }
       onHeightChange={onHeightChange}
     >
-      <OfflineNotice message={editorStrings.offline} />
+      <OfflineNotice message={EDITOR_STRINGS.offline} />
       {hasFailed && isOnline && (
         <Notice
           tone="warning"
@@ -63,7 +63,7 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
       {isLoaded && boundary && !isFull && <AddFeatureButtons onAdd={onAdd} />}
       {isLoaded && !needsSetup && (
         <Text variant="caption" color="textSecondary" align="center">
-          {strings.summary(features.length)}
+          {strings.describeSummary(features.length)}
         </Text>
       )}
     </Sheet>

@@ -6,7 +6,7 @@ import { BackButton } from '@/components/ui/BackButton';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
 
 interface EditorTopBarProps {
@@ -38,12 +38,12 @@ export function EditorTopBar({
         <BackButton />
         <FloatingSurface
           shape="pill"
-          aria-label={onSearchPress && editorStrings.map.search}
+          aria-label={onSearchPress && EDITOR_STRINGS.map.search}
           onPress={onSearchPress}
           style={[styles.title, onSearchPress && styles.searchTitle]}
         >
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
-            {onSearchPress && isNarrow ? editorStrings.map.shortSearch : editorStrings.title}
+            {onSearchPress && isNarrow ? EDITOR_STRINGS.map.shortSearch : EDITOR_STRINGS.title}
           </Text>
           {onSearchPress && <Icon name="magnify" color="textSecondary" />}
         </FloatingSurface>

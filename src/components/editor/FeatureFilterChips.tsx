@@ -5,7 +5,7 @@ import { FEATURE_TYPES, type FeatureType } from '@domain/schemas/feature';
 
 import { Chip } from '@/components/ui/Chip';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
 interface FeatureFilterChipsProps {
@@ -35,7 +35,7 @@ export function FeatureFilterChips({ filter, onChange }: FeatureFilterChipsProps
         <Chip
           key={type}
           {...FEATURE_APPEARANCE[type]}
-          label={editorStrings.typeLabels[type]}
+          label={EDITOR_STRINGS.typeLabels[type]}
           isSelected={types.includes(type)}
           onPress={() => toggleType(type)}
         />
@@ -43,7 +43,7 @@ export function FeatureFilterChips({ filter, onChange }: FeatureFilterChipsProps
       <Chip
         icon="eye-off-outline"
         tone="neutral"
-        label={editorStrings.map.inactive}
+        label={EDITOR_STRINGS.map.inactive}
         isSelected={includesInactive}
         onPress={() => onChange({ ...filter, includesInactive: !includesInactive })}
       />

@@ -3,7 +3,7 @@ import type { FeatureFields } from '@domain/schemas/feature';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { formatWeekHours } from '@/utils/format-week-hours';
 
 interface FeatureRowProps {
@@ -15,13 +15,13 @@ export function FeatureRow({ feature, onPress }: FeatureRowProps) {
   const { type, name, active, openingHours, phone, note } = feature;
   const { icon, tone } = FEATURE_APPEARANCE[type];
   const summary =
-    type === 'safe_space' ? formatWeekHours(openingHours) : editorStrings.typeLabels[type];
+    type === 'safe_space' ? formatWeekHours(openingHours) : EDITOR_STRINGS.typeLabels[type];
   return (
     <ListRow
       icon={icon}
       tone={active ? tone : 'neutral'}
       title={name}
-      titleAccessory={!active && <Badge label={editorStrings.map.inactive} tone="neutral" />}
+      titleAccessory={!active && <Badge label={EDITOR_STRINGS.map.inactive} tone="neutral" />}
       subtitle={[summary, phone, note].filter(Boolean).join('\n')}
       onPress={onPress}
     />

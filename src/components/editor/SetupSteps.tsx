@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 
-const strings = editorStrings.setup;
+const strings = EDITOR_STRINGS.setup;
 
 /** Guides the first editor of a new deployment. */
 export function SetupSteps({ hasBoundary }: { hasBoundary: boolean }) {

@@ -39,7 +39,7 @@ export function DestinationBar() {
       <Icon name="walk" size={26} color="onPrimary" />
       <View style={styles.text}>
         <Text variant="strong" color="onPrimary" numberOfLines={1}>
-          {FOLLOWING_STRINGS.walkingTo(destination)}
+          {FOLLOWING_STRINGS.describeWalk(destination)}
         </Text>
         <Text variant="caption" color="onPrimary">
           {FOLLOWING_STRINGS.resume}

@@ -83,7 +83,7 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
         {...props}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
-        accessibilityLabel={props.accessibilityLabel ?? MAP_STRINGS.mapLabel(config.name)}
+        accessibilityLabel={props.accessibilityLabel ?? MAP_STRINGS.describeMap(config.name)}
         initialCamera={initialCamera}
         padding={props.padding && limitPadding(props.padding, windowHeight)}
         markers={markers}

@@ -16,7 +16,7 @@ import { FloatingNotice } from './FloatingNotice';
 
 type MapNoticeProps = NoticeProps & { title: string };
 
-const { notices: STRINGS } = MAP_STRINGS;
+const strings = MAP_STRINGS.notices;
 
 function usePermissionNotice(): MapNoticeProps | null {
   const permissions = useAppStore('permissions', (state) => state);
@@ -37,10 +37,10 @@ function usePermissionNotice(): MapNoticeProps | null {
     };
   }
 
-  if (!canLocate(permissions)) return buildNotice(STRINGS.locationOff, 'location');
-  if (!permissions.location.isPrecise) return buildNotice(STRINGS.locationApproximate, 'location');
+  if (!canLocate(permissions)) return buildNotice(strings.locationOff, 'location');
+  if (!permissions.location.isPrecise) return buildNotice(strings.locationApproximate, 'location');
   if (isSharing && !canLocateInBackground(permissions)) {
-    return buildNotice(STRINGS.backgroundOff, 'backgroundLocation');
+    return buildNotice(strings.backgroundOff, 'backgroundLocation');
   }
   return null;
 }
@@ -50,20 +50,21 @@ function useDataNotice(): MapNoticeProps | null {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const { hasFailed, isLoaded, syncedAt, synchronize } = useAppStore('features', (state) => state);
   const retry = useAction(synchronize);
-  const message = syncedAt === null ? STRINGS.noCache : STRINGS.cacheAge(formatAge(now - syncedAt));
+  const message =
+    syncedAt === null ? strings.noCache : strings.describeCacheAge(formatAge(now - syncedAt));
 
   if (!isOnline) return { tone: 'offline', title: COMMON_STRINGS.offlineTitle, message };
-  if (!hasFailed) return isLoaded ? null : { icon: 'sync', title: STRINGS.loading };
+  if (!hasFailed) return isLoaded ? null : { icon: 'sync', title: strings.loading };
   const action = { label: COMMON_STRINGS.retry, onPress: retry.run, isLoading: retry.isPending };
-  return { tone: 'offline', title: STRINGS.updateFailedTitle, message, action };
+  return { tone: 'offline', title: strings.updateFailedTitle, message, action };
 }
 
 function useDistanceNotice(): MapNoticeProps | null {
   const { config } = useServices().town;
   const isFar = useAppStore('position', ({ fix }) => fix !== null && !isNearTown(fix, config));
   if (!isFar) return null;
-  const { title, message } = STRINGS.farFromTown;
-  return { icon: 'map-marker-distance', title: title(config.name), message };
+  const { describeTitle, message } = strings.farFromTown;
+  return { icon: 'map-marker-distance', title: describeTitle(config.name), message };
 }
 
 /** Shows the most important of the Map's notices that the user has not dismissed. */

@@ -38,8 +38,8 @@ function buildMarker(cluster: FeatureCluster): MapMarker {
     count: cluster.count,
     accessibilityLabel:
       cluster.count > 1
-        ? MAP_STRINGS.clusterLabel(cluster.count, type)
-        : MAP_STRINGS.featureLabel(name, type, active),
+        ? MAP_STRINGS.describeCluster(cluster.count, type)
+        : MAP_STRINGS.describeFeature(name, type, active),
   };
 }
 

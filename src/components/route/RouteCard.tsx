@@ -30,12 +30,12 @@ const COMPACT_RING_SIZE = 38;
 function formatCoverage(coverage: NonNullable<RouteCandidate['coverage']>) {
   const { litRatio, cctvRatio, openSafeSpaceCount, maxUncoveredDistanceM } = coverage;
   return {
-    safeSpaces: ROUTE_STRINGS.openSafeSpaces(openSafeSpaceCount),
-    lit: ROUTE_STRINGS.lit(Math.round(litRatio * 100)),
-    cctv: ROUTE_STRINGS.cctv(Math.round(cctvRatio * 100)),
+    safeSpaces: ROUTE_STRINGS.describeOpenSafeSpaces(openSafeSpaceCount),
+    lit: ROUTE_STRINGS.describeLighting(Math.round(litRatio * 100)),
+    cctv: ROUTE_STRINGS.describeCctv(Math.round(cctvRatio * 100)),
     gap:
       maxUncoveredDistanceM > 0
-        ? ROUTE_STRINGS.longestGap(formatDistance(maxUncoveredDistanceM))
+        ? ROUTE_STRINGS.describeLongestGap(formatDistance(maxUncoveredDistanceM))
         : ROUTE_STRINGS.noGaps,
   };
 }
@@ -51,7 +51,7 @@ export function RouteCard({ route, isSafest, isFastest, isSelected, onSelect }: 
   const labelParts = [
     isSafest && ROUTE_STRINGS.safest,
     isFastest && ROUTE_STRINGS.fastest,
-    score !== null && ROUTE_STRINGS.score(score),
+    score !== null && ROUTE_STRINGS.describeScore(score),
     duration,
     distance,
     ...Object.values(reasons ?? {}),

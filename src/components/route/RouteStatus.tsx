@@ -106,7 +106,7 @@ export function RouteStatus({ planning, onChooseStart, onRetry }: RouteStatusPro
         <>
           <Notice
             icon="map-marker-distance"
-            title={ROUTE_STRINGS.farFromTown.title(townName)}
+            title={ROUTE_STRINGS.farFromTown.describeTitle(townName)}
             message={ROUTE_STRINGS.farFromTown.message}
           />
           <Button {...chooseStartProps} />

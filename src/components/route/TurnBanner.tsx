@@ -49,12 +49,12 @@ function Banner({ icon, title, message, isTurn }: BannerProps) {
 
 function LaterStep({ step, destination }: { step: RouteStep; destination: string }) {
   const styles = useStyles(createStyles);
-  const instruction = FOLLOWING_STRINGS.instruction(step, destination);
+  const instruction = FOLLOWING_STRINGS.composeInstruction(step, destination);
   return (
     <FloatingSurface
       accessible
       role="note"
-      aria-label={FOLLOWING_STRINGS.thenLabel(instruction)}
+      aria-label={FOLLOWING_STRINGS.describeLaterStep(instruction)}
       shape="pill"
       style={styles.laterStep}
     >
@@ -85,7 +85,7 @@ export function TurnBanner({ guidance, destination }: { guidance: Guidance; dest
         isTurn
         icon={ICON_BY_MANEUVER[step.maneuver]}
         title={isNow ? FOLLOWING_STRINGS.now : formatDistance(distanceToStepM)}
-        message={FOLLOWING_STRINGS.instruction(step, destination)}
+        message={FOLLOWING_STRINGS.composeInstruction(step, destination)}
       />
       {laterStep && <LaterStep step={laterStep} destination={destination} />}
     </>

@@ -45,7 +45,7 @@ export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetP
               {formatDuration(remainingMs)}
             </Text>
             <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
-              {FOLLOWING_STRINGS.remaining(
+              {FOLLOWING_STRINGS.describeRemaining(
                 formatDistance(guidance.remainingDistanceM),
                 formatTime(now + remainingMs),
               )}

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
 import { useWalkToSafeSpace } from '@/hooks/use-walk-to-safe-space';
 
@@ -24,7 +24,7 @@ export function NearestSafeSpaceCard() {
       <Card isPadded={false}>
         <ListRow
           {...FEATURE_APPEARANCE.safe_space}
-          title={safeSpaceStrings.unsortedTitle}
+          title={SAFE_SPACE_STRINGS.unsortedTitle}
           subtitle={describeNoNearest(safeSpaces)}
           onPress={() => navigation.navigate('SafeSpaces')}
         />
@@ -41,7 +41,7 @@ export function NearestSafeSpaceCard() {
         subtitle={
           <>
             <Text variant="caption" color="textSecondary">
-              {safeSpaceStrings.nearest}
+              {SAFE_SPACE_STRINGS.nearest}
             </Text>
             <OpeningStatusText status={status} detail={nearest.distanceText} />
           </>
@@ -50,7 +50,7 @@ export function NearestSafeSpaceCard() {
           <Button
             variant="secondary"
             size="compact"
-            label={safeSpaceStrings.walkThere}
+            label={SAFE_SPACE_STRINGS.walkThere}
             onPress={() => walkToSafeSpace(feature)}
           />
         }

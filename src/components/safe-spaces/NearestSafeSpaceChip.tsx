@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SPACING } from '@/constants/theme';
 import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
 
@@ -23,7 +23,7 @@ export function NearestSafeSpaceChip() {
       <IconTile {...FEATURE_APPEARANCE.safe_space} />
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {safeSpaceStrings.nearest}
+          {SAFE_SPACE_STRINGS.nearest}
         </Text>
         {safeSpaces ? (
           <NearestSummary safeSpaces={safeSpaces} />

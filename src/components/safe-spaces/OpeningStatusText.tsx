@@ -5,7 +5,7 @@ import type { OpeningStatus } from '@domain/hours/opening-hours';
 import { HOUR_MS } from '@domain/time';
 
 import { Text } from '@/components/ui/Text';
-import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useServices } from '@/hooks/use-app-context';
 
 /** A time further ahead than this is shown with its day. */
@@ -36,14 +36,14 @@ export function OpeningStatusText({ status, detail }: OpeningStatusTextProps) {
     switch (status.state) {
       case 'open':
         return status.closesAt === null
-          ? safeSpaceStrings.alwaysOpen
-          : safeSpaceStrings.describeUntil(formatTime(status.closesAt));
+          ? SAFE_SPACE_STRINGS.alwaysOpen
+          : SAFE_SPACE_STRINGS.describeUntil(formatTime(status.closesAt));
       case 'closes_soon':
-        return safeSpaceStrings.describeClosing(formatTime(status.closesAt));
+        return SAFE_SPACE_STRINGS.describeClosing(formatTime(status.closesAt));
       case 'closed':
         return status.opensAt === null
           ? ''
-          : safeSpaceStrings.describeOpening(formatTime(status.opensAt));
+          : SAFE_SPACE_STRINGS.describeOpening(formatTime(status.opensAt));
       case 'not_listed':
         return '';
     }
@@ -52,7 +52,7 @@ export function OpeningStatusText({ status, detail }: OpeningStatusTextProps) {
   return (
     <Text variant="caption" color="textSecondary">
       <Text variant="captionStrong" color={COLOR_BY_STATE[status.state]}>
-        {safeSpaceStrings.states[status.state]}
+        {SAFE_SPACE_STRINGS.states[status.state]}
       </Text>
       {detail ? ` · ${detail}` : describeTime()}
     </Text>

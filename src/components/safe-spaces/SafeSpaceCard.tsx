@@ -11,7 +11,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useLocationMessage } from '@/hooks/use-location-message';
@@ -52,7 +52,7 @@ export function SafeSpaceCard({ safeSpace, isExpanded, onPress }: SafeSpaceCardP
             </Text>
             {isStraightLine && (
               <Text variant="caption" color="textSecondary">
-                {safeSpaceStrings.straightLine}
+                {SAFE_SPACE_STRINGS.straightLine}
               </Text>
             )}
           </View>
@@ -77,7 +77,7 @@ function SafeSpaceActions({ feature, isClosed }: { feature: MapFeature; isClosed
     <Stack gap={SPACING.sm}>
       <Button
         icon="walk"
-        label={safeSpaceStrings.walkThere}
+        label={SAFE_SPACE_STRINGS.walkThere}
         onPress={() => walkToSafeSpace(feature)}
       />
       <ButtonRow>
@@ -86,7 +86,7 @@ function SafeSpaceActions({ feature, isClosed }: { feature: MapFeature; isClosed
             variant={variant}
             size="compact"
             icon="phone"
-            label={safeSpaceStrings.callVenue}
+            label={SAFE_SPACE_STRINGS.callVenue}
             onPress={() => callPhone(phone)}
           />
         )}
@@ -94,7 +94,7 @@ function SafeSpaceActions({ feature, isClosed }: { feature: MapFeature; isClosed
           variant={variant}
           size="compact"
           icon="send"
-          label={safeSpaceStrings.tellContacts}
+          label={SAFE_SPACE_STRINGS.tellContacts}
           isLoading={locationMessage.isPending}
           onPress={() => locationMessage.run(contacts ?? [], name)}
         />

@@ -8,7 +8,7 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Stack } from '@/components/ui/Stack';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useServices } from '@/hooks/use-app-context';
 
 import { SafeSpaceCard } from './SafeSpaceCard';
@@ -28,7 +28,7 @@ export function SafeSpaceList({ safeSpaces, selectedId, onSelect }: SafeSpaceLis
   if (!safeSpaces) {
     return (
       <>
-        <OfflineNotice message={safeSpaceStrings.notLoadedOffline} />
+        <OfflineNotice message={SAFE_SPACE_STRINGS.notLoadedOffline} />
         <SkeletonList />
       </>
     );
@@ -36,7 +36,7 @@ export function SafeSpaceList({ safeSpaces, selectedId, onSelect }: SafeSpaceLis
 
   const [first] = safeSpaces;
   if (!first) {
-    const { title, describeAdvice } = safeSpaceStrings.empty;
+    const { title, describeAdvice } = SAFE_SPACE_STRINGS.empty;
     return (
       <EmptyState
         {...FEATURE_APPEARANCE.safe_space}
@@ -65,7 +65,7 @@ export function SafeSpaceList({ safeSpaces, selectedId, onSelect }: SafeSpaceLis
       {nextPageCount > 0 && (
         <Button
           variant="secondary"
-          label={safeSpaceStrings.describeShowMore(nextPageCount)}
+          label={SAFE_SPACE_STRINGS.describeShowMore(nextPageCount)}
           onPress={() => setShownCount(shownCount + PAGE_SIZE)}
         />
       )}

@@ -3,12 +3,12 @@ import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { canLocate } from '@/stores/permissions-store';
 
-const { noneOpen, noPosition } = safeSpaceStrings;
+const { noneOpen, noPosition } = SAFE_SPACE_STRINGS;
 
 /** `first` is the best-ranked safe space, so it is open whenever any is. */
 export function SafeSpaceNotices({ first }: { first: RankedSafeSpace }) {
@@ -22,7 +22,7 @@ export function SafeSpaceNotices({ first }: { first: RankedSafeSpace }) {
 
   return (
     <>
-      <OfflineNotice message={safeSpaceStrings.offline} />
+      <OfflineNotice message={SAFE_SPACE_STRINGS.offline} />
       {first.distanceM === null && (
         <Notice
           tone="warning"

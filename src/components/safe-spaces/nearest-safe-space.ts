@@ -1,6 +1,6 @@
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 
-import { safeSpaceStrings } from '@/constants/strings/safe-spaces';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { formatDistance } from '@/utils/format-distance';
 
 export interface NearestSafeSpace {
@@ -16,15 +16,15 @@ export function selectNearestSafeSpace([safeSpace]: RankedSafeSpace[]): NearestS
   return {
     safeSpace,
     distanceText: safeSpace.isStraightLine
-      ? `${distance} ${safeSpaceStrings.straightLine}`
+      ? `${distance} ${SAFE_SPACE_STRINGS.straightLine}`
       : distance,
   };
 }
 
 /** Says why there is no safe space to offer. */
 export function describeNoNearest([first]: RankedSafeSpace[]): string {
-  if (!first) return safeSpaceStrings.empty.short;
+  if (!first) return SAFE_SPACE_STRINGS.empty.short;
   return first.status.state === 'closed'
-    ? safeSpaceStrings.noneOpen.short
-    : safeSpaceStrings.seeList;
+    ? SAFE_SPACE_STRINGS.noneOpen.short
+    : SAFE_SPACE_STRINGS.seeList;
 }

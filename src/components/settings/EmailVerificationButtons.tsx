@@ -17,7 +17,7 @@ export function EmailVerificationButtons() {
   });
   const resend = useAction(async () => {
     await auth.sendVerificationEmail();
-    showToast(strings.formatEmailSent(email));
+    showToast(strings.describeEmailSent(email));
   });
 
   return (

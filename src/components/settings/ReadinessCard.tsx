@@ -40,7 +40,7 @@ export function ReadinessCard({
   return (
     <Card
       aria-label={
-        onPress && `${strings.title}: ${strings.formatCount(readyCount, ITEM_COUNT)}. ${subtitle}`
+        onPress && `${strings.title}: ${strings.describeCount(readyCount, ITEM_COUNT)}. ${subtitle}`
       }
       onPress={onPress}
       style={[styles.card, { backgroundColor }]}

@@ -1,7 +1,7 @@
 import { MIN_ALERT_INTERVAL_MS } from '@domain/sos/event-transitions';
 
 import { Button } from '@/components/ui/Button';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useNow } from '@/hooks/use-now';
 import type { SosView } from '@/hooks/use-sos-view';
@@ -20,7 +20,7 @@ export function AlertAgainButton({ view: { sos, event } }: { view: SosView }) {
       variant="secondary"
       size="compact"
       icon="bell-ring"
-      label={isSending ? sosStrings.contacts.alertingAgain : sosStrings.contacts.alertAgain}
+      label={isSending ? SOS_STRINGS.contacts.alertingAgain : SOS_STRINGS.contacts.alertAgain}
       isLoading={isSending}
       onPress={alertAgain}
     />

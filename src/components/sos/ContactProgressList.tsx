@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import type { Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useMessaging } from '@/hooks/use-messaging';
@@ -53,7 +53,7 @@ function ContactProgressRow({ contact, status, textBody }: ContactProgress & { t
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
   const { name, phone } = contact;
-  const statusLabel = sosStrings.deliveryStatuses[status];
+  const statusLabel = SOS_STRINGS.deliveryStatuses[status];
   // The screen's title already announces these two.
   const isInitialStatus = status === 'waiting' || status === 'sending';
   useAnnouncement(isInitialStatus ? null : `${name}: ${statusLabel}`);
@@ -71,13 +71,13 @@ function ContactProgressRow({ contact, status, textBody }: ContactProgress & { t
             <IconButton
               variant="filled"
               icon="phone"
-              label={sosStrings.contacts.call(name)}
+              label={SOS_STRINGS.contacts.describeCall(name)}
               onPress={() => callPhone(phone)}
             />
             <IconButton
               variant="filled"
               icon="message-text"
-              label={sosStrings.contacts.text(name)}
+              label={SOS_STRINGS.contacts.describeText(name)}
               onPress={() => composeText([phone], textBody)}
             />
           </>

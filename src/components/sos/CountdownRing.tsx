@@ -8,7 +8,7 @@ import { SECOND_MS } from '@domain/time';
 
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, withAlpha } from '@/constants/theme';
 import { useServices } from '@/hooks/use-app-context';
 
@@ -40,7 +40,7 @@ export function CountdownRing({ press, size }: { press: DevicePress; size: numbe
     >
       <Text
         role="timer"
-        aria-label={sosStrings.countdown.secondsLeft(remainingSeconds)}
+        aria-label={SOS_STRINGS.countdown.describeSecondsLeft(remainingSeconds)}
         variant="display"
         color="white"
         allowFontScaling={false}

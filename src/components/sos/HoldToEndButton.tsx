@@ -14,7 +14,7 @@ import { SECOND_MS } from '@domain/time';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, FONTS, RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/use-app-context';
 
@@ -33,7 +33,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 /** A screen reader's activation cannot be held, so it asks for confirmation instead. */
 export function HoldToEndButton({ onComplete }: { onComplete(): void }) {
   const { haptics } = useServices().device;
-  const strings = sosStrings.hold;
+  const strings = SOS_STRINGS.hold;
   const [isHolding, setIsHolding] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const progress = useSharedValue(0);

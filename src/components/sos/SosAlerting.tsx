@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS } from '@/constants/theme';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useMessaging } from '@/hooks/use-messaging';
@@ -96,17 +96,17 @@ function SafeSpaceActions() {
 function EmergencyCall({ isPractice }: { isPractice: boolean }) {
   const { emergencyNumber, emergencyAdvice } = useServices().town.config;
   const { callPhone } = useMessaging();
-  const { call, defaultAdvice } = sosStrings.emergency;
+  const { describeCall, defaultAdvice } = SOS_STRINGS.emergency;
   return (
     <>
       <Button
         variant={isPractice ? 'secondary' : 'danger'}
         icon="phone"
-        label={call(emergencyNumber)}
+        label={describeCall(emergencyNumber)}
         onPress={() => callPhone(emergencyNumber)}
       />
       <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-        {isPractice ? sosStrings.practice.emergencyAdvice : (emergencyAdvice ?? defaultAdvice)}
+        {isPractice ? SOS_STRINGS.practice.emergencyAdvice : (emergencyAdvice ?? defaultAdvice)}
       </Text>
     </>
   );

@@ -5,7 +5,7 @@ import { isAlerting } from '@domain/sos/tracked-sos';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, FONTS, RADIUS, withAlpha } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 
@@ -28,7 +28,7 @@ export function SosButton({ size = 'small' }: { size?: keyof typeof DIMENSIONS_B
 
   return (
     <Touchable
-      aria-label={isActive ? sosStrings.button.activeLabel : sosStrings.button.label}
+      aria-label={isActive ? SOS_STRINGS.button.activeLabel : SOS_STRINGS.button.label}
       hitSlop={haloWidth}
       onPress={() => press('button')}
       style={[
@@ -42,7 +42,7 @@ export function SosButton({ size = 'small' }: { size?: keyof typeof DIMENSIONS_B
         allowFontScaling={false}
         style={[styles.label, { fontSize, lineHeight: fontSize * 1.2 }]}
       >
-        {sosStrings.button.label}
+        {SOS_STRINGS.button.label}
       </Text>
     </Touchable>
   );

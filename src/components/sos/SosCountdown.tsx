@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, FONTS, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useHomeBarInset } from '@/hooks/use-bottom-inset';
@@ -21,12 +21,14 @@ const SOS_GRADIENT = { centre: FILLS.sos, edge: FILLS.sosDeep };
 const PRACTICE_GRADIENT = { centre: FILLS.cctv, edge: '#173F82' };
 
 function describeRecipients({ recipients, isPractice }: SosView, hasFix: boolean): string {
-  const strings = sosStrings.countdown;
+  const strings = SOS_STRINGS.countdown;
   if (!recipients) return strings.unknownRecipients;
   if (recipients.length === 0) return strings.noRecipients;
   const names = formatNameList(recipients.map(({ name }) => name));
-  if (isPractice) return sosStrings.practice.recipients(names);
-  return hasFix ? strings.recipients(names) : strings.recipientsWithoutPosition(names);
+  if (isPractice) return SOS_STRINGS.practice.describeRecipients(names);
+  return hasFix
+    ? strings.describeRecipients(names)
+    : strings.describeRecipientsWithoutPosition(names);
 }
 
 export function SosCountdown({ view }: { view: SosView }) {
@@ -82,7 +84,7 @@ export function SosCountdown({ view }: { view: SosView }) {
         variant="white"
         size="large"
         icon="close"
-        label={view.isPractice ? sosStrings.practice.cancel : sosStrings.countdown.cancel}
+        label={view.isPractice ? SOS_STRINGS.practice.cancel : SOS_STRINGS.countdown.cancel}
         onPress={cancel}
         style={styles.cancel}
       />

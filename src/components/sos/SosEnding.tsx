@@ -4,7 +4,7 @@ import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, THEMES } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useMessaging } from '@/hooks/use-messaging';
@@ -23,13 +23,13 @@ function describeEnding(
   isOnline: boolean,
   canRunInBackground: boolean,
 ) {
-  const { ending, practice } = sosStrings;
+  const { ending, practice } = SOS_STRINGS;
   if (phase === 'cancelled') return { icon: 'bell-off' as const, ...ending.cancelled };
   if (phase === 'resolved') {
     return { icon: 'shield-check' as const, ...(isPractice ? practice.resolved : ending.resolved) };
   }
   const resolvingMessage = sos.serverState === 'active' ? ending.resolving : ending.resolvingUnsent;
-  const offlineSubtitle = canRunInBackground ? ending.offline : sosStrings.subtitles.keepOpen;
+  const offlineSubtitle = canRunInBackground ? ending.offline : SOS_STRINGS.subtitles.keepOpen;
   return {
     icon: isOnline ? ('timer-sand' as const) : ('cloud-off-outline' as const),
     subtitle: isOnline ? ending.unconfirmed : offlineSubtitle,
@@ -46,7 +46,7 @@ export function SosEnding({ view }: { view: SosView }) {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
   const walkerName = useAppStore('session', ({ session }) => session?.user.displayName ?? '');
-  const { contacts, ending, sms } = sosStrings;
+  const { contacts, ending, sms } = SOS_STRINGS;
 
   const isConfirmed = phase === 'cancelled' || phase === 'resolved';
   const { subtitle, ...summary } = describeEnding(view, isOnline, canRunInBackground);
@@ -54,7 +54,7 @@ export function SosEnding({ view }: { view: SosView }) {
   const progress = phase === 'resolved' ? getResolutionProgress(recipients, deliveries) : [];
   const toldCount = countReached(progress);
   const phones = getPhones(recipients);
-  const textBody = isPractice ? sms.practice(walkerName) : sms.safe(walkerName);
+  const textBody = isPractice ? sms.composePractice(walkerName) : sms.composeSafe(walkerName);
   const offersText = !isPractice && phones.length > 0 && (!isConfirmed || sos.hasOpenedComposer);
 
   return (
@@ -90,8 +90,8 @@ export function SosEnding({ view }: { view: SosView }) {
         <ContactProgressList
           title={
             toldCount > 0
-              ? contacts.told(toldCount, progress.length)
-              : contacts.telling(progress.length)
+              ? contacts.describeToldCount(toldCount, progress.length)
+              : contacts.describeTelling(progress.length)
           }
           progress={progress}
           textBody={textBody}

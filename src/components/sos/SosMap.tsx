@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocationFix } from '@domain/schemas/location';
 
 import { FeatureMap, STREET_ZOOM } from '@/components/map/FeatureMap';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { RADIUS } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { MapHandle } from '@/types/map';
@@ -32,7 +32,7 @@ function FollowingMap({ fix }: { fix: LocationFix }) {
     <View style={styles.frame}>
       <FeatureMap
         ref={mapRef}
-        accessibilityLabel={sosStrings.location.map}
+        accessibilityLabel={SOS_STRINGS.location.map}
         initialCamera={{ centre: fix, zoom: STREET_ZOOM }}
         position={fix}
         featureTypes={FEATURE_TYPES}

@@ -1,13 +1,13 @@
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import type { SosView } from '@/hooks/use-sos-view';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 
 function selectCause({ sos, event }: SosView) {
-  const { notices } = sosStrings;
+  const { notices } = SOS_STRINGS;
   if (sos.rejection && sos.rejection !== 'press_refused') return notices[sos.rejection];
   return event?.trigger === 'check' ? notices.missedCheck : null;
 }
@@ -15,7 +15,7 @@ function selectCause({ sos, event }: SosView) {
 /** Why the SOS is active when the walker may not expect it, and what limits it. */
 export function SosNotices({ view }: { view: SosView }) {
   const { emergencyNumber } = useServices().town.config;
-  const { notices } = sosStrings;
+  const { notices } = SOS_STRINGS;
   const cause = selectCause(view);
   useAnnouncement(cause?.title);
 
@@ -26,7 +26,7 @@ export function SosNotices({ view }: { view: SosView }) {
         <Notice
           tone="danger"
           title={notices.noContacts.title}
-          message={notices.noContacts.message(emergencyNumber)}
+          message={notices.noContacts.describeMessage(emergencyNumber)}
         />
       )}
       {view.phase === 'active' && <OfflineNotice message={notices.offline} />}
@@ -37,7 +37,7 @@ export function SosNotices({ view }: { view: SosView }) {
 
 function LocationPermissionNotice() {
   const permissions = useAppStore('permissions', (state) => state);
-  const { denied, allow, foregroundOnly } = sosStrings.location;
+  const { denied, allow, foregroundOnly } = SOS_STRINGS.location;
   if (!permissions.isLoaded || canLocateInBackground(permissions)) return null;
   if (canLocate(permissions)) return <Notice tone="info" icon="cellphone" {...foregroundOnly} />;
   return (

@@ -3,7 +3,7 @@ import { countReached, getAlertProgress, isAlertUnseen } from '@domain/sos/deliv
 import { isUnsent } from '@domain/sos/sos-phase';
 
 import { Notice } from '@/components/ui/Notice';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useMessaging } from '@/hooks/use-messaging';
 import { useNow } from '@/hooks/use-now';
 import { useSosText } from '@/hooks/use-sos-text';
@@ -17,11 +17,13 @@ export function SosRecipients({ view, recipients }: { view: SosView; recipients:
   const { callPhone } = useMessaging();
   const now = useNow();
   const text = useSosText(view.isPractice);
-  const strings = sosStrings.contacts;
+  const strings = SOS_STRINGS.contacts;
 
   const progress = getAlertProgress(phase, recipients, deliveries, event);
   const reachedCount = countReached(progress);
-  const pendingTitle = isUnsent(phase) ? strings.waiting : strings.alerting(progress.length);
+  const pendingTitle = isUnsent(phase)
+    ? strings.waiting
+    : strings.describeAlerting(progress.length);
   const { name, phone } = recipients.find((contact) => contact.phone) ?? {};
 
   return (
@@ -30,17 +32,21 @@ export function SosRecipients({ view, recipients }: { view: SosView; recipients:
         <Notice
           tone="danger"
           icon="phone-alert"
-          title={sosStrings.notices.unseen.title}
-          message={sosStrings.notices.unseen.message}
+          title={SOS_STRINGS.notices.unseen.title}
+          message={SOS_STRINGS.notices.unseen.message}
           action={
             name && phone
-              ? { label: strings.phone(name), onPress: () => callPhone(phone) }
+              ? { label: strings.describePhone(name), onPress: () => callPhone(phone) }
               : undefined
           }
         />
       )}
       <ContactProgressList
-        title={reachedCount > 0 ? strings.alerted(reachedCount, progress.length) : pendingTitle}
+        title={
+          reachedCount > 0
+            ? strings.describeAlertedCount(reachedCount, progress.length)
+            : pendingTitle
+        }
         progress={progress}
         textBody={text.body}
       />

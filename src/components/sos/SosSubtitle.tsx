@@ -1,6 +1,6 @@
 import { getLocationStatus } from '@domain/sos/location-status';
 
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useNow } from '@/hooks/use-now';
@@ -15,18 +15,18 @@ export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view:
   const hasFix = useAppStore('position', (state) => state.fix !== null);
   const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);
   const location = getLocationStatus(hasFix, confirmedFixAt, useNow());
-  const { subtitles } = sosStrings;
+  const { subtitles } = SOS_STRINGS;
   const isStale = phase === 'active' && !isPractice && location.state === 'stale';
-  useAnnouncement(isStale ? sosStrings.location.staleAnnouncement : null);
+  useAnnouncement(isStale ? SOS_STRINGS.location.staleAnnouncement : null);
 
   if (phase === 'sending' || phase === 'refused') return subtitles[phase];
   // Without the background location task, a locked phone suspends the app and its retries.
   if (phase === 'unsent' && !canRunInBackground) return subtitles.keepOpen;
   if (phase === 'unsent') return isOnline ? subtitles.unreachable : subtitles.offline;
-  if (isPractice) return sosStrings.practice.subtitle;
+  if (isPractice) return SOS_STRINGS.practice.subtitle;
   if (recipients?.length === 0) return subtitles.noContacts;
-  if (location.state === 'unavailable') return sosStrings.location.unavailable;
+  if (location.state === 'unavailable') return SOS_STRINGS.location.unavailable;
   if (recipients?.every(({ status }) => status !== 'accepted')) return subtitles.notShared;
-  if (location.state === 'connecting') return sosStrings.location.connecting;
-  return sosStrings.location[location.state](formatAge(location.ageMs));
+  if (location.state === 'connecting') return SOS_STRINGS.location.connecting;
+  return SOS_STRINGS.location[location.state](formatAge(location.ageMs));
 }

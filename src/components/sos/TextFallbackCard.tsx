@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { sosStrings } from '@/constants/strings/sos';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useMessaging } from '@/hooks/use-messaging';
 import { useSosText } from '@/hooks/use-sos-text';
@@ -16,7 +16,7 @@ import { formatNameList } from '@/utils/format-names';
 export function TextFallbackCard({ view }: { view: SosView }) {
   const text = useSosText(view.isPractice);
   const { composeText } = useMessaging();
-  const strings = sosStrings.textCard;
+  const strings = SOS_STRINGS.textCard;
   const recipients = view.recipients?.filter(({ phone }) => phone) ?? [];
   if (recipients.length === 0) return null;
 
@@ -36,7 +36,9 @@ export function TextFallbackCard({ view }: { view: SosView }) {
       </Card>
       <Button
         icon="send"
-        label={sosStrings.contacts.text(formatNameList(recipients.map(({ name }) => name)))}
+        label={SOS_STRINGS.contacts.describeText(
+          formatNameList(recipients.map(({ name }) => name)),
+        )}
         onPress={() => composeText(getPhones(recipients), text.body)}
       />
     </Card>

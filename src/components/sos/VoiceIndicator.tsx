@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Chip } from '@/components/ui/Chip';
-import { voiceStrings } from '@/constants/strings/voice';
+import { VOICE_STRINGS } from '@/constants/strings/voice';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 
-const { indicator } = voiceStrings;
+const { indicator } = VOICE_STRINGS;
 const LISTENING = { label: indicator.listening, icon: 'microphone', tone: 'success' } as const;
 const STARTING = { label: indicator.starting, icon: 'microphone', tone: 'neutral' } as const;
 const STOPPED = { label: indicator.notListening, icon: 'microphone-off', tone: 'danger' } as const;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
-import { voiceStrings } from '@/constants/strings/voice';
+import { VOICE_STRINGS } from '@/constants/strings/voice';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useVoiceSwitch } from '@/hooks/use-voice-switch';
 
@@ -14,20 +14,20 @@ export function VoiceSettingsRow() {
   const problem = useAppStore('voice', ({ status }) =>
     status === 'off' || status === 'starting' || status === 'listening'
       ? null
-      : voiceStrings.problems[status],
+      : VOICE_STRINGS.problems[status],
   );
-  const subtitle = problem ?? voiceStrings.instruction(phrase);
+  const subtitle = problem ?? VOICE_STRINGS.describeInstruction(phrase);
 
   return (
     <ListRow
       icon={problem ? 'microphone-off' : 'microphone'}
       tone={problem ? 'danger' : 'accent'}
-      title={voiceStrings.title}
+      title={VOICE_STRINGS.title}
       subtitle={subtitle}
-      aria-label={`${voiceStrings.openSettings}. ${subtitle}`}
+      aria-label={`${VOICE_STRINGS.openSettings}. ${subtitle}`}
       onPress={openSettings}
       hasChevron
-      trailing={<Switch label={voiceStrings.title} {...voiceSwitch} />}
+      trailing={<Switch label={VOICE_STRINGS.title} {...voiceSwitch} />}
     />
   );
 }

@@ -5,11 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
-const strings = watchStrings.invitation;
+const strings = WATCH_STRINGS.invitation;
 
 export function InvitationCard({ link }: { link: ContactLink }) {
   const { functions } = useServices();

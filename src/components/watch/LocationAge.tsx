@@ -1,7 +1,7 @@
 import type { LocationFix } from '@domain/schemas/location';
 
 import { Text } from '@/components/ui/Text';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useNow } from '@/hooks/use-now';
 import { formatAge } from '@/utils/format-time';
 
@@ -9,7 +9,7 @@ export function LocationAge({ location }: { location: LocationFix }) {
   const age = formatAge(useNow() - location.recordedAt);
   return (
     <Text variant="caption" color="textSecondary">
-      {watchStrings.describeAge(age, `${Math.ceil(location.accuracyM)} m`)}
+      {WATCH_STRINGS.describeAge(age, `${Math.ceil(location.accuracyM)} m`)}
     </Text>
   );
 }

@@ -4,11 +4,11 @@ import type { ContactLink } from '@domain/schemas/contact';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
-const strings = watchStrings.stopFollowing;
+const strings = WATCH_STRINGS.stopFollowing;
 
 export function StopFollowingButton({ link }: { link: ContactLink }) {
   const { functions } = useServices();

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { RADIUS } from '@/constants/theme';
 import { useLiveLocation } from '@/hooks/use-live-location';
 import { useIsLocationStale } from '@/hooks/use-location-staleness';
@@ -22,10 +22,10 @@ import { SosSummaryBanner } from './SosSummaryBanner';
 import { WalkerMap } from './WalkerMap';
 
 const SUBTITLE_BY_STATUS = {
-  not_shared: watchStrings.sosOnly,
+  not_shared: WATCH_STRINGS.sosOnly,
   loading: COMMON_STRINGS.loading,
-  no_position: watchStrings.noPosition.title,
-  failed: watchStrings.loadFailed,
+  no_position: WATCH_STRINGS.noPosition.title,
+  failed: WATCH_STRINGS.loadFailed,
 };
 
 export function WalkerCard({ link }: { link: ContactLink }) {
@@ -46,7 +46,7 @@ export function WalkerCard({ link }: { link: ContactLink }) {
           live.location && (
             <Badge
               tone={isStale ? 'accent' : 'success'}
-              label={isStale ? watchStrings.stale.badge : watchStrings.live}
+              label={isStale ? WATCH_STRINGS.stale.badge : WATCH_STRINGS.live}
             />
           )
         }
@@ -63,7 +63,7 @@ export function WalkerCard({ link }: { link: ContactLink }) {
         <View style={styles.map}>
           <WalkerMap link={link} location={live.location} isInteractive={false} />
           <Touchable
-            aria-label={watchStrings.describeOpen(link.ownerName)}
+            aria-label={WATCH_STRINGS.describeOpen(link.ownerName)}
             onPress={openWalker}
             style={StyleSheet.absoluteFill}
           />

@@ -7,7 +7,7 @@ import type { LiveLocation } from '@domain/schemas/location';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { getAvatarColor } from '@/components/ui/Avatar';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useIsLocationStale } from '@/hooks/use-location-staleness';
 import type { MapHandle, MapLine, MapPosition, MapViewProps } from '@/types/map';
 import { formatInitial } from '@/utils/format-names';
@@ -52,7 +52,7 @@ export function WalkerMap({ link, location, isFollowing = true, ...mapProps }: W
   return (
     <FeatureMap
       ref={mapRef}
-      accessibilityLabel={watchStrings.describeMap(link.ownerName)}
+      accessibilityLabel={WATCH_STRINGS.describeMap(link.ownerName)}
       initialCamera={{ centre: location, zoom: WALKER_ZOOM }}
       featureTypes={FEATURE_TYPES}
       position={position}

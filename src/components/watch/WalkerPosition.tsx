@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useServices } from '@/hooks/use-app-context';
 import type { useLiveLocation } from '@/hooks/use-live-location';
 import { useIsLocationStale } from '@/hooks/use-location-staleness';
@@ -45,19 +45,19 @@ export function WalkerPosition({ link, live }: WalkerPositionProps) {
       return (
         <Notice
           tone="danger"
-          message={watchStrings.loadFailed}
+          message={WATCH_STRINGS.loadFailed}
           action={{ label: COMMON_STRINGS.retry, onPress: live.retry }}
         />
       );
     case 'no_position':
       return renderRow(
-        hasRealActiveSos(link) ? watchStrings.unavailableTitle : watchStrings.noPosition.title,
-        watchStrings.noPosition.message,
+        hasRealActiveSos(link) ? WATCH_STRINGS.unavailableTitle : WATCH_STRINGS.noPosition.title,
+        WATCH_STRINGS.noPosition.message,
       );
     case 'not_shared':
       return renderRow(
-        watchStrings.notShared.describeTitle(link.ownerName),
-        watchStrings.notShared.message,
+        WATCH_STRINGS.notShared.describeTitle(link.ownerName),
+        WATCH_STRINGS.notShared.message,
       );
   }
 }
@@ -71,7 +71,7 @@ function KnownPosition({ walkerName, location }: { walkerName: string; location:
       <ListRow
         isPadded={false}
         leading={<Avatar name={walkerName} />}
-        title={street ? watchStrings.describeStreet(street) : watchStrings.unnamedPosition}
+        title={street ? WATCH_STRINGS.describeStreet(street) : WATCH_STRINGS.unnamedPosition}
         subtitle={<LocationAge location={location} />}
         trailing={
           location.batteryLevel !== null && (
@@ -83,8 +83,8 @@ function KnownPosition({ walkerName, location }: { walkerName: string; location:
         <Notice
           tone="warning"
           icon="clock-alert-outline"
-          title={watchStrings.stale.title}
-          message={watchStrings.stale.describeCause(walkerName)}
+          title={WATCH_STRINGS.stale.title}
+          message={WATCH_STRINGS.stale.describeCause(walkerName)}
         />
       )}
     </>
@@ -94,7 +94,7 @@ function KnownPosition({ walkerName, location }: { walkerName: string; location:
 function BatteryBadge({ percent }: { percent: number }) {
   const isLow = percent <= LOW_BATTERY_PERCENT;
   return (
-    <View accessible role="img" aria-label={watchStrings.describeBattery(percent)}>
+    <View accessible role="img" aria-label={WATCH_STRINGS.describeBattery(percent)}>
       <Badge
         icon={isLow ? 'battery-alert' : 'battery-50'}
         tone={isLow ? 'danger' : 'neutral'}

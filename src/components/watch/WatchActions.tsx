@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-app-context';
 import { useMessaging } from '@/hooks/use-messaging';
@@ -38,7 +38,7 @@ export function WatchActions({
             <Button
               variant="secondary"
               icon="phone"
-              label={watchStrings.describeCall(ownerName)}
+              label={WATCH_STRINGS.describeCall(ownerName)}
               onPress={() => callPhone(ownerPhone)}
             />
           )}
@@ -46,7 +46,7 @@ export function WatchActions({
             <Button
               variant="danger"
               icon="phone"
-              label={watchStrings.describeCall(emergencyNumber)}
+              label={WATCH_STRINGS.describeCall(emergencyNumber)}
               onPress={() => callPhone(emergencyNumber)}
             />
           )}
@@ -54,7 +54,7 @@ export function WatchActions({
             <Button
               variant="secondary"
               icon="directions"
-              label={watchStrings.openInMaps}
+              label={WATCH_STRINGS.openInMaps}
               onPress={() => mapsLink.run(position)}
             />
           )}
@@ -67,7 +67,7 @@ export function WatchActions({
       )}
       {isEmergency && (
         <Text variant="caption" color="textSecondary" align="center">
-          {watchStrings.noPolice}
+          {WATCH_STRINGS.noPolice}
         </Text>
       )}
     </>
@@ -80,6 +80,6 @@ function Acknowledgement({ contactLinkId, sos }: { contactLinkId: string; sos: S
     functions.call('markAlertSeen', { contactLinkId, sosId: sos.sosId, isOnMyWay: true }),
   );
   if (sos.acknowledgedAt !== null)
-    return <Notice tone="success" icon="walk" message={watchStrings.acknowledged} />;
-  return <Button icon="walk" label={watchStrings.onMyWay} isLoading={isPending} onPress={run} />;
+    return <Notice tone="success" icon="walk" message={WATCH_STRINGS.acknowledged} />;
+  return <Button icon="walk" label={WATCH_STRINGS.onMyWay} isLoading={isPending} onPress={run} />;
 }

@@ -14,7 +14,7 @@ import { IconHalo } from '@/components/ui/IconHalo';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useAlertReceipt } from '@/hooks/use-alert-receipt';
 import { useLiveLocation } from '@/hooks/use-live-location';
@@ -56,7 +56,7 @@ export function WatchView({ link }: { link: ContactLink }) {
         <View style={[styles.centreButton, { bottom: sheetHeight + SPACING.md }]}>
           <IconButton
             icon="crosshairs-gps"
-            label={watchStrings.centre}
+            label={WATCH_STRINGS.centre}
             onPress={() => setIsFollowing(true)}
           />
         </View>
@@ -65,12 +65,12 @@ export function WatchView({ link }: { link: ContactLink }) {
         title={sos ? undefined : link.ownerName}
         titleAccessory={
           live.location?.routePolyline && (
-            <Badge tone="accent" icon="walk" label={watchStrings.onRoute} />
+            <Badge tone="accent" icon="walk" label={WATCH_STRINGS.onRoute} />
           )
         }
         onHeightChange={setSheetHeight}
       >
-        <OfflineNotice message={watchStrings.offline} />
+        <OfflineNotice message={WATCH_STRINGS.offline} />
         <WalkerPosition link={link} live={live} />
         {sos?.state === 'active' && sos.note && (
           <Card variant="muted" style={styles.note}>

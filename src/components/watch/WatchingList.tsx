@@ -6,7 +6,7 @@ import { LinksLoadingState } from '@/components/contacts/LinksLoadingState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { watchStrings } from '@/constants/strings/watch';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAppStore } from '@/hooks/use-app-context';
 
 import { InvitationCard } from './InvitationCard';
@@ -19,13 +19,13 @@ export function WatchingList() {
   const isEmailVerified = useAppStore('session', (state) => state.session?.isEmailVerified);
   if (!walkers) return <LinksLoadingState />;
 
-  const { title, message, action } = watchStrings.unverified;
+  const { title, message, action } = WATCH_STRINGS.unverified;
   const urgentFirst = [...walkers].sort(
     (first, second) => Number(hasRealActiveSos(second)) - Number(hasRealActiveSos(first)),
   );
   return (
     <>
-      <OfflineNotice message={watchStrings.offline} />
+      <OfflineNotice message={WATCH_STRINGS.offline} />
       {!isEmailVerified && (
         <Notice
           tone="warning"
@@ -42,7 +42,7 @@ export function WatchingList() {
         <WalkerCard key={link.id} link={link} />
       ))}
       {walkers.length + invitations.length === 0 && (
-        <EmptyState icon="eye-outline" {...watchStrings.empty} />
+        <EmptyState icon="eye-outline" {...WATCH_STRINGS.empty} />
       )}
     </>
   );

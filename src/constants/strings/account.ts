@@ -27,7 +27,7 @@ export const ACCOUNT_STRINGS = {
     explanation: 'Enter your e-mail and we’ll send you a link to choose a new password.',
     submit: 'Send reset link',
     sentTitle: 'Check your e-mail',
-    formatSentMessage: (email: string) =>
+    describeSentMessage: (email: string) =>
       `If ${email} has an account, a link is on its way. If you can’t find it, look in your junk folder.`,
     backToSignIn: 'Back to sign in',
   },

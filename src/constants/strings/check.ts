@@ -1,4 +1,4 @@
-export const checkStrings = {
+export const CHECK_STRINGS = {
   title: 'Security check',
   subtitle: 'No answer in time starts an SOS.',
   modes: { label: 'How long', duration: 'For a while', clockTime: 'Until a time' },

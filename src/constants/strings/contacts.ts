@@ -1,4 +1,4 @@
-export const contactStrings = {
+export const CONTACT_STRINGS = {
   title: 'Contacts',
   emptySubtitle: 'People who hear from you in an SOS',
   describeCount: (count: number, maxCount: number) =>

@@ -3,10 +3,10 @@ import type { ImportProgress } from '@domain/import/run-import';
 import type { FeatureImport } from '@domain/schemas/editor';
 import type { FeatureType } from '@domain/schemas/feature';
 
-import { editorStrings, formatQuantity } from './editor';
+import { EDITOR_STRINGS, formatQuantity } from './editor';
 
 const formatFeatures = (count: number, type: FeatureType) =>
-  formatQuantity(count, editorStrings.typeNouns[type]);
+  formatQuantity(count, EDITOR_STRINGS.typeNouns[type]);
 
 const STATE_LABELS: Record<FeatureImport['state'], string | null> = {
   importing: 'Not finished',
@@ -15,7 +15,7 @@ const STATE_LABELS: Record<FeatureImport['state'], string | null> = {
   undone: 'Undone',
 };
 
-export const importStrings = {
+export const IMPORT_STRINGS = {
   title: 'Import',
   formatFeatures,
   start: {
@@ -29,10 +29,11 @@ export const importStrings = {
     title: 'Preview',
     typeLabel: 'Import the rows as',
     filterColumn: 'Rows to import',
-    everyRow: (count: number) => `All ${formatQuantity(count, 'row')}`,
-    byColumn: (column: string) => `By ${column}`,
+    describeEveryRow: (count: number) => `All ${formatQuantity(count, 'row')}`,
+    describeColumn: (column: string) => `By ${column}`,
     filterValue: 'With the value',
-    valueOption: (value: string, count: number) => `${value || '(empty)'} · ${formatCount(count)}`,
+    describeValueOption: (value: string, count: number) =>
+      `${value || '(empty)'} · ${formatCount(count)}`,
     mapLabel: 'Map of the features to add',
     toAdd: 'to add',
     skipped: 'added before',
@@ -41,8 +42,8 @@ export const importStrings = {
       'Rows added before are left alone, even if an editor has since changed or deleted them.',
     additionsTitle: 'To add',
     rejectedTitle: 'Rejected rows',
-    showMore: (count: number) => `Show more (${formatCount(count)} left)`,
-    add: (count: number, type: FeatureType) => `Add ${formatFeatures(count, type)}`,
+    describeShowMore: (count: number) => `Show more (${formatCount(count)} left)`,
+    describeAdd: (count: number, type: FeatureType) => `Add ${formatFeatures(count, type)}`,
     nothingToAdd: 'Nothing to add',
     limitTitle: 'Too many features',
     interruptedTitle: 'The import stopped',
@@ -52,12 +53,12 @@ export const importStrings = {
   progress: {
     importing: 'Importing…',
     undoing: 'Undoing the import…',
-    count: ({ doneCount, totalCount }: ImportProgress) =>
+    describeCount: ({ doneCount, totalCount }: ImportProgress) =>
       `${formatCount(doneCount)} of ${formatCount(totalCount)}`,
     keepOpen: 'Keep Waylight open until this finishes.',
   },
   result: {
-    title: (count: number, type: FeatureType) => `${formatFeatures(count, type)} added`,
+    describeTitle: (count: number, type: FeatureType) => `${formatFeatures(count, type)} added`,
     message: 'They’re on the map, and count from the next route.',
     viewMap: 'See the map',
     chooseAnother: 'Import another file',
@@ -67,9 +68,9 @@ export const importStrings = {
     states: STATE_LABELS,
     resumeHint: 'To finish an import, choose the same file again.',
     undo: 'Undo',
-    undoLabel: (fileName: string) => `Undo ${fileName}`,
+    describeUndoLabel: (fileName: string) => `Undo ${fileName}`,
     undoTitle: 'Undo this import?',
-    undoMessage: ({ featureCount, type, fileName }: FeatureImport) =>
+    describeUndoMessage: ({ featureCount, type, fileName }: FeatureImport) =>
       `This removes the ${formatFeatures(featureCount, type)} added from ${fileName}, including any that were edited since. You can import the file again.`,
     undoConfirm: 'Undo import',
     undone: 'Import undone',

@@ -1,4 +1,4 @@
-export const hoursStrings = {
+export const HOURS_STRINGS = {
   dayNames: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
   shortDayNames: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   notListed: 'Hours not listed',

@@ -32,13 +32,14 @@ const TYPE_DESCRIPTIONS: TextByType = {
 };
 
 export const MAP_STRINGS = {
-  mapLabel: (townName: string) => `Map of ${townName}`,
+  describeMap: (townName: string) => `Map of ${townName}`,
   typeNames: TYPE_NAMES,
   layerNames: LAYER_NAMES,
   typeDescriptions: TYPE_DESCRIPTIONS,
-  featureLabel: (name: string, type: FeatureType, isActive: boolean) =>
+  describeFeature: (name: string, type: FeatureType, isActive: boolean) =>
     `${name}, ${isActive ? '' : 'inactive '}${SINGULAR_NOUNS[type]}`,
-  clusterLabel: (count: number, type: FeatureType) => `${count} ${SINGULAR_NOUNS[type]}s. Zoom in`,
+  describeCluster: (count: number, type: FeatureType) =>
+    `${count} ${SINGULAR_NOUNS[type]}s. Zoom in`,
   searchPrompt: 'Where are you walking to?',
   layersLabel: 'Map layers',
   showPosition: 'Show where I am',
@@ -62,11 +63,11 @@ export const MAP_STRINGS = {
       action: 'Allow',
     },
     farFromTown: {
-      title: (townName: string) => `You’re outside ${townName}`,
+      describeTitle: (townName: string) => `You’re outside ${townName}`,
       message: 'SOS and checks still work. For a route, choose a start in town.',
     },
     updateFailedTitle: 'The map couldn’t be updated',
-    cacheAge: (age: string) => `Showing the map as saved ${age}.`,
+    describeCacheAge: (age: string) => `Showing the map as saved ${age}.`,
     noCache: 'Lights, cameras and safe spaces appear once you’re connected.',
     loading: 'Loading the safety map…',
   },

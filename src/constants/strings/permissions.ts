@@ -1,6 +1,6 @@
 export const PERMISSION_STRINGS = {
   title: 'Get ready',
-  formatStep: (step: number, stepCount: number) => `Step ${step} of ${stepCount}`,
+  describeStep: (step: number, stepCount: number) => `Step ${step} of ${stepCount}`,
   allow: 'Continue',
   skip: 'Not now',
   location: {

@@ -27,25 +27,25 @@ function composeInstruction({ maneuver, streetName, wayKind }: RouteStep, destin
 }
 
 export const ROUTE_STRINGS = {
-  title: (destination: string) => `To ${destination}`,
-  origin: (origin: string) => `From ${origin}`,
-  destinationMarker: (destination: string) => `Destination: ${destination}`,
-  originMarker: (origin: string) => `Start: ${origin}`,
+  describeTitle: (destination: string) => `To ${destination}`,
+  describeOrigin: (origin: string) => `From ${origin}`,
+  describeDestinationMarker: (destination: string) => `Destination: ${destination}`,
+  describeOriginMarker: (origin: string) => `Start: ${origin}`,
   changeStart: 'Change',
   changeStartLabel: 'Change the start point',
   routesLabel: 'Routes',
   planning: 'Finding the safest route',
   locating: 'Finding where you are…',
-  score: (score: number) => `Safety score ${score} out of 100`,
+  describeScore: (score: number) => `Safety score ${score} out of 100`,
   safest: 'Safest',
   fastest: 'Fastest',
-  openSafeSpaces: (count: number) =>
+  describeOpenSafeSpaces: (count: number) =>
     count === 0
       ? 'Passes no open safe spaces'
       : `Passes ${count} open safe ${count === 1 ? 'space' : 'spaces'}`,
-  lit: (percent: number) => `${percent}% lit`,
-  cctv: (percent: number) => `${percent}% CCTV`,
-  longestGap: (distance: string) => `Longest gap ${distance}`,
+  describeLighting: (percent: number) => `${percent}% lit`,
+  describeCctv: (percent: number) => `${percent}% CCTV`,
+  describeLongestGap: (distance: string) => `Longest gap ${distance}`,
   noGaps: 'No gaps',
   scoreCaveat: 'Scores describe what’s mapped. They can’t promise safety.',
   unscored: {
@@ -71,7 +71,7 @@ export const ROUTE_STRINGS = {
     message: 'Tell us where you’re starting from, or turn location on.',
   },
   farFromTown: {
-    title: (townName: string) => `You’re outside ${townName}`,
+    describeTitle: (townName: string) => `You’re outside ${townName}`,
     message: 'Choose where in town your walk starts.',
   },
   noRouteTitle: 'No route found',
@@ -82,11 +82,11 @@ export const ROUTE_STRINGS = {
 } as const;
 
 export const FOLLOWING_STRINGS = {
-  instruction: composeInstruction,
+  composeInstruction,
   now: 'Now',
   then: 'Then',
-  thenLabel: (instruction: string) => `Then: ${instruction}`,
-  spokenPrompt: (distance: string, instruction: string) =>
+  describeLaterStep: (instruction: string) => `Then: ${instruction}`,
+  composeSpokenPrompt: (distance: string, instruction: string) =>
     `In ${distance.replace(/ m$/, ' metres').replace(/ km$/, ' kilometres')}. ${instruction}`,
   approaching: { title: 'Head to the route', message: 'Prompts start when you reach the line.' },
   rerouting: { title: 'You’re off the route', message: 'Finding a new one…' },
@@ -100,7 +100,8 @@ export const FOLLOWING_STRINGS = {
   speechOn: 'Speak the turns',
   speechOff: 'Stop speaking the turns',
   recentre: 'Re-centre',
-  remaining: (distance: string, arrivalTime: string) => `${distance} · arrive ${arrivalTime}`,
+  describeRemaining: (distance: string, arrivalTime: string) =>
+    `${distance} · arrive ${arrivalTime}`,
   progressLabel: 'Progress along the route',
   safeSpaces: 'Nearest safe spaces',
   endWalk: 'End walk',
@@ -109,7 +110,7 @@ export const FOLLOWING_STRINGS = {
     message: 'Directions will stop. Sharing, a security check and an SOS all carry on.',
     cancel: 'Keep walking',
   },
-  walkingTo: (destination: string) => `Walking to ${destination}`,
+  describeWalk: (destination: string) => `Walking to ${destination}`,
   resume: 'Back to directions',
   arrived: 'You’ve arrived',
 } as const;

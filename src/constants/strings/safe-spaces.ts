@@ -1,4 +1,4 @@
-export const safeSpaceStrings = {
+export const SAFE_SPACE_STRINGS = {
   title: 'Safe spaces near you',
   unsortedTitle: 'Safe spaces',
   nearest: 'Nearest safe space',

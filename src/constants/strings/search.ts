@@ -40,13 +40,13 @@ export const SEARCH_STRINGS = {
     mapTitle: 'Choose your start',
     confirm: 'Start here',
   },
-  introMessage: (townName: string) =>
+  describeIntroMessage: (townName: string) =>
     `Search for a street, a place or a safe space in ${townName}.`,
   clearText: 'Clear search',
   places: 'Places',
-  resultCount: (count: number) => (count === 1 ? '1 place found' : `${count} places found`),
+  describeResultCount: (count: number) => (count === 1 ? '1 place found' : `${count} places found`),
   noMatchTitle: 'No places match',
-  noMatchMessage: (townName: string) =>
+  describeNoMatchMessage: (townName: string) =>
     `We search ${townName} only. Check the spelling, or try the street’s name.`,
   recent: 'Recent',
   clearRecent: 'Clear',
@@ -55,7 +55,7 @@ export const SEARCH_STRINGS = {
   yesterday: 'Yesterday',
   chooseOnMap: 'Choose on the map',
   moveMapHint: 'Move the map to put the pin in place',
-  pointLabel: (streetName: string | null) => streetName ?? 'Point on the map',
-  outsideTown: (townName: string) => `That’s outside ${townName}. Move the pin closer.`,
+  describePoint: (streetName: string | null) => streetName ?? 'Point on the map',
+  describeOutsideTown: (townName: string) => `That’s outside ${townName}. Move the pin closer.`,
   offlineMessage: 'You can still search, and walk to a safe space. Other routes need a connection.',
 } as const;

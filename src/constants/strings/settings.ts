@@ -1,6 +1,6 @@
 export const SETTINGS_STRINGS = {
   title: 'Settings',
-  formatSubtitle: (name: string) => `Signed in as ${name}`,
+  describeSubtitle: (name: string) => `Signed in as ${name}`,
   sections: { safety: 'Safety', partnership: 'Partnership', account: 'Account', about: 'About' },
   practice: { title: 'Practise an SOS', subtitle: 'Clearly marked as a test' },
   editor: { title: 'Map editor', subtitle: 'Safety features and the boundary' },
@@ -61,7 +61,7 @@ export const SETTINGS_STRINGS = {
   },
   credits: {
     title: 'Credits',
-    formatStreetsTitle: (townName: string) => `Streets and places of ${townName}`,
+    describeStreetsTitle: (townName: string) => `Streets and places of ${townName}`,
     streetsUrl: 'https://www.openstreetmap.org/copyright',
     features: {
       title: 'Safety features',

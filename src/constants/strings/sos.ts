@@ -3,7 +3,7 @@ import type { SosPhase } from '@domain/sos/sos-phase';
 
 const formatContactCount = (count: number) => (count === 1 ? '1 contact' : `${count} contacts`);
 
-export const sosStrings = {
+export const SOS_STRINGS = {
   button: { label: 'SOS', activeLabel: 'Return to your SOS' },
   titles: {
     countdown: 'Sending SOS',
@@ -17,13 +17,14 @@ export const sosStrings = {
     resolved: 'SOS ended',
   } satisfies Record<SosPhase, string>,
   countdown: {
-    recipients: (names: string) => `${names} will be alerted and shown where you are.`,
-    recipientsWithoutPosition: (names: string) =>
+    describeRecipients: (names: string) => `${names} will be alerted and shown where you are.`,
+    describeRecipientsWithoutPosition: (names: string) =>
       `${names} will be alerted. Your location is unavailable.`,
     unknownRecipients: 'Your contacts will be alerted.',
     noRecipients: 'No one will be alerted, because you have no contacts.',
-    secondsLeft: (count: number) => (count === 1 ? '1 second left' : `${count} seconds left`),
-    announcement: (title: string) => `${title}. You have 5 seconds to cancel.`,
+    describeSecondsLeft: (count: number) =>
+      count === 1 ? '1 second left' : `${count} seconds left`,
+    describeAnnouncement: (title: string) => `${title}. You have 5 seconds to cancel.`,
     cancel: 'Cancel SOS',
   },
   subtitles: {
@@ -64,7 +65,8 @@ export const sosStrings = {
     },
     noContacts: {
       title: 'No one will be alerted',
-      message: (number: string) => `You have no contacts. If you’re in danger, call ${number}.`,
+      describeMessage: (number: string) =>
+        `You have no contacts. If you’re in danger, call ${number}.`,
     },
     unseen: {
       title: 'No one has seen it yet',
@@ -74,15 +76,15 @@ export const sosStrings = {
   },
   contacts: {
     waiting: 'No one alerted yet',
-    alerting: (total: number) => `Alerting ${formatContactCount(total)}…`,
-    alerted: (count: number, total: number) =>
+    describeAlerting: (total: number) => `Alerting ${formatContactCount(total)}…`,
+    describeAlertedCount: (count: number, total: number) =>
       `${count < total ? `${count} of ` : ''}${formatContactCount(total)} alerted`,
-    telling: (total: number) => `Telling ${formatContactCount(total)}…`,
-    told: (count: number, total: number) =>
+    describeTelling: (total: number) => `Telling ${formatContactCount(total)}…`,
+    describeToldCount: (count: number, total: number) =>
       `${count < total ? `${count} of ` : ''}${formatContactCount(total)} told it’s over`,
-    call: (name: string) => `Call ${name}`,
-    text: (names: string) => `Text ${names}`,
-    phone: (name: string) => `Phone ${name}`,
+    describeCall: (name: string) => `Call ${name}`,
+    describeText: (names: string) => `Text ${names}`,
+    describePhone: (name: string) => `Phone ${name}`,
     alertAgain: 'Alert everyone again',
     alertingAgain: 'New alert not sent yet',
   },
@@ -104,16 +106,16 @@ export const sosStrings = {
   },
   // Plain apostrophes keep a text in the GSM alphabet, which needs fewer segments.
   sms: {
-    withPosition: (name: string, street: string | null, time: string) =>
+    composeWithPosition: (name: string, street: string | null, time: string) =>
       `SOS from ${name}. I need help. ${street ? `I'm near ${street}` : "I'm here"} (${time}).`,
-    withoutPosition: (name: string, time: string) =>
+    composeWithoutPosition: (name: string, time: string) =>
       `SOS from ${name}. I need help. Location unavailable (${time}).`,
-    practice: (name: string) =>
+    composePractice: (name: string) =>
       `Test: ${name} is practising an SOS in Waylight. No help is needed.`,
-    safe: (name: string) => `It's ${name}. I'm safe, so you can ignore my SOS.`,
+    composeSafe: (name: string) => `It's ${name}. I'm safe, so you can ignore my SOS.`,
   },
   emergency: {
-    call: (number: string) => `Call ${number}`,
+    describeCall: (number: string) => `Call ${number}`,
     defaultAdvice: 'Waylight alerts your contacts, not the police.',
   },
   hold: {
@@ -158,7 +160,7 @@ export const sosStrings = {
       resolving: 'Ending your test…',
       resolved: 'Test ended',
     } satisfies Record<SosPhase, string>,
-    recipients: (names: string) => `${names} will get an alert that is marked as a test.`,
+    describeRecipients: (names: string) => `${names} will get an alert that is marked as a test.`,
     subtitle: 'For real help, tap SOS.',
     emergencyAdvice: 'This is the real number. Don’t call it for a test.',
     cancel: 'Cancel test',

@@ -1,5 +1,5 @@
 /** Text that the operating system shows for the app. */
-export const systemStrings = {
+export const SYSTEM_STRINGS = {
   trackingTitle: 'Waylight is using your location',
   trackingBody: 'For the contacts you share with, a security check or an SOS.',
   alertChannelName: 'Alerts and reminders',

@@ -1,6 +1,6 @@
-export const voiceStrings = {
+export const VOICE_STRINGS = {
   title: 'Voice SOS',
-  instruction: (phrase: string) => `Say “${phrase}” twice`,
+  describeInstruction: (phrase: string) => `Say “${phrase}” twice`,
   openSettings: 'Voice SOS settings',
   switchLabel: 'Start an SOS by voice',
   switchDescription: 'Say your phrase twice within 5 seconds. It works only while the app is open.',
@@ -40,7 +40,10 @@ export const voiceStrings = {
     title: 'Test it',
     idle: { title: 'Try your phrase', subtitle: 'The test sends nothing to anyone.' },
     level: { title: 'Step 1: say something', subtitle: 'The bar moves when we can hear you.' },
-    phrase: { title: (phrase: string) => `Step 2: say “${phrase}” twice`, subtitle: 'Listening…' },
+    phrase: {
+      describeTitle: (phrase: string) => `Step 2: say “${phrase}” twice`,
+      subtitle: 'Listening…',
+    },
     heardOnce: 'Heard it once. Say it twice within 5 seconds.',
     notListening: 'Not listening yet…',
     passed: { title: 'That would have started an SOS', subtitle: 'Nothing was sent.' },

@@ -1,4 +1,4 @@
-export const watchStrings = {
+export const WATCH_STRINGS = {
   empty: {
     title: 'You’re not watching anyone',
     message: 'When someone adds you as a contact, their invitation appears here.',

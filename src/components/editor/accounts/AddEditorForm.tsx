@@ -8,14 +8,14 @@ import { Card } from '@/components/ui/Card';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useToast } from '@/hooks/use-toast';
 
 const formSchema = editorCallables.setEditorRole.request.pick({ email: true });
-const strings = editorStrings.accounts;
+const strings = EDITOR_STRINGS.accounts;
 
 export function AddEditorForm({ onAdded }: { onAdded(): void }) {
   const { functions } = useServices();
@@ -30,7 +30,7 @@ export function AddEditorForm({ onAdded }: { onAdded(): void }) {
   const granting = useAction(
     async (email: string) => {
       await functions.call('setEditorRole', { email, isEditor: true });
-      showToast(strings.added(email), 'success');
+      showToast(strings.describeAdded(email), 'success');
       reset();
       onAdded();
     },

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useToast } from '@/hooks/use-toast';
@@ -18,7 +18,7 @@ interface EditorAccountRowProps {
   onRemoved(): void;
 }
 
-const strings = editorStrings.accounts;
+const strings = EDITOR_STRINGS.accounts;
 
 export function EditorAccountRow({ account, isRemovable, onRemoved }: EditorAccountRowProps) {
   const { id, displayName, email } = account;
@@ -31,7 +31,7 @@ export function EditorAccountRow({ account, isRemovable, onRemoved }: EditorAcco
   const revoking = useAction(
     async () => {
       await functions.call('setEditorRole', { email, isEditor: false });
-      showToast(strings.removed(displayName), 'success');
+      showToast(strings.describeRemoved(displayName), 'success');
       onRemoved();
     },
     { errorDisplay: 'inline' },
@@ -50,7 +50,7 @@ export function EditorAccountRow({ account, isRemovable, onRemoved }: EditorAcco
               variant="filled"
               tone="danger"
               icon="account-remove"
-              label={strings.removeLabel(displayName)}
+              label={strings.describeRemoveLabel(displayName)}
               isDisabled={!isOnline}
               onPress={() => setIsConfirming(true)}
             />
@@ -60,7 +60,7 @@ export function EditorAccountRow({ account, isRemovable, onRemoved }: EditorAcco
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive
-        title={strings.removeTitle(displayName)}
+        title={strings.describeRemoveTitle(displayName)}
         message={isSelf ? strings.removeSelfMessage : strings.removeMessage}
         confirmLabel={strings.remove}
         isPending={revoking.isPending}

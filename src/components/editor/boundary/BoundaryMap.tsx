@@ -4,7 +4,7 @@ import { closeRing } from '@domain/editor/boundary';
 import { type Bounds, calculateBounds, isWithinBounds } from '@domain/geometry/coordinates';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useServices } from '@/hooks/use-app-context';
 import type { BoundaryDraft } from '@/hooks/use-boundary-draft';
 import type { MapHandle, MapLine, MapMarker, MapPadding } from '@/types/map';
@@ -18,7 +18,7 @@ interface BoundaryMapProps {
 export const MAX_VERTEX_MARKER_COUNT = 100;
 
 const NO_FEATURE_TYPES = [] as const;
-const strings = editorStrings.boundary;
+const strings = EDITOR_STRINGS.boundary;
 
 export function BoundaryMap({ draft, padding }: BoundaryMapProps) {
   const { config } = useServices().town;
@@ -31,7 +31,7 @@ export function BoundaryMap({ draft, padding }: BoundaryMapProps) {
       ...vertex,
       id: String(index),
       icon: index === selectedIndex ? 'origin' : 'vertex',
-      accessibilityLabel: strings.vertex(index + 1),
+      accessibilityLabel: strings.describeVertex(index + 1),
       isDraggable: true,
     }));
     if (allMarkers.length <= MAX_VERTEX_MARKER_COUNT) return allMarkers;

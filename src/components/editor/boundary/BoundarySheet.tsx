@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import type { BoundaryDraft } from '@/hooks/use-boundary-draft';
@@ -20,7 +20,7 @@ interface BoundarySheetProps {
   onHeightChange(height: number): void;
 }
 
-const strings = editorStrings.boundary;
+const strings = EDITOR_STRINGS.boundary;
 
 export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetProps) {
   const { editor, town } = useServices();
@@ -40,7 +40,7 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
   function getSecondAction() {
     if (selectedIndex !== null) {
       return {
-        label: strings.removeVertex(selectedIndex + 1),
+        label: strings.describeRemoveVertex(selectedIndex + 1),
         onPress: draft.removeSelectedVertex,
       };
     }
@@ -60,7 +60,7 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
       title={isDrawing ? strings.drawTitle : strings.editTitle}
       titleAccessory={
         <Text variant="caption" color="textSecondary" isTabular>
-          {strings.vertexCount(vertices.length)}
+          {strings.describeVertexCount(vertices.length)}
         </Text>
       }
       footer={
@@ -81,9 +81,9 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
           {vertices.length > MAX_VERTEX_MARKER_COUNT && ` ${strings.zoomHint}`}
         </Text>
       )}
-      <OfflineNotice message={editorStrings.offline} />
+      <OfflineNotice message={EDITOR_STRINGS.offline} />
       {saving.errorMessage && (
-        <Notice tone="danger" title={editorStrings.notSaved} message={saving.errorMessage} />
+        <Notice tone="danger" title={EDITOR_STRINGS.notSaved} message={saving.errorMessage} />
       )}
       <ButtonRow>
         <Button

@@ -1,5 +1,5 @@
 import { FormTextField } from '@/components/ui/FormTextField';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import type { FeatureForm } from '@/hooks/use-feature-form';
 
 interface FeatureDetailFieldsProps {
@@ -8,7 +8,7 @@ interface FeatureDetailFieldsProps {
   onPositionEntered(): void;
 }
 
-const strings = editorStrings.feature;
+const strings = EDITOR_STRINGS.feature;
 
 export function FeatureDetailFields({
   control,

@@ -9,7 +9,7 @@ import type { FeatureType, Polygon } from '@domain/schemas/feature';
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { getToneColor } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFeatureForm } from '@/hooks/use-feature-form';
@@ -60,7 +60,7 @@ export function FeatureEditor({ params, boundary }: FeatureEditorProps) {
         lat,
         lon,
         icon: active ? type : `${type}_inactive`,
-        accessibilityLabel: editorStrings.feature.pin,
+        accessibilityLabel: EDITOR_STRINGS.feature.pin,
         isDraggable: true,
       },
     ],
@@ -72,7 +72,7 @@ export function FeatureEditor({ params, boundary }: FeatureEditorProps) {
     <View style={styles.screen}>
       <FeatureMap
         ref={mapRef}
-        accessibilityLabel={editorStrings.map.label}
+        accessibilityLabel={EDITOR_STRINGS.map.label}
         initialCamera={camera}
         padding={{ top: topHeight, bottom: sheetHeight }}
         showsInactive

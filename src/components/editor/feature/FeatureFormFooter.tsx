@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Stack } from '@/components/ui/Stack';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { FeatureForm } from '@/hooks/use-feature-form';
@@ -17,7 +17,7 @@ interface FeatureFormFooterProps {
   onFinished(): void;
 }
 
-const strings = editorStrings.feature;
+const strings = EDITOR_STRINGS.feature;
 
 export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
@@ -34,12 +34,12 @@ export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) 
 
   return (
     <>
-      <OfflineNotice message={editorStrings.offline} />
+      <OfflineNotice message={EDITOR_STRINGS.offline} />
       {positionProblem && <Notice tone="danger" title={strings.tooFar} message={positionProblem} />}
       {saving.errorMessage && (
         <Notice
           tone="danger"
-          title={editorStrings.notSaved}
+          title={EDITOR_STRINGS.notSaved}
           message={form.isDeletedByOther ? strings.deletedByOther : saving.errorMessage}
         />
       )}
@@ -64,7 +64,7 @@ export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) 
       <ConfirmDialog
         isVisible={isConfirmingDeletion}
         isDestructive
-        title={strings.deleteTitle(form.savedName)}
+        title={strings.describeDeleteTitle(form.savedName)}
         message={strings.deleteMessage}
         confirmLabel={strings.delete}
         isPending={deleting.isPending}

@@ -11,7 +11,7 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import type { FeatureForm } from '@/hooks/use-feature-form';
 import { formatWeekHours } from '@/utils/format-week-hours';
 
@@ -28,7 +28,7 @@ interface FeatureFormSheetProps {
   onHeightChange(height: number): void;
 }
 
-const strings = editorStrings.feature;
+const strings = EDITOR_STRINGS.feature;
 
 export function FeatureFormSheet({
   form,
@@ -43,7 +43,7 @@ export function FeatureFormSheet({
 
   return (
     <Sheet
-      title={form.isNew ? strings.addTitle(type) : strings.editTitle(type)}
+      title={form.isNew ? strings.describeAddTitle(type) : strings.describeEditTitle(type)}
       titleAccessory={
         <Text variant="caption" color="textSecondary">
           {strings.moveHint}
@@ -74,7 +74,7 @@ export function FeatureFormSheet({
         <FormRow
           icon={active ? 'eye-outline' : 'eye-off-outline'}
           title={strings.active}
-          subtitle={active ? strings.activeOn(FEATURE_RADIUS_M[type]) : strings.activeOff}
+          subtitle={active ? strings.describeActive(FEATURE_RADIUS_M[type]) : strings.activeOff}
           trailing={<Switch label={strings.active} value={active} onChange={form.setActive} />}
         />
         {!showsDetails && (

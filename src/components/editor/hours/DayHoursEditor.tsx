@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
 
 import { PeriodFields } from './PeriodFields';
@@ -19,7 +19,7 @@ interface DayHoursEditorProps {
   onCopy(dayIndexes: number[]): void;
 }
 
-const strings = editorStrings.hours;
+const strings = EDITOR_STRINGS.hours;
 
 const MODES: DayMode[] = ['closed', 'timed', 'all_day'];
 const MODE_OPTIONS = MODES.map((value) => ({ value, label: strings.modes[value] }));
@@ -72,7 +72,7 @@ export function DayHoursEditor({ dayName, periods, onChange, onCopy }: DayHoursE
             variant="secondary"
             size="compact"
             label={label}
-            aria-label={strings.copyLabel(label)}
+            aria-label={strings.describeCopyLabel(label)}
             onPress={() => onCopy(dayIndexes)}
           />
         ))}

@@ -15,8 +15,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { editorStrings } from '@/constants/strings/editor';
-import { hoursStrings } from '@/constants/strings/hours';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
+import { HOURS_STRINGS } from '@/constants/strings/hours';
 import { SIZES, SPACING } from '@/constants/theme';
 import { formatDayHours } from '@/utils/format-week-hours';
 
@@ -29,7 +29,7 @@ interface HoursSheetProps {
   onClose(): void;
 }
 
-const strings = editorStrings.hours;
+const strings = EDITOR_STRINGS.hours;
 
 export function HoursSheet({ week, onChange, onClose }: HoursSheetProps) {
   const [selectedDayIndex, setSelectedDayIndex] = useState(0);
@@ -43,7 +43,7 @@ export function HoursSheet({ week, onChange, onClose }: HoursSheetProps) {
 
   return (
     <Sheet
-      title={editorStrings.feature.hours}
+      title={EDITOR_STRINGS.feature.hours}
       titleAccessory={
         week && (
           <Button
@@ -59,7 +59,7 @@ export function HoursSheet({ week, onChange, onClose }: HoursSheetProps) {
     >
       <ListGroup variant="outlined">
         {days.map((periods, dayIndex) => {
-          const dayName = hoursStrings.dayNames[dayIndex] ?? '';
+          const dayName = HOURS_STRINGS.dayNames[dayIndex] ?? '';
           const isSelected = dayIndex === selectedDayIndex;
           const isInvalid = findInvalidDayIndex([periods]) === 0;
           const summary = week ? formatDayHours(periods.map(normalizePeriod)) : strings.notSet;

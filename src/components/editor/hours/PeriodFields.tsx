@@ -13,7 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { editorStrings } from '@/constants/strings/editor';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
 
 interface PeriodFieldsProps {
@@ -23,7 +23,7 @@ interface PeriodFieldsProps {
   onRemove(): void;
 }
 
-const strings = editorStrings.hours;
+const strings = EDITOR_STRINGS.hours;
 
 export function PeriodFields({ period, periodNumber, onChange, onRemove }: PeriodFieldsProps) {
   const [isTyping, setIsTyping] = useState(false);
@@ -46,7 +46,7 @@ export function PeriodFields({ period, periodNumber, onChange, onRemove }: Perio
       <Stack direction="row" gap={SPACING.sm}>
         <TextField
           {...timeFieldProps}
-          label={strings.timeLabel(strings.opens, periodNumber)}
+          label={strings.describeTimeField(strings.opens, periodNumber)}
           placeholder={strings.opens}
           value={open}
           onChangeText={(text) => onChange([text, close])}
@@ -56,7 +56,7 @@ export function PeriodFields({ period, periodNumber, onChange, onRemove }: Perio
         </Text>
         <TextField
           {...timeFieldProps}
-          label={strings.timeLabel(strings.closes, periodNumber)}
+          label={strings.describeTimeField(strings.closes, periodNumber)}
           placeholder={strings.closes}
           value={close}
           onChangeText={(text) => onChange([open, text])}
@@ -64,7 +64,7 @@ export function PeriodFields({ period, periodNumber, onChange, onRemove }: Perio
         <IconButton
           variant="plain"
           icon="close"
-          label={strings.removePeriod(periodNumber)}
+          label={strings.describeRemovePeriod(periodNumber)}
           onPress={onRemove}
         />
       </Stack>

@@ -5,7 +5,7 @@ import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
 import type { MapFeature } from '@domain/schemas/feature';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
-import { importStrings } from '@/constants/strings/editor-import';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { RADIUS } from '@/constants/theme';
 import type { MapHandle, MapMarker } from '@/types/map';
 
@@ -37,7 +37,7 @@ export function AdditionsMap({ additions }: { additions: readonly MapFeature[] }
     <View style={styles.frame}>
       <FeatureMap
         ref={mapRef}
-        accessibilityLabel={importStrings.preview.mapLabel}
+        accessibilityLabel={IMPORT_STRINGS.preview.mapLabel}
         isInteractive={false}
         featureTypes={NO_FEATURE_TYPES}
         extraMarkers={markers}

@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { importStrings } from '@/constants/strings/editor-import';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { useServices } from '@/hooks/use-app-context';
 import { useImportTask } from '@/hooks/use-import-task';
 import { useServerData } from '@/hooks/use-server-data';
@@ -17,7 +17,7 @@ import { ImportProgressCard } from './ImportProgressCard';
 import { PagedRows } from './PagedRows';
 import { PastImportRow } from './PastImportRow';
 
-const strings = importStrings.history;
+const strings = IMPORT_STRINGS.history;
 
 export function ImportHistory({ onUndone }: { onUndone(): void }) {
   const { editor } = useServices();
@@ -34,7 +34,7 @@ export function ImportHistory({ onUndone }: { onUndone(): void }) {
 
   if (undoing.isPending) {
     return (
-      <ImportProgressCard title={importStrings.progress.undoing} progress={undoing.progress} />
+      <ImportProgressCard title={IMPORT_STRINGS.progress.undoing} progress={undoing.progress} />
     );
   }
   if (imports.errorMessage)
@@ -65,7 +65,7 @@ export function ImportHistory({ onUndone }: { onUndone(): void }) {
           isVisible
           isDestructive
           title={strings.undoTitle}
-          message={strings.undoMessage(importToUndo)}
+          message={strings.describeUndoMessage(importToUndo)}
           confirmLabel={strings.undoConfirm}
           onConfirm={() => undoing.run(importToUndo)}
           onCancel={() => setImportToUndo(null)}

@@ -6,14 +6,14 @@ import type { ImportPlan } from '@domain/import/plan-import';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { importStrings } from '@/constants/strings/editor-import';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { SPACING } from '@/constants/theme';
 
 import { FeatureRow } from '../FeatureRow';
 import { AdditionsMap } from './AdditionsMap';
 import { PagedRows } from './PagedRows';
 
-const strings = importStrings.preview;
+const strings = IMPORT_STRINGS.preview;
 
 export function ImportPlanSummary({ plan }: { plan: ImportPlan }) {
   const { additions, skippedCount, rejectedRows } = plan;

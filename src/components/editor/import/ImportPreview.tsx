@@ -11,8 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { editorStrings } from '@/constants/strings/editor';
-import { importStrings } from '@/constants/strings/editor-import';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useImportPreview } from '@/hooks/use-import-preview';
 import { useImportTask } from '@/hooks/use-import-task';
@@ -34,7 +34,7 @@ interface ImportPreviewProps {
   onCancel(): void;
 }
 
-const strings = importStrings.preview;
+const strings = IMPORT_STRINGS.preview;
 
 export function ImportPreview({ source, boundary, onImported, onCancel }: ImportPreviewProps) {
   const { device, editor } = useServices();
@@ -56,9 +56,9 @@ export function ImportPreview({ source, boundary, onImported, onCancel }: Import
 
   if (importing.isPending) {
     return (
-      <Screen title={importStrings.title} subtitle={fileName}>
+      <Screen title={IMPORT_STRINGS.title} subtitle={fileName}>
         <ImportProgressCard
-          title={importStrings.progress.importing}
+          title={IMPORT_STRINGS.progress.importing}
           progress={importing.progress}
         />
       </Screen>
@@ -75,7 +75,9 @@ export function ImportPreview({ source, boundary, onImported, onCancel }: Import
         plan && (
           <Button
             label={
-              additions.length > 0 ? strings.add(additions.length, type) : strings.nothingToAdd
+              additions.length > 0
+                ? strings.describeAdd(additions.length, type)
+                : strings.nothingToAdd
             }
             isDisabled={!isOnline || additions.length === 0}
             onPress={startImport}
@@ -83,7 +85,7 @@ export function ImportPreview({ source, boundary, onImported, onCancel }: Import
         )
       }
     >
-      <OfflineNotice message={editorStrings.offline} />
+      <OfflineNotice message={EDITOR_STRINGS.offline} />
       {importing.errorMessage && (
         <Notice
           tone="danger"

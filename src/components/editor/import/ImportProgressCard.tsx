@@ -3,7 +3,7 @@ import type { ImportProgress } from '@domain/import/run-import';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { importStrings } from '@/constants/strings/editor-import';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface ImportProgressCardProps {
@@ -11,7 +11,7 @@ interface ImportProgressCardProps {
   progress: ImportProgress;
 }
 
-const strings = importStrings.progress;
+const strings = IMPORT_STRINGS.progress;
 
 export function ImportProgressCard({ title, progress }: ImportProgressCardProps) {
   const { doneCount, totalCount } = progress;
@@ -20,7 +20,7 @@ export function ImportProgressCard({ title, progress }: ImportProgressCardProps)
     <EmptyState icon="cloud-sync-outline" title={title} message={strings.keepOpen}>
       {totalCount > 0 && (
         <Text variant="title" align="center" isTabular>
-          {strings.count(progress)}
+          {strings.describeCount(progress)}
         </Text>
       )}
       <ProgressBar label={title} progress={totalCount > 0 ? doneCount / totalCount : 0} />

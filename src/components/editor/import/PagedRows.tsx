@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { importStrings } from '@/constants/strings/editor-import';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 
 interface PagedRowsProps<Item> {
   title: string;
@@ -27,7 +27,7 @@ export function PagedRows<Item>({ title, items, renderItem }: PagedRowsProps<Ite
           <Button
             variant="text"
             size="compact"
-            label={importStrings.preview.showMore(items.length - visibleCount)}
+            label={IMPORT_STRINGS.preview.describeShowMore(items.length - visibleCount)}
             onPress={() => setVisibleCount(visibleCount + PAGE_ROW_COUNT)}
           />
         )}

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { importStrings } from '@/constants/strings/editor-import';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 interface PastImportRowProps {
@@ -15,7 +15,7 @@ interface PastImportRowProps {
   onUndo(): void;
 }
 
-const strings = importStrings.history;
+const strings = IMPORT_STRINGS.history;
 
 export function PastImportRow({ record, onUndo }: PastImportRowProps) {
   const { timeZone } = useServices().town.config;
@@ -30,7 +30,7 @@ export function PastImportRow({ record, onUndo }: PastImportRowProps) {
     <ListRow
       icon={icon}
       tone={isUndone ? 'neutral' : tone}
-      title={importStrings.formatFeatures(featureCount, type)}
+      title={IMPORT_STRINGS.formatFeatures(featureCount, type)}
       titleAccessory={
         stateLabel && <Badge label={stateLabel} tone={isUndone ? 'neutral' : 'accent'} />
       }
@@ -41,7 +41,7 @@ export function PastImportRow({ record, onUndo }: PastImportRowProps) {
             variant="secondary"
             size="compact"
             label={strings.undo}
-            aria-label={strings.undoLabel(fileName)}
+            aria-label={strings.describeUndoLabel(fileName)}
             isDisabled={!isOnline}
             onPress={onUndo}
           />

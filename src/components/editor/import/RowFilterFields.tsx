@@ -4,7 +4,7 @@ import { countColumnValues, listFilterColumns, type RowFilter } from '@domain/im
 import type { ImportTable } from '@domain/import/import-table';
 
 import { Picker } from '@/components/ui/Picker';
-import { importStrings } from '@/constants/strings/editor-import';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 
 interface RowFilterFieldsProps {
   table: ImportTable;
@@ -13,7 +13,7 @@ interface RowFilterFieldsProps {
 }
 
 const NO_COLUMN = '';
-const strings = importStrings.preview;
+const strings = IMPORT_STRINGS.preview;
 
 export function RowFilterFields({ table, filter, onChange }: RowFilterFieldsProps) {
   const columns = useMemo(() => listFilterColumns(table), [table]);
@@ -34,8 +34,8 @@ export function RowFilterFields({ table, filter, onChange }: RowFilterFieldsProp
       <Picker
         label={strings.filterColumn}
         options={[
-          { value: NO_COLUMN, label: strings.everyRow(table.rows.length) },
-          ...columns.map((value) => ({ value, label: strings.byColumn(value) })),
+          { value: NO_COLUMN, label: strings.describeEveryRow(table.rows.length) },
+          ...columns.map((value) => ({ value, label: strings.describeColumn(value) })),
         ]}
         value={column}
         onChange={selectColumn}
@@ -45,7 +45,7 @@ export function RowFilterFields({ table, filter, onChange }: RowFilterFieldsProp
           label={strings.filterValue}
           options={valueCounts.map(({ value, rowCount }) => ({
             value,
-            label: strings.valueOption(value, rowCount),
+            label: strings.describeValueOption(value, rowCount),
           }))}
           value={filter.value}
           onChange={(value) => onChange({ column, value })}

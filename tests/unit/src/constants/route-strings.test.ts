@@ -10,5 +10,5 @@ it.each([
 ] as const)('words %s onto %s (%s) as "%s"', (maneuver, streetName, wayKind, expected) => {
   const step = { maneuver, streetName, wayKind, offsetM: 0 };
 
-  expect(FOLLOWING_STRINGS.instruction(step, 'Market Hall')).toBe(expected);
+  expect(FOLLOWING_STRINGS.composeInstruction(step, 'Market Hall')).toBe(expected);
 });
