@@ -6,6 +6,7 @@ import { build } from 'esbuild';
 
 import firebaseConfig from '../firebase.json';
 import { createBundleOptions, writePackageManifest } from './functions-bundle';
+import { runCommand } from './run-command';
 
 async function buildFunctions() {
   const outputDirectory = firebaseConfig.functions.source;
@@ -16,7 +17,4 @@ async function buildFunctions() {
   console.log(`Built the functions in ${outputDirectory}`);
 }
 
-buildFunctions().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(buildFunctions);

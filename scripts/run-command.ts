@@ -1,4 +1,4 @@
-/** Runs an operator command, and reports a failure as one message with exit code 1. */
+/** Runs a command, and reports a failure as one message with exit code 1. */
 export function runCommand(command: () => Promise<void>): void {
   command().catch((error: unknown) => {
     console.error(error instanceof Error ? error.message : error);

@@ -15,11 +15,10 @@ import {
 
 import { type Extract, resolveNodes, type Tags } from './extract';
 import { getPlaceCategory } from './place-categories';
-import { isTunnel, MAJOR_HIGHWAYS, MINOR_HIGHWAYS, PATH_HIGHWAYS } from './walking-rules';
+import { isTunnel, WALKABLE_HIGHWAYS } from './walking-rules';
 
 type PlaceDraft = Omit<Place, 'id'>;
 
-const STREET_HIGHWAYS = new Set([...MAJOR_HIGHWAYS, ...MINOR_HIGHWAYS, ...PATH_HIGHWAYS, 'service']);
 /** Places with the same name and category are one place when a chain of such gaps links them. */
 const MAX_VENUE_GAP_M = 100;
 const MAX_STREET_GAP_M = 600;
@@ -43,7 +42,7 @@ function createDrafts(tags: Tags, points: readonly Coordinates[]): PlaceDraft[] 
   const address = street && houseNumber ? cleanName(`${houseNumber} ${street}`) : null;
   if (points.length === 0 || !(name || address)) return [];
 
-  const isStreet = STREET_HIGHWAYS.has(tags.highway ?? '') && !isTunnel(tags);
+  const isStreet = WALKABLE_HIGHWAYS.has(tags.highway ?? '') && !isTunnel(tags);
   const streetCategory = tags.area === 'yes' || tags.type === 'multipolygon' ? 'square' : 'street';
   const category = getPlaceCategory(tags) ?? (isStreet ? streetCategory : null);
   const position = roundCoordinates(
@@ -58,7 +57,13 @@ function createDrafts(tags: Tags, points: readonly Coordinates[]): PlaceDraft[] 
     drafts.push({ name, englishName, category, address, ...position });
   }
   if (address) {
-    drafts.push({ name: address, englishName: null, category: 'address', address: null, ...position });
+    drafts.push({
+      name: address,
+      englishName: null,
+      category: 'address',
+      address: null,
+      ...position,
+    });
   }
   return drafts;
 }

@@ -28,7 +28,10 @@ export function buildSeaPolygons(extract: Extract, bounds: Bounds): Position[][]
   const islands = coasts.filter((nodes) => nodes[0] === nodes.at(-1));
 
   // A stretch runs from the edge back to the edge. A corner is a stretch of no length.
-  const stretches = [...coasts.filter((nodes) => !islands.includes(nodes)), ...corners.map((corner) => [corner])]
+  const stretches = [
+    ...coasts.filter((nodes) => !islands.includes(nodes)),
+    ...corners.map((corner) => [corner]),
+  ]
     .map((line) => {
       const [entry, exit] = [projectOntoEdge(line[0]!), projectOntoEdge(line.at(-1)!)];
       const isCorner = line.length === 1;
@@ -50,5 +53,8 @@ export function buildSeaPolygons(extract: Extract, bounds: Bounds): Position[][]
     }
     outlines.push([...points, ...points.slice(0, 1)].map(convertToPosition));
   }
-  return assignHoles(outlines, islands.map((nodes) => nodes.map(convertToPosition)));
+  return assignHoles(
+    outlines,
+    islands.map((nodes) => nodes.map(convertToPosition)),
+  );
 }

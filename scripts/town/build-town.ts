@@ -1,5 +1,6 @@
 import { calculateBounds, type Coordinates, roundCoordinates } from '@domain/geometry/coordinates';
 import { createPointIndex } from '@domain/geometry/point-index';
+import { DEFAULT_FEATURE_NAMES } from '@domain/import/import-messages';
 import { parsePlaces, type PlaceData } from '@domain/places/place';
 import type { TownConfig } from '@domain/schemas/town';
 import type { StreetData } from '@domain/streets/street-data';
@@ -71,7 +72,11 @@ export function buildTown(extract: Extract, settings: TownSettings): TownData {
     streets,
     places,
     basemap: buildBasemap(extract, bounds),
-    lights: listPositions(extract, 'Street light', (tags) => tags.highway === 'street_lamp'),
-    cameras: listPositions(extract, 'CCTV camera', isCamera),
+    lights: listPositions(
+      extract,
+      DEFAULT_FEATURE_NAMES.light,
+      (tags) => tags.highway === 'street_lamp',
+    ),
+    cameras: listPositions(extract, DEFAULT_FEATURE_NAMES.cctv, isCamera),
   };
 }

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { type Coordinates, coordinatesSchema, roundCoordinates } from '@domain/geometry/coordinates';
+import {
+  type Coordinates,
+  coordinatesSchema,
+  roundCoordinates,
+} from '@domain/geometry/coordinates';
 
 const tagsSchema = z.record(z.string(), z.string()).default({});
 export type Tags = Partial<Record<string, string>>;

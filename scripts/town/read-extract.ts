@@ -40,7 +40,7 @@ function createXmlElement(type: string, attributes: Partial<Record<string, strin
   };
 }
 
-export function parseXml(text: string): Extract {
+function parseXml(text: string): Extract {
   const extract = createExtract();
   const parser = new SaxesParser();
   let element: ReturnType<typeof createXmlElement> | undefined;

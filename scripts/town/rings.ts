@@ -34,6 +34,8 @@ export function joinWays(ways: readonly number[][]): number[][] {
 /** Returns a polygon for each outline, with the holes that lie inside it. */
 export function assignHoles(outlines: readonly Ring[], holes: readonly Ring[]): Position[][][] {
   const isInside = (hole: Ring, outline: Ring) =>
-    hole.some(([lon, lat]) => isInsidePolygon({ lat, lon }, { type: 'Polygon', coordinates: [outline] }));
+    hole.some(([lon, lat]) =>
+      isInsidePolygon({ lat, lon }, { type: 'Polygon', coordinates: [outline] }),
+    );
   return outlines.map((outline) => [outline, ...holes.filter((hole) => isInside(hole, outline))]);
 }

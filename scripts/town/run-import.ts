@@ -75,7 +75,9 @@ export async function runImport(args: string[], log: (line: string) => void): Pr
   log(`Reading ${path}`);
   const extract = await readExtract(path);
 
-  log(`Building streets, places and map from ${extract.nodes.size} nodes, ${extract.ways.size} ways`);
+  log(
+    `Building streets, places and map from ${extract.nodes.size} nodes, ${extract.ways.size} ways`,
+  );
   const town = buildTown(extract, {
     name: options.name,
     timeZone: options['time-zone'],

@@ -6,10 +6,16 @@ export const MAJOR_HIGHWAYS = ['trunk', 'primary', 'secondary', 'tertiary'].flat
   highway,
   `${highway}_link`,
 ]);
-export const MINOR_HIGHWAYS = ['pedestrian', 'living_street', 'residential', 'unclassified', 'road'];
+export const MINOR_HIGHWAYS = [
+  'pedestrian',
+  'living_street',
+  'residential',
+  'unclassified',
+  'road',
+];
 export const PATH_HIGHWAYS = ['footway', 'path', 'steps', 'track', 'cycleway'];
 
-const WALKABLE_HIGHWAYS = new Set([
+export const WALKABLE_HIGHWAYS = new Set([
   ...MAJOR_HIGHWAYS,
   ...MINOR_HIGHWAYS,
   ...PATH_HIGHWAYS,

@@ -7,8 +7,15 @@ import { buildStreets } from '../../../../scripts/town/build-streets';
 import { createGrid, getPoint } from '../../../support/street-grid';
 
 function createGridTown() {
-  const { extract } = createGrid('a----b\n     c', { ab: { name: 'High Street' }, bc: { highway: 'footway' } });
-  const files = { config: bundledTown.config, loadStreets: jest.fn(() => buildStreets(extract)), loadPlaces: jest.fn(() => []) };
+  const { extract } = createGrid('a----b\n     c', {
+    ab: { name: 'High Street' },
+    bc: { highway: 'footway' },
+  });
+  const files = {
+    config: bundledTown.config,
+    loadStreets: jest.fn(() => buildStreets(extract)),
+    loadPlaces: jest.fn(() => []),
+  };
   return { files, town: createTown(files) };
 }
 
@@ -37,13 +44,21 @@ describe('the bundled town', () => {
   const places = bundledTown.getPlaces();
 
   it('has a walk from the centre to every place', () => {
-    const distancesM = calculateWalkedDistancesM(bundledTown.getStreetGraph(), bundledTown.config.centre, places);
+    const distancesM = calculateWalkedDistancesM(
+      bundledTown.getStreetGraph(),
+      bundledTown.config.centre,
+      places,
+    );
 
     expect(places.length).toBeGreaterThan(0);
     expect(places.filter((_place, index) => distancesM[index] === null)).toEqual([]);
   });
 
   it('has only places that are valid destinations', () => {
-    expect(places.filter((place) => !destinationSchema.safeParse({ ...place, label: place.name }).success)).toEqual([]);
+    expect(
+      places.filter(
+        (place) => !destinationSchema.safeParse({ ...place, label: place.name }).success,
+      ),
+    ).toEqual([]);
   });
 });

@@ -20,7 +20,13 @@ const DRAWING = `
 function listNodesAtSea(ways) {
   const { extract, nodes } = createGrid(DRAWING, ways);
   const polygons = buildSeaPolygons(extract, calculateBounds(Object.values(nodes)));
-  return [...'nsxt'].filter((letter) => polygons.some((coordinates) => isInsidePolygon(nodes[letter], { type: 'Polygon', coordinates }))).join('');
+  return [...'nsxt']
+    .filter((letter) =>
+      polygons.some((coordinates) =>
+        isInsidePolygon(nodes[letter], { type: 'Polygon', coordinates }),
+      ),
+    )
+    .join('');
 }
 
 it.each([

@@ -1,7 +1,9 @@
 import { createPavementNamer } from '../../../../scripts/town/pavement-names';
 import { createGrid, getPoint } from '../../../support/street-grid';
 
-const { extract } = createGrid('a---------b', { ab: { name: 'High Street', foot: 'use_sidepath' } });
+const { extract } = createGrid('a---------b', {
+  ab: { name: 'High Street', foot: 'use_sidepath' },
+});
 const findPavementName = createPavementNamer(extract);
 
 it.each([
@@ -15,7 +17,10 @@ it.each([
 it.each([
   ['parallel beyond 20 m', [getPoint(0, 21), getPoint(100, 21)]],
   ['at 35 degrees', [getPoint(0, 0), getPoint(20, 14)]],
-  ['beside the street for only a quarter of its length', [getPoint(0, 10), getPoint(50, 10), getPoint(50, 160)]],
+  [
+    'beside the street for only a quarter of its length',
+    [getPoint(0, 10), getPoint(50, 10), getPoint(50, 160)],
+  ],
 ])('leaves a path that is %s unnamed', (_name, line) => {
   expect(findPavementName(line)).toBeNull();
 });

@@ -5,7 +5,14 @@ import { join } from 'node:path';
 import { runImport } from '../../../../scripts/town/run-import';
 import { encodePbf } from './encode-pbf';
 
-const SETTINGS = ['--name', 'Milltown', '--time-zone', 'Europe/London', '--emergency-number', '999'];
+const SETTINGS = [
+  '--name',
+  'Milltown',
+  '--time-zone',
+  'Europe/London',
+  '--emergency-number',
+  '999',
+];
 const XML = `<?xml version="1.0" encoding="UTF-8"?>
 <osm version="0.6">
   <node id="1" lat="51.45" lon="-2.59"/>
@@ -40,7 +47,9 @@ async function importFile(fileName, content, settings = SETTINGS) {
   const lines = [];
   const path = join(directory, fileName);
   if (content !== null) await writeFile(path, content);
-  await runImport([path, ...settings, '--output-directory', outputDirectory], (line) => lines.push(line));
+  await runImport([path, ...settings, '--output-directory', outputDirectory], (line) =>
+    lines.push(line),
+  );
   return lines;
 }
 
@@ -50,7 +59,9 @@ const readJson = async (fileName) => JSON.parse(await readOutput(fileName));
 it('ends with a summary', async () => {
   const lines = await importFile('town.osm', XML);
 
-  expect(lines.at(-1)).toBe('Imported Milltown: 0.3 km of walkable ways, 3 junctions, 3 places, 1 lights, 1 cameras');
+  expect(lines.at(-1)).toBe(
+    'Imported Milltown: 0.3 km of walkable ways, 3 junctions, 3 places, 1 lights, 1 cameras',
+  );
 });
 
 it('writes the settings and the credit', async () => {
@@ -110,12 +121,32 @@ it.each([
   ['a missing file', 'absent.osm', null, 'no such file'],
   ['another format', 'town.geojson', '{}', 'ends in .osm.pbf or .osm'],
   ['an empty file', 'town.osm.pbf', '', 'is empty'],
-  ['an error page saved as PBF', 'town.osm.pbf', '<html>Not found</html>', 'not a complete OpenStreetMap PBF file'],
-  ['a truncated PBF file', 'town.osm.pbf', encodePbf().subarray(0, -5), 'not a complete OpenStreetMap PBF file'],
-  ['a corrupt PBF file', 'town.osm.pbf', encodePbf().fill(0, 40), 'not a complete OpenStreetMap PBF file'],
+  [
+    'an error page saved as PBF',
+    'town.osm.pbf',
+    '<html>Not found</html>',
+    'not a complete OpenStreetMap PBF file',
+  ],
+  [
+    'a truncated PBF file',
+    'town.osm.pbf',
+    encodePbf().subarray(0, -5),
+    'not a complete OpenStreetMap PBF file',
+  ],
+  [
+    'a corrupt PBF file',
+    'town.osm.pbf',
+    encodePbf().fill(0, 40),
+    'not a complete OpenStreetMap PBF file',
+  ],
   ['truncated XML', 'town.osm', XML.slice(0, -40), 'not a complete OpenStreetMap XML file'],
   ['an impossible latitude', 'town.osm', XML.replace('51.46', '151.46'), 'invalid lat'],
-  ['an extract with no streets', 'town.osm', XML.replace(/primary/g, 'motorway'), 'no walkable street'],
+  [
+    'an extract with no streets',
+    'town.osm',
+    XML.replace(/primary/g, 'motorway'),
+    'no walkable street',
+  ],
 ])('refuses %s and leaves the town as it was', async (_name, fileName, content, message) => {
   await mkdir(outputDirectory);
   await writeFile(join(outputDirectory, 'town.json'), 'previous');
