@@ -10,5 +10,3 @@ export function getAdminClients(address: StackAddress) {
   const app = getApps()[0] ?? initializeApp(ADMIN_APP_OPTIONS);
   return { auth: getAuth(app), firestore: getFirestore(app) };
 }
-
-export type AdminClients = ReturnType<typeof getAdminClients>;

@@ -1,10 +1,9 @@
 import { type MouseEvent, useMemo } from 'react';
 
 import {
+  calculateOffsetM,
   type Coordinates,
-  METRES_PER_DEGREE,
   offsetCoordinates,
-  RADIANS_PER_DEGREE,
 } from '@domain/geometry/coordinates';
 import { decodePolyline } from '@domain/geometry/polyline';
 
@@ -15,13 +14,9 @@ const VIEW_HEIGHT_M = 540;
 const { centre } = bundledTown.config;
 
 /** Returns metres east and south of the town's centre, which are the drawing's units. */
-function projectPosition({ lat, lon }: Coordinates) {
-  return {
-    x: Math.round(
-      (lon - centre.lon) * METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS_PER_DEGREE),
-    ),
-    y: Math.round((centre.lat - lat) * METRES_PER_DEGREE),
-  };
+function projectPosition(position: Coordinates) {
+  const { eastM, northM } = calculateOffsetM(centre, position);
+  return { x: Math.round(eastM), y: Math.round(-northM) };
 }
 
 function createPathData(line: readonly Coordinates[]): string {

@@ -8,7 +8,7 @@ import { DEFAULT_SANDBOX_ID } from '../stack-address';
 export const SETTINGS_STORAGE_KEY = 'preview.settings';
 export const GOOD_ACCURACY_M = 8;
 
-export const permissionStatusSchema = z.enum(['undetermined', 'granted', 'denied', 'blocked']);
+const permissionStatusSchema = z.enum(['undetermined', 'granted', 'denied', 'blocked']);
 const permissionSchema = permissionStatusSchema.default('undetermined');
 
 /** `unreachable`: the phone reports a connection, but no request arrives. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type MapFeature, safetyFeatureSchema } from '../schemas/feature';
 
-export const FEATURE_PAGE_SIZE = 2_000;
+const FEATURE_PAGE_SIZE = 2_000;
 
 const preciseTimestampSchema = z.object({ seconds: z.number(), nanoseconds: z.number() });
 const cursorFieldsSchema = z.object({ updatedAt: preciseTimestampSchema });
@@ -35,7 +35,7 @@ export interface FeatureReplica {
 export const EMPTY_FEATURE_REPLICA: FeatureReplica = { features: new Map(), cursor: null };
 
 /** Returns a new replica with `documents`, which are in cursor order, applied to `replica`. */
-export function applyFeatureDocuments(
+function applyFeatureDocuments(
   replica: FeatureReplica,
   documents: readonly FeatureDocument[],
 ): FeatureReplica {

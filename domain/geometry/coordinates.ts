@@ -39,6 +39,14 @@ export function offsetCoordinates(origin: Coordinates, eastM: number, northM: nu
   };
 }
 
+/** The inverse of `offsetCoordinates`. */
+export function calculateOffsetM(origin: Coordinates, point: Coordinates) {
+  return {
+    eastM: (point.lon - origin.lon) * METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
+    northM: (point.lat - origin.lat) * METRES_PER_DEGREE,
+  };
+}
+
 export function calculateBounds(points: readonly Coordinates[]): Bounds {
   const bounds = { minLat: Infinity, minLon: Infinity, maxLat: -Infinity, maxLon: -Infinity };
   for (const { lat, lon } of points) {

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 
-import { calculateDistanceM, type Coordinates, expandBounds, calculateBounds } from './coordinates';
+import { calculateBounds, calculateDistanceM, type Coordinates, expandBounds } from './coordinates';
 import { interpolateCoordinates, projectOntoSegment } from './polyline';
 
 export interface Segment<Owner> {

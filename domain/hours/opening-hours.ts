@@ -3,7 +3,7 @@ import { tzOffset } from '@date-fns/tz';
 import type { OpeningHours } from '../schemas/feature';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
-export const CLOSES_SOON_MS = 30 * MINUTE_MS;
+const CLOSES_SOON_MS = 30 * MINUTE_MS;
 
 /** Times are epoch milliseconds. */
 export type OpeningStatus =

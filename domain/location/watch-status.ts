@@ -3,7 +3,7 @@ import { HOUR_MS } from '../time';
 
 const RESOLVED_DISPLAY_MS = HOUR_MS;
 
-export function hasRealActiveSos({ sos }: ContactLink): boolean {
+export function hasRealActiveSos({ sos }: Pick<ContactLink, 'sos'>): boolean {
   return sos?.state === 'active' && !sos.isPractice;
 }
 

@@ -14,14 +14,14 @@ export const FEATURE_RADIUS_M: Record<FeatureType, number> = {
   safe_space: 150,
 };
 
-export const FEATURE_POINTS: Record<FeatureType, number> = {
+const FEATURE_POINTS: Record<FeatureType, number> = {
   cctv: 3,
   light: 2,
   guardian: 2,
   safe_space: 3,
 };
 
-export const MAX_SAMPLE_POINTS = 10;
+const MAX_SAMPLE_POINTS = 10;
 export const SAMPLE_INTERVAL_M = 20;
 /** A route longer than this multiple of the shortest is dropped. */
 export const MAX_LENGTH_RATIO = 1.5;

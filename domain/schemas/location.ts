@@ -26,6 +26,3 @@ export const liveLocationSchema = locationFixSchema.extend({
   routePolyline: z.string().nullable(),
 });
 export type LiveLocation = z.infer<typeof liveLocationSchema>;
-
-/** `locationAccess/{userId}`. */
-export const locationAccessSchema = z.object({ watcherIds: z.array(idSchema) });

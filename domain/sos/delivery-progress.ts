@@ -26,7 +26,7 @@ export interface ContactProgress {
 /** Returns everyone for a real SOS, and the picked contacts for a practice. */
 export function selectRecipients(
   { practiceContactLinkIds }: Pick<TrackedSos, 'practiceContactLinkIds'>,
-  contacts: ContactLink[],
+  contacts: readonly ContactLink[],
 ): ContactLink[] {
   return contacts.filter(({ id }) => practiceContactLinkIds?.includes(id) ?? true);
 }

@@ -46,6 +46,12 @@ export function createPendingSos(
   };
 }
 
+export function getEventFix(event: SosEvent): LocationFix | null {
+  const { lastLat: lat, lastLon: lon, lastAccuracyM: accuracyM, lastFixAt: recordedAt } = event;
+  if (lat === null || lon === null || accuracyM === null || recordedAt === null) return null;
+  return { lat, lon, accuracyM, recordedAt };
+}
+
 /** Keeps the newer of the event's position and `fix`. A practice has no position. */
 export function applyFix(event: SosRecord, fix: LocationFix | null, now: number): SosRecord {
   if (!fix || isPractice(event)) return event;

@@ -41,7 +41,7 @@ export function applyTrigger(
   if (!shouldActivate) return createChange(candidate);
 
   const [firstEvent = candidate, ...laterEvents] = [...realEvents, candidate].sort(
-    (left, right) => left.startedAt - right.startedAt,
+    (first, second) => first.startedAt - second.startedAt,
   );
   return createChange(requestAlert(laterEvents.reduce(mergeTrigger, firstEvent), now), laterEvents);
 }

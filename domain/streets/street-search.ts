@@ -34,7 +34,7 @@ export interface SearchOptions {
   goal?: StreetPosition;
 }
 
-export const NO_ARC = -1;
+const NO_ARC = -1;
 
 /** Returns the distance from `position` to the end of `arc`, which lies on the position's edge. */
 export function getDistanceToArcEndM(position: StreetPosition, arc: Arc): number {

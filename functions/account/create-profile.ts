@@ -1,11 +1,12 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+
 import { RefusalError } from '@domain/refusal';
 import { DEFAULT_CHECK_MINUTES } from '@domain/schemas/check';
-import { COLLECTIONS } from '@domain/schemas/collections';
 import { userSchema, VOICE_PHRASES } from '@domain/schemas/user';
-import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import type { CallableHandler } from '../common/define-callable';
 import { encodeDocument } from '../common/documents';
+import { getUserReference } from '../common/references';
 
 export const createProfile: CallableHandler<'createProfile', DecodedIdToken> = async (
   { auth, firestore, clock },
@@ -18,7 +19,7 @@ export const createProfile: CallableHandler<'createProfile', DecodedIdToken> = a
   if (!email)
     throw new RefusalError('account_not_found', `Auth has no e-mail account with uid ${token.uid}`);
 
-  const reference = firestore.collection(COLLECTIONS.users).doc(token.uid);
+  const reference = getUserReference(firestore, token.uid);
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists) return;
     transaction.create(

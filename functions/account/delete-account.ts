@@ -2,11 +2,12 @@ import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { RefusalError } from '@domain/refusal';
-import { COLLECTIONS } from '@domain/schemas/collections';
+import { isPractice } from '@domain/sos/event-transitions';
 import { MINUTE_MS, SECOND_MS, systemClock } from '@domain/time';
 
 import { readRunningCheck } from '../checks/check-transaction';
 import type { CallableHandler } from '../common/define-callable';
+import { getUserReference } from '../common/references';
 import { readEditors } from '../editors/editor-role';
 import { readOpenSosEvents } from '../sos/sos-documents';
 import { eraseUserData } from './erase-user-data';
@@ -25,7 +26,7 @@ function assertRecentSignIn(token: DecodedIdToken): void {
 
 /** Once the profile is gone, the rules and the other callables refuse the account's ID token. */
 function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<void> {
-  const reference = firestore.collection(COLLECTIONS.users).doc(token.uid);
+  const reference = getUserReference(firestore, token.uid);
 
   return firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(reference);
@@ -34,7 +35,7 @@ function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<voi
     assertRecentSignIn(token);
 
     const openEvents = await readOpenSosEvents(firestore, transaction, token.uid);
-    const hasRealSos = openEvents.some((event) => event.practiceContactLinkIds === null);
+    const hasRealSos = openEvents.some((event) => !isPractice(event));
     if (hasRealSos || (await readRunningCheck(firestore, transaction, token.uid))) {
       throw new RefusalError(
         'sos_or_check_in_progress',

@@ -5,7 +5,8 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
 
 import { parseDocuments } from '../common/documents';
-import { getLinkReference, runLinkTransaction } from '../contacts/link-documents';
+import { getLinkReference } from '../common/references';
+import { runLinkTransaction } from '../contacts/link-documents';
 import type { FunctionDependencies } from '../dependencies';
 
 const PAGE_SIZE = 500;

@@ -32,7 +32,7 @@ function logCrashReport({ errorName, frames, isFatal, appVersion }: CrashReport)
  * all callers, so no address is stored, and is held in memory, so deploy it with one instance.
  */
 export function createCrashHandler(clock: Clock): (request: CrashRequest) => number {
-  let window = { minuteIndex: 0, reportCount: 0 };
+  let rateWindow = { minuteIndex: 0, reportCount: 0 };
 
   return ({ method, rawBody, body }) => {
     if (method !== 'POST') return 405;
@@ -41,9 +41,9 @@ export function createCrashHandler(clock: Clock): (request: CrashRequest) => num
     if (!report.success) return 400;
 
     const minuteIndex = Math.floor(clock.now() / MINUTE_MS);
-    if (minuteIndex !== window.minuteIndex) window = { minuteIndex, reportCount: 0 };
-    window.reportCount += 1;
-    if (window.reportCount > MAX_REPORTS_PER_MINUTE) return 429;
+    if (minuteIndex !== rateWindow.minuteIndex) rateWindow = { minuteIndex, reportCount: 0 };
+    rateWindow.reportCount += 1;
+    if (rateWindow.reportCount > MAX_REPORTS_PER_MINUTE) return 429;
 
     logCrashReport(report.data);
     return 204;

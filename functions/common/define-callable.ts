@@ -15,11 +15,11 @@ import {
   FUNCTIONS_REGION,
   getCallableContract,
 } from '@domain/schemas/callables';
-import { COLLECTIONS } from '@domain/schemas/collections';
 import { type User, userSchema } from '@domain/schemas/user';
 
 import type { FunctionDependencies } from '../dependencies';
 import { parseDocument } from './documents';
+import { getUserReference } from './references';
 
 export interface Caller {
   user: User;
@@ -86,10 +86,7 @@ export function defineCallable<Name extends CallableName>(
     token,
     request,
   ) => {
-    const user = parseDocument(
-      userSchema,
-      await firestore.collection(COLLECTIONS.users).doc(token.uid).get(),
-    );
+    const user = parseDocument(userSchema, await getUserReference(firestore, token.uid).get());
     if (!user) throw new RefusalError('profile_missing', `users/${token.uid} does not exist`);
     return handleRequest(dependencies, { user, token }, request);
   };

@@ -5,8 +5,9 @@ import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
 
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
+import { getLinkReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
-import { createLinkNotFoundError, getLinkReference, runLinkTransaction } from './link-documents';
+import { createLinkNotFoundError, runLinkTransaction } from './link-documents';
 
 export function getVerifiedEmail(token: DecodedIdToken): string | null {
   return token.email_verified && token.email ? token.email.toLowerCase() : null;

@@ -1,10 +1,12 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { hasRealActiveSos } from '@domain/location/watch-status';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema, type SosSummary } from '@domain/schemas/contact';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
 
+import { getLinkReference } from '../common/references';
 import { readUnderUserLock, writeUserLock } from '../common/user-lock';
 
 const accessFieldsSchema = contactLinkSchema.pick({
@@ -27,10 +29,6 @@ export async function readContactLinks(
   return readUnderUserLock(transaction, ownerId, query, contactLinkSchema);
 }
 
-function isRealSosActive(summary: SosSummary | null): boolean {
-  return summary?.state === 'active' && !summary.isPractice;
-}
-
 /** Returns the summary that an accepted `link` holds once `event` is applied to it. */
 function calculateSosSummary(link: ContactLink, event: SosRecord | null): SosSummary | null {
   if (!event || event.alertedAt === null) return link.sos;
@@ -40,7 +38,7 @@ function calculateSosSummary(link: ContactLink, event: SosRecord | null): SosSum
   if (event.state === 'resolved' && !previous) return link.sos;
 
   const practiceLinkIds = event.practiceContactLinkIds;
-  if (practiceLinkIds && (!practiceLinkIds.includes(link.id) || isRealSosActive(link.sos))) {
+  if (practiceLinkIds && (!practiceLinkIds.includes(link.id) || hasRealActiveSos(link))) {
     return link.sos;
   }
   return {
@@ -64,7 +62,7 @@ function calculateAccessFields(walker: User, link: ContactLink, event: SosRecord
   return {
     ownerName: walker.displayName,
     ownerPhone: walker.phone,
-    canWatch: link.contactUserId !== null && (link.shareLocation || isRealSosActive(sos)),
+    canWatch: link.contactUserId !== null && (link.shareLocation || hasRealActiveSos({ sos })),
     sos,
   };
 }
@@ -86,10 +84,7 @@ export function updateContactAccess(
   for (const link of links) {
     const fields = calculateAccessFields(walker, link, event);
     if (fields.canWatch && link.contactUserId) watcherIds.push(link.contactUserId);
-    transaction.update(
-      firestore.collection(COLLECTIONS.contactLinks).doc(link.id),
-      accessFieldsSchema.encode(fields),
-    );
+    transaction.update(getLinkReference(firestore, link.id), accessFieldsSchema.encode(fields));
   }
   transaction.set(firestore.collection(COLLECTIONS.locationAccess).doc(walker.id), { watcherIds });
   writeUserLock(firestore, transaction, walker.id);

@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
@@ -9,6 +9,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 
 import { readRunningCheck } from '../checks/check-transaction';
 import { encodeDocument, parseDocument } from '../common/documents';
+import { getLinkReference, getUserReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
 import { readActiveSos } from '../sos/sos-documents';
 import { readContactLinks, updateContactAccess } from './contact-access';
@@ -23,10 +24,6 @@ export interface LinkTransaction {
   getLink(contactLinkId: string): ContactLink;
   /** Creates or updates a link. No read can follow it. */
   saveLink(link: ContactLink): void;
-}
-
-export function getLinkReference(firestore: Firestore, contactLinkId: string) {
-  return firestore.collection(COLLECTIONS.contactLinks).doc(contactLinkId);
 }
 
 export function createLinkNotFoundError(contactLinkId: string): RefusalError {
@@ -44,7 +41,7 @@ export function runLinkTransaction<Result>(
 ): Promise<Result> {
   return firestore.runTransaction(async (transaction) => {
     const [walkerSnapshot, links, activeSos, runningCheck] = await Promise.all([
-      transaction.get(firestore.collection(COLLECTIONS.users).doc(walkerId)),
+      transaction.get(getUserReference(firestore, walkerId)),
       readContactLinks(firestore, transaction, walkerId),
       readActiveSos(firestore, transaction, walkerId),
       readRunningCheck(firestore, transaction, walkerId),

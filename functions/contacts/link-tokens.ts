@@ -9,6 +9,7 @@ import { type User, userSchema } from '@domain/schemas/user';
 import { DAY_MS } from '@domain/time';
 
 import { encodeDocument, parseDocument } from '../common/documents';
+import { getLinkReference, getUserReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
 
 const TOKEN_BYTE_COUNT = 24;
@@ -83,8 +84,8 @@ export async function readTokenGrant(
   if (!stored || stored.expiresAt <= clock.now()) return null;
 
   const [walkerSnapshot, linkSnapshot] = await Promise.all([
-    firestore.collection(COLLECTIONS.users).doc(stored.userId).get(),
-    firestore.collection(COLLECTIONS.contactLinks).doc(stored.contactLinkId).get(),
+    getUserReference(firestore, stored.userId).get(),
+    getLinkReference(firestore, stored.contactLinkId).get(),
   ]);
   const walker = parseDocument(userSchema, walkerSnapshot);
   const link = parseDocument(contactLinkSchema, linkSnapshot);

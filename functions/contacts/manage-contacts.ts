@@ -7,11 +7,12 @@ import { isPractice } from '@domain/sos/event-transitions';
 import { DAY_MS } from '@domain/time';
 
 import type { CallableHandler } from '../common/define-callable';
+import { getLinkReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
 import { attemptDelivery } from '../sos/attempt-delivery';
 import { queueAlertForNewLink } from '../sos/delivery-documents';
 import { consumeDailyLimit } from './daily-limit';
-import { getLinkReference, type LinkTransaction, runLinkTransaction } from './link-documents';
+import { type LinkTransaction, runLinkTransaction } from './link-documents';
 import { deleteLinkTokens } from './link-tokens';
 import { processOutgoingMessage, queueInvitation } from './outgoing-messages';
 

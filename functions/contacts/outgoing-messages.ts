@@ -8,10 +8,10 @@ import { userSchema } from '@domain/schemas/user';
 import { DAY_MS, SECOND_MS } from '@domain/time';
 
 import { encodeDocument, parseDocument } from '../common/documents';
+import { getLinkReference, getUserReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
 import { attemptWithLease } from '../due-work/attempt-with-lease';
 import { buildInvitationEmail } from '../emails/invitation-email';
-import { getLinkReference } from './link-documents';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 const MAX_ATTEMPT_COUNT = 4;
@@ -53,7 +53,7 @@ async function sendInvitation(
 ): Promise<'sent' | 'dropped'> {
   const { firestore, emailChannel } = dependencies;
   const [walkerSnapshot, linkSnapshot] = await Promise.all([
-    firestore.collection(COLLECTIONS.users).doc(walkerId).get(),
+    getUserReference(firestore, walkerId).get(),
     getLinkReference(firestore, contactLinkId).get(),
   ]);
   const walker = parseDocument(userSchema, walkerSnapshot);

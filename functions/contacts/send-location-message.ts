@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import { RefusalError } from '@domain/refusal';
 import { SECOND_MS } from '@domain/time';

@@ -59,14 +59,13 @@ async function sendWithTimeout<Item extends RetriedItem>(
 /**
  * Makes one attempt if the document is due, and schedules the next. The lease advances
  * `nextAttemptAt`, so a concurrent call does nothing and an attempt that crashes becomes due again.
- * Returns null when no attempt was due.
  */
 export async function attemptWithLease<Item extends RetriedItem>(
   dependencies: FunctionDependencies,
   job: SendJob<Item>,
-): Promise<SendOutcome | null> {
+): Promise<void> {
   const leasedItem = await acquireLease(dependencies, job);
-  if (!leasedItem) return null;
+  if (!leasedItem) return;
 
   const outcome = await sendWithTimeout(job, leasedItem);
 
@@ -78,5 +77,4 @@ export async function attemptWithLease<Item extends RetriedItem>(
     return hasLease || outcome === 'sent' ? job.recordOutcome(transaction, item, outcome) : null;
   });
   await scheduleWork(dependencies, job.work, nextAttemptAt);
-  return outcome;
 }

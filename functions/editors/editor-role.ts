@@ -6,6 +6,7 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { type User, userSchema } from '@domain/schemas/user';
 
 import { parseDocuments } from '../common/documents';
+import { getUserReference } from '../common/references';
 
 interface AdminClients {
   auth: Auth;
@@ -43,7 +44,7 @@ export async function changeEditorRole(
   }
 
   const { role: _role, ...otherClaims } = account.customClaims ?? {};
-  const profile = firestore.collection(COLLECTIONS.users).doc(account.uid);
+  const profile = getUserReference(firestore, account.uid);
   await firestore.runTransaction(async (transaction) => {
     const editorIds = (await readEditors(firestore, transaction)).map(({ id }) => id);
     if (callerId !== null && !editorIds.includes(callerId)) {

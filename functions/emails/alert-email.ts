@@ -3,7 +3,7 @@ import type { ContactLink } from '@domain/schemas/contact';
 import type { LocationFix } from '@domain/schemas/location';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
-import { isPractice } from '@domain/sos/event-transitions';
+import { getEventFix, isPractice } from '@domain/sos/event-transitions';
 
 import { createInvitationUrl, createSosUrl } from '../contacts/link-tokens';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
@@ -17,12 +17,6 @@ import {
   formatTownTime,
   LOCATION_UNAVAILABLE,
 } from './wording';
-
-export function getEventFix(event: SosRecord): LocationFix | null {
-  const { lastLat: lat, lastLon: lon, lastAccuracyM: accuracyM, lastFixAt: recordedAt } = event;
-  if (lat === null || lon === null || accuracyM === null || recordedAt === null) return null;
-  return { lat, lon, accuracyM, recordedAt };
-}
 
 function buildPositionBlock(
   dependencies: FunctionDependencies,

@@ -2,6 +2,7 @@ import type { PushPayload } from '@domain/push-channel';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
+import { isPractice } from '@domain/sos/event-transitions';
 
 import { formatName, TRIGGER_PHRASES } from './wording';
 
@@ -9,7 +10,7 @@ import { formatName, TRIGGER_PHRASES } from './wording';
 
 export function buildAlertPush(walker: User, link: ContactLink, event: SosRecord): PushPayload {
   const name = formatName(walker);
-  const text = event.practiceContactLinkIds
+  const text = isPractice(event)
     ? { title: `Test: ${name} is practising an SOS`, body: 'This is only a test.' }
     : {
         title: `SOS: ${name} needs help`,
@@ -20,7 +21,7 @@ export function buildAlertPush(walker: User, link: ContactLink, event: SosRecord
 
 export function buildResolvedPush(walker: User, link: ContactLink, event: SosRecord): PushPayload {
   const name = formatName(walker);
-  const text = event.practiceContactLinkIds
+  const text = isPractice(event)
     ? { title: `Test: ${name} has finished practising`, body: 'This was only a test.' }
     : { title: `${name} is safe`, body: 'The SOS is resolved.' };
   return { kind: 'resolved', contactLinkId: link.id, ...text };

@@ -1,6 +1,7 @@
 import type { ContactLink } from '@domain/schemas/contact';
 import type { SosEvent } from '@domain/schemas/sos';
 import type { User } from '@domain/schemas/user';
+import { isPractice } from '@domain/sos/event-transitions';
 
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { renderEmail } from './render-email';
@@ -16,7 +17,7 @@ export function buildResolvedEmail(
   const time = formatTownTime(dependencies, event.resolvedAt ?? dependencies.clock.now());
   const footer = `You’re getting this because ${name} named you as a contact.`;
 
-  if (event.practiceContactLinkIds) {
+  if (isPractice(event)) {
     return renderEmail({
       to: link.email,
       subject: `Test: ${name} has finished practising`,

@@ -1,8 +1,9 @@
 import {
   type Bounds,
+  calculateBounds,
+  calculateOffsetM,
   type Coordinates,
   expandBounds,
-  METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '@domain/geometry/coordinates';
 
@@ -30,17 +31,14 @@ export function createMapProjection(position: Coordinates): MapProjection {
   const lat = row * GRID_STEP_DEG;
   const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
   const column = Math.round((position.lon * lonScale) / GRID_STEP_DEG);
-  const lon = (column * GRID_STEP_DEG) / lonScale;
-  const pixelsPerDegree = METRES_PER_DEGREE * PIXELS_PER_METRE;
+  const centre = { lat, lon: (column * GRID_STEP_DEG) / lonScale };
+
   return {
     key: `${row}_${column}`,
-    bounds: expandBounds(
-      { minLat: lat, minLon: lon, maxLat: lat, maxLon: lon },
-      MAP_RADIUS_PX / PIXELS_PER_METRE,
-    ),
-    projectPosition: (target) => ({
-      x: Math.round((target.lon - lon) * lonScale * pixelsPerDegree),
-      y: Math.round((lat - target.lat) * pixelsPerDegree),
-    }),
+    bounds: expandBounds(calculateBounds([centre]), MAP_RADIUS_PX / PIXELS_PER_METRE),
+    projectPosition(target) {
+      const { eastM, northM } = calculateOffsetM(centre, target);
+      return { x: Math.round(eastM * PIXELS_PER_METRE), y: Math.round(-northM * PIXELS_PER_METRE) };
+    },
   };
 }

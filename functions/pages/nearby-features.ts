@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 import type { Bounds } from '@domain/geometry/coordinates';
 import { getOpeningStatus } from '@domain/hours/opening-hours';

@@ -2,6 +2,7 @@ import { mdiAlertOutline, mdiPhone } from '@mdi/js';
 import { html, raw } from 'hono/html';
 
 import { LANTERN } from '@domain/logo';
+import { formatDialledNumber } from '@domain/phone-number';
 
 import type { Tone } from '../emails/palette';
 import { PAGE_SCRIPT } from './page-script';
@@ -36,8 +37,7 @@ export function renderListItem(accent: Accent, icon: string, title: string, deta
 }
 
 export function renderCallButton(phone: string, name: string, tone?: Tone): Html {
-  // In "+44 (0)20…" the zero is not dialled.
-  const number = phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
+  const number = formatDialledNumber(phone);
   return html`<a class="button ${tone && `tone-${tone}`}" href="tel:${number}"
     >${renderIcon(mdiPhone)}Call ${name}</a
   >`;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { type Context, Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { compress } from 'hono/compress';
@@ -12,12 +12,13 @@ import { recordAnswer } from '../contacts/answer-invitation';
 import { createSosUrl, readTokenGrant } from '../contacts/link-tokens';
 import type { FunctionDependencies } from '../dependencies';
 import { markDeliverySeen } from '../sos/mark-delivery-seen';
+import { readRealSosId } from '../sos/sos-documents';
 import { renderErrorPage, renderExpiredPage } from './error-pages';
 import { renderInvitationPage } from './invitation-page';
 import { PAGE_SCRIPT } from './page-script';
 import { PAGE_STYLES } from './page-styles';
 import { renderSosPage } from './sos-page';
-import { readRealSosId, readSosView } from './sos-view';
+import { readSosView } from './sos-view';
 
 const MAX_BODY_BYTES = 256;
 const invitationResponseSchema = z.enum(['accept', 'decline']);
@@ -94,7 +95,8 @@ export function createPagesApp(dependencies: FunctionDependencies): Hono {
     const answer = { isAccepted: response.data === 'accept', contactUserId: null };
     const status = await recordAnswer(dependencies, grant.link, answer);
     // Someone who accepts during an SOS goes straight to the live position.
-    const sosId = status === 'accepted' && (await readRealSosId(dependencies, grant.walker.id));
+    const sosId =
+      status === 'accepted' && (await readRealSosId(dependencies.firestore, grant.walker.id));
     return context.redirect(
       sosId ? await createSosUrl(dependencies, grant.link, sosId) : token,
       303,

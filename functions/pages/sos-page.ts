@@ -5,6 +5,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 
 import type { FunctionDependencies } from '../dependencies';
 import { formatName, formatTownTime } from '../emails/wording';
+import { readRealSosId } from '../sos/sos-documents';
 import { renderActiveSosPage } from './active-sos-page';
 import {
   type Html,
@@ -15,7 +16,7 @@ import {
   renderResponseButton,
   renderResponseError,
 } from './page-layout';
-import { readRealSosId, type SosView } from './sos-view';
+import type { SosView } from './sos-view';
 
 function renderPracticePage({ walker, event, delivery }: SosView): Html {
   const name = formatName(walker);
@@ -81,6 +82,7 @@ export async function renderSosPage(
       : renderActiveSosPage(dependencies, view, knownMapKey);
   }
   // An earlier link must not say "safe" or "only a test" while the walker needs help.
-  if (await readRealSosId(dependencies, walker.id)) return renderSupersededPage(dependencies, view);
+  if (await readRealSosId(dependencies.firestore, walker.id))
+    return renderSupersededPage(dependencies, view);
   return isPractice(event) ? renderPracticePage(view) : renderResolvedPage(dependencies, view);
 }

@@ -1,13 +1,11 @@
-import { COLLECTIONS } from '@domain/schemas/collections';
 import type { LocationFix } from '@domain/schemas/location';
-import { type AlertDelivery, alertDeliverySchema, sosEventSchema } from '@domain/schemas/sos';
+import { type AlertDelivery, alertDeliverySchema } from '@domain/schemas/sos';
 import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
-import { isPractice } from '@domain/sos/event-transitions';
+import { getEventFix, isPractice } from '@domain/sos/event-transitions';
 
-import { parseDocument, parseDocuments } from '../common/documents';
+import { parseDocument } from '../common/documents';
 import type { TokenGrant } from '../contacts/link-tokens';
 import type { FunctionDependencies } from '../dependencies';
-import { getEventFix } from '../emails/alert-email';
 import { getDeliveryReference } from '../sos/delivery-documents';
 import { getSosReference, readLiveFix } from '../sos/sos-documents';
 
@@ -17,19 +15,6 @@ export interface SosView extends Pick<TokenGrant, 'walker' | 'link'> {
   delivery: AlertDelivery | null;
   /** Live for an accepted contact, the alert's position for any other, and null once resolved. */
   fix: LocationFix | null;
-}
-
-/** Returns the id of the walker's active SOS, or null when there is none or it is a practice. */
-export async function readRealSosId(
-  { firestore }: FunctionDependencies,
-  walkerId: string,
-): Promise<string | null> {
-  const snapshot = await firestore
-    .collection(COLLECTIONS.sosEvents)
-    .where('userId', '==', walkerId)
-    .where('state', '==', 'active')
-    .get();
-  return parseDocuments(sosEventSchema, snapshot).find((event) => !isPractice(event))?.id ?? null;
 }
 
 async function readVisibleFix(

@@ -4,7 +4,6 @@ import { logger } from 'firebase-functions/logger';
 import { isDue } from '@domain/due-time';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
-import { sosEventSchema } from '@domain/schemas/sos';
 import {
   type DeliveryRecord,
   deliveryRecordSchema,
@@ -13,9 +12,9 @@ import {
 } from '@domain/schemas/sos-record';
 import { type User, userSchema } from '@domain/schemas/user';
 import { applyOutcome } from '@domain/sos/delivery-transitions';
-import { isPractice } from '@domain/sos/event-transitions';
 
 import { parseDocument, parseDocuments } from '../common/documents';
+import { getLinkReference, getUserReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
 import { attemptWithLease } from '../due-work/attempt-with-lease';
 import { scheduleWork } from '../due-work/schedule-work';
@@ -28,7 +27,7 @@ import {
   readPushHandle,
   writeDelivery,
 } from './delivery-documents';
-import { getSosReference } from './sos-documents';
+import { getSosReference, readRealSosId } from './sos-documents';
 
 interface Message {
   kind: DeliveryRecord['kind'];
@@ -39,23 +38,14 @@ interface Message {
   pushHandle: string | null;
 }
 
-async function hasActiveRealSos(firestore: Firestore, userId: string): Promise<boolean> {
-  const snapshot = await firestore
-    .collection(COLLECTIONS.sosEvents)
-    .where('userId', '==', userId)
-    .where('state', '==', 'active')
-    .get();
-  return parseDocuments(sosEventSchema, snapshot).some((event) => !isPractice(event));
-}
-
 /** Returns null when the delivery must no longer be sent. */
 async function readMessage(
   firestore: Firestore,
   { kind, userId, contactLinkId, sosId, channel }: DeliveryRecord,
 ): Promise<Message | null> {
   const [walkerSnapshot, linkSnapshot, eventSnapshot] = await Promise.all([
-    firestore.collection(COLLECTIONS.users).doc(userId).get(),
-    firestore.collection(COLLECTIONS.contactLinks).doc(contactLinkId).get(),
+    getUserReference(firestore, userId).get(),
+    getLinkReference(firestore, contactLinkId).get(),
     getSosReference(firestore, sosId).get(),
   ]);
   const walker = parseDocument(userSchema, walkerSnapshot);
@@ -65,7 +55,7 @@ async function readMessage(
 
   // A late "resolved" would say that the walker is safe during their next SOS.
   const isObsolete =
-    kind === 'alert' ? event.state !== 'active' : await hasActiveRealSos(firestore, userId);
+    kind === 'alert' ? event.state !== 'active' : (await readRealSosId(firestore, userId)) !== null;
   if (isObsolete) return null;
 
   const pushHandle = channel === 'push' ? await readPushHandle(firestore, link) : null;

@@ -10,6 +10,7 @@ import { userSchema } from '@domain/schemas/user';
 import { createDelivery } from '@domain/sos/delivery-transitions';
 
 import { encodeDocument, parseDocument } from '../common/documents';
+import { getUserReference } from '../common/references';
 
 type DeliveryKey = Pick<DeliveryRecord, 'sosId' | 'contactLinkId' | 'kind'>;
 
@@ -70,6 +71,6 @@ export async function readPushHandle(
   { contactUserId, status }: ContactLink,
 ): Promise<string | null> {
   if (status !== 'accepted' || !contactUserId) return null;
-  const snapshot = await firestore.collection(COLLECTIONS.users).doc(contactUserId).get();
+  const snapshot = await getUserReference(firestore, contactUserId).get();
   return parseDocument(pushHandleSchema, snapshot)?.pushHandle ?? null;
 }

@@ -1,11 +1,11 @@
 import { RefusalError } from '@domain/refusal';
-import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
 import { deliveryRecordSchema } from '@domain/schemas/sos-record';
 import { applySeen } from '@domain/sos/delivery-transitions';
 
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
+import { getLinkReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
 import { getDeliveryReference, writeDelivery } from './delivery-documents';
 
@@ -17,7 +17,7 @@ export function markDeliverySeen(
   { firestore, clock }: FunctionDependencies,
   { link, sosId, isOnMyWay }: { link: Pick<ContactLink, 'id'>; sosId: string; isOnMyWay: boolean },
 ): Promise<boolean> {
-  const linkReference = firestore.collection(COLLECTIONS.contactLinks).doc(link.id);
+  const linkReference = getLinkReference(firestore, link.id);
   const key = { sosId, contactLinkId: link.id, kind: 'alert' } as const;
 
   return firestore.runTransaction(async (transaction) => {
@@ -47,7 +47,7 @@ export const markAlertSeen: CallableHandler<'markAlertSeen'> = async (
 ) => {
   const link = parseDocument(
     contactLinkSchema,
-    await dependencies.firestore.collection(COLLECTIONS.contactLinks).doc(contactLinkId).get(),
+    await getLinkReference(dependencies.firestore, contactLinkId).get(),
   );
   if (link?.status !== 'accepted' || link.contactUserId !== user.id) {
     throw new RefusalError(

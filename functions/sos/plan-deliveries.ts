@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ContactLink } from '@domain/schemas/contact';
 import { type DeliveryRecord, deliveryRecordSchema } from '@domain/schemas/sos-record';
+import { selectRecipients } from '@domain/sos/delivery-progress';
 import {
   createResolvedDelivery,
   dropDelivery,
@@ -55,9 +56,8 @@ export async function planDeliveries(
   }
   if (!isNewAlertRound(change)) return [];
 
-  const recipients = links.filter(({ id }) => event.practiceContactLinkIds?.includes(id) ?? true);
   return Promise.all(
-    recipients.map(async (link) => {
+    selectRecipients(event, links).map(async (link) => {
       const channel = (await readPushHandle(firestore, link)) ? 'push' : 'email';
       const delivery = createAlertDelivery(event, link, channel, now);
       const previousDelivery = alerts.find(({ id }) => id === delivery.id);

@@ -1,12 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '@domain/refusal';
-import { COLLECTIONS } from '@domain/schemas/collections';
 import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { userSchema } from '@domain/schemas/user';
 import type { SosChange } from '@domain/sos/trigger-transitions';
 
 import { encodeDocument, parseDocument } from '../common/documents';
+import { getUserReference } from '../common/references';
 import { writeUserLock } from '../common/user-lock';
 import { readContactLinks, updateContactAccess } from '../contacts/contact-access';
 import type { FunctionDependencies } from '../dependencies';
@@ -24,7 +24,7 @@ async function writeContactChanges(
   const { firestore } = dependencies;
   const { event, endedPractice } = change;
   const [walkerSnapshot, links] = await Promise.all([
-    transaction.get(firestore.collection(COLLECTIONS.users).doc(event.userId)),
+    transaction.get(getUserReference(firestore, event.userId)),
     readContactLinks(firestore, transaction, event.userId),
   ]);
   const walker = parseDocument(userSchema, walkerSnapshot);

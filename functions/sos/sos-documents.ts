@@ -3,9 +3,11 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type LocationFix, locationFixSchema } from '@domain/schemas/location';
+import { sosEventSchema } from '@domain/schemas/sos';
 import { joinedTriggerSchema, type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
+import { isPractice } from '@domain/sos/event-transitions';
 
-import { parseDocument } from '../common/documents';
+import { parseDocument, parseDocuments } from '../common/documents';
 import { readUnderUserLock } from '../common/user-lock';
 
 export function getSosReference(firestore: Firestore, sosId: string) {
@@ -62,6 +64,16 @@ export async function readActiveSos(
 ): Promise<SosRecord | null> {
   const openEvents = await readOpenSosEvents(firestore, transaction, userId);
   return openEvents.find(({ state }) => state === 'active') ?? null;
+}
+
+/** Returns the id of the user's active SOS, or null when there is none or it is a practice. */
+export async function readRealSosId(firestore: Firestore, userId: string): Promise<string | null> {
+  const snapshot = await firestore
+    .collection(COLLECTIONS.sosEvents)
+    .where('userId', '==', userId)
+    .where('state', '==', 'active')
+    .get();
+  return parseDocuments(sosEventSchema, snapshot).find((event) => !isPractice(event))?.id ?? null;
 }
 
 /**

@@ -60,5 +60,3 @@ export function setUpRulesEnvironment(projectId = `demo-${randomUUID().slice(0, 
     clearDocuments: () => environment.clearFirestore(),
   };
 }
-
-export type RulesEnvironment = ReturnType<typeof setUpRulesEnvironment>;

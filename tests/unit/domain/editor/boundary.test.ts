@@ -28,7 +28,7 @@ describe('findBoundaryProblem', () => {
       [SQUARE[0], SQUARE[1], SQUARE[3], SQUARE[2]],
       'self_crossing',
     ],
-  ])('judges %s', (_shape, vertices, expected) => {
+  ])('validates %s', (_shape, vertices, expected) => {
     expect(findBoundaryProblem(vertices)).toBe(expected);
   });
 });
