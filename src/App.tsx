@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from '@/components/account/ErrorBoundary';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { AppContext, type AppDependencies, useServices } from '@/hooks/use-app-context';
-import { useIsLaunched } from '@/hooks/use-launch';
+import { useIsLaunched } from '@/hooks/use-is-launched';
 import { CrashNavigator } from '@/navigation/CrashNavigator';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { logFailure } from '@/utils/log-failure';

@@ -3,7 +3,7 @@ import type { FeatureImport, FeatureImportRecord } from '@domain/schemas/editor'
 import type { FeatureFields, MapFeature, Polygon, SafetyFeature } from '@domain/schemas/feature';
 
 import type { EditorRepository } from '@/services/editor-repository';
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 const STAMP = { updatedBy: 'editor', updatedAt: 0 };
 

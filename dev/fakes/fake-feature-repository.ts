@@ -10,7 +10,7 @@ import {
 
 import type { FeatureRepository } from '@/services/feature-repository';
 import type { Observer } from '@/services/firestore-access';
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 import { FakeSubscription } from './fake-subscription';
 

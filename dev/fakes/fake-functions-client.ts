@@ -1,7 +1,7 @@
 import type { CallableInput, CallableName, CallableResponse } from '@domain/schemas/callables';
 
 import type { FunctionsClient } from '@/services/functions-client';
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 type FakeHandler<Name extends CallableName> = (
   request: CallableInput<Name>,

@@ -2,7 +2,7 @@ import type { Coordinates } from '@domain/geometry/coordinates';
 import type { Destination, RoutePlan } from '@domain/schemas/route';
 
 import type { RouteProvider } from '@/services/route-provider';
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 export class FakeRouteProvider implements RouteProvider {
   /** The answer to every request. Null fails as it would with the server unreachable. */

@@ -132,7 +132,7 @@ export const COLOR_NAME_BY_TONE: Record<Tone, ColorName> = {
 const TINT_ALPHA = 0.13;
 
 /** `hexColor` has six digits, and `alpha` is from 0 to 1. */
-export function withAlpha(hexColor: string, alpha: number): string {
+export function applyAlpha(hexColor: string, alpha: number): string {
   const alphaByte = Math.round(alpha * 255);
   return hexColor + alphaByte.toString(16).padStart(2, '0');
 }
@@ -149,5 +149,5 @@ export function getToneColor(theme: Theme, tone: Tone): string {
 
 /** Returns the translucent background of a tile or badge. */
 export function getToneTint(theme: Theme, tone: Tone): string {
-  return withAlpha(getToneColor(theme, tone), TINT_ALPHA);
+  return applyAlpha(getToneColor(theme, tone), TINT_ALPHA);
 }

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useAppContext } from './use-app-context';
 
 export interface DiscardGuard {
-  isAsking: boolean;
+  isConfirming: boolean;
   discard(): void;
   keepEditing(): void;
   /** Goes back without asking. Call it after a successful save. */
@@ -24,7 +24,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   });
 
   return {
-    isAsking: blockedAction !== null,
+    isConfirming: blockedAction !== null,
     discard() {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);

@@ -8,8 +8,9 @@ import { subscribeToResume } from '@/stores/device-status-store';
 import { canLocate } from '@/stores/permissions-store';
 import { requestRouteOptions, type RouteOptions } from '@/stores/route-options';
 import type { RouteParams } from '@/types/route-navigation';
+import { isConnectionFailure } from '@/utils/connection-error';
 import { isExpectedError } from '@/utils/format-error';
-import { isConnectionFailure, logFailure } from '@/utils/log-failure';
+import { logFailure } from '@/utils/log-failure';
 
 import { type AppDependencies, useAppContext, useAppStore } from './use-app-context';
 

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SCREEN_MARGIN, SIZES, SPRING, type Theme } from '@/constants/theme';
 import { useServices } from '@/hooks/use-app-context';
 import { useHomeBarInset } from '@/hooks/use-bottom-inset';
-import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visibility';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useStyles, useTheme } from '@/hooks/use-theme';
 
 const ICON_SIZE = 22;

@@ -3,11 +3,12 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { isNearTown } from '@domain/navigation/town-proximity';
 
-import { FeatureMap, STREET_ZOOM } from '@/components/map/FeatureMap';
+import { FeatureMap } from '@/components/map/FeatureMap';
 import { MapTopBar, useMapTopBarHeight } from '@/components/map/MapTopBar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { STREET_ZOOM } from '@/constants/map';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/hooks/use-app-context';

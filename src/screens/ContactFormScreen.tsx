@@ -25,7 +25,7 @@ export function ContactFormScreen({ route }: StackScreenProps<'ContactForm'>) {
       stores.contacts.getState().contacts?.find(({ id }) => id === route.params?.contactLinkId) ??
       null,
   );
-  const [isRemoveDialogOpen, setIsRemoveDialogOpen] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const { control, guard, submission, removal } = useContactForm(contact);
 
   const footer = (
@@ -56,10 +56,10 @@ export function ContactFormScreen({ route }: StackScreenProps<'ContactForm'>) {
             icon="delete"
             title={strings.remove}
             hasChevron={false}
-            onPress={() => setIsRemoveDialogOpen(true)}
+            onPress={() => setIsConfirming(true)}
           />
           <ConfirmDialog
-            isVisible={isRemoveDialogOpen}
+            isVisible={isConfirming}
             isDestructive
             title={strings.describeRemoveTitle(contact.name)}
             message={strings.removeMessage}
@@ -67,7 +67,7 @@ export function ContactFormScreen({ route }: StackScreenProps<'ContactForm'>) {
             isPending={removal.isPending}
             errorMessage={removal.errorMessage}
             onConfirm={() => removal.run(contact)}
-            onCancel={() => setIsRemoveDialogOpen(false)}
+            onCancel={() => setIsConfirming(false)}
           />
         </Card>
       )}

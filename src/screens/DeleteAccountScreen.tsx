@@ -27,14 +27,14 @@ export function DeleteAccountScreen() {
   const deleteAccount = useAppStore('session', (state) => state.deleteAccount);
   const blocker = useAccountBlocker();
   const showToast = useToast();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { password: '' },
   });
   const deletion = useAction(
     async () => {
-      setIsAsking(false);
+      setIsConfirming(false);
       await deleteAccount(getValues('password'));
       showToast(strings.done);
     },
@@ -52,7 +52,7 @@ export function DeleteAccountScreen() {
           variant="danger"
           action={deletion}
           isDisabled={blocker !== null}
-          onPress={handleSubmit(() => setIsAsking(true))}
+          onPress={handleSubmit(() => setIsConfirming(true))}
         />
       }
     >
@@ -72,14 +72,14 @@ export function DeleteAccountScreen() {
         <ListRow icon="eye-off" tone="danger" {...strings.consequences.followed} />
       </ListGroup>
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         isDestructive
         title={strings.question}
         message={strings.message}
         confirmLabel={strings.confirm}
         cancelLabel={strings.cancel}
         onConfirm={deletion.run}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </Screen>
   );

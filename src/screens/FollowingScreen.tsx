@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getGuidance } from '@domain/navigation/guidance';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
+import { ActiveSosNotice } from '@/components/route/ActiveSosNotice';
 import { FollowingMap } from '@/components/route/FollowingMap';
+import { SignalNotice } from '@/components/route/SignalNotice';
 import { TurnBanner } from '@/components/route/TurnBanner';
-import { SignalNotice, SosNotice } from '@/components/route/WalkNotices';
 import { WalkSummarySheet } from '@/components/route/WalkSummarySheet';
 import { SosButton } from '@/components/sos/SosButton';
 import { Chip } from '@/components/ui/Chip';
@@ -51,7 +52,7 @@ function Directions({ walk }: { walk: Walk }) {
         onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
       >
         <TurnBanner guidance={guidance} destination={walk.destination.label} />
-        <SosNotice />
+        <ActiveSosNotice />
         <SignalNotice guidance={guidance} />
       </View>
       <View style={[styles.controls, { bottom: sheetHeight + SPACING.xxxl }]}>

@@ -12,11 +12,11 @@ import { LayerChips } from '@/components/map/LayerChips';
 import { MapControls } from '@/components/map/MapControls';
 import { MapNotice } from '@/components/map/MapNotice';
 import { MapSheet } from '@/components/map/MapSheet';
-import { useHomeCamera } from '@/components/map/use-home-camera';
 import { ArrivalSummary } from '@/components/route/ArrivalSummary';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { getToneColor, SIZES, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
+import { useHomeCamera } from '@/hooks/use-home-camera';
 import { useTheme } from '@/hooks/use-theme';
 
 export function MapScreen() {
@@ -27,7 +27,7 @@ export function MapScreen() {
   const [visibleTypes, setVisibleTypes] = useState<readonly FeatureType[]>(FEATURE_TYPES);
   const [feature, setFeature] = useState<MapFeature | null>(null);
   const [bottomHeight, setBottomHeight] = useState(0);
-  const { mapRef, isUserInTown, recentre, handleUserPan } = useHomeCamera(bottomHeight);
+  const { mapRef, isUserInTown, recentreCamera, handleUserPan } = useHomeCamera(bottomHeight);
 
   const coverage = useMemo(() => {
     if (!feature) return null;
@@ -65,7 +65,7 @@ export function MapScreen() {
       ) : (
         <MapControls
           isUserInTown={isUserInTown}
-          onRecentre={recentre}
+          onRecentre={recentreCamera}
           onHeightChange={setBottomHeight}
         />
       )}

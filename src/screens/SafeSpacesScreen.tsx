@@ -13,7 +13,7 @@ import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
 import type { MapHandle } from '@/types/map';
 
-const FEATURE_TYPES = ['safe_space', 'light'] as const;
+const VISIBLE_FEATURE_TYPES = ['safe_space', 'light'] as const;
 const FRAME_MARGIN_M = 60;
 
 export function SafeSpacesScreen() {
@@ -42,7 +42,7 @@ export function SafeSpacesScreen() {
       <FeatureMap
         ref={mapRef}
         accessibilityLabel={SAFE_SPACE_STRINGS.mapLabel}
-        featureTypes={FEATURE_TYPES}
+        featureTypes={VISIBLE_FEATURE_TYPES}
         padding={padding}
         showsUserPosition
         onFeaturePress={({ id, type }) => type === 'safe_space' && setChosenId(id)}

@@ -10,7 +10,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { FONTS, RADIUS, SPACING, THEMES, withAlpha } from '@/constants/theme';
+import { FONTS, RADIUS, SPACING, THEMES, applyAlpha } from '@/constants/theme';
 import { useHomeBarInset } from '@/hooks/use-bottom-inset';
 import { ColorSchemeOverrideContext } from '@/hooks/use-theme';
 import type { StackScreenProps } from '@/types/navigation';
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   map: { flexGrow: 1, marginBottom: -SPACING.lg },
   introduction: { paddingHorizontal: SPACING.xxl },
-  logoGlow: { borderRadius: RADIUS.card, boxShadow: `0 0 36px ${withAlpha(colors.primary, 0.4)}` },
+  logoGlow: { borderRadius: RADIUS.card, boxShadow: `0 0 36px ${applyAlpha(colors.primary, 0.4)}` },
   wordmark: { fontSize: 36, lineHeight: 44 },
   tagline: { fontFamily: FONTS.medium },
   actions: { marginTop: SPACING.sm },

@@ -16,7 +16,8 @@ import { AuthError, type AuthFailure } from '@domain/auth-error';
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';
 
-import { ConnectionError, logFailure } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
+import { logFailure } from '@/utils/log-failure';
 
 import type { Unsubscribe } from './device';
 

@@ -1,6 +1,7 @@
 import { buildCrashReport } from '@domain/account/build-crash-report';
 
-import { ConnectionError, logFailure } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
+import { logFailure } from '@/utils/log-failure';
 
 import type { Device } from './device';
 

@@ -11,7 +11,7 @@ import { RefusalError } from '@domain/refusal';
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';
 
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 import type { Unsubscribe } from './device';
 

@@ -12,7 +12,7 @@ import {
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';
 
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 export interface FunctionsClient {
   /** Rejects with a RefusalError when the server refuses, and with a ConnectionError otherwise. */

@@ -13,7 +13,8 @@ import {
   createCheckCache,
   createStoredCheckCommands,
 } from '@/storage/check-storage';
-import { ConnectionError, isConnectionFailure, logFailure } from '@/utils/log-failure';
+import { ConnectionError, isConnectionFailure } from '@/utils/connection-error';
+import { logFailure } from '@/utils/log-failure';
 
 import { createCheckNotifications } from './check-notifications';
 import type { CoreStores } from './core-stores';
@@ -61,7 +62,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
   const notifications = createCheckNotifications(services);
   let latestCheck: SecurityCheck | null = null;
   let answeredAt = 0;
-  let ticker: ReturnType<typeof setInterval> | undefined;
+  let phaseTimer: ReturnType<typeof setInterval> | undefined;
 
   const queue = createCommandQueue({
     clock: device.clock,
@@ -158,8 +159,8 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
   store.subscribe(({ runningCheck, pendingAction }, previous) => {
     if (runningCheck === previous.runningCheck && pendingAction === previous.pendingAction) return;
     updateReminders();
-    clearInterval(ticker);
-    if (runningCheck) ticker = setInterval(updateState, SECOND_MS);
+    clearInterval(phaseTimer);
+    if (runningCheck) phaseTimer = setInterval(updateState, SECOND_MS);
   });
 
   serverClock.subscribeToCorrections(updateReminders);

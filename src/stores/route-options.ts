@@ -4,7 +4,7 @@ import type { Destination, RouteCandidate, RoutePlan } from '@domain/schemas/rou
 import { SECOND_MS } from '@domain/time';
 
 import type { Services } from '@/services/create-services';
-import { ConnectionError, isConnectionFailure } from '@/utils/log-failure';
+import { ConnectionError, isConnectionFailure } from '@/utils/connection-error';
 
 import type { DeviceStatusStore } from './device-status-store';
 import type { SosStore } from './sos-store';

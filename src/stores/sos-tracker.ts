@@ -13,7 +13,8 @@ import { createCommandQueue } from '@/services/command-queue';
 import type { Services } from '@/services/create-services';
 import { sendSosCommand } from '@/services/send-sos-command';
 import { createStoredSos, createStoredSosCommands } from '@/storage/sos-storage';
-import { ConnectionError, logFailure } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
+import { logFailure } from '@/utils/log-failure';
 
 import type { PositionStore } from './position-store';
 

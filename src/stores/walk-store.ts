@@ -136,7 +136,7 @@ export function createWalkStore(
     if (Math.abs(progress.offsetM - savedOffsetM) >= SAVE_INTERVAL_M) saveWalk(walk, progress);
   }
 
-  async function reroute(walk: Walk, origin: Coordinates) {
+  async function rerouteWalk(walk: Walk, origin: Coordinates) {
     store.setState({ isRerouting: true });
     const options = await requestRouteOptions(services, stores, { ...walk, origin }).catch(
       (error: unknown) => {
@@ -161,7 +161,7 @@ export function createWalkStore(
     if (nextProgress === progress) return;
     setProgress(walk, nextProgress);
     const canReroute = !isRerouting && now >= nextRerouteAt;
-    if (nextProgress.status === 'off_route' && canReroute) void reroute(walk, fix);
+    if (nextProgress.status === 'off_route' && canReroute) void rerouteWalk(walk, fix);
   }
 
   async function restoreWalk() {

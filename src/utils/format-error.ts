@@ -3,7 +3,7 @@ import { RefusalError } from '@domain/refusal';
 
 import { ERROR_STRINGS } from '@/constants/strings/errors';
 
-import { isConnectionFailure } from './log-failure';
+import { isConnectionFailure } from './connection-error';
 
 /** Returns the text that the user sees for `error`. It never includes `error.message`. */
 export function formatError(error: unknown): string {

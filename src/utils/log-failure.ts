@@ -1,13 +1,4 @@
-import { TimeoutError } from '@domain/timeout';
-
-/** The server was unreachable or failed. The request may still have arrived, and may be retried. */
-export class ConnectionError extends Error {
-  override readonly name = 'ConnectionError';
-}
-
-export function isConnectionFailure(error: unknown): boolean {
-  return error instanceof ConnectionError || error instanceof TimeoutError;
-}
+import { isConnectionFailure } from './connection-error';
 
 /**
  * Returns a rejection handler for work that no screen waits on. A lost connection is normal on a

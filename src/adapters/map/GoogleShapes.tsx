@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, Polyline } from 'react-native-maps';
 
-import { type Theme, withAlpha } from '@/constants/theme';
+import { type Theme, applyAlpha } from '@/constants/theme';
 import type { MapCircle, MapLine, MapViewProps } from '@/types/map';
 
 import { convertToLatLng } from './lat-lng';
@@ -39,7 +39,7 @@ export function GoogleCircle({ circle }: { circle: MapCircle }) {
     <Circle
       center={convertToLatLng(circle)}
       radius={circle.radiusM}
-      fillColor={withAlpha(circle.color, CIRCLE_FILL_ALPHA)}
+      fillColor={applyAlpha(circle.color, CIRCLE_FILL_ALPHA)}
       strokeColor={circle.color}
       strokeWidth={1}
     />

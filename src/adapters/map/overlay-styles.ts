@@ -1,4 +1,4 @@
-import { FILLS, type Theme, withAlpha } from '@/constants/theme';
+import { FILLS, type Theme, applyAlpha } from '@/constants/theme';
 import type { MapCircle, MapLine, MapPosition } from '@/types/map';
 
 export interface LineStroke {
@@ -22,11 +22,11 @@ const MIN_VISIBLE_ACCURACY_M = 30;
 export function getLineStrokes(kind: MapLine['kind'], { colors, map }: Theme): LineStroke[] {
   switch (kind) {
     case 'boundary':
-      return [{ color: withAlpha(colors.accentText, 0.7), width: 2, zIndex: 1, isDashed: true }];
+      return [{ color: applyAlpha(colors.accentText, 0.7), width: 2, zIndex: 1, isDashed: true }];
     case 'alternative':
       return [{ color: map.routeAlternative, width: 6, zIndex: 2 }];
     case 'walked':
-      return [{ color: withAlpha(map.route, 0.45), width: 7, zIndex: 3 }];
+      return [{ color: applyAlpha(map.route, 0.45), width: 7, zIndex: 3 }];
     case 'route':
       return [
         { color: map.routeOutline, width: 10, zIndex: 4 },

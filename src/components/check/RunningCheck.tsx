@@ -29,7 +29,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
   const phase = useAppStore('check', (state) => state.phase ?? 'running');
   const pendingAction = useAppStore('check', (state) => state.pendingAction);
   const answer = useAppStore('check', (state) => state.answer);
-  const [isCancelDialogOpen, setIsCancelDialogOpen] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const subtitle = {
     running: strings.describeReminder(formatTime(check.dueAt - CHECK_REMINDER_LEAD_MS)),
@@ -44,7 +44,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
         variant="secondary"
         label={strings.cancel}
         isLoading={pendingAction === 'cancel'}
-        onPress={() => setIsCancelDialogOpen(true)}
+        onPress={() => setIsConfirming(true)}
       />
     </CheckAnswerButtons>
   );
@@ -68,16 +68,16 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
       <NoContactsNotice offersAdd />
       <CheckPermissionNotices />
       <ConfirmDialog
-        isVisible={isCancelDialogOpen}
+        isVisible={isConfirming}
         title={strings.cancelDialog.title}
         message={strings.cancelDialog.message}
         confirmLabel={strings.cancelDialog.confirm}
         cancelLabel={strings.cancelDialog.cancel}
         onConfirm={() => {
-          setIsCancelDialogOpen(false);
+          setIsConfirming(false);
           answer('cancel');
         }}
-        onCancel={() => setIsCancelDialogOpen(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </Screen>
   );

@@ -23,7 +23,7 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
   const typeName = MAP_STRINGS.typeNames[type];
   useAnnouncement(MAP_STRINGS.describeFeature(name, type, true));
 
-  function walkThere() {
+  function walkToFeature() {
     onClose();
     walkToSafeSpace(feature);
   }
@@ -54,7 +54,7 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
       )}
       {isSafeSpace && (
         <ButtonRow>
-          <Button icon="walk" label={MAP_STRINGS.walkThere} onPress={walkThere} />
+          <Button icon="walk" label={MAP_STRINGS.walkThere} onPress={walkToFeature} />
           {phone && (
             <Button
               variant="secondary"

@@ -6,16 +6,16 @@ import { isNearTown } from '@domain/navigation/town-proximity';
 import type { MapFeature } from '@domain/schemas/feature';
 
 import { Text } from '@/components/ui/Text';
+import { STREET_ZOOM } from '@/constants/map';
 import { MAP_STRINGS } from '@/constants/strings/map';
-import { FONTS, RADIUS, SPACING, type Theme, withAlpha } from '@/constants/theme';
+import { FONTS, RADIUS, SPACING, type Theme, applyAlpha } from '@/constants/theme';
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
+import { type FeatureMarkerOptions, useFeatureMarkers } from '@/hooks/use-feature-markers';
+import { useMapHandle } from '@/hooks/use-map-handle';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useStyles } from '@/hooks/use-theme';
 import type { MapCamera, MapLine, MapPadding, MapViewProps } from '@/types/map';
-
-import { type MarkerArea, updateMarkerArea } from './marker-area';
-import { type FeatureMarkerOptions, useFeatureMarkers } from './use-feature-markers';
-import { useMapHandle } from './use-map-handle';
+import { type MarkerArea, updateMarkerArea } from '@/utils/marker-area';
 
 export interface FeatureMapProps
   extends FeatureMarkerOptions, Partial<Omit<MapViewProps, 'markers'>> {
@@ -25,8 +25,6 @@ export interface FeatureMapProps
   onFeaturePress?(feature: MapFeature): void;
 }
 
-/** Shows a few streets in each direction. */
-export const STREET_ZOOM = 16;
 const CLUSTER_ZOOM_STEP = 2;
 /** A map cannot fit bounds into less than its margins, which large text could otherwise cause. */
 const MIN_VIEWPORT_HEIGHT = 120;
@@ -117,7 +115,7 @@ const createStyles = ({ map }: Theme) =>
       right: SPACING.lg,
       paddingHorizontal: SPACING.xs,
       borderRadius: RADIUS.pill,
-      backgroundColor: withAlpha(map.land, 0.85),
+      backgroundColor: applyAlpha(map.land, 0.85),
       pointerEvents: 'none',
     },
     creditText: { fontFamily: FONTS.medium, fontSize: 10 },

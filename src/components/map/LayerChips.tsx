@@ -24,7 +24,7 @@ export function LayerChips({ visibleTypes, onChange }: LayerChipsProps) {
       role="group"
       aria-label={MAP_STRINGS.layersLabel}
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {FEATURE_TYPES.map((type) => (
@@ -42,6 +42,6 @@ export function LayerChips({ visibleTypes, onChange }: LayerChipsProps) {
 
 // A scroll view clips its content, so it extends past the chips to make room for their shadows.
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, margin: -SPACING.md },
+  scrollView: { flexGrow: 0, flexShrink: 0, margin: -SPACING.md },
   chips: { gap: 3, padding: SPACING.md },
 });

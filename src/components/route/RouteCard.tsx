@@ -11,7 +11,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
-import { SPACING, type Theme, withAlpha } from '@/constants/theme';
+import { SPACING, type Theme, applyAlpha } from '@/constants/theme';
 import { useStyles, useTheme } from '@/hooks/use-theme';
 import { formatDistance } from '@/utils/format-distance';
 import { formatDuration } from '@/utils/format-time';
@@ -121,7 +121,7 @@ const createStyles = ({ colors }: Theme) =>
     selectedCard: {
       gap: SPACING.sm,
       padding: SPACING.md,
-      backgroundColor: withAlpha(colors.primary, 0.08),
+      backgroundColor: applyAlpha(colors.primary, 0.08),
     },
     scoreColumn: { width: RING_SIZE, alignItems: 'center' },
     summary: { flex: 1 },

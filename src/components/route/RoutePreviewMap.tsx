@@ -4,10 +4,11 @@ import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
 import { decodePolyline } from '@domain/geometry/polyline';
 import type { RouteCandidate } from '@domain/schemas/route';
 
-import { MIN_LIGHT_ZOOM_LEVEL } from '@/components/map/feature-clusters';
-import { FeatureMap, STREET_ZOOM } from '@/components/map/FeatureMap';
+import { FeatureMap } from '@/components/map/FeatureMap';
+import { STREET_ZOOM } from '@/constants/map';
 import type { MapHandle, MapLine, MapPadding } from '@/types/map';
 import type { RouteParams } from '@/types/route-navigation';
+import { MIN_LIGHT_ZOOM_LEVEL } from '@/utils/feature-clusters';
 
 import { buildDestinationMarker, buildOriginMarker } from './route-markers';
 

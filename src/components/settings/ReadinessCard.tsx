@@ -8,7 +8,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { READINESS_STRINGS as strings } from '@/constants/strings/readiness';
-import { FILLS, RADIUS, SPACING, withAlpha } from '@/constants/theme';
+import { FILLS, RADIUS, SPACING, applyAlpha } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const RING_SIZE = 56;
@@ -49,7 +49,7 @@ export function ReadinessCard({
         progress={readyCount / ITEM_COUNT}
         size={RING_SIZE}
         color={color}
-        trackColor={withAlpha(color, 0.16)}
+        trackColor={applyAlpha(color, 0.16)}
       >
         <Text variant="strong" color={color} maxFontSizeMultiplier={1.2}>
           {readyCount}/{ITEM_COUNT}

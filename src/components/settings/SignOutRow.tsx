@@ -10,12 +10,12 @@ import { useAppStore } from '@/hooks/use-app-context';
 const strings = SETTINGS_STRINGS.signOut;
 
 export function SignOutRow() {
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const blocker = useAccountBlocker();
   const signOut = useAction(useAppStore('session', (state) => state.signOut));
 
-  function confirmDialog() {
-    setIsAsking(false);
+  function handleConfirm() {
+    setIsConfirming(false);
     if (blocker) blocker.action.onPress();
     else void signOut.run();
   }
@@ -27,15 +27,15 @@ export function SignOutRow() {
         tone="neutral"
         title={strings.title}
         hasChevron={false}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         title={blocker?.title ?? strings.question}
         message={blocker?.message ?? strings.message}
         confirmLabel={blocker?.action.label ?? strings.title}
-        onConfirm={confirmDialog}
-        onCancel={() => setIsAsking(false)}
+        onConfirm={handleConfirm}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { SECOND_MS } from '@domain/time';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { SOS_STRINGS } from '@/constants/strings/sos';
-import { FILLS, withAlpha } from '@/constants/theme';
+import { FILLS, applyAlpha } from '@/constants/theme';
 import { useServices } from '@/hooks/use-app-context';
 
 const FRAME_INTERVAL_MS = 40;
@@ -36,7 +36,7 @@ export function CountdownRing({ press, size }: { press: DevicePress; size: numbe
       size={size}
       thickness={14}
       color={FILLS.white}
-      trackColor={withAlpha(FILLS.white, 0.22)}
+      trackColor={applyAlpha(FILLS.white, 0.22)}
     >
       <Text
         role="timer"

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { isUnsent } from '@domain/sos/sos-phase';
 
-import { ErrorBoundary } from '@/components/account/ErrorBoundary';
 import { NearestSafeSpaceCard } from '@/components/safe-spaces/NearestSafeSpaceCard';
 import { Button } from '@/components/ui/Button';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';

@@ -6,7 +6,7 @@ import { isAlerting } from '@domain/sos/tracked-sos';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SOS_STRINGS } from '@/constants/strings/sos';
-import { FILLS, FONTS, RADIUS, withAlpha } from '@/constants/theme';
+import { FILLS, FONTS, RADIUS, applyAlpha } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 
 const DIMENSIONS_BY_SIZE = {
@@ -23,8 +23,8 @@ export function SosButton({ size = 'small' }: { size?: keyof typeof DIMENSIONS_B
     ({ sos }) => sos !== null && isAlerting(sos) && !isPractice(sos),
   );
   const { diameter, fontSize, haloWidth } = DIMENSIONS_BY_SIZE[size];
-  const halo = `0 0 0 ${haloWidth}px ${withAlpha(FILLS.sos, isActive ? 0.55 : 0.2)}`;
-  const glow = `0 6px 18px ${withAlpha(FILLS.sos, 0.35)}`;
+  const halo = `0 0 0 ${haloWidth}px ${applyAlpha(FILLS.sos, isActive ? 0.55 : 0.2)}`;
+  const glow = `0 6px 18px ${applyAlpha(FILLS.sos, 0.35)}`;
 
   return (
     <Touchable

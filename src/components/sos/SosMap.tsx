@@ -4,23 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LocationFix } from '@domain/schemas/location';
 
-import { FeatureMap, STREET_ZOOM } from '@/components/map/FeatureMap';
+import { FeatureMap } from '@/components/map/FeatureMap';
+import { STREET_ZOOM } from '@/constants/map';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { RADIUS } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { MapHandle } from '@/types/map';
 
-const FEATURE_TYPES = ['safe_space'] as const;
+const VISIBLE_FEATURE_TYPES = ['safe_space'] as const;
 
 /** The walker's position and the safe spaces around it. It is absent while there is no position. */
 export function SosMap() {
   const fix = useAppStore('position', (state) => state.fix);
   // While the walker follows a route, a second moving map would only drain the battery.
   const isFocused = useIsFocused();
-  return isFocused && fix && <FollowingMap fix={fix} />;
+  return isFocused && fix && <PositionMap fix={fix} />;
 }
 
-function FollowingMap({ fix }: { fix: LocationFix }) {
+function PositionMap({ fix }: { fix: LocationFix }) {
   const { lat, lon } = fix;
   const mapRef = useRef<MapHandle>(null);
   useEffect(
@@ -35,7 +36,7 @@ function FollowingMap({ fix }: { fix: LocationFix }) {
         accessibilityLabel={SOS_STRINGS.location.map}
         initialCamera={{ centre: fix, zoom: STREET_ZOOM }}
         position={fix}
-        featureTypes={FEATURE_TYPES}
+        featureTypes={VISIBLE_FEATURE_TYPES}
         showsBoundary={false}
         isInteractive={false}
       />

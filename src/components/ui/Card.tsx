@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { RADIUS, SPACING, type Theme, withAlpha } from '@/constants/theme';
+import { RADIUS, SPACING, type Theme, applyAlpha } from '@/constants/theme';
 import { useStyles } from '@/hooks/use-theme';
 
 import { Touchable } from './Touchable';
@@ -30,6 +30,6 @@ const createStyles = ({ colors, shadows }: Theme) =>
     selected: {
       borderWidth: 2,
       borderColor: colors.primary,
-      backgroundColor: withAlpha(colors.primary, 0.12),
+      backgroundColor: applyAlpha(colors.primary, 0.12),
     },
   });

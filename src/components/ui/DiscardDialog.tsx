@@ -7,7 +7,7 @@ export function DiscardDialog({ guard }: { guard: DiscardGuard }) {
   const { title, message, confirm, cancel } = COMMON_STRINGS.discard;
   return (
     <ConfirmDialog
-      isVisible={guard.isAsking}
+      isVisible={guard.isConfirming}
       isDestructive
       title={title}
       message={message}

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { RADIUS, type Theme, withAlpha } from '@/constants/theme';
+import { RADIUS, type Theme, applyAlpha } from '@/constants/theme';
 import { useStyles } from '@/hooks/use-theme';
 
 import { Touchable } from './Touchable';
@@ -28,7 +28,7 @@ const createStyles = ({ colors, shadows }: Theme) =>
     surface: {
       borderWidth: 1,
       borderColor: colors.border,
-      backgroundColor: withAlpha(colors.surface, 0.96),
+      backgroundColor: applyAlpha(colors.surface, 0.96),
       boxShadow: shadows.floating,
     },
   });

@@ -7,7 +7,7 @@ import {
   SIZES,
   type Theme,
   type Tone,
-  withAlpha,
+  applyAlpha,
 } from '@/constants/theme';
 import { useStyles } from '@/hooks/use-theme';
 
@@ -75,7 +75,7 @@ const createStyles = ({ colors, shadows }: Theme) =>
     },
     filled: { backgroundColor: colors.surfaceVariant },
     plain: { backgroundColor: 'transparent' },
-    onColor: { backgroundColor: withAlpha(FILLS.white, 0.18) },
+    onColor: { backgroundColor: applyAlpha(FILLS.white, 0.18) },
     danger: {
       width: SIZES.button,
       height: SIZES.button,

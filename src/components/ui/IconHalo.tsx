@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getToneColor, RADIUS, SPACING, type Tone, withAlpha } from '@/constants/theme';
+import { getToneColor, RADIUS, SPACING, type Tone, applyAlpha } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './Icon';
@@ -16,7 +16,7 @@ export function IconHalo({ icon, tone = 'accent' }: { icon: IconName; tone?: Ton
   const ringStyle = [
     styles.ring,
     { padding: isWindowShort ? SPACING.md : SPACING.xxl },
-    { backgroundColor: withAlpha(haloColor, tone === 'accent' ? 0.16 : 0.09) },
+    { backgroundColor: applyAlpha(haloColor, tone === 'accent' ? 0.16 : 0.09) },
   ];
   return (
     <View style={ringStyle}>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SIZES, SPACING, type Theme } from '@/constants/theme';
 import { useBottomInset, useHomeBarInset, useIsInTab } from '@/hooks/use-bottom-inset';
-import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visibility';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useStyles } from '@/hooks/use-theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_MARGIN, SPACING, SPRING, type Theme } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useIsKeyboardVisible } from '@/hooks/use-keyboard-visibility';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useStyles, useTheme } from '@/hooks/use-theme';
 
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { FILLS, RADIUS, SIZES, SPRING, type Theme, withAlpha } from '@/constants/theme';
+import { FILLS, RADIUS, SIZES, SPRING, type Theme, applyAlpha } from '@/constants/theme';
 import { useServices } from '@/hooks/use-app-context';
 import { useStyles } from '@/hooks/use-theme';
 
@@ -51,7 +51,7 @@ const createStyles = ({ colors }: Theme) =>
       padding: 2,
       borderWidth: 1,
       borderRadius: RADIUS.pill,
-      borderColor: withAlpha(colors.textSecondary, 0.45),
+      borderColor: applyAlpha(colors.textSecondary, 0.45),
       backgroundColor: colors.surfaceVariant,
     },
     onTrack: { borderColor: FILLS.safeSpace, backgroundColor: FILLS.safeSpace },

@@ -12,7 +12,7 @@ const strings = WATCH_STRINGS.stopFollowing;
 
 export function StopFollowingButton({ link }: { link: ContactLink }) {
   const { functions } = useServices();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const request = useAction(() => functions.call('stopFollowing', { contactLinkId: link.id }), {
     errorDisplay: 'inline',
   });
@@ -22,10 +22,10 @@ export function StopFollowingButton({ link }: { link: ContactLink }) {
         variant="text"
         size="compact"
         label={strings.label}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={isDialogOpen}
+        isVisible={isConfirming}
         isDestructive
         title={strings.describeTitle(link.ownerName)}
         message={strings.message}
@@ -33,7 +33,7 @@ export function StopFollowingButton({ link }: { link: ContactLink }) {
         isPending={request.isPending}
         errorMessage={request.errorMessage}
         onConfirm={request.run}
-        onCancel={() => setIsDialogOpen(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -13,8 +13,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { RADIUS } from '@/constants/theme';
+import { useIsLocationStale } from '@/hooks/use-is-location-stale';
 import { useLiveLocation } from '@/hooks/use-live-location';
-import { useIsLocationStale } from '@/hooks/use-location-staleness';
 import { useNow } from '@/hooks/use-now';
 
 import { LocationAge } from './LocationAge';

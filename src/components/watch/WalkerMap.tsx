@@ -8,12 +8,12 @@ import type { LiveLocation } from '@domain/schemas/location';
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { getAvatarColor } from '@/components/ui/Avatar';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useIsLocationStale } from '@/hooks/use-location-staleness';
+import { useIsLocationStale } from '@/hooks/use-is-location-stale';
 import type { MapHandle, MapLine, MapPosition, MapViewProps } from '@/types/map';
 import { formatInitial } from '@/utils/format-names';
 
 const WALKER_ZOOM = 16.5;
-const FEATURE_TYPES = ['light', 'guardian', 'safe_space'] as const;
+const VISIBLE_FEATURE_TYPES = ['light', 'guardian', 'safe_space'] as const;
 
 interface WalkerMapProps extends Pick<MapViewProps, 'padding' | 'isInteractive' | 'onUserPan'> {
   link: ContactLink;
@@ -54,7 +54,7 @@ export function WalkerMap({ link, location, isFollowing = true, ...mapProps }: W
       ref={mapRef}
       accessibilityLabel={WATCH_STRINGS.describeMap(link.ownerName)}
       initialCamera={{ centre: location, zoom: WALKER_ZOOM }}
-      featureTypes={FEATURE_TYPES}
+      featureTypes={VISIBLE_FEATURE_TYPES}
       position={position}
       lines={lines}
       {...mapProps}

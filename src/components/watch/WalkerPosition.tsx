@@ -13,8 +13,8 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useServices } from '@/hooks/use-app-context';
+import { useIsLocationStale } from '@/hooks/use-is-location-stale';
 import type { useLiveLocation } from '@/hooks/use-live-location';
-import { useIsLocationStale } from '@/hooks/use-location-staleness';
 
 import { LocationAge } from './LocationAge';
 

@@ -25,8 +25,8 @@ export function RowFilterFields({ table, filter, onChange }: RowFilterFieldsProp
   if (columns.length === 0) return null;
 
   function selectColumn(nextColumn: string) {
-    const [commonest] = nextColumn ? countColumnValues(table, nextColumn) : [];
-    onChange(commonest ? { column: nextColumn, value: commonest.value } : null);
+    const [mostFrequent] = nextColumn ? countColumnValues(table, nextColumn) : [];
+    onChange(mostFrequent ? { column: nextColumn, value: mostFrequent.value } : null);
   }
 
   return (

@@ -7,7 +7,7 @@ it.each([
   ['straight', null, 'crossing', 'Cross the road'],
   ['sharp_right', null, 'street', 'Turn sharp right'],
   ['arrive', null, 'street', 'Arrive at Market Hall'],
-] as const)('words %s onto %s (%s) as "%s"', (maneuver, streetName, wayKind, expected) => {
+] as const)('describes %s onto %s (%s) as "%s"', (maneuver, streetName, wayKind, expected) => {
   const step = { maneuver, streetName, wayKind, offsetM: 0 };
 
   expect(FOLLOWING_STRINGS.composeInstruction(step, 'Market Hall')).toBe(expected);

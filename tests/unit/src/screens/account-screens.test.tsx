@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { AuthError } from '@domain/auth-error';
 
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 import { buildCheck, buildContactLink, buildUser } from '../../../support/builders';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';

@@ -4,7 +4,7 @@ import { RefusalError } from '@domain/refusal';
 
 import { createCommandQueue } from '@/services/command-queue';
 import { createStoredValue } from '@/storage/stored-value';
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 import { FakeClock } from '../../../../dev/fakes/fake-clock';
 import { FakeStorage } from '../../../../dev/fakes/fake-storage';

@@ -159,7 +159,7 @@ describe('the reminder', () => {
     expect(getReminder(app)).toMatchObject({ showAt: START_TIME + 88 * MINUTE_MS });
   });
 
-  it('has an earlier companion where Android may delay it', async () => {
+  it('is preceded by an early reminder where Android may delay it', async () => {
     const app = await launchWithCheck(
       check,
       ({ device }) => void (device.notifier.hasExactAlarmSetting = true),

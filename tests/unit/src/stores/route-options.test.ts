@@ -1,7 +1,7 @@
 import { RefusalError } from '@domain/refusal';
 
 import { requestRouteOptions } from '@/stores/route-options';
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 import { TOWN_CENTRE } from '../../../support/builders';
 import { launchApp, type LaunchedApp } from '../../../support/launch-app';

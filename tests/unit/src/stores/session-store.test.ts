@@ -1,7 +1,7 @@
 import { AuthError } from '@domain/auth-error';
 import { RefusalError } from '@domain/refusal';
 
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 import { buildUser } from '../../../support/builders';
 import { advanceTime, launchApp, relaunchApp } from '../../../support/launch-app';

@@ -1,4 +1,4 @@
-import { ConnectionError } from '@/utils/log-failure';
+import { ConnectionError } from '@/utils/connection-error';
 
 import { advanceTime, type LaunchedApp } from '../../../support/launch-app';
 import {

@@ -2,11 +2,11 @@ import { AuthError } from '@domain/auth-error';
 import { RefusalError } from '@domain/refusal';
 import { TimeoutError } from '@domain/timeout';
 
+import { ConnectionError } from '@/utils/connection-error';
 import { formatDistance } from '@/utils/format-distance';
 import { formatError } from '@/utils/format-error';
 import { formatInitial, formatNameList } from '@/utils/format-names';
 import { formatAge, formatClockTime, formatCountdown, formatDuration } from '@/utils/format-time';
-import { ConnectionError } from '@/utils/log-failure';
 
 it.each([
   [8.4, '8 m'],

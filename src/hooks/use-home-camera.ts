@@ -2,10 +2,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { isNearTown } from '@domain/navigation/town-proximity';
 
+import { STREET_ZOOM } from '@/constants/map';
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import type { MapHandle } from '@/types/map';
-
-import { STREET_ZOOM } from './FeatureMap';
 
 /**
  * Centres the Map on the user when they are first located, and again after each walk. A change of
@@ -22,7 +21,7 @@ export function useHomeCamera(paddingBottom: number) {
   );
   const isWalking = useAppStore('walk', ({ walk }) => walk !== null);
 
-  function recentre() {
+  function recentreCamera() {
     const { fix } = stores.position.getState();
     const centre = fix && isUserInTown ? fix : config.centre;
     hasUserPannedRef.current = false;
@@ -31,7 +30,7 @@ export function useHomeCamera(paddingBottom: number) {
 
   const recentreUnlessPanned = useEffectEvent(() => {
     if (isWalking) hasUserPannedRef.current = false;
-    if (!hasUserPannedRef.current) recentre();
+    if (!hasUserPannedRef.current) recentreCamera();
   });
   useEffect(() => recentreUnlessPanned(), [isUserInTown, isWalking, paddingBottom]);
 
@@ -39,5 +38,5 @@ export function useHomeCamera(paddingBottom: number) {
     hasUserPannedRef.current = true;
   }
 
-  return { mapRef, isUserInTown, recentre, handleUserPan };
+  return { mapRef, isUserInTown, recentreCamera, handleUserPan };
 }

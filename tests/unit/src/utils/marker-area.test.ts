@@ -1,8 +1,8 @@
 import { calculateBounds } from '@domain/geometry/coordinates';
 
-import { updateMarkerArea } from '@/components/map/marker-area';
+import { updateMarkerArea } from '@/utils/marker-area';
 
-import { buildPosition } from '../../../../support/builders';
+import { buildPosition } from '../../../support/builders';
 
 function buildViewport(eastM: number, zoom = 16) {
   const bounds = calculateBounds([

@@ -1,7 +1,7 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from './use-theme';
 
 export function useNavigationTheme(): NavigationTheme {
   const { colors, scheme } = useTheme();

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { Guidance } from '@domain/navigation/guidance';
 import { isWeakFix } from '@domain/navigation/route-progress';
 import { isNearTown } from '@domain/navigation/town-proximity';
@@ -33,22 +31,6 @@ export function SignalNotice({ guidance }: { guidance: Guidance }) {
       icon="crosshairs-question"
       {...problem}
       action={{ label, onPress: skipStep }}
-    />
-  );
-}
-
-export function SosNotice() {
-  const navigation = useNavigation();
-  const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
-  if (!isSosInProgress) return null;
-  return (
-    <FloatingNotice
-      tone="danger"
-      title={FOLLOWING_STRINGS.sosActive}
-      action={{
-        label: FOLLOWING_STRINGS.openSos,
-        onPress: () => navigation.navigate('Sos', undefined, { pop: true }),
-      }}
     />
   );
 }

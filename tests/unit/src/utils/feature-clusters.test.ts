@@ -1,9 +1,9 @@
 import { calculateBounds } from '@domain/geometry/coordinates';
 import { FEATURE_TYPES, type FeatureType } from '@domain/schemas/feature';
 
-import { type ClusterQuery, selectFeatureClusters } from '@/components/map/feature-clusters';
+import { type ClusterQuery, selectFeatureClusters } from '@/utils/feature-clusters';
 
-import { buildFeature, buildPosition } from '../../../../support/builders';
+import { buildFeature, buildPosition } from '../../../support/builders';
 
 /** Spreads `count` features over a square of 500 m. */
 function buildGrid(type: FeatureType, count: number) {

@@ -6,9 +6,8 @@ import { FEATURE_TYPES, type FeatureType } from '@domain/schemas/feature';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { MapMarker } from '@/types/map';
-
-import { type FeatureCluster, selectFeatureClusters } from './feature-clusters';
-import type { MarkerArea } from './marker-area';
+import { type FeatureCluster, selectFeatureClusters } from '@/utils/feature-clusters';
+import type { MarkerArea } from '@/utils/marker-area';
 
 export interface FeatureMarkerOptions {
   featureTypes?: readonly FeatureType[];

@@ -1,0 +1,2 @@
+/** Shows a few streets in each direction. */
+export const STREET_ZOOM = 16;
