@@ -1,4 +1,3 @@
-import { defineCallableGuardTests } from '../faults/support/callable-guards';
 import { runFaults } from '../faults/support/run-faults';
 import { setUpTestServer } from './support/test-server';
 
@@ -9,5 +8,3 @@ it('violates no invariant in 24 SOS events and checks under faults', async () =>
 
   expect(violations).toEqual([]);
 });
-
-defineCallableGuardTests(server);

@@ -1,3 +1,4 @@
+import { buildRefusal } from '../support/build-refusal';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -31,5 +32,5 @@ it('refuses a name over 80 characters', async () => {
 
   await expect(
     server.callFunction(await server.createUser(), 'createProfile', request),
-  ).rejects.toMatchObject({ details: { reason: 'invalid_request' } });
+  ).rejects.toMatchObject(buildRefusal('invalid_request'));
 });

@@ -1,23 +1,18 @@
 import { COLLECTIONS } from '@domain/schemas/collections';
 
 import { buildFix } from '../../support/builders';
+import { buildRefusal } from '../support/build-refusal';
+import { buildCheckRequest } from '../support/sos-scenario';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
 const PARTNERSHIP_COLLECTIONS = ['safetyFeatures', 'featureImports', 'areaBoundaries'];
-const CHECK_REQUEST = {
-  checkId: 'check-1',
-  deadline: { durationMin: 30 },
-  note: null,
-  isArrivalCheck: false,
-};
 
 function deleteAccount(user, signInAgeS = 0) {
   const token = { ...user.token, auth_time: Date.now() / 1000 - signInAgeS };
   return server.callFunction({ id: user.id, token }, 'deleteAccount', {});
 }
 
-const buildRefusal = (reason) => ({ details: { reason } });
 const readDocument = async (path) => (await server.firestore.doc(path).get()).data();
 
 /** Returns the paths of the documents whose id or fields contain `text`. */
@@ -60,7 +55,7 @@ async function createWalkerWithHistory() {
   ]);
   await linkUsers(walker, contact);
   await linkUsers(contact, walker);
-  await server.callFunction(walker, 'startCheck', CHECK_REQUEST);
+  await server.callFunction(walker, 'startCheck', buildCheckRequest());
   await server.callFunction(walker, 'confirmCheck', { checkId: 'check-1' });
   await activateSos(walker);
   await activateSos(walker, 'sos-2');
@@ -187,7 +182,7 @@ describe('refuses', () => {
 
   it('during a check', async () => {
     const walker = await server.createUser();
-    await server.callFunction(walker, 'startCheck', CHECK_REQUEST);
+    await server.callFunction(walker, 'startCheck', buildCheckRequest());
 
     await expect(deleteAccount(walker)).rejects.toMatchObject(
       buildRefusal('sos_or_check_in_progress'),
@@ -201,7 +196,7 @@ describe('refuses', () => {
   });
 
   it.each([
-    ['startCheck', CHECK_REQUEST, 'profile_missing'],
+    ['startCheck', buildCheckRequest(), 'profile_missing'],
     ['createProfile', { displayName: 'Alex', phone: null }, 'account_not_found'],
   ])('%s with the old token', async (name, request, reason) => {
     const walker = await server.createUser();

@@ -1,4 +1,5 @@
 import { START_TIME } from '../../support/builders';
+import { buildRefusal } from '../support/build-refusal';
 import { buildCheckRequest, setUpSosScenario } from '../support/sos-scenario';
 import { setUpTestServer } from '../support/test-server';
 
@@ -102,15 +103,11 @@ describe('extendCheck', () => {
   it('refuses at 240 minutes', async () => {
     await scenario.startCheck({ deadline: { durationMin: 240 } });
 
-    await expect(scenario.extendCheck()).rejects.toMatchObject({
-      details: { reason: 'check_at_maximum' },
-    });
+    await expect(scenario.extendCheck()).rejects.toMatchObject(buildRefusal('check_at_maximum'));
   });
 
   it('refuses an unknown check', async () => {
-    await expect(scenario.extendCheck()).rejects.toMatchObject({
-      details: { reason: 'not_found' },
-    });
+    await expect(scenario.extendCheck()).rejects.toMatchObject(buildRefusal('not_found'));
   });
 
   it('does not restart a confirmed check', async () => {
@@ -129,9 +126,7 @@ it.each(['startCheck', 'confirmCheck', 'cancelCheck', 'extendCheck'] as const)(
 
     await expect(
       server.callFunction(await server.createUser(), name, request),
-    ).rejects.toMatchObject({
-      details: { reason: 'permission_denied' },
-    });
+    ).rejects.toMatchObject(buildRefusal('permission_denied'));
     expect(await scenario.readChecks()).toMatchObject([{ state: 'running', durationMin: 5 }]);
   },
 );

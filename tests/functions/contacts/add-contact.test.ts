@@ -1,9 +1,9 @@
 import { DAY_MS } from '@domain/time';
 
-import { buildRefusal, MUM_INPUT, setUpWalker } from '../support/contact-helpers';
+import { buildRefusal } from '../support/build-refusal';
+import { MUM_INPUT, setUpWalker } from '../support/contact-helpers';
 
-const { server, walker, inviteContact, raiseSos, readLink, readLinks, listSubjects } =
-  setUpWalker();
+const { server, walker, inviteContact, raiseSos, readLink, readLinks, getSubjects } = setUpWalker();
 
 async function inviteContacts(count: number) {
   for (let index = 0; index < count; index++)
@@ -96,7 +96,7 @@ describe('addContact', () => {
 
     await inviteContact();
 
-    expect(listSubjects()).toContain('SOS: Alex needs help');
+    expect(getSubjects()).toContain('SOS: Alex needs help');
   });
 
   it('only invites a contact who is added during a practice', async () => {
@@ -128,6 +128,6 @@ describe('the daily limit of 20 invitations', () => {
 
     await inviteContact({ email: 'dad@example.test' });
 
-    expect(listSubjects()).toHaveLength(21);
+    expect(getSubjects()).toHaveLength(21);
   });
 });

@@ -1,4 +1,5 @@
-import { buildRefusal, setUpWalker } from '../support/contact-helpers';
+import { buildRefusal } from '../support/build-refusal';
+import { setUpWalker } from '../support/contact-helpers';
 
 const {
   server,

@@ -1,4 +1,5 @@
-import { buildRefusal, MUM_INPUT, setUpWalker } from '../support/contact-helpers';
+import { buildRefusal } from '../support/build-refusal';
+import { MUM_INPUT, setUpWalker } from '../support/contact-helpers';
 
 const {
   server,
@@ -10,7 +11,7 @@ const {
   readLinks,
   readWatcherIds,
   readDocuments,
-  listSubjects,
+  getSubjects,
 } = setUpWalker();
 
 describe('updateContact', () => {
@@ -29,7 +30,7 @@ describe('updateContact', () => {
       phone: '07700 900999',
       status: 'accepted',
     });
-    expect(listSubjects()).toHaveLength(1);
+    expect(getSubjects()).toHaveLength(1);
   });
 
   it('refuses another contact’s address and keeps the link', async () => {

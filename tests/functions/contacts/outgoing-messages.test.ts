@@ -1,5 +1,6 @@
 import { processOutgoingMessage } from '../../../functions/contacts/outgoing-messages';
-import { buildRefusal, setUpWalker } from '../support/contact-helpers';
+import { buildRefusal } from '../support/build-refusal';
+import { setUpWalker } from '../support/contact-helpers';
 
 const {
   server,
@@ -7,7 +8,7 @@ const {
   inviteContact,
   addAcceptedContact,
   readLink,
-  listSubjects,
+  getSubjects,
   findPagePath,
   postResponse,
 } = setUpWalker();
@@ -51,7 +52,7 @@ describe('an invitation that the SMTP server rejects', () => {
 it('does not send an invitation again for a duplicate task', async () => {
   await processOutgoingMessage(server.dependencies, await inviteContact());
 
-  expect(listSubjects()).toHaveLength(1);
+  expect(getSubjects()).toHaveLength(1);
 });
 
 describe('resendInvitation', () => {
@@ -62,7 +63,7 @@ describe('resendInvitation', () => {
     await server.callFunction(walker, 'resendInvitation', { contactLinkId });
 
     expect((await readLink(contactLinkId)).status).toBe('invited');
-    expect(listSubjects()).toHaveLength(2);
+    expect(getSubjects()).toHaveLength(2);
   });
 
   it('refuses a contact who has accepted', async () => {

@@ -1,7 +1,8 @@
 import { buildFix } from '../../support/builders';
-import { buildRefusal, setUpWalker } from '../support/contact-helpers';
+import { buildRefusal } from '../support/build-refusal';
+import { setUpWalker } from '../support/contact-helpers';
 
-const { server, walker, inviteContact, listSubjects } = setUpWalker();
+const { server, walker, inviteContact, getSubjects } = setUpWalker();
 
 function sendLocation(contactLinkIds: string[], caller = walker) {
   return server.callFunction(caller, 'sendLocationMessage', {
@@ -52,6 +53,6 @@ it('refuses the 101st message of a day', async () => {
     buildRefusal('location_message_limit_reached'),
   );
   expect(
-    listSubjects().filter((subject) => subject === 'Alex sent you their location'),
+    getSubjects().filter((subject) => subject === 'Alex sent you their location'),
   ).toHaveLength(100);
 });

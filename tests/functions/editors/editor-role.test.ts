@@ -1,4 +1,5 @@
 import { changeEditorRole } from '../../../functions/editors/editor-role';
+import { buildRefusal } from '../support/build-refusal';
 import { setUpTestServer, type TestUser } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -34,23 +35,21 @@ describe('setEditorRole', () => {
   it('refuses an unverified e-mail', async () => {
     const [editor, walker] = await Promise.all([createEditor(), server.createUser({}, false)]);
 
-    await expect(setRole(editor, walker, true)).rejects.toMatchObject({
-      details: { reason: 'account_not_found' },
-    });
+    await expect(setRole(editor, walker, true)).rejects.toMatchObject(
+      buildRefusal('account_not_found'),
+    );
   });
 
   it('refuses an unknown e-mail', async () => {
     const granting = setRole(await createEditor(), { email: 'nobody@example.test' }, true);
 
-    await expect(granting).rejects.toMatchObject({ details: { reason: 'account_not_found' } });
+    await expect(granting).rejects.toMatchObject(buildRefusal('account_not_found'));
   });
 
   it('refuses to revoke the last editor', async () => {
     const editor = await createEditor();
 
-    await expect(setRole(editor, editor, false)).rejects.toMatchObject({
-      details: { reason: 'last_editor' },
-    });
+    await expect(setRole(editor, editor, false)).rejects.toMatchObject(buildRefusal('last_editor'));
   });
 
   it('leaves one editor when two revoke each other at once', async () => {
@@ -84,7 +83,7 @@ describe.each([
   ['an account with only the claim', 'walker', 'editor'],
   ['an account with only the role', 'editor', undefined],
 ] as const)('%s', (_caller, role, claim) => {
-  const REFUSAL = { details: { reason: 'permission_denied' } };
+  const REFUSAL = buildRefusal('permission_denied');
 
   async function createCaller() {
     const user = await server.createUser({ role });

@@ -12,6 +12,7 @@ import { encodeDocument, parseDocument } from '../../../functions/common/documen
 import { buildStreets } from '../../../scripts/town/build-streets';
 import { buildFeature } from '../../support/builders';
 import { buildRectangle, createGrid, getPoint, WIDE_BOUNDARY } from '../../support/street-grid';
+import { buildRefusal } from '../support/build-refusal';
 import { createTestServer } from '../support/test-server';
 
 const grid = createGrid(
@@ -196,7 +197,7 @@ it.each([
 ])('refuses %s and stores nothing', async (_name, fields, reason) => {
   await saveBoundary();
 
-  await expect(planRoute({ ...REQUEST, ...fields })).rejects.toMatchObject({ details: { reason } });
+  await expect(planRoute({ ...REQUEST, ...fields })).rejects.toMatchObject(buildRefusal(reason));
 
   expect((await server.firestore.collection(COLLECTIONS.routePlans).get()).size).toBe(0);
 });

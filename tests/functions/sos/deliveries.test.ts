@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '@domain/schemas/collections';
 
+import { buildRefusal } from '../support/build-refusal';
 import {
   ALERT_SUBJECT,
   createGate,
@@ -221,9 +222,7 @@ describe('markAlertSeen', () => {
   it("refuses a caller who is not the link's contact", async () => {
     await expect(
       server.callFunction(scenario.walker, 'markAlertSeen', request),
-    ).rejects.toMatchObject({
-      details: { reason: 'permission_denied' },
-    });
+    ).rejects.toMatchObject(buildRefusal('permission_denied'));
   });
 
   it('refuses an SOS that did not alert the contact', async () => {
@@ -231,8 +230,6 @@ describe('markAlertSeen', () => {
 
     await expect(
       server.callFunction(mum, 'markAlertSeen', { ...request, sosId: 'sos-2' }),
-    ).rejects.toMatchObject({
-      details: { reason: 'not_found' },
-    });
+    ).rejects.toMatchObject(buildRefusal('not_found'));
   });
 });

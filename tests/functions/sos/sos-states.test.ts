@@ -1,4 +1,5 @@
 import { buildFix, START_TIME } from '../../support/builders';
+import { buildRefusal } from '../support/build-refusal';
 import {
   ALERT_SUBJECT,
   buildPress,
@@ -170,9 +171,9 @@ describe("another user's id", () => {
     const stranger = await server.createUser();
     const request = { ...buildPress({ sosId }), lastTriggerId: 'joined-press' };
 
-    await expect(server.callFunction(stranger, name, request)).rejects.toMatchObject({
-      details: { reason: 'permission_denied' },
-    });
+    await expect(server.callFunction(stranger, name, request)).rejects.toMatchObject(
+      buildRefusal('permission_denied'),
+    );
     expect(await scenario.readEvents()).toMatchObject([{ userId: 'walker', state: 'active' }]);
   });
 });

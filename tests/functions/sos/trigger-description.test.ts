@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@domain/time';
+
 import { START_TIME } from '../../support/builders';
 import { setUpSosScenario } from '../support/sos-scenario';
 import { setUpTestServer } from '../support/test-server';
@@ -6,7 +8,6 @@ import { setUpTestServer } from '../support/test-server';
 const server = setUpTestServer();
 const scenario = setUpSosScenario(server);
 
-const MINUTE_MS = 60_000;
 const getLastEmailText = () => server.emailChannel.sentMessages.at(-1)?.text;
 
 async function pressAfterMissedCheck() {

@@ -8,6 +8,7 @@ import { type LocationFix, liveLocationSchema } from '@domain/schemas/location';
 import { encodeDocument, parseDocument, parseDocuments } from '../../../functions/common/documents';
 import { createPagesApp } from '../../../functions/pages/pages-app';
 import { buildFix } from '../../support/builders';
+import { muteLogger } from './mute-logger';
 import { PAGES_URL, setUpTestServer, type TestUser } from './test-server';
 
 export const MUM_INPUT = {
@@ -17,15 +18,12 @@ export const MUM_INPUT = {
   shareLocation: false,
 };
 
-export function buildRefusal(reason: string) {
-  return { details: { reason } };
-}
-
 /** Gives each test of the calling file a new server with one walker, Alex, and actions as Alex. */
 export function setUpWalker() {
   const server = setUpTestServer();
   const walker = {} as TestUser;
   beforeEach(async () => {
+    muteLogger();
     Object.assign(walker, await server.createUser({ email: 'alex@example.test' }));
   });
   const getCollection = (name: keyof typeof COLLECTIONS) => server.firestore.collection(name);
@@ -97,6 +95,6 @@ export function setUpWalker() {
         id: document.id,
         ...document.data(),
       })),
-    listSubjects: () => server.emailChannel.sentMessages.map((message) => message.subject),
+    getSubjects: () => server.emailChannel.sentMessages.map((message) => message.subject),
   };
 }

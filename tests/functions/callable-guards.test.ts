@@ -1,8 +1,8 @@
 import type { CallableInput, CallableName } from '@domain/schemas/callables';
 
-import { buildCheckRequest, buildPress } from '../../functions/support/sos-scenario';
-import type { TestServer, TestUser } from '../../functions/support/test-server';
-import { buildFix, buildPosition } from '../../support/builders';
+import { buildFix, buildPosition } from '../support/builders';
+import { buildCheckRequest, buildPress } from './support/sos-scenario';
+import { setUpTestServer, type TestServer, type TestUser } from './support/test-server';
 
 const contact = { name: 'Mum', email: 'mum@example.test', phone: null, shareLocation: false };
 const link = { contactLinkId: 'link-1' };
@@ -63,64 +63,63 @@ async function readEffects({ firestore, emailChannel, pushChannel, taskScheduler
   };
 }
 
-export function defineCallableGuardTests(server: TestServer) {
-  const names = Object.keys(VALID_REQUESTS) as CallableName[];
+const server = setUpTestServer();
+const names = Object.keys(VALID_REQUESTS) as CallableName[];
 
-  async function expectRefusals(
-    caller: TestUser | null,
-    code: string,
-    buildRequests: (name: CallableName) => unknown[],
-    callableNames = names,
-  ) {
-    const effects = await readEffects(server);
-    for (const name of callableNames) {
-      for (const request of buildRequests(name)) {
-        const outcome = await server.callFunction(caller, name, request as never).then(
-          () => 'accepted',
-          (error) => error.code,
-        );
-        expect({ name, outcome }).toEqual({ name, outcome: code });
-      }
+async function expectRefusals(
+  caller: TestUser | null,
+  code: string,
+  buildRequests: (name: CallableName) => unknown[],
+  callableNames = names,
+) {
+  const effects = await readEffects(server);
+  for (const name of callableNames) {
+    for (const request of buildRequests(name)) {
+      const outcome = await server.callFunction(caller, name, request as never).then(
+        () => 'accepted',
+        (error) => error.code,
+      );
+      expect({ name, outcome }).toEqual({ name, outcome: code });
     }
-    expect(await readEffects(server)).toEqual(effects);
   }
-
-  const buildValidRequests = (name: CallableName) => [VALID_REQUESTS[name]];
-
-  describe('every callable refuses, and stores nothing, for', () => {
-    it('a caller who is not signed in', async () => {
-      await expectRefusals(null, 'unauthenticated', buildValidRequests);
-    });
-
-    it('a deleted account, unless the call needs no profile', async () => {
-      const caller = await server.createUser();
-      await server.firestore.doc(`users/${caller.id}`).delete();
-      await server.auth.deleteUser(caller.id);
-      const profileNames = names.filter(
-        (name) => name !== 'deleteAccount' && name !== 'getServerTime',
-      );
-
-      await expectRefusals(caller, 'failed-precondition', buildValidRequests, profileNames);
-    });
-
-    it('a request that is not an object', async () => {
-      await expectRefusals(await server.createUser(), 'invalid-argument', () => [
-        null,
-        7,
-        'text',
-        [],
-      ]);
-    });
-
-    it.each([
-      ['a missing field', undefined],
-      ['a field of the wrong type', { nested: true }],
-      ['an oversized text', OVERSIZED_TEXT],
-      ['an oversized list', Array(10_000).fill('link-1')],
-    ])('%s', async (_description, value) => {
-      await expectRefusals(await server.createUser(), 'invalid-argument', (name) =>
-        replaceEachField(name, value),
-      );
-    });
-  });
+  expect(await readEffects(server)).toEqual(effects);
 }
+
+const buildValidRequests = (name: CallableName) => [VALID_REQUESTS[name]];
+
+describe('every callable refuses, and stores nothing, for', () => {
+  it('a caller who is not signed in', async () => {
+    await expectRefusals(null, 'unauthenticated', buildValidRequests);
+  });
+
+  it('a deleted account, unless the call needs no profile', async () => {
+    const caller = await server.createUser();
+    await server.firestore.doc(`users/${caller.id}`).delete();
+    await server.auth.deleteUser(caller.id);
+    const profileNames = names.filter(
+      (name) => name !== 'deleteAccount' && name !== 'getServerTime',
+    );
+
+    await expectRefusals(caller, 'failed-precondition', buildValidRequests, profileNames);
+  });
+
+  it('a request that is not an object', async () => {
+    await expectRefusals(await server.createUser(), 'invalid-argument', () => [
+      null,
+      7,
+      'text',
+      [],
+    ]);
+  });
+
+  it.each([
+    ['a missing field', undefined],
+    ['a field of the wrong type', { nested: true }],
+    ['an oversized text', OVERSIZED_TEXT],
+    ['an oversized list', Array(10_000).fill('link-1')],
+  ])('%s', async (_description, value) => {
+    await expectRefusals(await server.createUser(), 'invalid-argument', (name) =>
+      replaceEachField(name, value),
+    );
+  });
+});
