@@ -44,8 +44,8 @@ describe('resolveClockTime in London', () => {
   it.each([
     ['later today', '2027-01-15T20:00Z', 21, 30, '2027-01-15T21:30Z'],
     ['after midnight', '2027-01-15T23:50Z', 0, 30, '2027-01-16T00:30Z'],
-    ['just gone', '2027-01-15T23:50Z', 23, 40, '2027-01-15T23:40Z'],
-    ['just before the midnight that has gone', '2027-01-16T00:10Z', 23, 55, '2027-01-15T23:55Z'],
+    ['10 minutes ago', '2027-01-15T23:50Z', 23, 40, '2027-01-15T23:40Z'],
+    ['before the previous midnight', '2027-01-16T00:10Z', 23, 55, '2027-01-15T23:55Z'],
     ['in summer time', '2027-07-01T20:00Z', 22, 0, '2027-07-01T21:00Z'],
     ['after the clocks go forward', '2027-03-28T00:30Z', 2, 30, '2027-03-28T01:30Z'],
     ['skipped when the clocks go forward', '2027-03-28T00:15Z', 1, 30, '2027-03-28T01:30Z'],

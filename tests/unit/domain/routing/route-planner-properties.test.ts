@@ -19,7 +19,8 @@ const RULES = { cctv: [30, 3], light: [25, 2], guardian: [100, 2], safe_space: [
 const pointArbitrary = fc
   .tuple(fc.nat(480), fc.nat(480))
   .map(([eastM, northM]) => getPoint(eastM, northM));
-const repeat = (arbitrary, length) => fc.array(arbitrary, { minLength: length, maxLength: length });
+const repeatArbitrary = (arbitrary, length) =>
+  fc.array(arbitrary, { minLength: length, maxLength: length });
 
 /** An uneven grid of streets. The first column and all rows are complete, so it is connected. */
 function buildGraph(nodeOffsets, hasLinks) {
@@ -41,7 +42,10 @@ function buildGraph(nodeOffsets, hasLinks) {
 
 const caseArbitrary = fc.record({
   graph: fc
-    .tuple(repeat(fc.tuple(fc.nat(30), fc.nat(30)), SIZE * SIZE), repeat(fc.nat(3), SIZE * SIZE))
+    .tuple(
+      repeatArbitrary(fc.tuple(fc.nat(30), fc.nat(30)), SIZE * SIZE),
+      repeatArbitrary(fc.nat(3), SIZE * SIZE),
+    )
     .map(([nodeOffsets, hasLinks]) => buildGraph(nodeOffsets, hasLinks)),
   features: fc.array(
     fc

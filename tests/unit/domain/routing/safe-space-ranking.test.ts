@@ -17,7 +17,7 @@ const CLOSED = Array(7).fill([['18:00', '23:00']]);
 const buildSafeSpace = (name, point, fields = {}) =>
   buildFeature({ name, ...point, openingHours: OPEN, ...fields });
 
-function rank(features, position = nodes.a) {
+function listRanking(features, position = nodes.a) {
   const atMs = Date.parse('2027-01-15T12:00Z');
   return rankSafeSpaces({
     features,
@@ -29,20 +29,22 @@ function rank(features, position = nodes.a) {
 }
 
 it('orders by walked distance', () => {
-  expect(rank([buildSafeSpace('Across', nodes.d), buildSafeSpace('Along', nodes.b)])).toEqual([
+  expect(
+    listRanking([buildSafeSpace('Across', nodes.d), buildSafeSpace('Along', nodes.b)]),
+  ).toEqual([
     ['Along', 200, false],
     ['Across', 480, false],
   ]);
 });
 
 it('adds the distance to and from the street', () => {
-  expect(rank([buildSafeSpace('Set back', getPoint(100, 30))], getPoint(0, 10))).toEqual([
+  expect(listRanking([buildSafeSpace('Set back', getPoint(100, 30))], getPoint(0, 10))).toEqual([
     ['Set back', 140, false],
   ]);
 });
 
 it('lists open, then hours not listed, then closed', () => {
-  const ranked = rank([
+  const ranked = listRanking([
     buildSafeSpace('Closed', nodes.b, { openingHours: CLOSED }),
     buildSafeSpace('Not listed', nodes.c, { openingHours: null }),
     buildSafeSpace('Open', nodes.d),
@@ -52,18 +54,18 @@ it('lists open, then hours not listed, then closed', () => {
 });
 
 it('flags a straight-line distance from a position off the graph', () => {
-  expect(rank([buildSafeSpace('Library', nodes.a)], getPoint(0, 1000))).toEqual([
+  expect(listRanking([buildSafeSpace('Library', nodes.a)], getPoint(0, 1000))).toEqual([
     ['Library', 1000, true],
   ]);
 });
 
 it('flags a straight-line distance to a safe space off the graph', () => {
-  expect(rank([buildSafeSpace('Farm', getPoint(0, 1000))])).toEqual([['Farm', 1000, true]]);
+  expect(listRanking([buildSafeSpace('Farm', getPoint(0, 1000))])).toEqual([['Farm', 1000, true]]);
 });
 
 it('orders by name when there is no position', () => {
   expect(
-    rank([buildSafeSpace('Theatre', nodes.b), buildSafeSpace('Library', nodes.d)], null),
+    listRanking([buildSafeSpace('Theatre', nodes.b), buildSafeSpace('Library', nodes.d)], null),
   ).toEqual([
     ['Library', null, false],
     ['Theatre', null, false],
@@ -72,7 +74,7 @@ it('orders by name when there is no position', () => {
 
 it('leaves out inactive safe spaces and other types', () => {
   expect(
-    rank([
+    listRanking([
       buildSafeSpace('Shut', nodes.b, { active: false }),
       buildSafeSpace('Camera', nodes.b, { type: 'cctv' }),
     ]),

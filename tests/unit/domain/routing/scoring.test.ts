@@ -13,7 +13,7 @@ import { buildRectangle, getPoint, WIDE_BOUNDARY } from '../../../support/street
 
 /** Ten samples, at 0 to 180 m east. */
 const LINE = [getPoint(0), getPoint(190)];
-const placeFeature = (type, eastM, northM = 0) => ({ type, ...getPoint(eastM, northM) });
+const buildFeatureAt = (type, eastM, northM = 0) => ({ type, ...getPoint(eastM, northM) });
 const getPoints = (features) =>
   scoreSample(createScoringArea(features, WIDE_BOUNDARY), getPoint(0)).points;
 const getScore = (features, boundary = WIDE_BOUNDARY) =>
@@ -31,26 +31,26 @@ describe.each([
   ['safe_space', 150, 3],
 ])('a %s', (type, radiusM, points) => {
   it(`earns ${points} points just within ${radiusM} m`, () => {
-    expect(getPoints([placeFeature(type, radiusM - 0.05)])).toBe(points);
+    expect(getPoints([buildFeatureAt(type, radiusM - 0.05)])).toBe(points);
   });
 
   it(`earns nothing just beyond ${radiusM} m`, () => {
-    expect(getPoints([placeFeature(type, 0, radiusM + 0.05)])).toBe(0);
+    expect(getPoints([buildFeatureAt(type, 0, radiusM + 0.05)])).toBe(0);
   });
 
-  it('has a round range', () => {
-    expect(getPoints([placeFeature(type, radiusM * 0.8, radiusM * 0.8)])).toBe(0);
+  it('has a circular range', () => {
+    expect(getPoints([buildFeatureAt(type, radiusM * 0.8, radiusM * 0.8)])).toBe(0);
   });
 });
 
 describe('the score', () => {
   it('counts a type once however many are in range', () => {
-    expect(getPoints([placeFeature('cctv', 5), placeFeature('cctv', -5)])).toBe(3);
+    expect(getPoints([buildFeatureAt('cctv', 5), buildFeatureAt('cctv', -5)])).toBe(3);
   });
 
   it('is capped at 100 when every sample has every type', () => {
     const features = ['cctv', 'light', 'guardian', 'safe_space'].flatMap((type) =>
-      [0, 30, 60, 90, 120, 150, 180].map((eastM) => placeFeature(type, eastM)),
+      [0, 30, 60, 90, 120, 150, 180].map((eastM) => buildFeatureAt(type, eastM)),
     );
 
     expect(getScore(features)).toBe(100);
@@ -58,15 +58,15 @@ describe('the score', () => {
 
   it('is the mean of samples 20 m apart', () => {
     // The camera covers the samples at 80, 100 and 120 m: 9 points of 100.
-    expect(getScore([placeFeature('cctv', 100)])).toBe(9);
+    expect(getScore([buildFeatureAt('cctv', 100)])).toBe(9);
   });
 
   it('leaves samples outside the boundary out of the mean', () => {
-    expect(getScore([placeFeature('cctv', 20)], buildRectangle(-10, -10, 90, 10))).toBe(18);
+    expect(getScore([buildFeatureAt('cctv', 20)], buildRectangle(-10, -10, 90, 10))).toBe(18);
   });
 
   it('earns nothing from samples outside the boundary', () => {
-    expect(getScore([placeFeature('cctv', 160)], buildRectangle(-10, -10, 90, 10))).toBe(0);
+    expect(getScore([buildFeatureAt('cctv', 160)], buildRectangle(-10, -10, 90, 10))).toBe(0);
   });
 });
 
@@ -94,7 +94,7 @@ describe('the features that count', () => {
 
 describe('coverage', () => {
   it('gives the lit and watched shares and the longest gap', () => {
-    expect(getCoverage([placeFeature('light', 0), placeFeature('cctv', 160)])).toEqual({
+    expect(getCoverage([buildFeatureAt('light', 0), buildFeatureAt('cctv', 160)])).toEqual({
       litRatio: 0.2,
       cctvRatio: 0.3,
       openSafeSpaceCount: 0,
@@ -104,9 +104,9 @@ describe('coverage', () => {
 
   it('counts each safe space in range once', () => {
     const features = [
-      placeFeature('safe_space', 50),
-      placeFeature('safe_space', 90, 100),
-      placeFeature('safe_space', 90, 200),
+      buildFeatureAt('safe_space', 50),
+      buildFeatureAt('safe_space', 90, 100),
+      buildFeatureAt('safe_space', 90, 200),
     ];
 
     expect(getCoverage(features).openSafeSpaceCount).toBe(2);

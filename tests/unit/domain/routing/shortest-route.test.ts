@@ -13,7 +13,7 @@ function describeShortest(grid, from, to) {
 }
 
 describe('a shortcut', () => {
-  const routeWithShortcut = (wayTags, nodeTags = {}) =>
+  const planWithShortcut = (wayTags, nodeTags = {}) =>
     describeShortest(createGrid(BLOCK, { asb: wayTags, acdb: {} }, { s: nodeTags }), 'a', 'b');
 
   it.each([
@@ -24,7 +24,7 @@ describe('a shortcut', () => {
     { oneway: '-1' },
     { access: 'private', foot: 'yes' },
   ])('is used when tagged %j', (tags) => {
-    expect(routeWithShortcut(tags)).toBe('asb');
+    expect(planWithShortcut(tags)).toBe('asb');
   });
 
   it.each([
@@ -37,7 +37,7 @@ describe('a shortcut', () => {
     { highway: 'footway', indoor: 'yes' },
     { route: 'ferry' },
   ])('is avoided when tagged %j', (tags) => {
-    expect(routeWithShortcut(tags)).toBe('acdb');
+    expect(planWithShortcut(tags)).toBe('acdb');
   });
 
   it.each([
@@ -45,13 +45,13 @@ describe('a shortcut', () => {
     { barrier: 'bollard' },
     { barrier: 'gate', access: 'private', foot: 'yes' },
   ])('passes a node tagged %j', (tags) => {
-    expect(routeWithShortcut({}, tags)).toBe('asb');
+    expect(planWithShortcut({}, tags)).toBe('asb');
   });
 
   it.each([{ barrier: 'wall' }, { barrier: 'fence' }, { barrier: 'gate', access: 'private' }])(
     'is blocked by a node tagged %j',
     (tags) => {
-      expect(routeWithShortcut({}, tags)).toBe('acdb');
+      expect(planWithShortcut({}, tags)).toBe('acdb');
     },
   );
 
