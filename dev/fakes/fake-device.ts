@@ -47,5 +47,3 @@ export function createFakeDevice() {
     wakeLock: new FakeWakeLock(),
   } satisfies Device;
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;

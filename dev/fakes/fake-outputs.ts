@@ -43,15 +43,12 @@ export class FakeSystemLinks implements SystemLinks {
 
 export class FakeSpeechSynthesizer implements SpeechSynthesizer {
   readonly spokenTexts: string[] = [];
-  stopCount = 0;
 
   speak(text: string) {
     this.spokenTexts.push(text);
   }
 
-  stop() {
-    this.stopCount += 1;
-  }
+  stop() {}
 }
 
 export class FakeHaptics implements Haptics {

@@ -10,7 +10,6 @@ export interface Action<Args extends unknown[]> {
   run(...args: Args): Promise<boolean>;
   isPending: boolean;
   errorMessage: string | null;
-  clearError(): void;
 }
 
 /** Shows a failure in a toast, unless `errorDisplay` is `inline` and the caller renders it. */
@@ -42,5 +41,5 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isPending, errorMessage, clearError: () => setErrorMessage(null) };
+  return { run, isPending, errorMessage };
 }

@@ -5,8 +5,9 @@ import {
   type DestinationMatch,
   mergeMatches,
 } from '@domain/navigation/destination-matches';
-import { isNearTown } from '@domain/navigation/town-proximity';
 import { createPlaceIndex } from '@domain/places/place-index';
+
+import { selectFixNearTown } from '@/stores/position-store';
 
 import { useAppContext, useAppStore } from './use-app-context';
 
@@ -23,10 +24,7 @@ export function useDestinationMatches(text: string): DestinationMatch[] {
     [safeSpaces],
   );
   // The position is read once, so that rows do not change order under the user's finger.
-  const [near] = useState(() => {
-    const { fix } = stores.position.getState();
-    return fix && isNearTown(fix, town.config) ? fix : null;
-  });
+  const [near] = useState(() => selectFixNearTown(stores.position.getState(), town.config));
 
   useEffect(() => {
     const timer = setTimeout(() => placeSearch.prepare(), PREPARE_DELAY_MS);

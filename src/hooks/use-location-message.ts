@@ -4,7 +4,8 @@ import type { LocationFix } from '@domain/schemas/location';
 
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { getPhones } from '@/services/sos-text';
-import { formatNameList } from '@/utils/format-names';
+import { selectDisplayName } from '@/stores/session-store';
+import { formatContactNames } from '@/utils/format-names';
 
 import { useAction } from './use-action';
 import { useAppContext } from './use-app-context';
@@ -13,9 +14,6 @@ import { useMessaging } from './use-messaging';
 import { useToast } from './use-toast';
 
 const strings = CONTACT_STRINGS.locationMessage;
-
-const formatContactNames = (contacts: ContactLink[]) =>
-  formatNameList(contacts.map(({ name }) => name));
 
 /** Sends the walker's position through the server or, offline, opens it as a text. */
 export function useLocationMessage() {
@@ -26,7 +24,7 @@ export function useLocationMessage() {
 
   function composeLocationText(fix: LocationFix, safeSpaceName: string | null) {
     return strings.composeText({
-      name: stores.session.getState().session?.user.displayName ?? '',
+      name: selectDisplayName(stores.session.getState()),
       street: services.town.findNearestStreetName(fix),
       time: formatTime(fix.recordedAt),
       safeSpaceName,

@@ -6,6 +6,7 @@ import { isNearTown } from '@domain/navigation/town-proximity';
 
 import { subscribeToResume } from '@/stores/device-status-store';
 import { canLocate } from '@/stores/permissions-store';
+import { selectFixNearTown } from '@/stores/position-store';
 import { requestRouteOptions, type RouteOptions } from '@/stores/route-options';
 import type { RouteParams } from '@/types/route-navigation';
 import { isConnectionFailure } from '@/utils/connection-error';
@@ -22,8 +23,8 @@ export type RoutePlanning =
 /** Returns null until a route can start. The way to a safe space does not wait for a fresh fix. */
 function findOrigin({ services, stores }: AppDependencies, params: RouteParams) {
   if (params.origin) return params.origin;
-  const { fix } = stores.position.getState();
-  if (!fix || !isNearTown(fix, services.town.config)) return null;
+  const fix = selectFixNearTown(stores.position.getState(), services.town.config);
+  if (!fix) return null;
   const isStale = isLocationStale(fix.recordedAt, services.serverClock.now());
   return isStale && !params.isSafeSpace ? null : fix;
 }

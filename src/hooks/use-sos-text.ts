@@ -1,11 +1,12 @@
 import { composeSosText, type SosText } from '@/services/sos-text';
+import { selectDisplayName } from '@/stores/session-store';
 
 import { useAppStore, useServices } from './use-app-context';
 
 /** Returns the SOS text for the current position. The caller renders again with each fix. */
 export function useSosText(isPractice: boolean): SosText {
   const services = useServices();
-  const walkerName = useAppStore('session', ({ session }) => session?.user.displayName ?? '');
+  const walkerName = useAppStore('session', selectDisplayName);
   const fix = useAppStore('position', (state) => state.fix);
   return composeSosText(services, { walkerName, fix, isPractice });
 }

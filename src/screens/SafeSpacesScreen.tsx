@@ -2,7 +2,6 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
-import { isNearTown } from '@domain/navigation/town-proximity';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { MapTopBar, useMapTopBarHeight } from '@/components/map/MapTopBar';
@@ -11,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
+import { selectFixNearTown } from '@/stores/position-store';
 import type { MapHandle } from '@/types/map';
 
 const VISIBLE_FEATURE_TYPES = ['safe_space', 'light'] as const;
@@ -32,8 +32,8 @@ export function SafeSpacesScreen() {
 
   useEffect(() => {
     if (!selected) return;
-    const { fix } = stores.position.getState();
-    const points = fix && isNearTown(fix, services.town.config) ? [selected, fix] : [selected];
+    const fix = selectFixNearTown(stores.position.getState(), services.town.config);
+    const points = fix ? [selected, fix] : [selected];
     mapRef.current?.fitBounds(expandBounds(calculateBounds(points), FRAME_MARGIN_M));
   }, [padding, selected, services, stores]);
 

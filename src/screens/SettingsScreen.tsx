@@ -15,15 +15,17 @@ import { PRIVACY_STRINGS } from '@/constants/strings/privacy';
 import { SETTINGS_STRINGS as strings } from '@/constants/strings/settings';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useReadiness } from '@/hooks/use-readiness';
+import { selectIsEditor } from '@/stores/session-store';
 
 export function SettingsScreen() {
   const { navigate } = useNavigation();
   const { appVersion } = useServices().device;
   const readiness = useReadiness();
   const session = useAppStore('session', (state) => state.session);
+  const isEditor = useAppStore('session', selectIsEditor);
   if (!session) return null;
 
-  const { displayName, role } = session.user;
+  const { displayName } = session.user;
   return (
     <Screen
       title={strings.title}
@@ -41,7 +43,7 @@ export function SettingsScreen() {
         <ListRow icon="bell-ring" {...strings.practice} onPress={() => navigate('PracticeSos')} />
       </ListGroup>
 
-      {session.hasEditorClaim && role === 'editor' && (
+      {isEditor && (
         <>
           <SectionHeader title={strings.sections.partnership} />
           <ListGroup>

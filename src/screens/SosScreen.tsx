@@ -1,6 +1,5 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { isAlerting } from '@domain/sos/tracked-sos';
 
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useSosView } from '@/hooks/use-sos-view';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -34,16 +34,8 @@ export function SosScreen({ navigation }: StackScreenProps<'Sos'>) {
   // A locked phone stops the retry timer, and the position unless background location is allowed.
   useEffect(() => (isAlertOn ? wakeLock.acquire() : undefined), [isAlertOn, wakeLock]);
 
-  useFocusEffect(
-    useCallback(() => {
-      // `dismiss` does nothing until the walker has ended the SOS, so Back cannot end or hide it.
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        dismiss();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [dismiss]),
-  );
+  // `dismiss` does nothing until the walker has ended the SOS, so Back cannot end or hide it.
+  useHardwareBack(dismiss);
 
   if (!view) return <Screen />;
   if (view.phase === 'countdown') return <SosCountdown view={view} />;

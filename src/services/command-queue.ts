@@ -29,7 +29,7 @@ export interface CommandQueue<Command> {
   clear(): void;
 }
 
-export const COMMAND_RETRY_INTERVAL_MS = 3 * SECOND_MS;
+const COMMAND_RETRY_INTERVAL_MS = 3 * SECOND_MS;
 const STORAGE_TIMEOUT_MS = SECOND_MS / 2;
 
 interface Entry<Command> {

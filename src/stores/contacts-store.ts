@@ -111,3 +111,8 @@ export function createContactsStore(
 
   return store;
 }
+
+/** False while the contacts are unknown. */
+export function selectHasNoContacts({ contacts }: ContactsState): boolean {
+  return contacts?.length === 0;
+}

@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { selectLatestFix } from '@domain/location/fix-filter';
+import { isNearTown } from '@domain/navigation/town-proximity';
 import type { LocationFix } from '@domain/schemas/location';
+import type { TownConfig } from '@domain/schemas/town';
 
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
@@ -74,4 +76,9 @@ export function createPositionStore(
   stores.permissions.subscribe(updateWatch);
   stores.session.subscribe(updateWatch);
   return store;
+}
+
+/** Returns null when there is no fix, or when it is too far from `town` for a route to start there. */
+export function selectFixNearTown({ fix }: PositionState, town: TownConfig): LocationFix | null {
+  return fix && isNearTown(fix, town) ? fix : null;
 }

@@ -182,3 +182,12 @@ export function runWhileSignedIn(
   handleSessionChange(sessionStore.getState());
   sessionStore.subscribe(handleSessionChange);
 }
+
+/** The security rules require both the claim and the role. */
+export function selectIsEditor({ session }: SessionState): boolean {
+  return session?.hasEditorClaim === true && session.user.role === 'editor';
+}
+
+export function selectDisplayName({ session }: SessionState): string {
+  return session?.user.displayName ?? '';
+}

@@ -9,6 +9,7 @@ import { composeSosText, getPhones } from '@/services/sos-text';
 import { logFailure } from '@/utils/log-failure';
 
 import type { CoreStores } from './core-stores';
+import { selectDisplayName } from './session-store';
 
 const NOTIFICATION_ID = 'own-sos';
 
@@ -29,7 +30,7 @@ export function createSosPrompts(services: Services, stores: CoreStores) {
 
     openComposer(sos: TrackedSos) {
       const { body } = composeSosText(services, {
-        walkerName: stores.session.getState().session?.user.displayName ?? '',
+        walkerName: selectDisplayName(stores.session.getState()),
         fix: stores.position.getState().fix,
         isPractice: false,
       });

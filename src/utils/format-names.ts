@@ -17,3 +17,7 @@ export function formatInitial(name: string): string {
   const [firstCharacter = ''] = name.trim();
   return firstCharacter.toUpperCase();
 }
+
+export function formatContactNames(contacts: readonly { name: string }[]): string {
+  return formatNameList(contacts.map(({ name }) => name));
+}

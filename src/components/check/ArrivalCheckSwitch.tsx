@@ -9,6 +9,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { ArrivalCheck } from '@/hooks/use-arrival-check';
 import { useClockTime } from '@/hooks/use-clock-time';
+import { selectHasNoContacts } from '@/stores/contacts-store';
 import { canLocateInBackground } from '@/stores/permissions-store';
 
 const strings = CHECK_STRINGS.arrival;
@@ -17,7 +18,7 @@ export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalChec
   const { coveringCheck, isEnabled, setEnabled } = arrivalCheck;
   const formatTime = useClockTime();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const hasNoContacts = useAppStore('contacts', (state) => state.contacts?.length === 0);
+  const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
   const hasBackgroundLocation = useAppStore('permissions', canLocateInBackground);
 
   function getWarning() {

@@ -1,21 +1,21 @@
 import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
-import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
+import { usePermissionRequest } from '@/hooks/use-permission-request';
 import { canLocate, canLocateInBackground, type PermissionName } from '@/stores/permissions-store';
 
 const strings = CHECK_STRINGS.warnings;
 
 export function CheckPermissionNotices() {
   const permissions = useAppStore('permissions', (state) => state);
-  const requestPermission = useAction(permissions.request);
+  const requestPermission = usePermissionRequest();
   if (!permissions.isLoaded) return null;
 
   const renderNotice = (text: { title: string; message: string }, name: PermissionName) => (
     <Notice
       tone="warning"
       {...text}
-      action={{ label: strings.allow, onPress: () => requestPermission.run(name) }}
+      action={{ label: strings.allow, onPress: () => requestPermission(name) }}
     />
   );
 

@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAppStore } from '@/hooks/use-app-context';
 import { type DeadlineMode, useCheckForm } from '@/hooks/use-check-form';
+import { selectHasNoContacts } from '@/stores/contacts-store';
 
 import { CheckOutcomeNotice } from './CheckOutcomeNotice';
 import { CheckPermissionNotices } from './CheckPermissionNotices';
@@ -25,7 +26,7 @@ const MODE_OPTIONS = [
 export function CheckSetup() {
   const form = useCheckForm();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const hasNoContacts = useAppStore('contacts', (state) => state.contacts?.length === 0);
+  const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
   const isWithdrawingStart = useAppStore('check', (state) => state.isWithdrawingStart);
   const { run, isPending, errorMessage } = form.submission;
 

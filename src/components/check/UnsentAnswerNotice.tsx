@@ -6,7 +6,8 @@ import { useAppStore } from '@/hooks/use-app-context';
 import { useClockTime } from '@/hooks/use-clock-time';
 import { useMessaging } from '@/hooks/use-messaging';
 import { getPhones } from '@/services/sos-text';
-import { formatNameList } from '@/utils/format-names';
+import { selectDisplayName } from '@/stores/session-store';
+import { formatContactNames } from '@/utils/format-names';
 
 const strings = CHECK_STRINGS.unsent;
 
@@ -16,7 +17,7 @@ export function UnsentAnswerNotice({ check }: { check: SecurityCheck }) {
   );
   const isOverdue = useAppStore('check', (state) => state.phase === 'overdue');
   const contacts = useAppStore('contacts', (state) => state.contacts);
-  const walkerName = useAppStore('session', (state) => state.session?.user.displayName ?? '');
+  const walkerName = useAppStore('session', selectDisplayName);
   const dueTime = useClockTime()(check.dueAt);
   const { composeText } = useMessaging();
   if (!action) return null;
@@ -30,7 +31,7 @@ export function UnsentAnswerNotice({ check }: { check: SecurityCheck }) {
 
   const textableContacts = contacts?.filter(({ phone }) => phone) ?? [];
   const textAction = {
-    label: strings.describeTextButton(formatNameList(textableContacts.map(({ name }) => name))),
+    label: strings.describeTextButton(formatContactNames(textableContacts)),
     onPress: () =>
       composeText(getPhones(textableContacts), strings.composeText(walkerName, dueTime)),
   };

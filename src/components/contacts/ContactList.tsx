@@ -4,8 +4,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
-import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
+import { usePermissionRequest } from '@/hooks/use-permission-request';
 import { canLocateInBackground } from '@/stores/permissions-store';
 
 import { ContactCard } from './ContactCard';
@@ -16,7 +16,7 @@ export function ContactList() {
   const navigation = useNavigation();
   const contacts = useAppStore('contacts', (state) => state.contacts);
   const hasBackgroundLocation = useAppStore('permissions', canLocateInBackground);
-  const requestPermission = useAction(useAppStore('permissions', (state) => state.request));
+  const requestPermission = usePermissionRequest();
   if (!contacts) return <LinksLoadingState />;
 
   if (contacts.length === 0) {
@@ -45,7 +45,7 @@ export function ContactList() {
           tone="warning"
           title={paused}
           message={pausedAdvice}
-          action={{ label: allow, onPress: () => requestPermission.run('backgroundLocation') }}
+          action={{ label: allow, onPress: () => requestPermission('backgroundLocation') }}
         />
       )}
       {contacts.map((contact) => (

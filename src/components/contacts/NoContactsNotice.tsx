@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '@/components/ui/Notice';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { selectHasNoContacts } from '@/stores/contacts-store';
 
 /** Renders only when the user is known to have no contacts. */
 export function NoContactsNotice({ offersAdd = false }: { offersAdd?: boolean }) {
   const navigation = useNavigation();
   const { emergencyNumber, emergencyAdvice } = useServices().town.config;
-  const hasNoContacts = useAppStore('contacts', (state) => state.contacts?.length === 0);
+  const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
   if (!hasNoContacts) return null;
 
   const { title, describeEmergency } = CONTACT_STRINGS.noContacts;

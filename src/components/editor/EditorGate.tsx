@@ -4,13 +4,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectIsEditor } from '@/stores/session-store';
 
-/** Renders its children only for an account with both the claim and the role, as the rules require. */
+/** Renders its children only for an editor. */
 export function EditorGate({ children }: { children: ReactNode }) {
-  const isEditor = useAppStore(
-    'session',
-    ({ session }) => session?.hasEditorClaim === true && session.user.role === 'editor',
-  );
+  const isEditor = useAppStore('session', selectIsEditor);
   if (isEditor) return children;
   return (
     <Screen title={EDITOR_STRINGS.title} navigationAction="back">

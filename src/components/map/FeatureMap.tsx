@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { convertRingToCoordinates } from '@domain/geometry/polygon';
-import { isNearTown } from '@domain/navigation/town-proximity';
 import type { MapFeature } from '@domain/schemas/feature';
 
 import { Text } from '@/components/ui/Text';
@@ -14,6 +13,7 @@ import { type FeatureMarkerOptions, useFeatureMarkers } from '@/hooks/use-featur
 import { useMapHandle } from '@/hooks/use-map-handle';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useStyles } from '@/hooks/use-theme';
+import { selectFixNearTown } from '@/stores/position-store';
 import type { MapCamera, MapLine, MapPadding, MapViewProps } from '@/types/map';
 import { type MarkerArea, updateMarkerArea } from '@/utils/marker-area';
 
@@ -49,8 +49,7 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
   const userFix = useAppStore('position', (state) => (showsUserPosition ? state.fix : null));
 
   const [initialCamera] = useState((): MapCamera => {
-    const { fix } = stores.position.getState();
-    const centre = fix && isNearTown(fix, config) ? fix : config.centre;
+    const centre = selectFixNearTown(stores.position.getState(), config) ?? config.centre;
     return props.initialCamera ?? { centre, zoom: STREET_ZOOM };
   });
 

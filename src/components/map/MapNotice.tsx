@@ -9,6 +9,7 @@ import { MAP_STRINGS } from '@/constants/strings/map';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useNow } from '@/hooks/use-now';
+import { usePermissionRequest } from '@/hooks/use-permission-request';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
 
@@ -21,14 +22,14 @@ const strings = MAP_STRINGS.notices;
 function usePermissionNotice(): MapNoticeProps | null {
   const permissions = useAppStore('permissions', (state) => state);
   const isSharing = useAppStore('sharing', (state) => state.context !== null);
-  const request = useAction(permissions.request);
+  const requestPermission = usePermissionRequest();
   if (!permissions.isLoaded) return null;
 
   function buildNotice(
     { action, ...texts }: { title: string; message: string; action: string },
     permissionName: 'location' | 'backgroundLocation',
   ): MapNoticeProps {
-    const onPress = () => request.run(permissionName);
+    const onPress = () => requestPermission(permissionName);
     return {
       ...texts,
       tone: 'warning',

@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SosButton } from '@/components/sos/SosButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 
 interface MapSheetProps {
   height: number;
@@ -15,15 +15,7 @@ interface MapSheetProps {
 
 /** A sheet on the Map. It takes the place of the controls, so it carries the SOS button above it. */
 export function MapSheet({ height, onHeightChange, onClose, children }: MapSheetProps) {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBack(onClose);
 
   return (
     <>

@@ -10,10 +10,10 @@ import {
 } from '@domain/geometry/coordinates';
 import { getPointAtOffset, sliceLine } from '@domain/geometry/polyline';
 import { calculateHeadingDeg } from '@domain/navigation/guidance';
-import { isNearTown } from '@domain/navigation/town-proximity';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { selectFixNearTown } from '@/stores/position-store';
 import type { WalkState } from '@/stores/walk-store';
 import type { Walk } from '@/storage/stored-walk';
 import type { MapCamera, MapHandle, MapLine, MapPadding, MapPosition } from '@/types/map';
@@ -45,9 +45,7 @@ export function FollowingMap(props: FollowingMapProps) {
   const { offsetM } = progress;
   const { config } = useServices().town;
   const mapRef = useRef<MapHandle>(null);
-  const fix = useAppStore('position', (state) =>
-    state.fix && isNearTown(state.fix, config) ? state.fix : null,
-  );
+  const fix = useAppStore('position', (state) => selectFixNearTown(state, config));
 
   // On the line, the walker is drawn at their progress, which hides GPS noise.
   const detourFix = progress.status === 'on_route' ? null : fix;

@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { usePermissionRequest } from '@/hooks/use-permission-request';
 import type { RoutePlanning } from '@/hooks/use-route-options';
 import { formatError } from '@/utils/format-error';
 
@@ -78,7 +78,7 @@ function RouteFailure({
 /** Says why there is no route to show yet, and what the user can do about it. */
 export function RouteStatus({ planning, onChooseStart, onRetry }: RouteStatusProps) {
   const townName = useServices().town.config.name;
-  const permissionRequest = useAction(useAppStore('permissions', (state) => state.request));
+  const requestPermission = usePermissionRequest();
   const chooseStartProps = {
     icon: 'map-marker',
     label: ROUTE_STRINGS.chooseStart,
@@ -120,7 +120,7 @@ export function RouteStatus({ planning, onChooseStart, onRetry }: RouteStatusPro
           <Button
             variant="secondary"
             label={ROUTE_STRINGS.turnOnLocation}
-            onPress={() => permissionRequest.run('location')}
+            onPress={() => requestPermission('location')}
           />
         </>
       );

@@ -4,8 +4,8 @@ import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
-import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { usePermissionRequest } from '@/hooks/use-permission-request';
 import { canLocate } from '@/stores/permissions-store';
 
 const { noneOpen, noPosition } = SAFE_SPACE_STRINGS;
@@ -14,10 +14,10 @@ const { noneOpen, noPosition } = SAFE_SPACE_STRINGS;
 export function SafeSpaceNotices({ first }: { first: RankedSafeSpace }) {
   const { emergencyNumber } = useServices().town.config;
   const hasLocation = useAppStore('permissions', canLocate);
-  const requestPermission = useAction(useAppStore('permissions', (state) => state.request));
+  const requestPermission = usePermissionRequest();
   const allowAction = {
     label: noPosition.action,
-    onPress: () => requestPermission.run('location'),
+    onPress: () => requestPermission('location'),
   };
 
   return (

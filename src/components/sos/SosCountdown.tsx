@@ -11,7 +11,7 @@ import { FILLS, FONTS, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme'
 import { useAppStore } from '@/hooks/use-app-context';
 import { useHomeBarInset } from '@/hooks/use-bottom-inset';
 import type { SosView } from '@/hooks/use-sos-view';
-import { formatNameList } from '@/utils/format-names';
+import { formatContactNames } from '@/utils/format-names';
 
 import { CountdownRing } from './CountdownRing';
 import { SosButton } from './SosButton';
@@ -24,7 +24,7 @@ function describeRecipients({ recipients, isPractice }: SosView, hasFix: boolean
   const strings = SOS_STRINGS.countdown;
   if (!recipients) return strings.unknownRecipients;
   if (recipients.length === 0) return strings.noRecipients;
-  const names = formatNameList(recipients.map(({ name }) => name));
+  const names = formatContactNames(recipients);
   if (isPractice) return SOS_STRINGS.practice.describeRecipients(names);
   return hasFix
     ? strings.describeRecipients(names)

@@ -11,6 +11,7 @@ import { useMessaging } from '@/hooks/use-messaging';
 import type { SosView } from '@/hooks/use-sos-view';
 import { getPhones } from '@/services/sos-text';
 import { canLocateInBackground } from '@/stores/permissions-store';
+import { selectDisplayName } from '@/stores/session-store';
 
 import { ContactProgressList } from './ContactProgressList';
 import { SosLayout } from './SosLayout';
@@ -45,7 +46,7 @@ export function SosEnding({ view }: { view: SosView }) {
   const dismiss = useAppStore('sos', (state) => state.dismiss);
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
-  const walkerName = useAppStore('session', ({ session }) => session?.user.displayName ?? '');
+  const walkerName = useAppStore('session', selectDisplayName);
   const { contacts, ending, sms } = SOS_STRINGS;
 
   const isConfirmed = phase === 'cancelled' || phase === 'resolved';

@@ -10,7 +10,7 @@ import { useMessaging } from '@/hooks/use-messaging';
 import { useSosText } from '@/hooks/use-sos-text';
 import type { SosView } from '@/hooks/use-sos-view';
 import { getPhones } from '@/services/sos-text';
-import { formatNameList } from '@/utils/format-names';
+import { formatContactNames } from '@/utils/format-names';
 
 /** It never shows a text as sent, because the composer does not report that. */
 export function TextFallbackCard({ view }: { view: SosView }) {
@@ -36,9 +36,7 @@ export function TextFallbackCard({ view }: { view: SosView }) {
       </Card>
       <Button
         icon="send"
-        label={SOS_STRINGS.contacts.describeText(
-          formatNameList(recipients.map(({ name }) => name)),
-        )}
+        label={SOS_STRINGS.contacts.describeText(formatContactNames(recipients))}
         onPress={() => composeText(getPhones(recipients), text.body)}
       />
     </Card>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLOR_NAME_BY_TONE, SIZES, SPACING, type Tone } from '@/constants/theme';
 
@@ -16,20 +16,9 @@ interface ChipProps {
   onPress?(): void;
   /** Makes the chip a toggle. When false, its label is struck through. */
   isSelected?: boolean;
-  'aria-label'?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({
-  label,
-  icon,
-  tone = 'accent',
-  leading,
-  onPress,
-  isSelected,
-  'aria-label': accessibilityLabel = label,
-  style,
-}: ChipProps) {
+export function Chip({ label, icon, tone = 'accent', leading, onPress, isSelected }: ChipProps) {
   const isOff = isSelected === false;
   const pill = (
     <FloatingSurface shape="pill" style={styles.pill}>
@@ -45,14 +34,14 @@ export function Chip({
     </FloatingSurface>
   );
 
-  if (!onPress) return <View style={[styles.target, style]}>{pill}</View>;
+  if (!onPress) return <View style={styles.target}>{pill}</View>;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={styles.target}
     >
       {pill}
     </Touchable>

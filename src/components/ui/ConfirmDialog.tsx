@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -21,7 +20,6 @@ interface ConfirmDialogProps {
   errorMessage?: string | null;
   onConfirm(): void;
   onCancel(): void;
-  children?: ReactNode;
 }
 
 export function ConfirmDialog({
@@ -35,12 +33,10 @@ export function ConfirmDialog({
   errorMessage,
   onConfirm,
   onCancel,
-  children,
 }: ConfirmDialogProps) {
   return (
     <Dialog isVisible={isVisible} title={title} onClose={onCancel}>
       {message && <Text color="textSecondary">{message}</Text>}
-      {children}
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Stack gap={SPACING.sm} style={styles.actions}>
         <Button

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING, type Tone } from '@/constants/theme';
 
@@ -17,20 +17,11 @@ interface EmptyStateProps {
   tone?: Tone;
   action?: ButtonProps;
   children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function EmptyState({
-  icon,
-  title,
-  message,
-  tone,
-  action,
-  children,
-  style,
-}: EmptyStateProps) {
+export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps) {
   return (
-    <Card isPadded={false} style={[styles.card, style]}>
+    <Card isPadded={false} style={styles.card}>
       <IconHalo icon={icon} tone={tone} />
       <Stack gap={SPACING.sm}>
         <Text role="heading" variant="heading" align="center">

@@ -4,16 +4,12 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
-  title?: string;
   message: string;
   onRetry(): void;
 }
 
-export function ErrorState({
-  title = COMMON_STRINGS.errorTitle,
-  message,
-  onRetry,
-}: ErrorStateProps) {
+export function ErrorState({ message, onRetry }: ErrorStateProps) {
+  const title = COMMON_STRINGS.errorTitle;
   useAnnouncement(`${title}. ${message}`);
   return (
     <EmptyState

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/use-theme';
@@ -9,14 +9,13 @@ import { Card, type CardVariant } from './Card';
 interface ListGroupProps {
   children: ReactNode;
   variant?: CardVariant;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A card with a divider between its children. */
-export function ListGroup({ children, variant, style }: ListGroupProps) {
+export function ListGroup({ children, variant }: ListGroupProps) {
   const styles = useStyles(createStyles);
   return (
-    <Card variant={variant} isPadded={false} style={style}>
+    <Card variant={variant} isPadded={false}>
       {Children.map(Children.toArray(children), (child, index) => (
         <View style={index > 0 && styles.divided}>{child}</View>
       ))}

@@ -8,7 +8,6 @@ export const COMMON_STRINGS = {
   loading: 'Loading',
   optional: '(optional)',
   retry: 'Try again',
-  save: 'Save',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   errorTitle: 'That didn’t work',
