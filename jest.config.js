@@ -26,6 +26,8 @@ const NATIVE_PACKAGES = [
 
 const transformOnly = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
 
+const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
 const NATIVE_TESTS = [
   '<rootDir>/tests/unit/**/*.test.tsx',
   '<rootDir>/tests/unit/src/adapters/**/*.test.ts',
@@ -34,15 +36,17 @@ const NATIVE_TESTS = [
 const commonOptions = {
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/.*package.json'],
-  restoreMocks: true,
+  // A global is slow to look up in Jest's sandbox, and the geometry code uses this one heavily.
+  sandboxInjectedGlobals: ['Math'],
 };
 
 function createNodeProject(displayName, directory, options = {}) {
   return {
     ...commonOptions,
     displayName,
+    restoreMocks: true,
     testMatch: [`<rootDir>/tests/${directory}/**/*.test.ts`],
-    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transform: { '\\.m?[jt]s$': SWC_TRANSFORM },
     transformIgnorePatterns: transformOnly(ES_MODULE_PACKAGES),
     ...options,
   };
@@ -60,8 +64,12 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    restoreMocks: false,
     testMatch: NATIVE_TESTS,
+    // Babel is needed only for Flow, worklets and Expo's modules, and is far slower on a cold cache.
+    transform: {
+      '^(?!.*/node_modules/).*\\.ts$': SWC_TRANSFORM,
+      '/node_modules/@react-navigation/.*\\.js$': SWC_TRANSFORM,
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/native-setup.ts'],
     transformIgnorePatterns: transformOnly([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
   };

@@ -29,7 +29,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'tests/e2e' },
+    // Without a GPU, animation takes most of a test's processor time.
+    { name: 'e2e', testDir: 'tests/e2e', use: { contextOptions: { reducedMotion: 'reduce' } } },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',

@@ -1,6 +1,8 @@
 // Phrases that the e-mails, the push payloads and the public pages share.
 import { tz } from '@date-fns/tz';
-import { format, formatDistanceStrict, isSameDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import { type Coordinates, isWithinBounds } from '@domain/geometry/coordinates';
 import { isLocationStale } from '@domain/location/ping-policy';

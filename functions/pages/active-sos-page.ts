@@ -5,7 +5,7 @@ import {
   mdiWalk,
   mdiWifiOff,
 } from '@mdi/js';
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { html } from 'hono/html';
 
 import { buildMapLink } from '@domain/geometry/map-link';
