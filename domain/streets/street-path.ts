@@ -19,26 +19,44 @@ export interface StreetPath {
   lengthM: number;
 }
 
+/** The last arc and the length of a path. `junction` is null when the path stays on one edge. */
+interface PathEnd {
+  lastArc: Arc;
+  junction: number | null;
+  lengthM: number;
+}
+
+/** Returns how the shortest path of `tree` reaches `end`, or null when the search did not reach it. */
+export function findPathEnd(
+  topology: Topology,
+  tree: SearchTree,
+  end: StreetPosition,
+): PathEnd | null {
+  const { start } = tree;
+  let shortest: PathEnd | null = null;
+  if (start.edge === end.edge) {
+    const lastArc = getArc(end.edge.index, end.offsetM < start.offsetM);
+    shortest = { lastArc, junction: null, lengthM: Math.abs(end.offsetM - start.offsetM) };
+  }
+  for (const lastArc of [getArc(end.edge.index, false), getArc(end.edge.index, true)]) {
+    const junction = getStartJunction(topology, lastArc);
+    const lengthM = tree.lengthsM[junction]! + getDistanceToArcEndM(end, reverseArc(lastArc));
+    if (lengthM < (shortest?.lengthM ?? Infinity)) shortest = { lastArc, junction, lengthM };
+  }
+  return shortest;
+}
+
 /** Returns the shortest path of `tree` to `end`, or null when the search did not reach it. */
 export function findPathInTree(
   topology: Topology,
   tree: SearchTree,
   end: StreetPosition,
 ): StreetPath | null {
-  const { start } = tree;
-  let shortest: StreetPath | null = null;
-  if (start.edge === end.edge) {
-    const arcs = [getArc(end.edge.index, end.offsetM < start.offsetM)];
-    shortest = { arcs, start, lengthM: Math.abs(end.offsetM - start.offsetM) };
-  }
-  for (const lastArc of [getArc(end.edge.index, false), getArc(end.edge.index, true)]) {
-    const junction = getStartJunction(topology, lastArc);
-    const lengthM = tree.lengthsM[junction]! + getDistanceToArcEndM(end, reverseArc(lastArc));
-    if (lengthM < (shortest?.lengthM ?? Infinity)) {
-      shortest = { arcs: [...traceArcs(topology, tree, junction), lastArc], start, lengthM };
-    }
-  }
-  return shortest;
+  const pathEnd = findPathEnd(topology, tree, end);
+  if (!pathEnd) return null;
+  const { lastArc, junction, lengthM } = pathEnd;
+  const earlierArcs = junction === null ? [] : traceArcs(topology, tree, junction);
+  return { arcs: [...earlierArcs, lastArc], start: tree.start, lengthM };
 }
 
 /** An edge, and the stretch of a path that lies on it. */

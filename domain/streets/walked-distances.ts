@@ -1,6 +1,6 @@
 import type { Coordinates } from '../geometry/coordinates';
 import { snapToStreet, type StreetGraph } from './street-graph';
-import { findPathInTree } from './street-path';
+import { findPathEnd } from './street-path';
 import { searchStreets } from './street-search';
 
 /**
@@ -18,7 +18,7 @@ export function calculateWalkedDistancesM(
   const tree = searchStreets(graph.topology, start);
   return destinations.map((destination) => {
     const end = snapToStreet(graph, destination);
-    const path = end && findPathInTree(graph.topology, tree, end);
-    return path && start.snapDistanceM + path.lengthM + end.snapDistanceM;
+    const pathEnd = end && findPathEnd(graph.topology, tree, end);
+    return pathEnd && start.snapDistanceM + pathEnd.lengthM + end.snapDistanceM;
   });
 }
