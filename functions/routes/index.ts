@@ -1,10 +1,10 @@
 import { defineCallable } from '../common/define-callable';
+import { WARM_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
 import { createNetworkCache } from './network-cache';
 import { createPlanRouteHandler } from './plan-route';
 
 export function createRouteFunctions(dependencies: FunctionDependencies) {
   const planRoute = createPlanRouteHandler(createNetworkCache(dependencies));
-  // The street graph and the features stay in memory beside the Firebase SDKs.
-  return { planRoute: defineCallable(dependencies, 'planRoute', planRoute, { memory: '512MiB' }) };
+  return { planRoute: defineCallable(dependencies, 'planRoute', planRoute, WARM_OPTIONS) };
 }
