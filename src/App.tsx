@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { AppContext, type AppDependencies, useServices } from '@/hooks/use-app-context';
 import { useIsLaunched } from '@/hooks/use-is-launched';
+import { ColorSchemeContext } from '@/hooks/use-theme';
 import { CrashNavigator } from '@/navigation/CrashNavigator';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { logFailure } from '@/utils/log-failure';
@@ -15,12 +16,15 @@ import { logFailure } from '@/utils/log-failure';
 SplashScreen.preventAutoHideAsync().catch(logFailure('Holding the splash screen'));
 
 export function App(dependencies: AppDependencies) {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <AppContext value={dependencies}>
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
-          <AppContent />
+          <ColorSchemeContext value={colorScheme}>
+            <AppContent />
+          </ColorSchemeContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </AppContext>

@@ -1,14 +1,12 @@
 import { createContext, use, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { type ColorScheme, type Theme, THEMES } from '@/constants/theme';
 
-/** Fixes the scheme of a subtree. Without it the theme follows the phone. */
-export const ColorSchemeOverrideContext = createContext<ColorScheme | null>(null);
+/** App provides the phone's scheme, so that every component changes together. A screen may fix its own. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return THEMES[use(ColorSchemeOverrideContext) ?? systemScheme];
+  return THEMES[use(ColorSchemeContext)];
 }
 
 /** `createStyles` must be declared at module scope. */

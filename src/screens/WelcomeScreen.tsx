@@ -12,7 +12,7 @@ import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FONTS, RADIUS, SPACING, THEMES, applyAlpha } from '@/constants/theme';
 import { useHomeBarInset } from '@/hooks/use-bottom-inset';
-import { ColorSchemeOverrideContext } from '@/hooks/use-theme';
+import { ColorSchemeContext } from '@/hooks/use-theme';
 import type { StackScreenProps } from '@/types/navigation';
 
 const { welcome } = ACCOUNT_STRINGS;
@@ -23,7 +23,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useHomeBarInset();
   return (
-    <ColorSchemeOverrideContext value="dark">
+    <ColorSchemeContext value="dark">
       <FocusedStatusBar style="light" />
       <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
         <View style={[styles.map, { minHeight: top + MIN_MAP_HEIGHT }]}>
@@ -59,7 +59,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
           </Stack>
         </Stack>
       </ScrollView>
-    </ColorSchemeOverrideContext>
+    </ColorSchemeContext>
   );
 }
 

@@ -12,7 +12,7 @@ import { useNow } from '@/hooks/use-now';
 import { formatCountdown, formatDuration } from '@/utils/format-time';
 
 const MAX_RING_SIZE = 264;
-const MIN_RING_SIZE = 190;
+const MIN_RING_SIZE = 208;
 const RING_HEIGHT_RATIO = 0.32;
 const TICK_INTERVAL_MS = 250;
 

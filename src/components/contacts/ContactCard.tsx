@@ -7,9 +7,10 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { Stack } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
-import type { Tone } from '@/constants/theme';
+import { SPACING, type Tone } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
@@ -53,10 +54,10 @@ export function ContactCard({ contact }: { contact: ContactLink }) {
         leading={<Avatar name={contact.name} />}
         title={contact.name}
         titleAccessory={
-          <>
+          <Stack direction="row" gap={SPACING.xs}>
             <Badge label={statusLabel} tone={TONE_BY_STATUS[contact.status]} />
             <Icon name="pencil-outline" size={16} color="textSecondary" />
-          </>
+          </Stack>
         }
         subtitle={accessText}
         aria-label={CONTACT_STRINGS.actions.describeEdit(contact.name, statusLabel, accessText)}

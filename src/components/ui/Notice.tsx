@@ -1,4 +1,10 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import {
@@ -29,6 +35,9 @@ export interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** With less room than this for the text, the action moves below it. */
+const MIN_TEXT_WIDTH = 160;
+
 const APPEARANCE_BY_TONE: Record<NoticeTone, { tone: Tone; icon: IconName }> = {
   info: { tone: 'info', icon: 'information' },
   warning: { tone: 'accent', icon: 'alert-circle' },
@@ -47,6 +56,7 @@ export function Notice({
   style,
 }: NoticeProps) {
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
   const appearance = APPEARANCE_BY_TONE[tone];
   const color = getToneColor(theme, appearance.tone);
@@ -59,7 +69,7 @@ export function Notice({
       <View style={[styles.notice, { backgroundColor: getToneTint(theme, appearance.tone) }]}>
         <Icon name={icon ?? appearance.icon} color={color} />
         <View style={styles.body}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             {title && (
               <Text variant="strong" color={tone === 'offline' ? 'text' : color}>
                 {title}
@@ -103,7 +113,7 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       gap: SPACING.sm,
     },
-    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 1 },
+    texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
     action: { maxWidth: '100%', backgroundColor: colors.surface },
     dismiss: { margin: -SPACING.sm },
   });
