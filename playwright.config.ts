@@ -15,6 +15,8 @@ export default defineConfig({
     actionTimeout: EXPECT_TIMEOUT_MS,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // Without a GPU, animation is slow, and a screenshot would catch it half-way.
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
@@ -29,8 +31,7 @@ export default defineConfig({
     },
   },
   projects: [
-    // Without a GPU, animation takes most of a test's processor time.
-    { name: 'e2e', testDir: 'tests/e2e', use: { contextOptions: { reducedMotion: 'reduce' } } },
+    { name: 'e2e', testDir: 'tests/e2e' },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',

@@ -1,4 +1,5 @@
 // Usage: run-tests.ts SUITE [arguments for Jest or Playwright]
+import { seedPeople } from '../seed/seed-people';
 import { seedTown } from '../seed/seed-town';
 import { DEV_ADDRESS, getServerUrl, type StackAddress } from '../stack-address';
 import { startBackend } from './backend';
@@ -32,10 +33,16 @@ async function prepareStack(startServers: (address: StackAddress) => Promise<unk
   return address;
 }
 
+async function startSeededBackend(address: StackAddress) {
+  await startBackend(address);
+  await seedTown(address);
+  await seedPeople(address);
+}
+
 function prepareBrowserStack() {
   findChromium();
   return prepareStack((address) =>
-    Promise.all([startBackend(address).then(() => seedTown(address)), servePreviewExport(address)]),
+    Promise.all([startSeededBackend(address), servePreviewExport(address)]),
   );
 }
 

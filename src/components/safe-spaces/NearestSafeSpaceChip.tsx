@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 
@@ -15,12 +15,16 @@ import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
 import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
 import { OpeningStatusText } from './OpeningStatusText';
 
+/** On a narrower screen, or with larger text, the name needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 360;
+
 export function NearestSafeSpaceChip() {
   const navigation = useNavigation();
   const safeSpaces = useRankedSafeSpaces();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <FloatingSurface onPress={() => navigation.navigate('SafeSpaces')} style={styles.chip}>
-      <IconTile {...FEATURE_APPEARANCE.safe_space} />
+      {width / fontScale >= MIN_WIDTH_WITH_ICON && <IconTile {...FEATURE_APPEARANCE.safe_space} />}
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {SAFE_SPACE_STRINGS.nearest}
@@ -39,7 +43,7 @@ function NearestSummary({ safeSpaces }: { safeSpaces: RankedSafeSpace[] }) {
   const nearest = selectNearestSafeSpace(safeSpaces);
   return (
     <>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={2}>
         {nearest?.safeSpace.feature.name ?? describeNoNearest(safeSpaces)}
       </Text>
       {nearest && (
