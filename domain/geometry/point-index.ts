@@ -1,41 +1,51 @@
 import Flatbush from 'flatbush';
 
-import { calculateDistanceM, type Coordinates, offsetCoordinates } from './coordinates';
+import { calculatePlanarDistanceM, type Coordinates, offsetCoordinates } from './coordinates';
 
+/** Finds the points that are within the index's radius of `centre`. */
 export interface PointIndex<Point> {
-  findWithin(centre: Coordinates, radiusM: number): Point[];
-  hasPointWithin(centre: Coordinates, radiusM: number): boolean;
+  findInRange(centre: Coordinates): Point[];
+  hasPointInRange(centre: Coordinates): boolean;
 }
 
-/** Covers the difference between the planar bounding box and the great-circle radius. */
+/** Covers the difference in the scale of longitude across a circle. */
 const BOX_MARGIN_FACTOR = 1.001;
+/** A query for one position tests fewer boxes with this than with Flatbush's default of 16. */
+const NODE_SIZE = 4;
 
-/** Returns Flatbush's arguments for a circle: its bounding box, and a filter. */
-function buildQuery(centre: Coordinates, radiusM: number) {
-  const extentM = radiusM * BOX_MARGIN_FACTOR;
-  const max = offsetCoordinates(centre, extentM, extentM);
-  return [
-    2 * centre.lon - max.lon,
-    2 * centre.lat - max.lat,
-    max.lon,
-    max.lat,
-    (_index: number, lon: number, lat: number) =>
-      calculateDistanceM(centre, { lat, lon }) <= radiusM,
-  ] as const;
-}
-
+/** Indexes the bounding box of the circle of `radiusM` around each point. */
 export function createPointIndex<Point extends Coordinates>(
   points: readonly Point[],
+  radiusM: number,
 ): PointIndex<Point> {
-  if (points.length === 0) return { findWithin: () => [], hasPointWithin: () => false };
+  if (points.length === 0) return { findInRange: () => [], hasPointInRange: () => false };
 
-  const tree = new Flatbush(points.length);
-  for (const { lat, lon } of points) tree.add(lon, lat);
+  const tree = new Flatbush(points.length, NODE_SIZE);
+  const extentM = radiusM * BOX_MARGIN_FACTOR;
+  for (const point of points) {
+    const min = offsetCoordinates(point, -extentM, -extentM);
+    const max = offsetCoordinates(point, extentM, extentM);
+    tree.add(min.lon, min.lat, max.lon, max.lat);
+  }
   tree.finish();
 
+  const isInRange = (centre: Coordinates, index: number) =>
+    calculatePlanarDistanceM(centre, points[index]!) <= radiusM;
+  let lastMatchIndex: number | null = null;
+
   return {
-    findWithin: (centre, radiusM) =>
-      tree.search(...buildQuery(centre, radiusM)).map((index) => points[index]!),
-    hasPointWithin: (centre, radiusM) => tree.collides(...buildQuery(centre, radiusM)),
+    findInRange: (centre) =>
+      tree
+        .search(centre.lon, centre.lat, centre.lon, centre.lat, (index) => isInRange(centre, index))
+        .map((index) => points[index]!),
+    hasPointInRange(centre) {
+      // Callers query along a line, so the last match is often still in range.
+      if (lastMatchIndex !== null && isInRange(centre, lastMatchIndex)) return true;
+      lastMatchIndex = null;
+      return tree.collides(centre.lon, centre.lat, centre.lon, centre.lat, (index) => {
+        if (isInRange(centre, index)) lastMatchIndex = index;
+        return lastMatchIndex !== null;
+      });
+    },
   };
 }

@@ -37,22 +37,18 @@ export function projectOntoSegment(point: Coordinates, from: Coordinates, to: Co
   return Math.min(1, Math.max(0, dotProduct / squaredLength));
 }
 
-/** Calls `visit` for each segment of `line` in order, and returns the line's length. */
-function visitSegments(
-  line: readonly Coordinates[],
-  visit: (from: Coordinates, to: Coordinates, startM: number, lengthM: number) => void,
-): number {
-  let startM = 0;
-  let from: Coordinates | undefined;
-  for (const to of line) {
-    if (from) {
-      const lengthM = calculateDistanceM(from, to);
-      visit(from, to, startM, lengthM);
-      startM += lengthM;
-    }
-    from = to;
+/**
+ * Returns the distance along `line` to each of its points. A caller that reads a line several times
+ * measures it once, and passes the result as `offsetsM`.
+ */
+export function measureOffsetsM(line: readonly Coordinates[]): number[] {
+  const offsetsM = [0];
+  let offsetM = 0;
+  for (let index = 1; index < line.length; index++) {
+    offsetM += calculateDistanceM(line[index - 1]!, line[index]!);
+    offsetsM.push(offsetM);
   }
-  return startM;
+  return offsetsM;
 }
 
 function getFirstPoint(line: readonly Coordinates[]): Coordinates {
@@ -61,7 +57,7 @@ function getFirstPoint(line: readonly Coordinates[]): Coordinates {
 }
 
 export function calculateLineLengthM(line: readonly Coordinates[]): number {
-  return visitSegments(line, () => {});
+  return measureOffsetsM(line).pop()!;
 }
 
 export interface LineProjection {
@@ -77,34 +73,39 @@ export interface LineProjection {
 export function projectOntoLine(point: Coordinates, line: readonly Coordinates[]): LineProjection {
   const start = getFirstPoint(line);
   let nearest = { position: start, offsetM: 0, distanceM: calculateDistanceM(point, start) };
-  visitSegments(line, (from, to, startM, lengthM) => {
+  const offsetsM = measureOffsetsM(line);
+  for (let index = 1; index < line.length; index++) {
+    const from = line[index - 1]!;
+    const to = line[index]!;
     const fraction = projectOntoSegment(point, from, to);
     const position = interpolateCoordinates(from, to, fraction);
     const distanceM = calculateDistanceM(point, position);
     if (distanceM < nearest.distanceM) {
-      nearest = { position, offsetM: startM + fraction * lengthM, distanceM };
+      const offsetM = offsetsM[index - 1]! + fraction * calculateDistanceM(from, to);
+      nearest = { position, offsetM, distanceM };
     }
-  });
+  }
   return nearest;
 }
 
-/** Measures `line` once, and returns a function that gives the point at an offset along it. */
-export function createLineLocator(line: readonly Coordinates[]): (offsetM: number) => Coordinates {
-  const segments: { from: Coordinates; to: Coordinates; startM: number; lengthM: number }[] = [];
-  visitSegments(line, (from, to, startM, lengthM) => segments.push({ from, to, startM, lengthM }));
-  const lastPoint = line[line.length - 1] ?? getFirstPoint(line);
+/** Returns a function that gives the point at an offset along `line`, clamped to its ends. */
+export function createLineLocator(
+  line: readonly Coordinates[],
+  offsetsM = measureOffsetsM(line),
+): (offsetM: number) => Coordinates {
+  const firstPoint = getFirstPoint(line);
+  const lastIndex = line.length - 1;
   let index = 0;
 
   return (offsetM) => {
+    if (offsetM <= 0) return firstPoint;
+    if (offsetM >= offsetsM[lastIndex]!) return line[lastIndex]!;
     // Callers ask for nearby offsets in turn, so the scan resumes from the last segment found.
-    while (index > 0 && offsetM < (segments[index]?.startM ?? 0)) index--;
-    while (index + 1 < segments.length && offsetM >= (segments[index + 1]?.startM ?? 0)) index++;
-    const segment = segments[index];
-    if (!segment || offsetM >= segment.startM + segment.lengthM) return lastPoint;
-    const { from, to, startM, lengthM } = segment;
-    return offsetM <= startM
-      ? from
-      : interpolateCoordinates(from, to, (offsetM - startM) / lengthM);
+    while (offsetM < offsetsM[index]!) index--;
+    while (offsetM >= offsetsM[index + 1]!) index++;
+    const startM = offsetsM[index]!;
+    const fraction = (offsetM - startM) / (offsetsM[index + 1]! - startM);
+    return interpolateCoordinates(line[index]!, line[index + 1]!, fraction);
   };
 }
 
@@ -119,23 +120,24 @@ export function sliceLine(
   fromM: number,
   toM = Infinity,
 ): Coordinates[] {
-  const locatePoint = createLineLocator(line);
-  const slice = [locatePoint(fromM)];
-  visitSegments(line, (from, _to, startM) => {
-    if (startM > Math.max(fromM, 0) && startM < toM) slice.push(from);
-  });
-  slice.push(locatePoint(toM));
-  return slice;
+  const offsetsM = measureOffsetsM(line);
+  const locatePoint = createLineLocator(line, offsetsM);
+  const innerPoints = line
+    .slice(0, -1)
+    .filter((_point, index) => offsetsM[index]! > Math.max(fromM, 0) && offsetsM[index]! < toM);
+  return [locatePoint(fromM), ...innerPoints, locatePoint(toM)];
 }
 
 /** Returns the points at 0, `intervalM`, 2 × `intervalM` and so on along `line`. */
-export function sampleLine(line: readonly Coordinates[], intervalM: number): Coordinates[] {
-  const samples = [getFirstPoint(line)];
-  visitSegments(line, (from, to, startM, lengthM) => {
-    while (samples.length * intervalM <= startM + lengthM) {
-      const fraction = (samples.length * intervalM - startM) / lengthM;
-      samples.push(interpolateCoordinates(from, to, fraction));
-    }
-  });
+export function sampleLine(
+  line: readonly Coordinates[],
+  intervalM: number,
+  offsetsM = measureOffsetsM(line),
+): Coordinates[] {
+  const lengthM = offsetsM[offsetsM.length - 1]!;
+  const locatePoint = createLineLocator(line, offsetsM);
+  const samples: Coordinates[] = [];
+  while (samples.length * intervalM <= lengthM)
+    samples.push(locatePoint(samples.length * intervalM));
   return samples;
 }

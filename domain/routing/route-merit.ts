@@ -1,4 +1,4 @@
-import { listPathLegs, type StreetPath } from '../streets/street-path';
+import type { TracedPath } from '../streets/street-path';
 import type { SafetyNetwork } from './safety-network';
 
 const LENGTH_EXPONENT = 0.25;
@@ -15,10 +15,10 @@ export function calculateMerit(meanPoints: number, lengthM: number): number {
 
 /** Uses the edges' points, so that neither a tunnel nor leaving the boundary ever adds merit. */
 export function calculatePathMerit(
-  { graph, getEdgePoints }: SafetyNetwork,
-  path: StreetPath,
+  { getEdgePoints }: SafetyNetwork,
+  { path, legs }: TracedPath,
 ): number {
-  const totalPoints = listPathLegs(graph, path).reduce(
+  const totalPoints = legs.reduce(
     (sum, { edge, startM, endM }) => sum + getEdgePoints(edge.index) * (endM - startM),
     0,
   );

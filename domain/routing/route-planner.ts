@@ -1,6 +1,7 @@
 import type { Coordinates } from '../geometry/coordinates';
 import { isInsidePolygon } from '../geometry/polygon';
 import type { RoutePlan } from '../schemas/route';
+import { tracePath } from '../streets/street-path';
 import { selectRoutes } from './route-selection';
 import type { SafetyNetwork } from './safety-network';
 import { calculateCoverage } from './scoring';
@@ -25,14 +26,14 @@ export function planRoutes(
     const routes = selectRoutes(network, shortestPath, viaPaths);
     // A destination just inside the boundary may be reached entirely along streets outside it.
     if (routes.some(({ samples }) => samples.some(({ isInside }) => isInside))) {
-      const candidates = routes.map(({ path, line, samples, score, distanceM }) => ({
-        ...createUnscoredCandidate(graph, path, line),
+      const candidates = routes.map(({ traced, samples, score, distanceM }) => ({
+        ...createUnscoredCandidate(graph, traced),
         score,
         coverage: calculateCoverage(area, samples, distanceM),
       }));
       return { candidates, unscoredReason: null };
     }
   }
-  const candidates = [createUnscoredCandidate(graph, shortestPath)];
+  const candidates = [createUnscoredCandidate(graph, tracePath(graph, shortestPath))];
   return { candidates, unscoredReason: 'outside_area' };
 }

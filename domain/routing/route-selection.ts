@@ -1,14 +1,8 @@
-import type { Coordinates } from '../geometry/coordinates';
-import { getEdge, type StreetGraph } from '../streets/street-graph';
-import { getPathLine, type StreetPath } from '../streets/street-path';
-import { type Arc, getEdgeIndex } from '../streets/topology';
+import type { StreetGraph } from '../streets/street-graph';
+import { type StreetPath, type TracedPath, tracePath } from '../streets/street-path';
+import { getEdgeIndex } from '../streets/topology';
 import { calculatePathMerit } from './route-merit';
-import {
-  calculateDistinctRatio,
-  createRouteShape,
-  hasBacktrack,
-  type RouteShape,
-} from './route-shape';
+import { createRouteShape, hasBacktrack, isDistinctShape, type RouteShape } from './route-shape';
 import type { SafetyNetwork } from './safety-network';
 import {
   calculateRouteScore,
@@ -19,13 +13,13 @@ import {
 } from './scoring';
 
 interface TracedRoute {
-  path: StreetPath;
-  line: Coordinates[];
+  traced: TracedPath;
   shape: RouteShape;
 }
 
 export interface ScoredRoute extends TracedRoute {
-  arcs: Set<Arc>;
+  /** By arc: 1 when the route takes it. */
+  hasArc: Uint8Array;
   samples: RouteSample[];
   score: number;
   distanceM: number;
@@ -43,27 +37,30 @@ const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
 const UNSHARED_EDGE_MARGIN = 1.4;
 
 function traceRoute(graph: StreetGraph, path: StreetPath): TracedRoute {
-  const line = getPathLine(graph, path);
-  return { path, line, shape: createRouteShape(line) };
+  const traced = tracePath(graph, path);
+  return { traced, shape: createRouteShape(traced.line, traced.offsetsM) };
 }
 
-function scoreRoute(network: SafetyNetwork, route: TracedRoute): ScoredRoute {
-  const { arcs, lengthM } = route.path;
-  const samples = sampleRoute(network.area, route.line);
+function scoreRoute(network: SafetyNetwork, { traced, shape }: TracedRoute): ScoredRoute {
+  const { path, line, offsetsM } = traced;
+  const samples = sampleRoute(network.area, line, offsetsM);
+  const hasArc = new Uint8Array(network.graph.topology.endJunctions.length);
+  for (const arc of path.arcs) hasArc[arc] = 1;
   return {
-    ...route,
-    arcs: new Set(arcs),
+    traced,
+    shape,
+    hasArc,
     samples,
     score: calculateRouteScore(samples),
-    distanceM: Math.round(lengthM),
-    merit: calculatePathMerit(network, route.path),
+    distanceM: Math.round(path.lengthM),
+    merit: calculatePathMerit(network, traced),
   };
 }
 
 function calculateUnsharedRatio(graph: StreetGraph, path: StreetPath, other: ScoredRoute): number {
   let unsharedM = 0;
   for (const arc of path.arcs) {
-    if (!other.arcs.has(arc)) unsharedM += getEdge(graph, getEdgeIndex(arc)).lengthM;
+    if (!other.hasArc[arc]) unsharedM += graph.topology.lengthsM[getEdgeIndex(arc)]!;
   }
   return unsharedM / path.lengthM;
 }
@@ -82,7 +79,6 @@ export function selectRoutes(
 ): ScoredRoute[] {
   const { graph } = network;
   const shortest = scoreRoute(network, traceRoute(graph, shortestPath));
-  const isBacktrackAllowed = hasBacktrack(shortest.shape);
   const selected = [shortest];
   let candidateCount = 0;
   let tracedCount = 0;
@@ -97,12 +93,11 @@ export function selectRoutes(
       continue;
 
     tracedCount++;
-    const traced = traceRoute(graph, path);
-    if (selected.some(({ shape }) => calculateDistinctRatio(traced.shape, shape) < minRatio))
-      continue;
-    if (!isBacktrackAllowed && hasBacktrack(traced.shape)) continue;
+    const candidate = traceRoute(graph, path);
+    if (!selected.every(({ shape }) => isDistinctShape(candidate.shape, shape, minRatio))) continue;
+    if (hasBacktrack(candidate.shape) && !hasBacktrack(shortest.shape)) continue;
 
-    const route = scoreRoute(network, traced);
+    const route = scoreRoute(network, candidate);
     if (!isPadded(route, selected)) selected.push(route);
     if (selected.length === MAX_ROUTE_COUNT) break;
   }

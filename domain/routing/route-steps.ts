@@ -1,8 +1,8 @@
-import { calculateBearingDeg, calculateTurnDeg, type Coordinates } from '../geometry/coordinates';
+import { calculateBearingDeg, calculateTurnDeg } from '../geometry/coordinates';
 import { createLineLocator } from '../geometry/polyline';
 import type { Maneuver, RouteStep } from '../schemas/route';
 import type { Edge, StreetGraph } from '../streets/street-graph';
-import { listPathLegs, type PathLeg, type StreetPath } from '../streets/street-path';
+import type { PathLeg, TracedPath } from '../streets/street-path';
 import { countArcs, getStartJunction, type Topology } from '../streets/topology';
 
 /** Junctions so close together that one prompt covers them. */
@@ -43,6 +43,7 @@ function findMainWay(legs: readonly PathLeg[], fromM: number, toM: number): Way 
   const lengthByWay = new Map<string, number>();
   let main = { edge: legs[0]?.edge, lengthM: 0 };
   for (const { edge, startM, endM } of legs) {
+    if (startM >= toM) break;
     const overlapM = Math.min(toM, endM) - Math.max(fromM, startM);
     if (overlapM <= 0) continue;
     const key = edge.name ?? edge.kind;
@@ -70,13 +71,16 @@ function listDecisionPoints(
     hasCrossing ||= previousEdge.kind === 'crossing';
     const isAtCrossing = previousEdge.kind === 'crossing' || edge.kind === 'crossing';
     const isAtFork = countArcs(topology, getStartJunction(topology, arc)) > 2;
-    const isTurn = (isAtFork || isAtCrossing) && getManeuver(startM, startM) !== 'straight';
-    if (!isTurn && isSameWay(previousEdge, edge)) return;
+    const isDecision =
+      !isSameWay(previousEdge, edge) ||
+      ((isAtFork || isAtCrossing) && getManeuver(startM, startM) !== 'straight');
+    if (!isDecision) return;
 
     const last = points[points.length - 1];
     hasCrossing ||= last?.hasCrossing ?? false;
     if (last && startM - last.startM <= (hasCrossing ? MAX_CROSSING_M : MAX_JOG_M)) {
-      Object.assign(last, { endM: startM, hasCrossing });
+      last.endM = startM;
+      last.hasCrossing = hasCrossing;
     } else {
       points.push({ startM, endM: startM, hasCrossing: false });
     }
@@ -85,14 +89,12 @@ function listDecisionPoints(
   return points;
 }
 
-/** Returns the turn prompts for `path`, whose geometry is `line`. */
+/** Returns the turn prompts for a path. */
 export function buildRouteSteps(
   graph: StreetGraph,
-  path: StreetPath,
-  line: readonly Coordinates[],
+  { path, legs, line, offsetsM }: TracedPath,
 ): RouteStep[] {
-  const legs = listPathLegs(graph, path);
-  const locatePoint = createLineLocator(line);
+  const locatePoint = createLineLocator(line, offsetsM);
   const getBearingDeg = (fromM: number, toM: number) =>
     calculateBearingDeg(locatePoint(fromM), locatePoint(toM));
   const getManeuver = (startM: number, endM: number) =>
@@ -104,9 +106,11 @@ export function buildRouteSteps(
     );
 
   const points = listDecisionPoints(graph.topology, legs, path.lengthM, getManeuver).map(
-    (point) => ({
-      ...point,
-      maneuver: getManeuver(point.startM, point.endM),
+    ({ startM, endM, hasCrossing }) => ({
+      startM,
+      endM,
+      hasCrossing,
+      maneuver: getManeuver(startM, endM),
     }),
   );
   function findWayAfter(offsetM: number): Way {
@@ -142,7 +146,7 @@ export function buildRouteSteps(
       maneuver.startsWith('slight') && way.streetName !== null && !isNewWay;
 
     if ((maneuver !== 'straight' && !isBendOfSameStreet) || isNewWay) {
-      steps.push({ maneuver, ...way, offsetM });
+      steps.push({ maneuver, streetName: way.streetName, wayKind: way.wayKind, offsetM });
       currentWay = way;
     } else if (isChangeOfSide) {
       steps.push({ maneuver: 'straight', streetName: null, wayKind: 'crossing', offsetM });

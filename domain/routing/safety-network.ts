@@ -17,6 +17,7 @@ const EDGE_SAMPLE_INTERVAL_M = 10;
 /** A metre costs `exp(-0.4 × points)`. A linear cost would barely move a route off the shortest. */
 const WEIGHT_DECAY_PER_POINT = 0.4;
 const TUNNEL_WEIGHT = 2;
+const UNSCORED = -1;
 
 function calculateEdgePoints(area: ScoringArea, { line, lengthM, isTunnel }: Edge): number {
   // Features above ground are within range of a tunnel, but neither light nor watch it.
@@ -37,8 +38,8 @@ export function createSafetyNetwork(
   boundary: Polygon,
 ): SafetyNetwork {
   const area = createScoringArea(features, boundary);
-  const points = new Float64Array(graph.edges.length).fill(-1);
-  const weights = new Float64Array(graph.edges.length);
+  const points = new Float64Array(graph.edges.length).fill(UNSCORED);
+  const weights = new Float64Array(graph.edges.length).fill(UNSCORED);
 
   function scoreEdge(edgeIndex: number) {
     const edge = getEdge(graph, edgeIndex);
@@ -49,7 +50,7 @@ export function createSafetyNetwork(
       : Math.exp(-WEIGHT_DECAY_PER_POINT * edgePoints);
   }
   const createGetter = (values: Float64Array) => (edgeIndex: number) => {
-    if (points[edgeIndex] === -1) scoreEdge(edgeIndex);
+    if (values[edgeIndex] === UNSCORED) scoreEdge(edgeIndex);
     return values[edgeIndex]!;
   };
   return { graph, area, getEdgePoints: createGetter(points), getEdgeWeight: createGetter(weights) };

@@ -28,13 +28,21 @@ export const MAX_LENGTH_RATIO = 1.5;
 
 export type ScoringFeature = Pick<MapFeature, 'type' | 'lat' | 'lon'>;
 
+/** The features of one type, and the points that a sample in range of one earns. */
+interface FeatureLayer {
+  type: FeatureType;
+  points: number;
+  index: PointIndex<ScoringFeature>;
+}
+
 /** The features that count, indexed by type, and the boundary within which they count. */
 export interface ScoringArea {
   boundary: Polygon;
-  indexes: Record<FeatureType, PointIndex<ScoringFeature>>;
+  layers: FeatureLayer[];
 }
 
-export interface RouteSample extends Coordinates {
+export interface RouteSample {
+  position: Coordinates;
   isInside: boolean;
   /** The types that have a feature in range. Empty outside the boundary. */
   types: FeatureType[];
@@ -58,36 +66,47 @@ export function createScoringArea(
   features: readonly ScoringFeature[],
   boundary: Polygon,
 ): ScoringArea {
-  const createIndex = (type: FeatureType) =>
-    createPointIndex(features.filter((feature) => feature.type === type));
-  return {
-    boundary,
-    indexes: {
-      cctv: createIndex('cctv'),
-      light: createIndex('light'),
-      guardian: createIndex('guardian'),
-      safe_space: createIndex('safe_space'),
-    },
-  };
+  const layers = FEATURE_TYPES.map((type) => ({
+    type,
+    points: FEATURE_POINTS[type],
+    index: createPointIndex(
+      features.filter((feature) => feature.type === type),
+      FEATURE_RADIUS_M[type],
+    ),
+  }));
+  return { boundary, layers };
 }
 
-export function scoreSample({ boundary, indexes }: ScoringArea, point: Coordinates): RouteSample {
+export function scoreSample({ boundary, layers }: ScoringArea, point: Coordinates): RouteSample {
   const isInside = isInsidePolygon(point, boundary);
-  const types = FEATURE_TYPES.filter(
-    (type) => isInside && indexes[type].hasPointWithin(point, FEATURE_RADIUS_M[type]),
-  );
-  const points = types.reduce((sum, type) => sum + FEATURE_POINTS[type], 0);
-  return { lat: point.lat, lon: point.lon, isInside, types, points };
+  const types: FeatureType[] = [];
+  let points = 0;
+  for (const layer of layers) {
+    if (!isInside || !layer.index.hasPointInRange(point)) continue;
+    types.push(layer.type);
+    points += layer.points;
+  }
+  return { position: point, isInside, types, points };
 }
 
-export function sampleRoute(area: ScoringArea, line: readonly Coordinates[]): RouteSample[] {
-  return sampleLine(line, SAMPLE_INTERVAL_M).map((point) => scoreSample(area, point));
+export function sampleRoute(
+  area: ScoringArea,
+  line: readonly Coordinates[],
+  offsetsM?: number[],
+): RouteSample[] {
+  return sampleLine(line, SAMPLE_INTERVAL_M, offsetsM).map((point) => scoreSample(area, point));
 }
 
 /** Returns the mean over the samples inside the boundary, or 0 when there are none. */
 function calculateMean(samples: readonly RouteSample[], getValue: (sample: RouteSample) => number) {
-  const inside = samples.filter(({ isInside }) => isInside);
-  return inside.reduce((sum, sample) => sum + getValue(sample), 0) / Math.max(1, inside.length);
+  let sum = 0;
+  let insideCount = 0;
+  for (const sample of samples) {
+    if (!sample.isInside) continue;
+    sum += getValue(sample);
+    insideCount++;
+  }
+  return sum / Math.max(1, insideCount);
 }
 
 /** Returns a whole number from 0 to 100, so that routes rank by the score that walkers see. */
@@ -106,6 +125,20 @@ function calculateMaxUncoveredDistanceM(samples: readonly RouteSample[]): number
   return maxRunLength * SAMPLE_INTERVAL_M;
 }
 
+function countFeaturesInRange(
+  { layers }: ScoringArea,
+  samples: readonly RouteSample[],
+  type: FeatureType,
+): number {
+  const index = layers.find((layer) => layer.type === type)?.index;
+  const features = new Set<ScoringFeature>();
+  for (const { position, types } of samples) {
+    if (types.includes(type))
+      index?.findInRange(position).forEach((feature) => features.add(feature));
+  }
+  return features.size;
+}
+
 /** Returns the reasons behind the score of a route of `distanceM`. */
 export function calculateCoverage(
   area: ScoringArea,
@@ -114,19 +147,10 @@ export function calculateCoverage(
 ): NonNullable<RouteCandidate['coverage']> {
   const calculateRatio = (type: FeatureType) =>
     calculateMean(samples, ({ types }) => Number(types.includes(type)));
-  const safeSpaces = new Set<ScoringFeature>();
-  for (const sample of samples.filter(({ types }) => types.includes('safe_space'))) {
-    for (const safeSpace of area.indexes.safe_space.findWithin(
-      sample,
-      FEATURE_RADIUS_M.safe_space,
-    )) {
-      safeSpaces.add(safeSpace);
-    }
-  }
   return {
     litRatio: calculateRatio('light'),
     cctvRatio: calculateRatio('cctv'),
-    openSafeSpaceCount: safeSpaces.size,
+    openSafeSpaceCount: countFeaturesInRange(area, samples, 'safe_space'),
     maxUncoveredDistanceM: Math.min(distanceM, calculateMaxUncoveredDistanceM(samples)),
   };
 }

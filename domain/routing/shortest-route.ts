@@ -4,7 +4,12 @@ import { MAX_STREET_DISTANCE_M } from '../limits';
 import { RefusalError } from '../refusal';
 import type { RouteCandidate } from '../schemas/route';
 import { snapToStreet, type StreetGraph, type StreetPosition } from '../streets/street-graph';
-import { findPathInTree, getPathLine, type StreetPath } from '../streets/street-path';
+import {
+  findPathInTree,
+  type StreetPath,
+  type TracedPath,
+  tracePath,
+} from '../streets/street-path';
 import { searchStreets } from '../streets/street-search';
 import { estimateDistanceM } from '../streets/topology';
 import { buildRouteSteps } from './route-steps';
@@ -39,18 +44,15 @@ export function findShortestPath(
   return path;
 }
 
-export function createUnscoredCandidate(
-  graph: StreetGraph,
-  path: StreetPath,
-  line = getPathLine(graph, path),
-): RouteCandidate {
+export function createUnscoredCandidate(graph: StreetGraph, traced: TracedPath): RouteCandidate {
+  const { path, line } = traced;
   return {
     polyline: encodePolyline(line),
     distanceM: Math.round(path.lengthM),
     durationS: Math.round(path.lengthM / WALKING_SPEED_M_PER_S),
     score: null,
     coverage: null,
-    steps: buildRouteSteps(graph, path, line),
+    steps: buildRouteSteps(graph, traced),
   };
 }
 
@@ -62,5 +64,5 @@ export function planShortestRoute(
 ): RouteCandidate {
   const start = snapEndpoint(graph, origin, 'origin');
   const end = snapEndpoint(graph, destination, 'destination');
-  return createUnscoredCandidate(graph, findShortestPath(graph, start, end));
+  return createUnscoredCandidate(graph, tracePath(graph, findShortestPath(graph, start, end)));
 }

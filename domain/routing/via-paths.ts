@@ -13,6 +13,7 @@ import {
   getEndJunction,
   getStartJunction,
   reverseArc,
+  type Topology,
 } from '../streets/topology';
 import { calculateMerit } from './route-merit';
 import type { SafetyNetwork } from './safety-network';
@@ -95,8 +96,8 @@ function listViaArcs(
         ? getDistanceToArcEndM(end, reverseArc(arc))
         : topology.lengthsM[edgeIndex]!;
       const lengthM = forward.lengthsM[junction]! + arcM + (isLast ? 0 : backward.lengthsM[next]!);
-      const plateauM = backward.lastArcs[junction] === reverseArc(arc) ? plateausM[junction]! : 0;
       if (lengthM > MAX_LENGTH_RATIO * shortestM) continue;
+      const plateauM = backward.lastArcs[junction] === reverseArc(arc) ? plateausM[junction]! : 0;
       if (!isLast && plateauM + VIA_ARC_PLATEAU_SHARE * arcM < MIN_PLATEAU_RATIO * shortestM)
         continue;
 
@@ -108,6 +109,21 @@ function listViaArcs(
     }
   }
   return viaArcs;
+}
+
+/** Returns a function that tells whether a path's arcs pass through a junction twice. */
+function createLoopDetector(topology: Topology): (arcs: readonly Arc[]) => boolean {
+  const lastPathIds = new Int32Array(topology.junctionCount);
+  let pathId = 0;
+  return (arcs) => {
+    pathId++;
+    for (let index = 1; index < arcs.length; index++) {
+      const junction = getStartJunction(topology, arcs[index]!);
+      if (lastPathIds[junction] === pathId) return true;
+      lastPathIds[junction] = pathId;
+    }
+    return false;
+  };
 }
 
 /**
@@ -135,16 +151,15 @@ export function* generateViaPaths(
     getRemainingM: (junction) => forward.lengthsM[junction]!,
   });
 
+  const hasLoop = createLoopDetector(topology);
   const viaArcs = listViaArcs(network, forward, backward, shortestM);
   for (const { arc, lengthM } of viaArcs.sort((first, second) => second.merit - first.merit)) {
-    const head = traceArcs(topology, forward, getStartJunction(topology, arc));
-    const tail =
-      getEdgeIndex(arc) === end.edge.index
-        ? []
-        : traceArcs(topology, backward, getEndJunction(topology, arc));
-    const arcs = [...head, arc, ...tail.reverse().map(reverseArc)];
-    const junctions = arcs.slice(1).map((arc) => getStartJunction(topology, arc));
-    const hasLoop = new Set(junctions).size < junctions.length;
-    if (!hasLoop) yield { arcs, start, lengthM };
+    const arcs = traceArcs(topology, forward, getStartJunction(topology, arc));
+    arcs.push(arc);
+    if (getEdgeIndex(arc) !== end.edge.index) {
+      const tail = traceArcs(topology, backward, getEndJunction(topology, arc));
+      for (const tailArc of tail.reverse()) arcs.push(reverseArc(tailArc));
+    }
+    if (!hasLoop(arcs)) yield { arcs, start, lengthM };
   }
 }

@@ -1,5 +1,5 @@
 import { type Coordinates, roundCoordinates } from '../geometry/coordinates';
-import { sliceLine } from '../geometry/polyline';
+import { measureOffsetsM, sliceLine } from '../geometry/polyline';
 import { type Edge, getEdge, type StreetGraph, type StreetPosition } from './street-graph';
 import { getDistanceToArcEndM, type SearchTree, traceArcs } from './street-search';
 import {
@@ -72,7 +72,7 @@ function getSkippedM({ arcs, start }: StreetPath): number {
   return getDistanceToArcEndM(start, reverseArc(arcs[0]!));
 }
 
-export function listPathLegs(graph: StreetGraph, path: StreetPath): PathLeg[] {
+function listPathLegs(graph: StreetGraph, path: StreetPath): PathLeg[] {
   let offsetM = -getSkippedM(path);
   return path.arcs.map((arc) => {
     const edge = getEdge(graph, getEdgeIndex(arc));
@@ -83,19 +83,31 @@ export function listPathLegs(graph: StreetGraph, path: StreetPath): PathLeg[] {
 }
 
 /** Returns the path's geometry at polyline precision, so that encoding it changes nothing. */
-export function getPathLine(graph: StreetGraph, path: StreetPath): Coordinates[] {
+function buildPathLine(path: StreetPath, legs: readonly PathLeg[]): Coordinates[] {
   const line: Coordinates[] = [];
-  const legs = listPathLegs(graph, path);
   legs.forEach(({ arc, edge, startM, endM }, index) => {
-    const arcLine = isReversedArc(arc) ? [...edge.line].reverse() : edge.line;
-    const fromM = index === 0 ? getSkippedM(path) : 0;
-    const isWhole = index > 0 && index < legs.length - 1;
+    let legLine = isReversedArc(arc) ? edge.line.slice().reverse() : edge.line;
+    if (index === 0 || index === legs.length - 1) {
+      const fromM = index === 0 ? getSkippedM(path) : 0;
+      legLine = sliceLine(legLine, fromM, fromM + endM - startM).map(roundCoordinates);
+    }
     line.pop();
-    line.push(
-      ...(isWhole
-        ? arcLine
-        : sliceLine(arcLine, fromM, fromM + endM - startM).map(roundCoordinates)),
-    );
+    for (const point of legLine) line.push(point);
   });
   return line;
+}
+
+/** A path with its geometry, which is built and measured once for scoring and for the prompts. */
+export interface TracedPath {
+  path: StreetPath;
+  legs: PathLeg[];
+  line: Coordinates[];
+  /** By point of `line`: the distance from its start. */
+  offsetsM: number[];
+}
+
+export function tracePath(graph: StreetGraph, path: StreetPath): TracedPath {
+  const legs = listPathLegs(graph, path);
+  const line = buildPathLine(path, legs);
+  return { path, legs, line, offsetsM: measureOffsetsM(line) };
 }

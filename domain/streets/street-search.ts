@@ -51,8 +51,10 @@ export function searchStreets(
   const { junctionCount, arcOffsets, outgoingArcs, endJunctions } = topology;
   const lastArcs = new Int32Array(junctionCount).fill(NO_ARC);
   const lengthsM = new Float64Array(junctionCount).fill(Infinity);
-  const costs = new Float64Array(junctionCount).fill(Infinity);
-  const isSettled = new Uint8Array(junctionCount);
+  // An element is left over from an earlier search until its junction has a last arc.
+  const costs = topology.searchCosts;
+  // By junction: 1 when no arc into it needs relaxing, because it is settled or a dead end.
+  const isClosed = topology.isDeadEnd.slice();
   const settledJunctions: number[] = [];
   const queue = new FlatQueue<number>();
 
@@ -62,36 +64,38 @@ export function searchStreets(
     const remainingM = getRemainingM ? getRemainingM(junction) : 0;
     if (lengthM + remainingM > maxLengthM) return;
     const cost = previousCost + arcLengthM * (getEdgeWeight ? getEdgeWeight(getEdgeIndex(arc)) : 1);
-    if (cost >= costs[junction]!) return;
+    if (lastArcs[junction] !== NO_ARC && cost >= costs[junction]!) return;
     costs[junction] = cost;
     lengthsM[junction] = lengthM;
     lastArcs[junction] = arc;
     queue.push(junction, goal ? cost + remainingM : cost);
   }
 
-  for (const arc of [getArc(start.edge.index, false), getArc(start.edge.index, true)]) {
+  const startEdgeIndex = start.edge.index;
+  for (const arc of [getArc(startEdgeIndex, false), getArc(startEdgeIndex, true)]) {
     relaxArc(arc, getDistanceToArcEndM(start, arc), 0, 0);
   }
   let goalLengthM = Infinity;
   while (queue.length > 0 && queue.peekValue()! < goalLengthM) {
     const junction = queue.pop()!;
-    if (isSettled[junction]) continue;
-    isSettled[junction] = 1;
+    if (isClosed[junction]) continue;
+    isClosed[junction] = 1;
     settledJunctions.push(junction);
 
     const lengthM = lengthsM[junction]!;
-    for (let offset = arcOffsets[junction]!; offset < arcOffsets[junction + 1]!; offset++) {
+    const cost = costs[junction]!;
+    const lastArc = lastArcs[junction]!;
+    const endOffset = arcOffsets[junction + 1]!;
+    for (let offset = arcOffsets[junction]!; offset < endOffset; offset++) {
       const arc = outgoingArcs[offset]!;
       const edgeIndex = getEdgeIndex(arc);
-      const arcLengthM = topology.lengthsM[edgeIndex]!;
-      if (edgeIndex === goal?.edge.index) {
-        goalLengthM = Math.min(goalLengthM, lengthM + arcLengthM - getDistanceToArcEndM(goal, arc));
+      if (goal && edgeIndex === goal.edge.index) {
+        const arcEndM = lengthM + goal.edge.lengthM;
+        goalLengthM = Math.min(goalLengthM, arcEndM - getDistanceToArcEndM(goal, arc));
       }
-      const next = endJunctions[arc]!;
-      const isDeadEnd = arcOffsets[next + 1]! - arcOffsets[next]! === 1;
-      if (isSettled[next] || isDeadEnd || edgeIndex === start.edge.index) continue;
-      const arcTurnCost = turnCost > 0 && isTurn(topology, lastArcs[junction]!, arc) ? turnCost : 0;
-      relaxArc(arc, arcLengthM, lengthM, costs[junction]! + arcTurnCost);
+      if (isClosed[endJunctions[arc]!] || edgeIndex === startEdgeIndex) continue;
+      const arcTurnCost = turnCost > 0 && isTurn(topology, lastArc, arc) ? turnCost : 0;
+      relaxArc(arc, topology.lengthsM[edgeIndex]!, lengthM, cost + arcTurnCost);
     }
   }
   return { start, lastArcs, lengthsM, settledJunctions };

@@ -35,8 +35,11 @@ export interface Topology {
   /** By edge. */
   lengthsM: Float64Array;
   /** By junction. */
+  isDeadEnd: Uint8Array;
   lats: Float64Array;
   lons: Float64Array;
+  /** By junction: working memory of the running search, shared to save an allocation per search. */
+  searchCosts: Float64Array;
   /** The smallest value in the town, so that planar distances never overestimate. */
   metresPerLon: number;
 }
@@ -78,8 +81,10 @@ export function createTopology(junctionCount: number, edges: readonly TopologyEd
     endJunctions,
     startBearingsDeg,
     lengthsM: Float64Array.from(edges, ({ lengthM }) => lengthM),
+    isDeadEnd: Uint8Array.from(arcsByJunction, ({ length }) => Number(length === 1)),
     lats,
     lons,
+    searchCosts: new Float64Array(junctionCount),
     metresPerLon: METRES_PER_DEGREE * Math.cos(maxAbsoluteLat * RADIANS_PER_DEGREE),
   };
 }

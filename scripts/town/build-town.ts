@@ -49,9 +49,9 @@ function findCentre(graph: StreetGraph, places: PlaceData): Coordinates {
   const namedPlaces = parsePlaces(places).filter(({ category }) => category !== 'address');
   const points: Coordinates[] =
     namedPlaces.length > 0 ? namedPlaces : graph.edges.flatMap(({ line }) => line.slice(0, 1));
-  const index = createPointIndex(points);
+  const index = createPointIndex(points, CLUSTER_RADIUS_M);
   const { point } = points
-    .map((point) => ({ point, count: index.findWithin(point, CLUSTER_RADIUS_M).length }))
+    .map((point) => ({ point, count: index.findInRange(point).length }))
     .reduce((densest, cluster) => (cluster.count > densest.count ? cluster : densest));
   return roundCoordinates(snapToStreet(graph, point) ?? point);
 }
