@@ -10,6 +10,7 @@ import {
   waitForEmail,
 } from './support';
 import { getHeading, holdImSafe, pressSos } from './support/sos-steps';
+import { waitForMaps } from './support/wait-for-maps';
 
 async function createWalker(settings: Partial<User> = {}) {
   const alex = await createUser('Alex', settings);
@@ -63,6 +64,7 @@ test('acceptance 8: saying the phrase twice makes the SOS pending', async ({ ope
   const { alex } = await createWalker({ voiceEnabled: true });
   const app = await openApp(alex);
   await expect(app.page.getByText('Voice SOS is listening')).toBeVisible();
+  await waitForMaps(app.page);
   const startResponse = app.page.waitForResponse(
     (response) => response.url().endsWith('/startSos') && response.request().method() === 'POST',
   );

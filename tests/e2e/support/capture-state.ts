@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { applyTextScale } from './text-scale';
+import { waitForMaps } from './wait-for-maps';
 
 const VARIANTS = {
   light: { width: 390, height: 844, colorScheme: 'light', textScale: 1 },
@@ -19,7 +20,6 @@ const PHONE_VARIANT_NAMES = Object.keys(VARIANTS).filter((name) => name !== 'des
 const AUDITED_VARIANT_NAMES = ['light', 'dark'];
 /** Springs give no signal when they end. */
 const SETTLE_DURATION_MS = 400;
-const MAP_TIMEOUT_MS = 10_000;
 
 interface CaptureOptions {
   /** Defaults to every phone variant. The VARIANTS environment variable narrows it. */
@@ -34,17 +34,6 @@ export async function findAccessibilityProblems(page: Page): Promise<string[]> {
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-}
-
-/** A map that follows a moving position may never be idle, and is then captured as it is. */
-async function waitForMaps(page: Page) {
-  const deadline = Date.now() + MAP_TIMEOUT_MS;
-  const loadingMaps = page.locator('[data-loading="true"]:visible');
-  await expect
-    .poll(async () => Date.now() > deadline || (await loadingMaps.count()) === 0, {
-      intervals: [100],
-    })
-    .toBe(true);
 }
 
 async function captureVariant(

@@ -1,10 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 
+import { waitForMaps } from './wait-for-maps';
+
 export const getHeading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true });
 
 export async function pressSos(page: Page) {
-  await page.getByRole('button', { name: 'SOS', exact: true }).click();
+  const sosButton = page.getByRole('button', { name: 'SOS', exact: true });
+  await expect(sosButton).toBeVisible();
+  // Without a GPU, the first drawing of a map can block the page for longer than the countdown.
+  await waitForMaps(page);
+  await sosButton.click();
   await expect(getHeading(page, 'Sending SOS')).toBeVisible();
 }
 
