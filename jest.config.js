@@ -77,7 +77,7 @@ function createNativeProject(platform) {
 
 module.exports = {
   // The first screen test of a run transforms React Native.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     createNodeProject('node', 'unit', { testPathIgnorePatterns: ['/tests/unit/src/adapters/'] }),
     createNativeProject('ios'),

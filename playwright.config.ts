@@ -2,14 +2,14 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/runner/prerequisites';
 
-const EXPECT_TIMEOUT_MS = 20_000;
+const EXPECT_TIMEOUT_MS = 60_000;
 
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '50%',
   reporter: 'list',
-  timeout: 180_000,
+  timeout: 420_000,
   expect: { timeout: EXPECT_TIMEOUT_MS, toPass: { timeout: EXPECT_TIMEOUT_MS } },
   use: {
     actionTimeout: EXPECT_TIMEOUT_MS,

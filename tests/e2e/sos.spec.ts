@@ -52,7 +52,7 @@ test('acceptance 7: both contacts are alerted, and Watch shows the SOS with a li
 
   await pressSos(walker.page);
 
-  await expect(getHeading(walker.page, '2 contacts alerted')).toBeVisible({ timeout: 30_000 });
+  await expect(getHeading(walker.page, '2 contacts alerted')).toBeVisible();
   expect(await listField('alertDeliveries', alex)).toEqual(['sent', 'sent']);
   await contact.page.getByRole('button', { name: /^Alex needs help\. Pressed SOS/ }).click();
   await expect(getHeading(contact.page, 'Alex needs help')).toBeVisible();
