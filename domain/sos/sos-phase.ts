@@ -17,13 +17,19 @@ export type SosPhase =
 /** The time from the press after which an SOS that the server holds as pending counts as unsent. */
 const ACTIVATION_TIMEOUT_MS = SOS_CANCEL_WINDOW_MS + 4 * SECOND_MS;
 
-export function getSosPhase(sos: TrackedSos, deviceNow: number, isOnline: boolean): SosPhase {
+export function getSosPhase(
+  sos: TrackedSos,
+  deviceNow: number,
+  { isOnline, isSessionExpired }: { isOnline: boolean; isSessionExpired: boolean },
+): SosPhase {
   if (hasEnded(sos.serverState)) {
     return sos.serverState === 'resolved' || sos.intent === 'resolve' ? 'resolved' : 'cancelled';
   }
   if (sos.intent === 'cancel') return 'cancelling';
   if (sos.intent === 'resolve') return 'resolving';
   if (sos.serverState === 'active') return 'active';
+  // A countdown would promise an alert that cannot be sent.
+  if (isSessionExpired) return 'refused';
 
   const elapsedMs = sos.unconfirmedPress ? getElapsedMs(sos.unconfirmedPress, deviceNow) : Infinity;
   if (elapsedMs < SOS_CANCEL_WINDOW_MS) return 'countdown';

@@ -8,10 +8,11 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useNavigationTheme } from '@/hooks/use-navigation-theme';
 
-import { settingsScreens, signedOutScreens } from './account-screens';
+import { expiredSessionScreens, settingsScreens, signedOutScreens } from './account-screens';
 import { contactScreens } from './contact-screens';
 import { editorScreens } from './editor-screens';
 import { routeScreens } from './route-screens';
+import { SessionRedirect } from './SessionRedirect';
 import { sosScreens } from './sos-screens';
 import { SosRedirect } from './SosRedirect';
 import { navigationRef, Stack } from './stack';
@@ -23,6 +24,7 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   const isSignedIn = useAppStore('session', (state) => state.session !== null);
+  const isExpired = useAppStore('session', (state) => state.isExpired);
   const [isReady, setIsReady] = useState(false);
   useDeepLinks(isReady && isSignedIn);
 
@@ -44,6 +46,7 @@ export function RootNavigator() {
             {contactScreens}
             {editorScreens}
             {settingsScreens}
+            {isExpired && expiredSessionScreens}
           </>
         ) : (
           signedOutScreens
@@ -54,6 +57,7 @@ export function RootNavigator() {
           {/* Effects run in this order, so a restored SOS opens above a restored walk. */}
           <WalkRedirect />
           <SosRedirect />
+          <SessionRedirect />
           <WalkerAlertBanner />
           <CheckPrompt />
         </>

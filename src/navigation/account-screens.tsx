@@ -5,6 +5,7 @@ import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ReadinessScreen } from '@/screens/ReadinessScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
+import { SignInAgainScreen } from '@/screens/SignInAgainScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 
@@ -15,6 +16,17 @@ export const signedOutScreens = (
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
     <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
     <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+  </Stack.Group>
+);
+
+export const expiredSessionScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="SignInAgain"
+      component={SignInAgainScreen}
+      options={{ gestureEnabled: false }}
+    />
     <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
   </Stack.Group>
 );

@@ -2,7 +2,8 @@ import type { Services } from '@/services/create-services';
 import { logFailure } from '@/utils/log-failure';
 
 import { type DeviceStatusStore, subscribeToResume } from './device-status-store';
-import { runWhileSignedIn, type SessionStore } from './session-store';
+import { runWhileAuthenticated } from './session-scope';
+import type { SessionStore } from './session-store';
 
 /** Keeps the clock offset, the ID token's claims and the push handle current while signed in. */
 export function startAccountSync(
@@ -28,7 +29,7 @@ export function startAccountSync(
     registerPushHandle().catch(logFailure('Push registration'));
   }
 
-  runWhileSignedIn(stores.session, () => {
+  runWhileAuthenticated(stores.session, () => {
     synchronizeAccount();
     return subscribeToResume(stores.deviceStatus, synchronizeAccount);
   });

@@ -20,7 +20,7 @@ import { createCheckNotifications } from './check-notifications';
 import type { CoreStores } from './core-stores';
 import { subscribeToResume } from './device-status-store';
 import { subscribePersistently } from './persistent-subscription';
-import { runWhileSignedIn } from './session-store';
+import { runWhileAuthenticated, runWhileSignedIn } from './session-scope';
 
 export type CheckAction = CheckCommand['action'];
 export type CheckOutcome = Exclude<SecurityCheck['state'], 'running'>;
@@ -67,6 +67,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
   const queue = createCommandQueue({
     clock: device.clock,
     storedCommands: createStoredCheckCommands(device.storage),
+    canSend: () => !stores.session.getState().isExpired,
     send: (command: CheckCommand) => sendCheckCommand(functions, command),
     onAcknowledged(_command, { check }) {
       receiveCheck(check);
@@ -141,6 +142,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
       queue.getCommands().find(({ id }) => id === runningCheck?.id)?.action ?? null;
     const isDelayed =
       !stores.deviceStatus.getState().isOnline ||
+      stores.session.getState().isExpired ||
       device.clock.now() - answeredAt >= UNSENT_DELAY_MS;
     store.setState({
       runningCheck,
@@ -170,15 +172,18 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     if (store.getState().runningCheck) updateReminders();
   });
 
-  runWhileSignedIn(stores.session, (userId) => {
-    void cache.load().then((check) => check && receiveCheck(check));
-    const unsubscribe = subscribePersistently<SecurityCheck[]>(
+  runWhileAuthenticated(stores.session, (userId) => {
+    void queue.flush();
+    return subscribePersistently<SecurityCheck[]>(
       'Check subscription',
       (observer) => services.checks.subscribeToRecentChecks(userId, observer),
       (checks) => checks.forEach(receiveCheck),
     );
+  });
+
+  runWhileSignedIn(stores.session, () => {
+    void cache.load().then((check) => check && receiveCheck(check));
     return () => {
-      unsubscribe();
       latestCheck = null;
       store.setState({ outcome: null, isArrivalPromptOpen: false });
       queue.clear();

@@ -57,8 +57,8 @@ export function createContactsStore(
     subscriptions.forEach((unsubscribe) => unsubscribe());
     subscriptions = [];
     store.setState({ hasFailed: false });
-    const { session } = stores.session.getState();
-    if (!session) return;
+    const { session, isExpired } = stores.session.getState();
+    if (!session || isExpired) return;
 
     subscriptions.push(
       services.contacts.subscribeToContacts(session.user.id, {
@@ -93,12 +93,12 @@ export function createContactsStore(
     services.functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
   }
 
-  stores.session.subscribe(({ session }, previous) => {
+  stores.session.subscribe(({ session, isExpired }, previous) => {
     const hasUserChanged = session?.user.id !== previous.session?.user.id;
     const hasVerificationChanged = session?.isEmailVerified !== previous.session?.isEmailVerified;
     if (hasUserChanged) store.setState({ contacts: null, followedWalkers: null, invitations: [] });
     if (hasUserChanged && session) void restoreContacts();
-    if (!hasUserChanged && !hasVerificationChanged) return;
+    if (!hasUserChanged && !hasVerificationChanged && isExpired === previous.isExpired) return;
     subscribeToLinks();
     if (session) syncLinks();
   });

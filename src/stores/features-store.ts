@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
+  applyFeatureChanges,
   EMPTY_FEATURE_REPLICA,
+  type FeatureChange,
   type FeatureReplica,
-  synchronizeFeatures,
 } from '@domain/features/feature-sync';
 import type { MapFeature, Polygon } from '@domain/schemas/feature';
 
@@ -14,7 +15,7 @@ import { logFailure } from '@/utils/log-failure';
 
 import type { CoreStores } from './core-stores';
 import { subscribeToResume } from './device-status-store';
-import { runWhileSignedIn } from './session-store';
+import { runWhileAuthenticated } from './session-scope';
 
 export interface FeaturesState {
   /** Every feature that is not deleted, inactive ones included. */
@@ -34,6 +35,8 @@ export interface FeaturesState {
 
 export type FeaturesStore = StoreApi<FeaturesState>;
 
+const PAGE_SIZE = 2_000;
+
 function selectSafeSpaces(features: readonly MapFeature[]): MapFeature[] {
   return features.filter(({ type, active }) => type === 'safe_space' && active);
 }
@@ -44,6 +47,8 @@ export function createFeaturesStore(
 ): FeaturesStore {
   const cache = createFeaturesCache(services.device.storage);
   let replica = EMPTY_FEATURE_REPLICA;
+  /** Outlasts a failed request, so that a download resumes at the page that failed. */
+  const unappliedChanges: FeatureChange[] = [];
   let hasServerBoundary = false;
   let subscriptions: Unsubscribe[] = [];
   let lastTask: Promise<void> | null = null;
@@ -77,8 +82,22 @@ export function createFeaturesStore(
     publishReplica(await cache.loadReplica());
   }
 
+  async function downloadChanges(): Promise<FeatureChange[]> {
+    let page: FeatureChange[];
+    do {
+      const { cursor } = unappliedChanges.at(-1) ?? replica;
+      page = await services.features.fetchPage(cursor, PAGE_SIZE);
+      unappliedChanges.push(...page);
+    } while (page.length === PAGE_SIZE);
+    return unappliedChanges.splice(0);
+  }
+
   async function fetchChanges() {
-    const nextReplica = await synchronizeFeatures(replica, services.features.fetchPage);
+    // A new user can look for a safe space while thousands of lights are still downloading.
+    if (!store.getState().isLoaded) {
+      store.setState({ safeSpaces: selectSafeSpaces(await services.features.fetchSafeSpaces()) });
+    }
+    const nextReplica = applyFeatureChanges(replica, await downloadChanges());
     const hasChanged = nextReplica !== replica;
     const syncedAt = services.serverClock.now();
     if (hasChanged) publishReplica(nextReplica);
@@ -137,7 +156,7 @@ export function createFeaturesStore(
     );
   }
 
-  runWhileSignedIn(stores.session, () => {
+  runWhileAuthenticated(stores.session, () => {
     void synchronize();
     return unsubscribeFromServer;
   });

@@ -6,7 +6,7 @@ import { logFailure } from '@/utils/log-failure';
 
 import type { CoreStores } from './core-stores';
 import type { PermissionName, PermissionsState } from './permissions-store';
-import { runWhileSignedIn } from './session-store';
+import { runWhileSignedIn } from './session-scope';
 
 export const PERMISSION_STEPS: readonly PermissionName[] = [
   'location',

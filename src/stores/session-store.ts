@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { AuthError } from '@domain/auth-error';
 import { RefusalError } from '@domain/refusal';
 import type { CallableInput } from '@domain/schemas/callables';
 import type { User, UserSettings } from '@domain/schemas/user';
@@ -8,10 +9,13 @@ import { applyTimeout } from '@domain/timeout';
 
 import type { Account } from '@/services/auth-service';
 import type { Services } from '@/services/create-services';
-import type { Unsubscribe } from '@/services/device';
 import { createSessionCache, type Session } from '@/storage/session-cache';
+import { createStoredSos } from '@/storage/sos-storage';
 import { removePersonalData } from '@/storage/stored-value';
 import { logFailure } from '@/utils/log-failure';
+
+import { subscribePersistently } from './persistent-subscription';
+import { runWhileAuthenticated } from './session-scope';
 
 type ProfileInput = CallableInput<'createProfile'>;
 
@@ -19,9 +23,16 @@ export interface SessionState {
   /** True until the cached session has been read. It never waits for the network. */
   isRestoring: boolean;
   session: Session | null;
+  /**
+   * Auth no longer accepts `session`, as after a password change. The session stays, so that the SOS
+   * button, the contacts' phone numbers and unsent commands do too.
+   */
+  isExpired: boolean;
   waitForRestore(): Promise<void>;
   createAccount(email: string, password: string, profile: ProfileInput): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
+  /** Renews an expired session. */
+  signInAgain(password: string): Promise<void>;
   signOut(): Promise<void>;
   /** Can be called again after a failure. */
   deleteAccount(password: string): Promise<void>;
@@ -48,6 +59,7 @@ export function createSessionStore({
   const store = createStore<SessionState>(() => ({
     isRestoring: true,
     session: null,
+    isExpired: false,
     waitForRestore: () => restoration,
     async createAccount(email, password, profile) {
       await openSession(await auth.createAccount(email, password), profile);
@@ -58,18 +70,19 @@ export function createSessionStore({
       const profile = { displayName: email.slice(0, email.indexOf('@')), phone: null };
       await openSession(await auth.signIn(email, password), profile);
     },
-    async signOut() {
+    async signInAgain(password) {
       const user = store.getState().session?.user;
       if (!user) return;
+      const account = await auth.signIn(user.email, password);
+      if (account.id === user.id) return handleAccountChange(account);
+      await auth.signOut();
+      throw new AuthError('account_replaced');
+    },
+    async signOut() {
+      const { session, isExpired } = store.getState();
       // Ending the session first stops the pings, so none follows the deletion.
       await closeSession();
-      const cleanup = Promise.all([
-        locations.deleteLiveLocation(user.id),
-        user.pushHandle && users.updateSettings(user.id, { pushHandle: null }),
-      ]);
-      await applyTimeout(cleanup, SIGN_OUT_CLEANUP_TIMEOUT_MS).catch(
-        logFailure('Sign-out clean-up'),
-      );
+      if (session && !isExpired) await removeDeviceFromServer(session.user);
       if (!store.getState().session) await auth.signOut();
     },
     async deleteAccount(password) {
@@ -121,19 +134,33 @@ export function createSessionStore({
 
   async function closeSession() {
     deletionState = 'idle';
-    store.setState({ session: null });
+    store.setState({ session: null, isExpired: false });
     await removePersonalData(device.storage);
+  }
+
+  async function removeDeviceFromServer(user: User) {
+    const cleanup = Promise.all([
+      locations.deleteLiveLocation(user.id),
+      user.pushHandle && users.updateSettings(user.id, { pushHandle: null }),
+    ]);
+    await applyTimeout(cleanup, SIGN_OUT_CLEANUP_TIMEOUT_MS).catch(logFailure('Sign-out clean-up'));
   }
 
   async function closeDeletedSession() {
     await Promise.all([closeSession(), auth.signOut()]);
   }
 
+  async function handleRemoteDeletion() {
+    // Signing out of Auth alone expires the session, so an unsent SOS keeps its text and call buttons.
+    if (await createStoredSos(device.storage).load()) await auth.signOut();
+    else await closeDeletedSession();
+  }
+
   /** Without a profile the server refuses an SOS, so the app must not go on looking signed in. */
   function handleProfileChange(user: User | null) {
     if (user) updateSession({ user });
     else if (deletionState !== 'idle') deletionState = 'profile_deleted';
-    else closeDeletedSession().catch(logFailure('Closing the session'));
+    else handleRemoteDeletion().catch(logFailure('Closing the session'));
   }
 
   function handleAccountChange(account: Account | null) {
@@ -144,8 +171,11 @@ export function createSessionStore({
         isEmailVerified: account.isEmailVerified,
         hasEditorClaim: account.hasEditorClaim,
       });
-    } else {
+      store.setState({ isExpired: false });
+    } else if (deletionState === 'profile_deleted') {
       closeSession().catch(logFailure('Closing the session'));
+    } else {
+      store.setState({ isExpired: true });
     }
   }
 
@@ -154,33 +184,15 @@ export function createSessionStore({
     auth.subscribe(handleAccountChange);
   });
 
-  runWhileSignedIn(store, (userId) =>
-    users.subscribeToUser(userId, {
-      onValue: handleProfileChange,
-      onError: logFailure('Profile subscription'),
-    }),
+  runWhileAuthenticated(store, (userId) =>
+    subscribePersistently<User | null>(
+      'Profile subscription',
+      (observer) => users.subscribeToUser(userId, observer),
+      handleProfileChange,
+    ),
   );
 
   return store;
-}
-
-/** Calls `start` for each signed-in user, and the function that it returns when they sign out. */
-export function runWhileSignedIn(
-  sessionStore: SessionStore,
-  start: (userId: string) => Unsubscribe,
-): void {
-  let currentUserId: string | undefined;
-  let stop: Unsubscribe | undefined;
-
-  function handleSessionChange({ session }: SessionState) {
-    if (session?.user.id === currentUserId) return;
-    currentUserId = session?.user.id;
-    stop?.();
-    stop = currentUserId === undefined ? undefined : start(currentUserId);
-  }
-
-  handleSessionChange(sessionStore.getState());
-  sessionStore.subscribe(handleSessionChange);
 }
 
 /** The security rules require both the claim and the role. */

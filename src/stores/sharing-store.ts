@@ -89,9 +89,9 @@ export function createSharingStore(
   }
 
   function updateSharing() {
-    const { isRestoring, session } = stores.session.getState();
+    const { isExpired, isRestoring, session } = stores.session.getState();
     if (isRestoring) return;
-    if (!session) {
+    if (!session || isExpired) {
       if (!isStopped) stopSharing();
       return;
     }

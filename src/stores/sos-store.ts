@@ -20,7 +20,11 @@ import type { Unsubscribe } from '@/services/device';
 import type { CoreStores } from './core-stores';
 import { subscribeToResume } from './device-status-store';
 import { subscribePersistently } from './persistent-subscription';
-import { runWhileSignedIn } from './session-store';
+import {
+  runWhileAuthenticated,
+  runWhileSignedIn,
+  selectAuthenticatedUserId,
+} from './session-scope';
 import { createSosPrompts } from './sos-prompts';
 import { createSosTracker } from './sos-tracker';
 
@@ -51,7 +55,7 @@ export type SosStore = StoreApi<SosStoreState>;
 export function createSosStore(services: Services, stores: CoreStores): SosStore {
   const { device } = services;
   const prompts = createSosPrompts(services, stores);
-  const tracker = createSosTracker(services, stores.position, handleSosChange);
+  const tracker = createSosTracker(services, stores, handleSosChange);
   let phaseTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFromDeliveries: Unsubscribe | undefined;
 
@@ -129,7 +133,9 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     clearTimeout(phaseTimer);
     const sos = tracker.getSos();
     const deviceNow = device.clock.now();
-    const phase = sos && getSosPhase(sos, deviceNow, stores.deviceStatus.getState().isOnline);
+    const { isOnline } = stores.deviceStatus.getState();
+    const isSessionExpired = stores.session.getState().isExpired;
+    const phase = sos && getSosPhase(sos, deviceNow, { isOnline, isSessionExpired });
     const isInProgress = sos !== null && !isPractice(sos) && !hasEnded(sos.serverState);
     const delayMs = sos && getPhaseChangeDelayMs(sos, deviceNow);
     if (delayMs !== null) phaseTimer = setTimeout(updatePhase, delayMs);
@@ -146,9 +152,8 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
   function followDeliveries() {
     unsubscribeFromDeliveries?.();
     unsubscribeFromDeliveries = undefined;
-    store.setState({ deliveries: [] });
     const sosId = tracker.getSos()?.sosId;
-    const userId = stores.session.getState().session?.user.id;
+    const userId = selectAuthenticatedUserId(stores.session.getState());
     if (!sosId || !userId) return;
     unsubscribeFromDeliveries = subscribePersistently<AlertDelivery[]>(
       'Delivery subscription',
@@ -158,7 +163,10 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
   }
 
   function handleSosChange(sos: TrackedSos | null, previous: TrackedSos | null) {
-    if (sos?.sosId !== previous?.sosId) followDeliveries();
+    if (sos?.sosId !== previous?.sosId) {
+      store.setState({ deliveries: [] });
+      followDeliveries();
+    }
     updatePhase();
     prompts.updateNotification(sos, previous);
     if (sos && !sos.isDismissed && (!previous || needsAttention(previous, sos))) requestScreen();
@@ -170,8 +178,13 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     tracker.receiveEvents(store.getState().recentEvents);
   }
 
-  runWhileSignedIn(stores.session, (userId) => {
+  runWhileSignedIn(stores.session, () => () => {
+    store.setState({ recentEvents: [] });
+    tracker.clear();
+  });
+  runWhileAuthenticated(stores.session, (userId) => {
     followDeliveries();
+    void store.getState().flush();
     const unsubscribeFromEvents = subscribePersistently<SosEvent[]>(
       'SOS subscription',
       (observer) => services.sos.subscribeToRecentEvents(userId, observer),
@@ -179,8 +192,8 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     );
     return () => {
       unsubscribeFromEvents();
-      store.setState({ recentEvents: [] });
-      tracker.clear();
+      unsubscribeFromDeliveries?.();
+      updatePhase();
     };
   });
   subscribeToResume(stores.deviceStatus, () => void store.getState().flush());

@@ -16,12 +16,12 @@ import { createStoredSos, createStoredSosCommands } from '@/storage/sos-storage'
 import { ConnectionError } from '@/utils/connection-error';
 import { logFailure } from '@/utils/log-failure';
 
-import type { PositionStore } from './position-store';
+import type { CoreStores } from './core-stores';
 
 /** Holds the tracked SOS across launches, and keeps the server in line with it. */
 export function createSosTracker(
   services: Services,
-  position: PositionStore,
+  { position, session }: CoreStores,
   onChange: (sos: TrackedSos | null, previous: TrackedSos | null) => void,
 ) {
   const { clock, storage } = services.device;
@@ -33,6 +33,7 @@ export function createSosTracker(
   const queue = createCommandQueue({
     clock,
     storedCommands: createStoredSosCommands(storage),
+    canSend: () => !session.getState().isExpired,
     send: sendCommand,
     onAcknowledged(command, status) {
       if (hasEnded(status.state)) endedSosIds.add(status.sosId);

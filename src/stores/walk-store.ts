@@ -21,7 +21,7 @@ import { logFailure } from '@/utils/log-failure';
 import type { CheckStore } from './check-store';
 import type { CoreStores } from './core-stores';
 import { requestRouteOptions, type RouteOptions } from './route-options';
-import { runWhileSignedIn } from './session-store';
+import { runWhileSignedIn } from './session-scope';
 import type { SosStore } from './sos-store';
 
 type WalkTarget = Pick<Walk, 'destination' | 'isSafeSpace'>;

@@ -2,6 +2,7 @@ export type AccountScreenParams = {
   Welcome: undefined;
   CreateAccount: undefined;
   SignIn: undefined;
+  SignInAgain: undefined;
   ResetPassword: { email: string };
   Readiness: undefined;
   Profile: undefined;

@@ -1,5 +1,6 @@
 import { countReached, getResolutionProgress } from '@domain/sos/delivery-progress';
 
+import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -72,6 +73,7 @@ export function SosEnding({ view }: { view: SosView }) {
         />
       }
     >
+      <SignedOutNotice />
       <CheckTimePill onCheckOpened={dismiss} />
       <EmptyState
         {...summary}

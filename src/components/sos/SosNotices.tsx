@@ -1,3 +1,4 @@
+import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { SOS_STRINGS } from '@/constants/strings/sos';
@@ -21,6 +22,7 @@ export function SosNotices({ view }: { view: SosView }) {
 
   return (
     <>
+      <SignedOutNotice />
       {cause && <Notice tone="warning" {...cause} />}
       {view.recipients?.length === 0 && (
         <Notice

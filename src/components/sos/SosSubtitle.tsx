@@ -1,5 +1,6 @@
 import { getLocationStatus } from '@domain/sos/location-status';
 
+import { SESSION_STRINGS } from '@/constants/strings/session';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
@@ -12,6 +13,7 @@ import { formatAge } from '@/utils/format-time';
 export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view: SosView }) {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
+  const isSessionExpired = useAppStore('session', (state) => state.isExpired);
   const hasFix = useAppStore('position', (state) => state.fix !== null);
   const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);
   const location = getLocationStatus(hasFix, confirmedFixAt, useNow());
@@ -25,6 +27,7 @@ export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view:
   if (phase === 'unsent') return isOnline ? subtitles.unreachable : subtitles.offline;
   if (isPractice) return SOS_STRINGS.practice.subtitle;
   if (recipients?.length === 0) return subtitles.noContacts;
+  if (isSessionExpired) return SESSION_STRINGS.expired.sosSubtitle;
   if (location.state === 'unavailable') return SOS_STRINGS.location.unavailable;
   if (recipients?.every(({ status }) => status !== 'accepted')) return subtitles.notShared;
   if (location.state === 'connecting') return SOS_STRINGS.location.connecting;

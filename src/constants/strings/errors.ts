@@ -30,6 +30,7 @@ const AUTH_FAILURES: Record<AuthFailure, string> = {
   weak_password: 'That password is too easy to guess. Choose a longer one.',
   too_many_attempts: 'Too many tries. Wait a few minutes, or reset your password.',
   account_disabled: 'This account has been switched off. Contact your safety partnership.',
+  account_replaced: 'That e-mail now has a new account. Choose “Use another account” to open it.',
 };
 
 export const ERROR_STRINGS = {

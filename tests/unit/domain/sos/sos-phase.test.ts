@@ -8,6 +8,8 @@ const pressedSos = trackPress({
   practiceContactLinkIds: null,
 });
 
+const ONLINE = { isOnline: true, isSessionExpired: false };
+
 describe('getSosPhase', () => {
   it.each<[SosPhase, number, Partial<TrackedSos>]>([
     ['countdown', 0, {}],
@@ -24,14 +26,16 @@ describe('getSosPhase', () => {
     ['resolved', 6_000, { intent: 'resolve', serverState: 'resolved' }],
     ['resolved', 6_000, { serverState: 'resolved' }],
   ])('is %s %i ms after the press with %j', (expected, elapsedMs, fields) => {
-    expect(getSosPhase({ ...pressedSos, ...fields }, elapsedMs, true)).toBe(expected);
+    expect(getSosPhase({ ...pressedSos, ...fields }, elapsedMs, ONLINE)).toBe(expected);
   });
 
   it('is unsent at 5 s when the phone went offline after the start arrived', () => {
-    expect(getSosPhase({ ...pressedSos, serverState: 'pending' }, 5_000, false)).toBe('unsent');
+    expect(
+      getSosPhase({ ...pressedSos, serverState: 'pending' }, 5_000, { ...ONLINE, isOnline: false }),
+    ).toBe('unsent');
   });
 
   it('ends the countdown when the clock is set back', () => {
-    expect(getSosPhase(pressedSos, -3_600_000, true)).toBe('unsent');
+    expect(getSosPhase(pressedSos, -3_600_000, ONLINE)).toBe('unsent');
   });
 });

@@ -1,0 +1,30 @@
+export const SESSION_STRINGS = {
+  expired: {
+    title: 'Sign in again',
+    noticeTitle: 'You’ve been signed out',
+    consequence:
+      'Until you sign in again, this phone can’t alert your contacts or share your location.',
+    describeCause: (email: string) =>
+      `This happens when the password changes. Enter the password for ${email}.`,
+    sosSubtitle: 'Your location isn’t being shared.',
+    sosMessage: 'Until you sign in, only a text or a call reaches your contacts.',
+    unsentSos: { title: 'Your SOS hasn’t been sent', message: 'It goes as soon as you sign in.' },
+    activeSos: {
+      title: 'Your SOS may still be active',
+      message: 'It can’t be updated or ended until you sign in.',
+    },
+    describeCheck: (time: string) => ({
+      title: 'Your security check is still running',
+      message: `Sign in and answer before ${time}, or an SOS starts.`,
+    }),
+    describeMissedCheck: (time: string) => ({
+      title: 'Your security check has run out',
+      message: `It was due at ${time}, so an SOS has probably started.`,
+    }),
+    signOut: 'Use another account',
+    signOutQuestion: 'Remove this account from this phone?',
+    signOutMessage:
+      'Anything that hasn’t been sent is lost. A check or SOS that has already started carries on.',
+    signOutConfirm: 'Remove account',
+  },
+} as const;

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { signInFormSchema } from '@domain/schemas/credentials';
+
+import { FIELD_PROPS } from '@/components/account/field-props';
+import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { UnfinishedWorkNotices } from '@/components/account/UnfinishedWorkNotices';
+import { SosButton } from '@/components/sos/SosButton';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { ACCOUNT_STRINGS } from '@/constants/strings/account';
+import { SESSION_STRINGS } from '@/constants/strings/session';
+import { useAction } from '@/hooks/use-action';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import type { StackScreenProps } from '@/types/navigation';
+
+const strings = SESSION_STRINGS.expired;
+const passwordFormSchema = signInFormSchema.pick({ password: true });
+
+export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'>) {
+  const { session, signInAgain, signOut } = useAppStore('session', (state) => state);
+  const email = session?.user.email ?? '';
+  const signInAction = useAction(signInAgain, { errorDisplay: 'inline' });
+  const signOutAction = useAction(signOut);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(passwordFormSchema),
+    defaultValues: { password: '' },
+  });
+  const submitForm = handleSubmit(({ password }) => signInAction.run(password));
+
+  // Back leads only to an SOS beneath this screen.
+  useHardwareBack(() => {
+    if (navigation.getState().routes.some(({ name }) => name === 'Sos')) navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={strings.title}
+      trailing={<SosButton />}
+      footer={
+        <SubmitFooter label={ACCOUNT_STRINGS.signIn} action={signInAction} onPress={submitForm} />
+      }
+    >
+      <Notice
+        tone="danger"
+        icon="account-lock"
+        title={strings.noticeTitle}
+        message={strings.consequence}
+      />
+      <UnfinishedWorkNotices />
+      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
+      <Text color="textSecondary">{strings.describeCause(email)}</Text>
+      <FormTextField
+        control={control}
+        name="password"
+        {...FIELD_PROPS.currentPassword}
+        enterKeyHint="go"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button
+        variant="text"
+        size="compact"
+        label={ACCOUNT_STRINGS.forgotPassword}
+        onPress={() => navigation.navigate('ResetPassword', { email })}
+      />
+      <Button
+        variant="text"
+        size="compact"
+        label={strings.signOut}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirming}
+        title={strings.signOutQuestion}
+        message={strings.signOutMessage}
+        confirmLabel={strings.signOutConfirm}
+        onConfirm={() => void signOutAction.run()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

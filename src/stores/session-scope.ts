@@ -1,0 +1,39 @@
+import type { Unsubscribe } from '@/services/device';
+
+import type { SessionState, SessionStore } from './session-store';
+
+type Start = (userId: string) => Unsubscribe;
+
+/** Returns the user whose requests the server accepts, or undefined when there is none. */
+export function selectAuthenticatedUserId({ session, isExpired }: SessionState) {
+  return isExpired ? undefined : session?.user.id;
+}
+
+function runForUser(
+  sessionStore: SessionStore,
+  selectUserId: (state: SessionState) => string | undefined,
+  start: Start,
+): void {
+  let currentUserId: string | undefined;
+  let stop: Unsubscribe | undefined;
+
+  function handleSessionChange(state: SessionState) {
+    if (selectUserId(state) === currentUserId) return;
+    currentUserId = selectUserId(state);
+    stop?.();
+    stop = currentUserId === undefined ? undefined : start(currentUserId);
+  }
+
+  handleSessionChange(sessionStore.getState());
+  sessionStore.subscribe(handleSessionChange);
+}
+
+/** Calls `start` for each signed-in user, and the function that it returns when they sign out. */
+export function runWhileSignedIn(sessionStore: SessionStore, start: Start): void {
+  runForUser(sessionStore, ({ session }) => session?.user.id, start);
+}
+
+/** As `runWhileSignedIn`, for work that needs the server: it also stops while the session is expired. */
+export function runWhileAuthenticated(sessionStore: SessionStore, start: Start): void {
+  runForUser(sessionStore, selectAuthenticatedUserId, start);
+}

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCheck } from '../../../support/builders';
+import type { LaunchedApp } from '../../../support/launch-app';
+import { renderApp, updateApp } from '../../../support/render-app';
+import { fillField, pressButton } from '../../../support/screen-actions';
+import { getSosState, setConnected, SOS_LAUNCH_OPTIONS } from '../../../support/sos-app';
+
+const revokeSignIn = ({ services }: LaunchedApp) =>
+  updateApp(() => services.auth.emitAccount(null));
+
+async function submitPassword() {
+  await fillField('Password', 'a new password');
+  await pressButton('Sign in');
+}
+
+async function renderRevokedUnsentSos() {
+  const app = await renderApp(SOS_LAUNCH_OPTIONS);
+  await updateApp(() => setConnected(app.services, false));
+  await updateApp(() => getSosState(app).press('button'), 6_000);
+  await revokeSignIn(app);
+  await updateApp(() => setConnected(app.services, true));
+  return app;
+}
+
+describe('a revoked sign-in', () => {
+  it('covers the map with the reason and the SOS button', async () => {
+    await revokeSignIn(await renderApp(SOS_LAUNCH_OPTIONS));
+
+    expect(screen.getByText('You’ve been signed out')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'SOS' })).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Map' })).toBeNull();
+  });
+
+  it('returns to the map after the password', async () => {
+    await revokeSignIn(await renderApp(SOS_LAUNCH_OPTIONS));
+
+    await submitPassword();
+
+    expect(screen.getByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+  });
+
+  it('says when a running check starts an SOS', async () => {
+    const app = await renderApp(SOS_LAUNCH_OPTIONS);
+    await updateApp(() => app.services.checks.recentChecks.emit([buildCheck()]));
+
+    await revokeSignIn(app);
+
+    expect(
+      screen.getByText('Sign in and answer before 22:30, or an SOS starts.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves an unsent SOS on the screen with its text and call buttons', async () => {
+    await renderRevokedUnsentSos();
+
+    expect(screen.getByRole('heading', { name: 'Not sent' })).toBeOnTheScreen();
+    expect(screen.getByText('You’ve been signed out')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Text Mum and Priya' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Call \d+$/ })).toBeOnTheScreen();
+  });
+
+  it('returns to the SOS, now active, after the password', async () => {
+    await renderRevokedUnsentSos();
+    await pressButton('Sign in');
+
+    await submitPassword();
+
+    expect(screen.getByRole('heading', { name: 'SOS is active' })).toBeOnTheScreen();
+  });
+});
