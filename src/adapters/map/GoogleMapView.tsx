@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import MapView, {
   type Camera,
@@ -37,15 +38,20 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
+  const isFocused = useIsFocused();
   const [isReady, setIsReady] = useState(false);
+  // The rotate gesture is off, so only the handle's commands change the heading.
+  const [cameraHeadingDeg, setCameraHeadingDeg] = useState(props.initialCamera.headingDeg ?? 0);
   const mapStyle = useMemo(() => buildGoogleMapStyle(theme), [theme]);
 
   useImperativeHandle(ref, () => ({
     moveCamera(camera) {
+      setCameraHeadingDeg(camera.headingDeg ?? 0);
       if (isMotionReduced) mapRef.current?.setCamera(convertCamera(camera));
       else mapRef.current?.animateCamera(convertCamera(camera), { duration: CAMERA_ANIMATION_MS });
     },
     fitBounds({ minLat, minLon, maxLat, maxLon }) {
+      setCameraHeadingDeg(0);
       const corners = [
         { latitude: minLat, longitude: minLon },
         { latitude: maxLat, longitude: maxLon },
@@ -88,6 +94,10 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
     props.onPress?.(convertFromLatLng(nativeEvent.coordinate));
   }
 
+  // On Android, a map that is covered before it is ready never draws its overlays. That happens
+  // when a restored SOS or walk opens at launch, so such a map is created again on focus.
+  if (!isReady && !isFocused) return null;
+
   const accuracyCircle = position && getAccuracyCircle(position);
 
   return (
@@ -129,7 +139,7 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
         onMarkerPress={onMarkerPress}
         onMarkerDragEnd={onMarkerDragEnd}
       />
-      {position && <GooglePosition position={position} />}
+      {position && <GooglePosition position={position} cameraHeadingDeg={cameraHeadingDeg} />}
     </MapView>
   );
 }

@@ -80,15 +80,21 @@ function Pulse({ position, image }: { position: MapPosition; image: MarkerImage 
   );
 }
 
-export function GooglePosition({ position }: { position: MapPosition }) {
+interface GooglePositionProps {
+  position: MapPosition;
+  cameraHeadingDeg: number;
+}
+
+export function GooglePosition({ position, cameraHeadingDeg }: GooglePositionProps) {
   const coordinate = convertToLatLng(position);
   if (!position.initial) {
+    const { headingDeg = cameraHeadingDeg } = position;
     return (
       <Marker
         {...getImageProps(getPositionImage(position))}
         coordinate={coordinate}
-        rotation={position.headingDeg ?? 0}
-        flat
+        // Android ignores the `flat` prop, so the rotation is relative to the screen.
+        rotation={headingDeg - cameraHeadingDeg}
         tappable={false}
       />
     );

@@ -1,14 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 
 import { GoogleMapView } from '@/adapters/map/GoogleMapView';
-import type { MapViewProps } from '@/types/map';
+import type { MapHandle, MapViewProps } from '@/types/map';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 
 const CENTRE = { lat: 51.45, lon: -2.59 };
 const coordinate = { latitude: 51.46, longitude: -2.58 };
 
 beforeEach(() => {
+  jest.mocked(useIsFocused).mockReturnValue(true);
+  jest.spyOn(MapView.prototype, 'animateCamera').mockImplementation();
+  jest.spyOn(MapView.prototype, 'fitToCoordinates').mockImplementation();
   const camera = { center: coordinate, zoom: 17, heading: 0, pitch: 0 };
   jest.spyOn(MapView.prototype, 'getCamera').mockResolvedValue(camera);
   jest.spyOn(MapView.prototype, 'getMapBoundaries').mockResolvedValue({
@@ -17,9 +24,16 @@ beforeEach(() => {
   });
 });
 
-function renderMap(props: Partial<MapViewProps>) {
+function buildMap(props: Partial<MapViewProps> = {}) {
   const initialCamera = { centre: CENTRE, zoom: 16 };
-  render(<GoogleMapView accessibilityLabel="Map" initialCamera={initialCamera} {...props} />);
+  return <GoogleMapView accessibilityLabel="Map" initialCamera={initialCamera} {...props} />;
+}
+
+const renderMap = (props?: Partial<MapViewProps>) => render(buildMap(props));
+
+function coverScreen() {
+  jest.mocked(useIsFocused).mockReturnValue(false);
+  screen.rerender(buildMap());
 }
 
 const getMapProps = () => screen.UNSAFE_getByType(MapView).props;
@@ -104,4 +118,42 @@ it('reports where a marker was dropped', async () => {
   fireEvent(screen.UNSAFE_getByType(Marker), 'dragEnd', { nativeEvent: { coordinate } });
 
   expect(onMarkerDragEnd).toHaveBeenCalledWith('pin', { lat: 51.46, lon: -2.58 });
+});
+
+it('unmounts a map whose screen is covered before it is ready', () => {
+  renderMap();
+
+  coverScreen();
+
+  expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+});
+
+it('keeps a ready map while its screen is covered', async () => {
+  renderMap();
+  await sendNativeEvent('mapReady');
+
+  coverScreen();
+
+  expect(screen.UNSAFE_queryByType(MapView)).not.toBeNull();
+});
+
+describe('the arrow of a walker who heads east', () => {
+  const ref = createRef<MapHandle>();
+  const getRotation = () => screen.UNSAFE_getByType(Marker).props.rotation;
+
+  beforeEach(async () => {
+    renderMap({ ref, position: { ...CENTRE, accuracyM: 5, headingDeg: 90 } });
+    await sendNativeEvent('mapReady');
+    act(() => ref.current?.moveCamera({ centre: CENTRE, zoom: 17, headingDeg: 90 }));
+  });
+
+  it('points up while the camera heads east too', () => {
+    expect(getRotation()).toBe(0);
+  });
+
+  it('points right after fitted bounds turn the camera north', () => {
+    act(() => ref.current?.fitBounds({ minLat: 51.4, minLon: -2.6, maxLat: 51.5, maxLon: -2.5 }));
+
+    expect(getRotation()).toBe(90);
+  });
 });
