@@ -10,6 +10,8 @@ export const filePicker: FilePicker = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+    // On iOS, `file.text()` throws for text that is not UTF-8, which the importer can explain.
+    const readText = async () => new TextDecoder().decode(await file.bytes());
+    return { name: asset.name, sizeBytes: file.size, readText };
   },
 };

@@ -2,16 +2,23 @@ import * as Linking from 'expo-linking';
 import * as SMS from 'expo-sms';
 
 import { formatDialledNumber } from '@domain/phone-number';
+import { applyTimeout, TimeoutError } from '@domain/timeout';
 
 import type { Messaging } from '@/services/device';
 import { logFailure } from '@/utils/log-failure';
 
+/** A composer that cannot open rejects at once. An open one settles only when the user returns. */
+const COMPOSER_FAILURE_TIMEOUT_MS = 300;
+
 export const messaging: Messaging = {
   async openSmsComposer(phones, body) {
     if (!(await SMS.isAvailableAsync())) return false;
-    // It settles only when the user returns, and on Android always with `unknown`.
-    SMS.sendSMSAsync(phones.map(formatDialledNumber), body).catch(logFailure('The SMS composer'));
-    return true;
+    const composition = SMS.sendSMSAsync(phones.map(formatDialledNumber), body);
+    composition.catch(logFailure('The SMS composer'));
+    return applyTimeout(composition, COMPOSER_FAILURE_TIMEOUT_MS).then(
+      () => true,
+      (error: unknown) => error instanceof TimeoutError,
+    );
   },
 
   openDialler(phone) {

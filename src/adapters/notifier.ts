@@ -30,7 +30,12 @@ async function createChannels() {
   ]);
 }
 
-function getPath(response: Notifications.NotificationResponse | null): string | null {
+/**
+ * Returns the path that a tap opens, and clears the stored tap. Android mounts the app again in a
+ * process that outlived its activity, and a stored tap would then open its screen a second time.
+ */
+function consumeTap(response: Notifications.NotificationResponse | null): string | null {
+  Notifications.clearLastNotificationResponse();
   const path = response?.notification.request.content.data?.path;
   return typeof path === 'string' ? path : null;
 }
@@ -83,16 +88,11 @@ export function createNotifier(): Notifier {
       ]);
     },
 
-    getLaunchPath() {
-      const path = getPath(Notifications.getLastNotificationResponse());
-      // Otherwise the same tap would open its screen again after the next sign-in.
-      Notifications.clearLastNotificationResponse();
-      return path;
-    },
+    getLaunchPath: () => consumeTap(Notifications.getLastNotificationResponse()),
 
     subscribeToTaps(listener) {
       const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-        const path = getPath(response);
+        const path = consumeTap(response);
         if (path) listener(path);
       });
       return () => subscription.remove();

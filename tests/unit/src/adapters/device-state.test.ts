@@ -86,12 +86,32 @@ it('releases only the wake lock of its own holder', () => {
   expect(firstTag).not.toBe(secondTag);
 });
 
-it('passes an uncaught error to the listener and then to the previous handler', () => {
-  const handlerNames = [];
-  ErrorUtils.setGlobalHandler(() => handlerNames.push('previous'));
-  uncaughtErrors.subscribe(() => handlerNames.push('listener'));
+describe('uncaught errors', () => {
+  const error = new Error('Uncaught');
+  const [listener, previousHandler] = [jest.fn(), jest.fn()];
 
-  ErrorUtils.getGlobalHandler()(new Error('Uncaught'), true);
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.clearAllMocks();
+    ErrorUtils.setGlobalHandler(previousHandler);
+    uncaughtErrors.subscribe(listener);
+  });
+  afterEach(() => jest.useRealTimers());
 
-  expect(handlerNames).toEqual(['listener', 'previous']);
+  it('passes an error to the listener and to the previous handler', () => {
+    ErrorUtils.getGlobalHandler()(error, false);
+
+    expect(listener).toHaveBeenCalledWith(error, false);
+    expect(previousHandler).toHaveBeenCalledWith(error, false);
+  });
+
+  it('leaves 2 s to report a fatal error before the previous handler ends the process', () => {
+    ErrorUtils.getGlobalHandler()(error, true);
+    expect(listener).toHaveBeenCalledWith(error, true);
+    expect(previousHandler).not.toHaveBeenCalled();
+
+    jest.advanceTimersByTime(2_000);
+
+    expect(previousHandler).toHaveBeenCalledWith(error, true);
+  });
 });

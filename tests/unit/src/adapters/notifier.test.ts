@@ -76,3 +76,12 @@ it('reports the path of a tapped notification', () => {
 
   expect(listener).toHaveBeenCalledWith('check');
 });
+
+it('clears a reported tap, so that it is not the next launch path', () => {
+  createNotifier().subscribeToTaps(jest.fn());
+  jest.mocked(Notifications.clearLastNotificationResponse).mockClear();
+
+  jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall[0](tapResponse);
+
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});

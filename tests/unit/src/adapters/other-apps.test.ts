@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import * as IntentLauncher from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import * as SMS from 'expo-sms';
@@ -11,9 +12,7 @@ jest.mock('expo-constants', () => ({
   expoConfig: { android: { package: 'org.example.waylight' } },
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({ size: 12, text: async () => `text of ${uri}` })),
-}));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
@@ -33,6 +32,13 @@ describe('messaging', () => {
 
   it('reports a device that cannot send texts', async () => {
     jest.mocked(SMS.isAvailableAsync).mockResolvedValueOnce(false);
+
+    expect(await messaging.openSmsComposer(['07700 900123'], 'Help')).toBe(false);
+  });
+
+  it('reports a phone that has no default SMS app', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest.mocked(SMS.sendSMSAsync).mockRejectedValueOnce(new Error('No messaging application'));
 
     expect(await messaging.openSmsComposer(['07700 900123'], 'Help')).toBe(false);
   });
@@ -72,15 +78,25 @@ it('opens the exact-alarm setting of this app', async () => {
 });
 
 describe('filePicker', () => {
-  it('reads the picked file', async () => {
+  function pickFile(bytes: Uint8Array) {
+    jest.mocked(File).mockReturnValue({ size: bytes.length, bytes: async () => bytes });
     jest.mocked(getDocumentAsync).mockResolvedValue({
       canceled: false,
       assets: [{ name: 'lights.csv', uri: 'file:///lights.csv' }],
     });
+    return filePicker.pickFile();
+  }
 
-    const file = await filePicker.pickFile();
+  it('reads the picked file', async () => {
+    const file = await pickFile(Buffer.from('Café', 'utf8'));
 
-    expect(await file.readText()).toBe('text of file:///lights.csv');
+    expect(await file.readText()).toBe('Café');
+  });
+
+  it('reads a byte that is not UTF-8 as the replacement character', async () => {
+    const file = await pickFile(Buffer.from('Café Nero', 'latin1'));
+
+    expect(await file.readText()).toBe('Caf\uFFFD Nero');
   });
 
   it('resolves to null when dismissed', async () => {
