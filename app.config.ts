@@ -24,6 +24,11 @@ export interface NativeSettings {
   assetsDirectory: string;
 }
 
+/** Returns 10203 for "1.2.3". Google Play refuses an upload whose `versionCode` has not increased. */
+function calculateBuildNumber(semanticVersion: string): number {
+  return semanticVersion.split('.').reduce((total, part) => total * 100 + Number(part), 0);
+}
+
 /** expo-task-manager's plugin always adds the `fetch` mode, and App Review rejects an unused one. */
 function removeBackgroundFetchMode(config: ExpoConfig): ExpoConfig {
   return withInfoPlist(config, (mod) => {
@@ -42,6 +47,7 @@ export function createNativeConfig({
   assetsDirectory,
 }: NativeSettings): ExpoConfig {
   const notificationIcon = `${assetsDirectory}/notification-icon.png`;
+  const buildNumber = calculateBuildNumber(version);
   return removeBackgroundFetchMode({
     name: 'Waylight',
     slug: 'waylight',
@@ -53,6 +59,7 @@ export function createNativeConfig({
     icon: `${assetsDirectory}/icon.png`,
     ios: {
       bundleIdentifier: identifier,
+      buildNumber: String(buildNumber),
       config: { usesNonExemptEncryption: false },
       // `Linking.canOpenURL` rejects for a scheme that is not listed.
       infoPlist: { LSApplicationQueriesSchemes: ['tel'] },
@@ -60,6 +67,7 @@ export function createNativeConfig({
     },
     android: {
       package: identifier,
+      versionCode: buildNumber,
       // A backup would copy the sign-in, the contacts and a queued SOS to another phone.
       allowBackup: false,
       adaptiveIcon: {
