@@ -1,6 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectFirestoreLiteEmulator,
+  getFirestore as getFirestoreLite,
+} from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClients } from '@/services/create-services';
@@ -24,10 +28,13 @@ export function createEmulatorClients(
   connectAuthEmulator(auth, getServerUrl(address, 'auth'), { disableWarnings: true });
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, address.host, getPort(address, 'firestore'));
+  const firestoreLite = getFirestoreLite(app);
+  connectFirestoreLiteEmulator(firestoreLite, address.host, getPort(address, 'firestore'));
   const functionsUrl = getFunctionsUrl(address, sandboxId);
   return {
     auth,
     firestore,
+    firestoreLite,
     functions: getFunctions(app, functionsUrl),
     crashReportUrl: `${functionsUrl}/reportCrash`,
   };

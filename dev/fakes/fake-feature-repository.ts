@@ -1,12 +1,12 @@
-import type { FeatureCursor } from '@domain/features/feature-sync';
+import {
+  applyFeatureChanges,
+  EMPTY_FEATURE_REPLICA,
+  type FeatureChange,
+  type FeatureCursor,
+} from '@domain/features/feature-sync';
 import { calculateBounds } from '@domain/geometry/coordinates';
 import { convertRingToCoordinates } from '@domain/geometry/polygon';
-import {
-  type AreaBoundary,
-  type MapFeature,
-  type Polygon,
-  safetyFeatureSchema,
-} from '@domain/schemas/feature';
+import type { AreaBoundary, MapFeature, Polygon } from '@domain/schemas/feature';
 
 import type { FeatureRepository } from '@/services/feature-repository';
 import type { Observer } from '@/services/firestore-access';
@@ -20,15 +20,21 @@ export class FakeFeatureRepository implements FeatureRepository {
   readCount = 0;
   readonly boundary = new FakeSubscription<AreaBoundary | null>();
   readonly changes = new FakeSubscription<void>();
-  /** Every write in order. A write's `updatedAt.seconds` is its index. */
-  private readonly writes: { id: string; data(): object }[] = [];
+  /** Every write in order. A write's `cursor.seconds` is its index. */
+  private readonly writes: FeatureChange[] = [];
 
   fetchPage = async (cursor: FeatureCursor | null, pageSize: number) => {
-    if (!this.isReachable) throw new ConnectionError('safetyFeatures is unreachable');
+    this.assertReachable();
     const startIndex = cursor ? cursor.seconds + 1 : 0;
     const page = this.writes.slice(startIndex, startIndex + pageSize);
     this.readCount += page.length;
     return page;
+  };
+
+  fetchSafeSpaces = async () => {
+    this.assertReachable();
+    const { features } = applyFeatureChanges(EMPTY_FEATURE_REPLICA, this.writes);
+    return [...features.values()].filter(({ type }) => type === 'safe_space');
   };
 
   subscribeToChanges(observer: Observer<void>) {
@@ -42,11 +48,8 @@ export class FakeFeatureRepository implements FeatureRepository {
   /** Creates or replaces `features` on the server. `deleted` writes tombstones. */
   saveFeatures(features: readonly MapFeature[], { deleted = false } = {}): void {
     for (const feature of features) {
-      const fields = { ...feature, deleted, importId: null, updatedBy: 'editor', updatedAt: 0 };
-      const seconds = this.writes.length;
-      const updatedAt = { seconds, nanoseconds: 0, toMillis: () => seconds * 1_000 };
-      const data = { ...safetyFeatureSchema.encode(fields), updatedAt };
-      this.writes.push({ id: feature.id, data: () => data });
+      const cursor = { seconds: this.writes.length, nanoseconds: 0, id: feature.id };
+      this.writes.push({ cursor, feature: deleted ? null : feature });
     }
     if (this.isReachable) this.changes.emit();
   }
@@ -54,5 +57,9 @@ export class FakeFeatureRepository implements FeatureRepository {
   saveBoundary(polygon: Polygon): void {
     const featureBounds = calculateBounds(polygon.coordinates.flatMap(convertRingToCoordinates));
     this.boundary.emit({ polygon, featureBounds, updatedBy: 'editor', updatedAt: 0 });
+  }
+
+  private assertReachable(): void {
+    if (!this.isReachable) throw new ConnectionError('safetyFeatures is unreachable');
   }
 }

@@ -3,8 +3,8 @@ import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestor
 import { getServerUrl, type StackAddress } from '../stack-address';
 
 /**
- * Cuts the app off from the backend while the page and the control server stay reachable. Auth and
- * Functions use `fetch`; Firestore has its own switch.
+ * Cuts the app off from the backend while the page and the control server stay reachable. Auth,
+ * Functions and Firestore Lite use `fetch`; Firestore has its own switch.
  */
 export class NetworkSwitch {
   private isConnected = true;
@@ -14,11 +14,15 @@ export class NetworkSwitch {
     address: StackAddress,
     private readonly firestore: Firestore,
   ) {
-    const origins = [getServerUrl(address, 'auth'), getServerUrl(address, 'functions')];
+    const urlPrefixes = [
+      getServerUrl(address, 'auth'),
+      getServerUrl(address, 'functions'),
+      `${getServerUrl(address, 'firestore')}/v1/`,
+    ];
     const sendRequest = window.fetch.bind(window);
     window.fetch = (input, options) => {
       const url = input instanceof Request ? input.url : String(input);
-      if (!origins.some((origin) => url.startsWith(origin))) return sendRequest(input, options);
+      if (!urlPrefixes.some((prefix) => url.startsWith(prefix))) return sendRequest(input, options);
       const signals = [this.requestAborter.signal, ...(options?.signal ? [options.signal] : [])];
       return sendRequest(input, { ...options, signal: AbortSignal.any(signals) });
     };

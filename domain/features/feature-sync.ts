@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { type MapFeature, safetyFeatureSchema } from '../schemas/feature';
 
-const FEATURE_PAGE_SIZE = 2_000;
-
 const preciseTimestampSchema = z.object({ seconds: z.number(), nanoseconds: z.number() });
 const cursorFieldsSchema = z.object({ updatedAt: preciseTimestampSchema });
 
@@ -15,16 +13,17 @@ export const featureCursorSchema = preciseTimestampSchema.extend({ id: z.string(
 export type FeatureCursor = z.infer<typeof featureCursorSchema>;
 
 /** A QueryDocumentSnapshot of either Firestore SDK. */
-export interface FeatureDocument {
+interface FeatureDocument {
   id: string;
   data(): object;
 }
 
-/** Queries `safetyFeatures` ordered by `updatedAt` then document id, starting after `cursor`. */
-export type FetchFeaturePage = (
-  cursor: FeatureCursor | null,
-  pageSize: number,
-) => Promise<readonly FeatureDocument[]>;
+/** The latest state of the document that `cursor` names. */
+export interface FeatureChange {
+  cursor: FeatureCursor;
+  /** Null when the feature is deleted. */
+  feature: MapFeature | null;
+}
 
 /** A local copy of the collection: by id, inactive features included and tombstones left out. */
 export interface FeatureReplica {
@@ -34,40 +33,30 @@ export interface FeatureReplica {
 
 export const EMPTY_FEATURE_REPLICA: FeatureReplica = { features: new Map(), cursor: null };
 
-/** Returns a new replica with `documents`, which are in cursor order, applied to `replica`. */
-function applyFeatureDocuments(
-  replica: FeatureReplica,
-  documents: readonly FeatureDocument[],
-): FeatureReplica {
-  const lastDocument = documents[documents.length - 1];
-  if (!lastDocument) return replica;
+/** A malformed document counts as deleted, so that it cannot block every later change. */
+export function parseFeatureChange(document: FeatureDocument): FeatureChange {
+  const data = document.data();
+  const { seconds, nanoseconds } = cursorFieldsSchema.parse(data).updatedAt;
+  const cursor = { seconds, nanoseconds, id: document.id };
+  const result = safetyFeatureSchema.safeParse({ ...data, id: document.id });
+  if (!result.success || result.data.deleted) return { cursor, feature: null };
 
-  const features = new Map(replica.features);
-  for (const document of documents) {
-    const result = safetyFeatureSchema.safeParse({ ...document.data(), id: document.id });
-    // A malformed document counts as absent, so that it cannot block every later change.
-    if (!result.success || result.data.deleted) {
-      features.delete(document.id);
-      continue;
-    }
-    const { id, type, name, lat, lon, openingHours, phone, active, note } = result.data;
-    features.set(id, { id, type, name, lat, lon, openingHours, phone, active, note });
-  }
-  const { updatedAt } = cursorFieldsSchema.parse(lastDocument.data());
-  return { features, cursor: { ...updatedAt, id: lastDocument.id } };
+  const { id, type, name, lat, lon, openingHours, phone, active, note } = result.data;
+  return { cursor, feature: { id, type, name, lat, lon, openingHours, phone, active, note } };
 }
 
-/** Reads every change after `replica.cursor`. With none, it returns `replica` after one query. */
-export async function synchronizeFeatures(
+/** `changes` must be in cursor order. With none, it returns `replica` itself. */
+export function applyFeatureChanges(
   replica: FeatureReplica,
-  fetchPage: FetchFeaturePage,
-  pageSize = FEATURE_PAGE_SIZE,
-): Promise<FeatureReplica> {
-  let current = replica;
-  let page: readonly FeatureDocument[];
-  do {
-    page = await fetchPage(current.cursor, pageSize);
-    current = applyFeatureDocuments(current, page);
-  } while (page.length === pageSize);
-  return current;
+  changes: readonly FeatureChange[],
+): FeatureReplica {
+  const lastChange = changes.at(-1);
+  if (!lastChange) return replica;
+
+  const features = new Map(replica.features);
+  for (const { cursor, feature } of changes) {
+    if (feature) features.set(cursor.id, feature);
+    else features.delete(cursor.id);
+  }
+  return { features, cursor: lastChange.cursor };
 }

@@ -1,9 +1,16 @@
-import { FieldPath, type Firestore, Timestamp } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type Firestore,
+  QueryDocumentSnapshot,
+  Timestamp,
+} from 'firebase-admin/firestore';
 
 import {
+  applyFeatureChanges,
   EMPTY_FEATURE_REPLICA,
+  type FeatureChange,
   type FeatureCursor,
-  synchronizeFeatures,
+  parseFeatureChange,
 } from '@domain/features/feature-sync';
 import { createSafetyNetwork, type SafetyNetwork } from '@domain/routing/safety-network';
 import { selectScoringFeatures } from '@domain/routing/scoring';
@@ -18,20 +25,21 @@ export interface NetworkCache {
   getCurrentNetwork(): Promise<SafetyNetwork | null>;
 }
 
-async function fetchFeaturePage(
-  firestore: Firestore,
-  cursor: FeatureCursor | null,
-  pageSize: number,
-) {
-  const firstPage = firestore
+/** Streams the query, so that a cold instance never holds every snapshot in memory at once. */
+async function fetchFeatureChanges(firestore: Firestore, cursor: FeatureCursor | null) {
+  const allFeatures = firestore
     .collection(COLLECTIONS.safetyFeatures)
     .orderBy('updatedAt')
-    .orderBy(FieldPath.documentId())
-    .limit(pageSize);
-  const page = cursor
-    ? firstPage.startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)
-    : firstPage;
-  return (await page.get()).docs;
+    .orderBy(FieldPath.documentId());
+  const query = cursor
+    ? allFeatures.startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)
+    : allFeatures;
+  const changes: FeatureChange[] = [];
+  for await (const snapshot of query.stream()) {
+    // The SDK types the stream as one of bytes.
+    if (snapshot instanceof QueryDocumentSnapshot) changes.push(parseFeatureChange(snapshot));
+  }
+  return changes;
 }
 
 function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
@@ -50,9 +58,8 @@ export function createNetworkCache({
 
   async function synchronizeReplica() {
     const previous = replica;
-    const current = await synchronizeFeatures(previous, (cursor, pageSize) =>
-      fetchFeaturePage(firestore, cursor, pageSize),
-    );
+    const changes = await fetchFeatureChanges(firestore, previous.cursor);
+    const current = applyFeatureChanges(previous, changes);
     // A concurrent call may have stored a later state.
     if (replica === previous) replica = current;
     return current;

@@ -1,53 +1,34 @@
 import {
   collection,
   doc,
-  documentId,
   type Firestore,
-  getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
   query,
-  startAfter,
-  Timestamp,
 } from 'firebase/firestore';
+import type { Firestore as FirestoreLite } from 'firebase/firestore/lite';
 
-import type { FetchFeaturePage } from '@domain/features/feature-sync';
 import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
 import { type AreaBoundary, areaBoundarySchema } from '@domain/schemas/feature';
-import { MINUTE_MS } from '@domain/time';
 
 import type { Unsubscribe } from './device';
-import { awaitRequest, type Observer, subscribeToDocument } from './firestore-access';
+import { createFeatureReader, type FeatureReader } from './feature-reader';
+import { type Observer, subscribeToDocument } from './firestore-access';
 
-export interface FeatureRepository {
-  /** Rejects offline, so that an empty offline result is never taken for the server's answer. */
-  fetchPage: FetchFeaturePage;
+export interface FeatureRepository extends FeatureReader {
   /** Signals when the server is reached, and again each time a feature changes. */
   subscribeToChanges(observer: Observer<void>): Unsubscribe;
   subscribeToBoundary(observer: Observer<AreaBoundary | null>): Unsubscribe;
 }
 
-const PAGE_TIMEOUT_MS = MINUTE_MS;
-
-export function createFeatureRepository(firestore: Firestore): FeatureRepository {
+export function createFeatureRepository(
+  firestore: Firestore,
+  firestoreLite: FirestoreLite,
+): FeatureRepository {
   const features = collection(firestore, COLLECTIONS.safetyFeatures);
   return {
-    async fetchPage(cursor, pageSize) {
-      const start = cursor
-        ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)]
-        : [];
-      const pageQuery = query(
-        features,
-        orderBy('updatedAt'),
-        orderBy(documentId()),
-        ...start,
-        limit(pageSize),
-      );
-      const page = await awaitRequest(getDocsFromServer(pageQuery), PAGE_TIMEOUT_MS);
-      // An editor's own unconfirmed write has no `updatedAt` yet, and the rules may still refuse it.
-      return page.docs.filter((document) => !document.metadata.hasPendingWrites);
-    },
+    ...createFeatureReader(firestoreLite),
     subscribeToChanges: (observer) =>
       onSnapshot(
         query(features, orderBy('updatedAt', 'desc'), limit(1)),

@@ -1,5 +1,7 @@
 import { createPolygon } from '@domain/editor/boundary';
 
+import { ConnectionError } from '@/utils/connection-error';
+
 import { buildFeature, START_TIME } from '../../../support/builders';
 import type { FakeServices } from '../../../support/fake-services';
 import { advanceTime, launchApp, type LaunchedApp, relaunchApp } from '../../../support/launch-app';
@@ -30,6 +32,42 @@ it('loads the features and the boundary after sign-in', async () => {
     safeSpaces: [hall],
     boundary,
     isLoaded: true,
+  });
+});
+
+describe('with more features than one page', () => {
+  const lamps = Array.from({ length: 2_500 }, (_, index) => ({ ...lamp, id: `lamp-${index}` }));
+
+  /** Answers the first request for a page, and gives the second to `handleSecondRequest`. */
+  const launchWithSecondPage = (handleSecondRequest) =>
+    launchApp({
+      arrange({ features }) {
+        features.saveFeatures([...lamps, hall]);
+        features.fetchPage = jest
+          .fn(features.fetchPage)
+          .mockImplementationOnce(features.fetchPage)
+          .mockImplementationOnce(handleSecondRequest);
+      },
+    });
+
+  it('loads every page', async () => {
+    const app = await launchApp({ arrange: ({ features }) => features.saveFeatures(lamps) });
+
+    expect(app.stores.features.getState().features).toHaveLength(2_500);
+  });
+
+  it('has the safe spaces before the download ends', async () => {
+    const app = await launchWithSecondPage(() => new Promise(() => {}));
+
+    expect(app.stores.features.getState()).toMatchObject({ safeSpaces: [hall], isLoaded: false });
+  });
+
+  it('reads each feature once when a page fails and is retried', async () => {
+    const app = await launchWithSecondPage(() => Promise.reject(new ConnectionError('Timed out')));
+
+    await app.stores.features.getState().synchronize();
+
+    expect([app.services.features.readCount, listIds(app).length]).toEqual([2_501, 2_501]);
   });
 });
 

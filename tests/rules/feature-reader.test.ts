@@ -1,0 +1,46 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { Timestamp } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
+
+import { createFeatureReader } from '@/services/feature-reader';
+
+import { buildFeature } from '../support/builders';
+import { setUpRulesEnvironment } from './support/rules-environment';
+
+const PROJECT_ID = 'demo-feature-reader';
+const { seedDocuments } = setUpRulesEnvironment(PROJECT_ID);
+const app = initializeApp({ projectId: PROJECT_ID });
+const firestore = getFirestore(app);
+const { hostname, port } = new URL(`http://${process.env.FIRESTORE_EMULATOR_HOST}`);
+connectFirestoreEmulator(firestore, hostname, Number(port), { mockUserToken: { sub: 'walker' } });
+const reader = createFeatureReader(firestore);
+
+const buildDocument = (fields) => ({
+  ...buildFeature(),
+  deleted: false,
+  importId: null,
+  updatedBy: 'editor',
+  updatedAt: new Timestamp(100, 123_456_000),
+  ...fields,
+});
+
+beforeAll(() =>
+  seedDocuments({
+    'safetyFeatures/a': buildDocument({ type: 'light' }),
+    'safetyFeatures/b': buildDocument({ type: 'safe_space' }),
+    'safetyFeatures/c': buildDocument({ type: 'safe_space', deleted: true }),
+  }),
+);
+afterAll(() => deleteApp(app));
+
+it('continues after the cursor among documents that share a timestamp', async () => {
+  const firstPage = await reader.fetchPage(null, 2);
+
+  const secondPage = await reader.fetchPage(firstPage[1].cursor, 2);
+
+  expect([...firstPage, ...secondPage].map(({ cursor }) => cursor.id)).toEqual(['a', 'b', 'c']);
+});
+
+it('fetches the safe spaces that are not deleted', async () => {
+  expect((await reader.fetchSafeSpaces()).map(({ id }) => id)).toEqual(['b']);
+});
