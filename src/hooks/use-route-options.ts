@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 
 import type { Coordinates } from '@domain/geometry/coordinates';
 import { isLocationStale } from '@domain/location/ping-policy';
-import { isNearTown } from '@domain/navigation/town-proximity';
 
 import { subscribeToResume } from '@/stores/device-status-store';
 import { canLocate } from '@/stores/permissions-store';
@@ -14,6 +13,7 @@ import { isExpectedError } from '@/utils/format-error';
 import { logFailure } from '@/utils/log-failure';
 
 import { type AppDependencies, useAppContext, useAppStore } from './use-app-context';
+import { useIsFarFromTown } from './use-is-far-from-town';
 
 export type RoutePlanning =
   | { status: 'location_off' | 'far_from_town' | 'locating' | 'planning' }
@@ -36,10 +36,7 @@ export function useRouteOptions(params: RouteParams) {
   const [origin, setOrigin] = useState<Coordinates | null>(() => findOrigin(context, params));
   const [result, setResult] = useState<RoutePlanning | null>(null);
   const isLocationOn = useAppStore('permissions', canLocate);
-  const isFarFromTown = useAppStore(
-    'position',
-    ({ fix }) => fix !== null && !isNearTown(fix, services.town.config),
-  );
+  const isFarFromTown = useIsFarFromTown();
 
   useEffect(() => {
     if (origin) return;

@@ -7,8 +7,8 @@ import type { FeatureType } from '@domain/schemas/feature';
 
 import { EditorHomeSheet } from '@/components/editor/EditorHomeSheet';
 import { EditorTopBar } from '@/components/editor/EditorTopBar';
-import { FeatureFilterChips } from '@/components/editor/FeatureFilterChips';
 import { FeatureMap } from '@/components/map/FeatureMap';
+import { LayerChips } from '@/components/map/LayerChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useServices } from '@/hooks/use-app-context';
@@ -60,7 +60,7 @@ export function EditorScreen({ navigation }: StackScreenProps<'Editor'>) {
           </>
         }
       >
-        <FeatureFilterChips filter={filter} onChange={setFilter} />
+        <LayerChips hasInactiveChip filter={filter} onChange={setFilter} />
       </EditorTopBar>
       <EditorHomeSheet onAdd={addFeature} onHeightChange={setSheetHeight} />
     </View>

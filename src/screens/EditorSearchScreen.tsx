@@ -1,18 +1,18 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { createFeatureSearch, FULL_FILTER } from '@domain/editor/feature-search';
 import { MAX_SEARCH_LENGTH } from '@domain/limits';
 
-import { FeatureFilterChips } from '@/components/editor/FeatureFilterChips';
 import { FeatureRow } from '@/components/editor/FeatureRow';
+import { FeaturesLoadingState } from '@/components/map/FeaturesLoadingState';
+import { LayerChips } from '@/components/map/LayerChips';
 import { BackButton } from '@/components/ui/BackButton';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
@@ -55,9 +55,7 @@ export function EditorSearchScreen({ navigation }: StackScreenProps<'EditorSearc
         </Stack>
       }
     >
-      <View style={styles.fullWidth}>
-        <FeatureFilterChips filter={filter} onChange={setFilter} />
-      </View>
+      <LayerChips hasInactiveChip filter={filter} onChange={setFilter} />
       <OfflineNotice message={EDITOR_STRINGS.offline} />
       <FlatList
         data={results}
@@ -71,7 +69,11 @@ export function EditorSearchScreen({ navigation }: StackScreenProps<'EditorSearc
           ) : null
         }
         ListEmptyComponent={
-          isLoaded ? <EmptyState icon="magnify" {...emptyText} /> : <SkeletonList />
+          isLoaded ? (
+            <EmptyState icon="magnify" {...emptyText} />
+          ) : (
+            <FeaturesLoadingState errorMessage={strings.loadFailed} />
+          )
         }
         renderItem={({ item: { id, ...fields } }) => (
           <Card isPadded={false}>

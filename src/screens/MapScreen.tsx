@@ -2,8 +2,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { FeatureFilter } from '@domain/editor/feature-search';
 import { FEATURE_RADIUS_M } from '@domain/routing/scoring';
-import { FEATURE_TYPES, type FeatureType, type MapFeature } from '@domain/schemas/feature';
+import { FEATURE_TYPES, type MapFeature } from '@domain/schemas/feature';
 
 import { DestinationBar } from '@/components/map/DestinationBar';
 import { FeatureDetails } from '@/components/map/FeatureDetails';
@@ -14,20 +15,26 @@ import { MapNotice } from '@/components/map/MapNotice';
 import { MapSheet } from '@/components/map/MapSheet';
 import { ArrivalSummary } from '@/components/route/ArrivalSummary';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { getToneColor, SIZES, SPACING } from '@/constants/theme';
+import { getToneColor, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useHomeCamera } from '@/hooks/use-home-camera';
 import { useTheme } from '@/hooks/use-theme';
+
+const INITIAL_FILTER: FeatureFilter = { types: FEATURE_TYPES, includesInactive: false };
 
 export function MapScreen() {
   const theme = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const arrival = useAppStore('walk', (state) => state.arrival);
   const dismissArrival = useAppStore('walk', (state) => state.dismissArrival);
-  const [visibleTypes, setVisibleTypes] = useState<readonly FeatureType[]>(FEATURE_TYPES);
+  const [filter, setFilter] = useState(INITIAL_FILTER);
   const [feature, setFeature] = useState<MapFeature | null>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
-  const { mapRef, isUserInTown, recentreCamera, handleUserPan } = useHomeCamera(bottomHeight);
+  const padding = { top: headerHeight, bottom: bottomHeight };
+  const { mapRef, isUserInTown, recentreCamera, handleUserPan, handleViewportChange } =
+    useHomeCamera(padding, feature);
+  const isSheetOpen = feature !== null || arrival !== null;
 
   const coverage = useMemo(() => {
     if (!feature) return null;
@@ -45,19 +52,23 @@ export function MapScreen() {
       <FeatureMap
         ref={mapRef}
         showsUserPosition
-        featureTypes={visibleTypes}
+        featureTypes={filter.types}
         circle={coverage}
-        padding={{ top: paddingTop + SIZES.button + SIZES.touchTarget, bottom: bottomHeight }}
+        padding={padding}
         onFeaturePress={setFeature}
         onPress={closeSheet}
         onUserPan={handleUserPan}
+        onViewportChange={handleViewportChange}
       />
-      <View style={[styles.header, { paddingTop }]}>
+      <View
+        style={[styles.header, { paddingTop }]}
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
         <DestinationBar />
-        <LayerChips visibleTypes={visibleTypes} onChange={setVisibleTypes} />
-        <MapNotice />
+        <LayerChips filter={filter} onChange={setFilter} />
+        <MapNotice isHidden={isSheetOpen} />
       </View>
-      {feature || arrival ? (
+      {isSheetOpen ? (
         <MapSheet height={bottomHeight} onHeightChange={setBottomHeight} onClose={closeSheet}>
           {feature && <FeatureDetails feature={feature} onClose={closeSheet} />}
           {!feature && arrival && <ArrivalSummary arrival={arrival} />}

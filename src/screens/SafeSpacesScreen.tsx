@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
+import { areAllDistant } from '@domain/navigation/safe-space-proximity';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { MapTopBar, useMapTopBarHeight } from '@/components/map/MapTopBar';
@@ -20,9 +21,10 @@ export function SafeSpacesScreen() {
   const { services, stores } = useAppContext();
   const safeSpaces = useRankedSafeSpaces();
   const hasPosition = useAppStore('position', (state) => state.fix !== null);
+  const isDistant = safeSpaces !== null && areAllDistant(safeSpaces);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const selected = safeSpaces?.find(({ feature, status }) =>
-    chosenId ? feature.id === chosenId : status.state !== 'closed',
+    chosenId ? feature.id === chosenId : !isDistant && status.state !== 'closed',
   )?.feature;
 
   const mapRef = useRef<MapHandle>(null);
@@ -50,7 +52,9 @@ export function SafeSpacesScreen() {
       <MapTopBar />
       <Sheet
         background="background"
-        title={hasPosition ? SAFE_SPACE_STRINGS.title : SAFE_SPACE_STRINGS.unsortedTitle}
+        title={
+          hasPosition && !isDistant ? SAFE_SPACE_STRINGS.title : SAFE_SPACE_STRINGS.unsortedTitle
+        }
         onHeightChange={setSheetHeight}
       >
         <SafeSpaceList safeSpaces={safeSpaces} selectedId={selected?.id} onSelect={setChosenId} />

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureState, createUser, expect, getPosition, test, TOWN_LOCK } from '../e2e/support';
 import { chooseFile, openEditor } from '../e2e/support/editor-steps';
 import { getButton } from '../e2e/support/route-steps';
+import { unloadFeatures } from './map-steps';
 
 const BULK_WRITE_TIMEOUT_MS = 120_000;
 
@@ -42,6 +43,19 @@ test('editor map and search', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await app.goOffline();
   await captureState(page, 'editor-offline');
+});
+
+test('editor map before the features have loaded', async ({ openApp }) => {
+  const app = await launchEditor(openApp);
+  const { page } = app;
+  await expect(page.getByText(/tap one to edit it/)).toBeVisible();
+  await unloadFeatures(app, { hasFailed: false });
+  await captureState(page, 'editor-loading');
+
+  await unloadFeatures(app, { hasFailed: true });
+  await captureState(page, 'editor-load-failed');
+  await getButton(page, 'Search features').click();
+  await captureState(page, 'editor-search-load-failed');
 });
 
 test('editor form', async ({ openApp }) => {
@@ -168,4 +182,18 @@ test('editor accounts', async ({ openApp }) => {
   await getButton(page, 'Make editor').click();
   await page.getByText(/No Waylight account/).waitFor();
   await captureState(page, 'editor-accounts-refused');
+});
+
+test('editor accounts loading and offline', async ({ openApp }) => {
+  const app = await launchEditor(openApp);
+  const { page } = app;
+  await page.route('**/listEditors', () => {});
+  await getButton(page, 'Manage editors').click();
+  await captureState(page, 'editor-accounts-loading');
+
+  await getButton(page, 'Back').click();
+  await app.goOffline();
+  await getButton(page, 'Manage editors').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureState(page, 'editor-accounts-offline');
 });

@@ -3,7 +3,10 @@ import { MINUTE_MS } from '@domain/time';
 import { formatClockTime } from '@/utils/format-time';
 
 import { bundledTown } from '../../bundled-town';
-import { captureState, createUser, expect, getPosition, test } from '../e2e/support';
+import { captureState, createUser, getPosition, test, type TestApp } from '../e2e/support';
+import { getButton } from '../e2e/support/route-steps';
+import { captureWhenShown } from './capture-steps';
+import { FAR_POSITION, unloadFeatures } from './map-steps';
 
 function buildDailyHours(opensInMin: number, closesInMin: number) {
   const period = [opensInMin, closesInMin].map((minutes) =>
@@ -12,19 +15,25 @@ function buildDailyHours(opensInMin: number, closesInMin: number) {
   return Array(7).fill([period]);
 }
 
-test('safe spaces: each opening state, none open and no position', async ({ openApp }) => {
+async function openSafeSpaces({ page }: TestApp) {
+  await getButton(page, /Nearest safe space/).click();
+  await getButton(page, 'Walk there').waitFor();
+}
+
+/** Replaces the list on this phone only, so that the shared town stays as it is. */
+function showSafeSpaces(app: TestApp, safeSpaces) {
+  return app.evaluate(
+    ({ stores }, value) => stores.features.setState({ safeSpaces: value }),
+    safeSpaces,
+  );
+}
+
+test('safe spaces: each opening state, and empty', async ({ openApp }) => {
   const app = await openApp(await createUser('Alex'));
   const { page } = app;
-  await page.getByRole('button', { name: /Nearest safe space/ }).click();
-  await expect(page.getByRole('button', { name: 'Walk there' })).toBeVisible();
+  await openSafeSpaces(app);
   await captureState(page, 'safe-spaces-open');
 
-  // The list is replaced on this phone only, so that the shared town stays as it is.
-  const showSafeSpaces = (safeSpaces) =>
-    app.evaluate(
-      (phone, value) => phone.stores.features.setState({ safeSpaces: value }),
-      safeSpaces,
-    );
   const safeSpaces = [
     { name: 'Night Pharmacy', openingHours: buildDailyHours(-120, 15) },
     { name: 'St Anne’s Hall', openingHours: null },
@@ -38,13 +47,35 @@ test('safe spaces: each opening state, none open and no position', async ({ open
     phone: null,
     note: null,
   }));
-  await showSafeSpaces(safeSpaces);
+  await showSafeSpaces(app, safeSpaces);
   await captureState(page, 'safe-spaces-closing-unlisted-closed');
 
-  await showSafeSpaces(safeSpaces.slice(2));
+  await showSafeSpaces(app, safeSpaces.slice(2));
   await captureState(page, 'safe-spaces-none-open');
 
+  await showSafeSpaces(app, []);
+  await captureWhenShown(page, 'No safe spaces yet', 'safe-spaces-empty');
+});
+
+test('safe spaces: far from town and no position', async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex'));
+  await openSafeSpaces(app);
+  await app.setPosition(FAR_POSITION);
+  await captureWhenShown(app.page, /too far to walk/, 'safe-spaces-far-from-town');
+
   await app.updateSettings({ locationPermission: 'denied' });
-  await expect(page.getByText('We don’t know where you are')).toBeVisible();
-  await captureState(page, 'safe-spaces-no-position');
+  await captureWhenShown(app.page, 'We don’t know where you are', 'safe-spaces-no-position');
+});
+
+test('safe spaces: offline, loading and failed', async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex'));
+  await openSafeSpaces(app);
+  await app.goOffline();
+  await captureWhenShown(app.page, /saved on your phone/, 'safe-spaces-offline');
+
+  await unloadFeatures(app, { hasFailed: false });
+  await captureState(app.page, 'safe-spaces-loading');
+
+  await unloadFeatures(app, { hasFailed: true });
+  await captureWhenShown(app.page, 'Try again', 'safe-spaces-load-failed');
 });

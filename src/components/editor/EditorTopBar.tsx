@@ -13,7 +13,7 @@ interface EditorTopBarProps {
   /** Makes the title a search button. */
   onSearchPress?(): void;
   actions?: ReactNode;
-  /** Rendered under the bar, without margins. */
+  /** Rendered under the bar. */
   children?: ReactNode;
   onHeightChange(height: number): void;
 }
@@ -55,13 +55,8 @@ export function EditorTopBar({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs, pointerEvents: 'box-none' },
-  bar: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-    pointerEvents: 'box-none',
-  },
+  container: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  bar: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
   title: {
     flexShrink: 1,
     flexDirection: 'row',

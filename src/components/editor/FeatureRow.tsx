@@ -4,6 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
+import { MAP_STRINGS } from '@/constants/strings/map';
 import { formatWeekHours } from '@/utils/format-week-hours';
 
 interface FeatureRowProps {
@@ -21,7 +22,7 @@ export function FeatureRow({ feature, onPress }: FeatureRowProps) {
       icon={icon}
       tone={active ? tone : 'neutral'}
       title={name}
-      titleAccessory={!active && <Badge label={EDITOR_STRINGS.map.inactive} tone="neutral" />}
+      titleAccessory={!active && <Badge label={MAP_STRINGS.inactive} tone="neutral" />}
       subtitle={[summary, phone, note].filter(Boolean).join('\n')}
       onPress={onPress}
     />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SIZES, SPACING, type Theme } from '@/constants/theme';
@@ -38,10 +39,15 @@ export function DestinationBar() {
     >
       <Icon name="walk" size={26} color="onPrimary" />
       <View style={styles.text}>
-        <Text variant="strong" color="onPrimary" numberOfLines={1}>
+        <Text
+          variant="strong"
+          color="onPrimary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        >
           {FOLLOWING_STRINGS.describeWalk(destination)}
         </Text>
-        <Text variant="caption" color="onPrimary">
+        <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
           {FOLLOWING_STRINGS.resume}
         </Text>
       </View>
@@ -53,8 +59,6 @@ export function DestinationBar() {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     bar: {
-      // Above the layer chips, whose scroll view extends beneath it.
-      zIndex: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.md,

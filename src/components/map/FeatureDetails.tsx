@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
+import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useMessaging } from '@/hooks/use-messaging';
 import { useWalkToSafeSpace } from '@/hooks/use-walk-to-safe-space';
@@ -54,12 +55,18 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
       )}
       {isSafeSpace && (
         <ButtonRow>
-          <Button icon="walk" label={MAP_STRINGS.walkThere} onPress={walkToFeature} />
+          <Button
+            size="compact"
+            icon="walk"
+            label={SAFE_SPACE_STRINGS.walkThere}
+            onPress={walkToFeature}
+          />
           {phone && (
             <Button
               variant="secondary"
+              size="compact"
               icon="phone"
-              label={MAP_STRINGS.callVenue}
+              label={SAFE_SPACE_STRINGS.callVenue}
               onPress={() => callPhone(phone)}
             />
           )}

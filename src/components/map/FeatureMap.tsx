@@ -98,7 +98,12 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
         onMarkerDragEnd={handleMarkerDragEnd}
       />
       <View style={[styles.credit, { bottom: (props.padding?.bottom ?? 0) + SPACING.xs }]}>
-        <Text variant="tab" color="textSecondary" style={styles.creditText}>
+        <Text
+          variant="tab"
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+          style={styles.creditText}
+        >
           {config.credit}
         </Text>
       </View>

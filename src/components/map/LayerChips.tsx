@@ -1,21 +1,26 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import type { FeatureFilter } from '@domain/editor/feature-search';
 import { FEATURE_TYPES, type FeatureType } from '@domain/schemas/feature';
 
 import { Chip } from '@/components/ui/Chip';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { MAP_STRINGS } from '@/constants/strings/map';
-import { SPACING } from '@/constants/theme';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
 interface LayerChipsProps {
-  visibleTypes: readonly FeatureType[];
-  onChange(visibleTypes: FeatureType[]): void;
+  filter: FeatureFilter;
+  /** Adds a chip for inactive features, which only editors see. */
+  hasInactiveChip?: boolean;
+  onChange(filter: FeatureFilter): void;
 }
 
-export function LayerChips({ visibleTypes, onChange }: LayerChipsProps) {
+export function LayerChips({ filter, hasInactiveChip, onChange }: LayerChipsProps) {
+  const { types, includesInactive } = filter;
+
   function toggleType(type: FeatureType) {
-    const otherTypes = visibleTypes.filter((visibleType) => visibleType !== type);
-    onChange(visibleTypes.includes(type) ? otherTypes : [...otherTypes, type]);
+    const otherTypes = types.filter((otherType) => otherType !== type);
+    onChange({ ...filter, types: types.includes(type) ? otherTypes : [...otherTypes, type] });
   }
 
   return (
@@ -23,16 +28,27 @@ export function LayerChips({ visibleTypes, onChange }: LayerChipsProps) {
       horizontal
       role="group"
       aria-label={MAP_STRINGS.layersLabel}
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
+      {/* It comes first because the other chips fill a phone's width and would hide it. */}
+      {hasInactiveChip && (
+        <Chip
+          icon="eye-off-outline"
+          tone="neutral"
+          label={MAP_STRINGS.inactive}
+          isSelected={includesInactive}
+          onPress={() => onChange({ ...filter, includesInactive: !includesInactive })}
+        />
+      )}
       {FEATURE_TYPES.map((type) => (
         <Chip
           key={type}
           {...FEATURE_APPEARANCE[type]}
           label={MAP_STRINGS.layerNames[type]}
-          isSelected={visibleTypes.includes(type)}
+          isSelected={types.includes(type)}
           onPress={() => toggleType(type)}
         />
       ))}
@@ -40,8 +56,20 @@ export function LayerChips({ visibleTypes, onChange }: LayerChipsProps) {
   );
 }
 
-// A scroll view clips its content, so it extends past the chips to make room for their shadows.
+// A scroll view clips its content, so it extends past the chips: to the screen's edges, and far
+// enough for their shadows.
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, margin: -SPACING.md },
-  chips: { gap: 3, padding: SPACING.md },
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -SCREEN_MARGIN,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
+  },
+  chips: {
+    gap: 3,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -1,19 +1,20 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { isNearTown } from '@domain/navigation/town-proximity';
 import { MINUTE_MS } from '@domain/time';
 
-import type { NoticeProps } from '@/components/ui/Notice';
+import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
+import type { Theme } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { useIsFarFromTown } from '@/hooks/use-is-far-from-town';
 import { useNow } from '@/hooks/use-now';
 import { usePermissionRequest } from '@/hooks/use-permission-request';
+import { useStyles } from '@/hooks/use-theme';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
-
-import { FloatingNotice } from './FloatingNotice';
 
 type MapNoticeProps = NoticeProps & { title: string };
 
@@ -62,23 +63,29 @@ function useDataNotice(): MapNoticeProps | null {
 
 function useDistanceNotice(): MapNoticeProps | null {
   const { config } = useServices().town;
-  const isFar = useAppStore('position', ({ fix }) => fix !== null && !isNearTown(fix, config));
-  if (!isFar) return null;
+  const isFarFromTown = useIsFarFromTown();
+  if (!isFarFromTown) return null;
   const { describeTitle, message } = strings.farFromTown;
   return { icon: 'map-marker-distance', title: describeTitle(config.name), message };
 }
 
 /** Shows the most important of the Map's notices that the user has not dismissed. */
-export function MapNotice() {
+export function MapNotice({ isHidden }: { isHidden: boolean }) {
+  const styles = useStyles(createStyles);
   const [dismissedTitles, setDismissedTitles] = useState<string[]>([]);
   const notice = [usePermissionNotice(), useDataNotice(), useDistanceNotice()].find(
     (candidate) => candidate && !dismissedTitles.includes(candidate.title),
   );
-  if (!notice) return null;
+  if (!notice || isHidden) return null;
   return (
-    <FloatingNotice
+    <Notice
       {...notice}
+      style={styles.notice}
       onDismiss={() => setDismissedTitles([...dismissedTitles, notice.title])}
     />
   );
 }
+
+// The shadow separates the notice from the map, whose colours are close to the notice's tint.
+const createStyles = ({ colors, shadows }: Theme) =>
+  StyleSheet.create({ notice: { backgroundColor: colors.surface, boxShadow: shadows.floating } });

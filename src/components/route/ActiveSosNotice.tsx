@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { FloatingNotice } from '@/components/map/FloatingNotice';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
+
+import { WalkNotice } from './WalkNotice';
 
 export function ActiveSosNotice() {
   const navigation = useNavigation();
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
+  useAnnouncement(isSosInProgress ? FOLLOWING_STRINGS.sosActive : null);
   if (!isSosInProgress) return null;
   return (
-    <FloatingNotice
-      tone="danger"
+    <WalkNotice
+      icon="alert"
+      color="danger"
       title={FOLLOWING_STRINGS.sosActive}
       action={{
         label: FOLLOWING_STRINGS.openSos,

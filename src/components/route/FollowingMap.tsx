@@ -28,11 +28,20 @@ interface FollowingMapProps extends Pick<WalkState, 'line' | 'progress'> {
 }
 
 const FOLLOWING_ZOOM = 17.25;
-/** On a map taller than this, the camera centres ahead of the walker to show more of the way. */
-const MIN_LOOK_AHEAD_HEIGHT = 300;
+/** The visible map height at which the camera centres on the walker. */
+const CENTRED_MAP_HEIGHT = 300;
+const MIN_MAP_HEIGHT = 160;
 const LOOK_AHEAD_M_PER_POINT = 0.2;
 /** Past this distance, the camera zooms out to keep both the walker and the line in view. */
 const MAX_VISIBLE_DETOUR_M = 100;
+
+/**
+ * Positive on a tall map, to show more of the way. Negative on a short one, which keeps the walker
+ * above the chips that float over its lower edge.
+ */
+function calculateLookAheadM(visibleHeight: number): number {
+  return (Math.max(visibleHeight, MIN_MAP_HEIGHT) - CENTRED_MAP_HEIGHT) * LOOK_AHEAD_M_PER_POINT;
+}
 
 function buildCamera(position: Coordinates, headingDeg: number, lookAheadM: number): MapCamera {
   const angle = headingDeg * RADIANS_PER_DEGREE;
@@ -52,9 +61,12 @@ export function FollowingMap(props: FollowingMapProps) {
   const headingDeg = calculateHeadingDeg(line, offsetM);
   const linePoint = useMemo(() => getPointAtOffset(line, offsetM), [line, offsetM]);
   const visibleHeight = useWindowDimensions().height - padding.top - padding.bottom;
-  const lookAheadM = Math.max(0, visibleHeight - MIN_LOOK_AHEAD_HEIGHT) * LOOK_AHEAD_M_PER_POINT;
+  const lookAheadM = calculateLookAheadM(visibleHeight);
   const camera = useMemo(
-    () => buildCamera(detourFix ?? linePoint, headingDeg, detourFix ? 0 : lookAheadM),
+    () =>
+      detourFix
+        ? buildCamera(detourFix, headingDeg, Math.min(0, lookAheadM))
+        : buildCamera(linePoint, headingDeg, lookAheadM),
     [detourFix, linePoint, headingDeg, lookAheadM],
   );
 

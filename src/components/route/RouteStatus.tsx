@@ -8,6 +8,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { MAP_STRINGS } from '@/constants/strings/map';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
@@ -106,8 +107,8 @@ export function RouteStatus({ planning, onChooseStart, onRetry }: RouteStatusPro
         <>
           <Notice
             icon="map-marker-distance"
-            title={ROUTE_STRINGS.farFromTown.describeTitle(townName)}
-            message={ROUTE_STRINGS.farFromTown.message}
+            title={MAP_STRINGS.notices.farFromTown.describeTitle(townName)}
+            message={ROUTE_STRINGS.farFromTownMessage}
           />
           <Button {...chooseStartProps} />
         </>

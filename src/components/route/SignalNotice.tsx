@@ -3,11 +3,12 @@ import { isWeakFix } from '@domain/navigation/route-progress';
 import { isNearTown } from '@domain/navigation/town-proximity';
 import { SECOND_MS } from '@domain/time';
 
-import { FloatingNotice } from '@/components/map/FloatingNotice';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useNow } from '@/hooks/use-now';
+
+import { WalkNotice } from './WalkNotice';
 
 const SIGNAL_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -20,16 +21,16 @@ export function SignalNotice({ guidance }: { guidance: Guidance }) {
     if (!fix || !isNearTown(fix, config)) return FOLLOWING_STRINGS.noPosition;
     return isWeakFix(fix, now) ? FOLLOWING_STRINGS.weakSignal : null;
   });
-  useAnnouncement(problem?.title);
+  useAnnouncement(problem && `${problem.title}. ${problem.spokenAdvice}`);
   if (!problem) return null;
 
   const isLastStep = guidance.step.maneuver === 'arrive';
   const label = isLastStep ? FOLLOWING_STRINGS.finish : FOLLOWING_STRINGS.nextTurn;
   return (
-    <FloatingNotice
-      tone="warning"
+    <WalkNotice
+      color="accentText"
       icon="crosshairs-question"
-      {...problem}
+      title={problem.title}
       action={{ label, onPress: skipStep }}
     />
   );

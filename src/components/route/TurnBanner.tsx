@@ -6,6 +6,7 @@ import type { RouteStep } from '@domain/schemas/route';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -36,10 +37,19 @@ function Banner({ icon, title, message, isTurn }: BannerProps) {
     >
       <Icon name={icon} size={isTurn ? 56 : 40} color={isTurn ? 'onPrimary' : 'accentText'} />
       <View style={styles.texts}>
-        <Text variant={isTurn ? 'title' : 'heading'} color={color} isTabular>
+        <Text
+          variant={isTurn ? 'title' : 'heading'}
+          color={color}
+          isTabular
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant={isTurn ? 'label' : 'body'} color={color} maxFontSizeMultiplier={1.5}>
+        <Text
+          variant={isTurn ? 'label' : 'body'}
+          color={color}
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        >
           {message}
         </Text>
       </View>
@@ -58,9 +68,16 @@ function LaterStep({ step, destination }: { step: RouteStep; destination: string
       shape="pill"
       style={styles.laterStep}
     >
-      <Text variant="captionStrong">{FOLLOWING_STRINGS.then}</Text>
+      <Text variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
+        {FOLLOWING_STRINGS.then}
+      </Text>
       <Icon name={ICON_BY_MANEUVER[step.maneuver]} size={18} />
-      <Text variant="captionStrong" numberOfLines={1} style={styles.laterStepName}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        numberOfLines={1}
+        style={styles.laterStepName}
+      >
         {step.maneuver === 'arrive' ? destination : (step.streetName ?? instruction)}
       </Text>
     </FloatingSurface>

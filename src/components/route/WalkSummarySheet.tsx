@@ -13,6 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
@@ -44,7 +45,7 @@ export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetP
             <Text variant="title" isTabular>
               {formatDuration(remainingMs)}
             </Text>
-            <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
+            <Text color="textSecondary" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
               {FOLLOWING_STRINGS.describeRemaining(
                 formatDistance(guidance.remainingDistanceM),
                 formatTime(now + remainingMs),

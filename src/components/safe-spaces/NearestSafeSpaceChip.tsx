@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
-
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { IconTile } from '@/components/ui/IconTile';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SPACING } from '@/constants/theme';
+import { useHasFirstDownloadFailed } from '@/hooks/use-has-first-download-failed';
 import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
 
 import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
@@ -20,34 +20,41 @@ const MIN_WIDTH_WITH_ICON = 360;
 
 export function NearestSafeSpaceChip() {
   const navigation = useNavigation();
-  const safeSpaces = useRankedSafeSpaces();
   const { width, fontScale } = useWindowDimensions();
   return (
     <FloatingSurface onPress={() => navigation.navigate('SafeSpaces')} style={styles.chip}>
       {width / fontScale >= MIN_WIDTH_WITH_ICON && <IconTile {...FEATURE_APPEARANCE.safe_space} />}
       <View style={styles.texts}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        >
           {SAFE_SPACE_STRINGS.nearest}
         </Text>
-        {safeSpaces ? (
-          <NearestSummary safeSpaces={safeSpaces} />
-        ) : (
-          <Skeleton width="70%" height={20} />
-        )}
+        <NearestSummary />
       </View>
     </FloatingSurface>
   );
 }
 
-function NearestSummary({ safeSpaces }: { safeSpaces: RankedSafeSpace[] }) {
-  const nearest = selectNearestSafeSpace(safeSpaces);
+function NearestSummary() {
+  const safeSpaces = useRankedSafeSpaces();
+  const hasFailed = useHasFirstDownloadFailed();
+  if (!safeSpaces && !hasFailed) return <Skeleton width="70%" height={20} />;
+
+  const nearest = safeSpaces && selectNearestSafeSpace(safeSpaces);
   return (
     <>
-      <Text variant="label" numberOfLines={2}>
+      <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
         {nearest?.safeSpace.feature.name ?? describeNoNearest(safeSpaces)}
       </Text>
       {nearest && (
-        <OpeningStatusText status={nearest.safeSpace.status} detail={nearest.distanceText} />
+        <OpeningStatusText
+          status={nearest.safeSpace.status}
+          detail={nearest.distanceText}
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        />
       )}
     </>
   );

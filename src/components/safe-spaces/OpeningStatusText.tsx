@@ -22,9 +22,14 @@ interface OpeningStatusTextProps {
   status: OpeningStatus;
   /** Replaces the closing or opening time. */
   detail?: string;
+  maxFontSizeMultiplier?: number;
 }
 
-export function OpeningStatusText({ status, detail }: OpeningStatusTextProps) {
+export function OpeningStatusText({
+  status,
+  detail,
+  maxFontSizeMultiplier = 2,
+}: OpeningStatusTextProps) {
   const { serverClock, town } = useServices();
 
   function formatTime(epochMs: number) {
@@ -50,8 +55,12 @@ export function OpeningStatusText({ status, detail }: OpeningStatusTextProps) {
   }
 
   return (
-    <Text variant="caption" color="textSecondary">
-      <Text variant="captionStrong" color={COLOR_BY_STATE[status.state]}>
+    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+      <Text
+        variant="captionStrong"
+        color={COLOR_BY_STATE[status.state]}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {SAFE_SPACE_STRINGS.states[status.state]}
       </Text>
       {detail ? ` · ${detail}` : describeTime()}

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useLocationMessage } from '@/hooks/use-location-message';
 import { useMessaging } from '@/hooks/use-messaging';
@@ -23,11 +23,17 @@ import { OpeningStatusText } from './OpeningStatusText';
 
 interface SafeSpaceCardProps {
   safeSpace: RankedSafeSpace;
+  showsDistance: boolean;
   isExpanded: boolean;
   onPress(): void;
 }
 
-export function SafeSpaceCard({ safeSpace, isExpanded, onPress }: SafeSpaceCardProps) {
+export function SafeSpaceCard({
+  safeSpace,
+  showsDistance,
+  isExpanded,
+  onPress,
+}: SafeSpaceCardProps) {
   const { feature, status, distanceM, isStraightLine } = safeSpace;
   const isClosed = status.state === 'closed';
   const textColor = isClosed ? 'textSecondary' : 'text';
@@ -45,7 +51,7 @@ export function SafeSpaceCard({ safeSpace, isExpanded, onPress }: SafeSpaceCardP
           </Text>
           <OpeningStatusText status={status} />
         </View>
-        {distanceM !== null && (
+        {showsDistance && distanceM !== null && (
           <View style={styles.distance}>
             <Text variant="label" color={textColor} isTabular>
               {formatDistance(distanceM)}
@@ -104,7 +110,12 @@ function SafeSpaceActions({ feature, isClosed }: { feature: MapFeature; isClosed
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 44 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.touchTarget,
+  },
   texts: { flex: 1, gap: 1 },
   distance: { alignItems: 'flex-end', maxWidth: '35%' },
 });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { areAllDistant } from '@domain/navigation/safe-space-proximity';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 
+import { FeaturesLoadingState } from '@/components/map/FeaturesLoadingState';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Stack } from '@/components/ui/Stack';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
@@ -27,10 +27,9 @@ export function SafeSpaceList({ safeSpaces, selectedId, onSelect }: SafeSpaceLis
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   if (!safeSpaces) {
     return (
-      <>
-        <OfflineNotice message={SAFE_SPACE_STRINGS.notLoadedOffline} />
-        <SkeletonList />
-      </>
+      <FeaturesLoadingState
+        errorMessage={SAFE_SPACE_STRINGS.describeLoadFailure(emergencyNumber)}
+      />
     );
   }
 
@@ -46,10 +45,11 @@ export function SafeSpaceList({ safeSpaces, selectedId, onSelect }: SafeSpaceLis
     );
   }
 
+  const isDistant = areAllDistant(safeSpaces);
   const nextPageCount = Math.min(PAGE_SIZE, safeSpaces.length - shownCount);
   return (
     <>
-      <SafeSpaceNotices first={first} />
+      <SafeSpaceNotices first={first} isDistant={isDistant} />
       <Stack role="list">
         {safeSpaces
           .filter(({ feature }, index) => index < shownCount || feature.id === selectedId)
@@ -57,6 +57,7 @@ export function SafeSpaceList({ safeSpaces, selectedId, onSelect }: SafeSpaceLis
             <SafeSpaceCard
               key={safeSpace.feature.id}
               safeSpace={safeSpace}
+              showsDistance={!isDistant}
               isExpanded={safeSpace.feature.id === selectedId}
               onPress={() => onSelect(safeSpace.feature.id)}
             />

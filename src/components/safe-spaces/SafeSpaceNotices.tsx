@@ -8,11 +8,17 @@ import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { usePermissionRequest } from '@/hooks/use-permission-request';
 import { canLocate } from '@/stores/permissions-store';
 
-const { noneOpen, noPosition } = SAFE_SPACE_STRINGS;
+const { noneNearby, noneOpen, noPosition } = SAFE_SPACE_STRINGS;
 
-/** `first` is the best-ranked safe space, so it is open whenever any is. */
-export function SafeSpaceNotices({ first }: { first: RankedSafeSpace }) {
-  const { emergencyNumber } = useServices().town.config;
+interface SafeSpaceNoticesProps {
+  /** The best-ranked safe space, which is open whenever any is. */
+  first: RankedSafeSpace;
+  /** True when every safe space is too far away to walk to. */
+  isDistant: boolean;
+}
+
+export function SafeSpaceNotices({ first, isDistant }: SafeSpaceNoticesProps) {
+  const { emergencyNumber, name: townName } = useServices().town.config;
   const hasLocation = useAppStore('permissions', canLocate);
   const requestPermission = usePermissionRequest();
   const allowAction = {
@@ -32,11 +38,11 @@ export function SafeSpaceNotices({ first }: { first: RankedSafeSpace }) {
           action={hasLocation ? undefined : allowAction}
         />
       )}
-      {!isOpenStatus(first.status) && (
+      {(isDistant || !isOpenStatus(first.status)) && (
         <Notice
           tone="warning"
-          title={noneOpen.title}
-          message={noneOpen.describeAdvice(emergencyNumber)}
+          title={isDistant ? noneNearby.describeTitle(townName) : noneOpen.title}
+          message={SAFE_SPACE_STRINGS.describeAdvice(emergencyNumber)}
         />
       )}
     </>

@@ -1,17 +1,19 @@
+import { areAllDistant } from '@domain/navigation/safe-space-proximity';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { formatDistance } from '@/utils/format-distance';
 
-export interface NearestSafeSpace {
+interface NearestSafeSpace {
   safeSpace: RankedSafeSpace;
   distanceText: string;
 }
 
-/** Returns the safe space to offer. It is never a closed one, nor a guess without a position. */
-export function selectNearestSafeSpace([safeSpace]: RankedSafeSpace[]): NearestSafeSpace | null {
-  if (!safeSpace || safeSpace.status.state === 'closed' || safeSpace.distanceM === null)
-    return null;
+/** Returns the safe space to offer. It is never closed, distant, or a guess without a position. */
+export function selectNearestSafeSpace(safeSpaces: RankedSafeSpace[]): NearestSafeSpace | null {
+  const [safeSpace] = safeSpaces;
+  if (!safeSpace || safeSpace.distanceM === null) return null;
+  if (safeSpace.status.state === 'closed' || areAllDistant(safeSpaces)) return null;
   const distance = formatDistance(safeSpace.distanceM);
   return {
     safeSpace,
@@ -22,8 +24,11 @@ export function selectNearestSafeSpace([safeSpace]: RankedSafeSpace[]): NearestS
 }
 
 /** Says why there is no safe space to offer. */
-export function describeNoNearest([first]: RankedSafeSpace[]): string {
+export function describeNoNearest(safeSpaces: RankedSafeSpace[] | null): string {
+  if (!safeSpaces) return SAFE_SPACE_STRINGS.notLoaded;
+  const [first] = safeSpaces;
   if (!first) return SAFE_SPACE_STRINGS.empty.short;
+  if (areAllDistant(safeSpaces)) return SAFE_SPACE_STRINGS.noneNearby.short;
   return first.status.state === 'closed'
     ? SAFE_SPACE_STRINGS.noneOpen.short
     : SAFE_SPACE_STRINGS.seeList;

@@ -58,7 +58,6 @@ export const EDITOR_STRINGS = {
     importFile: 'Import a file',
     manageEditors: 'Manage editors',
     editors: 'Editors',
-    inactive: 'Inactive',
     addTitle: 'Add to the map',
     describeAdd: (type: FeatureType) => `Add ${TYPE_NOUNS[type]}`,
     describeSummary: (count: number) => `${formatQuantity(count, 'feature')} · tap one to edit it`,
@@ -76,8 +75,9 @@ export const EDITOR_STRINGS = {
     addByHand: 'Or add them one at a time',
   },
   search: {
-    placeholder: 'Search by name or note',
+    placeholder: 'Name or note',
     describeResultCount: (count: number) => formatQuantity(count, 'feature'),
+    loadFailed: 'The features couldn’t be loaded. Check your connection.',
     noMatch: { title: 'Nothing matches', message: 'Try fewer words, or switch a filter back on.' },
     noFeatures: {
       title: 'No features yet',

@@ -42,10 +42,9 @@ export const MAP_STRINGS = {
     `${count} ${SINGULAR_NOUNS[type]}s. Zoom in`,
   searchPrompt: 'Where are you walking to?',
   layersLabel: 'Map layers',
+  inactive: 'Inactive',
   showPosition: 'Show where I am',
   showTownCentre: 'Show the town centre',
-  walkThere: 'Walk there',
-  callVenue: 'Call venue',
   notices: {
     locationOff: {
       title: 'Location is off',

@@ -22,16 +22,22 @@ export const SAFE_SPACE_STRINGS = {
   noneOpen: {
     short: 'None open now',
     title: 'None is known to be open',
-    describeAdvice: (emergencyNumber: string) =>
-      `Stay somewhere bright and busy. In an emergency, call ${emergencyNumber}.`,
   },
+  noneNearby: {
+    short: 'None near you',
+    describeTitle: (townName: string) => `These are all in ${townName}, too far to walk`,
+  },
+  describeAdvice: (emergencyNumber: string) =>
+    `Stay somewhere bright and busy. In an emergency, call ${emergencyNumber}.`,
   noPosition: {
     title: 'We don’t know where you are',
     message: 'The list is in name order, with open places first.',
     action: 'Allow location',
   },
   offline: 'This list is saved on your phone, and “Walk there” still works.',
-  notLoadedOffline: 'Safe spaces load the first time you’re online.',
+  notLoaded: 'Not loaded yet',
+  describeLoadFailure: (emergencyNumber: string) =>
+    `Safe spaces need a connection the first time. In an emergency, call ${emergencyNumber}.`,
   empty: {
     short: 'None listed yet',
     title: 'No safe spaces yet',

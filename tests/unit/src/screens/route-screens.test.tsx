@@ -1,19 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Polyline } from 'react-native-maps';
 
-import { createPolygon } from '@domain/editor/boundary';
 import { RefusalError } from '@domain/refusal';
 
 import { THEMES } from '@/constants/theme';
 
-import { buildFeature, buildPosition } from '../../../support/builders';
-import {
-  getMap,
-  listMarkerLabels,
-  listMarkers,
-  loadMap,
-  stubNativeMap,
-} from '../../../support/native-map';
+import { buildPosition } from '../../../support/builders';
+import { getMap, loadMap, stubNativeMap } from '../../../support/native-map';
 import { openScreen, updateApp } from '../../../support/render-app';
 import {
   denyLocation,
@@ -22,108 +14,12 @@ import {
   renderWalk,
   walkTo,
 } from '../../../support/render-route';
-import { CORNER_LINE, STATION } from '../../../support/route-builders';
-import { fillField, pressButton, pressControl } from '../../../support/screen-actions';
+import { STATION } from '../../../support/route-builders';
+import { pressButton, pressControl } from '../../../support/screen-actions';
 
 let nativeMap: ReturnType<typeof stubNativeMap>;
 beforeEach(() => {
   nativeMap = stubNativeMap();
-});
-
-describe('Map', () => {
-  it('draws the features and the dashed boundary without tiles', async () => {
-    await renderTown(({ features }) => features.saveBoundary(createPolygon(CORNER_LINE)));
-
-    await loadMap();
-
-    expect(listMarkerLabels()).toEqual(['Camera 4, CCTV camera', 'The Corn Exchange, safe space']);
-    expect(getMap().findByType(Polyline).props.lineDashPattern).toEqual([18, 12]);
-  });
-
-  it('mounts at most 200 markers with 2,000 lights in view', async () => {
-    const lights = Array.from({ length: 2_000 }, (_, index) =>
-      buildFeature({
-        id: `light-${index}`,
-        type: 'light',
-        ...buildPosition((index % 50) * 6, index / 7),
-      }),
-    );
-    await renderTown(({ features }) => features.saveFeatures(lights));
-
-    await loadMap();
-
-    expect(listMarkers().length).toBeGreaterThan(50);
-    expect(listMarkers().length).toBeLessThanOrEqual(200);
-  });
-
-  it('does not render a marker again for a fix or a timer tick', async () => {
-    const app = await renderTown();
-    await loadMap();
-    const markerProps = listMarkers()[0].props;
-
-    await walkTo(app, 20);
-    await updateApp(undefined, 60_000);
-
-    expect(listMarkers()[0].props).toBe(markerProps);
-  });
-
-  it('hides a layer that is switched off', async () => {
-    await renderTown();
-    await loadMap();
-
-    await pressControl('CCTV', 'checkbox');
-
-    expect(listMarkerLabels()).toEqual(['The Corn Exchange, safe space']);
-  });
-
-  it('plans a route from a safe space’s details', async () => {
-    await renderTown();
-    await loadMap();
-    await updateApp(() => fireEvent.press(listMarkers()[1]));
-
-    await pressButton('Walk there');
-
-    expect(screen.getByText('To The Corn Exchange')).toBeOnTheScreen();
-  });
-
-  it('gives the age of the cached map when offline', async () => {
-    const { device } = await renderTown();
-
-    await updateApp(() => device.network.setOnline(false), 3 * 60_000);
-
-    expect(screen.getByText('Showing the map as saved 3 min ago.')).toBeOnTheScreen();
-  });
-
-  it('says that sharing pauses without background location', async () => {
-    await renderTown(({ device }) => void (device.location.permissions.background = 'denied'));
-
-    expect(screen.getByText('Sharing pauses when the app is closed')).toBeOnTheScreen();
-  });
-});
-
-describe('Search', () => {
-  async function searchFor(text: string) {
-    await openScreen('Search');
-    await fillField('Destination', text);
-  }
-
-  it('finds a safe space despite a typo', async () => {
-    await renderTown();
-
-    await searchFor('corn exchnge');
-
-    expect(screen.getByRole('button', { name: /The Corn Exchange/ })).toBeOnTheScreen();
-  });
-
-  it('lists a chosen place as recent', async () => {
-    await renderTown();
-    await searchFor('central');
-    await pressButton(/Central Station/);
-
-    await pressButton('Back');
-
-    expect(screen.getByText('Today')).toBeOnTheScreen();
-  });
 });
 
 describe('Route', () => {

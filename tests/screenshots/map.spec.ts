@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { MINUTE_MS } from '@domain/time';
+
+import { captureState, createContact, createUser, getPosition, test } from '../e2e/support';
+import { getButton } from '../e2e/support/route-steps';
+import { captureWhenShown } from './capture-steps';
+import { createSharingWalker, FAR_POSITION, unloadFeatures, waitForFeatures } from './map-steps';
+
+const POSITION = getPosition(200, 120);
+
+test('map: features and layers', async ({ openApp }) => {
+  const app = await openApp(await createSharingWalker(), { position: POSITION });
+  const { page } = app;
+  await waitForFeatures(app);
+  await captureWhenShown(page, 'Mum and Priya can see you', 'map');
+
+  await getButton(page, 'The Corn Exchange, safe space').click();
+  await captureWhenShown(page, 'Ask at the front desk.', 'map-safe-space-details');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, /, CCTV camera$/)
+    .first()
+    .dispatchEvent('click');
+  await captureWhenShown(page, /Routes score higher/, 'map-camera-details');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('checkbox', { name: 'CCTV' }).click();
+  await captureState(page, 'map-layer-off');
+});
+
+test('map: background location denied, and cached data', async ({ openApp, server }) => {
+  const app = await openApp(await createSharingWalker(), { position: POSITION });
+  await waitForFeatures(app);
+  await app.updateSettings({ backgroundPermission: 'denied' });
+  await captureWhenShown(app.page, /^Sharing pauses/, 'map-background-denied');
+
+  await app.updateSettings({ backgroundPermission: 'granted', connection: 'offline' });
+  await server.advanceClock(130 * MINUTE_MS);
+  await app.launch();
+  await captureWhenShown(app.page, /as saved 2 h ago/, 'map-cached');
+});
+
+test('map: no contacts, far from town and location denied', async ({ openApp }) => {
+  const app = await openApp(await createUser('Robin'));
+  await waitForFeatures(app);
+  await captureWhenShown(app.page, 'No one will be alerted', 'map-no-contacts');
+
+  await app.setPosition(FAR_POSITION);
+  await captureWhenShown(app.page, /You’re outside/, 'map-far-from-town');
+
+  await app.updateSettings({ locationPermission: 'denied' });
+  await captureWhenShown(app.page, 'Location is off', 'map-location-denied');
+});
+
+test('map: loading and failed', async ({ openApp }) => {
+  const app = await openApp(await createSharingWalker());
+  await waitForFeatures(app);
+  await unloadFeatures(app, { hasFailed: false });
+  await captureWhenShown(app.page, /^Loading the safety map/, 'map-loading');
+
+  await unloadFeatures(app, { hasFailed: true });
+  await captureWhenShown(app.page, 'Try again', 'map-load-failed');
+});
+
+test('map: a check, voice and nobody watching', async ({ openApp, server }) => {
+  const alex = await createUser('Alex', { voiceEnabled: true });
+  await createContact(alex, 'Mum');
+  await server.callAs(alex, 'startCheck', {
+    checkId: alex.id,
+    deadline: { durationMin: 30 },
+    note: null,
+    isArrivalCheck: false,
+  });
+  const app = await openApp(alex);
+  await waitForFeatures(app);
+  await captureWhenShown(app.page, /listening/i, 'map-check-voice-nobody-watching');
+});
+
+test('map: a watched walker’s SOS', async ({ openApp, server }) => {
+  const [alex, jo] = await Promise.all([createSharingWalker(), createUser('Jo')]);
+  await createContact(jo, alex, { shareLocation: true });
+  const app = await openApp(alex);
+  await waitForFeatures(app);
+  await server.callAs(jo, 'activateSos', {
+    sosId: randomUUID(),
+    trigger: 'button',
+    elapsedMs: 5_000,
+    fix: { ...POSITION, accuracyM: 8, recordedAt: Date.now() },
+    practiceContactLinkIds: null,
+  });
+  await captureWhenShown(app.page, 'Jo needs help', 'map-walker-sos');
+});
