@@ -11,7 +11,7 @@ export interface PlaceMatch {
 }
 
 export interface PlaceIndex {
-  /** Returns the best matches first, and the nearest first among equal matches. */
+  /** Returns the best matches first, and among equal matches the nearest, then the shortest name. */
   search(text: string, near: Coordinates | null, limit?: number): PlaceMatch[];
 }
 
@@ -97,8 +97,11 @@ export function createPlaceIndex(places: readonly Place[]): PlaceIndex {
           }))
           .sort(
             (first, second) =>
-              first.rank - second.rank || (first.distanceM ?? 0) - (second.distanceM ?? 0),
+              first.rank - second.rank ||
+              (first.distanceM ?? 0) - (second.distanceM ?? 0) ||
+              first.place.name.length - second.place.name.length,
           )
+          .slice(0, limit)
           .forEach(({ place, distanceM }) => matches.set(place, { place, distanceM }));
       }
 

@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import { hasDigit } from './search-terms';
 
@@ -8,21 +8,29 @@ export type TextSearch<Item> = (terms: readonly string[], maxEditCount: number) 
 /** A shorter word, or a number, with an edit is a different word and not a typo. */
 const MIN_UNEDITED_LETTER_COUNT = 3;
 
+function canHaveTypos(term: string, editCount: number): boolean {
+  return editCount > 0 && term.length >= MIN_UNEDITED_LETTER_COUNT + editCount && !hasDigit(term);
+}
+
+/** Uses MiniSearch's radix tree alone, because its relevance scores are slow and are not needed. */
 export function createTextSearch<Item extends { terms: string[] }>(
   items: readonly Item[],
 ): TextSearch<Item> {
-  const index = new MiniSearch({ fields: ['text'], tokenize: (text) => text.split(' ') });
-  index.addAll(items.map(({ terms }, id) => ({ id, text: terms.join(' ') })));
+  const itemsByTerm = new SearchableMap<Item[]>();
+  for (const item of items) {
+    for (const term of item.terms) itemsByTerm.fetch(term, () => []).push(item);
+  }
 
-  return (terms, maxEditCount) =>
-    index
-      .search(terms.join(' '), {
-        combineWith: 'AND',
-        prefix: true,
-        fuzzy: (term) =>
-          term.length >= MIN_UNEDITED_LETTER_COUNT + maxEditCount &&
-          !hasDigit(term) &&
-          maxEditCount,
-      })
-      .flatMap(({ id }) => items[id] ?? []);
+  function findItems(term: string, maxEditCount: number): Set<Item> {
+    const itemLists = [...itemsByTerm.atPrefix(term).values()];
+    if (canHaveTypos(term, maxEditCount)) {
+      itemsByTerm.fuzzyGet(term, maxEditCount).forEach(([itemList]) => itemLists.push(itemList));
+    }
+    return new Set(itemLists.flat());
+  }
+
+  return (terms, maxEditCount) => {
+    const [firstMatches = [], ...otherMatches] = terms.map((term) => findItems(term, maxEditCount));
+    return [...firstMatches].filter((item) => otherMatches.every((matches) => matches.has(item)));
+  };
 }

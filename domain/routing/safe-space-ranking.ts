@@ -2,24 +2,18 @@ import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
 import { getOpeningStatus, type OpeningStatus } from '../hours/opening-hours';
 import type { MapFeature } from '../schemas/feature';
 import type { StreetGraph } from '../streets/street-graph';
-import { calculateWalkedDistancesM } from '../streets/walked-distances';
+import { createWalkedDistanceCalculator } from '../streets/walked-distances';
 
-export interface RankedSafeSpace {
+interface MeasuredSafeSpace {
   feature: MapFeature;
-  status: OpeningStatus;
   /** Null when there is no position. */
   distanceM: number | null;
   /** True when the position or the safe space is off the street graph. */
   isStraightLine: boolean;
 }
 
-export interface SafeSpaceQuery {
-  /** Features of other types and inactive ones are ignored. */
-  features: Iterable<MapFeature>;
-  position: Coordinates | null;
-  graph: StreetGraph;
-  atMs: number;
-  timeZone: string;
+export interface RankedSafeSpace extends MeasuredSafeSpace {
+  status: OpeningStatus;
 }
 
 const RANK_BY_STATE: Record<OpeningStatus['state'], number> = {
@@ -29,20 +23,36 @@ const RANK_BY_STATE: Record<OpeningStatus['state'], number> = {
   closed: 2,
 };
 
-/** Orders safe spaces as open, hours not listed, then closed; by distance, or else by name. */
-export function rankSafeSpaces(query: SafeSpaceQuery): RankedSafeSpace[] {
-  const { features, position, graph, atMs, timeZone } = query;
-  const safeSpaces = [...features].filter(({ type, active }) => active && type === 'safe_space');
-  const walkedDistancesM = position ? calculateWalkedDistancesM(graph, position, safeSpaces) : [];
+/** Returns a function that gives the distance from a position to each of `safeSpaces`. */
+export function createSafeSpaceMeasurer(graph: StreetGraph, safeSpaces: readonly MapFeature[]) {
+  const calculateWalkedDistancesM = createWalkedDistanceCalculator(graph, safeSpaces);
 
-  return safeSpaces
-    .map((feature, index): RankedSafeSpace => {
-      const status = getOpeningStatus(feature.openingHours, atMs, timeZone);
-      if (!position) return { feature, status, distanceM: null, isStraightLine: false };
+  return (position: Coordinates | null): MeasuredSafeSpace[] => {
+    if (!position) {
+      return safeSpaces.map((feature) => ({ feature, distanceM: null, isStraightLine: false }));
+    }
+    const walkedDistancesM = calculateWalkedDistancesM(position);
+    return safeSpaces.map((feature, index) => {
       const walkedDistanceM = walkedDistancesM[index] ?? null;
       const distanceM = Math.round(walkedDistanceM ?? calculateDistanceM(position, feature));
-      return { feature, status, distanceM, isStraightLine: walkedDistanceM === null };
-    })
+      return { feature, distanceM, isStraightLine: walkedDistanceM === null };
+    });
+  };
+}
+
+/** Orders safe spaces as open, hours not listed, then closed; by distance, or else by name. */
+export function rankSafeSpaces(
+  safeSpaces: readonly MeasuredSafeSpace[],
+  atMs: number,
+  timeZone: string,
+): RankedSafeSpace[] {
+  return safeSpaces
+    .map(({ feature, distanceM, isStraightLine }) => ({
+      feature,
+      distanceM,
+      isStraightLine,
+      status: getOpeningStatus(feature.openingHours, atMs, timeZone),
+    }))
     .sort(
       (first, second) =>
         RANK_BY_STATE[first.status.state] - RANK_BY_STATE[second.status.state] ||

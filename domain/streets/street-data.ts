@@ -7,21 +7,24 @@ export type WayKind = z.infer<typeof wayKindSchema>;
 
 const indexSchema = z.number().int().nonnegative();
 
-/** `town/streets.json`: one connected network, as the stretches of way between junctions. */
-export const streetDataSchema = z.object({
+export const edgeRowSchema = z.tuple([
+  indexSchema.describe('fromJunctionIndex'),
+  indexSchema.describe('toJunctionIndex'),
+  indexSchema.nullable().describe('nameIndex'),
+  wayKindSchema,
+  z.boolean().describe('isTunnel'),
+  z.string().describe('polyline'),
+]);
+export type EdgeRow = z.infer<typeof edgeRowSchema>;
+
+/** Leaves each edge to `edgeRowSchema`, so that a large file can be parsed in steps. */
+export const streetFileSchema = z.object({
   junctionCount: indexSchema,
   names: z.array(z.string()),
-  edges: z
-    .array(
-      z.tuple([
-        indexSchema.describe('fromJunctionIndex'),
-        indexSchema.describe('toJunctionIndex'),
-        indexSchema.nullable().describe('nameIndex'),
-        wayKindSchema,
-        z.boolean().describe('isTunnel'),
-        z.string().describe('polyline'),
-      ]),
-    )
-    .min(1),
+  edges: z.array(z.unknown()).min(1),
 });
-export type StreetData = z.infer<typeof streetDataSchema>;
+
+/** `town/streets.json`: one connected network, as the stretches of way between junctions. */
+export interface StreetData extends z.infer<typeof streetFileSchema> {
+  edges: EdgeRow[];
+}

@@ -1,8 +1,9 @@
 import type { Coordinates } from '../geometry/coordinates';
 import { calculateLineLengthM, decodePolyline, projectOntoLine } from '../geometry/polyline';
 import { createSegmentIndex, type SegmentIndex } from '../geometry/segment-index';
+import { runAllSteps, type Steps } from '../incremental-task';
 import { MAX_STREET_DISTANCE_M } from '../limits';
-import type { StreetData, WayKind } from './street-data';
+import { type EdgeRow, edgeRowSchema, streetFileSchema, type WayKind } from './street-data';
 import { createTopology, type Topology, type TopologyEdge } from './topology';
 
 /** A stretch of way between two junctions. */
@@ -30,21 +31,34 @@ export interface StreetPosition extends Coordinates {
 }
 
 const MAX_NAMED_STREET_DISTANCE_M = 150;
+const EDGES_PER_STEP = 1_000;
 
-export function createStreetGraph(data: StreetData): StreetGraph {
-  const edges = data.edges.map(
-    ([fromJunction, toJunction, nameIndex, kind, isTunnel, polyline], index): Edge => {
-      const name = nameIndex === null ? null : (data.names[nameIndex] ?? null);
-      const line = decodePolyline(polyline);
-      const lengthM = calculateLineLengthM(line);
-      return { index, fromJunction, toJunction, name, kind, isTunnel, line, lengthM };
-    },
-  );
-  return {
-    edges,
-    topology: createTopology(data.junctionCount, edges),
-    surfaceIndex: createSegmentIndex(edges.filter(({ isTunnel }) => !isTunnel)),
-  };
+function createEdge(row: EdgeRow, index: number, names: readonly string[]): Edge {
+  const [fromJunction, toJunction, nameIndex, kind, isTunnel, polyline] = row;
+  const name = nameIndex === null ? null : (names[nameIndex] ?? null);
+  const line = decodePolyline(polyline);
+  const lengthM = calculateLineLengthM(line);
+  return { index, fromJunction, toJunction, name, kind, isTunnel, line, lengthM };
+}
+
+/** Throws when `json` is not StreetData. */
+export function* parseStreetGraphInSteps(json: unknown): Steps<StreetGraph> {
+  const { junctionCount, names, edges: rows } = streetFileSchema.parse(json);
+  const edges: Edge[] = [];
+  for (const row of rows) {
+    if (edges.length % EDGES_PER_STEP === 0) yield;
+    edges.push(createEdge(edgeRowSchema.parse(row), edges.length, names));
+  }
+  yield;
+  const topology = createTopology(junctionCount, edges);
+  yield;
+  const surfaceIndex = createSegmentIndex(edges.filter(({ isTunnel }) => !isTunnel));
+  return { edges, topology, surfaceIndex };
+}
+
+/** Throws when `json` is not StreetData. */
+export function parseStreetGraph(json: unknown): StreetGraph {
+  return runAllSteps(parseStreetGraphInSteps(json));
 }
 
 export function getEdge({ edges }: StreetGraph, edgeIndex: number): Edge {

@@ -4,21 +4,23 @@ import { findPathEnd } from './street-path';
 import { searchStreets } from './street-search';
 
 /**
- * Returns the walked distance to each destination from one search, including the distance to and
- * from the street. An entry is null when either end is off the graph.
+ * Returns a function that gives the walked distance to each destination from one search, including the
+ * distance to and from the street. An entry is null when either end is off the graph.
  */
-export function calculateWalkedDistancesM(
+export function createWalkedDistanceCalculator(
   graph: StreetGraph,
-  origin: Coordinates,
   destinations: readonly Coordinates[],
-): (number | null)[] {
-  const start = snapToStreet(graph, origin);
-  if (!start || destinations.length === 0) return destinations.map(() => null);
+): (origin: Coordinates) => (number | null)[] {
+  const ends = destinations.map((destination) => snapToStreet(graph, destination));
 
-  const tree = searchStreets(graph.topology, start);
-  return destinations.map((destination) => {
-    const end = snapToStreet(graph, destination);
-    const pathEnd = end && findPathEnd(graph.topology, tree, end);
-    return pathEnd && start.snapDistanceM + pathEnd.lengthM + end.snapDistanceM;
-  });
+  return (origin) => {
+    const start = snapToStreet(graph, origin);
+    if (!start || ends.length === 0) return ends.map(() => null);
+
+    const tree = searchStreets(graph.topology, start);
+    return ends.map((end) => {
+      const pathEnd = end && findPathEnd(graph.topology, tree, end);
+      return pathEnd && start.snapDistanceM + pathEnd.lengthM + end.snapDistanceM;
+    });
+  };
 }

@@ -1,10 +1,10 @@
 import type { Coordinates } from '../geometry/coordinates';
+import { createIncrementalTask } from '../incremental-task';
 import { parsePlaces, type Place } from '../places/place';
 import { type TownConfig, townConfigSchema } from '../schemas/town';
-import { streetDataSchema } from '../streets/street-data';
 import {
-  createStreetGraph,
   findNearestStreetName,
+  parseStreetGraphInSteps,
   type StreetGraph,
 } from '../streets/street-graph';
 
@@ -19,6 +19,8 @@ export interface Town {
   config: TownConfig;
   /** The first call loads the street graph. */
   getStreetGraph(): StreetGraph;
+  /** Loads the street graph without blocking the thread for long. */
+  loadStreetGraph(): Promise<StreetGraph>;
   /** The first call loads the place list. */
   getPlaces(): Place[];
   /** Returns null when no named street is near. The first call loads the street graph. */
@@ -26,15 +28,14 @@ export interface Town {
 }
 
 export function createTown(files: TownFiles): Town {
-  let graph: StreetGraph | undefined;
+  const graphTask = createIncrementalTask(() => parseStreetGraphInSteps(files.loadStreets()));
   let places: Place[] | undefined;
-  const getStreetGraph = () =>
-    (graph ??= createStreetGraph(streetDataSchema.parse(files.loadStreets())));
 
   return {
     config: townConfigSchema.parse(files.config),
-    getStreetGraph,
+    getStreetGraph: graphTask.getResult,
+    loadStreetGraph: graphTask.waitForResult,
     getPlaces: () => (places ??= parsePlaces(files.loadPlaces())),
-    findNearestStreetName: (position) => findNearestStreetName(getStreetGraph(), position),
+    findNearestStreetName: (position) => findNearestStreetName(graphTask.getResult(), position),
   };
 }

@@ -4,7 +4,7 @@ import { DEFAULT_FEATURE_NAMES } from '@domain/import/import-messages';
 import { parsePlaces, type PlaceData } from '@domain/places/place';
 import type { TownConfig } from '@domain/schemas/town';
 import type { StreetData } from '@domain/streets/street-data';
-import { createStreetGraph, snapToStreet, type StreetGraph } from '@domain/streets/street-graph';
+import { parseStreetGraph, snapToStreet, type StreetGraph } from '@domain/streets/street-graph';
 import type { Basemap } from '@domain/town/basemap';
 
 import { buildBasemap } from './build-basemap';
@@ -58,7 +58,7 @@ function findCentre(graph: StreetGraph, places: PlaceData): Coordinates {
 
 export function buildTown(extract: Extract, settings: TownSettings): TownData {
   const streets = buildStreets(extract);
-  const graph = createStreetGraph(streets);
+  const graph = parseStreetGraph(streets);
   const places = buildPlaces(extract, graph);
   const bounds = calculateBounds(graph.edges.flatMap(({ line }) => line));
   return {

@@ -1,13 +1,18 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { type RankedSafeSpace, rankSafeSpaces } from '@domain/routing/safe-space-ranking';
+import {
+  createSafeSpaceMeasurer,
+  type RankedSafeSpace,
+  rankSafeSpaces,
+} from '@domain/routing/safe-space-ranking';
 import { SECOND_MS } from '@domain/time';
 
 import type { PositionState } from '@/stores/position-store';
 
 import { useAppStore, useServices } from './use-app-context';
 import { useNow } from './use-now';
+import { useStreetGraph } from './use-street-graph';
 
 const HOURS_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -18,25 +23,24 @@ function selectRoundedPosition({ fix }: PositionState) {
 
 /** Returns the safe spaces, open and nearest first, or null until they have loaded. */
 export function useRankedSafeSpaces(): RankedSafeSpace[] | null {
-  const { town } = useServices();
+  const { timeZone } = useServices().town.config;
+  const graph = useStreetGraph();
   const atMs = useNow(HOURS_REFRESH_INTERVAL_MS);
   const position = useAppStore('position', useShallow(selectRoundedPosition));
-  const loadedSafeSpaces = useAppStore('features', (state) =>
+  const safeSpaces = useAppStore('features', (state) =>
     state.isLoaded || state.safeSpaces.length > 0 ? state.safeSpaces : null,
   );
-  // Deferred, so that the SOS button is drawn before the street graph loads.
-  const features = useDeferredValue(loadedSafeSpaces, null);
 
+  const measureSafeSpaces = useMemo(
+    () => graph && safeSpaces && createSafeSpaceMeasurer(graph, safeSpaces),
+    [graph, safeSpaces],
+  );
+  const measuredSafeSpaces = useMemo(
+    () => measureSafeSpaces && measureSafeSpaces(position),
+    [measureSafeSpaces, position],
+  );
   return useMemo(
-    () =>
-      features &&
-      rankSafeSpaces({
-        features,
-        position,
-        atMs,
-        graph: town.getStreetGraph(),
-        timeZone: town.config.timeZone,
-      }),
-    [atMs, features, position, town],
+    () => measuredSafeSpaces && rankSafeSpaces(measuredSafeSpaces, atMs, timeZone),
+    [atMs, measuredSafeSpaces, timeZone],
   );
 }

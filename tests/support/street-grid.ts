@@ -8,7 +8,7 @@ import { createSafetyNetwork } from '@domain/routing/safety-network';
 import type { ScoringFeature } from '@domain/routing/scoring';
 import type { FeatureType, Polygon } from '@domain/schemas/feature';
 import type { RouteCandidate } from '@domain/schemas/route';
-import { createStreetGraph } from '@domain/streets/street-graph';
+import { parseStreetGraph } from '@domain/streets/street-graph';
 
 import { buildStreets } from '../../scripts/town/build-streets';
 import { addElement, createExtract, type Tags } from '../../scripts/town/extract';
@@ -76,7 +76,7 @@ export function createGrid(
     addElement(extract, { type: 'way', id, refs, tags: { highway: 'residential', ...tags } });
   });
 
-  const getGraph = () => createStreetGraph(buildStreets(extract));
+  const getGraph = () => parseStreetGraph(buildStreets(extract));
   return {
     extract,
     nodes,

@@ -60,6 +60,10 @@ it('gives no distance without a position', () => {
   expect(index.search('tuom', null)).toMatchObject([{ distanceM: null }]);
 });
 
+it('puts the shortest name first without a position', () => {
+  expect(index.search('mark', null).map(({ place }) => place.name)[0]).toBe('Market');
+});
+
 it('returns at most the limit', () => {
   expect(index.search('market', getPoint(0), 2)).toHaveLength(2);
 });

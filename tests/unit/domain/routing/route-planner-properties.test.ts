@@ -5,8 +5,8 @@ import { calculateLineLengthM, decodePolyline, sampleLine } from '@domain/geomet
 import { planRoutes } from '@domain/routing/route-planner';
 import { createSafetyNetwork } from '@domain/routing/safety-network';
 import { routeCandidateSchema } from '@domain/schemas/route';
-import { createStreetGraph, snapToStreet } from '@domain/streets/street-graph';
-import { calculateWalkedDistancesM } from '@domain/streets/walked-distances';
+import { parseStreetGraph, snapToStreet } from '@domain/streets/street-graph';
+import { createWalkedDistanceCalculator } from '@domain/streets/walked-distances';
 
 import { buildStreets } from '../../../../scripts/town/build-streets';
 import { addElement, createExtract } from '../../../../scripts/town/extract';
@@ -37,7 +37,7 @@ function buildGraph(nodeOffsets, hasLinks) {
     if (row > 0 && (column === 0 || hasLinks[id]))
       addElement(extract, { type: 'way', id: 2 * id + 1, refs: [id, id - SIZE], tags });
   });
-  return createStreetGraph(buildStreets(extract));
+  return parseStreetGraph(buildStreets(extract));
 }
 
 const caseArbitrary = fc.record({
@@ -105,9 +105,10 @@ it('reports the length of the line', () => {
 
 it('includes the shortest route that an exhaustive search finds', () => {
   assertForEachPlan((candidates, { graph, origin, destination }) => {
-    const [shortestM] = calculateWalkedDistancesM(graph, snapToStreet(graph, origin), [
+    const calculateDistancesM = createWalkedDistanceCalculator(graph, [
       snapToStreet(graph, destination),
     ]);
+    const [shortestM] = calculateDistancesM(snapToStreet(graph, origin));
     expect(
       Math.abs(Math.min(...candidates.map(({ distanceM }) => distanceM)) - shortestM),
     ).toBeLessThan(1);

@@ -1,5 +1,5 @@
 import { destinationSchema } from '@domain/schemas/route';
-import { calculateWalkedDistancesM } from '@domain/streets/walked-distances';
+import { createWalkedDistanceCalculator } from '@domain/streets/walked-distances';
 import { createTown } from '@domain/town/town';
 
 import { bundledTown } from '../../../../bundled-town';
@@ -44,11 +44,12 @@ describe('the bundled town', () => {
   const places = bundledTown.getPlaces();
 
   it('has a walk from the centre to every place', () => {
-    const distancesM = calculateWalkedDistancesM(
+    const calculateDistancesM = createWalkedDistanceCalculator(
       bundledTown.getStreetGraph(),
-      bundledTown.config.centre,
       places,
     );
+
+    const distancesM = calculateDistancesM(bundledTown.config.centre);
 
     expect(places.length).toBeGreaterThan(0);
     expect(places.filter((_place, index) => distancesM[index] === null)).toEqual([]);

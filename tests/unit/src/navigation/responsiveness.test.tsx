@@ -25,26 +25,17 @@ describe('at launch', () => {
     expect(screen.getByRole('button', { name: 'Cancel SOS' })).toBeOnTheScreen();
   });
 
-  it('shows the SOS button before it loads the street graph', async () => {
-    let sosButtonCount;
-    function getStreetGraph() {
-      sosButtonCount ??= screen.queryAllByRole('button', { name: 'SOS' }).length;
-      return bundledTown.getStreetGraph();
-    }
-
+  it('starts an SOS while the street graph is loading', async () => {
     await renderApp({
       arrange(services) {
-        services.town = { ...bundledTown, getStreetGraph };
+        services.town = { ...bundledTown, loadStreetGraph: waitForever, getStreetGraph: undefined };
         services.features.saveFeatures([buildFeature()]);
-        // As on a phone, the first render precedes the first read from storage.
-        const { storage } = services.device;
-        const getItem = storage.getItem.bind(storage);
-        storage.getItem = (key) => new Promise((resolve) => setTimeout(resolve, 10, getItem(key)));
       },
     });
-    await updateApp(undefined, 1_000);
 
-    expect(sosButtonCount).toBe(1);
+    await pressButton('SOS');
+
+    expect(screen.getByRole('button', { name: 'Cancel SOS' })).toBeOnTheScreen();
   });
 });
 
