@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/runner/prerequisites';
+import type { ProjectOptions } from './tests/e2e/support/fixtures';
 
 const EXPECT_TIMEOUT_MS = 60_000;
 
-export default defineConfig({
+export default defineConfig<ProjectOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '50%',
@@ -31,7 +32,7 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'e2e', testDir: 'tests/e2e', use: { hasMapTiles: false } },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',

@@ -51,7 +51,7 @@ function getViewport(map: MapLibreMap): MapViewport {
 }
 
 /** Stands in for GoogleMapView in a browser, drawing the bundled town with no network. */
-export function PreviewMapView({ ref, ...props }: MapViewProps) {
+export function PreviewMapView({ ref, hasTiles, ...props }: MapViewProps & { hasTiles: boolean }) {
   const { markers, lines, circle, position, onMarkerPress, onMarkerDragEnd } = props;
   const { top = 0, bottom = 0 } = props.padding ?? {};
   const theme = useTheme();
@@ -82,7 +82,7 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
   });
   const getMapOptions = useEffectEvent(() => ({
     ...convertCamera(props.initialCamera),
-    style: buildBasemapStyle(theme),
+    style: buildBasemapStyle(theme, hasTiles),
     interactive: props.isInteractive ?? true,
     locale: { 'Map.Title': props.accessibilityLabel },
   }));

@@ -16,6 +16,7 @@ export const OVERLAY_SOURCE_ID = 'overlays';
 export const SOLID_LINE_LAYER_ID = 'solid-lines';
 
 const basemap: GeoJSON.FeatureCollection = require('../../town/basemap.json');
+const NO_FEATURES: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
 
 function matchKinds(...kinds: BasemapKind[]): ExpressionSpecification {
   return ['in', ['get', 'kind'], ['literal', kinds]];
@@ -61,13 +62,13 @@ function buildOverlayLineLayer(id: string, isDashed: boolean): LayerSpecificatio
 }
 
 /** It names no `glyphs` URL, so MapLibre draws labels with the font that the app has loaded. */
-export function buildBasemapStyle({ colors, map }: Theme): StyleSpecification {
+export function buildBasemapStyle({ colors, map }: Theme, hasTiles = true): StyleSpecification {
   return {
     version: 8,
     transition: { duration: 0 },
     sources: {
-      town: { type: 'geojson', data: basemap, maxzoom: 16 },
-      [OVERLAY_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+      town: { type: 'geojson', data: hasTiles ? basemap : NO_FEATURES, maxzoom: 16 },
+      [OVERLAY_SOURCE_ID]: { type: 'geojson', data: NO_FEATURES },
     },
     layers: [
       { id: 'land', type: 'background', paint: { 'background-color': map.land } },

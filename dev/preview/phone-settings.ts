@@ -33,6 +33,8 @@ const phoneSettingsSchema = z.object({
   canReceivePush: z.boolean().default(false),
   /** How far the phone's clock is ahead of the server's. */
   clockSkewMs: z.number().default(0),
+  /** False leaves the map blank under its overlays, which is much cheaper to draw without a GPU. */
+  hasMapTiles: z.boolean().default(true),
   batteryLevel: z.number().nullable().default(0.72),
 });
 

@@ -1,4 +1,5 @@
 import { browserSessionPersistence } from 'firebase/auth';
+import { createElement } from 'react';
 
 import {
   calculateLineLengthM,
@@ -20,6 +21,7 @@ import type { StackAddress } from '../stack-address';
 import { NetworkSwitch } from './network-switch';
 import { type PhoneSettings, savePhoneSettings } from './phone-settings';
 import { configureDevice, createPreviewDevice, readPermissions } from './preview-device';
+import { shiftArrivalTimes } from './shift-arrival-times';
 
 const MAX_STEP_M = 15;
 
@@ -49,8 +51,12 @@ export class PreviewPhone {
     device.pushChannel.register = async () => this.getPushHandle();
     this.applySettings();
 
-    this.services = createServices(firebase, device, bundledTown);
-    this.stores = startApp(this.services, PreviewMapView);
+    const services = createServices(firebase, device, bundledTown);
+    const locations = shiftArrivalTimes(services.locations, () => this.clockOffsetMs);
+    this.services = { ...services, locations };
+    this.stores = startApp(this.services, (props) =>
+      createElement(PreviewMapView, { ...props, hasTiles: settings.hasMapTiles }),
+    );
 
     this.emitFix();
     setInterval(() => this.emitFix(), SECOND_MS);

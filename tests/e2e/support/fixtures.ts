@@ -17,6 +17,9 @@ const GRANTED_PERMISSIONS = {
   microphonePermission: 'granted',
 } as const;
 
+/** Each project in playwright.config.ts sets these. */
+export type ProjectOptions = Pick<PhoneSettings, 'hasMapTiles'>;
+
 interface Fixtures {
   consoleProblems: ConsoleProblems;
   server: TestServer;
@@ -28,7 +31,9 @@ interface Fixtures {
   openApp(user: User | null, settings?: Partial<PhoneSettings>): Promise<TestApp>;
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<ProjectOptions & Fixtures>({
+  hasMapTiles: [true, { option: true }],
+
   consoleProblems: async ({}, provide) => {
     const problems = new ConsoleProblems();
     await provide(problems);
@@ -66,11 +71,12 @@ export const test = baseTest.extend<Fixtures>({
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  openApp: async ({ openPage, server }, provide) => {
+  openApp: async ({ hasMapTiles, openPage, server }, provide) => {
     await provide(async (user, settings) => {
       const app = new TestApp(await openPage());
       await app.install({
         ...GRANTED_PERMISSIONS,
+        hasMapTiles,
         sandboxId: server.sandboxId,
         canReceivePush: Boolean(user?.pushHandle),
         ...settings,
