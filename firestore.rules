@@ -119,8 +119,16 @@ service cloud.firestore {
           && request.auth.uid in get(/databases/$(database)/documents/locationAccess/$(userId)).data.watcherIds;
       }
 
+      function isPublishingDevice(deviceId) {
+        return isId(deviceId) && get(getProfilePath()).data.get('locationDeviceId', deviceId) == deviceId;
+      }
+
       function isLiveLocation(data) {
-        return hasExactly(data, ['lat', 'lon', 'accuracyM', 'recordedAt', 'batteryLevel', 'routePolyline'])
+        let requiredFields = ['lat', 'lon', 'accuracyM', 'recordedAt', 'batteryLevel', 'routePolyline'];
+        return data.keys().hasAll(requiredFields)
+          && data.keys().hasOnly(requiredFields.concat(['deviceId', 'receivedAt']))
+          && data.get('receivedAt', request.time) == request.time
+          && (!('deviceId' in data) || isPublishingDevice(data.deviceId))
           && isFix(data)
           && (data.batteryLevel == null || isBetween(data.batteryLevel, 0, 1))
           && isOptionalText(data.routePolyline, 50000);

@@ -1,5 +1,8 @@
 import type { ContactLink, SosSummary } from '../schemas/contact';
+import type { LiveLocation } from '../schemas/location';
 import { HOUR_MS } from '../time';
+import { limitFixTime, selectNewerFix } from './fix-time';
+import { isLocationStale } from './ping-policy';
 
 const RESOLVED_DISPLAY_MS = HOUR_MS;
 
@@ -16,6 +19,19 @@ export function selectCurrentSos({ sos }: ContactLink, now: number): SosSummary 
 /** Returns who can see the walker: contacts in the app and, during an SOS, those on its web page. */
 export function selectWatchers(contacts: readonly ContactLink[]): ContactLink[] {
   return contacts.filter((link) => link.canWatch || hasRealActiveSos(link));
+}
+
+/** Returns the newer of the live location and the position that came with the walker's SOS. */
+export function selectWatchedLocation(
+  storedLocation: LiveLocation | null,
+  sos: SosSummary | null,
+): LiveLocation | null {
+  const location = storedLocation && limitFixTime(storedLocation, storedLocation.receivedAt);
+  const fix = selectNewerFix(location, sos?.fix ?? null);
+  if (!fix) return null;
+  // The route and battery level of a much older live location belong to an earlier walk.
+  const isRecent = location && !isLocationStale(location.recordedAt, fix.recordedAt);
+  return { ...(isRecent ? location : { batteryLevel: null, routePolyline: null }), ...fix };
 }
 
 /** Identifies one alert. It changes when the same SOS alerts everyone again. */

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { checkCallables } from './check';
 import { contactCallables } from './contact';
 import { editorCallables } from './editor';
+import { locationCallables } from './location';
 import { routeCallables } from './route';
 import { sosCallables } from './sos';
 import { accountCallables } from './user';
@@ -15,6 +16,7 @@ export const CALLABLES = {
   ...checkCallables,
   ...contactCallables,
   ...editorCallables,
+  ...locationCallables,
   ...routeCallables,
   ...sosCallables,
 };

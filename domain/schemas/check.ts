@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MINUTE_MS } from '../time';
 import { emptySchema, idSchema, noteSchema, timestampSchema } from './fields';
+import { callerDeviceIdSchema } from './location';
 
 export const MIN_CHECK_MINUTES = 5;
 export const MAX_CHECK_MINUTES = 240;
@@ -41,6 +42,7 @@ export const checkCallables = {
       ]),
       note: noteSchema.nullable(),
       isArrivalCheck: z.boolean(),
+      deviceId: callerDeviceIdSchema,
     }),
     response: checkResponseSchema,
   },

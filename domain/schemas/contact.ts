@@ -26,6 +26,8 @@ export const sosSummarySchema = z.object({
   resolvedAt: timestampSchema.nullable(),
   /** When this contact answered "I'm on my way". */
   acknowledgedAt: timestampSchema.nullable(),
+  /** The event's position while it is active, for when the call arrived and no ping does. */
+  fix: locationFixSchema.nullable().default(null),
 });
 export type SosSummary = z.infer<typeof sosSummarySchema>;
 

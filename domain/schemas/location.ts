@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { coordinatesSchema } from '../geometry/coordinates';
-import { idSchema, timestampSchema } from './fields';
+import { emptySchema, idSchema, timestampSchema } from './fields';
 
 export const locationFixSchema = coordinatesSchema.extend({
   accuracyM: z.number().min(0),
@@ -24,5 +24,20 @@ export const liveLocationSchema = locationFixSchema.extend({
   batteryLevel: z.number().min(0).max(1).nullable(),
   /** The route being followed, as a polyline with precision 6. */
   routePolyline: z.string().nullable(),
+  // App version 1.0.0 writes neither of these.
+  deviceId: idSchema.optional(),
+  /** When the server stored it. */
+  receivedAt: timestampSchema.optional(),
 });
 export type LiveLocation = z.infer<typeof liveLocationSchema>;
+
+/** The calling phone. An invalid id becomes null, because it must never cause an SOS to be refused. */
+export const callerDeviceIdSchema = idSchema.nullable().default(null).catch(null);
+
+export const locationCallables = {
+  /** Makes `deviceId` the phone that publishes, if there is none or `shouldReplace` is true. */
+  claimLocationDevice: {
+    request: z.object({ deviceId: idSchema, shouldReplace: z.boolean() }),
+    response: emptySchema,
+  },
+};

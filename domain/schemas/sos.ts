@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_CONTACT_COUNT } from '../limits';
 import { SECOND_MS } from '../time';
 import { emptySchema, idSchema, timestampSchema } from './fields';
-import { locationFixSchema } from './location';
+import { callerDeviceIdSchema, locationFixSchema } from './location';
 
 export const SOS_CANCEL_WINDOW_MS = 5 * SECOND_MS;
 
@@ -60,6 +60,7 @@ const sosPressSchema = z.object({
   /** Generated on the device at the press. */
   sosId: idSchema,
   trigger: sosTriggerSchema.exclude(['check']),
+  deviceId: callerDeviceIdSchema,
   /** Time since the press. */
   elapsedMs: z.number().min(0),
   /** An invalid fix becomes null, because it must never cause an SOS to be refused. */

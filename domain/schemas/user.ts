@@ -26,6 +26,8 @@ export const userSchema = userSettingsSchema.extend({
   email: z.string(),
   role: z.enum(['walker', 'editor']),
   createdAt: timestampSchema,
+  /** The only phone that publishes the position. Absent until one has needed to. */
+  locationDeviceId: idSchema.optional(),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -6,12 +6,13 @@ import {
 import { RefusalError } from '@domain/refusal';
 
 import type { CallableHandler } from '../common/define-callable';
+import { switchLocationDevice } from '../contacts/location-device';
 import { readRunningCheck, runCheckTransaction } from './check-transaction';
 
 export const startCheck: CallableHandler<'startCheck'> = async (
   dependencies,
   { user },
-  { checkId, deadline, note, isArrivalCheck },
+  { checkId, deadline, note, isArrivalCheck, deviceId },
 ) => {
   const { firestore, clock } = dependencies;
   const details = { id: checkId, userId: user.id, note: note || null, isArrivalCheck };
@@ -24,6 +25,8 @@ export const startCheck: CallableHandler<'startCheck'> = async (
       (await readRunningCheck(firestore, transaction, user.id)) ??
       createRunningCheck(details, deadline, clock.now()),
   );
+  if (check.id === checkId && check.state === 'running')
+    await switchLocationDevice(firestore, user, deviceId);
   return { check };
 };
 

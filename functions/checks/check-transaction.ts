@@ -52,7 +52,7 @@ async function writeExpiry(
   const { firestore, clock } = dependencies;
   const [openEvents, liveFix] = await Promise.all([
     readOpenSosEvents(firestore, transaction, check.userId),
-    readLiveFix(firestore, check.userId),
+    readLiveFix(dependencies, check.userId),
   ]);
   const now = clock.now();
   const candidate = createPendingSos({

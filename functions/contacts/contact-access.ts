@@ -5,6 +5,7 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema, type SosSummary } from '@domain/schemas/contact';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
+import { getEventFix } from '@domain/sos/event-transitions';
 
 import { getLinkReference } from '../common/references';
 import { readUnderUserLock, writeUserLock } from '../common/user-lock';
@@ -51,6 +52,7 @@ function calculateSosSummary(link: ContactLink, event: SosRecord | null): SosSum
     alertedAt: event.alertedAt,
     resolvedAt: event.resolvedAt,
     acknowledgedAt: previous?.acknowledgedAt ?? null,
+    fix: event.state === 'active' ? getEventFix(event) : null,
   };
 }
 

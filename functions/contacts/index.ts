@@ -2,6 +2,7 @@ import { defineCallable } from '../common/define-callable';
 import { EMAIL_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
 import { answerInvitation, stopFollowing } from './answer-invitation';
+import { claimLocationDevice } from './location-device';
 import {
   addContact,
   removeContact,
@@ -27,6 +28,7 @@ export function createContactFunctions(dependencies: FunctionDependencies) {
     answerInvitation: defineCallable(dependencies, 'answerInvitation', answerInvitation),
     stopFollowing: defineCallable(dependencies, 'stopFollowing', stopFollowing),
     syncContactLinks: defineCallable(dependencies, 'syncContactLinks', syncContactLinks),
+    claimLocationDevice: defineCallable(dependencies, 'claimLocationDevice', claimLocationDevice),
     sendLocationMessage: defineCallable(
       dependencies,
       'sendLocationMessage',

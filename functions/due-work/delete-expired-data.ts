@@ -1,4 +1,4 @@
-import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { liveLocationSchema, locationPingSchema } from '@domain/schemas/location';
@@ -47,11 +47,10 @@ async function deleteDocuments(
   }
 }
 
-async function clearEventPositions(firestore: Firestore, cutoff: Date): Promise<void> {
-  const query = firestore.collection(COLLECTIONS.sosEvents).where('lastFixAt', '<', cutoff);
+async function clearFields(query: Query, fields: Record<string, null>): Promise<void> {
   for await (const page of readPages(query)) {
-    const batch = firestore.batch();
-    for (const document of page) batch.update(document.ref, NO_POSITION);
+    const batch = query.firestore.batch();
+    for (const document of page) batch.update(document.ref, fields);
     await batch.commit();
   }
 }
@@ -92,7 +91,11 @@ export async function deleteExpiredData({ firestore, clock }: FunctionDependenci
         return isPositionExpired(recordedAt, selectByUser(activeEvents, document.id), now);
       },
     ),
-    clearEventPositions(firestore, sosCutoff),
+    clearFields(events.where('lastFixAt', '<', sosCutoff), NO_POSITION),
+    clearFields(
+      firestore.collection(COLLECTIONS.contactLinks).where('sos.fix.recordedAt', '<', sosCutoff),
+      { 'sos.fix': null },
+    ),
     deleteDocuments(firestore.collection(COLLECTIONS.routePlans).where('createdAt', '<', cutoff)),
     ...EXPIRING_COLLECTIONS.map((name) =>
       deleteDocuments(firestore.collection(name).where('expiresAt', '<=', new Date(now))),

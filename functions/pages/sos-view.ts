@@ -1,3 +1,4 @@
+import { selectNewerFix } from '@domain/location/fix-time';
 import type { LocationFix } from '@domain/schemas/location';
 import { type AlertDelivery, alertDeliverySchema } from '@domain/schemas/sos';
 import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
@@ -18,14 +19,13 @@ export interface SosView extends Pick<TokenGrant, 'walker' | 'link'> {
 }
 
 async function readVisibleFix(
-  { firestore }: FunctionDependencies,
+  dependencies: FunctionDependencies,
   { walker, link }: TokenGrant,
   event: SosRecord,
 ): Promise<LocationFix | null> {
   if (event.state !== 'active' || isPractice(event)) return null;
-  const alertFix = getEventFix(event);
-  const liveFix = link.status === 'accepted' ? await readLiveFix(firestore, walker.id) : null;
-  return liveFix && liveFix.recordedAt >= (alertFix?.recordedAt ?? 0) ? liveFix : alertFix;
+  const liveFix = link.status === 'accepted' ? await readLiveFix(dependencies, walker.id) : null;
+  return selectNewerFix(liveFix, getEventFix(event));
 }
 
 /** Returns null when `grant` is an invitation's, or its event has been deleted. */

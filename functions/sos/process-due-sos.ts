@@ -18,7 +18,7 @@ export async function processDueSos(
     const now = clock.now();
     if (!isDue(event.dueAt, now)) return { previous: event, event };
 
-    const liveFix = await readLiveFix(firestore, event.userId);
+    const liveFix = await readLiveFix(dependencies, event.userId);
     if (event.state === 'active')
       return { previous: event, event: applyActiveDueWork(event, liveFix, now) };
     const openEvents = await readOpenSosEvents(firestore, transaction, event.userId);

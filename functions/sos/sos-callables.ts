@@ -1,17 +1,20 @@
 import type { CallableRequest } from '@domain/schemas/callables';
 import { SOS_CANCEL_WINDOW_MS, type SosStatus } from '@domain/schemas/sos';
 import type { SosRecord } from '@domain/schemas/sos-record';
+import type { User } from '@domain/schemas/user';
 import {
   applyCancel,
   applyFix,
   applyResolve,
   createPendingSos,
+  isPractice,
   needsPosition,
 } from '@domain/sos/event-transitions';
 import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
 import { DAY_MS } from '@domain/time';
 
 import type { CallableHandler } from '../common/define-callable';
+import { switchLocationDevice } from '../contacts/location-device';
 import type { FunctionDependencies } from '../dependencies';
 import { runSosTransaction } from './sos-change';
 import { readLiveFix, readOpenSosEvents, readOwnSos } from './sos-documents';
@@ -25,18 +28,22 @@ function getStatus({ event }: SosChange): SosStatus {
 
 async function handlePress(
   dependencies: FunctionDependencies,
-  userId: string,
-  { sosId, trigger, elapsedMs, fix, practiceContactLinkIds }: CallableRequest<'startSos'>,
+  user: User,
+  press: CallableRequest<'startSos'>,
   shouldActivate: boolean,
 ): Promise<SosStatus> {
   const { firestore, clock } = dependencies;
+  const { sosId, trigger, deviceId, elapsedMs, fix, practiceContactLinkIds } = press;
+  const userId = user.id;
   const startedAt = clock.now() - Math.min(Math.round(elapsedMs), MAX_ELAPSED_MS);
+  // It comes first, so that the live location read below is this phone's.
+  if (!isPractice(press)) await switchLocationDevice(firestore, user, deviceId);
 
   const change = await runSosTransaction(dependencies, async (transaction) => {
     const [knownEvent, openEvents, liveFix] = await Promise.all([
       readOwnSos(firestore, transaction, userId, sosId),
       readOpenSosEvents(firestore, transaction, userId),
-      readLiveFix(firestore, userId),
+      readLiveFix(dependencies, userId),
     ]);
     const now = clock.now();
     const applyFixes = (event: SosRecord) => applyFix(applyFix(event, liveFix, now), fix, now);
@@ -74,10 +81,10 @@ async function handleEnd(
 }
 
 export const startSos: CallableHandler<'startSos'> = (dependencies, { user }, press) =>
-  handlePress(dependencies, user.id, press, press.elapsedMs >= SOS_CANCEL_WINDOW_MS);
+  handlePress(dependencies, user, press, press.elapsedMs >= SOS_CANCEL_WINDOW_MS);
 
 export const activateSos: CallableHandler<'activateSos'> = (dependencies, { user }, press) =>
-  handlePress(dependencies, user.id, press, true);
+  handlePress(dependencies, user, press, true);
 
 export const cancelSos: CallableHandler<'cancelSos'> = (dependencies, { user }, { sosId }) =>
   handleEnd(dependencies, user.id, sosId, applyCancel);

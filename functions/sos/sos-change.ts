@@ -51,7 +51,8 @@ export async function writeSosChange(
   const { firestore } = dependencies;
   const { previous, event, joinedIds = [], endedPractice } = change;
   if (event === previous) return;
-  if (isNewAlertRound(change) || isNewlyResolved(change) || endedPractice)
+  const hasNewPosition = event.state === 'active' && event.lastFixAt !== previous?.lastFixAt;
+  if (isNewAlertRound(change) || isNewlyResolved(change) || hasNewPosition || endedPractice)
     await writeContactChanges(dependencies, transaction, change);
 
   const writeEvent = (record: SosRecord) =>

@@ -1,5 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { limitFixTime } from '@domain/location/fix-time';
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type LocationFix, locationFixSchema } from '@domain/schemas/location';
@@ -9,6 +10,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 
 import { parseDocument, parseDocuments } from '../common/documents';
 import { readUnderUserLock } from '../common/user-lock';
+import type { FunctionDependencies } from '../dependencies';
 
 export function getSosReference(firestore: Firestore, sosId: string) {
   return firestore.collection(COLLECTIONS.sosEvents).doc(sosId);
@@ -81,9 +83,12 @@ export async function readRealSosId(firestore: Firestore, userId: string): Promi
  * this document, so an invalid one counts as no position and cannot fail an SOS.
  */
 export async function readLiveFix(
-  firestore: Firestore,
+  { firestore, clock }: FunctionDependencies,
   userId: string,
 ): Promise<LocationFix | null> {
   const snapshot = await firestore.collection(COLLECTIONS.liveLocations).doc(userId).get();
-  return locationFixSchema.safeParse(snapshot.data()).data ?? null;
+  const fix = locationFixSchema.safeParse(snapshot.data()).data;
+  if (!fix || !snapshot.updateTime) return null;
+  const storedForMs = snapshot.readTime.toMillis() - snapshot.updateTime.toMillis();
+  return limitFixTime(fix, clock.now() - storedForMs);
 }

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
+import { selectWatchedLocation } from '@domain/location/watch-status';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LiveLocation } from '@domain/schemas/location';
 
@@ -16,7 +17,7 @@ const NOT_SHARED: LiveLocationState = { status: 'not_shared', location: null };
  * Follows a walker's position while `link.canWatch`. The link decides when access ends, because a
  * revoked listener learns of it only at the document's next change.
  */
-export function useLiveLocation({ ownerId, canWatch }: ContactLink) {
+export function useLiveLocation({ ownerId, canWatch, sos }: ContactLink) {
   const { locations } = useServices();
   const [state, setState] = useState<LiveLocationState>(LOADING);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -34,5 +35,13 @@ export function useLiveLocation({ ownerId, canWatch }: ContactLink) {
     };
   }, [attemptCount, canWatch, locations, ownerId]);
 
-  return { ...(canWatch ? state : NOT_SHARED), retry: () => setAttemptCount((count) => count + 1) };
+  const watchedState = useMemo((): LiveLocationState => {
+    const location = selectWatchedLocation(state.location, sos);
+    return location && state.status !== 'failed' ? { status: 'located', location } : state;
+  }, [sos, state]);
+
+  return {
+    ...(canWatch ? watchedState : NOT_SHARED),
+    retry: () => setAttemptCount((count) => count + 1),
+  };
 }

@@ -1,4 +1,12 @@
-import { addDoc, collection, deleteDoc, doc, type Firestore, setDoc } from 'firebase/firestore';
+import {
+  addDoc,
+  collection,
+  deleteDoc,
+  doc,
+  type Firestore,
+  serverTimestamp,
+  setDoc,
+} from 'firebase/firestore';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 import {
@@ -27,7 +35,12 @@ export function createLocationRepository(firestore: Firestore): LocationReposito
       );
     },
     setLiveLocation: (userId, liveLocation) =>
-      awaitRequest(setDoc(getLiveReference(userId), liveLocationSchema.encode(liveLocation))),
+      awaitRequest(
+        setDoc(getLiveReference(userId), {
+          ...liveLocationSchema.encode(liveLocation),
+          receivedAt: serverTimestamp(),
+        }),
+      ),
     deleteLiveLocation: (userId) => awaitRequest(deleteDoc(getLiveReference(userId))),
     subscribeToLiveLocation: (walkerId, observer) =>
       subscribeToDocument(getLiveReference(walkerId), liveLocationSchema, observer),

@@ -10,7 +10,7 @@ import type { Services } from './create-services';
 export function sendSosCommand(
   { device, functions }: Pick<Services, 'device' | 'functions'>,
   command: SosCommand,
-  fix: LocationFix | null,
+  { fix, deviceId }: { fix: LocationFix | null; deviceId: string | null },
 ): Promise<SosStatus> {
   const sosId = command.id;
   if (command.kind === 'cancel') return functions.call('cancelSos', { sosId });
@@ -19,6 +19,7 @@ export function sendSosCommand(
   }
   return functions.call(command.kind === 'start' ? 'startSos' : 'activateSos', {
     sosId,
+    deviceId,
     fix: isPractice(command) ? null : fix,
     trigger: command.trigger,
     elapsedMs: getElapsedMs(command, device.clock.now()),

@@ -111,8 +111,9 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
       throw new ConnectionError('An earlier check command is still queued');
 
     const checkId = device.createId();
+    const { deviceId } = stores.session.getState();
     try {
-      const { check } = await functions.call('startCheck', { ...request, checkId });
+      const { check } = await functions.call('startCheck', { ...request, checkId, deviceId });
       receiveCheck(check);
       serverClock.synchronize().catch(logFailure('Clock synchronisation'));
       return check.id === checkId;

@@ -1,13 +1,9 @@
 import type { Unsubscribe } from '@/services/device';
 
+import { selectAuthenticatedUserId } from './session-selectors';
 import type { SessionState, SessionStore } from './session-store';
 
 type Start = (userId: string) => Unsubscribe;
-
-/** Returns the user whose requests the server accepts, or undefined when there is none. */
-export function selectAuthenticatedUserId({ session, isExpired }: SessionState) {
-  return isExpired ? undefined : session?.user.id;
-}
 
 function runForUser(
   sessionStore: SessionStore,

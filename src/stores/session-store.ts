@@ -9,6 +9,7 @@ import { applyTimeout } from '@domain/timeout';
 
 import type { Account } from '@/services/auth-service';
 import type { Services } from '@/services/create-services';
+import { loadOrCreateDeviceId } from '@/storage/device-id';
 import { createSessionCache, type Session } from '@/storage/session-cache';
 import { createStoredSos } from '@/storage/sos-storage';
 import { removePersonalData } from '@/storage/stored-value';
@@ -16,12 +17,15 @@ import { logFailure } from '@/utils/log-failure';
 
 import { subscribePersistently } from './persistent-subscription';
 import { runWhileAuthenticated } from './session-scope';
+import { selectIsOtherPhonePublishing } from './session-selectors';
 
 type ProfileInput = CallableInput<'createProfile'>;
 
 export interface SessionState {
   /** True until the cached session has been read. It never waits for the network. */
   isRestoring: boolean;
+  /** Identifies this installation. Null while restoring. */
+  deviceId: string | null;
   session: Session | null;
   /**
    * Auth no longer accepts `session`, as after a password change. The session stays, so that the SOS
@@ -58,6 +62,7 @@ export function createSessionStore({
 
   const store = createStore<SessionState>(() => ({
     isRestoring: true,
+    deviceId: null,
     session: null,
     isExpired: false,
     waitForRestore: () => restoration,
@@ -80,9 +85,10 @@ export function createSessionStore({
     },
     async signOut() {
       const { session, isExpired } = store.getState();
+      const isPublishing = !selectIsOtherPhonePublishing(store.getState());
       // Ending the session first stops the pings, so none follows the deletion.
       await closeSession();
-      if (session && !isExpired) await removeDeviceFromServer(session.user);
+      if (session && !isExpired) await removeDeviceFromServer(session.user, isPublishing);
       if (!store.getState().session) await auth.signOut();
     },
     async deleteAccount(password) {
@@ -138,9 +144,9 @@ export function createSessionStore({
     await removePersonalData(device.storage);
   }
 
-  async function removeDeviceFromServer(user: User) {
+  async function removeDeviceFromServer(user: User, isPublishing: boolean) {
     const cleanup = Promise.all([
-      locations.deleteLiveLocation(user.id),
+      isPublishing && locations.deleteLiveLocation(user.id),
       user.pushHandle && users.updateSettings(user.id, { pushHandle: null }),
     ]);
     await applyTimeout(cleanup, SIGN_OUT_CLEANUP_TIMEOUT_MS).catch(logFailure('Sign-out clean-up'));
@@ -179,8 +185,11 @@ export function createSessionStore({
     }
   }
 
-  const restoration: Promise<void> = cache.load().then((session) => {
-    store.setState({ isRestoring: false, session });
+  const restoration: Promise<void> = Promise.all([
+    cache.load(),
+    loadOrCreateDeviceId(device.storage, device.createId),
+  ]).then(([session, deviceId]) => {
+    store.setState({ isRestoring: false, deviceId, session });
     auth.subscribe(handleAccountChange);
   });
 

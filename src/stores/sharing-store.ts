@@ -10,16 +10,19 @@ import { logFailure } from '@/utils/log-failure';
 import { createBackgroundUpdates } from './background-updates';
 import type { CheckStore } from './check-store';
 import type { CoreStores } from './core-stores';
+import { selectIsOtherPhonePublishing } from './session-selectors';
 import type { SosStore } from './sos-store';
 import type { WalkStore } from './walk-store';
 
 export interface SharingState {
-  /** Why the position is being sent, or null when it is not. */
+  /** Why this phone's position is needed, or null when it is not. */
   context: PingContext | null;
   /** The `recordedAt` of the newest position that the server has confirmed. */
   confirmedFixAt: number | null;
   /** Resolves when the latest ping has been confirmed or has timed out. */
   waitForPing(): Promise<void>;
+  /** Makes this phone publish the position in place of the account's other phone. */
+  switchToThisPhone(): Promise<void>;
 }
 
 export type SharingStore = StoreApi<SharingState>;
@@ -34,19 +37,26 @@ export function createSharingStore(
   services: Services,
   stores: CoreStores & { check: CheckStore; sos: SosStore; walk: WalkStore },
 ): SharingStore {
-  const { device, locations } = services;
+  const { device, functions, locations } = services;
   const backgroundUpdates = createBackgroundUpdates(services, stores);
   let lastPing: { fix: LocationFix; context: PingContext; routePolyline: string | null } | null =
     null;
   let pendingPing = Promise.resolve();
   let idleSince: number | null = null;
   let isStopped = false;
+  let hasRequestedClaim = false;
 
   const store = createStore<SharingState>(() => ({
     context: null,
     confirmedFixAt: null,
     waitForPing: () => pendingPing,
+    switchToThisPhone: () => claimLocationDevice(true),
   }));
+
+  async function claimLocationDevice(shouldReplace: boolean) {
+    const { deviceId } = stores.session.getState();
+    if (deviceId) await functions.call('claimLocationDevice', { deviceId, shouldReplace });
+  }
 
   async function sendPing(
     userId: string,
@@ -55,9 +65,10 @@ export function createSharingStore(
     routePolyline: string | null,
   ) {
     const batteryLevel = await device.battery.getLevel().catch(() => null);
+    const deviceId = stores.session.getState().deviceId ?? undefined;
     await Promise.all([
       locations.addPing({ ...fix, userId, context }),
-      locations.setLiveLocation(userId, { ...fix, batteryLevel, routePolyline }),
+      locations.setLiveLocation(userId, { ...fix, batteryLevel, routePolyline, deviceId }),
     ]);
     if (lastPing) store.setState({ confirmedFixAt: fix.recordedAt });
   }
@@ -74,6 +85,7 @@ export function createSharingStore(
 
   function stopSharing() {
     isStopped = true;
+    hasRequestedClaim = false;
     lastPing = null;
     backgroundUpdates.setNeeded(false);
     store.setState({ context: null, confirmedFixAt: null });
@@ -95,10 +107,18 @@ export function createSharingStore(
       if (!isStopped) stopSharing();
       return;
     }
+    const isPublishing = !selectIsOtherPhonePublishing(stores.session.getState());
+    if (!isPublishing && lastPing) {
+      lastPing = null;
+      store.setState({ confirmedFixAt: null });
+    }
+    const hasWatchers = stores.contacts.getState().contacts?.some((link) => link.canWatch) ?? false;
+    // Every phone tracks during an SOS or a check. The one that starts it is named a moment later,
+    // and by then it may be in the background, where Android cannot start tracking.
     const context = selectPingContext({
       isSosInProgress: stores.sos.getState().isInProgress,
       isCheckRunning: stores.check.getState().runningCheck !== null,
-      hasWatchers: stores.contacts.getState().contacts?.some((link) => link.canWatch) ?? false,
+      hasWatchers: hasWatchers && isPublishing,
       isFollowingRoute: stores.walk.getState().routePolyline !== null,
     });
     if (context !== store.getState().context) store.setState({ context });
@@ -107,7 +127,13 @@ export function createSharingStore(
     idleSince = null;
     isStopped = false;
     backgroundUpdates.setNeeded(true);
-    sendPingIfDue(session.user.id, context);
+    if (isPublishing) sendPingIfDue(session.user.id, context);
+    // Starting an SOS or a check names the phone on the server.
+    const isOnlySharing = context === 'share' || context === 'route';
+    if (isOnlySharing && !session.user.locationDeviceId && !hasRequestedClaim) {
+      hasRequestedClaim = true;
+      claimLocationDevice(false).catch(logFailure('claimLocationDevice'));
+    }
   }
 
   const { check, contacts, position, session, sos, walk } = stores;

@@ -20,11 +20,8 @@ import type { Unsubscribe } from '@/services/device';
 import type { CoreStores } from './core-stores';
 import { subscribeToResume } from './device-status-store';
 import { subscribePersistently } from './persistent-subscription';
-import {
-  runWhileAuthenticated,
-  runWhileSignedIn,
-  selectAuthenticatedUserId,
-} from './session-scope';
+import { runWhileAuthenticated, runWhileSignedIn } from './session-scope';
+import { selectAuthenticatedUserId } from './session-selectors';
 import { createSosPrompts } from './sos-prompts';
 import { createSosTracker } from './sos-tracker';
 

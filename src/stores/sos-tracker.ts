@@ -59,7 +59,9 @@ export function createSosTracker(
     if (command.kind === 'resolve' && isAlertQueued) {
       throw new ConnectionError(`resolve of ${command.id} waits for a queued activation`);
     }
-    return sendSosCommand(services, command, position.getState().fix);
+    await session.getState().waitForRestore();
+    const { deviceId } = session.getState();
+    return sendSosCommand(services, command, { deviceId, fix: position.getState().fix });
   }
 
   function enqueueDesiredCommand() {

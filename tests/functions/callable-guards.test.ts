@@ -17,6 +17,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
   cancelCheck: check,
   extendCheck: { ...check, extensionId: 'extension-1' },
   getServerTime: {},
+  claimLocationDevice: { deviceId: 'phone-1', shouldReplace: true },
   addContact: contact,
   updateContact: { ...contact, ...link },
   setContactSharing: { ...link, shareLocation: true },

@@ -5,6 +5,7 @@ import {
   deleteDoc,
   deleteField,
   doc,
+  serverTimestamp,
   setDoc,
   updateDoc,
 } from 'firebase/firestore';
@@ -59,6 +60,7 @@ describe('a profile', () => {
     ['a role', { role: 'editor' }],
     ['another e-mail', { email: 'mum@example.test' }],
     ['another creation time', { createdAt: new Date(0) }],
+    ['a publishing phone', { locationDeviceId: 'phone' }],
     ['an unknown field', { isAdmin: true }],
     ['a deleted name', { displayName: deleteField() }],
     ['an empty name', { displayName: '' }],
@@ -102,6 +104,10 @@ describe('a live location', () => {
     );
   });
 
+  it("accepts the server's time as its arrival", async () => {
+    await assertSucceeds(setLiveLocation({ deviceId: 'phone', receivedAt: serverTimestamp() }));
+  });
+
   it('accepts a fix that replaces one dated in the future', async () => {
     await rules.seedDocuments({
       'liveLocations/owner': { ...LIVE_LOCATION, recordedAt: new Date(Date.now() + 3_600_000) },
@@ -113,10 +119,30 @@ describe('a live location', () => {
   it.each([
     ...INVALID_FIXES,
     ['an older fix', { recordedAt: new Date(RECORDED_AT - 1) }],
+    ['an arrival time of its own', { receivedAt: new Date(RECORDED_AT) }],
+    ['an oversized deviceId', { deviceId: 'x'.repeat(201) }],
     ['a battery level above 1', { batteryLevel: 72 }],
     ['an oversized route', { routePolyline: 'x'.repeat(50_001) }],
   ])('refuses %s', async (_, fields) => {
     await assertFails(setLiveLocation(fields));
+  });
+});
+
+describe('with a publishing phone, a live location', () => {
+  beforeEach(() =>
+    rules.seedDocuments({ 'users/owner': { ...buildProfile('owner'), locationDeviceId: 'phone' } }),
+  );
+
+  it('is accepted from that phone', async () => {
+    await assertSucceeds(setLiveLocation({ deviceId: 'phone' }));
+  });
+
+  it('is refused from another phone', async () => {
+    await assertFails(setLiveLocation({ deviceId: 'tablet' }));
+  });
+
+  it('is accepted from an app that sends no deviceId', async () => {
+    await assertSucceeds(setLiveLocation({}));
   });
 });
 

@@ -68,6 +68,7 @@ export function buildSosSummary(overrides: Partial<SosSummary> = {}): SosSummary
     alertedAt: START_TIME,
     resolvedAt: null,
     acknowledgedAt: null,
+    fix: null,
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import type { ContactLink } from '@domain/schemas/contact';
 import type { User } from '@domain/schemas/user';
 
+import { createStoredDeviceId } from '@/storage/device-id';
 import { createSessionCache } from '@/storage/session-cache';
 import { handleBackgroundFixes } from '@/stores/background-task';
 import { createStores } from '@/stores/create-stores';
@@ -37,6 +38,7 @@ export async function launchApp({
   arrange,
 }: LaunchOptions = {}) {
   const services = createFakeServices(user);
+  await createStoredDeviceId(services.device.storage).save('phone-1');
   if (isSignedIn) {
     const session = { user, isEmailVerified: true, hasEditorClaim: user.role === 'editor' };
     await createSessionCache(services.device.storage).save(session);

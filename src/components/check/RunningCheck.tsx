@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { getExtensionMinutes } from '@domain/check/deadline';
 import { CHECK_REMINDER_LEAD_MS, type SecurityCheck } from '@domain/schemas/check';
 
-import { NoContactsNotice } from '@/components/contacts/NoContactsNotice';
+import { OtherPhoneNotice } from '@/components/contacts/OtherPhoneNotice';
 import { SosButton } from '@/components/sos/SosButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -20,6 +20,7 @@ import { useClockTime } from '@/hooks/use-clock-time';
 import { CheckAnswerButtons } from './CheckAnswerButtons';
 import { CheckCountdown } from './CheckCountdown';
 import { CheckPermissionNotices } from './CheckPermissionNotices';
+import { CheckRecipients } from './CheckRecipients';
 import { UnsentAnswerNotice } from './UnsentAnswerNotice';
 
 const strings = CHECK_STRINGS.running;
@@ -58,6 +59,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
     >
       <UnsentAnswerNotice check={check} />
       {!pendingAction && <OfflineNotice message={strings.offline} />}
+      <OtherPhoneNotice />
       <CheckCountdown check={check} isUrgent={phase !== 'running'} />
       {getExtensionMinutes(check) === 0 && <Notice message={strings.atMaximum} />}
       {check.note && (
@@ -65,7 +67,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
           <ListRow icon="note-text-outline" title={strings.noteTitle} subtitle={check.note} />
         </Card>
       )}
-      <NoContactsNotice offersAdd />
+      <CheckRecipients />
       <CheckPermissionNotices />
       <ConfirmDialog
         isVisible={isConfirming}

@@ -9,7 +9,10 @@ import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAppStore } from '@/hooks/use-app-context';
 import { canLocate } from '@/stores/permissions-store';
+import { selectIsOtherPhonePublishing } from '@/stores/session-selectors';
 import { formatNameList } from '@/utils/format-names';
+
+import { OtherPhoneNotice } from './OtherPhoneNotice';
 
 const strings = CONTACT_STRINGS.sharing;
 
@@ -38,6 +41,7 @@ function WatcherChips({ contacts }: { contacts: ContactLink[] }) {
   const navigation = useNavigation();
   const hasLocation = useAppStore('permissions', canLocate);
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
 
   const onPress = () =>
     navigation.navigate('Tabs', { screen: 'Contacts', params: { section: 'mine' } });
@@ -50,6 +54,7 @@ function WatcherChips({ contacts }: { contacts: ContactLink[] }) {
     );
   if (names.length === 0)
     return <Chip icon="eye-off-outline" tone="neutral" label={strings.nobody} onPress={onPress} />;
+  if (isOtherPhonePublishing) return <OtherPhoneNotice />;
   if (!hasLocation)
     return (
       <Chip icon="map-marker-off" label={strings.describeNoLocation(nameList)} onPress={onPress} />

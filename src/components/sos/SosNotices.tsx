@@ -1,4 +1,5 @@
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
+import { OtherPhoneNotice } from '@/components/contacts/OtherPhoneNotice';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { SOS_STRINGS } from '@/constants/strings/sos';
@@ -31,6 +32,7 @@ export function SosNotices({ view }: { view: SosView }) {
           message={notices.noContacts.describeMessage(emergencyNumber)}
         />
       )}
+      {view.phase === 'active' && !view.isPractice && <OtherPhoneNotice />}
       {view.phase === 'active' && <OfflineNotice message={notices.offline} />}
       {!view.isPractice && view.recipients?.length !== 0 && <LocationPermissionNotice />}
     </>

@@ -7,6 +7,7 @@ import { useAppStore } from '@/hooks/use-app-context';
 import { useNow } from '@/hooks/use-now';
 import type { SosView } from '@/hooks/use-sos-view';
 import { canLocateInBackground } from '@/stores/permissions-store';
+import { selectIsOtherPhonePublishing } from '@/stores/session-selectors';
 import { formatAge } from '@/utils/format-time';
 
 /** The line under the title: why the SOS is unsent, or whether the position is getting through. */
@@ -14,12 +15,17 @@ export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view:
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
   const isSessionExpired = useAppStore('session', (state) => state.isExpired);
+  const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
   const hasFix = useAppStore('position', (state) => state.fix !== null);
   const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);
   const location = getLocationStatus(hasFix, confirmedFixAt, useNow());
   const { subtitles } = SOS_STRINGS;
-  const isStale = phase === 'active' && !isPractice && location.state === 'stale';
-  useAnnouncement(isStale ? SOS_STRINGS.location.staleAnnouncement : null);
+  const isInterrupted = !isOnline || location.state === 'stale';
+  useAnnouncement(
+    phase === 'active' && !isPractice && isInterrupted
+      ? SOS_STRINGS.location.staleAnnouncement
+      : null,
+  );
 
   if (phase === 'sending' || phase === 'refused') return subtitles[phase];
   // Without the background location task, a locked phone suspends the app and its retries.
@@ -28,6 +34,8 @@ export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view:
   if (isPractice) return SOS_STRINGS.practice.subtitle;
   if (recipients?.length === 0) return subtitles.noContacts;
   if (isSessionExpired) return SESSION_STRINGS.expired.sosSubtitle;
+  if (isOtherPhonePublishing) return SESSION_STRINGS.otherPhone.sosSubtitle;
+  if (!isOnline) return SOS_STRINGS.location.offline;
   if (location.state === 'unavailable') return SOS_STRINGS.location.unavailable;
   if (recipients?.every(({ status }) => status !== 'accepted')) return subtitles.notShared;
   if (location.state === 'connecting') return SOS_STRINGS.location.connecting;

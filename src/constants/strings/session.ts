@@ -27,4 +27,10 @@ export const SESSION_STRINGS = {
       'Anything that hasn’t been sent is lost. A check or SOS that has already started carries on.',
     signOutConfirm: 'Remove account',
   },
+  otherPhone: {
+    title: 'Your other phone is sharing',
+    message: 'Contacts are shown where that phone is, not this one.',
+    action: 'Use this phone',
+    sosSubtitle: 'This phone’s location isn’t being shared.',
+  },
 } as const;

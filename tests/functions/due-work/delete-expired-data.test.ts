@@ -109,6 +109,14 @@ it('keeps the last live location of an SOS that is still active', async () => {
   expect(await readIds(COLLECTIONS.liveLocations)).toEqual(['walker']);
 });
 
+it("clears the position on a contact's link after 30 days of an SOS", async () => {
+  await scenario.activateSos();
+
+  await runCleanUpAfter(31 * DAY_MS);
+
+  expect((await scenario.readLink('mum'))?.sos).toMatchObject({ state: 'active', fix: null });
+});
+
 it('deletes route plans older than 24 hours', async () => {
   const plans = server.firestore.collection(COLLECTIONS.routePlans);
   await plans.doc('older').set({ createdAt: new Date(START_TIME - 1) });

@@ -1,5 +1,8 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { COLLECTIONS } from '@domain/schemas/collections';
 
+import { readLiveFix } from '../../../functions/sos/sos-documents';
 import { buildFix, START_TIME } from '../../support/builders';
 import { setUpSosScenario } from '../support/sos-scenario';
 import { setUpTestServer } from '../support/test-server';
@@ -80,4 +83,44 @@ it('dates a fix from a phone whose clock is ahead at the time of its arrival', a
   await scenario.activateSos({ fix: buildFix({ recordedAt: START_TIME + 3_600_000 }) });
 
   expect(await scenario.readEvents()).toMatchObject([{ lastFixAt: START_TIME }]);
+});
+
+it('dates a live location from a phone whose clock is ahead at the time of its write', async () => {
+  await scenario.setLiveLocation(buildFix({ recordedAt: START_TIME + 3_600_000 }));
+
+  const fix = await readLiveFix(server.dependencies, 'walker');
+
+  expect(fix?.recordedAt).toBeLessThanOrEqual(START_TIME);
+});
+
+describe("an accepted contact's link", () => {
+  it('holds the position of the alert, for when no ping arrives', async () => {
+    await scenario.activateSos({ fix: newerFix });
+
+    expect((await scenario.readLink('mum'))?.sos?.fix).toEqual(newerFix);
+  });
+
+  it('takes the fix of a repeated activation', async () => {
+    await scenario.activateSos({ fix: null });
+
+    await scenario.activateSos({ fix: newerFix });
+
+    expect((await scenario.readLink('mum'))?.sos?.fix).toEqual(newerFix);
+  });
+
+  it('loses the position when the SOS is resolved', async () => {
+    await scenario.activateSos({ fix: newerFix });
+
+    await scenario.resolveSos();
+
+    expect((await scenario.readLink('mum'))?.sos?.fix).toBeNull();
+  });
+
+  it('opens when it was stored without that field', async () => {
+    await scenario.activateSos();
+
+    await server.firestore.doc('contactLinks/mum').update({ 'sos.fix': FieldValue.delete() });
+
+    expect((await scenario.readLink('mum'))?.sos).toMatchObject({ state: 'active', fix: null });
+  });
 });

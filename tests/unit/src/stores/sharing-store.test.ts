@@ -1,5 +1,6 @@
-import { buildContactLink, buildPosition, START_TIME } from '../../../support/builders';
+import { buildContactLink, buildPosition, buildUser, START_TIME } from '../../../support/builders';
 import { advanceTime, launchApp, type LaunchedApp } from '../../../support/launch-app';
+import { emitEvents, pressSos } from '../../../support/sos-app';
 
 const watcher = buildContactLink({ shareLocation: true, canWatch: true });
 
@@ -129,6 +130,65 @@ describe('the live location', () => {
     await emitFixes(app, 16);
 
     expect(app.services.locations.ownLiveLocation).toBeNull();
+  });
+});
+
+describe('with two phones', () => {
+  const tabletUser = buildUser({ locationDeviceId: 'tablet' });
+
+  it('asks once to be the publishing phone when there is none', async () => {
+    const app = await launchApp({ contacts: [watcher] });
+
+    await emitFixes(app, 40);
+
+    expect(app.services.functions.getRequests('claimLocationDevice')).toEqual([
+      { deviceId: 'phone-1', shouldReplace: false },
+    ]);
+  });
+
+  it('sends no ping during an SOS that the other phone publishes', async () => {
+    const app = await launchApp({ user: tabletUser, contacts: [watcher] });
+    await emitEvents(app, { id: 'sos-1' });
+
+    await emitFixes(app, 20);
+
+    expect(app.services.locations.pings).toEqual([]);
+  });
+
+  it('sends pings once the server names this phone', async () => {
+    const app = await launchApp({ user: tabletUser, contacts: [watcher] });
+
+    app.services.users.user.emit(buildUser({ locationDeviceId: 'phone-1' }));
+    await emitFixes(app, 0);
+
+    expect(app.services.locations.ownLiveLocation).toMatchObject({ deviceId: 'phone-1' });
+  });
+
+  it('starts the background task at the SOS press, before the server names this phone', async () => {
+    const app = await launchApp({ user: tabletUser, contacts: [watcher] });
+
+    await pressSos(app);
+
+    expect(app.device.location.isBackgroundRunning).toBe(true);
+  });
+
+  it('does not delete the live location after the other phone took over', async () => {
+    const app = await launchApp({ contacts: [watcher] });
+    await emitFixes(app, 0);
+
+    app.services.users.user.emit(tabletUser);
+    await emitFixes(app, 16);
+
+    expect(app.services.locations.ownLiveLocation).not.toBeNull();
+  });
+
+  it("does not delete the other phone's live location at sign-out", async () => {
+    const app = await launchApp({ user: tabletUser });
+    const deleteLiveLocation = jest.spyOn(app.services.locations, 'deleteLiveLocation');
+
+    await app.stores.session.getState().signOut();
+
+    expect(deleteLiveLocation).not.toHaveBeenCalled();
   });
 });
 

@@ -38,6 +38,7 @@ describe('a press', () => {
       {
         sosId: 'sos-1',
         trigger: 'button',
+        deviceId: 'phone-1',
         elapsedMs: 0,
         fix: buildFix(),
         practiceContactLinkIds: null,

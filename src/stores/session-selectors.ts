@@ -1,0 +1,11 @@
+import type { SessionState } from './session-store';
+
+/** Returns the user whose requests the server accepts, or undefined when there is none. */
+export function selectAuthenticatedUserId({ session, isExpired }: SessionState) {
+  return isExpired ? undefined : session?.user.id;
+}
+
+/** True when the server takes the account's position from a phone other than this one. */
+export function selectIsOtherPhonePublishing({ session, deviceId }: SessionState): boolean {
+  return (session?.user.locationDeviceId ?? deviceId) !== deviceId;
+}

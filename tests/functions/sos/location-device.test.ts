@@ -1,0 +1,89 @@
+import { COLLECTIONS } from '@domain/schemas/collections';
+
+import { buildFix, START_TIME } from '../../support/builders';
+import { setUpSosScenario } from '../support/sos-scenario';
+import { setUpTestServer } from '../support/test-server';
+
+const server = setUpTestServer();
+const scenario = setUpSosScenario(server);
+
+function claimLocationDevice(deviceId: string, shouldReplace = false) {
+  return server.callFunction(scenario.walker, 'claimLocationDevice', { deviceId, shouldReplace });
+}
+
+async function readLocationDeviceId() {
+  return (await server.firestore.doc(`${COLLECTIONS.users}/walker`).get()).get('locationDeviceId');
+}
+
+beforeEach(async () => {
+  await claimLocationDevice('tablet');
+  await scenario.setLiveLocation(buildFix({ lat: 51.1 }));
+});
+
+describe('the phone that publishes the position', () => {
+  it('stays the first that asked', async () => {
+    await claimLocationDevice('phone');
+
+    expect(await readLocationDeviceId()).toBe('tablet');
+  });
+
+  it('changes when the walker chooses another', async () => {
+    await claimLocationDevice('phone', true);
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('becomes the one on which SOS is pressed', async () => {
+    await scenario.startSos({ deviceId: 'phone' });
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('becomes the one that starts a check', async () => {
+    await scenario.startCheck({ deviceId: 'phone' });
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('does not change for a practice', async () => {
+    await scenario.startSos({ deviceId: 'phone', practiceContactLinkIds: ['mum'] });
+
+    expect(await readLocationDeviceId()).toBe('tablet');
+  });
+
+  it('does not change for a start that finds another check running', async () => {
+    await scenario.startCheck({ deviceId: 'tablet' });
+
+    await scenario.startCheck({ checkId: 'check-2', deviceId: 'phone' });
+
+    expect(await readLocationDeviceId()).toBe('tablet');
+  });
+});
+
+describe("another phone's position", () => {
+  it('is not used by an SOS, even when it is newer', async () => {
+    const fix = buildFix({ lat: 51.2, recordedAt: START_TIME - 5_000 });
+
+    await scenario.activateSos({ deviceId: 'phone', fix });
+
+    expect(await scenario.readEvents()).toMatchObject([{ lastLat: 51.2 }]);
+  });
+
+  it('is not used by an expired check', async () => {
+    await scenario.startCheck({ deviceId: 'phone' });
+
+    await server.advanceTime(5 * 60_000);
+
+    expect(await scenario.readEvents()).toMatchObject([{ state: 'active', lastLat: null }]);
+  });
+});
+
+it("uses the same phone's live position for an SOS with no fix", async () => {
+  await scenario.activateSos({ deviceId: 'tablet', fix: null });
+
+  expect(await scenario.readEvents()).toMatchObject([{ lastLat: 51.1 }]);
+});
+
+it('alerts when the press has an invalid deviceId', async () => {
+  expect((await scenario.activateSos({ deviceId: '../' })).state).toBe('active');
+});
