@@ -47,6 +47,8 @@ const LIGHT_TOKENS = {
     background: '#F4EEDF',
     surface: '#FFFBF1',
     surfaceVariant: '#EBE3CE',
+    /** A control on a tinted background. */
+    surfaceRaised: '#FFFBF1',
     border: '#E0D7BF',
     text: '#1C1A14',
     textSecondary: '#625C4B',
@@ -86,6 +88,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
       background: '#15140F',
       surface: '#24221B',
       surfaceVariant: '#302D23',
+      surfaceRaised: '#F5F0E129',
       border: '#3A372B',
       text: '#F5F0E1',
       textSecondary: '#B3AC96',

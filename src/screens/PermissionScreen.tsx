@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ICON_BY_READINESS_ITEM } from '@/components/settings/ReadinessList';
 import { SosButton } from '@/components/sos/SosButton';
@@ -16,6 +16,9 @@ import { useAppStore } from '@/hooks/use-app-context';
 import { PERMISSION_STEPS } from '@/stores/permission-intro-store';
 import type { PermissionName } from '@/stores/permissions-store';
 
+/** Breaks each title into two lines of similar length. */
+const MAX_TITLE_WIDTH = 264;
+
 /** Explains one permission before the system asks for it. */
 export function PermissionScreen({ name }: { name: PermissionName }) {
   const requestPermission = useAppStore('permissions', (state) => state.request);
@@ -25,6 +28,7 @@ export function PermissionScreen({ name }: { name: PermissionName }) {
     markExplained(name);
   });
   const { title, message, promptHint } = strings[name];
+  const maxWidth = MAX_TITLE_WIDTH * useWindowDimensions().fontScale;
   useAnnouncement(title);
 
   return (
@@ -41,7 +45,7 @@ export function PermissionScreen({ name }: { name: PermissionName }) {
     >
       <Stack gap={SPACING.lg} style={styles.explanation}>
         <IconHalo icon={ICON_BY_READINESS_ITEM[name]} />
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" style={{ maxWidth }}>
           {title}
         </Text>
         <Text color="textSecondary" align="center">
@@ -54,5 +58,10 @@ export function PermissionScreen({ name }: { name: PermissionName }) {
 }
 
 const styles = StyleSheet.create({
-  explanation: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  explanation: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
 });

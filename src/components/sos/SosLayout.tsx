@@ -6,6 +6,7 @@ import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Text } from '@/components/ui/Text';
 import { FILLS, RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
 import { useHomeBarInset } from '@/hooks/use-bottom-inset';
+import { useOverflow } from '@/hooks/use-overflow';
 import { useStyles } from '@/hooks/use-theme';
 
 import { SosButton } from './SosButton';
@@ -25,6 +26,7 @@ export function SosLayout(props: SosLayoutProps) {
   const styles = useStyles(createStyles);
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   const paddingBottom = useHomeBarInset();
+  const { isOverflowing, scrollViewProps } = useOverflow();
 
   return (
     <View style={styles.screen}>
@@ -44,8 +46,12 @@ export function SosLayout(props: SosLayoutProps) {
           </View>
         )}
       </View>
-      <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
-      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.body} {...scrollViewProps}>
+        {children}
+      </ScrollView>
+      <View style={[styles.footer, isOverflowing && styles.dividedFooter, { paddingBottom }]}>
+        {footer}
+      </View>
     </View>
   );
 }
@@ -69,7 +75,8 @@ const createStyles = ({ colors }: Theme) =>
       gap: SPACING.sm,
       paddingHorizontal: SCREEN_MARGIN,
       paddingTop: SPACING.md,
-      borderTopWidth: StyleSheet.hairlineWidth,
-      borderTopColor: colors.border,
+      borderTopWidth: 1,
+      borderTopColor: 'transparent',
     },
+    dividedFooter: { borderTopColor: colors.border },
   });

@@ -21,7 +21,12 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
     <View style={[styles.row, style]}>
       <View style={[styles.row, styles.badge, { backgroundColor: getToneTint(theme, tone) }]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="captionStrong" color={color} style={styles.label}>
+        <Text
+          variant="captionStrong"
+          color={color}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -21,11 +21,12 @@ interface ChipProps {
 export function Chip({ label, icon, tone = 'accent', leading, onPress, isSelected }: ChipProps) {
   const isOff = isSelected === false;
   const pill = (
-    <FloatingSurface shape="pill" style={styles.pill}>
+    <FloatingSurface style={styles.pill}>
       {leading}
       {icon && <Icon name={icon} size={16} color={COLOR_NAME_BY_TONE[isOff ? 'neutral' : tone]} />}
       <Text
         variant="captionStrong"
+        maxFontSizeMultiplier={1.4}
         color={isOff ? 'textSecondary' : 'text'}
         style={[styles.label, isOff && styles.offLabel]}
       >

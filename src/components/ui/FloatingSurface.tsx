@@ -28,7 +28,7 @@ const createStyles = ({ colors, shadows }: Theme) =>
     surface: {
       borderWidth: 1,
       borderColor: colors.border,
-      backgroundColor: applyAlpha(colors.surface, 0.96),
+      backgroundColor: applyAlpha(colors.surface, 0.98),
       boxShadow: shadows.floating,
     },
   });

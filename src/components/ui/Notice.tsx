@@ -60,13 +60,14 @@ export function Notice({
   const styles = useStyles(createStyles);
   const appearance = APPEARANCE_BY_TONE[tone];
   const color = getToneColor(theme, appearance.tone);
+  const tint = getToneTint(theme, appearance.tone);
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? (title ?? message) : null);
 
-  // The opaque base keeps the tint readable over a map.
+  // The opaque base keeps the tint readable over a map, and the border keeps it distinct on a card.
   return (
     <View role={isAlert ? 'alert' : undefined} style={[styles.base, style]}>
-      <View style={[styles.notice, { backgroundColor: getToneTint(theme, appearance.tone) }]}>
+      <View style={[styles.notice, { backgroundColor: tint, borderColor: tint }]}>
         <Icon name={icon ?? appearance.icon} color={color} />
         <View style={styles.body}>
           <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
@@ -104,6 +105,7 @@ const createStyles = ({ colors }: Theme) =>
       gap: SPACING.md,
       padding: SPACING.md,
       paddingLeft: SPACING.lg,
+      borderWidth: 1,
       borderRadius: RADIUS.card,
     },
     body: {
@@ -114,6 +116,6 @@ const createStyles = ({ colors }: Theme) =>
       gap: SPACING.sm,
     },
     texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
-    action: { maxWidth: '100%', backgroundColor: colors.surface },
+    action: { maxWidth: '100%', backgroundColor: colors.surfaceRaised },
     dismiss: { margin: -SPACING.sm },
   });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SIZES, SPACING, type Theme } from '@/constants/theme';
 import { useBottomInset, useHomeBarInset, useIsInTab } from '@/hooks/use-bottom-inset';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+import { useOverflow } from '@/hooks/use-overflow';
 import { useStyles } from '@/hooks/use-theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -30,6 +31,7 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { isOverflowing, scrollViewProps } = useOverflow();
   const isUnderTabBar = useIsInTab() && !footer && !isKeyboardVisible;
   const tabBarMaskHeight = useHomeBarInset() + SIZES.tabBar / 2;
   const paddingBottom = isKeyboardVisible ? SPACING.md : bottomInset;
@@ -45,13 +47,18 @@ export function Screen({
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={bodyStyle}
+          {...scrollViewProps}
         >
           {children}
         </ScrollView>
       ) : (
         <View style={[bodyStyle, styles.fixedBody]}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, isOverflowing && styles.dividedFooter, { paddingBottom }]}>
+          {footer}
+        </View>
+      )}
       {isUnderTabBar && <View style={[styles.tabBarMask, { height: tabBarMaskHeight }]} />}
     </KeyboardAvoidingView>
   );
@@ -76,5 +83,12 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.background,
     },
     fixedBody: { flex: 1 },
-    footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+    footer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SCREEN_MARGIN,
+      paddingTop: SPACING.sm,
+      borderTopWidth: 1,
+      borderTopColor: 'transparent',
+    },
+    dividedFooter: { borderTopColor: colors.border },
   });

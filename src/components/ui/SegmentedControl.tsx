@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const createStyles = ({ colors, shadows, scheme }: Theme) =>
+const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
@@ -72,7 +72,7 @@ const createStyles = ({ colors, shadows, scheme }: Theme) =>
       borderRadius: RADIUS.pill,
     },
     selected: {
-      backgroundColor: scheme === 'dark' ? colors.background : colors.surface,
+      backgroundColor: colors.surfaceRaised,
       boxShadow: shadows.card,
     },
   });

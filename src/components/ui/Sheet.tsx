@@ -155,6 +155,7 @@ const createStyles = ({ colors, shadows }: Theme) =>
       alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: SPACING.md,
+      rowGap: SPACING.xs,
       paddingHorizontal: SPACING.xs,
     },
     title: { flexShrink: 1 },

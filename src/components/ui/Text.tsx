@@ -18,6 +18,7 @@ const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.4,
   heading: 1.6,
+  label: 1.8,
   tab: 1.3,
 };
 

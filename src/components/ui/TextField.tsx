@@ -110,7 +110,7 @@ export function TextField({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    focused: { borderColor: colors.primary },
+    focused: { borderColor: colors.accentText },
     invalid: { borderColor: colors.danger },
     input: {
       flex: 1,

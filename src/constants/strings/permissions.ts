@@ -6,8 +6,8 @@ export const PERMISSION_STRINGS = {
   location: {
     title: 'Let Waylight see where you are',
     message:
-      'It starts your routes from where you stand, finds the nearest safe space and tells your contacts where you are in an SOS.',
-    promptHint: 'Your phone will ask next. Allow precise location while using the app.',
+      'It plans your routes, finds the nearest safe space and shows your contacts where you are in an SOS.',
+    promptHint: 'Your phone will ask next. Allow precise location.',
   },
   backgroundLocation: {
     title: 'Keep sharing from your pocket',
