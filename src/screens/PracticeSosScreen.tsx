@@ -1,17 +1,16 @@
 import { useState } from 'react';
 
+import { LinksLoadingState } from '@/components/contacts/LinksLoadingState';
 import { SelectableRow } from '@/components/sos/SelectableRow';
 import { SosButton } from '@/components/sos/SosButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
@@ -19,7 +18,7 @@ import type { StackScreenProps } from '@/types/navigation';
 const strings = SOS_STRINGS.practice;
 
 export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'>) {
-  const { contacts, hasFailed, retry } = useAppStore('contacts', (state) => state);
+  const contacts = useAppStore('contacts', (state) => state.contacts);
   const startPractice = useAppStore('sos', (state) => state.startPractice);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   // A contact may be removed on another phone after being picked.
@@ -46,15 +45,14 @@ export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'
         )
       }
     >
-      <OfflineNotice message={strings.offline} />
+      {contacts && <OfflineNotice message={strings.offline} />}
       <ListGroup>
         <ListRow icon="timer-outline" {...strings.steps.countdown} />
         <ListRow icon="bell-ring" tone="info" {...strings.steps.alert} />
         <ListRow icon="map-marker-off" tone="success" {...strings.steps.location} />
       </ListGroup>
       {contacts?.length !== 0 && <SectionHeader title={strings.pickTitle} />}
-      {!contacts && hasFailed && <ErrorState message={strings.loadFailure} onRetry={retry} />}
-      {!contacts && !hasFailed && <SkeletonList />}
+      {!contacts && <LinksLoadingState />}
       {contacts?.length === 0 && (
         <EmptyState
           icon="account-plus"

@@ -11,9 +11,11 @@ import { useClockTime } from '@/hooks/use-clock-time';
 import { useNow } from '@/hooks/use-now';
 import { formatCountdown, formatDuration } from '@/utils/format-time';
 
-const MAX_RING_SIZE = 264;
-const MIN_RING_SIZE = 208;
+const MAX_RING_SIZE = 296;
+const MIN_RING_SIZE = 200;
 const RING_HEIGHT_RATIO = 0.32;
+/** Font sizes as a share of the ring's size, for "18:24" and for the wider "1:18:24". */
+const FONT_SIZE_RATIOS = { minutes: 0.21, hours: 0.18 };
 const TICK_INTERVAL_MS = 250;
 
 export function CheckCountdown({ check, isUrgent }: { check: SecurityCheck; isUrgent: boolean }) {
@@ -22,7 +24,7 @@ export function CheckCountdown({ check, isUrgent }: { check: SecurityCheck; isUr
   const totalMs = check.dueAt - check.startedAt;
   const remainingMs = Math.min(totalMs, check.dueAt - useNow(TICK_INTERVAL_MS));
   const size = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO));
-  const hasLongFigure = remainingMs >= HOUR_MS && size < MAX_RING_SIZE;
+  const fontSize = size * FONT_SIZE_RATIOS[remainingMs >= HOUR_MS ? 'hours' : 'minutes'];
 
   return (
     <View
@@ -36,12 +38,14 @@ export function CheckCountdown({ check, isUrgent }: { check: SecurityCheck; isUr
         size={size}
         thickness={14}
         color={isUrgent ? 'danger' : 'primary'}
+        trackColor="border"
       >
         <Text
-          variant={hasLongFigure ? 'title' : 'display'}
+          variant="display"
           color={isUrgent ? 'danger' : 'text'}
           isTabular
-          maxFontSizeMultiplier={1}
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.15 }}
         >
           {formatCountdown(remainingMs)}
         </Text>

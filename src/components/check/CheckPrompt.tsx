@@ -39,7 +39,7 @@ export function CheckPrompt() {
       <CheckAnswerButtons check={check}>
         <Button
           variant="secondary"
-          label={reason === 'unsent' ? COMMON_STRINGS.close : strings.dismiss}
+          label={reason === 'arrival' ? strings.notArrived : COMMON_STRINGS.close}
           onPress={dismiss}
         />
       </CheckAnswerButtons>

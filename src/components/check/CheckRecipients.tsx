@@ -1,15 +1,15 @@
 import { NoContactsNotice } from '@/components/contacts/NoContactsNotice';
+import { RecipientsLoadingState } from '@/components/contacts/RecipientsLoadingState';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useAppStore } from '@/hooks/use-app-context';
 import { formatNameList } from '@/utils/format-names';
 
 export function CheckRecipients() {
   const contacts = useAppStore('contacts', (state) => state.contacts);
-  if (!contacts) return <SkeletonList rowCount={1} />;
+  if (!contacts) return <RecipientsLoadingState />;
   if (contacts.length === 0) return <NoContactsNotice offersAdd />;
 
   const names = contacts.map(({ name }) => name);

@@ -11,18 +11,13 @@ import { formatDuration } from '@/utils/format-time';
 
 const strings = CHECK_STRINGS.pill;
 
-interface CheckTimePillProps {
-  /** Called after a press has opened the Check tab. */
-  onCheckOpened?(): void;
-}
-
 /** The time left of a running check, for the screens outside the Check tab. */
-export function CheckTimePill(props: CheckTimePillProps) {
+export function CheckTimePill() {
   const check = useAppStore('check', (state) => state.runningCheck);
-  return check && <RunningCheckPill check={check} {...props} />;
+  return check && <RunningCheckPill check={check} />;
 }
 
-function RunningCheckPill({ check, onCheckOpened }: CheckTimePillProps & { check: SecurityCheck }) {
+function RunningCheckPill({ check }: { check: SecurityCheck }) {
   const navigation = useNavigation();
   const phase = useAppStore('check', (state) => state.phase);
   const isAnswerUnsent = useAppStore('check', (state) => state.isAnswerUnsent);
@@ -36,18 +31,13 @@ function RunningCheckPill({ check, onCheckOpened }: CheckTimePillProps & { check
       : strings.describeEnd(dueTime, formatDuration(remainingMs));
   }
 
-  function openCheck() {
-    navigation.navigate('Tabs', { screen: 'Check' }, { pop: true });
-    onCheckOpened?.();
-  }
-
   const isUrgent = isAnswerUnsent || phase !== 'running';
   return (
     <Chip
       icon={isUrgent ? 'timer-alert-outline' : 'timer-outline'}
       tone={isUrgent ? 'danger' : 'accent'}
       label={getLabel()}
-      onPress={openCheck}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Check' }, { pop: true })}
     />
   );
 }

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import { isUnsent } from '@domain/sos/sos-phase';
 
+import { RecipientsLoadingState } from '@/components/contacts/RecipientsLoadingState';
 import { NearestSafeSpaceCard } from '@/components/safe-spaces/NearestSafeSpaceCard';
 import { Button } from '@/components/ui/Button';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SOS_STRINGS } from '@/constants/strings/sos';
@@ -50,7 +50,7 @@ export function SosAlerting({ view }: { view: SosView }) {
           <SafeSpaceActions />
         </>
       )}
-      {!recipients && <SkeletonList rowCount={2} />}
+      {!recipients && <RecipientsLoadingState />}
       {hasRecipients && <SosRecipients view={view} recipients={recipients} />}
       {phase === 'active' && !isPractice && hasRecipients && <AlertAgainButton view={view} />}
       {!isUnsent(phase) && <SafeSpaceActions />}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SESSION_STRINGS } from '@/constants/strings/session';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, FONTS, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
@@ -20,10 +21,16 @@ const MAX_RING_SIZE = 250;
 const SOS_GRADIENT = { centre: FILLS.sos, edge: FILLS.sosDeep };
 const PRACTICE_GRADIENT = { centre: FILLS.cctv, edge: '#173F82' };
 
-function describeRecipients({ recipients, isPractice }: SosView, hasFix: boolean): string {
+/** Says what the end of the countdown will do, or what will stop it. */
+function useOutcomeText({ recipients, isPractice }: SosView): string {
+  const hasFix = useAppStore('position', (state) => state.fix !== null);
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const isSessionExpired = useAppStore('session', (state) => state.isExpired);
   const strings = SOS_STRINGS.countdown;
+  if (recipients?.length === 0) return strings.noRecipients;
+  if (isSessionExpired) return SESSION_STRINGS.expired.sosMessage;
+  if (!isOnline) return strings.offline;
   if (!recipients) return strings.unknownRecipients;
-  if (recipients.length === 0) return strings.noRecipients;
   const names = formatContactNames(recipients);
   if (isPractice) return SOS_STRINGS.practice.describeRecipients(names);
   return hasFix
@@ -33,7 +40,7 @@ function describeRecipients({ recipients, isPractice }: SosView, hasFix: boolean
 
 export function SosCountdown({ view }: { view: SosView }) {
   const cancel = useAppStore('sos', (state) => state.cancel);
-  const hasFix = useAppStore('position', (state) => state.fix !== null);
+  const outcomeText = useOutcomeText(view);
   const { height } = useWindowDimensions();
   const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useHomeBarInset() };
   const gradient = view.isPractice ? PRACTICE_GRADIENT : SOS_GRADIENT;
@@ -69,9 +76,9 @@ export function SosCountdown({ view }: { view: SosView }) {
             color="white"
             align="center"
             maxFontSizeMultiplier={1.4}
-            style={styles.recipients}
+            style={styles.outcome}
           >
-            {describeRecipients(view, hasFix)}
+            {outcomeText}
           </Text>
         </Stack>
         <View style={styles.spacer} />
@@ -98,6 +105,6 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, alignItems: 'center', paddingVertical: SPACING.lg },
   spacer: { flexGrow: 1, minHeight: SPACING.lg },
   lowerSpacer: { flexGrow: 3 },
-  recipients: { maxWidth: 300, fontFamily: FONTS.medium },
+  outcome: { maxWidth: 300, fontFamily: FONTS.medium },
   cancel: { borderRadius: RADIUS.pill },
 });

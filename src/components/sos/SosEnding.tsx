@@ -1,7 +1,7 @@
 import { countReached, getResolutionProgress } from '@domain/sos/delivery-progress';
 
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
-import { CheckTimePill } from '@/components/check/CheckTimePill';
+import { RunningCheckNotice } from '@/components/check/RunningCheckNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -74,9 +74,10 @@ export function SosEnding({ view }: { view: SosView }) {
       }
     >
       <SignedOutNotice />
-      <CheckTimePill onCheckOpened={dismiss} />
+      <RunningCheckNotice onCheckOpened={dismiss} />
       <EmptyState
         {...summary}
+        isCompact={progress.length > 0}
         tone={isConfirmed ? 'success' : 'neutral'}
         action={
           offersText

@@ -15,14 +15,24 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   tone?: Tone;
+  /** Shrinks the illustration, to leave room for content below. */
+  isCompact?: boolean;
   action?: ButtonProps;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  isCompact,
+  action,
+  children,
+}: EmptyStateProps) {
   return (
     <Card isPadded={false} style={styles.card}>
-      <IconHalo icon={icon} tone={tone} />
+      <IconHalo icon={icon} tone={tone} isCompact={isCompact} />
       <Stack gap={SPACING.sm}>
         <Text role="heading" variant="heading" align="center">
           {title}

@@ -7,21 +7,27 @@ import { Icon, type IconName } from './Icon';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
+interface IconHaloProps {
+  icon: IconName;
+  tone?: Tone;
+  isCompact?: boolean;
+}
+
 /** A large icon in two rings of light: the illustration of an empty state or an explanation. */
-export function IconHalo({ icon, tone = 'accent' }: { icon: IconName; tone?: Tone }) {
+export function IconHalo({ icon, tone = 'accent', isCompact }: IconHaloProps) {
   const theme = useTheme();
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isSmall = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
   const iconColor = getToneColor(theme, tone);
   const haloColor = tone === 'accent' ? theme.colors.primary : iconColor;
   const ringStyle = [
     styles.ring,
-    { padding: isWindowShort ? SPACING.md : SPACING.xxl },
+    { padding: isSmall ? SPACING.md : SPACING.xxl },
     { backgroundColor: applyAlpha(haloColor, tone === 'accent' ? 0.16 : 0.09) },
   ];
   return (
     <View style={ringStyle}>
       <View style={ringStyle}>
-        <Icon name={icon} size={isWindowShort ? 40 : 52} color={iconColor} />
+        <Icon name={icon} size={isSmall ? 40 : 52} color={iconColor} />
       </View>
     </View>
   );

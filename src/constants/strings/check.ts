@@ -13,7 +13,7 @@ export const CHECK_STRINGS = {
   describeWait: (duration: string, reminderTime: string) =>
     `In ${duration} · reminder at ${reminderTime}`,
   noteTitle: 'Note for your contacts',
-  notePlaceholder: 'Your route, what you’re wearing',
+  notePlaceholder: 'Your route and clothes',
   recipientsSubtitle: 'Alerted even if your phone is off',
   start: 'Start check',
   offline: 'A check can’t start without a connection, because our server keeps the time.',
@@ -30,8 +30,8 @@ export const CHECK_STRINGS = {
       message: 'If you miss the check, your contacts won’t be told where you are.',
     },
     noBackgroundLocation: {
-      title: 'Your position may be out of date',
-      message: 'Waylight can’t see where you are once it’s closed. Allow location all the time.',
+      title: 'Allow location all the time',
+      message: 'Without it, your contacts may be sent an old position.',
     },
     noNotifications: {
       title: 'Reminders are off',
@@ -95,9 +95,11 @@ export const CHECK_STRINGS = {
     arrivalTitle: 'Are you safely there?',
     describeArrival: (time: string) =>
       `Your check runs until ${time}. Answer once you’re safely inside.`,
-    dismiss: 'Not yet',
+    notArrived: 'Not yet',
     helpHint: 'Not OK? Start an SOS now.',
   },
+
+  stillRunning: { title: 'Your check is still running', action: 'Open' },
 
   pill: {
     describeEnd: (time: string, timeLeft: string) => `Check ends at ${time} · ${timeLeft} left`,

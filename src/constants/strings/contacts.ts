@@ -9,6 +9,10 @@ export const CONTACT_STRINGS = {
   limitReached: 'You have 10 contacts. Remove one to add another.',
   offline: 'You can still call and text. Changes need a connection.',
   loadFailed: 'We couldn’t load your contacts.',
+  unknownRecipients: {
+    title: 'We can’t show your contacts',
+    message: 'This doesn’t change who is alerted.',
+  },
   notLoadedOffline: 'This list loads when you reconnect.',
   empty: {
     title: 'Who should we tell?',

@@ -1,6 +1,8 @@
 import type { DeliveryStatus } from '@domain/sos/delivery-progress';
 import type { SosPhase } from '@domain/sos/sos-phase';
 
+import { preventLineBreaks } from '@/utils/prevent-line-breaks';
+
 const formatContactCount = (count: number) => (count === 1 ? '1 contact' : `${count} contacts`);
 
 export const SOS_STRINGS = {
@@ -20,6 +22,7 @@ export const SOS_STRINGS = {
     describeRecipients: (names: string) => `${names} will be alerted and shown where you are.`,
     describeRecipientsWithoutPosition: (names: string) =>
       `${names} will be alerted. Your location is unavailable.`,
+    offline: 'No signal. Your contacts can’t be alerted until you reconnect.',
     unknownRecipients: 'Your contacts will be alerted.',
     noRecipients: 'No one will be alerted, because you have no contacts.',
     describeSecondsLeft: (count: number) =>
@@ -37,9 +40,11 @@ export const SOS_STRINGS = {
     notShared: 'Contacts who accept your invitation can follow you live.',
   },
   location: {
-    live: (age: string) => `Sharing your live location · updated ${age}`,
-    stale: (age: string) => `Your location isn’t updating · last position ${age}`,
+    live: (age: string) => `Sharing your live location · ${preventLineBreaks(`updated ${age}`)}`,
+    stale: (age: string) =>
+      `Your location isn’t updating · last position ${preventLineBreaks(age)}`,
     staleAnnouncement: 'Your location isn’t updating.',
+    offline: 'No signal. Your location isn’t updating.',
     connecting: 'Sending your location…',
     unavailable: 'Location unavailable · we’ll keep trying',
     map: 'Map of your position',
@@ -130,7 +135,7 @@ export const SOS_STRINGS = {
   ending: {
     unconfirmed: 'Not confirmed yet.',
     offline: 'No signal. We’ll keep trying.',
-    cancelling: 'Until this gets through, your contacts may still be alerted.',
+    cancelling: 'Until it does, your contacts may still be alerted.',
     resolving: 'Your contacts haven’t been told yet.',
     resolvingUnsent: 'If your SOS did get through, your contacts will be told that you’re safe.',
     pendingTitle: 'Waiting to get through',
@@ -145,7 +150,7 @@ export const SOS_STRINGS = {
       message: 'If you texted or called anyone, tell them too.',
     },
     textSafe: 'Text that I’m safe',
-    leave: 'Go back and keep trying',
+    leave: 'Hide this screen',
   },
   notification: { title: 'Your SOS is active', body: 'Open Waylight to see who has been alerted.' },
   practice: {
@@ -183,7 +188,6 @@ export const SOS_STRINGS = {
       message: 'A test needs someone to send the alert to.',
       action: 'Go to Contacts',
     },
-    loadFailure: 'We couldn’t load your contacts.',
     offline: 'The test will wait on your phone until you reconnect, as a real SOS would.',
   },
 };

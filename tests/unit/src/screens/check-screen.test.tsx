@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { ConnectionError } from '@/utils/connection-error';
+
 import {
   buildCheck,
   buildContactLink,
@@ -48,7 +50,17 @@ describe('before a check', () => {
       arrange: ({ device }) => void (device.location.permissions.background = 'blocked'),
     });
 
-    expect(screen.getByText('Your position may be out of date')).toBeVisible();
+    expect(screen.getByText('Allow location all the time')).toBeVisible();
+  });
+
+  it('offers a retry when the contacts fail to load', async () => {
+    const { services } = await renderCheckTab({ contacts: undefined });
+    await updateApp(() => services.contacts.contacts.fail(new ConnectionError('listener ended')));
+    services.contacts.contacts.emit([buildContactLink()]);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Alerted even if your phone is off')).toBeVisible();
   });
 
   it('cannot start offline', async () => {

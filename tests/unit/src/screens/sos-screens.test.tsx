@@ -4,33 +4,17 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { navigationRef } from '@/navigation/stack';
 
 import { buildCheck, buildFix, START_TIME } from '../../../support/builders';
-import type { LaunchOptions } from '../../../support/launch-app';
-import { openScreen, renderApp, updateApp } from '../../../support/render-app';
+import { openScreen, updateApp } from '../../../support/render-app';
+import { renderActiveSos, renderSosApp, renderUnsentSos } from '../../../support/render-sos';
 import { pressButton, pressControl } from '../../../support/screen-actions';
-import { answerWith, setConnected, SOS_LAUNCH_OPTIONS } from '../../../support/sos-app';
+import { answerWith, setConnected } from '../../../support/sos-app';
 import { buildDelivery, buildSosEvent, PRIYA, TOM } from '../../../support/sos-builders';
 
 const getHeading = (name: string) => screen.getByRole('heading', { name });
-const renderSosApp = (options: LaunchOptions = {}) =>
-  renderApp({ ...SOS_LAUNCH_OPTIONS, ...options });
 
 /** Moves the clock without rendering each frame in between. */
 function skipTime(durationMs: number) {
   return updateApp(() => jest.setSystemTime(Date.now() + durationMs - 1_000), 1_000);
-}
-
-async function renderActiveSos(options: LaunchOptions = {}, event = buildSosEvent()) {
-  const app = await renderSosApp(options);
-  await updateApp(() => app.services.sos.events.emit([event]));
-  return app;
-}
-
-async function renderUnsentSos() {
-  const app = await renderSosApp();
-  await updateApp(() => setConnected(app.services, false));
-  await pressButton('SOS');
-  await updateApp(undefined, 5_000);
-  return app;
 }
 
 async function endWithScreenReader() {
@@ -50,6 +34,15 @@ describe('the countdown', () => {
     expect(
       screen.getByText('Mum, Priya and Tom will be alerted and shown where you are.'),
     ).toBeVisible();
+  });
+
+  it('promises no alert while offline', async () => {
+    const { services } = await renderSosApp();
+    await updateApp(() => setConnected(services, false));
+
+    await pressButton('SOS');
+
+    expect(screen.getByText(/^No signal\. Your contacts can’t be alerted/)).toBeVisible();
   });
 
   it('plays a haptic each second', async () => {
@@ -135,6 +128,15 @@ describe('an active SOS', () => {
     expect(screen.getByText(/^Your location isn’t updating/)).toBeVisible();
   });
 
+  it('stops claiming a live location as soon as the phone is offline', async () => {
+    const { device, services } = await renderActiveSos();
+    await updateApp(() => device.location.emitFixes([buildFix()]));
+
+    await updateApp(() => setConnected(services, false));
+
+    expect(screen.getByText('No signal. Your location isn’t updating.')).toBeVisible();
+  });
+
   it('says that the location is unavailable', async () => {
     await renderActiveSos();
 
@@ -202,17 +204,17 @@ describe('an SOS that ends while a check is running', () => {
     return app;
   }
 
-  it('shows the time left of the check', async () => {
+  it('warns that the check will start another SOS', async () => {
     await renderEndedSos();
 
     expect(getHeading('SOS ended')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Check ends at 22:30 · 30 min left' })).toBeVisible();
+    expect(screen.getByText('An SOS starts at 22:30 unless you answer.')).toBeVisible();
   });
 
-  it('opens the Check tab from the pill', async () => {
+  it('opens the Check tab from the warning', async () => {
     await renderEndedSos();
 
-    await pressButton(/^Check ends at/);
+    await pressButton('Open');
 
     expect(getHeading('Check running')).toBeVisible();
   });
@@ -220,7 +222,7 @@ describe('an SOS that ends while a check is running', () => {
   it('is dismissed by opening the Check tab', async () => {
     const { stores } = await renderEndedSos();
 
-    await pressButton(/^Check ends at/);
+    await pressButton('Open');
 
     expect(stores.sos.getState().sos).toBeNull();
   });

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Notice } from '@/components/ui/Notice';
+import { CHECK_STRINGS } from '@/constants/strings/check';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppStore } from '@/hooks/use-app-context';
+import { useClockTime } from '@/hooks/use-clock-time';
+
+const strings = CHECK_STRINGS.stillRunning;
+
+/** Ending an SOS does not end a running check, which would start another SOS if it were forgotten. */
+export function RunningCheckNotice({ onCheckOpened }: { onCheckOpened(): void }) {
+  const navigation = useNavigation();
+  const formatTime = useClockTime();
+  const check = useAppStore('check', (state) => state.runningCheck);
+  useAnnouncement(check && strings.title);
+  if (!check) return null;
+
+  function openCheck() {
+    navigation.navigate('Tabs', { screen: 'Check' }, { pop: true });
+    onCheckOpened();
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      icon="timer-outline"
+      title={strings.title}
+      message={CHECK_STRINGS.running.describeDueTime(formatTime(check.dueAt))}
+      action={{ label: strings.action, onPress: openCheck }}
+    />
+  );
+}
