@@ -27,9 +27,8 @@ export interface ScoredRoute extends TracedRoute {
 }
 
 const MAX_ROUTE_COUNT = 3;
-/** These bound the work spent on a pair that has few real alternatives. */
+/** Bounds the work spent on a pair that has few real alternatives. */
 const MAX_CANDIDATE_COUNT = 200;
-const MAX_TRACED_COUNT = 20;
 /** The share of a route that must be away from each other one. A safer route needs less. */
 const MIN_SECOND_ROUTE_DISTINCT_RATIO = 0.1;
 const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
@@ -81,10 +80,9 @@ export function selectRoutes(
   const shortest = scoreRoute(network, traceRoute(graph, shortestPath));
   const selected = [shortest];
   let candidateCount = 0;
-  let tracedCount = 0;
 
   for (const path of candidates) {
-    if (++candidateCount > MAX_CANDIDATE_COUNT || tracedCount === MAX_TRACED_COUNT) break;
+    if (++candidateCount > MAX_CANDIDATE_COUNT) break;
     const minRatio =
       selected.length === 1 ? MIN_SECOND_ROUTE_DISTINCT_RATIO : MIN_THIRD_ROUTE_DISTINCT_RATIO;
     // Comparing edges is cheap, and rejects most candidates before their geometry is built.
@@ -92,7 +90,6 @@ export function selectRoutes(
     if (selected.some((other) => calculateUnsharedRatio(graph, path, other) < minUnsharedRatio))
       continue;
 
-    tracedCount++;
     const candidate = traceRoute(graph, path);
     if (!selected.every(({ shape }) => isDistinctShape(candidate.shape, shape, minRatio))) continue;
     if (hasBacktrack(candidate.shape) && !hasBacktrack(shortest.shape)) continue;
