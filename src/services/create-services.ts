@@ -40,7 +40,7 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
     checks: createCheckRepository(firestore),
     contacts: createContactRepository(firestore),
     crashReporter: createCrashReporter(firebase.crashReportUrl, device),
-    editor: createEditorRepository(firestore, () => firebase.auth.currentUser?.uid),
+    editor: createEditorRepository(firebase.firestoreLite, () => firebase.auth.currentUser?.uid),
     features: createFeatureRepository(firestore, firebase.firestoreLite),
     locations: createLocationRepository(firestore),
     placeSearch: createPlaceSearch(town),

@@ -2,7 +2,7 @@ import {
   collection,
   doc,
   type Firestore,
-  getDocsFromServer,
+  getDocs,
   orderBy,
   type Query,
   query,
@@ -11,7 +11,7 @@ import {
   updateDoc,
   where,
   writeBatch,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import type { z } from 'zod';
 
 import { calculateFeatureBounds } from '@domain/editor/boundary';
@@ -28,7 +28,7 @@ import {
 } from '@domain/schemas/feature';
 import { MINUTE_MS } from '@domain/time';
 
-import { awaitRequest, parseSnapshot } from './firestore-access';
+import { awaitRequest } from './firestore-access';
 
 /** Requests reject with a RefusalError when the rules deny them, and are never retried. */
 export interface EditorRepository extends ImportWriter, ImportRemover {
@@ -42,6 +42,10 @@ export interface EditorRepository extends ImportWriter, ImportRemover {
 
 const BULK_TIMEOUT_MS = 2 * MINUTE_MS;
 
+/**
+ * Uses Firestore Lite. The full SDK applies each write to its local cache and listeners, which
+ * dominates an import's CPU time, and sends a write later although the editor was told that it failed.
+ */
 export function createEditorRepository(
   firestore: Firestore,
   getUserId: () => string | undefined,
@@ -59,8 +63,8 @@ export function createEditorRepository(
   });
 
   async function readDocuments<Value>(source: Query, schema: z.ZodType<Value>): Promise<Value[]> {
-    const { docs } = await awaitRequest(getDocsFromServer(source), BULK_TIMEOUT_MS);
-    return docs.map((document) => parseSnapshot(schema, document));
+    const { docs } = await awaitRequest(getDocs(source), BULK_TIMEOUT_MS);
+    return docs.map((document) => schema.parse({ ...document.data(), id: document.id }));
   }
 
   function createImportBatch({ id, fileName, type, featureCount, state }: FeatureImportRecord) {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
@@ -9,9 +11,11 @@ import { createEditorRepository } from '@/services/editor-repository';
 
 import { buildFeature, buildPosition } from '../support/builders';
 import { IMPORT_RECORD } from '../support/import-builders';
+import { createLiteClient } from './support/lite-client';
 import { buildProfile, setUpRulesEnvironment } from './support/rules-environment';
 
-const rules = setUpRulesEnvironment();
+const projectId = `demo-${randomUUID().slice(0, 13)}`;
+const rules = setUpRulesEnvironment(projectId);
 
 const EDITOR_CLAIM = { role: 'editor' };
 const BOUNDARY = createPolygon([buildPosition(0, 0), buildPosition(500, 0), buildPosition(0, 500)]);
@@ -20,7 +24,7 @@ const REFUSAL = { reason: 'permission_denied' };
 
 const getEditorClient = () => rules.getClient('editor', EDITOR_CLAIM);
 const createRepository = (userId = 'editor', claims: object = EDITOR_CLAIM) =>
-  createEditorRepository(rules.getClient(userId, claims), () => userId);
+  createEditorRepository(createLiteClient(projectId, userId, claims), () => userId);
 
 function writeRawFeature(overrides: object) {
   return setDoc(doc(getEditorClient(), 'safetyFeatures/raw'), {
