@@ -1,4 +1,4 @@
-import { DAY_PATTERNS } from './day-names';
+import { DAY_INDEXES, DAY_NAME_PATTERN, expandDayGroups, listDaysInRange } from './day-names';
 
 /** `either` is a pair of axes whose unit only the values reveal, as with "X" and "Y". */
 export type CoordinateSystem = 'degrees' | 'grid' | 'either';
@@ -52,6 +52,10 @@ const PHONE_PATTERNS = [/^(contact )?(tel|telephone|phone) ?(no|number)?$/];
 const NOTE_PATTERNS = [/^notes?$/];
 const WEEK_HOURS_PATTERNS = [/^(opening|open) ?(hours|times)$/, /^hours$/];
 const DAY_SUFFIX_PATTERN = '( ?(hours|times?|open(s|ing)?|clos(es?|ing)|from|to|\\d))*';
+const DAY_RANGE_DASH_PATTERN = new RegExp(`(${DAY_NAME_PATTERN}) ?[-–_] ?(?=${DAY_NAME_PATTERN})`);
+const DAYS_HEADER_PATTERN = new RegExp(
+  `^(?:(?:opening )?hours )?(${DAY_NAME_PATTERN})(?: (to |and )?(${DAY_NAME_PATTERN}))?${DAY_SUFFIX_PATTERN}$`,
+);
 
 /** Returns lower-case words: "FEAT_CENT_EAST" gives "feat cent east". A bracketed unit is dropped. */
 export function normalizeHeader(header: string): string {
@@ -69,8 +73,18 @@ function findColumns(headers: readonly string[], patterns: readonly RegExp[]): n
   return [...new Set(indexes)];
 }
 
+/** Returns the days whose hours a column such as "sat_open", "Mon-Fri" or "Sat & Sun" holds. */
+function listColumnDays(column: string): number[] {
+  const text = expandDayGroups(column.toLowerCase()).replace(DAY_RANGE_DASH_PATTERN, '$1 to ');
+  const [, firstName, separator, lastName] = DAYS_HEADER_PATTERN.exec(normalizeHeader(text)) ?? [];
+  if (!firstName) return [];
+  if (separator === 'to ') return listDaysInRange(firstName, lastName);
+  return [firstName, lastName ?? firstName].flatMap((name) => listDaysInRange(name));
+}
+
 export function mapColumns(columns: readonly string[]): ColumnMapping {
   const headers = columns.map(normalizeHeader);
+  const daysByColumn = columns.map(listColumnDays);
   return {
     axes: AXIS_PATTERNS.flatMap(({ system, ...patterns }) => {
       const [x] = findColumns(headers, patterns.x);
@@ -82,8 +96,8 @@ export function mapColumns(columns: readonly string[]): ColumnMapping {
     phone: findColumns(headers, PHONE_PATTERNS),
     note: findColumns(headers, NOTE_PATTERNS),
     weekHours: findColumns(headers, WEEK_HOURS_PATTERNS),
-    dayHours: DAY_PATTERNS.map((day) =>
-      findColumns(headers, [new RegExp(`^((opening )?hours )?(${day})${DAY_SUFFIX_PATTERN}$`)]),
+    dayHours: DAY_INDEXES.map((dayIndex) =>
+      daysByColumn.flatMap((days, columnIndex) => (days.includes(dayIndex) ? [columnIndex] : [])),
     ),
   };
 }

@@ -1,5 +1,5 @@
 /** Regular expression sources for each day's lower-case name and abbreviations, Monday first. */
-export const DAY_PATTERNS = [
+const DAY_PATTERNS = [
   'mondays?|mon|mo',
   'tuesdays?|tues?|tu',
   'wednesdays?|weds?|we',
@@ -9,7 +9,25 @@ export const DAY_PATTERNS = [
   'sundays?|sun|su',
 ];
 
-/** Returns -1 when `name` is not a day. */
-export function findDayIndex(name: string): number {
+export const DAY_INDEXES = DAY_PATTERNS.map((_, dayIndex) => dayIndex);
+export const DAY_NAME_PATTERN = `(?:${DAY_PATTERNS.join('|')})`;
+
+function findDayIndex(name: string): number {
   return DAY_PATTERNS.findIndex((pattern) => new RegExp(`^(${pattern})$`).test(name));
+}
+
+/** Returns the indexes of the days from `firstName` to `lastName`. The range may pass Sunday. */
+export function listDaysInRange(firstName: string, lastName = firstName): number[] {
+  const dayCount = DAY_PATTERNS.length;
+  const first = findDayIndex(firstName);
+  const length = ((findDayIndex(lastName) - first + dayCount) % dayCount) + 1;
+  return Array.from({ length }, (_, offset) => (first + offset) % dayCount);
+}
+
+/** Rewrites "weekdays" and the like in lower-case `text` as ranges such as "mo-fr". */
+export function expandDayGroups(text: string): string {
+  return text
+    .replace(/daily|every day/, 'mo-su')
+    .replace(/weekdays?/, 'mo-fr')
+    .replace(/weekends?/, 'sa-su');
 }

@@ -52,6 +52,17 @@ function inferMeridiem(open: ClockTime, close: ClockTime): ClockTime {
   return convertToMinutes(afternoon) < convertToMinutes(close) ? afternoon : open;
 }
 
+/** An earlier opening hour with neither a meridiem nor a leading zero probably means the afternoon. */
+const EARLIEST_UNMARKED_HOUR = 6;
+
+const isUnmarked = ({ meridiem, is24Hour }: ClockTime) => !meridiem && !is24Hour;
+
+/** True for "9-5", "2-5" and "10-2am", in which a time could be in either half of the day. */
+function isAmbiguous(open: ClockTime, close: ClockTime, isOvernight: boolean): boolean {
+  if (isOvernight) return isUnmarked(close) ? open.hour <= 12 : isUnmarked(open) && !close.is24Hour;
+  return isUnmarked(open) && isUnmarked(close) && open.hour < EARLIEST_UNMARKED_HOUR;
+}
+
 function parsePeriod(text: string): Period | null {
   const times = text.trim().replace(COLON_JOINED_PATTERN, '$1-$2').split('-').map(parseClockTime);
   const [open, close] = times;
@@ -59,9 +70,9 @@ function parsePeriod(text: string): Period | null {
 
   const openMinutes = convertToMinutes(inferMeridiem(open, close)) % (24 * 60);
   const closeMinutes = convertToMinutes(close);
-  // "9-5" could close at 05:00 or at 17:00, and "00:00-00:00" could mean closed or all day.
-  const isCloseAmbiguous = !close.is24Hour && !close.meridiem && open.hour <= 12;
-  if (closeMinutes === openMinutes || (closeMinutes < openMinutes && isCloseAmbiguous)) return null;
+  // "00:00-00:00" could mean closed or all day.
+  if (closeMinutes === openMinutes) return null;
+  if (isAmbiguous(open, close, closeMinutes < openMinutes)) return null;
   return [formatMinutes(openMinutes), formatMinutes(closeMinutes)];
 }
 

@@ -1,20 +1,18 @@
 import { MAX_PERIODS_PER_DAY, type OpeningHours } from '../schemas/feature';
 import type { ColumnMapping } from './columns';
-import { DAY_PATTERNS, findDayIndex } from './day-names';
+import { DAY_INDEXES, DAY_NAME_PATTERN, expandDayGroups, listDaysInRange } from './day-names';
 import { importMessages } from './import-messages';
 import { getValue, ImportError, type ImportRow } from './import-table';
 import { normalizeHoursText, parseDayHours } from './parse-day-hours';
 
-const DAY_COUNT = DAY_PATTERNS.length;
-const DAY_NAME = `\\b(?:${DAY_PATTERNS.join('|')})\\b`;
+const DAY_NAME = `\\b${DAY_NAME_PATTERN}\\b`;
 /** A list of days and ranges, such as "mon-thu, sat". Its capture group keeps it in a `split`. */
 const DAY_LIST_PATTERN = new RegExp(`(${DAY_NAME}(?:(?:-| ?(?:[,&/]|and) ?)${DAY_NAME})*):?`);
 
 function listDayIndexes(dayList: string): number[] {
   return dayList.split(/ ?(?:[,&/]|and) ?/).flatMap((range) => {
-    const [first = 0, last = first] = range.split('-').map(findDayIndex);
-    const length = ((last - first + DAY_COUNT) % DAY_COUNT) + 1;
-    return Array.from({ length }, (_, offset) => (first + offset) % DAY_COUNT);
+    const [firstName = '', lastName] = range.split('-');
+    return listDaysInRange(firstName, lastName);
   });
 }
 
@@ -30,14 +28,11 @@ function requireDayHours(text: string, errorMessage: string): OpeningHours[numbe
  */
 function parseWeekHours(weekText: string): OpeningHours {
   const errorMessage = importMessages.daysUnreadable(weekText);
-  const [everyDayText = '', ...rules] = normalizeHoursText(weekText)
-    .replace(/daily|every day/, 'mo-su')
-    .replace(/weekdays/, 'mo-fr')
-    .replace(/weekends?/, 'sa-su')
+  const [everyDayText = '', ...rules] = expandDayGroups(normalizeHoursText(weekText))
     .split(DAY_LIST_PATTERN)
     .map((part) => part.replace(/^[\s,;]+|[\s,;.]+$/g, ''));
 
-  const week = DAY_PATTERNS.map(() => requireDayHours(everyDayText, errorMessage));
+  const week = DAY_INDEXES.map(() => requireDayHours(everyDayText, errorMessage));
   for (let index = 0; index < rules.length; index += 2) {
     const [dayList = '', timesText] = rules.slice(index, index + 2);
     if (!timesText) throw new ImportError(errorMessage);

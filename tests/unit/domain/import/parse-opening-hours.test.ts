@@ -18,6 +18,8 @@ describe('parseDayHours', () => {
     ['9-5 p.m.', OFFICE],
     ['2-5pm', [['14:00', '17:00']]],
     ['noon till midnight', [['12:00', '00:00']]],
+    ['9:30-12:30', [['09:30', '12:30']]],
+    ['10pm-2am', [['22:00', '02:00']]],
     ['20:00-3:00', [['20:00', '03:00']]],
     [
       '09:00-12:00, 13:00-17:00',
@@ -38,6 +40,9 @@ describe('parseDayHours', () => {
     '25:00-26:00',
     '9-5',
     '9:00-5:30',
+    '2-5',
+    '1:30-4:30',
+    '10-2am',
     '00:00-00:00',
     '09:00',
     'by appointment',
@@ -51,6 +56,21 @@ describe('opening hours in a file', () => {
     const { features } = await parseRow('Sunday ,Mon,Tuesday', '24 hours,09:00-17:00,');
 
     expect(features[0].openingHours).toEqual([OFFICE, [], [], [], [], [], ALL_DAY]);
+  });
+
+  it.each(['Mon-Fri,Sat-Sun', 'Monday to Friday hours,Sat/Sun', 'Weekdays,Weekend'])(
+    'come from the columns %s',
+    async (headers) => {
+      const { features } = await parseRow(headers, '09:00-17:00,24 hours');
+
+      expect(features[0].openingHours).toEqual([...Array(5).fill(OFFICE), ALL_DAY, ALL_DAY]);
+    },
+  );
+
+  it('leave out the days between two that a header only lists', async () => {
+    const { features } = await parseRow('Mon & Wed', '09:00-17:00');
+
+    expect(features[0].openingHours).toEqual([OFFICE, [], OFFICE, [], [], [], []]);
   });
 
   it('come from opening and closing columns', async () => {
