@@ -107,6 +107,8 @@ export function PreviewMapView({ ref, hasTiles, ...props }: MapViewProps & { has
     newMap.on('moveend', () => reportViewport(newMap));
     newMap.on('movestart', ({ originalEvent }) => originalEvent && reportUserPan());
     newMap.on('click', (event) => handleClick(event));
+    // Browser tests ask the map what it has drawn.
+    Object.assign(container, { map: newMap });
     // Screenshots wait until no map has this attribute.
     const markLoading = () => container.setAttribute('data-loading', 'true');
     markLoading();
@@ -128,16 +130,14 @@ export function PreviewMapView({ ref, hasTiles, ...props }: MapViewProps & { has
 
   useEffect(() => void map?.setPadding({ top, bottom, left: 0, right: 0 }), [map, top, bottom]);
 
-  const inaccuratePosition = position && getAccuracyCircle(position) ? position : null;
-  useEffect(() => {
-    const circles = [circle, inaccuratePosition && getAccuracyCircle(inaccuratePosition)];
-    const features = buildOverlayFeatures(
-      lines ?? [],
-      circles.flatMap((item) => item ?? []),
-      theme,
-    );
+  const circles = [circle, position && getAccuracyCircle(position)].flatMap((item) => item ?? []);
+  const drawOverlays = useEffectEvent(() => {
+    const features = buildOverlayFeatures(lines ?? [], circles, theme);
     void map?.getSource<GeoJSONSource>(OVERLAY_SOURCE_ID)?.setData(features);
-  }, [map, lines, circle, inaccuratePosition, theme]);
+  });
+  // Circles are compared by value, so that a repeated fix does not redraw the map.
+  const circlesKey = JSON.stringify(circles);
+  useEffect(() => drawOverlays(), [map, lines, circlesKey, theme]);
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera) =>

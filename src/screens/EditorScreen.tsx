@@ -11,13 +11,15 @@ import { FeatureMap } from '@/components/map/FeatureMap';
 import { LayerChips } from '@/components/map/LayerChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import { useServices } from '@/hooks/use-app-context';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
 const strings = EDITOR_STRINGS.map;
 
 export function EditorScreen({ navigation }: StackScreenProps<'Editor'>) {
   const mapCentreRef = useRef(useServices().town.config.centre);
+  // Until the town has loaded, an existing boundary looks like a missing one.
+  const isLoaded = useAppStore('features', (state) => state.isLoaded);
   const [filter, setFilter] = useState(FULL_FILTER);
   const [topHeight, setTopHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -50,11 +52,13 @@ export function EditorScreen({ navigation }: StackScreenProps<'Editor'>) {
             <IconButton
               icon="vector-polygon"
               label={strings.editBoundary}
+              isDisabled={!isLoaded}
               onPress={() => navigation.navigate('EditorBoundary')}
             />
             <IconButton
               icon="upload"
               label={strings.importFile}
+              isDisabled={!isLoaded}
               onPress={() => navigation.navigate('EditorImport')}
             />
           </>

@@ -58,7 +58,7 @@ test('editor map before the features have loaded', async ({ openApp }) => {
   await captureState(page, 'editor-search-load-failed');
 });
 
-test('editor form', async ({ openApp }) => {
+test('editor form: adding', async ({ openApp }) => {
   const { page } = await launchEditor(openApp);
   await getButton(page, 'Add camera').click();
   await captureState(page, 'editor-add');
@@ -71,8 +71,10 @@ test('editor form', async ({ openApp }) => {
   await captureState(page, 'editor-too-far');
   await getButton(page, 'Back').click();
   await captureState(page, 'editor-discard');
-  await getButton(page, 'Discard').click();
+});
 
+test('editor form: editing', async ({ openApp }) => {
+  const { page } = await launchEditor(openApp);
   await openFeature(page, 'Night Owl');
   await captureState(page, 'editor-edit');
   await getButton(page, 'Position of this feature').hover();
@@ -152,8 +154,8 @@ test('editor import', TOWN_LOCK, async ({ openApp, town: _town }) => {
   // The second batch is held back until the progress has been captured.
   let releaseBatch;
   const batchRelease = new Promise((resolve) => (releaseBatch = resolve));
-  await page.route('**/Write/channel*', async (route) => {
-    if (route.request().postData()?.includes('Column%20400')) await batchRelease;
+  await page.route('**/documents:commit*', async (route) => {
+    if (route.request().postData()?.includes('Column 400')) await batchRelease;
     await route.continue();
   });
   await getButton(page, /^Add \d+ street lights/).click();

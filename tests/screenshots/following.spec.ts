@@ -42,7 +42,7 @@ test('following: location denied', async ({ openApp }) => {
   await getButton(page, 'Choose a start point').click();
   await choosePlace(page, 'Esplanadinpuisto', /^Esplanadinpuisto/);
   await startWalking(page);
-  await captureWhenShown(page, 'We can’t follow you', 'following-no-position');
+  await captureWhenShown(page, 'Location unavailable', 'following-no-position');
 });
 
 test('following: arrived', async ({ openApp }) => {

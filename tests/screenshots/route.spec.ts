@@ -9,21 +9,18 @@ import {
   waitForFeatures,
 } from './map-steps';
 
-test('route: three routes', async ({ openApp }) => {
+test('route: scored, unscored and offline', async ({ openApp }) => {
   const app = await openApp(await createSharingWalker(), { position: START_POSITION });
-  await planRouteToStation(app);
-  await captureWhenShown(app.page, 'Safest', 'route');
-
-  await app.page.getByRole('radio').last().click();
-  await app.page.getByRole('switch').click();
-  await captureState(app.page, 'route-another-chosen');
-});
-
-test('route: unscored and offline', async ({ openApp }) => {
-  const app = await openApp(await createUser('Alex'), { position: START_POSITION });
   const { page } = app;
   await waitForFeatures(app);
-  await openSearch(page);
+  await planRouteToStation(app);
+  await captureWhenShown(page, 'Safest', 'route');
+
+  await page.getByRole('radio').last().click();
+  await page.getByRole('switch').click();
+  await captureState(page, 'route-another-chosen');
+
+  await getButton(page, 'Back').click();
   await choosePlace(page, 'Scandic Hakaniemi', /^Scandic Hakaniemi/);
   await captureWhenShown(page, /unscored outside area/, 'route-outside-area');
 
@@ -37,23 +34,9 @@ test('route: unscored and offline', async ({ openApp }) => {
   await captureWhenShown(page, 'Shortest route, unscored', 'route-safe-space-offline');
 });
 
-test('route: loading and failed', async ({ openApp }) => {
+test('route: none found, failed and loading', async ({ openApp }) => {
   const app = await openApp(await createUser('Alex'), { position: START_POSITION });
-  await app.evaluate(({ services }) => {
-    services.routeProvider.planRoute = () => new Promise(() => {});
-  });
-  await planRouteToStation(app);
-  await captureWhenShown(app.page, 'Finding the safest route', 'route-loading');
-
-  await app.launch();
-  await waitForFeatures(app);
-  await app.updateSettings({ connection: 'unreachable' });
-  await planRouteToStation(app);
-  await captureWhenShown(app.page, 'We couldn’t plan your route', 'route-failed');
-});
-
-test('route: none found', async ({ openApp }) => {
-  const app = await openApp(await createUser('Alex'), { position: START_POSITION });
+  const { page } = app;
   await app.evaluate(
     ({ device }, recent) => {
       const json = JSON.stringify({ formatVersion: 1, value: [recent] });
@@ -61,10 +44,20 @@ test('route: none found', async ({ openApp }) => {
     },
     { label: 'The harbour', ...getPosition(0, -1_500), isSafeSpace: false, usedAt: Date.now() },
   );
-  await app.launch();
-  await openSearch(app.page);
-  await getButton(app.page, /^The harbour/).click();
-  await captureWhenShown(app.page, 'No route found', 'route-none');
+  await openSearch(page);
+  await getButton(page, /^The harbour/).click();
+  await captureWhenShown(page, 'No route found', 'route-none');
+
+  await getButton(page, 'Back').click();
+  await app.updateSettings({ connection: 'unreachable' });
+  await choosePlace(page, 'railway square', /^Rautatientori/);
+  await captureWhenShown(page, 'We couldn’t plan your route', 'route-failed');
+
+  await app.evaluate(({ services }) => {
+    services.routeProvider.planRoute = () => new Promise(() => {});
+  });
+  await getButton(page, 'Try again').click();
+  await captureWhenShown(page, 'Finding the safest route', 'route-loading');
 });
 
 test('route: no position to start from', async ({ openApp }) => {

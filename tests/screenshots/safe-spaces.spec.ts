@@ -57,21 +57,17 @@ test('safe spaces: each opening state, and empty', async ({ openApp }) => {
   await captureWhenShown(page, 'No safe spaces yet', 'safe-spaces-empty');
 });
 
-test('safe spaces: far from town and no position', async ({ openApp }) => {
-  const app = await openApp(await createUser('Alex'));
-  await openSafeSpaces(app);
-  await app.setPosition(FAR_POSITION);
-  await captureWhenShown(app.page, /too far to walk/, 'safe-spaces-far-from-town');
-
-  await app.updateSettings({ locationPermission: 'denied' });
-  await captureWhenShown(app.page, 'We don’t know where you are', 'safe-spaces-no-position');
-});
-
-test('safe spaces: offline, loading and failed', async ({ openApp }) => {
+test('safe spaces: no connection, position or list', async ({ openApp }) => {
   const app = await openApp(await createUser('Alex'));
   await openSafeSpaces(app);
   await app.goOffline();
   await captureWhenShown(app.page, /saved on your phone/, 'safe-spaces-offline');
+
+  await app.updateSettings({ connection: 'online', position: FAR_POSITION });
+  await captureWhenShown(app.page, /too far to walk/, 'safe-spaces-far-from-town');
+
+  await app.updateSettings({ locationPermission: 'denied' });
+  await captureWhenShown(app.page, 'We don’t know where you are', 'safe-spaces-no-position');
 
   await unloadFeatures(app, { hasFailed: false });
   await captureState(app.page, 'safe-spaces-loading');

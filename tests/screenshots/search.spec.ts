@@ -3,7 +3,7 @@ import { choosePlace, getButton, openSearch } from '../e2e/support/route-steps';
 import { captureWhenShown } from './capture-steps';
 import { START_POSITION, waitForFeatures } from './map-steps';
 
-test('search: results, recents and offline', async ({ openApp }) => {
+test('search and choosing on the map', async ({ openApp }) => {
   const app = await openApp(await createUser('Alex'), { position: START_POSITION });
   const { page } = app;
   await waitForFeatures(app);
@@ -24,11 +24,7 @@ test('search: results, recents and offline', async ({ openApp }) => {
 
   await app.goOffline();
   await captureWhenShown(page, /^You can still search/, 'search-offline');
-});
 
-test('search: choosing on the map', async ({ openApp }) => {
-  const { page } = await openApp(await createUser('Alex'), { position: START_POSITION });
-  await openSearch(page);
   await getButton(page, 'Choose on the map').click();
   await expect(getButton(page, 'Walk here')).toBeEnabled();
   await captureState(page, 'search-choose-on-map');

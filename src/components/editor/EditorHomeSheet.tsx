@@ -7,14 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import { RADIUS } from '@/constants/theme';
+import { MAP_STRINGS } from '@/constants/strings/map';
+import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 
-import { AddFeatureButtons } from './AddFeatureButtons';
+import { AddFeatureButtons, AddFeatureButtonsSkeleton } from './AddFeatureButtons';
 import { SetupSteps } from './SetupSteps';
 
 interface EditorHomeSheetProps {
@@ -31,6 +31,7 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
     'features',
     (state) => state,
   );
+  const retry = useAction(synchronize);
   const needsSetup = isLoaded && (boundary === null || features.length === 0);
   const isFull = features.length >= MAX_FEATURE_COUNT;
 
@@ -53,11 +54,11 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
       {hasFailed && isOnline && (
         <Notice
           tone="warning"
-          title={strings.loadFailed}
-          action={{ label: COMMON_STRINGS.retry, onPress: synchronize }}
+          title={MAP_STRINGS.notices.updateFailedTitle}
+          action={{ label: COMMON_STRINGS.retry, onPress: retry.run, isLoading: retry.isPending }}
         />
       )}
-      {!isLoaded && !hasFailed && <Skeleton height={92} radius={RADIUS.card} />}
+      {!isLoaded && !hasFailed && <AddFeatureButtonsSkeleton />}
       {needsSetup && <SetupSteps hasBoundary={boundary !== null} />}
       {isFull && <Notice tone="warning" message={strings.limitReached} />}
       {isLoaded && boundary && !isFull && <AddFeatureButtons onAdd={onAdd} />}

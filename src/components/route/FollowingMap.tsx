@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import {
@@ -62,22 +62,20 @@ export function FollowingMap(props: FollowingMapProps) {
   const linePoint = useMemo(() => getPointAtOffset(line, offsetM), [line, offsetM]);
   const visibleHeight = useWindowDimensions().height - padding.top - padding.bottom;
   const lookAheadM = calculateLookAheadM(visibleHeight);
-  const camera = useMemo(
-    () =>
-      detourFix
-        ? buildCamera(detourFix, headingDeg, Math.min(0, lookAheadM))
-        : buildCamera(linePoint, headingDeg, lookAheadM),
-    [detourFix, linePoint, headingDeg, lookAheadM],
-  );
+  const camera = detourFix
+    ? buildCamera(detourFix, headingDeg, Math.min(0, lookAheadM))
+    : buildCamera(linePoint, headingDeg, lookAheadM);
 
-  useEffect(() => {
-    if (!isCameraFollowing) return;
+  const followWalker = useEffectEvent(() => {
     if (detourFix && calculateDistanceM(detourFix, linePoint) > MAX_VISIBLE_DETOUR_M) {
       mapRef.current?.fitBounds(calculateBounds([detourFix, linePoint]));
     } else {
       mapRef.current?.moveCamera(camera);
     }
-  }, [camera, detourFix, linePoint, isCameraFollowing, padding.top, padding.bottom]);
+  });
+  useEffect(() => {
+    if (isCameraFollowing) followWalker();
+  }, [isCameraFollowing, linePoint, detourFix?.lat, detourFix?.lon, visibleHeight]);
 
   const lines = useMemo(
     (): MapLine[] => [

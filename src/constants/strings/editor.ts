@@ -62,7 +62,6 @@ export const EDITOR_STRINGS = {
     describeAdd: (type: FeatureType) => `Add ${TYPE_NOUNS[type]}`,
     describeSummary: (count: number) => `${formatQuantity(count, 'feature')} · tap one to edit it`,
     limitReached: `The town has ${formatCount(MAX_FEATURE_COUNT)} features, which is the limit. Delete some to add more.`,
-    loadFailed: 'The map couldn’t be brought up to date',
   },
   setup: {
     title: 'Set up your town',

@@ -62,6 +62,17 @@ describe('the editor', () => {
     expect(getButton(/Import lights and cameras/)).toBeDisabled();
   });
 
+  it('does not offer to draw a boundary before the town has loaded', async () => {
+    await renderApp({
+      user: buildUser({ role: 'editor' }),
+      arrange: ({ features }) => void (features.isReachable = false),
+    });
+
+    await openScreen('Editor');
+
+    expect(getButton('Edit the boundary')).toBeDisabled();
+  });
+
   it('opens a feature from the search', async () => {
     await renderEditorApp();
     await openScreen('EditorSearch');
