@@ -89,11 +89,13 @@ service cloud.firestore {
     }
 
     match /contactLinks/{linkId} {
+      // An invitation that was accepted on the web page stays visible until the app has linked it.
       function isInvitedPerson() {
         return isSignedIn()
           && request.auth.token.get('email_verified', false) == true
           && resource.data.email == request.auth.token.email.lower()
-          && resource.data.status == 'invited';
+          && (resource.data.status == 'invited'
+            || (resource.data.status == 'accepted' && resource.data.contactUserId == null));
       }
 
       allow read: if isUser(resource.data.ownerId)

@@ -86,7 +86,7 @@ export const contactCallables = {
   stopFollowing: { request: linkRequestSchema, response: emptySchema },
   /**
    * Links invitations that the caller's verified e-mail accepted on the web page, and copies the
-   * caller's current name and phone onto their own links. Called after sign-in and a profile edit.
+   * caller's current name and phone onto their own links.
    */
   syncContactLinks: { request: emptySchema, response: emptySchema },
   sendLocationMessage: {

@@ -1,3 +1,4 @@
+import { hasOutdatedProfile } from '@domain/contacts/link-profile';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { contactLinkSchema } from '@domain/schemas/contact';
 import type { User } from '@domain/schemas/user';
@@ -30,16 +31,13 @@ async function linkAcceptedInvitations(
   );
 }
 
-/** The app calls this at each resume, so it writes only when a link shows an old name or phone. */
 async function copyProfileToLinks(dependencies: FunctionDependencies, user: User): Promise<void> {
   const snapshot = await dependencies.firestore
     .collection(COLLECTIONS.contactLinks)
     .where('ownerId', '==', user.id)
     .get();
-  const hasOutdatedLink = parseDocuments(contactLinkSchema, snapshot).some(
-    ({ status, ownerName, ownerPhone }) =>
-      (status !== 'removed' && ownerName !== user.displayName) ||
-      (status === 'accepted' && ownerPhone !== user.phone),
+  const hasOutdatedLink = parseDocuments(contactLinkSchema, snapshot).some((link) =>
+    hasOutdatedProfile(link, user),
   );
   // The transaction ends with updateContactAccess, which copies both.
   if (hasOutdatedLink) await runLinkTransaction(dependencies, user.id, () => undefined);

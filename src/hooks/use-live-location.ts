@@ -3,6 +3,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { selectWatchedLocation } from '@domain/location/watch-status';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LiveLocation } from '@domain/schemas/location';
+import { MINUTE_MS } from '@domain/time';
+
+import { logFailure } from '@/utils/log-failure';
 
 import { useServices } from './use-app-context';
 
@@ -18,12 +21,14 @@ const NOT_SHARED: LiveLocationState = { status: 'not_shared', location: null };
  * revoked listener learns of it only at the document's next change.
  */
 export function useLiveLocation({ ownerId, canWatch, sos }: ContactLink) {
-  const { locations } = useServices();
+  const { locations, serverClock } = useServices();
   const [state, setState] = useState<LiveLocationState>(LOADING);
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     if (!canWatch) return;
+    // A clock that is behind would show an old position as live.
+    serverClock.synchronize(MINUTE_MS).catch(logFailure('Clock synchronisation'));
     const unsubscribe = locations.subscribeToLiveLocation(ownerId, {
       onValue: (location) =>
         setState(location ? { status: 'located', location } : { status: 'no_position', location }),
@@ -33,7 +38,7 @@ export function useLiveLocation({ ownerId, canWatch, sos }: ContactLink) {
       unsubscribe();
       setState(LOADING);
     };
-  }, [attemptCount, canWatch, locations, ownerId]);
+  }, [attemptCount, canWatch, locations, ownerId, serverClock]);
 
   const watchedState = useMemo((): LiveLocationState => {
     const location = selectWatchedLocation(state.location, sos);

@@ -11,8 +11,17 @@ export interface ContactRepository {
   subscribeToContacts(userId: string, observer: Observer<ContactLink[]>): Unsubscribe;
   /** The links of walkers whose invitation the user has accepted. */
   subscribeToFollowedWalkers(userId: string, observer: Observer<ContactLink[]>): Unsubscribe;
-  /** Open invitations to `email`, which must be verified. */
+  /** Invitations to the verified `email` that are open, or were accepted on the web page. */
   subscribeToInvitations(email: string, observer: Observer<ContactLink[]>): Unsubscribe;
+}
+
+export function createInvitationsQuery(firestore: Firestore, email: string) {
+  return query(
+    collection(firestore, COLLECTIONS.contactLinks),
+    where('email', '==', email),
+    where('status', 'in', ['invited', 'accepted']),
+    where('contactUserId', '==', null),
+  );
 }
 
 export function createContactRepository(firestore: Firestore): ContactRepository {
@@ -35,10 +44,6 @@ export function createContactRepository(firestore: Firestore): ContactRepository
         observer,
       ),
     subscribeToInvitations: (email, observer) =>
-      subscribeToQuery(
-        query(links, where('email', '==', email), where('status', '==', 'invited')),
-        contactLinkSchema,
-        observer,
-      ),
+      subscribeToQuery(createInvitationsQuery(firestore, email), contactLinkSchema, observer),
   };
 }

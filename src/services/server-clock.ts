@@ -1,6 +1,6 @@
 import { type Clock, SECOND_MS } from '@domain/time';
 
-import { createStoredClockOffset } from '@/storage/clock-offset';
+import { createStoredClockOffset, createStoredClockSyncTime } from '@/storage/clock-offset';
 
 import type { Device } from './device';
 import type { FunctionsClient } from './functions-client';
@@ -9,7 +9,8 @@ import type { FunctionsClient } from './functions-client';
 export interface ServerClock extends Clock {
   /** Converts a time read from the phone's clock. */
   convertDeviceTime(deviceTime: number): number;
-  synchronize(): Promise<void>;
+  /** Measures the offset, unless the phone's clock was found right within the last `maxAgeMs`. */
+  synchronize(maxAgeMs: number): Promise<void>;
   /** Calls `listener` after each synchronisation that changed the correction. */
   subscribeToCorrections(listener: () => void): void;
 }
@@ -22,30 +23,43 @@ export function createServerClock(
   functions: FunctionsClient,
 ): ServerClock {
   const storedOffset = createStoredClockOffset(device.storage);
+  const storedSyncTime = createStoredClockSyncTime(device.storage);
   const correctionListeners: (() => void)[] = [];
   let offsetMs = 0;
-  const restoration = storedOffset.load().then((storedOffsetMs) => {
-    offsetMs = storedOffsetMs ?? 0;
+  let syncedAt = -Infinity;
+  const restoration = Promise.all([storedOffset.load(), storedSyncTime.load()]).then((stored) => {
+    offsetMs = stored[0] ?? 0;
+    syncedAt = stored[1] ?? -Infinity;
   });
+
+  async function measureOffset(): Promise<number> {
+    const sentAt = device.clock.now();
+    const { serverTime } = await functions.call('getServerTime', {});
+    const receivedAt = device.clock.now();
+    // A token refresh or a cold start delays the request but not the response, so the server read
+    // its clock close to `receivedAt`, and at the earliest at `sentAt`.
+    const isClockRight =
+      serverTime >= sentAt - MIN_OFFSET_MS && serverTime <= receivedAt + MIN_OFFSET_MS;
+    return isClockRight ? 0 : serverTime - receivedAt;
+  }
 
   return {
     now: () => device.clock.now() + offsetMs,
     convertDeviceTime: (deviceTime) => deviceTime + offsetMs,
     subscribeToCorrections: (listener) => void correctionListeners.push(listener),
-    async synchronize() {
+    async synchronize(maxAgeMs) {
       await restoration;
-      const sentAt = device.clock.now();
-      const { serverTime } = await functions.call('getServerTime', {});
-      const receivedAt = device.clock.now();
-      // A token refresh or a cold start delays the request but not the response, so the server read
-      // its clock close to `receivedAt`, and at the earliest at `sentAt`.
-      const isClockRight =
-        serverTime >= sentAt - MIN_OFFSET_MS && serverTime <= receivedAt + MIN_OFFSET_MS;
-      const measuredOffsetMs = isClockRight ? 0 : serverTime - receivedAt;
-      if (measuredOffsetMs === offsetMs) return;
+      // A negative age means that the clock was set back. A wrong clock may be corrected at any time.
+      const ageMs = device.clock.now() - syncedAt;
+      if (offsetMs === 0 && ageMs >= 0 && ageMs < maxAgeMs) return;
+
+      const measuredOffsetMs = await measureOffset();
+      const hasChanged = measuredOffsetMs !== offsetMs;
       offsetMs = measuredOffsetMs;
-      correctionListeners.forEach((listener) => listener());
+      syncedAt = device.clock.now();
+      if (hasChanged) correctionListeners.forEach((listener) => listener());
       await storedOffset.save(offsetMs);
+      await storedSyncTime.save(syncedAt);
     },
   };
 }

@@ -5,9 +5,9 @@ import { type DeviceStatusStore, subscribeToResume } from './device-status-store
 import { runWhileAuthenticated } from './session-scope';
 import type { SessionStore } from './session-store';
 
-/** Keeps the clock offset, the ID token's claims and the push handle current while signed in. */
+/** Keeps the ID token's claims and the push handle current while signed in. */
 export function startAccountSync(
-  { auth, device, serverClock }: Services,
+  { auth, device }: Services,
   stores: { session: SessionStore; deviceStatus: DeviceStatusStore },
 ): void {
   async function refreshStaleClaims() {
@@ -24,7 +24,6 @@ export function startAccountSync(
   }
 
   function synchronizeAccount() {
-    serverClock.synchronize().catch(logFailure('Clock synchronisation'));
     refreshStaleClaims().catch(logFailure('Refreshing the ID token'));
     registerPushHandle().catch(logFailure('Push registration'));
   }

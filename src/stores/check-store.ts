@@ -115,7 +115,6 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     try {
       const { check } = await functions.call('startCheck', { ...request, checkId, deviceId });
       receiveCheck(check);
-      serverClock.synchronize().catch(logFailure('Clock synchronisation'));
       return check.id === checkId;
     } catch (error) {
       if (latestCheck?.id === checkId) return true;

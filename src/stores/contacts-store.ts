@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { hasOutdatedProfile } from '@domain/contacts/link-profile';
 import { getAlertKey } from '@domain/location/watch-status';
 import type { ContactLink, SosSummary } from '@domain/schemas/contact';
 
@@ -36,6 +37,7 @@ export function createContactsStore(
 ): ContactsStore {
   const cache = createContactsCache(services.device.storage);
   let subscriptions: Unsubscribe[] = [];
+  let hasUnlinkedInvitation = false;
 
   const store = createStore<ContactsState>((set) => ({
     contacts: null,
@@ -56,6 +58,7 @@ export function createContactsStore(
   function subscribeToLinks() {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     subscriptions = [];
+    hasUnlinkedInvitation = false;
     store.setState({ hasFailed: false });
     const { session, isExpired } = stores.session.getState();
     if (!session || isExpired) return;
@@ -66,6 +69,7 @@ export function createContactsStore(
           const contacts = sortByCreation(links);
           store.setState({ contacts });
           cache.save(contacts).catch(logFailure('Caching contacts'));
+          syncLinksIfNeeded();
         },
         onError: handleError,
       }),
@@ -77,7 +81,12 @@ export function createContactsStore(
     if (!session.isEmailVerified) return;
     subscriptions.push(
       services.contacts.subscribeToInvitations(session.user.email, {
-        onValue: (links) => store.setState({ invitations: sortByCreation(links) }),
+        onValue(links) {
+          const invitations = links.filter(({ status }) => status === 'invited');
+          hasUnlinkedInvitation = invitations.length < links.length;
+          store.setState({ invitations: sortByCreation(invitations) });
+          syncLinksIfNeeded();
+        },
         onError: handleError,
       }),
     );
@@ -89,8 +98,12 @@ export function createContactsStore(
       store.setState({ contacts });
   }
 
-  function syncLinks() {
-    services.functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
+  function syncLinksIfNeeded() {
+    const { session } = stores.session.getState();
+    const contacts = store.getState().contacts ?? [];
+    if (!session) return;
+    if (hasUnlinkedInvitation || contacts.some((link) => hasOutdatedProfile(link, session.user)))
+      services.functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
   }
 
   stores.session.subscribe(({ session, isExpired }, previous) => {
@@ -100,13 +113,11 @@ export function createContactsStore(
     if (hasUserChanged && session) void restoreContacts();
     if (!hasUserChanged && !hasVerificationChanged && isExpired === previous.isExpired) return;
     subscribeToLinks();
-    if (session) syncLinks();
   });
 
   subscribeToResume(stores.deviceStatus, () => {
     if (store.getState().hasFailed) subscribeToLinks();
-    // An invitation may have been accepted on the web page while the app was in the background.
-    if (stores.session.getState().session) syncLinks();
+    syncLinksIfNeeded();
   });
 
   return store;

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/create-services';
 
 import { createCheckStore } from './check-store';
+import { startClockSync } from './clock-sync';
 import { createCoreStores } from './core-stores';
 import { createFeaturesStore } from './features-store';
 import { createPermissionIntroStore } from './permission-intro-store';
@@ -19,6 +20,7 @@ export function createStores(services: Services) {
   const voice = createVoiceStore(services, { ...core, sos });
   const sharing = createSharingStore(services, { ...core, check, sos, walk });
   const permissionIntro = createPermissionIntroStore(services, core);
+  startClockSync(services, { ...core, check, sos });
   return { ...core, check, features, permissionIntro, sharing, sos, voice, walk };
 }
 

@@ -5,8 +5,8 @@ import { RefusalError } from '@domain/refusal';
 import type { CallableInput } from '@domain/schemas/callables';
 import type { User, UserSettings } from '@domain/schemas/user';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
+import { getOrCreateUser, removeDeviceFromServer } from '@/services/account-requests';
 import type { Account } from '@/services/auth-service';
 import type { Services } from '@/services/create-services';
 import { loadOrCreateDeviceId } from '@/storage/device-id';
@@ -47,16 +47,10 @@ export interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-const SIGN_OUT_CLEANUP_TIMEOUT_MS = 3 * SECOND_MS;
 const DELETION_TIMEOUT_MS = 60 * SECOND_MS;
 
-export function createSessionStore({
-  auth,
-  device,
-  functions,
-  locations,
-  users,
-}: Services): SessionStore {
+export function createSessionStore(services: Services): SessionStore {
+  const { auth, device, functions, users } = services;
   const cache = createSessionCache(device.storage);
   let deletionState: 'idle' | 'requested' | 'profile_deleted' = 'idle';
 
@@ -85,10 +79,11 @@ export function createSessionStore({
     },
     async signOut() {
       const { session, isExpired } = store.getState();
+      if (!session) return;
       const isPublishing = !selectIsOtherPhonePublishing(store.getState());
       // Ending the session first stops the pings, so none follows the deletion.
       await closeSession();
-      if (session && !isExpired) await removeDeviceFromServer(session.user, isPublishing);
+      if (!isExpired) await removeDeviceFromServer(services, session.user, isPublishing);
       if (!store.getState().session) await auth.signOut();
     },
     async deleteAccount(password) {
@@ -109,7 +104,7 @@ export function createSessionStore({
     },
     async updateProfile(profile) {
       await store.getState().updateSettings(profile);
-      // The contacts store repeats this call at each resume, so a failure here is temporary.
+      // The contacts store repeats this call until the links are current.
       functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
     },
   }));
@@ -125,14 +120,8 @@ export function createSessionStore({
   }
 
   async function openSession(account: Account, profile: ProfileInput) {
-    let user = await users.getUser(account.id);
-    if (!user) {
-      await functions.call('createProfile', profile);
-      user = await users.getUser(account.id);
-    }
-    if (!user) throw new Error(`users/${account.id} is missing after createProfile`);
     saveSession({
-      user,
+      user: await getOrCreateUser(services, account.id, profile),
       isEmailVerified: account.isEmailVerified,
       hasEditorClaim: account.hasEditorClaim,
     });
@@ -142,14 +131,6 @@ export function createSessionStore({
     deletionState = 'idle';
     store.setState({ session: null, isExpired: false });
     await removePersonalData(device.storage);
-  }
-
-  async function removeDeviceFromServer(user: User, isPublishing: boolean) {
-    const cleanup = Promise.all([
-      isPublishing && locations.deleteLiveLocation(user.id),
-      user.pushHandle && users.updateSettings(user.id, { pushHandle: null }),
-    ]);
-    await applyTimeout(cleanup, SIGN_OUT_CLEANUP_TIMEOUT_MS).catch(logFailure('Sign-out clean-up'));
   }
 
   async function closeDeletedSession() {

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isPingDue, selectPingContext } from '@domain/location/ping-policy';
+import { RefusalError } from '@domain/refusal';
 import type { LocationFix, PingContext } from '@domain/schemas/location';
-import { SECOND_MS } from '@domain/time';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
 
 import type { Services } from '@/services/create-services';
 import { logFailure } from '@/utils/log-failure';
@@ -37,7 +38,7 @@ export function createSharingStore(
   services: Services,
   stores: CoreStores & { check: CheckStore; sos: SosStore; walk: WalkStore },
 ): SharingStore {
-  const { device, functions, locations } = services;
+  const { device, functions, locations, serverClock } = services;
   const backgroundUpdates = createBackgroundUpdates(services, stores);
   let lastPing: { fix: LocationFix; context: PingContext; routePolyline: string | null } | null =
     null;
@@ -73,6 +74,13 @@ export function createSharingStore(
     if (lastPing) store.setState({ confirmedFixAt: fix.recordedAt });
   }
 
+  function handlePingFailure(error: unknown) {
+    logFailure('Sending a ping')(error);
+    // The rules refuse a position that is older than the stored one, as after the clock is set back.
+    if (error instanceof RefusalError)
+      serverClock.synchronize(MINUTE_MS).catch(logFailure('Clock synchronisation'));
+  }
+
   function sendPingIfDue(userId: string, context: PingContext) {
     const { fix } = stores.position.getState();
     const { routePolyline } = stores.walk.getState();
@@ -80,7 +88,7 @@ export function createSharingStore(
     const isUnchanged = lastPing?.context === context && lastPing.routePolyline === routePolyline;
     if (lastPing && isUnchanged && !isPingDue(lastPing.fix, fix, context)) return;
     lastPing = { fix, context, routePolyline };
-    pendingPing = sendPing(userId, fix, context, routePolyline).catch(logFailure('Sending a ping'));
+    pendingPing = sendPing(userId, fix, context, routePolyline).catch(handlePingFailure);
   }
 
   function stopSharing() {

@@ -13,6 +13,8 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { createInvitationsQuery } from '@/services/contact-repository';
+
 import { createTestServer, type TestUser } from '../functions/support/test-server';
 import { buildProfile, setUpRulesEnvironment } from './support/rules-environment';
 import { LIVE_LOCATION, PING, ROUTE_PLAN } from './support/walker-documents';
@@ -228,6 +230,27 @@ describe.each([
         await listAllowedActors((client) => setDoc(doc(collection(client, 'contactLinks')), link)),
       ).toEqual([]);
     });
+  });
+});
+
+describe('an invitation that was accepted on the web page', () => {
+  beforeAll(() =>
+    server.firestore
+      .doc('contactLinks/web')
+      .set({
+        ownerId: 'jo',
+        email: 'invited@example.test',
+        status: 'accepted',
+        contactUserId: null,
+      }),
+  );
+
+  it("is listed by the app's query for its verified address only", async () => {
+    expect(
+      await listAllowedActors((client) =>
+        getDocs(createInvitationsQuery(client, 'invited@example.test')),
+      ),
+    ).toEqual(['invited']);
   });
 });
 

@@ -19,8 +19,9 @@ import { FakeSosRepository } from '../../dev/fakes/fake-sos-repository';
 import { FakeUserRepository } from '../../dev/fakes/fake-user-repository';
 
 /** Creates services whose server knows `user` and has answered no other subscription yet. */
-export function createFakeServices(user: User) {
+export function createFakeServices(user: User, storedItems: Iterable<[string, string]> = []) {
   const device = createFakeDevice();
+  for (const [key, value] of storedItems) device.storage.items.set(key, value);
   const functions = new FakeFunctionsClient();
   const users = new FakeUserRepository();
   users.user.emit(user);

@@ -13,6 +13,8 @@ export interface LaunchOptions {
   user?: User;
   isSignedIn?: boolean;
   contacts?: ContactLink[];
+  /** What an earlier launch left in the phone's storage. */
+  storedItems?: Map<string, string>;
   /** Arranges the fakes before the stores start. */
   arrange?(services: FakeServices): void | Promise<void>;
 }
@@ -30,14 +32,18 @@ export async function advanceTime(durationMs = 0) {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
+/** Stands in for a request that gets no answer. */
+export const neverSettle = () => new Promise<never>(() => undefined);
+
 /** Starts the app's stores on fakes and Jest's fake timers, signed in from the cached session. */
 export async function launchApp({
   user = buildUser(),
   isSignedIn = true,
   contacts,
+  storedItems,
   arrange,
 }: LaunchOptions = {}) {
-  const services = createFakeServices(user);
+  const services = createFakeServices(user, storedItems);
   await createStoredDeviceId(services.device.storage).save('phone-1');
   if (isSignedIn) {
     const session = { user, isEmailVerified: true, hasEditorClaim: user.role === 'editor' };
@@ -54,17 +60,17 @@ export async function launchApp({
 
 export type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;
 
+/** Sends `app` to the background and brings it back. */
+export async function resumeApp({ device }: LaunchedApp) {
+  device.appLifecycle.setForeground(false);
+  device.appLifecycle.setForeground(true);
+  await advanceTime();
+}
+
 /** Ends `app`'s timers and starts a new process that has only its stored data. */
 export function relaunchApp(app: LaunchedApp, options: LaunchOptions = {}) {
   const now = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(now);
-  return launchApp({
-    ...options,
-    async arrange(services) {
-      for (const [key, value] of app.device.storage.items)
-        services.device.storage.items.set(key, value);
-      await options.arrange?.(services);
-    },
-  });
+  return launchApp({ ...options, storedItems: app.device.storage.items });
 }

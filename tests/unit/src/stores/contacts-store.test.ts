@@ -1,5 +1,5 @@
 import { buildContactLink, buildSosSummary, START_TIME } from '../../../support/builders';
-import { advanceTime, launchApp, relaunchApp } from '../../../support/launch-app';
+import { advanceTime, launchApp, relaunchApp, resumeApp } from '../../../support/launch-app';
 
 const mum = buildContactLink();
 
@@ -35,6 +35,43 @@ describe('contacts', () => {
     await advanceTime();
 
     expect(stores.contacts.getState()).toMatchObject({ contacts: [mum], hasFailed: false });
+  });
+});
+
+describe('syncContactLinks', () => {
+  const webAcceptedLink = buildContactLink({ ownerId: 'jo', contactUserId: null });
+  const countCalls = ({ services }) => services.functions.getRequests('syncContactLinks').length;
+
+  it('is not called at launch or resume while every link is current', async () => {
+    const app = await launchApp({ contacts: [mum] });
+
+    await resumeApp(app);
+
+    expect(countCalls(app)).toBe(0);
+  });
+
+  it('is called for an invitation that was accepted on the web page', async () => {
+    const app = await launchApp({ contacts: [mum] });
+
+    app.services.contacts.invitations.emit([webAcceptedLink]);
+
+    expect(countCalls(app)).toBe(1);
+    expect(app.stores.contacts.getState().invitations).toEqual([]);
+  });
+
+  it('is called again at a resume until that invitation is linked', async () => {
+    const app = await launchApp({ contacts: [mum] });
+    app.services.contacts.invitations.emit([webAcceptedLink]);
+
+    await resumeApp(app);
+
+    expect(countCalls(app)).toBe(2);
+  });
+
+  it("is called when a link shows the user's old name", async () => {
+    const app = await launchApp({ contacts: [buildContactLink({ ownerName: 'Alexis' })] });
+
+    expect(countCalls(app)).toBe(1);
   });
 });
 

@@ -94,7 +94,7 @@ describe('pings', () => {
     });
     await emitFixes(app, 0);
     app.services.functions.handlers.getServerTime = () => ({ serverTime: Date.now() });
-    await app.services.serverClock.synchronize();
+    await app.services.serverClock.synchronize(0);
 
     await emitFixes(app, 0);
 
