@@ -44,6 +44,14 @@ export async function pressSos(app: LaunchedApp, durationMs = 0) {
   await advanceTime(durationMs);
 }
 
+export async function runSosAction(
+  app: LaunchedApp,
+  name: 'cancel' | 'resolve' | 'dismiss' | 'alertAgain',
+) {
+  getSosState(app)[name]();
+  await advanceTime();
+}
+
 export function launchSosApp(options: LaunchOptions = {}) {
   return launchApp({ ...SOS_LAUNCH_OPTIONS, ...options });
 }
@@ -60,6 +68,12 @@ export async function launchWithActiveSos() {
   await pressSos(app, 5_000);
   await advanceTime();
   app.services.functions.calls.length = 0;
+  return app;
+}
+
+export async function launchOfflineWithActiveSos() {
+  const app = await launchWithActiveSos();
+  setConnected(app.services, false);
   return app;
 }
 

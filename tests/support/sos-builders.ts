@@ -17,6 +17,9 @@ export const TOM = buildContactLink({
   contactUserId: null,
 });
 
+/** The fields that make an event one that an expired check started. */
+export const CHECK_EVENT = { id: 'check-sos', trigger: 'check', lastTriggerId: 'check-1' } as const;
+
 /** Builds an active real SOS whose last trigger is its own press. */
 export function buildSosEvent(overrides: Partial<SosEvent> = {}): SosEvent {
   const id = overrides.id ?? 'sos-1';
