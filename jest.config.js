@@ -24,9 +24,23 @@ const NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+/** Large packages that run under Jest without the plugins of Expo's Babel preset. */
+const SWC_PACKAGES = [
+  'react-native(-(gesture-handler|maps|reanimated|screens|svg|worklets))?',
+  '@react-native',
+  '@react-navigation',
+  ...ES_MODULE_PACKAGES,
+];
+
 const transformOnly = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
 
 const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
+const FLOW_PARSER = { syntax: 'flow', all: true, components: true, enums: true, jsx: true };
+
+function createSwcPackageTransform(parser) {
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  return ['@swc/jest', { jsc: { target: 'es2022', parser, transform } }];
+}
 
 const NATIVE_TESTS = [
   '<rootDir>/tests/unit/**/*.test.tsx',
@@ -36,8 +50,9 @@ const NATIVE_TESTS = [
 const commonOptions = {
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/.*package.json'],
-  // A global is slow to look up in Jest's sandbox, and the geometry code uses this one heavily.
-  sandboxInjectedGlobals: ['Math'],
+  setupFiles: ['<rootDir>/tests/support/limit-stack-traces.ts'],
+  // A global is slow to look up in Jest's sandbox, and React and the geometry code use these heavily.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
 };
 
 function createNodeProject(displayName, directory, options = {}) {
@@ -65,10 +80,12 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: NATIVE_TESTS,
-    // Babel is needed only for Flow, worklets and Expo's modules, and is far slower on a cold cache.
+    // Other files get the preset's Babel, which is 10 to 20 times slower on a cold cache.
     transform: {
       '^(?!.*/node_modules/).*\\.ts$': SWC_TRANSFORM,
-      '/node_modules/@react-navigation/.*\\.js$': SWC_TRANSFORM,
+      [`/node_modules/(${SWC_PACKAGES.join('|')})/.*\\.js$`]:
+        createSwcPackageTransform(FLOW_PARSER),
+      [`/node_modules/(${SWC_PACKAGES.join('|')})/.*\\.tsx?$`]: createSwcPackageTransform(),
     },
     setupFilesAfterEnv: ['<rootDir>/tests/support/native-setup.ts'],
     transformIgnorePatterns: transformOnly([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
@@ -76,6 +93,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // The first screen test of a run transforms React Native.
   testTimeout: 300_000,
   projects: [

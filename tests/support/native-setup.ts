@@ -17,3 +17,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 // On iOS, react-native-maps renders markers and lines only in a build that links Google Maps.
 const { hasViewManagerConfig } = UIManager;
 UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap' || hasViewManagerConfig(name);
+
+// The preset's `performance.now` is a mock that records each of React's calls, several per component.
+performance.now = Date.now;
