@@ -4,7 +4,7 @@ import type { LocationFix } from '@domain/schemas/location';
 
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { getPhones } from '@/services/sos-text';
-import { selectDisplayName } from '@/stores/session-store';
+import { selectDisplayName } from '@/stores/session-selectors';
 import { formatContactNames } from '@/utils/format-names';
 
 import { useAction } from './use-action';

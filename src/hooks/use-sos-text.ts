@@ -1,5 +1,5 @@
 import { composeSosText, type SosText } from '@/services/sos-text';
-import { selectDisplayName } from '@/stores/session-store';
+import { selectDisplayName } from '@/stores/session-selectors';
 
 import { useAppStore, useServices } from './use-app-context';
 

@@ -15,7 +15,7 @@ import { PRIVACY_STRINGS } from '@/constants/strings/privacy';
 import { SETTINGS_STRINGS as strings } from '@/constants/strings/settings';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useReadiness } from '@/hooks/use-readiness';
-import { selectIsEditor } from '@/stores/session-store';
+import { selectIsEditor } from '@/stores/session-selectors';
 
 export function SettingsScreen() {
   const { navigate } = useNavigation();

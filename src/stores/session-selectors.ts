@@ -9,3 +9,12 @@ export function selectAuthenticatedUserId({ session, isExpired }: SessionState) 
 export function selectIsOtherPhonePublishing({ session, deviceId }: SessionState): boolean {
   return (session?.user.locationDeviceId ?? deviceId) !== deviceId;
 }
+
+/** The security rules require both the claim and the role. */
+export function selectIsEditor({ session }: SessionState): boolean {
+  return session?.hasEditorClaim === true && session.user.role === 'editor';
+}
+
+export function selectDisplayName({ session }: SessionState): string {
+  return session?.user.displayName ?? '';
+}

@@ -184,12 +184,3 @@ export function createSessionStore(services: Services): SessionStore {
 
   return store;
 }
-
-/** The security rules require both the claim and the role. */
-export function selectIsEditor({ session }: SessionState): boolean {
-  return session?.hasEditorClaim === true && session.user.role === 'editor';
-}
-
-export function selectDisplayName({ session }: SessionState): string {
-  return session?.user.displayName ?? '';
-}

@@ -11,6 +11,7 @@ import { logFailure } from '@/utils/log-failure';
 import { createBackgroundUpdates } from './background-updates';
 import type { CheckStore } from './check-store';
 import type { CoreStores } from './core-stores';
+import { createLocationDeviceClaims } from './location-device-claims';
 import { selectIsOtherPhonePublishing } from './session-selectors';
 import type { SosStore } from './sos-store';
 import type { WalkStore } from './walk-store';
@@ -38,26 +39,21 @@ export function createSharingStore(
   services: Services,
   stores: CoreStores & { check: CheckStore; sos: SosStore; walk: WalkStore },
 ): SharingStore {
-  const { device, functions, locations, serverClock } = services;
+  const { device, locations, serverClock } = services;
   const backgroundUpdates = createBackgroundUpdates(services, stores);
+  const claims = createLocationDeviceClaims(services, stores.session);
   let lastPing: { fix: LocationFix; context: PingContext; routePolyline: string | null } | null =
     null;
   let pendingPing = Promise.resolve();
   let idleSince: number | null = null;
   let isStopped = false;
-  let hasRequestedClaim = false;
 
   const store = createStore<SharingState>(() => ({
     context: null,
     confirmedFixAt: null,
     waitForPing: () => pendingPing,
-    switchToThisPhone: () => claimLocationDevice(true),
+    switchToThisPhone: claims.replaceOtherPhone,
   }));
-
-  async function claimLocationDevice(shouldReplace: boolean) {
-    const { deviceId } = stores.session.getState();
-    if (deviceId) await functions.call('claimLocationDevice', { deviceId, shouldReplace });
-  }
 
   async function sendPing(
     userId: string,
@@ -93,7 +89,6 @@ export function createSharingStore(
 
   function stopSharing() {
     isStopped = true;
-    hasRequestedClaim = false;
     lastPing = null;
     backgroundUpdates.setNeeded(false);
     store.setState({ context: null, confirmedFixAt: null });
@@ -137,11 +132,7 @@ export function createSharingStore(
     backgroundUpdates.setNeeded(true);
     if (isPublishing) sendPingIfDue(session.user.id, context);
     // Starting an SOS or a check names the phone on the server.
-    const isOnlySharing = context === 'share' || context === 'route';
-    if (isOnlySharing && !session.user.locationDeviceId && !hasRequestedClaim) {
-      hasRequestedClaim = true;
-      claimLocationDevice(false).catch(logFailure('claimLocationDevice'));
-    }
+    if (context === 'share' || context === 'route') claims.claimIfUnclaimed();
   }
 
   const { check, contacts, position, session, sos, walk } = stores;

@@ -9,7 +9,7 @@ import { composeSosText, getPhones } from '@/services/sos-text';
 import { logFailure } from '@/utils/log-failure';
 
 import type { CoreStores } from './core-stores';
-import { selectDisplayName } from './session-store';
+import { selectDisplayName } from './session-selectors';
 
 const NOTIFICATION_ID = 'own-sos';
 

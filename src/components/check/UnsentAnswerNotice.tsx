@@ -6,7 +6,7 @@ import { useAppStore } from '@/hooks/use-app-context';
 import { useClockTime } from '@/hooks/use-clock-time';
 import { useMessaging } from '@/hooks/use-messaging';
 import { getPhones } from '@/services/sos-text';
-import { selectDisplayName } from '@/stores/session-store';
+import { selectDisplayName } from '@/stores/session-selectors';
 import { formatContactNames } from '@/utils/format-names';
 
 const strings = CHECK_STRINGS.unsent;

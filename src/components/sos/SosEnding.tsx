@@ -12,7 +12,7 @@ import { useMessaging } from '@/hooks/use-messaging';
 import type { SosView } from '@/hooks/use-sos-view';
 import { getPhones } from '@/services/sos-text';
 import { canLocateInBackground } from '@/stores/permissions-store';
-import { selectDisplayName } from '@/stores/session-store';
+import { selectDisplayName } from '@/stores/session-selectors';
 
 import { ContactProgressList } from './ContactProgressList';
 import { SosLayout } from './SosLayout';
