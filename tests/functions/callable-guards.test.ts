@@ -1,8 +1,11 @@
+import { ZodError } from 'zod';
+
 import type { CallableInput, CallableName } from '@domain/schemas/callables';
 
 import { buildFix, buildPosition } from '../support/builders';
-import { buildCheckRequest, buildPress } from './support/sos-scenario';
-import { setUpTestServer, type TestServer, type TestUser } from './support/test-server';
+import { readEffects } from './support/read-effects';
+import { buildCheckRequest, buildPress, storeLink } from './support/sos-scenario';
+import { setUpTestServer, type TestUser } from './support/test-server';
 
 const contact = { name: 'Mum', email: 'mum@example.test', phone: null, shareLocation: false };
 const link = { contactLinkId: 'link-1' };
@@ -39,29 +42,15 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
 
 const OVERSIZED_TEXT = 'x'.repeat(1_000_000);
 
-/** Returns a copy of the valid request for each field, with `value` in that field. */
-function replaceEachField(name: CallableName, value: unknown): object[] {
-  const isSosPress = name === 'startSos' || name === 'activateSos';
-  return (
-    Object.keys(VALID_REQUESTS[name])
-      // By design, an invalid fix is ignored and the SOS goes ahead.
-      .filter((field) => !(isSosPress && field === 'fix'))
-      .map((field) => ({ ...VALID_REQUESTS[name], [field]: value }))
-  );
-}
-
-/** Returns when each stored document was last written, and what was sent or scheduled. */
-async function readEffects({ firestore, emailChannel, pushChannel, taskScheduler }: TestServer) {
-  const snapshots = await Promise.all(
-    (await firestore.listCollections()).map((collection) => collection.get()),
-  );
-  return {
-    documents: snapshots.flatMap(({ docs }) =>
-      docs.map(({ ref, updateTime }) => [ref.path, updateTime]),
-    ),
-    sendCount: emailChannel.attemptCount + pushChannel.attemptCount,
-    taskCount: taskScheduler.tasks.length,
-  };
+/** Returns a copy of `request` for each field, nested ones included, with `value` in that field. */
+function replaceEachField(request: object, value: unknown, ignoredField?: string): object[] {
+  return Object.entries(request)
+    .filter(([field]) => field !== ignoredField)
+    .flatMap(([field, current]) => {
+      const isNested = current?.constructor === Object;
+      const replacements = [value, ...(isNested ? replaceEachField(current, value) : [])];
+      return replacements.map((replacement) => ({ ...request, [field]: replacement }));
+    });
 }
 
 const server = setUpTestServer();
@@ -119,8 +108,55 @@ describe('every callable refuses, and stores nothing, for', () => {
     ['an oversized text', OVERSIZED_TEXT],
     ['an oversized list', Array(10_000).fill('link-1')],
   ])('%s', async (_description, value) => {
-    await expectRefusals(await server.createUser(), 'invalid-argument', (name) =>
-      replaceEachField(name, value),
-    );
+    await expectRefusals(await server.createUser(), 'invalid-argument', (name) => {
+      // By design, an invalid fix is ignored and the SOS goes ahead.
+      const isSosPress = name === 'startSos' || name === 'activateSos';
+      return replaceEachField(VALID_REQUESTS[name], value, isSosPress ? 'fix' : undefined);
+    });
   });
 });
+
+describe('a callable refuses, and stores nothing, for', () => {
+  const listNamesWithField = (...fields: string[]) =>
+    names.filter((name) => fields.some((field) => field in VALID_REQUESTS[name]));
+
+  beforeEach(async () => {
+    const walker = await server.createUser({ id: 'walker' });
+    await storeLink(server, { id: 'link-1' });
+    await server.callFunction(walker, 'startCheck', buildCheckRequest());
+    await server.callFunction(walker, 'activateSos', buildPress());
+  });
+
+  it("another walker's SOS or check", async () => {
+    const callableNames = listNamesWithField('sosId', 'checkId');
+
+    await expectRefusals(
+      await server.createUser(),
+      'permission-denied',
+      buildValidRequests,
+      callableNames,
+    );
+  });
+
+  it("another walker's contact link", async () => {
+    const callableNames = listNamesWithField('contactLinkId', 'contactLinkIds').filter(
+      (name) => name !== 'markAlertSeen',
+    );
+
+    await expectRefusals(await server.createUser(), 'not-found', buildValidRequests, callableNames);
+  });
+
+  it('an editor’s request from a walker', async () => {
+    await expectRefusals(await server.createUser(), 'permission-denied', buildValidRequests, [
+      'listEditors',
+      'setEditorRole',
+    ]);
+  });
+});
+
+it.each([null, { kind: 'other', id: 'sos-1' }, { kind: 'sos', id: 'users/walker' }])(
+  'processDueWork refuses the task %j',
+  async (data) => {
+    await expect(server.functions.processDueWork.run({ data })).rejects.toThrow(ZodError);
+  },
+);

@@ -41,16 +41,16 @@ export interface Walker {
 
 function buildCalls(id: string, script: Walker['script'], random: Random): Call[] {
   const drawOffsetS = (min: number, max: number) => random.drawInteger(`offset/${id}`, min, max);
-  const [sosId, checkId] = [`sos-${id}`, `check-${id}`];
-  const start: Call = { name: 'startSos', request: buildPress({ sosId }), offsetS: 0 };
+  const [sosId, checkId, deviceId] = [`sos-${id}`, `check-${id}`, `phone-${id}`];
+  const start: Call = { name: 'startSos', request: buildPress({ sosId, deviceId }), offsetS: 0 };
   const buildActivation = (pressId: string, offsetS: number): Call => ({
     name: 'activateSos',
-    request: buildPress({ sosId: pressId, elapsedMs: 5 * SECOND_MS }),
+    request: buildPress({ sosId: pressId, deviceId, elapsedMs: 5 * SECOND_MS }),
     offsetS,
   });
   const startCheck: Call = {
     name: 'startCheck',
-    request: buildCheckRequest({ checkId }),
+    request: buildCheckRequest({ checkId, deviceId }),
     offsetS: 0,
   };
 
