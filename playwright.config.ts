@@ -5,6 +5,22 @@ import type { ProjectOptions } from './tests/e2e/support/fixtures';
 
 const EXPECT_TIMEOUT_MS = 60_000;
 
+const DISABLED_FEATURES = [
+  // Even when headless, Chromium loads the address bar's pages in a new process for each context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's own, so it repeats the entries that affect these tests.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig<ProjectOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -24,6 +40,7 @@ export default defineConfig<ProjectOptions>({
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
         '--disable-quic',
         '--disable-sync',
         // The preview's map needs WebGL, also on a machine with no GPU.

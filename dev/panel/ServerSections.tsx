@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/time';
 

@@ -1,11 +1,5 @@
-import { serve } from '@hono/node-server';
-import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import { getPort, getServerUrl, type StackAddress } from '../stack-address';
-import { runProcess, startServerProcess, waitUntilReady } from './processes';
+import { getServerUrl, type StackAddress } from '../stack-address';
+import { startServerProcess, waitUntilReady } from './processes';
 import { getStackPath } from './stack-directory';
 
 const EXPO_ENVIRONMENT = {
@@ -40,21 +34,4 @@ export async function warmPreviewBundle(address: StackAddress): Promise<void> {
   if (!response.ok) {
     console.warn(`The app does not bundle. See ${getStackPath(address, 'metro.log')}.`);
   }
-}
-
-/** Exports the preview once and serves the files, which load faster than Metro's bundle. */
-export async function servePreviewExport(address: StackAddress): Promise<void> {
-  const outputDirectory = path.join('dev', 'dist', String(address.basePort));
-  const logPath = getStackPath(address, 'export.log');
-  const exitCode = await runProcess(
-    'expo',
-    ['export', '--platform=web', '--no-minify', `--output-dir=${path.resolve(outputDirectory)}`],
-    { cwd: 'dev', env: EXPO_ENVIRONMENT, logPath },
-  );
-  if (exitCode !== 0) throw new Error(`The web export failed:\n${await readFile(logPath, 'utf8')}`);
-
-  const app = new Hono();
-  app.use(serveStatic({ root: outputDirectory }));
-  app.get('*', serveStatic({ root: outputDirectory, path: 'index.html' }));
-  serve({ fetch: app.fetch, hostname: address.host, port: getPort(address, 'app') });
 }

@@ -4,8 +4,8 @@ import { seedTown } from '../seed/seed-town';
 import { DEV_ADDRESS, getServerUrl, type StackAddress } from '../stack-address';
 import { startBackend } from './backend';
 import { startEmulators } from './emulators';
-import { servePreviewExport } from './expo';
 import { assertEmulatorsInstalled, findChromium, findFreeTestAddress } from './prerequisites';
+import { servePreviewBundle } from './preview-bundle';
 import { runCommand, stopProcessesAndExit } from './processes';
 import { sumTestCounts, type TestCounts } from './test-results';
 import { runJest, runPlaywright } from './test-runners';
@@ -13,6 +13,9 @@ import { runJest, runPlaywright } from './test-runners';
 const REUSE_FLAG = '--reuse-dev';
 const UNIT_PROJECTS = ['node', 'ios', 'android'];
 const EMULATOR_PROJECTS = ['rules', 'functions'];
+
+// A test run is too short to repay the CPU time of Java's optimising compiler and concurrent GC.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 const [suiteName = '', ...commandArguments] = process.argv.slice(2);
 const shouldReuseDev = commandArguments.includes(REUSE_FLAG);
@@ -42,7 +45,7 @@ async function startSeededBackend(address: StackAddress) {
 function prepareBrowserStack() {
   findChromium();
   return prepareStack((address) =>
-    Promise.all([startSeededBackend(address), servePreviewExport(address)]),
+    Promise.all([startSeededBackend(address), servePreviewBundle(address)]),
   );
 }
 

@@ -5,12 +5,13 @@ const THIRD_PARTY_MESSAGES = [
   // Chromium logs every refused or interrupted request.
   /^Failed to load resource/,
   /GL Driver Message|software WebGL|WebGL: CONTEXT_LOST/,
-  /@firebase\/firestore.*(WebChannelConnection|Could not reach Cloud Firestore)/s,
+  /@firebase\/firestore.*(WebChannelConnection|RestConnection|RPC_ERROR|Could not reach Cloud Firestore)/s,
   // Libraries that are written for a phone log these under react-native-web.
   /props\.pointerEvents is deprecated/,
   /`useNativeDriver` is not supported/,
   /Reduced motion setting is enabled/,
   /non-boolean attribute.*collapsable/s,
+  /^BackHandler is not supported on web/,
 ];
 
 /** Collects the errors and warnings that the pages of a test log. */
