@@ -33,6 +33,7 @@ export function createControlClient(address: StackAddress, sandboxId: string) {
     scheduleTask: (task: Task) => sendRequest('POST', '/tasks', task),
     /** Resolves once every task that became due has run. */
     advanceClock: (durationMs: number) => sendRequest('POST', '/clock', { durationMs }),
+    pauseClock: (pausedAt: number) => sendRequest('POST', '/clock/pause', { pausedAt }),
     runScheduledFunction: (name: ScheduledFunctionName) =>
       sendRequest('POST', '/scheduled-runs', { name }),
   };

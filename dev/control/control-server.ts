@@ -8,6 +8,7 @@ import { getFunctionsUrl, getPort, getServerUrl, type StackAddress } from '../st
 import {
   createSandbox,
   failuresSchema,
+  getSandboxTime,
   pushAttemptSchema,
   type Sandbox,
   scheduledFunctionSchema,
@@ -18,6 +19,7 @@ import { TaskQueue } from './task-queue';
 const POLL_INTERVAL_MS = 200;
 
 const clockRequestSchema = z.object({ durationMs: z.number().min(0) });
+const pauseRequestSchema = z.object({ pausedAt: z.number() });
 const scheduledRunSchema = z.object({ name: scheduledFunctionSchema });
 
 interface SandboxEntry {
@@ -30,7 +32,7 @@ function createEntry(address: StackAddress, sandboxId: string): SandboxEntry {
   const sandbox = createSandbox();
   const functionsUrl = getFunctionsUrl(address, sandboxId);
   const queue = new TaskQueue(
-    () => Date.now() + sandbox.clockOffsetMs,
+    () => getSandboxTime(sandbox),
     (work) => callFunction(`${functionsUrl}/processDueWork`, work),
   );
   return { sandbox, queue, functionsUrl };
@@ -70,6 +72,9 @@ export function startControlServer(address: StackAddress): void {
     sandbox.clockOffsetMs += clockRequestSchema.parse(body).durationMs;
     return queue.runDueTasks();
   });
+  addRoute('POST', '/clock/pause', ({ sandbox }, body) =>
+    Object.assign(sandbox, pauseRequestSchema.parse(body)),
+  );
   addRoute('POST', '/scheduled-runs', ({ functionsUrl }, body) =>
     callFunction(`${functionsUrl}/${scheduledRunSchema.parse(body).name}`, {}),
   );

@@ -25,6 +25,8 @@ export type PushAttempt = z.infer<typeof pushAttemptSchema>;
  */
 export const sandboxSchema = failuresSchema.extend({
   clockOffsetMs: z.number(),
+  /** While set, it replaces the real time, so only `clockOffsetMs` moves the clock. */
+  pausedAt: z.number().nullable().default(null),
   pushes: z.array(pushAttemptSchema),
 });
 export type Sandbox = z.infer<typeof sandboxSchema>;
@@ -39,7 +41,11 @@ export const scheduledFunctionSchema = z.enum(['processOverdueWork', 'deleteExpi
 export type ScheduledFunctionName = z.infer<typeof scheduledFunctionSchema>;
 
 export function createSandbox(): Sandbox {
-  return { clockOffsetMs: 0, isPushFailing: false, failingEmails: [], pushes: [] };
+  return { clockOffsetMs: 0, pausedAt: null, isPushFailing: false, failingEmails: [], pushes: [] };
+}
+
+export function getSandboxTime({ pausedAt, clockOffsetMs }: Sandbox): number {
+  return (pausedAt ?? Date.now()) + clockOffsetMs;
 }
 
 /** A handle names its user, so that a list of pushes shows who received each. */

@@ -1,5 +1,6 @@
 import type { EmailChannel, FunctionDependencies } from '../../functions/dependencies';
 import { createSmtpChannel } from '../../functions/emails/smtp-channel';
+import { getSandboxTime } from '../control/sandbox';
 import { DEV_EMAIL_SENDER, getFunctionsUrl, getHostAndPort } from '../stack-address';
 import { getRequestContext } from './request-context';
 
@@ -19,7 +20,7 @@ const emailChannel: EmailChannel = {
 
 /** The dependencies that act on the current request's sandbox. */
 export const sandboxDependencies = {
-  clock: { now: () => Date.now() + getRequestContext().sandbox.clockOffsetMs },
+  clock: { now: () => getSandboxTime(getRequestContext().sandbox) },
   emailChannel,
   pushChannel: {
     async send(handle, payload) {

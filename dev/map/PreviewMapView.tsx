@@ -28,6 +28,8 @@ import { PreviewMarker, PreviewPosition } from './PreviewMarkers';
 
 /** MapLibre's tiles are twice the size of Google's, so its zoom is one less. */
 const ZOOM_OFFSET = 1;
+/** Software WebGL takes time in proportion to the number of pixels. */
+const BLANK_MAP_PIXEL_RATIO = 0.25;
 const LINE_HIT_SLOP = 12;
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
 
@@ -83,6 +85,7 @@ export function PreviewMapView({ ref, hasTiles, ...props }: MapViewProps & { has
   const getMapOptions = useEffectEvent(() => ({
     ...convertCamera(props.initialCamera),
     style: buildBasemapStyle(theme, hasTiles),
+    pixelRatio: hasTiles ? undefined : BLANK_MAP_PIXEL_RATIO,
     interactive: props.isInteractive ?? true,
     locale: { 'Map.Title': props.accessibilityLabel },
   }));

@@ -10,8 +10,7 @@ import { PreviewPhone } from './preview-phone';
 export async function launchApp(address: StackAddress): Promise<void> {
   const settings = loadPhoneSettings();
   const control = createControlClient(address, settings.sandboxId);
-  const { clockOffsetMs } = await control.getSandbox();
-  const phone = new PreviewPhone(address, settings, clockOffsetMs);
+  const phone = new PreviewPhone(address, settings, await control.getSandbox());
 
   // Another window may advance the clock.
   setInterval(() => {

@@ -14,7 +14,7 @@ import { startApp } from '@/start-app';
 import type { Stores } from '@/stores/create-stores';
 
 import { bundledTown } from '../../bundled-town';
-import { createPushHandle } from '../control/sandbox';
+import { createPushHandle, type Sandbox } from '../control/sandbox';
 import { createEmulatorClients } from '../emulator-clients';
 import { PreviewMapView } from '../map/PreviewMapView';
 import type { StackAddress } from '../stack-address';
@@ -38,14 +38,17 @@ export class PreviewPhone {
   readonly services: Services;
   readonly stores: Stores;
   private readonly networkSwitch: NetworkSwitch;
+  private clockOffsetMs: number;
   private currentWalk: symbol | null = null;
 
   constructor(
     address: StackAddress,
     private settings: PhoneSettings,
-    private clockOffsetMs: number,
+    sandbox: Sandbox,
   ) {
     const { device } = this;
+    this.clockOffsetMs = sandbox.clockOffsetMs;
+    device.clock.pausedAt = sandbox.pausedAt;
     const firebase = createEmulatorClients(address, settings.sandboxId, browserSessionPersistence);
     this.networkSwitch = new NetworkSwitch(address, firebase.firestore);
     device.pushChannel.register = async () => this.getPushHandle();

@@ -6,8 +6,8 @@ import {
   createContact,
   createUser,
   expect,
-  firestore,
   listEmails,
+  listUserDocuments,
   test,
   waitForEmail,
 } from './support';
@@ -21,11 +21,6 @@ async function startFiveMinuteCheck(page: Page, note = '') {
   await expect(page.getByRole('heading', { name: 'Check running' })).toBeVisible();
 }
 
-async function listDocuments(collectionName: string, userId: string) {
-  const snapshot = await firestore.collection(collectionName).where('userId', '==', userId).get();
-  return snapshot.docs.map((document) => document.data());
-}
-
 test('acceptance 9: an unanswered check starts an SOS while the app is closed', async ({
   openApp,
   server,
@@ -33,16 +28,18 @@ test('acceptance 9: an unanswered check starts an SOS while the app is closed', 
   const alex = await createUser('Alex');
   const mum = await createContact(alex, 'Mum');
   const app = await openApp(alex);
+  await server.pauseClock();
   await startFiveMinuteCheck(app.page, 'Green coat');
-  await expect.poll(() => listDocuments('locationPings', alex.id)).not.toEqual([]);
+  await expect.poll(() => listUserDocuments('locationPings', alex)).not.toEqual([]);
   await app.close();
 
+  // The paused clock stops at the deadline, so an SOS that had a cancel window would stay pending.
   await server.advanceClock(5 * MINUTE_MS);
 
   const email = await waitForEmail(mum.email, /Alex needs help/);
   expect(email.text).toMatch(/Missed a security check[\s\S]*Near [\s\S]*Green coat/);
-  expect(await listDocuments('securityChecks', alex.id)).toMatchObject([{ state: 'expired' }]);
-  expect(await listDocuments('sosEvents', alex.id)).toMatchObject([
+  expect(await listUserDocuments('securityChecks', alex)).toMatchObject([{ state: 'expired' }]);
+  expect(await listUserDocuments('sosEvents', alex)).toMatchObject([
     { state: 'active', trigger: 'check' },
   ]);
   await app.launch();
@@ -59,8 +56,8 @@ test('acceptance 10: a confirmed check starts no SOS', async ({ openApp, server 
   await expect(page.getByText('Glad you’re OK')).toBeVisible();
   await server.advanceClock(6 * MINUTE_MS);
 
-  expect(await listDocuments('securityChecks', alex.id)).toMatchObject([{ state: 'confirmed' }]);
-  expect(await listDocuments('sosEvents', alex.id)).toEqual([]);
+  expect(await listUserDocuments('securityChecks', alex)).toMatchObject([{ state: 'confirmed' }]);
+  expect(await listUserDocuments('sosEvents', alex)).toEqual([]);
   expect(await listEmails(mum.email)).toEqual([]);
 });
 

@@ -1,10 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Coordinates } from '@domain/geometry/coordinates';
-import { decodePolyline, projectOntoLine } from '@domain/geometry/polyline';
+import { decodePolyline, projectOntoLine, sampleLine } from '@domain/geometry/polyline';
 
-import { createUser, expect, firestore, getPosition, test, TOWN_LOCK } from './support';
+import { createUser, expect, getPosition, listUserDocuments, test, TOWN_LOCK } from './support';
 import { openEditor } from './support/editor-steps';
+import { getLineColor } from './support/map-lines';
 import { choosePlace, getButton, openSearch } from './support/route-steps';
 
 // The sample town has no safe space with varying hours near this walk, so time does not affect it.
@@ -18,6 +19,9 @@ const CAMERAS_ON_ROUTE_B = [
   { lat: 60.17449, lon: 24.94592 },
 ];
 
+const ROUTE_COLOR = '#F58A07';
+const ALTERNATIVE_COLOR = '#9A9587';
+
 async function addCamera(page: Page, { lat, lon }: Coordinates) {
   await getButton(page, 'Add camera').click();
   await getButton(page, 'Position, phone and note').click();
@@ -29,6 +33,14 @@ async function addCamera(page: Page, { lat, lon }: Coordinates) {
 function countCamerasPassed({ polyline }: { polyline: string }) {
   const line = decodePolyline(polyline);
   return CAMERAS_ON_ROUTE_B.filter((camera) => projectOntoLine(camera, line).distanceM < 30).length;
+}
+
+/** Returns a point of `route` that is at least 50 m from each of `otherRoutes`. */
+function findUnsharedPoint(route: { polyline: string }, otherRoutes: { polyline: string }[]) {
+  const otherLines = otherRoutes.map(({ polyline }) => decodePolyline(polyline));
+  return sampleLine(decodePolyline(route.polyline), 20).find((point) =>
+    otherLines.every((line) => projectOntoLine(point, line).distanceM >= 50),
+  )!;
 }
 
 async function readScore(routeCard: Locator) {
@@ -59,11 +71,20 @@ test(
     await openSearch(page);
     await choosePlace(page, DESTINATION.label, /^Kotkia/);
 
-    const routeB = page.getByRole('radio', { name: /^Safest, Safety score/ });
-    const routeA = page.getByRole('radio', { name: /^Fastest/ });
-    await expect(routeB).toBeChecked();
-    expect(await readScore(routeB)).toBeGreaterThan(await readScore(routeA));
-    const plans = await firestore.collection('routePlans').where('userId', '==', alex.id).get();
-    expect(countCamerasPassed(plans.docs[0].get('candidates')[0])).toBe(5);
+    const cardB = page.getByRole('radio', { name: /^Safest, Safety score/ });
+    const cardA = page.getByRole('radio', { name: /^Fastest/ });
+    await expect(cardB).toBeChecked();
+    expect(await readScore(cardB)).toBeGreaterThan(await readScore(cardA));
+    const [{ candidates }] = await listUserDocuments('routePlans', alex);
+    const [routeB, ...otherRoutes] = candidates;
+    const routeA = otherRoutes.toSorted((a, b) => a.distanceM - b.distanceM)[0];
+    expect(routeA.distanceM).toBeLessThan(routeB.distanceM);
+    expect([countCamerasPassed(routeA), countCamerasPassed(routeB)]).toEqual([0, 5]);
+    await expect
+      .poll(() => getLineColor(page, findUnsharedPoint(routeB, otherRoutes)))
+      .toBe(ROUTE_COLOR);
+    await expect
+      .poll(() => getLineColor(page, findUnsharedPoint(routeA, [routeB])))
+      .toBe(ALTERNATIVE_COLOR);
   },
 );

@@ -51,9 +51,8 @@ test('the control panel takes the phone offline', async ({ openPage }) => {
 
   await page.getByLabel('Connection').selectOption('offline');
 
-  const isOnline = await page
-    .frameLocator('iframe')
-    .locator('body')
-    .evaluate(() => window.phone?.stores.deviceStatus.getState().isOnline);
-  expect(isOnline).toBe(false);
+  const appBody = page.frameLocator('iframe').locator('body');
+  await expect
+    .poll(() => appBody.evaluate(() => window.phone?.stores.deviceStatus.getState().isOnline))
+    .toBe(false);
 });

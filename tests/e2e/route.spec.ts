@@ -1,26 +1,16 @@
-import { COLLECTIONS } from '@domain/schemas/collections';
-
 import {
   auth,
   createEmailAddress,
   createUser,
   expect,
-  firestore,
   getPosition,
+  listUserDocuments,
   test,
   TOWN_LOCK,
 } from './support';
 import { choosePlace, getButton, openSearch, startWalking } from './support/route-steps';
 
 const START = getPosition(330, 60);
-
-async function listPlanStates(userId: string) {
-  const plans = await firestore
-    .collection(COLLECTIONS.routePlans)
-    .where('userId', '==', userId)
-    .get();
-  return plans.docs.map((plan) => plan.get('state'));
-}
 
 test(
   'a new walker signs up, finds a place and follows the safest route to it',
@@ -44,7 +34,9 @@ test(
     await expect(page.getByRole('heading', { name: 'You’ve arrived' })).toBeVisible();
     await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
     const { uid } = await auth.getUserByEmail(email);
-    await expect.poll(() => listPlanStates(uid)).toEqual(['arrived']);
+    await expect
+      .poll(() => listUserDocuments('routePlans', { id: uid }))
+      .toMatchObject([{ state: 'arrived' }]);
   },
 );
 

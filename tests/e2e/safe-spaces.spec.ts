@@ -12,6 +12,7 @@ test(
     const closedRow = rows.filter({ hasText: 'Old Market Library' });
     await expect(closedRow).toContainText('Closed');
     await expect(closedRow).toHaveCSS('background-color', 'rgb(235, 227, 206)');
+    await expect(rows.first()).toContainText('Open');
     await expect(rows.first()).toHaveCSS('background-color', 'rgb(255, 251, 241)');
     const rowTexts = await rows.allInnerTexts();
     const lastOpenIndex = rowTexts.findLastIndex((text) => /Open|Closes soon/.test(text));

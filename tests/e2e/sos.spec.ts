@@ -1,16 +1,21 @@
+import type { Page } from '@playwright/test';
+
 import type { User } from '@domain/schemas/user';
 
 import {
   createContact,
   createUser,
   expect,
-  firestore,
+  getPosition,
   listEmails,
+  listUserDocuments,
   test,
   waitForEmail,
 } from './support';
-import { getHeading, holdImSafe, pressSos } from './support/sos-steps';
-import { waitForMaps } from './support/wait-for-maps';
+import { getHeading, pressSos } from './support/sos-steps';
+
+/** `pauseAt` rejects a time that has passed by the time the page receives it. */
+const PAUSE_MARGIN_MS = 30_000;
 
 async function createWalker(settings: Partial<User> = {}) {
   const alex = await createUser('Alex', settings);
@@ -18,63 +23,82 @@ async function createWalker(settings: Partial<User> = {}) {
   return { alex, mum };
 }
 
-async function listField(collection: string, { id }: User, field = 'state') {
-  const { docs } = await firestore.collection(collection).where('userId', '==', id).get();
-  return docs.map((document) => document.get(field));
+async function listStates(collectionName: string, user: User) {
+  return (await listUserDocuments(collectionName, user)).map(({ state }) => state);
+}
+
+/** Controls the page's timers, so that a busy machine cannot lengthen the hold. */
+async function holdImSafeFor(page: Page, durationMs: number) {
+  await page.getByRole('button', { name: 'I’m safe', exact: true }).hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_MARGIN_MS);
+  await page.mouse.down();
+  await page.clock.runFor(durationMs);
+  await page.mouse.up();
+  await page.clock.resume();
 }
 
 test('acceptance 6: cancelling within 5 s makes no deliveries', async ({ openApp, server }) => {
-  const { alex } = await createWalker();
+  const { alex, mum } = await createWalker();
   await createContact(alex, 'Priya');
   const { page } = await openApp(alex);
-
+  await server.pauseClock();
   await pressSos(page);
+  await expect.poll(() => listStates('sosEvents', alex)).toEqual(['pending']);
+  await server.advanceClock(4_000);
+
   await page.getByRole('button', { name: 'Cancel SOS' }).click();
   await expect(getHeading(page, 'SOS cancelled')).toBeVisible();
   await server.advanceClock(60_000);
 
-  expect(await listField('sosEvents', alex)).toEqual(['cancelled']);
-  expect(await listField('alertDeliveries', alex)).toEqual([]);
+  expect(await listStates('sosEvents', alex)).toEqual(['cancelled']);
+  expect(await listStates('alertDeliveries', alex)).toEqual([]);
+  expect(await listEmails(mum.email)).toEqual([]);
 });
 
 test('acceptance 7: both contacts are alerted, and Watch shows the SOS with a live position', async ({
   openApp,
+  server,
 }) => {
-  const [{ alex }, sam] = await Promise.all([
+  const [{ alex, mum }, sam] = await Promise.all([
     createWalker(),
     createUser('Sam', { canReceivePush: true }),
   ]);
   await createContact(alex, sam);
-  const [walker, contact] = await Promise.all([
-    openApp(alex),
-    openApp(sam, { canReceivePush: true }),
-  ]);
+  const [walker, contact] = await Promise.all([openApp(alex), openApp(sam)]);
 
   await pressSos(walker.page);
 
   await expect(getHeading(walker.page, '2 contacts alerted')).toBeVisible();
-  expect(await listField('alertDeliveries', alex)).toEqual(['sent', 'sent']);
+  expect(await listStates('alertDeliveries', alex)).toEqual(['sent', 'sent']);
+  await waitForEmail(mum.email, /Alex needs help/);
+  expect(await server.listPushes(sam)).toMatchObject([{ isAccepted: true }]);
   await contact.page.getByRole('button', { name: /^Alex needs help\. Pressed SOS/ }).click();
   await expect(getHeading(contact.page, 'Alex needs help')).toBeVisible();
-  await expect(contact.page.getByText(/^Last seen (just now|\d+ s ago)/)).toBeVisible();
+  await expect(contact.page.getByText('Near Lönnrotinkatu', { exact: true })).toBeVisible();
   await expect(walker.page.getByText('Seen', { exact: true })).toBeVisible();
+
+  // The app rejects a fix that implies an impossible speed.
+  await server.advanceClock(60_000);
+  await walker.setPosition(getPosition(0, 100));
+
+  await expect(contact.page.getByText('Near Mannerheimintie', { exact: true })).toBeVisible();
+  await expect(contact.page.getByText(/^Last seen (just now|\d+ s ago)/)).toBeVisible();
 });
 
-test('acceptance 8: saying the phrase twice makes the SOS pending', async ({ openApp }) => {
+test('acceptance 8: saying the phrase twice makes the SOS pending', async ({ openApp, server }) => {
   const { alex } = await createWalker({ voiceEnabled: true });
   const app = await openApp(alex);
   await expect(app.page.getByText('Voice SOS is listening')).toBeVisible();
-  await waitForMaps(app.page);
-  const startResponse = app.page.waitForResponse(
-    (response) => response.url().endsWith('/startSos') && response.request().method() === 'POST',
-  );
+  await server.pauseClock();
 
   await app.sayText('red lantern');
+  await server.advanceClock(2_000);
   await app.sayText('red lantern');
 
   await expect(getHeading(app.page, 'Sending SOS')).toBeVisible();
-  expect(await (await startResponse).json()).toMatchObject({ result: { state: 'pending' } });
-  expect(await listField('sosEvents', alex, 'trigger')).toEqual(['voice']);
+  await expect
+    .poll(() => listUserDocuments('sosEvents', alex))
+    .toMatchObject([{ state: 'pending', trigger: 'voice' }]);
 });
 
 test('acceptance 11: an offline SOS opens the composer, survives a relaunch and is sent on reconnection', async ({
@@ -92,14 +116,16 @@ test('acceptance 11: an offline SOS opens the composer, survives a relaunch and 
   await server.advanceClock(5_000);
 
   await expect(getHeading(app.page, 'Not sent, retrying')).toBeVisible();
-  expect(await app.getComposedTexts()).toEqual([
-    {
-      phones: ['07700 900123'],
-      body: expect.stringMatching(
-        /^SOS from Alex\. I need help\. I'm near .+ \(\d\d:\d\d\)\. https:.+maps/,
-      ),
-    },
-  ]);
+  await expect
+    .poll(() => app.getComposedTexts())
+    .toEqual([
+      {
+        phones: ['07700 900123'],
+        body: expect.stringMatching(
+          /^SOS from Alex\. I need help\. I'm near .+ \(\d\d:\d\d\)\. https:.+maps/,
+        ),
+      },
+    ]);
 
   await app.launch();
   await expect(getHeading(app.page, 'Not sent, retrying')).toBeVisible();
@@ -108,7 +134,7 @@ test('acceptance 11: an offline SOS opens the composer, survives a relaunch and 
   await app.goOnline();
   await expect(getHeading(app.page, 'SOS is active')).toBeVisible();
   await waitForEmail(mum.email, /Alex needs help/);
-  expect(await listField('sosEvents', alex)).toEqual(['active']);
+  expect(await listStates('sosEvents', alex)).toEqual(['active']);
 });
 
 test('only a 2 s hold ends the SOS', async ({ openApp, server }) => {
@@ -118,14 +144,12 @@ test('only a 2 s hold ends the SOS', async ({ openApp, server }) => {
   await server.advanceClock(5_000);
   await expect(getHeading(page, '1 contact alerted')).toBeVisible();
 
-  await page.getByRole('button', { name: 'I’m safe' }).click({ delay: 1_000 });
+  await holdImSafeFor(page, 1_900);
   await expect(getHeading(page, 'SOS is active')).toBeVisible();
-  const holdStartedAt = Date.now();
-  await holdImSafe(page);
+  await holdImSafeFor(page, 2_000);
 
-  expect(Date.now() - holdStartedAt).toBeGreaterThanOrEqual(2_000);
   await expect(getHeading(page, '1 contact told it’s over')).toBeVisible();
-  expect(await listField('sosEvents', alex)).toEqual(['resolved']);
+  expect(await listStates('sosEvents', alex)).toEqual(['resolved']);
 });
 
 test('contacts are alerted when the app is closed during the countdown', async ({
@@ -134,9 +158,9 @@ test('contacts are alerted when the app is closed during the countdown', async (
 }) => {
   const { alex, mum } = await createWalker();
   const app = await openApp(alex);
-  await app.page.route('**/activateSos', (route) => route.abort());
+  await server.pauseClock();
   await pressSos(app.page);
-  await expect.poll(() => listField('sosEvents', alex)).toEqual(['pending']);
+  await expect.poll(() => listStates('sosEvents', alex)).toEqual(['pending']);
 
   await app.close();
   await server.advanceClock(10_000);

@@ -11,7 +11,7 @@ export async function pressSos(page: Page) {
   // Without a GPU, the first drawing of a map can block the page for longer than the countdown.
   await waitForMaps(page);
   await sosButton.click();
-  await expect(getHeading(page, 'Sending SOS')).toBeVisible();
+  await expect(sosButton).toBeHidden();
 }
 
 /** Presses "I'm safe" until the screen shows that the SOS is ending or has ended. */

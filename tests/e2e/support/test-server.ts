@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createControlClient } from '../../../dev/control/control-client';
-import { createPushHandle } from '../../../dev/control/sandbox';
+import { createPushHandle, getSandboxTime } from '../../../dev/control/sandbox';
 import { createCaller } from '../../../dev/seed/accounts';
 import { STACK_ADDRESS } from './stack';
 import type { TestApp } from './test-app';
@@ -15,7 +15,7 @@ export class TestServer {
   private readonly control = createControlClient(STACK_ADDRESS, this.sandboxId);
 
   async getTime(): Promise<number> {
-    return Date.now() + (await this.control.getSandbox()).clockOffsetMs;
+    return getSandboxTime(await this.control.getSandbox());
   }
 
   /** Advances the phones' clocks and the server's, and resolves once the due tasks have run. */
@@ -26,6 +26,15 @@ export class TestServer {
       await app.evaluate((phone, offsetMs) => phone.setClockOffset(offsetMs), clockOffsetMs);
     }
     await this.control.advanceClock(durationMs);
+  }
+
+  /** Stops the phones' clocks and the server's, so that only `advanceClock` reaches a deadline. */
+  async pauseClock(): Promise<void> {
+    const pausedAt = Date.now();
+    await this.control.pauseClock(pausedAt);
+    for (const app of this.apps.filter(({ isRunning }) => isRunning)) {
+      await app.evaluate(({ device }, time) => void (device.clock.pausedAt = time), pausedAt);
+    }
   }
 
   async setPushFailing(isPushFailing: boolean): Promise<void> {
