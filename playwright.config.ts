@@ -24,7 +24,7 @@ const DISABLED_FEATURES = [
 export default defineConfig<ProjectOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '50%',
+  workers: '100%',
   reporter: 'list',
   timeout: 420_000,
   expect: { timeout: EXPECT_TIMEOUT_MS, toPass: { timeout: EXPECT_TIMEOUT_MS } },
@@ -54,6 +54,7 @@ export default defineConfig<ProjectOptions>({
       name: 'screenshots',
       testDir: 'tests/screenshots',
       timeout: 600_000,
+      workers: '50%',
       use: { deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1) },
     },
   ],

@@ -55,12 +55,7 @@ async function runAllSuites(): Promise<TestCounts> {
     prepareBrowserStack(),
     runJest(UNIT_PROJECTS, runnerArguments),
   ]);
-  // These tests mostly wait for the emulators, so two workers are faster even on two cores.
-  const emulatorCounts = await runJest(
-    EMULATOR_PROJECTS,
-    ['--maxWorkers=2', ...runnerArguments],
-    address,
-  );
+  const emulatorCounts = await runJest(EMULATOR_PROJECTS, runnerArguments, address);
   const browserCounts = await runPlaywright('e2e', runnerArguments, address);
   return sumTestCounts([unitCounts, emulatorCounts, browserCounts]);
 }
