@@ -57,5 +57,5 @@ export function useContactForm(contact: ContactLink | null) {
     { errorDisplay: 'inline' },
   );
 
-  return { control: form.control, guard, submission, removal };
+  return { control: form.control, setFocus: form.setFocus, guard, submission, removal };
 }

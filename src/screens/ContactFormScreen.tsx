@@ -26,7 +26,7 @@ export function ContactFormScreen({ route }: StackScreenProps<'ContactForm'>) {
       null,
   );
   const [isConfirming, setIsConfirming] = useState(false);
-  const { control, guard, submission, removal } = useContactForm(contact);
+  const { control, setFocus, guard, submission, removal } = useContactForm(contact);
 
   const footer = (
     <>
@@ -48,7 +48,7 @@ export function ContactFormScreen({ route }: StackScreenProps<'ContactForm'>) {
       footer={footer}
     >
       <OfflineNotice message={strings.offline} />
-      <ContactFields control={control} contact={contact} />
+      <ContactFields control={control} setFocus={setFocus} contact={contact} />
       {contact && (
         <Card isPadded={false}>
           <ListRow

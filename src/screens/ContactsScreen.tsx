@@ -37,7 +37,7 @@ export function ContactsScreen({ navigation, route }: BottomTabScreenProps<TabPa
   const footer = section === 'mine' && contactCount > 0 && (
     <>
       {isFull && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
           {CONTACT_STRINGS.limitReached}
         </Text>
       )}

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
@@ -46,13 +47,6 @@ export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'
       }
     >
       {contacts && <OfflineNotice message={strings.offline} />}
-      <ListGroup>
-        <ListRow icon="timer-outline" {...strings.steps.countdown} />
-        <ListRow icon="bell-ring" tone="info" {...strings.steps.alert} />
-        <ListRow icon="map-marker-off" tone="success" {...strings.steps.location} />
-      </ListGroup>
-      {contacts?.length !== 0 && <SectionHeader title={strings.pickTitle} />}
-      {!contacts && <LinksLoadingState />}
       {contacts?.length === 0 && (
         <EmptyState
           icon="account-plus"
@@ -64,6 +58,13 @@ export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'
           }}
         />
       )}
+      <ListGroup>
+        <ListRow icon="timer-outline" {...strings.steps.countdown} />
+        <ListRow icon="bell-ring" tone="info" {...strings.steps.alert} />
+        <ListRow icon="map-marker-off" tone="success" {...strings.steps.location} />
+      </ListGroup>
+      {contacts?.length !== 0 && <SectionHeader title={strings.pickTitle} />}
+      {!contacts && <LinksLoadingState />}
       {hasContacts && (
         <ListGroup>
           {contacts.map(({ id, name, email }) => (
@@ -71,7 +72,11 @@ export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'
               key={id}
               role="checkbox"
               title={name}
-              subtitle={email}
+              subtitle={
+                <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                  {email}
+                </Text>
+              }
               leading={<Avatar name={name} />}
               isSelected={recipientIds.includes(id)}
               onPress={() => toggleContact(id)}

@@ -23,6 +23,12 @@ const TONE_BY_STATUS: Record<ContactStatus, Tone> = {
   removed: 'neutral',
 };
 
+function describeStatus({ status, invitationState }: ContactLink): { label: string; tone: Tone } {
+  if (status === 'invited' && invitationState === 'failed')
+    return { label: CONTACT_STRINGS.undeliveredStatus, tone: 'danger' };
+  return { label: CONTACT_STRINGS.statuses[status], tone: TONE_BY_STATUS[status] };
+}
+
 function describeAccess({ status, invitationState, contactUserId, shareLocation }: ContactLink) {
   const { access } = CONTACT_STRINGS;
   if (status === 'invited') {
@@ -45,7 +51,7 @@ export function ContactCard({ contact }: { contact: ContactLink }) {
     functions.call('setContactSharing', { contactLinkId: contact.id, shareLocation }),
   );
 
-  const statusLabel = CONTACT_STRINGS.statuses[contact.status];
+  const status = describeStatus(contact);
   const accessText = sharing.isPending ? CONTACT_STRINGS.access.saving : describeAccess(contact);
   return (
     <Card>
@@ -55,12 +61,12 @@ export function ContactCard({ contact }: { contact: ContactLink }) {
         title={contact.name}
         titleAccessory={
           <Stack direction="row" gap={SPACING.xs}>
-            <Badge label={statusLabel} tone={TONE_BY_STATUS[contact.status]} />
+            <Badge {...status} />
             <Icon name="pencil-outline" size={16} color="textSecondary" />
           </Stack>
         }
         subtitle={accessText}
-        aria-label={CONTACT_STRINGS.actions.describeEdit(contact.name, statusLabel, accessText)}
+        aria-label={CONTACT_STRINGS.actions.describeEdit(contact.name, status.label, accessText)}
         onPress={() => navigation.navigate('ContactForm', { contactLinkId: contact.id })}
         trailing={
           <Switch

@@ -12,15 +12,18 @@ import type { useContactForm } from '@/hooks/use-contact-form';
 
 const strings = CONTACT_STRINGS.form;
 
-interface ContactFieldsProps {
-  control: ReturnType<typeof useContactForm>['control'];
+interface ContactFieldsProps extends Pick<
+  ReturnType<typeof useContactForm>,
+  'control' | 'setFocus'
+> {
   contact: ContactLink | null;
 }
 
-export function ContactFields({ control, contact }: ContactFieldsProps) {
+export function ContactFields({ control, setFocus, contact }: ContactFieldsProps) {
   const [name, email] = useWatch({ control, name: ['name', 'email'] });
   const { field: sharing } = useController({ control, name: 'shareLocation' });
   const isEmailChanged = contact !== null && email.trim().toLowerCase() !== contact.email;
+  const shareOnText = contact?.contactUserId ? strings.shareOn : strings.shareOnWithoutApp;
 
   return (
     <>
@@ -30,6 +33,8 @@ export function ContactFields({ control, contact }: ContactFieldsProps) {
         label={strings.name}
         autoCapitalize="words"
         autoComplete="off"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('email')}
       />
       <FormTextField
         control={control}
@@ -40,6 +45,8 @@ export function ContactFields({ control, contact }: ContactFieldsProps) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('phone')}
       />
       <FormTextField
         control={control}
@@ -56,7 +63,7 @@ export function ContactFields({ control, contact }: ContactFieldsProps) {
             icon="eye-outline"
             tone="info"
             title={strings.share}
-            subtitle={sharing.value ? strings.shareOn : strings.shareOff}
+            subtitle={sharing.value ? shareOnText : strings.shareOff}
             trailing={
               <Switch label={strings.share} value={sharing.value} onChange={sharing.onChange} />
             }

@@ -7,7 +7,7 @@ import { selectIsOtherPhonePublishing } from '@/stores/session-selectors';
 const { title, message, action } = SESSION_STRINGS.otherPhone;
 
 /** Says that contacts get the position of the account's other phone, and offers this one. */
-export function OtherPhoneNotice() {
+export function OtherPhoneNotice({ isCompact = false }: { isCompact?: boolean }) {
   const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
   const switchPhone = useAction(useAppStore('sharing', (state) => state.switchToThisPhone));
   if (!isOtherPhonePublishing) return null;
@@ -16,7 +16,7 @@ export function OtherPhoneNotice() {
       tone="warning"
       icon="cellphone-link"
       title={title}
-      message={message}
+      message={isCompact ? undefined : message}
       action={{
         label: action,
         isLoading: switchPhone.isPending,

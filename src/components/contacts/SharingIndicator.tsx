@@ -54,7 +54,7 @@ function WatcherChips({ contacts }: { contacts: ContactLink[] }) {
     );
   if (names.length === 0)
     return <Chip icon="eye-off-outline" tone="neutral" label={strings.nobody} onPress={onPress} />;
-  if (isOtherPhonePublishing) return <OtherPhoneNotice />;
+  if (isOtherPhonePublishing) return <OtherPhoneNotice isCompact />;
   if (!hasLocation)
     return (
       <Chip icon="map-marker-off" label={strings.describeNoLocation(nameList)} onPress={onPress} />

@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, alignItems: 'center', paddingVertical: SPACING.lg },
   spacer: { flexGrow: 1, minHeight: SPACING.lg },
   lowerSpacer: { flexGrow: 3 },
-  outcome: { maxWidth: 300, fontFamily: FONTS.medium },
+  outcome: { alignSelf: 'center', maxWidth: 300, fontFamily: FONTS.medium },
   cancel: { borderRadius: RADIUS.pill },
 });

@@ -5,15 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import type { LocationFix } from '@domain/schemas/location';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
+import { Chip } from '@/components/ui/Chip';
 import { STREET_ZOOM } from '@/constants/map';
 import { SOS_STRINGS } from '@/constants/strings/sos';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
+import { useStreetName } from '@/hooks/use-street-name';
 import type { MapHandle } from '@/types/map';
 
 const VISIBLE_FEATURE_TYPES = ['safe_space'] as const;
 
-/** The walker's position and the safe spaces around it. It is absent while there is no position. */
+/** The walker's position, with the street to give in an emergency call. It is absent without a fix. */
 export function SosMap() {
   const fix = useAppStore('position', (state) => state.fix);
   // While the walker follows a route, a second moving map would only drain the battery.
@@ -23,6 +25,7 @@ export function SosMap() {
 
 function PositionMap({ fix }: { fix: LocationFix }) {
   const { lat, lon } = fix;
+  const street = useStreetName(fix);
   const mapRef = useRef<MapHandle>(null);
   useEffect(
     () => mapRef.current?.moveCamera({ centre: { lat, lon }, zoom: STREET_ZOOM }),
@@ -40,6 +43,11 @@ function PositionMap({ fix }: { fix: LocationFix }) {
         showsBoundary={false}
         isInteractive={false}
       />
+      {street && (
+        <View style={styles.street}>
+          <Chip icon="map-marker" tone="info" label={SOS_STRINGS.location.describeStreet(street)} />
+        </View>
+      )}
     </View>
   );
 }
@@ -47,9 +55,10 @@ function PositionMap({ fix }: { fix: LocationFix }) {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 112,
+    minHeight: 128,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     pointerEvents: 'none',
   },
+  street: { position: 'absolute', top: SPACING.xs, left: SPACING.sm, right: SPACING.sm },
 });

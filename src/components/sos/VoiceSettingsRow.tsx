@@ -16,7 +16,10 @@ export function VoiceSettingsRow() {
       ? null
       : VOICE_STRINGS.problems[status],
   );
-  const subtitle = problem ?? VOICE_STRINGS.describeInstruction(phrase);
+  const instruction = voiceSwitch.value
+    ? VOICE_STRINGS.describeInstruction(phrase)
+    : VOICE_STRINGS.off;
+  const subtitle = problem ?? instruction;
 
   return (
     <ListRow

@@ -9,7 +9,15 @@ import {
 } from 'react-native';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { FONTS, RADIUS, SIZES, SPACING, type Theme, TYPOGRAPHY } from '@/constants/theme';
+import {
+  FONTS,
+  RADIUS,
+  SIZES,
+  SPACING,
+  type Theme,
+  TYPOGRAPHY,
+  applyAlpha,
+} from '@/constants/theme';
 import { useStyles, useTheme } from '@/hooks/use-theme';
 
 import { FieldMessage } from './FieldMessage';
@@ -74,7 +82,7 @@ export function TextField({
           aria-label={isOptional ? `${label} ${COMMON_STRINGS.optional}` : label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={1.8}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           {...(isPassword && {
@@ -110,7 +118,10 @@ export function TextField({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    focused: { borderColor: colors.accentText },
+    focused: {
+      borderColor: colors.accentText,
+      boxShadow: `0 0 0 3px ${applyAlpha(colors.primary, 0.35)}`,
+    },
     invalid: { borderColor: colors.danger },
     input: {
       flex: 1,

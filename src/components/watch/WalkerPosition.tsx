@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { hasRealActiveSos } from '@domain/location/watch-status';
@@ -12,9 +11,10 @@ import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useServices } from '@/hooks/use-app-context';
+import { useAppStore } from '@/hooks/use-app-context';
 import { useIsLocationStale } from '@/hooks/use-is-location-stale';
 import type { useLiveLocation } from '@/hooks/use-live-location';
+import { useStreetName } from '@/hooks/use-street-name';
 
 import { LocationAge } from './LocationAge';
 
@@ -63,9 +63,10 @@ export function WalkerPosition({ link, live }: WalkerPositionProps) {
 }
 
 function KnownPosition({ walkerName, location }: { walkerName: string; location: LiveLocation }) {
-  const { town } = useServices();
   const isStale = useIsLocationStale(location);
-  const street = useMemo(() => town.findNearestStreetName(location), [location, town]);
+  // While the watcher is offline, the age says nothing about the walker's phone.
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const street = useStreetName(location);
   return (
     <>
       <ListRow
@@ -84,7 +85,7 @@ function KnownPosition({ walkerName, location }: { walkerName: string; location:
           tone="warning"
           icon="clock-alert-outline"
           title={WATCH_STRINGS.stale.title}
-          message={WATCH_STRINGS.stale.describeCause(walkerName)}
+          message={isOnline ? WATCH_STRINGS.stale.describeCause(walkerName) : undefined}
         />
       )}
     </>

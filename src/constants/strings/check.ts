@@ -1,3 +1,5 @@
+import { preventLineBreaks } from '@/utils/prevent-line-breaks';
+
 export const CHECK_STRINGS = {
   title: 'Security check',
   subtitle: 'No answer in time starts an SOS.',
@@ -13,7 +15,7 @@ export const CHECK_STRINGS = {
   describeWait: (duration: string, reminderTime: string) =>
     `In ${duration} · reminder at ${reminderTime}`,
   noteTitle: 'Note for your contacts',
-  notePlaceholder: 'Your route and clothes',
+  notePlaceholder: 'Route and clothing',
   recipientsSubtitle: 'Alerted even if your phone is off',
   start: 'Start check',
   offline: 'A check can’t start without a connection, because our server keeps the time.',
@@ -102,7 +104,8 @@ export const CHECK_STRINGS = {
   stillRunning: { title: 'Your check is still running', action: 'Open' },
 
   pill: {
-    describeEnd: (time: string, timeLeft: string) => `Check ends at ${time} · ${timeLeft} left`,
+    describeEnd: (time: string, timeLeft: string) =>
+      `Check ends at ${time} · ${preventLineBreaks(`${timeLeft} left`)}`,
     overdue: 'Security check: time is up',
     unsent: 'Security check: answer not sent',
   },

@@ -10,7 +10,7 @@ export const CONTACT_STRINGS = {
   offline: 'You can still call and text. Changes need a connection.',
   loadFailed: 'We couldn’t load your contacts.',
   unknownRecipients: {
-    title: 'We can’t show your contacts',
+    title: 'Contacts didn’t load',
     message: 'This doesn’t change who is alerted.',
   },
   notLoadedOffline: 'This list loads when you reconnect.',
@@ -24,13 +24,14 @@ export const CONTACT_STRINGS = {
   },
 
   statuses: { invited: 'Invited', accepted: 'Accepted', declined: 'Declined', removed: 'Removed' },
+  undeliveredStatus: 'Not sent',
   access: {
     always: 'Can see you all the time',
     sosOnly: 'Sees you only in an SOS',
     withoutApp: 'SOS alerts only: not using the app',
     invited: 'Can’t see you until they accept',
     invitationQueued: 'Sending the invitation…',
-    invitationFailed: 'Invitation not sent. Check the address.',
+    invitationFailed: 'The invitation failed. Check the address.',
     declined: 'Can’t see you. Still gets your SOS e-mails.',
     saving: 'Saving…',
   },
@@ -58,7 +59,8 @@ export const CONTACT_STRINGS = {
     phoneHint: 'So you can call or text them, even with no data.',
     emailChanged: 'A new address gets a new invitation, and sharing switches off.',
     share: 'Share all the time',
-    shareOn: 'On: they see you in the app once they accept',
+    shareOn: 'On: they can see you in their app',
+    shareOnWithoutApp: 'On: they see you once they accept in the app',
     shareOff: 'Off: they see you only in an SOS',
     describeDelivery: (name: string) =>
       `Alerts arrive by e-mail. Ask ${name || 'them'} to turn on e-mail notifications.`,

@@ -7,7 +7,7 @@ export const PERMISSION_STRINGS = {
     title: 'Let Waylight see where you are',
     message:
       'It plans your routes, finds the nearest safe space and shows your contacts where you are in an SOS.',
-    promptHint: 'Your phone will ask next. Allow precise location.',
+    promptHint: 'Your phone will ask next. Allow precise location while using the app.',
   },
   backgroundLocation: {
     title: 'Keep sharing from your pocket',

@@ -48,7 +48,8 @@ export const SOS_STRINGS = {
     connecting: 'Sending your location…',
     unavailable: 'Location unavailable · we’ll keep trying',
     map: 'Map of your position',
-    denied: { title: 'Location is off', message: 'Your contacts can’t see where you are.' },
+    describeStreet: (street: string) => `You’re near ${street}`,
+    denied: { title: 'Location is off', message: 'No one can see where you are.' },
     allow: 'Turn on',
     foregroundOnly: {
       title: 'Keep Waylight open',
@@ -58,7 +59,7 @@ export const SOS_STRINGS = {
   notices: {
     cancel_too_late: {
       title: 'Too late to cancel',
-      message: 'Your SOS had already gone to your contacts. If you’re safe, hold “I’m safe”.',
+      message: 'Your SOS had already started. If you’re safe, hold “I’m safe”.',
     },
     newer_trigger: {
       title: 'Your SOS is still active',
@@ -121,7 +122,7 @@ export const SOS_STRINGS = {
   },
   emergency: {
     describeCall: (number: string) => `Call ${number}`,
-    defaultAdvice: 'Waylight alerts your contacts, not the police.',
+    defaultAdvice: 'Waylight doesn’t call the police for you.',
   },
   hold: {
     label: 'I’m safe',
@@ -177,8 +178,8 @@ export const SOS_STRINGS = {
     title: 'Practise an SOS',
     steps: {
       countdown: { title: 'The real countdown', subtitle: '5 seconds, with time to cancel' },
-      alert: { title: 'A real alert, marked as a test', subtitle: 'Only to the people you pick' },
-      location: { title: 'The test shares no location', subtitle: 'And no one calls the police' },
+      alert: { title: 'A marked test alert', subtitle: 'Only to the people you pick' },
+      location: { title: 'No location is shared', subtitle: 'And no one calls the police' },
     },
     pickTitle: 'Who should get the test?',
     start: 'Start the test',

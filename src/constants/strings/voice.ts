@@ -1,6 +1,7 @@
 export const VOICE_STRINGS = {
   title: 'Voice SOS',
   describeInstruction: (phrase: string) => `Say “${phrase}” twice`,
+  off: 'Off',
   openSettings: 'Voice SOS settings',
   switchLabel: 'Start an SOS by voice',
   switchDescription: 'Say your phrase twice within 5 seconds. It works only while the app is open.',

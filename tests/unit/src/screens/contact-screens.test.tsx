@@ -8,6 +8,7 @@ import {
   buildFix,
   buildPosition,
   buildSosSummary,
+  START_TIME,
 } from '../../../support/builders';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
 import { pressButton } from '../../../support/screen-actions';
@@ -46,6 +47,16 @@ describe('Contacts', () => {
     await pressButton('Send location to Mum');
 
     expect(screen.getByText('Not sent to Mum. Try a call or a text.')).toBeOnTheScreen();
+  });
+
+  it('does not show a contact as invited when the invitation failed', async () => {
+    await renderApp({
+      contacts: [buildContactLink({ status: 'invited', invitationState: 'failed' })],
+    });
+
+    await openScreen('Tabs', { screen: 'Contacts' });
+
+    expect(screen.getByText('Not sent')).toBeVisible();
   });
 
   it('shows a duplicate address beside its field', async () => {
@@ -88,6 +99,30 @@ describe('Watch Walker', () => {
     await updateApp(() => device.clock.advance(120_000), 1_000);
 
     expect(screen.getByText('This position is out of date')).toBeOnTheScreen();
+  });
+
+  it('warns 2 minutes after the last ping of a phone whose clock is ahead', async () => {
+    const { device, services } = await renderFollowing(jo);
+    await openScreen('WatchWalker', { contactLinkId: jo.id });
+    const fix = buildFix({ recordedAt: START_TIME + 3_600_000 });
+    const location = { ...fix, receivedAt: START_TIME, batteryLevel: null, routePolyline: null };
+    await updateApp(() => services.locations.watchedLiveLocation.emit(location));
+
+    await updateApp(() => device.clock.advance(120_000), 1_000);
+
+    expect(screen.getByText('This position is out of date')).toBeOnTheScreen();
+  });
+
+  it("shows the alert's position when no ping has arrived", async () => {
+    const { services } = await renderFollowing({
+      ...jo,
+      sos: buildSosSummary({ fix: buildFix() }),
+    });
+    await openScreen('WatchWalker', { contactLinkId: jo.id });
+
+    await updateApp(() => services.locations.watchedLiveLocation.emit(null));
+
+    expect(screen.getByText(/^Near /)).toBeOnTheScreen();
   });
 
   it('closes at once when the contact is removed', async () => {

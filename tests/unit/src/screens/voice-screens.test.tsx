@@ -15,6 +15,14 @@ it('is switched on from Settings', async () => {
   expect(device.speechRecognizer.isListening).toBe(true);
 });
 
+it('gives no instruction in Settings while it is off', async () => {
+  await renderApp();
+
+  await openScreen('Tabs', { screen: 'Settings' });
+
+  expect(screen.getByRole('button', { name: 'Voice SOS settings. Off' })).toBeVisible();
+});
+
 it('explains a denied microphone when it is switched on', async () => {
   await renderApp({
     arrange({ device }) {
