@@ -1,5 +1,6 @@
 import { captureState, createContact, createUser, expect, test } from '../e2e/support';
-import { clickButton, fillField, openSettings } from '../e2e/support/account-steps';
+import { clickButton, fillField } from '../e2e/support/account-steps';
+import { captureWhenShown, interruptContacts, openTab } from './capture-steps';
 
 test('welcome and create account', async ({ openApp }) => {
   const { page } = await openApp(null);
@@ -46,6 +47,12 @@ test('slow sign-in', async ({ openApp }) => {
   await captureState(page, 'welcome-sign-in-slow');
 });
 
+test('sign-in while offline', async ({ openApp }) => {
+  const app = await openApp(null, { connection: 'offline' });
+  await clickButton(app.page, 'Sign in');
+  await captureWhenShown(app.page, 'You’re offline', 'welcome-sign-in-offline');
+});
+
 test('permission explanations', async ({ openApp }) => {
   const { page } = await openApp(await createUser('Alex'), {
     locationPermission: 'undetermined',
@@ -63,7 +70,7 @@ test('settings', async ({ openApp }) => {
   const walker = await createUser('Alex');
   await createContact(walker, 'Mum');
   const { page } = await openApp(walker, { backgroundPermission: 'denied' });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByText('Almost ready')).toBeVisible();
   await captureState(page, 'settings');
 
@@ -82,10 +89,28 @@ test('settings of an editor who is ready, offline', async ({ openApp }) => {
   const editor = await createUser('Morgan', { role: 'editor' });
   await createContact(editor, 'Mum');
   const app = await openApp(editor);
-  await openSettings(app.page);
+  await openTab(app.page, 'Settings');
   await expect(app.page.getByText('5/5')).toBeVisible();
   await app.goOffline();
   await captureState(app.page, 'settings-editor-offline');
+});
+
+test('settings while loading, and sign-out during a check', async ({ openApp, server }) => {
+  const walker = await createUser('Alex');
+  await server.callAs(walker, 'startCheck', {
+    checkId: `check-${walker.id}`,
+    deadline: { durationMin: 30 },
+    note: null,
+    isArrivalCheck: false,
+  });
+  const app = await openApp(walker);
+  await openTab(app.page, 'Settings');
+  await expect(app.page.getByText('Not ready yet')).toBeVisible();
+  await interruptContacts(app, 'loading');
+  await captureState(app.page, 'settings-loading');
+
+  await clickButton(app.page, 'Sign out');
+  await captureWhenShown(app.page, 'End your check first', 'settings-sign-out-blocked');
 });
 
 test('readiness and profile', async ({ openApp }) => {
@@ -93,7 +118,7 @@ test('readiness and profile', async ({ openApp }) => {
     isEmailVerified: false,
   });
   const { page } = await openApp(walker, { backgroundPermission: 'denied' });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await clickButton(page, /^Readiness/);
   await captureState(page, 'settings-readiness');
 
@@ -106,7 +131,7 @@ test('readiness and profile', async ({ openApp }) => {
 
 test('delete account', async ({ openApp }) => {
   const { page } = await openApp(await createUser('Alex'));
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await clickButton(page, 'Delete account');
   await captureState(page, 'settings-delete-account');
 
@@ -118,7 +143,7 @@ test('delete account', async ({ openApp }) => {
 test('render error', async ({ openApp, consoleProblems }) => {
   consoleProblems.allowMessage(/TypeError/);
   const app = await openApp(await createUser('Alex'));
-  await openSettings(app.page);
+  await openTab(app.page, 'Settings');
   await clickButton(app.page, /^Profile/);
   await app.evaluate(({ stores }) => {
     const { session } = stores.session.getState();

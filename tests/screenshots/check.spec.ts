@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@domain/time';
 
 import { captureState, createContact, createUser, expect, test } from '../e2e/support';
+import { clickButton } from '../e2e/support/account-steps';
+import { captureWhenShown, interruptContacts, openTab, waitForContacts } from './capture-steps';
 
 const NOTE = 'Walking from work to the station, green coat.';
 
@@ -13,7 +15,7 @@ async function createWalkerWithContacts() {
 test('check: from set-up to confirmed', async ({ openApp, server }) => {
   const app = await openApp(await createWalkerWithContacts());
   const { page } = app;
-  await page.getByRole('tab', { name: 'Check' }).click();
+  await openTab(page, 'Check');
   await expect(page.getByText('Mum, Priya and Tom')).toBeVisible();
   await captureState(page, 'check-duration');
 
@@ -27,20 +29,25 @@ test('check: from set-up to confirmed', async ({ openApp, server }) => {
   await server.advanceClock(11 * MINUTE_MS);
   await captureState(page, 'check-running');
 
-  await page.getByRole('tab', { name: 'Contacts' }).click();
-  await server.advanceClock(17 * MINUTE_MS);
+  await clickButton(page, 'Cancel');
+  await captureState(page, 'check-cancel');
+  await clickButton(page, 'Keep it running');
+
+  await openTab(page, 'Contacts');
+  const dueAt = await app.evaluate(({ stores }) => stores.check.getState().runningCheck!.dueAt);
+  await server.advanceClock(dueAt - 2 * MINUTE_MS - (await server.getTime()));
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureState(page, 'check-prompt');
 
-  await page.getByRole('button', { name: 'Not yet' }).click();
-  await page.getByRole('tab', { name: 'Check' }).click();
+  await clickButton(page, 'Close');
+  await openTab(page, 'Check');
   await captureState(page, 'check-last-2-minutes');
 
   await page.getByRole('button', { name: 'Extend +15 min' }).click();
   await expect(page.getByRole('heading', { name: 'Check running' })).toBeVisible();
   await app.goOffline();
   await page.getByRole('button', { name: 'I’m OK' }).click();
-  await captureState(page, 'check-answer-unsent');
+  await captureWhenShown(page, /not sent, retrying/, 'check-answer-unsent');
 
   await app.goOnline();
   await expect(page.getByText('Glad you’re OK')).toBeVisible();
@@ -50,7 +57,7 @@ test('check: from set-up to confirmed', async ({ openApp, server }) => {
 test('check: warnings, the maximum and expiry', async ({ openApp, server }) => {
   const app = await openApp(await createUser('Robin'), { backgroundPermission: 'blocked' });
   const { page } = app;
-  await page.getByRole('tab', { name: 'Check' }).click();
+  await openTab(page, 'Check');
   await expect(page.getByRole('button', { name: 'Add contact' })).toBeVisible();
   await captureState(page, 'check-no-contacts');
 
@@ -67,4 +74,20 @@ test('check: warnings, the maximum and expiry', async ({ openApp, server }) => {
   await server.advanceClock(240 * MINUTE_MS);
   await expect(page.getByRole('button', { name: /I’m safe/ })).toBeVisible();
   await captureState(page, 'check-expired');
+});
+
+test('check: loading and failures', async ({ openApp }) => {
+  const app = await openApp(await createWalkerWithContacts());
+  const { page } = app;
+  await openTab(page, 'Check');
+  await waitForContacts(app);
+  await interruptContacts(app, 'loading');
+  await captureState(page, 'check-loading');
+
+  await interruptContacts(app, 'failed');
+  await captureWhenShown(page, 'Try again', 'check-contacts-error');
+
+  await app.updateSettings({ connection: 'unreachable' });
+  await clickButton(page, 'Start check');
+  await captureWhenShown(page, 'We couldn’t confirm your check', 'check-start-unconfirmed');
 });

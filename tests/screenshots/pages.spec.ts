@@ -24,7 +24,7 @@ const NOTE = 'Walking from work to the station, green coat.';
 
 function capturePage(page: Page, stateName: string) {
   return captureState(page, stateName, {
-    variants: ['light', 'dark', '320', 'large-text', 'desktop'],
+    variants: ['light', 'dark', '320', '430-light', '430-dark', 'large-text', 'desktop'],
     isFullPage: true,
   });
 }

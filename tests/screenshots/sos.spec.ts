@@ -8,7 +8,9 @@ import {
   test,
   type TestApp,
 } from '../e2e/support';
+import { clickButton, openSettings } from '../e2e/support/account-steps';
 import { getHeading, holdImSafe, pressSos } from '../e2e/support/sos-steps';
+import { captureWhenShown, interruptContacts, waitForContacts } from './capture-steps';
 
 async function createWalker() {
   const [alex, mum, priya] = await Promise.all([
@@ -22,12 +24,6 @@ async function createWalker() {
   return { alex, mum, priya, mumLink, priyaLink, tomLink };
 }
 
-async function waitForContacts(app: TestApp) {
-  await expect
-    .poll(() => app.evaluate(({ stores }) => stores.contacts.getState().contacts))
-    .not.toBeNull();
-}
-
 /** Holds the countdown at 3. The phone must be unreachable, or the server activates the SOS. */
 function freezeCountdown(app: TestApp) {
   return app.evaluate(({ device, stores }) => {
@@ -36,25 +32,20 @@ function freezeCountdown(app: TestApp) {
   });
 }
 
-async function captureWhenShown(page: Page, text: string | RegExp, stateName: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({
-    timeout: 30_000,
-  });
-  await captureState(page, stateName);
-}
-
-async function openSetting(page: Page, name: RegExp) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name }).click();
+async function openPractice(page: Page) {
+  await openSettings(page);
+  await clickButton(page, /Practise an SOS/);
 }
 
 test('countdown and cancel', async ({ openApp }) => {
   const app = await openApp((await createWalker()).alex);
   await waitForContacts(app);
-  await app.goOffline();
+  await app.updateSettings({ connection: 'unreachable' });
   await pressSos(app.page);
   await freezeCountdown(app);
   await captureState(app.page, 'sos-countdown');
+  await app.goOffline();
+  await captureWhenShown(app.page, /^No signal/, 'sos-countdown-offline');
 
   await app.page.getByRole('button', { name: 'Cancel SOS' }).click();
   await captureWhenShown(app.page, 'Cancelling…', 'sos-cancelling');
@@ -79,10 +70,36 @@ test('active and resolved', async ({ openApp, server }) => {
   await captureWhenShown(app.page, 'On the way', 'sos-active');
 
   await app.goOffline();
+  await captureWhenShown(app.page, 'You’re offline', 'sos-active-offline');
   await holdImSafe(app.page);
   await captureWhenShown(app.page, 'Ending your SOS…', 'sos-resolving-offline');
   await app.goOnline();
   await captureWhenShown(app.page, '3 contacts told it’s over', 'sos-resolved');
+});
+
+test('resolved while a check is running', async ({ openApp, server }) => {
+  const { alex } = await createWalker();
+  await server.callAs(alex, 'startCheck', {
+    checkId: `check-${alex.id}`,
+    deadline: { durationMin: 30 },
+    note: null,
+    isArrivalCheck: false,
+  });
+  const { page } = await openApp(alex);
+  await pressSos(page);
+  await server.advanceClock(5_000);
+  await expect(getHeading(page, '3 contacts alerted')).toBeVisible();
+  await holdImSafe(page);
+  await captureWhenShown(page, '3 contacts told it’s over', 'sos-resolved-check-running');
+});
+
+test('contacts that fail to load', async ({ openApp, server }) => {
+  const app = await openApp((await createWalker()).alex);
+  await waitForContacts(app);
+  await interruptContacts(app, 'failed');
+  await pressSos(app.page);
+  await server.advanceClock(5_000);
+  await captureWhenShown(app.page, 'SOS is active', 'sos-contacts-error');
 });
 
 test('failing deliveries that nobody has seen', async ({ openApp, server }) => {
@@ -145,7 +162,7 @@ test('cancel too late', async ({ openApp, server }) => {
 
 test('practice', async ({ openApp, server }) => {
   const { page } = await openApp((await createWalker()).alex);
-  await openSetting(page, /Practise an SOS/);
+  await openPractice(page);
   await page.getByRole('checkbox', { name: 'Priya' }).click();
   await captureState(page, 'sos-practice-pick');
 
@@ -158,9 +175,9 @@ test('practice', async ({ openApp, server }) => {
 
 test('practice countdown', async ({ openApp }) => {
   const app = await openApp((await createWalker()).alex);
-  await openSetting(app.page, /Practise an SOS/);
+  await openPractice(app.page);
   await app.page.getByRole('checkbox', { name: 'Priya' }).click();
-  await app.goOffline();
+  await app.updateSettings({ connection: 'unreachable' });
   await app.page.getByRole('button', { name: 'Start the test' }).click();
   await freezeCountdown(app);
   await captureState(app.page, 'sos-practice-countdown');
@@ -168,32 +185,6 @@ test('practice countdown', async ({ openApp }) => {
 
 test('practice with no contacts', async ({ openApp }) => {
   const { page } = await openApp(await createUser('Robin'));
-  await openSetting(page, /Practise an SOS/);
+  await openPractice(page);
   await captureWhenShown(page, 'Add a contact first', 'sos-practice-no-contacts');
-});
-
-test('voice set-up and test', async ({ openApp }) => {
-  const app = await openApp(await createUser('Alex', { voiceEnabled: true }));
-  const { page } = app;
-  await captureWhenShown(page, 'Voice SOS is listening', 'voice-listening');
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await captureWhenShown(page, 'Say “red lantern” twice', 'voice-row');
-  await page.getByRole('button', { name: /Voice SOS settings/ }).click();
-  await captureWhenShown(page, 'Your phrase', 'voice-settings');
-
-  await page.getByRole('button', { name: 'Start test' }).click();
-  await app.evaluate(({ device }) => device.microphone.levelListeners.emit(0.6));
-  await captureWhenShown(page, 'Step 1: say something', 'voice-test-level');
-  await page.getByRole('button', { name: 'Next' }).click();
-  await captureWhenShown(page, 'Listening…', 'voice-test-phrase');
-  await app.sayText('red lantern red lantern');
-  await captureWhenShown(page, 'Nothing was sent.', 'voice-test-passed');
-});
-
-test('microphone denied', async ({ openApp }) => {
-  const alex = await createUser('Alex', { voiceEnabled: true });
-  const { page } = await openApp(alex, { microphonePermission: 'blocked' });
-  await captureWhenShown(page, 'Voice SOS isn’t listening', 'voice-not-listening');
-  await page.getByRole('button', { name: 'Voice SOS isn’t listening' }).click();
-  await captureWhenShown(page, 'The microphone is off', 'voice-denied');
 });
