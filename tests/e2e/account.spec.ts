@@ -9,7 +9,7 @@ import {
   TEST_PASSWORD,
   waitForEmail,
 } from './support';
-import { clickButton, fillField, openSettings } from './support/account-steps';
+import { clickButton, fillField, openSettings } from './support/controls';
 
 test('a new walker verifies their e-mail with the link that sign-up sent', async ({ openApp }) => {
   const email = createEmailAddress('Robin');

@@ -6,7 +6,8 @@ import { decodePolyline, projectOntoLine, sampleLine } from '@domain/geometry/po
 import { createUser, expect, getPosition, listUserDocuments, test, TOWN_LOCK } from './support';
 import { openEditor } from './support/editor-steps';
 import { getLineColor } from './support/map-lines';
-import { choosePlace, getButton, openSearch } from './support/route-steps';
+import { getButton } from './support/controls';
+import { choosePlace, openSearch } from './support/route-steps';
 
 // The sample town has no safe space with varying hours near this walk, so time does not affect it.
 const START = getPosition(500, 850);

@@ -8,7 +8,8 @@ import {
   test,
   TOWN_LOCK,
 } from './support';
-import { choosePlace, getButton, openSearch, startWalking } from './support/route-steps';
+import { fillField, getButton } from './support/controls';
+import { choosePlace, openSearch, startWalking } from './support/route-steps';
 
 const START = getPosition(330, 60);
 
@@ -20,9 +21,9 @@ test(
     const app = await openApp(null, { position: START });
     const { page } = app;
     await getButton(page, 'Create account').click();
-    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Robin');
-    await page.getByRole('textbox', { name: 'E-mail', exact: true }).fill(email);
-    await page.getByRole('textbox', { name: 'Password', exact: true }).fill('a long password');
+    await fillField(page, 'Name', 'Robin');
+    await fillField(page, 'E-mail', email);
+    await fillField(page, 'Password', 'a long password');
     await getButton(page, 'Create account').click();
 
     await openSearch(page);

@@ -12,7 +12,8 @@ import {
   test,
   waitForEmail,
 } from './support';
-import { getHeading, pressSos } from './support/sos-steps';
+import { getHeading } from './support/controls';
+import { pressSos } from './support/sos-steps';
 
 /** `pauseAt` rejects a time that has passed by the time the page receives it. */
 const PAUSE_MARGIN_MS = 30_000;

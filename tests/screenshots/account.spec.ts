@@ -1,5 +1,5 @@
 import { captureState, createContact, createUser, expect, test } from '../e2e/support';
-import { clickButton, fillField } from '../e2e/support/account-steps';
+import { clickButton, fillField } from '../e2e/support/controls';
 import { captureWhenShown, interruptContacts, openTab } from './capture-steps';
 
 test('welcome and create account', async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@domain/time';
 
 import { captureState, createContact, createUser, expect, test } from '../e2e/support';
-import { clickButton } from '../e2e/support/account-steps';
+import { clickButton } from '../e2e/support/controls';
 import { captureWhenShown, interruptContacts, openTab, waitForContacts } from './capture-steps';
 
 const NOTE = 'Walking from work to the station, green coat.';

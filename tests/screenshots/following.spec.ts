@@ -1,5 +1,6 @@
 import { captureState, createUser, expect, getPosition, test } from '../e2e/support';
-import { choosePlace, getButton, startWalking } from '../e2e/support/route-steps';
+import { getButton } from '../e2e/support/controls';
+import { choosePlace, startWalking } from '../e2e/support/route-steps';
 import { pressSos } from '../e2e/support/sos-steps';
 import { captureWhenShown } from './capture-steps';
 import { createSharingWalker, planRouteToStation, START_POSITION } from './map-steps';

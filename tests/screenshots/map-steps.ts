@@ -1,5 +1,6 @@
 import { createContact, createUser, expect, getPosition, type TestApp } from '../e2e/support';
-import { choosePlace, getButton, openSearch } from '../e2e/support/route-steps';
+import { getButton } from '../e2e/support/controls';
+import { choosePlace, openSearch } from '../e2e/support/route-steps';
 
 export const START_POSITION = getPosition(330, 60);
 export const FAR_POSITION = { lat: 51.5072, lon: -0.1276 };

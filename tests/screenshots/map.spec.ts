@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@domain/time';
 
 import { captureState, createContact, createUser, getPosition, test } from '../e2e/support';
-import { getButton } from '../e2e/support/route-steps';
+import { getButton } from '../e2e/support/controls';
 import { captureWhenShown } from './capture-steps';
 import { createSharingWalker, FAR_POSITION, unloadFeatures, waitForFeatures } from './map-steps';
 

@@ -1,5 +1,6 @@
 import { captureState, createUser, getPosition, test } from '../e2e/support';
-import { choosePlace, getButton, openSearch } from '../e2e/support/route-steps';
+import { getButton } from '../e2e/support/controls';
+import { choosePlace, openSearch } from '../e2e/support/route-steps';
 import { captureWhenShown } from './capture-steps';
 import {
   createSharingWalker,

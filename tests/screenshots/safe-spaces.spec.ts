@@ -4,7 +4,7 @@ import { formatClockTime } from '@/utils/format-time';
 
 import { bundledTown } from '../../bundled-town';
 import { captureState, createUser, getPosition, test, type TestApp } from '../e2e/support';
-import { getButton } from '../e2e/support/route-steps';
+import { getButton } from '../e2e/support/controls';
 import { captureWhenShown } from './capture-steps';
 import { FAR_POSITION, unloadFeatures } from './map-steps';
 

@@ -8,8 +8,8 @@ import {
   test,
   type TestApp,
 } from '../e2e/support';
-import { clickButton, openSettings } from '../e2e/support/account-steps';
-import { getHeading, holdImSafe, pressSos } from '../e2e/support/sos-steps';
+import { clickButton, getHeading, openSettings } from '../e2e/support/controls';
+import { holdImSafe, pressSos } from '../e2e/support/sos-steps';
 import { captureWhenShown, interruptContacts, waitForContacts } from './capture-steps';
 
 async function createWalker() {

@@ -14,7 +14,7 @@ import {
   test,
   TOWN_CENTRE,
 } from '../e2e/support';
-import { clickButton } from '../e2e/support/account-steps';
+import { clickButton } from '../e2e/support/controls';
 import { captureWhenShown } from './capture-steps';
 
 async function openWatchingList(page: Page) {

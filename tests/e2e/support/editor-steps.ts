@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './route-steps';
+import { getButton, openSettings } from './controls';
 
 export async function openEditor(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openSettings(page);
   await getButton(page, /Map editor/).click();
   await getButton(page, 'Manage editors').waitFor();
 }

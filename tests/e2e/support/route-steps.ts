@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './controls';
 
 export async function openSearch(page: Page) {
   await getButton(page, 'Where are you walking to?').click();
