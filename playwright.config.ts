@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
+import type { PhoneSettings } from './dev/preview/phone-settings';
 import { findChromium } from './dev/runner/prerequisites';
-import type { ProjectOptions } from './tests/e2e/support/fixtures';
 
 const EXPECT_TIMEOUT_MS = 60_000;
 
@@ -21,7 +21,7 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-export default defineConfig<ProjectOptions>({
+export default defineConfig<Pick<PhoneSettings, 'hasMapTiles'>>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '100%',

@@ -10,6 +10,7 @@ import { getPort, type StackAddress } from '../stack-address';
 import { getStackPath } from './stack-directory';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+const BABEL_CALLER = { name: 'esbuild', platform: 'web', supportsStaticESM: true };
 
 const PAGE_HTML = `<!doctype html>
 <html lang="en-GB">
@@ -32,7 +33,7 @@ const workletsPlugin: Plugin = {
         return;
       const result = await transformAsync(source, {
         filename: path,
-        caller: { name: 'esbuild', platform: 'web', supportsStaticESM: true },
+        caller: BABEL_CALLER,
       });
       return { contents: result?.code ?? undefined };
     });

@@ -17,10 +17,9 @@ const GRANTED_PERMISSIONS = {
   microphonePermission: 'granted',
 } as const;
 
-/** Each project in playwright.config.ts sets these. */
-export type ProjectOptions = Pick<PhoneSettings, 'hasMapTiles'>;
-
 interface Fixtures {
+  /** An option that playwright.config.ts sets for each project. */
+  hasMapTiles: boolean;
   consoleProblems: ConsoleProblems;
   server: TestServer;
   /** Asking for it restores the seeded features and boundary after the test. */
@@ -31,7 +30,7 @@ interface Fixtures {
   openApp(user: User | null, settings?: Partial<PhoneSettings>): Promise<TestApp>;
 }
 
-export const test = baseTest.extend<ProjectOptions & Fixtures>({
+export const test = baseTest.extend<Fixtures>({
   hasMapTiles: [true, { option: true }],
 
   consoleProblems: async ({}, provide) => {

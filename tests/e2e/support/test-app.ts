@@ -95,25 +95,4 @@ export class TestApp {
   getComposedTexts() {
     return this.evaluate((phone) => phone.device.messaging.composedTexts);
   }
-
-  getDialledPhones() {
-    return this.evaluate((phone) => phone.device.messaging.dialledPhones);
-  }
-
-  getSpokenTexts() {
-    return this.evaluate((phone) => phone.device.speechSynthesizer.spokenTexts);
-  }
-
-  /** Returns the notifications that are showing, without those scheduled for later. */
-  getNotifications() {
-    return this.evaluate(({ device }) =>
-      [...device.notifier.notifications.values()].filter(
-        ({ showAt }) => showAt <= device.clock.now(),
-      ),
-    );
-  }
-
-  tapNotification(id: string) {
-    return this.evaluate((phone, value) => phone.device.notifier.tapNotification(value), id);
-  }
 }
