@@ -52,6 +52,12 @@ function getViewport(map: MapLibreMap): MapViewport {
   };
 }
 
+/** False beneath another screen, and while the padding still belongs to a taller window. */
+function hasRoomToFit(map: MapLibreMap): boolean {
+  const { top = 0, bottom = 0 } = map.getPadding();
+  return map.getContainer().clientHeight > top + bottom + 2 * FIT_MARGIN;
+}
+
 /** Stands in for GoogleMapView in a browser, drawing the bundled town with no network. */
 export function PreviewMapView({ ref, hasTiles, ...props }: MapViewProps & { hasTiles: boolean }) {
   const { markers, lines, circle, position, onMarkerPress, onMarkerDragEnd } = props;
@@ -146,8 +152,7 @@ export function PreviewMapView({ ref, hasTiles, ...props }: MapViewProps & { has
     moveCamera: (camera) =>
       map?.easeTo({ ...convertCamera(camera), duration: CAMERA_ANIMATION_MS }),
     fitBounds({ minLon, minLat, maxLon, maxLat }) {
-      // The map of a screen beneath another has no size to fit to.
-      if (!map?.getContainer().clientWidth) return;
+      if (!map || !hasRoomToFit(map)) return;
       map.resize().fitBounds([minLon, minLat, maxLon, maxLat], {
         padding: FIT_MARGIN,
         linear: true,

@@ -11,11 +11,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
+import { useTheme } from '@/hooks/use-theme';
 import { selectFixNearTown } from '@/stores/position-store';
 import type { MapHandle } from '@/types/map';
 
 const VISIBLE_FEATURE_TYPES = ['safe_space', 'light'] as const;
 const FRAME_MARGIN_M = 60;
+const HIGHLIGHT_RADIUS_M = 45;
 
 export function SafeSpacesScreen() {
   const { services, stores } = useAppContext();
@@ -26,6 +28,14 @@ export function SafeSpacesScreen() {
   const selected = safeSpaces?.find(({ feature, status }) =>
     chosenId ? feature.id === chosenId : !isDistant && status.state !== 'closed',
   )?.feature;
+
+  const color = useTheme().colors.success;
+  const highlight = selected && {
+    lat: selected.lat,
+    lon: selected.lon,
+    radiusM: HIGHLIGHT_RADIUS_M,
+    color,
+  };
 
   const mapRef = useRef<MapHandle>(null);
   const top = useMapTopBarHeight();
@@ -46,6 +56,7 @@ export function SafeSpacesScreen() {
         accessibilityLabel={SAFE_SPACE_STRINGS.mapLabel}
         featureTypes={VISIBLE_FEATURE_TYPES}
         padding={padding}
+        circle={highlight}
         showsUserPosition
         onFeaturePress={({ id, type }) => type === 'safe_space' && setChosenId(id)}
       />

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Stack } from '@/components/ui/Stack';
@@ -22,7 +24,7 @@ export function ArrivalSummary({ arrival }: { arrival: Arrival }) {
     <>
       <Stack direction="row">
         <IconTile icon="flag-checkered" tone="success" size={56} />
-        <Stack gap={0} style={{ flex: 1 }}>
+        <Stack gap={0} style={styles.texts}>
           <Text role="heading" variant="heading">
             {FOLLOWING_STRINGS.arrived}
           </Text>
@@ -31,7 +33,10 @@ export function ArrivalSummary({ arrival }: { arrival: Arrival }) {
           </Text>
         </Stack>
       </Stack>
+      <CheckTimePill />
       <Button label={COMMON_STRINGS.done} onPress={dismissArrival} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -4,7 +4,7 @@ import { RefusalError } from '@domain/refusal';
 
 import { THEMES } from '@/constants/theme';
 
-import { buildPosition } from '../../../support/builders';
+import { buildCheck, buildPosition } from '../../../support/builders';
 import { getMap, loadMap, stubNativeMap } from '../../../support/native-map';
 import { openScreen, updateApp } from '../../../support/render-app';
 import {
@@ -155,6 +155,15 @@ describe('Following', () => {
 
     expect(screen.getByText('You’ve arrived')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Where are you walking to?' })).toBeOnTheScreen();
+  });
+
+  it('shows a check that is still running on arrival', async () => {
+    const app = await renderRoute(({ checks }) => checks.recentChecks.emit([buildCheck()]));
+    await pressButton('Start walking');
+
+    await walkTo(app, 300);
+
+    expect(screen.getByRole('button', { name: /^Check ends at/ })).toBeOnTheScreen();
   });
 
   it('keeps an SOS active and one tap away on the way to a safe space', async () => {
