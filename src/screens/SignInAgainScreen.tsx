@@ -58,7 +58,7 @@ export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'
       />
       <UnfinishedWorkNotices />
       <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
-      <Text color="textSecondary">{strings.describeCause(email)}</Text>
+      <Text color="textSecondary">{strings.describePassword(email)}</Text>
       <FormTextField
         control={control}
         name="password"

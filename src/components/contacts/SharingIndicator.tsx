@@ -21,9 +21,12 @@ export function SharingIndicator() {
   const navigation = useNavigation();
   const contacts = useAppStore('contacts', (state) => state.contacts);
   const followedWalkers = useAppStore('contacts', (state) => state.followedWalkers);
+  const walkersInSos = followedWalkers?.filter(hasRealActiveSos) ?? [];
+  // Below "Alex needs help", "No one will be alerted" would seem to describe Alex's SOS.
+  const hidesWarning = walkersInSos.length > 0 && contacts?.length === 0;
   return (
     <>
-      {followedWalkers?.filter(hasRealActiveSos).map(({ id, ownerName }) => (
+      {walkersInSos.map(({ id, ownerName }) => (
         <Chip
           key={id}
           icon="bell-ring"
@@ -32,7 +35,7 @@ export function SharingIndicator() {
           onPress={() => navigation.navigate('WatchWalker', { contactLinkId: id })}
         />
       ))}
-      {contacts && <WatcherChips contacts={contacts} />}
+      {contacts && !hidesWarning && <WatcherChips contacts={contacts} />}
     </>
   );
 }

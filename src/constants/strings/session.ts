@@ -4,8 +4,8 @@ export const SESSION_STRINGS = {
     noticeTitle: 'You’ve been signed out',
     consequence:
       'Until you sign in again, this phone can’t alert your contacts or share your location.',
-    describeCause: (email: string) =>
-      `This happens when the password changes. Enter the password for ${email}.`,
+    describePassword: (email: string) =>
+      `Enter the password for ${email}. If it has changed, use the new one.`,
     sosSubtitle: 'Your location isn’t being shared.',
     sosMessage: 'Until you sign in, only a text or a call reaches your contacts.',
     unsentSos: { title: 'Your SOS hasn’t been sent', message: 'It goes as soon as you sign in.' },

@@ -1,0 +1,37 @@
+import { captureState, createContact, createUser, expect, firestore, test } from '../e2e/support';
+import { clickButton, getHeading } from '../e2e/support/controls';
+
+test('a revoked sign-in during a check', async ({ openApp, server }) => {
+  const alex = await createUser('Alex');
+  await createContact(alex, 'Mum', { phone: '07700 900123' });
+  await server.callAs(alex, 'startCheck', {
+    checkId: `check-${alex.id}`,
+    deadline: { durationMin: 30 },
+    note: null,
+    isArrivalCheck: false,
+  });
+  const app = await openApp(alex);
+  const { page } = app;
+  await expect(page.getByText(/^Check ends at/)).toBeVisible();
+
+  await app.evaluate(({ services }) => services.auth.signOut());
+  await expect(getHeading(page, 'Sign in again')).toBeVisible();
+  await captureState(page, 'session-expired');
+
+  await clickButton(page, 'SOS');
+  await expect(getHeading(page, 'Not sent')).toBeVisible();
+  await captureState(page, 'session-expired-sos');
+});
+
+test('another phone is sharing', async ({ openApp }) => {
+  const [alex, sam] = await Promise.all([createUser('Alex'), createUser('Sam')]);
+  await createContact(alex, sam, { shareLocation: true });
+  await firestore.doc(`users/${alex.id}`).update({ locationDeviceId: 'other-phone' });
+  const { page } = await openApp(alex);
+
+  await expect(page.getByText('Your other phone is sharing')).toBeVisible();
+  await captureState(page, 'map-other-phone');
+
+  await clickButton(page, 'Use this phone');
+  await expect(page.getByText('Sam can see you')).toBeVisible();
+});

@@ -1,0 +1,28 @@
+import type { CheckAction } from '@/stores/check-store';
+
+import { buildCheck } from './builders';
+import type { FakeServices } from './fake-services';
+import { advanceTime, launchApp, type LaunchedApp } from './launch-app';
+
+export function launchWithCheck(
+  runningCheck = buildCheck(),
+  arrange?: (services: FakeServices) => void,
+) {
+  return launchApp({
+    contacts: [],
+    arrange(services) {
+      services.checks.recentChecks.emit([runningCheck]);
+      arrange?.(services);
+    },
+  });
+}
+
+export const getCheckState = ({ stores }: LaunchedApp) => stores.check.getState();
+
+export const getReminder = ({ device }: LaunchedApp) =>
+  device.notifier.notifications.get('check-reminder');
+
+export async function answerCheck(app: LaunchedApp, action: CheckAction) {
+  getCheckState(app).answer(action);
+  await advanceTime();
+}
