@@ -14,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { useAccountBlocker } from '@/hooks/use-account-blocker';
@@ -66,6 +67,7 @@ export function DeleteAccountScreen() {
           hint={strings.passwordHint}
         />
       )}
+      <SectionHeader title={strings.consequencesTitle} />
       <ListGroup>
         <ListRow icon="account-multiple-remove" tone="danger" {...strings.consequences.contacts} />
         <ListRow icon="history" tone="danger" {...strings.consequences.history} />

@@ -5,10 +5,10 @@ import { READINESS_ITEMS, type Readiness } from '@domain/account/readiness';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressRing } from '@/components/ui/ProgressRing';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { READINESS_STRINGS as strings } from '@/constants/strings/readiness';
-import { FILLS, RADIUS, SPACING, applyAlpha } from '@/constants/theme';
+import { FILLS, SPACING, applyAlpha } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const RING_SIZE = 56;
@@ -31,7 +31,7 @@ export function ReadinessCard({
   onPress?(): void;
 }) {
   const { colors } = useTheme();
-  if (!readiness) return <Skeleton height={RING_SIZE + 2 * SPACING.lg} radius={RADIUS.card} />;
+  if (!readiness) return <SkeletonList rowCount={1} />;
 
   const { readyCount, firstProblem } = readiness;
   const { title, subtitle } = describeReadiness(readiness);

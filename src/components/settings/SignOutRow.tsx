@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { useAccountBlocker } from '@/hooks/use-account-blocker';
 import { useAction } from '@/hooks/use-action';
@@ -34,6 +35,7 @@ export function SignOutRow() {
         title={blocker?.title ?? strings.question}
         message={blocker?.message ?? strings.message}
         confirmLabel={blocker?.action.label ?? strings.title}
+        cancelLabel={blocker ? COMMON_STRINGS.close : COMMON_STRINGS.cancel}
         onConfirm={handleConfirm}
         onCancel={() => setIsConfirming(false)}
       />

@@ -20,9 +20,11 @@ import { useAlertReceipt } from '@/hooks/use-alert-receipt';
 import { useLiveLocation } from '@/hooks/use-live-location';
 import { useNow } from '@/hooks/use-now';
 
+import { OpenInMapsButton } from './OpenInMapsButton';
 import { WalkerMap } from './WalkerMap';
 import { WalkerPosition } from './WalkerPosition';
 import { WatchActions } from './WatchActions';
+import { WatchSosActions } from './WatchSosActions';
 import { WatchSosHeader } from './WatchSosHeader';
 
 /** The height of the header or top bar, which the camera keeps clear of. */
@@ -31,6 +33,7 @@ const TOP_PADDING = 120;
 export function WatchView({ link }: { link: ContactLink }) {
   const live = useLiveLocation(link);
   const sos = selectCurrentSos(link, useNow(MINUTE_MS));
+  const isSosActive = sos?.state === 'active';
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isFollowing, setIsFollowing] = useState(true);
   const padding = useMemo(() => ({ top: TOP_PADDING, bottom: sheetHeight }), [sheetHeight]);
@@ -68,17 +71,21 @@ export function WatchView({ link }: { link: ContactLink }) {
             <Badge tone="accent" icon="walk" label={WATCH_STRINGS.onRoute} />
           )
         }
+        footer={isSosActive && <WatchSosActions link={link} sos={sos} />}
         onHeightChange={setSheetHeight}
       >
         <OfflineNotice message={WATCH_STRINGS.offline} />
         <WalkerPosition link={link} live={live} />
-        {sos?.state === 'active' && sos.note && (
+        {isSosActive && sos.note && (
           <Card variant="muted" style={styles.note}>
             <Icon name="note-text-outline" color="textSecondary" />
             <Text style={styles.noteText}>“{sos.note}”</Text>
           </Card>
         )}
-        <WatchActions link={link} position={live.location} />
+        {isSosActive && live.location && (
+          <OpenInMapsButton size="compact" position={live.location} />
+        )}
+        {!isSosActive && <WatchActions link={link} position={live.location} />}
       </Sheet>
     </View>
   );

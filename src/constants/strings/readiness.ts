@@ -8,7 +8,7 @@ const ITEMS: Record<ReadinessItem, { title: string; readyText: string }> = {
     readyText: 'Keeps updating with the screen off',
   },
   notifications: { title: 'Notifications', readyText: 'You’re reminded before a check ends' },
-  email: { title: 'Verified e-mail', readyText: 'You can accept invitations' },
+  email: { title: 'Your e-mail', readyText: 'Verified, so you can accept invitations' },
 };
 
 const PROBLEMS: Record<ReadinessProblem, { advice: string; consequence: string; fix: string }> = {

@@ -41,6 +41,7 @@ export const SETTINGS_STRINGS = {
       title: 'This can’t be undone',
       message: 'SOS and checks stop working at once.',
     },
+    consequencesTitle: 'What happens',
     consequences: {
       contacts: { title: 'Your contacts', subtitle: 'Removed, and they can no longer see you' },
       history: {

@@ -1,0 +1,42 @@
+import type { ContactLink, SosSummary } from '@domain/schemas/contact';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
+import { useAction } from '@/hooks/use-action';
+import { useServices } from '@/hooks/use-app-context';
+
+import { CallButton } from './CallButton';
+
+/** What a contact can do about an active SOS. A practice offers no emergency call. */
+export function WatchSosActions({ link, sos }: { link: ContactLink; sos: SosSummary }) {
+  const { emergencyNumber } = useServices().town.config;
+  return (
+    <>
+      <ButtonRow>
+        {link.ownerPhone && <CallButton name={link.ownerName} phone={link.ownerPhone} />}
+        {!sos.isPractice && (
+          <CallButton variant="danger" name={emergencyNumber} phone={emergencyNumber} />
+        )}
+      </ButtonRow>
+      <Acknowledgement contactLinkId={link.id} sos={sos} />
+      {!sos.isPractice && (
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+          {WATCH_STRINGS.noPolice}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Acknowledgement({ contactLinkId, sos }: { contactLinkId: string; sos: SosSummary }) {
+  const { functions } = useServices();
+  const { run, isPending } = useAction(() =>
+    functions.call('markAlertSeen', { contactLinkId, sosId: sos.sosId, isOnMyWay: true }),
+  );
+  if (sos.acknowledgedAt !== null)
+    return <Notice tone="success" icon="walk" message={WATCH_STRINGS.acknowledged} />;
+  return <Button icon="walk" label={WATCH_STRINGS.onMyWay} isLoading={isPending} onPress={run} />;
+}
