@@ -6,6 +6,8 @@ const THIRD_PARTY_MESSAGES = [
   /^Failed to load resource/,
   /GL Driver Message|software WebGL|WebGL: CONTEXT_LOST/,
   /@firebase\/firestore.*(WebChannelConnection|RestConnection|RPC_ERROR|Could not reach Cloud Firestore)/s,
+  // In the emulator, a rule's lookup fails if a slow transaction holds the document's lock.
+  /^Sending a ping failed.*Service call error\. Function: \[exists\]/s,
   // Libraries that are written for a phone log these under react-native-web.
   /props\.pointerEvents is deprecated/,
   /`useNativeDriver` is not supported/,
