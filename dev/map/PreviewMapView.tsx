@@ -55,7 +55,7 @@ function getViewport(map: MapLibreMap): MapViewport {
 /** False beneath another screen, and while the padding still belongs to a taller window. */
 function hasRoomToFit(map: MapLibreMap): boolean {
   const { top = 0, bottom = 0 } = map.getPadding();
-  return map.getContainer().clientHeight > top + bottom + 2 * FIT_MARGIN;
+  return map.getContainer().clientHeight > top + bottom + FIT_MARGIN.top + FIT_MARGIN.bottom;
 }
 
 /** Stands in for GoogleMapView in a browser, drawing the bundled town with no network. */

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
 import { decodePolyline } from '@domain/geometry/polyline';
@@ -42,11 +43,12 @@ export function RoutePreviewMap(props: RoutePreviewMapProps) {
     [destination, origin],
   );
 
+  const windowHeight = useWindowDimensions().height;
   useEffect(() => {
     if (paths.length === 0) return;
     const bounds = calculateBounds([...paths.flat(), ...markers]);
     mapRef.current?.fitBounds(expandBounds(bounds, FIT_MARGIN_M));
-  }, [paths, markers, padding.bottom]);
+  }, [paths, markers, padding.bottom, windowHeight]);
 
   return (
     <FeatureMap
