@@ -48,26 +48,28 @@ describe('parseImportArguments', () => {
   });
 });
 
-it('prints features on standard output and rejected rows on standard error in a dry run', () => {
+describe('a dry run', () => {
   const directory = mkdtempSync(join(tmpdir(), 'features-'));
-  const filePath = join(directory, 'lights.csv');
-  writeFileSync(filePath, 'name,lat,lon\nCorner,51.45,-2.59\nLost,,\n');
-  const args = [
-    '--import',
-    'tsx',
-    'scripts/import-features.ts',
-    filePath,
-    '--type',
-    'light',
-    '--dry-run',
-  ];
+  afterAll(() => rmSync(directory, { recursive: true }));
 
-  const { status, stdout, stderr } = spawnSync(process.execPath, args, { encoding: 'utf8' });
-  rmSync(directory, { recursive: true });
+  function runDryRun(rows: string, pipeline = '') {
+    const filePath = join(directory, 'lights.csv');
+    writeFileSync(filePath, `name,lat,lon\n${rows}`);
+    const command = `node --import tsx scripts/import-features.ts "${filePath}" --type light --dry-run`;
+    return spawnSync(`${command} ${pipeline}`, { encoding: 'utf8', shell: true });
+  }
 
-  expect({ status, stdout, stderr }).toEqual({
-    status: 0,
-    stdout: '{"type":"light","name":"Corner","lat":51.45,"lon":-2.59,"openingHours":null}\n',
-    stderr: 'Line 3: It has no position.\n',
+  it('prints features on standard output and rejected rows on standard error', () => {
+    expect(runDryRun('Corner,51.45,-2.59\nLost,,\n')).toMatchObject({
+      status: 0,
+      stdout: '{"type":"light","name":"Corner","lat":51.45,"lon":-2.59,"openingHours":null}\n',
+      stderr: 'Line 3: It has no position.\n',
+    });
+  });
+
+  it('prints no error when its reader closes the pipe', () => {
+    const { stderr } = runDryRun('Corner,51.45,-2.59\n'.repeat(2_000), '| head -n 1');
+
+    expect(stderr).toBe('');
   });
 });
