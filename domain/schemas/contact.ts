@@ -13,7 +13,7 @@ import { locationFixSchema } from './location';
 import { sosTriggerSchema } from './sos';
 
 /** The walker's current or most recently resolved SOS, as an accepted contact may see it. */
-export const sosSummarySchema = z.object({
+const sosSummarySchema = z.object({
   sosId: idSchema,
   state: z.enum(['active', 'resolved']),
   /** The kind and the time of the newest trigger. */
@@ -31,7 +31,7 @@ export const sosSummarySchema = z.object({
 });
 export type SosSummary = z.infer<typeof sosSummarySchema>;
 
-export const contactStatusSchema = z.enum(['invited', 'accepted', 'declined', 'removed']);
+const contactStatusSchema = z.enum(['invited', 'accepted', 'declined', 'removed']);
 export type ContactStatus = z.infer<typeof contactStatusSchema>;
 
 export const contactLinkSchema = z.object({

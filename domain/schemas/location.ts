@@ -9,7 +9,7 @@ export const locationFixSchema = coordinatesSchema.extend({
 });
 export type LocationFix = z.infer<typeof locationFixSchema>;
 
-export const pingContextSchema = z.enum(['share', 'route', 'sos', 'check']);
+const pingContextSchema = z.enum(['share', 'route', 'sos', 'check']);
 export type PingContext = z.infer<typeof pingContextSchema>;
 
 export const locationPingSchema = locationFixSchema.extend({

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { coordinatesSchema } from '../geometry/coordinates';
 import { idSchema, nameSchema, timestampSchema } from './fields';
 
-export const maneuverSchema = z.enum([
+const maneuverSchema = z.enum([
   'depart',
   'straight',
   'slight_left',

@@ -68,7 +68,7 @@ const sosPressSchema = z.object({
   practiceContactLinkIds: z.array(idSchema).min(1).max(MAX_CONTACT_COUNT).nullable(),
 });
 
-export const sosStatusSchema = z.object({
+const sosStatusSchema = z.object({
   /** The event to follow. It differs from the request's id when the press joined an active SOS. */
   sosId: idSchema,
   state: sosStateSchema,
