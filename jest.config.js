@@ -95,8 +95,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
-  // The first screen test of a run transforms React Native.
-  testTimeout: 300_000,
+  // The slowest test is the small fault run, against the emulators.
+  testTimeout: 120_000,
   projects: [
     createNodeProject('node', 'unit', { testPathIgnorePatterns: ['/tests/unit/src/adapters/'] }),
     createNativeProject('ios'),

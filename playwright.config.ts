@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import type { PhoneSettings } from './dev/preview/phone-settings';
 import { findChromium } from './dev/runner/prerequisites';
 
-const EXPECT_TIMEOUT_MS = 60_000;
+const EXPECT_TIMEOUT_MS = 30_000;
 
 const DISABLED_FEATURES = [
   // Even when headless, Chromium loads the address bar's pages in a new process for each context.
@@ -26,7 +26,7 @@ export default defineConfig<Pick<PhoneSettings, 'hasMapTiles'>>({
   forbidOnly: Boolean(process.env.CI),
   workers: '100%',
   reporter: 'list',
-  timeout: 420_000,
+  timeout: 180_000,
   expect: { timeout: EXPECT_TIMEOUT_MS, toPass: { timeout: EXPECT_TIMEOUT_MS } },
   use: {
     actionTimeout: EXPECT_TIMEOUT_MS,

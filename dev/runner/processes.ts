@@ -6,7 +6,7 @@ import path from 'node:path';
 import { setTimeout as waitForDuration } from 'node:timers/promises';
 
 const STOP_TIMEOUT_MS = 20_000;
-const READY_TIMEOUT_MS = 600_000;
+const READY_TIMEOUT_MS = 300_000;
 const READY_POLL_INTERVAL_MS = 250;
 
 export interface ProcessOptions {

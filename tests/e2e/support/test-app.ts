@@ -8,7 +8,7 @@ import type { PreviewPhone } from '../../../dev/preview/preview-phone';
 import { TEST_PASSWORD } from '../../../dev/seed/logins';
 import { APP_URL } from './stack';
 
-const LAUNCH_TIMEOUT_MS = 90_000;
+const LAUNCH_TIMEOUT_MS = 60_000;
 const TEST_WALK_SPEED_M_PER_S = 300;
 
 /** One simulated phone with the app installed. */
