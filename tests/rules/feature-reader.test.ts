@@ -1,19 +1,14 @@
-import { deleteApp, initializeApp } from 'firebase/app';
 import { Timestamp } from 'firebase/firestore';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 
 import { createFeatureReader } from '@/services/feature-reader';
 
 import { buildFeature } from '../support/builders';
+import { createLiteClient } from './support/lite-client';
 import { setUpRulesEnvironment } from './support/rules-environment';
 
 const PROJECT_ID = 'demo-feature-reader';
 const { seedDocuments } = setUpRulesEnvironment(PROJECT_ID);
-const app = initializeApp({ projectId: PROJECT_ID });
-const firestore = getFirestore(app);
-const { hostname, port } = new URL(`http://${process.env.FIRESTORE_EMULATOR_HOST}`);
-connectFirestoreEmulator(firestore, hostname, Number(port), { mockUserToken: { sub: 'walker' } });
-const reader = createFeatureReader(firestore);
+const reader = createFeatureReader(createLiteClient(PROJECT_ID, 'walker', {}));
 
 const buildDocument = (fields) => ({
   ...buildFeature(),
@@ -31,7 +26,6 @@ beforeAll(() =>
     'safetyFeatures/c': buildDocument({ type: 'safe_space', deleted: true }),
   }),
 );
-afterAll(() => deleteApp(app));
 
 it('continues after the cursor among documents that share a timestamp', async () => {
   const firstPage = await reader.fetchPage(null, 2);
