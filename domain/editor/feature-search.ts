@@ -1,3 +1,4 @@
+import { splitIntoTerms } from '../places/search-terms';
 import { FEATURE_TYPES, type FeatureType, type MapFeature } from '../schemas/feature';
 
 export interface FeatureFilter {
@@ -7,11 +8,8 @@ export interface FeatureFilter {
 
 export const FULL_FILTER: FeatureFilter = { types: FEATURE_TYPES, includesInactive: true };
 
-const foldText = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
+const buildSearchText = ({ name, note }: MapFeature) =>
+  splitIntoTerms(`${name} ${note ?? ''}`).join(' ');
 
 /**
  * Returns a search for features whose name or note contains every word. Inactive features come
@@ -20,7 +18,7 @@ const foldText = (text: string) =>
 export function createFeatureSearch(features: readonly MapFeature[]) {
   const typeOrder: FeatureType[] = ['safe_space', 'guardian', 'cctv', 'light'];
   const entries = features
-    .map((feature) => ({ feature, text: foldText(`${feature.name} ${feature.note ?? ''}`) }))
+    .map((feature) => ({ feature, text: buildSearchText(feature) }))
     .sort(
       (first, second) =>
         Number(first.feature.active) - Number(second.feature.active) ||
@@ -29,10 +27,10 @@ export function createFeatureSearch(features: readonly MapFeature[]) {
     );
 
   return (query: string, { types, includesInactive }: FeatureFilter): MapFeature[] => {
-    const words = foldText(query).split(/\s+/);
+    const terms = splitIntoTerms(query);
     return entries
       .filter(({ feature }) => types.includes(feature.type) && (feature.active || includesInactive))
-      .filter(({ text }) => words.every((word) => text.includes(word)))
+      .filter(({ text }) => terms.every((term) => text.includes(term)))
       .map(({ feature }) => feature);
   };
 }

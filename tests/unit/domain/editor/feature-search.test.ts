@@ -5,7 +5,7 @@ import { buildFeature } from '../../../support/builders';
 const searchFeatures = createFeatureSearch([
   buildFeature({ id: 'lamp', type: 'light', name: 'Café corner' }),
   buildFeature({ id: 'cafe', name: 'Night Café', note: 'Side door' }),
-  buildFeature({ id: 'camera', type: 'cctv', name: 'Bridge', active: false }),
+  buildFeature({ id: 'camera', type: 'cctv', name: 'St Mary’s Bridge', active: false }),
 ]);
 
 const searchIds = (query: string, filter = {}) =>
@@ -18,6 +18,10 @@ describe('feature search', () => {
 
   it('matches every word in the name or note, ignoring accents and case', () => {
     expect(searchIds('DOOR cafe')).toEqual(['cafe']);
+  });
+
+  it('ignores apostrophes, which a phone’s keyboard types in its own form', () => {
+    expect(searchIds("mary's")).toEqual(['camera']);
   });
 
   it('applies the filter', () => {
