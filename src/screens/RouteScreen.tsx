@@ -79,7 +79,7 @@ function RoutePlanner({ params }: { params: RouteParams }) {
       >
         {origin && (
           <Stack direction="row" style={styles.origin}>
-            <Text color="textSecondary" style={styles.originLabel}>
+            <Text color="textSecondary" numberOfLines={1} style={styles.originLabel}>
               {ROUTE_STRINGS.describeOrigin(origin.label)}
             </Text>
             <Button

@@ -24,6 +24,8 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
   const query = useDeferredValue(text.trim());
   const matches = useDestinationMatches(query);
   const { recents, clearRecents } = useRecentDestinations();
+  // The destination is the latest recent place, and is of no use as the start.
+  const otherRecents = recents?.filter(({ label }) => label !== params?.startFor.destination.label);
   const choosePlace = usePlaceChoice(params);
   useAnnouncement(query && SEARCH_STRINGS.describeResultCount(matches.length));
 
@@ -76,16 +78,16 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
           message={SEARCH_STRINGS.describeNoMatchMessage(townName)}
         />
       )}
-      {query === '' && recents?.length === 0 && (
+      {query === '' && otherRecents?.length === 0 && (
         <EmptyState
           icon="map-marker-path"
           title={strings.introTitle}
           message={SEARCH_STRINGS.describeIntroMessage(townName)}
         />
       )}
-      {recents && recents.length > 0 && (
+      {otherRecents && otherRecents.length > 0 && (
         <RecentDestinations
-          recents={recents}
+          recents={otherRecents}
           onChoose={(recent) => choosePlace(recent, recent.isSafeSpace)}
           onClear={clearRecents}
         />

@@ -52,7 +52,7 @@ test('route: none found, failed and loading', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await app.updateSettings({ connection: 'unreachable' });
   await choosePlace(page, 'railway square', /^Rautatientori/);
-  await captureWhenShown(page, 'We couldn’t plan your route', 'route-failed');
+  await captureWhenShown(page, 'The route didn’t load', 'route-failed');
 
   await app.evaluate(({ services }) => {
     services.routeProvider.planRoute = () => new Promise(() => {});

@@ -3,6 +3,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { RouteOptions } from '@/stores/route-options';
 
 import { RouteCard } from './RouteCard';
@@ -17,6 +18,7 @@ export function RouteChoices({ options, chosenIndex, onChoose }: RouteChoicesPro
   const { candidates, unscoredReason } = options;
   const distancesM = candidates.map(({ distanceM }) => distanceM);
   const fastestIndex = distancesM.indexOf(Math.min(...distancesM));
+  useAnnouncement(ROUTE_STRINGS.describeRouteCount(candidates.length));
 
   return (
     <Stack gap={SPACING.sm}>

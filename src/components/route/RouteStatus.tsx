@@ -11,6 +11,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { usePermissionRequest } from '@/hooks/use-permission-request';
 import type { RoutePlanning } from '@/hooks/use-route-options';
@@ -22,12 +23,16 @@ interface RouteStatusProps {
   onRetry(): void;
 }
 
-function RouteSkeleton({ label }: { label: string }) {
+function RouteSkeleton({ label, hasAlternatives }: { label: string; hasAlternatives?: boolean }) {
   return (
     <Stack accessible role="progressbar" aria-label={label} gap={SPACING.sm}>
       <Skeleton height={112} radius={RADIUS.card} />
-      <Skeleton height={54} radius={RADIUS.card} />
-      <Skeleton height={54} radius={RADIUS.card} />
+      {hasAlternatives && (
+        <>
+          <Skeleton height={54} radius={RADIUS.card} />
+          <Skeleton height={54} radius={RADIUS.card} />
+        </>
+      )}
       <Text variant="caption" color="textSecondary" align="center">
         {label}
       </Text>
@@ -41,6 +46,7 @@ function RouteFailure({
 }: Omit<RouteStatusProps, 'planning'> & { error: unknown }) {
   const navigation = useNavigation();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  useAnnouncement(error instanceof RefusalError ? ROUTE_STRINGS.noRouteTitle : null);
 
   if (error instanceof RefusalError) {
     return (
@@ -90,7 +96,7 @@ export function RouteStatus({ planning, onChooseStart, onRetry }: RouteStatusPro
     case 'ready':
       return null;
     case 'planning':
-      return <RouteSkeleton label={ROUTE_STRINGS.planning} />;
+      return <RouteSkeleton hasAlternatives label={ROUTE_STRINGS.planning} />;
     case 'failed':
       return (
         <RouteFailure error={planning.error} onChooseStart={onChooseStart} onRetry={onRetry} />

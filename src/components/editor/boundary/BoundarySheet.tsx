@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { createPolygon, listCorners } from '@domain/editor/boundary';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +9,7 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
+import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import type { BoundaryDraft } from '@/hooks/use-boundary-draft';
@@ -76,7 +79,7 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
       {showsProblem ? (
         <Notice tone="danger" message={strings.problems[problem]} />
       ) : (
-        <Text color="textSecondary">
+        <Text color="textSecondary" style={styles.hint}>
           {isDrawing ? strings.drawHint : strings.editHint}
           {vertices.length > MAX_VERTEX_MARKER_COUNT && ` ${strings.zoomHint}`}
         </Text>
@@ -99,3 +102,5 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: SPACING.xs } });

@@ -15,7 +15,7 @@ import {
   stubNativeMap,
 } from '../../../support/native-map';
 import { openScreen, updateApp } from '../../../support/render-app';
-import { renderTown, walkTo } from '../../../support/render-route';
+import { denyLocation, renderTown, walkTo } from '../../../support/render-route';
 import { CORNER_LINE } from '../../../support/route-builders';
 import { fillField, pressButton, pressControl } from '../../../support/screen-actions';
 
@@ -127,6 +127,16 @@ describe('Search', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Today')).toBeOnTheScreen();
+  });
+
+  it('does not offer the destination as a start point', async () => {
+    await renderTown(denyLocation);
+    await searchFor('central');
+    await pressButton(/Central Station/);
+
+    await pressButton('Choose a start point');
+
+    expect(screen.getByText('Where are you starting from?')).toBeOnTheScreen();
   });
 });
 
