@@ -29,7 +29,7 @@ export async function buildInvitationEmail(
       {
         kind: 'fact',
         title: `You see where ${name} is`,
-        detail: `Live, until ${name} is safe, once you have accepted`,
+        detail: 'Live during an SOS, once you have accepted',
       },
       {
         kind: 'button',

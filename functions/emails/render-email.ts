@@ -44,7 +44,7 @@ const STYLES = {
   card: `padding:20px;border-radius:0 0 20px 20px;background:${LIGHT_COLORS.surface}`,
   detail: `${BLOCK};font-size:14px;color:${LIGHT_COLORS.textSecondary}`,
   quote: `${BLOCK};${INSET};padding:12px 16px;border-radius:14px;white-space:pre-line`,
-  steps: `${BLOCK};padding-left:22px`,
+  steps: `${BLOCK};padding-left:1.4em`,
   footer: `margin:0;font-size:13px;color:${LIGHT_COLORS.textSecondary}`,
 };
 

@@ -114,6 +114,10 @@ export async function renderActiveSosPage(
     fix !== null &&
     !isLocationStale(fix.recordedAt, dependencies.clock.now());
   const map = await renderSosMap(dependencies, { name, fix, isLive, knownMapKey });
+  // The number is written out for a computer, which cannot dial.
+  const callAdvice = walker.phone
+    ? `Call ${name} first, on ${walker.phone}.`
+    : `Call ${name} first.`;
   const note = event.note && html`<p class="note">“${event.note}”</p>`;
 
   return renderPage(
@@ -132,7 +136,7 @@ export async function renderActiveSosPage(
         <noscript>Reload this page to update it.</noscript>
         <div data-region="notice" data-announced>${renderPositionNotice(view, isLive)}</div>
         <div data-region="note" data-announced>${note}</div>
-        <p class="secondary">Call ${name} first. If there’s no answer, call ${emergencyNumber}.</p>
+        <p class="secondary">${callAdvice} If there’s no answer, call ${emergencyNumber}.</p>
         <div class="calls">
           ${walker.phone && renderCallButton(walker.phone, name)}
           ${renderCallButton(emergencyNumber, emergencyNumber, 'sos')}

@@ -16,8 +16,16 @@ import {
 function renderExplanation(name: string): Html {
   return html`<ul class="stack">
     ${renderListItem('danger', mdiBellRing, 'We e-mail you', `If ${name} raises an SOS or misses a check`)}
-    ${renderListItem('info', mdiMapMarker, `You see where ${name} is`, `Live, until ${name} is safe`)}
+    ${renderListItem('info', mdiMapMarker, `You see where ${name} is`, `Live during an SOS, until ${name} is safe`)}
   </ul>`;
+}
+
+/** Collapsed, because a second tap meant for "Accept" would otherwise decline, which is final. */
+function renderWithdrawal(name: string): Html {
+  return html`<details>
+    <summary>Changed your mind?</summary>
+    ${renderResponseButton('decline', `Stop following ${name}`)}
+  </details>`;
 }
 
 export function renderInvitationPage({ walker, link }: TokenGrant): Html {
@@ -31,7 +39,7 @@ export function renderInvitationPage({ walker, link }: TokenGrant): Html {
       emblem: renderIcon(mdiCheckBold),
       tone: 'safe',
       content: html`${renderExplanation(name)} ${renderNotice('warning', mdiEmailOutline, advice)}
-      ${renderResponseButton('decline', `Stop following ${name}`)}`,
+      ${renderWithdrawal(name)}`,
     });
   }
 

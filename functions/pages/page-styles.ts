@@ -36,7 +36,7 @@ const BASE_STYLES = `
 * { box-sizing: border-box; margin: 0 }
 [hidden] { display: none !important }
 body { background: var(--background); color: var(--text); font: 500 0.9375rem/1.35 Figtree, system-ui, sans-serif; overflow-wrap: anywhere }
-h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.15; letter-spacing: -0.02em }
+h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.15; letter-spacing: -0.02em; text-wrap: balance }
 h2, strong { display: block; font-size: 1.0625rem; font-weight: 700 }
 small { display: block; font-size: 0.8125rem; color: var(--textSecondary) }
 :focus-visible { outline: 3px solid var(--info); outline-offset: 2px }
@@ -66,8 +66,9 @@ const CARD_STYLES = `
 .brand { gap: 10px; margin-bottom: 20px; font-size: 1.25rem; font-weight: 800 }
 .brand svg { flex: none; width: 36px; height: 36px; border-radius: 10px; fill: currentColor; fill-rule: evenodd }
 .card { gap: 16px; padding: 32px 20px 20px; border-radius: 20px; background: var(--surface); text-align: center; box-shadow: 0 2px 12px #0000000d }
-.emblem { display: grid; place-items: center; width: 84px; height: 84px; margin: 0 auto; border-radius: 50%; background: var(--surfaceVariant); font-size: 34px; font-weight: 800 }
+.emblem { display: grid; place-items: center; width: 84px; height: 84px; margin: 0 auto; border-radius: 50%; background: var(--surfaceVariant); font-size: 34px; font-weight: 800; line-height: 1 }
 .emblem .icon { width: 40px; height: 40px }
+summary { padding: 12px; color: var(--accentText); font-weight: 700; cursor: pointer }
 .card ul { padding: 4px 0 }
 `;
 
@@ -116,6 +117,7 @@ const MAP_STYLES = `
 .safe-space .street-name { fill: var(--success); font-weight: 700 }
 .accuracy, .halo { fill: var(--danger); opacity: 0.2 }
 .accuracy { opacity: 0.12 }
+g:not(.live) > .halo, .disconnected .halo { display: none }
 .avatar { fill: ${TONES.walker.fill}; stroke: #FFFFFF; stroke-width: 3 }
 .initial { fill: #FFFFFF; font-size: 17px; font-weight: 800 }
 @media (prefers-reduced-motion: no-preference) { body:not(.disconnected) .live .pulse { animation: pulse 2s ease-out infinite } }

@@ -77,6 +77,7 @@ test('invitation', async ({ server, openPage }) => {
   await expect(page.getByText('Thank you')).toBeVisible();
   await capturePage(page, 'page-invitation-accepted');
 
+  await page.getByText('Changed your mind?').click();
   await page.getByRole('button', { name: 'Stop following' }).click();
   await expect(page.getByText('You’ve declined')).toBeVisible();
   await capturePage(page, 'page-invitation-declined');
