@@ -55,7 +55,7 @@ function PositionMap({ fix }: { fix: LocationFix }) {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 128,
+    minHeight: 112,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     pointerEvents: 'none',

@@ -56,7 +56,8 @@ export function Sheet({
   const isMeasured = parentHeight > 0 && contentHeight > 0;
   const paddingBottom = isKeyboardVisible ? SPACING.md : bottomInset;
   const spacerHeight = footer ? footerHeight : paddingBottom;
-  const height = Math.round(Math.min(maxHeight, HANDLE_HEIGHT + contentHeight + spacerHeight));
+  const fullHeight = HANDLE_HEIGHT + contentHeight + spacerHeight;
+  const height = Math.round(Math.min(maxHeight, fullHeight));
 
   const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
   useEffect(() => {
@@ -101,7 +102,11 @@ export function Sheet({
         {footer && (
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor, paddingBottom }]}
+            style={[
+              styles.footer,
+              fullHeight > maxHeight && styles.dividedFooter,
+              { backgroundColor, paddingBottom },
+            ]}
           >
             {footer}
           </View>
@@ -165,7 +170,10 @@ const createStyles = ({ colors, shadows }: Theme) =>
       right: 0,
       bottom: 0,
       gap: SPACING.sm,
-      paddingTop: SPACING.md,
+      paddingTop: SPACING.md - 1,
       paddingHorizontal: SCREEN_MARGIN,
+      borderTopWidth: 1,
+      borderTopColor: 'transparent',
     },
+    dividedFooter: { borderTopColor: colors.border },
   });
