@@ -35,9 +35,9 @@ export type LiveLocation = z.infer<typeof liveLocationSchema>;
 export const callerDeviceIdSchema = idSchema.nullable().default(null).catch(null);
 
 export const locationCallables = {
-  /** Makes `deviceId` the phone that publishes, if there is none or `shouldReplace` is true. */
+  /** Makes `deviceId` the phone that publishes, if `canTakeOverLocation` allows it. */
   claimLocationDevice: {
-    request: z.object({ deviceId: idSchema, shouldReplace: z.boolean() }),
+    request: z.object({ deviceId: idSchema, reason: z.enum(['app_opened', 'chosen_by_walker']) }),
     response: emptySchema,
   },
 };

@@ -26,7 +26,7 @@ export const startCheck: CallableHandler<'startCheck'> = async (
       createRunningCheck(details, deadline, clock.now()),
   );
   if (check.id === checkId && check.state === 'running')
-    await switchLocationDevice(firestore, user, deviceId);
+    await switchLocationDevice(firestore, user, deviceId, { reason: 'check_started' });
   return { check };
 };
 

@@ -1,47 +1,82 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
-import type { CallableRequest } from '@domain/schemas/callables';
+import { canTakeOverLocation, type TakeoverReason } from '@domain/location/location-device';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type User, userSchema } from '@domain/schemas/user';
+import { isPractice } from '@domain/sos/event-transitions';
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';
 
+import { readRunningCheck } from '../checks/check-transaction';
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
+import { readActiveSos, readOwnSos } from '../sos/sos-documents';
+
+interface Takeover {
+  deviceId: string;
+  reason: TakeoverReason;
+  /** The press, when the reason is an SOS. */
+  sosId?: string;
+}
 
 const SWITCH_TIMEOUT_MS = 2 * SECOND_MS;
 
-function storeLocationDevice(
+async function isTakeoverAllowed(
   firestore: Firestore,
+  transaction: Transaction,
   userId: string,
-  { deviceId, shouldReplace }: CallableRequest<'claimLocationDevice'>,
-): Promise<void> {
+  { reason, sosId }: Takeover,
+): Promise<boolean> {
+  const [activeSos, runningCheck, pressedSos] = await Promise.all([
+    readActiveSos(firestore, transaction, userId),
+    readRunningCheck(firestore, transaction, userId),
+    sosId ? readOwnSos(firestore, transaction, userId, sosId) : null,
+  ]);
+  const isLateRepeat = pressedSos !== null && pressedSos.state !== 'pending';
+  return (
+    !isLateRepeat &&
+    canTakeOverLocation(reason, {
+      isSosActive: activeSos !== null && !isPractice(activeSos),
+      isCheckRunning: runningCheck !== null,
+    })
+  );
+}
+
+async function storeLocationDevice(firestore: Firestore, userId: string, takeover: Takeover) {
+  // A read-only transaction takes no lock, so an SOS never waits for it.
+  const isAllowed = await firestore.runTransaction(
+    (transaction) => isTakeoverAllowed(firestore, transaction, userId, takeover),
+    { readOnly: true },
+  );
+  if (!isAllowed) return;
+
   const userReference = getUserReference(firestore, userId);
-  return firestore.runTransaction(async (transaction) => {
+  await firestore.runTransaction(async (transaction) => {
     const user = parseDocument(userSchema, await transaction.get(userReference));
-    const previousId = user?.locationDeviceId;
-    if (!user || previousId === deviceId || (previousId && !shouldReplace)) return;
-    transaction.update(userReference, { locationDeviceId: deviceId });
+    if (!user || user.locationDeviceId === takeover.deviceId) return;
+    transaction.update(userReference, { locationDeviceId: takeover.deviceId });
     // The previous phone's position must not pass for the walker's.
-    if (previousId) transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(userId));
+    if (user.locationDeviceId)
+      transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(userId));
   });
 }
 
 /**
- * Makes the phone on which an SOS or a check starts the one that publishes the position. It never
- * rejects, because a failure here must not stop either.
+ * Lets the phone on which an SOS or a check starts publish the position. It never rejects, because a
+ * failure here must not stop either.
  */
 export async function switchLocationDevice(
   firestore: Firestore,
   user: User,
   deviceId: string | null,
+  cause: Omit<Takeover, 'deviceId'>,
 ): Promise<void> {
   if (deviceId === null || deviceId === user.locationDeviceId) return;
   try {
-    const claim = { deviceId, shouldReplace: true };
-    await applyTimeout(storeLocationDevice(firestore, user.id, claim), SWITCH_TIMEOUT_MS);
+    const takeover = { ...cause, deviceId };
+    await applyTimeout(storeLocationDevice(firestore, user.id, takeover), SWITCH_TIMEOUT_MS);
   } catch (error) {
     logger.error(`Switching the location device of user ${user.id} failed`, error);
   }

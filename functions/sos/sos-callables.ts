@@ -36,8 +36,9 @@ async function handlePress(
   const { sosId, trigger, deviceId, elapsedMs, fix, practiceContactLinkIds } = press;
   const userId = user.id;
   const startedAt = clock.now() - Math.min(Math.round(elapsedMs), MAX_ELAPSED_MS);
+  const reason = shouldActivate ? 'sos_activated' : 'sos_pressed';
   // It comes first, so that the live location read below is this phone's.
-  if (!isPractice(press)) await switchLocationDevice(firestore, user, deviceId);
+  if (!isPractice(press)) await switchLocationDevice(firestore, user, deviceId, { reason, sosId });
 
   const change = await runSosTransaction(dependencies, async (transaction) => {
     const [knownEvent, openEvents, liveFix] = await Promise.all([

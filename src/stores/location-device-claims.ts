@@ -1,25 +1,38 @@
+import type { CallableInput } from '@domain/schemas/callables';
+
 import type { Services } from '@/services/create-services';
 import { logFailure } from '@/utils/log-failure';
 
-import type { SessionStore } from './session-store';
+import type { CoreStores } from './core-stores';
+import { subscribeToResume } from './device-status-store';
+import { runWhileAuthenticated } from './session-scope';
 
 /** Asks the server to make this phone the one that publishes the account's position. */
-export function createLocationDeviceClaims({ functions }: Services, sessionStore: SessionStore) {
-  let requestedUserId: string | null = null;
+export function createLocationDeviceClaims(
+  { functions }: Services,
+  stores: Pick<CoreStores, 'deviceStatus' | 'session'>,
+) {
+  let hasRequested = false;
+  function allowRequest() {
+    hasRequested = false;
+  }
+  subscribeToResume(stores.deviceStatus, allowRequest);
+  runWhileAuthenticated(stores.session, () => allowRequest);
 
-  async function requestClaim(shouldReplace: boolean) {
-    const { deviceId } = sessionStore.getState();
-    if (deviceId) await functions.call('claimLocationDevice', { deviceId, shouldReplace });
+  async function requestClaim(reason: CallableInput<'claimLocationDevice'>['reason']) {
+    const { deviceId } = stores.session.getState();
+    if (deviceId) await functions.call('claimLocationDevice', { deviceId, reason });
   }
 
   return {
-    replaceOtherPhone: () => requestClaim(true),
-    /** Asks once per launch. Until it succeeds, every phone of the account may publish. */
-    claimIfUnclaimed() {
-      const user = sessionStore.getState().session?.user;
-      if (!user || user.locationDeviceId || user.id === requestedUserId) return;
-      requestedUserId = user.id;
-      requestClaim(false).catch(logFailure('claimLocationDevice'));
+    replaceOtherPhone: () => requestClaim('chosen_by_walker'),
+    /** Asks once each time the app is opened or reconnects, so that two phones cannot alternate. */
+    claimIfInForeground() {
+      const { deviceId, session } = stores.session.getState();
+      if (hasRequested || session?.user.locationDeviceId === deviceId) return;
+      if (!stores.deviceStatus.getState().isForeground) return;
+      hasRequested = true;
+      requestClaim('app_opened').catch(logFailure('claimLocationDevice'));
     },
   };
 }

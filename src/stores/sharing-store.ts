@@ -41,7 +41,7 @@ export function createSharingStore(
 ): SharingStore {
   const { device, locations, serverClock } = services;
   const backgroundUpdates = createBackgroundUpdates(services, stores);
-  const claims = createLocationDeviceClaims(services, stores.session);
+  const claims = createLocationDeviceClaims(services, stores);
   let lastPing: { fix: LocationFix; context: PingContext; routePolyline: string | null } | null =
     null;
   let pendingPing = Promise.resolve();
@@ -125,18 +125,17 @@ export function createSharingStore(
       isFollowingRoute: stores.walk.getState().routePolyline !== null,
     });
     if (context !== store.getState().context) store.setState({ context });
+    if (!isPublishing || context === 'share' || context === 'route') claims.claimIfInForeground();
     if (!context) return stopSharingIfIdle(session.user.id);
 
     idleSince = null;
     isStopped = false;
     backgroundUpdates.setNeeded(true);
     if (isPublishing) sendPingIfDue(session.user.id, context);
-    // Starting an SOS or a check names the phone on the server.
-    if (context === 'share' || context === 'route') claims.claimIfUnclaimed();
   }
 
-  const { check, contacts, position, session, sos, walk } = stores;
-  for (const source of [check, contacts, position, session, sos, walk])
+  const { check, contacts, deviceStatus, position, session, sos, walk } = stores;
+  for (const source of [check, contacts, deviceStatus, position, session, sos, walk])
     source.subscribe(updateSharing);
   return store;
 }

@@ -36,18 +36,21 @@ test('an SOS pressed after a revoked sign-in is sent once the walker signs in ag
   await waitForEmail(mum.email, /needs help/);
 });
 
-test('the live location moves to the phone on which SOS is pressed', async ({ openApp }) => {
+test('the live location moves to a newly opened phone, and back when SOS is pressed on the first', async ({
+  openApp,
+}) => {
   const [alex, sam] = await Promise.all([createUser('Alex'), createUser('Sam')]);
   await createContact(alex, sam, { shareLocation: true });
   const readLatitude = async () =>
     (await firestore.doc(`liveLocations/${alex.id}`).get()).get('lat');
   const [home, street] = [getPosition(0, 0), getPosition(0, 300)];
-  const homePhone = await openApp(alex, { position: home });
+  const streetPhone = await openApp(alex, { position: street });
   await expect
     .poll(async () => (await firestore.doc(`users/${alex.id}`).get()).get('locationDeviceId'))
     .toBeDefined();
-  const streetPhone = await openApp(alex, { position: street });
+  const homePhone = await openApp(alex, { position: home });
   await expect(streetPhone.page.getByText('Your other phone is sharing')).toBeVisible();
+  await expect.poll(readLatitude).toBe(home.lat);
 
   await clickButton(streetPhone.page, 'SOS');
 

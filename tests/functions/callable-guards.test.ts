@@ -20,7 +20,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
   cancelCheck: check,
   extendCheck: { ...check, extensionId: 'extension-1' },
   getServerTime: {},
-  claimLocationDevice: { deviceId: 'phone-1', shouldReplace: true },
+  claimLocationDevice: { deviceId: 'phone-1', reason: 'app_opened' },
   addContact: contact,
   updateContact: { ...contact, ...link },
   setContactSharing: { ...link, shareLocation: true },

@@ -1,4 +1,4 @@
-import { captureState, createContact, createUser, expect, firestore, test } from '../e2e/support';
+import { captureState, createContact, createUser, expect, test } from '../e2e/support';
 import { clickButton, getHeading } from '../e2e/support/controls';
 
 test('a revoked sign-in during a check', async ({ openApp, server }) => {
@@ -23,10 +23,16 @@ test('a revoked sign-in during a check', async ({ openApp, server }) => {
   await captureState(page, 'session-expired-sos');
 });
 
-test('another phone is sharing', async ({ openApp }) => {
+test('another phone is sharing', async ({ openApp, server }) => {
   const [alex, sam] = await Promise.all([createUser('Alex'), createUser('Sam')]);
   await createContact(alex, sam, { shareLocation: true });
-  await firestore.doc(`users/${alex.id}`).update({ locationDeviceId: 'other-phone' });
+  await server.callAs(alex, 'startCheck', {
+    checkId: `check-${alex.id}`,
+    deadline: { durationMin: 30 },
+    note: null,
+    isArrivalCheck: false,
+    deviceId: 'other-phone',
+  });
   const { page } = await openApp(alex);
 
   await expect(page.getByText('Your other phone is sharing')).toBeVisible();

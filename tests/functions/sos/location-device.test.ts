@@ -7,8 +7,8 @@ import { setUpTestServer } from '../support/test-server';
 const server = setUpTestServer();
 const scenario = setUpSosScenario(server);
 
-function claimLocationDevice(deviceId: string, shouldReplace = false) {
-  return server.callFunction(scenario.walker, 'claimLocationDevice', { deviceId, shouldReplace });
+function claimLocationDevice(deviceId: string, reason = 'app_opened') {
+  return server.callFunction(scenario.walker, 'claimLocationDevice', { deviceId, reason });
 }
 
 async function readLocationDeviceId() {
@@ -21,14 +21,56 @@ beforeEach(async () => {
 });
 
 describe('the phone that publishes the position', () => {
-  it('stays the first that asked', async () => {
+  it('becomes the one on which the app is opened', async () => {
     await claimLocationDevice('phone');
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('stays when another is opened during a check', async () => {
+    await scenario.startCheck({ deviceId: 'phone' });
+
+    await claimLocationDevice('tablet');
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('stays when SOS is pressed on another during a check', async () => {
+    await scenario.startCheck({ deviceId: 'phone' });
+
+    await scenario.startSos({ deviceId: 'tablet' });
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('changes when an SOS is activated on another during a check', async () => {
+    await scenario.startCheck({ deviceId: 'tablet' });
+
+    await scenario.activateSos({ deviceId: 'phone' });
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('stays when another alerts again during an SOS', async () => {
+    await scenario.activateSos({ deviceId: 'phone' });
+
+    await scenario.activateSos({ sosId: 'sos-2', deviceId: 'tablet' });
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('stays when the start of a cancelled SOS arrives late', async () => {
+    await server.callFunction(scenario.walker, 'cancelSos', { sosId: 'sos-2' });
+
+    await scenario.startSos({ sosId: 'sos-2', deviceId: 'phone' });
 
     expect(await readLocationDeviceId()).toBe('tablet');
   });
 
-  it('changes when the walker chooses another', async () => {
-    await claimLocationDevice('phone', true);
+  it('changes when the walker chooses another during an SOS', async () => {
+    await scenario.activateSos({ deviceId: 'tablet' });
+
+    await claimLocationDevice('phone', 'chosen_by_walker');
 
     expect(await readLocationDeviceId()).toBe('phone');
   });

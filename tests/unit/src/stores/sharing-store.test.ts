@@ -142,8 +142,33 @@ describe('with two phones', () => {
     await emitFixes(app, 40);
 
     expect(app.services.functions.getRequests('claimLocationDevice')).toEqual([
-      { deviceId: 'phone-1', shouldReplace: false },
+      { deviceId: 'phone-1', reason: 'app_opened' },
     ]);
+  });
+
+  it('asks to take over from an earlier installation', async () => {
+    const app = await launchApp({ user: tabletUser });
+
+    expect(app.services.functions.getRequests('claimLocationDevice')).toHaveLength(1);
+  });
+
+  it('asks again when the app is next opened', async () => {
+    const app = await launchApp({ user: tabletUser });
+
+    app.device.appLifecycle.setForeground(false);
+    app.device.appLifecycle.setForeground(true);
+
+    expect(app.services.functions.getRequests('claimLocationDevice')).toHaveLength(2);
+  });
+
+  it('does not ask from the background', async () => {
+    const app = await launchApp({ user: buildUser({ locationDeviceId: 'phone-1' }) });
+    app.device.appLifecycle.setForeground(false);
+
+    app.services.users.user.emit(tabletUser);
+    await advanceTime();
+
+    expect(app.services.functions.getRequests('claimLocationDevice')).toEqual([]);
   });
 
   it('sends no ping during an SOS that the other phone publishes', async () => {
