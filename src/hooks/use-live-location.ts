@@ -10,7 +10,8 @@ import { logFailure } from '@/utils/log-failure';
 import { useServices } from './use-app-context';
 
 export type LiveLocationState =
-  | { status: 'not_shared' | 'loading' | 'no_position' | 'failed'; location: null }
+  | { status: 'not_shared' | 'loading' | 'no_position'; location: null }
+  | { status: 'failed'; location: LiveLocation | null }
   | { status: 'located'; location: LiveLocation };
 
 const LOADING: LiveLocationState = { status: 'loading', location: null };
@@ -42,7 +43,8 @@ export function useLiveLocation({ ownerId, canWatch, sos }: ContactLink) {
 
   const watchedState = useMemo((): LiveLocationState => {
     const location = selectWatchedLocation(state.location, sos);
-    return location && state.status !== 'failed' ? { status: 'located', location } : state;
+    if (state.status === 'failed') return { status: 'failed', location };
+    return location ? { status: 'located', location } : state;
   }, [sos, state]);
 
   return {

@@ -43,7 +43,7 @@ export function WalkerCard({ link }: { link: ContactLink }) {
         leading={<Avatar name={link.ownerName} />}
         title={link.ownerName}
         titleAccessory={
-          live.location && (
+          live.status === 'located' && (
             <Badge
               tone={isStale ? 'accent' : 'success'}
               label={isStale ? WATCH_STRINGS.stale.badge : WATCH_STRINGS.live}

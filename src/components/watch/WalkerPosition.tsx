@@ -43,11 +43,14 @@ export function WalkerPosition({ link, live }: WalkerPositionProps) {
       return <SkeletonList rowCount={1} />;
     case 'failed':
       return (
-        <Notice
-          tone="danger"
-          message={WATCH_STRINGS.loadFailed}
-          action={{ label: COMMON_STRINGS.retry, onPress: live.retry }}
-        />
+        <>
+          {live.location && <KnownPosition walkerName={link.ownerName} location={live.location} />}
+          <Notice
+            tone="danger"
+            message={WATCH_STRINGS.loadFailed}
+            action={{ label: COMMON_STRINGS.retry, onPress: live.retry }}
+          />
+        </>
       );
     case 'no_position':
       return renderRow(

@@ -125,6 +125,19 @@ describe('Watch Walker', () => {
     expect(screen.getByText(/^Near /)).toBeOnTheScreen();
   });
 
+  it("shows the alert's position with a retry when the listener has failed", async () => {
+    const { services } = await renderFollowing({
+      ...jo,
+      sos: buildSosSummary({ fix: buildFix() }),
+    });
+    await openScreen('WatchWalker', { contactLinkId: jo.id });
+
+    await updateApp(() => services.locations.watchedLiveLocation.fail(new Error('denied')));
+
+    expect(screen.getByText(/^Near /)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   it('closes at once when the contact is removed', async () => {
     const { services } = await renderFollowing(jo);
     await openScreen('WatchWalker', { contactLinkId: jo.id });
