@@ -16,7 +16,8 @@ export type DeliveryStatus =
   | 'email_sent'
   | 'seen'
   | 'on_the_way'
-  | 'not_alerted';
+  | 'not_alerted'
+  | 'unconfirmed';
 
 export interface ContactProgress {
   contact: ContactLink;
@@ -71,6 +72,7 @@ export function getAlertProgress(
   return recipients.map((contact) => {
     if (phase === 'unsent') return { contact, status: 'waiting' };
     if (phase === 'refused') return { contact, status: 'not_alerted' };
+    if (phase === 'unconfirmed') return { contact, status: 'unconfirmed' };
     return { contact, status: getAlertStatus(contact, deliveries, event) };
   });
 }

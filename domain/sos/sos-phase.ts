@@ -8,6 +8,7 @@ export type SosPhase =
   | 'sending'
   | 'unsent'
   | 'refused'
+  | 'unconfirmed'
   | 'active'
   | 'cancelling'
   | 'cancelled'
@@ -28,8 +29,9 @@ export function getSosPhase(
   if (sos.intent === 'cancel') return 'cancelling';
   if (sos.intent === 'resolve') return 'resolving';
   if (sos.serverState === 'active') return 'active';
-  // A countdown would promise an alert that cannot be sent.
-  if (isSessionExpired) return 'refused';
+  // A countdown would promise an alert that cannot be sent. The server activates a pending SOS by
+  // itself, but this phone can no longer learn whether it did.
+  if (isSessionExpired) return sos.serverState === 'pending' ? 'unconfirmed' : 'refused';
 
   const elapsedMs = sos.unconfirmedPress ? getElapsedMs(sos.unconfirmedPress, deviceNow) : Infinity;
   if (elapsedMs < SOS_CANCEL_WINDOW_MS) return 'countdown';
@@ -38,9 +40,9 @@ export function getSosPhase(
   return isServerReachable && elapsedMs < ACTIVATION_TIMEOUT_MS ? 'sending' : 'unsent';
 }
 
-/** True when the countdown has ended and the server does not have the SOS. */
+/** True when the countdown has ended and the walker cannot rely on the server to alert anyone. */
 export function isUnsent(phase: SosPhase | null): boolean {
-  return phase === 'unsent' || phase === 'refused';
+  return phase === 'unsent' || phase === 'refused' || phase === 'unconfirmed';
 }
 
 /** Returns the delay until time alone can change the phase, or null when it cannot. */

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { signInFormSchema } from '@domain/schemas/credentials';
 
+import { AccountDeletedNotice } from '@/components/account/AccountDeletedNotice';
 import { FIELD_PROPS } from '@/components/account/field-props';
 import { SubmitFooter } from '@/components/account/SubmitFooter';
 import { UnfinishedWorkNotices } from '@/components/account/UnfinishedWorkNotices';
+import { UseAnotherAccountButton } from '@/components/account/UseAnotherAccountButton';
 import { SosButton } from '@/components/sos/SosButton';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
@@ -26,11 +26,9 @@ const strings = SESSION_STRINGS.expired;
 const passwordFormSchema = signInFormSchema.pick({ password: true });
 
 export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'>) {
-  const { session, signInAgain, signOut } = useAppStore('session', (state) => state);
+  const { session, signInAgain } = useAppStore('session', (state) => state);
   const email = session?.user.email ?? '';
   const signInAction = useAction(signInAgain, { errorDisplay: 'inline' });
-  const signOutAction = useAction(signOut);
-  const [isConfirming, setIsConfirming] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { password: '' },
@@ -41,6 +39,15 @@ export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'
   useHardwareBack(() => {
     if (navigation.getState().routes.some(({ name }) => name === 'Sos')) navigation.goBack();
   });
+
+  if (session?.isAccountDeleted) {
+    return (
+      <Screen title={SESSION_STRINGS.deleted.title} trailing={<SosButton />}>
+        <AccountDeletedNotice />
+        <UseAnotherAccountButton />
+      </Screen>
+    );
+  }
 
   return (
     <Screen
@@ -72,21 +79,7 @@ export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'
         label={ACCOUNT_STRINGS.forgotPassword}
         onPress={() => navigation.navigate('ResetPassword', { email })}
       />
-      <Button
-        variant="text"
-        size="compact"
-        label={strings.signOut}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isDestructive
-        isVisible={isConfirming}
-        title={strings.signOutQuestion}
-        message={strings.signOutMessage}
-        confirmLabel={strings.signOutConfirm}
-        onConfirm={() => void signOutAction.run()}
-        onCancel={() => setIsConfirming(false)}
-      />
+      <UseAnotherAccountButton />
     </Screen>
   );
 }

@@ -8,8 +8,8 @@ import { logFailure } from '@/utils/log-failure';
 export interface CommandQueueOptions<Command, Response> {
   clock: Clock;
   storedCommands: StoredValue<Command[]>;
-  /** While it returns false, commands stay queued and are not attempted. */
-  canSend(): boolean;
+  /** While it resolves to false, commands stay queued and are not attempted. */
+  canSend(): Promise<boolean>;
   /** Must be idempotent: attempts overlap, and one that timed out may still have arrived. */
   send(command: Command): Promise<Response>;
   /** Called once, after `command` has left the queue. A replaced command gets no callback. */
@@ -87,7 +87,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
 
   async function sendEntry(entry: Entry<Command>) {
     await applyTimeout(lastWrite, STORAGE_TIMEOUT_MS).catch(logFailure('Waiting for storage'));
-    if (!entries.includes(entry) || !options.canSend()) return;
+    if (!(await options.canSend()) || !entries.includes(entry)) return;
     try {
       const response = await options.send(entry.command);
       if (removeEntry(entry)) options.onAcknowledged(entry.command, response);

@@ -15,6 +15,16 @@ const EARLY_REMINDER_LEAD_MS = 10 * MINUTE_MS;
 
 const strings = CHECK_STRINGS.notifications;
 
+interface ReminderContext {
+  isAnswerPending: boolean;
+  isSessionExpired: boolean;
+}
+
+function getReminderBody(dueTime: string, { isAnswerPending, isSessionExpired }: ReminderContext) {
+  const { describeUnsent, describeReminder } = isSessionExpired ? strings.signedOut : strings;
+  return isAnswerPending ? describeUnsent(dueTime) : describeReminder(dueTime);
+}
+
 export function createCheckNotifications({ device, serverClock, town }: Services) {
   const { notifier } = device;
   // Changes are chained, so that a slow `schedule` cannot follow the `cancel` that replaced it.
@@ -24,16 +34,14 @@ export function createCheckNotifications({ device, serverClock, town }: Services
     lastChange = lastChange.then(applyChange).catch(logFailure('Updating check notifications'));
   }
 
-  async function replaceReminders(check: SecurityCheck | null, isAnswerPending: boolean) {
+  async function replaceReminders(check: SecurityCheck | null, context: ReminderContext) {
     if (!check) {
       await Promise.all([notifier.cancel(REMINDER_ID), notifier.cancel(EARLY_REMINDER_ID)]);
       return;
     }
 
     const dueTime = formatClockTime(check.dueAt, town.config.timeZone);
-    const body = isAnswerPending
-      ? strings.describeUnsent(dueTime)
-      : strings.describeReminder(dueTime);
+    const body = getReminderBody(dueTime, context);
     const reminders = [
       { id: REMINDER_ID, title: strings.reminderTitle, leadMs: CHECK_REMINDER_LEAD_MS },
     ];
@@ -50,15 +58,15 @@ export function createCheckNotifications({ device, serverClock, town }: Services
       if (delayMs <= 0) continue;
       await notifier.cancel(id);
       await notifier.schedule(
-        { id, title: isAnswerPending ? strings.unsentTitle : title, body, path: 'check' },
+        { id, title: context.isAnswerPending ? strings.unsentTitle : title, body, path: 'check' },
         delayMs,
       );
     }
   }
 
   return {
-    updateReminders(runningCheck: SecurityCheck | null, isAnswerPending: boolean) {
-      enqueueChange(() => replaceReminders(runningCheck, isAnswerPending));
+    updateReminders(runningCheck: SecurityCheck | null, context: ReminderContext) {
+      enqueueChange(() => replaceReminders(runningCheck, context));
     },
     showLateAnswer() {
       enqueueChange(() =>

@@ -20,7 +20,8 @@ import { createCheckNotifications } from './check-notifications';
 import type { CoreStores } from './core-stores';
 import { subscribeToResume } from './device-status-store';
 import { subscribePersistently } from './persistent-subscription';
-import { runWhileAuthenticated, runWhileSignedIn } from './session-scope';
+import { canSendCommands, runWhileAuthenticated, runWhileSignedIn } from './session-scope';
+import { selectIsAccountDeleted } from './session-selectors';
 
 export type CheckAction = CheckCommand['action'];
 export type CheckOutcome = Exclude<SecurityCheck['state'], 'running'>;
@@ -67,7 +68,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
   const queue = createCommandQueue({
     clock: device.clock,
     storedCommands: createStoredCheckCommands(device.storage),
-    canSend: () => !stores.session.getState().isExpired,
+    canSend: () => canSendCommands(stores.session),
     send: (command: CheckCommand) => sendCheckCommand(functions, command),
     onAcknowledged(_command, { check }) {
       receiveCheck(check);
@@ -137,7 +138,9 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
   }
 
   function updateState() {
-    const runningCheck = latestCheck?.state === 'running' ? latestCheck : null;
+    // The server deletes an account's checks with it.
+    const isDeleted = selectIsAccountDeleted(stores.session.getState());
+    const runningCheck = latestCheck?.state === 'running' && !isDeleted ? latestCheck : null;
     const pendingAction =
       queue.getCommands().find(({ id }) => id === runningCheck?.id)?.action ?? null;
     const isDelayed =
@@ -155,7 +158,10 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
 
   function updateReminders() {
     const { runningCheck, pendingAction } = store.getState();
-    notifications.updateReminders(runningCheck, pendingAction !== null);
+    notifications.updateReminders(runningCheck, {
+      isAnswerPending: pendingAction !== null,
+      isSessionExpired: stores.session.getState().isExpired,
+    });
   }
 
   store.subscribe(({ runningCheck, pendingAction }, previous) => {
@@ -163,6 +169,12 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     updateReminders();
     clearInterval(phaseTimer);
     if (runningCheck) phaseTimer = setInterval(updateState, SECOND_MS);
+  });
+
+  stores.session.subscribe(({ isExpired }, previous) => {
+    if (isExpired === previous.isExpired || !store.getState().runningCheck) return;
+    updateState();
+    updateReminders();
   });
 
   serverClock.subscribeToCorrections(updateReminders);

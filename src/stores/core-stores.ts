@@ -3,7 +3,6 @@ import type { Services } from '@/services/create-services';
 import { startAccountSync } from './account-sync';
 import { createContactsStore } from './contacts-store';
 import { createDeviceStatusStore } from './device-status-store';
-import { startExpiryNotification } from './expiry-notification';
 import { createPermissionsStore } from './permissions-store';
 import { createPositionStore } from './position-store';
 import { createSessionStore } from './session-store';
@@ -17,7 +16,6 @@ export function createCoreStores(services: Services) {
   const position = createPositionStore(services, { deviceStatus, permissions, session });
   const contacts = createContactsStore(services, { deviceStatus, session });
   startAccountSync(services, { deviceStatus, session });
-  startExpiryNotification(services, { deviceStatus, session });
   startWalkerNotifications(services, contacts);
   return { contacts, deviceStatus, permissions, position, session };
 }

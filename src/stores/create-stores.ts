@@ -3,6 +3,7 @@ import type { Services } from '@/services/create-services';
 import { createCheckStore } from './check-store';
 import { startClockSync } from './clock-sync';
 import { createCoreStores } from './core-stores';
+import { startExpiryNotification } from './expiry-notification';
 import { createFeaturesStore } from './features-store';
 import { createPermissionIntroStore } from './permission-intro-store';
 import { createSharingStore } from './sharing-store';
@@ -21,6 +22,7 @@ export function createStores(services: Services) {
   const sharing = createSharingStore(services, { ...core, check, sos, walk });
   const permissionIntro = createPermissionIntroStore(services, core);
   startClockSync(services, { ...core, check, sos });
+  startExpiryNotification(services, { ...core, sos });
   return { ...core, check, features, permissionIntro, sharing, sos, voice, walk };
 }
 

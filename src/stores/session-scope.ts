@@ -24,6 +24,12 @@ function runForUser(
   sessionStore.subscribe(handleSessionChange);
 }
 
+/** Waits for the cached session, but not for Auth, which can take 30 s to report on a poor signal. */
+export async function canSendCommands(sessionStore: SessionStore): Promise<boolean> {
+  await sessionStore.getState().waitForRestore();
+  return !sessionStore.getState().isExpired;
+}
+
 /** Calls `start` for each signed-in user, and the function that it returns when they sign out. */
 export function runWhileSignedIn(sessionStore: SessionStore, start: Start): void {
   runForUser(sessionStore, ({ session }) => session?.user.id, start);

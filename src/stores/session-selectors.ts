@@ -5,6 +5,10 @@ export function selectAuthenticatedUserId({ session, isExpired }: SessionState) 
   return isExpired ? undefined : session?.user.id;
 }
 
+export function selectIsAccountDeleted({ session }: SessionState): boolean {
+  return session?.isAccountDeleted === true;
+}
+
 /** True when the server takes the account's position from a phone other than this one. */
 export function selectIsOtherPhonePublishing({ session, deviceId }: SessionState): boolean {
   return (session?.user.locationDeviceId ?? deviceId) !== deviceId;

@@ -10,7 +10,7 @@ import { getOrCreateUser, removeDeviceFromServer } from '@/services/account-requ
 import type { Account } from '@/services/auth-service';
 import type { Services } from '@/services/create-services';
 import { loadOrCreateDeviceId } from '@/storage/device-id';
-import { createSessionCache, type Session } from '@/storage/session-cache';
+import { createSessionCache, loadOrEraseSession, type Session } from '@/storage/session-cache';
 import { createStoredSos } from '@/storage/sos-storage';
 import { removePersonalData } from '@/storage/stored-value';
 import { logFailure } from '@/utils/log-failure';
@@ -29,7 +29,7 @@ export interface SessionState {
   session: Session | null;
   /**
    * Auth no longer accepts `session`, as after a password change. The session stays, so that the SOS
-   * button, the contacts' phone numbers and unsent commands do too.
+   * button, the contacts' phone numbers and unsent commands do too. It follows `session.expiredAt`.
    */
   isExpired: boolean;
   waitForRestore(): Promise<void>;
@@ -48,6 +48,14 @@ export interface SessionState {
 export type SessionStore = StoreApi<SessionState>;
 
 const DELETION_TIMEOUT_MS = 60 * SECOND_MS;
+
+function getAuthenticatedFields({ isEmailVerified, hasEditorClaim }: Account) {
+  return { isEmailVerified, hasEditorClaim, expiredAt: null, isAccountDeleted: false };
+}
+
+function isSessionExpired(session: Session | null): boolean {
+  return session !== null && session.expiredAt !== null;
+}
 
 export function createSessionStore(services: Services): SessionStore {
   const { auth, device, functions, users } = services;
@@ -110,7 +118,7 @@ export function createSessionStore(services: Services): SessionStore {
   }));
 
   function saveSession(session: Session) {
-    store.setState({ session });
+    store.setState({ session, isExpired: isSessionExpired(session) });
     cache.save(session).catch(logFailure('Caching the session'));
   }
 
@@ -120,11 +128,8 @@ export function createSessionStore(services: Services): SessionStore {
   }
 
   async function openSession(account: Account, profile: ProfileInput) {
-    saveSession({
-      user: await getOrCreateUser(services, account.id, profile),
-      isEmailVerified: account.isEmailVerified,
-      hasEditorClaim: account.hasEditorClaim,
-    });
+    const user = await getOrCreateUser(services, account.id, profile);
+    saveSession({ user, ...getAuthenticatedFields(account) });
   }
 
   async function closeSession() {
@@ -138,9 +143,10 @@ export function createSessionStore(services: Services): SessionStore {
   }
 
   async function handleRemoteDeletion() {
-    // Signing out of Auth alone expires the session, so an unsent SOS keeps its text and call buttons.
-    if (await createStoredSos(device.storage).load()) await auth.signOut();
-    else await closeDeletedSession();
+    if (!(await createStoredSos(device.storage).load())) return closeDeletedSession();
+    // The session only expires, so that an unsent SOS keeps its text and call buttons.
+    updateSession({ expiredAt: device.clock.now(), isAccountDeleted: true });
+    await auth.signOut();
   }
 
   /** Without a profile the server refuses an SOS, so the app must not go on looking signed in. */
@@ -154,23 +160,21 @@ export function createSessionStore(services: Services): SessionStore {
     const { session } = store.getState();
     if (!session) return;
     if (account?.id === session.user.id) {
-      updateSession({
-        isEmailVerified: account.isEmailVerified,
-        hasEditorClaim: account.hasEditorClaim,
-      });
-      store.setState({ isExpired: false });
+      updateSession(getAuthenticatedFields(account));
     } else if (deletionState === 'profile_deleted') {
       closeSession().catch(logFailure('Closing the session'));
     } else {
-      store.setState({ isExpired: true });
+      updateSession({ expiredAt: session.expiredAt ?? device.clock.now() });
+      // Otherwise a request for this session's user would go out as `account`.
+      if (account) auth.signOut().catch(logFailure('Signing out of another account'));
     }
   }
 
   const restoration: Promise<void> = Promise.all([
-    cache.load(),
+    loadOrEraseSession(device.storage, device.clock.now()),
     loadOrCreateDeviceId(device.storage, device.createId),
   ]).then(([session, deviceId]) => {
-    store.setState({ isRestoring: false, deviceId, session });
+    store.setState({ isRestoring: false, deviceId, session, isExpired: isSessionExpired(session) });
     auth.subscribe(handleAccountChange);
   });
 

@@ -190,11 +190,11 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     return () => {
       unsubscribeFromEvents();
       unsubscribeFromDeliveries?.();
-      updatePhase();
     };
   });
   subscribeToResume(stores.deviceStatus, () => void store.getState().flush());
   stores.deviceStatus.subscribe(updatePhase);
   stores.contacts.subscribe(updatePhase);
+  stores.session.subscribe(updatePhase);
   return store;
 }

@@ -17,6 +17,7 @@ import { ConnectionError } from '@/utils/connection-error';
 import { logFailure } from '@/utils/log-failure';
 
 import type { CoreStores } from './core-stores';
+import { canSendCommands } from './session-scope';
 
 /** Holds the tracked SOS across launches, and keeps the server in line with it. */
 export function createSosTracker(
@@ -33,7 +34,7 @@ export function createSosTracker(
   const queue = createCommandQueue({
     clock,
     storedCommands: createStoredSosCommands(storage),
-    canSend: () => !session.getState().isExpired,
+    canSend: () => canSendCommands(session),
     send: sendCommand,
     onAcknowledged(command, status) {
       if (hasEnded(status.state)) endedSosIds.add(status.sosId);
@@ -59,7 +60,6 @@ export function createSosTracker(
     if (command.kind === 'resolve' && isAlertQueued) {
       throw new ConnectionError(`resolve of ${command.id} waits for a queued activation`);
     }
-    await session.getState().waitForRestore();
     const { deviceId } = session.getState();
     return sendSosCommand(services, command, { deviceId, fix: position.getState().fix });
   }

@@ -45,9 +45,15 @@ export async function launchApp({
 }: LaunchOptions = {}) {
   const services = createFakeServices(user, storedItems);
   await createStoredDeviceId(services.device.storage).save('phone-1');
-  if (isSignedIn) {
-    const session = { user, isEmailVerified: true, hasEditorClaim: user.role === 'editor' };
-    await createSessionCache(services.device.storage).save(session);
+  const sessionCache = createSessionCache(services.device.storage);
+  if (isSignedIn && !(await sessionCache.load())) {
+    await sessionCache.save({
+      user,
+      isEmailVerified: true,
+      hasEditorClaim: user.role === 'editor',
+      expiredAt: null,
+      isAccountDeleted: false,
+    });
   }
   if (contacts) services.contacts.contacts.emit(contacts);
   await arrange?.(services);

@@ -4,6 +4,9 @@ import { Notice } from '@/components/ui/Notice';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { SESSION_STRINGS } from '@/constants/strings/session';
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectIsAccountDeleted } from '@/stores/session-selectors';
+
+import { AccountDeletedNotice } from './AccountDeletedNotice';
 
 const strings = SESSION_STRINGS.expired;
 
@@ -11,7 +14,9 @@ const strings = SESSION_STRINGS.expired;
 export function SignedOutNotice() {
   const navigation = useNavigation();
   const isExpired = useAppStore('session', (state) => state.isExpired);
+  const isAccountDeleted = useAppStore('session', selectIsAccountDeleted);
   if (!isExpired) return null;
+  if (isAccountDeleted) return <AccountDeletedNotice />;
   return (
     <Notice
       tone="danger"

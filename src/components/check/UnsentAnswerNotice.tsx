@@ -18,6 +18,7 @@ export function UnsentAnswerNotice({ check }: { check: SecurityCheck }) {
   const isOverdue = useAppStore('check', (state) => state.phase === 'overdue');
   const contacts = useAppStore('contacts', (state) => state.contacts);
   const walkerName = useAppStore('session', selectDisplayName);
+  const isSessionExpired = useAppStore('session', (state) => state.isExpired);
   const dueTime = useClockTime()(check.dueAt);
   const { composeText } = useMessaging();
   if (!action) return null;
@@ -29,17 +30,18 @@ export function UnsentAnswerNotice({ check }: { check: SecurityCheck }) {
       : strings.describeRisk(dueTime);
   }
 
+  const wording = isSessionExpired ? strings.signedOut : strings;
   const textableContacts = contacts?.filter(({ phone }) => phone) ?? [];
   const textAction = {
     label: strings.describeTextButton(formatContactNames(textableContacts)),
     onPress: () =>
-      composeText(getPhones(textableContacts), strings.composeText(walkerName, dueTime)),
+      composeText(getPhones(textableContacts), wording.composeText(walkerName, dueTime)),
   };
   return (
     <Notice
       tone="danger"
-      icon="cloud-off-outline"
-      title={strings.titles[action]}
+      icon={isSessionExpired ? 'account-lock' : 'cloud-off-outline'}
+      title={wording.titles[action]}
       message={describeRisk()}
       action={textableContacts.length > 0 ? textAction : undefined}
     />

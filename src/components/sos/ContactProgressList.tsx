@@ -27,6 +27,7 @@ const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { icon: IconName; tone: Tone 
   seen: { icon: 'check-all', tone: 'success' },
   on_the_way: { icon: 'walk', tone: 'success' },
   not_alerted: { icon: 'bell-off', tone: 'neutral' },
+  unconfirmed: { icon: 'help-circle-outline', tone: 'neutral' },
 };
 
 interface ContactProgressListProps {

@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { SESSION_STRINGS } from '@/constants/strings/session';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, FONTS, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useAppStore } from '@/hooks/use-app-context';
@@ -25,10 +24,8 @@ const PRACTICE_GRADIENT = { centre: FILLS.cctv, edge: '#173F82' };
 function useOutcomeText({ recipients, isPractice }: SosView): string {
   const hasFix = useAppStore('position', (state) => state.fix !== null);
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const isSessionExpired = useAppStore('session', (state) => state.isExpired);
   const strings = SOS_STRINGS.countdown;
   if (recipients?.length === 0) return strings.noRecipients;
-  if (isSessionExpired) return SESSION_STRINGS.expired.sosMessage;
   if (!isOnline) return strings.offline;
   if (!recipients) return strings.unknownRecipients;
   const names = formatContactNames(recipients);

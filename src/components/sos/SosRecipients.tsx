@@ -21,10 +21,13 @@ export function SosRecipients({ view, recipients }: { view: SosView; recipients:
 
   const progress = getAlertProgress(phase, recipients, deliveries, event);
   const reachedCount = countReached(progress);
-  const pendingTitle = isUnsent(phase)
-    ? strings.waiting
-    : strings.describeAlerting(progress.length);
   const { name, phone } = recipients.find((contact) => contact.phone) ?? {};
+
+  function getTitle() {
+    if (reachedCount > 0) return strings.describeAlertedCount(reachedCount, progress.length);
+    if (phase === 'unconfirmed') return strings.unconfirmed;
+    return isUnsent(phase) ? strings.waiting : strings.describeAlerting(progress.length);
+  }
 
   return (
     <>
@@ -41,15 +44,7 @@ export function SosRecipients({ view, recipients }: { view: SosView; recipients:
           }
         />
       )}
-      <ContactProgressList
-        title={
-          reachedCount > 0
-            ? strings.describeAlertedCount(reachedCount, progress.length)
-            : pendingTitle
-        }
-        progress={progress}
-        textBody={text.body}
-      />
+      <ContactProgressList title={getTitle()} progress={progress} textBody={text.body} />
     </>
   );
 }

@@ -27,7 +27,8 @@ export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view:
       : null,
   );
 
-  if (phase === 'sending' || phase === 'refused') return subtitles[phase];
+  if (phase === 'sending' || phase === 'refused' || phase === 'unconfirmed')
+    return subtitles[phase];
   // Without the background location task, a locked phone suspends the app and its retries.
   if (phase === 'unsent' && !canRunInBackground) return subtitles.keepOpen;
   if (phase === 'unsent') return isOnline ? subtitles.unreachable : subtitles.offline;

@@ -78,6 +78,15 @@ export const CHECK_STRINGS = {
     describeTextButton: (names: string) => `Text ${names}`,
     composeText: (name: string, time: string) =>
       `It’s ${name}. I’m OK, but I have no data connection. Waylight may send you an SOS at ${time} because my answer can’t get through.`,
+    signedOut: {
+      titles: {
+        confirm: 'Sign in to send “I’m OK”',
+        cancel: 'Sign in to cancel your check',
+        extend: 'Sign in to extend your check',
+      },
+      composeText: (name: string, time: string) =>
+        `It’s ${name}. I’m OK, but I’ve been signed out of Waylight. It may send you an SOS at ${time} because my answer can’t get through.`,
+    },
   },
 
   outcomes: {
@@ -129,6 +138,10 @@ export const CHECK_STRINGS = {
       `Open Waylight and answer before ${time}, or an SOS starts.`,
     unsentTitle: 'Your answer hasn’t got through',
     describeUnsent: (time: string) => `Find a connection before ${time}, or an SOS starts.`,
+    signedOut: {
+      describeReminder: (time: string) => `Sign in and answer before ${time}, or an SOS starts.`,
+      describeUnsent: (time: string) => `Sign in before ${time}, or an SOS starts.`,
+    },
     lateTitle: 'Your answer came too late',
     lateBody: 'An SOS had already started. Open it, and hold “I’m safe” to end it.',
   },

@@ -1,3 +1,5 @@
+import { CHECK_STRINGS } from './check';
+
 export const SESSION_STRINGS = {
   expired: {
     title: 'Sign in again',
@@ -15,7 +17,7 @@ export const SESSION_STRINGS = {
     },
     describeCheck: (time: string) => ({
       title: 'Your security check is still running',
-      message: `Sign in and answer before ${time}, or an SOS starts.`,
+      message: CHECK_STRINGS.notifications.signedOut.describeReminder(time),
     }),
     describeMissedCheck: (time: string) => ({
       title: 'Your security check has run out',
@@ -26,6 +28,12 @@ export const SESSION_STRINGS = {
     signOutMessage:
       'Anything that hasn’t been sent is lost. A check or SOS that has already started carries on.',
     signOutConfirm: 'Remove account',
+  },
+  deleted: {
+    title: 'Account deleted',
+    noticeTitle: 'This account has been deleted',
+    consequence:
+      'Waylight can’t send an SOS or share your location. Only a text or a call reaches your contacts.',
   },
   otherPhone: {
     title: 'Your other phone is sharing',

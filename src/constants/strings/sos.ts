@@ -12,6 +12,7 @@ export const SOS_STRINGS = {
     sending: 'Sending your SOS…',
     unsent: 'Not sent, retrying',
     refused: 'Not sent',
+    unconfirmed: 'May have been sent',
     active: 'SOS is active',
     cancelling: 'Cancelling…',
     cancelled: 'SOS cancelled',
@@ -36,6 +37,7 @@ export const SOS_STRINGS = {
     unreachable: 'We can’t get through yet. We’ll keep trying.',
     keepOpen: 'Keep Waylight open, so that it can keep trying.',
     refused: 'Waylight can’t send an SOS from this account. Text or call instead.',
+    unconfirmed: 'We can’t confirm that anyone was alerted. Text or call to be sure.',
     noContacts: 'No one has been alerted.',
     notShared: 'Contacts who accept your invitation can follow you live.',
   },
@@ -82,6 +84,7 @@ export const SOS_STRINGS = {
   },
   contacts: {
     waiting: 'No one alerted yet',
+    unconfirmed: 'No alert confirmed',
     describeAlerting: (total: number) => `Alerting ${formatContactCount(total)}…`,
     describeAlertedCount: (count: number, total: number) =>
       `${count < total ? `${count} of ` : ''}${formatContactCount(total)} alerted`,
@@ -104,6 +107,7 @@ export const SOS_STRINGS = {
     seen: 'Seen',
     on_the_way: 'On the way',
     not_alerted: 'Not alerted',
+    unconfirmed: 'Not confirmed',
   } satisfies Record<DeliveryStatus, string>,
   textCard: {
     title: 'Send a text instead',
@@ -160,6 +164,7 @@ export const SOS_STRINGS = {
       sending: 'Sending your test…',
       unsent: 'Test not sent, retrying',
       refused: 'Test not sent',
+      unconfirmed: 'Test may have been sent',
       active: 'Test SOS is active',
       cancelling: 'Cancelling…',
       cancelled: 'Test cancelled',

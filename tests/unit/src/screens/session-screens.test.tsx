@@ -51,6 +51,27 @@ describe('a revoked sign-in', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says that an unsent check answer needs a sign-in', async () => {
+    const app = await renderApp(SOS_LAUNCH_OPTIONS);
+    await updateApp(() => app.services.checks.recentChecks.emit([buildCheck()]));
+    await revokeSignIn(app);
+
+    await updateApp(() => app.stores.check.getState().answer('confirm'));
+
+    expect(screen.getAllByText('Sign in to send “I’m OK”')[0]).toBeOnTheScreen();
+    expect(screen.queryByText(/retrying/)).toBeNull();
+  });
+
+  it('says that an SOS whose press reached the server may have been sent', async () => {
+    const app = await renderApp(SOS_LAUNCH_OPTIONS);
+    await updateApp(() => getSosState(app).press('button'), 1_000);
+
+    await revokeSignIn(app);
+
+    expect(screen.getByRole('heading', { name: 'May have been sent' })).toBeOnTheScreen();
+    expect(screen.queryByText(/Not alerted|No one alerted/)).toBeNull();
+  });
+
   it('leaves an unsent SOS on the screen with its text and call buttons', async () => {
     await renderRevokedUnsentSos();
 
@@ -67,5 +88,32 @@ describe('a revoked sign-in', () => {
     await submitPassword();
 
     expect(screen.getByRole('heading', { name: 'SOS is active' })).toBeOnTheScreen();
+  });
+});
+
+describe('an account that was deleted on another phone', () => {
+  async function renderDeletedUnsentSos() {
+    const app = await renderApp(SOS_LAUNCH_OPTIONS);
+    await updateApp(() => setConnected(app.services, false));
+    await updateApp(() => getSosState(app).press('button'), 6_000);
+    await updateApp(() => app.services.users.user.emit(null));
+    return app;
+  }
+
+  it('does not offer a sign-in on the SOS screen', async () => {
+    await renderDeletedUnsentSos();
+
+    expect(screen.getByText('This account has been deleted')).toBeOnTheScreen();
+    expect(screen.queryByText(/sign in/i)).toBeNull();
+  });
+
+  it('offers only another account once the SOS screen is left', async () => {
+    const app = await renderDeletedUnsentSos();
+
+    await updateApp(() => getSosState(app).resolve());
+    await pressButton('Hide this screen');
+
+    expect(screen.getByRole('button', { name: 'Use another account' })).toBeOnTheScreen();
+    expect(screen.queryByText(/sign in/i)).toBeNull();
   });
 });

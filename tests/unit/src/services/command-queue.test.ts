@@ -23,7 +23,7 @@ function createQueue(answer: () => Promise<string>, storage = new FakeStorage())
   const options = {
     clock: new FakeClock(),
     storedCommands,
-    canSend: () => true,
+    canSend: async () => true,
     send: jest.fn(answer),
     onAcknowledged: jest.fn(),
     onRefused: jest.fn(),

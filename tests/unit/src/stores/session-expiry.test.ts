@@ -1,6 +1,7 @@
 import { AuthError } from '@domain/auth-error';
 
 import { buildCheck, buildContactLink, buildPosition } from '../../../support/builders';
+import { getReminder, launchWithCheck } from '../../../support/check-app';
 import { advanceTime, type LaunchedApp, relaunchApp } from '../../../support/launch-app';
 import {
   arrangeSosServer,
@@ -55,8 +56,17 @@ describe('a revoked sign-in', () => {
     await revokeSignIn(app);
 
     expect([...app.device.notifier.notifications.values()]).toMatchObject([
-      { title: 'You’ve been signed out' },
+      { title: 'You’ve been signed out', isSilent: false },
     ]);
+  });
+
+  it('notifies silently during an SOS', async () => {
+    const app = await launchWithActiveSos();
+    app.device.appLifecycle.setForeground(false);
+
+    await revokeSignIn(app);
+
+    expect(app.device.notifier.notifications.get('session-expired')?.isSilent).toBe(true);
   });
 
   it('stops the pings', async () => {
@@ -123,10 +133,29 @@ describe('an SOS with a revoked sign-in', () => {
 
   it('survives a relaunch', async () => {
     const firstLaunch = await launchWithRevokedUnsentSos();
-
     const app = await relaunchApp(firstLaunch, { arrange: arrangeSosServer });
 
+    await signInAgain(app);
+
     expect(listSosCalls(app)).toEqual(['activateSos sos-1']);
+  });
+
+  it('may have been sent when the server already had the press', async () => {
+    const app = await launchSosApp();
+    await pressSos(app, 1_000);
+
+    await revokeSignIn(app);
+
+    expect(getSosState(app).phase).toBe('unconfirmed');
+  });
+
+  it('opens the composer when it may have been sent', async () => {
+    const app = await launchSosApp();
+    await pressSos(app, 1_000);
+
+    await revokeSignIn(app);
+
+    expect(app.device.messaging.composedTexts).toHaveLength(1);
   });
 
   it('is not sent as a new account that has the same e-mail address', async () => {
@@ -161,6 +190,35 @@ it('keeps an unsent SOS on the screen when the account was deleted on another ph
   expect(getSosState(app).phase).toBe('refused');
 });
 
+describe('the reminder of an unanswered check', () => {
+  it('asks for a sign-in once the sign-in is revoked', async () => {
+    const app = await launchWithCheck();
+
+    await revokeSignIn(app);
+
+    expect(getReminder(app)?.body).toBe('Sign in and answer before 22:30, or an SOS starts.');
+  });
+
+  it('is removed when the account is deleted during an SOS', async () => {
+    const app = await launchWithActiveSos();
+    app.services.checks.recentChecks.emit([buildCheck()]);
+
+    app.services.users.user.emit(null);
+    await advanceTime();
+
+    expect(getReminder(app)).toBeUndefined();
+  });
+
+  it('asks only for an answer after the sign-in', async () => {
+    const app = await launchWithCheck();
+    await revokeSignIn(app);
+
+    await signInAgain(app);
+
+    expect(getReminder(app)?.body).toBe('Open Waylight and answer before 22:30, or an SOS starts.');
+  });
+});
+
 describe('a check answer with a revoked sign-in', () => {
   async function launchWithRevokedAnswer() {
     const app = await launchSosApp();
@@ -184,6 +242,12 @@ describe('a check answer with a revoked sign-in', () => {
       runningCheck: { id: 'check-1' },
       isAnswerUnsent: true,
     });
+  });
+
+  it('has a reminder that asks for a sign-in', async () => {
+    const app = await launchWithRevokedAnswer();
+
+    expect(getReminder(app)?.body).toBe('Sign in before 22:30, or an SOS starts.');
   });
 
   it('is sent when the walker signs in again', async () => {
