@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -6,16 +7,21 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
+import { SPACING } from '@/constants/theme';
 import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
 import { useWalkToSafeSpace } from '@/hooks/use-walk-to-safe-space';
 
 import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
 import { OpeningStatusText } from './OpeningStatusText';
 
+/** On a narrower screen, or with larger text, the button moves below the name. */
+const MIN_WIDTH_WITH_INLINE_BUTTON = 350;
+
 export function NearestSafeSpaceCard() {
   const navigation = useNavigation();
   const walkToSafeSpace = useWalkToSafeSpace();
   const safeSpaces = useRankedSafeSpaces();
+  const { width, fontScale } = useWindowDimensions();
   if (!safeSpaces?.length) return null;
 
   const nearest = selectNearestSafeSpace(safeSpaces);
@@ -33,6 +39,16 @@ export function NearestSafeSpaceCard() {
   }
 
   const { feature, status } = nearest.safeSpace;
+  const isButtonInline = width / fontScale >= MIN_WIDTH_WITH_INLINE_BUTTON;
+  const walkButton = (
+    <Button
+      variant="secondary"
+      size="compact"
+      label={SAFE_SPACE_STRINGS.walkThere}
+      onPress={() => walkToSafeSpace(feature)}
+      style={!isButtonInline && styles.stackedButton}
+    />
+  );
   return (
     <Card isPadded={false}>
       <ListRow
@@ -46,15 +62,13 @@ export function NearestSafeSpaceCard() {
             <OpeningStatusText status={status} detail={nearest.distanceText} />
           </>
         }
-        trailing={
-          <Button
-            variant="secondary"
-            size="compact"
-            label={SAFE_SPACE_STRINGS.walkThere}
-            onPress={() => walkToSafeSpace(feature)}
-          />
-        }
+        trailing={isButtonInline && walkButton}
       />
+      {!isButtonInline && walkButton}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedButton: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});
