@@ -12,14 +12,14 @@ import { LayerChips } from '@/components/map/LayerChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { selectIsTownLoaded } from '@/stores/features-store';
 import type { StackScreenProps } from '@/types/navigation';
 
 const strings = EDITOR_STRINGS.map;
 
 export function EditorScreen({ navigation }: StackScreenProps<'Editor'>) {
   const mapCentreRef = useRef(useServices().town.config.centre);
-  // Until the town has loaded, an existing boundary looks like a missing one.
-  const isLoaded = useAppStore('features', (state) => state.isLoaded);
+  const isLoaded = useAppStore('features', selectIsTownLoaded);
   const [filter, setFilter] = useState(FULL_FILTER);
   const [topHeight, setTopHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);

@@ -23,6 +23,8 @@ export interface FeaturesState {
   /** The active safe spaces. They load before `features`. */
   safeSpaces: readonly MapFeature[];
   boundary: Polygon | null;
+  /** False while `boundary` is the cached copy. */
+  hasServerBoundary: boolean;
   /** False until the cache or the server has answered. */
   isLoaded: boolean;
   /** When the server last confirmed the data. */
@@ -37,6 +39,11 @@ export type FeaturesStore = StoreApi<FeaturesState>;
 
 const PAGE_SIZE = 2_000;
 
+/** Until this is true, an existing boundary can look like a missing one. */
+export function selectIsTownLoaded({ isLoaded, boundary, hasServerBoundary }: FeaturesState) {
+  return isLoaded && (boundary !== null || hasServerBoundary);
+}
+
 function selectSafeSpaces(features: readonly MapFeature[]): MapFeature[] {
   return features.filter(({ type, active }) => type === 'safe_space' && active);
 }
@@ -49,7 +56,6 @@ export function createFeaturesStore(
   let replica = EMPTY_FEATURE_REPLICA;
   /** Outlasts a failed request, so that a download resumes at the page that failed. */
   const unappliedChanges: FeatureChange[] = [];
-  let hasServerBoundary = false;
   let subscriptions: Unsubscribe[] = [];
   let lastTask: Promise<void> | null = null;
   let queuedSynchronization: Promise<void> | null = null;
@@ -58,6 +64,7 @@ export function createFeaturesStore(
     features: [],
     safeSpaces: [],
     boundary: null,
+    hasServerBoundary: false,
     isLoaded: false,
     syncedAt: null,
     hasFailed: false,
@@ -76,7 +83,7 @@ export function createFeaturesStore(
       cache.boundary.load(),
       cache.syncedAt.load(),
     ]);
-    if (!hasServerBoundary) store.setState({ boundary });
+    if (!store.getState().hasServerBoundary) store.setState({ boundary });
     if (!safeSpaces) return;
     store.setState({ safeSpaces: selectSafeSpaces(safeSpaces), syncedAt, isLoaded: true });
     publishReplica(await cache.loadReplica());
@@ -141,8 +148,7 @@ export function createFeaturesStore(
       services.features.subscribeToBoundary({
         onValue(areaBoundary) {
           const boundary = areaBoundary?.polygon ?? null;
-          hasServerBoundary = true;
-          store.setState({ boundary });
+          store.setState({ boundary, hasServerBoundary: true });
           cache.boundary.save(boundary).catch(logFailure('Caching the boundary'));
         },
         onError: handleSubscriptionError,

@@ -235,14 +235,12 @@ describe.each([
 
 describe('an invitation that was accepted on the web page', () => {
   beforeAll(() =>
-    server.firestore
-      .doc('contactLinks/web')
-      .set({
-        ownerId: 'jo',
-        email: 'invited@example.test',
-        status: 'accepted',
-        contactUserId: null,
-      }),
+    server.firestore.doc('contactLinks/web').set({
+      ownerId: 'jo',
+      email: 'invited@example.test',
+      status: 'accepted',
+      contactUserId: null,
+    }),
   );
 
   it("is listed by the app's query for its verified address only", async () => {

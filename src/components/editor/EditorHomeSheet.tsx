@@ -13,6 +13,7 @@ import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectIsTownLoaded } from '@/stores/features-store';
 
 import { AddFeatureButtons, AddFeatureButtonsSkeleton } from './AddFeatureButtons';
 import { SetupSteps } from './SetupSteps';
@@ -27,10 +28,8 @@ const strings = EDITOR_STRINGS.map;
 export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps) {
   const navigation = useNavigation();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const { features, boundary, isLoaded, hasFailed, synchronize } = useAppStore(
-    'features',
-    (state) => state,
-  );
+  const { features, boundary, hasFailed, synchronize } = useAppStore('features', (state) => state);
+  const isLoaded = useAppStore('features', selectIsTownLoaded);
   const retry = useAction(synchronize);
   const needsSetup = isLoaded && (boundary === null || features.length === 0);
   const isFull = features.length >= MAX_FEATURE_COUNT;

@@ -62,6 +62,17 @@ describe('the editor', () => {
     expect(getButton(/Import lights and cameras/)).toBeDisabled();
   });
 
+  it('does not offer to draw a boundary when only the features have loaded', async () => {
+    await renderApp({
+      user: buildUser({ role: 'editor' }),
+      arrange: ({ features }) => features.saveFeatures([HALL]),
+    });
+
+    await openScreen('Editor');
+
+    expect(screen.queryByText(/Draw the boundary/)).toBeNull();
+  });
+
   it('does not offer to draw a boundary before the town has loaded', async () => {
     await renderApp({
       user: buildUser({ role: 'editor' }),
