@@ -16,6 +16,7 @@ import { logFailure } from '@/utils/log-failure';
 import type { CoreStores } from './core-stores';
 import { subscribeToResume } from './device-status-store';
 import { runWhileAuthenticated } from './session-scope';
+import { selectAuthenticatedUserId } from './session-selectors';
 
 export interface FeaturesState {
   /** Every feature that is not deleted, inactive ones included. */
@@ -71,6 +72,8 @@ export function createFeaturesStore(
     synchronize,
   }));
 
+  const isAuthenticated = () => selectAuthenticatedUserId(stores.session.getState()) !== undefined;
+
   function publishReplica(nextReplica: FeatureReplica) {
     replica = nextReplica;
     const features = [...replica.features.values()];
@@ -118,7 +121,8 @@ export function createFeaturesStore(
   }
 
   function handleFailure(error: unknown) {
-    if (!stores.session.getState().session) return;
+    // The rules refuse a request that was under way when the sign-in ended.
+    if (!isAuthenticated()) return;
     logFailure('Synchronising features')(error);
     store.setState({ hasFailed: true });
   }
@@ -167,7 +171,7 @@ export function createFeaturesStore(
     return unsubscribeFromServer;
   });
   subscribeToResume(stores.deviceStatus, () => {
-    if (stores.session.getState().session && store.getState().hasFailed) void synchronize();
+    if (isAuthenticated() && store.getState().hasFailed) void synchronize();
   });
   return store;
 }

@@ -1,4 +1,5 @@
 import { createPolygon } from '@domain/editor/boundary';
+import { RefusalError } from '@domain/refusal';
 
 import { ConnectionError } from '@/utils/connection-error';
 
@@ -144,6 +145,18 @@ it('subscribes again on retry after the server ends a subscription', async () =>
   await app.stores.features.getState().synchronize();
 
   expect(app.services.features.changes.observerCount).toBe(1);
+});
+
+it('reports no failure for a request that outlasts the sign-in', async () => {
+  const app = await launchApp({ arrange: seedTown });
+  app.services.features.fetchPage = async () => {
+    await app.services.auth.signOut();
+    throw new RefusalError('permission_denied', 'safetyFeatures needs a signed-in user');
+  };
+
+  await app.stores.features.getState().synchronize();
+
+  expect(app.stores.features.getState().hasFailed).toBe(false);
 });
 
 it('keeps showing features when the cache cannot be written', async () => {
