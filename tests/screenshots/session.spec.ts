@@ -1,4 +1,4 @@
-import { captureState, createContact, createUser, expect, test } from '../e2e/support';
+import { captureState, createContact, createUser, expect, firestore, test } from '../e2e/support';
 import { clickButton, getHeading } from '../e2e/support/controls';
 
 test('a revoked sign-in during a check', async ({ openApp, server }) => {
@@ -21,6 +21,36 @@ test('a revoked sign-in during a check', async ({ openApp, server }) => {
   await clickButton(page, 'SOS');
   await expect(getHeading(page, 'Not sent')).toBeVisible();
   await captureState(page, 'session-expired-sos');
+});
+
+test('a revoked sign-in during the countdown', async ({ openApp, server }) => {
+  const alex = await createUser('Alex');
+  await createContact(alex, 'Mum', { phone: '07700 900123' });
+  const app = await openApp(alex);
+  await server.pauseClock();
+  await clickButton(app.page, 'SOS');
+  await expect
+    .poll(() => app.evaluate(({ stores }) => stores.sos.getState().sos?.serverState))
+    .toBe('pending');
+
+  await app.evaluate(({ services }) => services.auth.signOut());
+
+  await expect(getHeading(app.page, 'May have been sent')).toBeVisible();
+  await captureState(app.page, 'session-expired-sos-unconfirmed');
+});
+
+test('an account that is deleted during an SOS', async ({ consoleProblems, openApp }) => {
+  consoleProblems.allowMessage(/permission-denied|RefusalError/);
+  const alex = await createUser('Alex');
+  await createContact(alex, 'Mum', { phone: '07700 900123' });
+  const { page } = await openApp(alex);
+  await clickButton(page, 'SOS');
+  await expect(getHeading(page, 'SOS is active')).toBeVisible();
+
+  await firestore.doc(`users/${alex.id}`).delete();
+
+  await expect(page.getByText('This account has been deleted').last()).toBeVisible();
+  await captureState(page, 'session-deleted-sos');
 });
 
 test('another phone is sharing', async ({ openApp, server }) => {
