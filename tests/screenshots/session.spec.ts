@@ -68,6 +68,6 @@ test('another phone is sharing', async ({ openApp, server }) => {
   await expect(page.getByText('Your other phone is sharing')).toBeVisible();
   await captureState(page, 'map-other-phone');
 
-  await clickButton(page, 'Use this phone');
+  await clickButton(page, 'Your other phone is sharing. Tap to use this one.');
   await expect(page.getByText('Sam can see you')).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { selectIsOtherPhonePublishing } from '@/stores/session-selectors';
 const { title, message, action } = SESSION_STRINGS.otherPhone;
 
 /** Says that contacts get the position of the account's other phone, and offers this one. */
-export function OtherPhoneNotice({ isCompact = false }: { isCompact?: boolean }) {
+export function OtherPhoneNotice() {
   const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
   const switchPhone = useAction(useAppStore('sharing', (state) => state.switchToThisPhone));
   if (!isOtherPhonePublishing) return null;
@@ -16,7 +16,7 @@ export function OtherPhoneNotice({ isCompact = false }: { isCompact?: boolean })
       tone="warning"
       icon="cellphone-link"
       title={title}
-      message={isCompact ? undefined : message}
+      message={message}
       action={{
         label: action,
         isLoading: switchPhone.isPending,

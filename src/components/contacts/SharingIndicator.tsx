@@ -6,13 +6,13 @@ import type { ContactLink } from '@domain/schemas/contact';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Chip } from '@/components/ui/Chip';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
+import { SESSION_STRINGS } from '@/constants/strings/session';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
+import { useAction } from '@/hooks/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 import { canLocate } from '@/stores/permissions-store';
 import { selectIsOtherPhonePublishing } from '@/stores/session-selectors';
 import { formatNameList } from '@/utils/format-names';
-
-import { OtherPhoneNotice } from './OtherPhoneNotice';
 
 const strings = CONTACT_STRINGS.sharing;
 
@@ -45,6 +45,7 @@ function WatcherChips({ contacts }: { contacts: ContactLink[] }) {
   const hasLocation = useAppStore('permissions', canLocate);
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
+  const switchPhone = useAction(useAppStore('sharing', (state) => state.switchToThisPhone));
 
   const onPress = () =>
     navigation.navigate('Tabs', { screen: 'Contacts', params: { section: 'mine' } });
@@ -57,7 +58,14 @@ function WatcherChips({ contacts }: { contacts: ContactLink[] }) {
     );
   if (names.length === 0)
     return <Chip icon="eye-off-outline" tone="neutral" label={strings.nobody} onPress={onPress} />;
-  if (isOtherPhonePublishing) return <OtherPhoneNotice isCompact />;
+  if (isOtherPhonePublishing)
+    return (
+      <Chip
+        icon="cellphone-link"
+        label={SESSION_STRINGS.otherPhone.chip}
+        onPress={() => void switchPhone.run()}
+      />
+    );
   if (!hasLocation)
     return (
       <Chip icon="map-marker-off" label={strings.describeNoLocation(nameList)} onPress={onPress} />

@@ -39,6 +39,7 @@ export const SESSION_STRINGS = {
     title: 'Your other phone is sharing',
     message: 'Contacts are shown where that phone is, not this one.',
     action: 'Use this phone',
+    chip: 'Your other phone is sharing. Tap to use this one.',
     sosSubtitle: 'This phone’s location isn’t being shared.',
   },
 } as const;
