@@ -4,13 +4,11 @@ import { useForm } from 'react-hook-form';
 import { signInFormSchema } from '@domain/schemas/credentials';
 
 import { AccountDeletedNotice } from '@/components/account/AccountDeletedNotice';
-import { FIELD_PROPS } from '@/components/account/field-props';
+import { SignInPasswordField } from '@/components/account/SignInPasswordField';
 import { SubmitFooter } from '@/components/account/SubmitFooter';
 import { UnfinishedWorkNotices } from '@/components/account/UnfinishedWorkNotices';
 import { UseAnotherAccountButton } from '@/components/account/UseAnotherAccountButton';
 import { SosButton } from '@/components/sos/SosButton';
-import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -66,18 +64,11 @@ export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'
       <UnfinishedWorkNotices />
       <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
       <Text color="textSecondary">{strings.describePassword(email)}</Text>
-      <FormTextField
+      <SignInPasswordField
         control={control}
         name="password"
-        {...FIELD_PROPS.currentPassword}
-        enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
-      />
-      <Button
-        variant="text"
-        size="compact"
-        label={ACCOUNT_STRINGS.forgotPassword}
-        onPress={() => navigation.navigate('ResetPassword', { email })}
+        onSubmit={submitForm}
+        onForgotPassword={() => navigation.navigate('ResetPassword', { email })}
       />
       <UseAnotherAccountButton />
     </Screen>

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { signInFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
+import { SignInPasswordField } from '@/components/account/SignInPasswordField';
 import { SubmitFooter } from '@/components/account/SubmitFooter';
-import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -39,18 +39,11 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
+      <SignInPasswordField
         control={control}
         name="password"
-        {...FIELD_PROPS.currentPassword}
-        enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
-      />
-      <Button
-        variant="text"
-        size="compact"
-        label={ACCOUNT_STRINGS.forgotPassword}
-        onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+        onSubmit={submitForm}
+        onForgotPassword={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
       />
     </Screen>
   );
