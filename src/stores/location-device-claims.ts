@@ -5,7 +5,7 @@ import { logFailure } from '@/utils/log-failure';
 
 import type { CoreStores } from './core-stores';
 import { subscribeToResume } from './device-status-store';
-import { runWhileAuthenticated } from './session-scope';
+import { selectAuthenticatedUserId } from './session-selectors';
 
 /** Asks the server to make this phone the one that publishes the account's position. */
 export function createLocationDeviceClaims(
@@ -17,7 +17,10 @@ export function createLocationDeviceClaims(
     hasRequested = false;
   }
   subscribeToResume(stores.deviceStatus, allowRequest);
-  runWhileAuthenticated(stores.session, () => allowRequest);
+  stores.session.subscribe((state) => {
+    const isSignedOut = selectAuthenticatedUserId(state) === undefined;
+    if (isSignedOut) allowRequest();
+  });
 
   async function requestClaim(reason: CallableInput<'claimLocationDevice'>['reason']) {
     const { deviceId } = stores.session.getState();
