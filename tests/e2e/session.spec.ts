@@ -36,24 +36,40 @@ test('an SOS pressed after a revoked sign-in is sent once the walker signs in ag
   await waitForEmail(mum.email, /needs help/);
 });
 
-test('the live location moves to a newly opened phone, and back when SOS is pressed on the first', async ({
-  openApp,
-}) => {
-  const [alex, sam] = await Promise.all([createUser('Alex'), createUser('Sam')]);
-  await createContact(alex, sam, { shareLocation: true });
-  const readLatitude = async () =>
-    (await firestore.doc(`liveLocations/${alex.id}`).get()).get('lat');
-  const [home, street] = [getPosition(0, 0), getPosition(0, 300)];
-  const streetPhone = await openApp(alex, { position: street });
-  await expect
-    .poll(async () => (await firestore.doc(`users/${alex.id}`).get()).get('locationDeviceId'))
-    .toBeDefined();
-  const homePhone = await openApp(alex, { position: home });
-  await expect(streetPhone.page.getByText('Your other phone is sharing')).toBeVisible();
-  await expect.poll(readLatitude).toBe(home.lat);
+test.describe('with two phones on one account', () => {
+  const HOME = getPosition(0, 0);
+  const STREET = getPosition(0, 300);
 
-  await clickButton(streetPhone.page, 'SOS');
+  /** Opens the app in the street, and then at home. */
+  async function openBothPhones(openApp) {
+    const [alex, sam] = await Promise.all([createUser('Alex'), createUser('Sam')]);
+    await createContact(alex, sam, { shareLocation: true });
+    const readLatitude = async () =>
+      (await firestore.doc(`liveLocations/${alex.id}`).get()).get('lat');
+    const streetPhone = await openApp(alex, { position: STREET });
+    await expect
+      .poll(async () => (await firestore.doc(`users/${alex.id}`).get()).get('locationDeviceId'))
+      .toBeDefined();
+    const homePhone = await openApp(alex, { position: HOME });
+    return { streetPhone, homePhone, readLatitude };
+  }
 
-  await expect(homePhone.page.getByText('This phone’s location isn’t being shared.')).toBeVisible();
-  await expect.poll(readLatitude).toBe(street.lat);
+  test('the live location moves to the phone that is opened last', async ({ openApp }) => {
+    const { streetPhone, readLatitude } = await openBothPhones(openApp);
+
+    await expect(streetPhone.page.getByText('Your other phone is sharing')).toBeVisible();
+    await expect.poll(readLatitude).toBe(HOME.lat);
+  });
+
+  test('the live location moves to the phone on which SOS is pressed', async ({ openApp }) => {
+    const { streetPhone, homePhone, readLatitude } = await openBothPhones(openApp);
+    await expect.poll(readLatitude).toBe(HOME.lat);
+
+    await clickButton(streetPhone.page, 'SOS');
+
+    await expect(
+      homePhone.page.getByText('This phone’s location isn’t being shared.'),
+    ).toBeVisible();
+    await expect.poll(readLatitude).toBe(STREET.lat);
+  });
 });
