@@ -77,6 +77,14 @@ export function getAlertProgress(
   });
 }
 
+/** For a phone that can no longer learn the outcome of the attempts that were under way. */
+export function markAttemptsUnconfirmed(progress: ContactProgress[]): ContactProgress[] {
+  return progress.map(({ contact, status }) => ({
+    contact,
+    status: status === 'sending' || status === 'retrying' ? 'unconfirmed' : status,
+  }));
+}
+
 /** Returns how far the "resolved" message has got, for the contacts who are due one. */
 export function getResolutionProgress(
   recipients: ContactLink[],

@@ -1,9 +1,15 @@
 import type { ContactLink } from '@domain/schemas/contact';
-import { countReached, getAlertProgress, isAlertUnseen } from '@domain/sos/delivery-progress';
+import {
+  countReached,
+  getAlertProgress,
+  isAlertUnseen,
+  markAttemptsUnconfirmed,
+} from '@domain/sos/delivery-progress';
 import { isUnsent } from '@domain/sos/sos-phase';
 
 import { Notice } from '@/components/ui/Notice';
 import { SOS_STRINGS } from '@/constants/strings/sos';
+import { useAppStore } from '@/hooks/use-app-context';
 import { useMessaging } from '@/hooks/use-messaging';
 import { useNow } from '@/hooks/use-now';
 import { useSosText } from '@/hooks/use-sos-text';
@@ -15,17 +21,19 @@ import { ContactProgressList } from './ContactProgressList';
 export function SosRecipients({ view, recipients }: { view: SosView; recipients: ContactLink[] }) {
   const { phase, deliveries, event } = view;
   const { callPhone } = useMessaging();
+  const isSessionExpired = useAppStore('session', (state) => state.isExpired);
   const now = useNow();
   const text = useSosText(view.isPractice);
   const strings = SOS_STRINGS.contacts;
 
-  const progress = getAlertProgress(phase, recipients, deliveries, event);
+  const lastProgress = getAlertProgress(phase, recipients, deliveries, event);
+  const progress = isSessionExpired ? markAttemptsUnconfirmed(lastProgress) : lastProgress;
   const reachedCount = countReached(progress);
   const { name, phone } = recipients.find((contact) => contact.phone) ?? {};
 
   function getTitle() {
     if (reachedCount > 0) return strings.describeAlertedCount(reachedCount, progress.length);
-    if (phase === 'unconfirmed') return strings.unconfirmed;
+    if (progress.some(({ status }) => status === 'unconfirmed')) return strings.unconfirmed;
     return isUnsent(phase) ? strings.waiting : strings.describeAlerting(progress.length);
   }
 

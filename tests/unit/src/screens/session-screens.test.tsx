@@ -40,6 +40,16 @@ describe('a revoked sign-in', () => {
     expect(screen.getByRole('tab', { name: 'Map' })).toBeOnTheScreen();
   });
 
+  it('stops showing an alert as being sent', async () => {
+    const app = await renderApp(SOS_LAUNCH_OPTIONS);
+    await updateApp(() => getSosState(app).press('button'), 6_000);
+    expect(screen.getByText(/^Alerting \d/)).toBeOnTheScreen();
+
+    await revokeSignIn(app);
+
+    expect(screen.getByText('No alert confirmed')).toBeOnTheScreen();
+  });
+
   it('says when a running check starts an SOS', async () => {
     const app = await renderApp(SOS_LAUNCH_OPTIONS);
     await updateApp(() => app.services.checks.recentChecks.emit([buildCheck()]));
