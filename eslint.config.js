@@ -40,6 +40,16 @@ const importZones = [
   },
 ];
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', 'parent', 'sibling', 'index'],
+  pathGroups: [
+    { pattern: '@{assets,domain}/**', group: 'internal', position: 'before' },
+    { pattern: '@/**', group: 'internal' },
+  ],
+  pathGroupsExcludedImportTypes: [],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 module.exports = defineConfig([
   expoConfig,
   {
@@ -57,6 +67,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/order': ['error', IMPORT_ORDER],
       'no-empty': 'error',
       // tsc makes these checks, and here they would parse every imported package.
       'import/namespace': 'off',

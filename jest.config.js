@@ -13,6 +13,8 @@ const ES_MODULE_PACKAGES = [
   'osm-pbf-parser-node',
   'pbf',
   'jose',
+  'p-timeout',
+  '@noble',
 ];
 const NATIVE_PACKAGES = [
   '(jest-)?react-native',

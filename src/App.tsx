@@ -6,12 +6,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { ColorSchemeContext } from '@/hooks/ui/use-theme';
 import { AppContext, type AppDependencies, useServices } from '@/hooks/use-app-context';
-import { useIsLaunched } from '@/hooks/use-is-launched';
-import { ColorSchemeContext } from '@/hooks/use-theme';
 import { CrashNavigator } from '@/navigation/CrashNavigator';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { logFailure } from '@/utils/log-failure';
+import { useIsLaunched } from './use-is-launched';
 
 SplashScreen.preventAutoHideAsync().catch(logFailure('Holding the splash screen'));
 

@@ -2,8 +2,8 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 import type { Services } from '@/services/create-services';
-import { handleBackgroundFixes } from '@/stores/background-task';
 import { createStores, type Stores } from '@/stores/create-stores';
+import { handleBackgroundFixes } from '@/stores/location/background-task';
 import type { MapViewComponent } from '@/types/map';
 
 /** An entry calls this at module scope, because a background launch mounts no view. */

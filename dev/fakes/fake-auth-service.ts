@@ -1,4 +1,4 @@
-import type { Account, AuthService } from '@/services/auth-service';
+import type { Account, AuthService } from '@/services/account/auth-service';
 
 import { ListenerSet } from './listener-set';
 

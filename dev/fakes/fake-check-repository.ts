@@ -1,6 +1,6 @@
 import type { SecurityCheck } from '@domain/schemas/check';
 
-import type { CheckRepository } from '@/services/check-repository';
+import type { CheckRepository } from '@/services/check/check-repository';
 import type { Observer } from '@/services/firestore-access';
 
 import { FakeSubscription } from './fake-subscription';

@@ -1,6 +1,6 @@
 import type { ContactLink } from '@domain/schemas/contact';
 
-import type { ContactRepository } from '@/services/contact-repository';
+import type { ContactRepository } from '@/services/contacts/contact-repository';
 import type { Observer } from '@/services/firestore-access';
 
 import { FakeSubscription } from './fake-subscription';

@@ -2,7 +2,7 @@ import { RefusalError } from '@domain/refusal';
 import type { FeatureImport, FeatureImportRecord } from '@domain/schemas/editor';
 import type { FeatureFields, MapFeature, Polygon, SafetyFeature } from '@domain/schemas/feature';
 
-import type { EditorRepository } from '@/services/editor-repository';
+import type { EditorRepository } from '@/services/editor/editor-repository';
 import { ConnectionError } from '@/utils/connection-error';
 
 const STAMP = { updatedBy: 'editor', updatedAt: 0 };

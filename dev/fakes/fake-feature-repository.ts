@@ -8,8 +8,8 @@ import { calculateBounds } from '@domain/geometry/coordinates';
 import { convertRingToCoordinates } from '@domain/geometry/polygon';
 import type { AreaBoundary, MapFeature, Polygon } from '@domain/schemas/feature';
 
-import type { FeatureRepository } from '@/services/feature-repository';
 import type { Observer } from '@/services/firestore-access';
+import type { FeatureRepository } from '@/services/map/feature-repository';
 import { ConnectionError } from '@/utils/connection-error';
 
 import { FakeSubscription } from './fake-subscription';

@@ -1,7 +1,7 @@
 import type { LiveLocation, LocationPing } from '@domain/schemas/location';
 
 import type { Observer } from '@/services/firestore-access';
-import type { LocationRepository } from '@/services/location-repository';
+import type { LocationRepository } from '@/services/location/location-repository';
 
 import { FakeSubscription } from './fake-subscription';
 

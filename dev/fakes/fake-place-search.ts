@@ -1,7 +1,7 @@
 import { calculateDistanceM, type Coordinates } from '@domain/geometry/coordinates';
 import type { Place } from '@domain/places/place';
 
-import type { PlaceSearch } from '@/services/place-search';
+import type { PlaceSearch } from '@/services/search/place-search';
 
 /** Matches `places` by substring, in the order given. */
 export class FakePlaceSearch implements PlaceSearch {

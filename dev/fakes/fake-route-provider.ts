@@ -1,7 +1,7 @@
 import type { Coordinates } from '@domain/geometry/coordinates';
 import type { Destination, RoutePlan } from '@domain/schemas/route';
 
-import type { RouteProvider } from '@/services/route-provider';
+import type { RouteProvider } from '@/services/route/route-provider';
 import { ConnectionError } from '@/utils/connection-error';
 
 export class FakeRouteProvider implements RouteProvider {

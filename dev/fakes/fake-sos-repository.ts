@@ -1,7 +1,7 @@
 import type { AlertDelivery, SosEvent } from '@domain/schemas/sos';
 
 import type { Observer } from '@/services/firestore-access';
-import type { SosRepository } from '@/services/sos-repository';
+import type { SosRepository } from '@/services/sos/sos-repository';
 
 import { FakeSubscription } from './fake-subscription';
 

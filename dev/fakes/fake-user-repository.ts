@@ -1,7 +1,7 @@
 import type { User, UserSettings } from '@domain/schemas/user';
 
+import type { UserRepository } from '@/services/account/user-repository';
 import type { Observer } from '@/services/firestore-access';
-import type { UserRepository } from '@/services/user-repository';
 
 import { FakeSubscription } from './fake-subscription';
 

@@ -14,7 +14,7 @@ import {
   MAX_ZOOM,
   MIN_ZOOM,
 } from '@/adapters/map/overlay-styles';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { MapCamera, MapViewport, MapViewProps } from '@/types/map';
 
 import {

@@ -1,4 +1,4 @@
-import type { LocationRepository } from '@/services/location-repository';
+import type { LocationRepository } from '@/services/location/location-repository';
 
 /** The Firestore emulator stamps `receivedAt` with the real time, which a sandbox's clock runs ahead of. */
 export function shiftArrivalTimes(

@@ -1,9 +1,9 @@
+import { createPolygon } from '@domain/editor/boundary';
 import {
   calculateDistanceM,
   type Coordinates,
   offsetCoordinates,
 } from '@domain/geometry/coordinates';
-import { createPolygon } from '@domain/editor/boundary';
 import { isInsidePolygon } from '@domain/geometry/polygon';
 import type { MapFeature, OpeningHours, Polygon } from '@domain/schemas/feature';
 

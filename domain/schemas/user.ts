@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { emptySchema, idSchema, nameSchema, optionalPhoneSchema, timestampSchema } from './fields';
 import { checkDurationSchema } from './check';
+import { emptySchema, idSchema, nameSchema, optionalPhoneSchema, timestampSchema } from './fields';
 
 export const VOICE_PHRASES = [
   'red lantern',

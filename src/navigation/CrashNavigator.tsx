@@ -1,9 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 
-import { useNavigationTheme } from '@/hooks/use-navigation-theme';
-import { CrashScreen } from '@/screens/CrashScreen';
+import { CrashScreen } from '@/screens/account/CrashScreen';
 
 import { Stack } from './stack';
+import { useNavigationTheme } from './use-navigation-theme';
 
 /** Replaces RootNavigator after a render error. It mounts none of that navigator's screens. */
 export function CrashNavigator({ onReopen }: { onReopen(): void }) {

@@ -6,7 +6,6 @@ import { CheckPrompt } from '@/components/check/CheckPrompt';
 import { WalkerAlertBanner } from '@/components/contacts/WalkerAlertBanner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useNavigationTheme } from '@/hooks/use-navigation-theme';
 
 import { expiredSessionScreens, settingsScreens, signedOutScreens } from './account-screens';
 import { contactScreens } from './contact-screens';
@@ -18,6 +17,7 @@ import { SosRedirect } from './SosRedirect';
 import { navigationRef, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useDeepLinks } from './use-deep-links';
+import { useNavigationTheme } from './use-navigation-theme';
 import { WalkRedirect } from './WalkRedirect';
 
 export function RootNavigator() {

@@ -7,10 +7,10 @@ import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SCREEN_MARGIN, SIZES, SPRING, type Theme } from '@/constants/theme';
+import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
+import { useIsKeyboardVisible } from '@/hooks/ui/use-is-keyboard-visible';
+import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 import { useServices } from '@/hooks/use-app-context';
-import { useHomeBarInset } from '@/hooks/use-bottom-inset';
-import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
-import { useStyles, useTheme } from '@/hooks/use-theme';
 
 const ICON_SIZE = 22;
 

@@ -2,15 +2,15 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { usePermissionToExplain } from '@/hooks/use-permission-to-explain';
-import { CheckScreen } from '@/screens/CheckScreen';
-import { ContactsScreen } from '@/screens/ContactsScreen';
-import { MapScreen } from '@/screens/MapScreen';
-import { PermissionScreen } from '@/screens/PermissionScreen';
-import { SettingsScreen } from '@/screens/SettingsScreen';
+import { PermissionScreen } from '@/screens/account/PermissionScreen';
+import { CheckScreen } from '@/screens/check/CheckScreen';
+import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import type { TabParams } from '@/types/navigation';
 
 import { TabBar } from './TabBar';
+import { usePermissionToExplain } from './use-permission-to-explain';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

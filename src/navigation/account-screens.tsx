@@ -1,13 +1,13 @@
-import { CreateAccountScreen } from '@/screens/CreateAccountScreen';
-import { CreditsScreen } from '@/screens/CreditsScreen';
-import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
-import { PrivacyScreen } from '@/screens/PrivacyScreen';
-import { ProfileScreen } from '@/screens/ProfileScreen';
-import { ReadinessScreen } from '@/screens/ReadinessScreen';
-import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
-import { SignInAgainScreen } from '@/screens/SignInAgainScreen';
-import { SignInScreen } from '@/screens/SignInScreen';
-import { WelcomeScreen } from '@/screens/WelcomeScreen';
+import { CreateAccountScreen } from '@/screens/account/CreateAccountScreen';
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
+import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
+import { SignInAgainScreen } from '@/screens/account/SignInAgainScreen';
+import { SignInScreen } from '@/screens/account/SignInScreen';
+import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
+import { CreditsScreen } from '@/screens/settings/CreditsScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+import { ProfileScreen } from '@/screens/settings/ProfileScreen';
+import { ReadinessScreen } from '@/screens/settings/ReadinessScreen';
 
 import { Stack } from './stack';
 

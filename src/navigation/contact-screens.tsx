@@ -1,6 +1,6 @@
-import { ContactFormScreen } from '@/screens/ContactFormScreen';
-import { SafeSpacesScreen } from '@/screens/SafeSpacesScreen';
-import { WatchWalkerScreen } from '@/screens/WatchWalkerScreen';
+import { ContactFormScreen } from '@/screens/contacts/ContactFormScreen';
+import { SafeSpacesScreen } from '@/screens/safe-spaces/SafeSpacesScreen';
+import { WatchWalkerScreen } from '@/screens/watch/WatchWalkerScreen';
 
 import { Stack } from './stack';
 

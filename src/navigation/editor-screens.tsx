@@ -1,10 +1,10 @@
 import { EditorGate } from '@/components/editor/EditorGate';
-import { EditorAccountsScreen } from '@/screens/EditorAccountsScreen';
-import { EditorBoundaryScreen } from '@/screens/EditorBoundaryScreen';
-import { EditorFeatureScreen } from '@/screens/EditorFeatureScreen';
-import { EditorImportScreen } from '@/screens/EditorImportScreen';
-import { EditorScreen } from '@/screens/EditorScreen';
-import { EditorSearchScreen } from '@/screens/EditorSearchScreen';
+import { EditorAccountsScreen } from '@/screens/editor/EditorAccountsScreen';
+import { EditorBoundaryScreen } from '@/screens/editor/EditorBoundaryScreen';
+import { EditorFeatureScreen } from '@/screens/editor/EditorFeatureScreen';
+import { EditorImportScreen } from '@/screens/editor/EditorImportScreen';
+import { EditorScreen } from '@/screens/editor/EditorScreen';
+import { EditorSearchScreen } from '@/screens/editor/EditorSearchScreen';
 
 import { Stack } from './stack';
 

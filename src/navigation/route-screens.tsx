@@ -1,7 +1,7 @@
-import { ChooseOnMapScreen } from '@/screens/ChooseOnMapScreen';
-import { FollowingScreen } from '@/screens/FollowingScreen';
-import { RouteScreen } from '@/screens/RouteScreen';
-import { SearchScreen } from '@/screens/SearchScreen';
+import { FollowingScreen } from '@/screens/route/FollowingScreen';
+import { RouteScreen } from '@/screens/route/RouteScreen';
+import { ChooseOnMapScreen } from '@/screens/search/ChooseOnMapScreen';
+import { SearchScreen } from '@/screens/search/SearchScreen';
 
 import { Stack } from './stack';
 

@@ -1,6 +1,6 @@
-import { PracticeSosScreen } from '@/screens/PracticeSosScreen';
-import { SosScreen } from '@/screens/SosScreen';
-import { VoiceSettingsScreen } from '@/screens/VoiceSettingsScreen';
+import { PracticeSosScreen } from '@/screens/sos/PracticeSosScreen';
+import { SosScreen } from '@/screens/sos/SosScreen';
+import { VoiceSettingsScreen } from '@/screens/sos/VoiceSettingsScreen';
 
 import { Stack } from './stack';
 

@@ -5,20 +5,20 @@ import type { Functions } from 'firebase/functions';
 
 import type { Town } from '@domain/town/town';
 
-import { createAuthService } from './auth-service';
-import { createCheckRepository } from './check-repository';
-import { createContactRepository } from './contact-repository';
+import { createAuthService } from '@/services/account/auth-service';
+import { createUserRepository } from '@/services/account/user-repository';
+import { createCheckRepository } from '@/services/check/check-repository';
+import { createContactRepository } from '@/services/contacts/contact-repository';
+import { createEditorRepository } from '@/services/editor/editor-repository';
+import { createLocationRepository } from '@/services/location/location-repository';
+import { createFeatureRepository } from '@/services/map/feature-repository';
+import { createRouteProvider } from '@/services/route/route-provider';
+import { createPlaceSearch } from '@/services/search/place-search';
+import { createSosRepository } from '@/services/sos/sos-repository';
 import { createCrashReporter } from './crash-reporter';
 import type { Device } from './device';
-import { createEditorRepository } from './editor-repository';
-import { createFeatureRepository } from './feature-repository';
 import { createFunctionsClient } from './functions-client';
-import { createLocationRepository } from './location-repository';
-import { createPlaceSearch } from './place-search';
-import { createRouteProvider } from './route-provider';
 import { createServerClock } from './server-clock';
-import { createSosRepository } from './sos-repository';
-import { createUserRepository } from './user-repository';
 
 export interface FirebaseClients {
   auth: Auth;

@@ -2,13 +2,13 @@ import { hasRealActiveSos } from '@domain/location/watch-status';
 import { DAY_MS } from '@domain/time';
 
 import type { Services } from '@/services/create-services';
+import { runWhileAuthenticated } from '@/stores/account/session-scope';
+import type { CheckStore } from '@/stores/check/check-store';
+import type { SosStore } from '@/stores/sos/sos-store';
 import { logFailure } from '@/utils/log-failure';
 
-import type { CheckStore } from './check-store';
 import type { CoreStores } from './core-stores';
 import { subscribeToResume } from './device-status-store';
-import { runWhileAuthenticated } from './session-scope';
-import type { SosStore } from './sos-store';
 
 /** Measures the clock offset once a day, and at each resume while a check or an SOS depends on it. */
 export function startClockSync(

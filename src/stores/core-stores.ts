@@ -1,12 +1,12 @@
 import type { Services } from '@/services/create-services';
 
-import { startAccountSync } from './account-sync';
-import { createContactsStore } from './contacts-store';
+import { startAccountSync } from '@/stores/account/account-sync';
+import { createSessionStore } from '@/stores/account/session-store';
+import { createContactsStore } from '@/stores/contacts/contacts-store';
+import { createPositionStore } from '@/stores/location/position-store';
+import { startWalkerNotifications } from '@/stores/watch/walker-notifications';
 import { createDeviceStatusStore } from './device-status-store';
 import { createPermissionsStore } from './permissions-store';
-import { createPositionStore } from './position-store';
-import { createSessionStore } from './session-store';
-import { startWalkerNotifications } from './walker-notifications';
 
 /** Creates the stores that every feature's store may depend on. */
 export function createCoreStores(services: Services) {

@@ -1,15 +1,15 @@
 import type { Services } from '@/services/create-services';
 
-import { createCheckStore } from './check-store';
+import { startExpiryNotification } from '@/stores/account/expiry-notification';
+import { createPermissionIntroStore } from '@/stores/account/permission-intro-store';
+import { createCheckStore } from '@/stores/check/check-store';
+import { createSharingStore } from '@/stores/location/sharing-store';
+import { createFeaturesStore } from '@/stores/map/features-store';
+import { createWalkStore } from '@/stores/route/walk-store';
+import { createSosStore } from '@/stores/sos/sos-store';
+import { createVoiceStore } from '@/stores/sos/voice-store';
 import { startClockSync } from './clock-sync';
 import { createCoreStores } from './core-stores';
-import { startExpiryNotification } from './expiry-notification';
-import { createFeaturesStore } from './features-store';
-import { createPermissionIntroStore } from './permission-intro-store';
-import { createSharingStore } from './sharing-store';
-import { createSosStore } from './sos-store';
-import { createVoiceStore } from './voice-store';
-import { createWalkStore } from './walk-store';
 
 /** Creates and starts the app's state. It is free of React, so it also runs in a background launch. */
 export function createStores(services: Services) {

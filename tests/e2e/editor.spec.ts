@@ -4,9 +4,9 @@ import type { Coordinates } from '@domain/geometry/coordinates';
 import { decodePolyline, projectOntoLine, sampleLine } from '@domain/geometry/polyline';
 
 import { createUser, expect, getPosition, listUserDocuments, test, TOWN_LOCK } from './support';
+import { getButton } from './support/controls';
 import { openEditor } from './support/editor-steps';
 import { getLineColor } from './support/map-lines';
-import { getButton } from './support/controls';
 import { choosePlace, openSearch } from './support/route-steps';
 
 // The sample town has no safe space with varying hours near this walk, so time does not affect it.

@@ -13,7 +13,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { createInvitationsQuery } from '@/services/contact-repository';
+import { createInvitationsQuery } from '@/services/contacts/contact-repository';
 
 import { createTestServer, type TestUser } from '../functions/support/test-server';
 import { buildProfile, setUpRulesEnvironment } from './support/rules-environment';

@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase/firestore';
 
-import { createFeatureReader } from '@/services/feature-reader';
+import { createFeatureReader } from '@/services/map/feature-reader';
 
 import { buildFeature } from '../support/builders';
 import { createLiteClient } from './support/lite-client';

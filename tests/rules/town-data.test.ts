@@ -7,7 +7,7 @@ import { createPolygon } from '@domain/editor/boundary';
 import { undoImport } from '@domain/import/run-import';
 import { featureFieldsSchema } from '@domain/schemas/feature';
 
-import { createEditorRepository } from '@/services/editor-repository';
+import { createEditorRepository } from '@/services/editor/editor-repository';
 
 import { buildFeature, buildPosition } from '../support/builders';
 import { IMPORT_RECORD } from '../support/import-builders';

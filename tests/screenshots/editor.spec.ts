@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { captureState, createUser, expect, getPosition, test, TOWN_LOCK } from '../e2e/support';
-import { chooseFile, openEditor } from '../e2e/support/editor-steps';
 import { getButton } from '../e2e/support/controls';
+import { chooseFile, openEditor } from '../e2e/support/editor-steps';
 import { unloadFeatures } from './map-steps';
 
 const BULK_WRITE_TIMEOUT_MS = 120_000;

@@ -1,4 +1,4 @@
-import type { CheckAction } from '@/stores/check-store';
+import type { CheckAction } from '@/stores/check/check-store';
 
 import { buildCheck } from './builders';
 import type { FakeServices } from './fake-services';

@@ -1,10 +1,10 @@
 import type { ContactLink } from '@domain/schemas/contact';
 import type { User } from '@domain/schemas/user';
 
-import { createStoredDeviceId } from '@/storage/device-id';
-import { createSessionCache } from '@/storage/session-cache';
-import { handleBackgroundFixes } from '@/stores/background-task';
+import { createSessionCache } from '@/storage/account/session-cache';
+import { createStoredDeviceId } from '@/storage/location/device-id';
 import { createStores } from '@/stores/create-stores';
+import { handleBackgroundFixes } from '@/stores/location/background-task';
 
 import { buildUser, START_TIME } from './builders';
 import { createFakeServices, type FakeServices } from './fake-services';

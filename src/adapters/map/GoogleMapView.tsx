@@ -11,7 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { calculateBounds } from '@domain/geometry/coordinates';
 
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { MapCamera, MapViewProps } from '@/types/map';
 import { logFailure } from '@/utils/log-failure';
 

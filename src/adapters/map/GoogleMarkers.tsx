@@ -4,7 +4,7 @@ import { Marker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ColorScheme } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { MapMarker, MapPosition, MapViewProps } from '@/types/map';
 
 import { convertFromLatLng, convertToLatLng } from './lat-lng';

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { SPACING } from '@/constants/theme';
+import { useSosView } from '@/hooks/sos/use-sos-view';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useSosView } from '@/hooks/use-sos-view';
 
 /** Starts, reports and ends an SOS without the SOS screen, which may be what failed. */
 export function CrashSosControls() {

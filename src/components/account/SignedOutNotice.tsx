@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { SESSION_STRINGS } from '@/constants/strings/session';
 import { useAppStore } from '@/hooks/use-app-context';
-import { selectIsAccountDeleted } from '@/stores/session-selectors';
+import { selectIsAccountDeleted } from '@/stores/account/session-selectors';
 
 import { AccountDeletedNotice } from './AccountDeletedNotice';
 

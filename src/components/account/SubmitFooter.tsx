@@ -2,7 +2,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { useIsSlow } from '@/hooks/use-is-slow';
+import { useIsSlow } from './use-is-slow';
 
 interface SubmitFooterProps extends Pick<
   ButtonProps,

@@ -1,8 +1,8 @@
 import { UnsentAnswerNotice } from '@/components/check/UnsentAnswerNotice';
 import { Notice } from '@/components/ui/Notice';
 import { SESSION_STRINGS } from '@/constants/strings/session';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useClockTime } from '@/hooks/use-clock-time';
 
 const strings = SESSION_STRINGS.expired;
 

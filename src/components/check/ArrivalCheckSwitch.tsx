@@ -6,10 +6,10 @@ import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SIZES, SPACING } from '@/constants/theme';
+import type { ArrivalCheck } from '@/hooks/check/use-arrival-check';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
-import type { ArrivalCheck } from '@/hooks/use-arrival-check';
-import { useClockTime } from '@/hooks/use-clock-time';
-import { selectHasNoContacts } from '@/stores/contacts-store';
+import { selectHasNoContacts } from '@/stores/contacts/contacts-store';
 import { canLocateInBackground } from '@/stores/permissions-store';
 
 const strings = CHECK_STRINGS.arrival;

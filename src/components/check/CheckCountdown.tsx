@@ -7,8 +7,8 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SPACING } from '@/constants/theme';
-import { useClockTime } from '@/hooks/use-clock-time';
-import { useNow } from '@/hooks/use-now';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
+import { useNow } from '@/hooks/ui/use-now';
 import { formatCountdown, formatDuration } from '@/utils/format-time';
 
 const MAX_RING_SIZE = 296;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 
 const TONE_BY_OUTCOME = { confirmed: 'success', cancelled: 'info', expired: 'warning' } as const;

@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
+import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAppStore } from '@/hooks/use-app-context';
-import { usePermissionRequest } from '@/hooks/use-permission-request';
 import { canLocate, canLocateInBackground, type PermissionName } from '@/stores/permissions-store';
 
 const strings = CHECK_STRINGS.warnings;

@@ -7,11 +7,11 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { useCheckPrompt } from '@/hooks/use-check-prompt';
-import { useClockTime } from '@/hooks/use-clock-time';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
 
 import { CheckAnswerButtons } from './CheckAnswerButtons';
 import { UnsentAnswerNotice } from './UnsentAnswerNotice';
+import { useCheckPrompt } from './use-check-prompt';
 
 const strings = CHECK_STRINGS.prompt;
 

@@ -9,9 +9,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { CHECK_STRINGS } from '@/constants/strings/check';
+import { type DeadlineMode, useCheckForm } from '@/hooks/check/use-check-form';
 import { useAppStore } from '@/hooks/use-app-context';
-import { type DeadlineMode, useCheckForm } from '@/hooks/use-check-form';
-import { selectHasNoContacts } from '@/stores/contacts-store';
+import { selectHasNoContacts } from '@/stores/contacts/contacts-store';
 
 import { CheckOutcomeNotice } from './CheckOutcomeNotice';
 import { CheckPermissionNotices } from './CheckPermissionNotices';

@@ -4,9 +4,9 @@ import type { SecurityCheck } from '@domain/schemas/check';
 
 import { Chip } from '@/components/ui/Chip';
 import { CHECK_STRINGS } from '@/constants/strings/check';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
+import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useClockTime } from '@/hooks/use-clock-time';
-import { useNow } from '@/hooks/use-now';
 import { formatDuration } from '@/utils/format-time';
 
 const strings = CHECK_STRINGS.pill;

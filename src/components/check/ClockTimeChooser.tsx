@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Picker } from '@/components/ui/Picker';
 import { Stack } from '@/components/ui/Stack';
 import { CHECK_STRINGS } from '@/constants/strings/check';
-import { type ClockTime, PICKER_STEP_MIN } from '@/hooks/use-check-form';
+import { type ClockTime, PICKER_STEP_MIN } from '@/hooks/check/use-check-form';
 import { padTwoDigits } from '@/utils/format-time';
 
 function createOptions(count: number, step: number) {

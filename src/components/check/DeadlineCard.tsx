@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { ERROR_STRINGS } from '@/constants/strings/errors';
 import { SPACING } from '@/constants/theme';
-import type { CheckForm } from '@/hooks/use-check-form';
-import { useClockTime } from '@/hooks/use-clock-time';
+import type { CheckForm } from '@/hooks/check/use-check-form';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { formatDuration, padTwoDigits } from '@/utils/format-time';
 
 import { ClockTimeChooser } from './ClockTimeChooser';

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@domain/time';
 import { ListRow } from '@/components/ui/ListRow';
 import { Picker } from '@/components/ui/Picker';
 import { CHECK_STRINGS } from '@/constants/strings/check';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 import { formatDuration } from '@/utils/format-time';
 

@@ -13,9 +13,9 @@ import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { CHECK_STRINGS } from '@/constants/strings/check';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useClockTime } from '@/hooks/use-clock-time';
 
 import { CheckAnswerButtons } from './CheckAnswerButtons';
 import { CheckCountdown } from './CheckCountdown';

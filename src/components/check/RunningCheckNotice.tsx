@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useClockTime } from '@/hooks/use-clock-time';
 
 const strings = CHECK_STRINGS.stillRunning;
 

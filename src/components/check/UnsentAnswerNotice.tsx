@@ -2,11 +2,11 @@ import type { SecurityCheck } from '@domain/schemas/check';
 
 import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useClockTime } from '@/hooks/use-clock-time';
-import { useMessaging } from '@/hooks/use-messaging';
-import { getPhones } from '@/services/sos-text';
-import { selectDisplayName } from '@/stores/session-selectors';
+import { getPhones } from '@/services/sos/sos-text';
+import { selectDisplayName } from '@/stores/account/session-selectors';
 import { formatContactNames } from '@/utils/format-names';
 
 const strings = CHECK_STRINGS.unsent;

@@ -1,7 +1,7 @@
 import { MAX_CHECK_MINUTES, MIN_CHECK_MINUTES } from '@domain/schemas/check';
 import { MINUTE_MS } from '@domain/time';
 
-import { PICKER_STEP_MIN } from '@/hooks/use-check-form';
+import { PICKER_STEP_MIN } from '@/hooks/check/use-check-form';
 import { formatDuration } from '@/utils/format-time';
 
 const OPTION_COUNT = (MAX_CHECK_MINUTES - MIN_CHECK_MINUTES) / PICKER_STEP_MIN + 1;

@@ -3,11 +3,11 @@ import type { ContactLink } from '@domain/schemas/contact';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
-import { useAction } from '@/hooks/use-action';
+import { useLocationMessage } from '@/hooks/contacts/use-location-message';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useAction } from '@/hooks/ui/use-action';
+import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
-import { useLocationMessage } from '@/hooks/use-location-message';
-import { useMessaging } from '@/hooks/use-messaging';
-import { useToast } from '@/hooks/use-toast';
 
 const strings = CONTACT_STRINGS.actions;
 const BUTTON_STYLE = { variant: 'secondary', size: 'compact' } as const;

@@ -11,7 +11,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { SPACING, type Tone } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
 import { ContactActions } from './ContactActions';

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Switch } from '@/components/ui/Switch';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
-import type { useContactForm } from '@/hooks/use-contact-form';
+import type { useContactForm } from '@/hooks/contacts/use-contact-form';
 
 const strings = CONTACT_STRINGS.form;
 

@@ -4,8 +4,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
+import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAppStore } from '@/hooks/use-app-context';
-import { usePermissionRequest } from '@/hooks/use-permission-request';
 import { canLocateInBackground } from '@/stores/permissions-store';
 
 import { ContactCard } from './ContactCard';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '@/components/ui/Notice';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { selectHasNoContacts } from '@/stores/contacts-store';
+import { selectHasNoContacts } from '@/stores/contacts/contacts-store';
 
 /** Renders only when the user is known to have no contacts. */
 export function NoContactsNotice({ offersAdd = false }: { offersAdd?: boolean }) {

@@ -1,8 +1,8 @@
 import { Notice } from '@/components/ui/Notice';
 import { SESSION_STRINGS } from '@/constants/strings/session';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
-import { selectIsOtherPhonePublishing } from '@/stores/session-selectors';
+import { selectIsOtherPhonePublishing } from '@/stores/account/session-selectors';
 
 const { title, message, action } = SESSION_STRINGS.otherPhone;
 

@@ -8,10 +8,10 @@ import { Chip } from '@/components/ui/Chip';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { SESSION_STRINGS } from '@/constants/strings/session';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectIsOtherPhonePublishing } from '@/stores/account/session-selectors';
 import { canLocate } from '@/stores/permissions-store';
-import { selectIsOtherPhonePublishing } from '@/stores/session-selectors';
 import { formatNameList } from '@/utils/format-names';
 
 const strings = CONTACT_STRINGS.sharing;

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useAppStore } from '@/hooks/use-app-context';
-import { selectIsEditor } from '@/stores/session-selectors';
+import { selectIsEditor } from '@/stores/account/session-selectors';
 
 /** Renders its children only for an editor. */
 export function EditorGate({ children }: { children: ReactNode }) {

@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { MAP_STRINGS } from '@/constants/strings/map';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
-import { selectIsTownLoaded } from '@/stores/features-store';
+import { selectIsTownLoaded } from '@/stores/map/features-store';
 
 import { AddFeatureButtons, AddFeatureButtonsSkeleton } from './AddFeatureButtons';
 import { SetupSteps } from './SetupSteps';

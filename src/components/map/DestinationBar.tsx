@@ -8,8 +8,8 @@ import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SIZES, SPACING, type Theme } from '@/constants/theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useStyles } from '@/hooks/use-theme';
 
 /** Opens the search or, during a walk, returns to its directions. */
 export function DestinationBar() {

@@ -9,9 +9,9 @@ import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useMessaging } from '@/hooks/use-messaging';
-import { useWalkToSafeSpace } from '@/hooks/use-walk-to-safe-space';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { formatWeekHours } from '@/utils/format-week-hours';
 
 import { SafeSpaceCaption } from './SafeSpaceCaption';

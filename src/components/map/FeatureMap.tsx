@@ -8,14 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { STREET_ZOOM } from '@/constants/map';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { FONTS, RADIUS, SPACING, type Theme, applyAlpha } from '@/constants/theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
-import { type FeatureMarkerOptions, useFeatureMarkers } from '@/hooks/use-feature-markers';
-import { useMapHandle } from '@/hooks/use-map-handle';
-import { useStableCallback } from '@/hooks/use-stable-callback';
-import { useStyles } from '@/hooks/use-theme';
-import { selectFixNearTown } from '@/stores/position-store';
+import { selectFixNearTown } from '@/stores/location/position-store';
 import type { MapCamera, MapLine, MapPadding, MapViewProps } from '@/types/map';
 import { type MarkerArea, updateMarkerArea } from '@/utils/marker-area';
+import { type FeatureMarkerOptions, useFeatureMarkers } from './use-feature-markers';
+import { useMapHandle } from './use-map-handle';
+import { useStableCallback } from './use-stable-callback';
 
 export interface FeatureMapProps
   extends FeatureMarkerOptions, Partial<Omit<MapViewProps, 'markers'>> {

@@ -1,8 +1,8 @@
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useAction } from '@/hooks/use-action';
+import { useHasFirstDownloadFailed } from '@/hooks/map/use-has-first-download-failed';
+import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useHasFirstDownloadFailed } from '@/hooks/use-has-first-download-failed';
 
 /** Stands in for a list of features until the cache or the server has answered. */
 export function FeaturesLoadingState({ errorMessage }: { errorMessage: string }) {

@@ -8,7 +8,7 @@ import { VoiceIndicator } from '@/components/sos/VoiceIndicator';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useBottomInset } from '@/hooks/ui/use-bottom-inset';
 
 interface MapControlsProps {
   isUserInTown: boolean;

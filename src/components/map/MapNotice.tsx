@@ -7,12 +7,12 @@ import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import type { Theme } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
+import { useIsFarFromTown } from '@/hooks/map/use-is-far-from-town';
+import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
+import { useAction } from '@/hooks/ui/use-action';
+import { useNow } from '@/hooks/ui/use-now';
+import { useStyles } from '@/hooks/ui/use-theme';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { useIsFarFromTown } from '@/hooks/use-is-far-from-town';
-import { useNow } from '@/hooks/use-now';
-import { usePermissionRequest } from '@/hooks/use-permission-request';
-import { useStyles } from '@/hooks/use-theme';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
 

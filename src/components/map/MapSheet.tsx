@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SosButton } from '@/components/sos/SosButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useHardwareBack } from '@/hooks/ui/use-hardware-back';
 
 interface MapSheetProps {
   height: number;

@@ -5,8 +5,8 @@ import { MINUTE_MS } from '@domain/time';
 import { OpeningStatusText } from '@/components/safe-spaces/OpeningStatusText';
 import { Text } from '@/components/ui/Text';
 import { MAP_STRINGS } from '@/constants/strings/map';
+import { useNow } from '@/hooks/ui/use-now';
 import { useServices } from '@/hooks/use-app-context';
-import { useNow } from '@/hooks/use-now';
 
 export function SafeSpaceCaption({ safeSpace }: { safeSpace: MapFeature }) {
   const { timeZone } = useServices().town.config;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 
 import { WalkNotice } from './WalkNotice';

@@ -8,10 +8,10 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { useClockTime } from '@/hooks/use-clock-time';
-import type { Arrival } from '@/stores/walk-store';
+import type { Arrival } from '@/stores/route/walk-store';
 
 export function ArrivalSummary({ arrival }: { arrival: Arrival }) {
   const { haptics } = useServices().device;

@@ -13,9 +13,9 @@ import { calculateHeadingDeg } from '@domain/navigation/guidance';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { selectFixNearTown } from '@/stores/position-store';
-import type { WalkState } from '@/stores/walk-store';
-import type { Walk } from '@/storage/stored-walk';
+import type { Walk } from '@/storage/route/stored-walk';
+import { selectFixNearTown } from '@/stores/location/position-store';
+import type { WalkState } from '@/stores/route/walk-store';
 import type { MapCamera, MapHandle, MapLine, MapPadding, MapPosition } from '@/types/map';
 
 import { buildDestinationMarker } from './route-markers';

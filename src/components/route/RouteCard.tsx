@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING, type Theme, applyAlpha } from '@/constants/theme';
-import { useStyles, useTheme } from '@/hooks/use-theme';
+import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 import { formatDistance } from '@/utils/format-distance';
 import { formatDuration } from '@/utils/format-time';
 

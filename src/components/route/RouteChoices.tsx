@@ -3,8 +3,8 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import type { RouteOptions } from '@/stores/route-options';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import type { RouteOptions } from '@/stores/route/route-options';
 
 import { RouteCard } from './RouteCard';
 

@@ -11,10 +11,10 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import type { RoutePlanning } from '@/hooks/route/use-route-options';
+import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { usePermissionRequest } from '@/hooks/use-permission-request';
-import type { RoutePlanning } from '@/hooks/use-route-options';
 import { formatError } from '@/utils/format-error';
 
 interface RouteStatusProps {

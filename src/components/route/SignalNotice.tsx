@@ -4,9 +4,9 @@ import { isNearTown } from '@domain/navigation/town-proximity';
 import { SECOND_MS } from '@domain/time';
 
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { useNow } from '@/hooks/use-now';
 
 import { WalkNotice } from './WalkNotice';
 

@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useStyles } from '@/hooks/ui/use-theme';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useStyles } from '@/hooks/use-theme';
 import { formatDistance } from '@/utils/format-distance';
 
 import { ICON_BY_MANEUVER } from './maneuver-icons';

@@ -16,9 +16,9 @@ import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
+import { useClockTime } from '@/hooks/ui/use-clock-time';
+import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useClockTime } from '@/hooks/use-clock-time';
-import { useNow } from '@/hooks/use-now';
 import { formatDistance } from '@/utils/format-distance';
 import { formatDuration } from '@/utils/format-time';
 

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SPACING } from '@/constants/theme';
-import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
-import { useWalkToSafeSpace } from '@/hooks/use-walk-to-safe-space';
+import { useRankedSafeSpaces } from '@/hooks/safe-spaces/use-ranked-safe-spaces';
+import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
 
 import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
 import { OpeningStatusText } from './OpeningStatusText';

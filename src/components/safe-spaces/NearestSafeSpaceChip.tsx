@@ -9,8 +9,8 @@ import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SPACING } from '@/constants/theme';
-import { useHasFirstDownloadFailed } from '@/hooks/use-has-first-download-failed';
-import { useRankedSafeSpaces } from '@/hooks/use-ranked-safe-spaces';
+import { useHasFirstDownloadFailed } from '@/hooks/map/use-has-first-download-failed';
+import { useRankedSafeSpaces } from '@/hooks/safe-spaces/use-ranked-safe-spaces';
 
 import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
 import { OpeningStatusText } from './OpeningStatusText';

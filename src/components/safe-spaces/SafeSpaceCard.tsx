@@ -13,10 +13,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useLocationMessage } from '@/hooks/contacts/use-location-message';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useLocationMessage } from '@/hooks/use-location-message';
-import { useMessaging } from '@/hooks/use-messaging';
-import { useWalkToSafeSpace } from '@/hooks/use-walk-to-safe-space';
 import { formatDistance } from '@/utils/format-distance';
 
 import { OpeningStatusText } from './OpeningStatusText';

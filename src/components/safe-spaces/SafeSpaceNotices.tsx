@@ -4,8 +4,8 @@ import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
+import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { usePermissionRequest } from '@/hooks/use-permission-request';
 import { canLocate } from '@/stores/permissions-store';
 
 const { noneNearby, noneOpen, noPosition } = SAFE_SPACE_STRINGS;

@@ -5,7 +5,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/use-app-context';
-import type { RecentDestination } from '@/storage/recent-destinations';
+import type { RecentDestination } from '@/storage/search/recent-destinations';
 import { formatPastDay } from '@/utils/format-day';
 
 interface RecentDestinationsProps {

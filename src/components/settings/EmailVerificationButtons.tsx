@@ -1,9 +1,9 @@
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { READINESS_STRINGS as strings } from '@/constants/strings/readiness';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
+import { useToast } from '@/hooks/ui/use-toast';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { useToast } from '@/hooks/use-toast';
 
 export function EmailVerificationButtons() {
   const { auth } = useServices();

@@ -9,7 +9,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { READINESS_STRINGS as strings } from '@/constants/strings/readiness';
 import { FILLS, SPACING, applyAlpha } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 const RING_SIZE = 56;
 const ITEM_COUNT = READINESS_ITEMS.length;

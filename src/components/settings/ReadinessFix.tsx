@@ -4,7 +4,7 @@ import type { ReadinessProblem } from '@domain/account/readiness';
 
 import { Button } from '@/components/ui/Button';
 import { READINESS_STRINGS } from '@/constants/strings/readiness';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 import { EmailVerificationButtons } from './EmailVerificationButtons';

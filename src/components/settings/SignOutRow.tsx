@@ -4,8 +4,8 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
-import { useAccountBlocker } from '@/hooks/use-account-blocker';
-import { useAction } from '@/hooks/use-action';
+import { useAccountBlocker } from '@/hooks/account/use-account-blocker';
+import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 
 const strings = SETTINGS_STRINGS.signOut;

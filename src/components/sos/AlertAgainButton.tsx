@@ -2,9 +2,9 @@ import { MIN_ALERT_INTERVAL_MS } from '@domain/sos/event-transitions';
 
 import { Button } from '@/components/ui/Button';
 import { SOS_STRINGS } from '@/constants/strings/sos';
+import type { SosView } from '@/hooks/sos/use-sos-view';
+import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useNow } from '@/hooks/use-now';
-import type { SosView } from '@/hooks/use-sos-view';
 
 /** It is absent for a minute after each alert, while the server would delay another. */
 export function AlertAgainButton({ view: { sos, event } }: { view: SosView }) {

@@ -11,8 +11,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import type { Tone } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useMessaging } from '@/hooks/use-messaging';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 
 /** On a narrower screen, the status needs the avatar's space to stay on one line. */
 const MIN_WIDTH_WITH_AVATAR = 350;

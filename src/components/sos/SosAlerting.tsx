@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS } from '@/constants/theme';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { useMessaging } from '@/hooks/use-messaging';
-import type { SosView } from '@/hooks/use-sos-view';
 
 import { AlertAgainButton } from './AlertAgainButton';
 import { HoldToEndButton } from './HoldToEndButton';

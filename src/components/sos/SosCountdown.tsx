@@ -8,9 +8,9 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, FONTS, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import type { SosView } from '@/hooks/sos/use-sos-view';
+import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useHomeBarInset } from '@/hooks/use-bottom-inset';
-import type { SosView } from '@/hooks/use-sos-view';
 import { formatContactNames } from '@/utils/format-names';
 
 import { CountdownRing } from './CountdownRing';

@@ -7,12 +7,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { FILLS, THEMES } from '@/constants/theme';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useMessaging } from '@/hooks/use-messaging';
-import type { SosView } from '@/hooks/use-sos-view';
-import { getPhones } from '@/services/sos-text';
+import { getPhones } from '@/services/sos/sos-text';
+import { selectDisplayName } from '@/stores/account/session-selectors';
 import { canLocateInBackground } from '@/stores/permissions-store';
-import { selectDisplayName } from '@/stores/session-selectors';
 
 import { ContactProgressList } from './ContactProgressList';
 import { SosLayout } from './SosLayout';

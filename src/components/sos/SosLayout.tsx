@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Text } from '@/components/ui/Text';
 import { FILLS, RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
-import { useHomeBarInset } from '@/hooks/use-bottom-inset';
-import { useOverflow } from '@/hooks/use-overflow';
-import { useStyles } from '@/hooks/use-theme';
+import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
+import { useOverflow } from '@/hooks/ui/use-overflow';
+import { useStyles } from '@/hooks/ui/use-theme';
 
 import { SosButton } from './SosButton';
 

@@ -9,8 +9,8 @@ import { Chip } from '@/components/ui/Chip';
 import { STREET_ZOOM } from '@/constants/map';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useStreetName } from '@/hooks/map/use-street-name';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useStreetName } from '@/hooks/use-street-name';
 import type { MapHandle } from '@/types/map';
 
 const VISIBLE_FEATURE_TYPES = ['safe_space'] as const;

@@ -3,9 +3,9 @@ import { OtherPhoneNotice } from '@/components/contacts/OtherPhoneNotice';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { SOS_STRINGS } from '@/constants/strings/sos';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import type { SosView } from '@/hooks/sos/use-sos-view';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import type { SosView } from '@/hooks/use-sos-view';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 
 function selectCause({ sos, event }: SosView) {

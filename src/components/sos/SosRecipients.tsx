@@ -9,11 +9,11 @@ import { isUnsent } from '@domain/sos/sos-phase';
 
 import { Notice } from '@/components/ui/Notice';
 import { SOS_STRINGS } from '@/constants/strings/sos';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useSosText } from '@/hooks/sos/use-sos-text';
+import type { SosView } from '@/hooks/sos/use-sos-view';
+import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useMessaging } from '@/hooks/use-messaging';
-import { useNow } from '@/hooks/use-now';
-import { useSosText } from '@/hooks/use-sos-text';
-import type { SosView } from '@/hooks/use-sos-view';
 
 import { ContactProgressList } from './ContactProgressList';
 

@@ -2,12 +2,12 @@ import { getLocationStatus } from '@domain/sos/location-status';
 
 import { SESSION_STRINGS } from '@/constants/strings/session';
 import { SOS_STRINGS } from '@/constants/strings/sos';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import type { SosView } from '@/hooks/sos/use-sos-view';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useNow } from '@/hooks/use-now';
-import type { SosView } from '@/hooks/use-sos-view';
+import { selectIsOtherPhonePublishing } from '@/stores/account/session-selectors';
 import { canLocateInBackground } from '@/stores/permissions-store';
-import { selectIsOtherPhonePublishing } from '@/stores/session-selectors';
 import { formatAge } from '@/utils/format-time';
 
 /** The line under the title: why the SOS is unsent, or whether the position is getting through. */

@@ -6,10 +6,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useMessaging } from '@/hooks/use-messaging';
-import { useSosText } from '@/hooks/use-sos-text';
-import type { SosView } from '@/hooks/use-sos-view';
-import { getPhones } from '@/services/sos-text';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useSosText } from '@/hooks/sos/use-sos-text';
+import type { SosView } from '@/hooks/sos/use-sos-view';
+import { getPhones } from '@/services/sos/sos-text';
 import { formatContactNames } from '@/utils/format-names';
 
 /** It never shows a text as sent, because the composer does not report that. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Chip } from '@/components/ui/Chip';
 import { VOICE_STRINGS } from '@/constants/strings/voice';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 
 const { indicator } = VOICE_STRINGS;

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
 import { VOICE_STRINGS } from '@/constants/strings/voice';
+import { useVoiceSwitch } from '@/hooks/sos/use-voice-switch';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useVoiceSwitch } from '@/hooks/use-voice-switch';
 
 export function VoiceSettingsRow() {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Theme } from '@/constants/theme';
-import { useStyles } from '@/hooks/use-theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 
 import { Avatar } from './Avatar';
 

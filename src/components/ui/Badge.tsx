@@ -1,7 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { getToneColor, getToneTint, RADIUS, SPACING, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

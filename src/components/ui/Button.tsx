@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { FILLS, RADIUS, SIZES, SPACING, type Theme } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING, type Theme } from '@/constants/theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 import { useServices } from '@/hooks/use-app-context';
-import { useStyles } from '@/hooks/use-theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -12,10 +12,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
+import { useSosStart } from '@/hooks/sos/use-sos-start';
+import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
+import { useStyles } from '@/hooks/ui/use-theme';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useHomeBarInset } from '@/hooks/use-bottom-inset';
-import { useSosStart } from '@/hooks/use-sos-start';
-import { useStyles } from '@/hooks/use-theme';
 
 import { ButtonRowContext } from './Button';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import type { DiscardGuard } from '@/hooks/use-discard-guard';
+import type { DiscardGuard } from '@/hooks/ui/use-discard-guard';
 
 import { ConfirmDialog } from './ConfirmDialog';
 

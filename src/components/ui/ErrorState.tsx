@@ -1,5 +1,5 @@
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 
 import { EmptyState } from './EmptyState';
 

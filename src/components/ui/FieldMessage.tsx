@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 
 import { Icon } from './Icon';
 import { Stack } from './Stack';

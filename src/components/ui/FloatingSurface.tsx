@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADIUS, type Theme, applyAlpha } from '@/constants/theme';
-import { useStyles } from '@/hooks/use-theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 
 import { Touchable } from './Touchable';
 

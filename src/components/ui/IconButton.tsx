@@ -9,7 +9,7 @@ import {
   type Tone,
   applyAlpha,
 } from '@/constants/theme';
-import { useStyles } from '@/hooks/use-theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getToneColor, getToneTint, RADIUS, SIZES, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';
 

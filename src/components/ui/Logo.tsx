@@ -4,7 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { LANTERN } from '@domain/logo';
 
 import { RADIUS } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 export function Logo({ size = 52 }: { size?: number }) {
   const { colors } = useTheme();

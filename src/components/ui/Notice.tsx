@@ -15,8 +15,8 @@ import {
   type Theme,
   type Tone,
 } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useStyles, useTheme } from '@/hooks/use-theme';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';

@@ -4,8 +4,8 @@ import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'reac
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FONTS, type Theme } from '@/constants/theme';
-import { useSosStart } from '@/hooks/use-sos-start';
-import { useStyles } from '@/hooks/use-theme';
+import { useSosStart } from '@/hooks/sos/use-sos-start';
+import { useStyles } from '@/hooks/ui/use-theme';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';

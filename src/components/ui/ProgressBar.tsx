@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Theme } from '@/constants/theme';
-import { useStyles } from '@/hooks/use-theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 
 /** `progress` is from 0 to 1. */
 export function ProgressBar({ progress, label }: { progress: number; label: string }) {

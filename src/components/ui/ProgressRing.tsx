@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-progress';
 
 import { type Color, resolveColor } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 interface ProgressRingProps {
   /** From 0 to 1. */

@@ -3,10 +3,10 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SIZES, SPACING, type Theme } from '@/constants/theme';
-import { useBottomInset, useHomeBarInset, useIsInTab } from '@/hooks/use-bottom-inset';
-import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
-import { useOverflow } from '@/hooks/use-overflow';
-import { useStyles } from '@/hooks/use-theme';
+import { useBottomInset, useHomeBarInset, useIsInTab } from '@/hooks/ui/use-bottom-inset';
+import { useIsKeyboardVisible } from '@/hooks/ui/use-is-keyboard-visible';
+import { useOverflow } from '@/hooks/ui/use-overflow';
+import { useStyles } from '@/hooks/ui/use-theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 

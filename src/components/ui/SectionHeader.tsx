@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, type Theme } from '@/constants/theme';
-import { useStyles } from '@/hooks/use-theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 
 import { Text } from './Text';
 

@@ -7,9 +7,9 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_MARGIN, SPACING, SPRING, type Theme } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
-import { useStyles, useTheme } from '@/hooks/use-theme';
+import { useBottomInset } from '@/hooks/ui/use-bottom-inset';
+import { useIsKeyboardVisible } from '@/hooks/ui/use-is-keyboard-visible';
+import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 
 import { Text } from './Text';
 

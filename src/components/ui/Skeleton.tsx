@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { RADIUS } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 interface SkeletonProps {
   width?: DimensionValue;

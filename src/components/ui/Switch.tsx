@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { FILLS, RADIUS, SIZES, SPRING, type Theme, applyAlpha } from '@/constants/theme';
+import { useStyles } from '@/hooks/ui/use-theme';
 import { useServices } from '@/hooks/use-app-context';
-import { useStyles } from '@/hooks/use-theme';
 
 import { Touchable } from './Touchable';
 

@@ -18,10 +18,10 @@ import {
   TYPOGRAPHY,
   applyAlpha,
 } from '@/constants/theme';
-import { useStyles, useTheme } from '@/hooks/use-theme';
+import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 
-import { FieldMessage } from './FieldMessage';
 import { createFieldStyles } from './field-styles';
+import { FieldMessage } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

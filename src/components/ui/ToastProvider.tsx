@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND_MS } from '@domain/time';
 
 import { RADIUS, SCREEN_MARGIN, SPACING, THEMES } from '@/constants/theme';
-import { useSosStart } from '@/hooks/use-sos-start';
-import { useTheme } from '@/hooks/use-theme';
-import { type ShowToast, ToastContext, type ToastTone } from '@/hooks/use-toast';
+import { useSosStart } from '@/hooks/sos/use-sos-start';
+import { useTheme } from '@/hooks/ui/use-theme';
+import { type ShowToast, ToastContext, type ToastTone } from '@/hooks/ui/use-toast';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useMessaging } from '@/hooks/use-messaging';
+import { useMessaging } from '@/hooks/contacts/use-messaging';
 
 interface CallButtonProps {
   name: string;

@@ -6,7 +6,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
 const strings = WATCH_STRINGS.invitation;

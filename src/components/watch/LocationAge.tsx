@@ -2,7 +2,7 @@ import type { LocationFix } from '@domain/schemas/location';
 
 import { Text } from '@/components/ui/Text';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/ui/use-now';
 import { formatAge } from '@/utils/format-time';
 
 export function LocationAge({ location }: { location: LocationFix }) {

@@ -3,7 +3,7 @@ import { buildMapLink } from '@domain/geometry/map-link';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
 interface OpenInMapsButtonProps extends Pick<ButtonProps, 'size'> {

@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { useServices } from '@/hooks/use-app-context';
-import { useTheme } from '@/hooks/use-theme';
 import { formatSosSummary } from '@/utils/format-sos-summary';
 
 import { getSosAppearance } from './sos-appearance';

@@ -5,7 +5,7 @@ import type { ContactLink } from '@domain/schemas/contact';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
 const strings = WATCH_STRINGS.stopFollowing;

@@ -13,9 +13,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { RADIUS } from '@/constants/theme';
-import { useIsLocationStale } from '@/hooks/use-is-location-stale';
-import { useLiveLocation } from '@/hooks/use-live-location';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/ui/use-now';
+import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
+import { useLiveLocation } from '@/hooks/watch/use-live-location';
 
 import { LocationAge } from './LocationAge';
 import { SosSummaryBanner } from './SosSummaryBanner';

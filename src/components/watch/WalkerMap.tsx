@@ -8,7 +8,7 @@ import type { LiveLocation } from '@domain/schemas/location';
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { getAvatarColor } from '@/components/ui/Avatar';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useIsLocationStale } from '@/hooks/use-is-location-stale';
+import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
 import type { MapHandle, MapLine, MapPosition, MapViewProps } from '@/types/map';
 import { formatInitial } from '@/utils/format-names';
 

@@ -11,10 +11,10 @@ import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
+import { useStreetName } from '@/hooks/map/use-street-name';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useIsLocationStale } from '@/hooks/use-is-location-stale';
-import type { useLiveLocation } from '@/hooks/use-live-location';
-import { useStreetName } from '@/hooks/use-street-name';
+import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
+import type { useLiveLocation } from '@/hooks/watch/use-live-location';
 
 import { LocationAge } from './LocationAge';
 

@@ -7,7 +7,7 @@ import { BackButton } from '@/components/ui/BackButton';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useServices } from '@/hooks/use-app-context';
 import { formatSosSummary } from '@/utils/format-sos-summary';
 

@@ -16,11 +16,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { useAlertReceipt } from '@/hooks/use-alert-receipt';
-import { useLiveLocation } from '@/hooks/use-live-location';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/ui/use-now';
+import { useLiveLocation } from '@/hooks/watch/use-live-location';
 
 import { OpenInMapsButton } from './OpenInMapsButton';
+import { useAlertReceipt } from './use-alert-receipt';
 import { WalkerMap } from './WalkerMap';
 import { WalkerPosition } from './WalkerPosition';
 import { WatchActions } from './WatchActions';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@domain/time';
 
-import { PAGES_URL } from '../support/test-server';
 import { setUpWalker } from '../support/contact-helpers';
+import { PAGES_URL } from '../support/test-server';
 
 const {
   server,

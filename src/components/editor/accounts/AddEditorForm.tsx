@@ -9,10 +9,10 @@ import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
+import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
+import { useToast } from '@/hooks/ui/use-toast';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useToast } from '@/hooks/use-toast';
 
 const formSchema = editorCallables.setEditorRole.request.pick({ email: true });
 const strings = EDITOR_STRINGS.accounts;

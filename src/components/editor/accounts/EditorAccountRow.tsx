@@ -8,9 +8,9 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
+import { useToast } from '@/hooks/ui/use-toast';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { useToast } from '@/hooks/use-toast';
 
 interface EditorAccountRowProps {
   account: EditorAccount;

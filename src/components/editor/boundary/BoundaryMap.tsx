@@ -5,8 +5,8 @@ import { type Bounds, calculateBounds, isWithinBounds } from '@domain/geometry/c
 
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
+import type { BoundaryDraft } from '@/hooks/editor/use-boundary-draft';
 import { useServices } from '@/hooks/use-app-context';
-import type { BoundaryDraft } from '@/hooks/use-boundary-draft';
 import type { MapHandle, MapLine, MapMarker, MapPadding } from '@/types/map';
 
 interface BoundaryMapProps {

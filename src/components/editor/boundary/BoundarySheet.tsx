@@ -10,10 +10,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
+import type { BoundaryDraft } from '@/hooks/editor/use-boundary-draft';
+import { useAction } from '@/hooks/ui/use-action';
+import { useToast } from '@/hooks/ui/use-toast';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import type { BoundaryDraft } from '@/hooks/use-boundary-draft';
-import { useToast } from '@/hooks/use-toast';
 
 import { MAX_VERTEX_MARKER_COUNT } from './BoundaryMap';
 

@@ -1,6 +1,6 @@
 import { FormTextField } from '@/components/ui/FormTextField';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import type { FeatureForm } from '@/hooks/use-feature-form';
+import type { FeatureForm } from '@/hooks/editor/use-feature-form';
 
 interface FeatureDetailFieldsProps {
   control: FeatureForm['control'];

@@ -11,9 +11,9 @@ import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { getToneColor } from '@/constants/theme';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useFeatureForm } from '@/hooks/use-feature-form';
-import { useTheme } from '@/hooks/use-theme';
+import { useFeatureForm } from '@/hooks/editor/use-feature-form';
+import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { EditorScreenParams } from '@/types/editor-navigation';
 import type { MapHandle, MapMarker } from '@/types/map';
 

@@ -9,8 +9,8 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Stack } from '@/components/ui/Stack';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
+import type { FeatureForm } from '@/hooks/editor/use-feature-form';
 import { useAppStore } from '@/hooks/use-app-context';
-import type { FeatureForm } from '@/hooks/use-feature-form';
 
 interface FeatureFormFooterProps {
   form: FeatureForm;

@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import type { FeatureForm } from '@/hooks/use-feature-form';
+import type { FeatureForm } from '@/hooks/editor/use-feature-form';
 import { formatWeekHours } from '@/utils/format-week-hours';
 
 import { FeatureTypeControl } from '../FeatureTypeControl';

@@ -8,10 +8,10 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
+import { useImportTask } from '@/hooks/editor/use-import-task';
+import { useServerData } from '@/hooks/editor/use-server-data';
+import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
-import { useImportTask } from '@/hooks/use-import-task';
-import { useServerData } from '@/hooks/use-server-data';
-import { useToast } from '@/hooks/use-toast';
 
 import { ImportProgressCard } from './ImportProgressCard';
 import { PagedRows } from './PagedRows';

@@ -13,14 +13,14 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
+import { useImportTask } from '@/hooks/editor/use-import-task';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { useImportPreview } from '@/hooks/use-import-preview';
-import { useImportTask } from '@/hooks/use-import-task';
 
 import { FeatureTypeControl } from '../FeatureTypeControl';
 import { ImportPlanSummary } from './ImportPlanSummary';
 import { ImportProgressCard } from './ImportProgressCard';
 import { RowFilterFields } from './RowFilterFields';
+import { useImportPreview } from './use-import-preview';
 
 export interface ImportSource {
   fileName: string;

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 
 interface ImportProgressCardProps {
   title: string;

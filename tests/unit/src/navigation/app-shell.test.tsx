@@ -1,8 +1,8 @@
 import { renderHook, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { useSosStart } from '@/hooks/sos/use-sos-start';
 import { AppContext } from '@/hooks/use-app-context';
-import { useSosStart } from '@/hooks/use-sos-start';
 import { navigationRef } from '@/navigation/stack';
 
 import { launchApp } from '../../../support/launch-app';

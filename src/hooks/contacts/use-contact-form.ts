@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { RefusalError } from '@domain/refusal';
+import { contactInputSchema, type ContactLink } from '@domain/schemas/contact';
+
+import { CONTACT_STRINGS } from '@/constants/strings/contacts';
+
+import { useAction } from '@/hooks/ui/use-action';
+import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
+import { useToast } from '@/hooks/ui/use-toast';
+import { useServices } from '@/hooks/use-app-context';
+import { formatError } from '@/utils/format-error';
+
+function isEmailRefusal(error: unknown): boolean {
+  return (
+    error instanceof RefusalError && ['contact_duplicate', 'contact_is_self'].includes(error.reason)
+  );
+}
+
+/** Edits `contact`, or adds one when it is null. */
+export function useContactForm(contact: ContactLink | null) {
+  const { functions } = useServices();
+  const showToast = useToast();
+  const form = useForm({
+    resolver: zodResolver(contactInputSchema),
+    defaultValues: {
+      name: contact?.name ?? '',
+      email: contact?.email ?? '',
+      phone: contact?.phone ?? '',
+      shareLocation: contact?.shareLocation ?? false,
+    },
+  });
+  const guard = useDiscardGuard(form.formState.isDirty);
+
+  async function saveContact(input: z.output<typeof contactInputSchema>) {
+    try {
+      if (contact) await functions.call('updateContact', { ...input, contactLinkId: contact.id });
+      else await functions.call('addContact', input);
+    } catch (error) {
+      if (!isEmailRefusal(error)) throw error;
+      return form.setError('email', { message: formatError(error) }, { shouldFocus: true });
+    }
+    showToast(CONTACT_STRINGS.form.saved, 'success');
+    guard.leave();
+  }
+
+  const submission = useAction(() => form.handleSubmit(saveContact)(), { errorDisplay: 'inline' });
+
+  const removal = useAction(
+    async ({ id, name }: ContactLink) => {
+      await functions.call('removeContact', { contactLinkId: id });
+      showToast(CONTACT_STRINGS.form.describeRemoved(name), 'success');
+      guard.leave();
+    },
+    { errorDisplay: 'inline' },
+  );
+
+  return { control: form.control, setFocus: form.setFocus, guard, submission, removal };
+}

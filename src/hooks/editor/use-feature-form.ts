@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+
+import {
+  createFeatureFormSchema,
+  createFormValues,
+  describePositionProblem,
+  type FeatureFormValues,
+  formatPosition,
+  parsePositionText,
+} from '@domain/editor/feature-form';
+import type { Coordinates } from '@domain/geometry/coordinates';
+import type { FeatureFields, Polygon } from '@domain/schemas/feature';
+
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
+
+import { useAction } from '@/hooks/ui/use-action';
+import { useToast } from '@/hooks/ui/use-toast';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import type { EditorScreenParams } from '@/types/editor-navigation';
+
+export type FeatureForm = ReturnType<typeof useFeatureForm>;
+
+export function useFeatureForm(
+  { featureId, fields }: EditorScreenParams['EditorFeature'],
+  boundary: Polygon,
+) {
+  const { device, editor } = useServices();
+  const showToast = useToast();
+  // A timed-out save may still arrive, so every attempt uses the same id.
+  const [id] = useState(() => featureId ?? device.createId());
+  const isOnMap = useAppStore('features', (state) => state.features.some((item) => item.id === id));
+  const isNew = featureId === null;
+
+  const form: UseFormReturn<FeatureFormValues, unknown, FeatureFields> = useForm({
+    defaultValues: createFormValues(fields),
+    resolver: zodResolver(createFeatureFormSchema(boundary)),
+  });
+  const { control, setValue, formState } = form;
+  const [type, active, positionText, openingHours] = useWatch({
+    control,
+    name: ['type', 'active', 'position', 'openingHours'],
+  });
+  const position = parsePositionText(positionText) ?? fields;
+  const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  const saving = useAction(
+    async (values: FeatureFields) => {
+      await (isNew ? editor.createFeature(id, values) : editor.updateFeature(id, values));
+      showToast(isNew ? EDITOR_STRINGS.feature.added : EDITOR_STRINGS.feature.saved, 'success');
+    },
+    { errorDisplay: 'inline' },
+  );
+  const deleting = useAction(
+    async () => {
+      await editor.deleteFeature(id);
+      showToast(EDITOR_STRINGS.feature.deleted, 'success');
+    },
+    { errorDisplay: 'inline' },
+  );
+
+  return {
+    id,
+    isNew,
+    savedName: fields.name,
+    isDeletedByOther: !isNew && !isOnMap,
+    isDirty: formState.isDirty,
+    hasDetailError: Boolean(
+      formState.errors.position ?? formState.errors.phone ?? formState.errors.note,
+    ),
+    control,
+    handleSubmit: form.handleSubmit,
+    values: { type, active, position, openingHours },
+    positionProblem: describePositionProblem(position, boundary),
+    setType: (value: typeof type) => setValue('type', value, changeOptions),
+    setActive: (value: boolean) => setValue('active', value, changeOptions),
+    setOpeningHours: (value: typeof openingHours) => setValue('openingHours', value, changeOptions),
+    setPosition: (value: Coordinates) => setValue('position', formatPosition(value), changeOptions),
+    saving,
+    deleting,
+  };
+}

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import {
+  createSafeSpaceMeasurer,
+  type RankedSafeSpace,
+  rankSafeSpaces,
+} from '@domain/routing/safe-space-ranking';
+import { SECOND_MS } from '@domain/time';
+
+import { useStreetGraph } from '@/hooks/map/use-street-graph';
+import { useNow } from '@/hooks/ui/use-now';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import type { PositionState } from '@/stores/location/position-store';
+
+const HOURS_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+
+/** Rounds to about 10 m, so that most fixes do not cause a new search. */
+function selectRoundedPosition({ fix }: PositionState) {
+  return fix && { lat: Number(fix.lat.toFixed(4)), lon: Number(fix.lon.toFixed(4)) };
+}
+
+/** Returns the safe spaces, open and nearest first, or null until they have loaded. */
+export function useRankedSafeSpaces(): RankedSafeSpace[] | null {
+  const { timeZone } = useServices().town.config;
+  const graph = useStreetGraph();
+  const atMs = useNow(HOURS_REFRESH_INTERVAL_MS);
+  const position = useAppStore('position', useShallow(selectRoundedPosition));
+  const safeSpaces = useAppStore('features', (state) =>
+    state.isLoaded || state.safeSpaces.length > 0 ? state.safeSpaces : null,
+  );
+
+  const measureSafeSpaces = useMemo(
+    () => graph && safeSpaces && createSafeSpaceMeasurer(graph, safeSpaces),
+    [graph, safeSpaces],
+  );
+  const measuredSafeSpaces = useMemo(
+    () => measureSafeSpaces && measureSafeSpaces(position),
+    [measureSafeSpaces, position],
+  );
+  return useMemo(
+    () => measuredSafeSpaces && rankSafeSpaces(measuredSafeSpaces, atMs, timeZone),
+    [atMs, measuredSafeSpaces, timeZone],
+  );
+}

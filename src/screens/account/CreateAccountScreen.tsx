@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { createAccountFormSchema } from '@domain/schemas/credentials';
+
+import { FIELD_PROPS } from '@/components/account/field-props';
+import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { ACCOUNT_STRINGS } from '@/constants/strings/account';
+import { useAction } from '@/hooks/ui/use-action';
+import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
+import { useAppStore } from '@/hooks/use-app-context';
+
+export function CreateAccountScreen() {
+  const createAccount = useAction(
+    useAppStore('session', (state) => state.createAccount),
+    { errorDisplay: 'inline' },
+  );
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(createAccountFormSchema),
+    defaultValues: { displayName: '', email: '', password: '', phone: '' },
+  });
+  const guard = useDiscardGuard(formState.isDirty);
+  const submitForm = handleSubmit(({ email, password, ...profile }) =>
+    createAccount.run(email, password, profile),
+  );
+
+  return (
+    <Screen
+      title={ACCOUNT_STRINGS.createAccount}
+      navigationAction="back"
+      footer={
+        <SubmitFooter
+          label={ACCOUNT_STRINGS.createAccount}
+          action={createAccount}
+          onPress={submitForm}
+        />
+      }
+    >
+      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
+      <FormTextField
+        control={control}
+        name="displayName"
+        {...FIELD_PROPS.name}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        {...FIELD_PROPS.email}
+        hint={ACCOUNT_STRINGS.fields.emailHint}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        {...FIELD_PROPS.newPassword}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <FormTextField control={control} name="phone" {...FIELD_PROPS.phone} />
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}

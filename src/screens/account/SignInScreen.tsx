@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { signInFormSchema } from '@domain/schemas/credentials';
+
+import { FIELD_PROPS } from '@/components/account/field-props';
+import { SignInPasswordField } from '@/components/account/SignInPasswordField';
+import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { ACCOUNT_STRINGS } from '@/constants/strings/account';
+import { useAction } from '@/hooks/ui/use-action';
+import { useAppStore } from '@/hooks/use-app-context';
+import type { StackScreenProps } from '@/types/navigation';
+
+export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
+  const signIn = useAction(
+    useAppStore('session', (state) => state.signIn),
+    { errorDisplay: 'inline' },
+  );
+  const { control, getValues, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signInFormSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submitForm = handleSubmit(({ email, password }) => signIn.run(email, password));
+
+  return (
+    <Screen
+      title={ACCOUNT_STRINGS.signIn}
+      navigationAction="back"
+      footer={<SubmitFooter label={ACCOUNT_STRINGS.signIn} action={signIn} onPress={submitForm} />}
+    >
+      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
+      <FormTextField
+        control={control}
+        name="email"
+        {...FIELD_PROPS.email}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <SignInPasswordField
+        control={control}
+        name="password"
+        onSubmit={submitForm}
+        onForgotPassword={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NightMap } from '@/components/account/NightMap';
+import { Button } from '@/components/ui/Button';
+import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Logo } from '@/components/ui/Logo';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { ACCOUNT_STRINGS } from '@/constants/strings/account';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { FONTS, RADIUS, SPACING, THEMES, applyAlpha } from '@/constants/theme';
+import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
+import { ColorSchemeContext } from '@/hooks/ui/use-theme';
+import type { StackScreenProps } from '@/types/navigation';
+
+const { welcome } = ACCOUNT_STRINGS;
+const { colors } = THEMES.dark;
+const MIN_MAP_HEIGHT = 100;
+
+export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useHomeBarInset();
+  return (
+    <ColorSchemeContext value="dark">
+      <FocusedStatusBar style="light" />
+      <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
+        <View style={[styles.map, { minHeight: top + MIN_MAP_HEIGHT }]}>
+          <NightMap />
+        </View>
+        <Stack gap={SPACING.lg} style={[styles.introduction, { paddingBottom }]}>
+          <Stack direction="row">
+            <View style={styles.logoGlow}>
+              <Logo />
+            </View>
+            <Text role="heading" variant="title" style={styles.wordmark}>
+              {COMMON_STRINGS.appName}
+            </Text>
+          </Stack>
+          <Text variant="heading" style={styles.tagline}>
+            {welcome.tagline}
+          </Text>
+          <Stack>
+            <ListRow isPadded={false} icon="lightbulb-on" {...welcome.routes} />
+            <ListRow isPadded={false} icon="bell-ring" tone="danger" {...welcome.sos} />
+            <ListRow isPadded={false} icon="timer-outline" tone="success" {...welcome.checks} />
+          </Stack>
+          <Stack gap={SPACING.sm} style={styles.actions}>
+            <Button
+              label={ACCOUNT_STRINGS.createAccount}
+              onPress={() => navigation.navigate('CreateAccount')}
+            />
+            <Button
+              label={ACCOUNT_STRINGS.signIn}
+              variant="secondary"
+              onPress={() => navigation.navigate('SignIn')}
+            />
+          </Stack>
+        </Stack>
+      </ScrollView>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+  map: { flexGrow: 1, marginBottom: -SPACING.lg },
+  introduction: { paddingHorizontal: SPACING.xxl },
+  logoGlow: { borderRadius: RADIUS.card, boxShadow: `0 0 36px ${applyAlpha(colors.primary, 0.4)}` },
+  wordmark: { fontSize: 36, lineHeight: 44 },
+  tagline: { fontFamily: FONTS.medium },
+  actions: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+
+import { ImportError } from '@domain/import/import-table';
+import { readImportFile } from '@domain/import/read-import-file';
+import type { FeatureImportRecord } from '@domain/schemas/editor';
+
+import { BoundaryRequired } from '@/components/editor/BoundaryRequired';
+import { ImportHistory } from '@/components/editor/import/ImportHistory';
+import { ImportPreview, type ImportSource } from '@/components/editor/import/ImportPreview';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { EDITOR_STRINGS } from '@/constants/strings/editor';
+import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
+import { useAction } from '@/hooks/ui/use-action';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+import type { StackScreenProps } from '@/types/navigation';
+
+const { start, result } = IMPORT_STRINGS;
+
+export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImport'>) {
+  const { filePicker } = useServices().device;
+  const boundary = useAppStore('features', (state) => state.boundary);
+  const [source, setSource] = useState<ImportSource | null>(null);
+  const [fileProblem, setFileProblem] = useState<string | null>(null);
+  const [finished, setFinished] = useState<FeatureImportRecord | null>(null);
+  const resultTitle = finished && result.describeTitle(finished.featureCount, finished.type);
+  useAnnouncement(resultTitle);
+
+  const choosing = useAction(async () => {
+    const file = await filePicker.pickFile();
+    if (!file) return;
+    setFileProblem(null);
+    setFinished(null);
+    try {
+      setSource({ fileName: file.name, table: await readImportFile(file) });
+    } catch (error) {
+      if (!(error instanceof ImportError)) throw error;
+      setFileProblem(error.message);
+    }
+  });
+
+  if (!boundary) return <BoundaryRequired title={IMPORT_STRINGS.title} />;
+  if (source) {
+    return (
+      <ImportPreview
+        source={source}
+        boundary={boundary}
+        onCancel={() => setSource(null)}
+        onImported={(record) => {
+          setFinished(record);
+          setSource(null);
+        }}
+      />
+    );
+  }
+
+  const chooseAction = { isLoading: choosing.isPending, onPress: choosing.run };
+  return (
+    <Screen title={IMPORT_STRINGS.title} navigationAction="back">
+      <OfflineNotice message={EDITOR_STRINGS.offline} />
+      {fileProblem && <Notice tone="danger" title={start.unreadable} message={fileProblem} />}
+      {resultTitle ? (
+        <EmptyState
+          icon="check"
+          tone="success"
+          title={resultTitle}
+          message={result.message}
+          action={{ label: result.viewMap, onPress: navigation.goBack }}
+        >
+          <Button variant="text" size="compact" label={result.chooseAnother} {...chooseAction} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="upload"
+          title={start.title}
+          message={start.message}
+          action={{ label: start.chooseFile, icon: 'file-document-outline', ...chooseAction }}
+        />
+      )}
+      <ImportHistory onUndone={() => setFinished(null)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { profileInputSchema } from '@domain/schemas/user';
+
+import { FIELD_PROPS } from '@/components/account/field-props';
+import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { EmailVerificationButtons } from '@/components/settings/EmailVerificationButtons';
+import { SosButton } from '@/components/sos/SosButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ListRow } from '@/components/ui/ListRow';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { ACCOUNT_STRINGS } from '@/constants/strings/account';
+import { SETTINGS_STRINGS } from '@/constants/strings/settings';
+import { useAction } from '@/hooks/ui/use-action';
+import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
+import { useToast } from '@/hooks/ui/use-toast';
+import { useAppStore } from '@/hooks/use-app-context';
+
+const strings = SETTINGS_STRINGS.profile;
+
+export function ProfileScreen() {
+  const { session, updateProfile } = useAppStore('session', (state) => state);
+  const showToast = useToast();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(profileInputSchema),
+    defaultValues: { displayName: session?.user.displayName, phone: session?.user.phone ?? '' },
+  });
+  const guard = useDiscardGuard(formState.isDirty);
+  const save = useAction(
+    async (profile: z.output<typeof profileInputSchema>) => {
+      await updateProfile(profile);
+      showToast(strings.saved);
+      guard.leave();
+    },
+    { errorDisplay: 'inline' },
+  );
+  if (!session) return null;
+
+  const { user, isEmailVerified } = session;
+  return (
+    <Screen
+      title={strings.title}
+      navigationAction="back"
+      trailing={<SosButton />}
+      footer={
+        <SubmitFooter
+          label={strings.save}
+          action={save}
+          onPress={handleSubmit((profile) => save.run(profile))}
+        />
+      }
+    >
+      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
+      <Card>
+        <ListRow
+          isPadded={false}
+          leading={<Avatar name={user.displayName} />}
+          title={user.displayName}
+          titleAccessory={
+            isEmailVerified ? (
+              <Badge tone="success" icon="check" label={strings.verified} />
+            ) : (
+              <Badge tone="accent" label={strings.unverified} />
+            )
+          }
+          subtitle={user.email}
+        />
+        {!isEmailVerified && <EmailVerificationButtons />}
+      </Card>
+      <FormTextField control={control} name="displayName" {...FIELD_PROPS.name} />
+      <FormTextField control={control} name="phone" {...FIELD_PROPS.phone} />
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}

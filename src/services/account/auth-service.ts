@@ -1,0 +1,126 @@
+import { FirebaseError } from 'firebase/app';
+import {
+  type Auth,
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  onIdTokenChanged,
+  reauthenticateWithCredential,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut,
+  type User as AuthUser,
+} from 'firebase/auth';
+
+import { AuthError, type AuthFailure } from '@domain/auth-error';
+import { SECOND_MS } from '@domain/time';
+import { applyTimeout } from '@domain/timeout';
+
+import type { Unsubscribe } from '@/services/device';
+import { ConnectionError } from '@/utils/connection-error';
+import { logFailure } from '@/utils/log-failure';
+
+/** What the current ID token says, which is what the security rules see. */
+export interface Account {
+  id: string;
+  email: string;
+  isEmailVerified: boolean;
+  hasEditorClaim: boolean;
+}
+
+/** Requests reject with an AuthError when refused, and with a ConnectionError otherwise. */
+export interface AuthService {
+  /** The first call can come 30 s after launch on a poor signal. */
+  subscribe(listener: (account: Account | null) => void): Unsubscribe;
+  createAccount(email: string, password: string): Promise<Account>;
+  signIn(email: string, password: string): Promise<Account>;
+  signOut(): Promise<void>;
+  reauthenticate(password: string): Promise<void>;
+  sendVerificationEmail(): Promise<void>;
+  sendPasswordResetEmail(email: string): Promise<void>;
+  /** Fetches a new ID token, so that a verified e-mail or a new role takes effect. */
+  refreshAccount(): Promise<Account>;
+}
+
+const AUTH_TIMEOUT_MS = 15 * SECOND_MS;
+
+const FAILURE_BY_CODE: Record<string, AuthFailure> = {
+  'auth/invalid-credential': 'wrong_credentials',
+  'auth/invalid-email': 'wrong_credentials',
+  'auth/user-not-found': 'wrong_credentials',
+  'auth/wrong-password': 'wrong_credentials',
+  'auth/email-already-in-use': 'email_in_use',
+  'auth/weak-password': 'weak_password',
+  'auth/password-does-not-meet-requirements': 'weak_password',
+  'auth/too-many-requests': 'too_many_attempts',
+  'auth/user-disabled': 'account_disabled',
+};
+
+async function awaitAuthRequest<Value>(request: Promise<Value>): Promise<Value> {
+  try {
+    return await applyTimeout(request, AUTH_TIMEOUT_MS);
+  } catch (error) {
+    const failure = error instanceof FirebaseError ? FAILURE_BY_CODE[error.code] : undefined;
+    if (failure) throw new AuthError(failure);
+    throw new ConnectionError('Auth request got no answer from the server', { cause: error });
+  }
+}
+
+async function readAccount(user: AuthUser): Promise<Account> {
+  const { claims } = await awaitAuthRequest(user.getIdTokenResult());
+  return {
+    id: user.uid,
+    email: user.email?.toLowerCase() ?? '',
+    isEmailVerified: claims.email_verified === true,
+    hasEditorClaim: claims.role === 'editor',
+  };
+}
+
+export function createAuthService(auth: Auth): AuthService {
+  async function getCurrentUser(): Promise<AuthUser> {
+    await awaitAuthRequest(auth.authStateReady());
+    if (!auth.currentUser) throw new AuthError('wrong_credentials');
+    return auth.currentUser;
+  }
+
+  async function signIn(email: string, password: string): Promise<Account> {
+    const { user } = await awaitAuthRequest(signInWithEmailAndPassword(auth, email, password));
+    return readAccount(user);
+  }
+
+  return {
+    signIn,
+    subscribe: (listener) =>
+      onIdTokenChanged(auth, (user) => {
+        if (user) readAccount(user).then(listener, logFailure('Reading the ID token'));
+        else listener(null);
+      }),
+    async createAccount(email, password) {
+      // An earlier attempt may have created the account and then timed out.
+      if (auth.currentUser?.email?.toLowerCase() === email) return signIn(email, password);
+      const { user } = await awaitAuthRequest(
+        createUserWithEmailAndPassword(auth, email, password),
+      );
+      return readAccount(user);
+    },
+    signOut: () => signOut(auth),
+    async reauthenticate(password) {
+      const user = await getCurrentUser();
+      const credential = EmailAuthProvider.credential(user.email ?? '', password);
+      await awaitAuthRequest(reauthenticateWithCredential(user, credential));
+    },
+    sendVerificationEmail: async () =>
+      awaitAuthRequest(sendEmailVerification(await getCurrentUser())),
+    async sendPasswordResetEmail(email) {
+      await awaitAuthRequest(sendPasswordResetEmail(auth, email)).catch((error: unknown) => {
+        // An unknown address gets the same answer, so that the form does not reveal who has an account.
+        if (!(error instanceof AuthError && error.failure === 'wrong_credentials')) throw error;
+      });
+    },
+    async refreshAccount() {
+      const user = await getCurrentUser();
+      await awaitAuthRequest(user.getIdToken(true));
+      return readAccount(user);
+    },
+  };
+}

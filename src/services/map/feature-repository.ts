@@ -1,0 +1,48 @@
+import {
+  collection,
+  doc,
+  type Firestore,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+} from 'firebase/firestore';
+import type { Firestore as FirestoreLite } from 'firebase/firestore/lite';
+
+import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
+import { type AreaBoundary, areaBoundarySchema } from '@domain/schemas/feature';
+
+import type { Unsubscribe } from '@/services/device';
+import { type Observer, subscribeToDocument } from '@/services/firestore-access';
+import { createFeatureReader, type FeatureReader } from './feature-reader';
+
+export interface FeatureRepository extends FeatureReader {
+  /** Signals when the server is reached, and again each time a feature changes. */
+  subscribeToChanges(observer: Observer<void>): Unsubscribe;
+  subscribeToBoundary(observer: Observer<AreaBoundary | null>): Unsubscribe;
+}
+
+export function createFeatureRepository(
+  firestore: Firestore,
+  firestoreLite: FirestoreLite,
+): FeatureRepository {
+  const features = collection(firestore, COLLECTIONS.safetyFeatures);
+  return {
+    ...createFeatureReader(firestoreLite),
+    subscribeToChanges: (observer) =>
+      onSnapshot(
+        query(features, orderBy('updatedAt', 'desc'), limit(1)),
+        { includeMetadataChanges: true },
+        ({ metadata }) => {
+          if (!metadata.fromCache && !metadata.hasPendingWrites) observer.onValue();
+        },
+        observer.onError,
+      ),
+    subscribeToBoundary: (observer) =>
+      subscribeToDocument(
+        doc(firestore, COLLECTIONS.areaBoundaries, BOUNDARY_ID),
+        areaBoundarySchema,
+        observer,
+      ),
+  };
+}

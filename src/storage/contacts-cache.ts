@@ -1,9 +1,0 @@
-import { z } from 'zod';
-
-import { contactLinkSchema } from '@domain/schemas/contact';
-
-import { createStoredValue, type KeyValueStorage } from './stored-value';
-
-export function createContactsCache(storage: KeyValueStorage) {
-  return createStoredValue(storage, 'personal.contacts', z.array(contactLinkSchema));
-}

@@ -1,7 +1,0 @@
-import { z } from 'zod';
-
-import { createStoredValue, type KeyValueStorage } from './stored-value';
-
-export function createExplainedPermissionsCache(storage: KeyValueStorage) {
-  return createStoredValue(storage, 'personal.explainedPermissions', z.array(z.string()));
-}

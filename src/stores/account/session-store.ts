@@ -1,0 +1,194 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { AuthError } from '@domain/auth-error';
+import { RefusalError } from '@domain/refusal';
+import type { CallableInput } from '@domain/schemas/callables';
+import type { User, UserSettings } from '@domain/schemas/user';
+import { SECOND_MS } from '@domain/time';
+
+import { getOrCreateUser, removeDeviceFromServer } from '@/services/account/account-requests';
+import type { Account } from '@/services/account/auth-service';
+import type { Services } from '@/services/create-services';
+import {
+  createSessionCache,
+  loadOrEraseSession,
+  type Session,
+} from '@/storage/account/session-cache';
+import { loadOrCreateDeviceId } from '@/storage/location/device-id';
+import { createStoredSos } from '@/storage/sos/sos-storage';
+import { removePersonalData } from '@/storage/stored-value';
+import { subscribePersistently } from '@/stores/persistent-subscription';
+import { logFailure } from '@/utils/log-failure';
+
+import { runWhileAuthenticated } from './session-scope';
+import { selectIsOtherPhonePublishing } from './session-selectors';
+
+type ProfileInput = CallableInput<'createProfile'>;
+
+export interface SessionState {
+  /** True until the cached session has been read. It never waits for the network. */
+  isRestoring: boolean;
+  /** Identifies this installation. Null while restoring. */
+  deviceId: string | null;
+  session: Session | null;
+  /**
+   * Auth no longer accepts `session`, as after a password change. The session stays, so that the SOS
+   * button, the contacts' phone numbers and unsent commands do too. It follows `session.expiredAt`.
+   */
+  isExpired: boolean;
+  waitForRestore(): Promise<void>;
+  createAccount(email: string, password: string, profile: ProfileInput): Promise<void>;
+  signIn(email: string, password: string): Promise<void>;
+  /** Renews an expired session. */
+  signInAgain(password: string): Promise<void>;
+  signOut(): Promise<void>;
+  /** Can be called again after a failure. */
+  deleteAccount(password: string): Promise<void>;
+  updateSettings(settings: Partial<UserSettings>): Promise<void>;
+  /** Also copies the name and phone to the links that the user's contacts read. */
+  updateProfile(profile: ProfileInput): Promise<void>;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+const DELETION_TIMEOUT_MS = 60 * SECOND_MS;
+
+function getAuthenticatedFields({ isEmailVerified, hasEditorClaim }: Account) {
+  return { isEmailVerified, hasEditorClaim, expiredAt: null, isAccountDeleted: false };
+}
+
+function isSessionExpired(session: Session | null): boolean {
+  return session !== null && session.expiredAt !== null;
+}
+
+export function createSessionStore(services: Services): SessionStore {
+  const { auth, device, functions, users } = services;
+  const cache = createSessionCache(device.storage);
+  let deletionState: 'idle' | 'requested' | 'profile_deleted' = 'idle';
+
+  const store = createStore<SessionState>(() => ({
+    isRestoring: true,
+    deviceId: null,
+    session: null,
+    isExpired: false,
+    waitForRestore: () => restoration,
+    async createAccount(email, password, profile) {
+      await openSession(await auth.createAccount(email, password), profile);
+      auth.sendVerificationEmail().catch(logFailure('Sending the verification e-mail'));
+    },
+    async signIn(email, password) {
+      // The profile is used only when an interrupted sign-up left the account without one.
+      const profile = { displayName: email.slice(0, email.indexOf('@')), phone: null };
+      await openSession(await auth.signIn(email, password), profile);
+    },
+    async signInAgain(password) {
+      const user = store.getState().session?.user;
+      if (!user) return;
+      const account = await auth.signIn(user.email, password);
+      if (account.id === user.id) return handleAccountChange(account);
+      await auth.signOut();
+      throw new AuthError('account_replaced');
+    },
+    async signOut() {
+      const { session, isExpired } = store.getState();
+      if (!session) return;
+      const isPublishing = !selectIsOtherPhonePublishing(store.getState());
+      // Ending the session first stops the pings, so none follows the deletion.
+      await closeSession();
+      if (!isExpired) await removeDeviceFromServer(services, session.user, isPublishing);
+      if (!store.getState().session) await auth.signOut();
+    },
+    async deleteAccount(password) {
+      // A call whose answer was lost may have deleted the sign-in, which then accepts no password.
+      if (deletionState !== 'profile_deleted') {
+        await auth.reauthenticate(password);
+        deletionState = 'requested';
+      }
+      await functions.call('deleteAccount', {}, DELETION_TIMEOUT_MS).catch((error: unknown) => {
+        if (error instanceof RefusalError) deletionState = 'idle';
+        throw error;
+      });
+      await closeDeletedSession();
+    },
+    async updateSettings(settings) {
+      const user = store.getState().session?.user;
+      if (user) await users.updateSettings(user.id, settings);
+    },
+    async updateProfile(profile) {
+      await store.getState().updateSettings(profile);
+      // The contacts store repeats this call until the links are current.
+      functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
+    },
+  }));
+
+  function saveSession(session: Session) {
+    store.setState({ session, isExpired: isSessionExpired(session) });
+    cache.save(session).catch(logFailure('Caching the session'));
+  }
+
+  function updateSession(changes: Partial<Session>) {
+    const { session } = store.getState();
+    if (session) saveSession({ ...session, ...changes });
+  }
+
+  async function openSession(account: Account, profile: ProfileInput) {
+    const user = await getOrCreateUser(services, account.id, profile);
+    saveSession({ user, ...getAuthenticatedFields(account) });
+  }
+
+  async function closeSession() {
+    deletionState = 'idle';
+    store.setState({ session: null, isExpired: false });
+    await removePersonalData(device.storage);
+  }
+
+  async function closeDeletedSession() {
+    await Promise.all([closeSession(), auth.signOut()]);
+  }
+
+  async function handleRemoteDeletion() {
+    if (!(await createStoredSos(device.storage).load())) return closeDeletedSession();
+    // The session only expires, so that an unsent SOS keeps its text and call buttons.
+    updateSession({ expiredAt: device.clock.now(), isAccountDeleted: true });
+    await auth.signOut();
+  }
+
+  /** Without a profile the server refuses an SOS, so the app must not go on looking signed in. */
+  function handleProfileChange(user: User | null) {
+    if (user) updateSession({ user });
+    else if (deletionState !== 'idle') deletionState = 'profile_deleted';
+    else handleRemoteDeletion().catch(logFailure('Closing the session'));
+  }
+
+  function handleAccountChange(account: Account | null) {
+    const { session } = store.getState();
+    if (!session) return;
+    if (account?.id === session.user.id) {
+      updateSession(getAuthenticatedFields(account));
+    } else if (deletionState === 'profile_deleted') {
+      closeSession().catch(logFailure('Closing the session'));
+    } else {
+      updateSession({ expiredAt: session.expiredAt ?? device.clock.now() });
+      // Otherwise a request for this session's user would go out as `account`.
+      if (account) auth.signOut().catch(logFailure('Signing out of another account'));
+    }
+  }
+
+  const restoration: Promise<void> = Promise.all([
+    loadOrEraseSession(device.storage, device.clock.now()),
+    loadOrCreateDeviceId(device.storage, device.createId),
+  ]).then(([session, deviceId]) => {
+    store.setState({ isRestoring: false, deviceId, session, isExpired: isSessionExpired(session) });
+    auth.subscribe(handleAccountChange);
+  });
+
+  runWhileAuthenticated(store, (userId) =>
+    subscribePersistently<User | null>(
+      'Profile subscription',
+      (observer) => users.subscribeToUser(userId, observer),
+      handleProfileChange,
+    ),
+  );
+
+  return store;
+}

@@ -1,0 +1,83 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { selectLatestFix } from '@domain/location/fix-filter';
+import { isNearTown } from '@domain/navigation/town-proximity';
+import type { LocationFix } from '@domain/schemas/location';
+import type { TownConfig } from '@domain/schemas/town';
+
+import type { Services } from '@/services/create-services';
+import type { Unsubscribe } from '@/services/device';
+import type { SessionStore } from '@/stores/account/session-store';
+import type { DeviceStatusStore } from '@/stores/device-status-store';
+import { canLocate, type PermissionsStore } from '@/stores/permissions-store';
+import { logFailure } from '@/utils/log-failure';
+
+export interface PositionState {
+  /** The best known position, with `recordedAt` in server time. It changes about once a second. */
+  fix: LocationFix | null;
+  receiveFixes(fixes: LocationFix[]): void;
+}
+
+export type PositionStore = StoreApi<PositionState>;
+
+export function createPositionStore(
+  { device, serverClock }: Services,
+  stores: { deviceStatus: DeviceStatusStore; permissions: PermissionsStore; session: SessionStore },
+): PositionStore {
+  // Fixes are compared in phone time, because the offset to server time can change between them.
+  let deviceFix: LocationFix | null = null;
+  let watch: Promise<Unsubscribe | void> | null = null;
+
+  const store = createStore<PositionState>((set) => ({
+    fix: null,
+    receiveFixes(fixes) {
+      const now = device.clock.now();
+      // A fix from the future, left by a clock that was since set back, would block newer ones.
+      const current = deviceFix && deviceFix.recordedAt <= now ? deviceFix : null;
+      const latest = selectLatestFix(
+        current,
+        fixes.map((fix) => ({ ...fix, recordedAt: Math.min(fix.recordedAt, now) })),
+      );
+      if (!latest || latest === deviceFix) return;
+      deviceFix = latest;
+      set({ fix: { ...latest, recordedAt: serverClock.convertDeviceTime(latest.recordedAt) } });
+    },
+  }));
+
+  function startWatching() {
+    const { receiveFixes } = store.getState();
+    device.location
+      .getLastKnownFix()
+      .then((fix) => fix && receiveFixes([fix]), logFailure('Reading the last known position'));
+    watch = device.location
+      .watchFixes(async (fixes) => receiveFixes(fixes))
+      .catch(logFailure('Watching the position'));
+  }
+
+  function stopWatching() {
+    void watch?.then((unsubscribe) => unsubscribe?.());
+    watch = null;
+  }
+
+  function updateWatch() {
+    const isAllowed =
+      canLocate(stores.permissions.getState()) && stores.session.getState().session !== null;
+    const shouldWatch = isAllowed && stores.deviceStatus.getState().isForeground;
+    if (shouldWatch && !watch) startWatching();
+    if (!shouldWatch) stopWatching();
+    if (!isAllowed && deviceFix) {
+      deviceFix = null;
+      store.setState({ fix: null });
+    }
+  }
+
+  stores.deviceStatus.subscribe(updateWatch);
+  stores.permissions.subscribe(updateWatch);
+  stores.session.subscribe(updateWatch);
+  return store;
+}
+
+/** Returns null when there is no fix, or when it is too far from `town` for a route to start there. */
+export function selectFixNearTown({ fix }: PositionState, town: TownConfig): LocationFix | null {
+  return fix && isNearTown(fix, town) ? fix : null;
+}

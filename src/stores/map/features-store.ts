@@ -1,0 +1,177 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  applyFeatureChanges,
+  EMPTY_FEATURE_REPLICA,
+  type FeatureChange,
+  type FeatureReplica,
+} from '@domain/features/feature-sync';
+import type { MapFeature, Polygon } from '@domain/schemas/feature';
+
+import type { Services } from '@/services/create-services';
+import type { Unsubscribe } from '@/services/device';
+import { createFeaturesCache } from '@/storage/map/features-cache';
+
+import { runWhileAuthenticated } from '@/stores/account/session-scope';
+import { selectAuthenticatedUserId } from '@/stores/account/session-selectors';
+import type { CoreStores } from '@/stores/core-stores';
+import { subscribeToResume } from '@/stores/device-status-store';
+import { logFailure } from '@/utils/log-failure';
+
+export interface FeaturesState {
+  /** Every feature that is not deleted, inactive ones included. */
+  features: readonly MapFeature[];
+  /** The active safe spaces. They load before `features`. */
+  safeSpaces: readonly MapFeature[];
+  boundary: Polygon | null;
+  /** False while `boundary` is the cached copy. */
+  hasServerBoundary: boolean;
+  /** False until the cache or the server has answered. */
+  isLoaded: boolean;
+  /** When the server last confirmed the data. */
+  syncedAt: number | null;
+  /** True when the latest synchronisation failed. The data is then the cached copy. */
+  hasFailed: boolean;
+  /** Fetches what has changed since the last call. A failure sets `hasFailed` and does not reject. */
+  synchronize(): Promise<void>;
+}
+
+export type FeaturesStore = StoreApi<FeaturesState>;
+
+const PAGE_SIZE = 2_000;
+
+/** Until this is true, an existing boundary can look like a missing one. */
+export function selectIsTownLoaded({ isLoaded, boundary, hasServerBoundary }: FeaturesState) {
+  return isLoaded && (boundary !== null || hasServerBoundary);
+}
+
+function selectSafeSpaces(features: readonly MapFeature[]): MapFeature[] {
+  return features.filter(({ type, active }) => type === 'safe_space' && active);
+}
+
+export function createFeaturesStore(
+  services: Services,
+  stores: Pick<CoreStores, 'deviceStatus' | 'session'>,
+): FeaturesStore {
+  const cache = createFeaturesCache(services.device.storage);
+  let replica = EMPTY_FEATURE_REPLICA;
+  /** Outlasts a failed request, so that a download resumes at the page that failed. */
+  const unappliedChanges: FeatureChange[] = [];
+  let subscriptions: Unsubscribe[] = [];
+  let lastTask: Promise<void> | null = null;
+  let queuedSynchronization: Promise<void> | null = null;
+
+  const store = createStore<FeaturesState>(() => ({
+    features: [],
+    safeSpaces: [],
+    boundary: null,
+    hasServerBoundary: false,
+    isLoaded: false,
+    syncedAt: null,
+    hasFailed: false,
+    synchronize,
+  }));
+
+  const isAuthenticated = () => selectAuthenticatedUserId(stores.session.getState()) !== undefined;
+
+  function publishReplica(nextReplica: FeatureReplica) {
+    replica = nextReplica;
+    const features = [...replica.features.values()];
+    store.setState({ features, safeSpaces: selectSafeSpaces(features) });
+  }
+
+  async function restoreCache() {
+    const [safeSpaces, boundary, syncedAt] = await Promise.all([
+      cache.loadSafeSpaces(),
+      cache.boundary.load(),
+      cache.syncedAt.load(),
+    ]);
+    if (!store.getState().hasServerBoundary) store.setState({ boundary });
+    if (!safeSpaces) return;
+    store.setState({ safeSpaces: selectSafeSpaces(safeSpaces), syncedAt, isLoaded: true });
+    publishReplica(await cache.loadReplica());
+  }
+
+  async function downloadChanges(): Promise<FeatureChange[]> {
+    let page: FeatureChange[];
+    do {
+      const { cursor } = unappliedChanges.at(-1) ?? replica;
+      page = await services.features.fetchPage(cursor, PAGE_SIZE);
+      unappliedChanges.push(...page);
+    } while (page.length === PAGE_SIZE);
+    return unappliedChanges.splice(0);
+  }
+
+  async function fetchChanges() {
+    // A new user can look for a safe space while thousands of lights are still downloading.
+    if (!store.getState().isLoaded) {
+      store.setState({ safeSpaces: selectSafeSpaces(await services.features.fetchSafeSpaces()) });
+    }
+    const nextReplica = applyFeatureChanges(replica, await downloadChanges());
+    const hasChanged = nextReplica !== replica;
+    const syncedAt = services.serverClock.now();
+    if (hasChanged) publishReplica(nextReplica);
+    store.setState({ syncedAt, isLoaded: true, hasFailed: false });
+    try {
+      if (hasChanged) await cache.saveReplica(nextReplica);
+      await cache.syncedAt.save(syncedAt);
+    } catch (error) {
+      logFailure('Caching features')(error);
+    }
+  }
+
+  function handleFailure(error: unknown) {
+    // The rules refuse a request that was under way when the sign-in ended.
+    if (!isAuthenticated()) return;
+    logFailure('Synchronising features')(error);
+    store.setState({ hasFailed: true });
+  }
+
+  /** Runs one synchronisation at a time. Calls made during one share the next. */
+  function synchronize(): Promise<void> {
+    if (subscriptions.length === 0) subscribeToServer();
+    queuedSynchronization ??= (lastTask ?? restoreCache()).then(() => {
+      queuedSynchronization = null;
+      return fetchChanges().catch(handleFailure);
+    });
+    lastTask = queuedSynchronization;
+    return queuedSynchronization;
+  }
+
+  function unsubscribeFromServer() {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    subscriptions = [];
+  }
+
+  function subscribeToServer() {
+    function handleSubscriptionError(error: Error) {
+      unsubscribeFromServer();
+      handleFailure(error);
+    }
+    subscriptions.push(
+      services.features.subscribeToBoundary({
+        onValue(areaBoundary) {
+          const boundary = areaBoundary?.polygon ?? null;
+          store.setState({ boundary, hasServerBoundary: true });
+          cache.boundary.save(boundary).catch(logFailure('Caching the boundary'));
+        },
+        onError: handleSubscriptionError,
+      }),
+    );
+    subscriptions.push(
+      services.features.subscribeToChanges({
+        onValue: () => void synchronize(),
+        onError: handleSubscriptionError,
+      }),
+    );
+  }
+
+  runWhileAuthenticated(stores.session, () => {
+    void synchronize();
+    return unsubscribeFromServer;
+  });
+  subscribeToResume(stores.deviceStatus, () => {
+    if (isAuthenticated() && store.getState().hasFailed) void synchronize();
+  });
+  return store;
+}

@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Services } from '@/services/create-services';
+import type { PermissionStatus } from '@/services/device';
+import { type ListeningStatus, listenForPhrase } from '@/services/sos/phrase-listener';
+import type { CoreStores } from '@/stores/core-stores';
+import { logFailure } from '@/utils/log-failure';
+
+import type { SosStore } from './sos-store';
+
+export type VoiceStatus = 'off' | 'starting' | ListeningStatus;
+export type VoiceTestStep = 'level' | 'phrase' | 'heard_once' | 'passed';
+
+export interface VoiceState {
+  /** The state of the microphone's current use: the trigger or, while it runs, the test. */
+  status: VoiceStatus;
+  /** Null until the system has answered. */
+  permission: PermissionStatus | null;
+  isOnDevice: boolean | null;
+  /** While it is not null, the phrase starts no SOS. */
+  testStep: VoiceTestStep | null;
+  /** From 0 to 1, in the test's `level` step. */
+  inputLevel: number;
+  /** Shows the system's prompt, or its settings app. Resolves to whether it is now granted. */
+  requestPermission(): Promise<boolean>;
+  setTestStep(step: 'level' | 'phrase' | null): void;
+}
+
+export type VoiceStore = StoreApi<VoiceState>;
+
+/** Only one of these may hold the microphone at a time. */
+type MicrophoneUse = 'none' | 'denied' | 'meter' | 'test' | 'trigger';
+type Release = (() => void | Promise<void>) | void;
+
+export function createVoiceStore(
+  { device }: Services,
+  stores: CoreStores & { sos: SosStore },
+): VoiceStore {
+  const { speechRecognizer } = device;
+  let current: { use: MicrophoneUse; phrase: string } = { use: 'none', phrase: '' };
+  let acquisition: Promise<Release> = Promise.resolve();
+
+  const store = createStore<VoiceState>((set, get) => ({
+    status: 'off',
+    permission: null,
+    isOnDevice: null,
+    testStep: null,
+    inputLevel: 0,
+    async requestPermission() {
+      if (get().permission === 'blocked') await device.systemLinks.openAppSettings();
+      else set({ permission: await speechRecognizer.requestPermission() });
+      return get().permission === 'granted';
+    },
+    setTestStep: (testStep) => set({ testStep, inputLevel: 0 }),
+  }));
+
+  async function refreshPermission() {
+    store.setState({ permission: await speechRecognizer.getPermission() });
+    store.setState({ isOnDevice: await speechRecognizer.supportsOnDeviceRecognition() });
+  }
+
+  function selectUse(): MicrophoneUse {
+    const { permission, testStep } = store.getState();
+    const user = stores.session.getState().session?.user;
+    if (!user || !permission || !stores.deviceStatus.getState().isForeground) return 'none';
+    // iOS mutes haptics while an app records, and they are the only sign of a voice-started SOS.
+    if (stores.sos.getState().phase === 'countdown') return 'none';
+    if (testStep === 'passed' || (!testStep && !user.voiceEnabled)) return 'none';
+    if (permission !== 'granted') return 'denied';
+    if (!testStep) return 'trigger';
+    return testStep === 'level' ? 'meter' : 'test';
+  }
+
+  function setStatus(status: VoiceStatus) {
+    store.setState(status === 'permission_denied' ? { status, permission: 'denied' } : { status });
+  }
+
+  async function acquireMicrophone({ use, phrase }: typeof current): Promise<Release> {
+    if (use === 'none') return store.setState({ status: 'off' });
+    if (use === 'denied') return store.setState({ status: 'permission_denied' });
+    setStatus('starting');
+    if (use === 'meter') {
+      return device.microphone.startMetering((inputLevel) => store.setState({ inputLevel }));
+    }
+    // The step is read when the phrase is heard, because releasing the microphone is asynchronous.
+    return listenForPhrase(device, phrase, {
+      onStatus: setStatus,
+      onFirstPhrase() {
+        if (store.getState().testStep === 'phrase') store.setState({ testStep: 'heard_once' });
+      },
+      onTrigger() {
+        if (store.getState().testStep) store.setState({ testStep: 'passed' });
+        else if (use === 'trigger') stores.sos.getState().press('voice');
+      },
+    });
+  }
+
+  function updateMicrophone() {
+    const phrase = stores.session.getState().session?.user.voicePhrase ?? '';
+    const next = { use: selectUse(), phrase };
+    if (next.use === current.use && next.phrase === current.phrase) return;
+    current = next;
+    acquisition = acquisition
+      .then((release) => release?.())
+      .catch(logFailure('Releasing the microphone'))
+      .then(() => (next === current ? acquireMicrophone(next) : undefined))
+      .catch((error: unknown) => {
+        logFailure('Opening the microphone')(error);
+        setStatus('unavailable');
+      });
+  }
+
+  const logRefreshFailure = logFailure('Reading the microphone permission');
+  store.subscribe(updateMicrophone);
+  stores.session.subscribe(updateMicrophone);
+  stores.sos.subscribe(updateMicrophone);
+  stores.deviceStatus.subscribe(({ isForeground }, previous) => {
+    if (isForeground === previous.isForeground) return;
+    if (isForeground) refreshPermission().catch(logRefreshFailure);
+    // A test that the walker left running would keep the trigger off when they return.
+    if (!isForeground) store.setState({ testStep: null });
+    updateMicrophone();
+  });
+  refreshPermission().catch(logRefreshFailure);
+  return store;
+}

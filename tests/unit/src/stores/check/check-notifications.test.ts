@@ -1,0 +1,80 @@
+import { MINUTE_MS } from '@domain/time';
+
+import { buildCheck, START_TIME } from '../../../../support/builders';
+import { answerCheck, getReminder, launchWithCheck } from '../../../../support/check-app';
+import { advanceTime } from '../../../../support/launch-app';
+
+const check = buildCheck();
+
+describe('the reminder', () => {
+  it('is scheduled 2 minutes before the due time and opens the check', async () => {
+    const app = await launchWithCheck();
+
+    expect(getReminder(app)).toMatchObject({ showAt: START_TIME + 28 * MINUTE_MS, path: 'check' });
+  });
+
+  it('is scheduled by server time when the phone clock is an hour ahead', async () => {
+    const app = await launchWithCheck(check, ({ device, functions }) => {
+      device.clock.advance(60 * MINUTE_MS);
+      functions.handlers.getServerTime = () =>
+        new Promise((resolve) => setTimeout(() => resolve({ serverTime: Date.now() }), 500));
+    });
+
+    await advanceTime(2_000);
+
+    expect(getReminder(app)).toMatchObject({ showAt: START_TIME + 88 * MINUTE_MS });
+  });
+
+  it('is preceded by an early reminder where Android may delay it', async () => {
+    const app = await launchWithCheck(
+      check,
+      ({ device }) => void (device.notifier.hasExactAlarmSetting = true),
+    );
+
+    expect(app.device.notifier.notifications.get('check-early-reminder')).toMatchObject({
+      showAt: START_TIME + 20 * MINUTE_MS,
+    });
+  });
+
+  it('moves when the check is extended', async () => {
+    const app = await launchWithCheck();
+    app.services.functions.handlers.extendCheck = () => ({
+      check: { ...check, dueAt: START_TIME + 45 * MINUTE_MS },
+    });
+
+    await answerCheck(app, 'extend');
+
+    expect(getReminder(app)).toMatchObject({ showAt: START_TIME + 43 * MINUTE_MS });
+  });
+
+  it('stays on the lock screen when the connection returns after it was shown', async () => {
+    const app = await launchWithCheck();
+    app.device.appLifecycle.setForeground(false);
+    app.device.network.setOnline(false);
+    await advanceTime(29 * MINUTE_MS);
+
+    app.device.network.setOnline(true);
+    await advanceTime();
+
+    expect(getReminder(app)).toMatchObject({ showAt: START_TIME + 28 * MINUTE_MS });
+  });
+
+  it('is removed when the check is confirmed', async () => {
+    const app = await launchWithCheck();
+    app.services.functions.handlers.confirmCheck = () => ({
+      check: { ...check, state: 'confirmed' },
+    });
+
+    await answerCheck(app, 'confirm');
+
+    expect(getReminder(app)).toBeUndefined();
+  });
+
+  it('says so when an answer has not got through', async () => {
+    const app = await launchWithCheck();
+
+    await answerCheck(app, 'confirm');
+
+    expect(getReminder(app)).toMatchObject({ title: 'Your answer hasn’t got through' });
+  });
+});

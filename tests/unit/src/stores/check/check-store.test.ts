@@ -1,0 +1,195 @@
+import { RefusalError } from '@domain/refusal';
+import { MINUTE_MS } from '@domain/time';
+
+import { buildCheck, buildPosition } from '../../../../support/builders';
+import { answerCheck, getCheckState, launchWithCheck } from '../../../../support/check-app';
+import { advanceTime, launchApp, relaunchApp } from '../../../../support/launch-app';
+
+const check = buildCheck();
+const startRequest = { deadline: { durationMin: 30 }, note: null, isArrivalCheck: false };
+
+describe('starting a check', () => {
+  it('is not running until the server holds it', async () => {
+    const app = await launchApp();
+    app.services.functions.handlers.startCheck = () => new Promise(() => undefined);
+
+    void getCheckState(app).start(startRequest);
+    await advanceTime(1_000);
+
+    expect(getCheckState(app).runningCheck).toBeNull();
+  });
+
+  it('runs once the server has answered', async () => {
+    const app = await launchApp();
+    app.services.functions.handlers.startCheck = ({ checkId }) => ({
+      check: buildCheck({ id: checkId }),
+    });
+
+    await getCheckState(app).start(startRequest);
+
+    expect(getCheckState(app).phase).toBe('running');
+  });
+
+  it('reports that another check was already running', async () => {
+    const app = await launchApp();
+    app.services.functions.handlers.startCheck = () => ({ check });
+
+    expect(await getCheckState(app).start(startRequest)).toBe(false);
+  });
+
+  it('withdraws a start that got no answer, in case it arrived', async () => {
+    const app = await launchApp();
+
+    await getCheckState(app)
+      .start(startRequest)
+      .catch(() => undefined);
+    await advanceTime();
+
+    const [{ checkId }] = app.services.functions.getRequests('startCheck');
+    expect(app.services.functions.getRequests('cancelCheck')).toEqual([{ checkId }]);
+  });
+
+  it('does not withdraw a start that was refused', async () => {
+    const app = await launchApp();
+    app.services.functions.handlers.startCheck = () =>
+      Promise.reject(new RefusalError('check_time_in_past', 'dueAt has passed'));
+
+    await getCheckState(app)
+      .start(startRequest)
+      .catch(() => undefined);
+    await advanceTime();
+
+    expect(app.services.functions.getRequests('cancelCheck')).toEqual([]);
+  });
+
+  it('sends no new start while an earlier one is still being withdrawn', async () => {
+    const app = await launchApp();
+    await getCheckState(app)
+      .start(startRequest)
+      .catch(() => undefined);
+
+    await getCheckState(app)
+      .start(startRequest)
+      .catch(() => undefined);
+
+    expect(app.services.functions.getRequests('startCheck')).toHaveLength(1);
+  });
+});
+
+describe('a running check', () => {
+  it('survives a relaunch with no connection', async () => {
+    const app = await relaunchApp(await launchWithCheck());
+
+    expect(getCheckState(app).runningCheck).toEqual(check);
+  });
+
+  it('sends pings with the context check', async () => {
+    const app = await launchWithCheck();
+
+    await app.device.location.emitPosition(buildPosition());
+
+    expect(app.services.locations.pings).toMatchObject([{ context: 'check' }]);
+  });
+
+  it('is due soon 2 minutes before its time, with notifications denied', async () => {
+    const app = await launchWithCheck(
+      check,
+      ({ device }) => void (device.notifier.permission = 'denied'),
+    );
+
+    await advanceTime(28 * MINUTE_MS);
+
+    expect(getCheckState(app).phase).toBe('due_soon');
+  });
+
+  it('follows server time when the phone clock is an hour ahead', async () => {
+    const app = await launchWithCheck(check, ({ device, functions }) => {
+      device.clock.advance(60 * MINUTE_MS);
+      functions.handlers.getServerTime = () => ({ serverTime: Date.now() });
+    });
+
+    await advanceTime(1_000);
+
+    expect(getCheckState(app).phase).toBe('running');
+  });
+
+  it('ends when the server reports that it expired', async () => {
+    const app = await launchWithCheck();
+
+    app.services.checks.recentChecks.emit([{ ...check, state: 'expired', sosId: 'sos-1' }]);
+
+    expect(getCheckState(app)).toMatchObject({ runningCheck: null, outcome: 'expired' });
+  });
+});
+
+describe('an answer with no connection', () => {
+  it('leaves the check running and is shown as unsent', async () => {
+    const app = await launchWithCheck();
+
+    await answerCheck(app, 'confirm');
+    await advanceTime(4_000);
+
+    expect(getCheckState(app)).toMatchObject({
+      runningCheck: check,
+      isAnswerUnsent: true,
+      outcome: null,
+    });
+  });
+
+  it('is sent after a relaunch', async () => {
+    const firstLaunch = await launchWithCheck();
+    await answerCheck(firstLaunch, 'confirm');
+
+    const app = await relaunchApp(firstLaunch, {
+      arrange: ({ functions }) =>
+        void (functions.handlers.confirmCheck = () => ({
+          check: { ...check, state: 'confirmed' },
+        })),
+    });
+
+    expect(getCheckState(app).runningCheck).toBeNull();
+  });
+
+  it('retries an extension with the same extensionId', async () => {
+    const app = await launchWithCheck();
+
+    await answerCheck(app, 'extend');
+    await advanceTime(3_000);
+
+    const [first, second] = app.services.functions.getRequests('extendCheck');
+    expect(second).toEqual(first);
+  });
+
+  it('notifies the walker when it arrives after expiry', async () => {
+    const app = await launchWithCheck();
+    await answerCheck(app, 'confirm');
+
+    app.services.functions.handlers.confirmCheck = () => ({
+      check: { ...check, state: 'expired', sosId: 'sos-1' },
+    });
+    await advanceTime(3_000);
+
+    expect(app.device.notifier.notifications.get('check-late-answer')).toMatchObject({
+      path: 'sos',
+      isSilent: true,
+    });
+  });
+});
+
+describe('the end of a walk', () => {
+  it('prompts for an answer and leaves the arrival check running', async () => {
+    const app = await launchWithCheck({ ...check, isArrivalCheck: true });
+
+    getCheckState(app).promptForArrival();
+
+    expect(getCheckState(app)).toMatchObject({ isArrivalPromptOpen: true, phase: 'running' });
+  });
+
+  it('does not prompt for a check that the walker set for another reason', async () => {
+    const app = await launchWithCheck();
+
+    getCheckState(app).promptForArrival();
+
+    expect(getCheckState(app).isArrivalPromptOpen).toBe(false);
+  });
+});

@@ -1,0 +1,125 @@
+import { buildContactLink, buildSosSummary, START_TIME } from '../../../../support/builders';
+import { advanceTime, launchApp, relaunchApp, resumeApp } from '../../../../support/launch-app';
+
+const mum = buildContactLink();
+
+describe('contacts', () => {
+  it('are unknown, not empty, until the server has answered', async () => {
+    const { stores } = await launchApp();
+
+    expect(stores.contacts.getState().contacts).toBeNull();
+  });
+
+  it('come from the cache after a relaunch with no connection', async () => {
+    const { stores } = await relaunchApp(await launchApp({ contacts: [mum] }));
+
+    expect(stores.contacts.getState().contacts).toEqual([mum]);
+  });
+
+  it('are forgotten at sign-out', async () => {
+    const app = await launchApp({ contacts: [mum] });
+
+    await app.stores.session.getState().signOut();
+
+    expect(app.stores.contacts.getState().contacts).toBeNull();
+  });
+
+  it('load again on reconnection after their subscription failed', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const { device, services, stores } = await launchApp();
+    services.contacts.contacts.fail(new Error('Subscription ended'));
+    services.contacts.contacts.emit([mum]);
+
+    device.network.setOnline(false);
+    device.network.setOnline(true);
+    await advanceTime();
+
+    expect(stores.contacts.getState()).toMatchObject({ contacts: [mum], hasFailed: false });
+  });
+});
+
+describe('syncContactLinks', () => {
+  const webAcceptedLink = buildContactLink({ ownerId: 'jo', contactUserId: null });
+  const countCalls = ({ services }) => services.functions.getRequests('syncContactLinks').length;
+
+  it('is not called at launch or resume while every link is current', async () => {
+    const app = await launchApp({ contacts: [mum] });
+
+    await resumeApp(app);
+
+    expect(countCalls(app)).toBe(0);
+  });
+
+  it('is called for an invitation that was accepted on the web page', async () => {
+    const app = await launchApp({ contacts: [mum] });
+
+    app.services.contacts.invitations.emit([webAcceptedLink]);
+
+    expect(countCalls(app)).toBe(1);
+    expect(app.stores.contacts.getState().invitations).toEqual([]);
+  });
+
+  it('is called again at a resume until that invitation is linked', async () => {
+    const app = await launchApp({ contacts: [mum] });
+    app.services.contacts.invitations.emit([webAcceptedLink]);
+
+    await resumeApp(app);
+
+    expect(countCalls(app)).toBe(2);
+  });
+
+  it("is called when a link shows the user's old name", async () => {
+    const app = await launchApp({ contacts: [buildContactLink({ ownerName: 'Alexis' })] });
+
+    expect(countCalls(app)).toBe(1);
+  });
+});
+
+describe('the notification about a followed walker', () => {
+  async function launchAndEmit(...summaries) {
+    const app = await launchApp();
+    const schedule = jest.spyOn(app.device.notifier, 'schedule');
+    for (const sos of summaries)
+      app.services.contacts.followedWalkers.emit([buildContactLink({ ownerName: 'Jo', sos })]);
+    return schedule.mock.calls.map(([notification]) => notification);
+  }
+
+  it('opens the walker when their SOS starts', async () => {
+    expect(await launchAndEmit(null, buildSosSummary())).toMatchObject([
+      { title: 'Jo needs help', path: 'watch/link-mum' },
+    ]);
+  });
+
+  it('is not repeated when the link changes for another reason', async () => {
+    expect(
+      await launchAndEmit(buildSosSummary(), buildSosSummary({ acknowledgedAt: START_TIME })),
+    ).toHaveLength(1);
+  });
+
+  it('is repeated when the walker alerts again', async () => {
+    expect(
+      await launchAndEmit(buildSosSummary(), buildSosSummary({ alertedAt: START_TIME + 60_000 })),
+    ).toHaveLength(2);
+  });
+
+  it('says when the SOS is resolved', async () => {
+    const notifications = await launchAndEmit(
+      buildSosSummary(),
+      buildSosSummary({ state: 'resolved', resolvedAt: START_TIME }),
+    );
+
+    expect(notifications.at(-1).title).toBe('Jo is safe');
+  });
+
+  it('is not shown for an SOS that ended before launch', async () => {
+    expect(
+      await launchAndEmit(buildSosSummary({ state: 'resolved', resolvedAt: START_TIME })),
+    ).toEqual([]);
+  });
+
+  it('marks a practice as a test', async () => {
+    expect(await launchAndEmit(buildSosSummary({ isPractice: true }))).toMatchObject([
+      { title: 'Test: Jo is practising an SOS' },
+    ]);
+  });
+});
