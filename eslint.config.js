@@ -13,14 +13,32 @@ const APP_LAYERS = [
 ];
 const SHARED_DIRECTORIES = ['constants', 'types', 'utils'];
 
+/** The directories of functions/. Each may import only those after it. */
+const FUNCTION_LAYERS = [
+  'due-work',
+  'pages',
+  'account',
+  'editors',
+  'routes',
+  'checks',
+  'sos',
+  'contacts',
+  'alerts',
+  'location',
+  'emails',
+  'scheduling',
+  'common',
+];
+
+const createLayerZones = (paths) =>
+  paths.slice(1).map((target, index) => ({ target, from: paths.slice(0, index + 1) }));
+
 const toSourcePath = (directory) => `./src/${directory}`;
 const LAYER_PATHS = APP_LAYERS.map(toSourcePath);
 
 const importZones = [
-  ...LAYER_PATHS.slice(1).map((target, index) => ({
-    target,
-    from: LAYER_PATHS.slice(0, index + 1),
-  })),
+  ...createLayerZones(LAYER_PATHS),
+  ...createLayerZones(FUNCTION_LAYERS.map((directory) => `./functions/${directory}`)),
   { target: SHARED_DIRECTORIES.map(toSourcePath), from: LAYER_PATHS },
   {
     target: [...LAYER_PATHS, ...SHARED_DIRECTORIES.map(toSourcePath), './src/App.tsx'],

@@ -4,6 +4,7 @@ import { createContactFunctions } from './contacts';
 import type { FunctionDependencies } from './dependencies';
 import { createDueWorkFunctions } from './due-work';
 import { createEditorFunctions } from './editors';
+import { createLocationFunctions } from './location';
 import { createPageFunctions } from './pages';
 import { createRouteFunctions } from './routes';
 import { createSosFunctions } from './sos';
@@ -16,6 +17,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createContactFunctions(dependencies),
     ...createDueWorkFunctions(dependencies),
     ...createEditorFunctions(dependencies),
+    ...createLocationFunctions(dependencies),
     ...createPageFunctions(dependencies),
     ...createRouteFunctions(dependencies),
     ...createSosFunctions(dependencies),

@@ -10,8 +10,8 @@ import { systemClock } from '@domain/time';
 import { bundledTown } from '../bundled-town';
 import { emailSender, smtpUrl } from './common/deploy-parameters';
 import { createFunctions } from './create-functions';
-import { createCloudTasksScheduler } from './due-work/cloud-tasks-scheduler';
 import { createSmtpChannel } from './emails/smtp-channel';
+import { createCloudTasksScheduler } from './scheduling/cloud-tasks-scheduler';
 
 const projectId = process.env.GCLOUD_PROJECT;
 if (!projectId) throw new Error('GCLOUD_PROJECT is not set: load this through the Firebase CLI');

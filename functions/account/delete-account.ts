@@ -5,11 +5,11 @@ import { RefusalError } from '@domain/refusal';
 import { isPractice } from '@domain/sos/event-transitions';
 import { MINUTE_MS, SECOND_MS, systemClock } from '@domain/time';
 
-import { readRunningCheck } from '../checks/check-transaction';
+import { readRunningCheck } from '../common/check-documents';
 import type { CallableHandler } from '../common/define-callable';
 import { getUserReference } from '../common/references';
+import { readOpenSosEvents } from '../common/sos-documents';
 import { readEditors } from '../editors/editor-role';
-import { readOpenSosEvents } from '../sos/sos-documents';
 import { eraseUserData } from './erase-user-data';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;

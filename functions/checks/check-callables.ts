@@ -5,9 +5,10 @@ import {
 } from '@domain/check/check-transitions';
 import { RefusalError } from '@domain/refusal';
 
+import { readRunningCheck } from '../common/check-documents';
 import type { CallableHandler } from '../common/define-callable';
-import { switchLocationDevice } from '../contacts/location-device';
-import { readRunningCheck, runCheckTransaction } from './check-transaction';
+import { switchLocationDevice } from '../location/location-device';
+import { runCheckTransaction } from './check-transaction';
 
 export const startCheck: CallableHandler<'startCheck'> = async (
   dependencies,

@@ -1,47 +1,17 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { isCheckOverdue } from '@domain/check/check-transitions';
 import { RefusalError } from '@domain/refusal';
-import { type SecurityCheck, securityCheckSchema } from '@domain/schemas/check';
+import type { SecurityCheck } from '@domain/schemas/check';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { applyFix, createPendingSos } from '@domain/sos/event-transitions';
 import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
 
-import { encodeDocument, parseDocument } from '../common/documents';
-import { readUnderUserLock, writeUserLock } from '../common/user-lock';
+import { readCheck, writeCheck } from '../common/check-documents';
+import { readLiveFix, readOpenSosEvents } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
-import { scheduleWork } from '../due-work/schedule-work';
+import { scheduleWork } from '../scheduling/schedule-work';
 import { runSosFollowUp, writeSosChange } from '../sos/sos-change';
-import { readLiveFix, readOpenSosEvents } from '../sos/sos-documents';
-
-function getCheckReference(firestore: Firestore, checkId: string) {
-  return firestore.collection(COLLECTIONS.securityChecks).doc(checkId);
-}
-
-async function readCheck(firestore: Firestore, transaction: Transaction, checkId: string) {
-  const snapshot = await transaction.get(getCheckReference(firestore, checkId));
-  return parseDocument(securityCheckSchema, snapshot);
-}
-
-/** A user has at most one running check. */
-export async function readRunningCheck(
-  firestore: Firestore,
-  transaction: Transaction,
-  userId: string,
-): Promise<SecurityCheck | null> {
-  const query = firestore
-    .collection(COLLECTIONS.securityChecks)
-    .where('userId', '==', userId)
-    .where('state', '==', 'running');
-  const [check] = await readUnderUserLock(transaction, userId, query, securityCheckSchema);
-  return check ?? null;
-}
-
-function writeCheck(firestore: Firestore, transaction: Transaction, check: SecurityCheck) {
-  const reference = getCheckReference(firestore, check.id);
-  transaction.set(reference, encodeDocument(securityCheckSchema, check));
-  writeUserLock(firestore, transaction, check.userId);
-}
 
 /** Writes the expired check and its active SOS in one transaction, so neither exists alone. */
 async function writeExpiry(

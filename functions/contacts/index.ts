@@ -2,7 +2,6 @@ import { defineCallable } from '../common/define-callable';
 import { EMAIL_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
 import { answerInvitation, stopFollowing } from './answer-invitation';
-import { claimLocationDevice } from './location-device';
 import {
   addContact,
   removeContact,
@@ -28,7 +27,6 @@ export function createContactFunctions(dependencies: FunctionDependencies) {
     answerInvitation: defineCallable(dependencies, 'answerInvitation', answerInvitation),
     stopFollowing: defineCallable(dependencies, 'stopFollowing', stopFollowing),
     syncContactLinks: defineCallable(dependencies, 'syncContactLinks', syncContactLinks),
-    claimLocationDevice: defineCallable(dependencies, 'claimLocationDevice', claimLocationDevice),
     sendLocationMessage: defineCallable(
       dependencies,
       'sendLocationMessage',

@@ -7,11 +7,11 @@ import type { SosRecord } from '@domain/schemas/sos-record';
 import { type User, userSchema } from '@domain/schemas/user';
 import { isPractice } from '@domain/sos/event-transitions';
 
-import { readRunningCheck } from '../checks/check-transaction';
+import { readRunningCheck } from '../common/check-documents';
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getLinkReference, getUserReference } from '../common/references';
+import { readActiveSos } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
-import { readActiveSos } from '../sos/sos-documents';
 import { readContactLinks, updateContactAccess } from './contact-access';
 
 export interface LinkTransaction {

@@ -6,14 +6,14 @@ import type { ContactLink } from '@domain/schemas/contact';
 import { isPractice } from '@domain/sos/event-transitions';
 import { DAY_MS } from '@domain/time';
 
+import { attemptDelivery } from '../alerts/attempt-delivery';
+import { queueAlertForNewLink } from '../alerts/delivery-documents';
+import { consumeDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
 import { getLinkReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
-import { attemptDelivery } from '../sos/attempt-delivery';
-import { queueAlertForNewLink } from '../sos/delivery-documents';
-import { consumeDailyLimit } from './daily-limit';
+import { deleteLinkTokens } from '../emails/link-tokens';
 import { type LinkTransaction, runLinkTransaction } from './link-documents';
-import { deleteLinkTokens } from './link-tokens';
 import { processOutgoingMessage, queueInvitation } from './outgoing-messages';
 
 type NewContact = Pick<ContactLink, 'name' | 'email' | 'phone' | 'shareLocation' | 'createdAt'>;

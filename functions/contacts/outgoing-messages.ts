@@ -10,8 +10,8 @@ import { DAY_MS, SECOND_MS } from '@domain/time';
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getLinkReference, getUserReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
-import { attemptWithLease } from '../due-work/attempt-with-lease';
 import { buildInvitationEmail } from '../emails/invitation-email';
+import { attemptWithLease } from '../scheduling/attempt-with-lease';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 const MAX_ATTEMPT_COUNT = 4;

@@ -4,10 +4,10 @@ import { RefusalError } from '@domain/refusal';
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';
 
+import { consumeDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
 import { buildLocationEmail } from '../emails/location-email';
 import { readContactLinks } from './contact-access';
-import { consumeDailyLimit } from './daily-limit';
 
 const SEND_TIMEOUT_MS = 10 * SECOND_MS;
 

@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { idSchema } from '@domain/schemas/fields';
 
+import { attemptDelivery } from '../alerts/attempt-delivery';
 import { expireCheckIfOverdue } from '../checks/check-transaction';
 import { processOutgoingMessage } from '../contacts/outgoing-messages';
 import type { DueWork, FunctionDependencies } from '../dependencies';
-import { attemptDelivery } from '../sos/attempt-delivery';
 import { processDueSos } from '../sos/process-due-sos';
 
 /** Bounds one run. The oldest come first, and the next run takes the remainder. */

@@ -5,8 +5,8 @@ import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
 import { getEventFix, isPractice } from '@domain/sos/event-transitions';
 
-import { createInvitationUrl, createSosUrl } from '../contacts/link-tokens';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
+import { createInvitationUrl, createSosUrl } from './link-tokens';
 import { type EmailBlock, renderEmail } from './render-email';
 import {
   describeFix,

@@ -1,8 +1,8 @@
 import type { ContactLink } from '@domain/schemas/contact';
 import type { User } from '@domain/schemas/user';
 
-import { createInvitationUrl } from '../contacts/link-tokens';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
+import { createInvitationUrl } from './link-tokens';
 import { renderEmail } from './render-email';
 import { formatName } from './wording';
 

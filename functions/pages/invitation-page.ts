@@ -1,7 +1,7 @@
 import { mdiBellRing, mdiCheckBold, mdiClose, mdiEmailOutline, mdiMapMarker } from '@mdi/js';
 import { html } from 'hono/html';
 
-import type { TokenGrant } from '../contacts/link-tokens';
+import type { TokenGrant } from '../emails/link-tokens';
 import { formatName } from '../emails/wording';
 import {
   getInitial,

@@ -8,11 +8,11 @@ import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { z } from 'zod';
 
+import { markDeliverySeen } from '../alerts/mark-delivery-seen';
+import { readRealSosId } from '../common/sos-documents';
 import { recordAnswer } from '../contacts/answer-invitation';
-import { createSosUrl, readTokenGrant } from '../contacts/link-tokens';
 import type { FunctionDependencies } from '../dependencies';
-import { markDeliverySeen } from '../sos/mark-delivery-seen';
-import { readRealSosId } from '../sos/sos-documents';
+import { createSosUrl, readTokenGrant } from '../emails/link-tokens';
 import { renderErrorPage, renderExpiredPage } from './error-pages';
 import { renderInvitationPage } from './invitation-page';
 import { PAGE_SCRIPT } from './page-script';

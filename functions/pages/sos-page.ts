@@ -3,9 +3,9 @@ import { html } from 'hono/html';
 
 import { isPractice } from '@domain/sos/event-transitions';
 
+import { readRealSosId } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
 import { formatName, formatTownTime } from '../emails/wording';
-import { readRealSosId } from '../sos/sos-documents';
 import { renderActiveSosPage } from './active-sos-page';
 import {
   type Html,

@@ -4,11 +4,11 @@ import { type AlertDelivery, alertDeliverySchema } from '@domain/schemas/sos';
 import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { getEventFix, isPractice } from '@domain/sos/event-transitions';
 
+import { getDeliveryReference } from '../alerts/delivery-documents';
 import { parseDocument } from '../common/documents';
-import type { TokenGrant } from '../contacts/link-tokens';
+import { getSosReference, readLiveFix } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
-import { getDeliveryReference } from '../sos/delivery-documents';
-import { getSosReference, readLiveFix } from '../sos/sos-documents';
+import type { TokenGrant } from '../emails/link-tokens';
 
 /** What the holder of an SOS link may see now. */
 export interface SosView extends Pick<TokenGrant, 'walker' | 'link'> {

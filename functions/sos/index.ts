@@ -1,7 +1,7 @@
+import { markAlertSeen } from '../alerts/mark-delivery-seen';
 import { defineCallable } from '../common/define-callable';
 import { TIME_CRITICAL_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
-import { markAlertSeen } from './mark-delivery-seen';
 import { activateSos, cancelSos, resolveSos, startSos } from './sos-callables';
 
 export function createSosFunctions(dependencies: FunctionDependencies) {

@@ -2,9 +2,9 @@ import { isDue } from '@domain/due-time';
 import { applyActiveDueWork, applyFix, isSosOpen } from '@domain/sos/event-transitions';
 import { applyTrigger } from '@domain/sos/trigger-transitions';
 
+import { readLiveFix, readOpenSosEvents, readSos } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
 import { runSosTransaction } from './sos-change';
-import { readLiveFix, readOpenSosEvents, readSos } from './sos-documents';
 
 /** Activates a pending event whose phone has gone silent, or does an active event's due work. */
 export async function processDueSos(

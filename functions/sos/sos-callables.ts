@@ -14,10 +14,10 @@ import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
 import { DAY_MS } from '@domain/time';
 
 import type { CallableHandler } from '../common/define-callable';
-import { switchLocationDevice } from '../contacts/location-device';
+import { readLiveFix, readOpenSosEvents, readOwnSos } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
+import { switchLocationDevice } from '../location/location-device';
 import { runSosTransaction } from './sos-change';
-import { readLiveFix, readOpenSosEvents, readOwnSos } from './sos-documents';
 
 /** Bounds `startedAt` when a phone's clock has jumped since the press. */
 const MAX_ELAPSED_MS = DAY_MS;

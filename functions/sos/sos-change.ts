@@ -5,16 +5,16 @@ import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { userSchema } from '@domain/schemas/user';
 import type { SosChange } from '@domain/sos/trigger-transitions';
 
+import { attemptDeliveries } from '../alerts/attempt-delivery';
+import { writeDelivery } from '../alerts/delivery-documents';
+import { isNewAlertRound, isNewlyResolved, planDeliveries } from '../alerts/plan-deliveries';
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
+import { getSosReference, getTriggerReference } from '../common/sos-documents';
 import { writeUserLock } from '../common/user-lock';
 import { readContactLinks, updateContactAccess } from '../contacts/contact-access';
 import type { FunctionDependencies } from '../dependencies';
-import { scheduleWork } from '../due-work/schedule-work';
-import { attemptDeliveries } from './attempt-delivery';
-import { writeDelivery } from './delivery-documents';
-import { isNewAlertRound, isNewlyResolved, planDeliveries } from './plan-deliveries';
-import { getSosReference, getTriggerReference } from './sos-documents';
+import { scheduleWork } from '../scheduling/schedule-work';
 
 async function writeContactChanges(
   dependencies: FunctionDependencies,

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 
 import { getApp } from 'firebase-admin/app';
 
-import { createCloudTasksScheduler } from '../../../functions/due-work/cloud-tasks-scheduler';
+import { createCloudTasksScheduler } from '../../../functions/scheduling/cloud-tasks-scheduler';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();

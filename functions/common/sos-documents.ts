@@ -8,9 +8,9 @@ import { sosEventSchema } from '@domain/schemas/sos';
 import { joinedTriggerSchema, type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { isPractice } from '@domain/sos/event-transitions';
 
-import { parseDocument, parseDocuments } from '../common/documents';
-import { readUnderUserLock } from '../common/user-lock';
 import type { FunctionDependencies } from '../dependencies';
+import { parseDocument, parseDocuments } from './documents';
+import { readUnderUserLock } from './user-lock';
 
 export function getSosReference(firestore: Firestore, sosId: string) {
   return firestore.collection(COLLECTIONS.sosEvents).doc(sosId);

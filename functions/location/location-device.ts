@@ -8,11 +8,11 @@ import { isPractice } from '@domain/sos/event-transitions';
 import { SECOND_MS } from '@domain/time';
 import { applyTimeout } from '@domain/timeout';
 
-import { readRunningCheck } from '../checks/check-transaction';
+import { readRunningCheck } from '../common/check-documents';
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
-import { readActiveSos, readOwnSos } from '../sos/sos-documents';
+import { readActiveSos, readOwnSos } from '../common/sos-documents';
 
 interface Takeover {
   deviceId: string;

@@ -15,19 +15,19 @@ import { applyOutcome } from '@domain/sos/delivery-transitions';
 
 import { parseDocument, parseDocuments } from '../common/documents';
 import { getLinkReference, getUserReference } from '../common/references';
+import { getSosReference, readRealSosId } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
-import { attemptWithLease } from '../due-work/attempt-with-lease';
-import { scheduleWork } from '../due-work/schedule-work';
 import { buildAlertEmail } from '../emails/alert-email';
 import { buildAlertPush, buildResolvedPush } from '../emails/push-payloads';
 import { buildResolvedEmail } from '../emails/resolved-email';
+import { attemptWithLease } from '../scheduling/attempt-with-lease';
+import { scheduleWork } from '../scheduling/schedule-work';
 import {
   getDeliveriesQuery,
   getDeliveryReference,
   readPushHandle,
   writeDelivery,
 } from './delivery-documents';
-import { getSosReference, readRealSosId } from './sos-documents';
 
 interface Message {
   kind: DeliveryRecord['kind'];

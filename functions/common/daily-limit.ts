@@ -8,8 +8,8 @@ import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { DAY_MS } from '@domain/time';
 
-import { parseDocument } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
+import { parseDocument } from './documents';
 
 const DAILY_LIMITS = {
   invitation: { maxCount: MAX_INVITATIONS_PER_DAY, reason: 'invitation_limit_reached' },
