@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { type Coordinates, latitudeSchema, longitudeSchema } from '../geometry/coordinates';
+import {
+  type Bounds,
+  type Coordinates,
+  latitudeSchema,
+  longitudeSchema,
+} from '../geometry/coordinates';
 
 export const PLACE_CATEGORIES = [
   'street',
@@ -38,29 +43,48 @@ export interface Place extends Coordinates {
   address: string | null;
 }
 
+const placeRowSchema = z.tuple([
+  z.string().describe('name'),
+  z.string().nullable().describe('englishName'),
+  z.enum(PLACE_CATEGORIES),
+  z.string().nullable().describe('address'),
+  latitudeSchema,
+  longitudeSchema,
+]);
+
 /** `town/places.json`. */
-const placeDataSchema = z.array(
-  z.tuple([
-    z.string().describe('name'),
-    z.string().nullable().describe('englishName'),
-    z.enum(PLACE_CATEGORIES),
-    z.string().nullable().describe('address'),
-    latitudeSchema,
-    longitudeSchema,
-  ]),
+export type PlaceData = z.infer<typeof placeRowSchema>[];
+
+/** Checks only the first row: the import writes all rows alike, and an SOS waits for this. */
+const placeDataSchema = z.custom<PlaceData>(
+  (rows) => Array.isArray(rows) && z.array(placeRowSchema).safeParse(rows.slice(0, 1)).success,
 );
-export type PlaceData = z.infer<typeof placeDataSchema>;
+
+export interface PlaceList {
+  getAll(): Place[];
+  findWithinBounds(bounds: Bounds): Place[];
+}
+
+function createPlace(row: PlaceData[number], index: number): Place {
+  const [name, englishName, category, address, lat, lon] = row;
+  return { id: String(index), name, englishName, category, address, lat, lon };
+}
+
+export function parsePlaceList(data: unknown): PlaceList {
+  const rows = placeDataSchema.parse(data);
+  return {
+    getAll: () => rows.map(createPlace),
+    findWithinBounds({ minLat, maxLat, minLon, maxLon }) {
+      const places: Place[] = [];
+      rows.forEach((row, index) => {
+        if (row[4] < minLat || row[4] > maxLat || row[5] < minLon || row[5] > maxLon) return;
+        places.push(createPlace(row, index));
+      });
+      return places;
+    },
+  };
+}
 
 export function parsePlaces(data: unknown): Place[] {
-  return placeDataSchema
-    .parse(data)
-    .map(([name, englishName, category, address, lat, lon], index) => ({
-      id: String(index),
-      name,
-      englishName,
-      category,
-      address,
-      lat,
-      lon,
-    }));
+  return parsePlaceList(data).getAll();
 }

@@ -1,6 +1,11 @@
 import type { Coordinates } from '../geometry/coordinates';
 import { createIncrementalTask } from '../incremental-task';
-import { parsePlaces, type Place } from '../places/place';
+import { parsePlaceList, type Place, type PlaceList } from '../places/place';
+import {
+  describePosition,
+  type MeasuredPosition,
+  type PositionDescription,
+} from '../places/position-description';
 import { type TownConfig, townConfigSchema } from '../schemas/town';
 import {
   findNearestStreetName,
@@ -23,19 +28,25 @@ export interface Town {
   loadStreetGraph(): Promise<StreetGraph>;
   /** The first call loads the place list. */
   getPlaces(): Place[];
+  /** For an emergency call. Needs neither the street graph nor the search index. */
+  describePosition(position: MeasuredPosition): PositionDescription | null;
   /** Returns null when no named street is near. The first call loads the street graph. */
   findNearestStreetName(position: Coordinates): string | null;
 }
 
 export function createTown(files: TownFiles): Town {
   const graphTask = createIncrementalTask(() => parseStreetGraphInSteps(files.loadStreets()));
+  const config = townConfigSchema.parse(files.config);
+  let placeList: PlaceList | undefined;
+  const getPlaceList = () => (placeList ??= parsePlaceList(files.loadPlaces()));
   let places: Place[] | undefined;
 
   return {
-    config: townConfigSchema.parse(files.config),
+    config,
     getStreetGraph: graphTask.getResult,
     loadStreetGraph: graphTask.waitForResult,
-    getPlaces: () => (places ??= parsePlaces(files.loadPlaces())),
+    getPlaces: () => (places ??= getPlaceList().getAll()),
+    describePosition: (position) => describePosition(getPlaceList(), config, position),
     findNearestStreetName: (position) => findNearestStreetName(graphTask.getResult(), position),
   };
 }

@@ -1,0 +1,104 @@
+import {
+  calculateBounds,
+  calculatePlanarDistanceM,
+  expandBounds,
+  isWithinBounds,
+} from '../geometry/coordinates';
+import type { LocationFix } from '../schemas/location';
+import type { TownConfig } from '../schemas/town';
+import type { Place, PlaceCategory, PlaceList } from './place';
+
+export type MeasuredPosition = Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>;
+
+export interface PositionDescription {
+  precision: 'place' | 'street' | 'area';
+  preposition: 'near' | 'in';
+  /** "12 Bridge Street", "The Lantern, Mill Lane", "Bridge Street" or "the Old Market area". */
+  name: string;
+  townName: string;
+}
+
+interface PrecisionLevel extends Pick<PositionDescription, 'precision' | 'preposition'> {
+  maxAccuracyM: number;
+  maxDistanceM: number;
+  /** Returns null for a place that does not describe a position at this level. */
+  getName(place: Place): string | null;
+}
+
+const EXTENDED_CATEGORIES: PlaceCategory[] = ['street', 'area', 'park'];
+/** A venue and its address share a position, and the address is the one that is unique. */
+const ADDRESS_PREFERENCE_M = 10;
+
+function getPlaceName({ category, name, address }: Place): string | null {
+  if (EXTENDED_CATEGORIES.includes(category)) return null;
+  return address && address !== name ? `${name}, ${address}` : name;
+}
+
+function getStreetName({ category, name, address }: Place): string | null {
+  if (category === 'street' || category === 'square') return name;
+  return (category === 'address' ? name : address)?.replace(/^(\S*\d\S* )+/, '') ?? null;
+}
+
+const PRECISION_LEVELS: PrecisionLevel[] = [
+  {
+    precision: 'place',
+    preposition: 'near',
+    maxAccuracyM: 30,
+    maxDistanceM: 40,
+    getName: getPlaceName,
+  },
+  {
+    precision: 'street',
+    preposition: 'near',
+    maxAccuracyM: 100,
+    maxDistanceM: 150,
+    getName: getStreetName,
+  },
+  {
+    precision: 'area',
+    preposition: 'in',
+    maxAccuracyM: 500,
+    maxDistanceM: 600,
+    getName: ({ category, name }) => (category === 'area' ? `the ${name} area` : null),
+  },
+];
+
+function findNearestName(places: PlaceList, position: MeasuredPosition, level: PrecisionLevel) {
+  const bounds = expandBounds(calculateBounds([position]), level.maxDistanceM);
+  let nearest = { name: null as string | null, costM: Infinity };
+  for (const place of places.findWithinBounds(bounds)) {
+    const distanceM = calculatePlanarDistanceM(position, place);
+    const costM = distanceM - (place.category === 'address' ? ADDRESS_PREFERENCE_M : 0);
+    if (distanceM > level.maxDistanceM || costM >= nearest.costM) continue;
+    const name = level.getName(place);
+    if (name) nearest = { name, costM };
+  }
+  return nearest.name;
+}
+
+/** Returns the most precise description that `position.accuracyM` supports, or null if none does. */
+export function describePosition(
+  places: PlaceList,
+  town: Pick<TownConfig, 'name' | 'bounds'>,
+  position: MeasuredPosition,
+): PositionDescription | null {
+  for (const level of PRECISION_LEVELS) {
+    const { precision, preposition, maxAccuracyM } = level;
+    if (position.accuracyM > maxAccuracyM) continue;
+    // Beyond the map the nearest area is unknown.
+    if (precision === 'area' && !isWithinBounds(position, town.bounds)) continue;
+    const name = findNearestName(places, position, level);
+    if (name) return { precision, preposition, name, townName: town.name };
+  }
+  return null;
+}
+
+/** Returns "Near 12 Bridge Street". */
+export function formatPositionHeading({ preposition, name }: PositionDescription): string {
+  return `${preposition === 'near' ? 'Near' : 'In'} ${name}`;
+}
+
+/** Returns "Near 12 Bridge Street, Millford". */
+export function formatPosition(description: PositionDescription): string {
+  return `${formatPositionHeading(description)}, ${description.townName}`;
+}
