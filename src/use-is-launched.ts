@@ -23,7 +23,7 @@ const FONT_SOURCES = {
  */
 export function useIsLaunched(): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const isRestoring = useAppStore('session', (state) => state.isRestoring);
+  const isRestoring = useAppStore('session', (state) => state.status === 'restoring');
   const isLaunched = (areFontsLoaded || fontError !== null) && !isRestoring;
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@/services/device';
-import type { Observer } from '@/services/firestore-access';
+import { type Observer, subscribePersistently } from '@/services/persistent-subscription';
 
 /** The server's side of one Firestore subscription. Until `emit`, it is silent, as when offline. */
 export class FakeSubscription<Value> {
@@ -15,6 +15,13 @@ export class FakeSubscription<Value> {
   }
 
   subscribe(observer: Observer<Value>): Unsubscribe {
+    return subscribePersistently(
+      (onValue, onError) => this.addObserver({ onValue, onError }),
+      observer,
+    );
+  }
+
+  private addObserver(observer: Observer<Value>): Unsubscribe {
     this.observers.add(observer);
     // Firestore never calls an observer synchronously.
     void Promise.resolve().then(() => {
@@ -31,6 +38,6 @@ export class FakeSubscription<Value> {
   fail(error: Error): void {
     const observers = [...this.observers];
     this.observers.clear();
-    for (const observer of observers) observer.onError(error);
+    for (const observer of observers) observer.onError?.(error);
   }
 }

@@ -21,10 +21,13 @@ export function buildCrashReport(
   error: unknown,
   isFatal: boolean,
   appVersion: string,
+  operationName?: string,
 ): CrashReport {
   const { name, stack = '' } = error instanceof Error ? error : { name: 'NonError' };
   return {
-    errorName: identifierSchema.catch('Error').parse(name),
+    errorName: identifierSchema
+      .catch('Error')
+      .parse(operationName ? `${operationName}.${name}` : name),
     frames: parseStackFrames(stack).slice(0, MAX_STACK_FRAME_COUNT),
     isFatal,
     appVersion,

@@ -1,8 +1,8 @@
 import * as Linking from 'expo-linking';
 import * as SMS from 'expo-sms';
+import pTimeout, { TimeoutError } from 'p-timeout';
 
 import { formatDialledNumber } from '@domain/phone-number';
-import { applyTimeout, TimeoutError } from '@domain/timeout';
 
 import type { Messaging } from '@/services/device';
 import { logFailure } from '@/utils/log-failure';
@@ -15,7 +15,7 @@ export const messaging: Messaging = {
     if (!(await SMS.isAvailableAsync())) return false;
     const composition = SMS.sendSMSAsync(phones.map(formatDialledNumber), body);
     composition.catch(logFailure('The SMS composer'));
-    return applyTimeout(composition, COMPOSER_FAILURE_TIMEOUT_MS).then(
+    return pTimeout(composition, { milliseconds: COMPOSER_FAILURE_TIMEOUT_MS }).then(
       () => true,
       (error: unknown) => error instanceof TimeoutError,
     );

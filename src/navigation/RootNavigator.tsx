@@ -6,6 +6,7 @@ import { CheckPrompt } from '@/components/check/CheckPrompt';
 import { WalkerAlertBanner } from '@/components/contacts/WalkerAlertBanner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectIsExpired } from '@/stores/account/session-selectors';
 
 import { expiredSessionScreens, settingsScreens, signedOutScreens } from './account-screens';
 import { contactScreens } from './contact-screens';
@@ -24,7 +25,7 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   const isSignedIn = useAppStore('session', (state) => state.session !== null);
-  const isExpired = useAppStore('session', (state) => state.isExpired);
+  const isExpired = useAppStore('session', selectIsExpired);
   const [isReady, setIsReady] = useState(false);
   useDeepLinks(isReady && isSignedIn);
 

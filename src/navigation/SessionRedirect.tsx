@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectIsExpired } from '@/stores/account/session-selectors';
 
 import { navigationRef } from './stack';
 
@@ -15,7 +16,7 @@ function openSignInIfMissing() {
 
 /** Covers the app while the session is expired, because its screens would promise alerts and sharing. */
 export function SessionRedirect() {
-  const isExpired = useAppStore('session', (state) => state.isExpired);
+  const isExpired = useAppStore('session', selectIsExpired);
 
   useEffect(() => {
     if (!isExpired) return;

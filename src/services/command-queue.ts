@@ -1,6 +1,7 @@
+import pTimeout from 'p-timeout';
+
 import { RefusalError } from '@domain/refusal';
 import { type Clock, SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import type { StoredValue } from '@/storage/stored-value';
 import { logFailure } from '@/utils/log-failure';
@@ -86,7 +87,9 @@ export function createCommandQueue<Command extends { id: string }, Response>(
   }
 
   async function sendEntry(entry: Entry<Command>) {
-    await applyTimeout(lastWrite, STORAGE_TIMEOUT_MS).catch(logFailure('Waiting for storage'));
+    await pTimeout(lastWrite, { milliseconds: STORAGE_TIMEOUT_MS }).catch(
+      logFailure('Waiting for storage'),
+    );
     if (!(await options.canSend()) || !entries.includes(entry)) return;
     try {
       const response = await options.send(entry.command);

@@ -4,23 +4,21 @@ import {
   type DocumentSnapshot,
   onSnapshot,
   type Query,
+  type QuerySnapshot,
 } from 'firebase/firestore';
+import pTimeout from 'p-timeout';
 import type { z } from 'zod';
 
 import { RefusalError } from '@domain/refusal';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import { ConnectionError } from '@/utils/connection-error';
+import { reportFailure } from '@/utils/log-failure';
 
 import type { Unsubscribe } from './device';
+import { type Observer, subscribePersistently } from './persistent-subscription';
 
-export interface Observer<Value> {
-  /** Called only with what the server has confirmed. It is never called offline. */
-  onValue(value: Value): void;
-  /** The subscription has ended. */
-  onError(error: Error): void;
-}
+export type { Observer };
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -32,19 +30,35 @@ export function parseSnapshot<Value>(schema: z.ZodType<Value>, snapshot: Documen
   return schema.parse({ ...snapshot.data({ serverTimestamps: 'estimate' }), id: snapshot.id });
 }
 
+/** Skips a document that `schema` rejects, such as one with an enum value from a newer server. */
+function parseValidSnapshots<Value>(schema: z.ZodType<Value>, snapshots: DocumentSnapshot[]) {
+  return snapshots.flatMap((snapshot) => {
+    try {
+      return [parseSnapshot(schema, snapshot)];
+    } catch (error) {
+      reportFailure(`parse.${snapshot.ref.parent.id}`)(error);
+      return [];
+    }
+  });
+}
+
 export function subscribeToDocument<Value>(
   reference: DocumentReference,
   schema: z.ZodType<Value>,
   observer: Observer<Value | null>,
 ): Unsubscribe {
-  return onSnapshot(
-    reference,
-    LISTEN_OPTIONS,
-    (snapshot) => {
-      if (snapshot.metadata.fromCache) return;
-      observer.onValue(snapshot.exists() ? parseSnapshot(schema, snapshot) : null);
+  return subscribePersistently<DocumentSnapshot>(
+    (onValue, onError) => onSnapshot(reference, LISTEN_OPTIONS, onValue, onError),
+    {
+      onError: observer.onError,
+      onValue(snapshot) {
+        if (snapshot.metadata.fromCache) return;
+        if (!snapshot.exists()) return observer.onValue(null);
+        const [value] = parseValidSnapshots(schema, [snapshot]);
+        if (value) observer.onValue(value);
+        else observer.onError?.(new Error(`A document in ${reference.parent.id} is invalid`));
+      },
     },
-    observer.onError,
   );
 }
 
@@ -53,14 +67,14 @@ export function subscribeToQuery<Value>(
   schema: z.ZodType<Value>,
   observer: Observer<Value[]>,
 ): Unsubscribe {
-  return onSnapshot(
-    query,
-    LISTEN_OPTIONS,
-    (snapshot) => {
-      if (snapshot.metadata.fromCache) return;
-      observer.onValue(snapshot.docs.map((document) => parseSnapshot(schema, document)));
+  return subscribePersistently<QuerySnapshot>(
+    (onValue, onError) => onSnapshot(query, LISTEN_OPTIONS, onValue, onError),
+    {
+      onError: observer.onError,
+      onValue({ docs, metadata }) {
+        if (!metadata.fromCache) observer.onValue(parseValidSnapshots(schema, docs));
+      },
     },
-    observer.onError,
   );
 }
 
@@ -73,7 +87,7 @@ export async function awaitRequest<Value>(
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Value> {
   try {
-    return await applyTimeout(request, timeoutMs);
+    return await pTimeout(request, { milliseconds: timeoutMs });
   } catch (error) {
     if (error instanceof FirebaseError && error.code === 'permission-denied') {
       throw new RefusalError('permission_denied', error.message);

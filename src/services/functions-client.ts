@@ -1,5 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 import { type Functions, httpsCallable } from 'firebase/functions';
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
 import { RefusalError, refusalReasonSchema } from '@domain/refusal';
@@ -10,7 +11,6 @@ import {
   getCallableContract,
 } from '@domain/schemas/callables';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import { ConnectionError } from '@/utils/connection-error';
 
@@ -41,7 +41,7 @@ export function createFunctionsClient(functions: Functions): FunctionsClient {
     async call(name, request, timeoutMs = DEFAULT_TIMEOUT_MS) {
       const invokeFunction = httpsCallable(functions, name, { timeout: timeoutMs });
       // The SDK's own timeout starts only after it has fetched the ID token.
-      const result = await applyTimeout(invokeFunction(request), timeoutMs).catch(
+      const result = await pTimeout(invokeFunction(request), { milliseconds: timeoutMs }).catch(
         (error: unknown) => {
           throw convertCallError(name, error);
         },

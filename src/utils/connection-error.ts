@@ -1,4 +1,4 @@
-import { TimeoutError } from '@domain/timeout';
+import { TimeoutError } from 'p-timeout';
 
 /** The server was unreachable or failed. The request may still have arrived, and may be retried. */
 export class ConnectionError extends Error {

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { SESSION_STRINGS } from '@/constants/strings/session';
 import { useAppStore } from '@/hooks/use-app-context';
-import { selectIsAccountDeleted } from '@/stores/account/session-selectors';
+import { selectIsAccountDeleted, selectIsExpired } from '@/stores/account/session-selectors';
 
 import { AccountDeletedNotice } from './AccountDeletedNotice';
 
@@ -13,7 +13,7 @@ const strings = SESSION_STRINGS.expired;
 /** Explains an expired session on the SOS screen. */
 export function SignedOutNotice() {
   const navigation = useNavigation();
-  const isExpired = useAppStore('session', (state) => state.isExpired);
+  const isExpired = useAppStore('session', selectIsExpired);
   const isAccountDeleted = useAppStore('session', selectIsAccountDeleted);
   if (!isExpired) return null;
   if (isAccountDeleted) return <AccountDeletedNotice />;

@@ -6,7 +6,7 @@ import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
 import { getPhones } from '@/services/sos/sos-text';
-import { selectDisplayName } from '@/stores/account/session-selectors';
+import { selectDisplayName, selectIsExpired } from '@/stores/account/session-selectors';
 import { formatContactNames } from '@/utils/format-names';
 
 const strings = CHECK_STRINGS.unsent;
@@ -18,7 +18,7 @@ export function UnsentAnswerNotice({ check }: { check: SecurityCheck }) {
   const isOverdue = useAppStore('check', (state) => state.phase === 'overdue');
   const contacts = useAppStore('contacts', (state) => state.contacts);
   const walkerName = useAppStore('session', selectDisplayName);
-  const isSessionExpired = useAppStore('session', (state) => state.isExpired);
+  const isSessionExpired = useAppStore('session', selectIsExpired);
   const dueTime = useClockTime()(check.dueAt);
   const { composeText } = useMessaging();
   if (!action) return null;

@@ -14,6 +14,7 @@ import { useSosText } from '@/hooks/sos/use-sos-text';
 import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectIsExpired } from '@/stores/account/session-selectors';
 
 import { ContactProgressList } from './ContactProgressList';
 
@@ -21,7 +22,7 @@ import { ContactProgressList } from './ContactProgressList';
 export function SosRecipients({ view, recipients }: { view: SosView; recipients: ContactLink[] }) {
   const { phase, deliveries, event } = view;
   const { callPhone } = useMessaging();
-  const isSessionExpired = useAppStore('session', (state) => state.isExpired);
+  const isSessionExpired = useAppStore('session', selectIsExpired);
   const now = useNow();
   const text = useSosText(view.isPractice);
   const strings = SOS_STRINGS.contacts;

@@ -6,7 +6,7 @@ import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
-import { selectIsOtherPhonePublishing } from '@/stores/account/session-selectors';
+import { selectIsExpired, selectIsOtherPhonePublishing } from '@/stores/account/session-selectors';
 import { canLocateInBackground } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
 
@@ -14,7 +14,7 @@ import { formatAge } from '@/utils/format-time';
 export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view: SosView }) {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
-  const isSessionExpired = useAppStore('session', (state) => state.isExpired);
+  const isSessionExpired = useAppStore('session', selectIsExpired);
   const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
   const hasFix = useAppStore('position', (state) => state.fix !== null);
   const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);

@@ -24,7 +24,7 @@ const strings = SESSION_STRINGS.expired;
 const passwordFormSchema = signInFormSchema.pick({ password: true });
 
 export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'>) {
-  const { session, signInAgain } = useAppStore('session', (state) => state);
+  const { session, signInAgain, status } = useAppStore('session', (state) => state);
   const email = session?.user.email ?? '';
   const signInAction = useAction(signInAgain, { errorDisplay: 'inline' });
   const { control, handleSubmit } = useForm({
@@ -38,7 +38,7 @@ export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'
     if (navigation.getState().routes.some(({ name }) => name === 'Sos')) navigation.goBack();
   });
 
-  if (session?.isAccountDeleted) {
+  if (status === 'deleted') {
     return (
       <Screen title={SESSION_STRINGS.deleted.title} trailing={<SosButton />}>
         <AccountDeletedNotice />

@@ -1,7 +1,8 @@
+import pTimeout from 'p-timeout';
+
 import type { CallableInput } from '@domain/schemas/callables';
 import type { User } from '@domain/schemas/user';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import type { Services } from '@/services/create-services';
 import { logFailure } from '@/utils/log-failure';
@@ -31,5 +32,7 @@ export async function removeDeviceFromServer(
     isPublishing && locations.deleteLiveLocation(user.id),
     user.pushHandle && users.updateSettings(user.id, { pushHandle: null }),
   ]);
-  await applyTimeout(cleanup, SIGN_OUT_CLEANUP_TIMEOUT_MS).catch(logFailure('Sign-out clean-up'));
+  await pTimeout(cleanup, { milliseconds: SIGN_OUT_CLEANUP_TIMEOUT_MS }).catch(
+    logFailure('Sign-out clean-up'),
+  );
 }

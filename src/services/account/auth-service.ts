@@ -11,10 +11,10 @@ import {
   signOut,
   type User as AuthUser,
 } from 'firebase/auth';
+import pTimeout from 'p-timeout';
 
 import { AuthError, type AuthFailure } from '@domain/auth-error';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import type { Unsubscribe } from '@/services/device';
 import { ConnectionError } from '@/utils/connection-error';
@@ -58,7 +58,7 @@ const FAILURE_BY_CODE: Record<string, AuthFailure> = {
 
 async function awaitAuthRequest<Value>(request: Promise<Value>): Promise<Value> {
   try {
-    return await applyTimeout(request, AUTH_TIMEOUT_MS);
+    return await pTimeout(request, { milliseconds: AUTH_TIMEOUT_MS });
   } catch (error) {
     const failure = error instanceof FirebaseError ? FAILURE_BY_CODE[error.code] : undefined;
     if (failure) throw new AuthError(failure);

@@ -1,19 +1,12 @@
-import {
-  collection,
-  doc,
-  type Firestore,
-  limit,
-  onSnapshot,
-  orderBy,
-  query,
-} from 'firebase/firestore';
+import { collection, doc, type Firestore, limit, orderBy, query } from 'firebase/firestore';
 import type { Firestore as FirestoreLite } from 'firebase/firestore/lite';
+import { z } from 'zod';
 
 import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
 import { type AreaBoundary, areaBoundarySchema } from '@domain/schemas/feature';
 
 import type { Unsubscribe } from '@/services/device';
-import { type Observer, subscribeToDocument } from '@/services/firestore-access';
+import { type Observer, subscribeToDocument, subscribeToQuery } from '@/services/firestore-access';
 import { createFeatureReader, type FeatureReader } from './feature-reader';
 
 export interface FeatureRepository extends FeatureReader {
@@ -30,14 +23,10 @@ export function createFeatureRepository(
   return {
     ...createFeatureReader(firestoreLite),
     subscribeToChanges: (observer) =>
-      onSnapshot(
-        query(features, orderBy('updatedAt', 'desc'), limit(1)),
-        { includeMetadataChanges: true },
-        ({ metadata }) => {
-          if (!metadata.fromCache && !metadata.hasPendingWrites) observer.onValue();
-        },
-        observer.onError,
-      ),
+      subscribeToQuery(query(features, orderBy('updatedAt', 'desc'), limit(1)), z.unknown(), {
+        onError: observer.onError,
+        onValue: () => observer.onValue(),
+      }),
     subscribeToBoundary: (observer) =>
       subscribeToDocument(
         doc(firestore, COLLECTIONS.areaBoundaries, BOUNDARY_ID),

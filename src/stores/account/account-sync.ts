@@ -3,7 +3,7 @@ import { type DeviceStatusStore, subscribeToResume } from '@/stores/device-statu
 import { logFailure } from '@/utils/log-failure';
 
 import { runWhileAuthenticated } from './session-scope';
-import type { SessionStore } from './session-store';
+import type { SessionStore } from './session-state';
 
 /** Keeps the ID token's claims and the push handle current while signed in. */
 export function startAccountSync(

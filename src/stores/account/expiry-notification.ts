@@ -4,7 +4,8 @@ import type { DeviceStatusStore } from '@/stores/device-status-store';
 import type { SosStore } from '@/stores/sos/sos-store';
 import { logFailure } from '@/utils/log-failure';
 
-import type { SessionStore } from './session-store';
+import { selectIsExpired } from './session-selectors';
+import type { SessionStore } from './session-state';
 
 const NOTIFICATION_ID = 'session-expired';
 
@@ -14,8 +15,9 @@ export function startExpiryNotification(
   stores: { deviceStatus: DeviceStatusStore; session: SessionStore; sos: SosStore },
 ): void {
   const { noticeTitle: title, consequence: body } = SESSION_STRINGS.expired;
-  stores.session.subscribe(({ isExpired }, previous) => {
-    if (previous.isRestoring || isExpired === previous.isExpired) return;
+  stores.session.subscribe((state, previous) => {
+    const isExpired = selectIsExpired(state);
+    if (previous.status === 'restoring' || isExpired === selectIsExpired(previous)) return;
     if (!isExpired) {
       notifier.cancel(NOTIFICATION_ID).catch(logFailure('Removing the expiry notification'));
     } else if (!stores.deviceStatus.getState().isForeground) {

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/services/device';
 
-import { selectAuthenticatedUserId } from './session-selectors';
-import type { SessionState, SessionStore } from './session-store';
+import { selectAuthenticatedUserId, selectIsExpired } from './session-selectors';
+import type { SessionState, SessionStore } from './session-state';
 
 type Start = (userId: string) => Unsubscribe;
 
@@ -27,7 +27,7 @@ function runForUser(
 /** Waits for the cached session, but not for Auth, which can take 30 s to report on a poor signal. */
 export async function canSendCommands(sessionStore: SessionStore): Promise<boolean> {
   await sessionStore.getState().waitForRestore();
-  return !sessionStore.getState().isExpired;
+  return !selectIsExpired(sessionStore.getState());
 }
 
 /** Calls `start` for each signed-in user, and the function that it returns when they sign out. */

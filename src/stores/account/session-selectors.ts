@@ -1,12 +1,17 @@
-import type { SessionState } from './session-store';
+import type { SessionState } from './session-state';
 
 /** Returns the user whose requests the server accepts, or undefined when there is none. */
-export function selectAuthenticatedUserId({ session, isExpired }: SessionState) {
-  return isExpired ? undefined : session?.user.id;
+export function selectAuthenticatedUserId({ session, status }: SessionState) {
+  return status === 'authenticated' ? session?.user.id : undefined;
 }
 
-export function selectIsAccountDeleted({ session }: SessionState): boolean {
-  return session?.isAccountDeleted === true;
+/** True when the phone holds a session that the server no longer accepts. */
+export function selectIsExpired({ status }: SessionState): boolean {
+  return status === 'expired' || status === 'deleted';
+}
+
+export function selectIsAccountDeleted({ status }: SessionState): boolean {
+  return status === 'deleted';
 }
 
 /** True when the server takes the account's position from a phone other than this one. */

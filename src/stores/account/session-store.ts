@@ -1,9 +1,8 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import { AuthError } from '@domain/auth-error';
 import { RefusalError } from '@domain/refusal';
-import type { CallableInput } from '@domain/schemas/callables';
-import type { User, UserSettings } from '@domain/schemas/user';
+import type { User } from '@domain/schemas/user';
 import { SECOND_MS } from '@domain/time';
 
 import { getOrCreateUser, removeDeviceFromServer } from '@/services/account/account-requests';
@@ -17,39 +16,11 @@ import {
 import { loadOrCreateDeviceId } from '@/storage/location/device-id';
 import { createStoredSos } from '@/storage/sos/sos-storage';
 import { removePersonalData } from '@/storage/stored-value';
-import { subscribePersistently } from '@/stores/persistent-subscription';
 import { logFailure } from '@/utils/log-failure';
 
 import { runWhileAuthenticated } from './session-scope';
 import { selectIsOtherPhonePublishing } from './session-selectors';
-
-type ProfileInput = CallableInput<'createProfile'>;
-
-export interface SessionState {
-  /** True until the cached session has been read. It never waits for the network. */
-  isRestoring: boolean;
-  /** Identifies this installation. Null while restoring. */
-  deviceId: string | null;
-  session: Session | null;
-  /**
-   * Auth no longer accepts `session`, as after a password change. The session stays, so that the SOS
-   * button, the contacts' phone numbers and unsent commands do too. It follows `session.expiredAt`.
-   */
-  isExpired: boolean;
-  waitForRestore(): Promise<void>;
-  createAccount(email: string, password: string, profile: ProfileInput): Promise<void>;
-  signIn(email: string, password: string): Promise<void>;
-  /** Renews an expired session. */
-  signInAgain(password: string): Promise<void>;
-  signOut(): Promise<void>;
-  /** Can be called again after a failure. */
-  deleteAccount(password: string): Promise<void>;
-  updateSettings(settings: Partial<UserSettings>): Promise<void>;
-  /** Also copies the name and phone to the links that the user's contacts read. */
-  updateProfile(profile: ProfileInput): Promise<void>;
-}
-
-export type SessionStore = StoreApi<SessionState>;
+import type { ProfileInput, SessionState, SessionStatus, SessionStore } from './session-state';
 
 const DELETION_TIMEOUT_MS = 60 * SECOND_MS;
 
@@ -57,8 +28,10 @@ function getAuthenticatedFields({ isEmailVerified, hasEditorClaim }: Account) {
   return { isEmailVerified, hasEditorClaim, expiredAt: null, isAccountDeleted: false };
 }
 
-function isSessionExpired(session: Session | null): boolean {
-  return session !== null && session.expiredAt !== null;
+function getStatus(session: Session | null): SessionStatus {
+  if (!session) return 'signed_out';
+  if (session.expiredAt === null) return 'authenticated';
+  return session.isAccountDeleted ? 'deleted' : 'expired';
 }
 
 export function createSessionStore(services: Services): SessionStore {
@@ -67,10 +40,9 @@ export function createSessionStore(services: Services): SessionStore {
   let deletionState: 'idle' | 'requested' | 'profile_deleted' = 'idle';
 
   const store = createStore<SessionState>(() => ({
-    isRestoring: true,
+    status: 'restoring',
     deviceId: null,
     session: null,
-    isExpired: false,
     waitForRestore: () => restoration,
     async createAccount(email, password, profile) {
       await openSession(await auth.createAccount(email, password), profile);
@@ -90,12 +62,13 @@ export function createSessionStore(services: Services): SessionStore {
       throw new AuthError('account_replaced');
     },
     async signOut() {
-      const { session, isExpired } = store.getState();
+      const { session, status } = store.getState();
       if (!session) return;
       const isPublishing = !selectIsOtherPhonePublishing(store.getState());
       // Ending the session first stops the pings, so none follows the deletion.
       await closeSession();
-      if (!isExpired) await removeDeviceFromServer(services, session.user, isPublishing);
+      if (status === 'authenticated')
+        await removeDeviceFromServer(services, session.user, isPublishing);
       if (!store.getState().session) await auth.signOut();
     },
     async deleteAccount(password) {
@@ -122,7 +95,7 @@ export function createSessionStore(services: Services): SessionStore {
   }));
 
   function saveSession(session: Session) {
-    store.setState({ session, isExpired: isSessionExpired(session) });
+    store.setState({ session, status: getStatus(session) });
     cache.save(session).catch(logFailure('Caching the session'));
   }
 
@@ -138,7 +111,7 @@ export function createSessionStore(services: Services): SessionStore {
 
   async function closeSession() {
     deletionState = 'idle';
-    store.setState({ session: null, isExpired: false });
+    store.setState({ session: null, status: 'signed_out' });
     await removePersonalData(device.storage);
   }
 
@@ -178,16 +151,12 @@ export function createSessionStore(services: Services): SessionStore {
     loadOrEraseSession(device.storage, device.clock.now()),
     loadOrCreateDeviceId(device.storage, device.createId),
   ]).then(([session, deviceId]) => {
-    store.setState({ isRestoring: false, deviceId, session, isExpired: isSessionExpired(session) });
+    store.setState({ deviceId, session, status: getStatus(session) });
     auth.subscribe(handleAccountChange);
   });
 
   runWhileAuthenticated(store, (userId) =>
-    subscribePersistently<User | null>(
-      'Profile subscription',
-      (observer) => users.subscribeToUser(userId, observer),
-      handleProfileChange,
-    ),
+    users.subscribeToUser(userId, { onValue: handleProfileChange }),
   );
 
   return store;

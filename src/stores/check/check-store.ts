@@ -18,10 +18,9 @@ import {
   runWhileAuthenticated,
   runWhileSignedIn,
 } from '@/stores/account/session-scope';
-import { selectIsAccountDeleted } from '@/stores/account/session-selectors';
+import { selectIsAccountDeleted, selectIsExpired } from '@/stores/account/session-selectors';
 import type { CoreStores } from '@/stores/core-stores';
 import { subscribeToResume } from '@/stores/device-status-store';
-import { subscribePersistently } from '@/stores/persistent-subscription';
 import { ConnectionError, isConnectionFailure } from '@/utils/connection-error';
 import { logFailure } from '@/utils/log-failure';
 
@@ -149,7 +148,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
       queue.getCommands().find(({ id }) => id === runningCheck?.id)?.action ?? null;
     const isDelayed =
       !stores.deviceStatus.getState().isOnline ||
-      stores.session.getState().isExpired ||
+      selectIsExpired(stores.session.getState()) ||
       device.clock.now() - answeredAt >= UNSENT_DELAY_MS;
     store.setState({
       runningCheck,
@@ -164,7 +163,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     const { runningCheck, pendingAction } = store.getState();
     notifications.updateReminders(runningCheck, {
       isAnswerPending: pendingAction !== null,
-      isSessionExpired: stores.session.getState().isExpired,
+      isSessionExpired: selectIsExpired(stores.session.getState()),
     });
   }
 
@@ -175,8 +174,9 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     if (runningCheck) phaseTimer = setInterval(updateState, SECOND_MS);
   });
 
-  stores.session.subscribe(({ isExpired }, previous) => {
-    if (isExpired === previous.isExpired || !store.getState().runningCheck) return;
+  stores.session.subscribe((state, previous) => {
+    if (selectIsExpired(state) === selectIsExpired(previous) || !store.getState().runningCheck)
+      return;
     updateState();
     updateReminders();
   });
@@ -190,11 +190,9 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
 
   runWhileAuthenticated(stores.session, (userId) => {
     void queue.flush();
-    return subscribePersistently<SecurityCheck[]>(
-      'Check subscription',
-      (observer) => services.checks.subscribeToRecentChecks(userId, observer),
-      (checks) => checks.forEach(receiveCheck),
-    );
+    return services.checks.subscribeToRecentChecks(userId, {
+      onValue: (checks) => checks.forEach(receiveCheck),
+    });
   });
 
   runWhileSignedIn(stores.session, () => {

@@ -7,7 +7,7 @@ import type { ContactLink, SosSummary } from '@domain/schemas/contact';
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
 import { createContactsCache } from '@/storage/contacts/contacts-cache';
-import type { SessionStore } from '@/stores/account/session-store';
+import type { SessionStore } from '@/stores/account/session-state';
 import { type DeviceStatusStore, subscribeToResume } from '@/stores/device-status-store';
 import { logFailure } from '@/utils/log-failure';
 
@@ -49,8 +49,7 @@ export function createContactsStore(
     retry: subscribeToLinks,
   }));
 
-  function handleError(error: Error) {
-    logFailure('Contact subscription')(error);
+  function handleError() {
     store.setState({ hasFailed: true });
   }
 
@@ -59,21 +58,22 @@ export function createContactsStore(
     subscriptions = [];
     hasUnlinkedInvitation = false;
     store.setState({ hasFailed: false });
-    const { session, isExpired } = stores.session.getState();
-    if (!session || isExpired) return;
+    const { session, status } = stores.session.getState();
+    if (!session || status !== 'authenticated') return;
 
     subscriptions.push(
       services.contacts.subscribeToContacts(session.user.id, {
         onValue(links) {
           const contacts = sortByCreation(links);
-          store.setState({ contacts });
+          store.setState({ contacts, hasFailed: false });
           cache.save(contacts).catch(logFailure('Caching contacts'));
           syncLinksIfNeeded();
         },
         onError: handleError,
       }),
       services.contacts.subscribeToFollowedWalkers(session.user.id, {
-        onValue: (links) => store.setState({ followedWalkers: sortByCreation(links) }),
+        onValue: (links) =>
+          store.setState({ followedWalkers: sortByCreation(links), hasFailed: false }),
         onError: handleError,
       }),
     );
@@ -83,7 +83,7 @@ export function createContactsStore(
         onValue(links) {
           const invitations = links.filter(({ status }) => status === 'invited');
           hasUnlinkedInvitation = invitations.length < links.length;
-          store.setState({ invitations: sortByCreation(invitations) });
+          store.setState({ invitations: sortByCreation(invitations), hasFailed: false });
           syncLinksIfNeeded();
         },
         onError: handleError,
@@ -105,12 +105,12 @@ export function createContactsStore(
       services.functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
   }
 
-  stores.session.subscribe(({ session, isExpired }, previous) => {
+  stores.session.subscribe(({ session, status }, previous) => {
     const hasUserChanged = session?.user.id !== previous.session?.user.id;
     const hasVerificationChanged = session?.isEmailVerified !== previous.session?.isEmailVerified;
     if (hasUserChanged) store.setState({ contacts: null, followedWalkers: null, invitations: [] });
     if (hasUserChanged && session) void restoreContacts();
-    if (!hasUserChanged && !hasVerificationChanged && isExpired === previous.isExpired) return;
+    if (!hasUserChanged && !hasVerificationChanged && status === previous.status) return;
     subscribeToLinks();
   });
 

@@ -7,7 +7,7 @@ import type { TownConfig } from '@domain/schemas/town';
 
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
-import type { SessionStore } from '@/stores/account/session-store';
+import type { SessionStore } from '@/stores/account/session-state';
 import type { DeviceStatusStore } from '@/stores/device-status-store';
 import { canLocate, type PermissionsStore } from '@/stores/permissions-store';
 import { logFailure } from '@/utils/log-failure';

@@ -104,9 +104,9 @@ export function createSharingStore(
   }
 
   function updateSharing() {
-    const { isExpired, isRestoring, session } = stores.session.getState();
-    if (isRestoring) return;
-    if (!session || isExpired) {
+    const { session, status } = stores.session.getState();
+    if (status === 'restoring') return;
+    if (!session || status !== 'authenticated') {
       if (!isStopped) stopSharing();
       return;
     }

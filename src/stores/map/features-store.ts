@@ -144,10 +144,6 @@ export function createFeaturesStore(
   }
 
   function subscribeToServer() {
-    function handleSubscriptionError(error: Error) {
-      unsubscribeFromServer();
-      handleFailure(error);
-    }
     subscriptions.push(
       services.features.subscribeToBoundary({
         onValue(areaBoundary) {
@@ -155,13 +151,13 @@ export function createFeaturesStore(
           store.setState({ boundary, hasServerBoundary: true });
           cache.boundary.save(boundary).catch(logFailure('Caching the boundary'));
         },
-        onError: handleSubscriptionError,
+        onError: handleFailure,
       }),
     );
     subscriptions.push(
       services.features.subscribeToChanges({
         onValue: () => void synchronize(),
-        onError: handleSubscriptionError,
+        onError: handleFailure,
       }),
     );
   }

@@ -18,10 +18,9 @@ import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
 
 import { runWhileAuthenticated, runWhileSignedIn } from '@/stores/account/session-scope';
-import { selectAuthenticatedUserId } from '@/stores/account/session-selectors';
+import { selectAuthenticatedUserId, selectIsExpired } from '@/stores/account/session-selectors';
 import type { CoreStores } from '@/stores/core-stores';
 import { subscribeToResume } from '@/stores/device-status-store';
-import { subscribePersistently } from '@/stores/persistent-subscription';
 import { createSosPrompts } from './sos-prompts';
 import { createSosTracker } from './sos-tracker';
 
@@ -64,8 +63,7 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     deliveries: [],
     screenRequestCount: 0,
     press(trigger) {
-      const { isRestoring, session } = stores.session.getState();
-      if (!session && !isRestoring) return;
+      if (stores.session.getState().status === 'signed_out') return;
       const sos = tracker.getSos();
       if (!sos || !isAlerting(sos) || isPractice(sos)) {
         if (sos?.unconfirmedPress) tracker.withdrawPress(sos.unconfirmedPress.id);
@@ -131,7 +129,7 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     const sos = tracker.getSos();
     const deviceNow = device.clock.now();
     const { isOnline } = stores.deviceStatus.getState();
-    const isSessionExpired = stores.session.getState().isExpired;
+    const isSessionExpired = selectIsExpired(stores.session.getState());
     const phase = sos && getSosPhase(sos, deviceNow, { isOnline, isSessionExpired });
     const isInProgress = sos !== null && !isPractice(sos) && !hasEnded(sos.serverState);
     const delayMs = sos && getPhaseChangeDelayMs(sos, deviceNow);
@@ -152,11 +150,9 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     const sosId = tracker.getSos()?.sosId;
     const userId = selectAuthenticatedUserId(stores.session.getState());
     if (!sosId || !userId) return;
-    unsubscribeFromDeliveries = subscribePersistently<AlertDelivery[]>(
-      'Delivery subscription',
-      (observer) => services.sos.subscribeToDeliveries(userId, sosId, observer),
-      (deliveries) => store.setState({ deliveries }),
-    );
+    unsubscribeFromDeliveries = services.sos.subscribeToDeliveries(userId, sosId, {
+      onValue: (deliveries) => store.setState({ deliveries }),
+    });
   }
 
   function handleSosChange(sos: TrackedSos | null, previous: TrackedSos | null) {
@@ -182,11 +178,9 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
   runWhileAuthenticated(stores.session, (userId) => {
     followDeliveries();
     void store.getState().flush();
-    const unsubscribeFromEvents = subscribePersistently<SosEvent[]>(
-      'SOS subscription',
-      (observer) => services.sos.subscribeToRecentEvents(userId, observer),
-      (events) => void receiveEvents(events),
-    );
+    const unsubscribeFromEvents = services.sos.subscribeToRecentEvents(userId, {
+      onValue: (events) => void receiveEvents(events),
+    });
     return () => {
       unsubscribeFromEvents();
       unsubscribeFromDeliveries?.();

@@ -1,4 +1,6 @@
 import { createCrashReporter } from '@/services/crash-reporter';
+import { ConnectionError } from '@/utils/connection-error';
+import { reportFailure } from '@/utils/log-failure';
 
 import { createFakeDevice } from '../../../../dev/fakes/fake-device';
 
@@ -71,4 +73,37 @@ it('drops a report when the endpoint is unreachable', async () => {
 
   expect(fetchMock).toHaveBeenCalledTimes(1);
   expect(warn).not.toHaveBeenCalled();
+});
+
+describe('reportFailure', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+
+  it('posts the operation name and error type, without the message', () => {
+    const { getReport } = setUpReporter();
+
+    reportFailure('storeSos')(Object.assign(new RangeError('Alex at 60.16952'), { stack: '' }));
+
+    expect(getReport()).toEqual({
+      errorName: 'storeSos.RangeError',
+      frames: [],
+      isFatal: false,
+      appVersion: '1.2.3',
+    });
+  });
+
+  it('posts each operation once per launch', () => {
+    const { fetchMock } = setUpReporter();
+
+    for (const name of ['storeSos', 'storeSos', 'sendPing']) reportFailure(name)(new Error());
+
+    expect(fetchMock).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not post a lost connection', () => {
+    const { fetchMock } = setUpReporter();
+
+    reportFailure('sendPing')(new ConnectionError());
+
+    expect(fetchMock).not.toHaveBeenCalled();
+  });
 });

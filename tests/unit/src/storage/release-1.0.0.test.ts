@@ -58,7 +58,7 @@ describe('a launch from the storage of release 1.0.0', () => {
 
     expect(stores.session.getState()).toMatchObject({
       session: parseStoredValue('session'),
-      isExpired: false,
+      status: 'authenticated',
     });
   });
 

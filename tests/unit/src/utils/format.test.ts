@@ -1,6 +1,7 @@
+import { TimeoutError } from 'p-timeout';
+
 import { AuthError } from '@domain/auth-error';
 import { RefusalError } from '@domain/refusal';
-import { TimeoutError } from '@domain/timeout';
 
 import { ConnectionError } from '@/utils/connection-error';
 import { formatDistance } from '@/utils/format-distance';

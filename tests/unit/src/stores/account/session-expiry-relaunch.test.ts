@@ -75,7 +75,7 @@ describe('a relaunch with an expired session', () => {
 
     app.services.auth.emitAccount(app.services.auth.account);
 
-    expect(getSessionState(app).isExpired).toBe(false);
+    expect(getSessionState(app).status).toBe('authenticated');
   });
 
   it('signs out of Auth when it reports another user', async () => {
@@ -85,7 +85,7 @@ describe('a relaunch with an expired session', () => {
     app.services.auth.emitAccount({ ...app.services.auth.account, id: 'other' });
 
     expect(signOutOfAuth).toHaveBeenCalledTimes(1);
-    expect(getSessionState(app).isExpired).toBe(true);
+    expect(getSessionState(app).status).toBe('expired');
   });
 
   it('does not repeat the notification', async () => {
@@ -114,7 +114,7 @@ describe('the personal data of an expired session', () => {
 
     const app = await relaunchAfter(firstLaunch, 7 * DAY_MS);
 
-    expect(getSessionState(app)).toMatchObject({ session: null, isExpired: false });
+    expect(getSessionState(app)).toMatchObject({ session: null, status: 'signed_out' });
     expect(listPersonalKeys(app)).toEqual([]);
   });
 

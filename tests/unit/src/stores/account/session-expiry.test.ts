@@ -44,7 +44,7 @@ describe('a revoked sign-in', () => {
     await revokeSignIn(app);
 
     expect(getSessionState(app)).toMatchObject({
-      isExpired: true,
+      status: 'expired',
       session: { user: { id: 'walker' } },
     });
   });
@@ -100,7 +100,7 @@ describe('a revoked sign-in', () => {
 
     await getSessionState(app).signOut();
 
-    expect(getSessionState(app)).toMatchObject({ isExpired: false, session: null });
+    expect(getSessionState(app)).toMatchObject({ status: 'signed_out', session: null });
   });
 });
 

@@ -25,7 +25,7 @@ describe('launch', () => {
     const app = await launchApp();
 
     expect(getState(app)).toMatchObject({
-      isRestoring: false,
+      status: 'authenticated',
       session: { user: { id: 'walker' } },
     });
   });

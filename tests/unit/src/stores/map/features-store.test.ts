@@ -150,12 +150,12 @@ it('synchronises when the connection returns', async () => {
   expect(app.stores.features.getState()).toMatchObject({ features: [hall], hasFailed: false });
 });
 
-it('subscribes again on retry after the server ends a subscription', async () => {
+it('subscribes again 5 s after the server ends a subscription', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const app = await launchApp({ arrange: seedTown });
   app.services.features.changes.fail(new Error('Subscription ended'));
 
-  await app.stores.features.getState().synchronize();
+  await advanceTime(5_000);
 
   expect(app.services.features.changes.observerCount).toBe(1);
 });
