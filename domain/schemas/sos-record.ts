@@ -18,8 +18,6 @@ export type SosRecord = z.infer<typeof sosRecordSchema>;
 export const deliveryRecordSchema = alertDeliverySchema.extend({
   /** The value of `attempts` at the latest outcome. It is lower during an attempt or after a crash. */
   recordedAttempts: z.number().int(),
-  /** Failed attempts on the current `channel`. */
-  failureCount: z.number().int(),
   /** In this round or an earlier one, it was sent or seen, or an attempt's result is unknown. */
   mayHaveArrived: z.boolean(),
 });

@@ -49,8 +49,12 @@ export const alertDeliverySchema = z.object({
   /** `sent`: the channel accepted it. `failed`: every retry failed, and it is still retried. */
   state: z.enum(['queued', 'sent', 'failed', 'viewed']),
   attempts: z.number().int(),
+  /** Failed attempts on the current `channel`. */
+  failureCount: z.number().int(),
   /** Null once nothing more will be attempted. */
   nextAttemptAt: timestampSchema.nullable(),
+  /** When the contact first saw an alert of this SOS. Unlike `viewed`, it outlasts a new round. */
+  seenAt: timestampSchema.nullable().default(null),
   acknowledgedAt: timestampSchema.nullable(),
   updatedAt: timestampSchema,
 });

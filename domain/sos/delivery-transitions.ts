@@ -23,6 +23,7 @@ export function createDelivery(fields: DeliveryFields, now: number): DeliveryRec
     failureCount: 0,
     mayHaveArrived: false,
     nextAttemptAt: now,
+    seenAt: null,
     acknowledgedAt: null,
     updatedAt: now,
   };
@@ -34,8 +35,8 @@ export function createDelivery(fields: DeliveryFields, now: number): DeliveryRec
  */
 export function renewDelivery(previous: DeliveryRecord, next: DeliveryRecord): DeliveryRecord {
   if (previous.nextAttemptAt === null) {
-    const { acknowledgedAt, mayHaveArrived } = previous;
-    return { ...next, acknowledgedAt, mayHaveArrived };
+    const { seenAt, acknowledgedAt, mayHaveArrived } = previous;
+    return { ...next, seenAt, acknowledgedAt, mayHaveArrived };
   }
   const state = previous.state === 'failed' ? 'failed' : 'queued';
   return { ...previous, state, alertRound: next.alertRound, updatedAt: next.updatedAt };
@@ -91,7 +92,15 @@ export function applySeen(
   now: number,
 ): DeliveryRecord {
   const acknowledgedAt = delivery.acknowledgedAt ?? (isOnMyWay ? now : null);
-  return { ...delivery, state: 'viewed', mayHaveArrived: true, acknowledgedAt, updatedAt: now };
+  const seenAt = delivery.seenAt ?? now;
+  return {
+    ...delivery,
+    state: 'viewed',
+    mayHaveArrived: true,
+    seenAt,
+    acknowledgedAt,
+    updatedAt: now,
+  };
 }
 
 /** Returns the "resolved" delivery that follows `alert`, or null when no alert can have arrived. */

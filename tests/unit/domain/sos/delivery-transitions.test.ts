@@ -73,3 +73,9 @@ describe('a delivery that the contact has seen', () => {
     });
   });
 });
+
+it.each([null, 30_000])('keeps seenAt in a new round when nextAttemptAt is %s', (nextAttemptAt) => {
+  const seenAlert = applySeen(buildDelivery({ nextAttemptAt }), false, 1_000);
+
+  expect(renewDelivery(seenAlert, buildDelivery({ alertRound: 2 })).seenAt).toBe(1_000);
+});
