@@ -88,6 +88,22 @@ service cloud.firestore {
         && hasValidSettings(request.resource.data);
     }
 
+    // No contact reads this. The server gives it to accepted contacts while a real SOS is active.
+    match /emergencyProfiles/{userId} {
+      function isEmergencyProfile(data) {
+        return hasExactly(data, ['fullName', 'birthYear', 'description', 'medicalNote'])
+          && isOptionalText(data.fullName, 80)
+          && (data.birthYear == null
+            || (data.birthYear is int && isBetween(data.birthYear, 1900, request.time.year())))
+          && isOptionalText(data.description, 200)
+          && isOptionalText(data.medicalNote, 200);
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if canWriteAs(userId) && isEmergencyProfile(request.resource.data);
+      allow delete: if canWriteAs(userId);
+    }
+
     match /contactLinks/{linkId} {
       // An invitation that was accepted on the web page stays visible until the app has linked it.
       function isInvitedPerson() {

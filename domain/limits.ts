@@ -1,5 +1,6 @@
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_PROFILE_TEXT_LENGTH = 200;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_CONTACT_COUNT = 10;
 export const MAX_INVITATIONS_PER_DAY = 20;

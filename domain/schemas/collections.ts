@@ -1,6 +1,7 @@
 /** Firestore collections. A document's `id` field is its document id and is not stored in it. */
 export const COLLECTIONS = {
   users: 'users',
+  emergencyProfiles: 'emergencyProfiles',
   contactLinks: 'contactLinks',
   locationAccess: 'locationAccess',
   locationPings: 'locationPings',

@@ -48,6 +48,8 @@ export const contactLinkSchema = z.object({
   createdAt: timestampSchema,
   /** Whether the SMTP server has accepted the latest invitation. */
   invitationState: z.enum(['queued', 'sent', 'failed']),
+  /** When the contact last opened a test alert or a practice. */
+  testOpenedAt: timestampSchema.optional(),
   ownerName: z.string(),
   // updateContactAccess maintains the remaining fields. They are null or false unless accepted.
   ownerPhone: z.string().nullable(),

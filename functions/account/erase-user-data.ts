@@ -18,6 +18,7 @@ type UserField = 'documentId' | 'userId' | 'ownerId' | 'updatedBy';
 const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECTIONS], UserField> =
   {
     users: 'documentId',
+    emergencyProfiles: 'documentId',
     locationAccess: 'documentId',
     liveLocations: 'documentId',
     userLocks: 'documentId',

@@ -179,6 +179,26 @@ describe.each([
     });
   });
 
+  describe('emergencyProfiles/owner', () => {
+    const profile = {
+      fullName: 'Alex Reed',
+      birthYear: null,
+      description: null,
+      medicalNote: null,
+    };
+    const getReference = (client: Firestore) => doc(client, 'emergencyProfiles/owner');
+    beforeEach(() => server.firestore.doc('emergencyProfiles/owner').set(profile));
+
+    it.each([
+      ['get', (client) => getDoc(getReference(client)), ['owner']],
+      ['list', (client) => getDocs(collection(client, 'emergencyProfiles')), []],
+      ['set', (client) => setDoc(getReference(client), profile), ['owner']],
+      ['delete', (client) => deleteDoc(getReference(client)), ['owner']],
+    ])('allows %s only to the expected actors', async (_name, request, expectedActors) => {
+      expect(await listAllowedActors(request)).toEqual(expectedActors);
+    });
+  });
+
   describe.each([
     ['invited', ['owner', 'invited']],
     ['declined', ['owner']],

@@ -63,6 +63,7 @@ async function createWalkerWithHistory() {
   const position = { lat: 60.171234, lon: 24.94 };
   await Promise.all([
     server.firestore.doc('liveLocations/walker-id').set(position),
+    server.firestore.doc('emergencyProfiles/walker-id').set({ fullName: 'Alex Reed' }),
     server.firestore.collection('locationPings').add({ userId: walker.id, ...position }),
     server.firestore.collection('routePlans').add({ userId: walker.id, destLat: position.lat }),
   ]);

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH, MAX_PROFILE_TEXT_LENGTH } from '../limits';
+
+const MIN_BIRTH_YEAR = 1900;
+
+/** `emergencyProfiles/{userId}`. Contacts get it from the server, never from the document. */
+export const emergencyProfileSchema = z.object({
+  fullName: z.string().nullable(),
+  birthYear: z.number().int().nullable(),
+  description: z.string().nullable(),
+  medicalNote: z.string().nullable(),
+});
+export type EmergencyProfile = z.infer<typeof emergencyProfileSchema>;
+
+// The form shows these messages beside the field, so they are written for users.
+
+function createOptionalTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${maxLength} characters or fewer.`)
+    .transform((text) => text || null);
+}
+
+/** Converts the form's text to an EmergencyProfile, in which a blank field is null. */
+export function createEmergencyProfileInputSchema(currentYear: number) {
+  const isBirthYear = (text: string) =>
+    /^\d{4}$/.test(text) && Number(text) >= MIN_BIRTH_YEAR && Number(text) < currentYear;
+  return z.object({
+    fullName: createOptionalTextSchema(MAX_NAME_LENGTH),
+    birthYear: z
+      .string()
+      .trim()
+      .refine((text) => text === '' || isBirthYear(text), 'Enter a year like 1998.')
+      .transform((text) => (text ? Number(text) : null)),
+    description: createOptionalTextSchema(MAX_PROFILE_TEXT_LENGTH),
+    medicalNote: createOptionalTextSchema(MAX_PROFILE_TEXT_LENGTH),
+  });
+}

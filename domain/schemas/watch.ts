@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { coordinatesSchema } from '../geometry/coordinates';
+import { emergencyProfileSchema } from './emergency-profile';
+import { idSchema } from './fields';
+
+/** What only an accepted contact sees, and only while a real SOS is active. */
+const sosDetailsSchema = z.object({
+  profile: emergencyProfileSchema.nullable(),
+  /** The positions since the SOS began, oldest first. */
+  trail: z.array(coordinatesSchema),
+  /** The direction of travel. Null when the fixes show no movement beyond their error. */
+  bearingDeg: z.number().nullable(),
+  destinationLabel: z.string().nullable(),
+});
+export type SosDetails = z.infer<typeof sosDetailsSchema>;
+
+const linkRequestSchema = z.object({ contactLinkId: idSchema });
+
+export const watchCallables = {
+  /** Called by an accepted contact. `details` is null unless a real SOS is active. */
+  getSosDetails: {
+    request: linkRequestSchema,
+    response: z.object({
+      details: sosDetailsSchema.nullable(),
+      isOtherContactOnTheWay: z.boolean(),
+    }),
+  },
+  /** Called by the walker. `url` is null unless the contact has accepted and a real SOS is active. */
+  createLiveLink: { request: linkRequestSchema, response: z.object({ url: z.url().nullable() }) },
+};
