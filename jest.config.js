@@ -8,8 +8,6 @@ const moduleNameMapper = {
 const ES_MODULE_PACKAGES = [
   'flatbush',
   'flatqueue',
-  'kdbush',
-  'supercluster',
   'osm-pbf-parser-node',
   'pbf',
   'jose',

@@ -7,6 +7,23 @@ export function runAllSteps<Result>(steps: Steps<Result>): Result {
   return step.value;
 }
 
+function waitForNextTurn(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+/** Runs one step in each turn of the event loop. Resolves to null once `signal` is aborted. */
+export async function runStepsAsync<Result>(
+  steps: Steps<Result>,
+  signal?: { aborted: boolean },
+): Promise<Result | null> {
+  while (!signal?.aborted) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    await waitForNextTurn();
+  }
+  return null;
+}
+
 /** A long computation that runs once, on first use. */
 export interface IncrementalTask<Result> {
   /** Blocks the thread for the steps that remain. */
@@ -40,7 +57,7 @@ export function createIncrementalTask<Result>(
     },
     async waitForResult() {
       while (!lastStep?.done) {
-        await new Promise((resolve) => setTimeout(resolve));
+        await waitForNextTurn();
         runStep();
       }
       return lastStep.value;

@@ -42,12 +42,21 @@ function buildWayLayer(kind: BasemapKind, color: string, width: number): LayerSp
   };
 }
 
-function buildOverlayLineLayer(id: string, isDashed: boolean): LayerSpecification {
+/** A line with a negative `zIndex` belongs to the ground, so it is drawn beneath the street names. */
+function buildOverlayLineLayer(
+  id: string,
+  isDashed: boolean,
+  isGround = false,
+): LayerSpecification {
   return {
     id,
     type: 'line',
     source: OVERLAY_SOURCE_ID,
-    filter: ['==', ['get', 'isDashed'], isDashed],
+    filter: [
+      'all',
+      ['==', ['get', 'isDashed'], isDashed],
+      [isGround ? '<' : '>=', ['get', 'zIndex'], 0],
+    ],
     layout: {
       'line-cap': isDashed ? 'butt' : 'round',
       'line-join': 'round',
@@ -79,6 +88,7 @@ export function buildBasemapStyle({ colors, map }: Theme, hasTiles = true): Styl
       buildWayLayer('path', map.road, 0.9),
       buildWayLayer('road', map.road, 5),
       buildWayLayer('major_road', map.road, 8),
+      buildOverlayLineLayer('ground-lines', false, true),
       {
         id: 'street-names',
         type: 'symbol',

@@ -43,10 +43,15 @@ function drawClusterBadge(centreX: number, centreY: number, color: string): stri
     <path d="M${centreX - 2.75} ${centreY}h5.5M${centreX} ${centreY - 2.75}v5.5" stroke="${color}" stroke-width="1.6" stroke-linecap="round"/>`;
 }
 
+function drawClockBadge(centreX: number, centreY: number, color: string): string {
+  return `<circle cx="${centreX}" cy="${centreY}" r="5.5" fill="#fff" stroke="${color}" stroke-width="0.75"/>
+    <path d="M${centreX} ${centreY - 3}v3l2.2 1.4" fill="none" stroke="${color}" stroke-width="1.4" stroke-linecap="round"/>`;
+}
+
 /** Draws a teardrop whose tip is at the bottom centre of the image. */
-function drawPin(glyph: GlyphName, color: string, isCluster = false): string {
+function drawPin(glyph: GlyphName, color: string, drawBadge?: typeof drawClusterBadge): string {
   const teardrop = `<path d="M22 42L10.7 30.7a16 16 0 1 1 22.6 0z" fill="${color}" stroke="#fff" stroke-width="2.25" stroke-linejoin="round" filter="url(#shadow)"/>`;
-  const badge = isCluster ? drawClusterBadge(35, 7, color) : '';
+  const badge = drawBadge?.(35, 7, color) ?? '';
   return drawImage(44, 46, teardrop + drawGlyph(glyph, 22, 19.5, 18) + badge);
 }
 
@@ -84,10 +89,11 @@ const DRAWINGS = {
   cctv_cluster: drawCamera(COLORS.cctv, true),
   cctv_inactive: drawCamera(COLORS.inactive),
   guardian: drawPin('shield-account', COLORS.guardian),
-  guardian_cluster: drawPin('shield-account', COLORS.guardian, true),
+  guardian_cluster: drawPin('shield-account', COLORS.guardian, drawClusterBadge),
   guardian_inactive: drawPin('shield-account', COLORS.inactive),
   safe_space: drawPin('home-heart', COLORS.safeSpace),
-  safe_space_cluster: drawPin('home-heart', COLORS.safeSpace, true),
+  safe_space_cluster: drawPin('home-heart', COLORS.safeSpace, drawClusterBadge),
+  safe_space_closed: drawPin('home-heart', COLORS.inactive, drawClockBadge),
   safe_space_inactive: drawPin('home-heart', COLORS.inactive),
   light: drawLamp('#F09A0C', 10, 0.6),
   light_dark: drawLamp('#FFDD8F', 16, 0.5),

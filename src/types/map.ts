@@ -5,7 +5,12 @@ import type { Bounds, Coordinates } from '@domain/geometry/coordinates';
 import type { FeatureType } from '@domain/schemas/feature';
 
 export type MapMarkerIcon =
-  FeatureType | `${FeatureType}_inactive` | 'destination' | 'origin' | 'vertex';
+  | FeatureType
+  | `${FeatureType}_inactive`
+  | 'safe_space_closed'
+  | 'destination'
+  | 'origin'
+  | 'vertex';
 
 export interface MapMarker extends Coordinates {
   id: string;
@@ -29,7 +34,7 @@ export interface MapPosition extends Coordinates {
 export interface MapLine {
   id: string;
   points: readonly Coordinates[];
-  kind: 'route' | 'alternative' | 'walked' | 'boundary';
+  kind: 'route' | 'alternative' | 'walked' | 'boundary' | 'lit';
 }
 
 export interface MapCircle extends Coordinates {

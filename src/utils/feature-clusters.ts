@@ -1,13 +1,11 @@
-import Supercluster from 'supercluster';
-
-import type { Bounds } from '@domain/geometry/coordinates';
+import { type Bounds, isWithinBounds, RADIANS_PER_DEGREE } from '@domain/geometry/coordinates';
 import type { FeatureType, MapFeature } from '@domain/schemas/feature';
 
 /** One marker's worth of features of a single type. */
 export interface FeatureCluster {
-  /** The feature itself when `count` is 1, and otherwise one of the members. */
+  /** The member that the marker stands on, because a centroid may be inside a building. */
   feature: MapFeature;
-  count: number;
+  members: MapFeature[];
 }
 
 export interface ClusterQuery {
@@ -33,62 +31,64 @@ const CLUSTER_RADIUS: Record<FeatureType, number> = {
 };
 /** The share of `maxCount` that the other types may take when lights are shown too. */
 const MAX_PIN_SHARE = 0.5;
+/** Exceeds the number of cells across any marker area, so that a cell's key is unique in it. */
+const ROW_STRIDE = 2 ** 16;
+/** The keys of a cell and its eight neighbours, relative to its own. */
+const NEIGHBOUR_OFFSETS = [0, -ROW_STRIDE, ROW_STRIDE].flatMap((row) => [row, row - 1, row + 1]);
 
-type ClusterIndex = Supercluster<{ feature: MapFeature }>;
+/** Merges each cluster into an earlier one within `radiusDeg` of longitude, found through a grid. */
+function mergeClusters(clusters: FeatureCluster[], radiusDeg: number, lat: number) {
+  const latRadiusDeg = radiusDeg * Math.cos(lat * RADIANS_PER_DEGREE);
+  const clusterByCell = new Map<number, FeatureCluster>();
 
-/** Every map on the navigation stack shares the indexes of one `features` array. */
-const indexCache = new WeakMap<readonly MapFeature[], Map<string, ClusterIndex>>();
+  function findNeighbour(cell: number, x: number, y: number) {
+    for (const offset of NEIGHBOUR_OFFSETS) {
+      const neighbour = clusterByCell.get(cell + offset);
+      if (!neighbour) continue;
+      const { lon, lat } = neighbour.feature;
+      if (offset === 0 || Math.hypot(lon / radiusDeg - x, lat / latRadiusDeg - y) < 1) {
+        return neighbour;
+      }
+    }
+    return null;
+  }
 
-function getIndex(features: readonly MapFeature[], type: FeatureType, isActive: boolean) {
-  const indexes = indexCache.get(features) ?? new Map<string, ClusterIndex>();
-  indexCache.set(features, indexes);
-  const key = `${type} ${isActive}`;
-  const index =
-    indexes.get(key) ??
-    new Supercluster<{ feature: MapFeature }>({
-      extent: TILE_SIZE,
-      radius: CLUSTER_RADIUS[type],
-      minZoom: MIN_ZOOM_LEVEL,
-      maxZoom: MAX_CLUSTER_ZOOM_LEVEL,
-    }).load(
-      features
-        .filter((feature) => feature.type === type && feature.active === isActive)
-        .map((feature) => ({
-          type: 'Feature',
-          properties: { feature },
-          geometry: { type: 'Point', coordinates: [feature.lon, feature.lat] },
-        })),
-    );
-  indexes.set(key, index);
-  return index;
+  for (const cluster of clusters) {
+    const x = cluster.feature.lon / radiusDeg;
+    const y = cluster.feature.lat / latRadiusDeg;
+    const cell = Math.floor(y) * ROW_STRIDE + Math.floor(x);
+    const neighbour = findNeighbour(cell, x, y);
+    if (neighbour) neighbour.members.push(...cluster.members);
+    else clusterByCell.set(cell, cluster);
+  }
+  return [...clusterByCell.values()];
 }
 
 /** Clusters more coarsely, one zoom level at a time, until the result has at most `maxCount`. */
-function queryClusters(features: readonly MapFeature[], query: ClusterQuery): FeatureCluster[] {
-  const { minLon, minLat, maxLon, maxLat } = query.bounds;
-  const indexes = query.types.flatMap((type) =>
-    (query.includesInactive ? [true, false] : [true]).map((isActive) =>
-      getIndex(features, type, isActive),
-    ),
+function clusterFeatures(features: readonly MapFeature[], query: ClusterQuery): FeatureCluster[] {
+  // A rounded latitude keeps the grid, and so the markers, the same after a pan.
+  const lat = Math.round(query.bounds.minLat);
+  let groups = query.types.flatMap((type) =>
+    (query.includesInactive ? [true, false] : [true]).map((isActive) => ({
+      type,
+      clusters: features
+        .filter((feature) => feature.type === type && feature.active === isActive)
+        .map((feature) => ({ feature, members: [feature] })),
+    })),
   );
-  const points = indexes.flatMap((index) =>
-    index
-      .getClusters([minLon, minLat, maxLon, maxLat], query.zoomLevel)
-      .map(({ properties }) => ({ index, properties })),
-  );
-  if (points.length > query.maxCount && query.zoomLevel > MIN_ZOOM_LEVEL) {
-    return queryClusters(features, { ...query, zoomLevel: query.zoomLevel - 1 });
-  }
+  const listClusters = () => groups.flatMap(({ clusters }) => clusters);
 
-  // A cluster stands on one of its members, because its centroid may be inside a building.
-  return points.slice(0, query.maxCount).flatMap(({ index, properties }) => {
-    const isCluster = 'cluster' in properties;
-    const feature = isCluster
-      ? index.getLeaves(properties.cluster_id, 1)[0]?.properties.feature
-      : properties.feature;
-    const count = isCluster ? properties.point_count : 1;
-    return feature ? [{ feature, count }] : [];
-  });
+  for (let zoomLevel = query.zoomLevel; zoomLevel >= MIN_ZOOM_LEVEL; zoomLevel--) {
+    const degreesPerPoint = 360 / (TILE_SIZE * 2 ** zoomLevel);
+    if (zoomLevel <= MAX_CLUSTER_ZOOM_LEVEL) {
+      groups = groups.map(({ type, clusters }) => ({
+        type,
+        clusters: mergeClusters(clusters, CLUSTER_RADIUS[type] * degreesPerPoint, lat),
+      }));
+    }
+    if (listClusters().length <= query.maxCount) break;
+  }
+  return listClusters().slice(0, query.maxCount);
 }
 
 /** Returns at most `query.maxCount` clusters for the features within `query.bounds`. */
@@ -97,7 +97,10 @@ export function selectFeatureClusters(
   query: ClusterQuery,
 ): FeatureCluster[] {
   const showsLights = query.types.includes('light') && query.zoomLevel >= MIN_LIGHT_ZOOM_LEVEL;
-  const pins = queryClusters(features, {
+  const visibleFeatures = features.filter(
+    (feature) => (showsLights || feature.type !== 'light') && isWithinBounds(feature, query.bounds),
+  );
+  const pins = clusterFeatures(visibleFeatures, {
     ...query,
     types: query.types.filter((type) => type !== 'light'),
     maxCount: showsLights ? Math.floor(query.maxCount * MAX_PIN_SHARE) : query.maxCount,
@@ -105,7 +108,7 @@ export function selectFeatureClusters(
   if (!showsLights) return pins;
 
   const maxCount = query.maxCount - pins.length;
-  const lights = queryClusters(features, { ...query, types: ['light'], maxCount });
+  const lights = clusterFeatures(visibleFeatures, { ...query, types: ['light'], maxCount });
   // Lights are thinned instead of counted, so that they still trace the lit streets.
-  return [...lights.map((light) => ({ ...light, count: 1 })), ...pins];
+  return [...lights.map(({ feature }) => ({ feature, members: [feature] })), ...pins];
 }

@@ -15,7 +15,7 @@ export async function createSharingWalker() {
 }
 
 export async function waitForFeatures({ page }: TestApp) {
-  await expect(getButton(page, /, street light$/).first()).toBeAttached();
+  await expect(getButton(page, /CCTV camera/).first()).toBeAttached();
 }
 
 /** Returns this phone to the state before its first download. The shared town is not changed. */

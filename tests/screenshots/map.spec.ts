@@ -25,9 +25,11 @@ test('map: features, layers and notices', async ({ openApp }) => {
   await captureWhenShown(page, /Routes score higher/, 'map-camera-details');
   await getButton(page, 'Close').click();
 
-  await page.getByRole('checkbox', { name: 'CCTV' }).click();
+  await getButton(page, 'Map layers').click();
+  await page.getByRole('switch', { name: 'CCTV' }).click();
   await captureState(page, 'map-layer-off');
-  await page.getByRole('checkbox', { name: 'CCTV' }).click();
+  await page.getByRole('switch', { name: 'CCTV' }).click();
+  await getButton(page, 'Close').click();
 
   await app.updateSettings({ backgroundPermission: 'denied' });
   await captureWhenShown(page, /^Sharing pauses/, 'map-background-denied');

@@ -32,6 +32,7 @@ const IMAGES = {
   guardian_inactive: definePin(require('@assets/map/guardian-inactive.png')),
   safe_space: definePin(require('@assets/map/safe-space.png')),
   safe_space_cluster: definePin(require('@assets/map/safe-space-cluster.png')),
+  safe_space_closed: definePin(require('@assets/map/safe-space-closed.png')),
   safe_space_inactive: definePin(require('@assets/map/safe-space-inactive.png')),
   light: defineDisc(require('@assets/map/light.png'), 32, Z_INDEX.light),
   light_dark: defineDisc(require('@assets/map/light-dark.png'), 32, Z_INDEX.light),

@@ -21,6 +21,11 @@ const MIN_VISIBLE_ACCURACY_M = 30;
 /** Returns the strokes that draw a line of `kind`, lowest first. */
 export function getLineStrokes(kind: MapLine['kind'], { colors, map }: Theme): LineStroke[] {
   switch (kind) {
+    case 'lit':
+      return [
+        { color: map.lampGlow, width: 9, zIndex: -2 },
+        { color: map.litStreet, width: 2, zIndex: -1 },
+      ];
     case 'boundary':
       return [{ color: applyAlpha(colors.accentText, 0.7), width: 2, zIndex: 1, isDashed: true }];
     case 'alternative':

@@ -22,7 +22,7 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
   const { callPhone } = useMessaging();
   const isSafeSpace = type === 'safe_space';
   const typeName = MAP_STRINGS.typeNames[type];
-  useAnnouncement(MAP_STRINGS.describeFeature(name, type, true));
+  useAnnouncement(MAP_STRINGS.describeFeature(name, type, 'active'));
 
   function walkToFeature() {
     onClose();

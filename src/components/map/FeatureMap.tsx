@@ -14,6 +14,7 @@ import { selectFixNearTown } from '@/stores/location/position-store';
 import type { MapCamera, MapLine, MapPadding, MapViewProps } from '@/types/map';
 import { type MarkerArea, updateMarkerArea } from '@/utils/marker-area';
 import { type FeatureMarkerOptions, useFeatureMarkers } from './use-feature-markers';
+import { useLitStreets } from './use-lit-streets';
 import { useMapHandle } from './use-map-handle';
 import { useStableCallback } from './use-stable-callback';
 
@@ -37,7 +38,7 @@ function limitPadding({ top, bottom }: MapPadding, windowHeight: number): MapPad
 
 /** The town's map with its safety features and boundary. It fills its parent. */
 export function FeatureMap({ ref, ...props }: FeatureMapProps) {
-  const { lines, showsBoundary = true, showsUserPosition } = props;
+  const { lines, showsBoundary = true, showsLitStreets, showsUserPosition } = props;
   const { MapView, services, stores } = useAppContext();
   const { config } = services.town;
   const styles = useStyles(createStyles);
@@ -45,6 +46,7 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
   const { mapRef, markReady } = useMapHandle(ref);
   const [area, setArea] = useState<MarkerArea | null>(null);
   const { markers, clusterById } = useFeatureMarkers(area, props);
+  const litLines = useLitStreets(showsLitStreets ? area : null);
   const boundary = useAppStore('features', (state) => (showsBoundary ? state.boundary : null));
   const userFix = useAppStore('position', (state) => (showsUserPosition ? state.fix : null));
 
@@ -61,12 +63,15 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
       }),
     [boundary],
   );
-  const allLines = useMemo(() => [...boundaryLines, ...(lines ?? [])], [boundaryLines, lines]);
+  const allLines = useMemo(
+    () => [...litLines, ...boundaryLines, ...(lines ?? [])],
+    [litLines, boundaryLines, lines],
+  );
 
   const handleMarkerPress = useStableCallback((markerId: string) => {
     const cluster = clusterById.get(markerId);
     if (!cluster || !area) return props.onMarkerPress?.(markerId);
-    if (cluster.count === 1) return props.onFeaturePress?.(cluster.feature);
+    if (cluster.members.length === 1) return props.onFeaturePress?.(cluster.feature);
     if (props.isInteractive === false) return;
     props.onUserPan?.();
     const zoom = area.zoomLevel + CLUSTER_ZOOM_STEP;

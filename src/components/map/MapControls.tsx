@@ -12,19 +12,25 @@ import { useBottomInset } from '@/hooks/ui/use-bottom-inset';
 
 interface MapControlsProps {
   isUserInTown: boolean;
+  onOpenLayers(): void;
   onRecentre(): void;
   onHeightChange(height: number): void;
 }
 
 /** The Map's lower half: status pills, the nearest safe space and the SOS button. */
-export function MapControls({ isUserInTown, onRecentre, onHeightChange }: MapControlsProps) {
+export function MapControls({
+  isUserInTown,
+  onOpenLayers,
+  onRecentre,
+  onHeightChange,
+}: MapControlsProps) {
   const paddingBottom = useBottomInset();
   return (
     <View
-      style={[styles.controls, { paddingBottom }]}
+      style={styles.controls}
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
     >
-      <View style={styles.statusColumn}>
+      <View style={[styles.statusColumn, { paddingBottom }]}>
         <View style={styles.pills}>
           <VoiceIndicator />
           <CheckTimePill />
@@ -32,7 +38,8 @@ export function MapControls({ isUserInTown, onRecentre, onHeightChange }: MapCon
         </View>
         <NearestSafeSpaceChip />
       </View>
-      <View style={styles.buttonColumn}>
+      <View style={[styles.buttonColumn, { paddingBottom }]}>
+        <IconButton icon="layers" label={MAP_STRINGS.layersLabel} onPress={onOpenLayers} />
         <IconButton
           icon={isUserInTown ? 'crosshairs-gps' : 'city-variant-outline'}
           label={isUserInTown ? MAP_STRINGS.showPosition : MAP_STRINGS.showTownCentre}
@@ -57,5 +64,5 @@ const styles = StyleSheet.create({
   },
   statusColumn: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
   pills: { alignItems: 'flex-start', pointerEvents: 'box-none' },
-  buttonColumn: { alignItems: 'flex-end', gap: SPACING.lg, pointerEvents: 'box-none' },
+  buttonColumn: { alignItems: 'flex-end', gap: SPACING.md, pointerEvents: 'box-none' },
 });

@@ -1,17 +1,24 @@
 import { useMemo } from 'react';
 
 import { isWithinBounds } from '@domain/geometry/coordinates';
-import { FEATURE_TYPES, type FeatureType } from '@domain/schemas/feature';
+import { getOpeningStatus } from '@domain/hours/opening-hours';
+import { FEATURE_TYPES, type FeatureType, type MapFeature } from '@domain/schemas/feature';
+import { MINUTE_MS } from '@domain/time';
 
 import { MAP_STRINGS } from '@/constants/strings/map';
-import { useAppStore } from '@/hooks/use-app-context';
+import { useNow } from '@/hooks/ui/use-now';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
 import type { MapMarker } from '@/types/map';
 import { type FeatureCluster, selectFeatureClusters } from '@/utils/feature-clusters';
 import type { MarkerArea } from '@/utils/marker-area';
 
 export interface FeatureMarkerOptions {
+  /** Replaces the town's features. The array must keep its identity between renders. */
+  features?: readonly MapFeature[];
   featureTypes?: readonly FeatureType[];
   showsInactive?: boolean;
+  /** Draws the streets that the lights cover, and each lamp only when zoomed in on a street. */
+  showsLitStreets?: boolean;
   /** Hides every feature at a lower zoom level, where pins would cover a route. */
   minFeatureZoomLevel?: number;
   /** Leaves out one feature, such as the one that an extra marker stands in for. */
@@ -22,54 +29,85 @@ export interface FeatureMarkerOptions {
 
 /** 200 markers in all, less the two that a live position takes. */
 const MAX_MARKER_COUNT = 198;
+const MIN_LAMP_ZOOM_LEVEL = 18;
 const NO_MARKERS: readonly MapMarker[] = [];
 
 /** The prefix keeps the id apart from that of an extra marker for the same feature. */
 const getMarkerId = ({ feature }: FeatureCluster) => `feature:${feature.id}`;
 
-function buildMarker(cluster: FeatureCluster): MapMarker {
+function buildMarker(cluster: FeatureCluster, isClosed: boolean): MapMarker {
   const { name, type, active, lat, lon } = cluster.feature;
+  const count = cluster.members.length;
+  const state = active ? (isClosed ? 'closed' : 'active') : 'inactive';
+  const icons = {
+    active: type,
+    closed: 'safe_space_closed',
+    inactive: `${type}_inactive`,
+  } as const;
   return {
     id: getMarkerId(cluster),
     lat,
     lon,
-    icon: active ? type : `${type}_inactive`,
-    count: cluster.count,
+    icon: icons[state],
+    count,
     accessibilityLabel:
-      cluster.count > 1
-        ? MAP_STRINGS.describeCluster(cluster.count, type)
-        : MAP_STRINGS.describeFeature(name, type, active),
+      count > 1
+        ? MAP_STRINGS.describeCluster(count, type)
+        : MAP_STRINGS.describeFeature(name, type, state),
   };
+}
+
+function selectMarkerTypes({ zoomLevel }: MarkerArea, options: FeatureMarkerOptions) {
+  const { featureTypes = FEATURE_TYPES, minFeatureZoomLevel = 0, showsLitStreets } = options;
+  if (zoomLevel < minFeatureZoomLevel) return [];
+  const hidesLamps = showsLitStreets && zoomLevel < MIN_LAMP_ZOOM_LEVEL;
+  return featureTypes.filter((type) => type !== 'light' || !hidesLamps);
 }
 
 /** Returns the markers to mount in `area`, and the cluster behind each feature marker's id. */
 export function useFeatureMarkers(area: MarkerArea | null, options: FeatureMarkerOptions) {
-  const { featureTypes = FEATURE_TYPES, showsInactive = false } = options;
-  const { hiddenFeatureId, minFeatureZoomLevel = 0, extraMarkers = NO_MARKERS } = options;
-  const features = useAppStore('features', (state) => state.features);
+  const { featureTypes, minFeatureZoomLevel, showsLitStreets, showsInactive = false } = options;
+  const { hiddenFeatureId, extraMarkers = NO_MARKERS } = options;
+  const { timeZone } = useServices().town.config;
+  const features = useAppStore('features', (state) => options.features ?? state.features);
+  const now = useNow(MINUTE_MS);
 
-  return useMemo(() => {
-    if (!area) return { markers: NO_MARKERS, clusterById: new Map<string, FeatureCluster>() };
-    const visibleExtraMarkers = extraMarkers
-      .filter((marker) => isWithinBounds(marker, area.bounds))
-      .slice(0, MAX_MARKER_COUNT);
-    const clusters = selectFeatureClusters(features, {
-      ...area,
-      types: area.zoomLevel >= minFeatureZoomLevel ? featureTypes : [],
-      includesInactive: showsInactive,
-      maxCount: MAX_MARKER_COUNT - visibleExtraMarkers.length,
-    }).filter(({ feature, count }) => count > 1 || feature.id !== hiddenFeatureId);
-    return {
-      markers: [...clusters.map(buildMarker), ...visibleExtraMarkers],
-      clusterById: new Map(clusters.map((cluster) => [getMarkerId(cluster), cluster])),
-    };
+  const visibleExtraMarkers = useMemo(
+    () =>
+      extraMarkers
+        .filter((marker) => area && isWithinBounds(marker, area.bounds))
+        .slice(0, MAX_MARKER_COUNT),
+    [area, extraMarkers],
+  );
+  const maxCount = MAX_MARKER_COUNT - visibleExtraMarkers.length;
+
+  const clusters = useMemo(() => {
+    if (!area) return [];
+    const types = selectMarkerTypes(area, { featureTypes, minFeatureZoomLevel, showsLitStreets });
+    const query = { ...area, types, includesInactive: showsInactive, maxCount };
+    return selectFeatureClusters(features, query).filter(
+      ({ feature, members }) => members.length > 1 || feature.id !== hiddenFeatureId,
+    );
   }, [
     area,
     features,
     featureTypes,
-    showsInactive,
-    hiddenFeatureId,
     minFeatureZoomLevel,
-    extraMarkers,
+    showsLitStreets,
+    showsInactive,
+    maxCount,
+    hiddenFeatureId,
   ]);
+
+  return useMemo(() => {
+    const isClosed = ({ type, openingHours }: MapFeature) =>
+      type === 'safe_space' && getOpeningStatus(openingHours, now, timeZone).state === 'closed';
+    const markers = clusters.map((cluster) =>
+      buildMarker(cluster, cluster.members.every(isClosed)),
+    );
+    return {
+      markers: [...markers, ...visibleExtraMarkers],
+      clusterById: new Map(clusters.map((cluster) => [getMarkerId(cluster), cluster])),
+    };
+  }, [clusters, visibleExtraMarkers, now, timeZone]);
 }

@@ -36,12 +36,18 @@ export const MAP_STRINGS = {
   typeNames: TYPE_NAMES,
   layerNames: LAYER_NAMES,
   typeDescriptions: TYPE_DESCRIPTIONS,
-  describeFeature: (name: string, type: FeatureType, isActive: boolean) =>
-    `${name}, ${isActive ? '' : 'inactive '}${SINGULAR_NOUNS[type]}`,
+  describeFeature: (name: string, type: FeatureType, state: 'active' | 'closed' | 'inactive') =>
+    `${name}, ${state === 'active' ? '' : `${state} `}${SINGULAR_NOUNS[type]}`,
   describeCluster: (count: number, type: FeatureType) =>
     `${count} ${SINGULAR_NOUNS[type]}s. Zoom in`,
   searchPrompt: 'Where are you walking to?',
   layersLabel: 'Map layers',
+  layerDescriptions: {
+    cctv: 'Cameras may not be watched live',
+    light: 'Lit streets glow amber',
+    guardian: 'People you can ask for help',
+    safe_space: 'A grey pin is closed now',
+  } satisfies TextByType,
   inactive: 'Inactive',
   showPosition: 'Show where I am',
   showTownCentre: 'Show the town centre',

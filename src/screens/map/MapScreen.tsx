@@ -2,14 +2,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { FeatureFilter } from '@domain/editor/feature-search';
 import { FEATURE_RADIUS_M } from '@domain/routing/scoring';
-import { FEATURE_TYPES, type MapFeature } from '@domain/schemas/feature';
+import type { MapFeature } from '@domain/schemas/feature';
 
 import { DestinationBar } from '@/components/map/DestinationBar';
 import { FeatureDetails } from '@/components/map/FeatureDetails';
 import { FeatureMap } from '@/components/map/FeatureMap';
-import { LayerChips } from '@/components/map/LayerChips';
+import { LayerSwitches } from '@/components/map/LayerSwitches';
 import { MapControls } from '@/components/map/MapControls';
 import { MapNotice } from '@/components/map/MapNotice';
 import { MapSheet } from '@/components/map/MapSheet';
@@ -18,23 +17,24 @@ import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { getToneColor, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { useAppStore } from '@/hooks/use-app-context';
-import { useHomeCamera } from './use-home-camera';
 
-const INITIAL_FILTER: FeatureFilter = { types: FEATURE_TYPES, includesInactive: false };
+import { useHomeCamera } from './use-home-camera';
+import { useMapLayers } from './use-map-layers';
 
 export function MapScreen() {
   const theme = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const arrival = useAppStore('walk', (state) => state.arrival);
   const dismissArrival = useAppStore('walk', (state) => state.dismissArrival);
-  const [filter, setFilter] = useState(INITIAL_FILTER);
-  const [feature, setFeature] = useState<MapFeature | null>(null);
+  const { visibleTypes, setLayerVisibility } = useMapLayers();
+  const [selection, setSelection] = useState<MapFeature | 'layers' | null>(null);
+  const feature = selection === 'layers' ? null : selection;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
   const padding = { top: headerHeight, bottom: bottomHeight };
   const { mapRef, isUserInTown, recentreCamera, handleUserPan, handleViewportChange } =
     useHomeCamera(padding, feature);
-  const isSheetOpen = feature !== null || arrival !== null;
+  const isSheetOpen = selection !== null || arrival !== null;
 
   const coverage = useMemo(() => {
     if (!feature) return null;
@@ -43,7 +43,7 @@ export function MapScreen() {
   }, [feature, theme]);
 
   const closeSheet = useCallback(() => {
-    setFeature(null);
+    setSelection(null);
     dismissArrival();
   }, [dismissArrival]);
 
@@ -52,10 +52,11 @@ export function MapScreen() {
       <FeatureMap
         ref={mapRef}
         showsUserPosition
-        featureTypes={filter.types}
+        featureTypes={visibleTypes}
+        showsLitStreets={visibleTypes.includes('light')}
         circle={coverage}
         padding={padding}
-        onFeaturePress={setFeature}
+        onFeaturePress={setSelection}
         onPress={closeSheet}
         onUserPan={handleUserPan}
         onViewportChange={handleViewportChange}
@@ -65,17 +66,24 @@ export function MapScreen() {
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
         <DestinationBar />
-        <LayerChips filter={filter} onChange={setFilter} />
         <MapNotice isHidden={isSheetOpen} />
       </View>
       {isSheetOpen ? (
         <MapSheet height={bottomHeight} onHeightChange={setBottomHeight} onClose={closeSheet}>
           {feature && <FeatureDetails feature={feature} onClose={closeSheet} />}
-          {!feature && arrival && <ArrivalSummary arrival={arrival} />}
+          {selection === 'layers' && (
+            <LayerSwitches
+              visibleTypes={visibleTypes}
+              onChange={setLayerVisibility}
+              onClose={closeSheet}
+            />
+          )}
+          {!selection && arrival && <ArrivalSummary arrival={arrival} />}
         </MapSheet>
       ) : (
         <MapControls
           isUserInTown={isUserInTown}
+          onOpenLayers={() => setSelection('layers')}
           onRecentre={recentreCamera}
           onHeightChange={setBottomHeight}
         />
@@ -86,5 +94,5 @@ export function MapScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { gap: SPACING.xs, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
+  header: { gap: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
 });
