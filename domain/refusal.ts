@@ -11,6 +11,7 @@ export const refusalReasonSchema = z.enum([
   'origin_off_street',
   'destination_off_street',
   'no_route',
+  'no_step_free_route',
   'contact_limit_reached',
   'contact_duplicate',
   'contact_is_self',

@@ -19,7 +19,7 @@ export interface SegmentIndex<Owner> {
   findNearest(
     point: Coordinates,
     maxDistanceM: number,
-    isAccepted?: (segment: Segment<Owner>) => boolean,
+    isAccepted?: (match: SegmentMatch<Owner>) => boolean,
   ): SegmentMatch<Owner> | null;
 }
 
@@ -50,14 +50,12 @@ export function createSegmentIndex<Owner extends { line: readonly Coordinates[] 
     const { minLon, minLat, maxLon, maxLat } = expandBounds(calculateBounds([point]), radiusM);
     let nearest: SegmentMatch<Owner> | null = null;
     for (const index of tree.search(minLon, minLat, maxLon, maxLat)) {
-      const segment = segments[index];
-      if (!segment || isAccepted?.(segment) === false) continue;
-      const { owner, from, to } = segment;
+      const { owner, from, to } = segments[index]!;
       const position = interpolateCoordinates(from, to, projectOntoSegment(point, from, to));
       const distanceM = calculateDistanceM(point, position);
-      if (distanceM <= (nearest?.distanceM ?? radiusM)) {
-        nearest = { owner, from, to, position, distanceM };
-      }
+      if (distanceM > (nearest?.distanceM ?? radiusM)) continue;
+      const match = { owner, from, to, position, distanceM };
+      if (!isAccepted || isAccepted(match)) nearest = match;
     }
     return nearest;
   };

@@ -1,39 +1,50 @@
 import type { Coordinates } from '../geometry/coordinates';
 import { isInsidePolygon } from '../geometry/polygon';
+import { sampleLine } from '../geometry/polyline';
+import { runAllSteps, type Steps } from '../incremental-task';
 import type { RoutePlan } from '../schemas/route';
 import { tracePath } from '../streets/street-path';
+import { createScoredCandidates, createUnscoredCandidate } from './route-candidate';
 import { selectRoutes } from './route-selection';
 import type { SafetyNetwork } from './safety-network';
-import { calculateCoverage } from './scoring';
-import { createUnscoredCandidate, findShortestPath, snapEndpoint } from './shortest-route';
-import { generateViaPaths } from './via-paths';
+import { SAMPLE_INTERVAL_M } from './scoring';
+import { requireShortestPath, snapEndpoint } from './shortest-route';
+import { findViaPathsInSteps } from './via-paths';
 
-export type PlannedRoutes = Pick<RoutePlan, 'candidates' | 'unscoredReason'>;
+export type PlannedRoutes = Pick<RoutePlan, 'candidates' | 'unscoredReason' | 'canPlanThroughCentre'>;
 
 /** Returns up to three routes, safest first. Throws a RefusalError when there is none. */
-export function planRoutes(
+export function* planRoutesInSteps(
   network: SafetyNetwork,
   origin: Coordinates,
   destination: Coordinates,
-): PlannedRoutes {
+  isThroughCentre = false,
+): Steps<PlannedRoutes> {
   const { graph, area } = network;
+  const isInside = (point: Coordinates) => isInsidePolygon(point, area.boundary);
   const start = snapEndpoint(graph, origin, 'origin');
   const end = snapEndpoint(graph, destination, 'destination');
-  const shortestPath = findShortestPath(graph, start, end);
+  const shortest = tracePath(graph, requireShortestPath(graph, start, end));
 
-  if (isInsidePolygon(destination, area.boundary)) {
-    const viaPaths = generateViaPaths(network, start, end, shortestPath.lengthM);
-    const routes = selectRoutes(network, shortestPath, viaPaths);
+  if (isThroughCentre || isInside(destination)) {
+    yield;
+    const viaPaths = yield* findViaPathsInSteps(network, start, end, shortest.path.lengthM);
+    yield;
+    const routes = selectRoutes(network, shortest, viaPaths);
     // A destination just inside the boundary may be reached entirely along streets outside it.
-    if (routes.some(({ samples }) => samples.some(({ isInside }) => isInside))) {
-      const candidates = routes.map(({ traced, samples, score, distanceM }) => ({
-        ...createUnscoredCandidate(graph, traced),
-        score,
-        coverage: calculateCoverage(area, samples, distanceM),
-      }));
-      return { candidates, unscoredReason: null };
+    if (routes.some(({ samples }) => samples.some((sample) => sample.isInside))) {
+      yield;
+      const candidates = createScoredCandidates(network, routes, end);
+      return { candidates, unscoredReason: null, canPlanThroughCentre: false };
     }
   }
-  const candidates = [createUnscoredCandidate(graph, tracePath(graph, shortestPath))];
-  return { candidates, unscoredReason: 'outside_area' };
+  return {
+    candidates: [createUnscoredCandidate(graph, shortest, end)],
+    unscoredReason: 'outside_area',
+    canPlanThroughCentre: sampleLine(shortest.line, SAMPLE_INTERVAL_M).some(isInside),
+  };
+}
+
+export function planRoutes(...args: Parameters<typeof planRoutesInSteps>): PlannedRoutes {
+  return runAllSteps(planRoutesInSteps(...args));
 }

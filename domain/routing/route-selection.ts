@@ -35,8 +35,7 @@ const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
 /** Routes split and merge gradually, so the share on other edges must be higher than that. */
 const UNSHARED_EDGE_MARGIN = 1.4;
 
-function traceRoute(graph: StreetGraph, path: StreetPath): TracedRoute {
-  const traced = tracePath(graph, path);
+function addShape(traced: TracedPath): TracedRoute {
   return { traced, shape: createRouteShape(traced.line, traced.offsetsM) };
 }
 
@@ -73,11 +72,11 @@ function isPadded(route: ScoredRoute, selected: readonly ScoredRoute[]): boolean
 /** Returns the shortest route and up to two clearly different `candidates`, safest first. */
 export function selectRoutes(
   network: SafetyNetwork,
-  shortestPath: StreetPath,
+  shortestPath: TracedPath,
   candidates: Iterable<StreetPath>,
 ): ScoredRoute[] {
   const { graph } = network;
-  const shortest = scoreRoute(network, traceRoute(graph, shortestPath));
+  const shortest = scoreRoute(network, addShape(shortestPath));
   const selected = [shortest];
   let candidateCount = 0;
 
@@ -90,7 +89,7 @@ export function selectRoutes(
     if (selected.some((other) => calculateUnsharedRatio(graph, path, other) < minUnsharedRatio))
       continue;
 
-    const candidate = traceRoute(graph, path);
+    const candidate = addShape(tracePath(graph, path));
     if (!selected.every(({ shape }) => isDistinctShape(candidate.shape, shape, minRatio))) continue;
     if (hasBacktrack(candidate.shape) && !hasBacktrack(shortest.shape)) continue;
 

@@ -4,7 +4,7 @@ import { isInsidePolygon } from '../geometry/polygon';
 import { sampleLine } from '../geometry/polyline';
 import { getOpeningStatus, isOpenStatus } from '../hours/opening-hours';
 import { FEATURE_TYPES, type FeatureType, type MapFeature, type Polygon } from '../schemas/feature';
-import type { RouteCandidate } from '../schemas/route';
+import type { RouteCandidate, RouteStretch } from '../schemas/route';
 
 /** A sample earns a type's points when a feature of that type is within its radius. */
 export const FEATURE_RADIUS_M: Record<FeatureType, number> = {
@@ -25,6 +25,8 @@ const MAX_SAMPLE_POINTS = 10;
 export const SAMPLE_INTERVAL_M = 20;
 /** A route longer than this multiple of the shortest is dropped. */
 export const MAX_LENGTH_RATIO = 1.5;
+
+type Coverage = NonNullable<RouteCandidate['coverage']>;
 
 export type ScoringFeature = Pick<MapFeature, 'type' | 'lat' | 'lon'>;
 
@@ -114,17 +116,6 @@ export function calculateRouteScore(samples: readonly RouteSample[]): number {
   return Math.round(calculateMean(samples, ({ points }) => points * (100 / MAX_SAMPLE_POINTS)));
 }
 
-/** A stretch outside the boundary counts as uncovered, because nothing is known about it. */
-function calculateMaxUncoveredDistanceM(samples: readonly RouteSample[]): number {
-  let runLength = 0;
-  let maxRunLength = 0;
-  for (const { points } of samples) {
-    runLength = points === 0 ? runLength + 1 : 0;
-    maxRunLength = Math.max(maxRunLength, runLength);
-  }
-  return maxRunLength * SAMPLE_INTERVAL_M;
-}
-
 function countFeaturesInRange(
   { layers }: ScoringArea,
   samples: readonly RouteSample[],
@@ -139,20 +130,51 @@ function countFeaturesInRange(
   return features.size;
 }
 
-/** Returns the reasons behind the score of a route of `distanceM`. */
+/** Returns the reasons behind a route's score. */
 export function calculateCoverage(
   area: ScoringArea,
   samples: readonly RouteSample[],
-  distanceM: number,
-): NonNullable<RouteCandidate['coverage']> {
+  stretches: readonly RouteStretch[],
+): Coverage {
+  const gapsM = stretches.map(({ kind, startM, endM }) => (kind === 'gap' ? endM - startM : 0));
   const calculateRatio = (type: FeatureType) =>
     calculateMean(samples, ({ types }) => Number(types.includes(type)));
   return {
     litRatio: calculateRatio('light'),
     cctvRatio: calculateRatio('cctv'),
+    guardianRatio: calculateRatio('guardian'),
+    safeSpaceRatio: calculateRatio('safe_space'),
     openSafeSpaceCount: countFeaturesInRange(area, samples, 'safe_space'),
-    maxUncoveredDistanceM: Math.min(distanceM, calculateMaxUncoveredDistanceM(samples)),
+    maxUncoveredDistanceM: Math.max(0, ...gapsM),
   };
+}
+
+/** What one type of feature adds to a score out of 100. */
+export interface ScorePart {
+  type: FeatureType;
+  /** The share of the route that has a feature of this type in range. */
+  ratio: number;
+  points: number;
+  maxPoints: number;
+}
+
+/** Returns parts whose whole-number `points` add up to the score. */
+export function listScoreParts(coverage: Coverage): ScorePart[] {
+  const ratios: [FeatureType, number][] = [
+    ['light', coverage.litRatio],
+    ['cctv', coverage.cctvRatio],
+    ['guardian', coverage.guardianRatio],
+    ['safe_space', coverage.safeSpaceRatio],
+  ];
+  let total = 0;
+  return ratios.map(([type, ratio]) => {
+    const maxPoints = FEATURE_POINTS[type] * (100 / MAX_SAMPLE_POINTS);
+    const previousTotal = total;
+    total += ratio * maxPoints;
+    // A total of exactly n.5 can sum to just below it, and must round up as the score does.
+    const points = Math.round(total + 1e-9) - Math.round(previousTotal + 1e-9);
+    return { type, ratio, points, maxPoints };
+  });
 }
 
 interface ScoredDistance {

@@ -1,5 +1,4 @@
 import type { Coordinates } from '../geometry/coordinates';
-import { encodePolyline } from '../geometry/polyline';
 import { MAX_STREET_DISTANCE_M } from '../limits';
 import { RefusalError } from '../refusal';
 import type { RouteCandidate } from '../schemas/route';
@@ -7,14 +6,11 @@ import { snapToStreet, type StreetGraph, type StreetPosition } from '../streets/
 import {
   findPathInTree,
   type StreetPath,
-  type TracedPath,
   tracePath,
 } from '../streets/street-path';
 import { searchStreets } from '../streets/street-search';
 import { estimateDistanceM } from '../streets/topology';
-import { buildRouteSteps } from './route-steps';
-
-export const WALKING_SPEED_M_PER_S = 1.35;
+import { createUnscoredCandidate } from './route-candidate';
 
 /** Throws a RefusalError when `position` is too far from every street. */
 export function snapEndpoint(
@@ -30,30 +26,24 @@ export function snapEndpoint(
   );
 }
 
+/** Returns null when no path connects `start` and `end`. */
 export function findShortestPath(
   { topology }: StreetGraph,
   start: StreetPosition,
   end: StreetPosition,
-): StreetPath {
+): StreetPath | null {
   const tree = searchStreets(topology, start, {
     goal: end,
     getRemainingM: (junction) => estimateDistanceM(topology, junction, end),
   });
-  const path = findPathInTree(topology, tree, end);
-  if (!path) throw new RefusalError('no_route', 'No path connects origin and destination');
-  return path;
+  return findPathInTree(topology, tree, end);
 }
 
-export function createUnscoredCandidate(graph: StreetGraph, traced: TracedPath): RouteCandidate {
-  const { path, line } = traced;
-  return {
-    polyline: encodePolyline(line),
-    distanceM: Math.round(path.lengthM),
-    durationS: Math.round(path.lengthM / WALKING_SPEED_M_PER_S),
-    score: null,
-    coverage: null,
-    steps: buildRouteSteps(graph, traced),
-  };
+/** Throws a RefusalError when no path connects `start` and `end`. */
+export function requireShortestPath(graph: StreetGraph, start: StreetPosition, end: StreetPosition): StreetPath {
+  const path = findShortestPath(graph, start, end);
+  if (!path) throw new RefusalError('no_route', 'No path connects origin and destination');
+  return path;
 }
 
 /** Returns the shortest route, unscored. Throws a RefusalError when there is none. */
@@ -64,5 +54,5 @@ export function planShortestRoute(
 ): RouteCandidate {
   const start = snapEndpoint(graph, origin, 'origin');
   const end = snapEndpoint(graph, destination, 'destination');
-  return createUnscoredCandidate(graph, tracePath(graph, findShortestPath(graph, start, end)));
+  return createUnscoredCandidate(graph, tracePath(graph, requireShortestPath(graph, start, end)), end);
 }

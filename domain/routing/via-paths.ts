@@ -1,3 +1,4 @@
+import type { Steps } from '../incremental-task';
 import type { StreetPosition } from '../streets/street-graph';
 import type { StreetPath } from '../streets/street-path';
 import {
@@ -73,7 +74,7 @@ function listViaArcs(
   shortestM: number,
 ): ViaArc[] {
   const { topology } = network.graph;
-  const { arcOffsets, outgoingArcs } = topology;
+  const { arcOffsets, outgoingArcs, isEdgeClosed } = topology;
   const end = backward.start;
   const forwardPoints = accumulatePoints(network, forward);
   const backwardPoints = accumulatePoints(network, backward);
@@ -85,6 +86,7 @@ function listViaArcs(
     for (let offset = arcOffsets[junction]!; offset < arcOffsets[junction + 1]!; offset++) {
       const arc = outgoingArcs[offset]!;
       const edgeIndex = getEdgeIndex(arc);
+      if (isEdgeClosed[edgeIndex]) continue;
       const next = getEndJunction(topology, arc);
       const isLast = edgeIndex === end.edge.index;
       const isUTurn =
@@ -127,15 +129,15 @@ function createLoopDetector(topology: Topology): (arcs: readonly Arc[]) => boole
 }
 
 /**
- * Yields loop-free paths in order of estimated merit. Two searches that prefer covered streets, one
+ * Returns loop-free paths in order of estimated merit. Two searches that prefer covered streets, one
  * from each end, give a path through every arc that both reach.
  */
-export function* generateViaPaths(
+export function* findViaPathsInSteps(
   network: SafetyNetwork,
   start: StreetPosition,
   end: StreetPosition,
   shortestM: number,
-): Generator<StreetPath> {
+): Steps<Iterable<StreetPath>> {
   const { topology } = network.graph;
   const options = {
     getEdgeWeight: network.getEdgeWeight,
@@ -146,20 +148,27 @@ export function* generateViaPaths(
     ...options,
     getRemainingM: (junction) => TYPICAL_DETOUR_RATIO * estimateDistanceM(topology, junction, end),
   });
+  yield;
   const backward = searchStreets(topology, end, {
     ...options,
     getRemainingM: (junction) => forward.lengthsM[junction]!,
   });
 
-  const hasLoop = createLoopDetector(topology);
+  yield;
   const viaArcs = listViaArcs(network, forward, backward, shortestM);
-  for (const { arc, lengthM } of viaArcs.sort((first, second) => second.merit - first.merit)) {
+  viaArcs.sort((first, second) => second.merit - first.merit);
+  return generatePaths(topology, forward, backward, viaArcs);
+}
+
+function* generatePaths(topology: Topology, forward: SearchTree, backward: SearchTree, viaArcs: readonly ViaArc[]): Generator<StreetPath> {
+  const hasLoop = createLoopDetector(topology);
+  for (const { arc, lengthM } of viaArcs) {
     const arcs = traceArcs(topology, forward, getStartJunction(topology, arc));
     arcs.push(arc);
-    if (getEdgeIndex(arc) !== end.edge.index) {
+    if (getEdgeIndex(arc) !== backward.start.edge.index) {
       const tail = traceArcs(topology, backward, getEndJunction(topology, arc));
       for (const tailArc of tail.reverse()) arcs.push(reverseArc(tailArc));
     }
-    if (!hasLoop(arcs)) yield { arcs, start, lengthM };
+    if (!hasLoop(arcs)) yield { arcs, start: forward.start, lengthM };
   }
 }

@@ -24,9 +24,22 @@ export const routeStepSchema = z.object({
   wayKind: z.enum(['street', 'path', 'steps', 'crossing']),
   /** The distance along the route at which the maneuver happens. */
   offsetM: z.number(),
+  /** True when the maneuver is made on the far side of a road that the route crosses first. */
+  isAfterCrossing: z.boolean().optional(),
 });
 export type RouteStep = z.infer<typeof routeStepSchema>;
 
+/** An interval of a route, as distances from its start. */
+const intervalSchema = z.object({ startM: z.number(), endM: z.number() });
+
+/** A `gap` has no light and no camera in range. An `unscored` stretch is outside the boundary. */
+const routeStretchSchema = intervalSchema.extend({ kind: z.enum(['covered', 'gap', 'unscored']) });
+export type RouteStretch = z.infer<typeof routeStretchSchema>;
+
+const routeWarningSchema = intervalSchema.extend({ kind: z.enum(['park', 'underpass', 'steps']) });
+export type RouteWarning = z.infer<typeof routeWarningSchema>;
+
+/** The fields with a default are absent from plans and walks of storage version 1. */
 export const routeCandidateSchema = z.object({
   /** Precision 6. */
   polyline: z.string(),
@@ -38,16 +51,34 @@ export const routeCandidateSchema = z.object({
     .object({
       litRatio: z.number(),
       cctvRatio: z.number(),
+      guardianRatio: z.number().default(0),
+      safeSpaceRatio: z.number().default(0),
       openSafeSpaceCount: z.number(),
       maxUncoveredDistanceM: z.number(),
     })
     .nullable(),
   steps: z.array(routeStepSchema),
+  /** The street that best tells this route from the other candidates. */
+  mainStreet: z.string().nullable().default(null),
+  turnCount: z.number().default(0),
+  /** The straight-line distance from the end of the line to the destination. */
+  shortfallM: z.number().default(0),
+  /** In order, from the start to the end with nothing left out. */
+  stretches: z.array(routeStretchSchema).default([]),
+  /** In order of `startM`. Warnings of different kinds may overlap. */
+  warnings: z.array(routeWarningSchema).default([]),
 });
 export type RouteCandidate = z.infer<typeof routeCandidateSchema>;
 
 export const destinationSchema = coordinatesSchema.extend({ label: nameSchema });
 export type Destination = z.infer<typeof destinationSchema>;
+
+export const routePreferencesSchema = z.object({
+  isStepFree: z.boolean().default(false),
+  /** Plans for safety although the destination is outside the boundary. */
+  isThroughCentre: z.boolean().default(false),
+});
+export type RoutePreferences = z.infer<typeof routePreferencesSchema>;
 
 export const routePlanSchema = z.object({
   id: idSchema,
@@ -59,6 +90,8 @@ export const routePlanSchema = z.object({
   candidates: z.array(routeCandidateSchema).min(1).max(3),
   /** `no_boundary` means that the town has no boundary, or no features, yet. */
   unscoredReason: z.enum(['outside_area', 'no_boundary']).nullable(),
+  /** True when the plan is `outside_area`, and `isThroughCentre` would give scored routes. */
+  canPlanThroughCentre: z.boolean().default(false),
   chosenIndex: z.number().int(),
   state: z.enum(['planned', 'active', 'arrived', 'cancelled']),
   createdAt: timestampSchema,
@@ -68,7 +101,7 @@ export type RoutePlan = z.infer<typeof routePlanSchema>;
 
 export const routeCallables = {
   planRoute: {
-    request: z.object({ origin: coordinatesSchema, destination: destinationSchema }),
+    request: z.object({ origin: coordinatesSchema, destination: destinationSchema, preferences: routePreferencesSchema.optional() }),
     response: z.object({ plan: routePlanSchema }),
   },
 };

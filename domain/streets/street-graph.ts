@@ -3,7 +3,9 @@ import { calculateLineLengthM, decodePolyline, projectOntoLine } from '../geomet
 import { createSegmentIndex, type SegmentIndex } from '../geometry/segment-index';
 import { runAllSteps, type Steps } from '../incremental-task';
 import { MAX_STREET_DISTANCE_M } from '../limits';
-import { type EdgeRow, edgeRowSchema, streetFileSchema, type WayKind } from './street-data';
+import type { OpeningHours } from '../schemas/feature';
+import { type BarrierIndex, createBarrierIndex } from './barrier-index';
+import { type EdgeRow, edgeRowSchema, type Isolation, streetFileSchema, type WayKind } from './street-data';
 import { createTopology, type Topology, type TopologyEdge } from './topology';
 
 /** A stretch of way between two junctions. */
@@ -12,6 +14,9 @@ export interface Edge extends TopologyEdge {
   name: string | null;
   kind: WayKind;
   isTunnel: boolean;
+  isolation: Isolation | null;
+  /** Null when the edge is always open. Edges with equal hours share one object. */
+  hours: OpeningHours | null;
 }
 
 export interface StreetGraph {
@@ -19,6 +24,9 @@ export interface StreetGraph {
   topology: Topology;
   /** Leaves out tunnels, because a position above one is not in it. */
   surfaceIndex: SegmentIndex<Edge>;
+  barrierIndex: BarrierIndex;
+  /** The edges that have hours or steps. */
+  restrictedEdges: Edge[];
 }
 
 /** A point of the graph that a position was snapped to. */
@@ -33,27 +41,31 @@ export interface StreetPosition extends Coordinates {
 const MAX_NAMED_STREET_DISTANCE_M = 150;
 const EDGES_PER_STEP = 1_000;
 
-function createEdge(row: EdgeRow, index: number, names: readonly string[]): Edge {
-  const [fromJunction, toJunction, nameIndex, kind, isTunnel, polyline] = row;
+function createEdge(row: EdgeRow, index: number, names: readonly string[], weeks: readonly OpeningHours[]): Edge {
+  const [fromJunction, toJunction, nameIndex, kind, isTunnel, polyline, isolation = null, hoursIndex = null] = row;
   const name = nameIndex === null ? null : (names[nameIndex] ?? null);
+  const hours = hoursIndex === null ? null : (weeks[hoursIndex] ?? null);
   const line = decodePolyline(polyline);
   const lengthM = calculateLineLengthM(line);
-  return { index, fromJunction, toJunction, name, kind, isTunnel, line, lengthM };
+  return { index, fromJunction, toJunction, name, kind, isTunnel, isolation, hours, line, lengthM };
 }
 
 /** Throws when `json` is not StreetData. */
 export function* parseStreetGraphInSteps(json: unknown): Steps<StreetGraph> {
-  const { junctionCount, names, edges: rows } = streetFileSchema.parse(json);
+  const { junctionCount, names, edges: rows, hours, barriers } = streetFileSchema.parse(json);
   const edges: Edge[] = [];
   for (const row of rows) {
     if (edges.length % EDGES_PER_STEP === 0) yield;
-    edges.push(createEdge(edgeRowSchema.parse(row), edges.length, names));
+    edges.push(createEdge(edgeRowSchema.parse(row), edges.length, names, hours));
   }
   yield;
   const topology = createTopology(junctionCount, edges);
   yield;
   const surfaceIndex = createSegmentIndex(edges.filter(({ isTunnel }) => !isTunnel));
-  return { edges, topology, surfaceIndex };
+  yield;
+  const barrierIndex = createBarrierIndex(barriers.map(decodePolyline));
+  const restrictedEdges = edges.filter((edge) => edge.hours || edge.kind === 'steps');
+  return { edges, topology, surfaceIndex, barrierIndex, restrictedEdges };
 }
 
 /** Throws when `json` is not StreetData. */
@@ -67,11 +79,15 @@ export function getEdge({ edges }: StreetGraph, edgeIndex: number): Edge {
   return edge;
 }
 
-/** Returns null when `position` is more than MAX_STREET_DISTANCE_M from every edge. */
+/**
+ * Returns the nearest point of an open edge that is not across water or a railway from `position`, or
+ * null when there is none within MAX_STREET_DISTANCE_M.
+ */
 export function snapToStreet(graph: StreetGraph, position: Coordinates): StreetPosition | null {
-  const edge = graph.surfaceIndex.findNearest(position, MAX_STREET_DISTANCE_M)?.owner;
-  if (!edge) return null;
-  const { position: nearest, offsetM, distanceM } = projectOntoLine(position, edge.line);
+  const match = graph.surfaceIndex.findNearest(position, MAX_STREET_DISTANCE_M, ({ owner, position: nearest }) => !graph.topology.isEdgeClosed[owner.index] && !graph.barrierIndex.isObstructed(position, nearest));
+  if (!match) return null;
+  const { owner: edge, position: nearest, distanceM } = match;
+  const { offsetM } = projectOntoLine(nearest, edge.line);
   return { lat: nearest.lat, lon: nearest.lon, edge, offsetM, snapDistanceM: distanceM };
 }
 

@@ -48,13 +48,13 @@ export function searchStreets(
   options: SearchOptions = {},
 ): SearchTree {
   const { getEdgeWeight, turnCost = 0, getRemainingM, maxLengthM = Infinity, goal } = options;
-  const { junctionCount, arcOffsets, outgoingArcs, endJunctions } = topology;
+  const { junctionCount, arcOffsets, outgoingArcs, endJunctions, isEdgeClosed } = topology;
   const lastArcs = new Int32Array(junctionCount).fill(NO_ARC);
   const lengthsM = new Float64Array(junctionCount).fill(Infinity);
   // An element is left over from an earlier search until its junction has a last arc.
   const costs = topology.searchCosts;
   // By junction: 1 when no arc into it needs relaxing, because it is settled or a dead end.
-  const isClosed = topology.isDeadEnd.slice();
+  const isFinal = topology.isDeadEnd.slice();
   const settledJunctions: number[] = [];
   const queue = new FlatQueue<number>();
 
@@ -78,8 +78,8 @@ export function searchStreets(
   let goalLengthM = Infinity;
   while (queue.length > 0 && queue.peekValue()! < goalLengthM) {
     const junction = queue.pop()!;
-    if (isClosed[junction]) continue;
-    isClosed[junction] = 1;
+    if (isFinal[junction]) continue;
+    isFinal[junction] = 1;
     settledJunctions.push(junction);
 
     const lengthM = lengthsM[junction]!;
@@ -93,7 +93,7 @@ export function searchStreets(
         const arcEndM = lengthM + goal.edge.lengthM;
         goalLengthM = Math.min(goalLengthM, arcEndM - getDistanceToArcEndM(goal, arc));
       }
-      if (isClosed[endJunctions[arc]!] || edgeIndex === startEdgeIndex) continue;
+      if (isFinal[endJunctions[arc]!] || isEdgeClosed[edgeIndex] || edgeIndex === startEdgeIndex) continue;
       const arcTurnCost = turnCost > 0 && isTurn(topology, lastArc, arc) ? turnCost : 0;
       relaxArc(arc, topology.lengthsM[edgeIndex]!, lengthM, cost + arcTurnCost);
     }

@@ -34,6 +34,7 @@ export interface Topology {
   startBearingsDeg: Float32Array;
   /** By edge. */
   lengthsM: Float64Array;
+  isEdgeClosed: Uint8Array;
   /** By junction. */
   isDeadEnd: Uint8Array;
   lats: Float64Array;
@@ -81,6 +82,7 @@ export function createTopology(junctionCount: number, edges: readonly TopologyEd
     endJunctions,
     startBearingsDeg,
     lengthsM: Float64Array.from(edges, ({ lengthM }) => lengthM),
+    isEdgeClosed: new Uint8Array(edges.length),
     isDeadEnd: Uint8Array.from(arcsByJunction, ({ length }) => Number(length === 1)),
     lats,
     lons,

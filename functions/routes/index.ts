@@ -1,10 +1,9 @@
 import { defineCallable } from '../common/define-callable';
 import { WARM_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
-import { createNetworkCache } from './network-cache';
 import { createPlanRouteHandler } from './plan-route';
 
 export function createRouteFunctions(dependencies: FunctionDependencies) {
-  const planRoute = createPlanRouteHandler(createNetworkCache(dependencies));
+  const planRoute = createPlanRouteHandler(dependencies);
   return { planRoute: defineCallable(dependencies, 'planRoute', planRoute, WARM_OPTIONS) };
 }

@@ -1,22 +1,20 @@
-import { type PlannedRoutes, planRoutes } from '@domain/routing/route-planner';
-import { planShortestRoute } from '@domain/routing/shortest-route';
+import { createTownPlanner } from '@domain/routing/town-planner';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type RoutePlan, routePlanSchema } from '@domain/schemas/route';
 
 import type { CallableHandler } from '../common/define-callable';
 import { encodeDocument } from '../common/documents';
-import type { NetworkCache } from './network-cache';
+import type { FunctionDependencies } from '../dependencies';
+import { createSafetyMapCache } from './safety-map-cache';
 
-export function createPlanRouteHandler(networkCache: NetworkCache): CallableHandler<'planRoute'> {
-  return async ({ firestore, clock, town }, { user }, { origin, destination }) => {
-    const network = await networkCache.getCurrentNetwork();
-    const routes: PlannedRoutes = network
-      ? planRoutes(network, origin, destination)
-      : {
-          candidates: [planShortestRoute(town.getStreetGraph(), origin, destination)],
-          unscoredReason: 'no_boundary',
-        };
+export function createPlanRouteHandler(dependencies: FunctionDependencies): CallableHandler<'planRoute'> {
+  const safetyMapCache = createSafetyMapCache(dependencies.firestore);
+  const planner = createTownPlanner(dependencies.town);
 
+  return async ({ firestore, clock }, { user }, request) => {
+    const routes = planner.planRoutes(await safetyMapCache.loadSafetyMap(), request, clock.now());
+
+    const { destination } = request;
     const reference = firestore.collection(COLLECTIONS.routePlans).doc();
     const plan: RoutePlan = {
       id: reference.id,

@@ -19,12 +19,17 @@ export function buildRoute(overrides: Partial<RouteCandidate> = {}, line = CORNE
     distanceM,
     durationS: 240,
     score: 78,
-    coverage: { litRatio: 0.92, cctvRatio: 0.61, openSafeSpaceCount: 2, maxUncoveredDistanceM: 40 },
+    coverage: { litRatio: 0.92, cctvRatio: 0.61, guardianRatio: 0.7, safeSpaceRatio: 0.91, openSafeSpaceCount: 2, maxUncoveredDistanceM: 40 },
     steps: [
       { maneuver: 'depart', streetName: 'High Street', wayKind: 'street', offsetM: 0 },
       { maneuver: 'right', streetName: 'Bridge Street', wayKind: 'street', offsetM: 200 },
       { maneuver: 'arrive', streetName: null, wayKind: 'street', offsetM: distanceM },
     ],
+    mainStreet: 'High Street',
+    turnCount: 1,
+    shortfallM: 0,
+    stretches: [{ kind: 'covered', startM: 0, endM: distanceM }],
+    warnings: [],
     ...overrides,
   } satisfies RouteCandidate;
 }
@@ -38,6 +43,7 @@ export function buildPlan(overrides: Partial<RoutePlan> = {}): RoutePlan {
     destLon: STATION.lon,
     candidates: [buildRoute()],
     unscoredReason: null,
+    canPlanThroughCentre: false,
     chosenIndex: 0,
     state: 'planned',
     createdAt: START_TIME,

@@ -12,6 +12,7 @@ const REFUSALS: Record<RefusalReason, string> = {
   origin_off_street: 'Your start is more than 300 m from a street we know. Choose another start.',
   destination_off_street: 'That place is more than 300 m from a street we know. Choose another.',
   no_route: 'We couldn’t find a way to walk there. Try somewhere nearby.',
+  no_step_free_route: 'Every way we know to get there has steps.',
   contact_limit_reached: 'You already have 10 contacts. Remove one to add another.',
   contact_duplicate: 'You already have a contact with that e-mail address.',
   contact_is_self: 'That’s your own e-mail address. Enter your contact’s.',

@@ -1,30 +1,4 @@
-import type { Maneuver, RouteStep } from '@domain/schemas/route';
-
-const MANEUVER_VERBS: Record<Exclude<Maneuver, 'arrive'>, string> = {
-  depart: 'Set off',
-  straight: 'Carry on',
-  slight_left: 'Bear left',
-  left: 'Turn left',
-  sharp_left: 'Turn sharp left',
-  slight_right: 'Bear right',
-  right: 'Turn right',
-  sharp_right: 'Turn sharp right',
-};
-
-const UNNAMED_WAY_PHRASES: Record<RouteStep['wayKind'], string> = {
-  street: '',
-  path: ' onto the path',
-  steps: ' and take the steps',
-  crossing: ' and cross the road',
-};
-
-function composeInstruction({ maneuver, streetName, wayKind }: RouteStep, destination: string) {
-  if (maneuver === 'arrive') return `Arrive at ${destination}`;
-  const verb = MANEUVER_VERBS[maneuver];
-  if (streetName && wayKind !== 'steps') return `${verb} onto ${streetName}`;
-  if (maneuver === 'straight' && wayKind === 'crossing') return 'Cross the road';
-  return verb + UNNAMED_WAY_PHRASES[wayKind];
-}
+import { composeInstruction } from './turn-prompts';
 
 export const ROUTE_STRINGS = {
   describeTitle: (destination: string) => `To ${destination}`,

@@ -97,6 +97,8 @@ describe('coverage', () => {
     expect(getCoverage([buildFeatureAt('light', 0), buildFeatureAt('cctv', 160)])).toEqual({
       litRatio: 0.2,
       cctvRatio: 0.3,
+      guardianRatio: 0,
+      safeSpaceRatio: 0,
       openSafeSpaceCount: 0,
       maxUncoveredDistanceM: 100,
     });

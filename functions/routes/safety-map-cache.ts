@@ -12,17 +12,15 @@ import {
   type FeatureCursor,
   parseFeatureChange,
 } from '@domain/features/feature-sync';
-import { createSafetyNetwork, type SafetyNetwork } from '@domain/routing/safety-network';
-import { selectScoringFeatures } from '@domain/routing/scoring';
+import type { SafetyMap } from '@domain/routing/town-planner';
 import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
-import { areaBoundarySchema, type MapFeature } from '@domain/schemas/feature';
+import { areaBoundarySchema } from '@domain/schemas/feature';
 
 import { parseDocument } from '../common/documents';
-import type { FunctionDependencies } from '../dependencies';
 
-export interface NetworkCache {
-  /** Reflects every write before the call. Returns null until a boundary and a feature exist. */
-  getCurrentNetwork(): Promise<SafetyNetwork | null>;
+export interface SafetyMapCache {
+  /** Reflects every write before the call. */
+  loadSafetyMap(): Promise<SafetyMap>;
 }
 
 /** Streams the query, so that a cold instance never holds every snapshot in memory at once. */
@@ -42,19 +40,10 @@ async function fetchFeatureChanges(firestore: Firestore, cursor: FeatureCursor |
   return changes;
 }
 
-function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
-  return first.length === second.length && first.every((item, index) => item === second[index]);
-}
-
 /** Keeps the features in memory, so that an unchanged town costs one empty query and one read. */
-export function createNetworkCache({
-  firestore,
-  clock,
-  town,
-}: Pick<FunctionDependencies, 'firestore' | 'clock' | 'town'>): NetworkCache {
+export function createSafetyMapCache(firestore: Firestore): SafetyMapCache {
   let replica = EMPTY_FEATURE_REPLICA;
   let bulkLoad: Promise<void> | undefined;
-  let cached: { features: MapFeature[]; boundaryJson: string; network: SafetyNetwork } | undefined;
 
   async function synchronizeReplica() {
     const previous = replica;
@@ -78,25 +67,13 @@ export function createNetworkCache({
   }
 
   return {
-    async getCurrentNetwork() {
-      const [allFeatures, boundarySnapshot] = await Promise.all([
+    async loadSafetyMap() {
+      const [features, boundarySnapshot] = await Promise.all([
         loadFeatures(),
         firestore.collection(COLLECTIONS.areaBoundaries).doc(BOUNDARY_ID).get(),
       ]);
-      const boundary = parseDocument(areaBoundarySchema, boundarySnapshot)?.polygon;
-      if (!boundary || allFeatures.size === 0) return null;
-
-      const features = selectScoringFeatures(
-        allFeatures.values(),
-        clock.now(),
-        town.config.timeZone,
-      );
-      const boundaryJson = JSON.stringify(boundary);
-      if (cached?.boundaryJson !== boundaryJson || !hasSameItems(cached.features, features)) {
-        const network = createSafetyNetwork(town.getStreetGraph(), features, boundary);
-        cached = { features, boundaryJson, network };
-      }
-      return cached.network;
+      const boundary = parseDocument(areaBoundarySchema, boundarySnapshot)?.polygon ?? null;
+      return { features: [...features.values()], boundary };
     },
   };
 }

@@ -1,0 +1,69 @@
+import { encodePolyline } from '../geometry/polyline';
+import type { RouteCandidate } from '../schemas/route';
+import type { StreetGraph, StreetPosition } from '../streets/street-graph';
+import type { TracedPath } from '../streets/street-path';
+import type { ScoredRoute } from './route-selection';
+import { buildRouteSteps } from './route-steps';
+import { listStretches, listWarnings } from './route-stretches';
+import { countTurns } from './route-turns';
+import type { SafetyNetwork } from './safety-network';
+import { calculateCoverage } from './scoring';
+
+export const WALKING_SPEED_M_PER_S = 1.35;
+/** A street with less of the route than this is too slight to name it after. */
+const MIN_MAIN_STREET_RATIO = 0.1;
+
+/** Returns the street with most of the route, and prefers one that is not in `usedNames`. */
+function findMainStreet({ path, legs }: TracedPath, usedNames: readonly (string | null)[]) {
+  const lengthsByName = new Map<string, number>();
+  for (const { edge, startM, endM } of legs) {
+    if (edge.name) lengthsByName.set(edge.name, (lengthsByName.get(edge.name) ?? 0) + endM - startM);
+  }
+  const names = [...lengthsByName]
+    .filter(([, lengthM]) => lengthM >= MIN_MAIN_STREET_RATIO * path.lengthM)
+    .sort(([, firstM], [, secondM]) => secondM - firstM)
+    .map(([name]) => name);
+  return names.find((name) => !usedNames.includes(name)) ?? names[0] ?? null;
+}
+
+export function createUnscoredCandidate(
+  graph: StreetGraph,
+  traced: TracedPath,
+  end: StreetPosition,
+  usedNames: readonly (string | null)[] = [],
+): RouteCandidate {
+  const { path, legs, line, offsetsM } = traced;
+  const distanceM = Math.round(path.lengthM);
+  return {
+    polyline: encodePolyline(line),
+    distanceM,
+    durationS: Math.round(path.lengthM / WALKING_SPEED_M_PER_S),
+    score: null,
+    coverage: null,
+    steps: buildRouteSteps(graph, traced),
+    mainStreet: findMainStreet(traced, usedNames),
+    turnCount: countTurns(line, offsetsM),
+    shortfallM: Math.round(end.snapDistanceM),
+    stretches: [{ kind: 'unscored', startM: 0, endM: distanceM }],
+    warnings: listWarnings(legs),
+  };
+}
+
+export function createScoredCandidates(
+  { graph, area }: SafetyNetwork,
+  routes: readonly ScoredRoute[],
+  end: StreetPosition,
+): RouteCandidate[] {
+  const candidates: RouteCandidate[] = [];
+  for (const { traced, samples, score, distanceM } of routes) {
+    const usedNames = candidates.map(({ mainStreet }) => mainStreet);
+    const stretches = listStretches(samples, distanceM);
+    candidates.push({
+      ...createUnscoredCandidate(graph, traced, end, usedNames),
+      score,
+      coverage: calculateCoverage(area, samples, stretches),
+      stretches,
+    });
+  }
+  return candidates;
+}

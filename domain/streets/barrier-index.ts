@@ -1,0 +1,37 @@
+import { calculatePlanarDistanceM, type Coordinates } from '../geometry/coordinates';
+import { interpolateCoordinates } from '../geometry/polyline';
+import { createSegmentIndex } from '../geometry/segment-index';
+
+export interface BarrierIndex {
+  /**
+   * Returns whether the straight line enters water or crosses a railway. It may leave water, because
+   * a moored venue or an inaccurate fix is in it.
+   */
+  isObstructed(start: Coordinates, end: Coordinates): boolean;
+}
+
+/** Absorbs rounding, so that a barrier that crosses at the very end of a line is found. */
+const SEARCH_MARGIN_M = 1;
+
+/** Returns a positive number when `point` is left of the line, and a negative one when it is right. */
+function calculateSide(from: Coordinates, to: Coordinates, point: Coordinates): number {
+  return (to.lon - from.lon) * (point.lat - from.lat) - (to.lat - from.lat) * (point.lon - from.lon);
+}
+
+/** Each of `lines` has the obstacle on its right. */
+export function createBarrierIndex(lines: readonly Coordinates[][]): BarrierIndex {
+  const index = createSegmentIndex(lines.map((line) => ({ line })));
+  return {
+    isObstructed(start, end) {
+      const crossing = index.findNearest(
+        interpolateCoordinates(start, end, 0.5),
+        calculatePlanarDistanceM(start, end) / 2 + SEARCH_MARGIN_M,
+        ({ from, to }) =>
+          calculateSide(from, to, start) > 0 &&
+          calculateSide(from, to, end) < 0 &&
+          calculateSide(start, end, from) * calculateSide(start, end, to) <= 0,
+      );
+      return crossing !== null;
+    },
+  };
+}

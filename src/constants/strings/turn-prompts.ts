@@ -1,0 +1,45 @@
+import type { Maneuver, RouteStep } from '@domain/schemas/route';
+
+const TURN_VERBS: Record<Exclude<Maneuver, 'depart' | 'straight' | 'arrive'>, string> = {
+  slight_left: 'Bear left',
+  left: 'Turn left',
+  sharp_left: 'Turn sharp left',
+  slight_right: 'Bear right',
+  right: 'Turn right',
+  sharp_right: 'Turn sharp right',
+};
+
+const UNNAMED_WAY_PHRASES: Record<RouteStep['wayKind'], string> = {
+  street: '',
+  path: ' onto the path',
+  steps: ' and take the steps',
+  crossing: ' and cross the road',
+};
+
+const STRAIGHT_INSTRUCTIONS: Record<RouteStep['wayKind'], string> = {
+  street: 'Keep straight on',
+  path: 'Follow the path ahead',
+  steps: 'Take the steps ahead',
+  crossing: 'Cross the road',
+};
+
+function composeManeuver({ maneuver, streetName, wayKind }: RouteStep, destination: string) {
+  const name = wayKind === 'steps' ? null : streetName;
+  switch (maneuver) {
+    case 'arrive':
+      return `Arrive at ${destination}`;
+    case 'depart':
+      if (name) return `Set off along ${name}`;
+      return wayKind === 'path' ? 'Set off along the path' : `Set off${UNNAMED_WAY_PHRASES[wayKind]}`;
+    case 'straight':
+      return name ? `Continue along ${name}` : STRAIGHT_INSTRUCTIONS[wayKind];
+    default:
+      return TURN_VERBS[maneuver] + (name ? ` onto ${name}` : UNNAMED_WAY_PHRASES[wayKind]);
+  }
+}
+
+export function composeInstruction(step: RouteStep, destination: string): string {
+  const text = composeManeuver(step, destination);
+  if (!step.isAfterCrossing) return text;
+  return `Cross the road, then ${text.charAt(0).toLowerCase()}${text.slice(1)}`;
+}
