@@ -5,7 +5,7 @@ import {
   RADIANS_PER_DEGREE,
 } from '@domain/geometry/coordinates';
 import { decodePolyline, getPointAtOffset, projectOntoLine } from '@domain/geometry/polyline';
-import { WALKING_SPEED_M_PER_S } from '@domain/routing/shortest-route';
+import { WALKING_SPEED_M_PER_S } from '@domain/routing/route-candidate';
 
 import { bundledTown } from '../../bundled-town';
 import { GOOD_ACCURACY_M } from '../preview/phone-settings';

@@ -1,5 +1,6 @@
 import { calculateLineLengthM, decodePolyline, getPointAtOffset } from '@domain/geometry/polyline';
-import { planShortestRoute, WALKING_SPEED_M_PER_S } from '@domain/routing/shortest-route';
+import { WALKING_SPEED_M_PER_S } from '@domain/routing/route-candidate';
+import { planShortestRoute } from '@domain/routing/shortest-route';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { liveLocationSchema } from '@domain/schemas/location';
 import { SECOND_MS } from '@domain/time';

@@ -17,7 +17,8 @@ const MIN_MAIN_STREET_RATIO = 0.1;
 function findMainStreet({ path, legs }: TracedPath, usedNames: readonly (string | null)[]) {
   const lengthsByName = new Map<string, number>();
   for (const { edge, startM, endM } of legs) {
-    if (edge.name) lengthsByName.set(edge.name, (lengthsByName.get(edge.name) ?? 0) + endM - startM);
+    if (edge.name)
+      lengthsByName.set(edge.name, (lengthsByName.get(edge.name) ?? 0) + endM - startM);
   }
   const names = [...lengthsByName]
     .filter(([, lengthM]) => lengthM >= MIN_MAIN_STREET_RATIO * path.lengthM)

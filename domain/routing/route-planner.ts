@@ -11,7 +11,10 @@ import { SAMPLE_INTERVAL_M } from './scoring';
 import { requireShortestPath, snapEndpoint } from './shortest-route';
 import { findViaPathsInSteps } from './via-paths';
 
-export type PlannedRoutes = Pick<RoutePlan, 'candidates' | 'unscoredReason' | 'canPlanThroughCentre'>;
+export type PlannedRoutes = Pick<
+  RoutePlan,
+  'candidates' | 'unscoredReason' | 'canPlanThroughCentre'
+>;
 
 /** Returns up to three routes, safest first. Throws a RefusalError when there is none. */
 export function* planRoutesInSteps(

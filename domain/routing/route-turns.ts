@@ -1,8 +1,4 @@
-import {
-  calculateBearingDeg,
-  calculateTurnDeg,
-  type Coordinates,
-} from '../geometry/coordinates';
+import { calculateBearingDeg, calculateTurnDeg, type Coordinates } from '../geometry/coordinates';
 import { sampleLine } from '../geometry/polyline';
 
 const INTERVAL_M = 5;

@@ -3,11 +3,7 @@ import { MAX_STREET_DISTANCE_M } from '../limits';
 import { RefusalError } from '../refusal';
 import type { RouteCandidate } from '../schemas/route';
 import { snapToStreet, type StreetGraph, type StreetPosition } from '../streets/street-graph';
-import {
-  findPathInTree,
-  type StreetPath,
-  tracePath,
-} from '../streets/street-path';
+import { findPathInTree, type StreetPath, tracePath } from '../streets/street-path';
 import { searchStreets } from '../streets/street-search';
 import { estimateDistanceM } from '../streets/topology';
 import { createUnscoredCandidate } from './route-candidate';
@@ -40,7 +36,11 @@ export function findShortestPath(
 }
 
 /** Throws a RefusalError when no path connects `start` and `end`. */
-export function requireShortestPath(graph: StreetGraph, start: StreetPosition, end: StreetPosition): StreetPath {
+export function requireShortestPath(
+  graph: StreetGraph,
+  start: StreetPosition,
+  end: StreetPosition,
+): StreetPath {
   const path = findShortestPath(graph, start, end);
   if (!path) throw new RefusalError('no_route', 'No path connects origin and destination');
   return path;
@@ -54,5 +54,9 @@ export function planShortestRoute(
 ): RouteCandidate {
   const start = snapEndpoint(graph, origin, 'origin');
   const end = snapEndpoint(graph, destination, 'destination');
-  return createUnscoredCandidate(graph, tracePath(graph, requireShortestPath(graph, start, end)), end);
+  return createUnscoredCandidate(
+    graph,
+    tracePath(graph, requireShortestPath(graph, start, end)),
+    end,
+  );
 }

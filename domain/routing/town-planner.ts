@@ -38,7 +38,11 @@ function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): bo
 }
 
 /** Throws the ordinary refusal when there is no route even with steps. */
-function requireStepFreeRoute(graph: StreetGraph, stepFreeGraph: StreetGraph, request: PlanRequest) {
+function requireStepFreeRoute(
+  graph: StreetGraph,
+  stepFreeGraph: StreetGraph,
+  request: PlanRequest,
+) {
   const [start, end] = (['origin', 'destination'] as const).map((role) => {
     const maxDistanceM =
       snapEndpoint(graph, request[role], role).snapDistanceM + MAX_STEP_FREE_SNAP_EXCESS_M;
@@ -85,7 +89,12 @@ export function createTownPlanner(town: Pick<Town, 'config' | 'getStreetGraph'>)
       yield;
       const network = getNetwork(selectScoringFeatures(features, atMs, timeZone), boundary);
       yield;
-      return yield* planRoutesInSteps({ ...network, graph }, origin, destination, preferences?.isThroughCentre);
+      return yield* planRoutesInSteps(
+        { ...network, graph },
+        origin,
+        destination,
+        preferences?.isThroughCentre,
+      );
     },
     planRoutes: (...args) => runAllSteps(planner.planRoutesInSteps(...args)),
     planShortestRoute: (request, atMs) =>

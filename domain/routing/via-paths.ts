@@ -160,7 +160,12 @@ export function* findViaPathsInSteps(
   return generatePaths(topology, forward, backward, viaArcs);
 }
 
-function* generatePaths(topology: Topology, forward: SearchTree, backward: SearchTree, viaArcs: readonly ViaArc[]): Generator<StreetPath> {
+function* generatePaths(
+  topology: Topology,
+  forward: SearchTree,
+  backward: SearchTree,
+  viaArcs: readonly ViaArc[],
+): Generator<StreetPath> {
   const hasLoop = createLoopDetector(topology);
   for (const { arc, lengthM } of viaArcs) {
     const arcs = traceArcs(topology, forward, getStartJunction(topology, arc));

@@ -101,7 +101,11 @@ export type RoutePlan = z.infer<typeof routePlanSchema>;
 
 export const routeCallables = {
   planRoute: {
-    request: z.object({ origin: coordinatesSchema, destination: destinationSchema, preferences: routePreferencesSchema.optional() }),
+    request: z.object({
+      origin: coordinatesSchema,
+      destination: destinationSchema,
+      preferences: routePreferencesSchema.optional(),
+    }),
     response: z.object({ plan: routePlanSchema }),
   },
 };

@@ -15,7 +15,9 @@ const SEARCH_MARGIN_M = 1;
 
 /** Returns a positive number when `point` is left of the line, and a negative one when it is right. */
 function calculateSide(from: Coordinates, to: Coordinates, point: Coordinates): number {
-  return (to.lon - from.lon) * (point.lat - from.lat) - (to.lat - from.lat) * (point.lon - from.lon);
+  return (
+    (to.lon - from.lon) * (point.lat - from.lat) - (to.lat - from.lat) * (point.lon - from.lon)
+  );
 }
 
 /** Each of `lines` has the obstacle on its right. */

@@ -5,7 +5,13 @@ import { runAllSteps, type Steps } from '../incremental-task';
 import { MAX_STREET_DISTANCE_M } from '../limits';
 import type { OpeningHours } from '../schemas/feature';
 import { type BarrierIndex, createBarrierIndex } from './barrier-index';
-import { type EdgeRow, edgeRowSchema, type Isolation, streetFileSchema, type WayKind } from './street-data';
+import {
+  type EdgeRow,
+  edgeRowSchema,
+  type Isolation,
+  streetFileSchema,
+  type WayKind,
+} from './street-data';
 import { createTopology, type Topology, type TopologyEdge } from './topology';
 
 /** A stretch of way between two junctions. */
@@ -41,8 +47,22 @@ export interface StreetPosition extends Coordinates {
 const MAX_NAMED_STREET_DISTANCE_M = 150;
 const EDGES_PER_STEP = 1_000;
 
-function createEdge(row: EdgeRow, index: number, names: readonly string[], weeks: readonly OpeningHours[]): Edge {
-  const [fromJunction, toJunction, nameIndex, kind, isTunnel, polyline, isolation = null, hoursIndex = null] = row;
+function createEdge(
+  row: EdgeRow,
+  index: number,
+  names: readonly string[],
+  weeks: readonly OpeningHours[],
+): Edge {
+  const [
+    fromJunction,
+    toJunction,
+    nameIndex,
+    kind,
+    isTunnel,
+    polyline,
+    isolation = null,
+    hoursIndex = null,
+  ] = row;
   const name = nameIndex === null ? null : (names[nameIndex] ?? null);
   const hours = hoursIndex === null ? null : (weeks[hoursIndex] ?? null);
   const line = decodePolyline(polyline);
@@ -84,7 +104,13 @@ export function getEdge({ edges }: StreetGraph, edgeIndex: number): Edge {
  * null when there is none within MAX_STREET_DISTANCE_M.
  */
 export function snapToStreet(graph: StreetGraph, position: Coordinates): StreetPosition | null {
-  const match = graph.surfaceIndex.findNearest(position, MAX_STREET_DISTANCE_M, ({ owner, position: nearest }) => !graph.topology.isEdgeClosed[owner.index] && !graph.barrierIndex.isObstructed(position, nearest));
+  const match = graph.surfaceIndex.findNearest(
+    position,
+    MAX_STREET_DISTANCE_M,
+    ({ owner, position: nearest }) =>
+      !graph.topology.isEdgeClosed[owner.index] &&
+      !graph.barrierIndex.isObstructed(position, nearest),
+  );
   if (!match) return null;
   const { owner: edge, position: nearest, distanceM } = match;
   const { offsetM } = projectOntoLine(nearest, edge.line);

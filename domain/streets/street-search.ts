@@ -93,7 +93,8 @@ export function searchStreets(
         const arcEndM = lengthM + goal.edge.lengthM;
         goalLengthM = Math.min(goalLengthM, arcEndM - getDistanceToArcEndM(goal, arc));
       }
-      if (isFinal[endJunctions[arc]!] || isEdgeClosed[edgeIndex] || edgeIndex === startEdgeIndex) continue;
+      if (isFinal[endJunctions[arc]!] || isEdgeClosed[edgeIndex] || edgeIndex === startEdgeIndex)
+        continue;
       const arcTurnCost = turnCost > 0 && isTurn(topology, lastArc, arc) ? turnCost : 0;
       relaxArc(arc, topology.lengthsM[edgeIndex]!, lengthM, cost + arcTurnCost);
     }

@@ -7,7 +7,9 @@ import { encodeDocument } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
 import { createSafetyMapCache } from './safety-map-cache';
 
-export function createPlanRouteHandler(dependencies: FunctionDependencies): CallableHandler<'planRoute'> {
+export function createPlanRouteHandler(
+  dependencies: FunctionDependencies,
+): CallableHandler<'planRoute'> {
   const safetyMapCache = createSafetyMapCache(dependencies.firestore);
   const planner = createTownPlanner(dependencies.town);
 

@@ -19,7 +19,14 @@ export function buildRoute(overrides: Partial<RouteCandidate> = {}, line = CORNE
     distanceM,
     durationS: 240,
     score: 78,
-    coverage: { litRatio: 0.92, cctvRatio: 0.61, guardianRatio: 0.7, safeSpaceRatio: 0.91, openSafeSpaceCount: 2, maxUncoveredDistanceM: 40 },
+    coverage: {
+      litRatio: 0.92,
+      cctvRatio: 0.61,
+      guardianRatio: 0.7,
+      safeSpaceRatio: 0.91,
+      openSafeSpaceCount: 2,
+      maxUncoveredDistanceM: 40,
+    },
     steps: [
       { maneuver: 'depart', streetName: 'High Street', wayKind: 'street', offsetM: 0 },
       { maneuver: 'right', streetName: 'Bridge Street', wayKind: 'street', offsetM: 200 },

@@ -30,7 +30,9 @@ function composeManeuver({ maneuver, streetName, wayKind }: RouteStep, destinati
       return `Arrive at ${destination}`;
     case 'depart':
       if (name) return `Set off along ${name}`;
-      return wayKind === 'path' ? 'Set off along the path' : `Set off${UNNAMED_WAY_PHRASES[wayKind]}`;
+      return wayKind === 'path'
+        ? 'Set off along the path'
+        : `Set off${UNNAMED_WAY_PHRASES[wayKind]}`;
     case 'straight':
       return name ? `Continue along ${name}` : STRAIGHT_INSTRUCTIONS[wayKind];
     default:

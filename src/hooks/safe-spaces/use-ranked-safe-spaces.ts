@@ -6,6 +6,7 @@ import {
   type RankedSafeSpace,
   rankSafeSpaces,
 } from '@domain/routing/safe-space-ranking';
+import { selectOpenStreets } from '@domain/streets/open-streets';
 import { SECOND_MS } from '@domain/time';
 
 import { useStreetGraph } from '@/hooks/map/use-street-graph';
@@ -23,13 +24,17 @@ function selectRoundedPosition({ fix }: PositionState) {
 /** Returns the safe spaces, open and nearest first, or null until they have loaded. */
 export function useRankedSafeSpaces(): RankedSafeSpace[] | null {
   const { timeZone } = useServices().town.config;
-  const graph = useStreetGraph();
+  const fullGraph = useStreetGraph();
   const atMs = useNow(HOURS_REFRESH_INTERVAL_MS);
   const position = useAppStore('position', useShallow(selectRoundedPosition));
   const safeSpaces = useAppStore('features', (state) =>
     state.isLoaded || state.safeSpaces.length > 0 ? state.safeSpaces : null,
   );
 
+  const graph = useMemo(
+    () => fullGraph && selectOpenStreets(fullGraph, { atMs, timeZone }),
+    [atMs, fullGraph, timeZone],
+  );
   const measureSafeSpaces = useMemo(
     () => graph && safeSpaces && createSafeSpaceMeasurer(graph, safeSpaces),
     [graph, safeSpaces],

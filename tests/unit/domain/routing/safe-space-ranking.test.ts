@@ -34,9 +34,15 @@ it('orders by walked distance', () => {
   ]);
 });
 
-it('adds the distance to and from the street', () => {
-  expect(listRanking([buildSafeSpace('Set back', getPoint(100, 30))], getPoint(0, 10))).toEqual([
-    ['Set back', 140, false],
+it('equals the length of the route when both ends are beside the street', () => {
+  expect(listRanking([buildSafeSpace('Shop', getPoint(100, 30))], getPoint(0, 10))).toEqual([
+    ['Shop', 100, false],
+  ]);
+});
+
+it('adds a long distance to and from the street', () => {
+  expect(listRanking([buildSafeSpace('Set back', getPoint(100, 80))], getPoint(0, 60))).toEqual([
+    ['Set back', 240, false],
   ]);
 });
 

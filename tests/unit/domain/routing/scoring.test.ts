@@ -1,3 +1,4 @@
+import { listStretches } from '@domain/routing/route-stretches';
 import {
   calculateCoverage,
   calculateRouteScore,
@@ -21,7 +22,8 @@ const getScore = (features, boundary = WIDE_BOUNDARY) =>
 
 function getCoverage(features) {
   const area = createScoringArea(features, WIDE_BOUNDARY);
-  return calculateCoverage(area, sampleRoute(area, LINE), 190);
+  const samples = sampleRoute(area, LINE);
+  return calculateCoverage(area, samples, listStretches(samples, 190));
 }
 
 describe.each([
