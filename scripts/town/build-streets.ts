@@ -117,5 +117,11 @@ export function buildStreets(extract: Extract): StreetData {
       encodePolyline(edge.line),
     ];
   });
-  return { junctionCount: junctionIndexes.size, names: [...nameIndexes.keys()], edges };
+  return {
+    junctionCount: junctionIndexes.size,
+    names: [...nameIndexes.keys()],
+    edges,
+    hours: [],
+    barriers: [],
+  };
 }
