@@ -1,8 +1,8 @@
 import { logger } from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 
 import { RefusalError } from '@domain/refusal';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import { consumeDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
@@ -36,7 +36,7 @@ export const sendLocationMessage: CallableHandler<'sendLocationMessage'> = async
     recipients.map(async (link) => {
       const email = buildLocationEmail(dependencies, user, link, message);
       try {
-        await applyTimeout(emailChannel.send(email), SEND_TIMEOUT_MS);
+        await pTimeout(emailChannel.send(email), { milliseconds: SEND_TIMEOUT_MS });
         sentContactLinkIds.push(link.id);
       } catch (error) {
         logger.warn(`The location message to contact link ${link.id} failed`, error);

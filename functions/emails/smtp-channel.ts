@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
+import { TimeoutError } from 'p-timeout';
 
 import { SECOND_MS } from '@domain/time';
-import { TimeoutError } from '@domain/timeout';
 
 import type { EmailChannel } from '../dependencies';
 

@@ -1,12 +1,12 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 
 import { canTakeOverLocation, type TakeoverReason } from '@domain/location/location-device';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type User, userSchema } from '@domain/schemas/user';
 import { isPractice } from '@domain/sos/event-transitions';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import { readRunningCheck } from '../common/check-documents';
 import type { CallableHandler } from '../common/define-callable';
@@ -76,7 +76,9 @@ export async function switchLocationDevice(
   if (deviceId === null || deviceId === user.locationDeviceId) return;
   try {
     const takeover = { ...cause, deviceId };
-    await applyTimeout(storeLocationDevice(firestore, user.id, takeover), SWITCH_TIMEOUT_MS);
+    await pTimeout(storeLocationDevice(firestore, user.id, takeover), {
+      milliseconds: SWITCH_TIMEOUT_MS,
+    });
   } catch (error) {
     logger.error(`Switching the location device of user ${user.id} failed`, error);
   }

@@ -1,11 +1,11 @@
 import { logger } from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 
 import type { Bounds } from '@domain/geometry/coordinates';
 import { getOpeningStatus } from '@domain/hours/opening-hours';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type MapFeature, safetyFeatureSchema } from '@domain/schemas/feature';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import { parseDocuments } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
@@ -29,7 +29,7 @@ export async function readNearbyFeatures(
     .where('lon', '<=', bounds.maxLon)
     .limit(MAX_DRAWN_FEATURE_COUNT);
   try {
-    const snapshot = await applyTimeout(query.get(), QUERY_TIMEOUT_MS);
+    const snapshot = await pTimeout(query.get(), { milliseconds: QUERY_TIMEOUT_MS });
     return parseDocuments(safetyFeatureSchema, snapshot).filter(
       ({ active, deleted, openingHours }) =>
         active &&

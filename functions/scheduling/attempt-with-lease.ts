@@ -1,11 +1,11 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
+import pTimeout, { TimeoutError } from 'p-timeout';
 import type { z } from 'zod';
 
 import { isDue } from '@domain/due-time';
 import type { SendOutcome } from '@domain/sos/send-outcome';
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout, TimeoutError } from '@domain/timeout';
 
 import { parseDocument } from '../common/documents';
 import type { DueWork, FunctionDependencies } from '../dependencies';
@@ -49,7 +49,7 @@ async function sendWithTimeout<Item extends RetriedItem>(
   item: Item,
 ): Promise<SendOutcome> {
   try {
-    return await applyTimeout(job.send(item), SEND_TIMEOUT_MS);
+    return await pTimeout(job.send(item), { milliseconds: SEND_TIMEOUT_MS });
   } catch (error) {
     logger.warn(`Attempt ${item.attempts} of ${job.work.kind} ${job.work.id} failed`, error);
     return error instanceof TimeoutError ? 'timed_out' : 'rejected';

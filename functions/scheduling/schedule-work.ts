@@ -1,7 +1,7 @@
 import { logger } from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 
 import { SECOND_MS } from '@domain/time';
-import { applyTimeout } from '@domain/timeout';
 
 import type { DueWork, FunctionDependencies } from '../dependencies';
 
@@ -18,7 +18,7 @@ export async function scheduleWork(
 ): Promise<void> {
   if (dueAt === null) return;
   try {
-    await applyTimeout(taskScheduler.schedule(work, dueAt), SCHEDULE_TIMEOUT_MS);
+    await pTimeout(taskScheduler.schedule(work, dueAt), { milliseconds: SCHEDULE_TIMEOUT_MS });
   } catch (error) {
     logger.error(`Scheduling ${work.kind} ${work.id} failed`, error);
   }

@@ -2,9 +2,8 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
 import { type ParsedMail, simpleParser } from 'mailparser';
+import { TimeoutError } from 'p-timeout';
 import { SMTPServer } from 'smtp-server';
-
-import { TimeoutError } from '@domain/timeout';
 
 import { createSmtpChannel } from '../../../../functions/emails/smtp-channel';
 
