@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseTimeOfDay } from '../import/parse-day-hours';
+import { parseTimeOfDay } from '../hours/parse-day-hours';
 import { type OpeningHours, openingHoursSchema } from '../schemas/feature';
 
 /** Opening hours as they are being typed: the shape of OpeningHours, with any text as a time. */

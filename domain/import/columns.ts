@@ -1,4 +1,9 @@
-import { DAY_INDEXES, DAY_NAME_PATTERN, expandDayGroups, listDaysInRange } from './day-names';
+import {
+  DAY_INDEXES,
+  DAY_NAME_PATTERN,
+  expandDayGroups,
+  listDaysInRange,
+} from '../hours/day-names';
 
 /** `either` is a pair of axes whose unit only the values reveal, as with "X" and "Y". */
 export type CoordinateSystem = 'degrees' | 'grid' | 'either';

@@ -77,7 +77,7 @@ function parseRow(
     name: shortenName(readText(row, mapping.name) ?? DEFAULT_FEATURE_NAMES[type]),
     lat: roundDegrees(lat),
     lon: roundDegrees(lon),
-    openingHours: type === 'safe_space' ? parseOpeningHours(row, mapping) : null,
+    openingHours: type === 'safe_space' ? (parseOpeningHours(row, mapping)?.week ?? null) : null,
     phone: readPhone(row, mapping),
     active: true,
     note: readNote(row, mapping),

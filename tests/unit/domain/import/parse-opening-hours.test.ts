@@ -1,4 +1,4 @@
-import { parseDayHours } from '@domain/import/parse-day-hours';
+import { parseDayHours } from '@domain/hours/parse-day-hours';
 
 import { parseText } from '../../../support/import-builders';
 

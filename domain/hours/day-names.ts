@@ -27,7 +27,7 @@ export function listDaysInRange(firstName: string, lastName = firstName): number
 /** Rewrites "weekdays" and the like in lower-case `text` as ranges such as "mo-fr". */
 export function expandDayGroups(text: string): string {
   return text
-    .replace(/daily|every day/, 'mo-su')
-    .replace(/weekdays?/, 'mo-fr')
-    .replace(/weekends?/, 'sa-su');
+    .replace(/daily|every ?day|(7|seven) days( a week)?/g, 'mo-su')
+    .replace(/week ?days?/g, 'mo-fr')
+    .replace(/weekends?/g, 'sa-su');
 }

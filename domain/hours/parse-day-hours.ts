@@ -1,7 +1,7 @@
 import type { OpeningHours } from '../schemas/feature';
 
-type DayHours = OpeningHours[number];
-type Period = DayHours[number];
+export type DayHours = OpeningHours[number];
+export type Period = DayHours[number];
 
 interface ClockTime {
   hour: number;
@@ -11,20 +11,23 @@ interface ClockTime {
   is24Hour: boolean;
 }
 
+export const DAY_MINUTES = 24 * 60;
+const HALF_DAY_MINUTES = 12 * 60;
+
 const CLOSED_PATTERN = /^(closed?|off|shut|closed all day)$/;
-const ALL_DAY_PATTERN = /^(open )?(24 ?(h|hrs?|hours?)|all day|24\/7)$/;
+const ALL_DAY_PATTERN = /^(open )?(24 ?(h|hrs?|hours?)( a day)?|all day|24[/x]7)$/;
 const TIME_PATTERN = /^(\d{1,2})(?:[:.]?([0-5]\d)(?::00)?)? ?(am|pm)?$/;
 /** Two complete times joined by a mistyped separator, as in "08.30:18:00". */
 const COLON_JOINED_PATTERN = /^(\d\d[:.]\d\d):(\d\d[:.]\d\d)$/;
 
-function parseClockTime(text: string): ClockTime | null {
+function parseClockTime(text: string, maxMinutes = DAY_MINUTES): ClockTime | null {
   const [, hourText, minuteText = '0', suffix] = TIME_PATTERN.exec(text.trim()) ?? [];
   if (!hourText) return null;
   const hour = Number(hourText);
   const minute = Number(minuteText);
-  if (hour * 60 + minute > 24 * 60) return null;
+  if (hour * 60 + minute > maxMinutes) return null;
   const meridiem = suffix === 'am' || suffix === 'pm' ? suffix : null;
-  if (meridiem === 'am' && hour > 12) return null;
+  if (meridiem && hour > (meridiem === 'am' ? 12 : 23)) return null;
   return { hour, minute, meridiem, is24Hour: hour > 12 || hourText.startsWith('0') };
 }
 
@@ -33,7 +36,7 @@ function convertToMinutes({ hour, minute, meridiem }: ClockTime): number {
   return hourOfDay * 60 + minute;
 }
 
-function formatMinutes(minutes: number): string {
+export function formatMinutes(minutes: number): string {
   return [Math.floor(minutes / 60), minutes % 60]
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
@@ -57,33 +60,52 @@ const EARLIEST_UNMARKED_HOUR = 6;
 
 const isUnmarked = ({ meridiem, is24Hour }: ClockTime) => !meridiem && !is24Hour;
 
-/** True for "9-5", "2-5" and "10-2am", in which a time could be in either half of the day. */
+/** True for "9-5", "2-5", "6pm-11" and "10-2am", in which a time could be in either half of the day. */
 function isAmbiguous(open: ClockTime, close: ClockTime, isOvernight: boolean): boolean {
-  if (isOvernight) return isUnmarked(close) ? open.hour <= 12 : isUnmarked(open) && !close.is24Hour;
+  if (isOvernight && isUnmarked(close)) {
+    return open.hour <= 12 || convertToMinutes(close) + HALF_DAY_MINUTES > convertToMinutes(open);
+  }
+  if (isOvernight) return isUnmarked(open) && !close.is24Hour;
   return isUnmarked(open) && isUnmarked(close) && open.hour < EARLIEST_UNMARKED_HOUR;
 }
 
+/** As in OpenStreetMap, a closing time on the next day may be written as "26:00". */
 function parsePeriod(text: string): Period | null {
-  const times = text.trim().replace(COLON_JOINED_PATTERN, '$1-$2').split('-').map(parseClockTime);
-  const [open, close] = times;
+  const times = text.trim().replace(COLON_JOINED_PATTERN, '$1-$2').split('-');
+  const open = parseClockTime(times[0] ?? '');
+  const close = parseClockTime(times[1] ?? '', 2 * DAY_MINUTES);
   if (!open || !close || times.length > 2) return null;
 
-  const openMinutes = convertToMinutes(inferMeridiem(open, close)) % (24 * 60);
+  const openMinutes = convertToMinutes(inferMeridiem(open, close)) % DAY_MINUTES;
   const closeMinutes = convertToMinutes(close);
   // "00:00-00:00" could mean closed or all day.
   if (closeMinutes === openMinutes) return null;
   if (isAmbiguous(open, close, closeMinutes < openMinutes)) return null;
-  return [formatMinutes(openMinutes), formatMinutes(closeMinutes)];
+  if (closeMinutes > DAY_MINUTES && closeMinutes - openMinutes >= DAY_MINUTES) return null;
+  return createPeriod(openMinutes, closeMinutes);
+}
+
+/** Both arguments count from the midnight that starts the opening day. */
+export function createPeriod(openMinutes: number, closeMinutes: number): Period {
+  const clockMinutes = closeMinutes > DAY_MINUTES ? closeMinutes - DAY_MINUTES : closeMinutes;
+  return [formatMinutes(openMinutes), formatMinutes(clockMinutes)];
+}
+
+/** The inverse of `createPeriod`. */
+export function convertPeriodToMinutes([open, close]: Period): [number, number] {
+  const convertTime = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return [convertTime(open), convertTime(close) + (close > open ? 0 : DAY_MINUTES)];
 }
 
 /** Lower-cases `text`, and rewrites ranges with "-" and named times with digits. */
 export function normalizeHoursText(text: string): string {
   return text
     .toLowerCase()
-    .replace(/ ?(?:[-–—−]|\b(?:to|until|till)\b) ?/g, '-')
+    .replace(/ ?(?:[-–—−]|\b(?:to|until|till?|through|thru)\b) ?/g, '-')
     .replace(/([ap])\.m\.?/g, '$1m')
     .replace(/(12 ?)?(noon|midday)/g, '12pm')
     .replace(/(12 ?)?midnight/g, '12am')
+    .replace(/\bfrom /g, '')
     .replace(/\.$/, '')
     .trim();
 }
