@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import { CodeGenerator, withInfoPlist, withMainApplication } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -39,6 +39,33 @@ function removeBackgroundFetchMode(config: ExpoConfig): ExpoConfig {
   });
 }
 
+// React Native's OkHttp client has no timeouts and sends five requests to a host at once, so retries
+// would queue behind a dead connection. HTTP/1.1 closes the connection of an aborted request, where
+// HTTP/2 would reuse it. The read timeout exceeds Firestore's long poll and the slowest callable.
+const HTTP_CLIENT_KOTLIN = `    com.facebook.react.modules.network.OkHttpClientProvider.setOkHttpClientFactory {
+      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder()
+        .connectTimeout(10, java.util.concurrent.TimeUnit.SECONDS)
+        .writeTimeout(30, java.util.concurrent.TimeUnit.SECONDS)
+        .readTimeout(70, java.util.concurrent.TimeUnit.SECONDS)
+        .protocols(listOf(okhttp3.Protocol.HTTP_1_1))
+        .dispatcher(okhttp3.Dispatcher().apply { maxRequestsPerHost = 16 })
+        .build()
+    }`;
+
+function configureHttpClient(config: ExpoConfig): ExpoConfig {
+  return withMainApplication(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: HTTP_CLIENT_KOTLIN,
+      tag: 'http-client',
+      anchor: /super\.onCreate\(\)/,
+      offset: 1,
+      comment: '//',
+    }).contents;
+    return mod;
+  });
+}
+
 /** The native project. A development build shares it, so that it has the same permissions. */
 export function createNativeConfig({
   identifier,
@@ -48,7 +75,7 @@ export function createNativeConfig({
 }: NativeSettings): ExpoConfig {
   const notificationIcon = `${assetsDirectory}/notification-icon.png`;
   const buildNumber = calculateBuildNumber(version);
-  return removeBackgroundFetchMode({
+  const config: ExpoConfig = {
     name: 'Waylight',
     slug: 'waylight',
     scheme: 'waylight',
@@ -129,7 +156,8 @@ export function createNativeConfig({
         { androidGoogleMapsApiKey: androidMapsKey, iosGoogleMapsApiKey: iosMapsKey },
       ],
     ],
-  });
+  };
+  return configureHttpClient(removeBackgroundFetchMode(config));
 }
 
 /** The release app. Without a Maps key it would build, and then crash when the map opens. */

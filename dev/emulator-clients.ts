@@ -5,7 +5,6 @@ import {
   connectFirestoreEmulator as connectFirestoreLiteEmulator,
   getFirestore as getFirestoreLite,
 } from 'firebase/firestore/lite';
-import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClients } from '@/services/create-services';
 
@@ -30,12 +29,5 @@ export function createEmulatorClients(
   connectFirestoreEmulator(firestore, address.host, getPort(address, 'firestore'));
   const firestoreLite = getFirestoreLite(app);
   connectFirestoreLiteEmulator(firestoreLite, address.host, getPort(address, 'firestore'));
-  const functionsUrl = getFunctionsUrl(address, sandboxId);
-  return {
-    auth,
-    firestore,
-    firestoreLite,
-    functions: getFunctions(app, functionsUrl),
-    crashReportUrl: `${functionsUrl}/reportCrash`,
-  };
+  return { auth, firestore, firestoreLite, functionsUrl: getFunctionsUrl(address, sandboxId) };
 }

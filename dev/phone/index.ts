@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getReactNativePersistence } from 'firebase/auth';
 
+import { createAuthPersistence } from '@/adapters/auth-persistence';
 import { createDevice } from '@/adapters/create-device';
 import { GoogleMapView } from '@/adapters/map/GoogleMapView';
 import { createServices } from '@/services/create-services';
@@ -13,6 +13,6 @@ import { DEFAULT_SANDBOX_ID, parseStackAddress } from '../stack-address';
 const firebase = createEmulatorClients(
   parseStackAddress(process.env.EXPO_PUBLIC_STACK_URL),
   DEFAULT_SANDBOX_ID,
-  getReactNativePersistence(AsyncStorage),
+  createAuthPersistence(AsyncStorage),
 );
 startApp(createServices(firebase, createDevice(), bundledTown), GoogleMapView);

@@ -56,7 +56,11 @@ export class PreviewPhone {
 
     const services = createServices(firebase, device, bundledTown);
     const locations = shiftArrivalTimes(services.locations, () => this.clockOffsetMs);
-    this.services = { ...services, locations };
+    // Reconnecting would undo the network switch.
+    const reconnectFirestore = () => {
+      if (this.settings.connection === 'online') services.reconnectFirestore();
+    };
+    this.services = { ...services, locations, reconnectFirestore };
     this.stores = startApp(this.services, (props) =>
       createElement(PreviewMapView, { ...props, hasTiles: settings.hasMapTiles }),
     );

@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
-import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
-import { getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@domain/schemas/callables';
 
 import type { FirebaseClients } from '@/services/create-services';
+
+import { createAuthPersistence } from './auth-persistence';
 
 export interface FirebaseSettings {
   apiKey: string;
@@ -18,10 +19,9 @@ export interface FirebaseSettings {
 export function createFirebaseClients(settings: FirebaseSettings): FirebaseClients {
   const app = initializeApp(settings);
   return {
-    auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),
+    auth: initializeAuth(app, { persistence: createAuthPersistence(AsyncStorage) }),
     firestore: getFirestore(app),
     firestoreLite: getFirestoreLite(app),
-    functions: getFunctions(app, FUNCTIONS_REGION),
-    crashReportUrl: `https://${FUNCTIONS_REGION}-${settings.projectId}.cloudfunctions.net/reportCrash`,
+    functionsUrl: `https://${FUNCTIONS_REGION}-${settings.projectId}.cloudfunctions.net`,
   };
 }

@@ -1,7 +1,10 @@
 import { FirebaseError } from 'firebase/app';
 import {
+  disableNetwork,
   type DocumentReference,
   type DocumentSnapshot,
+  enableNetwork,
+  type Firestore,
   onSnapshot,
   type Query,
   type QuerySnapshot,
@@ -13,14 +16,14 @@ import { RefusalError } from '@domain/refusal';
 import { SECOND_MS } from '@domain/time';
 
 import { ConnectionError } from '@/utils/connection-error';
-import { reportFailure } from '@/utils/log-failure';
+import { logFailure, reportFailure } from '@/utils/log-failure';
 
 import type { Unsubscribe } from './device';
 import { type Observer, subscribePersistently } from './persistent-subscription';
 
 export type { Observer };
 
-const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 // Offline, the SDK reports its empty in-memory cache as a result, which must never replace stored
 // data. Those snapshots are skipped, and metadata changes signal that the server has answered.
@@ -78,9 +81,17 @@ export function subscribeToQuery<Value>(
   );
 }
 
+/** On React Native, Firestore cannot see the network return, and would back off for up to 90 s. */
+export function restartConnection(firestore: Firestore): void {
+  Promise.all([disableNetwork(firestore), enableNetwork(firestore)]).catch(
+    logFailure('Reconnecting Firestore'),
+  );
+}
+
 /**
  * Awaits a read or write with a timeout, because a write never settles offline. Rejects with a
- * RefusalError when the security rules deny it. A write that timed out stays queued in the SDK.
+ * RefusalError when the security rules deny it. The full SDK still sends a write that timed out, so a
+ * write whose failure is shown, or that a newer one replaces, uses Firestore Lite, which has no queue.
  */
 export async function awaitRequest<Value>(
   request: Promise<Value>,
@@ -92,6 +103,6 @@ export async function awaitRequest<Value>(
     if (error instanceof FirebaseError && error.code === 'permission-denied') {
       throw new RefusalError('permission_denied', error.message);
     }
-    throw new ConnectionError('Firestore request got no answer from the server', { cause: error });
+    throw new ConnectionError('Firestore request received no response', { cause: error });
   }
 }

@@ -1,5 +1,4 @@
-import { FirebaseError } from 'firebase/app';
-import { type Functions, httpsCallable } from 'firebase/functions';
+import type { Auth } from 'firebase/auth';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
@@ -13,40 +12,80 @@ import {
 import { SECOND_MS } from '@domain/time';
 
 import { ConnectionError } from '@/utils/connection-error';
+import { reportFailure } from '@/utils/log-failure';
 
 export interface FunctionsClient {
-  /** Rejects with a RefusalError when the server refuses, and with a ConnectionError otherwise. */
+  /**
+   * Rejects with a RefusalError when the server refuses, and with a ConnectionError otherwise. The
+   * request is aborted after `timeoutMs`, or by `signal`.
+   */
   call<Name extends CallableName>(
     name: Name,
     request: CallableInput<Name>,
     timeoutMs?: number,
+    signal?: AbortSignal,
   ): Promise<CallableResponse<Name>>;
 }
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 
-const refusedCallSchema = z.object({ details: z.object({ reason: refusalReasonSchema }) });
+const resultSchema = z.object({ result: z.unknown() });
+const refusalSchema = z.object({
+  error: z.object({ message: z.string(), details: z.object({ reason: refusalReasonSchema }) }),
+});
 
-/** `unauthenticated` is a ConnectionError too, because a failed token refresh is reported that way. */
-function convertCallError(name: CallableName, error: unknown): Error {
-  const refusal = refusedCallSchema.safeParse(error);
-  if (error instanceof FirebaseError && refusal.success) {
-    return new RefusalError(refusal.data.details.reason, error.message);
+/**
+ * Uses Firebase's HTTP protocol for callables, because its SDK cannot abort a call, and a stalled call
+ * keeps one of the few connections that a phone opens to a host. `onRecovery` is called for the first
+ * response after a call that got none.
+ */
+export function createFunctionsClient(
+  auth: Auth,
+  functionsUrl: string,
+  onRecovery: () => void,
+): FunctionsClient {
+  let isUnreachable = false;
+  let wasTokenRejected = false;
+
+  async function postRequest(name: CallableName, data: unknown, signal: AbortSignal) {
+    await auth.authStateReady();
+    // After the phone's clock is set back, Auth takes an expired ID token for a current one.
+    const idToken = await auth.currentUser?.getIdToken(wasTokenRejected);
+    const response = await fetch(`${functionsUrl}/${name}`, {
+      method: 'POST',
+      headers: {
+        'Content-Type': 'application/json',
+        ...(idToken && { Authorization: `Bearer ${idToken}` }),
+      },
+      body: JSON.stringify({ data }),
+      signal,
+    });
+    wasTokenRejected = response.status === 401;
+    if (response.status >= 500)
+      reportFailure(`${name}.status${response.status}`)(new Error(`${name} failed on the server`));
+    const body: unknown = await response.json();
+    return { status: response.status, body };
   }
-  return new ConnectionError(`${name} got no answer from the server`, { cause: error });
-}
 
-export function createFunctionsClient(functions: Functions): FunctionsClient {
   return {
-    async call(name, request, timeoutMs = DEFAULT_TIMEOUT_MS) {
-      const invokeFunction = httpsCallable(functions, name, { timeout: timeoutMs });
-      // The SDK's own timeout starts only after it has fetched the ID token.
-      const result = await pTimeout(invokeFunction(request), { milliseconds: timeoutMs }).catch(
-        (error: unknown) => {
-          throw convertCallError(name, error);
-        },
-      );
-      return getCallableContract(name).response.parse(result.data);
+    async call(name, request, timeoutMs = DEFAULT_TIMEOUT_MS, signal) {
+      const aborter = new AbortController();
+      const { status, body } = await pTimeout(postRequest(name, request, aborter.signal), {
+        milliseconds: timeoutMs,
+        signal,
+      }).catch((cause: unknown) => {
+        aborter.abort();
+        isUnreachable = true;
+        throw new ConnectionError(`${name} received no valid response`, { cause });
+      });
+      if (isUnreachable) onRecovery();
+      isUnreachable = false;
+
+      if (status === 200)
+        return getCallableContract(name).response.parse(resultSchema.parse(body).result);
+      const refusal = refusalSchema.safeParse(body).data?.error;
+      if (refusal) throw new RefusalError(refusal.details.reason, refusal.message);
+      throw new ConnectionError(`${name} failed with status ${status}`);
     },
   };
 }

@@ -5,7 +5,7 @@ import { createSessionStore } from '@/stores/account/session-store';
 import { createContactsStore } from '@/stores/contacts/contacts-store';
 import { createPositionStore } from '@/stores/location/position-store';
 import { startWalkerNotifications } from '@/stores/watch/walker-notifications';
-import { createDeviceStatusStore } from './device-status-store';
+import { createDeviceStatusStore, subscribeToResume } from './device-status-store';
 import { createPermissionsStore } from './permissions-store';
 
 /** Creates the stores that every feature's store may depend on. */
@@ -15,6 +15,7 @@ export function createCoreStores(services: Services) {
   const permissions = createPermissionsStore(services);
   const position = createPositionStore(services, { deviceStatus, permissions, session });
   const contacts = createContactsStore(services, { deviceStatus, session });
+  subscribeToResume(deviceStatus, services.reconnectFirestore);
   startAccountSync(services, { deviceStatus, session });
   startWalkerNotifications(services, contacts);
   return { contacts, deviceStatus, permissions, position, session };

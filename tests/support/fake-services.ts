@@ -29,6 +29,7 @@ export function createFakeServices(user: User, storedItems: Iterable<[string, st
     device,
     functions,
     users,
+    reconnectFirestore: jest.fn(),
     town: bundledTown,
     auth: new FakeAuthService({
       id: user.id,

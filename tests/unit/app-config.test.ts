@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import createReleaseConfig from '../../app.config';
 
 jest.mock('../../package.json', () => ({ version: '1.2.3' }));
@@ -24,4 +26,26 @@ it('derives the build numbers from the version', () => {
     android: { versionCode: 10203 },
     ios: { buildNumber: '10203' },
   });
+});
+
+it("gives Android's HTTP client timeouts before React Native loads", async () => {
+  const contents = execFileSync(
+    'tar',
+    [
+      '-xzOf',
+      'node_modules/expo/template.tgz',
+      'package/android/app/src/main/java/com/helloworld/MainApplication.kt',
+    ],
+    { encoding: 'utf8' },
+  );
+  jest.replaceProperty(process, 'env', SETTINGS);
+  const config = createReleaseConfig();
+
+  const { modResults } = await config['mods'].android.mainApplication({
+    ...config,
+    modRequest: {},
+    modResults: { contents },
+  });
+
+  expect(modResults.contents).toMatch(/super\.onCreate.*readTimeout\(70.*loadReactNative\(this\)/s);
 });
