@@ -1,4 +1,4 @@
-import './system-bars.css';
+import './phone-appearance.css';
 
 import { SECOND_MS } from '@domain/time';
 

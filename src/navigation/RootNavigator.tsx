@@ -4,7 +4,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { CheckPrompt } from '@/components/check/CheckPrompt';
 import { WalkerAlertBanner } from '@/components/contacts/WalkerAlertBanner';
-import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useAppStore } from '@/hooks/use-app-context';
 import { selectIsExpired } from '@/stores/account/session-selectors';
 
@@ -30,12 +29,7 @@ export function RootNavigator() {
   useDeepLinks(isReady && isSignedIn);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      documentTitle={{ formatter: () => COMMON_STRINGS.appName }}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >

@@ -132,9 +132,6 @@ const createStyles = ({ colors }: Theme) =>
       fontFamily: FONTS.medium,
       fontSize: TYPOGRAPHY.label.fontSize,
       color: colors.text,
-      // The box's border is the focus indicator.
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
     multilineInput: { maxHeight: 140, paddingVertical: 14, textAlignVertical: 'top' },
   });

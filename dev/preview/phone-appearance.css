@@ -49,3 +49,9 @@ body > div[style*='safe-area-inset-top'] {
 * {
   scrollbar-width: none;
 }
+
+/* A phone draws no focus ring inside a text field, whose border shows the focus. */
+input,
+textarea {
+  outline: none;
+}
