@@ -14,3 +14,7 @@ export function readFirebaseSettings() {
     appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
   });
 }
+
+/** Two taps are a double tap when they are this close in time, and this close in points. */
+export const DOUBLE_TAP_INTERVAL_MS = 500;
+export const DOUBLE_TAP_RADIUS = 32;

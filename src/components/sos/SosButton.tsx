@@ -30,6 +30,7 @@ export function SosButton({ size = 'small' }: { size?: keyof typeof DIMENSIONS_B
     <Touchable
       aria-label={isActive ? SOS_STRINGS.button.activeLabel : SOS_STRINGS.button.label}
       hitSlop={haloWidth}
+      isRepeatable
       onPress={() => press('button')}
       style={[
         styles.button,

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
 import { useSosStart } from '@/hooks/sos/use-sos-start';
 import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
+import { usePressGuard } from '@/hooks/ui/use-press-guard';
 import { useStyles } from '@/hooks/ui/use-theme';
 import { useAppStore } from '@/hooks/use-app-context';
 
@@ -44,6 +45,7 @@ function OpenDialog({ title, onClose, children }: Omit<DialogProps, 'isVisible'>
   const isFocused = useIsFocused();
   const isInScreen = use(NavigationRouteContext) !== undefined;
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
+  const scrimPressHandlers = usePressGuard(onClose);
   useSosStart(onClose);
 
   if (isInScreen ? !isFocused : isSosInProgress) return null;
@@ -53,7 +55,7 @@ function OpenDialog({ title, onClose, children }: Omit<DialogProps, 'isVisible'>
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={onClose}
+        {...scrimPressHandlers}
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.frame, padding]}>

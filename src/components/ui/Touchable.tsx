@@ -6,17 +6,23 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { usePressGuard } from '@/hooks/ui/use-press-guard';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
+  /** Also responds to the second tap of a double tap, as a keypad's key must. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A Pressable with the button role and the app's pressed feedback. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, onPress, isRepeatable, ...props }: TouchableProps) {
+  const pressHandlers = usePressGuard(onPress, isRepeatable);
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
+      {...pressHandlers}
     />
   );
 }

@@ -6,6 +6,7 @@ import type { User } from '@domain/schemas/user';
 import type { PhoneSettings } from '../../../dev/preview/phone-settings';
 import { ConsoleProblems } from './console-problems';
 import { STACK_ADDRESS } from './stack';
+import { paceTaps } from './tap-pacing';
 import { TestApp } from './test-app';
 import { TestServer } from './test-server';
 import { TestTown } from './test-town';
@@ -58,6 +59,7 @@ export const test = baseTest.extend<Fixtures>({
       const context = await browser.newContext();
       contexts.push(context);
       consoleProblems.watchContext(context);
+      await paceTaps(context);
       // Under Metro, a saved file would otherwise reload the page in the middle of a test.
       await context.routeWebSocket(
         ({ port }) => port === String(STACK_ADDRESS.basePort),
