@@ -8,12 +8,12 @@ export interface FeatureFilter {
 
 export const FULL_FILTER: FeatureFilter = { types: FEATURE_TYPES, includesInactive: true };
 
-const buildSearchText = ({ name, note }: MapFeature) =>
-  splitIntoTerms(`${name} ${note ?? ''}`).join(' ');
+const buildSearchText = ({ name, note, assetId }: MapFeature) =>
+  splitIntoTerms(`${name} ${note ?? ''} ${assetId ?? ''}`).join(' ');
 
 /**
- * Returns a search for features whose name or note contains every word. Inactive features come
- * first, because they wait for attention, and then the types of which a town has fewest.
+ * Returns a search for features whose name, note or asset id contains every word. Inactive features come
+ * first, because they need review, and then the types of which a town has fewest.
  */
 export function createFeatureSearch(features: readonly MapFeature[]) {
   const typeOrder: FeatureType[] = ['safe_space', 'guardian', 'cctv', 'light'];

@@ -41,8 +41,9 @@ export function parseFeatureChange(document: FeatureDocument): FeatureChange {
   const result = safetyFeatureSchema.safeParse({ ...data, id: document.id });
   if (!result.success || result.data.deleted) return { cursor, feature: null };
 
-  const { id, type, name, lat, lon, openingHours, phone, active, note } = result.data;
-  return { cursor, feature: { id, type, name, lat, lon, openingHours, phone, active, note } };
+  const { id, type, name, lat, lon, openingHours, phone, active, note, assetId } = result.data;
+  const feature = { id, type, name, lat, lon, openingHours, phone, active, note, assetId };
+  return { cursor, feature };
 }
 
 /** `changes` must be in cursor order. With none, it returns `replica` itself. */

@@ -7,6 +7,7 @@ import {
   longitudeSchema,
 } from '../geometry/coordinates';
 import { idSchema, timestampSchema } from './fields';
+import { createJsonCodec } from './json-codec';
 
 export const FEATURE_TYPES = ['cctv', 'light', 'guardian', 'safe_space'] as const;
 export const featureTypeSchema = z.enum(FEATURE_TYPES);
@@ -45,23 +46,31 @@ export const safetyFeatureSchema = coordinatesSchema.extend({
   phone: z.string().nullable(),
   active: z.boolean(),
   note: z.string().nullable(),
+  /** The feature's id in the file that it came from. */
+  assetId: z.string().nullish(),
   /** A tombstone, kept so that caches learn of the deletion. */
   deleted: z.boolean(),
-  /** The import that created the feature. Undoing that import clears it. */
+  /** The import that last wrote the feature. Null when no imported file lists it. */
   importId: idSchema.nullable(),
+  /** The fields as the file last gave them, in JSON. Any difference from them is an editor's change. */
+  importedRow: z.string().nullish(),
+  /** Each write adds 1, so that the rules refuse a write that was planned against an older state. */
+  revision: z.int().optional(),
   updatedBy: z.string(),
   updatedAt: timestampSchema,
 });
 export type SafetyFeature = z.infer<typeof safetyFeatureSchema>;
 
 /** What the map, the cache and the planner keep of a feature. */
-export type MapFeature = Omit<SafetyFeature, 'deleted' | 'importId' | 'updatedBy' | 'updatedAt'>;
+export type MapFeature = FeatureFields & { id: string };
 
 /** What an editor or an import file says about a feature. `encode` gives the stored form. */
 export const featureFieldsSchema = safetyFeatureSchema.omit({
   id: true,
   deleted: true,
   importId: true,
+  importedRow: true,
+  revision: true,
   updatedBy: true,
   updatedAt: true,
 });
@@ -73,12 +82,13 @@ export const polygonSchema = z.object({
 });
 export type Polygon = z.infer<typeof polygonSchema>;
 
-/** `parse` reads the Firestore document, which holds the polygon as JSON text. */
+const storedPolygonSchema = createJsonCodec(polygonSchema);
+
+/** `parse` reads the Firestore document, which holds each polygon as JSON text. */
 export const areaBoundarySchema = z.object({
-  polygon: z.codec(z.string(), polygonSchema, {
-    decode: (json) => JSON.parse(json),
-    encode: (polygon) => JSON.stringify(polygon),
-  }),
+  polygon: storedPolygonSchema,
+  /** The boundary that `polygon` replaced, which an editor can restore. */
+  previousPolygon: storedPolygonSchema.nullish(),
   /** The polygon's bounding box widened by 2 km. The security rules check features against it. */
   featureBounds: boundsSchema,
   updatedBy: z.string(),

@@ -16,6 +16,7 @@ const detailsSchema = z.object({
   note: z.string().optional(),
   phone: z.string().optional(),
   openingHours: openingHoursSchema.optional(),
+  assetId: z.string().optional(),
 });
 
 /** `[id, typeCode, name, lat, lon, details]`. Most features have no details and omit them. */
@@ -32,16 +33,19 @@ export const featureRowsSchema = z.array(rowSchema);
 type FeatureRow = z.infer<typeof rowSchema>;
 
 function encodeRow(feature: MapFeature): FeatureRow {
-  const { id, name, active, note, phone, openingHours } = feature;
+  const { id, name, active, note, phone, openingHours, assetId } = feature;
   const typeCode = CODE_BY_TYPE[feature.type];
   const lat = Math.round(feature.lat * UNITS_PER_DEGREE);
   const lon = Math.round(feature.lon * UNITS_PER_DEGREE);
-  if (active && !note && !phone && !openingHours) return [id, typeCode, name, lat, lon];
+  if (active && !note && !phone && !openingHours && !assetId) {
+    return [id, typeCode, name, lat, lon];
+  }
   const details = {
     active: active ? undefined : false,
     note: note ?? undefined,
     phone: phone ?? undefined,
     openingHours: openingHours ?? undefined,
+    assetId: assetId ?? undefined,
   };
   return [id, typeCode, name, lat, lon, details];
 }
@@ -57,6 +61,7 @@ export function decodeRow([id, typeCode, name, lat, lon, details]: FeatureRow): 
     note: details?.note ?? null,
     phone: details?.phone ?? null,
     openingHours: details?.openingHours ?? null,
+    assetId: details?.assetId,
   };
 }
 
