@@ -85,6 +85,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': ['error', IMPORT_ORDER],
       'no-empty': 'error',
       // tsc makes these checks, and here they would parse every imported package.
