@@ -16,6 +16,7 @@ export const COLLECTIONS = {
   areaBoundaries: 'areaBoundaries',
   linkTokens: 'linkTokens',
   outgoingMessages: 'outgoingMessages',
+  emailOptOuts: 'emailOptOuts',
   rateCounters: 'rateCounters',
   userLocks: 'userLocks',
 } as const;

@@ -50,6 +50,11 @@ export const contactLinkSchema = z.object({
   invitationState: z.enum(['queued', 'sent', 'failed']),
   /** When the contact last opened a test alert or a practice. */
   testOpenedAt: timestampSchema.optional(),
+  /**
+   * Why e-mails do not reach this person. `stopped`: they stopped all mail from this walker.
+   * `unknown_address`: the SMTP server refused the latest message because the mailbox does not exist.
+   */
+  emailProblem: z.enum(['stopped', 'unknown_address']).nullable().default(null),
   ownerName: z.string(),
   // updateContactAccess maintains the remaining fields. They are null or false unless accepted.
   ownerPhone: z.string().nullable(),

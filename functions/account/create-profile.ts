@@ -7,6 +7,7 @@ import { userSchema, VOICE_PHRASES } from '@domain/schemas/user';
 import type { CallableHandler } from '../common/define-callable';
 import { encodeDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
+import { runTransaction } from '../common/transaction';
 
 export const createProfile: CallableHandler<'createProfile', DecodedIdToken> = async (
   { auth, firestore, clock },
@@ -20,9 +21,9 @@ export const createProfile: CallableHandler<'createProfile', DecodedIdToken> = a
     throw new RefusalError('account_not_found', `Auth has no e-mail account with uid ${token.uid}`);
 
   const reference = getUserReference(firestore, token.uid);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     if ((await transaction.get(reference)).exists) return;
-    transaction.create(
+    transaction.set(
       reference,
       encodeDocument(userSchema, {
         id: token.uid,

@@ -9,6 +9,7 @@ import { readRunningCheck } from '../common/check-documents';
 import type { CallableHandler } from '../common/define-callable';
 import { getUserReference } from '../common/references';
 import { readOpenSosEvents } from '../common/sos-documents';
+import { writeUserLock } from '../common/user-lock';
 import { readEditors } from '../editors/editor-role';
 import { eraseUserData } from './erase-user-data';
 
@@ -28,6 +29,7 @@ function assertRecentSignIn(token: DecodedIdToken): void {
 function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<void> {
   const reference = getUserReference(firestore, token.uid);
 
+  // Firestore's own transaction locks the editors that it reads, so two cannot both leave last.
   return firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(reference);
     // An earlier call passed these checks and then failed.
@@ -49,6 +51,7 @@ function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<voi
       throw new RefusalError('last_editor', `users/${token.uid} is the only editor`);
     }
     transaction.delete(reference);
+    writeUserLock(firestore, transaction, token.uid);
   });
 }
 

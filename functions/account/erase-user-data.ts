@@ -31,6 +31,7 @@ const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECT
     sosEvents: 'userId',
     sosTriggers: 'userId',
     securityChecks: 'userId',
+    emailOptOuts: 'userId',
     rateCounters: 'userId',
     safetyFeatures: 'updatedBy',
     featureImports: 'updatedBy',

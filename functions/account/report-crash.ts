@@ -1,11 +1,7 @@
-import { write as writeLogEntry } from 'firebase-functions/logger';
-
-import {
-  type CrashReport,
-  crashReportSchema,
-  MAX_CRASH_REPORT_BYTES,
-} from '@domain/schemas/crash-report';
+import { crashReportSchema, MAX_CRASH_REPORT_BYTES } from '@domain/schemas/crash-report';
 import { type Clock, MINUTE_MS } from '@domain/time';
+
+import { logCrashReport } from '../common/crash-log';
 
 const MAX_REPORTS_PER_MINUTE = 60;
 
@@ -13,18 +9,6 @@ interface CrashRequest {
   method: string;
   rawBody?: Buffer;
   body: unknown;
-}
-
-/** Error Reporting groups the entries whose message has the form of a JavaScript stack trace. */
-function logCrashReport({ errorName, frames, isFatal, appVersion }: CrashReport): void {
-  const stackLines = frames.map(
-    ({ functionName, line, column }) => `    at ${functionName} (bundle.js:${line}:${column})`,
-  );
-  writeLogEntry({
-    severity: isFatal ? 'CRITICAL' : 'ERROR',
-    message: [`${errorName}: reported by the app`, ...stackLines].join('\n'),
-    serviceContext: { service: 'waylight-app', version: appVersion },
-  });
 }
 
 /**
@@ -45,7 +29,7 @@ export function createCrashHandler(clock: Clock): (request: CrashRequest) => num
     rateWindow.reportCount += 1;
     if (rateWindow.reportCount > MAX_REPORTS_PER_MINUTE) return 429;
 
-    logCrashReport(report.data);
+    logCrashReport('app', report.data);
     return 204;
   };
 }

@@ -1,5 +1,4 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
 
 import { isDue } from '@domain/due-time';
 import { COLLECTIONS } from '@domain/schemas/collections';
@@ -13,6 +12,7 @@ import {
 import { type User, userSchema } from '@domain/schemas/user';
 import { applyOutcome } from '@domain/sos/delivery-transitions';
 
+import { logCrash } from '../common/crash-log';
 import { parseDocument, parseDocuments } from '../common/documents';
 import { getLinkReference, getUserReference } from '../common/references';
 import { getSosReference, readRealSosId } from '../common/sos-documents';
@@ -52,6 +52,7 @@ async function readMessage(
   const link = parseDocument(contactLinkSchema, linkSnapshot);
   const event = parseDocument(sosRecordSchema, eventSnapshot);
   if (!walker || !event || !link || link.status === 'removed') return null;
+  if (link.emailProblem === 'stopped') return null;
 
   // A late "resolved" would say that the walker is safe during their next SOS.
   const isObsolete =
@@ -127,7 +128,7 @@ export async function attemptDeliveries(
       if (isFirstAttemptDelayed)
         return scheduleWork(dependencies, { kind: 'delivery', id }, nextAttemptAt);
       return attemptIfDue(dependencies, delivery).catch((error: unknown) =>
-        logger.error(`Attempting delivery ${id} failed`, error),
+        logCrash('attemptDelivery', error),
       );
     }),
   );

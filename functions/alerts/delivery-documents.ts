@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 import type { ContactLink } from '@domain/schemas/contact';
@@ -11,6 +11,7 @@ import { createDelivery } from '@domain/sos/delivery-transitions';
 
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
+import type { Transaction } from '../common/transaction';
 
 type DeliveryKey = Pick<DeliveryRecord, 'sosId' | 'contactLinkId' | 'kind'>;
 

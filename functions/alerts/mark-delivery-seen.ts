@@ -6,6 +6,7 @@ import { applySeen } from '@domain/sos/delivery-transitions';
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
 import { getLinkReference } from '../common/references';
+import { runTransaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { getDeliveryReference, writeDelivery } from './delivery-documents';
 
@@ -20,7 +21,7 @@ export function markDeliverySeen(
   const linkReference = getLinkReference(firestore, link.id);
   const key = { sosId, contactLinkId: link.id, kind: 'alert' } as const;
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const [linkSnapshot, deliverySnapshot] = await Promise.all([
       transaction.get(linkReference),
       transaction.get(getDeliveryReference(firestore, key)),

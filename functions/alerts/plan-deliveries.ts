@@ -1,5 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import type { ContactLink } from '@domain/schemas/contact';
 import { type DeliveryRecord, deliveryRecordSchema } from '@domain/schemas/sos-record';
 import { selectRecipients } from '@domain/sos/delivery-progress';
@@ -10,6 +8,7 @@ import {
 } from '@domain/sos/delivery-transitions';
 import type { SosChange } from '@domain/sos/trigger-transitions';
 
+import type { Transaction } from '../common/transaction';
 import { readUnderUserLock } from '../common/user-lock';
 import type { FunctionDependencies } from '../dependencies';
 import {

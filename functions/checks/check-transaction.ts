@@ -1,5 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { isCheckOverdue } from '@domain/check/check-transitions';
 import { RefusalError } from '@domain/refusal';
 import type { SecurityCheck } from '@domain/schemas/check';
@@ -9,6 +7,7 @@ import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
 
 import { readCheck, writeCheck } from '../common/check-documents';
 import { readLiveFix, readOpenSosEvents } from '../common/sos-documents';
+import { runTransaction, type Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { scheduleWork } from '../scheduling/schedule-work';
 import { runSosFollowUp, writeSosChange } from '../sos/sos-change';
@@ -47,7 +46,7 @@ export async function expireCheckIfOverdue(
   checkId: string,
 ): Promise<void> {
   const { firestore, clock } = dependencies;
-  const expiry = await firestore.runTransaction(async (transaction) => {
+  const expiry = await runTransaction(firestore, async (transaction) => {
     const check = await readCheck(firestore, transaction, checkId);
     if (!check || !isCheckOverdue(check, clock.now())) return null;
     return writeExpiry(dependencies, transaction, check);
@@ -71,11 +70,11 @@ export async function runCheckTransaction(
   // Taken once, so that a transaction that is retried does not make a timely answer late.
   const receivedAt = clock.now();
 
-  const { check, sosChange, newDueAt } = await firestore.runTransaction<{
+  const { check, sosChange, newDueAt } = await runTransaction<{
     check: SecurityCheck;
     sosChange?: SosChange;
     newDueAt?: number;
-  }>(async (transaction) => {
+  }>(firestore, async (transaction) => {
     const previous = await readCheck(firestore, transaction, checkId);
     if (previous && previous.userId !== userId)
       throw new RefusalError('permission_denied', `checkId ${checkId} belongs to another user`);

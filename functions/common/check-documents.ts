@@ -1,9 +1,10 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { type SecurityCheck, securityCheckSchema } from '@domain/schemas/check';
 import { COLLECTIONS } from '@domain/schemas/collections';
 
 import { encodeDocument, parseDocument } from './documents';
+import type { Transaction } from './transaction';
 import { readUnderUserLock, writeUserLock } from './user-lock';
 
 function getCheckReference(firestore: Firestore, checkId: string) {

@@ -1,41 +1,66 @@
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { MAX_INVITATIONS_PER_DAY, MAX_LOCATION_MESSAGES_PER_DAY } from '@domain/limits';
+import { DAILY_LIMITS, type DailyLimitKind } from '@domain/daily-limits';
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { DAY_MS } from '@domain/time';
 
 import type { FunctionDependencies } from '../dependencies';
-import { parseDocument } from './documents';
+import { encodeDocument } from './documents';
+import { runTransaction, type Transaction } from './transaction';
 
-const DAILY_LIMITS = {
-  invitation: { maxCount: MAX_INVITATIONS_PER_DAY, reason: 'invitation_limit_reached' },
-  location: { maxCount: MAX_LOCATION_MESSAGES_PER_DAY, reason: 'location_message_limit_reached' },
-} as const;
+const countSchema = z.object({ count: z.number().int().default(0) });
 
-const counterSchema = z.object({ count: z.number().int() });
-
-/**
- * Counts `messageCount` messages against today's limit, or throws a RefusalError. The day is the
- * town's. It reads and then writes, so it must be the transaction's last read.
- */
-export async function consumeDailyLimit(
+/** Reads a user's counter for the town's current day. `schema` must give each field a default. */
+export async function readDailyCounter<Schema extends z.ZodObject>(
   { firestore, clock, town }: FunctionDependencies,
   transaction: Transaction,
-  userId: string,
-  kind: keyof typeof DAILY_LIMITS,
-  messageCount: number,
-): Promise<void> {
-  const { maxCount, reason } = DAILY_LIMITS[kind];
+  { userId, kind }: { userId: string; kind: DailyLimitKind | 'sos' },
+  schema: Schema,
+) {
   const date = format(clock.now(), 'yyyy-MM-dd', { in: tz(town.config.timeZone) });
   const reference = firestore.collection(COLLECTIONS.rateCounters).doc(`${userId}_${kind}_${date}`);
-  const counter = parseDocument(counterSchema, await transaction.get(reference));
-  const count = (counter?.count ?? 0) + messageCount;
-  if (count > maxCount) {
-    throw new RefusalError(reason, `At most ${maxCount} ${kind} messages can be sent per day`);
-  }
-  transaction.set(reference, { userId, count, expiresAt: new Date(clock.now() + 2 * DAY_MS) });
+  const snapshot = await transaction.get(reference);
+  return {
+    value: schema.parse(snapshot.data() ?? {}),
+    write(value: z.output<Schema>): void {
+      const expiresAt = new Date(clock.now() + 2 * DAY_MS);
+      transaction.set(reference, { ...encodeDocument(schema, value), userId, expiresAt });
+    },
+  };
+}
+
+export async function readDailyLimit(
+  dependencies: FunctionDependencies,
+  transaction: Transaction,
+  userId: string,
+  kind: DailyLimitKind,
+) {
+  const { maxCount, reason } = DAILY_LIMITS[kind];
+  const counter = await readDailyCounter(dependencies, transaction, { userId, kind }, countSchema);
+  const usedCount = counter.value.count;
+  return {
+    /** Throws a RefusalError unless `count` more uses are within today's limit. */
+    assertAvailable(count = 1): void {
+      if (usedCount + count > maxCount)
+        throw new RefusalError(reason, `The daily limit for ${kind} is ${maxCount}`);
+    },
+    recordUse: (count = 1) => counter.write({ count: usedCount + count }),
+  };
+}
+
+/** Counts `count` uses against today's limit, or throws a RefusalError. */
+export function consumeDailyLimit(
+  dependencies: FunctionDependencies,
+  userId: string,
+  kind: DailyLimitKind,
+  count = 1,
+): Promise<void> {
+  return runTransaction(dependencies.firestore, async (transaction) => {
+    const limit = await readDailyLimit(dependencies, transaction, userId, kind);
+    limit.assertAvailable(count);
+    limit.recordUse(count);
+  });
 }

@@ -18,6 +18,7 @@ import {
 import { type User, userSchema } from '@domain/schemas/user';
 
 import type { FunctionDependencies } from '../dependencies';
+import { logCrash } from './crash-log';
 import { parseDocument } from './documents';
 import { getUserReference } from './references';
 
@@ -63,7 +64,11 @@ export function defineAccountCallable<Name extends CallableName>(
       try {
         return await handleRequest(dependencies, auth.token, parseRequest(name, data));
       } catch (error) {
-        if (!(error instanceof RefusalError)) throw error;
+        if (!(error instanceof RefusalError)) {
+          logCrash(name, error);
+          // The platform would log any other error with its message.
+          throw new HttpsError('internal', `${name} failed`);
+        }
         const status = STATUS_BY_REASON[error.reason] ?? 'failed-precondition';
         throw new HttpsError(status, error.message, { reason: error.reason });
       }

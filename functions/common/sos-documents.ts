@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { limitFixTime } from '@domain/location/fix-time';
 import { RefusalError } from '@domain/refusal';
@@ -10,6 +10,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 
 import type { FunctionDependencies } from '../dependencies';
 import { parseDocument, parseDocuments } from './documents';
+import type { Transaction } from './transaction';
 import { readUnderUserLock } from './user-lock';
 
 export function getSosReference(firestore: Firestore, sosId: string) {

@@ -1,26 +1,22 @@
-// `userLocks/{userId}` serialises the transactions on one user's SOS events, checks and links. A
-// query inside a transaction would lock an index range, and the whole collection in the emulator,
-// so that one walker's alert could wait for another's.
-import {
-  type DocumentSnapshot,
-  FieldValue,
-  type Firestore,
-  type Query,
-  type Transaction,
-} from 'firebase-admin/firestore';
+// `userLocks/{userId}` serialises the transactions on one user's SOS events, checks and links. It is
+// an optimistic lock: of two transactions that read and write it, the second to commit runs again.
+import { randomUUID } from 'node:crypto';
+
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 
-import { parseDocument } from './documents';
+import { parseDocuments } from './documents';
+import type { Transaction } from './transaction';
 
 function getLockReference(firestore: Firestore, userId: string) {
   return firestore.collection(COLLECTIONS.userLocks).doc(userId);
 }
 
 /**
- * Returns the results of a query on one user's documents, and locks each of them. Every transaction
- * that changes which documents match `query` must call `writeUserLock`.
+ * Returns the results of a query on one user's documents. Every transaction that changes which
+ * documents match `query`, or whose writes depend on the results, must call `writeUserLock`.
  */
 export async function readUnderUserLock<Value>(
   transaction: Transaction,
@@ -28,19 +24,19 @@ export async function readUnderUserLock<Value>(
   query: Query,
   schema: z.ZodType<Value>,
 ): Promise<Value[]> {
-  await transaction.get(getLockReference(query.firestore, userId));
-  const references = (await query.select().get()).docs.map(({ ref }) => ref);
-  const snapshots: DocumentSnapshot[] =
-    references.length > 0 ? await transaction.getAll(...references) : [];
-  return snapshots.flatMap((snapshot) => parseDocument(schema, snapshot) ?? []);
+  const [snapshot] = await Promise.all([
+    transaction.get(query),
+    transaction.get(getLockReference(query.firestore, userId)),
+  ]);
+  return parseDocuments(schema, snapshot);
 }
 
-/** Makes `transaction` conflict with every concurrent one that called `readUnderUserLock`. */
+/** Makes `transaction` conflict with every concurrent one that reads and writes the lock. */
 export function writeUserLock(
   firestore: Firestore,
   transaction: Transaction,
   userId: string,
 ): void {
-  const fields = { userId, updatedAt: FieldValue.serverTimestamp() };
-  transaction.set(getLockReference(firestore, userId), fields);
+  // A write that changed no value would keep the document's update time, and so cause no conflict.
+  transaction.set(getLockReference(firestore, userId), { userId, revision: randomUUID() });
 }

@@ -1,6 +1,7 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { hasRealActiveSos } from '@domain/location/watch-status';
+import { sanitizeName } from '@domain/sanitize-name';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema, type SosSummary } from '@domain/schemas/contact';
 import type { SosRecord } from '@domain/schemas/sos-record';
@@ -8,6 +9,7 @@ import type { User } from '@domain/schemas/user';
 import { getEventFix } from '@domain/sos/event-transitions';
 
 import { getLinkReference } from '../common/references';
+import type { Transaction } from '../common/transaction';
 import { readUnderUserLock, writeUserLock } from '../common/user-lock';
 
 const accessFieldsSchema = contactLinkSchema.pick({
@@ -57,12 +59,13 @@ function calculateSosSummary(link: ContactLink, event: SosRecord | null): SosSum
 }
 
 function calculateAccessFields(walker: User, link: ContactLink, event: SosRecord | null) {
+  const ownerName = sanitizeName(walker.displayName);
   if (link.status !== 'accepted') {
-    return { ownerName: walker.displayName, ownerPhone: null, canWatch: false, sos: null };
+    return { ownerName, ownerPhone: null, canWatch: false, sos: null };
   }
   const sos = calculateSosSummary(link, event);
   return {
-    ownerName: walker.displayName,
+    ownerName,
     ownerPhone: walker.phone,
     canWatch: link.contactUserId !== null && (link.shareLocation || hasRealActiveSos({ sos })),
     sos,

@@ -1,5 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
@@ -11,6 +9,7 @@ import { readRunningCheck } from '../common/check-documents';
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getLinkReference, getUserReference } from '../common/references';
 import { readActiveSos } from '../common/sos-documents';
+import { runTransaction, type Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { readContactLinks, updateContactAccess } from './contact-access';
 
@@ -22,7 +21,7 @@ export interface LinkTransaction {
   activeSos: SosRecord | null;
   /** Returns the walker's link, or throws a RefusalError. */
   getLink(contactLinkId: string): ContactLink;
-  /** Creates or updates a link. No read can follow it. */
+  /** Creates or updates a link. */
   saveLink(link: ContactLink): void;
 }
 
@@ -39,7 +38,7 @@ export function runLinkTransaction<Result>(
   walkerId: string,
   changeLinks: (context: LinkTransaction) => Result | Promise<Result>,
 ): Promise<Result> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const [walkerSnapshot, links, activeSos, runningCheck] = await Promise.all([
       transaction.get(getUserReference(firestore, walkerId)),
       readContactLinks(firestore, transaction, walkerId),

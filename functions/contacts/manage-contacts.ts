@@ -1,6 +1,7 @@
 // The callables through which a walker changes their own contacts.
 import { MAX_CONTACT_COUNT } from '@domain/limits';
 import { RefusalError } from '@domain/refusal';
+import { sanitizeName } from '@domain/sanitize-name';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import type { ContactLink } from '@domain/schemas/contact';
 import { isPractice } from '@domain/sos/event-transitions';
@@ -8,11 +9,13 @@ import { DAY_MS } from '@domain/time';
 
 import { attemptDelivery } from '../alerts/attempt-delivery';
 import { queueAlertForNewLink } from '../alerts/delivery-documents';
-import { consumeDailyLimit } from '../common/daily-limit';
+import { readDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
 import { getLinkReference } from '../common/references';
+import type { Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { deleteLinkTokens } from '../emails/link-tokens';
+import { readIsOptedOut } from './email-opt-out';
 import { type LinkTransaction, runLinkTransaction } from './link-documents';
 import { processOutgoingMessage, queueInvitation } from './outgoing-messages';
 
@@ -22,6 +25,19 @@ interface QueuedMessages {
   contactLinkId: string;
   /** The alert for a contact who is added during an SOS. */
   deliveryId: string | null;
+}
+
+/** Counts one invitation to `email`, or throws a RefusalError. */
+async function consumeInvitation(
+  dependencies: FunctionDependencies,
+  transaction: Transaction,
+  recipient: Pick<ContactLink, 'ownerId' | 'email'>,
+): Promise<void> {
+  if (await readIsOptedOut(dependencies.firestore, transaction, recipient))
+    throw new RefusalError('contact_stopped_emails', 'email has stopped all mail from the caller');
+  const limit = await readDailyLimit(dependencies, transaction, recipient.ownerId, 'invitation');
+  limit.assertAvailable();
+  limit.recordUse();
 }
 
 async function inviteContact(
@@ -36,7 +52,7 @@ async function inviteContact(
   if (links.some((link) => link.email === contact.email)) {
     throw new RefusalError('contact_duplicate', 'email already belongs to one of the contacts');
   }
-  await consumeDailyLimit(dependencies, transaction, walker.id, 'invitation', 1);
+  await consumeInvitation(dependencies, transaction, { ownerId: walker.id, email: contact.email });
 
   const link: ContactLink = {
     ...contact,
@@ -45,7 +61,8 @@ async function inviteContact(
     contactUserId: null,
     status: 'invited',
     invitationState: 'queued',
-    ownerName: walker.displayName,
+    emailProblem: null,
+    ownerName: sanitizeName(walker.displayName),
     ownerPhone: null,
     canWatch: false,
     sos: null,
@@ -155,8 +172,8 @@ export const resendInvitation: CallableHandler<'resendInvitation'> = async (
     if (link.status === 'accepted') {
       throw new RefusalError('invalid_request', `Contact link ${link.id} is already accepted`);
     }
-    await consumeDailyLimit(dependencies, transaction, user.id, 'invitation', 1);
-    saveLink({ ...link, status: 'invited', invitationState: 'queued' });
+    await consumeInvitation(dependencies, transaction, link);
+    saveLink({ ...link, status: 'invited', invitationState: 'queued', emailProblem: null });
     queueInvitation(dependencies, transaction, link);
   });
   await processOutgoingMessage(dependencies, contactLinkId);

@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
@@ -9,6 +9,7 @@ import { DAY_MS, SECOND_MS } from '@domain/time';
 
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getLinkReference, getUserReference } from '../common/references';
+import type { Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { buildInvitationEmail } from '../emails/invitation-email';
 import { attemptWithLease } from '../scheduling/attempt-with-lease';

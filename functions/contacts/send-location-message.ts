@@ -6,6 +6,7 @@ import { SECOND_MS } from '@domain/time';
 
 import { consumeDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
+import { runTransaction } from '../common/transaction';
 import { buildLocationEmail } from '../emails/location-email';
 import { readContactLinks } from './contact-access';
 
@@ -21,15 +22,15 @@ export const sendLocationMessage: CallableHandler<'sendLocationMessage'> = async
   { contactLinkIds, ...message },
 ) => {
   const { firestore, emailChannel } = dependencies;
-  const recipients = await firestore.runTransaction(async (transaction) => {
-    const links = await readContactLinks(firestore, transaction, user.id);
-    const namedLinks = links.filter((link) => contactLinkIds.includes(link.id));
-    if (namedLinks.length === 0) {
-      throw new RefusalError('not_found', 'contactLinkIds names none of the caller’s contacts');
-    }
-    await consumeDailyLimit(dependencies, transaction, user.id, 'location', namedLinks.length);
-    return namedLinks;
-  });
+  const links = await runTransaction(firestore, (transaction) =>
+    readContactLinks(firestore, transaction, user.id),
+  );
+  const namedLinks = links.filter((link) => contactLinkIds.includes(link.id));
+  if (namedLinks.length === 0) {
+    throw new RefusalError('not_found', 'contactLinkIds names none of the caller’s contacts');
+  }
+  const recipients = namedLinks.filter((link) => link.emailProblem !== 'stopped');
+  await consumeDailyLimit(dependencies, user.id, 'location', recipients.length);
 
   const sentContactLinkIds: string[] = [];
   await Promise.all(

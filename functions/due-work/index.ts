@@ -3,6 +3,7 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 
 import { FUNCTIONS_REGION } from '@domain/schemas/callables';
 
+import { runWithCrashLog } from '../common/crash-log';
 import { EMAIL_OPTIONS, TIME_CRITICAL_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
 import { deleteExpiredData } from './delete-expired-data';
@@ -14,14 +15,17 @@ export function createDueWorkFunctions(dependencies: FunctionDependencies) {
   return {
     processDueWork: onTaskDispatched<unknown>(
       { region, ...TIME_CRITICAL_OPTIONS, retryConfig: { maxAttempts: 5, minBackoffSeconds: 1 } },
-      async ({ data }) => processDueWork(dependencies, dueWorkSchema.parse(data)),
+      async ({ data }) => {
+        const work = dueWorkSchema.parse(data);
+        await runWithCrashLog('processDueWork', () => processDueWork(dependencies, work));
+      },
     ),
     processOverdueWork: onSchedule({ region, ...EMAIL_OPTIONS, schedule: 'every 1 minutes' }, () =>
       processOverdueWork(dependencies),
     ),
     deleteExpiredData: onSchedule(
       { region, schedule: 'every 1 hours', timeoutSeconds: 540, retryCount: 3 },
-      () => deleteExpiredData(dependencies),
+      () => runWithCrashLog('deleteExpiredData', () => deleteExpiredData(dependencies)),
     ),
   };
 }

@@ -1,4 +1,3 @@
-import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
@@ -6,6 +5,7 @@ import { idSchema } from '@domain/schemas/fields';
 
 import { attemptDelivery } from '../alerts/attempt-delivery';
 import { expireCheckIfOverdue } from '../checks/check-transaction';
+import { logCrash } from '../common/crash-log';
 import { processOutgoingMessage } from '../contacts/outgoing-messages';
 import type { DueWork, FunctionDependencies } from '../dependencies';
 import { processDueSos } from '../sos/process-due-sos';
@@ -52,7 +52,7 @@ export async function processOverdueWork(dependencies: FunctionDependencies): Pr
     await Promise.all(
       snapshot.docs.map(({ id }) =>
         processDueWork(dependencies, { kind, id }).catch((error: unknown) =>
-          logger.error(`Processing overdue ${kind} ${id} failed`, error),
+          logCrash(`processOverdueWork.${kind}`, error),
         ),
       ),
     );
@@ -60,9 +60,7 @@ export async function processOverdueWork(dependencies: FunctionDependencies): Pr
 
   await Promise.all(
     dueWorkSchema.shape.kind.options.map((kind) =>
-      processKind(kind).catch((error: unknown) =>
-        logger.error(`Querying overdue work of kind ${kind} failed`, error),
-      ),
+      processKind(kind).catch((error: unknown) => logCrash(`queryOverdueWork.${kind}`, error)),
     ),
   );
 }

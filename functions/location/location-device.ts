@@ -1,5 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
+import type { Firestore } from 'firebase-admin/firestore';
 import pTimeout from 'p-timeout';
 
 import { canTakeOverLocation, type TakeoverReason } from '@domain/location/location-device';
@@ -9,10 +8,12 @@ import { isPractice } from '@domain/sos/event-transitions';
 import { SECOND_MS } from '@domain/time';
 
 import { readRunningCheck } from '../common/check-documents';
+import { logCrash } from '../common/crash-log';
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
 import { readActiveSos, readOwnSos } from '../common/sos-documents';
+import { runTransaction, type Transaction } from '../common/transaction';
 
 interface Takeover {
   deviceId: string;
@@ -45,15 +46,9 @@ async function isTakeoverAllowed(
 }
 
 async function storeLocationDevice(firestore: Firestore, userId: string, takeover: Takeover) {
-  // A read-only transaction takes no lock, so an SOS never waits for it.
-  const isAllowed = await firestore.runTransaction(
-    (transaction) => isTakeoverAllowed(firestore, transaction, userId, takeover),
-    { readOnly: true },
-  );
-  if (!isAllowed) return;
-
   const userReference = getUserReference(firestore, userId);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
+    if (!(await isTakeoverAllowed(firestore, transaction, userId, takeover))) return;
     const user = parseDocument(userSchema, await transaction.get(userReference));
     if (!user || user.locationDeviceId === takeover.deviceId) return;
     transaction.update(userReference, { locationDeviceId: takeover.deviceId });
@@ -80,7 +75,7 @@ export async function switchLocationDevice(
       milliseconds: SWITCH_TIMEOUT_MS,
     });
   } catch (error) {
-    logger.error(`Switching the location device of user ${user.id} failed`, error);
+    logCrash('switchLocationDevice', error);
   }
 }
 

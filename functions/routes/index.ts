@@ -1,3 +1,4 @@
+import { consumeDailyLimit } from '../common/daily-limit';
 import { defineCallable } from '../common/define-callable';
 import { WARM_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
@@ -5,5 +6,11 @@ import { createPlanRouteHandler } from './plan-route';
 
 export function createRouteFunctions(dependencies: FunctionDependencies) {
   const planRoute = createPlanRouteHandler(dependencies);
-  return { planRoute: defineCallable(dependencies, 'planRoute', planRoute, WARM_OPTIONS) };
+  const planRouteWithinLimit: typeof planRoute = async (_dependencies, caller, request) => {
+    await consumeDailyLimit(dependencies, caller.user.id, 'route');
+    return planRoute(dependencies, caller, request);
+  };
+  return {
+    planRoute: defineCallable(dependencies, 'planRoute', planRouteWithinLimit, WARM_OPTIONS),
+  };
 }

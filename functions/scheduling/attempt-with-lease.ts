@@ -1,4 +1,4 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import pTimeout, { TimeoutError } from 'p-timeout';
 import type { z } from 'zod';
@@ -8,6 +8,7 @@ import type { SendOutcome } from '@domain/sos/send-outcome';
 import { SECOND_MS } from '@domain/time';
 
 import { parseDocument } from '../common/documents';
+import { runTransaction, type Transaction } from '../common/transaction';
 import type { DueWork, FunctionDependencies } from '../dependencies';
 import { scheduleWork } from './schedule-work';
 
@@ -34,7 +35,7 @@ function acquireLease<Item extends RetriedItem>(
   { firestore, clock }: FunctionDependencies,
   { reference, schema }: SendJob<Item>,
 ): Promise<Item | null> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const item = parseDocument(schema, await transaction.get(reference));
     if (!item || !isDue(item.nextAttemptAt, clock.now())) return null;
     const attempts = item.attempts + 1;
@@ -69,7 +70,7 @@ export async function attemptWithLease<Item extends RetriedItem>(
 
   const outcome = await sendWithTimeout(job, leasedItem);
 
-  const nextAttemptAt = await dependencies.firestore.runTransaction(async (transaction) => {
+  const nextAttemptAt = await runTransaction(dependencies.firestore, async (transaction) => {
     const item = parseDocument(job.schema, await transaction.get(job.reference));
     if (!item) return null;
     // A failure must not reschedule an item that was dropped or leased again during the send.

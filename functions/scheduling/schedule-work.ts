@@ -1,8 +1,8 @@
-import { logger } from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
 
 import { SECOND_MS } from '@domain/time';
 
+import { logCrash } from '../common/crash-log';
 import type { DueWork, FunctionDependencies } from '../dependencies';
 
 const SCHEDULE_TIMEOUT_MS = 3 * SECOND_MS;
@@ -20,6 +20,6 @@ export async function scheduleWork(
   try {
     await pTimeout(taskScheduler.schedule(work, dueAt), { milliseconds: SCHEDULE_TIMEOUT_MS });
   } catch (error) {
-    logger.error(`Scheduling ${work.kind} ${work.id} failed`, error);
+    logCrash(`scheduleWork.${work.kind}`, error);
   }
 }

@@ -1,5 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { RefusalError } from '@domain/refusal';
 import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { userSchema } from '@domain/schemas/user';
@@ -11,6 +9,7 @@ import { isNewAlertRound, isNewlyResolved, planDeliveries } from '../alerts/plan
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
 import { getSosReference, getTriggerReference } from '../common/sos-documents';
+import { runTransaction, type Transaction } from '../common/transaction';
 import { writeUserLock } from '../common/user-lock';
 import { readContactLinks, updateContactAccess } from '../contacts/contact-access';
 import type { FunctionDependencies } from '../dependencies';
@@ -40,8 +39,8 @@ async function writeContactChanges(
 }
 
 /**
- * Writes the event together with its deliveries and its contacts' access. It reads first, so it must
- * precede the transaction's other writes. Pass `change` to `runSosFollowUp` after the commit.
+ * Writes the event together with its deliveries and its contacts' access. Pass
+ * `change` to `runSosFollowUp` after the commit.
  */
 export async function writeSosChange(
   dependencies: FunctionDependencies,
@@ -86,7 +85,7 @@ export async function runSosTransaction<Change extends SosChange | null>(
   dependencies: FunctionDependencies,
   decideChange: (transaction: Transaction) => Promise<Change>,
 ): Promise<Change> {
-  const committedChange = await dependencies.firestore.runTransaction(async (transaction) => {
+  const committedChange = await runTransaction(dependencies.firestore, async (transaction) => {
     const change = await decideChange(transaction);
     if (change) await writeSosChange(dependencies, transaction, change);
     return change;

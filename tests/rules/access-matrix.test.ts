@@ -98,6 +98,7 @@ const DOCUMENTS = [
   ['userLocks/sample', OWNED, { updatedAt: null }, []],
   ['linkTokens/sample', OWNED, { sosId: 'other' }, []],
   ['outgoingMessages/sample', OWNED, { attempts: 0 }, []],
+  ['emailOptOuts/sample', OWNED, { userId: 'other' }, []],
   ['rateCounters/sample', OWNED, { count: 0 }, []],
   ['unknownCollection/sample', OWNED, { count: 0 }, []],
 ] as const;

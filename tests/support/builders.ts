@@ -49,6 +49,7 @@ export function buildContactLink(overrides: Partial<ContactLink> = {}): ContactL
     shareLocation: false,
     createdAt: START_TIME,
     invitationState: 'sent',
+    emailProblem: null,
     ownerName: 'Alex',
     ownerPhone: '07700 900456',
     canWatch: false,

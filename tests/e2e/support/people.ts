@@ -8,6 +8,7 @@ import type { User } from '@domain/schemas/user';
 import { createPushHandle } from '../../../dev/control/sandbox';
 import { type AccountFields, createAccount } from '../../../dev/seed/accounts';
 import { encodeDocument } from '../../../functions/common/documents';
+import { runTransaction } from '../../../functions/common/transaction';
 import { readContactLinks, updateContactAccess } from '../../../functions/contacts/contact-access';
 import { firestore, STACK_ADDRESS } from './stack';
 
@@ -61,6 +62,7 @@ export async function createContact(
     shareLocation: false,
     createdAt: Date.now(),
     invitationState: 'sent',
+    emailProblem: null,
     ownerName: owner.displayName,
     ownerPhone: null,
     canWatch: false,
@@ -68,7 +70,7 @@ export async function createContact(
     ...fields,
   };
   await reference.set(encodeDocument(contactLinkSchema, link));
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     const links = await readContactLinks(firestore, transaction, owner.id);
     updateContactAccess(firestore, transaction, owner, links, null);
   });

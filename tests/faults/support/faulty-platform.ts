@@ -15,14 +15,12 @@ const FAULT_RATES = {
   delayedTasks: 0.2,
   failedPushes: 0.6,
   failedEmails: 0.35,
-  /** At each boundary before and after a transaction, a send or a scheduler call. */
+  /** At each boundary before a transaction, and around a commit, a send or a scheduler call. */
   crashes: 0.02,
 };
 const MAX_TASK_DELAY_MS = 90 * SECOND_MS;
 
 type Fault = keyof typeof FAULT_RATES;
-
-export class CrashError extends Error {}
 
 export interface AcceptedMessage {
   /** The id of the contact's link. */
@@ -68,7 +66,7 @@ export class FaultyPlatform {
     // A crashed instance can have no further effect, because every later operation throws.
     const passBoundary = () => {
       instance.hasCrashed ||= this.drawFault('crashes', 'boundary');
-      if (instance.hasCrashed) throw new CrashError('The instance has crashed');
+      if (instance.hasCrashed) throw new Error('The instance has crashed');
     };
     async function runOperation<Result>(operation: () => Promise<Result> | Result) {
       passBoundary();
@@ -82,12 +80,22 @@ export class FaultyPlatform {
         const kind = isResolved ? 'resolved' : 'alert';
         this.messages.push({ recipient, kind, acceptedAt: clock.now(), instance });
       });
-    const runTransaction: Firestore['runTransaction'] = (update) =>
-      runOperation(() => firestore.runTransaction(update));
+    const runTransaction: Firestore['runTransaction'] = (read, options) => {
+      passBoundary();
+      return firestore.runTransaction(read, options);
+    };
+    const createBatch = () => {
+      const batch = firestore.batch();
+      const commit = batch.commit.bind(batch);
+      return Object.assign(batch, { commit: () => runOperation(commit) });
+    };
 
     const dependencies: FunctionDependencies = {
       ...this.server.dependencies,
-      firestore: Object.create(firestore, { runTransaction: { value: runTransaction } }),
+      firestore: Object.create(firestore, {
+        runTransaction: { value: runTransaction },
+        batch: { value: createBatch },
+      }),
       taskScheduler: {
         schedule: (work, dueAt) => runOperation(() => this.enqueueTask(work, dueAt)),
       },

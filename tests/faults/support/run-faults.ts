@@ -7,7 +7,7 @@ import { parseDocuments } from '../../../functions/common/documents';
 import { muteLogger } from '../../functions/support/mute-logger';
 import type { TestServer } from '../../functions/support/test-server';
 import { START_TIME } from '../../support/builders';
-import { CrashError, FaultyPlatform } from './faulty-platform';
+import { FaultyPlatform } from './faulty-platform';
 import { countDuplicates, findViolations, type WalkerResult } from './invariants';
 import { createRandom, type Random } from './random';
 import { type Call, planWalker, storeWalker, type Walker } from './walkers';
@@ -47,8 +47,8 @@ function planArrivals(walker: Walker, random: Random): PendingCall[] {
   });
 }
 
-function ignoreCrash(error: unknown) {
-  if (!(error instanceof CrashError)) throw error;
+function ignoreCrash({ hasCrashed }: { hasCrashed: boolean }, error: unknown) {
+  if (!hasCrashed) throw error;
 }
 
 async function readResults(
@@ -93,7 +93,9 @@ export async function runFaults(server: TestServer, options: FaultRunOptions) {
     const { walker, call } = pendingCall;
     const { instance, functions } = platform.createInstance();
     const auth = { uid: walker.id, token: { uid: walker.id } };
-    const answer = await functions[call.name].run({ auth, data: call.request }).catch(ignoreCrash);
+    const answer = await functions[call.name]
+      .run({ auth, data: call.request })
+      .catch((error) => ignoreCrash(instance, error));
     if (!answer || instance.hasCrashed) {
       pendingCalls.push(pendingCall);
       return;
@@ -110,9 +112,10 @@ export async function runFaults(server: TestServer, options: FaultRunOptions) {
     pendingCalls = pendingCalls.filter(({ arrivesAt }) => arrivesAt > now);
     const invocations = arrivedCalls.map((call) => () => deliverCall(call));
     for (const data of platform.takeDueWork(now)) {
-      invocations.push(async () =>
-        platform.createInstance().functions.processDueWork.run({ data }).catch(ignoreCrash),
-      );
+      invocations.push(async () => {
+        const { instance, functions } = platform.createInstance();
+        await functions.processDueWork.run({ data }).catch((error) => ignoreCrash(instance, error));
+      });
     }
     if (now % MINUTE_MS === 0) {
       invocations.push(async () =>

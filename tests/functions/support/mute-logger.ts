@@ -4,4 +4,5 @@ import { logger } from 'firebase-functions/logger';
 export function muteLogger() {
   jest.spyOn(logger, 'warn').mockImplementation();
   jest.spyOn(logger, 'error').mockImplementation();
+  return jest.spyOn(logger, 'write').mockImplementation();
 }

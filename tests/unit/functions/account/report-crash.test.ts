@@ -1,9 +1,9 @@
-import { write as writeLogEntry } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
 import { FakeClock } from '../../../../dev/fakes/fake-clock';
 import { createCrashHandler } from '../../../../functions/account/report-crash';
 
-jest.mock('firebase-functions/logger', () => ({ write: jest.fn() }));
+jest.mock('firebase-functions/logger', () => ({ logger: { write: jest.fn() } }));
 
 const REPORT = {
   errorName: 'TypeError',
@@ -26,7 +26,7 @@ it('logs a report as a stack trace, without any field that the schema does not n
   const status = setUpHandler().postReport({ ...REPORT, lat: 60.17, email: 'alex@example.test' });
 
   expect(status).toBe(204);
-  expect(writeLogEntry).toHaveBeenCalledWith({
+  expect(logger.write).toHaveBeenCalledWith({
     severity: 'CRITICAL',
     message: 'TypeError: reported by the app\n    at renderRow (bundle.js:1:20)',
     serviceContext: { service: 'waylight-app', version: '1.0.0' },
@@ -40,7 +40,7 @@ it.each([
   [400, 'a body that is not a report', 'crash', 'POST'],
 ])('answers %d to %s and logs nothing', (expectedStatus, _description, body, method) => {
   expect(setUpHandler().postReport(body, method)).toBe(expectedStatus);
-  expect(writeLogEntry).not.toHaveBeenCalled();
+  expect(logger.write).not.toHaveBeenCalled();
 });
 
 it('refuses the 61st report of a minute', () => {
