@@ -35,6 +35,10 @@ export class FakeNotifier implements Notifier {
     this.notifications.delete(id);
   }
 
+  async listIds() {
+    return [...this.notifications.keys()];
+  }
+
   getLaunchPath() {
     return this.launchPath;
   }

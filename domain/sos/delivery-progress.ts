@@ -32,12 +32,13 @@ export function selectRecipients(
   return contacts.filter(({ id }) => practiceContactLinkIds?.includes(id) ?? true);
 }
 
-function getDeliveryStatus({ state, channel, attempts }: AlertDelivery): DeliveryStatus {
-  if (state === 'viewed') return 'seen';
+function getDeliveryStatus(delivery: AlertDelivery): DeliveryStatus {
+  const { state, channel, attempts, failureCount, seenAt } = delivery;
+  if (state === 'viewed' || seenAt !== null) return 'seen';
   if (state === 'sent') return channel === 'push' ? 'push_sent' : 'email_sent';
   if (state === 'failed') return 'failed';
   // `attempts` counts the attempt in flight.
-  return attempts > 1 ? 'retrying' : 'sending';
+  return failureCount > 0 || attempts > 1 ? 'retrying' : 'sending';
 }
 
 function findDelivery(
@@ -77,7 +78,7 @@ export function getAlertProgress(
   });
 }
 
-/** For a phone that can no longer learn the outcome of the attempts that were under way. */
+/** For a phone that cannot learn the outcome of the attempts that were under way. */
 export function markAttemptsUnconfirmed(progress: ContactProgress[]): ContactProgress[] {
   return progress.map(({ contact, status }) => ({
     contact,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '../schemas/fields';
 import { SOS_CANCEL_WINDOW_MS, type SosStatus } from '../schemas/sos';
+import { isPractice } from './event-transitions';
 import {
   applyStatus,
   devicePressSchema,
@@ -30,15 +31,24 @@ export function getDesiredCommand(sos: TrackedSos, deviceNow: number): SosComman
   return serverState === null ? { ...press, kind: 'start' } : null;
 }
 
-export function isSameCommand(first: SosCommand, second: SosCommand): boolean {
-  if (first.id !== second.id) return false;
-  if (first.kind === 'resolve' && second.kind === 'resolve') {
-    return first.lastTriggerId === second.lastTriggerId;
+export function isQueued(command: SosCommand, queuedCommands: SosCommand[]): boolean {
+  const queued = queuedCommands.find(({ id }) => id === command.id);
+  if (queued?.kind === 'resolve' && command.kind === 'resolve') {
+    return queued.lastTriggerId === command.lastTriggerId;
   }
-  return first.kind === second.kind;
+  return queued?.kind === command.kind;
 }
 
-/** Commands outlive the SOS that queued them, so an answer may concern an earlier one. */
+/**
+ * Contacts must not be told "safe" after a newer press, so a resolve waits for it. Once that press
+ * has joined the event, the server refuses the older resolve.
+ */
+export function isCommandBlocked(command: SosCommand, queuedCommands: SosCommand[]): boolean {
+  if (command.kind !== 'resolve') return false;
+  return queuedCommands.some((queued) => queued.kind === 'activate' && !isPractice(queued));
+}
+
+/** Commands outlive the SOS that queued them, so a response may concern an earlier one. */
 function isCommandOf(sos: TrackedSos, command: SosCommand): boolean {
   return command.id === sos.sosId || command.id === sos.unconfirmedPress?.id;
 }

@@ -25,13 +25,15 @@ export const trackedSosSchema = z.object({
   sosId: idSchema,
   practiceContactLinkIds: z.array(idSchema).nullable(),
   intent: z.enum(['alert', 'cancel', 'resolve']),
-  /** Null until the server has answered. */
+  /** Null until the server has responded. */
   serverState: sosStateSchema.nullable(),
   lastTriggerId: idSchema,
-  /** The triggers that the walker made or was shown. "I'm safe" answers only these. */
+  /** The triggers that the walker made or was shown. "I'm safe" ends only these. */
   knownTriggerIds: z.array(idSchema),
   /** This phone's press, until the server confirms that it is active. */
   unconfirmedPress: devicePressSchema.nullable(),
+  /** The phone time at which `unconfirmedPress` first had a connection to leave on. */
+  firstSentAt: z.number().nullable().default(null),
   /** Why the walker's last action did not take effect. */
   rejection: z.enum(['cancel_too_late', 'newer_trigger', 'press_refused']).nullable(),
   hasOpenedComposer: z.boolean(),
@@ -42,6 +44,7 @@ export type TrackedSos = z.infer<typeof trackedSosSchema>;
 
 const INITIAL_FIELDS = {
   intent: 'alert',
+  firstSentAt: null,
   rejection: null,
   hasOpenedComposer: false,
   isDismissed: false,
@@ -56,6 +59,11 @@ export function hasEnded(state: SosState | null): boolean {
 /** True while the walker is asking for help, whether or not the server knows yet. */
 export function isAlerting(sos: TrackedSos): boolean {
   return sos.intent === 'alert' && !hasEnded(sos.serverState);
+}
+
+/** True from the press until the server confirms that a real SOS has ended. */
+export function isInProgress(sos: TrackedSos): boolean {
+  return !isPractice(sos) && !hasEnded(sos.serverState);
 }
 
 /** A clock that was set back ends the countdown, because it must never postpone an SOS. */
@@ -107,7 +115,7 @@ function applyActiveStatus(sos: TrackedSos, { sosId, lastTriggerId }: SosStatus)
   return activeSos;
 }
 
-/** Applies a callable's answer or a snapshot. They arrive in any order, so an older state is ignored. */
+/** Applies a callable's response or a snapshot. They arrive in any order, so an older state is ignored. */
 export function applyStatus(sos: TrackedSos, status: SosStatus): TrackedSos {
   if (status.sosId !== sos.sosId) {
     // The press joined another event, which is never a practice.
@@ -120,7 +128,8 @@ export function applyStatus(sos: TrackedSos, status: SosStatus): TrackedSos {
 
   const press = sos.unconfirmedPress;
   // Another phone ended the SOS before this phone's repeat press arrived, which starts a new one.
-  if (press && press.id !== sos.sosId) return trackPress(press);
+  if (press && press.id !== sos.sosId)
+    return { ...trackPress(press), firstSentAt: sos.firstSentAt };
   return { ...sos, serverState: status.state, unconfirmedPress: null };
 }
 
@@ -158,8 +167,10 @@ export function applyEvents(sos: TrackedSos | null, events: SosEvent[]): Tracked
     : trackEvent(realEvent);
 }
 
-/** True when the change came from the server and the walker must be shown it. */
-export function needsAttention(previous: TrackedSos | null, next: TrackedSos): boolean {
-  if (next.serverState !== 'active' || next.intent !== 'alert') return false;
-  return previous?.intent !== 'alert' || !previous.knownTriggerIds.includes(next.lastTriggerId);
+/** True for a new SOS, and when the server reports a trigger that the walker has not been shown. */
+export function shouldOpenSosScreen(previous: TrackedSos | null, next: TrackedSos): boolean {
+  if (next.isDismissed) return false;
+  if (!previous) return true;
+  if (!isAlerting(next)) return false;
+  return previous.intent !== 'alert' || !previous.knownTriggerIds.includes(next.lastTriggerId);
 }

@@ -88,6 +88,18 @@ export function createNotifier(): Notifier {
       ]);
     },
 
+    async listIds() {
+      const [scheduled, shown] = await Promise.all([
+        Notifications.getAllScheduledNotificationsAsync(),
+        Notifications.getPresentedNotificationsAsync(),
+      ]);
+      // Android also lists the location service's notification, which has no path.
+      const ownShown = shown
+        .map(({ request }) => request)
+        .filter(({ content }) => content.data?.path);
+      return [...scheduled, ...ownShown].map(({ identifier }) => identifier);
+    },
+
     getLaunchPath: () => consumeTap(Notifications.getLastNotificationResponse()),
 
     subscribeToTaps(listener) {

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { isAlerting } from '@domain/sos/tracked-sos';
-
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 
 import { navigationRef } from './stack';
@@ -19,16 +17,14 @@ export function SosRedirect() {
   const screenRequestCount = useAppStore('sos', (state) => state.screenRequestCount);
 
   useEffect(() => {
-    const { sos } = sosStore.getState();
-    if (sos && !sos.isDismissed) openSosScreen();
+    if (sosStore.getState().isVisible) openSosScreen();
   }, [screenRequestCount, sosStore]);
 
   // A screen opened above the SOS may return straight to the tabs, which removes the SOS screen.
   useEffect(
     () =>
       navigationRef.addListener('state', () => {
-        const { sos } = sosStore.getState();
-        if (!sos || !isAlerting(sos)) return;
+        if (!sosStore.getState().isAlerting) return;
         if (!navigationRef.getRootState()?.routes.some(({ name }) => name === 'Sos'))
           openSosScreen();
       }),

@@ -20,7 +20,9 @@ export function useDeepLinks(canNavigate: boolean): void {
     if (path === null) return;
     pendingPathRef.current = canNavigate ? null : path;
     if (!canNavigate) return;
-    const action = resolveLinkAction(stores.sos.getState().isInProgress ? 'sos' : path);
+    const sos = stores.sos.getState();
+    if (sos.isInProgress) return sos.open();
+    const action = resolveLinkAction(path);
     if (action) navigationRef.dispatch(action);
   });
 

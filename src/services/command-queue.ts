@@ -1,22 +1,24 @@
+import { Mutex } from 'async-mutex';
 import pTimeout from 'p-timeout';
 
 import { RefusalError } from '@domain/refusal';
 import { type Clock, SECOND_MS } from '@domain/time';
 
 import type { StoredValue } from '@/storage/stored-value';
-import { logFailure } from '@/utils/log-failure';
+import { reportFailure } from '@/utils/log-failure';
 
 export interface CommandQueueOptions<Command, Response> {
+  /** Names the queue in failure reports. */
+  name: string;
   clock: Clock;
   storedCommands: StoredValue<Command[]>;
-  /** While it resolves to false, commands stay queued and are not attempted. */
-  canSend(): Promise<boolean>;
+  /** While it resolves to false, `command` stays queued and is not attempted. */
+  canSend(command: Command): Promise<boolean>;
   /** Must be idempotent: attempts overlap, and one that timed out may still have arrived. */
   send(command: Command): Promise<Response>;
   /** Called once, after `command` has left the queue. A replaced command gets no callback. */
   onAcknowledged(command: Command, response: Response): void;
   onRefused(command: Command, error: RefusalError): void;
-  onChange?(commands: Command[]): void;
 }
 
 export interface CommandQueue<Command> {
@@ -32,106 +34,107 @@ export interface CommandQueue<Command> {
   clear(): void;
 }
 
-const COMMAND_RETRY_INTERVAL_MS = 3 * SECOND_MS;
+/** Short, because stalled attempts overlap and Android allows only five requests to one host. */
+export const COMMAND_TIMEOUT_MS = 8 * SECOND_MS;
+const RETRY_INTERVAL_MS = 3 * SECOND_MS;
 const STORAGE_TIMEOUT_MS = SECOND_MS / 2;
 
 interface Entry<Command> {
   command: Command;
-  pendingAttempt: { startedAt: number; completion: Promise<void> } | null;
+  pendingAttempt?: { startedAt: number; completion: Promise<void> };
+  retryTimer?: ReturnType<typeof setTimeout>;
 }
 
 /** Keeps one desired command per id, across launches, until the server acknowledges or refuses it. */
 export function createCommandQueue<Command extends { id: string }, Response>(
   options: CommandQueueOptions<Command, Response>,
 ): CommandQueue<Command> {
-  const { clock, storedCommands } = options;
-  let entries: Entry<Command>[] = [];
-  let retryTimer: ReturnType<typeof setInterval> | null = null;
+  const { name, clock, storedCommands } = options;
+  const entries = new Map<string, Entry<Command>>();
+  const storageMutex = new Mutex();
 
-  const restoration = storedCommands.load().then((commands) => {
-    const restoredEntries = (commands ?? [])
-      .filter(({ id }) => !entries.some((entry) => entry.command.id === id))
-      .map((command) => ({ command, pendingAttempt: null }));
-    if (restoredEntries.length === 0) return;
-    setEntries([...restoredEntries, ...entries]);
-    restoredEntries.forEach(attemptEntry);
+  const restoration = storageMutex.runExclusive(async () => {
+    const commands = await storedCommands.load();
+    // A command enqueued during the load is the newer, so it replaces the stored one with its id.
+    if (commands) [...commands, ...getCommands()].forEach(enqueue);
   });
-  // Writes are chained, so that none overwrites the unread commands or a newer write.
-  let lastWrite = restoration;
 
   function getCommands(): Command[] {
-    return entries.map((entry) => entry.command);
+    return [...entries.values()].map((entry) => entry.command);
   }
 
-  function writeCommands(): Promise<void> {
-    return entries.length > 0 ? storedCommands.save(getCommands()) : storedCommands.remove();
+  async function writeCommands() {
+    if (entries.size === 0) return storedCommands.remove();
+    await storedCommands.save(getCommands()).catch(async (error: unknown) => {
+      // The stored queue may hold a command that has been replaced, which a relaunch would send.
+      await storedCommands.remove();
+      throw error;
+    });
   }
 
-  function setEntries(nextEntries: Entry<Command>[]) {
-    entries = nextEntries;
-    lastWrite = lastWrite.then(writeCommands).catch(logFailure('Storing queued commands'));
-    if (entries.length > 0) {
-      retryTimer ??= setInterval(() => entries.forEach(attemptEntry), COMMAND_RETRY_INTERVAL_MS);
-    } else if (retryTimer !== null) {
-      clearInterval(retryTimer);
-      retryTimer = null;
-    }
-    options.onChange?.(getCommands());
+  /** Replaces the entry of `id`, or removes it when `entry` is null. */
+  function setEntry(id: string, entry: Entry<Command> | null) {
+    clearTimeout(entries.get(id)?.retryTimer);
+    entries.delete(id);
+    if (entry) entries.set(id, entry);
+    storageMutex.runExclusive(writeCommands).catch(reportFailure(`store${name}Commands`));
   }
 
-  /** Returns false when the entry has already been replaced or settled. */
-  function removeEntry(entry: Entry<Command>): boolean {
-    if (!entries.includes(entry)) return false;
-    setEntries(entries.filter((other) => other !== entry));
-    return true;
+  function enqueue(command: Command) {
+    const entry = { command };
+    setEntry(command.id, entry);
+    void attemptEntry(entry);
   }
 
   async function sendEntry(entry: Entry<Command>) {
-    await pTimeout(lastWrite, { milliseconds: STORAGE_TIMEOUT_MS }).catch(
-      logFailure('Waiting for storage'),
-    );
-    if (!(await options.canSend()) || !entries.includes(entry)) return;
+    const { command } = entry;
+    const isCurrent = () => entries.get(command.id) === entry;
+    if (storageMutex.isLocked()) {
+      const timeout = { milliseconds: STORAGE_TIMEOUT_MS, message: false } as const;
+      await pTimeout(storageMutex.waitForUnlock(), timeout);
+    }
+    if (!(await options.canSend(command)) || !isCurrent()) return;
     try {
-      const response = await options.send(entry.command);
-      if (removeEntry(entry)) options.onAcknowledged(entry.command, response);
+      const response = await options.send(command);
+      if (!isCurrent()) return;
+      setEntry(command.id, null);
+      options.onAcknowledged(command, response);
     } catch (error) {
-      if (!(error instanceof RefusalError)) throw error;
-      if (removeEntry(entry)) options.onRefused(entry.command, error);
+      if (error instanceof RefusalError && isCurrent()) {
+        setEntry(command.id, null);
+        options.onRefused(command, error);
+      }
+      throw error;
     }
   }
 
-  // The age of a pending attempt comes from the clock, because its timeout is a timer, and Android
-  // stops timers in the background.
   function attemptEntry(entry: Entry<Command>): Promise<void> {
-    const { pendingAttempt } = entry;
-    const startedAt = clock.now();
-    if (
-      pendingAttempt &&
-      Math.abs(startedAt - pendingAttempt.startedAt) < COMMAND_RETRY_INTERVAL_MS
-    ) {
-      return pendingAttempt.completion;
-    }
+    clearTimeout(entry.retryTimer);
+    entry.retryTimer = setTimeout(() => void attemptEntry(entry), RETRY_INTERVAL_MS);
     const completion: Promise<void> = sendEntry(entry)
-      .catch(logFailure(`Sending command ${entry.command.id}`))
+      .catch(reportFailure(`send${name}Command`))
       .finally(() => {
-        if (entry.pendingAttempt?.completion === completion) entry.pendingAttempt = null;
+        if (entry.pendingAttempt?.completion === completion) entry.pendingAttempt = undefined;
       });
-    entry.pendingAttempt = { startedAt, completion };
+    entry.pendingAttempt = { startedAt: clock.now(), completion };
     return completion;
   }
 
+  // The age of an attempt comes from the clock, because Android stops timers in the background.
+  function flushEntry(entry: Entry<Command>): Promise<void> {
+    const attempt = entry.pendingAttempt;
+    const isRecent = attempt && Math.abs(clock.now() - attempt.startedAt) < RETRY_INTERVAL_MS;
+    return isRecent ? attempt.completion : attemptEntry(entry);
+  }
+
   return {
+    enqueue,
     getCommands,
     waitForRestore: () => restoration,
-    enqueue(command) {
-      const entry = { command, pendingAttempt: null };
-      setEntries([...entries.filter((other) => other.command.id !== command.id), entry]);
-      void attemptEntry(entry);
-    },
     async flush() {
       await restoration;
-      await Promise.all(entries.map(attemptEntry));
+      await Promise.all([...entries.values()].map(flushEntry));
     },
-    clear: () => setEntries([]),
+    clear: () => [...entries.keys()].forEach((id) => setEntry(id, null)),
   };
 }

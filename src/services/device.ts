@@ -95,6 +95,8 @@ export interface Notifier {
   schedule(notification: LocalNotification, delayMs: number): Promise<void>;
   /** Removes it whether it is scheduled or already shown. */
   cancel(id: string): Promise<void>;
+  /** Returns the ids of the notifications that are scheduled or shown, an earlier launch's included. */
+  listIds(): Promise<string[]>;
   /** Returns the path of the notification that launched the app. */
   getLaunchPath(): string | null;
   subscribeToTaps(listener: (path: string) => void): Unsubscribe;

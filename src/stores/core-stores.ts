@@ -4,7 +4,6 @@ import { startAccountSync } from '@/stores/account/account-sync';
 import { createSessionStore } from '@/stores/account/session-store';
 import { createContactsStore } from '@/stores/contacts/contacts-store';
 import { createPositionStore } from '@/stores/location/position-store';
-import { startWalkerNotifications } from '@/stores/watch/walker-notifications';
 import { createDeviceStatusStore, subscribeToResume } from './device-status-store';
 import { createPermissionsStore } from './permissions-store';
 
@@ -17,7 +16,6 @@ export function createCoreStores(services: Services) {
   const contacts = createContactsStore(services, { deviceStatus, session });
   subscribeToResume(deviceStatus, services.reconnectFirestore);
   startAccountSync(services, { deviceStatus, session });
-  startWalkerNotifications(services, contacts);
   return { contacts, deviceStatus, permissions, position, session };
 }
 

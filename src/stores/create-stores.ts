@@ -1,10 +1,10 @@
 import type { Services } from '@/services/create-services';
 
-import { startExpiryNotification } from '@/stores/account/expiry-notification';
 import { createPermissionIntroStore } from '@/stores/account/permission-intro-store';
 import { createCheckStore } from '@/stores/check/check-store';
 import { createSharingStore } from '@/stores/location/sharing-store';
 import { createFeaturesStore } from '@/stores/map/features-store';
+import { startNotifications } from '@/stores/notifications/start-notifications';
 import { createWalkStore } from '@/stores/route/walk-store';
 import { createSosStore } from '@/stores/sos/sos-store';
 import { createVoiceStore } from '@/stores/sos/voice-store';
@@ -22,7 +22,7 @@ export function createStores(services: Services) {
   const sharing = createSharingStore(services, { ...core, check, sos, walk });
   const permissionIntro = createPermissionIntroStore(services, core);
   startClockSync(services, { ...core, check, sos });
-  startExpiryNotification(services, { ...core, sos });
+  startNotifications(services, { ...core, check, sos });
   return { ...core, check, features, permissionIntro, sharing, sos, voice, walk };
 }
 

@@ -71,6 +71,8 @@ test('active and resolved', async ({ openApp, server }) => {
 
   await app.goOffline();
   await captureWhenShown(app.page, 'You’re offline', 'sos-active-offline');
+  await app.launch();
+  await captureWhenShown(app.page, 'On the way', 'sos-active-relaunched');
   await holdImSafe(app.page);
   await captureWhenShown(app.page, 'Ending your SOS…', 'sos-resolving-offline');
   await app.goOnline();
@@ -129,6 +131,23 @@ test('offline', async ({ openApp, server }) => {
   await captureWhenShown(app.page, 'Not sent, retrying', 'sos-offline');
 });
 
+test('connection lost during the countdown', async ({ openApp, server }) => {
+  const app = await openApp((await createWalker()).alex);
+  const { page } = app;
+  await waitForContacts(app);
+  await app.updateSettings({ connection: 'unreachable' });
+  await pressSos(page);
+  await server.advanceClock(5_000);
+  await captureWhenShown(page, 'May have been sent', 'sos-unconfirmed');
+
+  await clickButton(page, 'Walk there');
+  await expect(page.getByRole('button', { name: 'Start walking' })).toBeVisible();
+  await captureState(page, 'sos-unconfirmed-route');
+  await clickButton(page, 'Start walking');
+  await expect(page.getByRole('button', { name: 'End walk' })).toBeVisible();
+  await captureState(page, 'sos-unconfirmed-following');
+});
+
 test('no contacts', async ({ openApp, server }) => {
   const { page } = await openApp(await createUser('Robin'));
   await pressSos(page);
@@ -157,7 +176,7 @@ test('cancel too late', async ({ openApp, server }) => {
   await server.advanceClock(10_000);
   await app.launch();
   await app.goOnline();
-  await captureWhenShown(app.page, 'Too late to cancel', 'sos-cancel-too-late');
+  await captureWhenShown(app.page, 'Your cancel didn’t get through in time', 'sos-cancel-too-late');
 });
 
 test('practice', async ({ openApp, server }) => {

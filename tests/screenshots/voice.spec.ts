@@ -16,7 +16,7 @@ test('voice set-up and test', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Next' }).click();
   await captureWhenShown(page, 'Listening…', 'voice-test-phrase');
   await app.sayText('red lantern red lantern');
-  await captureWhenShown(page, 'Nothing was sent.', 'voice-test-passed');
+  await captureWhenShown(page, /Voice SOS is back on/, 'voice-test-passed');
 });
 
 test('microphone denied', async ({ openApp }) => {

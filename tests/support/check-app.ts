@@ -1,4 +1,4 @@
-import type { CheckAction } from '@/stores/check/check-store';
+import type { CheckAction } from '@domain/check/reduce-check';
 
 import { buildCheck } from './builders';
 import type { FakeServices } from './fake-services';
@@ -22,7 +22,7 @@ export const getCheckState = ({ stores }: LaunchedApp) => stores.check.getState(
 export const getReminder = ({ device }: LaunchedApp) =>
   device.notifier.notifications.get('check-reminder');
 
-export async function answerCheck(app: LaunchedApp, action: CheckAction) {
-  getCheckState(app).answer(action);
+export async function submitCheckCommand(app: LaunchedApp, action: CheckAction) {
+  getCheckState(app).submitCommand(action);
   await advanceTime();
 }

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isAlerting } from '@domain/sos/tracked-sos';
-
 import { HoldToEndButton } from '@/components/sos/HoldToEndButton';
 import { SosButton } from '@/components/sos/SosButton';
 import { Button } from '@/components/ui/Button';
@@ -15,7 +13,7 @@ import { useAppStore } from '@/hooks/use-app-context';
 export function CrashSosControls() {
   const view = useSosView();
   const { cancel, resolve } = useAppStore('sos', (state) => state);
-  const isAlertOn = view !== null && isAlerting(view.sos);
+  const isAlertOn = view?.isAlerting === true;
   const isCountingDown = view?.phase === 'countdown';
   const hasNoRecipients = isAlertOn && view.recipients?.length === 0;
 

@@ -1,4 +1,4 @@
-import { UnsentAnswerNotice } from '@/components/check/UnsentAnswerNotice';
+import { UnsentCommandNotice } from '@/components/check/UnsentCommandNotice';
 import { Notice } from '@/components/ui/Notice';
 import { SESSION_STRINGS } from '@/constants/strings/session';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
@@ -11,7 +11,7 @@ export function UnfinishedWorkNotices() {
   const formatTime = useClockTime();
   const { isInProgress, phase } = useAppStore('sos', (state) => state);
   const check = useAppStore('check', (state) => state.runningCheck);
-  const isAnswerUnsent = useAppStore('check', (state) => state.isAnswerUnsent);
+  const isCommandUnsent = useAppStore('check', (state) => state.isCommandUnsent);
   const isOverdue = useAppStore('check', (state) => state.phase === 'overdue');
 
   return (
@@ -19,8 +19,8 @@ export function UnfinishedWorkNotices() {
       {isInProgress && (
         <Notice tone="danger" {...(phase === 'refused' ? strings.unsentSos : strings.activeSos)} />
       )}
-      {check && <UnsentAnswerNotice check={check} />}
-      {check && !isAnswerUnsent && (
+      {check && <UnsentCommandNotice check={check} />}
+      {check && !isCommandUnsent && (
         <Notice
           tone="warning"
           icon="timer-outline"

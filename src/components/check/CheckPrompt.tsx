@@ -9,8 +9,8 @@ import { CHECK_STRINGS } from '@/constants/strings/check';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 
-import { CheckAnswerButtons } from './CheckAnswerButtons';
-import { UnsentAnswerNotice } from './UnsentAnswerNotice';
+import { CheckCommandButtons } from './CheckCommandButtons';
+import { UnsentCommandNotice } from './UnsentCommandNotice';
 import { useCheckPrompt } from './use-check-prompt';
 
 const strings = CHECK_STRINGS.prompt;
@@ -35,14 +35,14 @@ export function CheckPrompt() {
   return (
     <Dialog isVisible title={text.title} onClose={dismiss}>
       {text.message && <Text color="textSecondary">{text.message}</Text>}
-      <UnsentAnswerNotice check={check} />
-      <CheckAnswerButtons check={check}>
+      <UnsentCommandNotice check={check} />
+      <CheckCommandButtons check={check}>
         <Button
           variant="secondary"
           label={reason === 'arrival' ? strings.notArrived : COMMON_STRINGS.close}
           onPress={dismiss}
         />
-      </CheckAnswerButtons>
+      </CheckCommandButtons>
       <Stack direction="row">
         <Text color="textSecondary" style={styles.hint}>
           {strings.helpHint}

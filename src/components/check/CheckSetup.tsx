@@ -27,12 +27,15 @@ export function CheckSetup() {
   const form = useCheckForm();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
-  const isWithdrawingStart = useAppStore('check', (state) => state.isWithdrawingStart);
+  const isStartCancellationPending = useAppStore(
+    'check',
+    (state) => state.isStartCancellationPending,
+  );
   const { run, isPending, errorMessage } = form.submission;
 
   const footer = (
     <>
-      {errorMessage && isOnline && !isWithdrawingStart && (
+      {errorMessage && isOnline && !isStartCancellationPending && (
         <Notice tone="danger" title={CHECK_STRINGS.startFailedTitle} message={errorMessage} />
       )}
       <Button
@@ -53,7 +56,7 @@ export function CheckSetup() {
       trailing={<SosButton />}
       footer={footer}
     >
-      {isWithdrawingStart && (
+      {isStartCancellationPending && (
         <Notice tone="danger" icon="cloud-off-outline" {...CHECK_STRINGS.unconfirmedStart} />
       )}
       <CheckOutcomeNotice />

@@ -20,18 +20,18 @@ export function CheckTimePill() {
 function RunningCheckPill({ check }: { check: SecurityCheck }) {
   const navigation = useNavigation();
   const phase = useAppStore('check', (state) => state.phase);
-  const isAnswerUnsent = useAppStore('check', (state) => state.isAnswerUnsent);
+  const isCommandUnsent = useAppStore('check', (state) => state.isCommandUnsent);
   const dueTime = useClockTime()(check.dueAt);
   const remainingMs = check.dueAt - useNow();
 
   function getLabel() {
-    if (isAnswerUnsent) return strings.unsent;
+    if (isCommandUnsent) return strings.unsent;
     return phase === 'overdue'
       ? strings.overdue
       : strings.describeEnd(dueTime, formatDuration(remainingMs));
   }
 
-  const isUrgent = isAnswerUnsent || phase !== 'running';
+  const isUrgent = isCommandUnsent || phase !== 'running';
   return (
     <Chip
       icon={isUrgent ? 'timer-alert-outline' : 'timer-outline'}

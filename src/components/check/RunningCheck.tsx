@@ -17,11 +17,11 @@ import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
 
-import { CheckAnswerButtons } from './CheckAnswerButtons';
+import { CheckCommandButtons } from './CheckCommandButtons';
 import { CheckCountdown } from './CheckCountdown';
 import { CheckPermissionNotices } from './CheckPermissionNotices';
 import { CheckRecipients } from './CheckRecipients';
-import { UnsentAnswerNotice } from './UnsentAnswerNotice';
+import { UnsentCommandNotice } from './UnsentCommandNotice';
 
 const strings = CHECK_STRINGS.running;
 
@@ -29,7 +29,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
   const formatTime = useClockTime();
   const phase = useAppStore('check', (state) => state.phase ?? 'running');
   const pendingAction = useAppStore('check', (state) => state.pendingAction);
-  const answer = useAppStore('check', (state) => state.answer);
+  const submitCommand = useAppStore('check', (state) => state.submitCommand);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const subtitle = {
@@ -40,14 +40,14 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
   useAnnouncement(`${strings.titles[phase]} ${subtitle}`);
 
   const footer = (
-    <CheckAnswerButtons check={check}>
+    <CheckCommandButtons check={check}>
       <Button
         variant="secondary"
         label={strings.cancel}
         isLoading={pendingAction === 'cancel'}
         onPress={() => setIsConfirming(true)}
       />
-    </CheckAnswerButtons>
+    </CheckCommandButtons>
   );
 
   return (
@@ -57,7 +57,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
       trailing={<SosButton />}
       footer={footer}
     >
-      <UnsentAnswerNotice check={check} />
+      <UnsentCommandNotice check={check} />
       {!pendingAction && <OfflineNotice message={strings.offline} />}
       <OtherPhoneNotice />
       <CheckCountdown check={check} isUrgent={phase !== 'running'} />
@@ -77,7 +77,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
         cancelLabel={strings.cancelDialog.cancel}
         onConfirm={() => {
           setIsConfirming(false);
-          answer('cancel');
+          submitCommand('cancel');
         }}
         onCancel={() => setIsConfirming(false)}
       />

@@ -6,7 +6,7 @@ import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import type { CheckState } from '@/stores/check/check-store';
 
 function selectPromptReason(state: CheckState) {
-  if (state.isAnswerUnsent) return 'unsent';
+  if (state.isCommandUnsent) return 'unsent';
   if (state.isArrivalPromptOpen) return 'arrival';
   return state.phase === 'due_soon' ? 'due_soon' : null;
 }
@@ -22,8 +22,10 @@ export function useCheckPrompt() {
   const [dismissedKey, setDismissedKey] = useState<string | null>(null);
 
   useEffect(() => {
-    if (phase === 'due_soon') services.device.haptics.play('warning');
-  }, [phase, services]);
+    // A vibration can be heard, so an SOS suppresses it.
+    if (phase !== 'due_soon' || stores.sos.getState().isInProgress) return;
+    services.device.haptics.play('warning');
+  }, [phase, services, stores]);
 
   useEffect(
     () =>

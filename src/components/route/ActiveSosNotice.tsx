@@ -1,25 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { FOLLOWING_STRINGS } from '@/constants/strings/route';
+import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 
 import { WalkNotice } from './WalkNotice';
 
 export function ActiveSosNotice() {
-  const navigation = useNavigation();
-  const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
-  useAnnouncement(isSosInProgress ? FOLLOWING_STRINGS.sosActive : null);
-  if (!isSosInProgress) return null;
-  return (
-    <WalkNotice
-      icon="alert"
-      color="danger"
-      title={FOLLOWING_STRINGS.sosActive}
-      action={{
-        label: FOLLOWING_STRINGS.openSos,
-        onPress: () => navigation.navigate('Sos', undefined, { pop: true }),
-      }}
-    />
+  const title = useAppStore('sos', ({ isInProgress, phase }) =>
+    isInProgress && phase ? SOS_STRINGS.summaries[phase] : null,
   );
+  const openSos = useAppStore('sos', (state) => state.open);
+  useAnnouncement(title);
+  if (!title) return null;
+  const action = { label: SOS_STRINGS.open, onPress: openSos };
+  return <WalkNotice icon="alert" color="danger" title={title} action={action} />;
 }

@@ -7,11 +7,11 @@ import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
 
 /** It is absent for a minute after each alert, while the server would delay another. */
-export function AlertAgainButton({ view: { sos, event } }: { view: SosView }) {
+export function AlertAgainButton({ view: { unconfirmedPress, event } }: { view: SosView }) {
   const alertAgain = useAppStore('sos', (state) => state.alertAgain);
   const now = useNow();
-  const isSending = sos.unconfirmedPress !== null;
-  // After an offline relaunch the event is unknown, and the button must still be offered.
+  const isSending = unconfirmedPress !== null;
+  // The event may be unknown, and the button must still be offered.
   const isTooSoon = now - (event?.alertedAt ?? 0) < MIN_ALERT_INTERVAL_MS;
   if (isTooSoon && !isSending) return null;
 

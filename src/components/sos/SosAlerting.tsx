@@ -51,7 +51,7 @@ export function SosAlerting({ view }: { view: SosView }) {
         </>
       )}
       {!recipients && <RecipientsLoadingState />}
-      {hasRecipients && <SosRecipients view={view} recipients={recipients} />}
+      {hasRecipients && <SosRecipients view={view} />}
       {phase === 'active' && !isPractice && hasRecipients && <AlertAgainButton view={view} />}
       {!isUnsent(phase) && <SafeSpaceActions />}
       {phase === 'active' && (

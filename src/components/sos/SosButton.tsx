@@ -1,8 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { isPractice } from '@domain/sos/event-transitions';
-import { isAlerting } from '@domain/sos/tracked-sos';
-
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SOS_STRINGS } from '@/constants/strings/sos';
@@ -18,10 +15,7 @@ const DIMENSIONS_BY_SIZE = {
 /** Needs no navigation context: SosRedirect opens the screen. */
 export function SosButton({ size = 'small' }: { size?: keyof typeof DIMENSIONS_BY_SIZE }) {
   const press = useAppStore('sos', (state) => state.press);
-  const isActive = useAppStore(
-    'sos',
-    ({ sos }) => sos !== null && isAlerting(sos) && !isPractice(sos),
-  );
+  const isActive = useAppStore('sos', ({ isAlerting, isPractice }) => isAlerting && !isPractice);
   const { diameter, fontSize, haloWidth } = DIMENSIONS_BY_SIZE[size];
   const halo = `0 0 0 ${haloWidth}px ${applyAlpha(FILLS.sos, isActive ? 0.55 : 0.2)}`;
   const glow = `0 6px 18px ${applyAlpha(FILLS.sos, 0.35)}`;

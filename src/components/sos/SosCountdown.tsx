@@ -41,7 +41,7 @@ export function SosCountdown({ view }: { view: SosView }) {
   const { height } = useWindowDimensions();
   const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useHomeBarInset() };
   const gradient = view.isPractice ? PRACTICE_GRADIENT : SOS_GRADIENT;
-  const press = view.sos.unconfirmedPress;
+  const press = view.unconfirmedPress;
 
   return (
     <View style={[styles.screen, padding, { backgroundColor: gradient.centre }]}>

@@ -1,4 +1,4 @@
-import { countReached, getResolutionProgress } from '@domain/sos/delivery-progress';
+import { countReached } from '@domain/sos/delivery-progress';
 
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { RunningCheckNotice } from '@/components/check/RunningCheckNotice';
@@ -21,7 +21,7 @@ import { SosLayout } from './SosLayout';
 const UNCONFIRMED_HEADER_COLOR = THEMES.light.colors.textSecondary;
 
 function describeEnding(
-  { phase, sos, isPractice }: SosView,
+  { phase, isActiveOnServer, isPractice }: SosView,
   isOnline: boolean,
   canRunInBackground: boolean,
 ) {
@@ -30,7 +30,7 @@ function describeEnding(
   if (phase === 'resolved') {
     return { icon: 'shield-check' as const, ...(isPractice ? practice.resolved : ending.resolved) };
   }
-  const resolvingMessage = sos.serverState === 'active' ? ending.resolving : ending.resolvingUnsent;
+  const resolvingMessage = isActiveOnServer ? ending.resolving : ending.resolvingUnsent;
   const offlineSubtitle = canRunInBackground ? ending.offline : SOS_STRINGS.subtitles.keepOpen;
   return {
     icon: isOnline ? ('timer-sand' as const) : ('cloud-off-outline' as const),
@@ -42,7 +42,7 @@ function describeEnding(
 
 /** The screen from a cancel or "I'm safe" onwards, before and after the server confirms it. */
 export function SosEnding({ view }: { view: SosView }) {
-  const { phase, sos, isPractice, deliveries } = view;
+  const { phase, isPractice, progress, hasOpenedComposer } = view;
   const { composeText } = useMessaging();
   const dismiss = useAppStore('sos', (state) => state.dismiss);
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
@@ -52,12 +52,10 @@ export function SosEnding({ view }: { view: SosView }) {
 
   const isConfirmed = phase === 'cancelled' || phase === 'resolved';
   const { subtitle, ...summary } = describeEnding(view, isOnline, canRunInBackground);
-  const recipients = view.recipients ?? [];
-  const progress = phase === 'resolved' ? getResolutionProgress(recipients, deliveries) : [];
-  const toldCount = countReached(progress);
-  const phones = getPhones(recipients);
+  const notifiedCount = countReached(progress);
+  const phones = getPhones(view.recipients ?? []);
   const textBody = isPractice ? sms.composePractice(walkerName) : sms.composeSafe(walkerName);
-  const offersText = !isPractice && phones.length > 0 && (!isConfirmed || sos.hasOpenedComposer);
+  const offersText = !isPractice && phones.length > 0 && (!isConfirmed || hasOpenedComposer);
 
   return (
     <SosLayout
@@ -93,8 +91,8 @@ export function SosEnding({ view }: { view: SosView }) {
       {progress.length > 0 && (
         <ContactProgressList
           title={
-            toldCount > 0
-              ? contacts.describeToldCount(toldCount, progress.length)
+            notifiedCount > 0
+              ? contacts.describeNotifiedCount(notifiedCount, progress.length)
               : contacts.describeTelling(progress.length)
           }
           progress={progress}

@@ -8,17 +8,11 @@ import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 
-function selectCause({ sos, event }: SosView) {
-  const { notices } = SOS_STRINGS;
-  if (sos.rejection && sos.rejection !== 'press_refused') return notices[sos.rejection];
-  return event?.trigger === 'check' ? notices.missedCheck : null;
-}
-
 /** Why the SOS is active when the walker may not expect it, and what limits it. */
 export function SosNotices({ view }: { view: SosView }) {
   const { emergencyNumber } = useServices().town.config;
   const { notices } = SOS_STRINGS;
-  const cause = selectCause(view);
+  const cause = view.cause && notices[view.cause];
   useAnnouncement(cause?.title);
 
   return (

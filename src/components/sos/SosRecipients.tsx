@@ -1,10 +1,4 @@
-import type { ContactLink } from '@domain/schemas/contact';
-import {
-  countReached,
-  getAlertProgress,
-  isAlertUnseen,
-  markAttemptsUnconfirmed,
-} from '@domain/sos/delivery-progress';
+import { countReached, isAlertUnseen } from '@domain/sos/delivery-progress';
 import { isUnsent } from '@domain/sos/sos-phase';
 
 import { Notice } from '@/components/ui/Notice';
@@ -13,24 +7,19 @@ import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useSosText } from '@/hooks/sos/use-sos-text';
 import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useNow } from '@/hooks/ui/use-now';
-import { useAppStore } from '@/hooks/use-app-context';
-import { selectIsExpired } from '@/stores/account/session-selectors';
 
 import { ContactProgressList } from './ContactProgressList';
 
 /** Who has been reached, and what the walker can do about those who have not. */
-export function SosRecipients({ view, recipients }: { view: SosView; recipients: ContactLink[] }) {
-  const { phase, deliveries, event } = view;
+export function SosRecipients({ view }: { view: SosView }) {
+  const { phase, recipients, progress, event } = view;
   const { callPhone } = useMessaging();
-  const isSessionExpired = useAppStore('session', selectIsExpired);
   const now = useNow();
   const text = useSosText(view.isPractice);
   const strings = SOS_STRINGS.contacts;
 
-  const lastProgress = getAlertProgress(phase, recipients, deliveries, event);
-  const progress = isSessionExpired ? markAttemptsUnconfirmed(lastProgress) : lastProgress;
   const reachedCount = countReached(progress);
-  const { name, phone } = recipients.find((contact) => contact.phone) ?? {};
+  const { name, phone } = recipients?.find((contact) => contact.phone) ?? {};
 
   function getTitle() {
     if (reachedCount > 0) return strings.describeAlertedCount(reachedCount, progress.length);

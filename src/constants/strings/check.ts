@@ -99,7 +99,6 @@ export const CHECK_STRINGS = {
       title: 'You missed your check',
       message: 'It ran out before we heard from you, so an SOS started.',
     },
-    openSos: 'Open SOS',
   },
 
   prompt: {

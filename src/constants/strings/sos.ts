@@ -5,20 +5,31 @@ import { preventLineBreaks } from '@/utils/prevent-line-breaks';
 
 const formatContactCount = (count: number) => (count === 1 ? '1 contact' : `${count} contacts`);
 
+const TITLES = {
+  countdown: 'Sending SOS',
+  sending: 'Sending your SOS…',
+  unsent: 'Not sent, retrying',
+  refused: 'Not sent',
+  unconfirmed: 'May have been sent',
+  active: 'SOS is active',
+  cancelling: 'Cancelling…',
+  cancelled: 'SOS cancelled',
+  resolving: 'Ending your SOS…',
+  resolved: 'SOS ended',
+} satisfies Record<SosPhase, string>;
+
 export const SOS_STRINGS = {
   button: { label: 'SOS', activeLabel: 'Return to your SOS' },
-  titles: {
-    countdown: 'Sending SOS',
-    sending: 'Sending your SOS…',
-    unsent: 'Not sent, retrying',
-    refused: 'Not sent',
-    unconfirmed: 'May have been sent',
-    active: 'SOS is active',
-    cancelling: 'Cancelling…',
-    cancelled: 'SOS cancelled',
-    resolving: 'Ending your SOS…',
-    resolved: 'SOS ended',
-  } satisfies Record<SosPhase, string>,
+  open: 'Open SOS',
+  titles: TITLES,
+  /** The titles for use outside the SOS screen. */
+  summaries: {
+    ...TITLES,
+    unsent: 'SOS not sent, retrying',
+    refused: 'SOS not sent',
+    unconfirmed: 'SOS may have been sent',
+    cancelling: 'Cancelling your SOS…',
+  },
   countdown: {
     describeRecipients: (names: string) => `${names} will be alerted and shown where you are.`,
     describeRecipientsWithoutPosition: (names: string) =>
@@ -60,14 +71,14 @@ export const SOS_STRINGS = {
   },
   notices: {
     cancel_too_late: {
-      title: 'Too late to cancel',
-      message: 'Your SOS had already started. If you’re safe, hold “I’m safe”.',
+      title: 'Your cancel didn’t get through in time',
+      message: 'Your SOS started before it reached us. If you’re safe, hold “I’m safe”.',
     },
     newer_trigger: {
       title: 'Your SOS is still active',
       message: 'It was raised again before you ended it. If you’re safe, hold “I’m safe” again.',
     },
-    missedCheck: {
+    missed_check: {
       title: 'You missed your security check',
       message: 'That started this SOS. If you’re safe, hold “I’m safe”.',
     },
@@ -89,7 +100,7 @@ export const SOS_STRINGS = {
     describeAlertedCount: (count: number, total: number) =>
       `${count < total ? `${count} of ` : ''}${formatContactCount(total)} alerted`,
     describeTelling: (total: number) => `Telling ${formatContactCount(total)}…`,
-    describeToldCount: (count: number, total: number) =>
+    describeNotifiedCount: (count: number, total: number) =>
       `${count < total ? `${count} of ` : ''}${formatContactCount(total)} told it’s over`,
     describeCall: (name: string) => `Call ${name}`,
     describeText: (names: string) => `Text ${names}`,

@@ -39,7 +39,10 @@ export const VOICE_STRINGS = {
   },
   test: {
     title: 'Test it',
-    idle: { title: 'Try your phrase', subtitle: 'The test sends nothing to anyone.' },
+    idle: {
+      title: 'Try your phrase',
+      subtitle: 'The test sends nothing to anyone. Voice SOS is off while it runs.',
+    },
     level: { title: 'Step 1: say something', subtitle: 'The bar moves when we can hear you.' },
     phrase: {
       describeTitle: (phrase: string) => `Step 2: say “${phrase}” twice`,
@@ -48,6 +51,11 @@ export const VOICE_STRINGS = {
     heardOnce: 'Heard it once. Say it twice within 5 seconds.',
     notListening: 'Not listening yet…',
     passed: { title: 'That would have started an SOS', subtitle: 'Nothing was sent.' },
+    afterPass: {
+      resuming: 'Voice SOS comes back on in a few seconds.',
+      resumed: 'Voice SOS is back on, so your phrase now starts a real SOS.',
+      switchedOff: 'Voice SOS is still switched off.',
+    },
     levelLabel: 'Microphone level',
     start: 'Start test',
     next: 'Next',

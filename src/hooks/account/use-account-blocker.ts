@@ -15,12 +15,13 @@ export interface AccountBlocker {
 export function useAccountBlocker(): AccountBlocker | null {
   const navigation = useNavigation();
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
+  const openSos = useAppStore('sos', (state) => state.open);
   const isCheckRunning = useAppStore('check', (state) => state.runningCheck !== null);
-  const isWithdrawingStart = useAppStore('check', (state) => state.isWithdrawingStart);
-  if (!isSosInProgress && !isCheckRunning && !isWithdrawingStart) return null;
+  const isCheckInProgress = useAppStore('check', (state) => state.isInProgress);
+  if (!isSosInProgress && !isCheckInProgress) return null;
 
   function openBlockingScreen() {
-    if (isSosInProgress) navigation.navigate('Sos', undefined, { pop: true });
+    if (isSosInProgress) openSos();
     else navigation.navigate('Tabs', { screen: 'Check' }, { pop: true });
   }
 

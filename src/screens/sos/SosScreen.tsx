@@ -1,8 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { isAlerting } from '@domain/sos/tracked-sos';
-
 import { SosAlerting } from '@/components/sos/SosAlerting';
 import { SosCountdown } from '@/components/sos/SosCountdown';
 import { SosEnding } from '@/components/sos/SosEnding';
@@ -19,7 +17,7 @@ export function SosScreen({ navigation }: StackScreenProps<'Sos'>) {
   const { wakeLock } = useServices().device;
   const dismiss = useAppStore('sos', (state) => state.dismiss);
   const isFocused = useIsFocused();
-  const isAlertOn = view !== null && isAlerting(view.sos);
+  const isAlertOn = view?.isAlerting === true;
   const shouldLeave = isFocused && view === null;
   useAnnouncement(
     view?.phase === 'countdown'

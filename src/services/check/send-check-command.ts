@@ -1,14 +1,20 @@
+import type { CheckCommand } from '@domain/check/reduce-check';
+
+import { COMMAND_TIMEOUT_MS } from '@/services/command-queue';
 import type { FunctionsClient } from '@/services/functions-client';
-import type { CheckCommand } from '@/storage/check/check-storage';
 
 export function sendCheckCommand(functions: FunctionsClient, command: CheckCommand) {
   const checkId = command.id;
   switch (command.action) {
     case 'confirm':
-      return functions.call('confirmCheck', { checkId });
+      return functions.call('confirmCheck', { checkId }, COMMAND_TIMEOUT_MS);
     case 'cancel':
-      return functions.call('cancelCheck', { checkId });
+      return functions.call('cancelCheck', { checkId }, COMMAND_TIMEOUT_MS);
     case 'extend':
-      return functions.call('extendCheck', { checkId, extensionId: command.extensionId });
+      return functions.call(
+        'extendCheck',
+        { checkId, extensionId: command.extensionId },
+        COMMAND_TIMEOUT_MS,
+      );
   }
 }

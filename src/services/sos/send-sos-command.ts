@@ -4,6 +4,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 import type { SosCommand } from '@domain/sos/sos-commands';
 import { getElapsedMs } from '@domain/sos/tracked-sos';
 
+import { COMMAND_TIMEOUT_MS } from '@/services/command-queue';
 import type { Services } from '@/services/create-services';
 
 /** `fix` and the elapsed time are read at each attempt, so a retry carries the current ones. */
@@ -13,16 +14,22 @@ export function sendSosCommand(
   { fix, deviceId }: { fix: LocationFix | null; deviceId: string | null },
 ): Promise<SosStatus> {
   const sosId = command.id;
-  if (command.kind === 'cancel') return functions.call('cancelSos', { sosId });
+  if (command.kind === 'cancel') return functions.call('cancelSos', { sosId }, COMMAND_TIMEOUT_MS);
   if (command.kind === 'resolve') {
-    return functions.call('resolveSos', { sosId, lastTriggerId: command.lastTriggerId });
+    const { lastTriggerId } = command;
+    return functions.call('resolveSos', { sosId, lastTriggerId }, COMMAND_TIMEOUT_MS);
   }
-  return functions.call(command.kind === 'start' ? 'startSos' : 'activateSos', {
+  const request = {
     sosId,
     deviceId,
     fix: isPractice(command) ? null : fix,
     trigger: command.trigger,
     elapsedMs: getElapsedMs(command, device.clock.now()),
     practiceContactLinkIds: command.practiceContactLinkIds,
-  });
+  };
+  return functions.call(
+    command.kind === 'start' ? 'startSos' : 'activateSos',
+    request,
+    COMMAND_TIMEOUT_MS,
+  );
 }

@@ -1,18 +1,22 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type CheckPhase, getCheckPhase, selectNewerCheck } from '@domain/check/check-progress';
+import { type CheckContext, type CheckStatus, getCheckStatus } from '@domain/check/check-status';
+import {
+  type CheckAction,
+  type CheckCommand,
+  type CheckEffect,
+  INITIAL_CHECK_STATE,
+  type PhoneCheckEvent,
+  type PhoneCheckState,
+  reduceCheck,
+} from '@domain/check/reduce-check';
 import type { CallableInput } from '@domain/schemas/callables';
-import type { SecurityCheck } from '@domain/schemas/check';
 import { SECOND_MS } from '@domain/time';
 
 import { sendCheckCommand } from '@/services/check/send-check-command';
 import { createCommandQueue } from '@/services/command-queue';
 import type { Services } from '@/services/create-services';
-import {
-  type CheckCommand,
-  createCheckCache,
-  createStoredCheckCommands,
-} from '@/storage/check/check-storage';
+import { createCheckCache, createStoredCheckCommands } from '@/storage/check/check-storage';
 import {
   canSendCommands,
   runWhileAuthenticated,
@@ -22,32 +26,16 @@ import { selectIsAccountDeleted, selectIsExpired } from '@/stores/account/sessio
 import type { CoreStores } from '@/stores/core-stores';
 import { subscribeToResume } from '@/stores/device-status-store';
 import { ConnectionError, isConnectionFailure } from '@/utils/connection-error';
-import { logFailure } from '@/utils/log-failure';
+import { reportFailure } from '@/utils/log-failure';
 
-import { createCheckNotifications } from './check-notifications';
+type StartRequest = Omit<CallableInput<'startCheck'>, 'checkId' | 'deviceId'>;
 
-export type CheckAction = CheckCommand['action'];
-export type CheckOutcome = Exclude<SecurityCheck['state'], 'running'>;
-
-export interface CheckState {
-  /** The check that the server holds as running. */
-  runningCheck: SecurityCheck | null;
-  phase: CheckPhase | null;
-  /** The answer to `runningCheck` that the server has not yet acknowledged. */
-  pendingAction: CheckAction | null;
-  /** True once `pendingAction` has waited long enough that the walker must be told. */
-  isAnswerUnsent: boolean;
-  /** True while a start that got no answer may be running, because its cancel is unacknowledged. */
-  isWithdrawingStart: boolean;
-  /** How the last running check ended, until it is dismissed. */
-  outcome: CheckOutcome | null;
-  /** True from the end of a walk until the walker answers or dismisses the prompt. */
-  isArrivalPromptOpen: boolean;
+export interface CheckState extends PhoneCheckState, CheckStatus {
   /** True while the Check tab is in view, where a prompt would repeat it. */
   isTabFocused: boolean;
   /** Resolves to false when another check was already running. It is never queued. */
-  start(request: Omit<CallableInput<'startCheck'>, 'checkId'>): Promise<boolean>;
-  answer(action: CheckAction): void;
+  start(request: StartRequest): Promise<boolean>;
+  submitCommand(action: CheckAction): void;
   dismissOutcome(): void;
   promptForArrival(): void;
   closeArrivalPrompt(): void;
@@ -58,151 +46,111 @@ export interface CheckState {
 
 export type CheckStore = StoreApi<CheckState>;
 
-const UNSENT_DELAY_MS = 4 * SECOND_MS;
-
 export function createCheckStore(services: Services, stores: CoreStores): CheckStore {
   const { device, functions, serverClock } = services;
   const cache = createCheckCache(device.storage);
-  const notifications = createCheckNotifications(services);
-  let latestCheck: SecurityCheck | null = null;
-  let answeredAt = 0;
-  let phaseTimer: ReturnType<typeof setInterval> | undefined;
+  let state = INITIAL_CHECK_STATE;
+  let statusTimer: ReturnType<typeof setTimeout> | undefined;
 
   const queue = createCommandQueue({
+    name: 'Check',
     clock: device.clock,
     storedCommands: createStoredCheckCommands(device.storage),
     canSend: () => canSendCommands(stores.session),
     send: (command: CheckCommand) => sendCheckCommand(functions, command),
-    onAcknowledged(_command, { check }) {
-      receiveCheck(check);
-      if (check.state === 'expired') notifications.showLateAnswer();
-    },
-    onRefused: (command, error) => logFailure(`Check command ${command.action}`)(error),
-    onChange: updateState,
+    onAcknowledged: (_command, { check }) => dispatch({ type: 'command_acknowledged', check }),
+    onRefused: publishStatus,
   });
 
-  const store: CheckStore = createStore<CheckState>((set, get) => ({
-    runningCheck: null,
-    phase: null,
-    pendingAction: null,
-    isAnswerUnsent: false,
-    isWithdrawingStart: false,
-    outcome: null,
-    isArrivalPromptOpen: false,
+  const store: CheckStore = createStore<CheckState>((set) => ({
+    ...state,
+    ...getCheckStatus(state, getContext()),
     isTabFocused: false,
     start: startCheck,
-    answer(action) {
-      const id = get().runningCheck?.id;
-      if (!id) return;
-      answeredAt = device.clock.now();
-      set({ isArrivalPromptOpen: false });
-      queue.enqueue(
-        action === 'extend' ? { id, action, extensionId: device.createId() } : { id, action },
-      );
+    submitCommand(action) {
+      const deviceNow = device.clock.now();
+      dispatch({ type: 'command_submitted', action, commandId: device.createId(), deviceNow });
     },
-    dismissOutcome: () => set({ outcome: null }),
-    promptForArrival: () =>
-      set({ isArrivalPromptOpen: get().runningCheck?.isArrivalCheck === true }),
-    closeArrivalPrompt: () => set({ isArrivalPromptOpen: false }),
+    dismissOutcome: () => dispatch({ type: 'outcome_dismissed' }),
+    promptForArrival: () => dispatch({ type: 'walk_ended' }),
+    closeArrivalPrompt: () => dispatch({ type: 'arrival_prompt_closed' }),
     setTabFocused: (isTabFocused) => set({ isTabFocused }),
-    flush: () => queue.flush(),
+    flush: queue.flush,
   }));
 
-  async function startCheck(request: Omit<CallableInput<'startCheck'>, 'checkId'>) {
-    // Otherwise the server could answer with an earlier check that a queued command then ends.
-    await queue.flush();
-    if (queue.getCommands().length > 0)
-      throw new ConnectionError('An earlier check command is still queued');
+  function getContext(): CheckContext {
+    const session = stores.session.getState();
+    return {
+      deviceNow: device.clock.now(),
+      serverNow: serverClock.now(),
+      isOnline: stores.deviceStatus.getState().isOnline,
+      isSessionExpired: selectIsExpired(session),
+      isAccountDeleted: selectIsAccountDeleted(session),
+      queuedCommands: queue.getCommands(),
+    };
+  }
 
+  function dispatch(event: PhoneCheckEvent) {
+    const transition = reduceCheck(state, event);
+    state = transition.state;
+    transition.effects.forEach(runEffect);
+    publishStatus();
+  }
+
+  function runEffect(effect: CheckEffect) {
+    switch (effect.type) {
+      case 'store_check':
+        return void cache.save(effect.check).catch(reportFailure('storeCheck'));
+      case 'enqueue_command':
+        return queue.enqueue(effect.command);
+      case 'clear_queue':
+        return queue.clear();
+    }
+  }
+
+  function publishStatus() {
+    const status = getCheckStatus(state, getContext());
+    clearTimeout(statusTimer);
+    if (status.runningCheck) statusTimer = setTimeout(publishStatus, SECOND_MS);
+    store.setState({ ...state, ...status });
+  }
+
+  async function startCheck(request: StartRequest) {
+    // Otherwise the server could respond with an earlier check that a queued command then ends.
+    await queue.flush();
+    if (queue.getCommands().length > 0) {
+      throw new ConnectionError('An earlier check command is still queued');
+    }
     const checkId = device.createId();
     const { deviceId } = stores.session.getState();
     try {
       const { check } = await functions.call('startCheck', { ...request, checkId, deviceId });
-      receiveCheck(check);
+      if (check.userId === getUserId()) dispatch({ type: 'check_received', check });
       return check.id === checkId;
     } catch (error) {
-      if (latestCheck?.id === checkId) return true;
-      // The request may have arrived, and a check that the walker cannot see would expire unanswered.
-      if (isConnectionFailure(error)) queue.enqueue({ id: checkId, action: 'cancel' });
+      if (state.latestCheck?.id === checkId) return true;
+      if (isConnectionFailure(error)) dispatch({ type: 'start_unconfirmed', checkId });
       throw error;
     }
   }
 
-  function receiveCheck(incoming: SecurityCheck) {
-    if (incoming.userId !== stores.session.getState().session?.user.id) return;
-    const previous = latestCheck;
-    latestCheck = selectNewerCheck(previous, incoming);
-    if (latestCheck === previous) return;
-    cache.save(incoming).catch(logFailure('Caching the check'));
-    if (incoming.state === 'running') store.setState({ outcome: null });
-    else if (incoming.id === previous?.id)
-      store.setState({ outcome: incoming.state, isArrivalPromptOpen: false });
-    updateState();
+  function getUserId() {
+    return stores.session.getState().session?.user.id;
   }
 
-  function updateState() {
-    // The server deletes an account's checks with it.
-    const isDeleted = selectIsAccountDeleted(stores.session.getState());
-    const runningCheck = latestCheck?.state === 'running' && !isDeleted ? latestCheck : null;
-    const pendingAction =
-      queue.getCommands().find(({ id }) => id === runningCheck?.id)?.action ?? null;
-    const isDelayed =
-      !stores.deviceStatus.getState().isOnline ||
-      selectIsExpired(stores.session.getState()) ||
-      device.clock.now() - answeredAt >= UNSENT_DELAY_MS;
-    store.setState({
-      runningCheck,
-      pendingAction,
-      phase: runningCheck && getCheckPhase(runningCheck, serverClock.now()),
-      isAnswerUnsent: pendingAction !== null && isDelayed,
-      isWithdrawingStart: queue.getCommands().some(({ id }) => id !== latestCheck?.id),
-    });
-  }
-
-  function updateReminders() {
-    const { runningCheck, pendingAction } = store.getState();
-    notifications.updateReminders(runningCheck, {
-      isAnswerPending: pendingAction !== null,
-      isSessionExpired: selectIsExpired(stores.session.getState()),
-    });
-  }
-
-  store.subscribe(({ runningCheck, pendingAction }, previous) => {
-    if (runningCheck === previous.runningCheck && pendingAction === previous.pendingAction) return;
-    updateReminders();
-    clearInterval(phaseTimer);
-    if (runningCheck) phaseTimer = setInterval(updateState, SECOND_MS);
+  runWhileSignedIn(stores.session, () => {
+    void Promise.all([cache.load(), queue.waitForRestore()]).then(([check]) =>
+      dispatch({ type: 'restored', check: check?.userId === getUserId() ? check : null }),
+    );
+    return () => dispatch({ type: 'signed_out' });
   });
-
-  stores.session.subscribe((state, previous) => {
-    if (selectIsExpired(state) === selectIsExpired(previous) || !store.getState().runningCheck)
-      return;
-    updateState();
-    updateReminders();
-  });
-
-  serverClock.subscribeToCorrections(updateReminders);
-
-  subscribeToResume(stores.deviceStatus, () => {
-    void queue.flush();
-    if (store.getState().runningCheck) updateReminders();
-  });
-
   runWhileAuthenticated(stores.session, (userId) => {
     void queue.flush();
     return services.checks.subscribeToRecentChecks(userId, {
-      onValue: (checks) => checks.forEach(receiveCheck),
+      onValue: (checks) => checks.forEach((check) => dispatch({ type: 'check_received', check })),
     });
   });
-
-  runWhileSignedIn(stores.session, () => {
-    void cache.load().then((check) => check && receiveCheck(check));
-    return () => {
-      latestCheck = null;
-      store.setState({ outcome: null, isArrivalPromptOpen: false });
-      queue.clear();
-    };
-  });
-
+  subscribeToResume(stores.deviceStatus, () => void queue.flush());
+  stores.session.subscribe(publishStatus);
   return store;
 }

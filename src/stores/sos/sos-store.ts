@@ -1,45 +1,48 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AlertDelivery, SosEvent } from '@domain/schemas/sos';
-import { isPractice } from '@domain/sos/event-transitions';
-import { getPhaseChangeDelayMs, getSosPhase, type SosPhase } from '@domain/sos/sos-phase';
 import {
-  addPress,
-  type DevicePress,
-  hasEnded,
-  isAlerting,
-  needsAttention,
-  requestEnd,
-  type TrackedSos,
-  trackPress,
-} from '@domain/sos/tracked-sos';
+  INITIAL_SOS_STATE,
+  type PhoneSosEvent,
+  type PhoneSosState,
+  type SosContext,
+  type SosEffect,
+} from '@domain/sos/phone-sos';
+import { reduceSos } from '@domain/sos/reduce-sos';
+import { isCommandBlocked, type SosCommand } from '@domain/sos/sos-commands';
+import { getPhaseChangeDelayMs } from '@domain/sos/sos-phase';
+import { getSosStatus, NO_SOS_STATUS, type PhoneSosStatus } from '@domain/sos/sos-status';
+import type { DevicePress } from '@domain/sos/tracked-sos';
 
+import { createCommandQueue } from '@/services/command-queue';
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
-
-import { runWhileAuthenticated, runWhileSignedIn } from '@/stores/account/session-scope';
-import { selectAuthenticatedUserId, selectIsExpired } from '@/stores/account/session-selectors';
+import { sendSosCommand } from '@/services/sos/send-sos-command';
+import { composeSosText } from '@/services/sos/sos-text';
+import { createSosStorage, createStoredSosCommands } from '@/storage/sos/sos-storage';
+import {
+  canSendCommands,
+  runWhileAuthenticated,
+  runWhileSignedIn,
+} from '@/stores/account/session-scope';
+import {
+  selectAuthenticatedUserId,
+  selectDisplayName,
+  selectIsExpired,
+} from '@/stores/account/session-selectors';
 import type { CoreStores } from '@/stores/core-stores';
 import { subscribeToResume } from '@/stores/device-status-store';
-import { createSosPrompts } from './sos-prompts';
-import { createSosTracker } from './sos-tracker';
+import { reportFailure } from '@/utils/log-failure';
 
-export interface SosStoreState {
-  /** True from the press until the server confirms that a real SOS has ended. False in a practice. */
-  isInProgress: boolean;
-  sos: TrackedSos | null;
-  phase: SosPhase | null;
-  recentEvents: SosEvent[];
-  /** The deliveries of `sos`. */
-  deliveries: AlertDelivery[];
-  /** Increases each time the SOS screen must open. */
-  screenRequestCount: number;
+/** Screens read only the fields of `PhoneSosStatus`. */
+export interface SosStoreState extends PhoneSosState, PhoneSosStatus {
   /** Starts the countdown. During an SOS it opens the screen, and the voice phrase alerts again. */
-  press(trigger: 'button' | 'voice'): void;
+  press(trigger: DevicePress['trigger']): void;
   startPractice(contactLinkIds: string[]): void;
   alertAgain(): void;
   cancel(): void;
   resolve(): void;
+  /** Opens the SOS screen, even if the walker has left it. */
+  open(): void;
   /** Leaves an SOS that has ended, or whose cancel or resolve is still being retried. */
   dismiss(): void;
   /** Attempts what is queued. The background task calls it, because timers stop there. */
@@ -50,145 +53,136 @@ export type SosStore = StoreApi<SosStoreState>;
 
 export function createSosStore(services: Services, stores: CoreStores): SosStore {
   const { device } = services;
-  const prompts = createSosPrompts(services, stores);
-  const tracker = createSosTracker(services, stores, handleSosChange);
+  const storage = createSosStorage(device.storage);
+  let state = INITIAL_SOS_STATE;
   let phaseTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFromDeliveries: Unsubscribe | undefined;
 
+  const queue = createCommandQueue({
+    name: 'Sos',
+    clock: device.clock,
+    storedCommands: createStoredSosCommands(device.storage),
+    canSend,
+    send(command: SosCommand) {
+      const { deviceId } = stores.session.getState();
+      return sendSosCommand(services, command, { deviceId, fix: stores.position.getState().fix });
+    },
+    onAcknowledged: (command, status) =>
+      dispatch({ type: 'command_acknowledged', command, status }),
+    onRefused: (command) => dispatch({ type: 'command_refused', command }),
+  });
+  const restoration = Promise.all([storage.load(), queue.waitForRestore()]).then(([stored]) =>
+    dispatch({ type: 'restored', ...stored }),
+  );
+
   const store = createStore<SosStoreState>(() => ({
-    isInProgress: false,
-    sos: null,
-    phase: null,
-    recentEvents: [],
-    deliveries: [],
-    screenRequestCount: 0,
+    ...state,
+    ...NO_SOS_STATUS,
     press(trigger) {
       if (stores.session.getState().status === 'signed_out') return;
-      const sos = tracker.getSos();
-      if (!sos || !isAlerting(sos) || isPractice(sos)) {
-        if (sos?.unconfirmedPress) tracker.withdrawPress(sos.unconfirmedPress.id);
-        tracker.setSos(trackPress(createPress(trigger, null)));
-      } else if (trigger === 'voice') {
-        alertAgain(trigger);
-      }
-      requestScreen();
+      dispatch({ type: 'pressed', press: createPress(trigger, null) });
     },
-    startPractice(contactLinkIds) {
-      const sos = tracker.getSos();
-      const isOpen = sos && (store.getState().isInProgress || isAlerting(sos));
-      // An open SOS is shown instead, even one that the walker left while it was ending.
-      tracker.setSos(
-        isOpen ? { ...sos, isDismissed: false } : trackPress(createPress('button', contactLinkIds)),
-      );
-      requestScreen();
-    },
-    alertAgain: () => alertAgain('button'),
-    cancel: () => endSos('cancel'),
-    resolve: () => endSos('resolve'),
-    dismiss() {
-      const sos = tracker.getSos();
-      if (sos && !isAlerting(sos)) tracker.setSos({ ...sos, isDismissed: true });
-    },
-    async flush() {
-      await tracker.waitForRestore();
-      updatePhase();
-      await tracker.flush();
-    },
+    startPractice: (contactLinkIds) =>
+      dispatch({ type: 'practice_started', press: createPress('button', contactLinkIds) }),
+    alertAgain: () => dispatch({ type: 'alert_repeated', press: createPress('button', null) }),
+    cancel: () => dispatch({ type: 'end_requested', intent: 'cancel' }),
+    resolve: () => dispatch({ type: 'end_requested', intent: 'resolve' }),
+    open: () => dispatch({ type: 'screen_opened' }),
+    dismiss: () => dispatch({ type: 'screen_dismissed' }),
+    flush,
   }));
 
   function createPress(trigger: DevicePress['trigger'], practiceContactLinkIds: string[] | null) {
+    const pressedAt = device.clock.now();
+    return { id: device.createId(), pressedAt, trigger, practiceContactLinkIds };
+  }
+
+  function getContext(): SosContext {
     return {
-      id: device.createId(),
-      pressedAt: device.clock.now(),
-      trigger,
-      practiceContactLinkIds,
+      ...stores.deviceStatus.getState(),
+      deviceNow: device.clock.now(),
+      isSessionExpired: selectIsExpired(stores.session.getState()),
+      contacts: stores.contacts.getState().contacts,
+      queuedCommands: queue.getCommands(),
     };
   }
 
-  function requestScreen() {
-    store.setState(({ screenRequestCount }) => ({ screenRequestCount: screenRequestCount + 1 }));
-  }
+  function dispatch(event: PhoneSosEvent) {
+    const context = getContext();
+    const transition = reduceSos(state, event, context);
+    state = transition.state;
+    transition.effects.forEach(runEffect);
 
-  function alertAgain(trigger: DevicePress['trigger']) {
-    const sos = tracker.getSos();
-    if (store.getState().phase !== 'active' || !sos || isPractice(sos)) return;
-    if (!sos.unconfirmedPress) tracker.setSos(addPress(sos, createPress(trigger, null)));
-  }
-
-  function endSos(intent: 'cancel' | 'resolve') {
-    const sos = tracker.getSos();
-    if (!sos || !isAlerting(sos)) return;
-    const pressId = sos.unconfirmedPress?.id ?? sos.sosId;
-    if (pressId !== sos.sosId) tracker.withdrawPress(pressId);
-    tracker.setSos(requestEnd(sos, intent));
-  }
-
-  /** Applies whatever depends on the time. It is safe to call at any moment. */
-  function updatePhase() {
+    const delayMs = state.sos && getPhaseChangeDelayMs(state.sos, context.deviceNow);
     clearTimeout(phaseTimer);
-    const sos = tracker.getSos();
-    const deviceNow = device.clock.now();
-    const { isOnline } = stores.deviceStatus.getState();
-    const isSessionExpired = selectIsExpired(stores.session.getState());
-    const phase = sos && getSosPhase(sos, deviceNow, { isOnline, isSessionExpired });
-    const isInProgress = sos !== null && !isPractice(sos) && !hasEnded(sos.serverState);
-    const delayMs = sos && getPhaseChangeDelayMs(sos, deviceNow);
-    if (delayMs !== null) phaseTimer = setTimeout(updatePhase, delayMs);
+    if (delayMs !== null) phaseTimer = setTimeout(handleContextChange, delayMs);
+    store.setState({ ...state, ...getSosStatus(state, context) });
+  }
 
-    tracker.enqueueDesiredCommand();
-    const state = store.getState();
-    if (sos !== state.sos || phase !== state.phase) store.setState({ sos, phase, isInProgress });
-    if (sos && prompts.isComposerDue(sos, phase)) {
-      tracker.setSos({ ...sos, hasOpenedComposer: true });
-      prompts.openComposer(sos);
+  function runEffect(effect: SosEffect) {
+    switch (effect.type) {
+      case 'store_sos':
+        return storage.saveSos(effect.sos, effect.isRevocation);
+      case 'store_report':
+        return storage.saveReport(effect.report);
+      case 'enqueue_command':
+        return queue.enqueue(effect.command);
+      case 'clear_queue':
+        return queue.clear();
+      case 'subscribe_to_deliveries':
+        return subscribeToDeliveries();
+      case 'open_composer':
+        return void openComposer(effect.phones).catch(reportFailure('openSmsComposer'));
     }
   }
 
-  function followDeliveries() {
+  async function openComposer(phones: string[]) {
+    const walkerName = selectDisplayName(stores.session.getState());
+    const { fix } = stores.position.getState();
+    const { body } = composeSosText(services, { walkerName, fix, isPractice: false });
+    await device.messaging.openSmsComposer(phones, body);
+  }
+
+  function subscribeToDeliveries() {
     unsubscribeFromDeliveries?.();
-    unsubscribeFromDeliveries = undefined;
-    const sosId = tracker.getSos()?.sosId;
     const userId = selectAuthenticatedUserId(stores.session.getState());
-    if (!sosId || !userId) return;
-    unsubscribeFromDeliveries = services.sos.subscribeToDeliveries(userId, sosId, {
-      onValue: (deliveries) => store.setState({ deliveries }),
+    if (!state.sos || !userId) return;
+    unsubscribeFromDeliveries = services.sos.subscribeToDeliveries(userId, state.sos.sosId, {
+      onValue: (deliveries) => dispatch({ type: 'deliveries_received', deliveries }),
     });
   }
 
-  function handleSosChange(sos: TrackedSos | null, previous: TrackedSos | null) {
-    if (sos?.sosId !== previous?.sosId) {
-      store.setState({ deliveries: [] });
-      followDeliveries();
-    }
-    updatePhase();
-    prompts.updateNotification(sos, previous);
-    if (sos && !sos.isDismissed && (!previous || needsAttention(previous, sos))) requestScreen();
+  async function canSend(command: SosCommand): Promise<boolean> {
+    // The restored record may replace a stored command.
+    const [isAllowed] = await Promise.all([canSendCommands(stores.session), restoration]);
+    return isAllowed && !isCommandBlocked(command, queue.getCommands());
   }
 
-  async function receiveEvents(recentEvents: SosEvent[]) {
-    store.setState({ recentEvents });
-    await tracker.waitForRestore();
-    tracker.receiveEvents(store.getState().recentEvents);
+  function handleContextChange() {
+    if (state.sos) dispatch({ type: 'context_changed' });
   }
 
-  runWhileSignedIn(stores.session, () => () => {
-    store.setState({ recentEvents: [] });
-    tracker.clear();
-  });
+  async function flush() {
+    await restoration;
+    handleContextChange();
+    await queue.flush();
+  }
+
+  runWhileSignedIn(stores.session, () => () => dispatch({ type: 'signed_out' }));
   runWhileAuthenticated(stores.session, (userId) => {
-    followDeliveries();
-    void store.getState().flush();
+    subscribeToDeliveries();
+    void flush();
     const unsubscribeFromEvents = services.sos.subscribeToRecentEvents(userId, {
-      onValue: (events) => void receiveEvents(events),
+      onValue: (events) => dispatch({ type: 'events_received', events }),
     });
     return () => {
       unsubscribeFromEvents();
       unsubscribeFromDeliveries?.();
     };
   });
-  subscribeToResume(stores.deviceStatus, () => void store.getState().flush());
-  stores.deviceStatus.subscribe(updatePhase);
-  stores.contacts.subscribe(updatePhase);
-  stores.session.subscribe(updatePhase);
+  subscribeToResume(stores.deviceStatus, () => void flush());
+  for (const source of [stores.deviceStatus, stores.contacts, stores.session]) {
+    source.subscribe(handleContextChange);
+  }
   return store;
 }

@@ -1,23 +1,26 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { SECOND_MS } from '@domain/time';
 
 import type { Services } from '@/services/create-services';
 import type { PermissionStatus } from '@/services/device';
 import { type ListeningStatus, listenForPhrase } from '@/services/sos/phrase-listener';
 import type { CoreStores } from '@/stores/core-stores';
-import { logFailure } from '@/utils/log-failure';
+import { reportFailure } from '@/utils/log-failure';
 
 import type { SosStore } from './sos-store';
 
 export type VoiceStatus = 'off' | 'starting' | ListeningStatus;
-export type VoiceTestStep = 'level' | 'phrase' | 'heard_once' | 'passed';
+export type VoiceTestStep = 'level' | 'phrase' | 'heard_once' | 'passed' | 'finished';
 
 export interface VoiceState {
   /** The state of the microphone's current use: the trigger or, while it runs, the test. */
   status: VoiceStatus;
-  /** Null until the system has answered. */
+  /** Null until the system has responded. */
   permission: PermissionStatus | null;
   isOnDevice: boolean | null;
-  /** While it is not null, the phrase starts no SOS. */
+  /** Until it is null or `finished`, the phrase starts no SOS. */
   testStep: VoiceTestStep | null;
   /** From 0 to 1, in the test's `level` step. */
   inputLevel: number;
@@ -32,13 +35,21 @@ export type VoiceStore = StoreApi<VoiceState>;
 type MicrophoneUse = 'none' | 'denied' | 'meter' | 'test' | 'trigger';
 type Release = (() => void | Promise<void>) | void;
 
+/** A passed test ignores the phrase for this long, in case the walker is still saying it. */
+const PASSED_STEP_DURATION_MS = 5 * SECOND_MS;
+
+export function isVoiceTestRunning(testStep: VoiceTestStep | null): boolean {
+  return testStep !== null && testStep !== 'finished';
+}
+
 export function createVoiceStore(
   { device }: Services,
   stores: CoreStores & { sos: SosStore },
 ): VoiceStore {
   const { speechRecognizer } = device;
   let current: { use: MicrophoneUse; phrase: string } = { use: 'none', phrase: '' };
-  let acquisition: Promise<Release> = Promise.resolve();
+  let releaseMicrophone: Release;
+  const microphoneMutex = new Mutex();
 
   const store = createStore<VoiceState>((set, get) => ({
     status: 'off',
@@ -64,15 +75,23 @@ export function createVoiceStore(
     const user = stores.session.getState().session?.user;
     if (!user || !permission || !stores.deviceStatus.getState().isForeground) return 'none';
     // iOS mutes haptics while an app records, and they are the only sign of a voice-started SOS.
-    if (stores.sos.getState().phase === 'countdown') return 'none';
-    if (testStep === 'passed' || (!testStep && !user.voiceEnabled)) return 'none';
+    if (stores.sos.getState().phase === 'countdown' || testStep === 'passed') return 'none';
+    const isTesting = isVoiceTestRunning(testStep);
+    if (!isTesting && !user.voiceEnabled) return 'none';
     if (permission !== 'granted') return 'denied';
-    if (!testStep) return 'trigger';
+    if (!isTesting) return 'trigger';
     return testStep === 'level' ? 'meter' : 'test';
   }
 
   function setStatus(status: VoiceStatus) {
     store.setState(status === 'permission_denied' ? { status, permission: 'denied' } : { status });
+  }
+
+  function passTest() {
+    store.setState({ testStep: 'passed' });
+    setTimeout(() => {
+      if (store.getState().testStep === 'passed') store.setState({ testStep: 'finished' });
+    }, PASSED_STEP_DURATION_MS);
   }
 
   async function acquireMicrophone({ use, phrase }: typeof current): Promise<Release> {
@@ -89,10 +108,16 @@ export function createVoiceStore(
         if (store.getState().testStep === 'phrase') store.setState({ testStep: 'heard_once' });
       },
       onTrigger() {
-        if (store.getState().testStep) store.setState({ testStep: 'passed' });
+        if (isVoiceTestRunning(store.getState().testStep)) passTest();
         else if (use === 'trigger') stores.sos.getState().press('voice');
       },
     });
+  }
+
+  async function stopMicrophone() {
+    const release = releaseMicrophone;
+    releaseMicrophone = undefined;
+    await release?.();
   }
 
   function updateMicrophone() {
@@ -100,27 +125,28 @@ export function createVoiceStore(
     const next = { use: selectUse(), phrase };
     if (next.use === current.use && next.phrase === current.phrase) return;
     current = next;
-    acquisition = acquisition
-      .then((release) => release?.())
-      .catch(logFailure('Releasing the microphone'))
-      .then(() => (next === current ? acquireMicrophone(next) : undefined))
+    microphoneMutex.runExclusive(stopMicrophone).catch(reportFailure('releaseMicrophone'));
+    microphoneMutex
+      .runExclusive(async () => {
+        if (next === current) releaseMicrophone = await acquireMicrophone(next);
+      })
       .catch((error: unknown) => {
-        logFailure('Opening the microphone')(error);
+        reportFailure('openMicrophone')(error);
         setStatus('unavailable');
       });
   }
 
-  const logRefreshFailure = logFailure('Reading the microphone permission');
+  const reportRefreshFailure = reportFailure('readMicrophonePermission');
   store.subscribe(updateMicrophone);
   stores.session.subscribe(updateMicrophone);
   stores.sos.subscribe(updateMicrophone);
   stores.deviceStatus.subscribe(({ isForeground }, previous) => {
     if (isForeground === previous.isForeground) return;
-    if (isForeground) refreshPermission().catch(logRefreshFailure);
+    if (isForeground) refreshPermission().catch(reportRefreshFailure);
     // A test that the walker left running would keep the trigger off when they return.
     if (!isForeground) store.setState({ testStep: null });
     updateMicrophone();
   });
-  refreshPermission().catch(logRefreshFailure);
+  refreshPermission().catch(reportRefreshFailure);
   return store;
 }

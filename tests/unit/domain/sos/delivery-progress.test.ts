@@ -19,6 +19,8 @@ describe('getAlertProgress', () => {
   it.each<[DeliveryStatus, Partial<AlertDelivery>]>([
     ['sending', { state: 'queued', attempts: 1 }],
     ['retrying', { state: 'queued', attempts: 2 }],
+    ['retrying', { state: 'queued', attempts: 1, failureCount: 1 }],
+    ['seen', { state: 'queued', alertRound: 2, seenAt: START_TIME }],
     ['failed', { state: 'failed' }],
     ['push_sent', { state: 'sent', channel: 'push' }],
     ['email_sent', { state: 'sent', channel: 'email' }],

@@ -10,6 +10,8 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -44,6 +46,20 @@ it('makes no sound for a silent notification', async () => {
     content: { sound: false },
     trigger: { channelId: 'silent' },
   });
+});
+
+it("lists scheduled and shown notifications, without the location service's", async () => {
+  jest
+    .mocked(Notifications.getAllScheduledNotificationsAsync)
+    .mockResolvedValue([{ identifier: 'reminder' }]);
+  jest
+    .mocked(Notifications.getPresentedNotificationsAsync)
+    .mockResolvedValue([
+      { request: { identifier: 'own-sos', content: { data: { path: 'sos' } } } },
+      { request: { identifier: 'location-service', content: { data: {} } } },
+    ]);
+
+  expect(await createNotifier().listIds()).toEqual(['reminder', 'own-sos']);
 });
 
 it('shows notifications while the app is open', async () => {

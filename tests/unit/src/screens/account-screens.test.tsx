@@ -26,8 +26,8 @@ async function openSettings(options = {}) {
   return app;
 }
 
-const startCheck = ({ stores }) =>
-  updateApp(() => stores.check.setState({ runningCheck: buildCheck() }));
+const startCheck = ({ services }) =>
+  updateApp(() => services.checks.recentChecks.emit([buildCheck()]));
 
 describe('Welcome', () => {
   it('shows each error of the sign-up form', async () => {

@@ -137,7 +137,7 @@ describe('the arrival check', () => {
     });
     await openScreen('Route', { destination: STATION });
 
-    await updateApp(() => stores.check.getState().answer('confirm'));
+    await updateApp(() => stores.check.getState().submitCommand('confirm'));
 
     expect(
       screen.getByRole('switch', { name: 'Alert my contacts if I don’t arrive' }),

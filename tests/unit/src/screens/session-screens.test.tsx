@@ -66,7 +66,7 @@ describe('a revoked sign-in', () => {
     await updateApp(() => app.services.checks.recentChecks.emit([buildCheck()]));
     await revokeSignIn(app);
 
-    await updateApp(() => app.stores.check.getState().answer('confirm'));
+    await updateApp(() => app.stores.check.getState().submitCommand('confirm'));
 
     expect(screen.getAllByText('Sign in to send “I’m OK”')[0]).toBeOnTheScreen();
     expect(screen.queryByText(/retrying/)).toBeNull();

@@ -1,13 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
+import { ActiveSosNotice } from '@/components/route/ActiveSosNotice';
+import { AppContext } from '@/hooks/use-app-context';
 import { navigationRef } from '@/navigation/stack';
 
 import { buildCheck, buildFix, START_TIME } from '../../../support/builders';
 import { openScreen, updateApp } from '../../../support/render-app';
 import { renderActiveSos, renderSosApp, renderUnsentSos } from '../../../support/render-sos';
 import { pressButton, pressControl } from '../../../support/screen-actions';
-import { answerWith, setConnected } from '../../../support/sos-app';
+import {
+  answerWith,
+  getSosState,
+  launchOffline,
+  launchOfflineWithActiveSos,
+  pressSos,
+  runSosAction,
+  setConnected,
+} from '../../../support/sos-app';
 import { buildDelivery, buildSosEvent, PRIYA, TOM } from '../../../support/sos-builders';
 
 const getHeading = (name: string) => screen.getByRole('heading', { name });
@@ -45,6 +55,17 @@ describe('the countdown', () => {
     expect(screen.getByText(/^No signal\. Your contacts can’t be alerted/)).toBeVisible();
   });
 
+  it('may have been sent when the connection is lost after 2 s', async () => {
+    const { services } = await renderSosApp();
+    await pressButton('SOS');
+    await updateApp(undefined, 2_000);
+
+    await updateApp(() => setConnected(services, false), 3_000);
+
+    expect(getHeading('May have been sent')).toBeVisible();
+    expect(screen.queryByText('No one alerted yet')).toBeNull();
+  });
+
   it('plays a haptic each second', async () => {
     const { device } = await renderSosApp();
 
@@ -64,14 +85,14 @@ describe('the countdown', () => {
     expect(navigationRef.getCurrentRoute()?.name).toBe('Map');
   });
 
-  it('says that a cancel came too late', async () => {
+  it('says that a cancel was delivered after the activation', async () => {
     const { services } = await renderSosApp();
     services.functions.handlers.cancelSos = answerWith('active');
     await pressButton('SOS');
 
     await pressButton('Cancel SOS');
 
-    expect(screen.getByText('Too late to cancel')).toBeVisible();
+    expect(screen.getByText('Your cancel didn’t get through in time')).toBeVisible();
   });
 });
 
@@ -281,5 +302,35 @@ describe('a practice', () => {
     await pressButton('SOS');
 
     expect(getHeading('Sending SOS')).toBeVisible();
+  });
+});
+
+describe('the notice on Route and Following', () => {
+  function renderNotice({ services, stores }) {
+    return render(
+      <AppContext value={{ services, stores, MapView: () => null }}>
+        <ActiveSosNotice />
+      </AppContext>,
+    );
+  }
+
+  it('does not call an unsent SOS active', async () => {
+    const app = await launchOffline();
+    await pressSos(app, 5_000);
+
+    renderNotice(app);
+
+    expect(screen.getByText('SOS not sent, retrying')).toBeVisible();
+  });
+
+  it('opens an SOS that the walker left while its end was pending', async () => {
+    const app = await launchOfflineWithActiveSos();
+    await runSosAction(app, 'resolve');
+    await runSosAction(app, 'dismiss');
+    renderNotice(app);
+
+    await pressButton('Open SOS');
+
+    expect(getSosState(app)).toMatchObject({ phase: 'resolving', isVisible: true });
   });
 });

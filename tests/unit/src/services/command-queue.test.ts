@@ -16,15 +16,16 @@ const CANCEL = { id: 'a', action: 'cancel' };
 
 const acknowledge = async () => 'ok';
 const failToConnect = () => Promise.reject(new ConnectionError('unreachable'));
-const neverAnswer = () => new Promise<string>(() => undefined);
+const neverRespond = () => new Promise<string>(() => undefined);
 
-function createQueue(answer: () => Promise<string>, storage = new FakeStorage()) {
+function createQueue(respond: () => Promise<string>, storage = new FakeStorage()) {
   const storedCommands = createStoredValue(storage, 'personal.commands', commandsSchema);
   const options = {
+    name: 'Test',
     clock: new FakeClock(),
     storedCommands,
     canSend: async () => true,
-    send: jest.fn(answer),
+    send: jest.fn(respond),
     onAcknowledged: jest.fn(),
     onRefused: jest.fn(),
   };
@@ -84,8 +85,8 @@ it('retries only the latest command of an id', async () => {
   expect(send.mock.calls).toEqual([[CANCEL], [CANCEL]]);
 });
 
-it('sends a replacement while the earlier attempt is unanswered', async () => {
-  const { queue, send } = createQueue(neverAnswer);
+it('sends a replacement while the earlier attempt is pending', async () => {
+  const { queue, send } = createQueue(neverRespond);
   queue.enqueue(START);
   await advanceTime();
 
@@ -96,7 +97,7 @@ it('sends a replacement while the earlier attempt is unanswered', async () => {
 });
 
 it('keeps a replacement when the replaced command is acknowledged late', async () => {
-  const { queue, send, onAcknowledged } = createQueue(neverAnswer);
+  const { queue, send, onAcknowledged } = createQueue(neverRespond);
   send.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1_000, 'ok')));
   queue.enqueue(START);
   await advanceTime();
@@ -108,9 +109,9 @@ it('keeps a replacement when the replaced command is acknowledged late', async (
   expect(onAcknowledged).not.toHaveBeenCalled();
 });
 
-it('does not let an unanswered command delay another id', async () => {
+it('does not let a stalled command delay another id', async () => {
   const { queue, send } = createQueue(acknowledge);
-  send.mockImplementationOnce(neverAnswer);
+  send.mockImplementationOnce(neverRespond);
 
   queue.enqueue(START);
   queue.enqueue({ id: 'b', action: 'start' });
@@ -120,7 +121,7 @@ it('does not let an unanswered command delay another id', async () => {
 });
 
 it('shares a recent attempt between flushes', async () => {
-  const { queue, send } = createQueue(neverAnswer);
+  const { queue, send } = createQueue(neverRespond);
   queue.enqueue(START);
 
   void queue.flush();
@@ -129,9 +130,9 @@ it('shares a recent attempt between flushes', async () => {
   expect(send).toHaveBeenCalledTimes(1);
 });
 
-it('replaces an old unanswered attempt on flush when no timer has fired', async () => {
+it('replaces an old stalled attempt on flush when no timer has fired', async () => {
   const { queue, send, clock } = createQueue(acknowledge);
-  send.mockImplementationOnce(neverAnswer);
+  send.mockImplementationOnce(neverRespond);
   queue.enqueue(START);
   await advanceTime();
   clock.advance(3_000);
@@ -141,7 +142,20 @@ it('replaces an old unanswered attempt on flush when no timer has fired', async 
   expect(queue.getCommands()).toEqual([]);
 });
 
+it('retries 3 s after an attempt that a flush started', async () => {
+  const { queue, send } = createQueue(failToConnect);
+  queue.enqueue(START);
+  await advanceTime(100);
+  send.mockImplementation(neverRespond);
+  void queue.flush();
+
+  await advanceTime(3_000);
+
+  expect(send).toHaveBeenCalledTimes(3);
+});
+
 it('drops a refused command and reports the refusal', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const refusal = new RefusalError('not_found', 'unknown id');
   const { queue, onRefused } = createQueue(() => Promise.reject(refusal));
 
@@ -162,7 +176,7 @@ it('sends when storage fails', async () => {
   expect(send).toHaveBeenCalledWith(START);
 });
 
-it('sends after half a second when storage never answers', async () => {
+it('sends after half a second when storage never responds', async () => {
   const { queue, send, storage } = createQueue(acknowledge);
   storage.setItem = () => new Promise(() => undefined);
 

@@ -71,7 +71,7 @@ describe('a launch from the storage of release 1.0.0', () => {
   it('opens the unsent SOS', async () => {
     const { stores } = await launchFromStoredItems();
 
-    expect(stores.sos.getState()).toMatchObject({ sos: parseStoredValue('sos'), phase: 'unsent' });
+    expect(stores.sos.getState()).toMatchObject({ sos: parseStoredValue('sos'), phase: 'sending' });
   });
 
   it('sends the queued SOS with its age and a new device id', async () => {

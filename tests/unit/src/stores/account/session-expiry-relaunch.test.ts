@@ -62,7 +62,7 @@ describe('a relaunch with an expired session', () => {
 
   it('does not attempt a queued check answer', async () => {
     const firstLaunch = await revokeSignIn(await launchWithCheck());
-    firstLaunch.stores.check.getState().answer('confirm');
+    firstLaunch.stores.check.getState().submitCommand('confirm');
     await advanceTime();
 
     const app = await relaunchAfter(firstLaunch, 0);

@@ -227,7 +227,7 @@ describe('a check answer with a revoked sign-in', () => {
       check: buildCheck({ state: 'confirmed' }),
     });
     setConnected(app.services, false);
-    app.stores.check.getState().answer('confirm');
+    app.stores.check.getState().submitCommand('confirm');
     await revokeSignIn(app);
     await reconnect(app);
     return app;
@@ -240,7 +240,7 @@ describe('a check answer with a revoked sign-in', () => {
 
     expect(app.stores.check.getState()).toMatchObject({
       runningCheck: { id: 'check-1' },
-      isAnswerUnsent: true,
+      isCommandUnsent: true,
     });
   });
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@domain/time';
 
 import { buildCheck, START_TIME } from '../../../../support/builders';
-import { answerCheck, getReminder, launchWithCheck } from '../../../../support/check-app';
+import { submitCheckCommand, getReminder, launchWithCheck } from '../../../../support/check-app';
 import { advanceTime } from '../../../../support/launch-app';
 
 const check = buildCheck();
@@ -42,7 +42,7 @@ describe('the reminder', () => {
       check: { ...check, dueAt: START_TIME + 45 * MINUTE_MS },
     });
 
-    await answerCheck(app, 'extend');
+    await submitCheckCommand(app, 'extend');
 
     expect(getReminder(app)).toMatchObject({ showAt: START_TIME + 43 * MINUTE_MS });
   });
@@ -65,7 +65,7 @@ describe('the reminder', () => {
       check: { ...check, state: 'confirmed' },
     });
 
-    await answerCheck(app, 'confirm');
+    await submitCheckCommand(app, 'confirm');
 
     expect(getReminder(app)).toBeUndefined();
   });
@@ -73,7 +73,7 @@ describe('the reminder', () => {
   it('says so when an answer has not got through', async () => {
     const app = await launchWithCheck();
 
-    await answerCheck(app, 'confirm');
+    await submitCheckCommand(app, 'confirm');
 
     expect(getReminder(app)).toMatchObject({ title: 'Your answer hasn’t got through' });
   });

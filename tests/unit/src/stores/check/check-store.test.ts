@@ -2,7 +2,7 @@ import { RefusalError } from '@domain/refusal';
 import { MINUTE_MS } from '@domain/time';
 
 import { buildCheck, buildPosition } from '../../../../support/builders';
-import { answerCheck, getCheckState, launchWithCheck } from '../../../../support/check-app';
+import { submitCheckCommand, getCheckState, launchWithCheck } from '../../../../support/check-app';
 import { advanceTime, launchApp, relaunchApp } from '../../../../support/launch-app';
 
 const check = buildCheck();
@@ -126,19 +126,19 @@ describe('an answer with no connection', () => {
   it('leaves the check running and is shown as unsent', async () => {
     const app = await launchWithCheck();
 
-    await answerCheck(app, 'confirm');
+    await submitCheckCommand(app, 'confirm');
     await advanceTime(4_000);
 
     expect(getCheckState(app)).toMatchObject({
       runningCheck: check,
-      isAnswerUnsent: true,
+      isCommandUnsent: true,
       outcome: null,
     });
   });
 
   it('is sent after a relaunch', async () => {
     const firstLaunch = await launchWithCheck();
-    await answerCheck(firstLaunch, 'confirm');
+    await submitCheckCommand(firstLaunch, 'confirm');
 
     const app = await relaunchApp(firstLaunch, {
       arrange: ({ functions }) =>
@@ -153,7 +153,7 @@ describe('an answer with no connection', () => {
   it('retries an extension with the same extensionId', async () => {
     const app = await launchWithCheck();
 
-    await answerCheck(app, 'extend');
+    await submitCheckCommand(app, 'extend');
     await advanceTime(3_000);
 
     const [first, second] = app.services.functions.getRequests('extendCheck');
@@ -162,7 +162,7 @@ describe('an answer with no connection', () => {
 
   it('notifies the walker when it arrives after expiry', async () => {
     const app = await launchWithCheck();
-    await answerCheck(app, 'confirm');
+    await submitCheckCommand(app, 'confirm');
 
     app.services.functions.handlers.confirmCheck = () => ({
       check: { ...check, state: 'expired', sosId: 'sos-1' },

@@ -139,7 +139,7 @@ describe('dismiss', () => {
     expect(getSosState(app)).toMatchObject({ phase: 'active', sos: { isDismissed: false } });
   });
 
-  it('forgets the SOS once its unacknowledged resolve gets through', async () => {
+  it('clears the SOS when resolveSos is acknowledged', async () => {
     const app = await launchOfflineWithActiveSos();
     await runSosAction(app, 'resolve');
     await runSosAction(app, 'dismiss');

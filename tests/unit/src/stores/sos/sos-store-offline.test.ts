@@ -21,13 +21,13 @@ describe('with no connection', () => {
     expect(getSosState(app).phase).toBe('unsent');
   });
 
-  it('is unsent by its own timer when the activation is never answered', async () => {
+  it('is unconfirmed by its own timer when the activation gets no response', async () => {
     const app = await launchSosApp();
     app.services.functions.handlers.activateSos = neverSettle;
 
     await pressSos(app, 9_000);
 
-    expect(getSosState(app).phase).toBe('unsent');
+    expect(getSosState(app).phase).toBe('unconfirmed');
   });
 
   it('activates with the elapsed time and the newest fix when the connection returns', async () => {

@@ -45,7 +45,7 @@ describe('a practice', () => {
     expect(app.device.messaging.composedTexts).toEqual([]);
   });
 
-  it('gives way to a real press', async () => {
+  it('is replaced by a real press', async () => {
     const app = await launchSosApp();
     await startPractice(app);
 
@@ -68,7 +68,7 @@ describe('a practice', () => {
     expect(listSosCalls(app)).toEqual(['cancelSos sos-1', 'activateSos sos-2']);
   });
 
-  it('gives way to an expired check', async () => {
+  it('is replaced by an expired check', async () => {
     const app = await launchSosApp();
     await startPractice(app);
 

@@ -215,7 +215,17 @@ describe('the test', () => {
     expect(getSosState(app).phase).toBeNull();
   });
 
-  it('gives way to the real trigger after the app has been in the background', async () => {
+  it('restores the real trigger 5 s after it has passed', async () => {
+    const { app, recognizer } = await launchAtStep('phrase');
+    recognizer.sayText('red lantern red lantern');
+    await advanceTime(5_000);
+
+    recognizer.sayText('red lantern red lantern');
+
+    expect(getSosState(app).phase).toBe('countdown');
+  });
+
+  it('is replaced by the real trigger after the app has been in the background', async () => {
     const { app, recognizer } = await launchAtStep('phrase');
     app.device.appLifecycle.setForeground(false);
     app.device.appLifecycle.setForeground(true);

@@ -13,14 +13,14 @@ import { useAppStore } from '@/hooks/use-app-context';
 const strings = CHECK_STRINGS.running;
 
 /** "I'm OK" and "Extend", with `children` as the third button. */
-export function CheckAnswerButtons({
+export function CheckCommandButtons({
   check,
   children,
 }: {
   check: SecurityCheck;
   children: ReactNode;
 }) {
-  const answer = useAppStore('check', (state) => state.answer);
+  const submitCommand = useAppStore('check', (state) => state.submitCommand);
   const pendingAction = useAppStore('check', (state) => state.pendingAction);
   const extensionMin = getExtensionMinutes(check);
 
@@ -32,7 +32,7 @@ export function CheckAnswerButtons({
         icon="check"
         label={strings.confirm}
         isLoading={pendingAction === 'confirm'}
-        onPress={() => answer('confirm')}
+        onPress={() => submitCommand('confirm')}
       />
       <ButtonRow>
         <Button
@@ -42,7 +42,7 @@ export function CheckAnswerButtons({
           isDisabled={
             extensionMin === 0 || pendingAction === 'confirm' || pendingAction === 'cancel'
           }
-          onPress={() => answer('extend')}
+          onPress={() => submitCommand('extend')}
         />
         {children}
       </ButtonRow>

@@ -11,9 +11,9 @@ import { formatContactNames } from '@/utils/format-names';
 
 const strings = CHECK_STRINGS.unsent;
 
-export function UnsentAnswerNotice({ check }: { check: SecurityCheck }) {
+export function UnsentCommandNotice({ check }: { check: SecurityCheck }) {
   const action = useAppStore('check', (state) =>
-    state.isAnswerUnsent ? state.pendingAction : null,
+    state.isCommandUnsent ? state.pendingAction : null,
   );
   const isOverdue = useAppStore('check', (state) => state.phase === 'overdue');
   const contacts = useAppStore('contacts', (state) => state.contacts);

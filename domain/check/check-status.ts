@@ -1,0 +1,54 @@
+import type { SecurityCheck } from '../schemas/check';
+import { SECOND_MS } from '../time';
+import { type CheckPhase, getCheckPhase } from './check-progress';
+import type { CheckAction, CheckCommand, PhoneCheckState } from './reduce-check';
+
+const UNSENT_DELAY_MS = 4 * SECOND_MS;
+
+export interface CheckContext {
+  deviceNow: number;
+  serverNow: number;
+  isOnline: boolean;
+  isSessionExpired: boolean;
+  isAccountDeleted: boolean;
+  queuedCommands: CheckCommand[];
+}
+
+/** Everything that a screen or a notification may claim about the walker's check. */
+export interface CheckStatus {
+  /** The check that the server holds as running. */
+  runningCheck: SecurityCheck | null;
+  phase: CheckPhase | null;
+  /** The command for `runningCheck` that the server has not yet acknowledged. */
+  pendingAction: CheckAction | null;
+  /** True once `pendingAction` has waited long enough that the walker must be told. */
+  isCommandUnsent: boolean;
+  /** A start that got no response may be running, because its cancel is unacknowledged. */
+  isStartCancellationPending: boolean;
+  /** The server holds, or may hold, a running check. */
+  isInProgress: boolean;
+}
+
+export function getCheckStatus(
+  { latestCheck, submittedAt }: PhoneCheckState,
+  context: CheckContext,
+): CheckStatus {
+  const { queuedCommands } = context;
+  // The server deletes an account's checks with it.
+  const runningCheck =
+    latestCheck?.state === 'running' && !context.isAccountDeleted ? latestCheck : null;
+  const pendingAction = queuedCommands.find(({ id }) => id === runningCheck?.id)?.action ?? null;
+  const isRecent =
+    submittedAt !== null && Math.abs(context.deviceNow - submittedAt) < UNSENT_DELAY_MS;
+  const isDelayed = !context.isOnline || context.isSessionExpired || !isRecent;
+  const isStartCancellationPending = queuedCommands.some(({ id }) => id !== latestCheck?.id);
+
+  return {
+    runningCheck,
+    phase: runningCheck && getCheckPhase(runningCheck, context.serverNow),
+    pendingAction,
+    isCommandUnsent: pendingAction !== null && isDelayed,
+    isStartCancellationPending,
+    isInProgress: runningCheck !== null || isStartCancellationPending,
+  };
+}

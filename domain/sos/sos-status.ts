@@ -1,0 +1,85 @@
+import type { ContactLink } from '../schemas/contact';
+import type { SosEvent } from '../schemas/sos';
+import {
+  type ContactProgress,
+  getAlertProgress,
+  getResolutionProgress,
+  markAttemptsUnconfirmed,
+  selectRecipients,
+} from './delivery-progress';
+import { isPractice } from './event-transitions';
+import type { PhoneSosState, SosContext } from './phone-sos';
+import { getSosPhase, type SosPhase } from './sos-phase';
+import { type DevicePress, isAlerting, isInProgress, type TrackedSos } from './tracked-sos';
+
+/** Everything that a screen or a notification may claim about the walker's SOS. */
+export interface PhoneSosStatus {
+  /** Null when there is no SOS. */
+  phase: SosPhase | null;
+  /** From the press until the server confirms that a real SOS has ended. False in a practice. */
+  isInProgress: boolean;
+  /** The walker is asking for help, whether or not the server knows yet. */
+  isAlerting: boolean;
+  isPractice: boolean;
+  /** False when there is no SOS, or the walker has left the screen of one that is ending. */
+  isVisible: boolean;
+  /** The server's last report is that the SOS is active, even if the walker has since ended it. */
+  isActiveOnServer: boolean;
+  hasOpenedComposer: boolean;
+  /** The press that is counting down or, once the SOS is active, the repeat alert that is unsent. */
+  unconfirmedPress: DevicePress | null;
+  /** Why the SOS is active when the walker may not expect it. */
+  cause: 'cancel_too_late' | 'newer_trigger' | 'missed_check' | null;
+  event: SosEvent | null;
+  /** Null while the contacts are unknown. */
+  recipients: ContactLink[] | null;
+  /** How far the alert has got to each recipient or, once resolved, the message that it is over. */
+  progress: ContactProgress[];
+}
+
+export const NO_SOS_STATUS: PhoneSosStatus = {
+  phase: null,
+  isInProgress: false,
+  isAlerting: false,
+  isPractice: false,
+  isVisible: false,
+  isActiveOnServer: false,
+  hasOpenedComposer: false,
+  unconfirmedPress: null,
+  cause: null,
+  event: null,
+  recipients: null,
+  progress: [],
+};
+
+function getCause({ rejection }: TrackedSos, event: SosEvent | null): PhoneSosStatus['cause'] {
+  if (rejection && rejection !== 'press_refused') return rejection;
+  return event?.trigger === 'check' ? 'missed_check' : null;
+}
+
+export function getSosStatus(state: PhoneSosState, context: SosContext): PhoneSosStatus {
+  const { sos, deliveries } = state;
+  if (!sos) return NO_SOS_STATUS;
+  const phase = getSosPhase(sos, context);
+  const event = state.recentEvents.find(({ id }) => id === sos.sosId) ?? null;
+  const recipients = context.contacts && selectRecipients(sos, context.contacts);
+  const progress = isAlerting(sos)
+    ? getAlertProgress(phase, recipients ?? [], deliveries, event)
+    : getResolutionProgress(recipients ?? [], deliveries);
+  const isListening = context.isOnline && !context.isSessionExpired && !state.areDeliveriesCached;
+
+  return {
+    phase,
+    isInProgress: isInProgress(sos),
+    isAlerting: isAlerting(sos),
+    isPractice: isPractice(sos),
+    isVisible: !sos.isDismissed,
+    isActiveOnServer: sos.serverState === 'active',
+    hasOpenedComposer: sos.hasOpenedComposer,
+    unconfirmedPress: sos.unconfirmedPress,
+    cause: getCause(sos, event),
+    event,
+    recipients,
+    progress: isListening ? progress : markAttemptsUnconfirmed(progress),
+  };
+}

@@ -1,0 +1,84 @@
+import { Mutex } from 'async-mutex';
+
+import type { Clock } from '@domain/time';
+
+import { reportFailure } from '@/utils/log-failure';
+
+import type { Device, LocalNotification } from './device';
+
+/** A notification whose statement holds now. */
+export interface PlannedNotification extends Omit<LocalNotification, 'isSilent'> {
+  /** The server time of a scheduled notification. */
+  showAt?: number;
+  /** One without `showAt` is shown when its `id` or `revision` is new and `shouldShow` is true. */
+  revision?: string | number;
+  shouldShow?: boolean;
+  /** The haptic is felt in the open app even with notifications denied. */
+  shouldVibrate?: boolean;
+}
+
+export interface NotificationPlan {
+  notifications: PlannedNotification[];
+  /** During an SOS, a sound could reveal a walker who is hiding. */
+  isSilent: boolean;
+  /** Keeps the notifications whose ids start with it, while their data has not loaded. */
+  retainedIdPrefix?: string;
+}
+
+/** Makes the system's notifications, an earlier launch's included, match the latest plan. */
+export function createNotificationService(
+  { haptics, notifier }: Pick<Device, 'haptics' | 'notifier'>,
+  serverClock: Clock,
+) {
+  const mutex = new Mutex();
+  let plan: NotificationPlan | null = null;
+
+  function enqueueChange(applyChange: () => Promise<void>) {
+    mutex.runExclusive(applyChange).catch(reportFailure('updateNotifications'));
+  }
+
+  async function removeUnplanned({ notifications, retainedIdPrefix }: NotificationPlan) {
+    for (const id of await notifier.listIds()) {
+      const isRetained = retainedIdPrefix !== undefined && id.startsWith(retainedIdPrefix);
+      const isPlanned = notifications.some((notification) => notification.id === id);
+      if (!isRetained && !isPlanned) await notifier.cancel(id);
+    }
+  }
+
+  // `isSilent` is read at the last moment, because an SOS can start while a change waits its turn.
+  function post({ id, title, body, path }: PlannedNotification, delayMs: number) {
+    return notifier.schedule({ id, title, body, path, isSilent: plan?.isSilent }, delayMs);
+  }
+
+  async function schedule(notification: PlannedNotification, showAt: number, hasMoved: boolean) {
+    const delayMs = showAt - serverClock.now();
+    // One that is already due stays: it is on the lock screen, or Android is late with it. A late
+    // one cannot be silenced, so an SOS removes it.
+    if (delayMs > 0 || hasMoved || plan?.isSilent) await notifier.cancel(notification.id);
+    if (delayMs > 0) await post(notification, delayMs);
+  }
+
+  function applyPlan(next: NotificationPlan, shouldReschedule = false) {
+    const previous = plan;
+    if (!shouldReschedule && JSON.stringify(next) === JSON.stringify(previous)) return;
+    plan = next;
+    for (const notification of next.notifications) {
+      const { id, showAt, revision, shouldShow } = notification;
+      const known = previous?.notifications.find((other) => other.id === id);
+      if (showAt !== undefined) {
+        const hasMoved = known !== undefined && known.showAt !== showAt;
+        enqueueChange(() => schedule(notification, showAt, hasMoved));
+      } else if (shouldShow && (!known || known.revision !== revision)) {
+        if (notification.shouldVibrate && !next.isSilent) haptics.play('warning');
+        enqueueChange(() => post(notification, 0));
+      }
+    }
+    enqueueChange(() => removeUnplanned(next));
+  }
+
+  return {
+    applyPlan,
+    /** For when the clock or a permission may have changed. */
+    reschedule: () => plan && applyPlan(plan, true),
+  };
+}

@@ -1,0 +1,68 @@
+import type { ContactLink } from '@domain/schemas/contact';
+
+import { SESSION_STRINGS } from '@/constants/strings/session';
+import type { Services } from '@/services/create-services';
+import { createNotificationService } from '@/services/notification-service';
+import { selectIsExpired } from '@/stores/account/session-selectors';
+import type { CheckStore } from '@/stores/check/check-store';
+import type { CoreStores } from '@/stores/core-stores';
+import { subscribeToResume } from '@/stores/device-status-store';
+import type { SosStore } from '@/stores/sos/sos-store';
+
+import {
+  planCheckReminders,
+  planLateCommand,
+  planOwnSos,
+  planWalkerAlerts,
+  WALKER_ID_PREFIX,
+} from './plan-notifications';
+
+/** Plans every local notification from the stores' state. No other module posts one. */
+export function startNotifications(
+  services: Services,
+  stores: CoreStores & { check: CheckStore; sos: SosStore },
+): void {
+  const service = createNotificationService(services.device, services.serverClock);
+  let previous = { wasAuthenticated: false, walkers: [] as ContactLink[] };
+
+  function updateNotifications() {
+    const session = stores.session.getState();
+    const sos = stores.sos.getState();
+    const check = stores.check.getState();
+    if (session.status === 'signed_out') {
+      return service.applyPlan({ notifications: [], isSilent: false });
+    }
+    // Until then it is unknown whether a notification must be silent, or still holds.
+    if (!sos.isRestored || !check.isRestored) return;
+
+    const { isForeground } = stores.deviceStatus.getState();
+    const { followedWalkers } = stores.contacts.getState();
+    const walkers = followedWalkers ?? [];
+    const isExpired = selectIsExpired(session);
+    const lateCommand = planLateCommand(check.lateCommandSosId, sos);
+    const notifications = [
+      ...planOwnSos(sos, isForeground),
+      ...planCheckReminders(services, check, isExpired),
+      ...lateCommand,
+      ...planWalkerAlerts(services, walkers, previous.walkers),
+    ];
+    if (isExpired) {
+      const { noticeTitle: title, consequence: body } = SESSION_STRINGS.expired;
+      const shouldShow = previous.wasAuthenticated && !isForeground;
+      notifications.push({ id: 'session-expired', title, body, path: 'map', shouldShow });
+    }
+    previous = { wasAuthenticated: !isExpired, walkers };
+
+    service.applyPlan({
+      notifications,
+      // The response to a late command can report an SOS before the listener does.
+      isSilent: sos.isInProgress || lateCommand.length > 0,
+      retainedIdPrefix: followedWalkers ? undefined : WALKER_ID_PREFIX,
+    });
+  }
+
+  const { check, contacts, session, sos } = stores;
+  for (const source of [check, contacts, session, sos]) source.subscribe(updateNotifications);
+  services.serverClock.subscribeToCorrections(service.reschedule);
+  subscribeToResume(stores.deviceStatus, service.reschedule);
+}
