@@ -7,7 +7,9 @@ import type { PlaceSearch } from '@/services/search/place-search';
 export class FakePlaceSearch implements PlaceSearch {
   places: Place[] = [];
 
-  prepare() {}
+  isReady = () => true;
+
+  async prepare() {}
 
   search(text: string, near: Coordinates | null) {
     return this.places

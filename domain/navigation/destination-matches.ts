@@ -1,6 +1,6 @@
 import { calculateDistanceM } from '../geometry/coordinates';
 import type { Place } from '../places/place';
-import type { PlaceMatch } from '../places/place-index';
+import type { PlaceMatch } from '../places/match-list';
 import type { MapFeature } from '../schemas/feature';
 
 export interface DestinationMatch extends PlaceMatch {
@@ -15,7 +15,7 @@ const LEADING_PLACE_COUNT = 2;
 const SAME_VENUE_DISTANCE_M = 60;
 
 export function convertSafeSpaceToPlace({ id, name, lat, lon }: MapFeature): Place {
-  return { id, name, englishName: null, category: 'building', address: null, lat, lon };
+  return { id, name, englishName: null, category: 'safe_space', address: null, lat, lon };
 }
 
 function isSameVenue(first: Place, second: Place): boolean {

@@ -1,114 +1,165 @@
-import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
+import type { Coordinates } from '../geometry/coordinates';
+import { runAllSteps, type Steps } from '../incremental-task';
 import { MAX_SEARCH_LENGTH } from '../limits';
-import type { Place, PlaceCategory } from './place';
-import { hasDigit, splitIntoTerms } from './search-terms';
-import { createTextSearch, type TextSearch } from './text-index';
-
-export interface PlaceMatch {
-  place: Place;
-  /** In a straight line. Null when the search has no position. */
-  distanceM: number | null;
-}
+import { createAddressIndex } from './address-index';
+import { createMatchList, type MatchList, type PlaceMatch } from './match-list';
+import { createNameIndex, type NameEntry } from './name-index';
+import { type Place, PLACE_CATEGORIES, type PlaceCategory } from './place';
+import { KIND_PHRASES } from './place-kinds';
+import { compactPostcode, createQueryReader, type SearchQuery } from './search-query';
+import { splitIntoKeyTerms } from './search-terms';
 
 export interface PlaceIndex {
   /** Returns the best matches first, and among equal matches the nearest, then the shortest name. */
   search(text: string, near: Coordinates | null, limit?: number): PlaceMatch[];
 }
 
-interface Entry {
+interface PlaceEntry extends NameEntry {
   place: Place;
-  /** The place's names as normalised terms joined by spaces. */
-  names: string[];
-  terms: string[];
+  otherName?: string;
+  /** Added to the cost of the text. */
+  baseCost: number;
 }
 
-const DEFAULT_LIMIT = 20;
-/** People search for these by kind, and their names often omit it. */
-const SEARCHABLE_CATEGORIES: PlaceCategory[] = ['station', 'police'];
+const DEFAULT_LIMIT = 10;
+const PLACES_PER_STEP = 250;
+const OTHER_NAME_COST = 1;
+const DEFAULT_CATEGORY_COST = 2;
+/** Stations are likely destinations. Stops and car parks are often named after the likely one. */
+const CATEGORY_COSTS: Partial<Record<PlaceCategory, number>> = {
+  station: 0,
+  metro: 0,
+  bus_station: 0,
+  police: 0,
+  hospital: 0,
+  bus_stop: 3,
+  tram_stop: 3,
+  parking: 3,
+  cash_machine: 3,
+};
+/** A shorter prefix of a kind would fill the list with places whose names do not match. */
+const MIN_KIND_PREFIX_LENGTH = 4;
+const INEXACT_KIND_COST = 3;
 
-function createEntry(place: Place): Entry {
-  const termsByName = [place.name, place.englishName].flatMap((name) =>
-    name ? [splitIntoTerms(name)] : [],
-  );
-  const keywords = SEARCHABLE_CATEGORIES.includes(place.category) ? [place.category] : [];
-  return {
-    place,
-    names: termsByName.map((terms) => terms.join(' ')),
-    terms: [...termsByName.flat(), ...keywords],
-  };
-}
+function createPlaceNameIndex() {
+  const nameIndex = createNameIndex<PlaceEntry>();
+  const termsByText = new Map<string, string[]>();
 
-/** Indexes each street once, and matches house numbers exactly within the streets that it finds. */
-function createAddressSearch(addresses: readonly Place[]): TextSearch<Entry> {
-  const streets = new Map<string, { terms: string[]; entries: Entry[] }>();
-  for (const entry of addresses.map(createEntry)) {
-    const terms = entry.terms.filter((term) => !hasDigit(term));
-    const street = streets.get(terms.join()) ?? { terms, entries: [] };
-    street.entries.push(entry);
-    streets.set(terms.join(), street);
+  /** Many places share a street and a kind. */
+  function getSharedTerms(text: string): string[] {
+    const terms = termsByText.get(text) ?? [...new Set(splitIntoKeyTerms(text))];
+    termsByText.set(text, terms);
+    return terms;
   }
-  const searchStreets = createTextSearch([...streets.values()]);
 
-  return (terms, maxEditCount) => {
-    const numbers = terms.filter(hasDigit);
-    const words = terms.filter((term) => !hasDigit(term));
-    return searchStreets(words, maxEditCount).flatMap(({ entries }) =>
-      entries.filter((entry) => numbers.every((number) => entry.terms.includes(number))),
-    );
+  return {
+    add(place: Place, otherNames: readonly string[]) {
+      const contextTerms = getSharedTerms(place.address ?? '').concat(
+        getSharedTerms(KIND_PHRASES[place.category]?.join(' ') ?? ''),
+      );
+      const baseCost = CATEGORY_COSTS[place.category] ?? DEFAULT_CATEGORY_COST;
+      nameIndex.add({ nameTerms: splitIntoKeyTerms(place.name), contextTerms, place, baseCost });
+      otherNames.forEach((otherName) =>
+        nameIndex.add({
+          nameTerms: splitIntoKeyTerms(otherName),
+          contextTerms,
+          place,
+          otherName,
+          baseCost: baseCost + OTHER_NAME_COST,
+        }),
+      );
+    },
+    search: (query: SearchQuery, matches: MatchList) =>
+      nameIndex.search(
+        query.terms,
+        () => matches.getMaxCost() - query.cost,
+        (entry, cost) =>
+          matches.add(entry.place, query.cost + cost + entry.baseCost, entry.otherName),
+      ),
   };
 }
 
-/** Lower is better: the whole name, then a station or police station, then any other match. */
-function getMatchRank({ names, place }: Entry, query: string): number {
-  const isProminent = SEARCHABLE_CATEGORIES.includes(place.category);
-  if (names.includes(query)) return isProminent ? 0 : 1;
-  return isProminent && query.length >= 3 ? 2 : 3;
+function createKindIndex() {
+  const placesByCategory = new Map<PlaceCategory, Place[]>();
+  const phraseIndex = createNameIndex<NameEntry & { places: Place[] }>();
+  for (const category of PLACE_CATEGORIES) {
+    const places: Place[] = [];
+    placesByCategory.set(category, places);
+    for (const phrase of KIND_PHRASES[category] ?? []) {
+      phraseIndex.add({ nameTerms: splitIntoKeyTerms(phrase), contextTerms: [], places });
+    }
+  }
+
+  return {
+    add: (place: Place) => placesByCategory.get(place.category)?.push(place),
+    search({ terms, cost: queryCost }: SearchQuery, matches: MatchList) {
+      const isLongEnough = terms.join('').length >= MIN_KIND_PREFIX_LENGTH;
+      phraseIndex.search(terms, matches.getMaxCost, ({ nameTerms, places }, cost) => {
+        if (nameTerms.length !== terms.length || (cost > 0 && !isLongEnough)) return;
+        const kindCost = queryCost + (cost === 0 ? 0 : cost + INEXACT_KIND_COST);
+        if (kindCost <= matches.getMaxCost())
+          places.forEach((place) => matches.add(place, kindCost));
+      });
+    },
+  };
 }
 
-export function createPlaceIndex(places: readonly Place[]): PlaceIndex {
-  const isAddress = ({ category }: Place) => category === 'address';
-  const searchNames = createTextSearch(
-    places.filter((place) => !isAddress(place)).map(createEntry),
-  );
-  // Addresses are most of a town's places, so they are indexed only once a query needs them.
-  let searchAddresses: TextSearch<Entry> | undefined;
+function createPostcodeIndex() {
+  const entries: { code: string; place: Place }[] = [];
+  return {
+    add: (place: Place) => entries.push({ code: compactPostcode(place.name), place }),
+    search({ terms, postcode, cost }: SearchQuery, matches: MatchList) {
+      if (!postcode || terms.length > 0) return;
+      entries.forEach(({ code, place }) => {
+        if (code.startsWith(postcode)) matches.add(place, cost);
+      });
+    },
+  };
+}
 
-  function findEntries(terms: readonly string[], maxEditCount: number): Entry[] {
-    const entries = searchNames(terms, maxEditCount);
-    const hasNumberAndWord = terms.some(hasDigit) && !terms.every(hasDigit);
-    if (!hasNumberAndWord) return entries;
-    searchAddresses ??= createAddressSearch(places.filter(isAddress));
-    return [...entries, ...searchAddresses(terms, maxEditCount)];
+export function* createPlaceIndexInSteps(
+  places: Iterable<Place>,
+  townName: string,
+): Steps<PlaceIndex> {
+  const queryReader = createQueryReader();
+  const names = createPlaceNameIndex();
+  const addresses = createAddressIndex();
+  const kinds = createKindIndex();
+  const postcodes = createPostcodeIndex();
+  queryReader.addLocality(townName);
+
+  function addPlace(place: Place) {
+    const { category, englishName } = place;
+    if (category === 'address' && addresses.addAddress(place)) return;
+    if (category === 'postcode') return void postcodes.add(place);
+    const otherNames = (englishName ? [englishName] : []).concat(place.otherNames ?? []);
+    names.add(place, otherNames);
+    kinds.add(place);
+    if (category === 'street' || category === 'square') addresses.addStreet(place, otherNames);
+    if (category === 'area') queryReader.addLocality(place.name);
+  }
+
+  let placeCount = 0;
+  for (const place of places) {
+    if (placeCount++ % PLACES_PER_STEP === 0) yield;
+    addPlace(place);
   }
 
   return {
     search(text, near, limit = DEFAULT_LIMIT) {
-      const terms = splitIntoTerms(text.slice(0, MAX_SEARCH_LENGTH));
-      const query = terms.join(' ');
-      if (query === '') return [];
-
-      const matches = new Map<Place, PlaceMatch>();
-      function addMatches(maxEditCount: number) {
-        findEntries(terms, maxEditCount)
-          .map((entry) => ({
-            place: entry.place,
-            rank: getMatchRank(entry, query),
-            distanceM: near && Math.round(calculateDistanceM(near, entry.place)),
-          }))
-          .sort(
-            (first, second) =>
-              first.rank - second.rank ||
-              (first.distanceM ?? 0) - (second.distanceM ?? 0) ||
-              first.place.name.length - second.place.name.length,
-          )
-          .slice(0, limit)
-          .forEach(({ place, distanceM }) => matches.set(place, { place, distanceM }));
+      for (const queries of queryReader.read(text.slice(0, MAX_SEARCH_LENGTH))) {
+        const matchList = createMatchList(near, queries[0]?.postcode ?? null, limit);
+        for (const query of queries) {
+          for (const index of [postcodes, names, addresses, kinds]) index.search(query, matchList);
+        }
+        const matches = matchList.getMatches();
+        if (matches.length > 0) return matches;
       }
-
-      addMatches(0);
-      if (matches.size < limit) addMatches(1);
-      if (matches.size === 0) addMatches(2);
-      return [...matches.values()].slice(0, limit);
+      return [];
     },
   };
+}
+
+export function createPlaceIndex(places: Iterable<Place>, townName: string): PlaceIndex {
+  return runAllSteps(createPlaceIndexInSteps(places, townName));
 }

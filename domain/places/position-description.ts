@@ -6,6 +6,7 @@ import {
 } from '../geometry/coordinates';
 import type { LocationFix } from '../schemas/location';
 import type { TownConfig } from '../schemas/town';
+import { splitAddress } from './house-numbers';
 import type { Place, PlaceCategory, PlaceList } from './place';
 
 export type MeasuredPosition = Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>;
@@ -21,22 +22,36 @@ export interface PositionDescription {
 interface PrecisionLevel extends Pick<PositionDescription, 'precision' | 'preposition'> {
   maxAccuracyM: number;
   maxDistanceM: number;
+  /** The default is every category. */
+  category?: PlaceCategory;
   /** Returns null for a place that does not describe a position at this level. */
   getName(place: Place): string | null;
 }
 
-const EXTENDED_CATEGORIES: PlaceCategory[] = ['street', 'area', 'park'];
+/** These cover a large area, have a generic name, or are often named after somewhere else. */
+const IMPRECISE_CATEGORIES: PlaceCategory[] = [
+  'street',
+  'area',
+  'park',
+  'postcode',
+  'bus_stop',
+  'tram_stop',
+  'taxi',
+  'cash_machine',
+  'toilets',
+];
 /** A venue and its address share a position, and the address is the one that is unique. */
 const ADDRESS_PREFERENCE_M = 10;
 
 function getPlaceName({ category, name, address }: Place): string | null {
-  if (EXTENDED_CATEGORIES.includes(category)) return null;
+  if (IMPRECISE_CATEGORIES.includes(category)) return null;
   return address && address !== name ? `${name}, ${address}` : name;
 }
 
 function getStreetName({ category, name, address }: Place): string | null {
   if (category === 'street' || category === 'square') return name;
-  return (category === 'address' ? name : address)?.replace(/^(\S*\d\S* )+/, '') ?? null;
+  if (category === 'address') return splitAddress(name)?.street ?? null;
+  return address && (splitAddress(address)?.street ?? address);
 }
 
 const PRECISION_LEVELS: PrecisionLevel[] = [
@@ -59,14 +74,15 @@ const PRECISION_LEVELS: PrecisionLevel[] = [
     preposition: 'in',
     maxAccuracyM: 500,
     maxDistanceM: 600,
-    getName: ({ category, name }) => (category === 'area' ? `the ${name} area` : null),
+    category: 'area',
+    getName: ({ name }) => `the ${name} area`,
   },
 ];
 
 function findNearestName(places: PlaceList, position: MeasuredPosition, level: PrecisionLevel) {
   const bounds = expandBounds(calculateBounds([position]), level.maxDistanceM);
   let nearest = { name: null as string | null, costM: Infinity };
-  for (const place of places.findWithinBounds(bounds)) {
+  for (const place of places.findWithinBounds(bounds, level.category)) {
     const distanceM = calculatePlanarDistanceM(position, place);
     const costM = distanceM - (place.category === 'address' ? ADDRESS_PREFERENCE_M : 0);
     if (distanceM > level.maxDistanceM || costM >= nearest.costM) continue;

@@ -23,3 +23,12 @@ export function splitIntoTerms(text: string): string[] {
 export function hasDigit(term: string): boolean {
   return /\d/.test(term);
 }
+
+const STOP_WORDS = new Set(['the', 'and', 'of']);
+
+/** Returns the terms of `text` without stop words, unless it has no other terms. */
+export function splitIntoKeyTerms(text: string): string[] {
+  const terms = splitIntoTerms(text);
+  const keyTerms = terms.filter((term) => !STOP_WORDS.has(term));
+  return keyTerms.length > 0 ? keyTerms : terms;
+}

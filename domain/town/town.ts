@@ -28,6 +28,8 @@ export interface Town {
   loadStreetGraph(): Promise<StreetGraph>;
   /** The first call loads the place list. */
   getPlaces(): Place[];
+  /** For work in steps: it creates each place only when it is reached. */
+  iteratePlaces(): Iterable<Place>;
   /** For an emergency call. Needs neither the street graph nor the search index. */
   describePosition(position: MeasuredPosition): PositionDescription | null;
   /** Returns null when no named street is near. The first call loads the street graph. */
@@ -46,6 +48,7 @@ export function createTown(files: TownFiles): Town {
     getStreetGraph: graphTask.getResult,
     loadStreetGraph: graphTask.waitForResult,
     getPlaces: () => (places ??= getPlaceList().getAll()),
+    iteratePlaces: () => getPlaceList().iterate(),
     describePosition: (position) => describePosition(getPlaceList(), config, position),
     findNearestStreetName: (position) => findNearestStreetName(graphTask.getResult(), position),
   };

@@ -1,72 +1,30 @@
 import {
-  calculateBounds,
   calculateDistanceM,
+  calculatePlanarDistanceM,
   type Coordinates,
-  roundCoordinates,
 } from '@domain/geometry/coordinates';
-import { calculateLineLengthM, getPointAtOffset } from '@domain/geometry/polyline';
-import { MAX_NAME_LENGTH } from '@domain/limits';
-import type { Place, PlaceCategory, PlaceData } from '@domain/places/place';
+import { appendToGroup } from '@domain/places/groups';
+import type { PlaceCategory, PlaceData, PlaceDetails } from '@domain/places/place';
+import { splitAddress } from '@domain/places/house-numbers';
 import {
   findNearestStreetName,
   snapToStreet,
   type StreetGraph,
 } from '@domain/streets/street-graph';
 
-import { type Extract, resolveNodes, type Tags } from './extract';
-import { getPlaceCategory } from './place-categories';
-import { isTunnel, WALKABLE_HIGHWAYS } from './walking-rules';
-
-type PlaceDraft = Omit<Place, 'id'>;
+import { type Extract, resolveNodes } from './extract';
+import {
+  calculateCentre,
+  createDrafts,
+  type PlaceDraft,
+  STREET_POINT_SPACING_M,
+} from './place-drafts';
 
 /** Places with the same name and category are one place when a chain of such gaps links them. */
 const MAX_VENUE_GAP_M = 100;
 const MAX_STREET_GAP_M = 600;
+const MIN_DISTRICT_STREET_COUNT = 3;
 const UNADDRESSED_CATEGORIES: PlaceCategory[] = ['street', 'address', 'area', 'square', 'park'];
-
-function calculateCentre(points: readonly Coordinates[]): Coordinates {
-  const { minLat, minLon, maxLat, maxLon } = calculateBounds(points);
-  return { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
-}
-
-/** A destination's label has a length limit, so a longer name could not be routed to. */
-function cleanName(name: string | undefined): string | null {
-  return name?.replace(/\s+/g, ' ').trim().slice(0, MAX_NAME_LENGTH).trim() || null;
-}
-
-/** Returns the named place and the address that an element describes. */
-function createDrafts(tags: Tags, points: readonly Coordinates[]): PlaceDraft[] {
-  const name = cleanName(tags.name);
-  const street = tags['addr:street'];
-  const houseNumber = tags['addr:housenumber'];
-  const address = street && houseNumber ? cleanName(`${houseNumber} ${street}`) : null;
-  if (points.length === 0 || !(name || address)) return [];
-
-  const isStreet = WALKABLE_HIGHWAYS.has(tags.highway ?? '') && !isTunnel(tags);
-  const streetCategory = tags.area === 'yes' || tags.type === 'multipolygon' ? 'square' : 'street';
-  const category = getPlaceCategory(tags) ?? (isStreet ? streetCategory : null);
-  const position = roundCoordinates(
-    category === 'street'
-      ? getPointAtOffset(points, calculateLineLengthM(points) / 2)
-      : calculateCentre(points),
-  );
-
-  const drafts: PlaceDraft[] = [];
-  if (name && category) {
-    const englishName = tags['name:en'] === name ? null : cleanName(tags['name:en']);
-    drafts.push({ name, englishName, category, address, ...position });
-  }
-  if (address) {
-    drafts.push({
-      name: address,
-      englishName: null,
-      category: 'address',
-      address: null,
-      ...position,
-    });
-  }
-  return drafts;
-}
 
 function listDrafts(extract: Extract): PlaceDraft[] {
   const getWayNodes = (wayId: number) => resolveNodes(extract, extract.ways.get(wayId)?.refs ?? []);
@@ -98,27 +56,117 @@ function groupDuplicates(drafts: readonly PlaceDraft[]): PlaceDraft[][] {
   return [...groupsByKey.values()].flat();
 }
 
-function mergeGroup(group: readonly PlaceDraft[]): PlaceDraft {
+function findCentralDraft(group: readonly PlaceDraft[]): PlaceDraft {
   const centre = calculateCentre(group);
-  const central = group.reduce((nearest, draft) =>
+  return group.reduce((nearest, draft) =>
     calculateDistanceM(draft, centre) < calculateDistanceM(nearest, centre) ? draft : nearest,
   );
-  return { ...central, englishName: group.find((draft) => draft.englishName)?.englishName ?? null };
 }
 
-/** Returns the named streets, venues and addresses that a route can reach. */
-export function buildPlaces(extract: Extract, graph: StreetGraph): PlaceData {
-  const reachableDrafts = listDrafts(extract).filter((draft) => snapToStreet(graph, draft));
-  return groupDuplicates(reachableDrafts)
-    .map(mergeGroup)
-    .map(({ name, englishName, category, address, lat, lon }) => [
-      name,
-      englishName,
-      category,
-      UNADDRESSED_CATEGORIES.includes(category)
-        ? null
-        : (address ?? findNearestStreetName(graph, { lat, lon })),
+function mergeGroup(group: readonly PlaceDraft[]): PlaceDraft {
+  const central = findCentralDraft(group);
+  return {
+    ...central,
+    englishName: group.find((draft) => draft.englishName)?.englishName ?? null,
+    otherNames: [...new Set(group.flatMap((draft) => draft.otherNames))],
+    postcode: central.postcode ?? group.find((draft) => draft.postcode)?.postcode,
+    points: group.flatMap((draft) => draft.points),
+  };
+}
+
+/** A venue that fills a building usually shares its name. */
+function removeRepeatedBuildings(drafts: readonly PlaceDraft[]): PlaceDraft[] {
+  const venuesByName = groupDrafts(drafts, ({ category, name }) =>
+    category === 'building' ? undefined : name,
+  );
+  return drafts.filter(
+    (draft) =>
+      !draft.isHouseName ||
+      !venuesByName
+        .get(draft.name)
+        ?.some((venue) => calculateDistanceM(venue, draft) <= MAX_VENUE_GAP_M),
+  );
+}
+
+function groupDrafts(
+  drafts: readonly PlaceDraft[],
+  getKey: (draft: PlaceDraft) => string | undefined,
+) {
+  const draftsByKey = new Map<string, PlaceDraft[]>();
+  for (const draft of drafts) {
+    const key = getKey(draft);
+    if (key !== undefined) appendToGroup(draftsByKey, key, draft);
+  }
+  return draftsByKey;
+}
+
+/** Some mappers give every street of a district the district's name as a local name. */
+function removeDistrictNames(drafts: readonly PlaceDraft[]): PlaceDraft[] {
+  const streetNamesByOtherName = new Map<string, string[]>();
+  for (const { name, otherNames } of drafts.filter(({ category }) => category === 'street')) {
+    otherNames.forEach((otherName) => appendToGroup(streetNamesByOtherName, otherName, name));
+  }
+  const isDistrict = (otherName: string) =>
+    new Set(streetNamesByOtherName.get(otherName)).size >= MIN_DISTRICT_STREET_COUNT;
+  return drafts.map((draft) => ({
+    ...draft,
+    otherNames: draft.otherNames.filter((otherName) => !isDistrict(otherName)),
+  }));
+}
+
+/** Puts each postcode at the most central place that has it. */
+function listPostcodes(drafts: readonly PlaceDraft[]): PlaceDraft[] {
+  return [...groupDrafts(drafts, ({ postcode }) => postcode)].map(([postcode, members]) => {
+    const { name, address, lat, lon } = findCentralDraft(members);
+    const street = splitAddress(address ?? name)?.street ?? null;
+    return {
+      name: postcode,
+      englishName: null,
+      category: 'postcode',
+      address: street,
+      postcode,
+      otherNames: [],
+      points: [],
       lat,
       lon,
-    ]);
+    };
+  });
+}
+
+/** Drops the points that junctions and parallel carriageways put close together. */
+function thinPoints(points: readonly Coordinates[]): [number, number][] {
+  const kept: Coordinates[] = [];
+  for (const point of points) {
+    const isClose = (other: Coordinates) =>
+      calculatePlanarDistanceM(point, other) < STREET_POINT_SPACING_M / 2;
+    if (!kept.some(isClose)) kept.push(point);
+  }
+  // Five decimal places are about 1 m.
+  return kept.map(({ lat, lon }) => [Number(lat.toFixed(5)), Number(lon.toFixed(5))]);
+}
+
+function createRow(draft: PlaceDraft, graph: StreetGraph): PlaceData[number] {
+  const { name, englishName, category, otherNames, postcode, points, lat, lon } = draft;
+  const address = UNADDRESSED_CATEGORIES.includes(category)
+    ? null
+    : (draft.address ?? findNearestStreetName(graph, draft));
+  const details: PlaceDetails = {
+    ...(otherNames.length > 0 && { otherNames }),
+    ...(postcode && { postcode }),
+    ...(points.length > 0 && { points: thinPoints(points) }),
+  };
+  return Object.keys(details).length > 0
+    ? [name, englishName, category, address, lat, lon, details]
+    : [name, englishName, category, address, lat, lon];
+}
+
+/** Returns the named streets, venues, addresses and postcodes that a route can reach. */
+export function buildPlaces(extract: Extract, graph: StreetGraph): PlaceData {
+  const drafts = removeRepeatedBuildings(listDrafts(extract)).filter((draft) =>
+    snapToStreet(graph, draft),
+  );
+  return [
+    ...removeDistrictNames(groupDuplicates(drafts).map(mergeGroup)),
+    ...listPostcodes(drafts),
+  ].map((draft) => createRow(draft, graph));
 }

@@ -30,10 +30,30 @@ const ICON_BY_CATEGORY: Record<PlaceCategory, IconName> = {
   service: 'storefront',
   area: 'map',
   building: 'office-building',
+  postcode: 'map-marker-radius',
+  metro: 'subway-variant',
+  bus_station: 'bus-multiple',
+  tram_stop: 'tram',
+  ferry: 'ferry',
+  taxi: 'taxi',
+  takeaway: 'food',
+  nightclub: 'music',
+  supermarket: 'cart',
+  hospital: 'hospital-building',
+  pharmacy: 'pill',
+  library: 'bookshelf',
+  cinema: 'movie-open',
+  theatre: 'drama-masks',
+  museum: 'bank',
+  bank: 'credit-card',
+  cash_machine: 'cash',
+  post_office: 'email',
+  toilets: 'human-male-female',
+  safe_space: 'home-heart',
 };
 
 export function MatchRow({ match, onPress }: { match: DestinationMatch; onPress(): void }) {
-  const { place, distanceM, safeSpace } = match;
+  const { place, distanceM, otherName, safeSpace } = match;
   const rowProps = {
     title: place.name,
     value: distanceM === null ? undefined : formatDistance(distanceM),
@@ -47,14 +67,15 @@ export function MatchRow({ match, onPress }: { match: DestinationMatch; onPress(
 
   const details = [
     SEARCH_STRINGS.categoryNames[place.category],
-    place.englishName ?? place.address,
+    otherName ?? place.englishName,
+    place.category === 'address' ? place.postcode : place.address,
   ];
   return (
     <ListRow
       {...rowProps}
       icon={ICON_BY_CATEGORY[place.category]}
       tone="accent"
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter((detail) => detail && detail !== place.name).join(' · ')}
     />
   );
 }

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
 import { usePlaceChoice } from '@/hooks/search/use-place-choice';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
@@ -27,7 +28,7 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
   // The destination is the latest recent place, and is of no use as the start.
   const otherRecents = recents?.filter(({ label }) => label !== params?.startFor.destination.label);
   const choosePlace = usePlaceChoice(params);
-  useAnnouncement(query && SEARCH_STRINGS.describeResultCount(matches.length));
+  useAnnouncement(query && matches && SEARCH_STRINGS.describeResultCount(matches.length));
 
   const chooseOnMapRow = (
     <ListGroup>
@@ -53,8 +54,9 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
     >
       <OfflineNotice message={SEARCH_STRINGS.offlineMessage} />
       {/* With nothing to list, the row comes first, where the keyboard does not cover it. */}
-      {matches.length === 0 && chooseOnMapRow}
-      {matches.length > 0 && (
+      {matches?.length === 0 && chooseOnMapRow}
+      {!matches && <SkeletonList />}
+      {matches && matches.length > 0 && (
         <>
           <SectionHeader title={SEARCH_STRINGS.places} />
           <ListGroup>
@@ -70,7 +72,7 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
           </ListGroup>
         </>
       )}
-      {query !== '' && matches.length === 0 && (
+      {query !== '' && matches?.length === 0 && (
         <EmptyState
           icon="map-search"
           tone="neutral"
@@ -92,7 +94,7 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
           onClear={clearRecents}
         />
       )}
-      {matches.length > 0 && chooseOnMapRow}
+      {matches?.length !== 0 && chooseOnMapRow}
     </Screen>
   );
 }

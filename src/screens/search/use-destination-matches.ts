@@ -9,33 +9,32 @@ import { createPlaceIndex } from '@domain/places/place-index';
 
 import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { selectFixNearTown } from '@/stores/location/position-store';
+import { logFailure } from '@/utils/log-failure';
 
-/** Long enough for the screen's opening transition, which indexing would otherwise interrupt. */
-const PREPARE_DELAY_MS = 400;
-
-/** Searches the town's places and the safe spaces for `text`. */
-export function useDestinationMatches(text: string): DestinationMatch[] {
+/** Searches the town's places and the safe spaces for `text`. Returns null until it can. */
+export function useDestinationMatches(text: string): DestinationMatch[] | null {
   const { services, stores } = useAppContext();
   const { placeSearch, town } = services;
   const safeSpaces = useAppStore('features', (state) => state.safeSpaces);
   const safeSpaceIndex = useMemo(
-    () => createPlaceIndex(safeSpaces.map(convertSafeSpaceToPlace)),
-    [safeSpaces],
+    () => createPlaceIndex(safeSpaces.map(convertSafeSpaceToPlace), town.config.name),
+    [safeSpaces, town],
   );
   // The position is read once, so that rows do not change order under the user's finger.
   const [near] = useState(() => selectFixNearTown(stores.position.getState(), town.config));
 
+  const [isReady, setIsReady] = useState(placeSearch.isReady);
   useEffect(() => {
-    const timer = setTimeout(() => placeSearch.prepare(), PREPARE_DELAY_MS);
-    return () => clearTimeout(timer);
+    placeSearch.prepare().then(() => setIsReady(true), logFailure('Indexing the places'));
   }, [placeSearch]);
 
   return useMemo(() => {
     if (text === '') return [];
+    if (!isReady) return null;
     const safeSpaceMatches = safeSpaceIndex.search(text, near).map((match) => ({
       ...match,
       safeSpace: safeSpaces.find(({ id }) => id === match.place.id),
     }));
     return mergeMatches(placeSearch.search(text, near), safeSpaceMatches);
-  }, [text, near, placeSearch, safeSpaceIndex, safeSpaces]);
+  }, [text, isReady, near, placeSearch, safeSpaceIndex, safeSpaces]);
 }

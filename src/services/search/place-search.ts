@@ -1,19 +1,28 @@
 import type { Coordinates } from '@domain/geometry/coordinates';
-import { createPlaceIndex, type PlaceIndex, type PlaceMatch } from '@domain/places/place-index';
+import { createIncrementalTask } from '@domain/incremental-task';
+import type { PlaceMatch } from '@domain/places/match-list';
+import { createPlaceIndexInSteps } from '@domain/places/place-index';
 import type { Town } from '@domain/town/town';
 
 export interface PlaceSearch {
-  /** Builds the index, so that the first keystroke does not have to. */
-  prepare(): void;
-  /** Returns the best matches first, and the nearest first among equal matches. */
+  /** Builds the index in steps, so that the screen responds meanwhile. */
+  prepare(): Promise<void>;
+  isReady(): boolean;
+  /** Returns the best matches first. Before `prepare` has finished, it blocks for the rest. */
   search(text: string, near: Coordinates | null): PlaceMatch[];
 }
 
 export function createPlaceSearch(town: Town): PlaceSearch {
-  let index: PlaceIndex | undefined;
-  const getIndex = () => (index ??= createPlaceIndex(town.getPlaces()));
+  const indexTask = createIncrementalTask(() =>
+    createPlaceIndexInSteps(town.iteratePlaces(), town.config.name),
+  );
+  let isReady = false;
   return {
-    prepare: () => void getIndex(),
-    search: (text, near) => getIndex().search(text, near),
+    async prepare() {
+      await indexTask.waitForResult();
+      isReady = true;
+    },
+    isReady: () => isReady,
+    search: (text, near) => indexTask.getResult().search(text, near),
   };
 }

@@ -6,19 +6,22 @@ function buildPlace(name, eastM, category = 'shop', englishName = null) {
   return { id: `${name} ${eastM}`, name, englishName, category, address: null, ...getPoint(eastM) };
 }
 
-const index = createPlaceIndex([
-  buildPlace('Pääposti', 100),
-  buildPlace('Tuomiokirkko', 200, 'worship', 'Helsinki Cathedral'),
-  buildPlace('St Mary’s Church', 300, 'worship'),
-  buildPlace('Corner Market', 900),
-  buildPlace('Corner Market', 400),
-  buildPlace('Market', 950),
-  buildPlace('Marker Studio', 10),
-  buildPlace('Temple Meads', 800, 'station'),
-  buildPlace('Station Road', 500, 'street'),
-  buildPlace('1 Station Road', 520, 'address'),
-  buildPlace('12 Station Road', 510, 'address'),
-]);
+const index = createPlaceIndex(
+  [
+    buildPlace('Pääposti', 100),
+    buildPlace('Tuomiokirkko', 200, 'worship', 'Helsinki Cathedral'),
+    buildPlace('St Mary’s Church', 300, 'worship'),
+    buildPlace('Corner Market', 900),
+    buildPlace('Corner Market', 400),
+    buildPlace('Market', 950),
+    buildPlace('Marker Studio', 10),
+    buildPlace('Temple Meads', 800, 'station'),
+    buildPlace('Station Road', 500, 'street'),
+    buildPlace('1 Station Road', 520, 'address'),
+    buildPlace('12 Station Road', 510, 'address'),
+  ],
+  'Millford',
+);
 const searchIds = (text) => index.search(text, getPoint(0)).map(({ place }) => place.id);
 
 it.each([
