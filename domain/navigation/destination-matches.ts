@@ -1,6 +1,6 @@
 import { calculateDistanceM } from '../geometry/coordinates';
-import type { Place } from '../places/place';
 import type { PlaceMatch } from '../places/match-list';
+import type { Place } from '../places/place';
 import type { MapFeature } from '../schemas/feature';
 
 export interface DestinationMatch extends PlaceMatch {

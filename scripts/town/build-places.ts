@@ -4,8 +4,8 @@ import {
   type Coordinates,
 } from '@domain/geometry/coordinates';
 import { appendToGroup } from '@domain/places/groups';
-import type { PlaceCategory, PlaceData, PlaceDetails } from '@domain/places/place';
 import { splitAddress } from '@domain/places/house-numbers';
+import type { PlaceCategory, PlaceData, PlaceDetails } from '@domain/places/place';
 import {
   findNearestStreetName,
   snapToStreet,

@@ -9,7 +9,7 @@ test('search and choosing on the map', async ({ openApp }) => {
   const { page } = app;
   await waitForFeatures(app);
   await openSearch(page);
-  await captureWhenShown(page, /Search for a street/, 'search-no-recents');
+  await captureWhenShown(page, /Search for an address/, 'search-no-recents');
 
   await page.getByRole('textbox').fill('qqqq');
   await captureWhenShown(page, 'No places match', 'search-no-match');
