@@ -89,7 +89,8 @@ export function createNativeConfig({
       buildNumber: String(buildNumber),
       config: { usesNonExemptEncryption: false },
       // `Linking.canOpenURL` rejects for a scheme that is not listed.
-      infoPlist: { LSApplicationQueriesSchemes: ['tel'] },
+      // Without the `audio` mode, iOS mutes the spoken turns of a locked phone.
+      infoPlist: { LSApplicationQueriesSchemes: ['tel'], UIBackgroundModes: ['audio'] },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {

@@ -1,5 +1,6 @@
-import type { Coordinates } from '@domain/geometry/coordinates';
-import type { Destination, RoutePlan } from '@domain/schemas/route';
+import type { PlanUpdate } from '@domain/navigation/walk-events';
+import type { CallableInput } from '@domain/schemas/callables';
+import type { RoutePlan } from '@domain/schemas/route';
 
 import type { RouteProvider } from '@/services/route/route-provider';
 import { ConnectionError } from '@/utils/connection-error';
@@ -7,22 +8,18 @@ import { ConnectionError } from '@/utils/connection-error';
 export class FakeRouteProvider implements RouteProvider {
   /** The answer to every request. Null fails as it would with the server unreachable. */
   answer: RoutePlan | Error | null = null;
-  readonly requests: { origin: Coordinates; destination: Destination }[] = [];
+  readonly requests: CallableInput<'planRoute'>[] = [];
   /** What has been written back to each plan, by id. */
-  readonly planUpdates: Record<string, Partial<RoutePlan>> = {};
+  readonly planUpdates: Record<string, PlanUpdate> = {};
 
-  async planRoute({ lat, lon }: Coordinates, destination: Destination) {
-    this.requests.push({ origin: { lat, lon }, destination });
+  async planRoute(request: CallableInput<'planRoute'>) {
+    this.requests.push(request);
     if (!this.answer) throw new ConnectionError('planRoute is unreachable');
     if (this.answer instanceof Error) throw this.answer;
     return this.answer;
   }
 
-  async startPlan(planId: string, chosenIndex: number, startedAt: number) {
-    this.planUpdates[planId] = { state: 'active', chosenIndex, startedAt };
-  }
-
-  async endPlan(planId: string, state: 'arrived' | 'cancelled') {
-    this.planUpdates[planId] = { ...this.planUpdates[planId], state };
+  async updatePlan(planId: string, update: PlanUpdate) {
+    this.planUpdates[planId] = { ...this.planUpdates[planId], ...update };
   }
 }

@@ -7,7 +7,7 @@ import type {
 
 import type { BasemapProperties } from '@domain/town/basemap';
 
-import { CIRCLE_FILL_ALPHA } from '@/adapters/map/overlay-styles';
+import { CIRCLE_FILL_ALPHA, DOT_INTERVAL, type LineStroke } from '@/adapters/map/overlay-styles';
 import { FONTS, type Theme } from '@/constants/theme';
 
 type BasemapKind = BasemapProperties['kind'];
@@ -45,7 +45,7 @@ function buildWayLayer(kind: BasemapKind, color: string, width: number): LayerSp
 /** A line with a negative `zIndex` belongs to the ground, so it is drawn beneath the street names. */
 function buildOverlayLineLayer(
   id: string,
-  isDashed: boolean,
+  pattern: NonNullable<LineStroke['pattern']> | 'solid',
   isGround = false,
 ): LayerSpecification {
   return {
@@ -54,18 +54,19 @@ function buildOverlayLineLayer(
     source: OVERLAY_SOURCE_ID,
     filter: [
       'all',
-      ['==', ['get', 'isDashed'], isDashed],
+      ['==', ['get', 'pattern'], pattern],
       [isGround ? '<' : '>=', ['get', 'zIndex'], 0],
     ],
     layout: {
-      'line-cap': isDashed ? 'butt' : 'round',
+      'line-cap': pattern === 'dashed' ? 'butt' : 'round',
       'line-join': 'round',
       'line-sort-key': ['get', 'zIndex'],
     },
     paint: {
       'line-color': ['get', 'color'],
       'line-width': ['get', 'width'],
-      ...(isDashed && { 'line-dasharray': [3, 2] }),
+      ...(pattern === 'dashed' && { 'line-dasharray': [3, 2] }),
+      ...(pattern === 'dotted' && { 'line-dasharray': [0, DOT_INTERVAL] }),
     },
   };
 }
@@ -88,7 +89,7 @@ export function buildBasemapStyle({ colors, map }: Theme, hasTiles = true): Styl
       buildWayLayer('path', map.road, 0.9),
       buildWayLayer('road', map.road, 5),
       buildWayLayer('major_road', map.road, 8),
-      buildOverlayLineLayer('ground-lines', false, true),
+      buildOverlayLineLayer('ground-lines', 'solid', true),
       {
         id: 'street-names',
         type: 'symbol',
@@ -116,8 +117,9 @@ export function buildBasemapStyle({ colors, map }: Theme, hasTiles = true): Styl
         filter: ['==', ['geometry-type'], 'Polygon'],
         paint: { 'fill-color': ['get', 'color'], 'fill-opacity': CIRCLE_FILL_ALPHA },
       },
-      buildOverlayLineLayer('dashed-lines', true),
-      buildOverlayLineLayer(SOLID_LINE_LAYER_ID, false),
+      buildOverlayLineLayer('dashed-lines', 'dashed'),
+      buildOverlayLineLayer(SOLID_LINE_LAYER_ID, 'solid'),
+      buildOverlayLineLayer('dotted-lines', 'dotted'),
     ],
   };
 }

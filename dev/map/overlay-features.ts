@@ -13,7 +13,7 @@ export function convertToLngLat({ lat, lon }: Coordinates): [number, number] {
 function buildLineFeatures({ id, kind, points }: MapLine, theme: Theme): GeoJSON.Feature[] {
   return getLineStrokes(kind, theme).map((stroke) => ({
     type: 'Feature',
-    properties: { isDashed: false, ...stroke, lineId: kind === 'alternative' ? id : null },
+    properties: { pattern: 'solid', ...stroke, lineId: kind === 'alternative' ? id : null },
     geometry: { type: 'LineString', coordinates: points.map(convertToLngLat) },
   }));
 }
@@ -26,7 +26,7 @@ function buildCircleFeature(circle: MapCircle): GeoJSON.Feature {
   });
   return {
     type: 'Feature',
-    properties: { color: circle.color, width: 1.5, zIndex: 0, isDashed: true },
+    properties: { color: circle.color, width: 1.5, zIndex: 0, pattern: 'dashed' },
     geometry: { type: 'Polygon', coordinates: [ring.map(convertToLngLat)] },
   };
 }

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
-import type { Coordinates } from '../geometry/coordinates';
+import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
 import { calculateLineLengthM, projectOntoLine, sliceLine } from '../geometry/polyline';
 import type { LocationFix } from '../schemas/location';
 import { SECOND_MS } from '../time';
 
 export const routeProgressSchema = z.object({
-  /** `approaching` means that the walker has yet to reach the line, as from inside a building. */
-  status: z.enum(['approaching', 'on_route', 'off_route', 'arrived']),
+  /**
+   * `approaching` means that the walker has yet to reach the line, as from inside a building.
+   * `past_end` means that they are between the line's end and a destination that it stops short of.
+   */
+  status: z.enum(['approaching', 'on_route', 'off_route', 'past_end', 'arrived']),
   /** The distance walked along the line. */
   offsetM: z.number(),
   /** The time of the latest fix that matched the line, or of the start. */
@@ -18,13 +21,30 @@ export const routeProgressSchema = z.object({
   closestDistanceM: z.number().nullable(),
   /** The current run of consecutive fixes that did not match. */
   misses: z.object({ count: z.number(), firstAt: z.number() }).nullable(),
+  /** The time of the first of the current run of fixes that are near the destination. */
+  nearSince: z.number().nullable().default(null),
 });
 export type RouteProgress = z.infer<typeof routeProgressSchema>;
+
+/** A route's line, and the destination that the line ends as near to as the streets allow. */
+export interface Course {
+  line: readonly Coordinates[];
+  destination: Coordinates;
+}
 
 const MAX_ACCURACY_M = 50;
 const MAX_FIX_AGE_MS = 20 * SECOND_MS;
 const MIN_TOLERANCE_M = 30;
-const ARRIVAL_DISTANCE_M = 15;
+
+/** The distance left along the line at which its end is reached. */
+const LINE_END_DISTANCE_M = 15;
+/** A walker this near the destination is at it, wherever the line is. */
+export const ARRIVAL_RADIUS_M = 20;
+/** A line that ends this near its destination ends at its door. Any other stops short of it. */
+const MAX_ARRIVAL_SHORTFALL_M = 50;
+const OFF_LINE_ARRIVAL_DELAY_MS = 3 * SECOND_MS;
+/** Longer than it takes to walk through the arrival radius on a part of the line that passes it. */
+const ON_LINE_ARRIVAL_DELAY_MS = 35 * SECOND_MS;
 
 // A fix is matched only near the current offset, so that a later part of the route that passes
 // close by is not taken for progress.
@@ -41,15 +61,32 @@ const RUNNING_SPEED_M_PER_S = 3;
 const OFF_ROUTE_MISS_COUNT = 4;
 const OFF_ROUTE_DELAY_MS = 5 * SECOND_MS;
 
-export function createRouteProgress(startedAt: number): RouteProgress {
+/**
+ * `originDistanceM` is how far from the line's start the walker was when the route was planned, so
+ * that one who has moved away since is off route. It is null when they chose the start themselves.
+ */
+export function createRouteProgress(
+  startedAt: number,
+  originDistanceM: number | null = null,
+): RouteProgress {
   return {
     status: 'on_route',
     offsetM: 0,
     matchedAt: startedAt,
     hasJoined: false,
-    closestDistanceM: null,
+    closestDistanceM: originDistanceM,
     misses: null,
+    nearSince: null,
   };
+}
+
+/** Returns whether `route` ends too far from its destination for its end to be the arrival. */
+export function stopsShort({ shortfallM }: { shortfallM: number }): boolean {
+  return shortfallM > MAX_ARRIVAL_SHORTFALL_M;
+}
+
+function calculateShortfallM({ line, destination }: Course): number {
+  return calculateDistanceM(line.at(-1) ?? destination, destination);
 }
 
 /** Returns whether `fix` is too inaccurate or too old to say where on the route the walker is. */
@@ -90,7 +127,7 @@ function recordMiss(
   const isSustained =
     misses.count >= OFF_ROUTE_MISS_COUNT && fix.recordedAt - misses.firstAt >= OFF_ROUTE_DELAY_MS;
   if (progress.hasJoined) {
-    return { ...progress, misses, status: isSustained ? 'off_route' : 'on_route' };
+    return { ...progress, misses, status: isSustained ? 'off_route' : progress.status };
   }
 
   const { distanceM } = projectOntoLine(fix, sliceLine(line, 0, LOOK_AHEAD_M));
@@ -100,32 +137,64 @@ function recordMiss(
   return { ...progress, misses, closestDistanceM, status };
 }
 
-/** Returns the progress of a walker who is known to be `offsetM` along `line` at time `now`. */
-export function moveToOffset(
-  line: readonly Coordinates[],
-  offsetM: number,
-  now: number,
-): RouteProgress {
-  const hasArrived = calculateLineLengthM(line) - offsetM <= ARRIVAL_DISTANCE_M;
-  return {
-    ...createRouteProgress(now),
-    status: hasArrived ? 'arrived' : 'on_route',
-    offsetM,
-    hasJoined: true,
-  };
+/** Returns the progress of a walker who is known to be `offsetM` along the line at time `now`. */
+export function moveToOffset(course: Course, offsetM: number, now: number): RouteProgress {
+  const progress = { ...createRouteProgress(now), offsetM, hasJoined: true };
+  if (calculateLineLengthM(course.line) - offsetM > LINE_END_DISTANCE_M) return progress;
+  const shortfallM = calculateShortfallM(course);
+  return { ...progress, status: stopsShort({ shortfallM }) ? 'past_end' : 'arrived' };
 }
 
-/** Returns the progress along `line` after `fix`. A weak fix changes nothing. */
+/** The walker finds their own way from the line's end, so any way towards the destination will do. */
+function isPastEnd(course: Course, progress: RouteProgress, fix: LocationFix): boolean {
+  const shortfallM = calculateShortfallM(course);
+  const marginM = progress.status === 'past_end' ? getToleranceM(fix) : 0;
+  return (
+    stopsShort({ shortfallM }) &&
+    calculateDistanceM(fix, course.destination) <= shortfallM + marginM
+  );
+}
+
+function followLine(course: Course, progress: RouteProgress, fix: LocationFix): RouteProgress {
+  const offsetM = findOffsetM(course.line, progress, fix);
+  if (offsetM !== null) {
+    const isNoise = offsetM < progress.offsetM && progress.offsetM - offsetM < MIN_BACKTRACK_M;
+    return moveToOffset(course, isNoise ? progress.offsetM : offsetM, fix.recordedAt);
+  }
+  return isPastEnd(course, progress, fix)
+    ? moveToOffset(course, calculateLineLengthM(course.line), fix.recordedAt)
+    : recordMiss(course.line, progress, fix);
+}
+
+function isNearDestination(course: Course, fix: LocationFix, isOnLine: boolean): boolean {
+  const distanceM = calculateDistanceM(fix, course.destination);
+  if (isOnLine) {
+    // A route may start beside its destination, as across a fence, and GPS cannot tell the two apart.
+    const hasLeftStart = calculateDistanceM(fix, course.line[0] ?? fix) > ARRIVAL_RADIUS_M;
+    return hasLeftStart && distanceM <= ARRIVAL_RADIUS_M;
+  }
+  // A walker who is nearer the destination than its door is has gone in by another.
+  const shortfallM = calculateShortfallM(course);
+  const doorDistanceM = stopsShort({ shortfallM }) ? 0 : shortfallM;
+  return distanceM <= Math.max(ARRIVAL_RADIUS_M, doorDistanceM);
+}
+
+/** Returns the progress along `course` after `fix`. A weak fix changes nothing. */
 export function advanceProgress(
-  line: readonly Coordinates[],
+  course: Course,
   progress: RouteProgress,
   fix: LocationFix,
   now: number,
 ): RouteProgress {
   if (progress.status === 'arrived' || isWeakFix(fix, now)) return progress;
 
-  const offsetM = findOffsetM(line, progress, fix);
-  if (offsetM === null) return recordMiss(line, progress, fix);
-  const isNoise = offsetM < progress.offsetM && progress.offsetM - offsetM < MIN_BACKTRACK_M;
-  return moveToOffset(line, isNoise ? progress.offsetM : offsetM, fix.recordedAt);
+  const next = followLine(course, progress, fix);
+  if (next.status === 'arrived') return next;
+  const isOnLine = next.status === 'on_route' && next.misses === null;
+  if (!isNearDestination(course, fix, isOnLine)) return { ...next, nearSince: null };
+
+  const nearSince = progress.nearSince ?? fix.recordedAt;
+  const delayMs = isOnLine ? ON_LINE_ARRIVAL_DELAY_MS : OFF_LINE_ARRIVAL_DELAY_MS;
+  const hasArrived = fix.recordedAt - nearSince >= delayMs;
+  return { ...next, nearSince, status: hasArrived ? 'arrived' : next.status };
 }

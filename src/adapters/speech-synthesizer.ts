@@ -4,7 +4,8 @@ import type { SpeechSynthesizer } from '@/services/device';
 import { logFailure } from '@/utils/log-failure';
 
 export const speechSynthesizer: SpeechSynthesizer = {
-  speak: (text) => Speech.speak(text, { language: 'en-GB' }),
+  // The app's own audio session is muted when the phone locks, and belongs to the voice trigger.
+  speak: (text) => Speech.speak(text, { language: 'en-GB', useApplicationAudioSession: false }),
   stop() {
     Speech.stop().catch(logFailure('Stopping speech'));
   },

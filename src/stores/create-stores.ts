@@ -5,6 +5,7 @@ import { createCheckStore } from '@/stores/check/check-store';
 import { createSharingStore } from '@/stores/location/sharing-store';
 import { createFeaturesStore } from '@/stores/map/features-store';
 import { startNotifications } from '@/stores/notifications/start-notifications';
+import { createRouteSettingsStore } from '@/stores/route/route-settings-store';
 import { createWalkStore } from '@/stores/route/walk-store';
 import { createSosStore } from '@/stores/sos/sos-store';
 import { createVoiceStore } from '@/stores/sos/voice-store';
@@ -17,13 +18,14 @@ export function createStores(services: Services) {
   const sos = createSosStore(services, core);
   const check = createCheckStore(services, core);
   const features = createFeaturesStore(services, core);
-  const walk = createWalkStore(services, { ...core, check, sos });
+  const routeSettings = createRouteSettingsStore(services, core);
+  const walk = createWalkStore(services, { ...core, check, features, routeSettings, sos });
   const voice = createVoiceStore(services, { ...core, sos });
   const sharing = createSharingStore(services, { ...core, check, sos, walk });
   const permissionIntro = createPermissionIntroStore(services, core);
   startClockSync(services, { ...core, check, sos });
-  startNotifications(services, { ...core, check, sos });
-  return { ...core, check, features, permissionIntro, sharing, sos, voice, walk };
+  startNotifications(services, { ...core, check, sos, walk });
+  return { ...core, check, features, permissionIntro, routeSettings, sharing, sos, voice, walk };
 }
 
 export type Stores = ReturnType<typeof createStores>;

@@ -34,7 +34,17 @@ export interface MapPosition extends Coordinates {
 export interface MapLine {
   id: string;
   points: readonly Coordinates[];
-  kind: 'route' | 'alternative' | 'walked' | 'boundary' | 'lit';
+  /** A `gap` or an `unscored` stretch lies on top of a `route`. A `connector` joins it to a pin. */
+  kind:
+    | 'route'
+    | 'gap'
+    | 'unscored'
+    | 'connector'
+    | 'alternative'
+    | 'walked'
+    | 'trail'
+    | 'boundary'
+    | 'lit';
 }
 
 export interface MapCircle extends Coordinates {

@@ -71,6 +71,6 @@ test(
     await app.launch();
 
     await expect(getButton(page, 'End walk')).toBeVisible();
-    await expect(getButton(page, 'The Corn Exchange, safe space').last()).toBeAttached();
+    await expect(page.getByLabel('Destination: The Corn Exchange')).toBeAttached();
   },
 );

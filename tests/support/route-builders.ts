@@ -1,6 +1,10 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+
 import { calculateLineLengthM, encodePolyline } from '@domain/geometry/polyline';
 import type { RouteCandidate, RoutePlan } from '@domain/schemas/route';
 
+import townConfig from '../../town/town.json';
 import { buildPosition, START_TIME } from './builders';
 
 /** Builds a line from [eastM, northM] offsets from the town centre. */
@@ -11,6 +15,8 @@ export function buildLine(...offsets: [number, number][]) {
 /** Runs 200 m north, turns right, and runs 100 m east. */
 export const CORNER_LINE = buildLine([0, 0], [0, 200], [100, 200]);
 export const STATION = { label: 'Central Station', ...buildPosition(100, 200) };
+
+export const NO_PREFERENCES = { isStepFree: false, isThroughCentre: false };
 
 export function buildRoute(overrides: Partial<RouteCandidate> = {}, line = CORNER_LINE) {
   const distanceM = Math.round(calculateLineLengthM(line));
@@ -39,6 +45,13 @@ export function buildRoute(overrides: Partial<RouteCandidate> = {}, line = CORNE
     warnings: [],
     ...overrides,
   } satisfies RouteCandidate;
+}
+
+/** Builds daily opening hours that end `minuteCount` minutes after `START_TIME`. */
+export function buildHoursUntil(minuteCount: number) {
+  const formatOffset = (offsetMin: number) =>
+    format(START_TIME + offsetMin * 60_000, 'HH:mm', { in: tz(townConfig.timeZone) });
+  return Array(7).fill([[formatOffset(-240), formatOffset(minuteCount)]]);
 }
 
 export function buildPlan(overrides: Partial<RoutePlan> = {}): RoutePlan {

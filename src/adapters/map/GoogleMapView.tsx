@@ -42,6 +42,7 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
   const [isReady, setIsReady] = useState(false);
   // The rotate gesture is off, so only the handle's commands change the heading.
   const [cameraHeadingDeg, setCameraHeadingDeg] = useState(props.initialCamera.headingDeg ?? 0);
+  const [zoomLevel, setZoomLevel] = useState(Math.round(props.initialCamera.zoom));
   const mapStyle = useMemo(() => buildGoogleMapStyle(theme), [theme]);
 
   useImperativeHandle(ref, () => ({
@@ -67,10 +68,12 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
       mapRef.current.getCamera(),
       mapRef.current.getMapBoundaries(),
     ]);
+    const zoom = camera.zoom ?? props.initialCamera.zoom;
+    setZoomLevel(Math.round(zoom));
     props.onViewportChange?.({
       centre: convertFromLatLng(camera.center),
       bounds: calculateBounds([southWest, northEast].map(convertFromLatLng)),
-      zoom: camera.zoom ?? props.initialCamera.zoom,
+      zoom,
     });
   }
 
@@ -132,7 +135,13 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
       {circle && <GoogleCircle circle={circle} />}
       {accuracyCircle && <GoogleCircle circle={accuracyCircle} />}
       {lines?.map((line) => (
-        <GoogleLine key={line.id} {...line} theme={theme} onLinePress={onLinePress} />
+        <GoogleLine
+          key={line.id}
+          {...line}
+          theme={theme}
+          zoom={zoomLevel}
+          onLinePress={onLinePress}
+        />
       ))}
       <GoogleMarkers
         markers={markers}

@@ -1,33 +1,50 @@
 import { memo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { Circle, Polyline } from 'react-native-maps';
+
+import { RADIANS_PER_DEGREE } from '@domain/geometry/coordinates';
 
 import { type Theme, applyAlpha } from '@/constants/theme';
 import type { MapCircle, MapLine, MapViewProps } from '@/types/map';
 
 import { convertToLatLng } from './lat-lng';
-import { CIRCLE_FILL_ALPHA, getLineStrokes } from './overlay-styles';
+import { CIRCLE_FILL_ALPHA, DOT_INTERVAL, getLineStrokes, type LineStroke } from './overlay-styles';
 
 /** Android reads these lengths as pixels and iOS as metres. They suit both at street scale. */
 const DASH_PATTERN = [18, 12];
+const EQUATOR_M_PER_POINT_AT_ZOOM_0 = 156_543;
 
-type GoogleLineProps = MapLine & Pick<MapViewProps, 'onLinePress'> & { theme: Theme };
+interface GoogleLineProps extends MapLine, Pick<MapViewProps, 'onLinePress'> {
+  theme: Theme;
+  zoom: number;
+}
+
+/** Dots must match their stroke's width at every zoom, in the unit that the platform reads. */
+function buildDashPattern({ pattern, width }: LineStroke, lat: number, zoom: number) {
+  if (pattern !== 'dotted') return pattern && DASH_PATTERN;
+  const metresPerPoint =
+    (EQUATOR_M_PER_POINT_AT_ZOOM_0 * Math.cos(lat * RADIANS_PER_DEGREE)) / 2 ** zoom;
+  const unitsPerPoint = Platform.OS === 'ios' ? metresPerPoint : PixelRatio.get();
+  return [width * unitsPerPoint, width * (DOT_INTERVAL - 1) * unitsPerPoint];
+}
 
 export const GoogleLine = memo(function GoogleLine(props: GoogleLineProps) {
-  const { id, points, kind, theme, onLinePress } = props;
+  const { id, points, kind, theme, zoom, onLinePress } = props;
+  const [start] = points;
   // iOS keeps drawing the previous path of a polyline whose coordinates become empty.
-  if (points.length < 2) return null;
+  if (!start || points.length < 2) return null;
 
   const coordinates = points.map(convertToLatLng);
-  return getLineStrokes(kind, theme).map(({ color, width, zIndex, isDashed }) => (
+  return getLineStrokes(kind, theme).map((stroke) => (
     <Polyline
-      key={zIndex}
+      key={stroke.zIndex}
       coordinates={coordinates}
-      strokeColor={color}
-      strokeWidth={width}
-      zIndex={zIndex}
-      lineCap={isDashed ? 'butt' : 'round'}
+      strokeColor={stroke.color}
+      strokeWidth={stroke.width}
+      zIndex={stroke.zIndex}
+      lineCap={stroke.pattern === 'dashed' ? 'butt' : 'round'}
       lineJoin="round"
-      lineDashPattern={isDashed ? DASH_PATTERN : undefined}
+      lineDashPattern={buildDashPattern(stroke, start.lat, zoom)}
       tappable={kind === 'alternative'}
       onPress={() => onLinePress?.(id)}
     />

@@ -5,7 +5,7 @@ export interface LineStroke {
   color: string;
   width: number;
   zIndex: number;
-  isDashed?: boolean;
+  pattern?: 'dashed' | 'dotted';
 }
 
 export const CAMERA_ANIMATION_MS = 600;
@@ -13,6 +13,9 @@ export const CAMERA_ANIMATION_MS = 600;
 export const FIT_MARGIN = { top: 40, right: 48, bottom: 32, left: 48 };
 export const MIN_ZOOM = 10;
 export const MAX_ZOOM = 20;
+
+/** The distance between the centres of two dots, in stroke widths. */
+export const DOT_INTERVAL = 1.7;
 
 export const CIRCLE_FILL_ALPHA = 0.12;
 /** A smaller error is covered by the position's own halo. */
@@ -27,16 +30,33 @@ export function getLineStrokes(kind: MapLine['kind'], { colors, map }: Theme): L
         { color: map.litStreet, width: 2, zIndex: -1 },
       ];
     case 'boundary':
-      return [{ color: applyAlpha(colors.accentText, 0.7), width: 2, zIndex: 1, isDashed: true }];
+      return [
+        { color: applyAlpha(colors.accentText, 0.7), width: 2, zIndex: 1, pattern: 'dashed' },
+      ];
     case 'alternative':
-      return [{ color: map.routeAlternative, width: 6, zIndex: 2 }];
+      return [
+        { color: map.land, width: 9, zIndex: 2 },
+        { color: map.routeAlternative, width: 6, zIndex: 3 },
+      ];
     case 'walked':
-      return [{ color: applyAlpha(map.route, 0.45), width: 7, zIndex: 3 }];
+      return [{ color: map.routeAlternative, width: 6, zIndex: 3 }];
     case 'route':
       return [
-        { color: map.routeOutline, width: 10, zIndex: 4 },
-        { color: map.route, width: 7, zIndex: 5 },
+        { color: applyAlpha(map.route, 0.2), width: 20, zIndex: 4 },
+        { color: map.routeOutline, width: 10, zIndex: 5 },
+        { color: map.route, width: 7, zIndex: 6 },
       ];
+    case 'gap':
+      return [
+        { color: map.routeOutline, width: 8, zIndex: 7 },
+        { color: map.route, width: 5.5, zIndex: 8, pattern: 'dotted' },
+      ];
+    case 'unscored':
+      return [{ color: map.road, width: 4, zIndex: 7 }];
+    case 'connector':
+      return [{ color: colors.textSecondary, width: 4, zIndex: 8, pattern: 'dotted' }];
+    case 'trail':
+      return [{ color: colors.guardian, width: 5, zIndex: 8, pattern: 'dotted' }];
   }
 }
 

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+
+import type { Arrival } from '@domain/navigation/walk';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { Button } from '@/components/ui/Button';
@@ -10,15 +11,12 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
-import { useAppStore, useServices } from '@/hooks/use-app-context';
-import type { Arrival } from '@/stores/route/walk-store';
+import { useAppStore } from '@/hooks/use-app-context';
 
 export function ArrivalSummary({ arrival }: { arrival: Arrival }) {
-  const { haptics } = useServices().device;
   const formatTime = useClockTime();
   const dismissArrival = useAppStore('walk', (state) => state.dismissArrival);
   useAnnouncement(FOLLOWING_STRINGS.arrived);
-  useEffect(() => haptics.play('success'), [haptics]);
 
   return (
     <>

@@ -10,18 +10,19 @@ import {
 } from '@domain/geometry/coordinates';
 import { getPointAtOffset, sliceLine } from '@domain/geometry/polyline';
 import { calculateHeadingDeg } from '@domain/navigation/guidance';
+import type { ActiveWalk } from '@domain/navigation/walk';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import type { Walk } from '@/storage/route/stored-walk';
 import { selectFixNearTown } from '@/stores/location/position-store';
-import type { WalkState } from '@/stores/route/walk-store';
 import type { MapCamera, MapHandle, MapLine, MapPadding, MapPosition } from '@/types/map';
 
+import { buildRouteLines } from './route-lines';
 import { buildDestinationMarker } from './route-markers';
+import { useRouteFeatures } from './use-route-features';
 
-interface FollowingMapProps extends Pick<WalkState, 'line' | 'progress'> {
-  walk: Walk;
+interface FollowingMapProps {
+  walk: ActiveWalk;
   padding: MapPadding;
   isCameraFollowing: boolean;
   onUserPan(): void;
@@ -50,7 +51,8 @@ function buildCamera(position: Coordinates, headingDeg: number, lookAheadM: numb
 }
 
 export function FollowingMap(props: FollowingMapProps) {
-  const { walk, line, progress, padding, isCameraFollowing, onUserPan } = props;
+  const { walk, padding, isCameraFollowing, onUserPan } = props;
+  const { destination, route, line, progress } = walk;
   const { offsetM } = progress;
   const { config } = useServices().town;
   const mapRef = useRef<MapHandle>(null);
@@ -80,11 +82,13 @@ export function FollowingMap(props: FollowingMapProps) {
   const lines = useMemo(
     (): MapLine[] => [
       { id: 'walked', kind: 'walked', points: offsetM > 0 ? sliceLine(line, 0, offsetM) : [] },
-      { id: 'remaining', kind: 'route', points: sliceLine(line, offsetM) },
+      ...buildRouteLines(route, line, destination, offsetM),
     ],
-    [line, offsetM],
+    [route, line, destination, offsetM],
   );
-  const markers = useMemo(() => [buildDestinationMarker(walk.destination)], [walk.destination]);
+  const paths = useMemo(() => [line], [line]);
+  const features = useRouteFeatures(paths, destination);
+  const markers = useMemo(() => [buildDestinationMarker(destination)], [destination]);
   const linePosition: MapPosition = fix
     ? { ...linePoint, headingDeg, accuracyM: fix.accuracyM }
     : { ...linePoint, accuracyM: 0, tone: 'stale' };
@@ -92,9 +96,11 @@ export function FollowingMap(props: FollowingMapProps) {
   return (
     <FeatureMap
       ref={mapRef}
+      showsLitStreets
       initialCamera={camera}
       padding={padding}
       lines={lines}
+      features={features}
       extraMarkers={markers}
       position={detourFix ?? linePosition}
       onUserPan={onUserPan}

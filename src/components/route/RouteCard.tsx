@@ -5,16 +5,19 @@ import { SECOND_MS } from '@domain/time';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
+import { Touchable } from '@/components/ui/Touchable';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
-import { SPACING, type Theme, applyAlpha } from '@/constants/theme';
+import { RADIUS, SPACING, type Theme, applyAlpha } from '@/constants/theme';
 import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 import { formatDistance } from '@/utils/format-distance';
 import { formatDuration } from '@/utils/format-time';
+
+import { listCoverageBadges, listWarningBadges } from './route-badges';
 
 interface RouteCardProps {
   route: RouteCandidate;
@@ -22,95 +25,112 @@ interface RouteCardProps {
   isFastest: boolean;
   isSelected: boolean;
   onSelect(): void;
+  onExplainScore(): void;
 }
 
 const RING_SIZE = 54;
 const COMPACT_RING_SIZE = 38;
+const SELECTED_BORDER_WIDTH = 2;
 
-function formatCoverage(coverage: NonNullable<RouteCandidate['coverage']>) {
-  const { litRatio, cctvRatio, openSafeSpaceCount, maxUncoveredDistanceM } = coverage;
-  return {
-    safeSpaces: ROUTE_STRINGS.describeOpenSafeSpaces(openSafeSpaceCount),
-    lit: ROUTE_STRINGS.describeLighting(Math.round(litRatio * 100)),
-    cctv: ROUTE_STRINGS.describeCctv(Math.round(cctvRatio * 100)),
-    gap:
-      maxUncoveredDistanceM > 0
-        ? ROUTE_STRINGS.describeLongestGap(formatDistance(maxUncoveredDistanceM))
-        : ROUTE_STRINGS.noGaps,
-  };
+function ScoreRing({ route: { score }, isSafest, isSelected }: RouteCardProps) {
+  const { map } = useTheme();
+  if (score === null) return <IconTile icon="walk" tone="accent" />;
+  return (
+    <ProgressRing
+      progress={score / 100}
+      size={isSelected ? RING_SIZE : COMPACT_RING_SIZE}
+      thickness={isSelected ? 5 : 4}
+      color={isSafest ? 'success' : map.routeAlternative}
+    >
+      <Text variant={isSelected ? 'heading' : 'strong'} maxFontSizeMultiplier={1.2}>
+        {score}
+      </Text>
+    </ProgressRing>
+  );
 }
 
-/** One candidate route. The selected one also shows the reasons for its score. */
-export function RouteCard({ route, isSafest, isFastest, isSelected, onSelect }: RouteCardProps) {
-  const { map } = useTheme();
+/** One candidate route with its warnings. The selected one also shows how well it is covered. */
+export function RouteCard(props: RouteCardProps) {
+  const { route, isSafest, isFastest, isSelected, onSelect, onExplainScore } = props;
   const styles = useStyles(createStyles);
-  const score = route.score === null ? null : Math.round(route.score);
   const duration = formatDuration(route.durationS * SECOND_MS);
   const distance = formatDistance(route.distanceM);
-  const reasons = isSelected && route.coverage ? formatCoverage(route.coverage) : null;
+  const street = route.mainStreet && ROUTE_STRINGS.describeMainStreet(route.mainStreet);
+  const turns = isSelected && ROUTE_STRINGS.describeTurnCount(route.turnCount);
+  const caption = [street, turns].filter(Boolean);
+  const warnings = listWarningBadges(route);
+  const badges = [...(isSelected ? listCoverageBadges(route) : []), ...warnings];
   const labelParts = [
     isSafest && ROUTE_STRINGS.safest,
     isFastest && ROUTE_STRINGS.fastest,
-    score !== null && ROUTE_STRINGS.describeScore(score),
+    route.score !== null && ROUTE_STRINGS.describeScore(route.score),
     duration,
     distance,
-    ...Object.values(reasons ?? {}),
+    ...caption,
+    ...badges.map(({ label }) => label),
   ];
+  const badgeRow = badges.length > 0 && (
+    <Stack direction="row" gap={6} isWrapping style={styles.shrinking}>
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Stack>
+  );
 
   return (
-    <Card
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      variant={isSelected ? 'selected' : 'outlined'}
-      isPadded={false}
-      onPress={onSelect}
-      style={isSelected ? styles.selectedCard : styles.card}
-    >
-      <Stack direction="row">
-        <View style={styles.scoreColumn}>
-          {score === null ? (
-            <IconTile icon="walk" tone="accent" />
-          ) : (
-            <ProgressRing
-              progress={score / 100}
-              size={isSelected ? RING_SIZE : COMPACT_RING_SIZE}
-              thickness={isSelected ? 5 : 4}
-              color={isSafest ? 'success' : map.routeAlternative}
-            >
-              <Text variant={isSelected ? 'heading' : 'strong'} maxFontSizeMultiplier={1.2}>
-                {score}
-              </Text>
-            </ProgressRing>
-          )}
-        </View>
-        <View style={styles.summary}>
-          <View style={styles.headline}>
-            <Text color="textSecondary">
-              <Text variant={isSelected ? 'heading' : 'label'}>{duration}</Text> · {distance}
-            </Text>
-            {isSafest && <Badge tone="success" icon="shield-check" label={ROUTE_STRINGS.safest} />}
-            {isFastest && !isSafest && (
-              <Text variant="caption" color="textSecondary">
-                {ROUTE_STRINGS.fastest}
-              </Text>
-            )}
+    <View>
+      <Card
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        variant={isSelected ? 'selected' : 'outlined'}
+        isPadded={false}
+        onPress={onSelect}
+        style={isSelected ? styles.selectedCard : styles.card}
+      >
+        <Stack direction="row">
+          <View style={[styles.scoreColumn, isSelected && styles.selectedScoreColumn]}>
+            <ScoreRing {...props} />
           </View>
-          {reasons && (
-            <Text variant="caption" color="textSecondary">
-              {reasons.safeSpaces}
-            </Text>
-          )}
-        </View>
-      </Stack>
-      {reasons && (
-        <Stack direction="row" gap={6} isWrapping>
-          <Badge {...FEATURE_APPEARANCE.light} label={reasons.lit} />
-          <Badge {...FEATURE_APPEARANCE.cctv} label={reasons.cctv} />
-          <Badge label={reasons.gap} />
+          <View style={styles.summary}>
+            <View style={styles.line}>
+              <Text color="textSecondary">
+                <Text variant={isSelected ? 'heading' : 'label'}>{duration}</Text> · {distance}
+              </Text>
+              {isSafest && (
+                <Badge tone="success" icon="shield-check" label={ROUTE_STRINGS.safest} />
+              )}
+              {isFastest && !isSafest && (
+                <Text variant="captionStrong" color="textSecondary">
+                  {ROUTE_STRINGS.fastest}
+                </Text>
+              )}
+            </View>
+            <View style={styles.line}>
+              {caption.length > 0 && (
+                <Text variant="caption" color="textSecondary" style={styles.shrinking}>
+                  {caption.join(' · ')}
+                </Text>
+              )}
+              {!isSelected && badgeRow}
+            </View>
+          </View>
         </Stack>
+        {isSelected && badgeRow}
+      </Card>
+      {/* It lies over the ring as the card's sibling, because a screen reader skips a nested control. */}
+      {isSelected && route.coverage && (
+        <Touchable
+          aria-label={ROUTE_STRINGS.score.explain}
+          onPress={onExplainScore}
+          style={styles.scoreButton}
+        >
+          <View style={styles.scoreHint}>
+            <Icon name="information" size={18} color="textSecondary" />
+          </View>
+        </Touchable>
       )}
-    </Card>
+    </View>
   );
 }
 
@@ -124,12 +144,25 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: applyAlpha(colors.primary, 0.08),
     },
     scoreColumn: { width: RING_SIZE, alignItems: 'center' },
-    summary: { flex: 1 },
-    headline: {
+    selectedScoreColumn: { alignSelf: 'flex-start' },
+    scoreButton: {
+      position: 'absolute',
+      top: SPACING.md + SELECTED_BORDER_WIDTH,
+      left: SPACING.md + SELECTED_BORDER_WIDTH,
+      width: RING_SIZE + SPACING.xs,
+      height: RING_SIZE + SPACING.xs / 2,
+      alignItems: 'flex-end',
+      justifyContent: 'flex-end',
+    },
+    scoreHint: { borderRadius: RADIUS.pill, backgroundColor: colors.surface },
+    summary: { flex: 1, gap: 1 },
+    line: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: SPACING.sm,
+      rowGap: 2,
     },
+    shrinking: { flexShrink: 1 },
   });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { RefusalError } from '@domain/refusal';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
@@ -11,16 +12,18 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING } from '@/constants/theme';
-import type { RoutePlanning } from '@/hooks/route/use-route-options';
+import type { PlanChoices, RoutePlanning } from '@/hooks/route/use-route-options';
 import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { isServerUnavailable } from '@/stores/route/route-options';
+import { formatDistance } from '@/utils/format-distance';
 import { formatError } from '@/utils/format-error';
 
 interface RouteStatusProps {
   planning: RoutePlanning;
   onChooseStart(): void;
-  onRetry(): void;
+  onReplan(change?: Partial<PlanChoices>): void;
 }
 
 function RouteSkeleton({ label, hasAlternatives }: { label: string; hasAlternatives?: boolean }) {
@@ -46,9 +49,26 @@ function RouteFailure({
 }: Omit<RouteStatusProps, 'planning'> & { error: unknown }) {
   const navigation = useNavigation();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  useAnnouncement(error instanceof RefusalError ? ROUTE_STRINGS.noRouteTitle : null);
+  const hasNoRoute = error instanceof RefusalError && !isServerUnavailable(error);
+  useAnnouncement(hasNoRoute ? ROUTE_STRINGS.noRouteTitle : null);
 
-  if (error instanceof RefusalError) {
+  if (hasNoRoute && error.reason === 'no_step_free_route') {
+    return (
+      <>
+        <Notice tone="warning" icon="stairs" {...ROUTE_STRINGS.noStepFreeRoute} />
+        <Button
+          label={ROUTE_STRINGS.allowSteps}
+          onPress={() => props.onReplan({ allowsSteps: true })}
+        />
+        <Button
+          variant="secondary"
+          label={ROUTE_STRINGS.chooseAnotherPlace}
+          onPress={navigation.goBack}
+        />
+      </>
+    );
+  }
+  if (hasNoRoute) {
     return (
       <>
         <Notice tone="warning" title={ROUTE_STRINGS.noRouteTitle} message={formatError(error)} />
@@ -71,19 +91,34 @@ function RouteFailure({
           message={ROUTE_STRINGS.offlineMessage}
         />
       )}
-      <Button icon="refresh" label={COMMON_STRINGS.retry} onPress={props.onRetry} />
       <Button
-        variant="secondary"
-        icon="home-heart"
-        label={ROUTE_STRINGS.findSafeSpace}
-        onPress={() => navigation.navigate('SafeSpaces')}
+        icon="map"
+        label={ROUTE_STRINGS.planFromSavedMap}
+        onPress={() => props.onReplan({ source: 'saved_map' })}
       />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          size="compact"
+          icon="refresh"
+          label={COMMON_STRINGS.retry}
+          onPress={props.onReplan}
+        />
+        <Button
+          variant="secondary"
+          size="compact"
+          icon="home-heart"
+          label={ROUTE_STRINGS.findSafeSpace}
+          onPress={() => navigation.navigate('SafeSpaces')}
+        />
+      </ButtonRow>
     </>
   );
 }
 
 /** Says why there is no route to show yet, and what the user can do about it. */
-export function RouteStatus({ planning, onChooseStart, onRetry }: RouteStatusProps) {
+export function RouteStatus({ planning, onChooseStart, onReplan }: RouteStatusProps) {
+  const navigation = useNavigation();
   const townName = useServices().town.config.name;
   const requestPermission = usePermissionRequest();
   const chooseStartProps = {
@@ -99,7 +134,23 @@ export function RouteStatus({ planning, onChooseStart, onRetry }: RouteStatusPro
       return <RouteSkeleton hasAlternatives label={ROUTE_STRINGS.planning} />;
     case 'failed':
       return (
-        <RouteFailure error={planning.error} onChooseStart={onChooseStart} onRetry={onRetry} />
+        <RouteFailure error={planning.error} onChooseStart={onChooseStart} onReplan={onReplan} />
+      );
+    case 'at_destination':
+    case 'no_walk':
+      return (
+        <>
+          {planning.status === 'no_walk' ? (
+            <Notice
+              icon="map-marker-distance"
+              title={ROUTE_STRINGS.noWalk.describeTitle(formatDistance(planning.distanceM))}
+              message={ROUTE_STRINGS.noWalk.message}
+            />
+          ) : (
+            <Notice tone="success" icon="flag-checkered" {...ROUTE_STRINGS.atDestination} />
+          )}
+          <Button label={ROUTE_STRINGS.chooseAnotherPlace} onPress={navigation.goBack} />
+        </>
       );
     case 'locating':
       return (

@@ -1,6 +1,9 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Guidance } from '@domain/navigation/guidance';
+import { findCurrentHazard, type Hazard } from '@domain/navigation/hazards';
+import type { ActiveWalk } from '@domain/navigation/walk';
 import type { RouteStep } from '@domain/schemas/route';
 
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
@@ -9,12 +12,12 @@ import { Text } from '@/components/ui/Text';
 import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useStyles } from '@/hooks/ui/use-theme';
-import { useAppStore } from '@/hooks/use-app-context';
 import { formatDistance } from '@/utils/format-distance';
+import { formatHazard, formatRouteEnd } from '@/utils/format-guidance';
 
 import { ICON_BY_MANEUVER } from './maneuver-icons';
+import { WARNING_APPEARANCE } from './route-badges';
 
 const NOW_DISTANCE_M = 5;
 
@@ -57,44 +60,77 @@ function Banner({ icon, title, message, isTurn }: BannerProps) {
   );
 }
 
-function LaterStep({ step, destination }: { step: RouteStep; destination: string }) {
+function Pill({ label, children }: { label: string; children: ReactNode }) {
   const styles = useStyles(createStyles);
-  const instruction = FOLLOWING_STRINGS.composeInstruction(step, destination);
   return (
-    <FloatingSurface
-      accessible
-      role="note"
-      aria-label={FOLLOWING_STRINGS.describeLaterStep(instruction)}
-      shape="pill"
-      style={styles.laterStep}
-    >
-      <Text variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
-        {FOLLOWING_STRINGS.then}
-      </Text>
-      <Icon name={ICON_BY_MANEUVER[step.maneuver]} size={18} />
-      <Text
-        variant="captionStrong"
-        maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
-        numberOfLines={1}
-        style={styles.laterStepName}
-      >
-        {step.maneuver === 'arrive' ? destination : (step.streetName ?? instruction)}
-      </Text>
+    <FloatingSurface accessible role="note" aria-label={label} shape="pill" style={styles.pill}>
+      {children}
     </FloatingSurface>
   );
 }
 
-/** Shows the next maneuver, or why there is none while the walker is away from the line. */
-export function TurnBanner({ guidance, destination }: { guidance: Guidance; destination: string }) {
-  const detour = useAppStore('walk', ({ progress, isRerouting }) => {
-    if (progress.status === 'approaching') return FOLLOWING_STRINGS.approaching;
-    if (progress.status !== 'off_route') return null;
-    return isRerouting ? FOLLOWING_STRINGS.rerouting : FOLLOWING_STRINGS.offRoute;
-  });
-  useAnnouncement(detour?.title);
-  if (detour) return <Banner icon="map-marker-path" {...detour} />;
+function PillText({ children, numberOfLines }: { children: string; numberOfLines?: number }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Text
+      variant="captionStrong"
+      maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+      numberOfLines={numberOfLines}
+      style={numberOfLines !== undefined && styles.shrinkingText}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function LaterStep({ step, routeEnd }: { step: RouteStep; routeEnd: string }) {
+  const instruction = FOLLOWING_STRINGS.composeInstruction(step, routeEnd);
+  return (
+    <Pill label={FOLLOWING_STRINGS.describeLaterStep(instruction)}>
+      <PillText>{FOLLOWING_STRINGS.then}</PillText>
+      <Icon name={ICON_BY_MANEUVER[step.maneuver]} size={18} />
+      <PillText numberOfLines={1}>
+        {step.maneuver === 'arrive' ? routeEnd : (step.streetName ?? instruction)}
+      </PillText>
+    </Pill>
+  );
+}
+
+function HazardWarning({ hazard, offsetM }: { hazard: Hazard; offsetM: number }) {
+  const text = formatHazard(hazard, offsetM);
+  const icon = hazard.kind === 'gap' ? 'lightbulb-off' : WARNING_APPEARANCE[hazard.kind].icon;
+  return (
+    <Pill label={text}>
+      <Icon name={icon} size={18} color={hazard.kind === 'gap' ? 'accentText' : 'danger'} />
+      <PillText numberOfLines={2}>{text}</PillText>
+    </Pill>
+  );
+}
+
+/** Shows the next maneuver and any hazard ahead, or why there is none away from the line. */
+export function TurnBanner({ walk, guidance }: { walk: ActiveWalk; guidance: Guidance }) {
+  const { status, offsetM } = walk.progress;
+  if (status === 'approaching') {
+    return <Banner icon="map-marker-path" {...FOLLOWING_STRINGS.approaching} />;
+  }
+  if (status === 'off_route') {
+    const texts = walk.isRerouting ? FOLLOWING_STRINGS.rerouting : FOLLOWING_STRINGS.offRoute;
+    return <Banner icon="map-marker-path" {...texts} />;
+  }
+  if (status === 'past_end') {
+    const { describeTitle, describeMessage } = FOLLOWING_STRINGS.pastEnd;
+    return (
+      <Banner
+        icon="map-marker-distance"
+        title={describeTitle(formatDistance(guidance.remainingDistanceM))}
+        message={describeMessage(walk.destination.label)}
+      />
+    );
+  }
 
   const { step, laterStep, distanceToStepM } = guidance;
+  const routeEnd = formatRouteEnd(walk);
+  const hazard = findCurrentHazard(walk.route, offsetM);
   const isNow = distanceToStepM < NOW_DISTANCE_M;
   return (
     <>
@@ -102,9 +138,10 @@ export function TurnBanner({ guidance, destination }: { guidance: Guidance; dest
         isTurn
         icon={ICON_BY_MANEUVER[step.maneuver]}
         title={isNow ? FOLLOWING_STRINGS.now : formatDistance(distanceToStepM)}
-        message={FOLLOWING_STRINGS.composeInstruction(step, destination)}
+        message={FOLLOWING_STRINGS.composeInstruction(step, routeEnd)}
       />
-      {laterStep && <LaterStep step={laterStep} destination={destination} />}
+      {hazard && <HazardWarning hazard={hazard} offsetM={offsetM} />}
+      {!hazard && laterStep && <LaterStep step={laterStep} routeEnd={routeEnd} />}
     </>
   );
 }
@@ -124,14 +161,15 @@ const createStyles = ({ colors, shadows }: Theme) =>
     },
     turnBanner: { backgroundColor: colors.primary },
     texts: { flex: 1 },
-    laterStep: {
+    pill: {
       flexDirection: 'row',
       alignItems: 'center',
       alignSelf: 'flex-start',
       gap: 6,
       maxWidth: '100%',
       minHeight: 36,
+      paddingVertical: SPACING.xs,
       paddingHorizontal: SPACING.md,
     },
-    laterStepName: { flexShrink: 1 },
+    shrinkingText: { flexShrink: 1 },
   });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
@@ -11,23 +11,26 @@ interface WalkNoticeProps {
   icon: IconName;
   color: 'accentText' | 'danger';
   title: string;
-  action: { label: string; onPress(): void };
+  message?: string;
+  action?: { label: string; onPress(): void };
 }
 
 /** A notice of one row, which leaves the walker's position in view on a small screen. */
-export function WalkNotice({ icon, color, title, action }: WalkNoticeProps) {
+export function WalkNotice({ icon, color, title, message, action }: WalkNoticeProps) {
   return (
     <FloatingSurface style={styles.notice}>
       <Icon name={icon} color={color} />
-      <Text
-        variant="strong"
-        color={color}
-        maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <Button {...action} variant="secondary" size="compact" style={styles.action} />
+      <View style={styles.texts}>
+        <Text variant="strong" color={color} maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
+          {title}
+        </Text>
+        {message && (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && <Button {...action} variant="secondary" size="compact" style={styles.action} />}
     </FloatingSurface>
   );
 }
@@ -40,6 +43,6 @@ const styles = StyleSheet.create({
     padding: 6,
     paddingLeft: SPACING.md,
   },
-  title: { flex: 1 },
+  texts: { flex: 1, paddingVertical: SPACING.xs },
   action: { maxWidth: '55%' },
 });

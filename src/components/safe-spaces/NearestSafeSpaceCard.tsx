@@ -13,6 +13,7 @@ import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
 
 import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
 import { OpeningStatusText } from './OpeningStatusText';
+import { SafeSpaceArrivalCard, useReachedSafeSpace } from './SafeSpaceArrivalCard';
 
 /** On a narrower screen, or with larger text, the button moves below the name. */
 const MIN_WIDTH_WITH_INLINE_BUTTON = 350;
@@ -22,7 +23,9 @@ export function NearestSafeSpaceCard() {
   const walkToSafeSpace = useWalkToSafeSpace();
   const safeSpaces = useRankedSafeSpaces();
   const { width, fontScale } = useWindowDimensions();
+  const reached = useReachedSafeSpace(safeSpaces);
   if (!safeSpaces?.length) return null;
+  if (reached) return <SafeSpaceArrivalCard safeSpace={reached} />;
 
   const nearest = selectNearestSafeSpace(safeSpaces);
   if (!nearest) {

@@ -2,7 +2,15 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +21,16 @@ import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 
 import { Text } from './Text';
 
+export interface SheetHandle {
+  /** Shows the details, or hides them if they are shown. */
+  toggleDetails(): void;
+}
+
 interface SheetProps {
+  ref?: Ref<SheetHandle>;
   children: ReactNode;
+  /** Lies below the content, out of view until the sheet is pulled up. */
+  details?: ReactNode;
   title?: string;
   titleAccessory?: ReactNode;
   /** Stays in view while the content scrolls. */
@@ -32,7 +48,9 @@ const TOP_CONTROLS_HEIGHT = 72;
 
 /** A panel at the bottom of its parent, as tall as its content. */
 export function Sheet({
+  ref,
   children,
+  details,
   title,
   titleAccessory,
   footer,
@@ -59,6 +77,13 @@ export function Sheet({
   const fullHeight = HANDLE_HEIGHT + contentHeight + spacerHeight;
   const height = Math.round(Math.min(maxHeight, fullHeight));
 
+  const sheetRef = useRef<BottomSheet>(null);
+  const snapIndexRef = useRef(0);
+  useImperativeHandle(ref, () => ({
+    toggleDetails: () => sheetRef.current?.snapToIndex(snapIndexRef.current === 0 ? 1 : 0),
+  }));
+  const snapPoints = details && isMeasured ? [height, availableHeight] : undefined;
+
   const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
   useEffect(() => {
     if (isMeasured) reportHeight(height);
@@ -71,13 +96,17 @@ export function Sheet({
         onLayout={(event) => setParentHeight(event.nativeEvent.layout.height)}
       >
         <BottomSheet
+          ref={sheetRef}
+          snapPoints={snapPoints}
+          enableDynamicSizing={!snapPoints}
+          onChange={(index) => (snapIndexRef.current = index)}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
           animationConfigs={SPRING}
           enableOverDrag={false}
           maxDynamicContentSize={parentHeight > 0 ? maxHeight : undefined}
-          handleComponent={SheetHandle}
+          handleComponent={HandleBar}
           backgroundComponent={SheetBackground}
           backgroundStyle={[styles.background, { backgroundColor }]}
         >
@@ -96,6 +125,7 @@ export function Sheet({
               )}
               {children}
             </View>
+            {snapPoints && <View style={styles.details}>{details}</View>}
             <View style={{ height: spacerHeight }} />
           </BottomSheetScrollView>
         </BottomSheet>
@@ -117,7 +147,7 @@ export function Sheet({
 }
 
 // The library's own handle and background announce themselves as adjustable, which this sheet is not.
-function SheetHandle() {
+function HandleBar() {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.handle}>
@@ -154,6 +184,7 @@ const createStyles = ({ colors, shadows }: Theme) =>
       backgroundColor: colors.border,
     },
     content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+    details: { paddingTop: SPACING.lg, paddingHorizontal: SCREEN_MARGIN },
     header: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -1,4 +1,12 @@
+import type { SafeSpaceClosure } from '@domain/navigation/safe-space-closure';
+
 import { composeInstruction } from './turn-prompts';
+
+const CLOSURE_PHRASES: Record<SafeSpaceClosure, string> = {
+  closed: 'is closed',
+  closes_before_arrival: 'will be closed when you arrive',
+  unlisted: 'is no longer a safe space',
+};
 
 export const ROUTE_STRINGS = {
   describeTitle: (destination: string) => `To ${destination}`,
@@ -14,15 +22,59 @@ export const ROUTE_STRINGS = {
   describeScore: (score: number) => `Safety score ${score} out of 100`,
   safest: 'Safest',
   fastest: 'Fastest',
-  describeOpenSafeSpaces: (count: number) =>
-    count === 0
-      ? 'Passes no open safe spaces'
-      : `Passes ${count} open safe ${count === 1 ? 'space' : 'spaces'}`,
+  describeMainStreet: (street: string) => `By ${street}`,
+  describeTurnCount: (count: number) => (count === 1 ? '1 turn' : `${count || 'No'} turns`),
   describeLighting: (percent: number) => `${percent}% lit`,
   describeCctv: (percent: number) => `${percent}% CCTV`,
-  describeLongestGap: (distance: string) => `Longest gap ${distance}`,
-  noGaps: 'No gaps',
-  scoreCaveat: 'Scores describe what’s mapped. They can’t promise safety.',
+  describeGap: (distance: string) => `${distance} gap`,
+  warnings: { park: 'Park', underpass: 'Underpass', steps: 'Steps' },
+  score: {
+    explain: 'How this score is made',
+    describeTitle: (score: number) => `Why this route scores ${score}`,
+    introduction:
+      'The score is for comparing routes. To reach 100, every step would need all four of these at once, so a well-lit route often scores under 50.',
+    describeCoverage: {
+      light: (percent: number) => `${percent}% lit`,
+      cctv: (percent: number) => `${percent}% on CCTV`,
+      guardian: (percent: number) => `${percent}% near a guardian`,
+      safe_space: (percent: number) => `${percent}% near a safe space`,
+    },
+    describePoints: (points: number, maxPoints: number) => `${points} of ${maxPoints}`,
+    caveat:
+      'The line is dotted where no light or camera is mapped. Scores describe what’s mapped. They can’t promise safety.',
+  },
+  turns: { title: 'Turn by turn', toggle: 'Show or hide the turns' },
+  options: {
+    title: 'Route options',
+    short: 'Options',
+    stepFreeShort: 'Step-free',
+    stepFreeLabel: 'Route options, step-free is on',
+    stepFree: 'Step-free routes',
+    stepFreeHint: 'Avoids the steps on our map, on every walk. Kerbs and slopes aren’t mapped.',
+  },
+  noStepFreeRoute: {
+    title: 'No step-free route',
+    message: 'Every way there that we know of has steps.',
+  },
+  allowSteps: 'Show routes with steps',
+  planThroughCentre: 'Safest way through the centre',
+  unscoredStretch: 'The hollow part of the line is outside the centre, and unscored.',
+  planFromSavedMap: 'Plan from the saved map',
+  savedMap: { title: 'Planned from the saved map', message: 'Recent changes may be missing.' },
+  shortfall: {
+    describeTitle: (distance: string) => `This route stops ${distance} short`,
+    message: 'We know of no public way for the last part.',
+  },
+  coarseOrigin: {
+    title: 'We’re not sure where you are',
+    describeMessage: (distance: string) => `The start could be ${distance} out.`,
+    action: 'Set start',
+  },
+  atDestination: { title: 'You’re already there', message: 'There’s no walk to plan.' },
+  noWalk: {
+    describeTitle: (distance: string) => `It’s ${distance} away`,
+    message: 'No street or path that we know of leads any closer.',
+  },
   unscored: {
     outside_area: {
       title: 'Fastest route, unscored outside area',
@@ -36,7 +88,7 @@ export const ROUTE_STRINGS = {
       title: 'Shortest route, unscored',
       message: 'We couldn’t reach Waylight, so your phone found the way.',
     },
-    sos: { title: 'Shortest route, unscored', message: 'Your SOS stays active while you walk.' },
+    sos: { title: 'Shortest route, unscored', message: 'Walking there doesn’t end your SOS.' },
   },
   startWalking: 'Start walking',
   chooseStart: 'Choose a start point',
@@ -48,7 +100,7 @@ export const ROUTE_STRINGS = {
   farFromTownMessage: 'Choose where in town your walk starts.',
   noRouteTitle: 'No route found',
   failedTitle: 'The route didn’t load',
-  offlineMessage: 'Routes need a connection. You can still walk to a safe space.',
+  offlineMessage: 'Your phone can still plan this walk from the map it has saved.',
   chooseAnotherPlace: 'Choose another place',
   findSafeSpace: 'Find a safe space',
 } as const;
@@ -58,8 +110,45 @@ export const FOLLOWING_STRINGS = {
   now: 'Now',
   then: 'Then',
   describeLaterStep: (instruction: string) => `Then: ${instruction}`,
-  composeSpokenPrompt: (distance: string, instruction: string) =>
-    `In ${distance.replace(/ m$/, ' metres').replace(/ km$/, ' kilometres')}. ${instruction}`,
+  composeSpokenPrompt: (distance: string, instruction: string) => `In ${distance}. ${instruction}`,
+  expandUnits: (text: string) =>
+    text.replace(/(\d) m\b/g, '$1 metres').replace(/(\d) km\b/g, '$1 kilometres'),
+  hazards: {
+    gap: {
+      describeAhead: (distance: string, length: string) =>
+        `In ${distance}: no lights or cameras for ${length}`,
+      describeRest: (length: string) => `No lights or cameras for the next ${length}`,
+    },
+    park: {
+      describeAhead: (distance: string, length: string) =>
+        `In ${distance}: through a park for ${length}`,
+      describeRest: (length: string) => `Through a park for the next ${length}`,
+    },
+    underpass: {
+      describeAhead: (distance: string, length: string) =>
+        `In ${distance}: through an underpass for ${length}`,
+      describeRest: (length: string) => `Through an underpass for the next ${length}`,
+    },
+  },
+  routeEnd: 'the end of the route',
+  pastEnd: {
+    describeTitle: (distance: string) => `${distance} to go`,
+    describeMessage: (destination: string) => `The route ends here, short of ${destination}`,
+  },
+  describeClosure: (closure: SafeSpaceClosure, name: string) =>
+    `${name} ${CLOSURE_PHRASES[closure]}`,
+  otherSafeSpace: {
+    describeNext: (name: string, distance: string) => `Next: ${name}, ${distance}`,
+    notification: 'Open Waylight to find another safe space.',
+    go: 'Go there',
+    none: 'Stay somewhere bright and busy.',
+    seeList: 'See the list',
+  },
+  safeSpaceArrival: {
+    describeTitle: (name: string) => `You’ve reached ${name}`,
+    advice: 'Go in and ask for help.',
+    otherSafeSpaces: 'Other safe spaces',
+  },
   approaching: { title: 'Head to the route', message: 'Prompts start when you reach the line.' },
   rerouting: { title: 'You’re off the route', message: 'Finding a new one…' },
   offRoute: { title: 'You’re off the route', message: 'Head back to the line on the map.' },
@@ -69,9 +158,7 @@ export const FOLLOWING_STRINGS = {
   },
   noPosition: { title: 'Location unavailable', spokenAdvice: 'Move through the turns yourself.' },
   nextTurn: 'Next turn',
-  finish: 'I’m there',
-  sosActive: 'SOS is active',
-  openSos: 'Open SOS',
+  confirmArrival: 'I’m here',
   speechOn: 'Speak the turns',
   speechOff: 'Stop speaking the turns',
   recentre: 'Re-centre',

@@ -1,78 +1,100 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import type { Coordinates } from '@domain/geometry/coordinates';
-import { isLocationStale } from '@domain/location/ping-policy';
+import { calculateDistanceM } from '@domain/geometry/coordinates';
+import { isAtDestination, isEmptyRoute } from '@domain/navigation/route-origin';
 
 import { useIsFarFromTown } from '@/hooks/map/use-is-far-from-town';
-import { type AppDependencies, useAppContext, useAppStore } from '@/hooks/use-app-context';
+import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { subscribeToResume } from '@/stores/device-status-store';
-import { selectFixNearTown } from '@/stores/location/position-store';
 import { canLocate } from '@/stores/permissions-store';
-import { requestRouteOptions, type RouteOptions } from '@/stores/route/route-options';
+import {
+  requestRouteOptions,
+  type RouteOptions,
+  type RouteRequest,
+} from '@/stores/route/route-options';
 import type { RouteParams } from '@/types/route-navigation';
 import { isConnectionFailure } from '@/utils/connection-error';
 import { isExpectedError } from '@/utils/format-error';
 import { logFailure } from '@/utils/log-failure';
 
+import { useRouteOrigin } from './use-route-origin';
+
 export type RoutePlanning =
-  | { status: 'location_off' | 'far_from_town' | 'locating' | 'planning' }
+  | { status: 'location_off' | 'far_from_town' | 'locating' | 'planning' | 'at_destination' }
+  /** No street leads nearer to the destination than the start is. */
+  | { status: 'no_walk'; distanceM: number }
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; options: RouteOptions };
 
-/** Returns null until a route can start. The way to a safe space does not wait for a fresh fix. */
-function findOrigin({ services, stores }: AppDependencies, params: RouteParams) {
-  if (params.origin) return params.origin;
-  const fix = selectFixNearTown(stores.position.getState(), services.town.config);
-  if (!fix) return null;
-  const isStale = isLocationStale(fix.recordedAt, services.serverClock.now());
-  return isStale && !params.isSafeSpace ? null : fix;
+/** What the walker has asked for on this screen. None of it is remembered. */
+export interface PlanChoices {
+  source: RouteRequest['source'];
+  isThroughCentre: boolean;
+  /** Overrides the step-free setting. */
+  allowsSteps: boolean;
 }
 
-/** Plans once for `params`, which must not change while the caller is mounted. */
+const INITIAL_CHOICES: PlanChoices = {
+  source: 'server',
+  isThroughCentre: false,
+  allowsSteps: false,
+};
+
+function classifyOptions(request: RouteRequest, options: RouteOptions): RoutePlanning {
+  if (!options.candidates.some(isEmptyRoute)) return { status: 'ready', options };
+  return { status: 'no_walk', distanceM: calculateDistanceM(request.origin, request.destination) };
+}
+
+/** Plans for `params`, and again whenever the start, the step-free setting or a choice changes. */
 export function useRouteOptions(params: RouteParams) {
-  const context = useAppContext();
-  const { services, stores } = context;
-  const [origin, setOrigin] = useState<Coordinates | null>(() => findOrigin(context, params));
-  const [result, setResult] = useState<RoutePlanning | null>(null);
+  const { services, stores } = useAppContext();
+  const { destination, isSafeSpace = false } = params;
+  const origin = useRouteOrigin(params);
+  const [choices, setChoices] = useState(INITIAL_CHOICES);
+  const [result, setResult] = useState<{ request: RouteRequest; planning: RoutePlanning }>();
+  const prefersStepFree = useAppStore('routeSettings', (state) => state.isStepFree);
   const isLocationOn = useAppStore('permissions', canLocate);
   const isFarFromTown = useIsFarFromTown();
+  const isStepFree = prefersStepFree && !choices.allowsSteps;
+
+  const request = useMemo((): RouteRequest | null => {
+    if (!origin || isAtDestination(origin, destination)) return null;
+    const preferences = { isStepFree, isThroughCentre: choices.isThroughCentre };
+    return { origin, destination, isSafeSpace, preferences, source: choices.source };
+  }, [origin, destination, isSafeSpace, choices, isStepFree]);
 
   useEffect(() => {
-    if (origin) return;
-    return stores.position.subscribe(() => setOrigin(findOrigin(context, params)));
-  }, [origin, context, params, stores]);
-
-  const { destination, isSafeSpace = false } = params;
-  useEffect(() => {
-    if (!origin || result) return;
+    if (!request) return;
     let isCurrent = true;
-    requestRouteOptions(services, stores, { origin, destination, isSafeSpace }).then(
-      (options) => isCurrent && setResult({ status: 'ready', options }),
+    requestRouteOptions(services, stores, request).then(
+      (options) => isCurrent && setResult({ request, planning: classifyOptions(request, options) }),
       (error: unknown) => {
         if (!isExpectedError(error)) logFailure('Planning a route')(error);
-        if (isCurrent) setResult({ status: 'failed', error });
+        if (isCurrent) setResult({ request, planning: { status: 'failed', error } });
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [origin, result, destination, isSafeSpace, services, stores]);
-
-  function retry() {
-    setOrigin(findOrigin(context, params));
-    setResult(null);
-  }
-
-  useEffect(() => {
-    if (result?.status !== 'failed' || !isConnectionFailure(result.error)) return;
-    return subscribeToResume(stores.deviceStatus, retry);
-  });
+  }, [request, services, stores]);
 
   function getPlanning(): RoutePlanning {
-    if (origin) return result ?? { status: 'planning' };
+    if (request) return result?.request === request ? result.planning : { status: 'planning' };
+    if (origin) return { status: 'at_destination' };
     if (!isLocationOn) return { status: 'location_off' };
     return { status: isFarFromTown ? 'far_from_town' : 'locating' };
   }
+  const planning = getPlanning();
 
-  return { planning: getPlanning(), retry };
+  /** Plans again, also when `change` changes nothing. */
+  function replan(change: Partial<PlanChoices> = {}) {
+    setChoices((current) => ({ ...current, ...change }));
+  }
+
+  useEffect(() => {
+    if (planning.status !== 'failed' || !isConnectionFailure(planning.error)) return;
+    return subscribeToResume(stores.deviceStatus, replan);
+  });
+
+  return { planning, origin, request, isStepFree, replan };
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { roundPosition } from '@domain/navigation/safe-space-proximity';
 import {
   createSafeSpaceMeasurer,
   type RankedSafeSpace,
@@ -16,9 +17,8 @@ import type { PositionState } from '@/stores/location/position-store';
 
 const HOURS_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
-/** Rounds to about 10 m, so that most fixes do not cause a new search. */
 function selectRoundedPosition({ fix }: PositionState) {
-  return fix && { lat: Number(fix.lat.toFixed(4)), lon: Number(fix.lon.toFixed(4)) };
+  return fix && roundPosition(fix);
 }
 
 /** Returns the safe spaces, open and nearest first, or null until they have loaded. */
@@ -26,14 +26,15 @@ export function useRankedSafeSpaces(): RankedSafeSpace[] | null {
   const { timeZone } = useServices().town.config;
   const fullGraph = useStreetGraph();
   const atMs = useNow(HOURS_REFRESH_INTERVAL_MS);
+  const isStepFree = useAppStore('routeSettings', (state) => state.isStepFree);
   const position = useAppStore('position', useShallow(selectRoundedPosition));
   const safeSpaces = useAppStore('features', (state) =>
     state.isLoaded || state.safeSpaces.length > 0 ? state.safeSpaces : null,
   );
 
   const graph = useMemo(
-    () => fullGraph && selectOpenStreets(fullGraph, { atMs, timeZone }),
-    [atMs, fullGraph, timeZone],
+    () => fullGraph && selectOpenStreets(fullGraph, { atMs, timeZone, isStepFree }),
+    [atMs, fullGraph, isStepFree, timeZone],
   );
   const measureSafeSpaces = useMemo(
     () => graph && safeSpaces && createSafeSpaceMeasurer(graph, safeSpaces),

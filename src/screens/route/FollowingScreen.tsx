@@ -2,22 +2,26 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getGuidance } from '@domain/navigation/guidance';
+import type { ActiveWalk } from '@domain/navigation/walk';
+import { getWalkGuidance, isNearEnd } from '@domain/navigation/walk-guidance';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { ActiveSosNotice } from '@/components/route/ActiveSosNotice';
+import { ClosureNotice } from '@/components/route/ClosureNotice';
 import { FollowingMap } from '@/components/route/FollowingMap';
 import { SignalNotice } from '@/components/route/SignalNotice';
 import { TurnBanner } from '@/components/route/TurnBanner';
 import { WalkSummarySheet } from '@/components/route/WalkSummarySheet';
 import { SosButton } from '@/components/sos/SosButton';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
-import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useSignalProblem } from '@/hooks/route/use-signal-problem';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import type { Walk } from '@/storage/route/stored-walk';
-import { useTurnCues } from './use-turn-cues';
+import { selectFixNearTown } from '@/stores/location/position-store';
 
 /** WalkRedirect opens this screen when a walk starts, and closes it when the walk ends. */
 export function FollowingScreen() {
@@ -25,13 +29,34 @@ export function FollowingScreen() {
   return walk && <Directions walk={walk} />;
 }
 
-function Directions({ walk }: { walk: Walk }) {
-  const { wakeLock } = useServices().device;
+/** An SOS makes no sound, so there is nothing to switch on during one. */
+function SpeechButton() {
+  const isEnabled = useAppStore('routeSettings', (state) => state.isSpeechEnabled);
+  const setSetting = useAppStore('routeSettings', (state) => state.setSetting);
+  const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
+  if (isSosInProgress) return null;
+  return (
+    <IconButton
+      icon={isEnabled ? 'volume-high' : 'volume-off'}
+      label={isEnabled ? FOLLOWING_STRINGS.speechOff : FOLLOWING_STRINGS.speechOn}
+      onPress={() => setSetting('isSpeechEnabled', !isEnabled)}
+    />
+  );
+}
+
+function Directions({ walk }: { walk: ActiveWalk }) {
+  const {
+    device: { wakeLock },
+    town,
+  } = useServices();
   const { top } = useSafeAreaInsets();
-  const line = useAppStore('walk', (state) => state.line);
-  const progress = useAppStore('walk', (state) => state.progress);
-  const guidance = getGuidance(walk.route, progress.offsetM);
-  const { isSpeechEnabled, isSpeechAvailable, toggleSpeech } = useTurnCues(walk, guidance);
+  const fix = useAppStore('position', (state) => selectFixNearTown(state, town.config));
+  const confirmArrival = useAppStore('walk', (state) => state.confirmArrival);
+  const signalProblem = useSignalProblem();
+  const guidance = getWalkGuidance(walk, fix);
+  const hasTurn = guidance.step.maneuver !== 'arrive';
+  const canConfirmArrival = isNearEnd(walk, fix) || (signalProblem !== null && !hasTurn);
+  useAnnouncement(useAppStore('walk', (state) => state.prompt));
   const [isCameraFollowing, setIsCameraFollowing] = useState(true);
   const [bannerHeight, setBannerHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -41,8 +66,6 @@ function Directions({ walk }: { walk: Walk }) {
     <View style={styles.screen}>
       <FollowingMap
         walk={walk}
-        line={line}
-        progress={progress}
         padding={{ top: bannerHeight, bottom: sheetHeight }}
         isCameraFollowing={isCameraFollowing}
         onUserPan={() => setIsCameraFollowing(false)}
@@ -51,9 +74,12 @@ function Directions({ walk }: { walk: Walk }) {
         style={[styles.banners, { paddingTop: top + SPACING.sm }]}
         onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
       >
-        <TurnBanner guidance={guidance} destination={walk.destination.label} />
+        <TurnBanner walk={walk} guidance={guidance} />
         <ActiveSosNotice />
-        <SignalNotice guidance={guidance} />
+        {walk.closure && (
+          <ClosureNotice isFloating closure={walk.closure} destination={walk.destination} />
+        )}
+        {signalProblem && <SignalNotice problem={signalProblem} hasTurn={hasTurn} />}
       </View>
       <View style={[styles.controls, { bottom: sheetHeight + SPACING.xxxl }]}>
         <View style={styles.pills}>
@@ -66,15 +92,17 @@ function Directions({ walk }: { walk: Walk }) {
             />
           )}
           <CheckTimePill />
-        </View>
-        <View style={styles.buttons}>
-          {isSpeechAvailable && (
-            <IconButton
-              icon={isSpeechEnabled ? 'volume-high' : 'volume-off'}
-              label={isSpeechEnabled ? FOLLOWING_STRINGS.speechOff : FOLLOWING_STRINGS.speechOn}
-              onPress={toggleSpeech}
+          {canConfirmArrival && (
+            <Button
+              icon="flag-checkered"
+              label={FOLLOWING_STRINGS.confirmArrival}
+              onPress={confirmArrival}
+              style={styles.arrivalButton}
             />
           )}
+        </View>
+        <View style={styles.buttons}>
+          <SpeechButton />
           <SosButton size="medium" />
         </View>
       </View>
@@ -96,5 +124,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   pills: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  arrivalButton: { marginTop: SPACING.xs, borderRadius: RADIUS.pill },
   buttons: { alignItems: 'center', gap: SPACING.lg, pointerEvents: 'box-none' },
 });

@@ -1,17 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { findCandidateIndex, getRoutePriority, type RoutePriority } from '@domain/navigation/walk';
+import type { RouteCandidate } from '@domain/schemas/route';
+
 import { ArrivalCheckSwitch } from '@/components/check/ArrivalCheckSwitch';
 import { MapTopBar } from '@/components/map/MapTopBar';
+import { ActiveSosNotice } from '@/components/route/ActiveSosNotice';
+import { DestinationNotices } from '@/components/route/DestinationNotices';
+import { OriginNotice } from '@/components/route/OriginNotice';
 import { RouteChoices } from '@/components/route/RouteChoices';
+import { RouteHeader } from '@/components/route/RouteHeader';
 import { RoutePreviewMap } from '@/components/route/RoutePreviewMap';
 import { RouteStatus } from '@/components/route/RouteStatus';
+import { TurnList } from '@/components/route/TurnList';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Sheet, type SheetHandle } from '@/components/ui/Sheet';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
 import { useArrivalCheck } from '@/hooks/check/use-arrival-check';
@@ -26,32 +32,53 @@ export function RouteScreen({ route: { params } }: StackScreenProps<'Route'>) {
   return <RoutePlanner key={JSON.stringify(params)} params={params} />;
 }
 
+/** When the routes are planned again, the choice of safest or fastest carries over. */
+function useRouteChoice(candidates: readonly RouteCandidate[]) {
+  const [choice, setChoice] = useState<{ route?: RouteCandidate; priority: RoutePriority }>({
+    priority: 'safest',
+  });
+  const index = candidates.findIndex((route) => route === choice.route);
+  return {
+    chosenIndex: index >= 0 ? index : findCandidateIndex(candidates, choice.priority),
+    chooseRoute: (chosenIndex: number) =>
+      setChoice({
+        route: candidates[chosenIndex],
+        priority: getRoutePriority(candidates, chosenIndex),
+      }),
+    resetChoice: () => setChoice({ priority: 'safest' }),
+  };
+}
+
 function RoutePlanner({ params }: { params: RouteParams }) {
-  const { destination, origin, isSafeSpace = false } = params;
+  const { destination } = params;
   const navigation = useNavigation();
-  const { planning, retry } = useRouteOptions(params);
+  const { planning, origin, request, isStepFree, replan } = useRouteOptions(params);
+  const options = planning.status === 'ready' ? planning.options : null;
+  const { chosenIndex, chooseRoute, resetChoice } = useRouteChoice(options?.candidates ?? []);
+  const route = options?.candidates[chosenIndex];
   const startWalk = useAppStore('walk', (state) => state.start);
   const arrivalCheck = useArrivalCheck();
-  const [chosenIndex, setChosenIndex] = useState(0);
+  const sheetRef = useRef<SheetHandle>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
   // The top bar's buttons cover only the corners, so the route may reach up between them.
   const paddingTop = useSafeAreaInsets().top + SPACING.lg;
-  const options = planning.status === 'ready' ? planning.options : null;
   const chooseStart = () => navigation.navigate('Search', { startFor: params });
 
   const starting = useAction(async () => {
-    const route = options?.candidates[chosenIndex];
-    if (!options || !route) return;
+    if (!request || !options || !route) return;
     const walk = { destinationLabel: destination.label, durationS: route.durationS };
-    if (await arrivalCheck.startIfEnabled(walk)) {
-      startWalk({ destination, isSafeSpace }, options, chosenIndex);
-    }
+    if (!(await arrivalCheck.startIfEnabled(walk))) return;
+    const { isSafeSpace, preferences } = request;
+    const offer = { ...options, plannedFrom: params.origin ? null : request.origin };
+    startWalk({ destination, isSafeSpace, preferences }, offer, chosenIndex);
   });
 
   const footer = options && (
     <>
       {/* A route with no plan means that the server is unreachable, or that an SOS is active. */}
-      {options.planId && <ArrivalCheckSwitch arrivalCheck={arrivalCheck} />}
+      {(options.planId || arrivalCheck.isEnabled) && (
+        <ArrivalCheckSwitch arrivalCheck={arrivalCheck} />
+      )}
       <Button
         icon="walk"
         label={ROUTE_STRINGS.startWalking}
@@ -65,43 +92,43 @@ function RoutePlanner({ params }: { params: RouteParams }) {
     <View style={styles.screen}>
       <RoutePreviewMap
         destination={destination}
-        origin={origin}
+        origin={params.origin}
         candidates={options?.candidates}
         chosenIndex={chosenIndex}
         padding={{ top: paddingTop, bottom: sheetHeight }}
-        onChoose={setChosenIndex}
+        onChoose={chooseRoute}
       />
       <MapTopBar />
       <Sheet
-        title={ROUTE_STRINGS.describeTitle(destination.label)}
+        ref={sheetRef}
         footer={footer}
+        details={route && <TurnList destination={destination} route={route} />}
         onHeightChange={setSheetHeight}
       >
-        {origin && (
-          <Stack direction="row" style={styles.origin}>
-            <Text color="textSecondary" numberOfLines={1} style={styles.originLabel}>
-              {ROUTE_STRINGS.describeOrigin(origin.label)}
-            </Text>
-            <Button
-              variant="text"
-              size="compact"
-              label={ROUTE_STRINGS.changeStart}
-              aria-label={ROUTE_STRINGS.changeStartLabel}
-              onPress={chooseStart}
-            />
-          </Stack>
-        )}
-        <RouteStatus planning={planning} onChooseStart={chooseStart} onRetry={retry} />
+        <RouteHeader
+          destinationLabel={destination.label}
+          isStepFree={isStepFree}
+          onStepFreeChange={() => replan({ allowsSteps: false })}
+          onToggleTurns={route && (() => sheetRef.current?.toggleDetails())}
+        />
+        <ActiveSosNotice />
+        <OriginNotice origin={origin} label={params.origin?.label} onChooseStart={chooseStart} />
+        <RouteStatus planning={planning} onChooseStart={chooseStart} onReplan={replan} />
+        {route && <DestinationNotices params={params} route={route} />}
         {options && (
-          <RouteChoices options={options} chosenIndex={chosenIndex} onChoose={setChosenIndex} />
+          <RouteChoices
+            options={options}
+            chosenIndex={chosenIndex}
+            onChoose={chooseRoute}
+            onPlanThroughCentre={() => {
+              resetChoice();
+              replan({ isThroughCentre: true });
+            }}
+          />
         )}
       </Sheet>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  origin: { marginTop: -SPACING.xl, marginBottom: -SPACING.md, paddingLeft: SPACING.xs },
-  originLabel: { flex: 1 },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,25 +1,30 @@
 import { z } from 'zod';
 
 import { routeProgressSchema } from '@domain/navigation/route-progress';
-import { destinationSchema, routeCandidateSchema } from '@domain/schemas/route';
+import { walkSchema } from '@domain/navigation/walk';
+import { routePlanSchema } from '@domain/schemas/route';
 
 import { createStoredValue, type KeyValueStorage } from '@/storage/stored-value';
 
-const walkSchema = z.object({
-  destination: destinationSchema,
-  isSafeSpace: z.boolean(),
-  /** Null when the phone planned the route itself. */
-  planId: z.string().nullable(),
-  route: routeCandidateSchema,
-  startedAt: z.number(),
-});
-export type Walk = z.infer<typeof walkSchema>;
+export const storedWalkSchema = z.object({ walk: walkSchema, progress: routeProgressSchema });
 
 export function createStoredWalk(storage: KeyValueStorage) {
-  const schema = z.object({ walk: walkSchema, progress: routeProgressSchema });
-  return createStoredValue(storage, 'personal.walk', schema);
+  return createStoredValue(storage, 'personal.walk', storedWalkSchema);
+}
+
+/** The changes to each route plan, by id, that the server has yet to acknowledge. */
+export function createStoredPlanUpdates(storage: KeyValueStorage) {
+  const updateSchema = routePlanSchema
+    .pick({ state: true, chosenIndex: true })
+    .extend({ startedAt: z.number() })
+    .partial();
+  return createStoredValue(storage, 'personal.planUpdates', z.record(z.string(), updateSchema));
 }
 
 export function createStoredSpeechSetting(storage: KeyValueStorage) {
   return createStoredValue(storage, 'personal.speaksTurns', z.boolean());
+}
+
+export function createStoredStepFreeSetting(storage: KeyValueStorage) {
+  return createStoredValue(storage, 'personal.isStepFree', z.boolean());
 }

@@ -1,11 +1,13 @@
 import type { CheckStatus } from '@domain/check/check-status';
 import { getAlertKey } from '@domain/location/watch-status';
+import type { ActiveWalk } from '@domain/navigation/walk';
 import { CHECK_REMINDER_LEAD_MS } from '@domain/schemas/check';
 import type { ContactLink } from '@domain/schemas/contact';
 import { hasEnded } from '@domain/sos/tracked-sos';
 import { MINUTE_MS } from '@domain/time';
 
 import { CHECK_STRINGS } from '@/constants/strings/check';
+import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import type { Services } from '@/services/create-services';
 import type { PlannedNotification } from '@/services/notification-service';
@@ -25,6 +27,14 @@ export function planOwnSos(sos: SosStoreState, isForeground: boolean): PlannedNo
   const shouldShow = sos.phase === 'active' && !isForeground;
   const revision = sos.screenRequestCount;
   return [{ id: 'own-sos', ...SOS_STRINGS.notification, path: 'sos', revision, shouldShow }];
+}
+
+/** A tap opens the app where it was, which is on the walk. */
+export function planClosure(walk: ActiveWalk | null, isForeground: boolean): PlannedNotification[] {
+  if (!walk?.closure) return [];
+  const title = FOLLOWING_STRINGS.describeClosure(walk.closure, walk.destination.label);
+  const body = FOLLOWING_STRINGS.otherSafeSpace.notification;
+  return [{ id: 'safe-space-closure', title, body, path: '', shouldShow: !isForeground }];
 }
 
 export function planCheckReminders(

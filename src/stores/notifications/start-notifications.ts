@@ -7,10 +7,12 @@ import { selectIsExpired } from '@/stores/account/session-selectors';
 import type { CheckStore } from '@/stores/check/check-store';
 import type { CoreStores } from '@/stores/core-stores';
 import { subscribeToResume } from '@/stores/device-status-store';
+import type { WalkStore } from '@/stores/route/walk-store';
 import type { SosStore } from '@/stores/sos/sos-store';
 
 import {
   planCheckReminders,
+  planClosure,
   planLateCommand,
   planOwnSos,
   planWalkerAlerts,
@@ -20,7 +22,7 @@ import {
 /** Plans every local notification from the stores' state. No other module posts one. */
 export function startNotifications(
   services: Services,
-  stores: CoreStores & { check: CheckStore; sos: SosStore },
+  stores: CoreStores & { check: CheckStore; sos: SosStore; walk: WalkStore },
 ): void {
   const service = createNotificationService(services.device, services.serverClock);
   let previous = { wasAuthenticated: false, walkers: [] as ContactLink[] };
@@ -44,6 +46,7 @@ export function startNotifications(
       ...planOwnSos(sos, isForeground),
       ...planCheckReminders(services, check, isExpired),
       ...lateCommand,
+      ...planClosure(stores.walk.getState().walk, isForeground),
       ...planWalkerAlerts(services, walkers, previous.walkers),
     ];
     if (isExpired) {
@@ -63,6 +66,9 @@ export function startNotifications(
 
   const { check, contacts, session, sos } = stores;
   for (const source of [check, contacts, session, sos]) source.subscribe(updateNotifications);
+  stores.walk.subscribe(({ walk }, previousState) => {
+    if (walk?.closure !== previousState.walk?.closure) updateNotifications();
+  });
   services.serverClock.subscribeToCorrections(service.reschedule);
   subscribeToResume(stores.deviceStatus, service.reschedule);
 }

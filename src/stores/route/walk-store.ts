@@ -1,183 +1,149 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Coordinates } from '@domain/geometry/coordinates';
-import { decodePolyline } from '@domain/geometry/polyline';
-import { getGuidance, STEP_EXIT_DISTANCE_M } from '@domain/navigation/guidance';
-import {
-  advanceProgress,
-  createRouteProgress,
-  moveToOffset,
-  type RouteProgress,
-} from '@domain/navigation/route-progress';
+import { getGuidance } from '@domain/navigation/guidance';
 import { isNearTown } from '@domain/navigation/town-proximity';
+import type { RouteOffer, Walk, WalkState, WalkTarget } from '@domain/navigation/walk';
+import { listCues } from '@domain/navigation/walk-cues';
+import type { WalkEffect, WalkEvent } from '@domain/navigation/walk-events';
+import { IDLE_WALK_STATE, reduceWalk } from '@domain/navigation/walk-reducer';
 import { RefusalError } from '@domain/refusal';
-import type { LocationFix } from '@domain/schemas/location';
-import { HOUR_MS, SECOND_MS } from '@domain/time';
+import { SECOND_MS } from '@domain/time';
 
 import type { Services } from '@/services/create-services';
-import { createStoredWalk, type Walk } from '@/storage/route/stored-walk';
+import { createStoredWalk, storedWalkSchema } from '@/storage/route/stored-walk';
 import { runWhileSignedIn } from '@/stores/account/session-scope';
 import type { CheckStore } from '@/stores/check/check-store';
 import type { CoreStores } from '@/stores/core-stores';
-import type { SosStore } from '@/stores/sos/sos-store';
+import { composePrompt } from '@/utils/format-guidance';
 import { logFailure } from '@/utils/log-failure';
 
-import { requestRouteOptions, type RouteOptions } from './route-options';
+import { createCuePlayer } from './cue-player';
+import { selectClosure } from './destination-closure';
+import { createPlanUpdateQueue } from './plan-update-queue';
+import { type PlanningStores, requestRouteOptions } from './route-options';
+import type { RouteSettingsStore } from './route-settings-store';
 
-type WalkTarget = Pick<Walk, 'destination' | 'isSafeSpace'>;
-
-export interface Arrival {
-  destination: Walk['destination'];
-  arrivedAt: number;
-}
-
-export interface WalkState {
-  walk: Walk | null;
+export interface WalkStoreState extends WalkState {
   /** The line of the route being followed, or null. */
   routePolyline: string | null;
-  /** `routePolyline` decoded, or empty. */
-  line: readonly Coordinates[];
-  /** Progress along `line`. It is meaningful only while there is a walk. */
-  progress: RouteProgress;
-  isRerouting: boolean;
-  /** The walk that has just reached its destination, until it is dismissed. */
-  arrival: Arrival | null;
-  /** Starts to follow `options.candidates[chosenIndex]`, in place of any current walk. */
-  start(target: WalkTarget, options: RouteOptions, chosenIndex: number): void;
+  /** The latest cues as text, for a screen reader. */
+  prompt: string | null;
+  /** Starts to follow `offer.candidates[chosenIndex]`, in place of any current walk. */
+  start(target: Omit<WalkTarget, 'priority'>, offer: RouteOffer, chosenIndex: number): void;
   cancel(): void;
+  /** Ends the walk as arrived, on the walker's word. */
+  confirmArrival(): void;
   /** Moves past the next maneuver, for a walker whose phone has no position. */
   skipStep(): void;
   dismissArrival(): void;
 }
 
-export type WalkStore = StoreApi<WalkState>;
+export type WalkStore = StoreApi<WalkStoreState>;
 
-const REROUTE_INTERVAL_MS = 15 * SECOND_MS;
-const SAVE_INTERVAL_M = 25;
-/** A stored walk with no progress for this long was abandoned, and is not resumed. */
-const RESUME_TIMEOUT_MS = 2 * HOUR_MS;
+const DESTINATION_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
-const NO_WALK = { walk: null, routePolyline: null, line: [], isRerouting: false };
-
+/** Dispatches events to `reduceWalk` and runs its effects. It needs no mounted screen. */
 export function createWalkStore(
   services: Services,
-  stores: CoreStores & { check: CheckStore; sos: SosStore },
+  stores: CoreStores & PlanningStores & { check: CheckStore; routeSettings: RouteSettingsStore },
 ): WalkStore {
-  const { routeProvider, serverClock } = services;
+  const { serverClock, town } = services;
   const storedWalk = createStoredWalk(services.device.storage);
-  let savedOffsetM = 0;
-  let nextRerouteAt = 0;
+  const planUpdates = createPlanUpdateQueue(services, stores);
+  const cuePlayer = createCuePlayer(services, stores, () => {
+    const { walk } = store.getState();
+    return walk && composePrompt(listCues(walk), walk);
+  });
 
-  const store = createStore<WalkState>((set, get) => ({
-    ...NO_WALK,
-    progress: createRouteProgress(0),
-    arrival: null,
-    start(target, options, chosenIndex) {
-      nextRerouteAt = 0;
-      followOption({ ...target, startedAt: serverClock.now() }, options, chosenIndex);
+  const store = createStore<WalkStoreState>(() => ({
+    ...IDLE_WALK_STATE,
+    routePolyline: null,
+    prompt: null,
+    start(target, offer, chosenIndex) {
+      dispatch({ type: 'started', target, offer, chosenIndex });
+      checkDestination();
     },
-    cancel: () => finishWalk('cancelled'),
-    skipStep() {
-      const { walk, line, progress } = get();
-      if (!walk) return;
-      const { step } = getGuidance(walk.route, progress.offsetM);
-      setProgress(walk, moveToOffset(line, step.offsetM + STEP_EXIT_DISTANCE_M, serverClock.now()));
-    },
-    dismissArrival: () => set({ arrival: null }),
+    cancel: () => dispatch({ type: 'ended', outcome: 'cancelled' }),
+    confirmArrival: () => dispatch({ type: 'ended', outcome: 'arrived' }),
+    skipStep: () => dispatch({ type: 'step_skipped' }),
+    dismissArrival: () => dispatch({ type: 'arrival_dismissed' }),
   }));
 
-  function saveWalk(walk: Walk, progress: RouteProgress) {
-    savedOffsetM = progress.offsetM;
-    storedWalk.save({ walk, progress }).catch(logFailure('Saving the walk'));
-  }
-
-  function endPlan({ planId }: Walk, state: 'arrived' | 'cancelled') {
-    if (planId) routeProvider.endPlan(planId, state).catch(logFailure('Ending the route plan'));
-  }
-
-  function setWalk(walk: Walk, progress: RouteProgress) {
-    const routePolyline = walk.route.polyline;
-    const line = decodePolyline(routePolyline);
-    store.setState({ walk, routePolyline, line, progress, isRerouting: false, arrival: null });
-    saveWalk(walk, progress);
-  }
-
-  function followOption(
-    { destination, isSafeSpace, startedAt }: WalkTarget & Pick<Walk, 'startedAt'>,
-    { planId, candidates }: RouteOptions,
-    chosenIndex: number,
-  ) {
-    const route = candidates[chosenIndex];
-    if (!route) throw new RangeError(`chosenIndex ${chosenIndex} is not a candidate's index`);
-    const now = serverClock.now();
-    const previousWalk = store.getState().walk;
-    if (previousWalk) endPlan(previousWalk, 'cancelled');
-    if (planId) {
-      routeProvider
-        .startPlan(planId, chosenIndex, now)
-        .catch(logFailure('Starting the route plan'));
-    }
-    setWalk({ destination, isSafeSpace, planId, route, startedAt }, createRouteProgress(now));
-  }
-
-  function finishWalk(state: 'arrived' | 'cancelled') {
-    const { walk } = store.getState();
-    if (!walk) return;
-    const arrival = { destination: walk.destination, arrivedAt: serverClock.now() };
-    store.setState({ ...NO_WALK, arrival: state === 'arrived' ? arrival : null });
-    endPlan(walk, state);
-    storedWalk.remove().catch(logFailure('Removing the walk'));
-    stores.check.getState().promptForArrival();
-  }
-
-  function setProgress(walk: Walk, progress: RouteProgress) {
-    if (progress.status === 'arrived') return finishWalk('arrived');
-    store.setState({ progress });
-    if (Math.abs(progress.offsetM - savedOffsetM) >= SAVE_INTERVAL_M) saveWalk(walk, progress);
-  }
-
-  async function rerouteWalk(walk: Walk, origin: Coordinates) {
-    store.setState({ isRerouting: true });
-    const options = await requestRouteOptions(services, stores, { ...walk, origin }).catch(
-      (error: unknown) => {
-        if (!(error instanceof RefusalError)) logFailure('Rerouting')(error);
-        return null;
-      },
-    );
-    nextRerouteAt = serverClock.now() + REROUTE_INTERVAL_MS;
+  function dispatch(event: WalkEvent) {
     const current = store.getState();
-    if (current.walk !== walk) return;
-    // The walker may have returned to the line while the request was in flight.
-    if (options && current.progress.status === 'off_route') followOption(walk, options, 0);
-    else store.setState({ isRerouting: false });
+    const { state, effects } = reduceWalk(current, event, serverClock.now());
+    const { walk, arrival } = state;
+    if (walk !== current.walk || arrival !== current.arrival)
+      store.setState({ walk, arrival, routePolyline: walk?.route.polyline ?? null });
+    effects.forEach(runEffect);
   }
 
-  function handleFix(fix: LocationFix) {
-    const { walk, line, progress, isRerouting } = store.getState();
-    // A walker far from town chose their start, and steps through the route with `skipStep`.
-    if (!walk || !isNearTown(fix, services.town.config)) return;
-    const now = serverClock.now();
-    const nextProgress = advanceProgress(line, progress, fix, now);
-    if (nextProgress === progress) return;
-    setProgress(walk, nextProgress);
-    const canReroute = !isRerouting && now >= nextRerouteAt;
-    if (nextProgress.status === 'off_route' && canReroute) void rerouteWalk(walk, fix);
-  }
-
-  async function restoreWalk() {
-    const stored = await storedWalk.load();
-    if (!stored || store.getState().walk || !stores.session.getState().session) return;
-    if (serverClock.now() - stored.progress.matchedAt < RESUME_TIMEOUT_MS) {
-      return setWalk(stored.walk, stored.progress);
+  function runEffect(effect: WalkEffect) {
+    switch (effect.type) {
+      case 'save_walk':
+        // Parsing drops the fields of an active walk that are not stored.
+        return storedWalk.save(storedWalkSchema.parse(effect)).catch(logFailure('Saving the walk'));
+      case 'remove_walk':
+        return storedWalk.remove().catch(logFailure('Removing the walk'));
+      case 'update_plan':
+        return planUpdates.enqueueUpdate(effect.planId, effect.update);
+      case 'request_reroute':
+        return requestReroute(effect.walk, effect.origin);
+      case 'play_cues': {
+        const prompt = composePrompt(effect.cues, effect.walk);
+        store.setState({ prompt });
+        return cuePlayer.playCues(effect.cues, prompt);
+      }
+      case 'stop_speech':
+        return cuePlayer.stopSpeech();
+      case 'report_end':
+        return stores.check.getState().promptForArrival();
     }
-    endPlan(stored.walk, 'cancelled');
-    await storedWalk.remove();
   }
 
-  stores.position.subscribe(({ fix }) => fix && handleFix(fix));
+  async function requestReroute(walk: Walk, origin: Coordinates) {
+    let offer: RouteOffer | null = null;
+    try {
+      const request = { ...walk, origin, source: 'server_or_saved_map' } as const;
+      const options = await requestRouteOptions(services, stores, request);
+      offer = { ...options, plannedFrom: origin };
+    } catch (error) {
+      if (!(error instanceof RefusalError)) logFailure('Rerouting')(error);
+    }
+    dispatch({ type: 'reroute_settled', startedAt: walk.startedAt, offer });
+  }
+
+  function checkDestination() {
+    const { walk } = store.getState();
+    if (!walk?.isSafeSpace) return;
+    const now = serverClock.now();
+    const { remainingDurationS } = getGuidance(walk.route, walk.progress.offsetM);
+    const arrivalAt = now + remainingDurationS * SECOND_MS;
+    const timing = { now, arrivalAt, timeZone: town.config.timeZone };
+    const closure = selectClosure(stores.features.getState(), walk.destination, timing);
+    if (closure !== walk.closure) dispatch({ type: 'closure_changed', closure });
+  }
+
+  stores.features.subscribe(checkDestination);
+  stores.position.subscribe(({ fix }) => {
+    // A walker far from town chose their start, and steps through the route with `skipStep`.
+    const isUsable = fix && (!store.getState().walk || isNearTown(fix, town.config));
+    if (isUsable) dispatch({ type: 'fix_received', fix });
+    checkDestination();
+  });
   runWhileSignedIn(stores.session, () => {
-    restoreWalk().catch(logFailure('Restoring the walk'));
-    return () => store.setState({ ...NO_WALK, arrival: null });
+    let isSignedIn = true;
+    void storedWalk.load().then((stored) => {
+      if (stored && isSignedIn) dispatch({ type: 'restored', ...stored });
+    });
+    // Fixes drive the check while the phone is locked, and this timer while there are none.
+    const timer = setInterval(checkDestination, DESTINATION_CHECK_INTERVAL_MS);
+    return () => {
+      isSignedIn = false;
+      clearInterval(timer);
+      dispatch({ type: 'signed_out' });
+    };
   });
   return store;
 }

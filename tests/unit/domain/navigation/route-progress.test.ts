@@ -3,8 +3,9 @@ import { sampleLine, sliceLine } from '@domain/geometry/polyline';
 import { getGuidance } from '@domain/navigation/guidance';
 import { advanceProgress, createRouteProgress } from '@domain/navigation/route-progress';
 
+import shortcutCases from '../../../fixtures/following-shortcuts.json';
 import { buildFix, buildPosition, START_TIME } from '../../../support/builders';
-import { buildLine, buildRoute, CORNER_LINE } from '../../../support/route-builders';
+import { buildLine, buildRoute, CORNER_LINE, STATION } from '../../../support/route-builders';
 
 /** Starts 12 m from its end, and is 412 m long. */
 const U_LINE = buildLine([0, 0], [0, 200], [12, 200], [12, 0]);
@@ -12,12 +13,17 @@ const U_LINE = buildLine([0, 0], [0, 200], [12, 200], [12, 0]);
 type Sample = Coordinates & { accuracyM?: number; delayS?: number };
 
 /** Returns the progress after each sample. Samples are one second apart unless they say otherwise. */
-function simulateWalk(line: Coordinates[], samples: Sample[]) {
+function simulateWalk(line: Coordinates[], samples: Sample[], destination = line.at(-1)) {
   let progress = createRouteProgress(START_TIME);
   let now = START_TIME;
   return samples.map(({ delayS = 1, ...sample }) => {
     now += delayS * 1_000;
-    progress = advanceProgress(line, progress, buildFix({ ...sample, recordedAt: now }), now);
+    progress = advanceProgress(
+      { line, destination },
+      progress,
+      buildFix({ ...sample, recordedAt: now }),
+      now,
+    );
     return progress;
   });
 }
@@ -152,9 +158,86 @@ describe('a start away from the line', () => {
   });
 });
 
+it.each(shortcutCases)('ends as expected after: $name', (shortcut) => {
+  const { route, walk, waitS, gapS: [gapStartS, gapEndS] = [0, 0] } = shortcut;
+  const walked = walkAlong(buildLine(...walk));
+  const samples = [...walked, ...repeatSample(walked.at(-1), waitS)]
+    .map((sample, timeS) => ({
+      ...sample,
+      delayS: timeS === gapEndS ? gapEndS - gapStartS + 1 : 1,
+    }))
+    .filter((_sample, timeS) => timeS < gapStartS || timeS >= gapEndS);
+
+  const history = simulateWalk(buildLine(...route), samples);
+
+  expect(shortcut.expectedStatuses).toContain(history.at(-1).status);
+});
+
+describe('a destination off the line', () => {
+  const pin = buildPosition(100, 240);
+
+  it.each([0, 60, 120, 180])(
+    'is reached by a straight walk from %d m along the line',
+    (offsetM) => {
+      const samples = walkAlong([...sliceLine(CORNER_LINE, 0, offsetM), pin]);
+
+      expect(simulateWalk(CORNER_LINE, samples, pin).at(-1).status).toBe('arrived');
+    },
+  );
+
+  it('is reached by a walker who never joins the line', () => {
+    const history = simulateWalk(CORNER_LINE, repeatSample(pin, 4), pin);
+
+    expect(listStatuses(history)).toEqual(['approaching', 'arrived']);
+  });
+
+  it('is not reached by one spike that lands on it', () => {
+    const samples = [buildPosition(0, 0), pin, ...repeatSample(buildPosition(0, 0), 9)];
+
+    expect(listStatuses(simulateWalk(CORNER_LINE, samples, pin))).toEqual(['on_route']);
+  });
+});
+
+it('does not arrive where the line passes its destination on the other side of a road', () => {
+  const line = buildLine([0, 0], [300, 0], [300, 10], [200, 10]);
+
+  const history = simulateWalk(line, walkAlong(sliceLine(line, 0, 300)));
+
+  expect(listStatuses(history)).toEqual(['on_route']);
+});
+
+describe('a line that stops 230 m short of its destination', () => {
+  const pin = buildPosition(100, 430);
+
+  it('does not arrive at the end of the line', () => {
+    const history = simulateWalk(CORNER_LINE, walkAlong(CORNER_LINE), pin);
+
+    expect(listStatuses(history)).toEqual(['on_route', 'past_end']);
+  });
+
+  it('arrives at the destination without leaving the route', () => {
+    const history = simulateWalk(CORNER_LINE, walkAlong([...CORNER_LINE, pin]), pin);
+
+    expect(listStatuses(history)).toEqual(['on_route', 'past_end', 'arrived']);
+  });
+
+  it('is off route when the walker heads away from the destination', () => {
+    const samples = walkAlong([...CORNER_LINE, buildPosition(200, 100)]);
+
+    expect(simulateWalk(CORNER_LINE, samples, pin).at(-1).status).toBe('off_route');
+  });
+});
+
 it('ignores a fix that is more than 20 s old', () => {
   const progress = createRouteProgress(START_TIME);
   const fix = buildFix({ ...buildPosition(0, 20), recordedAt: START_TIME });
 
-  expect(advanceProgress(CORNER_LINE, progress, fix, START_TIME + 21_000)).toBe(progress);
+  expect(
+    advanceProgress(
+      { line: CORNER_LINE, destination: STATION },
+      progress,
+      fix,
+      START_TIME + 21_000,
+    ),
+  ).toBe(progress);
 });

@@ -172,5 +172,8 @@ describe('microphoneMeter', () => {
 it('speaks in British English', () => {
   speechSynthesizer.speak('Turn left');
 
-  expect(Speech.speak).toHaveBeenCalledWith('Turn left', { language: 'en-GB' });
+  expect(Speech.speak).toHaveBeenCalledWith('Turn left', {
+    language: 'en-GB',
+    useApplicationAudioSession: false,
+  });
 });

@@ -1,14 +1,24 @@
 import { RefusalError } from '@domain/refusal';
+import { createSafeSpaceMeasurer } from '@domain/routing/safe-space-ranking';
+import { createTownPlanner } from '@domain/routing/town-planner';
+import { selectOpenStreets } from '@domain/streets/open-streets';
 
 import { requestRouteOptions } from '@/stores/route/route-options';
 import { ConnectionError } from '@/utils/connection-error';
 
-import { TOWN_CENTRE } from '../../../../support/builders';
-import { launchApp, type LaunchedApp } from '../../../../support/launch-app';
-import { buildPlan, STATION } from '../../../../support/route-builders';
+import { buildFeature, buildPosition, START_TIME, TOWN_CENTRE } from '../../../../support/builders';
+import { advanceTime, launchApp, type LaunchedApp } from '../../../../support/launch-app';
+import { buildLine, buildPlan, NO_PREFERENCES, STATION } from '../../../../support/route-builders';
 
-function requestRoute({ services, stores }: LaunchedApp, isSafeSpace: boolean) {
-  const request = { origin: TOWN_CENTRE, destination: STATION, isSafeSpace };
+function requestRoute({ services, stores }: LaunchedApp, isSafeSpace: boolean, overrides = {}) {
+  const request = {
+    origin: TOWN_CENTRE,
+    destination: STATION,
+    isSafeSpace,
+    preferences: NO_PREFERENCES,
+    source: 'server',
+    ...overrides,
+  };
   return requestRouteOptions(services, stores, request);
 }
 
@@ -47,6 +57,63 @@ it('does not ask the server for the way to a safe space during an SOS', async ()
 
   expect(options.unscoredReason).toBe('sos');
   expect(app.services.routeProvider.requests).toEqual([]);
+});
+
+describe('the saved map', () => {
+  const lamps = [0, 20, 40].map((northM) =>
+    buildFeature({ id: `lamp-${northM}`, type: 'light', ...buildPosition(0, northM) }),
+  );
+  const corners = buildLine([-900, -900], [900, -900], [900, 900], [-900, 900], [-900, -900]);
+  const boundary = { type: 'Polygon', coordinates: [corners.map(({ lat, lon }) => [lon, lat])] };
+  const launchMappedApp = () =>
+    launchApp({
+      arrange({ features }) {
+        features.saveFeatures(lamps);
+        features.saveBoundary(boundary);
+      },
+    });
+
+  it.each(['saved_map', 'server_or_saved_map'])(
+    'gives the server’s routes for the source %s',
+    async (source) => {
+      const app = await launchMappedApp();
+      const { candidates } = createTownPlanner(app.services.town).planRoutes(
+        { features: lamps, boundary },
+        { origin: TOWN_CENTRE, destination: STATION },
+        START_TIME,
+      );
+
+      const planning = requestRoute(app, false, { source });
+      await advanceTime(1_000);
+
+      expect(await planning).toMatchObject({ planId: null, unscoredReason: null, candidates });
+    },
+  );
+
+  it('lets a touch be handled while it plans', async () => {
+    const app = await launchMappedApp();
+    const events = [];
+
+    void requestRoute(app, false, { source: 'saved_map' }).then(() => events.push('planned'));
+    setTimeout(() => events.push('touch'));
+    await advanceTime(1_000);
+
+    expect(events).toEqual(['touch', 'planned']);
+  });
+});
+
+it('gives the way to a safe space the distance that its card shows', async () => {
+  const app = await launchApp();
+  app.device.network.setOnline(false);
+  const graph = selectOpenStreets(app.services.town.getStreetGraph(), {
+    atMs: START_TIME,
+    timeZone: app.services.town.config.timeZone,
+  });
+  const [card] = createSafeSpaceMeasurer(graph, [buildFeature(STATION)])(TOWN_CENTRE);
+
+  const { candidates } = await requestRoute(app, true);
+
+  expect(candidates[0].distanceM).toBe(card.distanceM);
 });
 
 it('passes on a refusal', async () => {

@@ -1,0 +1,38 @@
+import { getGuidance, type Guidance } from './guidance';
+import { type Hazard, listNearHazards } from './hazards';
+import type { SafeSpaceClosure } from './safe-space-closure';
+import type { ActiveWalk } from './walk';
+
+/** Something to tell a walker who is not looking at the screen. */
+export type WalkCue =
+  | { kind: 'turn'; guidance: Guidance }
+  | { kind: 'hazard'; hazard: Hazard; offsetM: number }
+  | { kind: 'closure'; closure: SafeSpaceClosure }
+  | { kind: 'off_route' | 'past_end' | 'arrived' };
+
+function listProgressCues({ route, progress: { status, offsetM } }: ActiveWalk): WalkCue[] {
+  if (status === 'approaching') return [];
+  if (status !== 'on_route') return [{ kind: status }];
+  const turn: WalkCue = { kind: 'turn', guidance: getGuidance(route, offsetM) };
+  const hazards = listNearHazards(route, offsetM);
+  return [turn, ...hazards.map((hazard): WalkCue => ({ kind: 'hazard', hazard, offsetM }))];
+}
+
+/** Returns every cue that holds for `walk` now. */
+export function listCues(walk: ActiveWalk): WalkCue[] {
+  const cues = listProgressCues(walk);
+  return walk.closure ? [{ kind: 'closure', closure: walk.closure }, ...cues] : cues;
+}
+
+/** Cues with one key are one message, though the distance in it differs. */
+function getCueKey(cue: WalkCue): string {
+  if (cue.kind === 'turn') return `turn ${cue.guidance.step.offsetM} ${cue.guidance.isImminent}`;
+  if (cue.kind === 'hazard') return `${cue.hazard.kind} ${cue.hazard.startM}`;
+  return cue.kind;
+}
+
+/** Returns the cues that hold for `walk`, and did not for `previous` on the same route. */
+export function listNewCues(previous: ActiveWalk, walk: ActiveWalk): WalkCue[] {
+  const previousKeys = listCues(previous).map(getCueKey);
+  return listCues(walk).filter((cue) => !previousKeys.includes(getCueKey(cue)));
+}
