@@ -1,3 +1,4 @@
+import { BLANK_EMERGENCY_PROFILE, type EmergencyProfile } from '@domain/schemas/emergency-profile';
 import type { User, UserSettings } from '@domain/schemas/user';
 
 import type { UserRepository } from '@/services/account/user-repository';
@@ -9,6 +10,7 @@ export class FakeUserRepository implements UserRepository {
   /** The error with which every request rejects. */
   error: Error | null = null;
   readonly user = new FakeSubscription<User | null>();
+  emergencyProfile = BLANK_EMERGENCY_PROFILE;
 
   async getUser() {
     if (this.error) throw this.error;
@@ -22,5 +24,15 @@ export class FakeUserRepository implements UserRepository {
   async updateSettings(_userId: string, settings: Partial<UserSettings>) {
     const user = await this.getUser();
     if (user) this.user.emit({ ...user, ...settings });
+  }
+
+  async getEmergencyProfile() {
+    if (this.error) throw this.error;
+    return this.emergencyProfile;
+  }
+
+  async saveEmergencyProfile(_userId: string, profile: EmergencyProfile) {
+    if (this.error) throw this.error;
+    this.emergencyProfile = profile;
   }
 }

@@ -70,7 +70,8 @@ async function runEmulatorSuite(
 const SUITES: Record<string, () => Promise<TestCounts>> = {
   all: runAllSuites,
   unit: () => runJest(UNIT_PROJECTS, runnerArguments),
-  rules: () => runEmulatorSuite('rules', (address) => startEmulators(address, ['firestore'])),
+  rules: () =>
+    runEmulatorSuite('rules', (address) => startEmulators(address, ['auth', 'firestore'])),
   // The Tasks emulator starts only with the Functions emulator.
   functions: () => runEmulatorSuite('functions', startBackend),
   faults: () =>

@@ -13,6 +13,13 @@ export const emergencyProfileSchema = z.object({
 });
 export type EmergencyProfile = z.infer<typeof emergencyProfileSchema>;
 
+export const BLANK_EMERGENCY_PROFILE: EmergencyProfile = {
+  fullName: null,
+  birthYear: null,
+  description: null,
+  medicalNote: null,
+};
+
 // The form shows these messages beside the field, so they are written for users.
 
 function createOptionalTextSchema(maxLength: number) {
