@@ -17,6 +17,7 @@ const SHARED_DIRECTORIES = ['constants', 'types', 'utils'];
 const FUNCTION_LAYERS = [
   'due-work',
   'pages',
+  'watch',
   'account',
   'editors',
   'routes',

@@ -8,6 +8,7 @@ import { createLocationFunctions } from './location';
 import { createPageFunctions } from './pages';
 import { createRouteFunctions } from './routes';
 import { createSosFunctions } from './sos';
+import { createWatchFunctions } from './watch';
 
 /** Returns every Cloud Function by its deployed name. It performs no I/O. */
 export function createFunctions(dependencies: FunctionDependencies) {
@@ -21,5 +22,6 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createPageFunctions(dependencies),
     ...createRouteFunctions(dependencies),
     ...createSosFunctions(dependencies),
+    ...createWatchFunctions(dependencies),
   };
 }

@@ -1,10 +1,11 @@
 import type { ContactLink, SosSummary } from '../schemas/contact';
-import type { LiveLocation } from '../schemas/location';
+import type { LiveLocation, LocationFix } from '../schemas/location';
 import { HOUR_MS } from '../time';
 import { limitFixTime, selectNewerFix } from './fix-time';
 import { isLocationStale } from './ping-policy';
 
-const RESOLVED_DISPLAY_MS = HOUR_MS;
+export const RESOLVED_DISPLAY_MS = HOUR_MS;
+export const LOW_BATTERY_PERCENT = 20;
 
 export function hasRealActiveSos({ sos }: Pick<ContactLink, 'sos'>): boolean {
   return sos?.state === 'active' && !sos.isPractice;
@@ -16,6 +17,14 @@ export function selectCurrentSos({ sos }: ContactLink, now: number): SosSummary 
   return now - sos.resolvedAt < RESOLVED_DISPLAY_MS ? sos : null;
 }
 
+/**
+ * Returns whether `sos` still describes the walker. "Alex is safe" was true when the SOS ended, and
+ * says nothing about a position recorded since.
+ */
+export function isSosCurrent({ resolvedAt }: SosSummary, location: LocationFix | null): boolean {
+  return resolvedAt === null || location === null || location.recordedAt <= resolvedAt;
+}
+
 /** Returns who can see the walker: contacts in the app and, during an SOS, those on its web page. */
 export function selectWatchers(contacts: readonly ContactLink[]): ContactLink[] {
   return contacts.filter((link) => link.canWatch || hasRealActiveSos(link));
@@ -24,7 +33,7 @@ export function selectWatchers(contacts: readonly ContactLink[]): ContactLink[] 
 /** Returns the newer of the live location and the position that came with the walker's SOS. */
 export function selectWatchedLocation(
   storedLocation: LiveLocation | null,
-  sos: SosSummary | null,
+  sos: Pick<SosSummary, 'fix'> | null,
 ): LiveLocation | null {
   const location = storedLocation && limitFixTime(storedLocation, storedLocation.receivedAt);
   const fix = selectNewerFix(location, sos?.fix ?? null);

@@ -7,6 +7,7 @@ import { locationCallables } from './location';
 import { routeCallables } from './route';
 import { sosCallables } from './sos';
 import { accountCallables } from './user';
+import { watchCallables } from './watch';
 
 export const FUNCTIONS_REGION = 'europe-west2';
 
@@ -19,6 +20,7 @@ export const CALLABLES = {
   ...locationCallables,
   ...routeCallables,
   ...sosCallables,
+  ...watchCallables,
 };
 
 export type CallableName = keyof typeof CALLABLES;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { coordinatesSchema } from '../geometry/coordinates';
 import { emergencyProfileSchema } from './emergency-profile';
-import { idSchema } from './fields';
+import { emptySchema, idSchema } from './fields';
 
 /** What only an accepted contact sees, and only while a real SOS is active. */
 const sosDetailsSchema = z.object({
@@ -26,6 +26,8 @@ export const watchCallables = {
       isOtherContactOnTheWay: z.boolean(),
     }),
   },
+  /** Called by an accepted contact, who is e-mailed a test. */
+  sendTestAlert: { request: linkRequestSchema, response: emptySchema },
   /** Called by the walker. `url` is null unless the contact has accepted and a real SOS is active. */
   createLiveLink: { request: linkRequestSchema, response: z.object({ url: z.url().nullable() }) },
 };

@@ -1,9 +1,9 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
 import { calculateTravelBearingDeg, DIRECTION_WINDOW_MS } from '@domain/location/travel-direction';
+import { sanitizeName } from '@domain/sanitize-name';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import type { ContactLink } from '@domain/schemas/contact';
 import { emergencyProfileSchema } from '@domain/schemas/emergency-profile';
@@ -13,6 +13,7 @@ import type { SosDetails } from '@domain/schemas/watch';
 import { isPractice } from '@domain/sos/event-transitions';
 import { SECOND_MS } from '@domain/time';
 
+import { logCrash } from './crash-log';
 import { parseDocument, parseDocuments } from './documents';
 
 /** One hour at the SOS ping interval. */
@@ -26,18 +27,22 @@ const planSchema = z.object({
 });
 
 /** An alert must not wait for a detail, or fail with it. */
-async function readOptional<Value>(name: string, request: Promise<Value>): Promise<Value | null> {
+async function readOptional<Value>(
+  operationName: string,
+  request: Promise<Value>,
+): Promise<Value | null> {
   try {
     return await pTimeout(request, { milliseconds: READ_TIMEOUT_MS });
   } catch (error) {
-    logger.warn(`Reading the ${name} of an SOS failed`, error);
+    logCrash(operationName, error);
     return null;
   }
 }
 
 async function readProfile(firestore: Firestore, userId: string) {
   const snapshot = await firestore.collection(COLLECTIONS.emergencyProfiles).doc(userId).get();
-  return parseDocument(emergencyProfileSchema, snapshot);
+  const profile = parseDocument(emergencyProfileSchema, snapshot);
+  return profile?.fullName ? { ...profile, fullName: sanitizeName(profile.fullName) } : profile;
 }
 
 /** Returns the newest pings recorded at or after `since`, oldest first. */
@@ -65,7 +70,7 @@ async function readDestinationLabel(firestore: Firestore, userId: string) {
   const plan = parseDocuments(planSchema, plans).find(({ candidates }) =>
     candidates.some(({ polyline }) => polyline === liveLocation.get('routePolyline')),
   );
-  return plan?.destLabel ?? null;
+  return plan ? sanitizeName(plan.destLabel) : null;
 }
 
 /**
@@ -82,9 +87,9 @@ export async function readSosDetails(
   const { userId, startedAt } = event;
   // Pings from before the SOS give the first alert a direction. They are not part of the trail.
   const [profile, pings, destinationLabel] = await Promise.all([
-    readOptional('profile', readProfile(firestore, userId)),
-    readOptional('pings', readPings(firestore, userId, startedAt - DIRECTION_WINDOW_MS)),
-    readOptional('destination', readDestinationLabel(firestore, userId)),
+    readOptional('readProfile', readProfile(firestore, userId)),
+    readOptional('readPings', readPings(firestore, userId, startedAt - DIRECTION_WINDOW_MS)),
+    readOptional('readDestinationLabel', readDestinationLabel(firestore, userId)),
   ]);
   const trail = (pings ?? [])
     .filter((ping) => ping.recordedAt >= startedAt && ping.accuracyM <= MAX_TRAIL_ACCURACY_M)

@@ -1,12 +1,14 @@
-import { isLocationStale } from '@domain/location/ping-policy';
+import { buildWatchAppLink } from '@domain/app-link';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LocationFix } from '@domain/schemas/location';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
 import { getEventFix, isPractice } from '@domain/sos/event-transitions';
+import { buildPoliceCard } from '@domain/sos/police-card';
 
+import { readSosDetails } from '../common/sos-details';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
-import { createInvitationUrl, createSosUrl } from './link-tokens';
+import { createPageUrl } from './link-tokens';
 import { type EmailBlock, renderEmail } from './render-email';
 import {
   describeFix,
@@ -26,66 +28,66 @@ function buildPositionBlock(
   return {
     kind: 'fact',
     title: fix ? describePlace(dependencies.town, fix) : LOCATION_UNAVAILABLE,
-    detail: fix ? describeFix(dependencies, fix) : `${name}’s phone has not sent a position yet.`,
+    detail: fix
+      ? `${describeFix(dependencies, fix)} (${formatCoordinates(fix)})`
+      : `${name}’s phone has not sent a position yet.`,
   };
 }
 
-function describeEmergencyDetails(
-  dependencies: FunctionDependencies,
-  fix: LocationFix | null,
-): string {
-  if (!fix) return 'say what you know';
-  const isStale = isLocationStale(fix.recordedAt, dependencies.clock.now());
-  const time = isStale ? ` from ${formatTownTime(dependencies, fix.recordedAt)}` : '';
-  return `give them this position${time}: ${formatCoordinates(fix)}`;
-}
-
-function buildStepsBlock(
-  dependencies: FunctionDependencies,
-  walker: User,
-  fix: LocationFix | null,
-): EmailBlock {
+function buildStepsBlock({ town }: FunctionDependencies, walker: User): EmailBlock {
   const name = formatName(walker);
-  const details = describeEmergencyDetails(dependencies, fix);
   return {
     kind: 'steps',
     title: 'What to do',
     steps: [
       walker.phone ? `Call ${name} on ${walker.phone}.` : `Call ${name}.`,
-      `No answer? Call ${dependencies.town.config.emergencyNumber} and ${details}.`,
+      `No answer? Call ${town.config.emergencyNumber} and read them the words below.`,
     ],
   };
 }
 
-async function buildInvitationBlocks(
-  dependencies: FunctionDependencies,
-  name: string,
+async function buildCardBlock(
+  { firestore, town, clock }: FunctionDependencies,
+  walker: User,
   link: ContactLink,
-): Promise<EmailBlock[]> {
-  if (link.status !== 'invited') return [];
-  const url = await createInvitationUrl(dependencies, link);
-  return [
-    {
-      kind: 'paragraph',
-      text: `Accept ${name}’s invitation to see their position live in an SOS.`,
-    },
-    { kind: 'link', label: 'Open the invitation', url },
-  ];
+  event: SosRecord,
+): Promise<EmailBlock> {
+  const fix = getEventFix(event);
+  const input = {
+    walkerName: formatName(walker),
+    walkerPhone: walker.phone,
+    trigger: event.lastTrigger,
+    triggeredAt: event.lastTriggeredAt,
+    fix,
+    // An e-mail can be read long after it was sent.
+    isLive: false,
+    details: await readSosDetails(firestore, link, event, fix),
+  };
+  return { kind: 'card', card: buildPoliceCard(town, input, clock.now()) };
 }
 
-/** Stores the tokens of the e-mail's links, so it must not run inside a transaction. */
+function buildContactBlocks(name: string, link: ContactLink): EmailBlock[] {
+  if (link.status === 'invited') {
+    const text = `Accept ${name}’s invitation on that page to see their position live in an SOS.`;
+    return [{ kind: 'paragraph', text }];
+  }
+  if (!link.contactUserId) return [];
+  return [{ kind: 'link', label: 'Or open the Waylight app', url: buildWatchAppLink(link.id) }];
+}
+
+/** Stores the token of the e-mail's link, so it must not run inside a transaction. */
 export async function buildAlertEmail(
   dependencies: FunctionDependencies,
   walker: User,
   link: ContactLink,
   event: SosRecord,
+  isReminder = false,
 ): Promise<EmailMessage> {
   const name = formatName(walker);
-  const [url, invitationBlocks] = await Promise.all([
-    createSosUrl(dependencies, link, event.id),
-    buildInvitationBlocks(dependencies, name, link),
-  ]);
+  const url = await createPageUrl(dependencies, link, { sosId: event.id });
+  const contactBlocks = buildContactBlocks(name, link);
   const reason = `You’re getting this because ${name} named you as a contact.`;
+  const optOutUrl = link.status === 'accepted' ? undefined : url;
 
   if (isPractice(event)) {
     const time = formatTownTime(dependencies, event.alertedAt ?? event.startedAt);
@@ -101,27 +103,31 @@ export async function buildAlertEmail(
           text: `${name} is checking that alerts reach you. A real one arrives the same way, in red, and shows where they are.`,
         },
         { kind: 'button', label: 'Open the test alert', url },
-        ...invitationBlocks,
+        ...contactBlocks,
       ],
       footer: `This test shares no location. ${reason}`,
+      optOutUrl,
     });
   }
 
   const fix = getEventFix(event);
+  const trigger = describeTrigger(dependencies, event);
   const blocks = [buildPositionBlock(dependencies, name, fix)];
   if (event.note) blocks.push({ kind: 'quote', text: event.note });
   blocks.push(
     { kind: 'button', label: fix ? `See where ${name} is` : 'Open the alert', url },
-    buildStepsBlock(dependencies, walker, fix),
-    ...invitationBlocks,
+    ...contactBlocks,
+    buildStepsBlock(dependencies, walker),
+    await buildCardBlock(dependencies, walker, link, event),
   );
   return renderEmail({
     to: link.email,
-    subject: `SOS: ${name} ${event.alertRound > 1 ? 'still needs' : 'needs'} help`,
+    subject: `SOS: ${name} ${isReminder || event.alertRound > 1 ? 'still needs' : 'needs'} help`,
     tone: 'sos',
     title: `${name} needs help`,
-    subtitle: describeTrigger(dependencies, event),
+    subtitle: isReminder ? `${trigger}. No one has said they’re on the way.` : trigger,
     blocks,
     footer: `Waylight has not called the police. ${reason}`,
+    optOutUrl,
   });
 }

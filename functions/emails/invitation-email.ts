@@ -2,7 +2,7 @@ import type { ContactLink } from '@domain/schemas/contact';
 import type { User } from '@domain/schemas/user';
 
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
-import { createInvitationUrl } from './link-tokens';
+import { createPageUrl } from './link-tokens';
 import { renderEmail } from './render-email';
 import { formatName } from './wording';
 
@@ -14,6 +14,7 @@ export async function buildInvitationEmail(
 ): Promise<EmailMessage> {
   const name = formatName(walker);
   const title = `${name} chose you as a safety contact`;
+  const url = await createPageUrl(dependencies, link);
   return renderEmail({
     to: link.email,
     subject: title,
@@ -31,16 +32,9 @@ export async function buildInvitationEmail(
         title: `You see where ${name} is`,
         detail: 'Live during an SOS, once you have accepted',
       },
-      {
-        kind: 'button',
-        label: 'Accept or decline',
-        url: await createInvitationUrl(dependencies, link),
-      },
-      {
-        kind: 'paragraph',
-        text: 'Turn on notifications for your e-mail and mark this sender as safe, so that you don’t miss an alert.',
-      },
+      { kind: 'button', label: 'Accept or decline', url },
     ],
     footer: `Waylight is a personal safety app for ${dependencies.town.config.name}. You’re getting this because ${name} entered your address.`,
+    optOutUrl: url,
   });
 }

@@ -6,32 +6,34 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
 import { idSchema, timestampSchema } from '@domain/schemas/fields';
 import { type User, userSchema } from '@domain/schemas/user';
-import { DAY_MS } from '@domain/time';
 
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getLinkReference, getUserReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
 
-const TOKEN_BYTE_COUNT = 24;
-/** `TOKEN_BYTE_COUNT` bytes in base64url. */
-const TOKEN_PATTERN = /^[\w-]{32}$/;
-const TOKEN_LIFETIME_MS = 30 * DAY_MS;
+const TOKEN_BYTE_COUNT = 20;
+/** Hexadecimal, because a messaging app drops a trailing "-" or "_" from a link. */
+const TOKEN_PATTERN = /^[0-9a-f]{40}$/;
 
-/** `linkTokens/{SHA-256 of the token}`. The token itself exists only in the e-mail. */
+/**
+ * `linkTokens/{SHA-256 of the token}`. The token itself exists only in the message. It is kept until
+ * the contact is removed, so that any link can stop the following or the mail.
+ */
 const linkTokenSchema = z.object({
   userId: idSchema,
   contactLinkId: idSchema,
-  /** Null for an invitation. */
+  /** The SOS or practice that the message was about, if any. */
   sosId: idSchema.nullable(),
-  expiresAt: timestampSchema,
+  /** The message was a test that the contact asked for. */
+  isTest: z.boolean(),
+  createdAt: timestampSchema,
 });
+type LinkToken = z.infer<typeof linkTokenSchema>;
 
-/** What a valid token gives access to. */
 export interface TokenGrant {
   walker: User;
   link: ContactLink;
-  /** Null for an invitation. */
-  sosId: string | null;
+  token: LinkToken;
 }
 
 function getTokenReference({ firestore }: FunctionDependencies, token: string) {
@@ -39,49 +41,45 @@ function getTokenReference({ firestore }: FunctionDependencies, token: string) {
   return firestore.collection(COLLECTIONS.linkTokens).doc(tokenHash);
 }
 
-async function createToken(
+/**
+ * Returns a new link to the contact's page. The token is in the fragment, which a browser never
+ * sends, so no request log holds it. It writes, so it must not run inside a transaction.
+ */
+export async function createPageUrl(
   dependencies: FunctionDependencies,
   link: ContactLink,
-  sosId: string | null,
+  { sosId = null, isTest = false }: Partial<Pick<LinkToken, 'sosId' | 'isTest'>> = {},
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
   await getTokenReference(dependencies, token).create(
     encodeDocument(linkTokenSchema, {
       sosId,
+      isTest,
       userId: link.ownerId,
       contactLinkId: link.id,
-      expiresAt: dependencies.clock.now() + TOKEN_LIFETIME_MS,
+      createdAt: dependencies.clock.now(),
     }),
   );
-  return token;
+  return `${dependencies.getPagesUrl()}/contact/#${token}`;
 }
 
-export async function createInvitationUrl(
+/** Returns the link with which a person who has not accepted can stop the walker's mail. */
+export async function createOptOutUrl(
   dependencies: FunctionDependencies,
   link: ContactLink,
-): Promise<string> {
-  const token = await createToken(dependencies, link, null);
-  return `${dependencies.getPagesUrl()}/invitation/${token}`;
+): Promise<string | undefined> {
+  return link.status === 'accepted' ? undefined : createPageUrl(dependencies, link);
 }
 
-export async function createSosUrl(
-  dependencies: FunctionDependencies,
-  link: ContactLink,
-  sosId: string,
-): Promise<string> {
-  const token = await createToken(dependencies, link, sosId);
-  return `${dependencies.getPagesUrl()}/sos/${token}`;
-}
-
-/** Returns null when `token` is malformed, unknown or expired, or its contact was removed. */
+/** Returns null when `token` is malformed or unknown, or its contact was removed. */
 export async function readTokenGrant(
   dependencies: FunctionDependencies,
   token: string,
 ): Promise<TokenGrant | null> {
-  const { firestore, clock } = dependencies;
+  const { firestore } = dependencies;
   if (!TOKEN_PATTERN.test(token)) return null;
   const stored = parseDocument(linkTokenSchema, await getTokenReference(dependencies, token).get());
-  if (!stored || stored.expiresAt <= clock.now()) return null;
+  if (!stored) return null;
 
   const [walkerSnapshot, linkSnapshot] = await Promise.all([
     getUserReference(firestore, stored.userId).get(),
@@ -90,7 +88,7 @@ export async function readTokenGrant(
   const walker = parseDocument(userSchema, walkerSnapshot);
   const link = parseDocument(contactLinkSchema, linkSnapshot);
   if (!walker || !link || link.status === 'removed') return null;
-  return { walker, link, sosId: stored.sosId };
+  return { walker, link, token: stored };
 }
 
 /** Deletes the tokens of a removed link. `readTokenGrant` already refuses them. */

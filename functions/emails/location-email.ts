@@ -1,11 +1,12 @@
 import { buildMapLink } from '@domain/geometry/map-link';
+import { sanitizeName } from '@domain/sanitize-name';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LocationFix } from '@domain/schemas/location';
 import type { User } from '@domain/schemas/user';
 
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { type EmailBlock, renderEmail } from './render-email';
-import { describeFix, describePlace, formatName, formatSingleLine } from './wording';
+import { describeFix, describePlace, formatName } from './wording';
 
 export function buildLocationEmail(
   dependencies: FunctionDependencies,
@@ -33,7 +34,7 @@ export function buildLocationEmail(
     subject: title,
     tone: 'primary',
     title,
-    subtitle: safeSpaceName ? formatSingleLine(safeSpaceName) : 'This is not an SOS.',
+    subtitle: safeSpaceName ? sanitizeName(safeSpaceName) : 'This is not an SOS.',
     blocks,
     footer: `This position does not update. You’re getting this because ${name} named you as a contact.`,
   });

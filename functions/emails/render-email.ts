@@ -1,5 +1,7 @@
 import { html, raw } from 'hono/html';
 
+import { formatCardText, type PoliceCard } from '@domain/sos/police-card';
+
 import type { EmailMessage } from '../dependencies';
 import { DARK_COLORS, LIGHT_COLORS, type Tone, TONES } from './palette';
 import { formatSingleLine } from './wording';
@@ -9,7 +11,10 @@ export type EmailBlock =
   | { kind: 'paragraph'; text: string }
   | { kind: 'quote'; text: string }
   | { kind: 'steps'; title: string; steps: string[] }
-  | { kind: 'button' | 'link'; label: string; url: string };
+  | { kind: 'card'; card: PoliceCard }
+  | { kind: 'button'; label: string; url: string }
+  /** Some mail apps remove a link that is not to the web, so `label` must make sense without it. */
+  | { kind: 'link'; label: string; url: string };
 
 /** One description gives both the HTML part and the text part, so that they cannot disagree. */
 export interface EmailContent {
@@ -20,7 +25,11 @@ export interface EmailContent {
   subtitle: string;
   blocks: EmailBlock[];
   footer: string;
+  /** Given for a recipient who has not accepted. */
+  optOutUrl?: string;
 }
+
+const OPT_OUT_LABEL = 'Stop these e-mails';
 
 // Many mail clients drop <style>, so the light theme is inline and only the dark theme is here.
 const DARK_STYLE = `@media (prefers-color-scheme: dark) {
@@ -44,12 +53,20 @@ const STYLES = {
   card: `padding:20px;border-radius:0 0 20px 20px;background:${LIGHT_COLORS.surface}`,
   detail: `${BLOCK};font-size:14px;color:${LIGHT_COLORS.textSecondary}`,
   quote: `${BLOCK};${INSET};padding:12px 16px;border-radius:14px;white-space:pre-line`,
+  inset: `${BLOCK};${INSET};padding:12px 16px;border-radius:14px`,
+  insetTitle: `margin:0 0 4px;font-size:14px;font-weight:700;color:${LIGHT_COLORS.textSecondary}`,
   steps: `${BLOCK};padding-left:1.4em`,
   footer: `margin:0;font-size:13px;color:${LIGHT_COLORS.textSecondary}`,
 };
 
 function getToneStyle(tone: Tone): string {
   return `background:${TONES[tone].fill};color:${TONES[tone].text}`;
+}
+
+export function renderCardSegments({ segments }: PoliceCard) {
+  return segments.map(({ text, isEmphasised }) =>
+    isEmphasised ? html`<b>${text}</b>` : html`${text}`,
+  );
 }
 
 function renderHtmlBlock(block: EmailBlock, tone: Tone) {
@@ -71,13 +88,20 @@ function renderHtmlBlock(block: EmailBlock, tone: Tone) {
         >${block.label}</a
       >`;
     case 'link':
-      return html`<a class="inset" href="${block.url}" style="${BUTTON};${INSET}"
-        >${block.label}</a
-      >`;
+      return html`<p style="${BLOCK}">
+        <a href="${block.url}" style="color:inherit">${block.label}</a>
+      </p>`;
+    case 'card':
+      return html`<div class="inset" style="${STYLES.inset}">
+        <p class="secondary" style="${STYLES.insetTitle}">${block.card.title}</p>
+        ${renderCardSegments(block.card)}
+      </div>`;
   }
 }
 
-function renderHtml({ subject, tone, title, subtitle, blocks, footer }: EmailContent) {
+function renderHtml({ subject, tone, title, subtitle, blocks, footer, optOutUrl }: EmailContent) {
+  const optOutLink =
+    optOutUrl && html`<a href="${optOutUrl}" style="color:inherit">${OPT_OUT_LABEL}</a>`;
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
@@ -101,7 +125,7 @@ function renderHtml({ subject, tone, title, subtitle, blocks, footer }: EmailCon
           <tr>
             <td class="card" style="${STYLES.card}">
               ${blocks.map((block) => renderHtmlBlock(block, tone))}
-              <p class="secondary" style="${STYLES.footer}">${footer}</p>
+              <p class="secondary" style="${STYLES.footer}">${footer} ${optOutLink}</p>
             </td>
           </tr>
         </table>
@@ -120,6 +144,8 @@ function renderTextBlock(block: EmailBlock): string {
       return `“${formatSingleLine(block.text)}”`;
     case 'steps':
       return [block.title, ...block.steps.map((step, index) => `${index + 1}. ${step}`)].join('\n');
+    case 'card':
+      return `${block.card.title}\n${formatSingleLine(formatCardText(block.card))}`;
     case 'button':
     case 'link':
       return `${block.label}:\n${block.url}`;
@@ -127,11 +153,13 @@ function renderTextBlock(block: EmailBlock): string {
 }
 
 export function renderEmail(content: EmailContent): EmailMessage {
-  const { to, subject, title, subtitle, blocks, footer } = content;
+  const { to, subject, title, subtitle, blocks, footer, optOutUrl } = content;
+  const paragraphs = [`${title}\n${subtitle}`, ...blocks.map(renderTextBlock), footer];
+  if (optOutUrl) paragraphs.push(`${OPT_OUT_LABEL}:\n${optOutUrl}`);
   return {
     to,
     subject: formatSingleLine(subject),
-    text: [`${title}\n${subtitle}`, ...blocks.map(renderTextBlock), footer].join('\n\n'),
+    text: paragraphs.join('\n\n'),
     html: String(renderHtml(content)),
   };
 }

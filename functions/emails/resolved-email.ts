@@ -4,18 +4,20 @@ import type { User } from '@domain/schemas/user';
 import { isPractice } from '@domain/sos/event-transitions';
 
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
+import { createOptOutUrl } from './link-tokens';
 import { renderEmail } from './render-email';
 import { formatName, formatTownTime } from './wording';
 
-export function buildResolvedEmail(
+export async function buildResolvedEmail(
   dependencies: FunctionDependencies,
   walker: User,
   link: ContactLink,
   event: SosEvent,
-): EmailMessage {
+): Promise<EmailMessage> {
   const name = formatName(walker);
   const time = formatTownTime(dependencies, event.resolvedAt ?? dependencies.clock.now());
   const footer = `You’re getting this because ${name} named you as a contact.`;
+  const optOutUrl = await createOptOutUrl(dependencies, link);
 
   if (isPractice(event)) {
     return renderEmail({
@@ -26,6 +28,7 @@ export function buildResolvedEmail(
       subtitle: `${name} ended the practice SOS at ${time}`,
       blocks: [{ kind: 'paragraph', text: 'This was only a test. There is nothing to do.' }],
       footer,
+      optOutUrl,
     });
   }
 
@@ -44,5 +47,6 @@ export function buildResolvedEmail(
       { kind: 'paragraph', text: `If you’re still worried, ${callAdvice}.` },
     ],
     footer,
+    optOutUrl,
   });
 }

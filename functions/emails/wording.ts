@@ -1,16 +1,16 @@
 // Phrases that the e-mails, the push payloads and the public pages share.
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { isSameDay } from 'date-fns/isSameDay';
 
 import { type Coordinates, isWithinBounds } from '@domain/geometry/coordinates';
 import { isLocationStale } from '@domain/location/ping-policy';
+import { formatPositionHeading } from '@domain/places/position-description';
+import { sanitizeName } from '@domain/sanitize-name';
 import type { LocationFix } from '@domain/schemas/location';
 import type { SosTrigger } from '@domain/schemas/sos';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
 import type { Town } from '@domain/town/town';
+import { formatTimeWithDate } from '@domain/town/town-time';
 
 import type { FunctionDependencies } from '../dependencies';
 
@@ -30,14 +30,12 @@ export function formatSingleLine(text: string): string {
 }
 
 export function formatName(walker: User): string {
-  return formatSingleLine(walker.displayName);
+  return sanitizeName(walker.displayName);
 }
 
 /** Returns "22:41" in the town's time zone, with the date when that is not today. */
 export function formatTownTime({ town, clock }: TownAndClock, time: number): string {
-  const options = { in: tz(town.config.timeZone) };
-  const isToday = isSameDay(time, clock.now(), options);
-  return format(time, isToday ? 'HH:mm' : "HH:mm 'on' d MMMM", options);
+  return formatTimeWithDate(time, clock.now(), town.config.timeZone);
 }
 
 export function describeTrigger(dependencies: TownAndClock, event: SosRecord): string {
@@ -45,11 +43,11 @@ export function describeTrigger(dependencies: TownAndClock, event: SosRecord): s
   return `${TRIGGER_PHRASES[event.lastTrigger]} at ${time}`;
 }
 
-export function describePlace(town: Town, position: Coordinates): string {
-  const streetName = town.findNearestStreetName(position);
-  if (streetName) return `Near ${streetName}`;
+export function describePlace(town: Town, fix: LocationFix): string {
+  const description = town.describePosition(fix);
+  if (description) return formatPositionHeading(description);
   const { bounds, name } = town.config;
-  return isWithinBounds(position, bounds) ? `In ${name}` : `Outside the ${name} street map`;
+  return isWithinBounds(fix, bounds) ? `In or near ${name}` : `Outside the ${name} street map`;
 }
 
 export function describeAccuracy(fix: LocationFix): string {

@@ -1,19 +1,26 @@
 import {
+  mdiBattery50,
+  mdiBatteryAlert,
   mdiCheckCircle,
   mdiClockAlertOutline,
   mdiInformationOutline,
   mdiWalk,
-  mdiWifiOff,
 } from '@mdi/js';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { html } from 'hono/html';
 
+import { buildWatchAppLink } from '@domain/app-link';
 import { buildMapLink } from '@domain/geometry/map-link';
 import { isLocationStale } from '@domain/location/ping-policy';
-import type { LocationFix } from '@domain/schemas/location';
+import { LOW_BATTERY_PERCENT } from '@domain/location/watch-status';
+import type { LiveLocation, LocationFix } from '@domain/schemas/location';
+import type { SosRecord } from '@domain/schemas/sos-record';
+import { buildPoliceCard, type PoliceCardInput } from '@domain/sos/police-card';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 
 import type { FunctionDependencies } from '../dependencies';
+import type { TokenGrant } from '../emails/link-tokens';
+import { renderCardSegments } from '../emails/render-email';
 import {
   describeAccuracy,
   describeFix,
@@ -24,17 +31,18 @@ import {
   formatTownTime,
   LOCATION_UNAVAILABLE,
 } from '../emails/wording';
+import { readSosView, type SosView } from '../watch/sos-view';
+import { renderWithdrawal } from './contact-options';
 import {
   type Html,
   renderCallButton,
+  renderDisconnectedNotice,
   renderIcon,
   renderNotice,
   renderPage,
   renderResponseButton,
-  renderResponseError,
 } from './page-layout';
 import { renderSosMap } from './sos-map';
-import type { SosView } from './sos-view';
 
 function formatAge(fix: LocationFix, now: number): string {
   const ageMs = Math.max(0, now - fix.recordedAt);
@@ -43,69 +51,102 @@ function formatAge(fix: LocationFix, now: number): string {
     : formatDistanceStrict(fix.recordedAt, now, { roundingMethod: 'floor' });
 }
 
+function renderBattery(batteryLevel: number): Html {
+  const percent = Math.round(batteryLevel * 100);
+  const isLow = percent <= LOW_BATTERY_PERCENT;
+  return html`<span
+    class="battery ${isLow ? 'danger' : 'secondary'}"
+    role="img"
+    aria-label="Battery ${percent}%"
+    >${renderIcon(isLow ? mdiBatteryAlert : mdiBattery50)}${percent}%</span
+  >`;
+}
+
 function renderPosition(
   dependencies: FunctionDependencies,
-  fix: LocationFix | null,
+  location: LiveLocation | null,
   isLive: boolean,
 ): Html {
-  if (!fix) return html`<h2>${LOCATION_UNAVAILABLE}</h2>`;
+  if (!location) return html`<h2>${LOCATION_UNAVAILABLE}</h2>`;
   const { town, clock } = dependencies;
   const freshness = isLive
-    ? `Live · updated ${formatAge(fix, clock.now())} ago`
-    : describeFix(dependencies, fix);
-  // The link is a region of its own, so that it keeps the keyboard focus while the age changes.
-  return html`<div class="position">
-    <div data-region="position">
-      <h2>${describePlace(town, fix)}</h2>
+    ? `Live · updated ${formatAge(location, clock.now())} ago`
+    : describeFix(dependencies, location);
+  return html`<div class="position" data-region="position">
+    <div>
+      <h2>${describePlace(town, location)}</h2>
       <small class="when-connected">${freshness}</small>
       <small class="when-disconnected">
-        Position from ${formatTownTime(dependencies, fix.recordedAt)}
+        Position from ${formatTownTime(dependencies, location.recordedAt)}
       </small>
     </div>
-    <a
-      data-region="maps-link"
-      class="button"
-      href="${buildMapLink(fix)}"
-      target="_blank"
-      rel="noreferrer"
-      >Open in Maps</a
-    >
+    ${location.batteryLevel !== null && renderBattery(location.batteryLevel)}
   </div>`;
 }
 
-/** Says why the position is not live, if it is not. */
-function renderPositionNotice({ walker, link, fix }: SosView, isLive: boolean): Html | null {
-  if (!fix || isLive) return null;
-  const name = formatName(walker);
+/** Says why the position is not live. */
+function renderPositionNotice({ walker, link }: TokenGrant): Html {
   if (link.status === 'accepted') {
-    const text = `No new position for over 2 minutes. ${name} may have moved.`;
+    const text = `No new position for over 2 minutes. ${formatName(walker)} may have moved.`;
     return renderNotice('warning', mdiClockAlertOutline, text);
   }
-  const advice =
-    link.status === 'invited'
-      ? 'To follow live, accept the invitation in the e-mail.'
-      : 'It does not update.';
-  return renderNotice(
-    'info',
-    mdiInformationOutline,
-    `This is the position in the alert. ${advice}`,
-  );
+  const text = 'This is the position in the alert. It does not update.';
+  return renderNotice('info', mdiInformationOutline, text);
 }
 
-function renderAcknowledgement({ walker, delivery }: SosView): Html {
-  if (!delivery?.acknowledgedAt) {
-    return renderResponseButton('on_my_way', html`${renderIcon(mdiWalk)}I’m on my way`, 'primary');
-  }
-  const text = `You’re on your way. We’ve sent that to ${formatName(walker)}’s SOS screen.`;
-  return renderNotice('success', mdiCheckCircle, text);
+/** A disconnected page cannot know where the walker is now, so it holds the timed wording too. */
+function renderPoliceCard({ town, clock }: FunctionDependencies, input: PoliceCardInput): Html {
+  const card = buildPoliceCard(town, input, clock.now());
+  const timedCard = buildPoliceCard(town, { ...input, isLive: false }, clock.now());
+  return html`<section class="police-card" data-region="police-card" aria-label="${card.title}">
+    <h2>${card.title}</h2>
+    <p class="when-connected">${renderCardSegments(card)}</p>
+    <p class="when-disconnected">${renderCardSegments(timedCard)}</p>
+  </section>`;
+}
+
+function renderOtherContact(): Html {
+  return html`<p class="helper row">
+    <span class="row success">${renderIcon(mdiWalk)}</span>Another contact is on the way
+  </p>`;
+}
+
+function renderActions({ walker }: TokenGrant, { location, delivery }: SosView): Html {
+  const acknowledgement = delivery?.acknowledgedAt
+    ? renderNotice(
+        'success',
+        mdiCheckCircle,
+        `You’re on your way. We’ve sent that to ${formatName(walker)}’s SOS screen.`,
+      )
+    : renderResponseButton('on_my_way', 'I’m on my way', { tone: 'primary', icon: mdiWalk });
+  const mapsLink =
+    location &&
+    html`<a
+      data-region="maps-link"
+      class="button"
+      href="${buildMapLink(location)}"
+      target="_blank"
+      rel="noreferrer"
+      ><span>Open in Maps</span></a
+    >`;
+  // Each is a region of its own, so that it keeps the keyboard focus while the other changes.
+  return html`<div class="buttons">
+    ${mapsLink}
+    <div class="contents" data-region="acknowledgement" data-announced>
+      ${delivery && acknowledgement}
+    </div>
+  </div>`;
 }
 
 export async function renderActiveSosPage(
   dependencies: FunctionDependencies,
-  view: SosView,
-  knownMapKey: string | undefined,
+  grant: TokenGrant,
+  event: SosRecord,
+  { stateKey, knownMapKey }: { stateKey: string; knownMapKey: string | undefined },
 ): Promise<Html> {
-  const { walker, link, event, fix } = view;
+  const { walker, link } = grant;
+  const view = await readSosView(dependencies, link, event);
+  const { location: fix, details } = view;
   const { emergencyNumber } = dependencies.town.config;
   const name = formatName(walker);
   const title = `${name} needs help`;
@@ -113,15 +154,24 @@ export async function renderActiveSosPage(
     link.status === 'accepted' &&
     fix !== null &&
     !isLocationStale(fix.recordedAt, dependencies.clock.now());
-  const map = await renderSosMap(dependencies, { name, fix, isLive, knownMapKey });
-  // The number is written out for a computer, which cannot dial.
-  const callAdvice = walker.phone
-    ? `Call ${name} first, on ${walker.phone}.`
-    : `Call ${name} first.`;
+  const trail = details?.trail ?? [];
+  const map = await renderSosMap(dependencies, { name, fix, isLive, trail, knownMapKey });
+  const policeCard = renderPoliceCard(dependencies, {
+    walkerName: name,
+    walkerPhone: walker.phone,
+    trigger: event.lastTrigger,
+    triggeredAt: event.lastTriggeredAt,
+    fix,
+    isLive,
+    details,
+  });
   const note = event.note && html`<p class="note">“${event.note}”</p>`;
+  const appLink = html`<a class="app-link" href="${buildWatchAppLink(link.id)}"
+    >Open in the Waylight app</a
+  >`;
 
   return renderPage(
-    { title, state: `active-${map.kind}`, alertRound: event.alertRound },
+    { title, state: `${stateKey} ${map.kind}`, alert: event },
     'sos-page',
     html`<header class="banner tone-sos" data-region="banner" data-announced>
         <h1>${title}</h1>
@@ -129,24 +179,27 @@ export async function renderActiveSosPage(
       </header>
       ${map.content}
       <section class="sheet stack">
-        ${renderPosition(dependencies, fix, isLive)}
-        <div class="when-disconnected">
-          ${renderNotice('danger', mdiWifiOff, 'No connection. This page is not updating. We’ll keep trying.')}
+        ${renderPosition(dependencies, fix, isLive)} ${renderDisconnectedNotice()}
+        <div data-region="notice" data-announced>
+          ${fix && !isLive && renderPositionNotice(grant)}
         </div>
-        <noscript>Reload this page to update it.</noscript>
-        <div data-region="notice" data-announced>${renderPositionNotice(view, isLive)}</div>
+        ${link.status === 'invited' && renderResponseButton('accept', `Accept to follow ${name} live`)}
         <div data-region="note" data-announced>${note}</div>
-        <p class="secondary">${callAdvice} If there’s no answer, call ${emergencyNumber}.</p>
-        <div class="calls">
+        ${policeCard}
+        <div data-region="other-contact" data-announced>
+          ${view.isOtherContactOnTheWay && renderOtherContact()}
+        </div>
+        <div class="buttons">
           ${walker.phone && renderCallButton(walker.phone, name)}
           ${renderCallButton(emergencyNumber, emergencyNumber, 'sos')}
         </div>
-        <div data-region="acknowledgement" data-announced>${renderAcknowledgement(view)}</div>
-        ${renderResponseError()}
+        ${renderActions(grant, view)}
         <small data-region="coordinates">
-          Waylight has not called the police.
+          Call ${name} first. If there’s no answer, call ${emergencyNumber}. Waylight has not called
+          the police.
           ${fix && `The position is ${formatCoordinates(fix)}, ${describeAccuracy(fix)}.`}
         </small>
+        ${link.contactUserId && appLink} ${link.status !== 'accepted' && renderWithdrawal(grant)}
       </section>`,
   );
 }

@@ -2,13 +2,18 @@ import { onRequest } from 'firebase-functions/https';
 
 import { FUNCTIONS_REGION } from '@domain/schemas/callables';
 
-import { WARM_OPTIONS } from '../common/deploy-parameters';
+import { EMAIL_OPTIONS, WARM_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
 import { createPagesApp } from './pages-app';
 
 export function createPageFunctions(dependencies: FunctionDependencies) {
   const app = createPagesApp(dependencies);
-  const options = { region: FUNCTIONS_REGION, invoker: 'public', ...WARM_OPTIONS };
+  const options = {
+    region: FUNCTIONS_REGION,
+    invoker: 'public',
+    ...EMAIL_OPTIONS,
+    ...WARM_OPTIONS,
+  };
   return {
     // The runtime has already read the request's body, so Hono's own Node adapter cannot be used.
     pages: onRequest(options, async (request, response) => {

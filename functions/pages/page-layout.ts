@@ -1,15 +1,22 @@
-import { mdiAlertOutline, mdiPhone } from '@mdi/js';
+import { mdiPhone, mdiWifiOff } from '@mdi/js';
 import { html, raw } from 'hono/html';
 
 import { LANTERN } from '@domain/logo';
 import { formatDialledNumber } from '@domain/phone-number';
+import type { SosEvent } from '@domain/schemas/sos';
 
 import type { Tone } from '../emails/palette';
+import type { PageResponse } from './page-responses';
 import { PAGE_SCRIPT } from './page-script';
 import { PAGE_STYLES } from './page-styles';
 
 export type Html = ReturnType<typeof html>;
 type Accent = 'danger' | 'info' | 'success' | 'warning';
+
+interface ButtonLook {
+  tone?: Tone;
+  icon?: string;
+}
 
 export function getInitial(name: string): string {
   const [first] = new Intl.Segmenter('en-GB').segment(name);
@@ -39,35 +46,29 @@ export function renderListItem(accent: Accent, icon: string, title: string, deta
 export function renderCallButton(phone: string, name: string, tone?: Tone): Html {
   const number = formatDialledNumber(phone);
   return html`<a class="button ${tone && `tone-${tone}`}" href="tel:${number}"
-    >${renderIcon(mdiPhone)}Call ${name}</a
+    >${renderIcon(mdiPhone)}<span>Call ${name}</span></a
   >`;
 }
 
-/** A form that posts `response` to the page's own URL. It works without the script too. */
-export function renderResponseButton(response: string, label: Html | string, tone?: Tone): Html {
-  return html`<form method="post">
-    <input type="hidden" name="response" value="${response}" />
-    <button class="button ${tone && `tone-${tone}`}">${label}</button>
-  </form>`;
-}
-
-/** The script shows this when a response does not reach the server. */
-export function renderResponseError(): Html {
-  return html`<div id="response-error" role="alert" hidden>
-    ${renderNotice('danger', mdiAlertOutline, 'Not sent. Check your connection and try again.')}
-  </div>`;
+/** The script posts `response` when this is pressed. */
+export function renderResponseButton(response: PageResponse, label: string, look: ButtonLook = {}) {
+  const { tone, icon } = look;
+  return html`<button class="button ${tone && `tone-${tone}`}" data-response="${response}">
+    ${icon && renderIcon(icon)}<span>${label}</span>
+  </button>`;
 }
 
 interface PageOptions {
   title: string;
   /** The script replaces the whole page when this changes. An error page has none. */
   state?: string;
-  /** Set while the page shows an alert, which the script then keeps up to date and marks seen. */
-  alertRound?: number;
+  /** Set while the page shows an alert, which the script then refreshes often and marks seen. */
+  alert?: Pick<SosEvent, 'id' | 'alertRound'>;
 }
 
 export function renderPage(options: PageOptions, className: string, content: Html): Html {
-  const { title, state, alertRound } = options;
+  const { title, state, alert } = options;
+  const isShell = state === 'loading';
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
@@ -78,23 +79,38 @@ export function renderPage(options: PageOptions, className: string, content: Htm
         ${raw(`<style>${PAGE_STYLES}</style>`)}
       </head>
       <body>
-        <main class="${className}" data-state="${state}" data-alert-round="${alertRound}">
+        <main
+          class="${className}"
+          data-state="${state}"
+          data-sos-id="${alert?.id}"
+          data-alert-round="${alert?.alertRound}"
+        >
           ${content}
         </main>
+        <p id="response-message" role="alert" hidden></p>
         <p id="announcer" class="visually-hidden" role="status"></p>
-        ${alertRound !== undefined && raw(`<script type="module">${PAGE_SCRIPT}</script>`)}
+        ${isShell && raw(`<script type="module">${PAGE_SCRIPT}</script>`)}
       </body>
     </html>`;
 }
 
-interface CardOptions extends PageOptions {
+/** Shown while the script cannot reach the server, because the page may then be out of date. */
+export function renderDisconnectedNotice(): Html {
+  const text = 'No connection. This page is not updating. We’ll keep trying.';
+  return html`<div class="when-disconnected">${renderNotice('danger', mdiWifiOff, text)}</div>`;
+}
+
+export interface CardOptions extends PageOptions {
   emblem: Html | string;
   tone?: Tone;
   subtitle: string;
   content?: Html;
+  /** Further cards below the main one. */
+  footer?: Html;
 }
 
-export function renderCardPage({ emblem, tone, subtitle, content, ...page }: CardOptions): Html {
+export function renderCardPage(options: CardOptions): Html {
+  const { emblem, tone, subtitle, content, footer, ...page } = options;
   return renderPage(
     page,
     'card-page',
@@ -112,7 +128,8 @@ export function renderCardPage({ emblem, tone, subtitle, content, ...page }: Car
         <div class="emblem ${tone && `tone-${tone}`}" aria-hidden="true">${emblem}</div>
         <h1>${page.title}</h1>
         <p class="secondary">${subtitle}</p>
-        ${content}
-      </div>`,
+        ${renderDisconnectedNotice()} ${content}
+      </div>
+      ${footer}`,
   );
 }

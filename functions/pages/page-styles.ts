@@ -8,6 +8,7 @@ const LIGHT_MAP_COLORS = {
   casing: '#DDD2B6',
   park: '#D5E2B8',
   water: '#BFDCE6',
+  trail: '#8445CF',
 };
 const DARK_MAP_COLORS = {
   land: '#191811',
@@ -16,6 +17,7 @@ const DARK_MAP_COLORS = {
   casing: '#14130E',
   park: '#1D2A1A',
   water: '#16262E',
+  trail: '#C9A2FF',
 };
 
 function declareVariables(colors: Record<string, string>): string {
@@ -47,9 +49,9 @@ small { display: block; font-size: 0.8125rem; color: var(--textSecondary) }
 .button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 54px; padding: 8px 14px; border: 0; border-radius: 14px; background: var(--surfaceVariant); color: var(--text); font: inherit; font-size: 1.0625rem; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer }
 .button:hover { filter: brightness(0.97) }
 .button:active { filter: brightness(0.9) }
+.button span { overflow: hidden; overflow-wrap: normal; text-overflow: ellipsis }
 .sending button { opacity: 0.6; pointer-events: none }
-/* A response that timed out may still have arrived, and its form is then gone. */
-main:not(:has(form)) #response-error { display: none }
+#response-message { position: fixed; z-index: 2; inset: 16px 16px auto; max-width: 428px; margin: 0 auto; padding: 14px 16px; border-radius: 14px; background: var(--text); color: var(--background); box-shadow: 0 4px 20px #00000040 }
 .tile { display: grid; flex: none; place-items: center; width: 44px; height: 44px; border-radius: 14px }
 .tile, .notice { background: color-mix(in srgb, currentColor 13%, transparent) }
 .notice { padding: 10px 14px; border-radius: 14px }
@@ -68,24 +70,39 @@ const CARD_STYLES = `
 .card { gap: 16px; padding: 32px 20px 20px; border-radius: 20px; background: var(--surface); text-align: center; box-shadow: 0 2px 12px #0000000d }
 .emblem { display: grid; place-items: center; width: 84px; height: 84px; margin: 0 auto; border-radius: 50%; background: var(--surfaceVariant); font-size: 34px; font-weight: 800; line-height: 1 }
 .emblem .icon { width: 40px; height: 40px }
-summary { padding: 12px; color: var(--accentText); font-weight: 700; cursor: pointer }
+summary { padding: 12px; color: var(--accentText); font-weight: 700; text-align: center; cursor: pointer }
+details .stack { padding-top: 4px; text-align: center }
+.card + .card { margin-top: 12px; padding-top: 20px }
+.card-page > details { margin-top: 8px }
+.card h2 { font-size: 1.25rem; font-weight: 800 }
+.guide { border-radius: 14px; background: var(--surfaceVariant); text-align: left }
+.guide summary { padding: 14px 16px; color: var(--text); font-size: 1.0625rem; text-align: left }
+.guide ol { display: grid; gap: 8px; padding: 0 16px 16px 2.2em }
 .card ul { padding: 4px 0 }
 `;
 
 const SOS_STYLES = `
 .sos-page { display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh }
 .banner { z-index: 1; padding: 24px 20px 20px; border-radius: 0 0 28px 28px }
-.map { position: relative; display: grid; flex: 1; min-height: 300px; margin: -28px 0; overflow: hidden; background: var(--land) }
+.map { position: relative; display: grid; flex: 1; min-height: 280px; margin: -28px 0; overflow: hidden; background: var(--land) }
 .map > svg { position: absolute; top: 50%; left: 50%; width: ${2 * MAP_RADIUS_PX}px; height: ${2 * MAP_RADIUS_PX}px; margin: -${MAP_RADIUS_PX}px }
 .map-credit { position: absolute; right: 20px; bottom: 32px; padding: 1px 6px; border-radius: 6px; background: var(--land); font-size: 0.6875rem }
 .map-message { place-self: center; justify-items: center; max-width: 340px; padding: 52px 20px; text-align: center }
 .sheet { z-index: 1; align-content: start; padding: 20px 16px; border-radius: 28px 28px 0 0; background: var(--surface); box-shadow: 0 -4px 20px #0000001f }
-.position, .calls { display: flex; flex-wrap: wrap; align-items: center; gap: 8px }
+.position, .buttons { display: flex; flex-wrap: wrap; align-items: center; gap: 8px }
 .position > div { flex: 1 1 9rem }
-.position .button { width: auto; min-height: 44px; font-size: 0.9375rem }
-.calls .button { flex: 1 1 7.5em; align-self: stretch }
+.battery { display: flex; align-items: center; gap: 2px; padding: 3px 10px 3px 6px; border-radius: 99px; background: var(--surfaceVariant); font-size: 0.8125rem; font-weight: 700 }
+.battery .icon { width: 1rem; height: 1rem }
+.buttons .button { flex: 1 1 7.5em; align-self: stretch; padding-inline: 10px }
+.buttons .notice { flex: 1 1 100% }
+.contents { display: contents }
+.police-card { padding: 12px 14px; border-radius: 14px; background: var(--surfaceVariant); font-size: 1rem }
+.police-card h2 { margin-bottom: 4px; color: var(--textSecondary); font-size: 0.8125rem }
+.police-card b { font-weight: 800 }
+.helper { gap: 8px }
+.app-link { padding: 12px; color: var(--accentText); font-weight: 700; text-align: center }
 .note { padding: 10px 14px; border-radius: 14px; background: var(--surfaceVariant); white-space: pre-line }
-.stack > [data-region]:empty { display: none }
+.stack > div[data-region]:not(:has(*)) { display: none }
 body:not(.disconnected) .when-disconnected, .disconnected .when-connected { display: none }
 @media (min-width: 800px) {
   .sos-page { display: grid; grid-template: auto 1fr / 400px 1fr; max-width: 1200px; min-height: min(100vh - 48px, 800px); margin: 24px auto; overflow: hidden; border-radius: 28px; box-shadow: 0 4px 28px #0000001f }
@@ -115,6 +132,7 @@ const MAP_STYLES = `
 .safe-space { fill: #FFFFFF }
 .safe-space .pin { fill: ${TONES.safe.fill}; stroke: #FFFFFF; stroke-width: 2 }
 .safe-space .street-name { fill: var(--success); font-weight: 700 }
+.trail { fill: none; stroke: var(--trail); stroke-width: 5; stroke-linecap: round; stroke-linejoin: round; stroke-dasharray: 0 9 }
 .accuracy, .halo { fill: var(--danger); opacity: 0.2 }
 .accuracy { opacity: 0.12 }
 g:not(.live) > .halo, .disconnected .halo { display: none }

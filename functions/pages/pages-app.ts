@@ -1,28 +1,33 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { logger } from 'firebase-functions/logger';
 import { type Context, Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { z } from 'zod';
 
-import { markDeliverySeen } from '../alerts/mark-delivery-seen';
-import { readRealSosId } from '../common/sos-documents';
-import { recordAnswer } from '../contacts/answer-invitation';
-import type { FunctionDependencies } from '../dependencies';
-import { createSosUrl, readTokenGrant } from '../emails/link-tokens';
-import { renderErrorPage, renderExpiredPage } from './error-pages';
-import { renderInvitationPage } from './invitation-page';
-import { PAGE_SCRIPT } from './page-script';
-import { PAGE_STYLES } from './page-styles';
-import { renderSosPage } from './sos-page';
-import { readSosView } from './sos-view';
+import { idSchema } from '@domain/schemas/fields';
+import { logCrash } from '../common/crash-log';
 
-const MAX_BODY_BYTES = 256;
-const invitationResponseSchema = z.enum(['accept', 'decline']);
-const alertResponseSchema = z.enum(['seen', 'on_my_way']);
+import type { FunctionDependencies } from '../dependencies';
+import { readTokenGrant } from '../emails/link-tokens';
+import { renderContactPage } from './contact-page';
+import { renderErrorPage, renderInvalidLinkPage, renderShellPage } from './error-pages';
+import { applyPageResponse, pageResponseSchema } from './page-responses';
+import { PAGE_SCRIPT } from './page-script';
+import { readPageState } from './page-state';
+import { PAGE_STYLES } from './page-styles';
+
+const MAX_BODY_BYTES = 512;
+
+const viewRequestSchema = z.object({ token: z.string(), map: z.string().optional() });
+const responseRequestSchema = z.object({
+  token: z.string(),
+  response: pageResponseSchema,
+  /** The alert that the page showed, so that a tap cannot count for a later one. */
+  sosId: idSchema.optional(),
+});
 
 function createHashSource(inlineContent: string): string {
   return `'sha256-${createHash('sha256').update(inlineContent).digest('base64')}'`;
@@ -35,16 +40,19 @@ const CONTENT_SECURITY_POLICY = {
   fontSrc: ["'self'"],
   imgSrc: ['data:'],
   connectSrc: ["'self'"],
-  formAction: ["'self'"],
+  formAction: ["'none'"],
   baseUri: ["'none'"],
   frameAncestors: ["'none'"],
 };
 
-async function readResponseField(context: Context): Promise<string | null> {
-  return new URLSearchParams(await context.req.text()).get('response');
+async function readFields(context: Context): Promise<Record<string, string>> {
+  return Object.fromEntries(new URLSearchParams(await context.req.text()));
 }
 
-/** The pages that e-mails link to. Mail scanners open links, so only a POST changes anything. */
+/**
+ * The page that messages link to. A token travels only in a request's body. Mail scanners open
+ * links and run their scripts, so only `/contact/response` changes anything.
+ */
 export function createPagesApp(dependencies: FunctionDependencies): Hono {
   const { config } = dependencies.town;
   const app = new Hono();
@@ -65,9 +73,9 @@ export function createPagesApp(dependencies: FunctionDependencies): Hono {
       onError: (context) => context.html(renderErrorPage(config), 413),
     }),
   );
-  app.notFound((context) => context.html(renderExpiredPage(config), 404));
+  app.notFound((context) => context.html(renderInvalidLinkPage(config), 404));
   app.onError((error, context) => {
-    logger.error('A pages request failed', error);
+    logCrash('pages', error);
     return context.html(renderErrorPage(config), 500);
   });
 
@@ -79,48 +87,24 @@ export function createPagesApp(dependencies: FunctionDependencies): Hono {
     return context.body(new Uint8Array(font), 200, { 'Content-Type': 'font/woff2' });
   });
 
-  app.get('/invitation/:token', async (context) => {
-    const grant = await readTokenGrant(dependencies, context.req.param('token'));
-    if (!grant || grant.sosId) return context.notFound();
-    return context.html(renderInvitationPage(grant));
+  app.get('/contact/', (context) => context.html(renderShellPage(config)));
+
+  app.post('/contact/view', async (context) => {
+    const request = viewRequestSchema.safeParse(await readFields(context)).data;
+    if (!request) return context.html(renderErrorPage(config), 400);
+    const grant = await readTokenGrant(dependencies, request.token);
+    if (!grant) return context.notFound();
+    const state = await readPageState(dependencies, grant);
+    return context.html(await renderContactPage(dependencies, grant, state, request.map));
   });
 
-  app.post('/invitation/:token', async (context) => {
-    const token = context.req.param('token');
-    const response = invitationResponseSchema.safeParse(await readResponseField(context));
-    if (!response.success) return context.html(renderErrorPage(config), 400);
-    const grant = await readTokenGrant(dependencies, token);
-    if (!grant || grant.sosId) return context.notFound();
-
-    const answer = { isAccepted: response.data === 'accept', contactUserId: null };
-    const status = await recordAnswer(dependencies, grant.link, answer);
-    // Someone who accepts during an SOS goes straight to the live position.
-    const sosId =
-      status === 'accepted' && (await readRealSosId(dependencies.firestore, grant.walker.id));
-    return context.redirect(
-      sosId ? await createSosUrl(dependencies, grant.link, sosId) : token,
-      303,
-    );
-  });
-
-  app.get('/sos/:token', async (context) => {
-    const grant = await readTokenGrant(dependencies, context.req.param('token'));
-    const view = grant && (await readSosView(dependencies, grant));
-    if (!view) return context.notFound();
-    return context.html(await renderSosPage(dependencies, view, context.req.query('map')));
-  });
-
-  app.post('/sos/:token', async (context) => {
-    const token = context.req.param('token');
-    const response = alertResponseSchema.safeParse(await readResponseField(context));
-    if (!response.success) return context.html(renderErrorPage(config), 400);
-    const grant = await readTokenGrant(dependencies, token);
-    if (!grant?.sosId) return context.notFound();
-
-    const isOnMyWay = response.data === 'on_my_way';
-    const { link, sosId } = grant;
-    const hasDelivery = await markDeliverySeen(dependencies, { link, sosId, isOnMyWay });
-    return hasDelivery ? context.redirect(token, 303) : context.notFound();
+  app.post('/contact/response', async (context) => {
+    const request = responseRequestSchema.safeParse(await readFields(context)).data;
+    if (!request) return context.html(renderErrorPage(config), 400);
+    const grant = await readTokenGrant(dependencies, request.token);
+    if (!grant) return context.notFound();
+    const result = await applyPageResponse(dependencies, grant, request);
+    return context.json(result, result.isStored ? 200 : 409);
   });
 
   return app;

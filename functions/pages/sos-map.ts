@@ -1,7 +1,7 @@
 import { mdiMapMarkerOff, mdiMapMarkerRadius } from '@mdi/js';
 import { html } from 'hono/html';
 
-import { isWithinBounds } from '@domain/geometry/coordinates';
+import { type Coordinates, isWithinBounds } from '@domain/geometry/coordinates';
 import type { LocationFix } from '@domain/schemas/location';
 
 import type { FunctionDependencies } from '../dependencies';
@@ -23,6 +23,7 @@ interface SosMapOptions {
   name: string;
   fix: LocationFix | null;
   isLive: boolean;
+  trail: readonly Coordinates[];
   /** The key of the streets that the browser already shows, which are then not sent again. */
   knownMapKey: string | undefined;
 }
@@ -48,9 +49,14 @@ function renderMarker({ x, y }: Point, accuracyM: number, name: string, isLive: 
   </g>`;
 }
 
+function renderTrail(points: Point[]): Html {
+  const pointList = points.map(({ x, y }) => `${x},${y}`).join(' ');
+  return html`<polyline data-region="trail" class="trail" points="${pointList}" />`;
+}
+
 export async function renderSosMap(
   dependencies: FunctionDependencies,
-  { name, fix, isLive, knownMapKey }: SosMapOptions,
+  { name, fix, isLive, trail, knownMapKey }: SosMapOptions,
 ): Promise<SosMap> {
   const { town } = dependencies;
   if (!fix) {
@@ -77,11 +83,13 @@ export async function renderSosMap(
       await readNearbyFeatures(dependencies, projection.bounds),
       projection,
     );
+  const trailPoints = [...trail, fix].map(projection.projectPosition);
   const content = html`<div class="map">
     <svg viewBox="${VIEW_BOX}" role="img" aria-label="Street map of ${name}’s position">
       <g data-region="streets" data-map-key="${projection.key}" ${isUnchanged && 'data-unchanged'}>
         ${streets}
       </g>
+      ${renderTrail(trailPoints)}
       ${renderMarker(projection.projectPosition(fix), fix.accuracyM, name, isLive)}
     </svg>
     <small class="map-credit">${town.config.credit}</small>

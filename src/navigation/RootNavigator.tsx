@@ -19,6 +19,7 @@ import { TabNavigator } from './TabNavigator';
 import { useDeepLinks } from './use-deep-links';
 import { useNavigationTheme } from './use-navigation-theme';
 import { WalkRedirect } from './WalkRedirect';
+import { WatchRedirect } from './WatchRedirect';
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
@@ -51,6 +52,7 @@ export function RootNavigator() {
         <>
           {/* Effects run in this order, so a restored SOS opens above a restored walk. */}
           <WalkRedirect />
+          <WatchRedirect />
           <SosRedirect />
           <SessionRedirect />
           <WalkerAlertBanner />

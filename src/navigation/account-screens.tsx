@@ -5,6 +5,7 @@ import { SignInAgainScreen } from '@/screens/account/SignInAgainScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
+import { EmergencyProfileScreen } from '@/screens/settings/EmergencyProfileScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { ProfileScreen } from '@/screens/settings/ProfileScreen';
 import { ReadinessScreen } from '@/screens/settings/ReadinessScreen';
@@ -35,6 +36,7 @@ export const settingsScreens = (
   <Stack.Group>
     <Stack.Screen name="Readiness" component={ReadinessScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="EmergencyProfile" component={EmergencyProfileScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

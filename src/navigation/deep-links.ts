@@ -4,9 +4,9 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 
-import type { StackParams } from '@/types/navigation';
+import { APP_URL_PREFIX } from '@domain/app-link';
 
-const URL_PREFIX = 'waylight://';
+import type { StackParams } from '@/types/navigation';
 
 const LINKING_CONFIG: LinkingOptions<StackParams>['config'] = {
   screens: {
@@ -18,7 +18,7 @@ const LINKING_CONFIG: LinkingOptions<StackParams>['config'] = {
 
 /** Returns null when `url` does not use the app's scheme. */
 export function extractLinkPath(url: string | null): string | null {
-  return url?.startsWith(URL_PREFIX) ? url.slice(URL_PREFIX.length) : null;
+  return url?.startsWith(APP_URL_PREFIX) ? url.slice(APP_URL_PREFIX.length) : null;
 }
 
 /** Returns undefined when `path` names no screen. */

@@ -6,6 +6,7 @@ export type AccountScreenParams = {
   ResetPassword: { email: string };
   Readiness: undefined;
   Profile: undefined;
+  EmergencyProfile: undefined;
   Privacy: undefined;
   Credits: undefined;
   DeleteAccount: undefined;

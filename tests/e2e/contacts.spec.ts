@@ -28,7 +28,7 @@ test('acceptance 2: an added contact is invited by e-mail', async ({ openApp }) 
   await page.getByRole('button', { name: 'Send invitation' }).click();
 
   await expect(page.getByRole('button', { name: /^Edit Mum\. Invited/ })).toBeVisible();
-  expect((await waitForEmail(email, 'Alex')).text).toContain('/invitation/');
+  expect((await waitForEmail(email, 'Alex')).text).toContain('/contact/#');
 });
 
 test('acceptance 3: "Add contact" is disabled at 10 contacts', async ({ openApp }) => {
@@ -51,6 +51,8 @@ test('a contact who accepts in the app watches until sharing is switched off', a
   await contact.page.getByRole('tab', { name: 'Contacts' }).click();
   await contact.page.getByRole('tab', { name: /Watching/ }).click();
   await contact.page.getByRole('button', { name: 'Accept' }).click();
+  await expect(contact.page.getByRole('heading', { name: 'Alerts at night' })).toBeVisible();
+  await contact.page.getByRole('button', { name: 'Back' }).click();
   await contact.page.getByRole('button', { name: 'Watch Alex' }).click();
   await expect(contact.page.getByText(/^Near /)).toBeVisible();
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { User } from '@domain/schemas/user';
+
 import {
   createContact,
   createEmailAddress,
@@ -16,21 +18,25 @@ import {
 } from './support';
 import type { TestServer } from './support/test-server';
 
-/** Raises Alex's SOS, and returns the link in the e-mail of an accepted contact without the app. */
-async function raiseSos(server: TestServer) {
-  const alex = await createUser('Alex');
-  const mum = await createContact(alex, 'Mum');
-  const { sosId, lastTriggerId } = await server.callAs(alex, 'activateSos', {
+function activateSos(server: TestServer, walker: User) {
+  return server.callAs(walker, 'activateSos', {
     sosId: randomUUID(),
     trigger: 'button',
     elapsedMs: 5_000,
     fix: { ...TOWN_CENTRE, accuracyM: 8, recordedAt: Date.now() },
     practiceContactLinkIds: null,
   });
+}
+
+/** Raises Alex's SOS, and returns the link in the e-mail of an accepted contact without the app. */
+async function raiseSos(server: TestServer, walkerName = 'Alex') {
+  const alex = await createUser(walkerName);
+  const mum = await createContact(alex, 'Mum');
+  const { sosId, lastTriggerId } = await activateSos(server, alex);
   const deliveries = firestore.collection('alertDeliveries').where('sosId', '==', sosId);
   return {
     alex,
-    url: findLink(await waitForEmail(mum.email, 'Alex needs help'), '/sos/'),
+    url: findLink(await waitForEmail(mum.email, 'needs help')),
     readDelivery: async () => (await deliveries.get()).docs[0].data(),
     resolveSos: () => server.callAs(alex, 'resolveSos', { sosId, lastTriggerId }),
   };
@@ -43,7 +49,7 @@ test('a contact accepts an invitation on the page that its e-mail links to', asy
   const email = createEmailAddress('Mum');
   const input = { name: 'Mum', email, phone: null, shareLocation: false };
   const { contactLinkId } = await server.callAs(await createUser('Alex'), 'addContact', input);
-  const page = await openPage(findLink(await waitForEmail(email), '/invitation/'));
+  const page = await openPage(findLink(await waitForEmail(email)));
 
   await page.getByRole('button', { name: 'Accept' }).click();
 
@@ -83,6 +89,7 @@ test('"I’m on my way" is shown as sent only once the server has it', async ({
   const { url, readDelivery } = await raiseSos(server);
   const page = await openPage(url);
   const button = page.getByRole('button', { name: 'I’m on my way' });
+  await expect(button).toBeVisible();
   await page.context().setOffline(true);
   await button.click();
   await expect(page.getByRole('alert')).toHaveText(/Not sent/);
@@ -99,8 +106,11 @@ test('the SOS page stops saying "Live" when the server stops answering', async (
   openPage,
 }) => {
   const page = await openPage((await raiseSos(server)).url);
+  await expect(page.getByText('Live ·')).toBeVisible();
 
-  await page.route('**/sos/*', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
+  await page.route('**/contact/view', (route) =>
+    route.fulfill({ status: 502, body: 'Bad gateway' }),
+  );
 
   await expect(page.getByRole('main').getByText('This page is not updating')).toBeVisible();
   await expect(page.getByText('Live ·')).toBeHidden();
@@ -109,6 +119,7 @@ test('the SOS page stops saying "Live" when the server stops answering', async (
 test('an open SOS page loses its map when the SOS is resolved', async ({ server, openPage }) => {
   const { url, resolveSos } = await raiseSos(server);
   const page = await openPage(url);
+  await expect(page.getByRole('img', { name: /^Street map/ })).toBeVisible();
 
   await resolveSos();
 
@@ -118,6 +129,97 @@ test('an open SOS page loses its map when the SOS is resolved', async ({ server,
 
 test('the SOS page has no serious accessibility problem', async ({ server, openPage }) => {
   const page = await openPage((await raiseSos(server)).url);
+  await expect(page.getByText('Live ·')).toBeVisible();
 
   expect(await findAccessibilityProblems(page)).toEqual([]);
+});
+
+test('a page that says "safe" shows the next SOS without a reload', async ({
+  server,
+  openPage,
+}) => {
+  const { alex, url, resolveSos } = await raiseSos(server);
+  await resolveSos();
+  const page = await openPage(url);
+  await expect(page.getByRole('heading', { name: 'Alex is safe' })).toBeVisible();
+
+  await activateSos(server, alex);
+
+  await expect(page.getByRole('heading', { name: 'Alex needs help' })).toBeVisible();
+  await expect(page.getByText('Live ·')).toBeVisible();
+});
+
+test('no request has the token in its URL', async ({ server, openPage }) => {
+  const { url } = await raiseSos(server);
+  const page = await openPage();
+  const requestedUrls: string[] = [];
+  page.on('request', (request) => requestedUrls.push(request.url().split('#')[0]));
+
+  await page.goto(url);
+  await page.getByRole('button', { name: 'I’m on my way' }).click();
+  await expect(page.getByRole('main').getByText('You’re on your way')).toBeVisible();
+
+  expect(requestedUrls.join(' ')).toContain('/contact/response');
+  expect(requestedUrls.join(' ')).not.toContain(new URL(url).hash.slice(1));
+});
+
+test('a long name does not break inside a word in the Call button', async ({
+  server,
+  openPage,
+}) => {
+  const page = await openPage((await raiseSos(server, 'Featherstonehaugh')).url);
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  const label = page.getByText('Call Featherstonehaugh', { exact: true });
+
+  const layout = await label.evaluate((element) => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    range.setStart(element.firstChild!, 'Call '.length);
+    return {
+      lineCount: range.getClientRects().length,
+      isClipped: element.scrollWidth > element.clientWidth,
+    };
+  });
+  expect(layout).toEqual({ lineCount: 1, isClipped: false });
+});
+
+test('someone who accepts during an SOS keeps the map, which goes live', async ({
+  server,
+  openPage,
+}) => {
+  const alex = await createUser('Alex');
+  const mum = await createContact(alex, 'Mum', { status: 'invited' });
+  await activateSos(server, alex);
+  const page = await openPage(findLink(await waitForEmail(mum.email, 'needs help')));
+
+  await page.getByRole('button', { name: 'Accept to follow Alex live' }).click();
+
+  await expect(page.getByText('Live ·')).toBeVisible();
+  await expect(page.locator('.street-name').first()).toBeAttached();
+});
+
+test('the walker’s Readiness shows that a contact opened their own test', async ({
+  server,
+  openApp,
+  openPage,
+}) => {
+  const [alex, email] = [await createUser('Alex'), createEmailAddress('Mum')];
+  await server.callAs(alex, 'addContact', {
+    name: 'Mum',
+    email,
+    phone: null,
+    shareLocation: false,
+  });
+  const page = await openPage(findLink(await waitForEmail(email)));
+  await page.getByRole('button', { name: 'Accept' }).click();
+  await page.getByRole('button', { name: 'Send me a test' }).click();
+  await page.goto(findLink(await waitForEmail(email, 'alerts arrive')));
+
+  await page.getByRole('button', { name: 'I got the test' }).click();
+
+  const app = await openApp(alex);
+  await app.page.getByRole('tab', { name: 'Settings' }).click();
+  await app.page.getByRole('button', { name: /ready/i }).click();
+  await expect(app.page.getByText('Has opened a test')).toBeVisible();
 });

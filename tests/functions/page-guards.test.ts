@@ -13,43 +13,47 @@ beforeEach(async () => {
 describe.each([
   ['invitation', 'accept'],
   ['sos', 'on_my_way'],
-] as const)('the %s page refuses, and stores nothing, for', (kind, response) => {
-  it('a malformed or oversized body', async () => {
-    const bodies = [
-      '',
-      'response=maybe',
-      JSON.stringify({ response }),
-      `response=${response}&padding=${'x'.repeat(1_000_000)}`,
-    ];
-    const effects = await readEffects(server);
+] as const)(
+  'a response from the %s e-mail is refused, and stores nothing, for',
+  (kind, response) => {
+    it('a malformed or oversized body', async () => {
+      const token = findPagePath(kind).split('#')[1];
+      const bodies = [
+        '',
+        `token=${token}&response=maybe`,
+        JSON.stringify({ token, response }),
+        `token=${token}&response=${response}&padding=${'x'.repeat(1_000_000)}`,
+      ];
+      const effects = await readEffects(server);
 
-    const replies = await Promise.all(
-      bodies.map((body) => requestPage(findPagePath(kind), { method: 'POST', body })),
-    );
+      const replies = await Promise.all(
+        bodies.map((body) => requestPage('/contact/response', { method: 'POST', body })),
+      );
 
-    expect(replies.map(({ status }) => status)).toEqual([400, 400, 400, 413]);
-    expect(await readEffects(server)).toEqual(effects);
-  });
+      expect(replies.map(({ status }) => status)).toEqual([400, 400, 400, 413]);
+      expect(await readEffects(server)).toEqual(effects);
+    });
 
-  it('a malformed, oversized or unknown token', async () => {
-    const tokens = ['a%2Fb', 'A'.repeat(10_000), 'A'.repeat(32)];
-    const effects = await readEffects(server);
+    it('a malformed, oversized or unknown token', async () => {
+      const tokens = ['a%2Fb', 'A'.repeat(10_000), 'a'.repeat(40)];
+      const effects = await readEffects(server);
 
-    const replies = await Promise.all(
-      tokens.map((token) => postResponse(`/${kind}/${token}`, response)),
-    );
+      const replies = await Promise.all(
+        tokens.map((token) => postResponse(`/contact/#${token}`, response)),
+      );
 
-    expect(replies.map(({ status }) => status)).toEqual([404, 404, 404]);
-    expect(await readEffects(server)).toEqual(effects);
-  });
+      expect(replies.map(({ status }) => status)).toEqual([404, 413, 404]);
+      expect(await readEffects(server)).toEqual(effects);
+    });
 
-  it("a removed contact's token", async () => {
-    await server.callFunction(walker, 'removeContact', { contactLinkId });
-    const effects = await readEffects(server);
+    it("a removed contact's token", async () => {
+      await server.callFunction(walker, 'removeContact', { contactLinkId });
+      const effects = await readEffects(server);
 
-    const { status } = await postResponse(findPagePath(kind), response);
+      const { status } = await postResponse(findPagePath(kind), response);
 
-    expect(status).toBe(404);
-    expect(await readEffects(server)).toEqual(effects);
-  });
-});
+      expect(status).toBe(404);
+      expect(await readEffects(server)).toEqual(effects);
+    });
+  },
+);

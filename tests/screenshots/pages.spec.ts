@@ -132,9 +132,7 @@ test('missed check for an invited contact', async ({ server, openPage }) => {
   await setLiveLocation(alex, { ...getPosition(120, -120), recordedAt: Date.now() + 240_000 });
   await server.advanceClock(300_000);
 
-  await page.goto(
-    findLink(await captureEmail(page, 'missed-check', mum.email, 'needs help'), '/sos/'),
-  );
+  await page.goto(findLink(await captureEmail(page, 'missed-check', mum.email, 'needs help')));
   await capturePage(page, 'page-sos-invited');
 });
 

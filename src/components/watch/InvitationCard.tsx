@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { ContactLink } from '@domain/schemas/contact';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -12,10 +14,14 @@ import { useServices } from '@/hooks/use-app-context';
 const strings = WATCH_STRINGS.invitation;
 
 export function InvitationCard({ link }: { link: ContactLink }) {
+  const navigation = useNavigation();
   const { functions } = useServices();
   const answerInvitation = (isAccepted: boolean) =>
     functions.call('answerInvitation', { contactLinkId: link.id, isAccepted });
-  const acceptance = useAction(() => answerInvitation(true));
+  const acceptance = useAction(async () => {
+    await answerInvitation(true);
+    navigation.navigate('AlertSetup', { contactLinkId: link.id, walkerName: link.ownerName });
+  });
   const refusal = useAction(() => answerInvitation(false));
 
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { selectCurrentSos } from '@domain/location/watch-status';
+import { isSosCurrent, selectCurrentSos } from '@domain/location/watch-status';
 import type { ContactLink } from '@domain/schemas/contact';
 import { MINUTE_MS } from '@domain/time';
 
@@ -37,7 +37,9 @@ export function WalkerCard({ link }: { link: ContactLink }) {
 
   return (
     <Card>
-      {sos && <SosSummaryBanner walkerName={link.ownerName} sos={sos} onPress={openWalker} />}
+      {sos && isSosCurrent(sos, live.location) && (
+        <SosSummaryBanner walkerName={link.ownerName} sos={sos} onPress={openWalker} />
+      )}
       <ListRow
         isPadded={false}
         leading={<Avatar name={link.ownerName} />}

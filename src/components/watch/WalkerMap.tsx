@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 
+import type { Coordinates } from '@domain/geometry/coordinates';
 import { decodePolyline } from '@domain/geometry/polyline';
 import { hasRealActiveSos } from '@domain/location/watch-status';
 import type { ContactLink } from '@domain/schemas/contact';
@@ -18,11 +19,19 @@ const VISIBLE_FEATURE_TYPES = ['light', 'guardian', 'safe_space'] as const;
 interface WalkerMapProps extends Pick<MapViewProps, 'padding' | 'isInteractive' | 'onUserPan'> {
   link: ContactLink;
   location: LiveLocation;
+  /** The positions since the SOS began. */
+  trail?: readonly Coordinates[];
   /** Keeps the camera on the walker. */
   isFollowing?: boolean;
 }
 
-export function WalkerMap({ link, location, isFollowing = true, ...mapProps }: WalkerMapProps) {
+export function WalkerMap({
+  link,
+  location,
+  trail,
+  isFollowing = true,
+  ...mapProps
+}: WalkerMapProps) {
   const mapRef = useRef<MapHandle>(null);
   const { lat, lon, accuracyM, routePolyline } = location;
   const liveTone = hasRealActiveSos(link) ? 'sos' : 'normal';
@@ -39,10 +48,17 @@ export function WalkerMap({ link, location, isFollowing = true, ...mapProps }: W
     }),
     [accuracyM, lat, link.ownerName, lon, tone],
   );
-  const lines = useMemo<MapLine[]>(
+  const routeLines = useMemo<MapLine[]>(
     () =>
       routePolyline ? [{ id: 'route', kind: 'route', points: decodePolyline(routePolyline) }] : [],
     [routePolyline],
+  );
+  const lines = useMemo<MapLine[]>(
+    () =>
+      trail?.length
+        ? [...routeLines, { id: 'trail', kind: 'walked', points: [...trail, { lat, lon }] }]
+        : routeLines,
+    [lat, lon, routeLines, trail],
   );
 
   useEffect(() => {

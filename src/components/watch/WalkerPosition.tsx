@@ -1,6 +1,8 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { hasRealActiveSos } from '@domain/location/watch-status';
+import { hasRealActiveSos, LOW_BATTERY_PERCENT } from '@domain/location/watch-status';
+import { formatPositionHeading } from '@domain/places/position-description';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LiveLocation } from '@domain/schemas/location';
 
@@ -11,14 +13,11 @@ import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useStreetName } from '@/hooks/map/use-street-name';
-import { useAppStore } from '@/hooks/use-app-context';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
 import type { useLiveLocation } from '@/hooks/watch/use-live-location';
 
 import { LocationAge } from './LocationAge';
-
-const LOW_BATTERY_PERCENT = 20;
 
 interface WalkerPositionProps {
   link: ContactLink;
@@ -69,13 +68,14 @@ function KnownPosition({ walkerName, location }: { walkerName: string; location:
   const isStale = useIsLocationStale(location);
   // While the watcher is offline, the age says nothing about the walker's phone.
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const street = useStreetName(location);
+  const { town } = useServices();
+  const description = useMemo(() => town.describePosition(location), [location, town]);
   return (
     <>
       <ListRow
         isPadded={false}
         leading={<Avatar name={walkerName} />}
-        title={street ? WATCH_STRINGS.describeStreet(street) : WATCH_STRINGS.unnamedPosition}
+        title={description ? formatPositionHeading(description) : WATCH_STRINGS.unnamedPosition}
         subtitle={<LocationAge location={location} />}
         trailing={
           location.batteryLevel !== null && (

@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { Coordinates } from '@domain/geometry/coordinates';
 import type { ContactLink } from '@domain/schemas/contact';
 
+import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { WATCH_STRINGS } from '@/constants/strings/watch';
 
 import { CallButton } from './CallButton';
 import { OpenInMapsButton } from './OpenInMapsButton';
@@ -14,6 +18,9 @@ interface WatchActionsProps {
 
 /** What a contact can do while the walker has no active SOS. */
 export function WatchActions({ link, position }: WatchActionsProps) {
+  const navigation = useNavigation();
+  const openSetup = () =>
+    navigation.navigate('AlertSetup', { contactLinkId: link.id, walkerName: link.ownerName });
   return (
     <>
       {(link.ownerPhone || position) && (
@@ -22,7 +29,15 @@ export function WatchActions({ link, position }: WatchActionsProps) {
           {position && <OpenInMapsButton position={position} />}
         </ButtonRow>
       )}
-      <StopFollowingButton link={link} />
+      <ButtonRow>
+        <Button
+          variant="text"
+          size="compact"
+          label={WATCH_STRINGS.setup.open}
+          onPress={openSetup}
+        />
+        <StopFollowingButton link={link} />
+      </ButtonRow>
     </>
   );
 }

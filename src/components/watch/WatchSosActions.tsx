@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import type { Coordinates } from '@domain/geometry/coordinates';
 import type { ContactLink, SosSummary } from '@domain/schemas/contact';
 
 import { Button } from '@/components/ui/Button';
@@ -9,9 +12,16 @@ import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
 import { CallButton } from './CallButton';
+import { OpenInMapsButton } from './OpenInMapsButton';
+
+interface WatchSosActionsProps {
+  link: ContactLink;
+  sos: SosSummary;
+  position: Coordinates | null;
+}
 
 /** What a contact can do about an active SOS. A practice offers no emergency call. */
-export function WatchSosActions({ link, sos }: { link: ContactLink; sos: SosSummary }) {
+export function WatchSosActions({ link, sos, position }: WatchSosActionsProps) {
   const { emergencyNumber } = useServices().town.config;
   return (
     <>
@@ -21,7 +31,10 @@ export function WatchSosActions({ link, sos }: { link: ContactLink; sos: SosSumm
           <CallButton variant="danger" name={emergencyNumber} phone={emergencyNumber} />
         )}
       </ButtonRow>
-      <Acknowledgement contactLinkId={link.id} sos={sos} />
+      <ButtonRow>
+        {position && <OpenInMapsButton position={position} hasIcon={false} />}
+        <Acknowledgement contactLinkId={link.id} sos={sos} />
+      </ButtonRow>
       {!sos.isPractice && (
         <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
           {WATCH_STRINGS.noPolice}
@@ -37,6 +50,15 @@ function Acknowledgement({ contactLinkId, sos }: { contactLinkId: string; sos: S
     functions.call('markAlertSeen', { contactLinkId, sosId: sos.sosId, isOnMyWay: true }),
   );
   if (sos.acknowledgedAt !== null)
-    return <Notice tone="success" icon="walk" message={WATCH_STRINGS.acknowledged} />;
+    return (
+      <Notice
+        tone="success"
+        icon="walk"
+        message={WATCH_STRINGS.acknowledged}
+        style={styles.notice}
+      />
+    );
   return <Button icon="walk" label={WATCH_STRINGS.onMyWay} isLoading={isPending} onPress={run} />;
 }
+
+const styles = StyleSheet.create({ notice: { width: '100%' } });

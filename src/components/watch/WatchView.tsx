@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectCurrentSos } from '@domain/location/watch-status';
+import { hasRealActiveSos, isSosCurrent, selectCurrentSos } from '@domain/location/watch-status';
 import type { ContactLink } from '@domain/schemas/contact';
 import { MINUTE_MS } from '@domain/time';
 
@@ -19,8 +19,10 @@ import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/ui/use-now';
 import { useLiveLocation } from '@/hooks/watch/use-live-location';
 
-import { OpenInMapsButton } from './OpenInMapsButton';
+import { EarlierSosNotice } from './EarlierSosNotice';
+import { PoliceCard } from './PoliceCard';
 import { useAlertReceipt } from './use-alert-receipt';
+import { useSosDetails } from './use-sos-details';
 import { WalkerMap } from './WalkerMap';
 import { WalkerPosition } from './WalkerPosition';
 import { WatchActions } from './WatchActions';
@@ -29,10 +31,13 @@ import { WatchSosHeader } from './WatchSosHeader';
 
 /** The height of the header or top bar, which the camera keeps clear of. */
 const TOP_PADDING = 120;
+const SOS_SHEET_HEIGHT_RATIO = 0.66;
 
 export function WatchView({ link }: { link: ContactLink }) {
   const live = useLiveLocation(link);
-  const sos = selectCurrentSos(link, useNow(MINUTE_MS));
+  const recentSos = selectCurrentSos(link, useNow(MINUTE_MS));
+  const sos = recentSos && isSosCurrent(recentSos, live.location) ? recentSos : null;
+  const { details, isOtherContactOnTheWay } = useSosDetails(link);
   const isSosActive = sos?.state === 'active';
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isFollowing, setIsFollowing] = useState(true);
@@ -45,6 +50,7 @@ export function WatchView({ link }: { link: ContactLink }) {
         <WalkerMap
           link={link}
           location={live.location}
+          trail={details?.trail}
           padding={padding}
           isFollowing={isFollowing}
           onUserPan={() => setIsFollowing(false)}
@@ -71,7 +77,8 @@ export function WatchView({ link }: { link: ContactLink }) {
             <Badge tone="accent" icon="walk" label={WATCH_STRINGS.onRoute} />
           )
         }
-        footer={isSosActive && <WatchSosActions link={link} sos={sos} />}
+        footer={isSosActive && <WatchSosActions link={link} sos={sos} position={live.location} />}
+        maxHeightRatio={isSosActive ? SOS_SHEET_HEIGHT_RATIO : undefined}
         onHeightChange={setSheetHeight}
       >
         <OfflineNotice message={WATCH_STRINGS.offline} />
@@ -82,9 +89,16 @@ export function WatchView({ link }: { link: ContactLink }) {
             <Text style={styles.noteText}>“{sos.note}”</Text>
           </Card>
         )}
-        {isSosActive && live.location && (
-          <OpenInMapsButton size="compact" position={live.location} />
+        {sos && hasRealActiveSos(link) && (
+          <PoliceCard link={link} sos={sos} fix={live.location} details={details} />
         )}
+        {isOtherContactOnTheWay && (
+          <View style={styles.otherContact}>
+            <Icon name="walk" color="success" />
+            <Text style={styles.noteText}>{WATCH_STRINGS.otherContactOnTheWay}</Text>
+          </View>
+        )}
+        {recentSos && !sos && <EarlierSosNotice walkerName={link.ownerName} sos={recentSos} />}
         {!isSosActive && <WatchActions link={link} position={live.location} />}
       </Sheet>
     </View>
@@ -103,5 +117,6 @@ const styles = StyleSheet.create({
   },
   centreButton: { position: 'absolute', right: SCREEN_MARGIN },
   note: { flexDirection: 'row', alignItems: 'center' },
+  otherContact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   noteText: { flex: 1 },
 });

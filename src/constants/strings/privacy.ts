@@ -9,7 +9,17 @@ export const PRIVACY_STRINGS = {
   sos: {
     title: 'Contacts in an SOS',
     subtitle:
-      'Those who accepted follow you live until you’re safe. The others are e-mailed where you were at the time.',
+      'Those who accepted follow you live until you’re safe, with your trail since the SOS began, your direction, destination and battery. The others are e-mailed where you were at the time.',
+  },
+  emergencyProfile: {
+    title: 'Your emergency profile',
+    subtitle:
+      'Only contacts who have accepted see it, and only during a real SOS. The alert e-mail that holds it stays in their mailbox.',
+  },
+  links: {
+    title: 'Links in e-mails and texts',
+    subtitle:
+      'Anyone who has a contact’s link sees what they see, including another SOS within a day. Removing the contact ends that.',
   },
   editors: {
     title: 'Map editors',
@@ -32,7 +42,8 @@ export const PRIVACY_STRINGS = {
   },
   account: {
     title: 'The rest: until you delete it',
-    subtitle: 'Your profile, contacts, and past checks and alerts go when you delete your account.',
+    subtitle:
+      'Your profiles, contacts, and past checks and alerts go when you delete your account.',
   },
   crashes: {
     title: 'Crash reports',

@@ -21,6 +21,7 @@ export const WATCH_STRINGS = {
   describeSafe: (name: string) => `${name} is safe`,
   describePracticeEnd: (name: string) => `${name}’s test has ended`,
   describeResolved: (time: string) => `Ended the SOS at ${time}`,
+  describeEarlierSos: (name: string, time: string) => `${name} ended an SOS at ${time}.`,
   practiceDetail: 'This is only a test. No help is needed.',
   triggers: {
     button: (time: string) => `Pressed SOS at ${time}`,
@@ -31,7 +32,6 @@ export const WATCH_STRINGS = {
   describeMap: (name: string) => `Map of where ${name} is`,
   centre: 'Centre the map',
 
-  describeStreet: (street: string) => `Near ${street}`,
   unnamedPosition: 'Last known position',
   describeAge: (age: string, accuracy: string) => `Last seen ${age} · accurate to ${accuracy}`,
   describeBattery: (percent: number) => `Battery ${percent}%`,
@@ -57,11 +57,27 @@ export const WATCH_STRINGS = {
   openInMaps: 'Open in Maps',
   onMyWay: 'I’m on my way',
   acknowledged: 'You’ve said you’re on your way.',
+  otherContactOnTheWay: 'Another contact is on the way',
   noPolice: 'Waylight has not called the police.',
+  setup: {
+    title: 'Alerts at night',
+    open: 'Hear alerts at night',
+    sendTest: 'Send me a test',
+    testSent: 'Test sent to your e-mail. Lock your phone and listen for it.',
+    describeOpened: (name: string) => `${name} can see that you’ve opened a test.`,
+    offline: 'You can send a test when you reconnect.',
+  },
+  tests: {
+    title: 'Who has opened a test',
+    opened: 'Has opened a test',
+    notOpened: 'Hasn’t opened one yet',
+    advice:
+      'A contact can send themselves a test from their invitation, or you can practise an SOS.',
+  },
   stopFollowing: {
     label: 'Stop following',
     describeTitle: (name: string) => `Stop following ${name}?`,
     message:
-      'They’ll see that you declined, and you won’t see their location. Their SOS e-mails still reach you until they remove you.',
+      'They’ll see that you declined, and you won’t see their location. Their SOS e-mails still reach you until they remove you or you stop them from one.',
   },
 };

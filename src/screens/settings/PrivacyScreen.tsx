@@ -12,6 +12,8 @@ export function PrivacyScreen() {
       <ListGroup>
         <ListRow icon="eye" tone="info" {...strings.sharing} />
         <ListRow icon="bell-ring" tone="danger" {...strings.sos} />
+        <ListRow icon="card-account-details" tone="danger" {...strings.emergencyProfile} />
+        <ListRow icon="link-variant" tone="info" {...strings.links} />
         <ListRow icon="eye-off" tone="guardian" {...strings.editors} />
         <ListRow icon="microphone" {...strings.voice} />
       </ListGroup>

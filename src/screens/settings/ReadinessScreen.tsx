@@ -1,3 +1,4 @@
+import { ContactTestList } from '@/components/settings/ContactTestList';
 import { ReadinessCard } from '@/components/settings/ReadinessCard';
 import { ReadinessList } from '@/components/settings/ReadinessList';
 import { SosButton } from '@/components/sos/SosButton';
@@ -22,6 +23,7 @@ export function ReadinessScreen() {
       <OfflineNotice message={strings.offline} />
       <ReadinessCard readiness={readiness} />
       {readiness ? <ReadinessList readiness={readiness} /> : <SkeletonList rowCount={5} />}
+      <ContactTestList />
       {/* expo-notifications cannot read this setting, so it is offered but not counted. */}
       {notifier.hasExactAlarmSetting && (
         <>

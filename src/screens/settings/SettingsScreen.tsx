@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { EMERGENCY_PROFILE_STRINGS } from '@/constants/strings/emergency-profile';
 import { PRIVACY_STRINGS } from '@/constants/strings/privacy';
 import { SETTINGS_STRINGS as strings } from '@/constants/strings/settings';
 import { useReadiness } from '@/hooks/settings/use-readiness';
@@ -40,6 +41,13 @@ export function SettingsScreen() {
       <ListGroup>
         <VoiceSettingsRow />
         <DefaultCheckRow />
+        <ListRow
+          icon="card-account-details"
+          tone="danger"
+          title={EMERGENCY_PROFILE_STRINGS.title}
+          subtitle={EMERGENCY_PROFILE_STRINGS.rowSubtitle}
+          onPress={() => navigate('EmergencyProfile')}
+        />
         <ListRow icon="bell-ring" {...strings.practice} onPress={() => navigate('PracticeSos')} />
       </ListGroup>
 

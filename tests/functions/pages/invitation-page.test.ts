@@ -1,7 +1,8 @@
+import { createHash } from 'node:crypto';
+
 import { DAY_MS } from '@domain/time';
 
 import { setUpWalker } from '../support/contact-helpers';
-import { PAGES_URL } from '../support/test-server';
 
 const {
   server,
@@ -13,6 +14,8 @@ const {
   findPagePath,
   requestPage,
   readPage,
+  postFields,
+  getSubjects,
   postResponse,
 } = setUpWalker();
 let contactLinkId: string;
@@ -25,7 +28,7 @@ beforeEach(async () => {
 
 describe('the invitation page', () => {
   it('changes nothing when it is fetched', async () => {
-    expect(await readPage(`${path}?response=accept`)).toContain(
+    expect(await readPage(path, { response: 'accept' })).toContain(
       'Alex chose you as a safety contact',
     );
     expect((await readLink(contactLinkId)).status).toBe('invited');
@@ -56,29 +59,109 @@ describe('the invitation page', () => {
     expect((await readLink(contactLinkId)).status).toBe('declined');
   });
 
-  it('redirects someone who accepts during an SOS to the live position', async () => {
+  it('shows the live position to someone who accepts during an SOS', async () => {
     await raiseSos();
 
-    const response = await postResponse(findPagePath('invitation'), 'accept');
+    await postResponse(findPagePath('sos'), 'accept');
 
-    expect(await readPage(response.headers.get('Location')!.slice(PAGES_URL.length))).toContain(
-      'Live · updated 0 s ago',
-    );
+    expect(await readPage(findPagePath('sos'))).toContain('Live · updated 0 s ago');
+  });
+
+  it('shows how to let alerts through after accepting', async () => {
+    await postResponse(path, 'accept');
+
+    expect(await readPage(path)).toMatch(/On iPhone.*On Android.*Send me a test/);
+  });
+});
+
+describe('stopping all e-mail', () => {
+  it('keeps a later SOS from the person', async () => {
+    await postResponse(path, 'stop_mail');
+
+    await raiseSos();
+
+    expect(getSubjects()).toEqual(['Alex chose you as a safety contact']);
+    expect(await readPage(path)).toContain('No more e-mail from Alex');
+  });
+
+  it('can be undone', async () => {
+    await postResponse(path, 'stop_mail');
+
+    await postResponse(path, 'allow_mail');
+
+    expect((await readLink(contactLinkId)).emailProblem).toBeNull();
+  });
+
+  it('is refused for an accepted contact, who must stop following first', async () => {
+    await postResponse(path, 'accept');
+
+    expect((await postResponse(path, 'stop_mail')).status).toBe(409);
+  });
+
+  it('is offered by every e-mail to a person who has not accepted', async () => {
+    await (await raiseSos()).resolveSos();
+
+    const texts = server.emailChannel.sentMessages.map(({ text }) => text);
+    expect(texts.map((text) => text.includes('Stop these e-mails'))).toEqual([true, true, true]);
+  });
+});
+
+describe('a test that the contact asks for', () => {
+  it('is refused before accepting', async () => {
+    expect((await postResponse(path, 'send_test')).status).toBe(409);
+    expect(getSubjects()).toHaveLength(1);
+  });
+
+  describe('after accepting', () => {
+    beforeEach(async () => {
+      await postResponse(path, 'accept');
+      await postResponse(path, 'send_test');
+    });
+
+    it('has the priority of an alert', () => {
+      expect(server.emailChannel.sentMessages.at(-1)).toMatchObject({
+        to: 'mum@example.test',
+        subject: 'Test: this is how Alex’s alerts arrive',
+      });
+    });
+
+    it('is not opened by fetching its page', async () => {
+      await readPage(findPagePath('test'));
+
+      expect((await readLink(contactLinkId)).testOpenedAt).toBeUndefined();
+    });
+
+    it('is opened by "I got the test"', async () => {
+      await postResponse(findPagePath('test'), 'seen');
+
+      expect((await readLink(contactLinkId)).testOpenedAt).toBe(server.clock.now());
+    });
+
+    it('is not opened from the invitation’s link', async () => {
+      await postResponse(path, 'seen');
+
+      expect((await readLink(contactLinkId)).testOpenedAt).toBeUndefined();
+    });
+
+    it('is refused past the walker’s daily limit', async () => {
+      for (let count = 1; count < 30; count += 1)
+        await postFields(path, 'response', { response: 'send_test' });
+
+      expect(await (await postResponse(path, 'send_test')).json()).toEqual({
+        isStored: false,
+        message: 'That’s all the tests for today. Try again tomorrow.',
+      });
+    });
   });
 });
 
 describe('a link’s token', () => {
-  it('has 192 bits and is not stored', async () => {
-    const token = path.split('/').at(-1)!;
-
-    expect(Buffer.from(token, 'base64url')).toHaveLength(24);
-    expect(JSON.stringify(await readDocuments('linkTokens'))).not.toContain(token);
+  it('is 160 bits in the fragment', () => {
+    expect(path).toMatch(/^\/contact\/#[0-9a-f]{40}$/);
   });
 
-  it('expires after 30 days', async () => {
-    server.clock.advance(30 * DAY_MS);
-
-    expect(await readPage(path)).toContain('This link no longer works');
+  it('is not stored', async () => {
+    expect(JSON.stringify(await readDocuments('linkTokens'))).not.toContain(path.split('#')[1]);
   });
 
   it('cannot accept after the contact is removed', async () => {
@@ -87,32 +170,47 @@ describe('a link’s token', () => {
     expect((await postResponse(path, 'accept')).status).toBe(404);
   });
 
-  it('of an invitation does not open the SOS page', async () => {
-    await raiseSos();
+  it('of version 1.1.0, which request logs may hold, opens nothing', async () => {
+    const token = 'A'.repeat(32);
+    const expiresAt = new Date(server.clock.now() + DAY_MS);
+    await server.firestore
+      .doc(`linkTokens/${createHash('sha256').update(token).digest('hex')}`)
+      .set({ userId: walker.id, contactLinkId, sosId: null, expiresAt });
 
-    expect((await requestPage(path.replace('invitation', 'sos'))).status).toBe(404);
+    expect(await readPage(`/contact/#${token}`)).toContain('This link no longer works');
+  });
+});
+
+describe('a link that is 30 days old', () => {
+  it('cannot accept', async () => {
+    server.clock.advance(30 * DAY_MS);
+
+    await postResponse(path, 'accept');
+
+    expect((await readLink(contactLinkId)).status).toBe('invited');
   });
 
-  it('of an SOS does not accept the invitation', async () => {
+  it('shows nothing of an SOS', async () => {
+    server.clock.advance(30 * DAY_MS);
+
     await raiseSos();
 
-    expect(
-      (await postResponse(findPagePath('sos').replace('sos', 'invitation'), 'accept')).status,
-    ).toBe(404);
+    expect(await readPage(path)).toContain('<h1>This link has expired</h1>');
+  });
+
+  it('still lets an accepted contact stop following, also after the clean-up', async () => {
+    await postResponse(path, 'accept');
+    server.clock.advance(400 * DAY_MS);
+    await server.functions.deleteExpiredData.run({ scheduleTime: '' });
+    expect(await readPage(path)).toContain('Stop following Alex');
+
+    await postResponse(path, 'decline');
+
+    expect((await readLink(contactLinkId)).status).toBe('declined');
   });
 });
 
 describe('a request', () => {
-  it.each([
-    ['an unknown response', 'response=maybe', 400],
-    ['no body', '', 400],
-    ['a JSON body', '{"response":"accept"}', 400],
-    ['an oversized body', `response=accept&padding=${'x'.repeat(300)}`, 413],
-  ])('with %s is refused and stores nothing', async (_, body, status) => {
-    expect((await requestPage(path, { method: 'POST', body })).status).toBe(status);
-    expect((await readLink(contactLinkId)).status).toBe('invited');
-  });
-
   it.each([
     '/',
     '/invitation/short',

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@domain/time';
+
 import { buildFix, START_TIME } from '../../support/builders';
 import { setUpWalker } from '../support/contact-helpers';
 
@@ -11,6 +13,7 @@ const {
   readDocuments,
   findPagePath,
   readPage,
+  postFields,
   postResponse,
 } = setUpWalker();
 
@@ -22,11 +25,12 @@ const readSosPage = () => readPage(findPagePath('sos'));
 
 describe('for an accepted contact', () => {
   let contactLinkId: string;
+  let sosId: string;
   let resolveSos: () => Promise<unknown>;
 
   beforeEach(async () => {
     ({ contactLinkId } = await addAcceptedContact());
-    ({ resolveSos } = await raiseSos({ fix: ALERT_FIX }));
+    ({ sosId, resolveSos } = await raiseSos({ fix: ALERT_FIX }));
   });
 
   it('shows the live position', async () => {
@@ -63,7 +67,7 @@ describe('for an accepted contact', () => {
   it('omits the streets that the browser already has', async () => {
     const [, mapKey] = (await readSosPage()).match(/data-map-key="(.+?)"/)!;
 
-    expect(await readPage(`${findPagePath('sos')}?map=${mapKey}`)).not.toContain(
+    expect(await readPage(findPagePath('sos'), { map: mapKey })).not.toContain(
       '<g class="building">',
     );
   });
@@ -86,13 +90,49 @@ describe('for an accepted contact', () => {
     expect(page).not.toContain('60.168');
   });
 
-  it('does not say "safe" on an earlier link during a new SOS', async () => {
+  it('shows a later SOS on an earlier link', async () => {
     const earlierPath = findPagePath('sos');
     await resolveSos();
 
+    await raiseSos({ fix: buildFix(LATER_POSITION) });
+
+    expect(await readPage(earlierPath)).toContain(LATER_COORDINATES);
+  });
+
+  it('shows a later SOS without its position on a link that is a day old', async () => {
+    const earlierPath = findPagePath('sos');
+    await resolveSos();
+    server.clock.advance(DAY_MS + 60_000);
+
+    await raiseSos({ fix: buildFix(LATER_POSITION) });
+
+    const page = await readPage(earlierPath);
+    expect(page).toContain('Alex needs help');
+    expect(page).not.toContain('60.17');
+  });
+
+  it('says how the SOS ended on the invitation’s link', async () => {
+    await resolveSos();
+
+    expect(await readPage(findPagePath('invitation'))).toContain('<h1>Alex is safe</h1>');
+  });
+
+  it('does not count a tap on an earlier alert for a later one', async () => {
+    await resolveSos();
     await raiseSos();
 
-    expect(await readPage(earlierPath)).toContain('Alex has raised a new SOS');
+    const fields = { response: 'on_my_way', sosId };
+    expect((await postFields(findPagePath('sos'), 'response', fields)).status).toBe(409);
+  });
+
+  it('shows the battery level', async () => {
+    await setLiveFix({ batteryLevel: 0.34 });
+
+    expect(await readSosPage()).toContain('aria-label="Battery 34%"');
+  });
+
+  it('links to the app', async () => {
+    expect(await readSosPage()).toContain(`href="waylight://watch/${contactLinkId}"`);
   });
 
   it('shows nothing once the contact is removed', async () => {
@@ -170,4 +210,15 @@ it('marks a practice as a test and shows no position', async () => {
 
   expect(page).toContain('This is only a test');
   expect(page).not.toMatch(/60\.1[67]/);
+});
+
+it('shows a real SOS on the link of a practice that has ended', async () => {
+  const { contactLinkId } = await addAcceptedContact();
+  const practice = await raiseSos({ practiceContactLinkIds: [contactLinkId] });
+  const practicePath = findPagePath('sos');
+  await practice.resolveSos();
+
+  await raiseSos();
+
+  expect(await readPage(practicePath)).toContain('<h1>Alex needs help</h1>');
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { CallableInput } from '@domain/schemas/callables';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { contactLinkSchema } from '@domain/schemas/contact';
-import { type LocationFix, liveLocationSchema } from '@domain/schemas/location';
+import { type LiveLocation, liveLocationSchema } from '@domain/schemas/location';
 
 import { encodeDocument, parseDocument, parseDocuments } from '../../../functions/common/documents';
 import { createPagesApp } from '../../../functions/pages/pages-app';
@@ -16,6 +16,12 @@ export const MUM_INPUT = {
   email: 'mum@example.test',
   phone: null,
   shareLocation: false,
+};
+
+const SUBJECT_PATTERNS = {
+  invitation: /chose you/,
+  sos: /needs help|is practising/,
+  test: /alerts arrive/,
 };
 
 /** Gives each test of the calling file a new server with one walker, Alex, and actions as Alex. */
@@ -52,24 +58,42 @@ export function setUpWalker() {
     };
   }
 
-  async function setLiveFix(fields: Partial<LocationFix>) {
+  async function setLiveFix(fields: Partial<LiveLocation>) {
     const fix = buildFix({ recordedAt: server.clock.now(), ...fields });
-    const liveLocation = { ...fix, batteryLevel: null, routePolyline: null };
+    const liveLocation = { batteryLevel: null, routePolyline: null, ...fix };
     await getCollection('liveLocations')
       .doc(walker.id)
       .set(encodeDocument(liveLocationSchema, liveLocation));
   }
 
-  /** Returns the path of the newest e-mailed link to a page of that kind. */
-  function findPagePath(kind: 'invitation' | 'sos'): string {
-    const text = server.emailChannel.sentMessages.map((message) => message.text).join('\n');
-    const url = text.split(/\s/).findLast((word) => word.startsWith(`${PAGES_URL}/${kind}/`));
-    if (!url) throw new Error(`No e-mail links to the ${kind} page`);
+  /** Returns the path and fragment of the link in the newest e-mail of that kind. */
+  function findPagePath(kind: keyof typeof SUBJECT_PATTERNS): string {
+    const url = server.emailChannel.sentMessages
+      .findLast(({ subject }) => SUBJECT_PATTERNS[kind].test(subject))
+      ?.text.split(/\s/)
+      .find((word) => word.startsWith(PAGES_URL));
+    if (!url) throw new Error(`No ${kind} e-mail has a link`);
     return url.slice(PAGES_URL.length);
   }
 
   async function requestPage(path: string, options?: RequestInit) {
     return createPagesApp(server.dependencies).request(path, options);
+  }
+
+  /** Posts the token in the fragment of `path`, as the page's script does. */
+  function postFields(path: string, endpoint: string, fields: Record<string, string>) {
+    const body = new URLSearchParams({ token: path.split('#')[1] ?? '', ...fields });
+    return requestPage(`/contact/${endpoint}`, { method: 'POST', body });
+  }
+
+  async function readPage(path: string, fields: Record<string, string> = {}) {
+    return (await (await postFields(path, 'view', fields)).text()).replace(/\s+/g, ' ');
+  }
+
+  /** Responds to the alert that the page shows now, if any. */
+  async function postResponse(path: string, response: string) {
+    const sosId = /data-sos-id="([^"]+)"/.exec(await readPage(path))?.[1];
+    return postFields(path, 'response', { response, ...(sosId && { sosId }) });
   }
 
   return {
@@ -81,9 +105,9 @@ export function setUpWalker() {
     setLiveFix,
     findPagePath,
     requestPage,
-    postResponse: (path: string, response: string) =>
-      requestPage(path, { method: 'POST', body: new URLSearchParams({ response }) }),
-    readPage: async (path: string) => (await (await requestPage(path)).text()).replace(/\s+/g, ' '),
+    postFields,
+    postResponse,
+    readPage,
     readLink: async (id: string) =>
       parseDocument(contactLinkSchema, await getCollection('contactLinks').doc(id).get())!,
     readLinks: async () =>

@@ -148,13 +148,19 @@ describe('Watch Walker', () => {
   });
 
   it('does not mark an alert seen for a banner alone', async () => {
-    const { services } = await renderFollowing({ ...jo, sos: buildSosSummary() });
+    const { services } = await renderFollowing({
+      ...jo,
+      sos: buildSosSummary({ alertedAt: START_TIME + 1 }),
+    });
 
     expect(services.functions.getRequests('markAlertSeen')).toEqual([]);
   });
 
   it('marks an alert seen when its banner is opened', async () => {
-    const { services } = await renderFollowing({ ...jo, sos: buildSosSummary() });
+    const { services } = await renderFollowing({
+      ...jo,
+      sos: buildSosSummary({ alertedAt: START_TIME + 1 }),
+    });
 
     await pressButton(/^Jo needs help\. /);
 

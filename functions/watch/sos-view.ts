@@ -1,0 +1,77 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { selectWatchedLocation } from '@domain/location/watch-status';
+import { COLLECTIONS } from '@domain/schemas/collections';
+import type { ContactLink } from '@domain/schemas/contact';
+import { type LiveLocation, liveLocationSchema } from '@domain/schemas/location';
+import { type AlertDelivery, alertDeliverySchema } from '@domain/schemas/sos';
+import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
+import type { SosDetails } from '@domain/schemas/watch';
+import { getEventFix } from '@domain/sos/event-transitions';
+
+import { getDeliveriesQuery } from '../alerts/delivery-documents';
+import { parseDocument, parseDocuments } from '../common/documents';
+import { getLinkReference } from '../common/references';
+import { readSosDetails } from '../common/sos-details';
+import { getSosReference, readLiveFix, readRealSosId } from '../common/sos-documents';
+import type { FunctionDependencies } from '../dependencies';
+
+/** What one contact may see of a real, active SOS, on the page or in the app. */
+export interface SosView {
+  /** Live for an accepted contact, and the alert's position for any other. */
+  location: LiveLocation | null;
+  details: SosDetails | null;
+  delivery: AlertDelivery | null;
+  isOtherContactOnTheWay: boolean;
+}
+
+/** Returns the walker's active SOS, or null when there is none or it is a practice. */
+export async function readRealSos(firestore: Firestore, userId: string): Promise<SosRecord | null> {
+  const sosId = await readRealSosId(firestore, userId);
+  if (!sosId) return null;
+  const event = parseDocument(sosRecordSchema, await getSosReference(firestore, sosId).get());
+  return event?.state === 'active' ? event : null;
+}
+
+async function readLiveLocation(
+  dependencies: FunctionDependencies,
+  userId: string,
+): Promise<LiveLocation | null> {
+  const [fix, snapshot] = await Promise.all([
+    readLiveFix(dependencies, userId),
+    dependencies.firestore.collection(COLLECTIONS.liveLocations).doc(userId).get(),
+  ]);
+  const batteryLevel = liveLocationSchema.safeParse(snapshot.data()).data?.batteryLevel ?? null;
+  return fix && { ...fix, batteryLevel, routePolyline: null };
+}
+
+/** A contact whom the walker has removed since no longer counts. */
+async function hasAcknowledgingContact(firestore: Firestore, deliveries: AlertDelivery[]) {
+  const links = await Promise.all(
+    deliveries
+      .filter(({ acknowledgedAt }) => acknowledgedAt !== null)
+      .map(({ contactLinkId }) => getLinkReference(firestore, contactLinkId).get()),
+  );
+  return links.some((link) => link.exists && link.get('status') !== 'removed');
+}
+
+export async function readSosView(
+  dependencies: FunctionDependencies,
+  link: ContactLink,
+  event: SosRecord,
+): Promise<SosView> {
+  const { firestore } = dependencies;
+  const [liveLocation, deliverySnapshot] = await Promise.all([
+    link.status === 'accepted' ? readLiveLocation(dependencies, event.userId) : null,
+    getDeliveriesQuery(firestore, event.id).where('kind', '==', 'alert').get(),
+  ]);
+  const location = selectWatchedLocation(liveLocation, { fix: getEventFix(event) });
+  const deliveries = parseDocuments(alertDeliverySchema, deliverySnapshot);
+  const otherDeliveries = deliveries.filter(({ contactLinkId }) => contactLinkId !== link.id);
+  const [details, isOtherContactOnTheWay] = await Promise.all([
+    readSosDetails(firestore, link, event, location),
+    hasAcknowledgingContact(firestore, otherDeliveries),
+  ]);
+  const delivery = deliveries.find(({ contactLinkId }) => contactLinkId === link.id) ?? null;
+  return { location, details, delivery, isOtherContactOnTheWay };
+}

@@ -1,0 +1,27 @@
+import pTimeout from 'p-timeout';
+
+import type { ContactLink } from '@domain/schemas/contact';
+import type { User } from '@domain/schemas/user';
+import { SECOND_MS } from '@domain/time';
+
+import { consumeDailyLimit } from '../common/daily-limit';
+import type { FunctionDependencies } from '../dependencies';
+import { buildTestEmail } from '../emails/test-email';
+
+const SEND_TIMEOUT_MS = 10 * SECOND_MS;
+
+/**
+ * E-mails an accepted contact the test that they asked for, with the priority of a real alert. It is
+ * not retried, because the contact is waiting for it. Throws a RefusalError past the daily limit.
+ */
+export async function sendTestEmail(
+  dependencies: FunctionDependencies,
+  walker: User,
+  link: ContactLink,
+): Promise<void> {
+  await consumeDailyLimit(dependencies, walker.id, 'contactTest');
+  const email = await buildTestEmail(dependencies, walker, link);
+  await pTimeout(dependencies.emailChannel.send(email), {
+    milliseconds: SEND_TIMEOUT_MS,
+  });
+}

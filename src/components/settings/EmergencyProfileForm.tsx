@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import {
+  createEmergencyProfileInputSchema,
+  type EmergencyProfile,
+} from '@domain/schemas/emergency-profile';
+
+import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { SosButton } from '@/components/sos/SosButton';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { EMERGENCY_PROFILE_STRINGS as strings } from '@/constants/strings/emergency-profile';
+import { useAction } from '@/hooks/ui/use-action';
+import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
+import { useToast } from '@/hooks/ui/use-toast';
+import { useServices } from '@/hooks/use-app-context';
+
+interface EmergencyProfileFormProps {
+  userId: string;
+  profile: EmergencyProfile;
+}
+
+export function EmergencyProfileForm({ userId, profile }: EmergencyProfileFormProps) {
+  const { users, serverClock } = useServices();
+  const showToast = useToast();
+  const currentYear = new Date(serverClock.now()).getFullYear();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createEmergencyProfileInputSchema(currentYear)),
+    defaultValues: {
+      fullName: profile.fullName ?? '',
+      birthYear: profile.birthYear?.toString() ?? '',
+      description: profile.description ?? '',
+      medicalNote: profile.medicalNote ?? '',
+    },
+  });
+  const guard = useDiscardGuard(formState.isDirty);
+  const save = useAction(
+    async (values: EmergencyProfile) => {
+      await users.saveEmergencyProfile(userId, values);
+      showToast(strings.saved);
+      guard.leave();
+    },
+    { errorDisplay: 'inline' },
+  );
+  const fieldProps = { control, isOptional: true };
+
+  return (
+    <Screen
+      title={strings.title}
+      navigationAction="back"
+      trailing={<SosButton />}
+      footer={
+        <SubmitFooter
+          label={strings.save}
+          action={save}
+          onPress={handleSubmit((values) => save.run(values))}
+        />
+      }
+    >
+      <OfflineNotice message={strings.offline} />
+      <Notice icon="shield-lock" message={strings.introduction} />
+      <FormTextField
+        {...fieldProps}
+        {...strings.fullName}
+        name="fullName"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        {...fieldProps}
+        {...strings.birthYear}
+        name="birthYear"
+        autoComplete="birthdate-year"
+        inputMode="numeric"
+      />
+      <FormTextField {...fieldProps} {...strings.description} name="description" multiline />
+      <FormTextField {...fieldProps} {...strings.medicalNote} name="medicalNote" multiline />
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}

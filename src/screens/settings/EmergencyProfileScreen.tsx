@@ -1,0 +1,32 @@
+import { EmergencyProfileForm } from '@/components/settings/EmergencyProfileForm';
+import { SosButton } from '@/components/sos/SosButton';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { EMERGENCY_PROFILE_STRINGS as strings } from '@/constants/strings/emergency-profile';
+import { useServerData } from '@/hooks/editor/use-server-data';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
+
+export function EmergencyProfileScreen() {
+  const userId = useAppStore('session', (state) => state.session?.user.id);
+  return userId ? <EmergencyProfileLoader userId={userId} /> : null;
+}
+
+/** The profile holds a medical note, so it is fetched each time and never stored on the phone. */
+function EmergencyProfileLoader({ userId }: { userId: string }) {
+  const { users } = useServices();
+  const { value, errorMessage, reload } = useServerData(() => users.getEmergencyProfile(userId));
+  if (value) return <EmergencyProfileForm userId={userId} profile={value} />;
+
+  return (
+    <Screen title={strings.title} navigationAction="back" trailing={<SosButton />}>
+      <OfflineNotice message={strings.offline} />
+      {errorMessage ? (
+        <ErrorState message={errorMessage} onRetry={reload} />
+      ) : (
+        <SkeletonList rowCount={4} />
+      )}
+    </Screen>
+  );
+}
