@@ -1,4 +1,4 @@
-import type { Account, AuthService } from '@/services/account/auth-service';
+import type { Account, AuthService, StoredUser } from '@/services/account/auth-service';
 
 import { ListenerSet } from './listener-set';
 
@@ -6,6 +6,7 @@ import { ListenerSet } from './listener-set';
 export class FakeAuthService implements AuthService {
   /** The error with which every request rejects. */
   error: Error | null = null;
+  storedUser: StoredUser | null = null;
   verificationEmailCount = 0;
   refreshCount = 0;
   readonly passwordResetEmails: string[] = [];
@@ -13,6 +14,10 @@ export class FakeAuthService implements AuthService {
 
   /** `account` is the result of a sign-in, a sign-up and a refresh. */
   constructor(public account: Account) {}
+
+  async getStoredUser() {
+    return this.storedUser;
+  }
 
   subscribe(listener: (account: Account | null) => void) {
     return this.listeners.add(listener);

@@ -11,7 +11,7 @@ export const VOICE_PHRASES = [
 ] as const;
 
 /** The fields of `users/{userId}` that its owner may write. */
-const userSettingsSchema = z.object({
+export const userSettingsSchema = z.object({
   displayName: nameSchema,
   phone: z.string().nullable(),
   pushHandle: z.string().nullable(),

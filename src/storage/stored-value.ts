@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { logFailure } from '@/utils/log-failure';
+import { reportFailure } from '@/utils/log-failure';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -12,6 +12,8 @@ export interface KeyValueStorage {
 export interface StoredValue<Value> {
   /** Resolves to null when nothing readable is stored. */
   load(): Promise<Value | null>;
+  /** True for a value that is stored, readable or not. */
+  exists(): Promise<boolean>;
   /** Rejects when the write fails. */
   save(value: Value): Promise<void>;
   remove(): Promise<void>;
@@ -36,10 +38,15 @@ export function createStoredValue<Value>(
         const json = await storage.getItem(fullKey);
         return json === null ? null : envelopeSchema.parse(JSON.parse(json)).value;
       } catch (error) {
-        logFailure(`Loading ${fullKey}`)(error);
+        reportFailure(`load.${key}`)(error);
         return null;
       }
     },
+    exists: () =>
+      storage.getAllKeys().then(
+        (keys) => keys.includes(fullKey),
+        () => false,
+      ),
     save: (value) =>
       storage.setItem(fullKey, JSON.stringify({ formatVersion: FORMAT_VERSION, value })),
     remove: () => storage.removeItem(fullKey),

@@ -28,9 +28,13 @@ export interface Account {
   hasEditorClaim: boolean;
 }
 
+export type StoredUser = Pick<Account, 'id' | 'email'>;
+
 /** Requests reject with an AuthError when refused, and with a ConnectionError otherwise. */
 export interface AuthService {
-  /** The first call can come 30 s after launch on a poor signal. */
+  /** Resolves to the user whom Auth has kept on the phone, offline too. */
+  getStoredUser(): Promise<StoredUser | null>;
+  /** Offline with an expired ID token, the first call comes only after Auth has renewed it. */
   subscribe(listener: (account: Account | null) => void): Unsubscribe;
   createAccount(email: string, password: string): Promise<Account>;
   signIn(email: string, password: string): Promise<Account>;
@@ -62,15 +66,18 @@ async function awaitAuthRequest<Value>(request: Promise<Value>): Promise<Value> 
   } catch (error) {
     const failure = error instanceof FirebaseError ? FAILURE_BY_CODE[error.code] : undefined;
     if (failure) throw new AuthError(failure);
-    throw new ConnectionError('Auth request got no answer from the server', { cause: error });
+    throw new ConnectionError('Auth request received no response', { cause: error });
   }
+}
+
+function readStoredUser(user: AuthUser): StoredUser {
+  return { id: user.uid, email: user.email?.toLowerCase() ?? '' };
 }
 
 async function readAccount(user: AuthUser): Promise<Account> {
   const { claims } = await awaitAuthRequest(user.getIdTokenResult());
   return {
-    id: user.uid,
-    email: user.email?.toLowerCase() ?? '',
+    ...readStoredUser(user),
     isEmailVerified: claims.email_verified === true,
     hasEditorClaim: claims.role === 'editor',
   };
@@ -90,6 +97,10 @@ export function createAuthService(auth: Auth): AuthService {
 
   return {
     signIn,
+    async getStoredUser() {
+      await auth.authStateReady();
+      return auth.currentUser && readStoredUser(auth.currentUser);
+    },
     subscribe: (listener) =>
       onIdTokenChanged(auth, (user) => {
         if (user) readAccount(user).then(listener, logFailure('Reading the ID token'));
@@ -113,7 +124,7 @@ export function createAuthService(auth: Auth): AuthService {
       awaitAuthRequest(sendEmailVerification(await getCurrentUser())),
     async sendPasswordResetEmail(email) {
       await awaitAuthRequest(sendPasswordResetEmail(auth, email)).catch((error: unknown) => {
-        // An unknown address gets the same answer, so that the form does not reveal who has an account.
+        // An unknown address gets the same response, so that the form does not reveal who has an account.
         if (!(error instanceof AuthError && error.failure === 'wrong_credentials')) throw error;
       });
     },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { userSchema } from '@domain/schemas/user';
+import { userSchema, userSettingsSchema } from '@domain/schemas/user';
 import { DAY_MS } from '@domain/time';
 
 import { createCheckCache, createStoredCheckCommands } from '@/storage/check/check-storage';
@@ -18,7 +18,9 @@ const sessionSchema = z.object({
   user: userSchema,
   isEmailVerified: z.boolean(),
   hasEditorClaim: z.boolean(),
-  // App version 1.0.0 writes neither of these.
+  /** Changes that `user` includes and the server has not yet confirmed. */
+  pendingSettings: userSettingsSchema.partial().optional(),
+  // A session stored by release 1.0.0 has neither of these.
   /** The phone time at which Auth first stopped reporting this user. */
   expiredAt: z.number().nullable().default(null),
   /** The account was deleted on another phone, so no sign-in can renew the session. */

@@ -7,7 +7,7 @@ import type { SessionStore } from './session-state';
 
 /** Keeps the ID token's claims and the push handle current while signed in. */
 export function startAccountSync(
-  { auth, device }: Services,
+  { auth, device, users }: Services,
   stores: { session: SessionStore; deviceStatus: DeviceStatusStore },
 ): void {
   async function refreshStaleClaims() {
@@ -19,8 +19,9 @@ export function startAccountSync(
 
   async function registerPushHandle() {
     const pushHandle = await device.pushChannel.register();
-    const { session, updateSettings } = stores.session.getState();
-    if (session && session.user.pushHandle !== pushHandle) await updateSettings({ pushHandle });
+    const { session } = stores.session.getState();
+    if (session && session.user.pushHandle !== pushHandle)
+      await users.updateSettings(session.user.id, { pushHandle });
   }
 
   function synchronizeAccount() {

@@ -24,7 +24,7 @@ function runForUser(
   sessionStore.subscribe(handleSessionChange);
 }
 
-/** Waits for the cached session, but not for Auth, which can take 30 s to report on a poor signal. */
+/** Waits for the stored session, but not for Auth's first request. */
 export async function canSendCommands(sessionStore: SessionStore): Promise<boolean> {
   await sessionStore.getState().waitForRestore();
   return !selectIsExpired(sessionStore.getState());

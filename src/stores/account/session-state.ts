@@ -8,7 +8,7 @@ import type { Session } from '@/storage/account/session-cache';
 export type ProfileInput = CallableInput<'createProfile'>;
 
 /**
- * - `restoring`: the stored session is being read. This never waits for the network.
+ * - `restoring`: the stored session is being read. Only a corrupt one waits for Auth.
  * - `expired`: Auth no longer accepts the session, as after a password change. It is kept, so that the
  *   SOS button, the contacts' phone numbers and unsent commands are too.
  * - `deleted`: as `expired`, but the account is gone, so no sign-in can renew the session.
@@ -29,8 +29,9 @@ export interface SessionState {
   signOut(): Promise<void>;
   /** Can be called again after a failure. */
   deleteAccount(password: string): Promise<void>;
+  /** Takes effect on this phone at once, offline too, and reaches the server when it can. */
   updateSettings(settings: Partial<UserSettings>): Promise<void>;
-  /** Also copies the name and phone to the links that the user's contacts read. */
+  /** Needs the server, because contacts read the name and phone. A failed change is not retried. */
   updateProfile(profile: ProfileInput): Promise<void>;
 }
 

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 
 import { AuthError } from '@domain/auth-error';
@@ -5,24 +7,22 @@ import { RefusalError } from '@domain/refusal';
 import type { User } from '@domain/schemas/user';
 import { SECOND_MS } from '@domain/time';
 
-import { getOrCreateUser, removeDeviceFromServer } from '@/services/account/account-requests';
 import type { Account } from '@/services/account/auth-service';
+import { getOrCreateUser } from '@/services/account/get-or-create-user';
 import type { Services } from '@/services/create-services';
-import {
-  createSessionCache,
-  loadOrEraseSession,
-  type Session,
-} from '@/storage/account/session-cache';
+import { createSessionCache, type Session } from '@/storage/account/session-cache';
 import { loadOrCreateDeviceId } from '@/storage/location/device-id';
 import { createStoredSos } from '@/storage/sos/sos-storage';
 import { removePersonalData } from '@/storage/stored-value';
-import { logFailure } from '@/utils/log-failure';
+import { logFailure, reportFailure } from '@/utils/log-failure';
 
+import { restoreSession } from './restore-session';
 import { runWhileAuthenticated } from './session-scope';
-import { selectIsOtherPhonePublishing } from './session-selectors';
 import type { ProfileInput, SessionState, SessionStatus, SessionStore } from './session-state';
+import { createSignOutCompleter } from './sign-out';
 
 const DELETION_TIMEOUT_MS = 60 * SECOND_MS;
+const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
 
 function getAuthenticatedFields({ isEmailVerified, hasEditorClaim }: Account) {
   return { isEmailVerified, hasEditorClaim, expiredAt: null, isAccountDeleted: false };
@@ -37,6 +37,8 @@ function getStatus(session: Session | null): SessionStatus {
 export function createSessionStore(services: Services): SessionStore {
   const { auth, device, functions, users } = services;
   const cache = createSessionCache(device.storage);
+  const signInMutex = new Mutex();
+  const settingsMutex = new Mutex();
   let deletionState: 'idle' | 'requested' | 'profile_deleted' = 'idle';
 
   const store = createStore<SessionState>(() => ({
@@ -45,13 +47,13 @@ export function createSessionStore(services: Services): SessionStore {
     session: null,
     waitForRestore: () => restoration,
     async createAccount(email, password, profile) {
-      await openSession(await auth.createAccount(email, password), profile);
+      await openSession(() => auth.createAccount(email, password), profile);
       auth.sendVerificationEmail().catch(logFailure('Sending the verification e-mail'));
     },
     async signIn(email, password) {
       // The profile is used only when an interrupted sign-up left the account without one.
       const profile = { displayName: email.slice(0, email.indexOf('@')), phone: null };
-      await openSession(await auth.signIn(email, password), profile);
+      await openSession(() => auth.signIn(email, password), profile);
     },
     async signInAgain(password) {
       const user = store.getState().session?.user;
@@ -64,15 +66,17 @@ export function createSessionStore(services: Services): SessionStore {
     async signOut() {
       const { session, status } = store.getState();
       if (!session) return;
-      const isPublishing = !selectIsOtherPhonePublishing(store.getState());
       // Ending the session first stops the pings, so none follows the deletion.
       await closeSession();
-      if (status === 'authenticated')
-        await removeDeviceFromServer(services, session.user, isPublishing);
-      if (!store.getState().session) await auth.signOut();
+      if (status !== 'authenticated') return auth.signOut();
+      // After the timeout, the clean-up goes on by itself.
+      await pTimeout(completeSignOut(session.user.id), {
+        milliseconds: SIGN_OUT_TIMEOUT_MS,
+        message: false,
+      });
     },
     async deleteAccount(password) {
-      // A call whose answer was lost may have deleted the sign-in, which then accepts no password.
+      // A call whose response was lost may have deleted the sign-in, which then accepts no password.
       if (deletionState !== 'profile_deleted') {
         await auth.reauthenticate(password);
         deletionState = 'requested';
@@ -84,19 +88,28 @@ export function createSessionStore(services: Services): SessionStore {
       await closeDeletedSession();
     },
     async updateSettings(settings) {
-      const user = store.getState().session?.user;
-      if (user) await users.updateSettings(user.id, settings);
+      const { session } = store.getState();
+      if (!session) return;
+      updateSession({
+        user: { ...session.user, ...settings },
+        pendingSettings: { ...session.pendingSettings, ...settings },
+      });
+      sendPendingSettings();
     },
     async updateProfile(profile) {
-      await store.getState().updateSettings(profile);
+      const user = store.getState().session?.user;
+      if (!user) return;
+      await users.updateSettings(user.id, profile);
       // The contacts store repeats this call until the links are current.
       functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
     },
   }));
 
+  const completeSignOut = createSignOutCompleter(services, store, signInMutex);
+
   function saveSession(session: Session) {
     store.setState({ session, status: getStatus(session) });
-    cache.save(session).catch(logFailure('Caching the session'));
+    cache.save(session).catch(reportFailure('storeSession'));
   }
 
   function updateSession(changes: Partial<Session>) {
@@ -104,9 +117,24 @@ export function createSessionStore(services: Services): SessionStore {
     if (session) saveSession({ ...session, ...changes });
   }
 
-  async function openSession(account: Account, profile: ProfileInput) {
-    const user = await getOrCreateUser(services, account.id, profile);
-    saveSession({ user, ...getAuthenticatedFields(account) });
+  function sendPendingSettings() {
+    settingsMutex
+      .runExclusive(async () => {
+        const { session } = store.getState();
+        if (!session?.pendingSettings) return;
+        await users.updateSettings(session.user.id, session.pendingSettings);
+        if (store.getState().session?.pendingSettings === session.pendingSettings)
+          updateSession({ pendingSettings: undefined });
+      })
+      .catch(reportFailure('sendSettings'));
+  }
+
+  function openSession(authenticate: () => Promise<Account>, profile: ProfileInput) {
+    return signInMutex.runExclusive(async () => {
+      const account = await authenticate();
+      const user = await getOrCreateUser(services, account.id, profile);
+      saveSession({ user, ...getAuthenticatedFields(account) });
+    });
   }
 
   async function closeSession() {
@@ -128,8 +156,11 @@ export function createSessionStore(services: Services): SessionStore {
 
   /** Without a profile the server refuses an SOS, so the app must not go on looking signed in. */
   function handleProfileChange(user: User | null) {
-    if (user) updateSession({ user });
-    else if (deletionState !== 'idle') deletionState = 'profile_deleted';
+    if (user) {
+      updateSession({ user: { ...user, ...store.getState().session?.pendingSettings } });
+      // A snapshot also follows each reconnection.
+      sendPendingSettings();
+    } else if (deletionState !== 'idle') deletionState = 'profile_deleted';
     else handleRemoteDeletion().catch(logFailure('Closing the session'));
   }
 
@@ -148,11 +179,13 @@ export function createSessionStore(services: Services): SessionStore {
   }
 
   const restoration: Promise<void> = Promise.all([
-    loadOrEraseSession(device.storage, device.clock.now()),
+    restoreSession(services),
     loadOrCreateDeviceId(device.storage, device.createId),
   ]).then(([session, deviceId]) => {
     store.setState({ deviceId, session, status: getStatus(session) });
     auth.subscribe(handleAccountChange);
+    // The app may have been closed during an offline sign-out.
+    if (!session) void auth.getStoredUser().then((user) => user && completeSignOut(user.id));
   });
 
   runWhileAuthenticated(store, (userId) =>
