@@ -142,11 +142,9 @@ service cloud.firestore {
       }
 
       function isLiveLocation(data) {
-        let requiredFields = ['lat', 'lon', 'accuracyM', 'recordedAt', 'batteryLevel', 'routePolyline'];
-        return data.keys().hasAll(requiredFields)
-          && data.keys().hasOnly(requiredFields.concat(['deviceId', 'receivedAt']))
-          && data.get('receivedAt', request.time) == request.time
-          && (!('deviceId' in data) || isPublishingDevice(data.deviceId))
+        return hasExactly(data, ['lat', 'lon', 'accuracyM', 'recordedAt', 'batteryLevel', 'routePolyline', 'deviceId', 'receivedAt'])
+          && data.receivedAt == request.time
+          && isPublishingDevice(data.deviceId)
           && isFix(data)
           && (data.batteryLevel == null || isBetween(data.batteryLevel, 0, 1))
           && isOptionalText(data.routePolyline, 50000);

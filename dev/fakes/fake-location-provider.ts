@@ -24,11 +24,16 @@ export class FakeLocationProvider implements LocationProvider {
     background: 'granted',
   };
   lastKnownFix: LocationFix | null = null;
-  isBackgroundRunning = false;
+  /** Null while the background task is stopped. */
+  backgroundIntervalMs: number | null = null;
   private readonly watchers = new ListenerSet<[LocationFix[]]>();
   private backgroundListener: FixListener | null = null;
 
   constructor(private readonly clock: Clock) {}
+
+  get isBackgroundRunning(): boolean {
+    return this.backgroundIntervalMs !== null;
+  }
 
   get isWatched(): boolean {
     return this.watchers.size > 0;
@@ -58,12 +63,12 @@ export class FakeLocationProvider implements LocationProvider {
     this.backgroundListener = listener;
   }
 
-  async startBackgroundUpdates() {
-    this.isBackgroundRunning = true;
+  async startBackgroundUpdates(intervalMs: number) {
+    this.backgroundIntervalMs = intervalMs;
   }
 
   async stopBackgroundUpdates() {
-    this.isBackgroundRunning = false;
+    this.backgroundIntervalMs = null;
   }
 
   /** Delivers one fix, recorded now. */

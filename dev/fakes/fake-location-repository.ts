@@ -2,29 +2,30 @@ import type { LiveLocation, LocationPing } from '@domain/schemas/location';
 
 import type { Observer } from '@/services/firestore-access';
 import type { LocationRepository } from '@/services/location/location-repository';
+import { ConnectionError } from '@/utils/connection-error';
 
 import { FakeSubscription } from './fake-subscription';
 
 export class FakeLocationRepository implements LocationRepository {
-  /** While true, writes never settle, as in the Firestore SDK offline. */
+  /** While true, a ping never settles, as in the full SDK, and other writes reject, as in Lite. */
   isOffline = false;
   readonly pings: LocationPing[] = [];
-  ownLiveLocation: LiveLocation | null = null;
+  ownLiveLocation: (LiveLocation & { deviceId: string }) | null = null;
   /** The live location of whichever walker is watched. */
   readonly watchedLiveLocation = new FakeSubscription<LiveLocation | null>();
 
   async addPing(ping: LocationPing) {
-    await this.waitForConnection();
+    if (this.isOffline) await new Promise(() => undefined);
     this.pings.push(ping);
   }
 
-  async setLiveLocation(_userId: string, liveLocation: LiveLocation) {
-    await this.waitForConnection();
-    this.ownLiveLocation = liveLocation;
+  async setLiveLocation(_userId: string, liveLocation: LiveLocation, deviceId: string) {
+    this.throwIfOffline();
+    this.ownLiveLocation = { ...liveLocation, deviceId };
   }
 
   async deleteLiveLocation() {
-    await this.waitForConnection();
+    this.throwIfOffline();
     this.ownLiveLocation = null;
   }
 
@@ -32,7 +33,7 @@ export class FakeLocationRepository implements LocationRepository {
     return this.watchedLiveLocation.subscribe(observer);
   }
 
-  private waitForConnection() {
-    return this.isOffline ? new Promise<never>(() => undefined) : Promise.resolve();
+  private throwIfOffline() {
+    if (this.isOffline) throw new ConnectionError('liveLocations is unreachable');
   }
 }

@@ -2,15 +2,23 @@
 export type TakeoverReason =
   'app_opened' | 'sos_pressed' | 'sos_activated' | 'check_started' | 'chosen_by_walker';
 
+export interface TakeoverState {
+  isSosActive: boolean;
+  isCheckRunning: boolean;
+  /** The publishing phone's position is not stale. */
+  isOtherPhoneLive: boolean;
+}
+
 /**
- * During a check or an SOS the walker has the phone that started it. A tablet at home must not take
- * over just because it is opened, or because its SOS button is pressed and then cancelled.
+ * The walker has the phone that is publishing, or that started the check or the SOS. A tablet at home
+ * must not take over just because it is opened, or because its SOS button is pressed during a check.
  */
 export function canTakeOverLocation(
   reason: TakeoverReason,
-  { isSosActive, isCheckRunning }: { isSosActive: boolean; isCheckRunning: boolean },
+  { isSosActive, isCheckRunning, isOtherPhoneLive }: TakeoverState,
 ): boolean {
   if (reason === 'chosen_by_walker') return true;
   if (isSosActive) return false;
-  return !isCheckRunning || reason === 'sos_activated' || reason === 'check_started';
+  if (reason === 'app_opened') return !isCheckRunning && !isOtherPhoneLive;
+  return !isCheckRunning || reason !== 'sos_pressed';
 }

@@ -4,29 +4,16 @@ import { MINUTE_MS, SECOND_MS } from '../time';
 
 const PING_INTERVAL_MS = 30 * SECOND_MS;
 const SOS_PING_INTERVAL_MS = 10 * SECOND_MS;
+/** A fix that comes slightly early must not postpone the ping by a whole fix interval. */
+const FIX_JITTER_MS = SECOND_MS / 2;
 const PING_DISTANCE_M = 25;
 const STALE_LOCATION_MS = 2 * MINUTE_MS;
-
-export interface PingDemand {
-  isSosInProgress: boolean;
-  isCheckRunning: boolean;
-  hasWatchers: boolean;
-  isFollowingRoute: boolean;
-}
-
-/** Returns null when nothing needs the walker's position, so none leaves the phone. */
-export function selectPingContext(demand: PingDemand): PingContext | null {
-  if (demand.isSosInProgress) return 'sos';
-  if (demand.isCheckRunning) return 'check';
-  if (!demand.hasWatchers) return null;
-  return demand.isFollowingRoute ? 'route' : 'share';
-}
 
 export function isPingDue(lastPing: LocationFix, fix: LocationFix, context: PingContext): boolean {
   const intervalMs = context === 'sos' ? SOS_PING_INTERVAL_MS : PING_INTERVAL_MS;
   // The difference is negative after a correction of a phone clock that was ahead.
   return (
-    Math.abs(fix.recordedAt - lastPing.recordedAt) >= intervalMs ||
+    Math.abs(fix.recordedAt - lastPing.recordedAt) >= intervalMs - FIX_JITTER_MS ||
     calculateDistanceM(lastPing, fix) >= PING_DISTANCE_M
   );
 }

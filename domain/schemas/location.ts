@@ -24,15 +24,13 @@ export const liveLocationSchema = locationFixSchema.extend({
   batteryLevel: z.number().min(0).max(1).nullable(),
   /** The route being followed, as a polyline with precision 6. */
   routePolyline: z.string().nullable(),
-  // App version 1.0.0 writes neither of these.
-  deviceId: idSchema.optional(),
-  /** When the server stored it. */
+  /** When the server stored it. A document from release 1.0.0 has none. */
   receivedAt: timestampSchema.optional(),
 });
 export type LiveLocation = z.infer<typeof liveLocationSchema>;
 
 /** The calling phone. An invalid id becomes null, because it must never cause an SOS to be refused. */
-export const callerDeviceIdSchema = idSchema.nullable().default(null).catch(null);
+export const callerDeviceIdSchema = idSchema.nullable().catch(null);
 
 export const locationCallables = {
   /** Makes `deviceId` the phone that publishes, if `canTakeOverLocation` allows it. */

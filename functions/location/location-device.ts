@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import pTimeout from 'p-timeout';
 
 import { canTakeOverLocation, type TakeoverReason } from '@domain/location/location-device';
+import { isLocationStale } from '@domain/location/ping-policy';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type User, userSchema } from '@domain/schemas/user';
 import { isPractice } from '@domain/sos/event-transitions';
@@ -12,7 +13,7 @@ import { logCrash } from '../common/crash-log';
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
-import { readActiveSos, readOwnSos } from '../common/sos-documents';
+import { readActiveSos, readLiveFix, readOwnSos } from '../common/sos-documents';
 import { runTransaction, type Transaction } from '../common/transaction';
 
 interface Takeover {
@@ -20,6 +21,7 @@ interface Takeover {
   reason: TakeoverReason;
   /** The press, when the reason is an SOS. */
   sosId?: string;
+  isOtherPhoneLive?: boolean;
 }
 
 const SWITCH_TIMEOUT_MS = 2 * SECOND_MS;
@@ -28,7 +30,7 @@ async function isTakeoverAllowed(
   firestore: Firestore,
   transaction: Transaction,
   userId: string,
-  { reason, sosId }: Takeover,
+  { reason, sosId, isOtherPhoneLive = false }: Takeover,
 ): Promise<boolean> {
   const [activeSos, runningCheck, pressedSos] = await Promise.all([
     readActiveSos(firestore, transaction, userId),
@@ -41,6 +43,7 @@ async function isTakeoverAllowed(
     canTakeOverLocation(reason, {
       isSosActive: activeSos !== null && !isPractice(activeSos),
       isCheckRunning: runningCheck !== null,
+      isOtherPhoneLive,
     })
   );
 }
@@ -80,10 +83,13 @@ export async function switchLocationDevice(
 }
 
 export const claimLocationDevice: CallableHandler<'claimLocationDevice'> = async (
-  { firestore },
+  dependencies,
   { user },
   request,
 ) => {
-  await storeLocationDevice(firestore, user.id, request);
+  const liveFix = user.locationDeviceId ? await readLiveFix(dependencies, user.id) : null;
+  const isOtherPhoneLive =
+    liveFix !== null && !isLocationStale(liveFix.recordedAt, dependencies.clock.now());
+  await storeLocationDevice(dependencies.firestore, user.id, { ...request, isOtherPhoneLive });
   return {};
 };

@@ -33,7 +33,7 @@ async function handlePress(
   shouldActivate: boolean,
 ): Promise<SosStatus> {
   const { firestore, clock } = dependencies;
-  const { sosId, trigger, deviceId, elapsedMs, fix, practiceContactLinkIds } = press;
+  const { sosId, trigger, deviceId, elapsedMs, practiceContactLinkIds } = press;
   const userId = user.id;
   const startedAt = clock.now() - Math.min(Math.round(elapsedMs), MAX_ELAPSED_MS);
   const reason = shouldActivate ? 'sos_activated' : 'sos_pressed';
@@ -47,6 +47,13 @@ async function handlePress(
       readLiveFix(dependencies, userId),
     ]);
     const now = clock.now();
+    // A phone that joins another phone's SOS is not where the walker is.
+    const isOtherPhone =
+      (user.locationDeviceId ?? deviceId) !== deviceId &&
+      openEvents.some(
+        (event) => event.id !== sosId && event.state === 'active' && !isPractice(event),
+      );
+    const fix = isOtherPhone ? null : press.fix;
     const applyFixes = (event: SosRecord) => applyFix(applyFix(event, liveFix, now), fix, now);
 
     if (knownEvent && knownEvent.state !== 'pending') {

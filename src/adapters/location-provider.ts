@@ -7,7 +7,7 @@ import { SECOND_MS } from '@domain/time';
 
 import { SYSTEM_STRINGS } from '@/constants/strings/system';
 import type { LocationProvider } from '@/services/device';
-import { logFailure } from '@/utils/log-failure';
+import { logFailure, reportFailure } from '@/utils/log-failure';
 
 import { convertPermission } from './permission-status';
 import { createTaskEventHolder } from './task-event-holder';
@@ -17,7 +17,7 @@ const BACKGROUND_TASK_NAME = 'waylight-location';
 const UNKNOWN_ACCURACY_M = 1_000;
 
 // Android requires both timeInterval and distanceInterval to be met and iOS ignores timeInterval,
-// so fixes are requested often and the ping policy thins them.
+// so distanceInterval stays 0 and the ping policy applies the distance.
 const FOREGROUND_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   timeInterval: SECOND_MS,
@@ -27,7 +27,6 @@ const FOREGROUND_OPTIONS: Location.LocationOptions = {
 
 const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
   ...FOREGROUND_OPTIONS,
-  timeInterval: 2 * SECOND_MS,
   activityType: Location.ActivityType.Fitness,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
@@ -104,15 +103,20 @@ export const locationProvider: LocationProvider = {
     TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
       BACKGROUND_TASK_NAME,
       async ({ data, error }) => {
-        if (error) logFailure('Background location')(error);
+        if (error) reportFailure('runLocationTask')(error);
         // The listener also retries queued commands, so it runs even without a fix.
         await holdEvent(listener(data?.locations?.map(convertLocation) ?? []));
       },
     );
   },
 
-  startBackgroundUpdates: () =>
-    Location.startLocationUpdatesAsync(BACKGROUND_TASK_NAME, BACKGROUND_OPTIONS),
+  startBackgroundUpdates: (intervalMs) =>
+    Location.startLocationUpdatesAsync(BACKGROUND_TASK_NAME, {
+      ...BACKGROUND_OPTIONS,
+      timeInterval: intervalMs,
+      // This batches iOS's fixes. It is shorter, so that it never holds back one of Android's.
+      deferredUpdatesInterval: intervalMs - SECOND_MS,
+    }),
 
   async stopBackgroundUpdates() {
     if (await TaskManager.isTaskRegisteredAsync(BACKGROUND_TASK_NAME)) {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule,
@@ -96,7 +97,7 @@ async function startSession(
 
 export function createSpeechRecognizer(): SpeechRecognizer {
   // Events carry no session id, so a session must not start before the previous one's `end`.
-  let lastSessionEnd = Promise.resolve();
+  const sessionMutex = new Mutex();
 
   return {
     getPermission: async () =>
@@ -105,18 +106,13 @@ export function createSpeechRecognizer(): SpeechRecognizer {
       convertPermission(await ExpoSpeechRecognitionModule.requestPermissionsAsync()),
     supportsOnDeviceRecognition: async () => (await findOnDeviceLocale()) !== null,
 
-    startListening(phrase, listener) {
-      let markClosed: () => void;
-      const closure = new Promise<void>((resolve) => {
-        markClosed = resolve;
+    async startListening(phrase, listener) {
+      const release = await sessionMutex.acquire();
+      return startSession(phrase, listener, release).catch((error: unknown) => {
+        // No `end` follows a failed start.
+        release();
+        throw error;
       });
-      const start = lastSessionEnd.then(() => startSession(phrase, listener, markClosed));
-      // The caller receives the rejection of a failed start, which no `end` follows.
-      lastSessionEnd = start.then(
-        () => closure,
-        () => undefined,
-      );
-      return start;
     },
   };
 }

@@ -45,7 +45,7 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
     crashReporter: createCrashReporter(`${firebase.functionsUrl}/reportCrash`, device),
     editor: createEditorRepository(firebase.firestoreLite, () => firebase.auth.currentUser?.uid),
     features: createFeatureRepository(firestore, firebase.firestoreLite),
-    locations: createLocationRepository(firestore),
+    locations: createLocationRepository(firestore, firebase.firestoreLite),
     placeSearch: createPlaceSearch(town),
     routeProvider: createRouteProvider(firestore, functions),
     serverClock: createServerClock(device, functions),

@@ -29,8 +29,8 @@ export interface LocationProvider {
   watchFixes(listener: FixListener): Promise<Unsubscribe>;
   /** Registers the background task. The entry calls it once, at module scope. */
   setBackgroundListener(listener: FixListener): void;
-  /** Rejects on Android unless the app is in the foreground. */
-  startBackgroundUpdates(): Promise<void>;
+  /** Starts the task or changes its interval. Rejects on Android unless the app is in the foreground. */
+  startBackgroundUpdates(intervalMs: number): Promise<void>;
   stopBackgroundUpdates(): Promise<void>;
 }
 

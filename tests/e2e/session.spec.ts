@@ -50,26 +50,28 @@ test.describe('with two phones on one account', () => {
     await expect
       .poll(async () => (await firestore.doc(`users/${alex.id}`).get()).get('locationDeviceId'))
       .toBeDefined();
+    await expect.poll(readLatitude).toBe(STREET.lat);
     const homePhone = await openApp(alex, { position: HOME });
     return { streetPhone, homePhone, readLatitude };
   }
 
-  test('the live location moves to the phone that is opened last', async ({ openApp }) => {
-    const { streetPhone, readLatitude } = await openBothPhones(openApp);
+  test('the live location stays with the walking phone when another is opened', async ({
+    openApp,
+  }) => {
+    const { homePhone, readLatitude } = await openBothPhones(openApp);
 
-    await expect(streetPhone.page.getByText('Your other phone is sharing')).toBeVisible();
-    await expect.poll(readLatitude).toBe(HOME.lat);
+    await expect(homePhone.page.getByText('Your other phone is sharing')).toBeVisible();
+    expect(await readLatitude()).toBe(STREET.lat);
   });
 
   test('the live location moves to the phone on which SOS is pressed', async ({ openApp }) => {
     const { streetPhone, homePhone, readLatitude } = await openBothPhones(openApp);
-    await expect.poll(readLatitude).toBe(HOME.lat);
 
-    await clickButton(streetPhone.page, 'SOS');
+    await clickButton(homePhone.page, 'SOS');
 
     await expect(
-      homePhone.page.getByText('This phone’s location isn’t being shared.'),
+      streetPhone.page.getByText('This phone’s location isn’t being shared.'),
     ).toBeVisible();
-    await expect.poll(readLatitude).toBe(STREET.lat);
+    await expect.poll(readLatitude).toBe(HOME.lat);
   });
 });

@@ -8,6 +8,7 @@ import {
   getDoc,
   getDocs,
   query,
+  serverTimestamp,
   setDoc,
   updateDoc,
   where,
@@ -144,6 +145,7 @@ describe.each([
 
   describe('liveLocations/owner', () => {
     const getReference = (client: Firestore) => doc(client, 'liveLocations/owner');
+    const writeFields = { deviceId: 'phone', receivedAt: serverTimestamp() };
     beforeEach(() => server.firestore.doc('liveLocations/owner').set(LIVE_LOCATION));
 
     it(`allows get to owner and ${watchers.join(' and ')}`, async () => {
@@ -163,13 +165,17 @@ describe.each([
       await server.firestore.doc('liveLocations/owner').delete();
 
       expect(
-        await listAllowedActors((client) => setDoc(getReference(client), LIVE_LOCATION)),
+        await listAllowedActors((client) =>
+          setDoc(getReference(client), { ...LIVE_LOCATION, ...writeFields }),
+        ),
       ).toEqual(['owner']);
     });
 
     it('allows update to owner', async () => {
       expect(
-        await listAllowedActors((client) => updateDoc(getReference(client), { lat: 60 })),
+        await listAllowedActors((client) =>
+          updateDoc(getReference(client), { lat: 60, ...writeFields }),
+        ),
       ).toEqual(['owner']);
     });
 

@@ -1,12 +1,5 @@
-import {
-  addDoc,
-  collection,
-  deleteDoc,
-  doc,
-  type Firestore,
-  serverTimestamp,
-  setDoc,
-} from 'firebase/firestore';
+import { addDoc, collection, doc, type Firestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 import {
@@ -20,29 +13,48 @@ import type { Unsubscribe } from '@/services/device';
 import { awaitRequest, type Observer, subscribeToDocument } from '@/services/firestore-access';
 
 export interface LocationRepository {
+  /** Offline, the SDK queues the ping, so that the trail has no gap. */
   addPing(ping: LocationPing): Promise<void>;
-  setLiveLocation(userId: string, liveLocation: LiveLocation): Promise<void>;
-  deleteLiveLocation(userId: string): Promise<void>;
+  setLiveLocation(userId: string, liveLocation: LiveLocation, deviceId: string): Promise<void>;
+  /** Leaves a position that a phone other than `deviceId` has written. */
+  deleteLiveLocation(userId: string, deviceId: string): Promise<void>;
   subscribeToLiveLocation(walkerId: string, observer: Observer<LiveLocation | null>): Unsubscribe;
 }
 
-export function createLocationRepository(firestore: Firestore): LocationRepository {
-  const getLiveReference = (userId: string) => doc(firestore, COLLECTIONS.liveLocations, userId);
+export function createLocationRepository(
+  firestore: Firestore,
+  firestoreLite: lite.Firestore,
+): LocationRepository {
+  const getLiveReference = (userId: string) =>
+    lite.doc(firestoreLite, COLLECTIONS.liveLocations, userId);
   return {
     async addPing(ping) {
       await awaitRequest(
         addDoc(collection(firestore, COLLECTIONS.locationPings), locationPingSchema.encode(ping)),
       );
     },
-    setLiveLocation: (userId, liveLocation) =>
+    setLiveLocation: (userId, liveLocation, deviceId) =>
       awaitRequest(
-        setDoc(getLiveReference(userId), {
+        lite.setDoc(getLiveReference(userId), {
           ...liveLocationSchema.encode(liveLocation),
-          receivedAt: serverTimestamp(),
+          deviceId,
+          receivedAt: lite.serverTimestamp(),
         }),
       ),
-    deleteLiveLocation: (userId) => awaitRequest(deleteDoc(getLiveReference(userId))),
+    deleteLiveLocation(userId, deviceId) {
+      async function deleteOwnLocation(transaction: lite.Transaction) {
+        const snapshot = await transaction.get(getLiveReference(userId));
+        if ((snapshot.get('deviceId') ?? deviceId) === deviceId) transaction.delete(snapshot.ref);
+      }
+      return awaitRequest(
+        lite.runTransaction(firestoreLite, deleteOwnLocation, { maxAttempts: 1 }),
+      );
+    },
     subscribeToLiveLocation: (walkerId, observer) =>
-      subscribeToDocument(getLiveReference(walkerId), liveLocationSchema, observer),
+      subscribeToDocument(
+        doc(firestore, COLLECTIONS.liveLocations, walkerId),
+        liveLocationSchema,
+        observer,
+      ),
   };
 }

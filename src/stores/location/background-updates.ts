@@ -1,53 +1,34 @@
+import { Mutex } from 'async-mutex';
+
 import type { Services } from '@/services/create-services';
+import type { DeviceStatusStore } from '@/stores/device-status-store';
+import { reportFailure } from '@/utils/log-failure';
 
-import type { CoreStores } from '@/stores/core-stores';
-import { canLocateInBackground } from '@/stores/permissions-store';
-import { logFailure } from '@/utils/log-failure';
-
-/** Runs the background location task while it is both needed and permitted. */
+/** Returns a function that runs the background location task at `intervalMs`, or stops it for null. */
 export function createBackgroundUpdates(
-  { device }: Services,
-  stores: Pick<CoreStores, 'deviceStatus' | 'permissions'>,
+  { device: { location } }: Services,
+  deviceStatus: DeviceStatusStore,
 ) {
-  // Null until known, because the task outlives the process that started it.
-  let isNeeded: boolean | null = null;
-  let isRunning: boolean | null = null;
-  let lastChange = Promise.resolve();
+  const mutex = new Mutex();
+  // Undefined until known, because the task outlives the process that started it.
+  let currentIntervalMs: number | null | undefined;
 
-  function startUpdates() {
-    isRunning = true;
-    lastChange = lastChange
-      .then(() => device.location.startBackgroundUpdates())
-      .catch(logFailure('Starting background location'));
-  }
-
-  function stopUpdates() {
-    isRunning = false;
-    lastChange = lastChange
-      .then(() => device.location.stopBackgroundUpdates())
-      .catch(logFailure('Stopping background location'));
-  }
-
-  function updateTask() {
-    const permissions = stores.permissions.getState();
-    if (isNeeded === null || !permissions.isLoaded) return;
-    const shouldRun = isNeeded && canLocateInBackground(permissions);
-    // Android throws when a foreground service is started from the background.
-    if (shouldRun && !isRunning && stores.deviceStatus.getState().isForeground) startUpdates();
-    if (!shouldRun && isRunning !== false) stopUpdates();
-  }
-
-  stores.permissions.subscribe(updateTask);
-  stores.deviceStatus.subscribe(({ isForeground }, previous) => {
-    // Starting is idempotent, so each return to the foreground repairs a task that failed or was killed.
-    if (isForeground && !previous.isForeground && isRunning) isRunning = null;
-    updateTask();
+  // Starting is idempotent, so each return to the foreground repairs a task that failed or was killed.
+  deviceStatus.subscribe(({ isForeground }, previous) => {
+    if (isForeground && !previous.isForeground && currentIntervalMs) currentIntervalMs = undefined;
   });
 
-  return {
-    setNeeded(value: boolean) {
-      isNeeded = value;
-      updateTask();
-    },
+  return (intervalMs: number | null) => {
+    if (intervalMs === currentIntervalMs) return;
+    // Android throws when a foreground service is started or changed from the background.
+    if (intervalMs !== null && !deviceStatus.getState().isForeground) return;
+    currentIntervalMs = intervalMs;
+    mutex
+      .runExclusive(() =>
+        intervalMs === null
+          ? location.stopBackgroundUpdates()
+          : location.startBackgroundUpdates(intervalMs),
+      )
+      .catch(reportFailure('updateLocationTask'));
   };
 }

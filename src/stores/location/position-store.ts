@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { selectLatestFix } from '@domain/location/fix-filter';
+import { filterFixes, type FixFilterState } from '@domain/location/fix-filter';
 import { isNearTown } from '@domain/navigation/town-proximity';
 import type { LocationFix } from '@domain/schemas/location';
 import type { TownConfig } from '@domain/schemas/town';
@@ -10,7 +10,7 @@ import type { Unsubscribe } from '@/services/device';
 import type { SessionStore } from '@/stores/account/session-state';
 import type { DeviceStatusStore } from '@/stores/device-status-store';
 import { canLocate, type PermissionsStore } from '@/stores/permissions-store';
-import { logFailure } from '@/utils/log-failure';
+import { logFailure, reportFailure } from '@/utils/log-failure';
 
 export interface PositionState {
   /** The best known position, with `recordedAt` in server time. It changes about once a second. */
@@ -25,7 +25,7 @@ export function createPositionStore(
   stores: { deviceStatus: DeviceStatusStore; permissions: PermissionsStore; session: SessionStore },
 ): PositionStore {
   // Fixes are compared in phone time, because the offset to server time can change between them.
-  let deviceFix: LocationFix | null = null;
+  let filter: FixFilterState | null = null;
   let watch: Promise<Unsubscribe | void> | null = null;
 
   const store = createStore<PositionState>((set) => ({
@@ -33,14 +33,15 @@ export function createPositionStore(
     receiveFixes(fixes) {
       const now = device.clock.now();
       // A fix from the future, left by a clock that was since set back, would block newer ones.
-      const current = deviceFix && deviceFix.recordedAt <= now ? deviceFix : null;
-      const latest = selectLatestFix(
-        current,
+      const previous = filter && filter.fix.recordedAt <= now ? filter : null;
+      filter = filterFixes(
+        previous,
         fixes.map((fix) => ({ ...fix, recordedAt: Math.min(fix.recordedAt, now) })),
       );
-      if (!latest || latest === deviceFix) return;
-      deviceFix = latest;
-      set({ fix: { ...latest, recordedAt: serverClock.convertDeviceTime(latest.recordedAt) } });
+      if (!filter || filter.fix === previous?.fix) return;
+      set({
+        fix: { ...filter.fix, recordedAt: serverClock.convertDeviceTime(filter.fix.recordedAt) },
+      });
     },
   }));
 
@@ -51,7 +52,7 @@ export function createPositionStore(
       .then((fix) => fix && receiveFixes([fix]), logFailure('Reading the last known position'));
     watch = device.location
       .watchFixes(async (fixes) => receiveFixes(fixes))
-      .catch(logFailure('Watching the position'));
+      .catch(reportFailure('watchPosition'));
   }
 
   function stopWatching() {
@@ -65,8 +66,8 @@ export function createPositionStore(
     const shouldWatch = isAllowed && stores.deviceStatus.getState().isForeground;
     if (shouldWatch && !watch) startWatching();
     if (!shouldWatch) stopWatching();
-    if (!isAllowed && deviceFix) {
-      deviceFix = null;
+    if (!isAllowed && store.getState().fix) {
+      filter = null;
       store.setState({ fix: null });
     }
   }

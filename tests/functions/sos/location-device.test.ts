@@ -21,7 +21,21 @@ beforeEach(async () => {
 });
 
 describe('the phone that publishes the position', () => {
-  it('becomes the one on which the app is opened', async () => {
+  it('stays when another is opened while its position is live', async () => {
+    await claimLocationDevice('phone');
+
+    expect(await readLocationDeviceId()).toBe('tablet');
+  });
+
+  it('changes when the walker chooses another while its position is live', async () => {
+    await claimLocationDevice('phone', 'chosen_by_walker');
+
+    expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('becomes the one on which the app is opened, once its position is stale', async () => {
+    await server.advanceTime(2 * 60_000 + 1_000);
+
     await claimLocationDevice('phone');
 
     expect(await readLocationDeviceId()).toBe('phone');
@@ -109,6 +123,18 @@ describe("another phone's position", () => {
     await scenario.activateSos({ deviceId: 'phone', fix });
 
     expect(await scenario.readEvents()).toMatchObject([{ lastLat: 51.2 }]);
+  });
+
+  it('is not used when that phone alerts everyone again', async () => {
+    await scenario.activateSos({ deviceId: 'phone', fix: buildFix({ lat: 51.2 }) });
+    await server.advanceTime(60_000);
+    const fix = buildFix({ lat: 51.3, recordedAt: START_TIME + 60_000 });
+
+    await scenario.activateSos({ sosId: 'sos-2', deviceId: 'tablet', fix });
+
+    expect((await scenario.readEvents()).find(({ id }) => id === 'sos-1')).toMatchObject({
+      lastLat: 51.2,
+    });
   });
 
   it('is not used by an expired check', async () => {

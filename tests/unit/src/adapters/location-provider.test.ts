@@ -76,11 +76,12 @@ it('does not open the settings app after the user declines the background prompt
 });
 
 it('requests background fixes that neither distance nor a pause can suppress', async () => {
-  await locationProvider.startBackgroundUpdates();
+  await locationProvider.startBackgroundUpdates(10_000);
 
   expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
     'waylight-location',
     expect.objectContaining({
+      timeInterval: 10_000,
       distanceInterval: 0,
       pausesUpdatesAutomatically: false,
       foregroundService: expect.anything(),
