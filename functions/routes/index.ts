@@ -2,6 +2,7 @@ import { consumeDailyLimit } from '../common/daily-limit';
 import { defineCallable } from '../common/define-callable';
 import { WARM_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
+import { defineSafeSpacesEndpoint } from './list-safe-spaces';
 import { createPlanRouteHandler } from './plan-route';
 
 export function createRouteFunctions(dependencies: FunctionDependencies) {
@@ -11,6 +12,7 @@ export function createRouteFunctions(dependencies: FunctionDependencies) {
     return planRoute(dependencies, caller, request);
   };
   return {
+    listSafeSpaces: defineSafeSpacesEndpoint(dependencies),
     planRoute: defineCallable(dependencies, 'planRoute', planRouteWithinLimit, WARM_OPTIONS),
   };
 }

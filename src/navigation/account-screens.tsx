@@ -4,6 +4,7 @@ import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
 import { SignInAgainScreen } from '@/screens/account/SignInAgainScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
+import { HelpScreen } from '@/screens/help/HelpScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { EmergencyProfileScreen } from '@/screens/settings/EmergencyProfileScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
@@ -15,6 +16,7 @@ import { Stack } from './stack';
 export const signedOutScreens = (
   <Stack.Group>
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Screen name="Help" component={HelpScreen} />
     <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />

@@ -9,6 +9,7 @@ import { createUserRepository } from '@/services/account/user-repository';
 import { createCheckRepository } from '@/services/check/check-repository';
 import { createContactRepository } from '@/services/contacts/contact-repository';
 import { createEditorRepository } from '@/services/editor/editor-repository';
+import { createSafeSpaceDirectory } from '@/services/help/safe-space-directory';
 import { createLocationRepository } from '@/services/location/location-repository';
 import { createFeatureRepository } from '@/services/map/feature-repository';
 import { createRouteProvider } from '@/services/route/route-provider';
@@ -48,6 +49,7 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
     locations: createLocationRepository(firestore, firebase.firestoreLite),
     placeSearch: createPlaceSearch(town),
     routeProvider: createRouteProvider(firestore, functions),
+    safeSpaceDirectory: createSafeSpaceDirectory(`${firebase.functionsUrl}/listSafeSpaces`),
     serverClock: createServerClock(device, functions),
     sos: createSosRepository(firestore),
     users: createUserRepository(firestore),

@@ -1,5 +1,6 @@
 export type AccountScreenParams = {
   Welcome: undefined;
+  Help: undefined;
   CreateAccount: undefined;
   SignIn: undefined;
   SignInAgain: undefined;

@@ -15,6 +15,7 @@ import { FakeFunctionsClient } from '../../dev/fakes/fake-functions-client';
 import { FakeLocationRepository } from '../../dev/fakes/fake-location-repository';
 import { FakePlaceSearch } from '../../dev/fakes/fake-place-search';
 import { FakeRouteProvider } from '../../dev/fakes/fake-route-provider';
+import { FakeSafeSpaceDirectory } from '../../dev/fakes/fake-safe-space-directory';
 import { FakeSosRepository } from '../../dev/fakes/fake-sos-repository';
 import { FakeUserRepository } from '../../dev/fakes/fake-user-repository';
 
@@ -45,6 +46,7 @@ export function createFakeServices(user: User, storedItems: Iterable<[string, st
     locations: new FakeLocationRepository(),
     placeSearch: new FakePlaceSearch(),
     routeProvider: new FakeRouteProvider(),
+    safeSpaceDirectory: new FakeSafeSpaceDirectory(),
     serverClock: createServerClock(device, functions),
     sos: new FakeSosRepository(),
   } satisfies Services;

@@ -7,6 +7,7 @@ import {
   type RankedSafeSpace,
   rankSafeSpaces,
 } from '@domain/routing/safe-space-ranking';
+import type { MapFeature } from '@domain/schemas/feature';
 import { selectOpenStreets } from '@domain/streets/open-streets';
 import { SECOND_MS } from '@domain/time';
 
@@ -21,16 +22,23 @@ function selectRoundedPosition({ fix }: PositionState) {
   return fix && roundPosition(fix);
 }
 
-/** Returns the safe spaces, open and nearest first, or null until they have loaded. */
+/** Returns the town's safe spaces, open and nearest first, or null until they have loaded. */
 export function useRankedSafeSpaces(): RankedSafeSpace[] | null {
+  const safeSpaces = useAppStore('features', (state) =>
+    state.isLoaded || state.safeSpaces.length > 0 ? state.safeSpaces : null,
+  );
+  return useSafeSpaceRanking(safeSpaces);
+}
+
+/** Returns `safeSpaces`, open and nearest first, or null until they and the streets have loaded. */
+export function useSafeSpaceRanking(
+  safeSpaces: readonly MapFeature[] | null,
+): RankedSafeSpace[] | null {
   const { timeZone } = useServices().town.config;
   const fullGraph = useStreetGraph();
   const atMs = useNow(HOURS_REFRESH_INTERVAL_MS);
   const isStepFree = useAppStore('routeSettings', (state) => state.isStepFree);
   const position = useAppStore('position', useShallow(selectRoundedPosition));
-  const safeSpaces = useAppStore('features', (state) =>
-    state.isLoaded || state.safeSpaces.length > 0 ? state.safeSpaces : null,
-  );
 
   const graph = useMemo(
     () => fullGraph && selectOpenStreets(fullGraph, { atMs, timeZone, isStepFree }),

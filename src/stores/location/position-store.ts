@@ -16,6 +16,8 @@ export interface PositionState {
   /** The best known position, with `recordedAt` in server time. It changes about once a second. */
   fix: LocationFix | null;
   receiveFixes(fixes: LocationFix[]): void;
+  /** Follows the position although nobody is signed in, until the returned function is called. */
+  holdWatch(): Unsubscribe;
 }
 
 export type PositionStore = StoreApi<PositionState>;
@@ -27,9 +29,18 @@ export function createPositionStore(
   // Fixes are compared in phone time, because the offset to server time can change between them.
   let filter: FixFilterState | null = null;
   let watch: Promise<Unsubscribe | void> | null = null;
+  let holdCount = 0;
 
   const store = createStore<PositionState>((set) => ({
     fix: null,
+    holdWatch() {
+      holdCount += 1;
+      updateWatch();
+      return () => {
+        holdCount -= 1;
+        updateWatch();
+      };
+    },
     receiveFixes(fixes) {
       const now = device.clock.now();
       // A fix from the future, left by a clock that was since set back, would block newer ones.
@@ -61,8 +72,8 @@ export function createPositionStore(
   }
 
   function updateWatch() {
-    const isAllowed =
-      canLocate(stores.permissions.getState()) && stores.session.getState().session !== null;
+    const isNeeded = holdCount > 0 || stores.session.getState().session !== null;
+    const isAllowed = isNeeded && canLocate(stores.permissions.getState());
     const shouldWatch = isAllowed && stores.deviceStatus.getState().isForeground;
     if (shouldWatch && !watch) startWatching();
     if (!shouldWatch) stopWatching();

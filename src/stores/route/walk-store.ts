@@ -70,6 +70,9 @@ export function createWalkStore(
     dismissArrival: () => dispatch({ type: 'arrival_dismissed' }),
   }));
 
+  /** A walk with no account is neither stored nor sent to the server. */
+  const hasAccount = () => stores.session.getState().session !== null;
+
   function dispatch(event: WalkEvent) {
     const current = store.getState();
     const { state, effects } = reduceWalk(current, event, serverClock.now());
@@ -82,6 +85,7 @@ export function createWalkStore(
   function runEffect(effect: WalkEffect) {
     switch (effect.type) {
       case 'save_walk':
+        if (!hasAccount()) return;
         // Parsing drops the fields of an active walk that are not stored.
         return storedWalk.save(storedWalkSchema.parse(effect)).catch(logFailure('Saving the walk'));
       case 'remove_walk':
@@ -105,7 +109,8 @@ export function createWalkStore(
   async function requestReroute(walk: Walk, origin: Coordinates) {
     let offer: RouteOffer | null = null;
     try {
-      const request = { ...walk, origin, source: 'server_or_saved_map' } as const;
+      const source = hasAccount() ? 'server_or_saved_map' : 'saved_map';
+      const request = { ...walk, origin, source } as const;
       const options = await requestRouteOptions(services, stores, request);
       offer = { ...options, plannedFrom: origin };
     } catch (error) {

@@ -1,0 +1,28 @@
+import { createTownPlanner } from '@domain/routing/town-planner';
+import type { MapFeature } from '@domain/schemas/feature';
+import { routePreferencesSchema } from '@domain/schemas/route';
+
+import { useAction } from '@/hooks/ui/use-action';
+import { useAppContext } from '@/hooks/use-app-context';
+
+/** Starts the shortest walk to a safe space. It is planned on the phone, so it works offline. */
+export function useWalkWithoutAccount() {
+  const { services, stores } = useAppContext();
+
+  return useAction(async ({ name, lat, lon }: MapFeature) => {
+    const origin = stores.position.getState().fix;
+    if (!origin) return;
+    const target = {
+      destination: { label: name, lat, lon },
+      isSafeSpace: true,
+      preferences: routePreferencesSchema.parse({}),
+    };
+    const route = createTownPlanner(services.town).planShortestRoute(
+      { ...target, origin },
+      services.serverClock.now(),
+    );
+    stores.walk
+      .getState()
+      .start(target, { planId: null, candidates: [route], plannedFrom: origin }, 0);
+  });
+}

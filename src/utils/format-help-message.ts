@@ -1,0 +1,32 @@
+import { buildMapLink } from '@domain/geometry/map-link';
+import type { LocationFix } from '@domain/schemas/location';
+import type { Town } from '@domain/town/town';
+
+import { HELP_STRINGS } from '@/constants/strings/help';
+
+import { formatDistance } from './format-distance';
+import { formatClockTime } from './format-time';
+
+const strings = HELP_STRINGS.message;
+
+function formatWhereabouts(town: Town, fix: LocationFix): string {
+  const time = formatClockTime(fix.recordedAt, town.config.timeZone);
+  const description = town.describePosition(fix);
+  if (!description) return strings.describePoint(time, formatDistance(fix.accuracyM));
+  const { preposition, name, townName } = description;
+  return strings.describePlace(time, `${preposition} ${name}, ${townName}`);
+}
+
+export function formatHelpMessage(
+  town: Town,
+  fix: LocationFix | null,
+  safeSpaceName?: string,
+): string {
+  const parts = [
+    strings.opening,
+    fix && formatWhereabouts(town, fix),
+    safeSpaceName && strings.describeDestination(safeSpaceName),
+    fix && buildMapLink(fix),
+  ];
+  return parts.filter(Boolean).join(' ');
+}
