@@ -28,6 +28,9 @@ export const watchCallables = {
   },
   /** Called by an accepted contact, who is e-mailed a test. */
   sendTestAlert: { request: linkRequestSchema, response: emptySchema },
-  /** Called by the walker. `url` is null unless the contact has accepted and a real SOS is active. */
-  createLiveLink: { request: linkRequestSchema, response: z.object({ url: z.url().nullable() }) },
+  /** Called by the walker: a link for each accepted contact with a phone, during a real SOS only. */
+  createLiveLinks: {
+    request: emptySchema,
+    response: z.object({ links: z.array(linkRequestSchema.extend({ url: z.url() })) }),
+  },
 };

@@ -8,8 +8,8 @@ import { secureHeaders } from 'hono/secure-headers';
 import { z } from 'zod';
 
 import { idSchema } from '@domain/schemas/fields';
-import { logCrash } from '../common/crash-log';
 
+import { logCrash } from '../common/crash-log';
 import type { FunctionDependencies } from '../dependencies';
 import { readTokenGrant } from '../emails/link-tokens';
 import { renderContactPage } from './contact-page';

@@ -1,11 +1,11 @@
 import { defineCallable } from '../common/define-callable';
 import { EMAIL_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
-import { createLiveLink, getSosDetails, sendTestAlert } from './watch-callables';
+import { createLiveLinks, getSosDetails, sendTestAlert } from './watch-callables';
 
 export function createWatchFunctions(dependencies: FunctionDependencies) {
   return {
-    createLiveLink: defineCallable(dependencies, 'createLiveLink', createLiveLink),
+    createLiveLinks: defineCallable(dependencies, 'createLiveLinks', createLiveLinks),
     getSosDetails: defineCallable(dependencies, 'getSosDetails', getSosDetails),
     sendTestAlert: defineCallable(dependencies, 'sendTestAlert', sendTestAlert, EMAIL_OPTIONS),
   };

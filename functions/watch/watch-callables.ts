@@ -1,10 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
 import { userSchema } from '@domain/schemas/user';
 
 import type { CallableHandler } from '../common/define-callable';
-import { parseDocument } from '../common/documents';
+import { parseDocument, parseDocuments } from '../common/documents';
 import { getLinkReference, getUserReference } from '../common/references';
 import { readRealSosId } from '../common/sos-documents';
 import { createLinkNotFoundError } from '../contacts/link-documents';
@@ -12,17 +13,16 @@ import { createPageUrl } from '../emails/link-tokens';
 import { readRealSos, readSosView } from './sos-view';
 import { sendTestEmail } from './test-alert';
 
-async function readLink(firestore: Firestore, contactLinkId: string) {
-  return parseDocument(contactLinkSchema, await getLinkReference(firestore, contactLinkId).get());
-}
-
 /** Returns the link of which `userId` is the accepted contact, or throws a RefusalError. */
 async function readFollowedLink(
   firestore: Firestore,
   userId: string,
   contactLinkId: string,
 ): Promise<ContactLink> {
-  const link = await readLink(firestore, contactLinkId);
+  const link = parseDocument(
+    contactLinkSchema,
+    await getLinkReference(firestore, contactLinkId).get(),
+  );
   if (link?.status !== 'accepted' || link.contactUserId !== userId)
     throw createLinkNotFoundError(contactLinkId);
   return link;
@@ -53,17 +53,24 @@ export const sendTestAlert: CallableHandler<'sendTestAlert'> = async (
   return {};
 };
 
-export const createLiveLink: CallableHandler<'createLiveLink'> = async (
+export const createLiveLinks: CallableHandler<'createLiveLinks'> = async (
   dependencies,
   { user },
-  { contactLinkId },
 ) => {
   const { firestore } = dependencies;
-  const [link, sosId] = await Promise.all([
-    readLink(firestore, contactLinkId),
-    readRealSosId(firestore, user.id),
-  ]);
-  if (link?.ownerId !== user.id) throw createLinkNotFoundError(contactLinkId);
-  if (link.status !== 'accepted' || !sosId) return { url: null };
-  return { url: await createPageUrl(dependencies, link, { sosId }) };
+  const sosId = await readRealSosId(firestore, user.id);
+  if (!sosId) return { links: [] };
+  const snapshot = await firestore
+    .collection(COLLECTIONS.contactLinks)
+    .where('ownerId', '==', user.id)
+    .where('status', '==', 'accepted')
+    .get();
+  const textableLinks = parseDocuments(contactLinkSchema, snapshot).filter(({ phone }) => phone);
+  const links = await Promise.all(
+    textableLinks.map(async (link) => ({
+      contactLinkId: link.id,
+      url: await createPageUrl(dependencies, link, { sosId }),
+    })),
+  );
+  return { links };
 };

@@ -37,7 +37,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
   activateSos: buildPress({ practiceContactLinkIds: ['link-1'] }),
   cancelSos: { sosId: 'sos-1' },
   resolveSos: { sosId: 'sos-1', lastTriggerId: 'sos-1' },
-  createLiveLink: link,
+  createLiveLinks: {},
   getSosDetails: link,
   sendTestAlert: link,
   markAlertSeen: { ...link, sosId: 'sos-1', isOnMyWay: true },

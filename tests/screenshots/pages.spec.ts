@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { CallableInput } from '@domain/schemas/callables';
 import type { User } from '@domain/schemas/user';
+import { DAY_MS } from '@domain/time';
 
 import {
   captureState,
@@ -17,12 +18,14 @@ import {
   test,
   waitForEmail,
 } from '../e2e/support';
+import { addContactOnTheWay, setEmergencyProfile, walkNorth } from '../e2e/support/sos-details';
 import type { TestServer } from '../e2e/support/test-server';
 
 const POSITION = getPosition(330, 110);
 const NOTE = 'Walking from work to the station, green coat.';
 
-function capturePage(page: Page, stateName: string) {
+async function capturePage(page: Page, stateName: string) {
+  await expect(page.locator('[data-state="loading"]')).toHaveCount(0);
   return captureState(page, stateName, {
     variants: ['light', 'dark', '320', '430-light', '430-dark', 'large-text', 'desktop'],
     isFullPage: true,
@@ -55,7 +58,7 @@ async function raiseSos(
     practiceContactLinkIds: null,
     ...press,
   });
-  return () => server.callAs(walker, 'resolveSos', { sosId, lastTriggerId });
+  return { sosId, resolveSos: () => server.callAs(walker, 'resolveSos', { sosId, lastTriggerId }) };
 }
 
 test('invitation', async ({ server, openPage }) => {
@@ -75,22 +78,59 @@ test('invitation', async ({ server, openPage }) => {
 
   await page.getByRole('button', { name: 'Accept' }).click();
   await expect(page.getByText('Thank you')).toBeVisible();
+  await page.getByText('On iPhone').click();
   await capturePage(page, 'page-invitation-accepted');
 
+  await page.getByRole('button', { name: 'Send me a test' }).click();
+  await captureState(page, 'page-test-sent', { variants: ['light', 'dark'] });
+  const testPage = await openPage();
+  await testPage.goto(findLink(await captureEmail(testPage, 'test', email, 'alerts arrive')));
+  await capturePage(testPage, 'page-test');
+
+  await server.advanceClock(31 * DAY_MS);
+  await page.reload();
+
   await page.getByText('Changed your mind?').click();
+  await capturePage(page, 'page-expired');
+
   await page.getByRole('button', { name: 'Stop following' }).click();
-  await expect(page.getByText('You’ve declined')).toBeVisible();
-  await capturePage(page, 'page-invitation-declined');
+  await page.getByText('Don’t want e-mail').click();
+  await page.getByRole('button', { name: 'Stop all e-mail' }).click();
+  await expect(page.getByRole('heading', { name: 'No more e-mail' })).toBeVisible();
+  await capturePage(page, 'page-mail-stopped');
 
   await server.callAs(alex, 'removeContact', link);
   await page.reload();
-  await capturePage(page, 'page-expired');
+  await capturePage(page, 'page-invalid');
+});
+
+test('declined invitation, and no connection', async ({ server, openPage }) => {
+  const [alex, email] = [await createUser('Alex'), createEmailAddress('Mum')];
+  await server.callAs(alex, 'addContact', {
+    name: 'Mum',
+    email,
+    phone: null,
+    shareLocation: false,
+  });
+  const page = await openPage(findLink(await waitForEmail(email)));
+  await page.getByRole('button', { name: 'Decline' }).click();
+  await page.getByText('You’ve declined', { exact: true }).waitFor();
+  await page.getByText('Don’t want e-mail').click();
+  await capturePage(page, 'page-invitation-declined');
+
+  await page.route('**/contact/view', (route) => route.fulfill({ body: 'Wi-Fi sign-in' }));
+  await page.reload();
+  await expect(page.getByRole('main').getByText('No connection')).toBeVisible();
+  await captureState(page, 'page-loading-disconnected');
 });
 
 test('SOS for an accepted contact', async ({ server, openPage }) => {
   const [alex, page] = [await createUser('Alex'), await openPage()];
   const mum = await createContact(alex, 'Mum');
-  const resolveSos = await raiseSos(server, alex);
+  await setEmergencyProfile(alex);
+  const { sosId, resolveSos } = await raiseSos(server, alex);
+  await walkNorth(alex, POSITION);
+  await addContactOnTheWay(server, alex, sosId);
   await page.goto(findLink(await captureEmail(page, 'sos', mum.email, 'needs help')));
   await capturePage(page, 'page-sos');
 
@@ -115,9 +155,10 @@ test('SOS for an accepted contact', async ({ server, openPage }) => {
   await capturePage(page, 'page-resolved');
   await captureEmail(await openPage(), 'resolved', mum.email, 'is safe');
 
+  await server.advanceClock(2 * DAY_MS);
   await raiseSos(server, alex);
   await page.reload();
-  await capturePage(page, 'page-earlier-sos');
+  await capturePage(page, 'page-later-sos');
 });
 
 test('missed check for an invited contact', async ({ server, openPage }) => {
@@ -145,10 +186,20 @@ test('SOS with no position, a long name and no phone', async ({ server, openPage
   await capturePage(page, 'page-sos-no-position');
 });
 
+test('SOS with a long name', async ({ server, openPage }) => {
+  const walker = await createUser('Alexandra Featherstonehaugh-Cholmondeley');
+  const mum = await createContact(walker, await createUser('Mum'));
+  await raiseSos(server, walker, { fix: { ...createFix(), accuracyM: 80 } });
+
+  const page = await openPage();
+  await page.goto(findLink(await captureEmail(page, 'sos-long-name', mum.email, 'needs help')));
+  await capturePage(page, 'page-sos-long-name');
+});
+
 test('practice', async ({ server, openPage }) => {
   const [alex, page] = [await createUser('Alex'), await openPage()];
   const mum = await createContact(alex, 'Mum');
-  const resolveSos = await raiseSos(server, alex, { practiceContactLinkIds: [mum.id] });
+  const { resolveSos } = await raiseSos(server, alex, { practiceContactLinkIds: [mum.id] });
   await page.goto(findLink(await captureEmail(page, 'practice', mum.email, 'is practising')));
   await capturePage(page, 'page-practice');
 

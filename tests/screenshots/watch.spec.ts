@@ -15,6 +15,7 @@ import {
   TOWN_CENTRE,
 } from '../e2e/support';
 import { clickButton } from '../e2e/support/controls';
+import { addContactOnTheWay, setEmergencyProfile, walkNorth } from '../e2e/support/sos-details';
 import { captureWhenShown } from './capture-steps';
 
 async function openWatchingList(page: Page) {
@@ -115,4 +116,61 @@ test('watch: not shared, loading and failed', async ({ openApp, server }) => {
 
   await observers.evaluate((all) => all.forEach(({ onError }) => onError(new Error('Refused'))));
   await captureWhenShown(page, 'We couldn’t load their position.', 'watch-error');
+});
+
+test('watch: the police card, and a new walk after the SOS', async ({ openApp, server }) => {
+  const [alex, sam] = await Promise.all(['Alex', 'Sam'].map((name) => createUser(name)));
+  await createContact(alex, sam, { shareLocation: true });
+  await setEmergencyProfile(alex);
+  const { sosId, lastTriggerId } = await server.callAs(alex, 'activateSos', {
+    sosId: `sos-${alex.id}`,
+    trigger: 'button',
+    elapsedMs: 5_000,
+    fix: null,
+    practiceContactLinkIds: null,
+  });
+  await walkNorth(alex, TOWN_CENTRE);
+  await addContactOnTheWay(server, alex, sosId);
+  const { page } = await openApp(sam);
+  await page.getByText('Another contact is on the way').waitFor();
+  await captureState(page, 'watch-sos-police-card');
+
+  await server.callAs(alex, 'resolveSos', { sosId, lastTriggerId });
+  await setLiveLocation(alex, TOWN_CENTRE);
+  await captureWhenShown(page, 'Alex ended an SOS', 'watch-after-sos');
+});
+
+test('watch: alerts at night and the emergency profile', async ({ openApp }) => {
+  const [alex, sam] = await Promise.all(['Alex', 'Sam'].map((name) => createUser(name)));
+  await createContact(alex, sam, { status: 'invited' });
+  await createContact(sam, 'Mum', { testOpenedAt: Date.now() });
+  await createContact(sam, 'Priya');
+  const app = await openApp(sam);
+  const { page } = app;
+  await openWatchingList(page);
+  await clickButton(page, 'Accept');
+  await captureWhenShown(page, 'Add to VIP', 'alert-setup');
+
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await clickButton(page, /ready/i);
+  await page.getByText('Hasn’t opened one yet').scrollIntoViewIfNeeded();
+  await captureState(page, 'readiness-tests');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Emergency profile/);
+  await captureWhenShown(page, 'Only contacts who have accepted', 'emergency-profile');
+  await page.getByRole('textbox', { name: 'Year of birth' }).fill('98');
+  await clickButton(page, 'Save');
+  await captureWhenShown(page, 'Enter a year', 'emergency-profile-invalid');
+
+  await page.getByRole('textbox', { name: 'Year of birth' }).fill('1998');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Privacy');
+  await captureWhenShown(page, 'Links in e-mails', 'privacy-contacts');
+
+  await clickButton(page, 'Back');
+  await app.goOffline();
+  await clickButton(page, /^Emergency profile/);
+  await captureWhenShown(page, 'when you reconnect', 'emergency-profile-offline');
 });

@@ -9,9 +9,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { MESSAGING_STRINGS } from '@/constants/strings/messaging';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import type { Tone } from '@/constants/theme';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useAction } from '@/hooks/ui/use-action';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 
 /** On a narrower screen, the status needs the avatar's space to stay on one line. */
@@ -34,26 +36,35 @@ interface ContactProgressListProps {
   title: string;
   progress: ContactProgress[];
   textBody: string;
+  /** Gives the link that one contact's text adds to `textBody`, or null. */
+  getLiveLink?(contactLinkId: string): Promise<string | null>;
 }
 
-export function ContactProgressList({ title, progress, textBody }: ContactProgressListProps) {
+type ContactProgressRowProps = ContactProgress &
+  Pick<ContactProgressListProps, 'textBody' | 'getLiveLink'>;
+
+export function ContactProgressList({ title, progress, ...textProps }: ContactProgressListProps) {
   return (
     <>
       <SectionHeader title={title} />
       <ListGroup>
         {progress.map((entry) => (
-          <ContactProgressRow key={entry.contact.id} {...entry} textBody={textBody} />
+          <ContactProgressRow key={entry.contact.id} {...entry} {...textProps} />
         ))}
       </ListGroup>
     </>
   );
 }
 
-function ContactProgressRow({ contact, status, textBody }: ContactProgress & { textBody: string }) {
+function ContactProgressRow({ contact, status, textBody, getLiveLink }: ContactProgressRowProps) {
   const { callPhone, composeText } = useMessaging();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
   const { name, phone } = contact;
+  const openText = useAction(async (number: string) => {
+    const url = await getLiveLink?.(contact.id);
+    composeText([number], url ? MESSAGING_STRINGS.appendLiveLink(textBody, url) : textBody);
+  });
   const statusLabel = SOS_STRINGS.deliveryStatuses[status];
   // The screen's title already announces these two.
   const isInitialStatus = status === 'waiting' || status === 'sending';
@@ -79,7 +90,7 @@ function ContactProgressRow({ contact, status, textBody }: ContactProgress & { t
               variant="filled"
               icon="message-text"
               label={SOS_STRINGS.contacts.describeText(name)}
-              onPress={() => composeText([phone], textBody)}
+              onPress={() => openText.run(phone)}
             />
           </>
         )

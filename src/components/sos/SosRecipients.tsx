@@ -4,11 +4,13 @@ import { isUnsent } from '@domain/sos/sos-phase';
 import { Notice } from '@/components/ui/Notice';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useLiveLinks } from '@/hooks/sos/use-live-links';
 import { useSosText } from '@/hooks/sos/use-sos-text';
 import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useNow } from '@/hooks/ui/use-now';
 
 import { ContactProgressList } from './ContactProgressList';
+import { TextEveryoneButton } from './TextEveryoneButton';
 
 /** Who has been reached, and what the walker can do about those who have not. */
 export function SosRecipients({ view }: { view: SosView }) {
@@ -16,6 +18,7 @@ export function SosRecipients({ view }: { view: SosView }) {
   const { callPhone } = useMessaging();
   const now = useNow();
   const text = useSosText(view.isPractice);
+  const getLiveLink = useLiveLinks(view);
   const strings = SOS_STRINGS.contacts;
 
   const reachedCount = countReached(progress);
@@ -42,7 +45,14 @@ export function SosRecipients({ view }: { view: SosView }) {
           }
         />
       )}
-      <ContactProgressList title={getTitle()} progress={progress} textBody={text.body} />
+      <ContactProgressList
+        title={getTitle()}
+        progress={progress}
+        textBody={text.body}
+        getLiveLink={getLiveLink}
+      />
+      {/* While the SOS is unsent, TextFallbackCard offers this. */}
+      {!isUnsent(phase) && <TextEveryoneButton view={view} />}
     </>
   );
 }

@@ -56,7 +56,7 @@ export function WalkerMap({
   const lines = useMemo<MapLine[]>(
     () =>
       trail?.length
-        ? [...routeLines, { id: 'trail', kind: 'walked', points: [...trail, { lat, lon }] }]
+        ? [...routeLines, { id: 'trail', kind: 'trail', points: [...trail, { lat, lon }] }]
         : routeLines,
     [lat, lon, routeLines, trail],
   );

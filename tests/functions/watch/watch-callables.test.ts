@@ -3,31 +3,39 @@ import { PAGES_URL } from '../support/test-server';
 
 const { server, walker, inviteContact, addAcceptedContact, raiseSos, readPage } = setUpWalker();
 
-const createLiveLink = async (contactLinkId: string) =>
-  (await server.callFunction(walker, 'createLiveLink', { contactLinkId })).url;
+describe('createLiveLinks', () => {
+  const phone = '07700 900123';
+  const createLiveLinks = async (caller = walker) =>
+    (await server.callFunction(caller, 'createLiveLinks', {})).links;
 
-describe('createLiveLink', () => {
   it('gives an accepted contact’s live page', async () => {
-    const { contactLinkId } = await addAcceptedContact();
+    await addAcceptedContact({ phone });
     await raiseSos();
 
-    const url = await createLiveLink(contactLinkId);
+    const [{ url }] = await createLiveLinks();
 
-    expect(await readPage(url!.slice(PAGES_URL.length))).toContain('Live · updated');
+    expect(await readPage(url.slice(PAGES_URL.length))).toContain('Live · updated');
   });
 
   it('gives no link for a contact who has not accepted', async () => {
-    const contactLinkId = await inviteContact();
+    await inviteContact({ phone });
     await raiseSos();
 
-    expect(await createLiveLink(contactLinkId)).toBeNull();
+    expect(await createLiveLinks()).toEqual([]);
   });
 
   it('gives no link outside a real SOS', async () => {
-    const { contactLinkId } = await addAcceptedContact();
+    const { contactLinkId } = await addAcceptedContact({ phone });
     await raiseSos({ practiceContactLinkIds: [contactLinkId] });
 
-    expect(await createLiveLink(contactLinkId)).toBeNull();
+    expect(await createLiveLinks()).toEqual([]);
+  });
+
+  it('gives a contact none of the walker’s links', async () => {
+    const { contact } = await addAcceptedContact({ phone });
+    await raiseSos();
+
+    expect(await createLiveLinks(contact)).toEqual([]);
   });
 });
 
