@@ -1,9 +1,10 @@
 import type { ContactLink } from '../schemas/contact';
 
 /** In the order in which they are worth fixing. */
-export const READINESS_ITEMS = [
+const READINESS_ITEMS = [
   'location',
   'contact',
+  'voice',
   'backgroundLocation',
   'notifications',
   'email',
@@ -16,6 +17,8 @@ export type ReadinessProblem =
   | 'location_approximate'
   | 'no_contacts'
   | 'no_accepted_contact'
+  | 'microphone_denied'
+  | 'voice_unavailable'
   | 'background_denied'
   | 'notifications_denied'
   | 'email_unverified';
@@ -30,9 +33,13 @@ export interface ReadinessInput {
   hasNotificationPermission: boolean;
   contacts: readonly Pick<ContactLink, 'status'>[];
   isEmailVerified: boolean;
+  /** Null while Voice SOS is switched off. */
+  voice: { hasPermission: boolean; isAvailable: boolean } | null;
 }
 
 export interface Readiness {
+  /** The items that apply to this walker. */
+  items: ReadinessItem[];
   /** Null for an item that is ready. */
   problems: Record<ReadinessItem, ReadinessProblem | null>;
   readyCount: number;
@@ -50,21 +57,30 @@ function findContactProblem({ contacts }: ReadinessInput): ReadinessProblem | nu
   return contacts.some(({ status }) => status === 'accepted') ? null : 'no_accepted_contact';
 }
 
+function findVoiceProblem({ voice }: ReadinessInput): ReadinessProblem | null {
+  if (!voice) return null;
+  if (!voice.hasPermission) return 'microphone_denied';
+  return voice.isAvailable ? null : 'voice_unavailable';
+}
+
 /** Finds what would stop an SOS or a check from working as the walker expects. */
 export function assessReadiness(input: ReadinessInput): Readiness {
   const { foreground, background } = input.location;
   const problems: Readiness['problems'] = {
     location: findLocationProblem(input),
     contact: findContactProblem(input),
+    voice: findVoiceProblem(input),
     backgroundLocation:
       foreground === 'granted' && background === 'granted' ? null : 'background_denied',
     notifications: input.hasNotificationPermission ? null : 'notifications_denied',
     email: input.isEmailVerified ? null : 'email_unverified',
   };
-  const openProblems = READINESS_ITEMS.flatMap((item) => problems[item] ?? []);
+  const items = READINESS_ITEMS.filter((item) => item !== 'voice' || input.voice);
+  const openProblems = items.flatMap((item) => problems[item] ?? []);
   return {
+    items,
     problems,
-    readyCount: READINESS_ITEMS.length - openProblems.length,
+    readyCount: items.length - openProblems.length,
     firstProblem: openProblems[0] ?? null,
   };
 }

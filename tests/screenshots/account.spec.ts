@@ -116,8 +116,12 @@ test('settings while loading, and sign-out during a check', async ({ openApp, se
 test('readiness and profile', async ({ openApp }) => {
   const walker = await createUser('Alexandra Featherstonehaugh-Okonkwo', {
     isEmailVerified: false,
+    voiceEnabled: true,
   });
-  const { page } = await openApp(walker, { backgroundPermission: 'denied' });
+  const { page } = await openApp(walker, {
+    backgroundPermission: 'denied',
+    microphonePermission: 'denied',
+  });
   await openTab(page, 'Settings');
   await clickButton(page, /^Readiness/);
   await captureState(page, 'settings-readiness');

@@ -22,7 +22,7 @@ const strings = MAP_STRINGS.notices;
 
 function usePermissionNotice(): MapNoticeProps | null {
   const permissions = useAppStore('permissions', (state) => state);
-  const isSharing = useAppStore('sharing', (state) => state.context !== null);
+  const isSharing = useAppStore('sharing', (state) => state.context === 'share');
   const requestPermission = usePermissionRequest();
   if (!permissions.isLoaded) return null;
 

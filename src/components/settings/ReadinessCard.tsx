@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { READINESS_ITEMS, type Readiness } from '@domain/account/readiness';
+import type { Readiness } from '@domain/account/readiness';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -12,11 +12,10 @@ import { FILLS, SPACING, applyAlpha } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 const RING_SIZE = 56;
-const ITEM_COUNT = READINESS_ITEMS.length;
 
-function describeReadiness({ firstProblem, readyCount }: Readiness) {
+function describeReadiness({ firstProblem, items, readyCount }: Readiness) {
   if (!firstProblem) return { title: strings.ready, subtitle: strings.readySubtitle };
-  const isAlmostReady = readyCount >= ITEM_COUNT - 2 && firstProblem !== 'no_contacts';
+  const isAlmostReady = readyCount >= items.length - 2 && firstProblem !== 'no_contacts';
   return {
     title: isAlmostReady ? strings.almostReady : strings.notReady,
     subtitle: strings.problems[firstProblem].advice,
@@ -33,26 +32,27 @@ export function ReadinessCard({
   const { colors } = useTheme();
   if (!readiness) return <SkeletonList rowCount={1} />;
 
-  const { readyCount, firstProblem } = readiness;
+  const { firstProblem, items, readyCount } = readiness;
   const { title, subtitle } = describeReadiness(readiness);
   const backgroundColor = firstProblem ? colors.primary : FILLS.safeSpace;
   const color = firstProblem ? colors.onPrimary : FILLS.white;
   return (
     <Card
       aria-label={
-        onPress && `${strings.title}: ${strings.describeCount(readyCount, ITEM_COUNT)}. ${subtitle}`
+        onPress &&
+        `${strings.title}: ${strings.describeCount(readyCount, items.length)}. ${subtitle}`
       }
       onPress={onPress}
       style={[styles.card, { backgroundColor }]}
     >
       <ProgressRing
-        progress={readyCount / ITEM_COUNT}
+        progress={readyCount / items.length}
         size={RING_SIZE}
         color={color}
         trackColor={applyAlpha(color, 0.16)}
       >
         <Text variant="strong" color={color} maxFontSizeMultiplier={1.2}>
-          {readyCount}/{ITEM_COUNT}
+          {readyCount}/{items.length}
         </Text>
       </ProgressRing>
       <View style={styles.texts}>

@@ -14,6 +14,7 @@ export function ReadinessFix({ problem }: { problem: ReadinessProblem }) {
   const navigation = useNavigation();
   const { systemLinks } = useServices().device;
   const requestPermission = useAppStore('permissions', (state) => state.request);
+  const requestMicrophone = useAppStore('voice', (state) => state.requestPermission);
 
   const fixProblem = useAction(async () => {
     switch (problem) {
@@ -24,6 +25,10 @@ export function ReadinessFix({ problem }: { problem: ReadinessProblem }) {
         return requestPermission('backgroundLocation');
       case 'notifications_denied':
         return requestPermission('notifications');
+      case 'microphone_denied':
+        return void (await requestMicrophone());
+      case 'voice_unavailable':
+        return navigation.navigate('VoiceSettings');
       case 'location_approximate':
         return systemLinks.openAppSettings();
       case 'no_contacts':

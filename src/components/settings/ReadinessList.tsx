@@ -1,4 +1,4 @@
-import { READINESS_ITEMS, type Readiness, type ReadinessItem } from '@domain/account/readiness';
+import type { Readiness, ReadinessItem } from '@domain/account/readiness';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,17 +12,22 @@ import { ReadinessFix } from './ReadinessFix';
 export const ICON_BY_READINESS_ITEM: Record<ReadinessItem, IconName> = {
   location: 'map-marker',
   contact: 'account-heart',
+  voice: 'microphone',
   backgroundLocation: 'map-marker-path',
   notifications: 'bell',
   email: 'email-check',
 };
 
-export function ReadinessList({ readiness: { problems, firstProblem } }: { readiness: Readiness }) {
-  const readyItems = READINESS_ITEMS.filter((item) => problems[item] === null);
+export function ReadinessList({
+  readiness: { items, problems, firstProblem },
+}: {
+  readiness: Readiness;
+}) {
+  const readyItems = items.filter((item) => problems[item] === null);
   return (
     <>
       {firstProblem && <SectionHeader title={strings.toFix} />}
-      {READINESS_ITEMS.map((item) => {
+      {items.map((item) => {
         const problem = problems[item];
         if (!problem) return null;
         return (

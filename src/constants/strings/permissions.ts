@@ -12,7 +12,7 @@ export const PERMISSION_STRINGS = {
   backgroundLocation: {
     title: 'Keep sharing from your pocket',
     message:
-      'Your location keeps updating with the screen off, but only during an SOS or a check, or while you share with a contact.',
+      'Contacts you share with can still see you when the app is closed. It’s used only while you share, or during a walk, a check or an SOS.',
     promptHint: 'Your phone will ask next. Choose “Always” or “Allow all the time”.',
   },
   notifications: {

@@ -3,9 +3,10 @@ import type { ReadinessItem, ReadinessProblem } from '@domain/account/readiness'
 const ITEMS: Record<ReadinessItem, { title: string; readyText: string }> = {
   location: { title: 'Location', readyText: 'An SOS says where you are' },
   contact: { title: 'A contact', readyText: 'Someone has accepted your invitation' },
+  voice: { title: 'Voice SOS', readyText: 'Listens for your phrase while the app is open' },
   backgroundLocation: {
     title: 'Location all the time',
-    readyText: 'Keeps updating with the screen off',
+    readyText: 'Sharing carries on when the app is closed',
   },
   notifications: { title: 'Notifications', readyText: 'You’re reminded before a check ends' },
   email: { title: 'Your e-mail', readyText: 'Verified, so you can accept invitations' },
@@ -36,6 +37,16 @@ const PROBLEMS: Record<ReadinessProblem, { advice: string; consequence: string; 
     advice: 'Ask a contact to accept',
     consequence: 'They get your SOS by e-mail, but can’t follow you until they accept.',
     fix: 'See contacts',
+  },
+  microphone_denied: {
+    advice: 'Allow the microphone',
+    consequence: 'It’s switched on, but it can’t hear your phrase without the microphone.',
+    fix: 'Allow microphone',
+  },
+  voice_unavailable: {
+    advice: 'Check Voice SOS',
+    consequence: 'It’s switched on, but speech recognition isn’t working on this phone.',
+    fix: 'See Voice SOS',
   },
   background_denied: {
     advice: 'Allow location all the time',

@@ -11,6 +11,9 @@ export function useReadiness(): Readiness | null {
     'session',
     (state) => state.session?.isEmailVerified ?? false,
   );
+  const isVoiceEnabled = useAppStore('session', (state) => state.session?.user.voiceEnabled);
+  const microphone = useAppStore('voice', (state) => state.permission);
+  const isVoiceAvailable = useAppStore('voice', (state) => state.status !== 'unavailable');
 
   if (!isLoaded || (!contacts && isOnline && !hasFailed)) return null;
   return assessReadiness({
@@ -18,5 +21,8 @@ export function useReadiness(): Readiness | null {
     hasNotificationPermission: notifications === 'granted',
     contacts: contacts ?? [],
     isEmailVerified,
+    voice: isVoiceEnabled
+      ? { hasPermission: microphone === 'granted', isAvailable: isVoiceAvailable }
+      : null,
   });
 }

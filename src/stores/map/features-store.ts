@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -58,7 +59,8 @@ export function createFeaturesStore(
   /** Outlasts a failed request, so that a download resumes at the page that failed. */
   const unappliedChanges: FeatureChange[] = [];
   let subscriptions: Unsubscribe[] = [];
-  let lastTask: Promise<void> | null = null;
+  const mutex = new Mutex();
+  let restoration: Promise<void> | undefined;
   let queuedSynchronization: Promise<void> | null = null;
 
   const store = createStore<FeaturesState>(() => ({
@@ -130,11 +132,11 @@ export function createFeaturesStore(
   /** Runs one synchronisation at a time. Calls made during one share the next. */
   function synchronize(): Promise<void> {
     if (subscriptions.length === 0) subscribeToServer();
-    queuedSynchronization ??= (lastTask ?? restoreCache()).then(() => {
+    queuedSynchronization ??= mutex.runExclusive(async () => {
+      await (restoration ??= restoreCache());
       queuedSynchronization = null;
       return fetchChanges().catch(handleFailure);
     });
-    lastTask = queuedSynchronization;
     return queuedSynchronization;
   }
 

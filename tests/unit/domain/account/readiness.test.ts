@@ -11,6 +11,7 @@ const READY_INPUT = {
   hasNotificationPermission: true,
   contacts: [{ status: 'accepted' }],
   isEmailVerified: true,
+  voice: null,
 };
 
 it('finds no problem when everything is set up', () => {
@@ -40,3 +41,14 @@ it('does not count background location without foreground location', () => {
     firstProblem: 'location_denied',
   });
 });
+
+it.each([
+  [null, 6, { hasPermission: true, isAvailable: true }],
+  ['microphone_denied', 5, { hasPermission: false, isAvailable: true }],
+  ['voice_unavailable', 5, { hasPermission: true, isAvailable: false }],
+])(
+  'with Voice SOS on, finds %s and counts %i items as ready',
+  (firstProblem, readyCount, voice) => {
+    expect(assessReadiness({ ...READY_INPUT, voice })).toMatchObject({ firstProblem, readyCount });
+  },
+);

@@ -113,6 +113,18 @@ describe('Settings', () => {
     expect(screen.getByText('5/5')).toBeOnTheScreen();
   });
 
+  it('is ready with Voice SOS on only once the microphone is allowed', async () => {
+    await openSettings({
+      user: buildUser({ voiceEnabled: true }),
+      arrange: ({ device }) => void (device.speechRecognizer.permission = 'denied'),
+    });
+    await pressButton(/^Readiness: 5 of 6/);
+
+    await pressButton('Allow microphone');
+
+    expect(screen.getByText('6/6')).toBeOnTheScreen();
+  });
+
   it('opens Android’s exact-alarm setting', async () => {
     const { device } = await openSettings({
       arrange: ({ device }) => void (device.notifier.hasExactAlarmSetting = true),
