@@ -221,5 +221,5 @@ test('the walker’s Readiness shows that a contact opened their own test', asyn
   const app = await openApp(alex);
   await app.page.getByRole('tab', { name: 'Settings' }).click();
   await app.page.getByRole('button', { name: /ready/i }).click();
-  await expect(app.page.getByText('Has opened a test')).toBeVisible();
+  await expect(app.page.getByText('Has opened a test', { exact: true })).toBeVisible();
 });
