@@ -52,7 +52,7 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
     safeSpaceDirectory: createSafeSpaceDirectory(`${firebase.functionsUrl}/listSafeSpaces`),
     serverClock: createServerClock(device, functions),
     sos: createSosRepository(firestore),
-    users: createUserRepository(firestore),
+    users: createUserRepository(firestore, firebase.firestoreLite),
   };
 }
 

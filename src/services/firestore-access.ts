@@ -29,7 +29,7 @@ export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 // data. Those snapshots are skipped, and metadata changes signal that the server has answered.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-export function parseSnapshot<Value>(schema: z.ZodType<Value>, snapshot: DocumentSnapshot): Value {
+function parseSnapshot<Value>(schema: z.ZodType<Value>, snapshot: DocumentSnapshot): Value {
   return schema.parse({ ...snapshot.data({ serverTimestamps: 'estimate' }), id: snapshot.id });
 }
 

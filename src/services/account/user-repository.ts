@@ -1,4 +1,5 @@
-import { doc, type Firestore, getDocFromServer, setDoc, updateDoc } from 'firebase/firestore';
+import { doc, type Firestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 import {
@@ -9,12 +10,7 @@ import {
 import { type User, userSchema, type UserSettings } from '@domain/schemas/user';
 
 import type { Unsubscribe } from '@/services/device';
-import {
-  awaitRequest,
-  type Observer,
-  parseSnapshot,
-  subscribeToDocument,
-} from '@/services/firestore-access';
+import { awaitRequest, type Observer, subscribeToDocument } from '@/services/firestore-access';
 
 export interface UserRepository {
   getUser(userId: string): Promise<User | null>;
@@ -25,25 +21,29 @@ export interface UserRepository {
   saveEmergencyProfile(userId: string, profile: EmergencyProfile): Promise<void>;
 }
 
-export function createUserRepository(firestore: Firestore): UserRepository {
-  const getReference = (userId: string) => doc(firestore, COLLECTIONS.users, userId);
+export function createUserRepository(
+  firestore: Firestore,
+  firestoreLite: lite.Firestore,
+): UserRepository {
+  const getReference = (userId: string) => lite.doc(firestoreLite, COLLECTIONS.users, userId);
   const getProfileReference = (userId: string) =>
-    doc(firestore, COLLECTIONS.emergencyProfiles, userId);
+    lite.doc(firestoreLite, COLLECTIONS.emergencyProfiles, userId);
   return {
     async getUser(userId) {
-      const snapshot = await awaitRequest(getDocFromServer(getReference(userId)));
-      return snapshot.exists() ? parseSnapshot(userSchema, snapshot) : null;
+      const snapshot = await awaitRequest(lite.getDoc(getReference(userId)));
+      return snapshot.exists() ? userSchema.parse({ ...snapshot.data(), id: userId }) : null;
     },
     subscribeToUser: (userId, observer) =>
-      subscribeToDocument(getReference(userId), userSchema, observer),
-    updateSettings: (userId, settings) => awaitRequest(updateDoc(getReference(userId), settings)),
+      subscribeToDocument(doc(firestore, COLLECTIONS.users, userId), userSchema, observer),
+    updateSettings: (userId, settings) =>
+      awaitRequest(lite.updateDoc(getReference(userId), settings)),
     async getEmergencyProfile(userId) {
-      const snapshot = await awaitRequest(getDocFromServer(getProfileReference(userId)));
+      const snapshot = await awaitRequest(lite.getDoc(getProfileReference(userId)));
       return snapshot.exists()
-        ? parseSnapshot(emergencyProfileSchema, snapshot)
+        ? emergencyProfileSchema.parse(snapshot.data())
         : BLANK_EMERGENCY_PROFILE;
     },
     saveEmergencyProfile: (userId, profile) =>
-      awaitRequest(setDoc(getProfileReference(userId), profile)),
+      awaitRequest(lite.setDoc(getProfileReference(userId), profile)),
   };
 }

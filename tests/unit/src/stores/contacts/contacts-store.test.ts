@@ -38,6 +38,32 @@ describe('contacts', () => {
   });
 });
 
+describe.each(['contacts', 'followedWalkers', 'invitations'])('the %s subscription', (name) => {
+  async function failSubscription() {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const app = await launchApp();
+    app.services.contacts[name].fail(new Error('Subscription ended'));
+    app.services.contacts[name].emit([buildContactLink({ status: 'invited' })]);
+    await advanceTime(5_000);
+    return app;
+  }
+
+  it('resumes 5 s after an error', async () => {
+    const { stores } = await failSubscription();
+
+    expect(stores.contacts.getState()).toMatchObject({
+      [name]: [{ status: 'invited' }],
+      hasFailed: false,
+    });
+  });
+
+  it('reports its error', async () => {
+    const { services } = await failSubscription();
+
+    expect(services.crashReporter.failedOperations).toEqual(['subscribe']);
+  });
+});
+
 describe('syncContactLinks', () => {
   const webAcceptedLink = buildContactLink({ ownerId: 'jo', contactUserId: null });
   const countCalls = ({ services }) => services.functions.getRequests('syncContactLinks').length;
