@@ -4,7 +4,8 @@ import { boundsSchema, coordinatesSchema } from '../geometry/coordinates';
 
 /** `town/town.json`. */
 export const townConfigSchema = z.object({
-  formatVersion: z.literal(1),
+  /** The streets of version 1 have no hours, isolation or barriers. */
+  formatVersion: z.literal([1, 2]),
   name: z.string(),
   timeZone: z.string(),
   emergencyNumber: z.string(),

@@ -12,6 +12,8 @@ export interface BarrierIndex {
 
 /** Absorbs rounding, so that a barrier that crosses at the very end of a line is found. */
 const SEARCH_MARGIN_M = 1;
+/** A position this near a way is on it, even where the way is a bridge or a level crossing. */
+const MAX_ON_WAY_DISTANCE_M = 6;
 
 /** Returns a positive number when `point` is left of the line, and a negative one when it is right. */
 function calculateSide(from: Coordinates, to: Coordinates, point: Coordinates): number {
@@ -25,9 +27,11 @@ export function createBarrierIndex(lines: readonly Coordinates[][]): BarrierInde
   const index = createSegmentIndex(lines.map((line) => ({ line })));
   return {
     isObstructed(start, end) {
+      const distanceM = calculatePlanarDistanceM(start, end);
+      if (distanceM <= MAX_ON_WAY_DISTANCE_M) return false;
       const crossing = index.findNearest(
         interpolateCoordinates(start, end, 0.5),
-        calculatePlanarDistanceM(start, end) / 2 + SEARCH_MARGIN_M,
+        distanceM / 2 + SEARCH_MARGIN_M,
         ({ from, to }) =>
           calculateSide(from, to, start) > 0 &&
           calculateSide(from, to, end) < 0 &&

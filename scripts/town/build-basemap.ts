@@ -1,17 +1,10 @@
-import type { Position } from 'geojson';
-
 import type { Bounds } from '@domain/geometry/coordinates';
 import type { Basemap, BasemapProperties } from '@domain/town/basemap';
 
+import { isWater, listAreas } from './areas';
 import { buildSeaPolygons } from './build-sea';
-import {
-  type Extract,
-  type OsmMultipolygon,
-  resolveNodes,
-  splitAtMissingNodes,
-  type Tags,
-} from './extract';
-import { assignHoles, convertToPosition, joinWays, type Ring } from './rings';
+import { type Extract, splitAtMissingNodes, type Tags } from './extract';
+import { convertToPosition } from './rings';
 import { isTunnel, MAJOR_HIGHWAYS, MINOR_HIGHWAYS, PATH_HIGHWAYS } from './walking-rules';
 
 type Kind = BasemapProperties['kind'];
@@ -28,9 +21,7 @@ const DRAW_ORDER: Kind[] = ['park', 'water', 'building', 'rail', 'path', 'road',
 function getAreaKind(tags: Tags): Kind | null {
   if (isTunnel(tags)) return null;
   if (tags.building && tags.building !== 'no') return 'building';
-  if (tags.natural === 'water' || tags.waterway === 'riverbank' || tags.waterway === 'dock') {
-    return 'water';
-  }
+  if (isWater(tags)) return 'water';
   const values = [tags.leisure, tags.landuse, tags.natural];
   return values.some((value) => PARK_VALUES.has(value ?? '')) ? 'park' : null;
 }
@@ -44,25 +35,6 @@ function getLineKind(tags: Tags): Kind | null {
   return tags.railway === 'rail' ? 'rail' : null;
 }
 
-/** Closes each chain with a straight line, which follows the edge of a clipped extract. */
-function buildRings(extract: Extract, ways: readonly number[][]): Ring[] {
-  return joinWays(ways).flatMap((refs) => {
-    const nodes = resolveNodes(extract, refs);
-    const [first] = nodes;
-    if (first && first !== nodes.at(-1)) nodes.push(first);
-    return nodes.length >= 4 ? [nodes.map(convertToPosition)] : [];
-  });
-}
-
-function buildPolygons(extract: Extract, { members }: OsmMultipolygon): Position[][][] {
-  const getWays = (isHole: boolean) =>
-    members
-      .filter((member) => member.isHole === isHole)
-      .map(({ wayId }) => extract.ways.get(wayId)?.refs ?? [])
-      .filter(({ length }) => length >= 2);
-  return assignHoles(buildRings(extract, getWays(false)), buildRings(extract, getWays(true)));
-}
-
 export function buildBasemap(extract: Extract, bounds: Bounds): Basemap {
   const features: BasemapFeature[] = [];
   function addFeature(kind: Kind, { name }: Tags, geometry: BasemapFeature['geometry']) {
@@ -70,25 +42,14 @@ export function buildBasemap(extract: Extract, bounds: Bounds): Basemap {
     features.push({ type: 'Feature', properties, geometry });
   }
 
-  for (const { tags, refs } of extract.ways.values()) {
-    const areaKind = refs[0] === refs.at(-1) ? getAreaKind(tags) : null;
-    const lineKind = getLineKind(tags);
-    if (areaKind) {
-      for (const ring of buildRings(extract, [refs])) {
-        addFeature(areaKind, tags, { type: 'Polygon', coordinates: [ring] });
-      }
-    } else if (lineKind) {
-      for (const nodes of splitAtMissingNodes(extract, refs)) {
-        const coordinates = nodes.map(convertToPosition);
-        addFeature(lineKind, tags, { type: 'LineString', coordinates });
-      }
-    }
+  for (const { tags, polygon } of listAreas(extract, (tags) => getAreaKind(tags) !== null)) {
+    addFeature(getAreaKind(tags)!, tags, polygon);
   }
-  for (const multipolygon of extract.multipolygons) {
-    const kind = getAreaKind(multipolygon.tags);
+  for (const { tags, refs } of extract.ways.values()) {
+    const kind = refs[0] === refs.at(-1) && getAreaKind(tags) ? null : getLineKind(tags);
     if (!kind) continue;
-    for (const coordinates of buildPolygons(extract, multipolygon)) {
-      addFeature(kind, multipolygon.tags, { type: 'Polygon', coordinates });
+    for (const nodes of splitAtMissingNodes(extract, refs)) {
+      addFeature(kind, tags, { type: 'LineString', coordinates: nodes.map(convertToPosition) });
     }
   }
   for (const coordinates of buildSeaPolygons(extract, bounds)) {

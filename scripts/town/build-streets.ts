@@ -1,73 +1,15 @@
-import type { Coordinates } from '@domain/geometry/coordinates';
 import { calculateLineLengthM, encodePolyline } from '@domain/geometry/polyline';
-import type { StreetData, WayKind } from '@domain/streets/street-data';
+import type { StreetData } from '@domain/streets/street-data';
 
-import { type Extract, type OsmNode, splitAtMissingNodes, type Tags } from './extract';
+import { convertToOpeningHours } from './access-hours';
+import { buildBarriers } from './build-barriers';
+import { buildEdges, type ImportedEdge } from './build-edges';
+import type { Extract, OsmNode } from './extract';
 import { createPavementNamer } from './pavement-names';
-import { getWayKind, isBlockingNode, isTunnel, isWalkable } from './walking-rules';
-
-interface WayPart {
-  tags: Tags;
-  nodes: OsmNode[];
-}
-
-export interface ImportedEdge {
-  /** Edges that hold the same object meet there. */
-  from: Coordinates;
-  to: Coordinates;
-  line: Coordinates[];
-  name: string | null;
-  kind: WayKind;
-  isTunnel: boolean;
-}
-
-/** Includes the outlines of pedestrian squares, which multipolygons tag on the relation. */
-function listWalkableParts(extract: Extract): WayPart[] {
-  const walkableWays = new Map([...extract.ways].filter(([, way]) => isWalkable(way.tags)));
-  for (const { tags, members } of extract.multipolygons.filter(({ tags }) => isWalkable(tags))) {
-    for (const { wayId } of members) {
-      const way = extract.ways.get(wayId);
-      if (way && !way.tags.highway) walkableWays.set(wayId, { tags, refs: way.refs });
-    }
-  }
-  return [...walkableWays.values()].flatMap(({ tags, refs }) =>
-    splitAtMissingNodes(extract, refs).map((nodes) => ({ tags, nodes })),
-  );
-}
-
-function splitIntoEdges(parts: readonly WayPart[]): ImportedEdge[] {
-  const useCounts = new Map<OsmNode, number>();
-  for (const node of parts.flatMap(({ nodes }) => nodes)) {
-    useCounts.set(node, (useCounts.get(node) ?? 0) + 1);
-  }
-  // Each edge gets its own copy of a blocking node, so that edges end there without meeting.
-  const getJunction = (node: OsmNode) => (isBlockingNode(node.tags) ? { ...node } : node);
-
-  const edges: ImportedEdge[] = [];
-  for (const { tags, nodes } of parts) {
-    let startIndex = 0;
-    nodes.forEach((node, index) => {
-      const start = nodes[startIndex];
-      const isEnd =
-        index === nodes.length - 1 || useCounts.get(node) !== 1 || isBlockingNode(node.tags);
-      if (!start || index === 0 || !isEnd) return;
-      edges.push({
-        from: getJunction(start),
-        to: getJunction(node),
-        line: nodes.slice(startIndex, index + 1),
-        name: tags.name?.trim() || null,
-        kind: getWayKind(tags),
-        isTunnel: isTunnel(tags),
-      });
-      startIndex = index;
-    });
-  }
-  return edges;
-}
 
 /** Returns the connected component with the greatest total length, in breadth-first order. */
 function selectLargestComponent(edges: readonly ImportedEdge[]): ImportedEdge[] {
-  const edgesByJunction = new Map<Coordinates, ImportedEdge[]>();
+  const edgesByJunction = new Map<OsmNode, ImportedEdge[]>();
   for (const edge of edges) {
     for (const junction of [edge.from, edge.to]) {
       edgesByJunction.set(junction, [...(edgesByJunction.get(junction) ?? []), edge]);
@@ -97,17 +39,22 @@ function assignIndex<Key>(indexes: Map<Key, number>, key: Key): number {
 }
 
 export function buildStreets(extract: Extract): StreetData {
-  const component = selectLargestComponent(splitIntoEdges(listWalkableParts(extract)));
+  const component = selectLargestComponent(buildEdges(extract));
   if (component.every((edge) => edge.isTunnel)) {
     throw new Error('The extract contains no walkable street');
   }
 
   const findPavementName = createPavementNamer(extract);
-  const junctionIndexes = new Map<Coordinates, number>();
+  const junctionIndexes = new Map<OsmNode, number>();
   const nameIndexes = new Map<string, number>();
+  const hoursIndexes = new Map<string, number>();
+  const hours: StreetData['hours'] = [];
   const edges = component.map((edge): StreetData['edges'][number] => {
     const isPavement = edge.kind !== 'street' && edge.kind !== 'steps' && !edge.isTunnel;
     const name = edge.name ?? (isPavement ? findPavementName(edge.line) : null);
+    const week = convertToOpeningHours(edge.openMinutes);
+    const hoursIndex = week && assignIndex(hoursIndexes, JSON.stringify(week));
+    if (week && hoursIndex === hours.length) hours.push(week);
     return [
       assignIndex(junctionIndexes, edge.from),
       assignIndex(junctionIndexes, edge.to),
@@ -115,13 +62,15 @@ export function buildStreets(extract: Extract): StreetData {
       edge.kind,
       edge.isTunnel,
       encodePolyline(edge.line),
+      edge.isolation,
+      hoursIndex,
     ];
   });
   return {
     junctionCount: junctionIndexes.size,
     names: [...nameIndexes.keys()],
     edges,
-    hours: [],
-    barriers: [],
+    hours,
+    barriers: buildBarriers(extract).map(encodePolyline),
   };
 }

@@ -1,5 +1,3 @@
-import type { Position } from 'geojson';
-
 import type { Coordinates } from '@domain/geometry/coordinates';
 import { isInsidePolygon } from '@domain/geometry/polygon';
 
@@ -32,7 +30,7 @@ export function joinWays(ways: readonly number[][]): number[][] {
 }
 
 /** Returns a polygon for each outline, with the holes that lie inside it. */
-export function assignHoles(outlines: readonly Ring[], holes: readonly Ring[]): Position[][][] {
+export function assignHoles(outlines: readonly Ring[], holes: readonly Ring[]): Ring[][] {
   const isInside = (hole: Ring, outline: Ring) =>
     hole.some(([lon, lat]) =>
       isInsidePolygon({ lat, lon }, { type: 'Polygon', coordinates: [outline] }),
