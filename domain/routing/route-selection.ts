@@ -1,7 +1,8 @@
 import type { StreetGraph } from '../streets/street-graph';
-import { type StreetPath, type TracedPath, tracePath } from '../streets/street-path';
+import { listPathLegs, type PathLeg, type StreetPath, type TracedPath, tracePath } from '../streets/street-path';
 import { getEdgeIndex } from '../streets/topology';
-import { calculatePathMerit } from './route-merit';
+import { countTurns } from './route-turns';
+import { calculateMeanPoints, calculateUtility, type RouteMeasures } from './route-utility';
 import { createRouteShape, hasBacktrack, isDistinctShape, type RouteShape } from './route-shape';
 import type { SafetyNetwork } from './safety-network';
 import {
@@ -23,7 +24,8 @@ export interface ScoredRoute extends TracedRoute {
   samples: RouteSample[];
   score: number;
   distanceM: number;
-  merit: number;
+  measures: RouteMeasures;
+  utility: number;
 }
 
 const MAX_ROUTE_COUNT = 3;
@@ -34,24 +36,37 @@ const MIN_SECOND_ROUTE_DISTINCT_RATIO = 0.1;
 const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
 /** Routes split and merge gradually, so the share on other edges must be higher than that. */
 const UNSHARED_EDGE_MARGIN = 1.4;
+/** A smaller difference in isolated metres does not tell two routes apart. */
+const MIN_ISOLATION_DIFFERENCE_M = 20;
 
 function addShape(traced: TracedPath): TracedRoute {
   return { traced, shape: createRouteShape(traced.line, traced.offsetsM) };
 }
 
-function scoreRoute(network: SafetyNetwork, { traced, shape }: TracedRoute): ScoredRoute {
-  const { path, line, offsetsM } = traced;
+function sumOverLegs(legs: readonly PathLeg[], getValuePerM: (edgeIndex: number) => number): number {
+  return legs.reduce((sum, leg) => sum + getValuePerM(leg.edge.index) * (leg.endM - leg.startM), 0);
+}
+
+function scoreRoute(network: SafetyNetwork, { traced, shape }: TracedRoute, shortestM: number): ScoredRoute {
+  const { path, legs, line, offsetsM } = traced;
   const samples = sampleRoute(network.area, line, offsetsM);
   const hasArc = new Uint8Array(network.graph.topology.endJunctions.length);
   for (const arc of path.arcs) hasArc[arc] = 1;
+  const measures = {
+    lengthM: path.lengthM,
+    pointMetres: sumOverLegs(legs, network.getEdgePoints),
+    isolatedM: sumOverLegs(legs, network.getIsolatedRatio),
+    turnCount: countTurns(line, offsetsM),
+  };
   return {
     traced,
     shape,
     hasArc,
     samples,
+    measures,
     score: calculateRouteScore(samples),
     distanceM: Math.round(path.lengthM),
-    merit: calculatePathMerit(network, traced),
+    utility: calculateUtility(measures, shortestM),
   };
 }
 
@@ -63,38 +78,58 @@ function calculateUnsharedRatio(graph: StreetGraph, path: StreetPath, other: Sco
   return unsharedM / path.lengthM;
 }
 
-/** Returns whether `route` would rank first only because it is padded. */
-function isPadded(route: ScoredRoute, selected: readonly ScoredRoute[]): boolean {
-  const [safest] = rankRoutes(selected);
-  return safest !== undefined && compareRoutes(route, safest) < 0 && route.merit <= safest.merit;
+/** Returns the shape of `path`, or null when it mostly follows one of `others`. */
+function traceDistinctRoute(graph: StreetGraph, path: StreetPath, others: readonly ScoredRoute[], minRatio: number): TracedRoute | null {
+  // Comparing edges is cheap, and rejects most candidates before their geometry is built.
+  const minUnsharedRatio = UNSHARED_EDGE_MARGIN * minRatio;
+  if (others.some((other) => calculateUnsharedRatio(graph, path, other) < minUnsharedRatio)) return null;
+  const route = addShape(tracePath(graph, path));
+  return others.every(({ shape }) => isDistinctShape(route.shape, shape, minRatio)) ? route : null;
 }
 
-/** Returns the shortest route and up to two clearly different `candidates`, safest first. */
+function isLessIsolated(isolatedM: number, { measures }: ScoredRoute): boolean {
+  return isolatedM <= measures.isolatedM - MIN_ISOLATION_DIFFERENCE_M;
+}
+
+/**
+ * Leaves out the routes that the score would rank above the route of greatest utility. The shortest
+ * stays, unless it owes that rank to features that cannot see it.
+ */
+function omitOverratedRoutes(routes: readonly ScoredRoute[], shortest: ScoredRoute): ScoredRoute[] {
+  const best = routes.reduce((first, second) => (second.utility > first.utility ? second : first));
+  const isShortestOverrated =
+    isLessIsolated(best.measures.isolatedM, shortest) &&
+    calculateMeanPoints(shortest.measures) < calculateMeanPoints(best.measures);
+  return routes.filter(
+    (route) => compareRoutes(route, best) >= 0 || (route === shortest && !isShortestOverrated),
+  );
+}
+
+/** Returns up to three of `shortestPath` and `candidates` that clearly differ, safest first. */
 export function selectRoutes(
   network: SafetyNetwork,
   shortestPath: TracedPath,
   candidates: Iterable<StreetPath>,
 ): ScoredRoute[] {
   const { graph } = network;
-  const shortest = scoreRoute(network, addShape(shortestPath));
-  const selected = [shortest];
+  const shortestM = shortestPath.path.lengthM;
+  const shortest = scoreRoute(network, addShape(shortestPath), shortestM);
+  let selected = [shortest];
   let candidateCount = 0;
+
+  function getMinDistinctRatio(path: StreetPath): number {
+    if (selected.some((route) => route !== shortest)) return MIN_THIRD_ROUTE_DISTINCT_RATIO;
+    // The way round an underpass is worth offering, however little else differs.
+    const isolatedM = sumOverLegs(listPathLegs(graph, path), network.getIsolatedRatio);
+    return isLessIsolated(isolatedM, shortest) ? 0 : MIN_SECOND_ROUTE_DISTINCT_RATIO;
+  }
 
   for (const path of candidates) {
     if (++candidateCount > MAX_CANDIDATE_COUNT) break;
-    const minRatio =
-      selected.length === 1 ? MIN_SECOND_ROUTE_DISTINCT_RATIO : MIN_THIRD_ROUTE_DISTINCT_RATIO;
-    // Comparing edges is cheap, and rejects most candidates before their geometry is built.
-    const minUnsharedRatio = UNSHARED_EDGE_MARGIN * minRatio;
-    if (selected.some((other) => calculateUnsharedRatio(graph, path, other) < minUnsharedRatio))
-      continue;
+    const candidate = traceDistinctRoute(graph, path, selected, getMinDistinctRatio(path));
+    if (!candidate || (hasBacktrack(candidate.shape) && !hasBacktrack(shortest.shape))) continue;
 
-    const candidate = addShape(tracePath(graph, path));
-    if (!selected.every(({ shape }) => isDistinctShape(candidate.shape, shape, minRatio))) continue;
-    if (hasBacktrack(candidate.shape) && !hasBacktrack(shortest.shape)) continue;
-
-    const route = scoreRoute(network, candidate);
-    if (!isPadded(route, selected)) selected.push(route);
+    selected = omitOverratedRoutes([...selected, scoreRoute(network, candidate, shortestM)], shortest);
     if (selected.length === MAX_ROUTE_COUNT) break;
   }
   return rankRoutes(selected);

@@ -54,8 +54,8 @@ export function isDistinctShape(
 ): boolean {
   let distinctCount = 0;
   for (const point of shape.points) {
-    if (passesNear(otherShape, 0, point, SAME_WAY_DISTANCE_M)) continue;
-    if (++distinctCount / shape.points.length >= minRatio) return true;
+    if (!passesNear(otherShape, 0, point, SAME_WAY_DISTANCE_M)) distinctCount++;
+    if (distinctCount / shape.points.length >= minRatio) return true;
   }
   return false;
 }

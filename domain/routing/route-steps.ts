@@ -1,30 +1,35 @@
-import { calculateBearingDeg, calculateTurnDeg } from '../geometry/coordinates';
-import { createLineLocator } from '../geometry/polyline';
+import { calculateTurnDeg } from '../geometry/coordinates';
 import type { Maneuver, RouteStep } from '../schemas/route';
 import type { Edge, StreetGraph } from '../streets/street-graph';
 import type { PathLeg, TracedPath } from '../streets/street-path';
-import { countArcs, getStartJunction, type Topology } from '../streets/topology';
-
-/** Junctions so close together that one prompt covers them. */
-interface DecisionPoint {
-  startM: number;
-  endM: number;
-  hasCrossing: boolean;
-}
+import { type Arc, countArcs, getStartJunction, reverseArc, type Topology } from '../streets/topology';
+import { type Corner, listCorners } from './route-corners';
 
 type Way = Pick<RouteStep, 'streetName' | 'wayKind'>;
 
-/** Bearings are taken over this distance, so that a kink at a kerb is not a turn. */
-const BEARING_WINDOW_M = 12;
-const MAX_JOG_M = 14;
-const MAX_CROSSING_M = 30;
+/** Where a path passes from one edge to the next. */
+interface Joint {
+  offsetM: number;
+  previousArc: Arc;
+  arc: Arc;
+  isChangeOfWay: boolean;
+}
+
+/** A corner belongs to the joints and kerbs within this distance of it. */
+const CORNER_REACH_M = 8;
+/** A change of name this near a turn is covered by the turn's prompt. */
+const TURN_REACH_M = 20;
 /** A step is named after the way that covers most of this distance after it. */
 const NAMING_WINDOW_M = 60;
 /** No prompt is given this near either end. */
 const END_MARGIN_M = 6;
+/** Equal slight turns within this distance are one curve. */
+const MAX_CURVE_LENGTH_M = 40;
 const SLIGHT_TURN_DEG = 30;
 const TURN_DEG = 55;
 const SHARP_TURN_DEG = 135;
+/** A branch that is less than this much sharper than the route could be mistaken for it. */
+const FORK_MARGIN_DEG = 20;
 
 function classifyTurn(turnDeg: number): Maneuver {
   const side = turnDeg < 0 ? 'left' : 'right';
@@ -34,14 +39,10 @@ function classifyTurn(turnDeg: number): Maneuver {
   return angleDeg < SHARP_TURN_DEG ? side : `sharp_${side}`;
 }
 
-function isSameWay(first: Edge, second: Edge): boolean {
-  return first.name === second.name && (first.kind === 'steps') === (second.kind === 'steps');
-}
-
 /** Returns the way with the greatest length between two offsets. */
 function findMainWay(legs: readonly PathLeg[], fromM: number, toM: number): Way {
   const lengthByWay = new Map<string, number>();
-  let main = { edge: legs[0]?.edge, lengthM: 0 };
+  let main: { edge?: Edge; lengthM: number } = { lengthM: 0 };
   for (const { edge, startM, endM } of legs) {
     if (startM >= toM) break;
     const overlapM = Math.min(toM, endM) - Math.max(fromM, startM);
@@ -56,102 +57,93 @@ function findMainWay(legs: readonly PathLeg[], fromM: number, toM: number): Way 
   return { streetName, wayKind: streetName && wayKind !== 'steps' ? 'street' : wayKind };
 }
 
-/** Returns where the route turns at a junction or changes way. */
-function listDecisionPoints(
-  topology: Topology,
-  legs: readonly PathLeg[],
-  lengthM: number,
-  getManeuver: (startM: number, endM: number) => Maneuver,
-): DecisionPoint[] {
-  const points: DecisionPoint[] = [];
-  let hasCrossing = false;
-  legs.forEach(({ arc, edge, startM }, index) => {
-    const previousEdge = legs[index - 1]?.edge;
-    if (!previousEdge || startM < END_MARGIN_M || startM > lengthM - END_MARGIN_M) return;
-    hasCrossing ||= previousEdge.kind === 'crossing';
-    const isAtCrossing = previousEdge.kind === 'crossing' || edge.kind === 'crossing';
-    const isAtFork = countArcs(topology, getStartJunction(topology, arc)) > 2;
-    const isDecision =
-      !isSameWay(previousEdge, edge) ||
-      ((isAtFork || isAtCrossing) && getManeuver(startM, startM) !== 'straight');
-    if (!isDecision) return;
-
-    const last = points[points.length - 1];
-    hasCrossing ||= last?.hasCrossing ?? false;
-    if (last && startM - last.startM <= (hasCrossing ? MAX_CROSSING_M : MAX_JOG_M)) {
-      last.endM = startM;
-      last.hasCrossing = hasCrossing;
-    } else {
-      points.push({ startM, endM: startM, hasCrossing: false });
-    }
-    hasCrossing = false;
+function listJoints(legs: readonly PathLeg[]): Joint[] {
+  return legs.slice(1).map(({ arc, edge, startM }, index) => {
+    const previous = legs[index]!;
+    const isChangeOfWay = edge.name !== previous.edge.name || edge.kind !== previous.edge.kind;
+    return { offsetM: startM, previousArc: previous.arc, arc, isChangeOfWay };
   });
-  return points;
 }
 
-/** Returns the turn prompts for a path. */
-export function buildRouteSteps(
-  graph: StreetGraph,
-  { path, legs, line, offsetsM }: TracedPath,
-): RouteStep[] {
-  const locatePoint = createLineLocator(line, offsetsM);
-  const getBearingDeg = (fromM: number, toM: number) =>
-    calculateBearingDeg(locatePoint(fromM), locatePoint(toM));
-  const getManeuver = (startM: number, endM: number) =>
-    classifyTurn(
-      calculateTurnDeg(
-        getBearingDeg(startM - BEARING_WINDOW_M, startM),
-        getBearingDeg(endM, endM + BEARING_WINDOW_M),
-      ),
-    );
+/** Returns whether another branch at the joint runs about as straight on as the route. */
+function isFork(topology: Topology, { previousArc, arc }: Joint, turnDeg: number): boolean {
+  const { arcOffsets, outgoingArcs, startBearingsDeg } = topology;
+  const junction = getStartJunction(topology, arc);
+  const backDeg = startBearingsDeg[reverseArc(previousArc)]!;
+  return outgoingArcs.subarray(arcOffsets[junction], arcOffsets[junction + 1]).some((branch) => {
+    const branchDeg = 180 - Math.abs(calculateTurnDeg(backDeg, startBearingsDeg[branch]!));
+    return branch !== arc && branchDeg < Math.abs(turnDeg) + FORK_MARGIN_DEG;
+  });
+}
 
-  const points = listDecisionPoints(graph.topology, legs, path.lengthM, getManeuver).map(
-    ({ startM, endM, hasCrossing }) => ({
-      startM,
-      endM,
-      hasCrossing,
-      maneuver: getManeuver(startM, endM),
-    }),
-  );
+/** Returns whether the walker could go wrong at `corner`, as opposed to following a bend. */
+function isDecision(topology: Topology, joints: readonly Joint[], corner: Corner): boolean {
+  const angleDeg = Math.abs(corner.turnDeg);
+  if (angleDeg < SLIGHT_TURN_DEG) return false;
+  return joints.some((joint) => {
+    const { offsetM, arc, isChangeOfWay } = joint;
+    if (offsetM < corner.startM - CORNER_REACH_M || offsetM > corner.endM + CORNER_REACH_M) return false;
+    if (angleDeg < TURN_DEG) return isFork(topology, joint, angleDeg);
+    return isChangeOfWay || countArcs(topology, getStartJunction(topology, arc)) > 2;
+  });
+}
+
+/** Returns the turns, and with an angle of 0 the changes of way that are not near one. */
+function listDecisionPoints(topology: Topology, { path, legs, line, offsetsM }: TracedPath): Corner[] {
+  const joints = listJoints(legs);
+  const turns = listCorners(line, offsetsM).filter((corner) => isDecision(topology, joints, corner));
+  const changesOfWay = joints
+    .filter(({ isChangeOfWay, offsetM }) => isChangeOfWay && turns.every((turn) => Math.abs(turn.offsetM - offsetM) > TURN_REACH_M))
+    .map(({ offsetM }) => ({ startM: offsetM, endM: offsetM, offsetM, turnDeg: 0 }));
+  return [...turns, ...changesOfWay]
+    .filter(({ offsetM }) => offsetM >= END_MARGIN_M && offsetM <= path.lengthM - END_MARGIN_M)
+    .sort((first, second) => first.offsetM - second.offsetM);
+}
+
+function isSameWay(first: Way, second: Way): boolean {
+  return first.streetName === second.streetName && first.wayKind === second.wayKind;
+}
+
+/** Returns whether `step` tells the walker nothing beyond `previous`. */
+function isRedundant(step: RouteStep, previous: RouteStep): boolean {
+  if (step.maneuver === 'straight') {
+    if (step.wayKind === 'steps') return previous.wayKind === 'steps';
+    return step.streetName === null || step.streetName === previous.streetName;
+  }
+  if (!step.maneuver.startsWith('slight') || !step.isSameWay) return false;
+  const isSameCurve = step.maneuver === previous.maneuver && step.offsetM - previous.offsetM <= MAX_CURVE_LENGTH_M;
+  return step.streetName !== null || isSameCurve;
+}
+
+/** Returns the turn prompts for a path. Each is given at the point where the line turns. */
+export function buildRouteSteps({ topology }: StreetGraph, traced: TracedPath): RouteStep[] {
+  const { path, legs } = traced;
+  const points = listDecisionPoints(topology, traced);
+  const crossings = legs.filter(({ edge }) => edge.kind === 'crossing');
+  const isOnCrossing = (offsetM: number) =>
+    crossings.some(({ startM, endM }) => startM <= offsetM && offsetM <= endM);
+
   function findWayAfter(offsetM: number): Way {
-    const nextTurn = points.find(
-      ({ startM, maneuver }) => startM > offsetM && maneuver !== 'straight',
-    );
-    return findMainWay(
-      legs,
-      offsetM,
-      Math.min(offsetM + NAMING_WINDOW_M, nextTurn?.startM ?? Infinity),
-    );
+    const nextTurn = points.find(({ startM, turnDeg }) => startM > offsetM && turnDeg !== 0);
+    return findMainWay(legs, offsetM, Math.min(offsetM + NAMING_WINDOW_M, nextTurn?.startM ?? Infinity));
   }
 
-  let currentWay = findWayAfter(0);
-  const steps: RouteStep[] = [{ maneuver: 'depart', ...currentWay, offsetM: 0 }];
-  for (const { startM, endM, hasCrossing, maneuver } of points) {
+  let previous: RouteStep = { maneuver: 'depart', ...findWayAfter(0), offsetM: 0 };
+  const steps = [previous];
+  for (const { startM, endM, offsetM, turnDeg } of points) {
     const way = findWayAfter(endM);
-    const offsetM = Math.round(startM);
-    const isNewWay =
-      way.streetName === null
-        ? way.wayKind === 'steps' && currentWay.wayKind !== 'steps'
-        : way.streetName !== currentWay.streetName;
-    const isChangeOfSide =
-      hasCrossing &&
-      Math.abs(
-        calculateTurnDeg(
-          getBearingDeg(startM - BEARING_WINDOW_M, startM),
-          getBearingDeg(startM, endM),
-        ),
-      ) >= TURN_DEG;
-
-    const isBendOfSameStreet =
-      maneuver.startsWith('slight') && way.streetName !== null && !isNewWay;
-
-    if ((maneuver !== 'straight' && !isBendOfSameStreet) || isNewWay) {
-      steps.push({ maneuver, streetName: way.streetName, wayKind: way.wayKind, offsetM });
-      currentWay = way;
-    } else if (isChangeOfSide) {
-      steps.push({ maneuver: 'straight', streetName: null, wayKind: 'crossing', offsetM });
-    }
+    const step = {
+      maneuver: classifyTurn(turnDeg),
+      ...way,
+      offsetM: Math.round(offsetM),
+      isAfterCrossing:
+        turnDeg !== 0 && way.wayKind !== 'crossing' && previous.wayKind !== 'crossing' && isOnCrossing(startM - CORNER_REACH_M / 2),
+      isSameWay: isSameWay(way, previous),
+    };
+    if (isRedundant(step, previous)) continue;
+    steps.push(step);
+    previous = step;
   }
   const offsetM = Math.round(path.lengthM);
-  return [...steps, { maneuver: 'arrive', streetName: null, wayKind: currentWay.wayKind, offsetM }];
+  return [...steps, { maneuver: 'arrive', streetName: null, wayKind: previous.wayKind, offsetM }];
 }

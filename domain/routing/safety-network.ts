@@ -1,34 +1,50 @@
 import { createLineLocator } from '../geometry/polyline';
 import type { Polygon } from '../schemas/feature';
 import { type Edge, getEdge, type StreetGraph } from '../streets/street-graph';
-import { createScoringArea, type ScoringArea, type ScoringFeature, scoreSample } from './scoring';
+import { createScoringArea, FEATURE_POINTS, type RouteSample, type ScoringArea, type ScoringFeature, scoreSample } from './scoring';
 
 /** A street graph with the features that count now. Reuse it until they or the boundary change. */
 export interface SafetyNetwork {
   graph: StreetGraph;
   area: ScoringArea;
-  /** Returns the mean sample points along an edge, from 0 to 10. It guides the search only. */
+  /** Returns the mean points, from 0 to 10, of the features that can see an edge. */
   getEdgePoints(edgeIndex: number): number;
+  /** Returns the share of an edge that is out of other people's sight. */
+  getIsolatedRatio(edgeIndex: number): number;
   /** Returns the search's cost for a metre of an edge, which falls as its points rise. */
   getEdgeWeight(edgeIndex: number): number;
 }
 
 const EDGE_SAMPLE_INTERVAL_M = 10;
-/** A metre costs `exp(-0.4 × points)`. A linear cost would barely move a route off the shortest. */
-const WEIGHT_DECAY_PER_POINT = 0.4;
-const TUNNEL_WEIGHT = 2;
+/** A metre costs `exp(-0.45 × points)`. A linear cost would barely move a route off the shortest. */
+const WEIGHT_DECAY_PER_POINT = 0.45;
+const ISOLATION_SURCHARGE = 0.5;
 const UNSCORED = -1;
 
-function calculateEdgePoints(area: ScoringArea, { line, lengthM, isTunnel }: Edge): number {
-  // Features above ground are within range of a tunnel, but neither light nor watch it.
-  if (isTunnel) return 0;
-  const locatePoint = createLineLocator(line);
-  const sampleCount = Math.max(1, Math.round(lengthM / EDGE_SAMPLE_INTERVAL_M));
+/**
+ * Features score through walls, hedges and the ground. Only a camera, and a light with it, is taken to
+ * see an isolated way in the open air, which is not isolated where it has both.
+ */
+function assessSample({ isTunnel, isolation }: Edge, { points, types }: RouteSample) {
+  if (!isTunnel && !isolation) return { points, isIsolated: false };
+  const isWatched = !isTunnel && isolation !== 'passage' && types.includes('cctv');
+  if (!isWatched) return { points: 0, isIsolated: true };
+  const isLit = types.includes('light');
+  return { points: FEATURE_POINTS.cctv + (isLit ? FEATURE_POINTS.light : 0), isIsolated: !isLit };
+}
+
+function measureEdge(area: ScoringArea, edge: Edge) {
+  const locatePoint = createLineLocator(edge.line);
+  const sampleCount = Math.max(1, Math.round(edge.lengthM / EDGE_SAMPLE_INTERVAL_M));
   let totalPoints = 0;
+  let isolatedCount = 0;
   for (let index = 0; index < sampleCount; index++) {
-    totalPoints += scoreSample(area, locatePoint(((index + 0.5) / sampleCount) * lengthM)).points;
+    const position = locatePoint(((index + 0.5) / sampleCount) * edge.lengthM);
+    const { points, isIsolated } = assessSample(edge, scoreSample(area, position));
+    totalPoints += points;
+    isolatedCount += Number(isIsolated);
   }
-  return totalPoints / sampleCount;
+  return { points: totalPoints / sampleCount, isolatedRatio: isolatedCount / sampleCount };
 }
 
 /** Edges are scored on first use, so a route after an edit pays only for the streets near it. */
@@ -38,20 +54,25 @@ export function createSafetyNetwork(
   boundary: Polygon,
 ): SafetyNetwork {
   const area = createScoringArea(features, boundary);
-  const points = new Float64Array(graph.edges.length).fill(UNSCORED);
+  const points = new Float64Array(graph.edges.length);
+  const isolatedRatios = new Float64Array(graph.edges.length);
   const weights = new Float64Array(graph.edges.length).fill(UNSCORED);
 
   function scoreEdge(edgeIndex: number) {
-    const edge = getEdge(graph, edgeIndex);
-    const edgePoints = calculateEdgePoints(area, edge);
-    points[edgeIndex] = edgePoints;
-    weights[edgeIndex] = edge.isTunnel
-      ? TUNNEL_WEIGHT
-      : Math.exp(-WEIGHT_DECAY_PER_POINT * edgePoints);
+    const edge = measureEdge(area, getEdge(graph, edgeIndex));
+    points[edgeIndex] = edge.points;
+    isolatedRatios[edgeIndex] = edge.isolatedRatio;
+    weights[edgeIndex] = Math.exp(-WEIGHT_DECAY_PER_POINT * edge.points) * (1 + ISOLATION_SURCHARGE * edge.isolatedRatio);
   }
   const createGetter = (values: Float64Array) => (edgeIndex: number) => {
-    if (values[edgeIndex] === UNSCORED) scoreEdge(edgeIndex);
+    if (weights[edgeIndex] === UNSCORED) scoreEdge(edgeIndex);
     return values[edgeIndex]!;
   };
-  return { graph, area, getEdgePoints: createGetter(points), getEdgeWeight: createGetter(weights) };
+  return {
+    graph,
+    area,
+    getEdgePoints: createGetter(points),
+    getIsolatedRatio: createGetter(isolatedRatios),
+    getEdgeWeight: createGetter(weights),
+  };
 }

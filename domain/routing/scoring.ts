@@ -14,7 +14,7 @@ export const FEATURE_RADIUS_M: Record<FeatureType, number> = {
   safe_space: 150,
 };
 
-const FEATURE_POINTS: Record<FeatureType, number> = {
+export const FEATURE_POINTS: Record<FeatureType, number> = {
   cctv: 3,
   light: 2,
   guardian: 2,

@@ -13,10 +13,11 @@ import {
   getEdgeIndex,
   getEndJunction,
   getStartJunction,
+  isTurn,
   reverseArc,
   type Topology,
 } from '../streets/topology';
-import { calculateMerit } from './route-merit';
+import { calculateUtility } from './route-utility';
 import type { SafetyNetwork } from './safety-network';
 import { MAX_LENGTH_RATIO } from './scoring';
 
@@ -24,34 +25,43 @@ import { MAX_LENGTH_RATIO } from './scoring';
 interface ViaArc {
   arc: Arc;
   lengthM: number;
-  merit: number;
+  utility: number;
 }
 
-const TURN_COST = 5;
+const TURN_COST = 8;
+/** Several changes of direction at the junctions of one crossing make a single turn. */
+const TURNS_PER_JUNCTION_TURN = 0.6;
 /** Streets are not straight. Assuming so keeps the forward tree out of areas too far to use. */
 const TYPICAL_DETOUR_RATIO = 1.15;
 /**
  * A plateau is a stretch that both trees share. A path with a long one is the best way through its
  * area, while a path without one is another path plus a pointless detour.
  */
-const MIN_PLATEAU_RATIO = 0.02;
+const MIN_PLATEAU_RATIO = 0.01;
 /** An edge with no junction on it is in neither tree, so part of its length counts as plateau. */
 const VIA_ARC_PLATEAU_SHARE = 0.2;
 
-/** Returns, by junction, the sum of `points × metres` along the tree's path. */
-function accumulatePoints({ graph, getEdgePoints }: SafetyNetwork, tree: SearchTree): Float64Array {
+/** Returns, by junction, the totals along the tree's path. */
+function accumulateMeasures(network: SafetyNetwork, tree: SearchTree) {
+  const { topology } = network.graph;
   const { start, lastArcs, lengthsM, settledJunctions } = tree;
-  const totals = new Float64Array(graph.topology.junctionCount);
+  const pointMetres = new Float32Array(topology.junctionCount);
+  const isolatedM = new Float32Array(topology.junctionCount);
+  const turnCounts = new Uint16Array(topology.junctionCount);
   for (const junction of settledJunctions) {
     const arc = lastArcs[junction]!;
-    const points = getEdgePoints(getEdgeIndex(arc));
-    const parent = getStartJunction(graph.topology, arc);
-    totals[junction] =
-      getEdgeIndex(arc) === start.edge.index
-        ? points * lengthsM[junction]!
-        : totals[parent]! + points * (lengthsM[junction]! - lengthsM[parent]!);
+    const edgeIndex = getEdgeIndex(arc);
+    const isFirst = edgeIndex === start.edge.index;
+    const arcM = isFirst ? lengthsM[junction]! : topology.lengthsM[edgeIndex]!;
+    pointMetres[junction] = network.getEdgePoints(edgeIndex) * arcM;
+    isolatedM[junction] = network.getIsolatedRatio(edgeIndex) * arcM;
+    if (isFirst) continue;
+    const parent = getStartJunction(topology, arc);
+    pointMetres[junction]! += pointMetres[parent]!;
+    isolatedM[junction]! += isolatedM[parent]!;
+    turnCounts[junction] = turnCounts[parent]! + Number(isTurn(topology, lastArcs[parent]!, arc));
   }
-  return totals;
+  return { pointMetres, isolatedM, turnCounts };
 }
 
 /** Returns, by junction, the length of the forward path's end that the backward tree shares. */
@@ -76,8 +86,8 @@ function listViaArcs(
   const { topology } = network.graph;
   const { arcOffsets, outgoingArcs, isEdgeClosed } = topology;
   const end = backward.start;
-  const forwardPoints = accumulatePoints(network, forward);
-  const backwardPoints = accumulatePoints(network, backward);
+  const head = accumulateMeasures(network, forward);
+  const tail = accumulateMeasures(network, backward);
   const plateausM = measurePlateausM(network, forward, backward);
 
   const viaArcs: ViaArc[] = [];
@@ -103,11 +113,19 @@ function listViaArcs(
       if (!isLast && plateauM + VIA_ARC_PLATEAU_SHARE * arcM < MIN_PLATEAU_RATIO * shortestM)
         continue;
 
-      const totalPoints =
-        forwardPoints[junction]! +
-        network.getEdgePoints(edgeIndex) * arcM +
-        (isLast ? 0 : backwardPoints[next]!);
-      viaArcs.push({ arc, lengthM, merit: calculateMerit(totalPoints / lengthM, lengthM) });
+      const measures = {
+        lengthM,
+        pointMetres: head.pointMetres[junction]! + network.getEdgePoints(edgeIndex) * arcM,
+        isolatedM: head.isolatedM[junction]! + network.getIsolatedRatio(edgeIndex) * arcM,
+        turnCount: head.turnCounts[junction]! + Number(isTurn(topology, forward.lastArcs[junction]!, arc)),
+      };
+      if (!isLast) {
+        measures.pointMetres += tail.pointMetres[next]!;
+        measures.isolatedM += tail.isolatedM[next]!;
+        measures.turnCount += tail.turnCounts[next]! + Number(isTurn(topology, arc, reverseArc(backward.lastArcs[next]!)));
+      }
+      measures.turnCount *= TURNS_PER_JUNCTION_TURN;
+      viaArcs.push({ arc, lengthM, utility: calculateUtility(measures, shortestM) });
     }
   }
   return viaArcs;
@@ -129,7 +147,7 @@ function createLoopDetector(topology: Topology): (arcs: readonly Arc[]) => boole
 }
 
 /**
- * Returns loop-free paths in order of estimated merit. Two searches that prefer covered streets, one
+ * Returns loop-free paths in order of estimated utility. Two searches that prefer covered streets, one
  * from each end, give a path through every arc that both reach.
  */
 export function* findViaPathsInSteps(
@@ -156,7 +174,7 @@ export function* findViaPathsInSteps(
 
   yield;
   const viaArcs = listViaArcs(network, forward, backward, shortestM);
-  viaArcs.sort((first, second) => second.merit - first.merit);
+  viaArcs.sort((first, second) => second.utility - first.utility);
   return generatePaths(topology, forward, backward, viaArcs);
 }
 
@@ -171,8 +189,8 @@ function* generatePaths(
     const arcs = traceArcs(topology, forward, getStartJunction(topology, arc));
     arcs.push(arc);
     if (getEdgeIndex(arc) !== backward.start.edge.index) {
-      const tail = traceArcs(topology, backward, getEndJunction(topology, arc));
-      for (const tailArc of tail.reverse()) arcs.push(reverseArc(tailArc));
+      const tailArcs = traceArcs(topology, backward, getEndJunction(topology, arc));
+      for (const tailArc of tailArcs.reverse()) arcs.push(reverseArc(tailArc));
     }
     if (!hasLoop(arcs)) yield { arcs, start: forward.start, lengthM };
   }

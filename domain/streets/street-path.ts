@@ -72,7 +72,7 @@ function getSkippedM({ arcs, start }: StreetPath): number {
   return getDistanceToArcEndM(start, reverseArc(arcs[0]!));
 }
 
-function listPathLegs(graph: StreetGraph, path: StreetPath): PathLeg[] {
+export function listPathLegs(graph: StreetGraph, path: StreetPath): PathLeg[] {
   let offsetM = -getSkippedM(path);
   return path.arcs.map((arc) => {
     const edge = getEdge(graph, getEdgeIndex(arc));

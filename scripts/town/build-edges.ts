@@ -1,6 +1,5 @@
 import { calculateDistanceM, roundCoordinates } from '@domain/geometry/coordinates';
 import { interpolateCoordinates } from '@domain/geometry/polyline';
-import { MAX_STREET_POINT_COUNT } from '@domain/limits';
 import type { WayKind } from '@domain/streets/street-data';
 
 import { ALWAYS_OPEN, intersectMinutes, NEVER_OPEN } from './access-hours';
@@ -30,6 +29,8 @@ export interface ImportedEdge extends Surroundings {
   isTunnel: boolean;
 }
 
+/** What a function of 512 MiB holds beside the greatest number of features. */
+export const MAX_STREET_POINT_COUNT = 100_000;
 /** A gate restricts this much of the way on each side of it, so the rest can be walked up to it. */
 const GATE_REACH_M = 1;
 

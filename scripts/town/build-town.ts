@@ -63,7 +63,7 @@ export function buildTown(extract: Extract, settings: TownSettings): TownData {
   const bounds = calculateBounds(graph.edges.flatMap(({ line }) => line));
   return {
     config: {
-      formatVersion: 1,
+      formatVersion: 2,
       ...settings,
       credit: CREDIT,
       bounds,

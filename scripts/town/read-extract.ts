@@ -1,10 +1,15 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { SaxesParser } from 'saxes';
 
 import { addElement, createExtract, type Extract } from './extract';
+
+const MEGABYTE = 1024 * 1024;
+/** A larger file would take minutes to read, only to exceed the limit on street points. */
+const MAX_PBF_SIZE_MB = 15;
+const MAX_XML_SIZE_MB = 250;
 
 async function parsePbf(content: Buffer): Promise<Extract> {
   const extract = createExtract();
@@ -67,6 +72,11 @@ export async function readExtract(path: string): Promise<Extract> {
   const isPbf = /\.pbf$/i.test(path);
   if (!isPbf && !/\.osm$/i.test(path)) {
     throw new Error(`${path} must be an OpenStreetMap extract that ends in .osm.pbf or .osm`);
+  }
+  const maxSizeMb = isPbf ? MAX_PBF_SIZE_MB : MAX_XML_SIZE_MB;
+  const sizeMb = (await stat(path)).size / MEGABYTE;
+  if (sizeMb > maxSizeMb) {
+    throw new Error(`${path} is ${Math.ceil(sizeMb)} MB, and the limit is ${maxSizeMb} MB. Use an extract of a smaller area.`);
   }
   const content = await readFile(path);
   if (content.length === 0) throw new Error(`${path} is empty`);
