@@ -26,6 +26,8 @@ export const routeStepSchema = z.object({
   offsetM: z.number(),
   /** True when the maneuver is made on the far side of a road that the route crosses first. */
   isAfterCrossing: z.boolean().optional(),
+  /** True when the maneuver stays on the street or path that the route is already on. */
+  isSameWay: z.boolean().optional(),
 });
 export type RouteStep = z.infer<typeof routeStepSchema>;
 

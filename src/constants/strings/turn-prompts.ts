@@ -23,7 +23,7 @@ const STRAIGHT_INSTRUCTIONS: Record<RouteStep['wayKind'], string> = {
   crossing: 'Cross the road',
 };
 
-function composeManeuver({ maneuver, streetName, wayKind }: RouteStep, destination: string) {
+function composeManeuver({ maneuver, streetName, wayKind, isSameWay }: RouteStep, destination: string) {
   const name = wayKind === 'steps' ? null : streetName;
   switch (maneuver) {
     case 'arrive':
@@ -36,6 +36,8 @@ function composeManeuver({ maneuver, streetName, wayKind }: RouteStep, destinati
     case 'straight':
       return name ? `Continue along ${name}` : STRAIGHT_INSTRUCTIONS[wayKind];
     default:
+      if (isSameWay && name) return `${TURN_VERBS[maneuver]} to stay on ${name}`;
+      if (isSameWay && wayKind === 'path') return TURN_VERBS[maneuver];
       return TURN_VERBS[maneuver] + (name ? ` onto ${name}` : UNNAMED_WAY_PHRASES[wayKind]);
   }
 }
