@@ -4,7 +4,11 @@ import {
   calculateTurnDeg,
   type Coordinates,
 } from '../geometry/coordinates';
-import { interpolateCoordinates, projectOntoSegment } from '../geometry/polyline';
+import {
+  createLineLocator,
+  interpolateCoordinates,
+  projectOntoSegment,
+} from '../geometry/polyline';
 
 /** A change of direction that a walker notices. */
 export interface Corner {
@@ -25,9 +29,17 @@ interface Bend {
 const TOLERANCE_M = 2.5;
 /** Bends within this distance are walked as one movement. */
 const MAX_CORNER_LENGTH_M = 10;
+const MAX_SPIRAL_BEND_SEPARATION_M = 5;
+/** The line on the map shows a turn over about this distance before and after it. */
+const OUTLINE_WINDOW_M = 12;
+const MIN_OUTLINE_TURN_DEG = 20;
 
 /** Returns the indexes of the points between two that the Douglas–Peucker algorithm keeps. */
-function simplifyLine(line: readonly Coordinates[], firstIndex: number, lastIndex: number): number[] {
+function simplifyLine(
+  line: readonly Coordinates[],
+  firstIndex: number,
+  lastIndex: number,
+): number[] {
   const [from, to] = [line[firstIndex]!, line[lastIndex]!];
   let farthestIndex: number | null = null;
   let maxDistanceM = TOLERANCE_M;
@@ -68,12 +80,26 @@ function mergeBends(bends: readonly Bend[]): Corner {
   return { startM: bends[0]!.offsetM, endM: bends[bends.length - 1]!.offsetM, offsetM, turnDeg };
 }
 
-export function listCorners(line: readonly Coordinates[], offsetsM: readonly number[]): Corner[] {
+export function listCorners(line: readonly Coordinates[], offsetsM: number[]): Corner[] {
   const groups: Bend[][] = [];
   for (const bend of listBends(line, offsetsM)) {
     const group = groups[groups.length - 1];
-    if (group && bend.offsetM - group[0]!.offsetM <= MAX_CORNER_LENGTH_M) group.push(bend);
+    const isInGroup =
+      group &&
+      (bend.offsetM - group[0]!.offsetM <= MAX_CORNER_LENGTH_M ||
+        bend.offsetM - group[group.length - 1]!.offsetM <= MAX_SPIRAL_BEND_SEPARATION_M);
+    if (isInGroup) group.push(bend);
     else groups.push([bend]);
   }
-  return groups.map(mergeBends);
+  const locatePoint = createLineLocator(line, offsetsM);
+  return groups.map(mergeBends).map((corner) => {
+    const point = locatePoint(corner.offsetM);
+    const outlineDeg = calculateTurnDeg(
+      calculateBearingDeg(locatePoint(corner.offsetM - OUTLINE_WINDOW_M), point),
+      calculateBearingDeg(point, locatePoint(corner.offsetM + OUTLINE_WINDOW_M)),
+    );
+    // A tight hook or a sidestep of a few metres is described by where it leads.
+    const isMisleading = outlineDeg * Math.sign(corner.turnDeg) < MIN_OUTLINE_TURN_DEG;
+    return isMisleading ? { ...corner, turnDeg: outlineDeg } : corner;
+  });
 }

@@ -1,9 +1,21 @@
 import type { StreetGraph } from '../streets/street-graph';
-import { listPathLegs, type PathLeg, type StreetPath, type TracedPath, tracePath } from '../streets/street-path';
+import {
+  listPathLegs,
+  type PathLeg,
+  type StreetPath,
+  type TracedPath,
+  tracePath,
+} from '../streets/street-path';
 import { getEdgeIndex } from '../streets/topology';
+import {
+  createRouteShape,
+  isDistinctShape,
+  measureHairpinM,
+  type RouteShape,
+  SHAPE_INTERVAL_M,
+} from './route-shape';
 import { countTurns } from './route-turns';
 import { calculateMeanPoints, calculateUtility, type RouteMeasures } from './route-utility';
-import { createRouteShape, hasBacktrack, isDistinctShape, type RouteShape } from './route-shape';
 import type { SafetyNetwork } from './safety-network';
 import {
   calculateRouteScore,
@@ -38,16 +50,25 @@ const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
 const UNSHARED_EDGE_MARGIN = 1.4;
 /** A smaller difference in isolated metres does not tell two routes apart. */
 const MIN_ISOLATION_DIFFERENCE_M = 20;
+/** A walker cuts a longer hairpin, unless the shortest route shows that it cannot be avoided. */
+const MAX_HAIRPIN_M = 20;
 
 function addShape(traced: TracedPath): TracedRoute {
   return { traced, shape: createRouteShape(traced.line, traced.offsetsM) };
 }
 
-function sumOverLegs(legs: readonly PathLeg[], getValuePerM: (edgeIndex: number) => number): number {
+function sumOverLegs(
+  legs: readonly PathLeg[],
+  getValuePerM: (edgeIndex: number) => number,
+): number {
   return legs.reduce((sum, leg) => sum + getValuePerM(leg.edge.index) * (leg.endM - leg.startM), 0);
 }
 
-function scoreRoute(network: SafetyNetwork, { traced, shape }: TracedRoute, shortestM: number): ScoredRoute {
+function scoreRoute(
+  network: SafetyNetwork,
+  { traced, shape }: TracedRoute,
+  shortestM: number,
+): ScoredRoute {
   const { path, legs, line, offsetsM } = traced;
   const samples = sampleRoute(network.area, line, offsetsM);
   const hasArc = new Uint8Array(network.graph.topology.endJunctions.length);
@@ -79,10 +100,16 @@ function calculateUnsharedRatio(graph: StreetGraph, path: StreetPath, other: Sco
 }
 
 /** Returns the shape of `path`, or null when it mostly follows one of `others`. */
-function traceDistinctRoute(graph: StreetGraph, path: StreetPath, others: readonly ScoredRoute[], minRatio: number): TracedRoute | null {
+function traceDistinctRoute(
+  graph: StreetGraph,
+  path: StreetPath,
+  others: readonly ScoredRoute[],
+  minRatio: number,
+): TracedRoute | null {
   // Comparing edges is cheap, and rejects most candidates before their geometry is built.
   const minUnsharedRatio = UNSHARED_EDGE_MARGIN * minRatio;
-  if (others.some((other) => calculateUnsharedRatio(graph, path, other) < minUnsharedRatio)) return null;
+  if (others.some((other) => calculateUnsharedRatio(graph, path, other) < minUnsharedRatio))
+    return null;
   const route = addShape(tracePath(graph, path));
   return others.every(({ shape }) => isDistinctShape(route.shape, shape, minRatio)) ? route : null;
 }
@@ -114,6 +141,7 @@ export function selectRoutes(
   const { graph } = network;
   const shortestM = shortestPath.path.lengthM;
   const shortest = scoreRoute(network, addShape(shortestPath), shortestM);
+  const maxHairpinM = measureHairpinM(shortest.shape, MAX_HAIRPIN_M) + SHAPE_INTERVAL_M;
   let selected = [shortest];
   let candidateCount = 0;
 
@@ -127,9 +155,12 @@ export function selectRoutes(
   for (const path of candidates) {
     if (++candidateCount > MAX_CANDIDATE_COUNT) break;
     const candidate = traceDistinctRoute(graph, path, selected, getMinDistinctRatio(path));
-    if (!candidate || (hasBacktrack(candidate.shape) && !hasBacktrack(shortest.shape))) continue;
+    if (!candidate || measureHairpinM(candidate.shape, maxHairpinM) > maxHairpinM) continue;
 
-    selected = omitOverratedRoutes([...selected, scoreRoute(network, candidate, shortestM)], shortest);
+    selected = omitOverratedRoutes(
+      [...selected, scoreRoute(network, candidate, shortestM)],
+      shortest,
+    );
     if (selected.length === MAX_ROUTE_COUNT) break;
   }
   return rankRoutes(selected);

@@ -7,9 +7,9 @@ export interface RouteShape {
   metresPerLon: number;
 }
 
-const SHAPE_INTERVAL_M = 10;
-const BACKTRACK_WALKED_M = 150;
-const BACKTRACK_GAP_M = 40;
+export const SHAPE_INTERVAL_M = 10;
+/** Walking round three sides of a square block is 3 times the distance between its ends. */
+const HAIRPIN_LENGTH_RATIO = 4;
 /** The two pavements of one street are within this distance, and count as the same way. */
 const SAME_WAY_DISTANCE_M = 30;
 
@@ -18,8 +18,14 @@ export function createRouteShape(line: readonly Coordinates[], offsetsM?: number
   return { points: sampleLine(line, SHAPE_INTERVAL_M, offsetsM), metresPerLon };
 }
 
+function measureGapM(metresPerLon: number, from: Coordinates, to: Coordinates): number {
+  const eastM = (to.lon - from.lon) * metresPerLon;
+  const northM = (to.lat - from.lat) * METRES_PER_DEGREE;
+  return Math.sqrt(eastM * eastM + northM * northM);
+}
+
 /** Returns whether a point of the shape from `startIndex` on is within `radiusM` of `point`. */
-function passesNear(
+export function passesNear(
   { points, metresPerLon }: RouteShape,
   startIndex: number,
   point: Coordinates,
@@ -27,10 +33,7 @@ function passesNear(
 ) {
   let index = startIndex;
   while (index < points.length) {
-    const other = points[index]!;
-    const eastM = (other.lon - point.lon) * metresPerLon;
-    const northM = (other.lat - point.lat) * METRES_PER_DEGREE;
-    const distanceM = Math.sqrt(eastM * eastM + northM * northM);
+    const distanceM = measureGapM(metresPerLon, point, points[index]!);
     if (distanceM <= radiusM) return true;
     // The line cannot close the gap in fewer points than this.
     index += Math.ceil((distanceM - radiusM) / SHAPE_INTERVAL_M);
@@ -38,12 +41,23 @@ function passesNear(
   return false;
 }
 
-/** Returns whether 150 m or more of the route ends within 40 m of where it began. */
-export function hasBacktrack(shape: RouteShape): boolean {
-  const indexGap = BACKTRACK_WALKED_M / SHAPE_INTERVAL_M;
-  return shape.points.some((point, index) =>
-    passesNear(shape, index + indexGap, point, BACKTRACK_GAP_M),
-  );
+/**
+ * Returns the most by which a part of the route is longer than 4 times the distance between its ends,
+ * or `minExcessM` when that is greater.
+ */
+export function measureHairpinM({ points, metresPerLon }: RouteShape, minExcessM: number): number {
+  const maxGainPerPointM = (1 + HAIRPIN_LENGTH_RATIO) * SHAPE_INTERVAL_M;
+  let maxExcessM = minExcessM;
+  points.forEach((point, startIndex) => {
+    let index = startIndex + Math.ceil(maxExcessM / SHAPE_INTERVAL_M);
+    while (index < points.length) {
+      const gapM = measureGapM(metresPerLon, point, points[index]!);
+      const excessM = (index - startIndex) * SHAPE_INTERVAL_M - HAIRPIN_LENGTH_RATIO * gapM;
+      maxExcessM = Math.max(maxExcessM, excessM);
+      index += 1 + Math.floor((maxExcessM - excessM) / maxGainPerPointM);
+    }
+  });
+  return maxExcessM;
 }
 
 /** Returns whether at least `minRatio` of `shape` runs away from `otherShape`. */

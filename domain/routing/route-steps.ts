@@ -2,7 +2,13 @@ import { calculateTurnDeg } from '../geometry/coordinates';
 import type { Maneuver, RouteStep } from '../schemas/route';
 import type { Edge, StreetGraph } from '../streets/street-graph';
 import type { PathLeg, TracedPath } from '../streets/street-path';
-import { type Arc, countArcs, getStartJunction, reverseArc, type Topology } from '../streets/topology';
+import {
+  type Arc,
+  countArcs,
+  getStartJunction,
+  reverseArc,
+  type Topology,
+} from '../streets/topology';
 import { type Corner, listCorners } from './route-corners';
 
 type Way = Pick<RouteStep, 'streetName' | 'wayKind'>;
@@ -82,18 +88,27 @@ function isDecision(topology: Topology, joints: readonly Joint[], corner: Corner
   if (angleDeg < SLIGHT_TURN_DEG) return false;
   return joints.some((joint) => {
     const { offsetM, arc, isChangeOfWay } = joint;
-    if (offsetM < corner.startM - CORNER_REACH_M || offsetM > corner.endM + CORNER_REACH_M) return false;
+    if (offsetM < corner.startM - CORNER_REACH_M || offsetM > corner.endM + CORNER_REACH_M)
+      return false;
     if (angleDeg < TURN_DEG) return isFork(topology, joint, angleDeg);
     return isChangeOfWay || countArcs(topology, getStartJunction(topology, arc)) > 2;
   });
 }
 
 /** Returns the turns, and with an angle of 0 the changes of way that are not near one. */
-function listDecisionPoints(topology: Topology, { path, legs, line, offsetsM }: TracedPath): Corner[] {
+function listDecisionPoints(
+  topology: Topology,
+  { path, legs, line, offsetsM }: TracedPath,
+): Corner[] {
   const joints = listJoints(legs);
-  const turns = listCorners(line, offsetsM).filter((corner) => isDecision(topology, joints, corner));
+  const turns = listCorners(line, offsetsM).filter((corner) =>
+    isDecision(topology, joints, corner),
+  );
   const changesOfWay = joints
-    .filter(({ isChangeOfWay, offsetM }) => isChangeOfWay && turns.every((turn) => Math.abs(turn.offsetM - offsetM) > TURN_REACH_M))
+    .filter(
+      ({ isChangeOfWay, offsetM }) =>
+        isChangeOfWay && turns.every((turn) => Math.abs(turn.offsetM - offsetM) > TURN_REACH_M),
+    )
     .map(({ offsetM }) => ({ startM: offsetM, endM: offsetM, offsetM, turnDeg: 0 }));
   return [...turns, ...changesOfWay]
     .filter(({ offsetM }) => offsetM >= END_MARGIN_M && offsetM <= path.lengthM - END_MARGIN_M)
@@ -111,7 +126,8 @@ function isRedundant(step: RouteStep, previous: RouteStep): boolean {
     return step.streetName === null || step.streetName === previous.streetName;
   }
   if (!step.maneuver.startsWith('slight') || !step.isSameWay) return false;
-  const isSameCurve = step.maneuver === previous.maneuver && step.offsetM - previous.offsetM <= MAX_CURVE_LENGTH_M;
+  const isSameCurve =
+    step.maneuver === previous.maneuver && step.offsetM - previous.offsetM <= MAX_CURVE_LENGTH_M;
   return step.streetName !== null || isSameCurve;
 }
 
@@ -125,7 +141,11 @@ export function buildRouteSteps({ topology }: StreetGraph, traced: TracedPath): 
 
   function findWayAfter(offsetM: number): Way {
     const nextTurn = points.find(({ startM, turnDeg }) => startM > offsetM && turnDeg !== 0);
-    return findMainWay(legs, offsetM, Math.min(offsetM + NAMING_WINDOW_M, nextTurn?.startM ?? Infinity));
+    return findMainWay(
+      legs,
+      offsetM,
+      Math.min(offsetM + NAMING_WINDOW_M, nextTurn?.startM ?? Infinity),
+    );
   }
 
   let previous: RouteStep = { maneuver: 'depart', ...findWayAfter(0), offsetM: 0 };
@@ -137,7 +157,10 @@ export function buildRouteSteps({ topology }: StreetGraph, traced: TracedPath): 
       ...way,
       offsetM: Math.round(offsetM),
       isAfterCrossing:
-        turnDeg !== 0 && way.wayKind !== 'crossing' && previous.wayKind !== 'crossing' && isOnCrossing(startM - CORNER_REACH_M / 2),
+        turnDeg !== 0 &&
+        way.wayKind !== 'crossing' &&
+        previous.wayKind !== 'crossing' &&
+        isOnCrossing(startM - CORNER_REACH_M / 2),
       isSameWay: isSameWay(way, previous),
     };
     if (isRedundant(step, previous)) continue;

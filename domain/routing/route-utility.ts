@@ -11,7 +11,7 @@ export interface RouteMeasures {
 const BASE_POINTS = 0.02;
 const LENGTH_EXPONENT = 0.25;
 const ISOLATED_METRE_COST = 0.6;
-const TURN_COST = 11;
+const TURN_COST = 9;
 
 export function calculateMeanPoints({ pointMetres, lengthM }: RouteMeasures): number {
   return pointMetres / Math.max(1, lengthM);

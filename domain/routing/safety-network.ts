@@ -1,7 +1,14 @@
 import { createLineLocator } from '../geometry/polyline';
 import type { Polygon } from '../schemas/feature';
 import { type Edge, getEdge, type StreetGraph } from '../streets/street-graph';
-import { createScoringArea, FEATURE_POINTS, type RouteSample, type ScoringArea, type ScoringFeature, scoreSample } from './scoring';
+import {
+  createScoringArea,
+  FEATURE_POINTS,
+  type RouteSample,
+  type ScoringArea,
+  type ScoringFeature,
+  scoreSample,
+} from './scoring';
 
 /** A street graph with the features that count now. Reuse it until they or the boundary change. */
 export interface SafetyNetwork {
@@ -62,7 +69,9 @@ export function createSafetyNetwork(
     const edge = measureEdge(area, getEdge(graph, edgeIndex));
     points[edgeIndex] = edge.points;
     isolatedRatios[edgeIndex] = edge.isolatedRatio;
-    weights[edgeIndex] = Math.exp(-WEIGHT_DECAY_PER_POINT * edge.points) * (1 + ISOLATION_SURCHARGE * edge.isolatedRatio);
+    weights[edgeIndex] =
+      Math.exp(-WEIGHT_DECAY_PER_POINT * edge.points) *
+      (1 + ISOLATION_SURCHARGE * edge.isolatedRatio);
   }
   const createGetter = (values: Float64Array) => (edgeIndex: number) => {
     if (weights[edgeIndex] === UNSCORED) scoreEdge(edgeIndex);

@@ -117,12 +117,15 @@ function listViaArcs(
         lengthM,
         pointMetres: head.pointMetres[junction]! + network.getEdgePoints(edgeIndex) * arcM,
         isolatedM: head.isolatedM[junction]! + network.getIsolatedRatio(edgeIndex) * arcM,
-        turnCount: head.turnCounts[junction]! + Number(isTurn(topology, forward.lastArcs[junction]!, arc)),
+        turnCount:
+          head.turnCounts[junction]! + Number(isTurn(topology, forward.lastArcs[junction]!, arc)),
       };
       if (!isLast) {
         measures.pointMetres += tail.pointMetres[next]!;
         measures.isolatedM += tail.isolatedM[next]!;
-        measures.turnCount += tail.turnCounts[next]! + Number(isTurn(topology, arc, reverseArc(backward.lastArcs[next]!)));
+        measures.turnCount +=
+          tail.turnCounts[next]! +
+          Number(isTurn(topology, arc, reverseArc(backward.lastArcs[next]!)));
       }
       measures.turnCount *= TURNS_PER_JUNCTION_TURN;
       viaArcs.push({ arc, lengthM, utility: calculateUtility(measures, shortestM) });

@@ -26,7 +26,9 @@ function convertToMinutes(time: string): number {
 }
 
 function formatMinutes(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60].map((part) => `${part}`.padStart(2, '0')).join(':');
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map((part) => `${part}`.padStart(2, '0'))
+    .join(':');
 }
 
 /** Returns the minutes that an OpenStreetMap time condition covers, or null when it is unreadable. */

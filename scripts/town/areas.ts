@@ -44,7 +44,9 @@ export function listAreas(extract: Extract, isMatch: (tags: Tags) => boolean): A
   return [
     ...[...extract.ways.values()]
       .filter(({ tags, refs }) => refs[0] === refs.at(-1) && isMatch(tags))
-      .flatMap(({ tags, refs }) => buildRings(extract, [refs]).map((ring) => createArea(tags, [ring]))),
+      .flatMap(({ tags, refs }) =>
+        buildRings(extract, [refs]).map((ring) => createArea(tags, [ring])),
+      ),
     ...extract.multipolygons
       .filter(({ tags }) => isMatch(tags))
       .flatMap((multipolygon) =>

@@ -49,13 +49,14 @@ export function buildBarriers(extract: Extract): Coordinates[][] {
       .filter(({ tags }) => isMatch(tags) && !isTunnel(tags) && !isSet(tags.bridge))
       .flatMap(({ refs }) => splitAtMissingNodes(extract, refs));
   const stations = [...extract.nodes.values()].filter(
-    ({ tags }) => (tags.railway === 'station' || tags.railway === 'halt') && tags.station !== 'subway',
+    ({ tags }) =>
+      (tags.railway === 'station' || tags.railway === 'halt') && tags.station !== 'subway',
   );
 
   const centreLines = [
     ...listLines((tags) => WATERWAYS.has(tags.waterway ?? '')),
-    ...listLines((tags) => RAILWAYS.has(tags.railway ?? '') && !isSet(tags.embedded)).flatMap((line) =>
-      omitNearStations(line, stations),
+    ...listLines((tags) => RAILWAYS.has(tags.railway ?? '') && !isSet(tags.embedded)).flatMap(
+      (line) => omitNearStations(line, stations),
     ),
   ];
   return [

@@ -85,7 +85,9 @@ function listSegments(
     const from = nodes[index]!;
     const gates = isOutline ? [] : [from.tags, to.tags];
     const surroundings = findSurroundings(tags, hasDoor, from, to);
-    const openMinutes = [wayMinutes, surroundings.openMinutes, ...gates.map(getNodeMinutes)].reduce(intersectMinutes);
+    const openMinutes = [wayMinutes, surroundings.openMinutes, ...gates.map(getNodeMinutes)].reduce(
+      intersectMinutes,
+    );
     if (!openMinutes.includes(1)) return [];
     return {
       from,

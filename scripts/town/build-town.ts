@@ -46,7 +46,9 @@ function listPositions(extract: Extract, name: string, isMatch: (tags: Tags) => 
 
 /** Returns a street point in the densest cluster of places, or of junctions if there are none. */
 function findCentre(graph: StreetGraph, places: PlaceData): Coordinates {
-  const namedPlaces = parsePlaces(places).filter(({ category }) => category !== 'address');
+  const namedPlaces = parsePlaces(places).filter(
+    ({ category }) => category !== 'address' && category !== 'postcode',
+  );
   const points: Coordinates[] =
     namedPlaces.length > 0 ? namedPlaces : graph.edges.flatMap(({ line }) => line.slice(0, 1));
   const index = createPointIndex(points, CLUSTER_RADIUS_M);

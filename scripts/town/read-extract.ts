@@ -76,7 +76,9 @@ export async function readExtract(path: string): Promise<Extract> {
   const maxSizeMb = isPbf ? MAX_PBF_SIZE_MB : MAX_XML_SIZE_MB;
   const sizeMb = (await stat(path)).size / MEGABYTE;
   if (sizeMb > maxSizeMb) {
-    throw new Error(`${path} is ${Math.ceil(sizeMb)} MB, and the limit is ${maxSizeMb} MB. Use an extract of a smaller area.`);
+    throw new Error(
+      `${path} is ${Math.ceil(sizeMb)} MB, and the limit is ${maxSizeMb} MB. Use an extract of a smaller area.`,
+    );
   }
   const content = await readFile(path);
   if (content.length === 0) throw new Error(`${path} is empty`);

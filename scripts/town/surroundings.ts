@@ -21,7 +21,9 @@ export interface Surroundings {
 }
 
 const PARK_VALUES = new Set(
-  'park garden nature_reserve common golf_course recreation_ground allotments forest wood cemetery grave_yard'.split(' '),
+  'park garden nature_reserve common golf_course recreation_ground allotments forest wood cemetery grave_yard'.split(
+    ' ',
+  ),
 );
 const OPEN_SIDED_BUILDINGS = new Set(['roof', 'canopy', 'carport', 'bridge', 'ruins']);
 const OFF_ROAD_HIGHWAYS = new Set([...PATH_HIGHWAYS, 'pedestrian', 'service']);
@@ -40,7 +42,8 @@ function isShoppingCentre({ shop, building }: Tags): boolean {
 }
 
 function isEnclosedBuilding(tags: Tags): boolean {
-  const isAtStreetLevel = !isTunnel(tags) && !(Number(tags.layer) < 0) && !(Number(tags['building:min_level']) > 0);
+  const isAtStreetLevel =
+    !isTunnel(tags) && !(Number(tags.layer) < 0) && !(Number(tags['building:min_level']) > 0);
   return isSet(tags.building) && !OPEN_SIDED_BUILDINGS.has(tags.building ?? '') && isAtStreetLevel;
 }
 
@@ -67,7 +70,10 @@ function getTaggedIsolation(way: Tags): Isolation | null {
 }
 
 export function createSurroundingsFinder(extract: Extract) {
-  const areas = listAreas(extract, (tags) => isPark(tags) || isEnclosedBuilding(tags) || isShoppingCentre(tags));
+  const areas = listAreas(
+    extract,
+    (tags) => isPark(tags) || isEnclosedBuilding(tags) || isShoppingCentre(tags),
+  );
   const findAreas = createAreaFinder(areas);
   const minutesByArea = new Map<Area, OpenMinutes>();
 
@@ -97,7 +103,8 @@ export function createSurroundingsFinder(extract: Extract) {
     let isolation = getTaggedIsolation(way);
     let openMinutes = ALWAYS_OPEN;
     const isBesideRoad = way.footway === 'sidewalk' || getWayKind(way) === 'crossing';
-    if (isBesideRoad || !OFF_ROAD_HIGHWAYS.has(way.highway ?? '')) return { isolation, openMinutes };
+    if (isBesideRoad || !OFF_ROAD_HIGHWAYS.has(way.highway ?? ''))
+      return { isolation, openMinutes };
 
     for (const area of listEnclosingAreas(from, to)) {
       if (isEnclosedBuilding(area.tags)) {

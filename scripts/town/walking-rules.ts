@@ -1,6 +1,15 @@
 import type { WayKind } from '@domain/streets/street-data';
 
-import { ALWAYS_OPEN, getAccessMinutes, getFootAccess, getOpeningMinutes, getUnlockedMinutes, intersectMinutes, NEVER_OPEN, type OpenMinutes } from './access-hours';
+import {
+  ALWAYS_OPEN,
+  getAccessMinutes,
+  getFootAccess,
+  getOpeningMinutes,
+  getUnlockedMinutes,
+  intersectMinutes,
+  NEVER_OPEN,
+  type OpenMinutes,
+} from './access-hours';
 import type { Tags } from './extract';
 
 export const MAJOR_HIGHWAYS = ['trunk', 'primary', 'secondary', 'tertiary'].flatMap((highway) => [
@@ -49,7 +58,9 @@ function getSpeedLimitKmh({ maxspeed = '', 'maxspeed:type': limitType = '' }: Ta
 
 function isFastRoadWithoutPavement(tags: Tags): boolean {
   const highway = tags.highway ?? '';
-  const pavements = ['', ':both', ':left', ':right'].flatMap((side) => tags[`sidewalk${side}`] ?? []);
+  const pavements = ['', ':both', ':left', ':right'].flatMap(
+    (side) => tags[`sidewalk${side}`] ?? [],
+  );
   const hasPavement = pavements.some((value) => !['no', 'none', 'separate'].includes(value));
   if (hasPavement || PATH_HIGHWAYS.includes(highway) || tags.foot === 'designated') return false;
 
@@ -65,7 +76,9 @@ function isFastRoadWithoutPavement(tags: Tags): boolean {
 }
 
 function getPassableMinutes(tags: Tags): OpenMinutes {
-  return [getAccessMinutes(tags), getUnlockedMinutes(tags), getOpeningMinutes(tags)].reduce(intersectMinutes);
+  return [getAccessMinutes(tags), getUnlockedMinutes(tags), getOpeningMinutes(tags)].reduce(
+    intersectMinutes,
+  );
 }
 
 /** Returns when a walker can use a way, as far as its own tags tell. */

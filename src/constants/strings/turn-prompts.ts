@@ -23,7 +23,10 @@ const STRAIGHT_INSTRUCTIONS: Record<RouteStep['wayKind'], string> = {
   crossing: 'Cross the road',
 };
 
-function composeManeuver({ maneuver, streetName, wayKind, isSameWay }: RouteStep, destination: string) {
+function composeManeuver(
+  { maneuver, streetName, wayKind, isSameWay }: RouteStep,
+  destination: string,
+) {
   const name = wayKind === 'steps' ? null : streetName;
   switch (maneuver) {
     case 'arrive':

@@ -60,7 +60,7 @@ it('announces steps', () => {
   );
 });
 
-it('merges the two turns of a crossing into one prompt', () => {
+it('gives the side of each turn where the route changes pavement', () => {
   const drawing = `
      a
      |
@@ -70,7 +70,8 @@ it('merges the two turns of a crossing into one prompt', () => {
 
   expect(listPrompts(drawing, { ab: FOOTWAY, bc: CROSSING, cz: FOOTWAY })).toEqual([
     '0 depart path',
-    '80 straight crossing',
+    '80 right crossing',
+    '100 left path',
     '180 arrive path',
   ]);
 });
