@@ -11,10 +11,13 @@ export interface EmailMessage {
   subject: string;
   text: string;
   html: string;
+  /** The local part of the Message-ID. Every attempt at one message must have the same. */
+  id?: string;
+  isUrgent?: boolean;
 }
 
 export interface EmailChannel {
-  /** Resolves once the SMTP server has accepted the message, and rejects otherwise. */
+  /** Resolves once the SMTP server has accepted the message, or rejects with a SendError. */
   send(message: EmailMessage): Promise<void>;
 }
 

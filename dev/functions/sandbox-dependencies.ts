@@ -1,3 +1,5 @@
+import { SendError } from '@domain/sos/send-outcome';
+
 import type { EmailChannel, FunctionDependencies } from '../../functions/dependencies';
 import { createSmtpChannel } from '../../functions/emails/smtp-channel';
 import { getSandboxTime } from '../control/sandbox';
@@ -5,7 +7,8 @@ import { DEV_EMAIL_SENDER, getFunctionsUrl, getHostAndPort } from '../stack-addr
 import { getRequestContext } from './request-context';
 
 const smtpChannel = createSmtpChannel(() => ({
-  url: `smtp://${getHostAndPort(getRequestContext().address, 'smtp')}`,
+  // The dev inbox has no certificate.
+  url: `smtp://${getHostAndPort(getRequestContext().address, 'smtp')}?requireTLS=false`,
   sender: DEV_EMAIL_SENDER,
 }));
 
@@ -14,6 +17,7 @@ const emailChannel: EmailChannel = {
     if (getRequestContext().sandbox.failingEmails.includes(message.to)) {
       throw new Error(`failingEmails includes ${message.to}`);
     }
+    if (message.to.endsWith('.invalid')) throw new SendError('unknown_address');
     await smtpChannel.send(message);
   },
 };

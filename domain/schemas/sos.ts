@@ -33,6 +33,8 @@ export const sosEventSchema = z.object({
   alertRound: z.number().int(),
   /** The time of the latest alert round. */
   alertedAt: timestampSchema.nullable(),
+  /** When the contacts that `needsReminder` selects are next e-mailed. Null after the last time. */
+  nextReminderAt: timestampSchema.nullable().default(null),
   /** The contacts picked for a practice. Null for a real SOS. */
   practiceContactLinkIds: z.array(idSchema).nullable(),
 });
@@ -46,7 +48,7 @@ export const alertDeliverySchema = z.object({
   kind: z.enum(['alert', 'resolved']),
   alertRound: z.number().int(),
   channel: z.enum(['push', 'email']),
-  /** `sent`: the channel accepted it. `failed`: every retry failed, and it is still retried. */
+  /** `sent`: the channel accepted it. `failed`: it is still retried while `nextAttemptAt` is set. */
   state: z.enum(['queued', 'sent', 'failed', 'viewed']),
   attempts: z.number().int(),
   /** Failed attempts on the current `channel`. */
@@ -56,6 +58,14 @@ export const alertDeliverySchema = z.object({
   /** When the contact first saw an alert of this SOS. Unlike `viewed`, it outlasts a new round. */
   seenAt: timestampSchema.nullable().default(null),
   acknowledgedAt: timestampSchema.nullable(),
+  /** A daily limit delayed the first attempt of this round, until `nextAttemptAt`. */
+  isSpaced: z.boolean().default(false),
+  /** False for a practice, and after the day's unlimited SOS events. */
+  hasReminders: z.boolean().default(false),
+  /** The reminders queued in this round. Above zero, the current message is a reminder. */
+  reminderCount: z.number().int().default(0),
+  /** The e-mail attempts at the current message that the SMTP server never confirmed. */
+  timedOutCount: z.number().int().default(0),
   updatedAt: timestampSchema,
 });
 export type AlertDelivery = z.infer<typeof alertDeliverySchema>;

@@ -1,10 +1,12 @@
 import type { DeliveryRecord } from '../schemas/sos-record';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import type { SendOutcome } from './send-outcome';
+import { MAX_TIMED_OUT_COUNT, type SendFailure, type SendOutcome } from './send-outcome';
 
 const RETRY_COUNT = 3;
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 const FAILED_RETRY_INTERVAL_MS = MINUTE_MS;
+/** A 5xx reply can come from a quota or a setting that is then fixed, so it has a few slow retries. */
+const PERMANENT_FAILURE_RETRY_INTERVAL_MS = 10 * MINUTE_MS;
 /** About a day of retries. An alert has no such limit: it is retried while its SOS is active. */
 const MAX_RESOLVED_FAILURE_COUNT = 24 * 60;
 
@@ -25,6 +27,10 @@ export function createDelivery(fields: DeliveryFields, now: number): DeliveryRec
     nextAttemptAt: now,
     seenAt: null,
     acknowledgedAt: null,
+    isSpaced: false,
+    hasReminders: false,
+    reminderCount: 0,
+    timedOutCount: 0,
     updatedAt: now,
   };
 }
@@ -39,12 +45,32 @@ export function renewDelivery(previous: DeliveryRecord, next: DeliveryRecord): D
     return { ...next, seenAt, acknowledgedAt, mayHaveArrived };
   }
   const state = previous.state === 'failed' ? 'failed' : 'queued';
-  return { ...previous, state, alertRound: next.alertRound, updatedAt: next.updatedAt };
+  const { alertRound, updatedAt } = next;
+  // A new trigger must not wait out the interval that follows a 5xx reply, or yesterday's spacing.
+  const latestAttemptAt = Math.max(next.nextAttemptAt ?? 0, updatedAt + FAILED_RETRY_INTERVAL_MS);
+  const nextAttemptAt = Math.min(previous.nextAttemptAt, latestAttemptAt);
+  return { ...previous, state, alertRound, reminderCount: 0, nextAttemptAt, updatedAt };
 }
 
-/** Only a new round changes the state of a delivery that the contact has seen. */
+/** Queues an e-mail and keeps the state. A message that is still to be sent needs no reminder. */
+export function queueReminder(alert: DeliveryRecord, now: number): DeliveryRecord {
+  if (alert.nextAttemptAt !== null) return alert;
+  return {
+    ...alert,
+    channel: 'email',
+    reminderCount: alert.reminderCount + 1,
+    failureCount: 0,
+    timedOutCount: 0,
+    nextAttemptAt: now,
+    updatedAt: now,
+  };
+}
+
+/** Only a new round changes the state of a delivery that was seen, or sent before a reminder. */
 function setState(delivery: DeliveryRecord, state: DeliveryRecord['state']): DeliveryRecord {
-  return delivery.state === 'viewed' ? delivery : { ...delivery, state };
+  return delivery.state === 'viewed' || delivery.state === 'sent'
+    ? delivery
+    : { ...delivery, state };
 }
 
 export function dropDelivery(delivery: DeliveryRecord, now: number): DeliveryRecord {
@@ -52,15 +78,24 @@ export function dropDelivery(delivery: DeliveryRecord, now: number): DeliveryRec
   return { ...setState(delivery, 'failed'), nextAttemptAt: null, updatedAt: now };
 }
 
-function applyFailure(delivery: DeliveryRecord, now: number): DeliveryRecord {
+function applyFailure(delivery: DeliveryRecord, failure: SendFailure, now: number): DeliveryRecord {
   const failureCount = delivery.failureCount + 1;
-  if (failureCount <= RETRY_COUNT)
-    return { ...delivery, failureCount, nextAttemptAt: now + RETRY_INTERVAL_MS };
+  const hasRetries = failureCount <= RETRY_COUNT;
+  const fail = (retryIntervalMs: number | null): DeliveryRecord => ({
+    ...setState(delivery, 'failed'),
+    failureCount,
+    nextAttemptAt: retryIntervalMs === null ? null : now + retryIntervalMs,
+  });
+
+  if (failure === 'unknown_address' || delivery.timedOutCount >= MAX_TIMED_OUT_COUNT)
+    return fail(null);
+  if (failure === 'rejected_permanently')
+    return fail(hasRetries ? PERMANENT_FAILURE_RETRY_INTERVAL_MS : null);
+  if (hasRetries) return { ...delivery, failureCount, nextAttemptAt: now + RETRY_INTERVAL_MS };
   if (delivery.channel === 'push')
     return { ...delivery, channel: 'email', failureCount: 0, nextAttemptAt: now };
   const isAbandoned = delivery.kind === 'resolved' && failureCount >= MAX_RESOLVED_FAILURE_COUNT;
-  const nextAttemptAt = isAbandoned ? null : now + FAILED_RETRY_INTERVAL_MS;
-  return { ...setState(delivery, 'failed'), failureCount, nextAttemptAt };
+  return fail(isAbandoned ? null : FAILED_RETRY_INTERVAL_MS);
 }
 
 /** `channel` is the one used: e-mail in place of push when the contact's handle has gone. */
@@ -78,11 +113,13 @@ export function applyOutcome(
     recordedAttempts: delivery.attempts,
     mayHaveArrived:
       delivery.mayHaveArrived || hasCrashedAttempt || outcome === 'sent' || outcome === 'timed_out',
+    timedOutCount:
+      delivery.timedOutCount + (outcome === 'timed_out' && channel === 'email' ? 1 : 0),
     updatedAt: now,
   };
   if (outcome === 'sent') return { ...setState(recordedDelivery, 'sent'), nextAttemptAt: null };
   if (outcome === 'dropped') return dropDelivery(recordedDelivery, now);
-  return applyFailure(recordedDelivery, now);
+  return applyFailure(recordedDelivery, outcome, now);
 }
 
 /** Attempts continue, because the message holds a link that the app's banner does not. */
@@ -96,7 +133,8 @@ export function applySeen(
   return {
     ...delivery,
     state: 'viewed',
-    mayHaveArrived: true,
+    // An alert that is seen only in the app, while its e-mail is spaced, needs no e-mail at its end.
+    mayHaveArrived: delivery.mayHaveArrived || !delivery.isSpaced,
     seenAt,
     acknowledgedAt,
     updatedAt: now,

@@ -1,9 +1,11 @@
 // Transitions of one SOS event. Each returns the event itself when it changes nothing.
+import { isDue } from '../due-time';
 import { isLocationStale } from '../location/ping-policy';
 import type { LocationFix } from '../schemas/location';
 import type { SosEvent } from '../schemas/sos';
 import type { SosRecord } from '../schemas/sos-record';
 import { MINUTE_MS, SECOND_MS } from '../time';
+import { calculateNextReminderAt } from './reminders';
 
 const SERVER_ACTIVATION_DELAY_MS = 10 * SECOND_MS;
 export const MIN_ALERT_INTERVAL_MS = MINUTE_MS;
@@ -39,6 +41,7 @@ export function createPendingSos(
     lastTriggeredAt: fields.startedAt,
     alertRound: 0,
     alertedAt: null,
+    nextReminderAt: null,
     practiceContactLinkIds: null,
     dueAt: fields.startedAt + SERVER_ACTIVATION_DELAY_MS,
     hasDelayedAlert: false,
@@ -90,6 +93,7 @@ function getEarliestAlertAt({ alertedAt }: SosRecord): number {
 function calculateDueAt(event: SosRecord, now: number): number | null {
   if (isPractice(event)) return now + MAX_PRACTICE_DURATION_MS;
   const dueTimes = event.hasDelayedAlert ? [getEarliestAlertAt(event)] : [];
+  if (event.nextReminderAt !== null) dueTimes.push(event.nextReminderAt);
   if (needsPosition(event)) {
     const isRecent = now - (event.alertedAt ?? now) < FAST_POSITION_POLL_DURATION_MS;
     dueTimes.push(now + (isRecent ? FAST_POSITION_POLL_INTERVAL_MS : MINUTE_MS));
@@ -104,12 +108,14 @@ function updateDueAt(event: SosRecord, now: number): SosRecord {
 /** Makes the event active and starts an alert round, or delays it until a minute after the last. */
 export function requestAlert(event: SosRecord, now: number): SosRecord {
   if (now < getEarliestAlertAt(event)) return updateDueAt({ ...event, hasDelayedAlert: true }, now);
+  const activatedAt = event.activatedAt ?? now;
   const alertedEvent: SosRecord = {
     ...event,
     state: 'active',
-    activatedAt: event.activatedAt ?? now,
+    activatedAt,
     alertRound: event.alertRound + 1,
     alertedAt: now,
+    nextReminderAt: isPractice(event) ? null : calculateNextReminderAt(activatedAt, now),
     hasDelayedAlert: false,
   };
   return updateDueAt(alertedEvent, now);
@@ -118,7 +124,7 @@ export function requestAlert(event: SosRecord, now: number): SosRecord {
 /** Cancels a pending event and resolves an active one. */
 export function endSos(event: SosRecord, now: number): SosRecord {
   if (!isSosOpen(event)) return event;
-  const endedEvent = { ...event, dueAt: null, hasDelayedAlert: false };
+  const endedEvent = { ...event, dueAt: null, nextReminderAt: null, hasDelayedAlert: false };
   return event.state === 'pending'
     ? { ...endedEvent, ...NO_POSITION, state: 'cancelled' }
     : { ...endedEvent, state: 'resolved', resolvedAt: now };
@@ -136,13 +142,19 @@ export function applyResolve(event: SosRecord, lastTriggerId: string, now: numbe
   return { ...endSos(event, now), state: 'resolved', resolvedAt: now };
 }
 
-/** Does what an active event is due for: a practice's end, a delayed alert or a position poll. */
+/** Does what an active event is due for: a practice's end, an alert, a reminder or a position poll. */
 export function applyActiveDueWork(
   event: SosRecord,
   liveFix: LocationFix | null,
   now: number,
 ): SosRecord {
   if (isPractice(event)) return endSos(event, now);
-  const locatedEvent = applyFix(event, liveFix, now);
-  return event.hasDelayedAlert ? requestAlert(locatedEvent, now) : updateDueAt(locatedEvent, now);
+  if (event.hasDelayedAlert && now >= getEarliestAlertAt(event))
+    return requestAlert(applyFix(event, liveFix, now), now);
+  // A declined contact can see the event's position, so a reminder must not advance it.
+  const locatedEvent = needsPosition(event) ? applyFix(event, liveFix, now) : event;
+  const nextReminderAt = isDue(event.nextReminderAt, now)
+    ? calculateNextReminderAt(event.activatedAt ?? now, now)
+    : event.nextReminderAt;
+  return updateDueAt({ ...locatedEvent, nextReminderAt }, now);
 }

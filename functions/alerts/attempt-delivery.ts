@@ -11,26 +11,29 @@ import {
 } from '@domain/schemas/sos-record';
 import { type User, userSchema } from '@domain/schemas/user';
 import { applyOutcome } from '@domain/sos/delivery-transitions';
+import { applyFix, isPractice } from '@domain/sos/event-transitions';
+import { needsReminder } from '@domain/sos/reminders';
 
 import { logCrash } from '../common/crash-log';
-import { parseDocument, parseDocuments } from '../common/documents';
+import { parseDocument } from '../common/documents';
+import { updateEmailProblem } from '../common/email-problem';
 import { getLinkReference, getUserReference } from '../common/references';
-import { getSosReference, readRealSosId } from '../common/sos-documents';
-import type { FunctionDependencies } from '../dependencies';
+import { getSosReference, readLiveFix, readRealSosId } from '../common/sos-documents';
+import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { buildAlertEmail } from '../emails/alert-email';
 import { buildAlertPush, buildResolvedPush } from '../emails/push-payloads';
 import { buildResolvedEmail } from '../emails/resolved-email';
 import { attemptWithLease } from '../scheduling/attempt-with-lease';
 import { scheduleWork } from '../scheduling/schedule-work';
 import {
-  getDeliveriesQuery,
   getDeliveryReference,
+  readDeliveries,
   readPushHandle,
   writeDelivery,
 } from './delivery-documents';
 
 interface Message {
-  kind: DeliveryRecord['kind'];
+  delivery: DeliveryRecord;
   walker: User;
   link: ContactLink;
   event: SosRecord;
@@ -38,41 +41,59 @@ interface Message {
   pushHandle: string | null;
 }
 
+async function readIsObsolete(
+  firestore: Firestore,
+  { delivery, link, event }: Pick<Message, 'delivery' | 'link' | 'event'>,
+): Promise<boolean> {
+  if (link.status === 'removed' || link.emailProblem === 'stopped') return true;
+  // A late "resolved" would say that the walker is safe during their next SOS.
+  if (delivery.kind === 'resolved') return (await readRealSosId(firestore, event.userId)) !== null;
+  if (event.state !== 'active') return true;
+  if (delivery.reminderCount === 0) return false;
+  return !needsReminder(delivery, link, await readDeliveries(firestore, event.id));
+}
+
 /** Returns null when the delivery must no longer be sent. */
 async function readMessage(
   firestore: Firestore,
-  { kind, userId, contactLinkId, sosId, channel }: DeliveryRecord,
+  delivery: DeliveryRecord,
 ): Promise<Message | null> {
   const [walkerSnapshot, linkSnapshot, eventSnapshot] = await Promise.all([
-    getUserReference(firestore, userId).get(),
-    getLinkReference(firestore, contactLinkId).get(),
-    getSosReference(firestore, sosId).get(),
+    getUserReference(firestore, delivery.userId).get(),
+    getLinkReference(firestore, delivery.contactLinkId).get(),
+    getSosReference(firestore, delivery.sosId).get(),
   ]);
   const walker = parseDocument(userSchema, walkerSnapshot);
   const link = parseDocument(contactLinkSchema, linkSnapshot);
   const event = parseDocument(sosRecordSchema, eventSnapshot);
-  if (!walker || !event || !link || link.status === 'removed') return null;
-  if (link.emailProblem === 'stopped') return null;
+  if (!walker || !event || !link) return null;
+  if (await readIsObsolete(firestore, { delivery, link, event })) return null;
 
-  // A late "resolved" would say that the walker is safe during their next SOS.
-  const isObsolete =
-    kind === 'alert' ? event.state !== 'active' : (await readRealSosId(firestore, userId)) !== null;
-  if (isObsolete) return null;
-
-  const pushHandle = channel === 'push' ? await readPushHandle(firestore, link) : null;
-  return { kind, walker, link, event, pushHandle };
+  const pushHandle = delivery.channel === 'push' ? await readPushHandle(firestore, link) : null;
+  return { delivery, walker, link, event, pushHandle };
 }
 
-async function sendMessage(
+async function buildEmail(
   dependencies: FunctionDependencies,
-  { kind, walker, link, event, pushHandle }: Message,
-): Promise<void> {
+  { delivery, walker, link, event }: Message,
+): Promise<EmailMessage> {
+  if (delivery.kind === 'resolved') return buildResolvedEmail(dependencies, walker, link, event);
+  const isReminder = delivery.reminderCount > 0;
+  const isLate = isReminder || delivery.isSpaced;
+  const liveFix = isLate ? await readLiveFix(dependencies, event.userId) : null;
+  const locatedEvent = applyFix(event, liveFix, dependencies.clock.now());
+  const email = await buildAlertEmail(dependencies, walker, link, locatedEvent);
+  return { ...email, isUrgent: !isPractice(event) };
+}
+
+async function sendMessage(dependencies: FunctionDependencies, message: Message): Promise<void> {
+  const { delivery, walker, link, event, pushHandle } = message;
   if (pushHandle) {
-    const buildPush = kind === 'alert' ? buildAlertPush : buildResolvedPush;
+    const buildPush = delivery.kind === 'alert' ? buildAlertPush : buildResolvedPush;
     return dependencies.pushChannel.send(pushHandle, buildPush(walker, link, event));
   }
-  const buildEmail = kind === 'alert' ? buildAlertEmail : buildResolvedEmail;
-  return dependencies.emailChannel.send(await buildEmail(dependencies, walker, link, event));
+  const id = `${delivery.id}.${delivery.alertRound}.${delivery.reminderCount}`;
+  return dependencies.emailChannel.send({ ...(await buildEmail(dependencies, message)), id });
 }
 
 async function attemptIfDue(
@@ -94,6 +115,11 @@ async function attemptIfDue(
       return 'sent';
     },
     async recordOutcome(transaction, leasedDelivery, outcome) {
+      // What was obsolete was a reminder, and a new round has taken its place since.
+      if (outcome === 'dropped' && leasedDelivery.alertRound !== delivery.alertRound)
+        return leasedDelivery.nextAttemptAt;
+      if (channel === 'email')
+        await updateEmailProblem(firestore, transaction, delivery.contactLinkId, outcome);
       const recordedDelivery = applyOutcome(leasedDelivery, channel, outcome, clock.now());
       writeDelivery(firestore, transaction, recordedDelivery);
       return recordedDelivery.nextAttemptAt;
@@ -119,9 +145,9 @@ export async function attemptDeliveries(
   dependencies: FunctionDependencies,
   sosId: string,
 ): Promise<void> {
-  const snapshot = await getDeliveriesQuery(dependencies.firestore, sosId).get();
+  const deliveries = await readDeliveries(dependencies.firestore, sosId);
   await Promise.all(
-    parseDocuments(deliveryRecordSchema, snapshot).map((delivery) => {
+    deliveries.map((delivery) => {
       const { id, attempts, nextAttemptAt } = delivery;
       const isFirstAttemptDelayed =
         attempts === 0 && !isDue(nextAttemptAt, dependencies.clock.now());

@@ -9,7 +9,7 @@ import { type DeliveryRecord, deliveryRecordSchema } from '@domain/schemas/sos-r
 import { userSchema } from '@domain/schemas/user';
 import { createDelivery } from '@domain/sos/delivery-transitions';
 
-import { encodeDocument, parseDocument } from '../common/documents';
+import { encodeDocument, parseDocument, parseDocuments } from '../common/documents';
 import { getUserReference } from '../common/references';
 import type { Transaction } from '../common/transaction';
 
@@ -26,6 +26,10 @@ export function getDeliveryReference(firestore: Firestore, key: DeliveryKey) {
 
 export function getDeliveriesQuery(firestore: Firestore, sosId: string) {
   return firestore.collection(COLLECTIONS.alertDeliveries).where('sosId', '==', sosId);
+}
+
+export async function readDeliveries(firestore: Firestore, sosId: string) {
+  return parseDocuments(deliveryRecordSchema, await getDeliveriesQuery(firestore, sosId).get());
 }
 
 export function writeDelivery(
@@ -60,7 +64,7 @@ export function queueAlertForNewLink(
   link: ContactLink,
   now: number,
 ): string {
-  const delivery = createAlertDelivery(event, link, 'email', now);
+  const delivery = { ...createAlertDelivery(event, link, 'email', now), hasReminders: true };
   writeDelivery(firestore, transaction, delivery);
   return delivery.id;
 }

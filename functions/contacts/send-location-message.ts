@@ -1,9 +1,7 @@
-import { logger } from 'firebase-functions/logger';
-import pTimeout from 'p-timeout';
-
 import { RefusalError } from '@domain/refusal';
 import { SECOND_MS } from '@domain/time';
 
+import { attemptSend } from '../common/attempt-send';
 import { consumeDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
 import { runTransaction } from '../common/transaction';
@@ -36,12 +34,9 @@ export const sendLocationMessage: CallableHandler<'sendLocationMessage'> = async
   await Promise.all(
     recipients.map(async (link) => {
       const email = buildLocationEmail(dependencies, user, link, message);
-      try {
-        await pTimeout(emailChannel.send(email), { milliseconds: SEND_TIMEOUT_MS });
-        sentContactLinkIds.push(link.id);
-      } catch (error) {
-        logger.warn(`The location message to contact link ${link.id} failed`, error);
-      }
+      const sending = emailChannel.send(email).then(() => 'sent' as const);
+      const outcome = await attemptSend('location', sending, SEND_TIMEOUT_MS);
+      if (outcome === 'sent') sentContactLinkIds.push(link.id);
     }),
   );
   return { sentContactLinkIds };

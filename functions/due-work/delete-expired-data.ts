@@ -1,7 +1,11 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  type BulkWriter,
+  GrpcStatus,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
-import { liveLocationSchema, locationPingSchema } from '@domain/schemas/location';
 import { type SosEvent, sosEventSchema } from '@domain/schemas/sos';
 import { NO_POSITION } from '@domain/sos/event-transitions';
 import {
@@ -23,8 +27,9 @@ const EXPIRING_COLLECTIONS = [
   COLLECTIONS.contactLinks,
 ];
 
-const pingAgeSchema = locationPingSchema.pick({ userId: true, recordedAt: true });
-const liveLocationAgeSchema = liveLocationSchema.pick({ recordedAt: true });
+/** The queries match only timestamps, and a schema would refuse one from before 1970. */
+const getRecordedAt = (document: QueryDocumentSnapshot): number =>
+  document.get('recordedAt').toMillis();
 
 async function* readPages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
   let page = (await query.limit(PAGE_SIZE).get()).docs;
@@ -34,25 +39,40 @@ async function* readPages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]>
   }
 }
 
-async function deleteDocuments(
+/** Writes each document on its own, so that a failure affects no other, and then throws the first. */
+async function writeDocuments(
+  query: Query,
+  write: (writer: BulkWriter, document: QueryDocumentSnapshot) => Promise<unknown> | null,
+): Promise<void> {
+  const writer = query.firestore.bulkWriter();
+  const errors: (Error & { code: GrpcStatus })[] = [];
+  for await (const page of readPages(query)) {
+    const writes = page.map((document) =>
+      write(writer, document)?.catch((error) => errors.push(error)),
+    );
+    await Promise.all([writer.flush(), ...writes]);
+  }
+  await writer.close();
+  // A document that was renewed or deleted since the read needs nothing more.
+  const error = errors.find(({ code }) => code !== GrpcStatus.FAILED_PRECONDITION);
+  if (error) throw error;
+}
+
+function deleteDocuments(
   query: Query,
   isExpired: (document: QueryDocumentSnapshot) => boolean = () => true,
 ): Promise<void> {
-  for await (const page of readPages(query)) {
-    const batch = query.firestore.batch();
-    // The precondition fails the batch if a document was renewed since the read.
-    for (const document of page.filter(isExpired))
-      batch.delete(document.ref, { lastUpdateTime: document.updateTime });
-    await batch.commit();
-  }
+  return writeDocuments(query, (writer, document) =>
+    isExpired(document)
+      ? writer.delete(document.ref, { lastUpdateTime: document.updateTime })
+      : null,
+  );
 }
 
-async function clearFields(query: Query, fields: Record<string, null>): Promise<void> {
-  for await (const page of readPages(query)) {
-    const batch = query.firestore.batch();
-    for (const document of page) batch.update(document.ref, fields);
-    await batch.commit();
-  }
+function clearFields(query: Query, fields: Record<string, null>): Promise<void> {
+  return writeDocuments(query, (writer, { ref, updateTime }) =>
+    writer.update(ref, fields, { lastUpdateTime: updateTime }),
+  );
 }
 
 /** Deletes positions, route plans and server records that are past their retention time. */
@@ -78,18 +98,24 @@ export async function deleteExpiredData({ firestore, clock }: FunctionDependenci
   const results = await Promise.allSettled([
     deleteDocuments(
       firestore.collection(COLLECTIONS.locationPings).where('recordedAt', '<', cutoff),
-      (document) => {
-        const { userId, recordedAt } = pingAgeSchema.parse(document.data());
-        return isPositionExpired(recordedAt, selectByUser(retainingEvents, userId), now);
-      },
+      (document) =>
+        isPositionExpired(
+          getRecordedAt(document),
+          selectByUser(retainingEvents, document.get('userId')),
+          now,
+        ),
     ),
     // During an SOS the last position stays, because the walker's phone may have died there.
     deleteDocuments(
       firestore.collection(COLLECTIONS.liveLocations).where('recordedAt', '<', cutoff),
-      (document) => {
-        const { recordedAt } = liveLocationAgeSchema.parse(document.data());
-        return isPositionExpired(recordedAt, selectByUser(activeEvents, document.id), now);
-      },
+      (document) =>
+        isPositionExpired(getRecordedAt(document), selectByUser(activeEvents, document.id), now),
+    ),
+    // A ping that a wrong phone clock dated in the future would otherwise be kept until then.
+    deleteDocuments(
+      firestore
+        .collection(COLLECTIONS.locationPings)
+        .where('recordedAt', '>', new Date(now + POSITION_RETENTION_MS)),
     ),
     clearFields(events.where('lastFixAt', '<', sosCutoff), NO_POSITION),
     clearFields(

@@ -1,19 +1,17 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
-import pTimeout, { TimeoutError } from 'p-timeout';
 import type { z } from 'zod';
 
 import { isDue } from '@domain/due-time';
 import type { SendOutcome } from '@domain/sos/send-outcome';
 import { SECOND_MS } from '@domain/time';
 
+import { attemptSend } from '../common/attempt-send';
 import { parseDocument } from '../common/documents';
 import { runTransaction, type Transaction } from '../common/transaction';
 import type { DueWork, FunctionDependencies } from '../dependencies';
 import { scheduleWork } from './schedule-work';
 
-/** Shorter than the lease, so that an attempt has ended before another can start. */
-const SEND_TIMEOUT_MS = 15 * SECOND_MS;
+/** Longer than the timeout of `attemptSend`, so that an attempt has ended before another can start. */
 const LEASE_MS = 30 * SECOND_MS;
 
 interface RetriedItem {
@@ -45,18 +43,6 @@ function acquireLease<Item extends RetriedItem>(
   });
 }
 
-async function sendWithTimeout<Item extends RetriedItem>(
-  job: SendJob<Item>,
-  item: Item,
-): Promise<SendOutcome> {
-  try {
-    return await pTimeout(job.send(item), { milliseconds: SEND_TIMEOUT_MS });
-  } catch (error) {
-    logger.warn(`Attempt ${item.attempts} of ${job.work.kind} ${job.work.id} failed`, error);
-    return error instanceof TimeoutError ? 'timed_out' : 'rejected';
-  }
-}
-
 /**
  * Makes one attempt if the document is due, and schedules the next. The lease advances
  * `nextAttemptAt`, so a concurrent call does nothing and an attempt that crashes becomes due again.
@@ -68,7 +54,7 @@ export async function attemptWithLease<Item extends RetriedItem>(
   const leasedItem = await acquireLease(dependencies, job);
   if (!leasedItem) return;
 
-  const outcome = await sendWithTimeout(job, leasedItem);
+  const outcome = await attemptSend(job.work.kind, job.send(leasedItem));
 
   const nextAttemptAt = await runTransaction(dependencies.firestore, async (transaction) => {
     const item = parseDocument(job.schema, await transaction.get(job.reference));

@@ -1,11 +1,13 @@
 import { RefusalError } from '@domain/refusal';
 import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { userSchema } from '@domain/schemas/user';
+import { isPractice, isSosOpen } from '@domain/sos/event-transitions';
 import type { SosChange } from '@domain/sos/trigger-transitions';
 
 import { attemptDeliveries } from '../alerts/attempt-delivery';
 import { writeDelivery } from '../alerts/delivery-documents';
-import { isNewAlertRound, isNewlyResolved, planDeliveries } from '../alerts/plan-deliveries';
+import { changesDeliveries, planDeliveries } from '../alerts/plan-deliveries';
+import { readDailyLimit } from '../common/daily-limit';
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
 import { getSosReference, getTriggerReference } from '../common/sos-documents';
@@ -50,8 +52,11 @@ export async function writeSosChange(
   const { firestore } = dependencies;
   const { previous, event, joinedIds = [], endedPractice } = change;
   if (event === previous) return;
+  // A practice is refused at its press and counted at its alert, so a cancelled one costs nothing.
+  if (!previous && isPractice(event) && isSosOpen(event))
+    (await readDailyLimit(dependencies, transaction, event.userId, 'practice')).assertAvailable();
   const hasNewPosition = event.state === 'active' && event.lastFixAt !== previous?.lastFixAt;
-  if (isNewAlertRound(change) || isNewlyResolved(change) || hasNewPosition || endedPractice)
+  if (changesDeliveries(change) || hasNewPosition || endedPractice)
     await writeContactChanges(dependencies, transaction, change);
 
   const writeEvent = (record: SosRecord) =>

@@ -39,6 +39,7 @@ export function buildSosEvent(overrides: Partial<SosEvent> = {}): SosEvent {
     lastTriggerId: id,
     alertRound: 1,
     alertedAt: START_TIME,
+    nextReminderAt: null,
     practiceContactLinkIds: null,
     ...overrides,
   };
@@ -60,6 +61,10 @@ export function buildDelivery(overrides: Partial<AlertDelivery> = {}): AlertDeli
     nextAttemptAt: null,
     seenAt: null,
     acknowledgedAt: null,
+    isSpaced: false,
+    hasReminders: true,
+    reminderCount: 0,
+    timedOutCount: 0,
     updatedAt: START_TIME,
     ...overrides,
   };

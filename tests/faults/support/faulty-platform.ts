@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { SECOND_MS } from '@domain/time';
 
 import { createCheckFunctions } from '../../../functions/checks';
-import type { DueWork, FunctionDependencies } from '../../../functions/dependencies';
+import type { DueWork, EmailMessage, FunctionDependencies } from '../../../functions/dependencies';
 import { createDueWorkFunctions } from '../../../functions/due-work';
 import { createSosFunctions } from '../../../functions/sos';
 import type { TestServer } from '../../functions/support/test-server';
@@ -25,9 +25,17 @@ type Fault = keyof typeof FAULT_RATES;
 export interface AcceptedMessage {
   /** The id of the contact's link. */
   recipient: string;
-  kind: 'alert' | 'resolved';
+  kind: 'alert' | 'reminder' | 'resolved';
+  /** Undefined for a push. */
+  emailId?: string;
   acceptedAt: number;
   instance: { hasCrashed: boolean };
+}
+
+/** An alert's id ends with its `reminderCount`. */
+function getEmailKind({ id, subject }: EmailMessage): AcceptedMessage['kind'] {
+  if (subject.includes('resolved')) return 'resolved';
+  return id?.endsWith('.0') ? 'alert' : 'reminder';
 }
 
 /** Runs each invocation on a new instance of the real functions, with failing dependencies. */
@@ -74,11 +82,13 @@ export class FaultyPlatform {
       passBoundary();
       return result;
     }
-    const sendMessage = (fault: Fault, recipient: string, isResolved: boolean) =>
+    const sendMessage = (
+      fault: Fault,
+      message: Pick<AcceptedMessage, 'recipient' | 'kind' | 'emailId'>,
+    ) =>
       runOperation(() => {
-        if (this.drawFault(fault, recipient)) throw new Error(`Injected fault: ${fault}`);
-        const kind = isResolved ? 'resolved' : 'alert';
-        this.messages.push({ recipient, kind, acceptedAt: clock.now(), instance });
+        if (this.drawFault(fault, message.recipient)) throw new Error(`Injected fault: ${fault}`);
+        this.messages.push({ ...message, acceptedAt: clock.now(), instance });
       });
     const runTransaction: Firestore['runTransaction'] = (read, options) => {
       passBoundary();
@@ -101,15 +111,18 @@ export class FaultyPlatform {
       },
       pushChannel: {
         send: (_handle, { contactLinkId, kind }) =>
-          sendMessage('failedPushes', contactLinkId, kind === 'resolved'),
+          sendMessage('failedPushes', {
+            recipient: contactLinkId,
+            kind: kind === 'resolved' ? 'resolved' : 'alert',
+          }),
       },
       emailChannel: {
-        send: ({ to, subject }) =>
-          sendMessage(
-            'failedEmails',
-            to.replace('@example.test', ''),
-            subject.includes('resolved'),
-          ),
+        send: (email) =>
+          sendMessage('failedEmails', {
+            recipient: email.to.replace('@example.test', ''),
+            kind: getEmailKind(email),
+            emailId: email.id,
+          }),
       },
     };
     const functions = {

@@ -8,6 +8,7 @@ import type { Walker } from './walkers';
 /** Everything that the run stored and sent for one walker. */
 export interface WalkerResult {
   walker: Walker;
+  endedAt: number;
   events: SosEvent[];
   checks: SecurityCheck[];
   deliveries: AlertDelivery[];
@@ -63,6 +64,44 @@ function* findFalseAlerts(result: WalkerResult) {
     yield 'false alert: before dueAt';
 }
 
+const REMINDER_OFFSETS_MS = [2, 5, 10, 20].map((minutes) => minutes * MINUTE_MS);
+
+/** An alert that was still being retried at a reminder's time counts as that reminder. */
+function* findLostReminders({
+  walker,
+  endedAt,
+  events: [event],
+  deliveries,
+  messages,
+}: WalkerResult) {
+  if (event?.state !== 'active') return;
+  const acknowledgedAt = deliveries.find((delivery) => delivery.acknowledgedAt)?.acknowledgedAt;
+  if (acknowledgedAt) return;
+  const dueTimes = REMINDER_OFFSETS_MS.map((offsetMs) => (event.activatedAt ?? 0) + offsetMs);
+  const lastDueAt = dueTimes.findLast((dueAt) => dueAt < endedAt - MINUTE_MS) ?? 0;
+  for (const linkId of walker.linkIds) {
+    if (
+      !messages.some(({ recipient, acceptedAt }) => recipient === linkId && acceptedAt >= lastDueAt)
+    )
+      yield `lost reminder: ${linkId} received nothing after the latest was due`;
+  }
+}
+
+function* findFalseReminders(result: WalkerResult) {
+  const { walker, events, deliveries } = result;
+  const acknowledgedAt = deliveries.find((delivery) => delivery.acknowledgedAt)?.acknowledgedAt;
+  const endedAt = acknowledgedAt ?? events[0]?.resolvedAt ?? Infinity;
+  for (const linkId of walker.linkIds) {
+    const emailIds = new Set();
+    for (const { emailId, acceptedAt } of selectMessages(result, linkId, 'reminder')) {
+      const offsetMs = REMINDER_OFFSETS_MS[emailIds.add(emailId).size - 1] ?? Infinity;
+      if (acceptedAt < (events[0]?.activatedAt ?? Infinity) + offsetMs)
+        yield `false reminder: number ${emailIds.size} to ${linkId} was not due`;
+      if (acceptedAt > endedAt) yield `false reminder: to ${linkId} after help or the end`;
+    }
+  }
+}
+
 function* findExtraEvents({ walker, events, checks }: WalkerResult) {
   if (events.length > 1 || checks.length > 1)
     yield `${events.length} events and ${checks.length} checks`;
@@ -88,17 +127,21 @@ function* findMissingResolvedMessages({ walker, events, messages }: WalkerResult
   if (isResolved && events[0]?.state !== 'resolved') yield 'the event is not resolved';
   for (const linkId of walker.linkIds) {
     const lastMessage = messages.findLast(({ recipient }) => recipient === linkId);
-    if (lastMessage && lastMessage.kind !== (isResolved ? 'resolved' : 'alert'))
+    if (lastMessage && (lastMessage.kind === 'resolved') !== isResolved)
       yield `the last message to ${linkId} is of kind ${lastMessage.kind}`;
   }
 }
 
-/** Returns, for each contact and kind, the messages beyond one per round, and the crashed sends. */
+/** Returns, for each contact and kind, the messages beyond the expected, and the crashed sends. */
 export function countDuplicates(result: WalkerResult) {
   return result.walker.linkIds.flatMap((linkId) =>
-    (['alert', 'resolved'] as const).map((kind) => {
+    (['alert', 'reminder', 'resolved'] as const).map((kind) => {
       const messages = selectMessages(result, linkId, kind);
-      const expectedCount = kind === 'alert' ? (result.events[0]?.alertRound ?? 0) : 1;
+      const expectedCount = {
+        alert: result.events[0]?.alertRound ?? 0,
+        reminder: new Set(messages.map(({ emailId }) => emailId)).size,
+        resolved: 1,
+      }[kind];
       return {
         duplicateCount: Math.max(0, messages.length - expectedCount),
         crashedSendCount: messages.slice(0, -1).filter(({ instance }) => instance.hasCrashed)
@@ -119,6 +162,8 @@ export function findViolations(result: WalkerResult): string[] {
   return [
     ...findLostAlerts(result),
     ...findFalseAlerts(result),
+    ...findLostReminders(result),
+    ...findFalseReminders(result),
     ...findExtraEvents(result),
     ...findFalseDeliveryStates(result),
     ...findMissingResolvedMessages(result),

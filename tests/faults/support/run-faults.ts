@@ -52,7 +52,7 @@ function ignoreCrash({ hasCrashed }: { hasCrashed: boolean }, error: unknown) {
 }
 
 async function readResults(
-  { firestore }: TestServer,
+  { firestore, clock }: TestServer,
   platform: FaultyPlatform,
   walkers: Walker[],
 ): Promise<WalkerResult[]> {
@@ -68,6 +68,7 @@ async function readResults(
   );
   return walkers.map((walker) => ({
     walker,
+    endedAt: clock.now(),
     events: events.filter(({ userId }) => userId === walker.id),
     checks: checks.filter(({ userId }) => userId === walker.id),
     deliveries: deliveries.filter(({ userId }) => userId === walker.id),
@@ -92,7 +93,8 @@ export async function runFaults(server: TestServer, options: FaultRunOptions) {
   async function deliverCall(pendingCall: PendingCall) {
     const { walker, call } = pendingCall;
     const { instance, functions } = platform.createInstance();
-    const auth = { uid: walker.id, token: { uid: walker.id } };
+    const uid = call.callerId ?? walker.id;
+    const auth = { uid, token: { uid } };
     const answer = await functions[call.name]
       .run({ auth, data: call.request })
       .catch((error) => ignoreCrash(instance, error));
@@ -141,6 +143,7 @@ export async function runFaults(server: TestServer, options: FaultRunOptions) {
       invocations: invocationCount,
       ...platform.faultCounts,
       acceptedMessages: platform.messages.length,
+      acceptedReminders: platform.messages.filter(({ kind }) => kind === 'reminder').length,
       duplicateMessages: results
         .flatMap(countDuplicates)
         .reduce((total, { duplicateCount }) => total + duplicateCount, 0),

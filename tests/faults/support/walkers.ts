@@ -14,6 +14,7 @@ export const SCRIPT_NAMES = [
   'sos_cancelled',
   'sos_resolved',
   'sos_pressed_twice',
+  'sos_acknowledged',
   'check_expired',
   'check_confirmed',
   'check_extended',
@@ -23,7 +24,9 @@ type SosCallName = 'startSos' | 'activateSos' | 'cancelSos' | 'resolveSos';
 type CheckCallName = 'startCheck' | 'confirmCheck' | 'extendCheck';
 
 export interface Call {
-  name: SosCallName | CheckCallName;
+  name: SosCallName | CheckCallName | 'markAlertSeen';
+  /** The walker, unless it is set. */
+  callerId?: string;
   request: object;
   /** Seconds after the walker's first action. */
   offsetS: number;
@@ -36,7 +39,7 @@ export interface Walker {
   linkIds: string[];
   calls: Call[];
   /** The server's answers, in the order in which the phone received them. */
-  answers: { name: Call['name']; state: string; answeredAt: number }[];
+  answers: { name: Call['name']; state?: string; answeredAt: number }[];
 }
 
 function buildCalls(id: string, script: Walker['script'], random: Random): Call[] {
@@ -73,6 +76,16 @@ function buildCalls(id: string, script: Walker['script'], random: Random): Call[
       ];
     case 'sos_pressed_twice':
       return [buildActivation(sosId, 5), buildActivation(`${sosId}-again`, drawOffsetS(10, 120))];
+    case 'sos_acknowledged':
+      return [
+        buildActivation(sosId, 5),
+        {
+          name: 'markAlertSeen',
+          callerId: `${id}-push`,
+          request: { contactLinkId: `${id}-push`, sosId, isOnMyWay: true },
+          offsetS: drawOffsetS(90, 400),
+        },
+      ];
     case 'check_expired':
       return [startCheck];
     case 'check_confirmed':

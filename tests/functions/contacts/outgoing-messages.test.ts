@@ -33,11 +33,17 @@ describe('an invitation that the SMTP server rejects', () => {
     expect((await readLink(contactLinkId)).invitationState).toBe('sent');
   });
 
-  it('shows as failed after 3 retries, and is not tried again', async () => {
+  it('shows as failed after 3 retries', async () => {
     for (let count = 0; count < 4; count++) await server.advanceTime(30_000);
 
     expect((await readLink(contactLinkId)).invitationState).toBe('failed');
     expect(server.emailChannel.attemptCount).toBe(4);
+  });
+
+  it('is no longer tried after 12 attempts', async () => {
+    for (let count = 0; count < 20; count++) await server.advanceTime(3_600_000);
+
+    expect(server.emailChannel.attemptCount).toBe(12);
   });
 
   it('is dropped when the contact is removed', async () => {

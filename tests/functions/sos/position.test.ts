@@ -10,6 +10,7 @@ import { setUpTestServer } from '../support/test-server';
 const server = setUpTestServer();
 const scenario = setUpSosScenario(server);
 
+const FIRST_REMINDER_AT = START_TIME + 120_000;
 const olderFix = buildFix({ lat: 51.1, recordedAt: START_TIME - 60_000 });
 const newerFix = buildFix({ lat: 51.2, recordedAt: START_TIME - 1_000 });
 
@@ -58,7 +59,7 @@ it('takes the first live location within 10 s when it had no position', async ()
   await server.advanceTime(10_000);
 
   expect(await scenario.readEvents()).toMatchObject([{ lastLat: 51.2 }]);
-  expect(server.taskScheduler.tasks).toEqual([]);
+  expect(server.taskScheduler.tasks).toMatchObject([{ dueAt: FIRST_REMINDER_AT }]);
 });
 
 it('takes the first recent live location when the position in its alert was stale', async () => {
@@ -68,7 +69,7 @@ it('takes the first recent live location when the position in its alert was stal
   await server.advanceTime(10_000);
 
   expect(await scenario.readEvents()).toMatchObject([{ lastLat: 51.2 }]);
-  expect(server.taskScheduler.tasks).toEqual([]);
+  expect(server.taskScheduler.tasks).toMatchObject([{ dueAt: FIRST_REMINDER_AT }]);
 });
 
 it('takes the fix of a repeated activation when it had no position', async () => {

@@ -1,0 +1,23 @@
+import type { ContactLink } from '../schemas/contact';
+
+/** True when an SOS can be expected to reach this contact. Use it to count who will be alerted. */
+export function isReachable({ emailProblem }: Pick<ContactLink, 'emailProblem'>): boolean {
+  return emailProblem === null;
+}
+
+/** A practice skips people who have declined. */
+export function canReceivePractice({ status }: Pick<ContactLink, 'status'>): boolean {
+  return status !== 'declined';
+}
+
+/** Returns whom the server sends an alert. An unknown address is tried, because it may exist now. */
+export function selectAlertRecipients(
+  practiceContactLinkIds: readonly string[] | null,
+  links: readonly ContactLink[],
+): ContactLink[] {
+  return links.filter((link) =>
+    practiceContactLinkIds
+      ? practiceContactLinkIds.includes(link.id) && canReceivePractice(link)
+      : link.emailProblem !== 'stopped',
+  );
+}
