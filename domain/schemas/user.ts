@@ -23,6 +23,8 @@ export type UserSettings = z.infer<typeof userSettingsSchema>;
 
 export const userSchema = userSettingsSchema.extend({
   id: idSchema,
+  /** Version 1 data can hold a blank name. `sanitizeName` gives other people a fallback for it. */
+  displayName: z.string(),
   email: z.string(),
   role: z.enum(['walker', 'editor']),
   createdAt: timestampSchema,

@@ -82,7 +82,7 @@ async function buildEmail(
   const isLate = isReminder || delivery.isSpaced;
   const liveFix = isLate ? await readLiveFix(dependencies, event.userId) : null;
   const locatedEvent = applyFix(event, liveFix, dependencies.clock.now());
-  const email = await buildAlertEmail(dependencies, walker, link, locatedEvent);
+  const email = await buildAlertEmail(dependencies, walker, link, locatedEvent, isReminder);
   return { ...email, isUrgent: !isPractice(event) };
 }
 

@@ -37,6 +37,8 @@ export function markDeliverySeen(
         'sos.acknowledgedAt': new Date(seenDelivery.acknowledgedAt),
       });
     }
+    if (summary?.sosId === sosId && summary.isPractice)
+      transaction.update(linkReference, { testOpenedAt: new Date(clock.now()) });
     return true;
   });
 }

@@ -33,7 +33,7 @@ export const sendLocationMessage: CallableHandler<'sendLocationMessage'> = async
   const sentContactLinkIds: string[] = [];
   await Promise.all(
     recipients.map(async (link) => {
-      const email = buildLocationEmail(dependencies, user, link, message);
+      const email = await buildLocationEmail(dependencies, user, link, message);
       const sending = emailChannel.send(email).then(() => 'sent' as const);
       const outcome = await attemptSend('location', sending, SEND_TIMEOUT_MS);
       if (outcome === 'sent') sentContactLinkIds.push(link.id);

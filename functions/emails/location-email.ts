@@ -5,15 +5,17 @@ import type { LocationFix } from '@domain/schemas/location';
 import type { User } from '@domain/schemas/user';
 
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
+import { createOptOutUrl } from './link-tokens';
 import { type EmailBlock, renderEmail } from './render-email';
 import { describeFix, describePlace, formatName } from './wording';
 
-export function buildLocationEmail(
+/** Stores the token of the opt-out link, so it must not run inside a transaction. */
+export async function buildLocationEmail(
   dependencies: FunctionDependencies,
   walker: User,
   link: ContactLink,
   { fix, safeSpaceName }: { fix: LocationFix; safeSpaceName: string | null },
-): EmailMessage {
+): Promise<EmailMessage> {
   const name = formatName(walker);
   const title = safeSpaceName
     ? `${name} is going to a safe space`
@@ -37,5 +39,6 @@ export function buildLocationEmail(
     subtitle: safeSpaceName ? sanitizeName(safeSpaceName) : 'This is not an SOS.',
     blocks,
     footer: `This position does not update. You’re getting this because ${name} named you as a contact.`,
+    optOutUrl: await createOptOutUrl(dependencies, link),
   });
 }

@@ -21,7 +21,7 @@ export async function sendTestEmail(
 ): Promise<void> {
   await consumeDailyLimit(dependencies, walker.id, 'contactTest');
   const email = await buildTestEmail(dependencies, walker, link);
-  await pTimeout(dependencies.emailChannel.send(email), {
+  await pTimeout(dependencies.emailChannel.send({ ...email, isUrgent: true }), {
     milliseconds: SEND_TIMEOUT_MS,
   });
 }

@@ -119,7 +119,7 @@ it('joins an active SOS and alerts again', async () => {
   expect(await scenario.readEvents()).toMatchObject([
     { id: 'sos-1', lastTriggerId: 'check-1', note: 'Walking home by the canal' },
   ]);
-  expect(scenario.getSubjects()).toEqual([ALERT_SUBJECT, REPEATED_ALERT_SUBJECT]);
+  expect(scenario.getSubjectsWithoutReminders()).toEqual([ALERT_SUBJECT, REPEATED_ALERT_SUBJECT]);
 });
 
 it('makes an SOS in its countdown active at once', async () => {

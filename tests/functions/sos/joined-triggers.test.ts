@@ -41,7 +41,7 @@ describe('a new trigger during an active SOS', () => {
 
     await scenario.advanceTimeInSteps(3, 60_000);
 
-    expect(scenario.getSubjects()).toEqual([ALERT_SUBJECT, REPEATED_ALERT_SUBJECT]);
+    expect(scenario.getSubjectsWithoutReminders()).toEqual([ALERT_SUBJECT, REPEATED_ALERT_SUBJECT]);
   });
 
   it('drops a delayed alert when the SOS is resolved first', async () => {
@@ -60,7 +60,7 @@ describe('a new trigger during an active SOS', () => {
 
     await scenario.activateSos({ sosId: 'sos-2' });
 
-    expect(scenario.getSubjects()).toEqual([ALERT_SUBJECT, REPEATED_ALERT_SUBJECT]);
+    expect(scenario.getSubjectsWithoutReminders()).toEqual([ALERT_SUBJECT, REPEATED_ALERT_SUBJECT]);
   });
 
   it('starts no new SOS when its call is repeated after the resolve', async () => {

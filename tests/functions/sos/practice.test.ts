@@ -84,3 +84,12 @@ it('ends by itself after 15 minutes', async () => {
 
   expect(scenario.getSubjects()).toEqual([PRACTICE_SUBJECT, 'Test: Alex has finished practising']);
 });
+
+it('counts as an opened test once the contact has seen it', async () => {
+  await scenario.activateSos({ practiceContactLinkIds: ['mum'] });
+  const request = { contactLinkId: 'mum', sosId: 'sos-1', isOnMyWay: false };
+
+  await server.callFunction(await server.createUser({ id: 'mum' }), 'markAlertSeen', request);
+
+  expect(await scenario.readLink('mum')).toMatchObject({ testOpenedAt: server.clock.now() });
+});

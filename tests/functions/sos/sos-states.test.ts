@@ -73,7 +73,7 @@ describe('the countdown', () => {
     await scenario.startSos();
     await scenario.advanceTimeInSteps(2, 60_000);
 
-    expect(scenario.getSubjects()).toEqual([ALERT_SUBJECT]);
+    expect(scenario.getSubjectsWithoutReminders()).toEqual([ALERT_SUBJECT]);
   });
 
   it('alerts once when two activations are concurrent', async () => {

@@ -95,6 +95,11 @@ function createScenario(server: TestServer, walker: TestUser) {
     readWatcherIds: async () =>
       (await getCollection(COLLECTIONS.locationAccess).doc(walker.id).get()).get('watcherIds'),
     getSubjects: () => server.emailChannel.sentMessages.map(({ subject }) => subject),
+    /** An alert's id ends with its `reminderCount`. */
+    getSubjectsWithoutReminders: () =>
+      server.emailChannel.sentMessages
+        .filter(({ id }) => id?.endsWith('.0'))
+        .map(({ subject }) => subject),
     getRecipients: () => server.emailChannel.sentMessages.map(({ to }) => to).sort(),
 
     async advanceTimeInSteps(stepCount: number, stepMs: number) {
