@@ -32,6 +32,10 @@ service cloud.firestore {
       return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
     }
 
+    function hasFields(data, requiredFields, optionalFields) {
+      return data.keys().hasAll(requiredFields) && data.keys().hasOnly(requiredFields.concat(optionalFields));
+    }
+
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
@@ -203,7 +207,11 @@ service cloud.firestore {
       }
 
       function isFeature(data) {
-        return hasExactly(data, ['type', 'name', 'lat', 'lon', 'openingHours', 'phone', 'active', 'note', 'deleted', 'importId', 'updatedBy', 'updatedAt'])
+        return hasFields(
+            data,
+            ['type', 'name', 'lat', 'lon', 'openingHours', 'phone', 'active', 'note', 'deleted', 'importId', 'updatedBy', 'updatedAt'],
+            ['assetId', 'importedRow', 'revision']
+          )
           && isFeatureType(data.type)
           && isText(data.name, 1, 80)
           && isBetween(data.lat, -90, 90)
@@ -213,7 +221,10 @@ service cloud.firestore {
           && data.active is bool
           && isOptionalText(data.note, 500)
           && data.deleted is bool
-          && isOptionalText(data.importId, 200);
+          && isOptionalText(data.importId, 200)
+          && isOptionalText(data.get('assetId', null), 80)
+          && isOptionalText(data.get('importedRow', null), 8000)
+          && data.get('revision', 1) is int;
       }
 
       function isNearBoundary(data) {
@@ -222,34 +233,44 @@ service cloud.firestore {
           && isBetween(data.lon, bounds.minLon, bounds.maxLon);
       }
 
-      // A feature that a changed boundary has left far away can still be deleted.
-      function isValidWrite(data) {
-        return isStampedByEditor(data) && isFeature(data) && (data.deleted || isNearBoundary(data));
-      }
-
-      // An import cannot overwrite a feature, and a stale form cannot restore a deleted one. Only
-      // the tombstone of an undone import, which has no importId, can be imported again.
-      function isAllowedTransition(before, after) {
-        return after.deleted
-          ? changesOnly(['deleted', 'importId', 'updatedBy', 'updatedAt'])
-          : before.deleted
-            ? before.importId == null && after.importId != null
-            : before.importId == after.importId;
+      // The revision refuses a write that was planned before another one, and a stale form cannot
+      // edit a tombstone. A feature that a changed boundary has left far away can stay where it is.
+      function isAllowedUpdate(before, after) {
+        return after.get('revision', 0) == before.get('revision', 0) + 1
+          && (!after.deleted || changesOnly(['deleted', 'assetId', 'importId', 'importedRow', 'revision', 'updatedBy', 'updatedAt']))
+          && ((after.lat == before.lat && after.lon == before.lon) || isNearBoundary(after));
       }
 
       allow read: if isSignedIn();
-      allow create: if isId(featureId) && isValidWrite(request.resource.data);
-      allow update: if isValidWrite(request.resource.data)
-        && isAllowedTransition(resource.data, request.resource.data);
+      allow create: if isId(featureId)
+        && isStampedByEditor(request.resource.data)
+        && isFeature(request.resource.data)
+        && request.resource.data.get('revision', 1) == 1
+        && isNearBoundary(request.resource.data);
+      allow update: if isStampedByEditor(request.resource.data)
+        && isFeature(request.resource.data)
+        && isAllowedUpdate(resource.data, request.resource.data);
     }
 
     match /featureImports/{importId} {
+      function isCount(value) {
+        return value is int && value >= 0;
+      }
+
       function isFeatureImport(data) {
-        return hasExactly(data, ['fileName', 'type', 'featureCount', 'state', 'updatedBy', 'updatedAt'])
+        return hasFields(
+            data,
+            ['fileName', 'type', 'featureCount', 'state', 'updatedBy', 'updatedAt'],
+            ['sourceId', 'filter', 'changedCount', 'removedCount', 'batchCount']
+          )
           && isText(data.fileName, 1, 255)
-          && isFeatureType(data.type)
-          && data.featureCount is int
-          && data.featureCount >= 0
+          && (data.type == null || isFeatureType(data.type))
+          && (data.get('sourceId', null) == null || isId(data.sourceId))
+          && isOptionalText(data.get('filter', null), 100000)
+          && isCount(data.featureCount)
+          && isCount(data.get('changedCount', 0))
+          && isCount(data.get('removedCount', 0))
+          && isCount(data.get('batchCount', 0))
           && data.state in ['importing', 'complete', 'undoing', 'undone'];
       }
 
@@ -257,12 +278,22 @@ service cloud.firestore {
       allow create, update: if isId(importId)
         && isStampedByEditor(request.resource.data)
         && isFeatureImport(request.resource.data);
+
+      match /undoLog/{batchId} {
+        allow read: if isEditor();
+        allow create: if isEditor()
+          && isId(batchId)
+          && hasExactly(request.resource.data, ['batchNumber', 'entries'])
+          && isCount(request.resource.data.batchNumber)
+          && request.resource.data.entries is string;
+      }
     }
 
     match /areaBoundaries/{boundaryId} {
       function isBoundary(data) {
-        return hasExactly(data, ['polygon', 'featureBounds', 'updatedBy', 'updatedAt'])
+        return hasFields(data, ['polygon', 'featureBounds', 'updatedBy', 'updatedAt'], ['previousPolygon'])
           && isText(data.polygon, 1, 60000)
+          && isOptionalText(data.get('previousPolygon', null), 60000)
           && hasExactly(data.featureBounds, ['minLat', 'minLon', 'maxLat', 'maxLon'])
           && isBetween(data.featureBounds.minLat, -90, data.featureBounds.maxLat)
           && isBetween(data.featureBounds.maxLat, -90, 90)

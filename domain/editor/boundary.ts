@@ -9,6 +9,8 @@ import {
 } from '../geometry/coordinates';
 import { calculateDistanceToPolygonM, convertRingToCoordinates } from '../geometry/polygon';
 import { projectOntoLine } from '../geometry/polyline';
+import { iterateInSteps } from '../import/import-table';
+import type { Steps } from '../incremental-task';
 import { MAX_BOUNDARY_VERTEX_COUNT, MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M } from '../limits';
 import type { Polygon } from '../schemas/feature';
 
@@ -32,7 +34,7 @@ export function createPolygon(vertices: readonly Coordinates[]): Polygon {
   return { type: 'Polygon', coordinates: [closeRing(vertices).map(({ lat, lon }) => [lon, lat])] };
 }
 
-export function findBoundaryProblem(vertices: readonly Coordinates[]): BoundaryProblem | null {
+export function validateBoundary(vertices: readonly Coordinates[]): BoundaryProblem | null {
   if (vertices.length < MIN_VERTEX_COUNT) return 'too_few_vertices';
   if (vertices.length > MAX_BOUNDARY_VERTEX_COUNT) return 'too_many_vertices';
   return kinks(createPolygon(vertices)).features.length > 0 ? 'self_crossing' : null;
@@ -62,6 +64,45 @@ export function createPositionCheck(boundary: Polygon): (position: Coordinates) 
   return (position) =>
     isWithinBounds(position, bounds) &&
     calculateDistanceToPolygonM(position, boundary) <= MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M;
+}
+
+export interface BoundaryImpact {
+  /** True when the boundary's bounding box does not overlap the town's streets. */
+  isOffStreetMap: boolean;
+  /** Features that the saved boundary allows, and that are more than 2 km from this one. */
+  distantFeatureCount: number;
+  /** True when most of the features inside the saved boundary are outside this one. */
+  excludesMostFeatures: boolean;
+}
+
+/** Returns what an editor should confirm before `edited` replaces `saved`, or null for nothing. */
+export function* assessBoundary(
+  edited: Polygon,
+  saved: Polygon | null,
+  town: { streetBounds: Bounds; features: readonly Coordinates[] },
+): Steps<BoundaryImpact | null> {
+  const bounds = calculateBounds(listVertices(edited));
+  const { minLat, minLon, maxLat, maxLon } = town.streetBounds;
+  const isOffStreetMap =
+    bounds.minLat > maxLat ||
+    bounds.maxLat < minLat ||
+    bounds.minLon > maxLon ||
+    bounds.maxLon < minLon;
+
+  let distantFeatureCount = 0;
+  let insideCount = 0;
+  let excludedCount = 0;
+  yield* iterateInSteps(town.features, (feature) => {
+    const distanceM = calculateDistanceToPolygonM(feature, edited);
+    const savedDistanceM = saved ? calculateDistanceToPolygonM(feature, saved) : 0;
+    const limitM = MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M;
+    if (distanceM > limitM && savedDistanceM <= limitM) distantFeatureCount += 1;
+    if (savedDistanceM === 0) insideCount += 1;
+    if (savedDistanceM === 0 && distanceM > 0) excludedCount += 1;
+  });
+  const excludesMostFeatures = 2 * excludedCount > insideCount;
+  const needsConfirmation = isOffStreetMap || distantFeatureCount > 0 || excludesMostFeatures;
+  return needsConfirmation ? { isOffStreetMap, distantFeatureCount, excludesMostFeatures } : null;
 }
 
 export function listCorners({ minLat, minLon, maxLat, maxLon }: Bounds): Coordinates[] {

@@ -12,6 +12,7 @@ import {
 } from '../schemas/feature';
 import { nameSchema, noteSchema, optionalPhoneSchema } from '../schemas/fields';
 import { createPositionCheck } from './boundary';
+import { canHaveHours, listChangedFields } from './feature-fields';
 import { weekDraftSchema } from './week-draft';
 
 // The form shows these messages beside the field, so they are written for users.
@@ -28,8 +29,16 @@ export function parsePositionText(text: string): Coordinates | null {
   return coordinatesSchema.safeParse({ lat: Number(lat), lon: Number(lon) }).data ?? null;
 }
 
-/** Returns why a feature cannot stand at `position`, or null when it can. */
-export function describePositionProblem(position: Coordinates, boundary: Polygon): string | null {
+/**
+ * Returns why a feature cannot stand at `position`, or null when it can. A `saved` feature can stay
+ * where it is, even when a new boundary has left it far away.
+ */
+export function describePositionProblem(
+  position: Coordinates,
+  boundary: Polygon,
+  saved: FeatureFields | null,
+): string | null {
+  if (saved && listChangedFields(saved, { ...saved, ...position }).length === 0) return null;
   const isNearBoundary = createPositionCheck(boundary);
   if (isNearBoundary(position)) return null;
   if (isNearBoundary({ lat: position.lon, lon: position.lat })) {
@@ -45,18 +54,19 @@ export function isNameRequired(type: FeatureType): boolean {
   return type === 'safe_space' || type === 'guardian';
 }
 
-function createPositionSchema(boundary: Polygon) {
+function createPositionSchema(boundary: Polygon, saved: FeatureFields | null) {
   return z.string().transform((text, context) => {
     const position = parsePositionText(text);
     const problem = position
-      ? describePositionProblem(position, boundary)
+      ? describePositionProblem(position, boundary, saved)
       : 'Enter the latitude and longitude, like 51.4545, -2.5879.';
     if (problem) context.addIssue({ code: 'custom', message: problem });
     return position ?? z.NEVER;
   });
 }
 
-export function createFeatureFormSchema(boundary: Polygon) {
+/** `saved` is null for a new feature. */
+export function createFeatureFormSchema(boundary: Polygon, saved: FeatureFields | null) {
   return z
     .object({
       type: featureTypeSchema,
@@ -65,7 +75,7 @@ export function createFeatureFormSchema(boundary: Polygon) {
         .trim()
         .transform((name) => name || null)
         .pipe(nameSchema.nullable()),
-      position: createPositionSchema(boundary),
+      position: createPositionSchema(boundary, saved),
       openingHours: weekDraftSchema.nullable(),
       phone: optionalPhoneSchema,
       active: z.boolean(),
@@ -79,8 +89,9 @@ export function createFeatureFormSchema(boundary: Polygon) {
       ...fields,
       ...position,
       name: fields.name ?? DEFAULT_FEATURE_NAMES[fields.type],
-      openingHours: fields.type === 'safe_space' ? fields.openingHours : null,
+      openingHours: canHaveHours(fields.type) ? fields.openingHours : null,
       note: fields.note || null,
+      assetId: saved?.assetId ?? null,
     }));
 }
 

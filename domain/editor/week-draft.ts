@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseTimeOfDay } from '../hours/parse-day-hours';
+import { listTimeReadings, parseTimeOfDay } from '../hours/parse-day-hours';
 import { type OpeningHours, openingHoursSchema } from '../schemas/feature';
 
 /** Opening hours as they are being typed: the shape of OpeningHours, with any text as a time. */
@@ -9,7 +9,7 @@ export type DayDraft = WeekDraft[number];
 export type PeriodDraft = DayDraft[number];
 
 export type DayMode = 'closed' | 'timed' | 'all_day';
-export type PeriodProblem = 'open_unreadable' | 'close_unreadable' | 'zero_length';
+export type PeriodProblem = 'open_unreadable' | 'close_unreadable' | 'zero_length' | 'ambiguous';
 
 export const CLOSED_WEEK: WeekDraft = [[], [], [], [], [], [], []];
 
@@ -32,8 +32,34 @@ export function setDays(
   return week.map((day, dayIndex) => (dayIndexes.includes(dayIndex) ? periods : day));
 }
 
-/** Writes each readable time as HH:MM, and leaves the other as it was typed. */
-export function normalizePeriod([open, close]: PeriodDraft): PeriodDraft {
+const EARLIEST_DAYTIME = '06:00';
+
+/**
+ * Returns what `period` could mean, or nothing when it is clear. It is unclear when a time could be
+ * morning or afternoon, and the morning would keep the place open at night, as "9" to "5" would.
+ */
+export function listPeriodReadings([open, close]: PeriodDraft): PeriodDraft[] {
+  const [openTime, laterOpen] = listTimeReadings(open);
+  const [closeTime, laterClose] = listTimeReadings(close);
+  if (!openTime || !closeTime) return [];
+  const isOvernight = closeTime <= openTime;
+  const isOpenUnclear = laterOpen !== undefined && (isOvernight || openTime < EARLIEST_DAYTIME);
+  const isCloseUnclear = laterClose !== undefined && (isOvernight || closeTime < EARLIEST_DAYTIME);
+  const openTimes = isOpenUnclear ? [openTime, laterOpen] : [openTime];
+  const readings = openTimes.flatMap((from) => {
+    // After an evening opening, "2" can only be the night.
+    const hasLaterClose = isCloseUnclear && (laterClose > from || laterClose === '00:00');
+    const closeTimes = hasLaterClose ? [laterClose, closeTime] : [closeTime];
+    return closeTimes.map((to): PeriodDraft => [from, to]);
+  });
+  return readings.length > 1 ? readings.filter(([from, to]) => from !== to) : [];
+}
+
+/** Writes both times as HH:MM once they are readable and clear, and until then leaves them as typed. */
+export function normalizePeriod(period: PeriodDraft): PeriodDraft {
+  const [open, close] = period;
+  const isComplete = parseTimeOfDay(open) !== null && parseTimeOfDay(close) !== null;
+  if (!isComplete || listPeriodReadings(period).length > 0) return period;
   return [parseTimeOfDay(open)?.replace('24:00', '00:00') ?? open, parseTimeOfDay(close) ?? close];
 }
 
@@ -41,6 +67,7 @@ export function findPeriodProblem(period: PeriodDraft): PeriodProblem | null {
   const [open, close] = normalizePeriod(period);
   if (!parseTimeOfDay(open)) return 'open_unreadable';
   if (!parseTimeOfDay(close)) return 'close_unreadable';
+  if (listPeriodReadings(period).length > 0) return 'ambiguous';
   return open === close ? 'zero_length' : null;
 }
 

@@ -48,6 +48,16 @@ export function parseTimeOfDay(text: string): string | null {
   return time && formatMinutes(convertToMinutes(time));
 }
 
+/** Returns a typed time as HH:MM, followed by the time 12 hours later when it could mean that. */
+export function listTimeReadings(text: string): string[] {
+  const time = parseClockTime(text.toLowerCase());
+  if (!time) return [];
+  const minutes = convertToMinutes(time);
+  const isClear = !isUnmarked(time) || /^\d\d:\d\d$/.test(text);
+  const readings = isClear ? [minutes] : [minutes, (minutes + HALF_DAY_MINUTES) % DAY_MINUTES];
+  return readings.map(formatMinutes);
+}
+
 /** "2-5pm" opens in the afternoon, and "9-5pm" in the morning. */
 function inferMeridiem(open: ClockTime, close: ClockTime): ClockTime {
   if (open.meridiem || open.is24Hour || close.meridiem !== 'pm') return open;

@@ -1,3 +1,4 @@
+import { FEATURE_ID_COLUMN } from '../file-export/write-features';
 import {
   DAY_INDEXES,
   DAY_NAME_PATTERN,
@@ -20,6 +21,16 @@ export interface ColumnMapping {
   /** Columns that hold both coordinates. */
   point: number[];
   name: number[];
+  /** Where the feature is, in words. */
+  location: number[];
+  address: number[];
+  street: number[];
+  assetId: number[];
+  active: number[];
+  /** True for a file that Waylight exported. Only then are `featureId` and `type` read. */
+  isExport: boolean;
+  featureId: number[];
+  type: number[];
   phone: number[];
   note: number[];
   weekHours: number[];
@@ -47,15 +58,25 @@ const POINT_PATTERNS = [
 const NAME_PATTERNS = [
   /^(name|title|label)$/,
   /^(?!.*(area|ward|parish|district|town|city|county|council|authority|owner|contact|operator|manager|officer|user|first|last|sur|street|road|file|layer|type) ?name).+name$/,
-  /^(venue|premises|site|library|business|organisation)$/,
-  /location( description)?$/,
-  /^description$/,
-  /^address( line)?( ?1)?$/,
-  /^(street|road) ?(name)?$/,
+  /^(venue|premises|site|place|library|business|organisation)$/,
+];
+const LOCATION_PATTERNS = [/location( description)?$/, /^description$/];
+const ADDRESS_PATTERNS = [/^((full|street|postal|site) ?)?address( ?line)?( ?1)?$/];
+const STREET_PATTERNS = [/^(street|road) ?(name)?$/];
+const ASSET_ID_PATTERNS = [
+  /^(asset|unit|feature|camera|cam|column|lamp|light|site|venue|member|central asset) ?(id|ref|reference)$/,
+  /^(id|uid|ref|reference|identifier|unique ?(id|ref))$/,
+  /^(asset|camera|cam) ?(no|number|code)$/,
+  /^(global ?id|uprn)$/,
+  /^(object ?id|fid)$/,
 ];
 const PHONE_PATTERNS = [/^(contact )?(tel|telephone|phone) ?(no|number)?$/];
 const NOTE_PATTERNS = [/^notes?$/];
-const WEEK_HOURS_PATTERNS = [/^(opening|open) ?(hours|times)$/, /^hours$/];
+const WEEK_HOURS_PATTERNS = [
+  /^(opening|open|duty|patrol|operating|shift) ?(hours|times)$/,
+  /^(hours|on duty)$/,
+];
+const MAX_HEADER_LENGTH = 100;
 const DAY_SUFFIX_PATTERN = '( ?(hours|times?|open(s|ing)?|clos(es?|ing)|from|to|\\d))*';
 const DAY_RANGE_DASH_PATTERN = new RegExp(`(${DAY_NAME_PATTERN}) ?[-–_] ?(?=${DAY_NAME_PATTERN})`);
 const DAYS_HEADER_PATTERN = new RegExp(
@@ -65,6 +86,7 @@ const DAYS_HEADER_PATTERN = new RegExp(
 /** Returns lower-case words: "FEAT_CENT_EAST" gives "feat cent east". A bracketed unit is dropped. */
 export function normalizeHeader(header: string): string {
   return header
+    .slice(0, MAX_HEADER_LENGTH)
     .toLowerCase()
     .replace(/(?!^)[([].*[)\]]/, '')
     .replace(/[^a-z0-9\u00C0-\uFFFF]+/g, ' ')
@@ -80,7 +102,10 @@ function findColumns(headers: readonly string[], patterns: readonly RegExp[]): n
 
 /** Returns the days whose hours a column such as "sat_open", "Mon-Fri" or "Sat & Sun" holds. */
 function listColumnDays(column: string): number[] {
-  const text = expandDayGroups(column.toLowerCase()).replace(DAY_RANGE_DASH_PATTERN, '$1 to ');
+  const text = expandDayGroups(column.slice(0, MAX_HEADER_LENGTH).toLowerCase()).replace(
+    DAY_RANGE_DASH_PATTERN,
+    '$1 to ',
+  );
   const [, firstName, separator, lastName] = DAYS_HEADER_PATTERN.exec(normalizeHeader(text)) ?? [];
   if (!firstName) return [];
   if (separator === 'to ') return listDaysInRange(firstName, lastName);
@@ -90,6 +115,7 @@ function listColumnDays(column: string): number[] {
 export function mapColumns(columns: readonly string[]): ColumnMapping {
   const headers = columns.map(normalizeHeader);
   const daysByColumn = columns.map(listColumnDays);
+  const featureId = findColumns(headers, [new RegExp(`^${normalizeHeader(FEATURE_ID_COLUMN)}$`)]);
   return {
     axes: AXIS_PATTERNS.flatMap(({ system, ...patterns }) => {
       const [x] = findColumns(headers, patterns.x);
@@ -98,6 +124,14 @@ export function mapColumns(columns: readonly string[]): ColumnMapping {
     }),
     point: findColumns(headers, POINT_PATTERNS),
     name: findColumns(headers, NAME_PATTERNS),
+    location: findColumns(headers, LOCATION_PATTERNS),
+    address: findColumns(headers, ADDRESS_PATTERNS),
+    street: findColumns(headers, STREET_PATTERNS),
+    assetId: findColumns(headers, ASSET_ID_PATTERNS),
+    active: findColumns(headers, [/^(is ?)?active$/]),
+    isExport: featureId.length > 0,
+    featureId,
+    type: findColumns(headers, [/^type$/]),
     phone: findColumns(headers, PHONE_PATTERNS),
     note: findColumns(headers, NOTE_PATTERNS),
     weekHours: findColumns(headers, WEEK_HOURS_PATTERNS),
@@ -110,4 +144,12 @@ export function mapColumns(columns: readonly string[]): ColumnMapping {
 export function hasPositionColumns(columns: readonly string[]): boolean {
   const { axes, point } = mapColumns(columns);
   return axes.length > 0 || point.length > 0;
+}
+
+export function hasAddressColumn(columns: readonly string[]): boolean {
+  return mapColumns(columns).address.length > 0;
+}
+
+export function isExportTable({ columns }: { columns: readonly string[] }): boolean {
+  return mapColumns(columns).isExport;
 }

@@ -1,10 +1,18 @@
 import {
   MAX_FEATURE_COUNT,
   MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M,
+  MAX_IMPORT_ADDRESS_COUNT,
+  MAX_IMPORT_COLUMN_COUNT,
   MAX_IMPORT_FILE_BYTES,
+  MAX_IMPORT_JSON_CONTAINER_COUNT,
+  MAX_IMPORT_JSON_DEPTH,
+  MAX_IMPORT_LINE_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_IMPORT_ROW_LENGTH,
+  MAX_IMPORT_VALUE_COUNT,
   MAX_NOTE_LENGTH,
 } from '../limits';
-import type { FeatureType } from '../schemas/feature';
+import { FEATURE_TYPES, type FeatureType } from '../schemas/feature';
 
 const MAX_QUOTED_LENGTH = 60;
 
@@ -27,11 +35,19 @@ export const importMessages = {
   feature: (featureNumber: number) => `Feature ${featureNumber}`,
 
   fileTooLarge: `The file is larger than ${MAX_IMPORT_FILE_BYTES / 1024 / 1024} MB. Split it into smaller files.`,
+  tooManyLines: `The file has more than ${formatCount(MAX_IMPORT_LINE_COUNT)} lines. Remove the blank ones, or split it.`,
+  tooManyRows: `A file can have ${formatCount(MAX_IMPORT_ROW_COUNT)} rows and ${formatCount(MAX_IMPORT_VALUE_COUNT)} cells. Remove the rows and columns that you don’t need.`,
+  tooManyColumns: `The file has more than ${MAX_IMPORT_COLUMN_COUNT} columns or properties. Remove those that you don’t need.`,
+  rowTooLong: (lineNumber: number) =>
+    `Line ${lineNumber} has a quotation mark that is not closed, or is longer than ${formatCount(MAX_IMPORT_ROW_LENGTH)} characters.`,
+  jsonTooDeep: `The file is nested more than ${MAX_IMPORT_JSON_DEPTH} levels deep. Export it as a FeatureCollection of points.`,
+  jsonTooLarge: `The file has more than ${formatCount(MAX_IMPORT_JSON_CONTAINER_COUNT)} objects and lists. Export only its points.`,
+  typeMissing: `Choose what the rows are: ${FEATURE_TYPES.join(', ')}.`,
   fileEmpty: 'The file has no rows to import.',
   fileIsArchive: 'This is a workbook or a zip file. Save the sheet as “CSV UTF-8” and try again.',
   fileNotUtf8: 'The file is not UTF-8 text. Save it as “CSV UTF-8” and try again.',
   headerMissing:
-    'No position columns were found. The file needs headers such as “latitude” and “longitude”, or “easting” and “northing”.',
+    'No position columns were found. The file needs headers such as “latitude” and “longitude”, “easting” and “northing”, or “address”.',
   quoteUnmatched: (lineNumber: number) =>
     `Line ${lineNumber} has a quotation mark that is not closed properly. Correct it and try again.`,
   jsonInvalid: (detail: string) => `The file is not valid GeoJSON: ${detail}`,
@@ -50,6 +66,12 @@ export const importMessages = {
   notAFeature: 'It is not a GeoJSON feature.',
   geometryUnsupported: (type: string) => `It is a ${type}. Only single points can be imported.`,
   positionMissing: 'It has no position.',
+  addressNotFound: (address: string) =>
+    `It has no position, and ${quoteValue(address)} was not found in the town.`,
+  tooManyAddresses: `It has no position, and only ${MAX_IMPORT_ADDRESS_COUNT} addresses are looked up for each file.`,
+  repeated: (label: string) => `It repeats ${label.toLowerCase()}.`,
+  typeUnknown: (value: string) =>
+    `Its type ${quoteValue(value)} is not one of ${FEATURE_TYPES.join(', ')}.`,
   coordinateMissing: 'One of its two coordinates is missing.',
   coordinateUnreadable: (value: string) => `The coordinate ${quoteValue(value)} is not a number.`,
   degreesSwapped: (lat: number, lon: number) =>
@@ -68,5 +90,7 @@ export const importMessages = {
     `The opening hours ${quoteValue(value)} could not be read. Write times like 09:00-17:30.`,
   daysUnreadable: (value: string) =>
     `The opening hours ${quoteValue(value)} could not be read. Write them like Mon-Fri 09:00-17:30; Sat 10:00-14:00.`,
+  phoneRemark: (text: string) => `Phone: ${text}.`,
+  holidayRemark: 'It may be closed or keep other hours on public holidays.',
   tooFarFromBoundary: `It is more than ${MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M / 1000} km from the town-centre boundary.`,
 };

@@ -1,3 +1,7 @@
+import type { Steps } from '../incremental-task';
+import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, MAX_IMPORT_VALUE_COUNT } from '../limits';
+import { importMessages } from './import-messages';
+
 /** A file or a row that cannot be imported. `message` comes from `importMessages`. */
 export class ImportError extends Error {
   override readonly name = 'ImportError';
@@ -12,12 +16,34 @@ export interface ImportRow {
   point?: [string, string];
   /** Set when the row's structure is invalid. */
   rejectionReason?: string;
+  /** True when the row has more values than there are columns. */
+  isMisaligned?: boolean;
 }
 
 /** The contents of a CSV or GeoJSON file, before any value is interpreted. */
 export interface ImportTable {
   columns: string[];
   rows: ImportRow[];
+}
+
+export function assertTableSize(rowCount: number, columnCount: number): void {
+  if (columnCount > MAX_IMPORT_COLUMN_COUNT) throw new ImportError(importMessages.tooManyColumns);
+  if (rowCount > MAX_IMPORT_ROW_COUNT || rowCount * columnCount > MAX_IMPORT_VALUE_COUNT) {
+    throw new ImportError(importMessages.tooManyRows);
+  }
+}
+
+const STEP_ITEM_COUNT = 200;
+
+/** Calls `visit` for each item, and yields often enough for the phone to handle touches. */
+export function* iterateInSteps<Item>(
+  items: readonly Item[],
+  visit: (item: Item) => void,
+): Steps<void> {
+  for (let index = 0; index < items.length; index += STEP_ITEM_COUNT) {
+    items.slice(index, index + STEP_ITEM_COUNT).forEach((item) => visit(item));
+    yield;
+  }
 }
 
 export function normalizeWhitespace(text: string): string {
@@ -33,4 +59,15 @@ const PLACEHOLDER_PATTERN = /^(#?n\/a|na|nan|null|<null>|none|[-–—])$/i;
 export function getValue(row: ImportRow, columnIndex: number): string {
   const value = row.values[columnIndex] ?? '';
   return PLACEHOLDER_PATTERN.test(value) ? '' : value;
+}
+
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+/** Returns the first value among `columnIndexes`, or null. Throws when it was not valid UTF-8. */
+export function readText(row: ImportRow, columnIndexes: readonly number[]): string | null {
+  const text = columnIndexes.map((columnIndex) => getValue(row, columnIndex)).find(Boolean);
+  if (text?.includes(REPLACEMENT_CHARACTER)) {
+    throw new ImportError(importMessages.textNotUtf8(text));
+  }
+  return text?.normalize('NFC') ?? null;
 }

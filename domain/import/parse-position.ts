@@ -12,12 +12,16 @@ interface PositionText {
 
 const BRITISH_ISLES: Bounds = { minLat: 49.8, minLon: -10.7, maxLat: 60.9, maxLon: 1.8 };
 
+/** Longer text is no position, and would make the patterns backtrack. */
+const MAX_POSITION_LENGTH = 100;
+
 const DEGREES_PATTERN = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d+)?) ?°? ?([nsew])?$/i;
 const METRES_PATTERN = /^(\d{1,3}(?:[,. ’']\d{3})+|\d+)(?:[.,](\d+))?$/;
 const WKT_POINT_PATTERN = /^point ?z? ?\( ?(\S+) ([^\s)]+)/i;
 const LAT_LON_PATTERN = /^\(?(\S+?)(?:[,;] ?| )([^\s,)]+)\)?$/;
 
 function parseDegrees(text: string): number {
+  if (text.length > MAX_POSITION_LENGTH) return NaN;
   const [, digits, hemisphere = ''] = DEGREES_PATTERN.exec(text.replace(/[−–]/, '-')) ?? [];
   const degrees = Number(digits?.replace(',', '.'));
   return /[sw]/i.test(hemisphere) ? -Math.abs(degrees) : degrees;
@@ -25,6 +29,7 @@ function parseDegrees(text: string): number {
 
 /** Groups of three digits are thousands, since no British land has a grid coordinate under 1 km. */
 function parseMetres(text: string): number {
+  if (text.length > MAX_POSITION_LENGTH) return NaN;
   const [, whole, fraction = '0'] = METRES_PATTERN.exec(text) ?? [];
   return whole ? Number(`${whole.replace(/\D/g, '')}.${fraction}`) : parseDegrees(text);
 }
@@ -67,6 +72,7 @@ function readGridReference({ x, y }: PositionText, townArea: Bounds): Coordinate
 
 /** WKT is x then y. A bare pair is latitude then longitude, as map websites write it. */
 function splitPoint(text: string): PositionText[] {
+  if (text.length > MAX_POSITION_LENGTH) return [];
   const [, x, y] = WKT_POINT_PATTERN.exec(text) ?? [];
   if (x && y) return [{ system: 'either', x, y }];
   const [, lat, lon] = LAT_LON_PATTERN.exec(text) ?? [];
@@ -93,15 +99,15 @@ function isInDegrees({ system, x, y }: PositionText): boolean {
 }
 
 /**
- * Returns the row's WGS 84 position, or throws an ImportError. A position outside `townArea` is
- * reported as swapped when exchanging its coordinates would put it in the town or in Britain.
+ * Returns the row's WGS 84 position, or null when it gives none. A position outside `townArea` is
+ * rejected as swapped when exchanging its coordinates would put it in the town or in Britain.
  */
 export function parsePosition(
   row: ImportRow,
   mapping: ColumnMapping,
   townArea: Bounds,
-): Coordinates {
+): Coordinates | null {
   const text = findPositionText(row, mapping);
-  if (!text) throw new ImportError(importMessages.positionMissing);
+  if (!text) return null;
   return isInDegrees(text) ? readDegrees(text, townArea) : readGridReference(text, townArea);
 }

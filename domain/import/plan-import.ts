@@ -1,80 +1,176 @@
 import { createPositionCheck } from '../editor/boundary';
+import { listChangedFields } from '../editor/feature-fields';
+import { createPointIndex } from '../geometry/point-index';
+import type { Steps } from '../incremental-task';
 import { MAX_FEATURE_COUNT } from '../limits';
-import type { FeatureFields, MapFeature, Polygon, SafetyFeature } from '../schemas/feature';
-import { importMessages } from './import-messages';
-import { ImportError } from './import-table';
-import type { ParseResult, RejectedRow } from './parse-features';
+import {
+  type FeatureImport,
+  type FeatureImportRecord,
+  MAX_IMPORT_FILE_NAME_LENGTH,
+} from '../schemas/editor';
+import type { Polygon } from '../schemas/feature';
+import {
+  createIdGenerator,
+  getSourceId,
+  type ImportHistory,
+  type TrackedFeature,
+  trackFeatures,
+} from './import-history';
+import { DEFAULT_FEATURE_NAMES, importMessages } from './import-messages';
+import { ImportError, iterateInSteps } from './import-table';
+import { createRowKey, MATCH_RADIUS_M, matchRows } from './match-rows';
+import type { ParsedRow, ParseResult, RejectedRow } from './parse-features';
+import {
+  type Choice,
+  type FeatureChange,
+  type ImportConflict,
+  planGoneFeature,
+  planMatchedRow,
+  planNewRow,
+  type RowOutcome,
+} from './plan-row';
 
-/** What the server holds when an import is planned. */
-export interface TownSnapshot {
+export interface TownSnapshot extends ImportHistory {
   boundary: Polygon;
-  /** Every feature document, tombstones included. */
-  features: readonly SafetyFeature[];
+}
+
+export interface ImportRequest extends Pick<FeatureImportRecord, 'fileName' | 'type' | 'filter'> {
+  /** Unused when the request continues an interrupted import. */
+  id: string;
+  /** The import that the file updates, or null for a new list. */
+  previousImport: FeatureImport | null;
 }
 
 export interface ImportPlan {
-  additions: MapFeature[];
-  /** Rows that are on the map already, or that an editor has since changed, moved or deleted. */
-  skippedCount: number;
+  /** The import's record before the first write of this plan. */
+  record: FeatureImportRecord;
+  changes: FeatureChange[];
+  conflicts: ImportConflict[];
+  /** Rows that change nothing on the map and need no choice. */
+  unchangedCount: number;
   rejectedRows: RejectedRow[];
 }
 
-/** Five decimal places are about 1 m, so a file saved again with fewer digits keeps its ids. */
-const POSITION_KEY_SCALE = 1e5;
+/** By `ImportConflict.id`. */
+export type Choices = Readonly<Partial<Record<string, Choice>>>;
 
-function createPositionKey({ type, lat, lon }: FeatureFields): string {
-  return [type, Math.round(lat * POSITION_KEY_SCALE), Math.round(lon * POSITION_KEY_SCALE)].join(
-    '_',
-  );
-}
-
-/**
- * Returns a generator of ids made of type, position and ordinal among the features at that position.
- * Councils' own ids repeat, and names change between editions of a file, so neither is used.
- */
-function createIdGenerator(): (feature: FeatureFields) => string {
-  const countsByKey = new Map<string, number>();
-  return (feature) => {
-    const key = createPositionKey(feature);
-    const ordinal = (countsByKey.get(key) ?? 0) + 1;
-    countsByKey.set(key, ordinal);
-    return `${key}_${ordinal}`;
+/** An interrupted import of the same file continues under its own id, so that one undo covers it. */
+function createRecord({ id, previousImport, ...settings }: ImportRequest): FeatureImportRecord {
+  const fileName = settings.fileName.slice(0, MAX_IMPORT_FILE_NAME_LENGTH);
+  const isContinued = previousImport?.state === 'importing' && previousImport.fileName === fileName;
+  const counts = { featureCount: 0, changedCount: 0, removedCount: 0, batchCount: 0 };
+  return {
+    ...(isContinued ? previousImport : { id, ...counts }),
+    ...settings,
+    fileName,
+    sourceId: previousImport ? getSourceId(previousImport) : id,
+    state: 'importing',
   };
 }
 
-/** True for the tombstone that undoing an import leaves. An editor's deletion keeps `importId`. */
-export function isUndone({ deleted, importId }: SafetyFeature): boolean {
-  return deleted && importId === null;
+/** Returns the test of whether a rejected row may be the one that lists a feature. */
+function createRejectionCheck(rejectedRows: readonly RejectedRow[]) {
+  const identities = rejectedRows.flatMap(({ identity }) => identity ?? []);
+  const assetIds = new Set(identities.flatMap(({ assetId }) => assetId ?? []));
+  const unidentified = identities.filter(({ assetId }) => !assetId);
+  const unplacedNames = new Set(unidentified.flatMap((row) => (row.position ? [] : [row.name])));
+  const positionIndex = createPointIndex(
+    identities.flatMap(({ position }) => position ?? []),
+    MATCH_RADIUS_M,
+  );
+  const names = new Set(identities.map(({ name }) => name));
+  return ({ identity, isIdentifiedByPosition }: TrackedFeature): boolean => {
+    const { type, name, assetId } = identity;
+    if (assetId && assetIds.has(assetId)) return true;
+    if (unplacedNames.has(name) && name !== DEFAULT_FEATURE_NAMES[type]) return true;
+    return (isIdentifiedByPosition || names.has(name)) && positionIndex.hasPointInRange(identity);
+  };
 }
 
-/** Returns the ids of earlier imports, and the ids that features now on the map would be given. */
-function collectTakenIds(features: readonly SafetyFeature[]): Set<string> {
-  return new Set([
-    ...features.filter((feature) => !isUndone(feature)).map(({ id }) => id),
-    ...features.filter(({ deleted }) => !deleted).map(createIdGenerator()),
-  ]);
+/** Such a feature can be updated even where a new boundary has left it far away. */
+function isOnMapAtRow(feature: TrackedFeature | undefined, row: ParsedRow): boolean {
+  if (!feature || feature.stored.deleted) return false;
+  return !listChangedFields(feature.stored, row.feature).includes('position');
 }
 
-/** Decides what to add. Throws an ImportError when the town would exceed the feature limit. */
-export function planImport(
+function countAdditions({ changes, conflicts }: ImportPlan): number {
+  const acceptedChanges = conflicts.map((conflict) => conflict.changes.accept);
+  const additions = [...changes, ...acceptedChanges].filter((change) => change?.kind === 'added');
+  return additions.length - changes.filter(({ kind }) => kind === 'removed').length;
+}
+
+/** Compares a file with the map. Throws an ImportError when the town would exceed the feature limit. */
+export function* planImport(
   { parsedRows, rejectedRows }: ParseResult,
+  request: ImportRequest,
   town: TownSnapshot,
-): ImportPlan {
+): Steps<ImportPlan> {
+  const record = createRecord(request);
+  const plan: ImportPlan = {
+    record,
+    changes: [],
+    conflicts: [],
+    unchangedCount: 0,
+    rejectedRows: [...rejectedRows],
+  };
+  const isOwn = ({ sourceId }: TrackedFeature) => sourceId === record.sourceId;
   const isNearBoundary = createPositionCheck(town.boundary);
-  const takenIds = collectTakenIds(town.features);
-  const createId = createIdGenerator();
-  const plan: ImportPlan = { additions: [], skippedCount: 0, rejectedRows: [...rejectedRows] };
+  const createId = createIdGenerator(town.features);
 
-  for (const { label, feature } of parsedRows) {
-    const id = createId(feature);
-    if (takenIds.has(id)) plan.skippedCount += 1;
-    else if (isNearBoundary(feature)) plan.additions.push({ ...feature, id });
-    else plan.rejectedRows.push({ label, reason: importMessages.tooFarFromBoundary });
+  function addOutcome(outcome: RowOutcome) {
+    if (outcome && 'changes' in outcome) plan.conflicts.push(outcome);
+    else if (outcome) plan.changes.push(outcome);
   }
+
+  const rowsByKey = new Map<string, ParsedRow>();
+  yield* iterateInSteps(parsedRows, (row) => {
+    const key = createRowKey(row);
+    const original = rowsByKey.get(key);
+    if (!original) rowsByKey.set(key, row);
+    else
+      plan.rejectedRows.push({ label: row.label, reason: importMessages.repeated(original.label) });
+  });
+  const rows = [...rowsByKey.values()];
+  const features = yield* trackFeatures(town);
+  const matches = yield* matchRows(rows, features, isOwn);
+
+  yield* iterateInSteps(rows, (row) => {
+    const feature = matches.get(row);
+    if (!isOnMapAtRow(feature, row) && !isNearBoundary(row.feature)) {
+      plan.rejectedRows.push({ label: row.label, reason: importMessages.tooFarFromBoundary });
+      return;
+    }
+    const outcome = feature
+      ? planMatchedRow(row, feature, { importId: record.id, isOwn: isOwn(feature) })
+      : planNewRow(row, row.featureId ?? createId(row.feature), record.id);
+    if (!outcome || outcome.kind === 'linked') plan.unchangedCount += 1;
+    addOutcome(outcome);
+  });
+
+  const matchedFeatures = new Set(matches.values());
+  const mayBeRejected = createRejectionCheck(rejectedRows);
+  // A file in which no row is readable says nothing about what has left it.
+  yield* iterateInSteps(rows.length > 0 ? features.filter(isOwn) : [], (feature) => {
+    if (!matchedFeatures.has(feature) && !mayBeRejected(feature))
+      addOutcome(planGoneFeature(feature));
+  });
 
   const featureCount = town.features.filter(({ deleted }) => !deleted).length;
-  if (featureCount + plan.additions.length > MAX_FEATURE_COUNT) {
-    throw new ImportError(importMessages.featureLimitExceeded(plan.additions.length, featureCount));
+  const additionCount = countAdditions(plan);
+  if (additionCount > 0 && featureCount + additionCount > MAX_FEATURE_COUNT) {
+    throw new ImportError(importMessages.featureLimitExceeded(additionCount, featureCount));
   }
   return plan;
+}
+
+export const getChoice = (conflict: ImportConflict, choices: Choices): Choice | null =>
+  choices[conflict.id] ?? conflict.defaultChoice;
+
+/** Returns what to write. A conflict without a choice is left as it is, and the next import asks again. */
+export function listChosenChanges(plan: ImportPlan, choices: Choices): FeatureChange[] {
+  const chosenChanges = plan.conflicts.flatMap((conflict) => {
+    const choice = getChoice(conflict, choices);
+    return (choice && conflict.changes[choice]) ?? [];
+  });
+  return [...plan.changes, ...chosenChanges];
 }

@@ -1,8 +1,16 @@
 import Papa from 'papaparse';
 
-import { hasPositionColumns } from './columns';
+import { unescapeFormula } from '../file-export/write-csv';
+import { MAX_IMPORT_LINE_COUNT, MAX_IMPORT_ROW_LENGTH } from '../limits';
+import { hasAddressColumn, hasPositionColumns } from './columns';
 import { importMessages } from './import-messages';
-import { ImportError, type ImportRow, type ImportTable, normalizeWhitespace } from './import-table';
+import {
+  assertTableSize,
+  ImportError,
+  type ImportRow,
+  type ImportTable,
+  normalizeWhitespace,
+} from './import-table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_SEARCH_ROW_COUNT = 50;
@@ -10,61 +18,95 @@ const MAX_HEADER_SEARCH_ROW_COUNT = 50;
 interface CsvHeader {
   delimiter: string;
   rowIndex: number;
+  cellCount: number;
   columns: string[];
+}
+
+/** Normalises whitespace and drops the empty cells that spreadsheets leave at the end of a row. */
+function readValues(cells: readonly string[]): string[] {
+  const values = cells.map((cell) => cell && normalizeWhitespace(unescapeFormula(cell)));
+  while (values[values.length - 1] === '') values.pop();
+  return values;
 }
 
 /** The header is the first row that names position columns, which also reveals the delimiter. */
 function findHeader(text: string): CsvHeader {
-  for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(text, {
-      delimiter,
-      preview: MAX_HEADER_SEARCH_ROW_COUNT,
-    });
-    const header = data.find((values) => values.length > 1 && hasPositionColumns(values));
-    if (header) {
-      return { delimiter, rowIndex: data.indexOf(header), columns: readValues(header) };
+  const start = text.slice(0, MAX_IMPORT_ROW_LENGTH);
+  for (const isHeader of [hasPositionColumns, hasAddressColumn]) {
+    for (const delimiter of DELIMITERS) {
+      const { data } = Papa.parse<string[]>(start, {
+        delimiter,
+        newline: '\n',
+        preview: MAX_HEADER_SEARCH_ROW_COUNT,
+      });
+      for (const [rowIndex, cells] of data.entries()) {
+        const columns = readValues(cells);
+        assertTableSize(0, columns.length);
+        if (cells.length > 1 && isHeader(columns)) {
+          return { delimiter, rowIndex, cellCount: cells.length, columns };
+        }
+      }
     }
   }
   throw new ImportError(importMessages.headerMissing);
 }
 
-/** Normalises whitespace and drops the empty cells that spreadsheets leave at the end of a row. */
-function readValues(cells: readonly string[]): string[] {
-  const values = cells.map(normalizeWhitespace);
-  while (values[values.length - 1] === '') values.pop();
-  return values;
+/** Stops splitting at the limit, so that a file with too many lines is refused early. */
+function normalizeLineEnds(text: string): string {
+  const lines = text.split(/\r{0,2}\n|\r/, MAX_IMPORT_LINE_COUNT + 1);
+  if (lines.length > MAX_IMPORT_LINE_COUNT) throw new ImportError(importMessages.tooManyLines);
+  return lines.join('\n');
 }
 
-function countLines(cells: readonly string[]): number {
-  return cells.join('').split('\n').length;
+type RowListener = (cells: string[], lineNumber: number, hasInvalidQuote: boolean) => void;
+
+/** Parses in chunks, so that one row of millions of cells is refused before it fills the memory. */
+function parseRows(text: string, delimiter: string, onRow: RowListener): void {
+  let lineNumber = 1;
+  let readLength = 0;
+  const config = {
+    delimiter,
+    newline: '\n' as const,
+    chunkSize: MAX_IMPORT_ROW_LENGTH,
+    chunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
+      const invalidRowIndexes = new Set(errors.map(({ row }) => row));
+      data.forEach((cells, index) => {
+        onRow(cells, lineNumber, invalidRowIndexes.has(index));
+        lineNumber += cells.join('').split('\n').length;
+      });
+      readLength = Math.min(readLength + MAX_IMPORT_ROW_LENGTH, text.length);
+      if (readLength - meta.cursor >= MAX_IMPORT_ROW_LENGTH) {
+        throw new ImportError(importMessages.rowTooLong(lineNumber));
+      }
+    },
+  };
+  Papa.parse<string[]>(text, config);
 }
 
 export function readCsv(fileText: string): ImportTable {
-  const text = fileText.replace(/\r*\n|\r/g, '\n');
-  const { delimiter, rowIndex: headerIndex, columns } = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const headerCellCount = data[headerIndex]?.length ?? 0;
+  const text = normalizeLineEnds(fileText);
+  const { delimiter, columns, ...header } = findHeader(text);
   const headerKey = columns.join();
-  const invalidRowIndex = errors.find(({ row = 0 }) => row >= headerIndex)?.row;
 
   const rows: ImportRow[] = [];
-  let nextLineNumber = 1;
-  data.forEach((cells, rowIndex) => {
-    const lineNumber = nextLineNumber;
-    nextLineNumber += countLines(cells);
+  let rowIndex = -1;
+  parseRows(text, delimiter, (cells, lineNumber, hasInvalidQuote) => {
+    rowIndex += 1;
+    if (rowIndex < header.rowIndex) return;
     // An unmatched quote absorbs the rows after it, so rejecting only its own row would lose them.
-    if (rowIndex === invalidRowIndex)
-      throw new ImportError(importMessages.quoteUnmatched(lineNumber));
+    if (hasInvalidQuote) throw new ImportError(importMessages.quoteUnmatched(lineNumber));
 
     const values = readValues(cells);
-    if (rowIndex <= headerIndex || values.length === 0 || values.join() === headerKey) return;
+    if (values.length === 0 || values.join() === headerKey) return;
+    assertTableSize(rows.length + 1, columns.length);
     rows.push({
       label: importMessages.line(lineNumber),
-      values,
+      values: values.slice(0, columns.length),
       rejectionReason:
-        values.length > columns.length && cells.length > headerCellCount
+        values.length > columns.length && cells.length > header.cellCount
           ? importMessages.tooManyValues(values.length, columns.length)
           : undefined,
+      isMisaligned: values.length > columns.length,
     });
   });
   return { columns, rows };

@@ -1,18 +1,32 @@
 import { z } from 'zod';
 
+import {
+  MAX_IMPORT_JSON_CONTAINER_COUNT,
+  MAX_IMPORT_JSON_DEPTH,
+  MAX_IMPORT_VALUE_COUNT,
+} from '../limits';
 import { importMessages } from './import-messages';
-import { ImportError, type ImportRow, type ImportTable, normalizeWhitespace } from './import-table';
+import {
+  assertTableSize,
+  ImportError,
+  type ImportRow,
+  type ImportTable,
+  normalizeWhitespace,
+} from './import-table';
 
 const SUPPORTED_CRS_PATTERN = /\b(CRS:?84|4326|4258|27700)$/i;
 
 const featureCollectionSchema = z.object({
-  features: z.array(z.unknown()),
+  features: z.custom<unknown[]>(Array.isArray),
   crs: z.object({ properties: z.object({ name: z.string() }) }).nullish(),
 });
 
 const featureSchema = z.object({
+  id: z.unknown().optional(),
   geometry: z.object({ type: z.string(), coordinates: z.unknown().optional() }).nullish(),
-  properties: z.record(z.string(), z.unknown()).nullish(),
+  properties: z
+    .custom<Record<string, unknown>>((value) => typeof value === 'object' && !Array.isArray(value))
+    .nullish(),
 });
 type Feature = z.infer<typeof featureSchema>;
 
@@ -24,7 +38,32 @@ const pointSchema = z.union([
   z.tuple([positionSchema]).transform(([only]) => only),
 ]);
 
+/** Refuses what would exhaust the stack or the memory, before `JSON.parse` builds it. */
+function assertJsonSize(text: string): void {
+  let depth = 0;
+  let containerCount = 0;
+  let commaCount = 0;
+  let isInString = false;
+  for (let index = 0; index < text.length; index++) {
+    const character = text[index];
+    if (character === '"') isInString = !isInString;
+    else if (isInString) index += character === '\\' ? 1 : 0;
+    else if (character === ',') commaCount += 1;
+    else if (character === '}' || character === ']') depth -= 1;
+    else if (character === '{' || character === '[') {
+      depth += 1;
+      containerCount += 1;
+      if (depth > MAX_IMPORT_JSON_DEPTH) throw new ImportError(importMessages.jsonTooDeep);
+    }
+  }
+  if (containerCount > MAX_IMPORT_JSON_CONTAINER_COUNT) {
+    throw new ImportError(importMessages.jsonTooLarge);
+  }
+  if (commaCount > MAX_IMPORT_VALUE_COUNT) throw new ImportError(importMessages.tooManyRows);
+}
+
 function parseJson(text: string): unknown {
+  assertJsonSize(text);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -57,13 +96,21 @@ export function readGeoJson(text: string): ImportTable {
     throw new ImportError(importMessages.coordinateSystemUnsupported(crsName));
   }
 
+  assertTableSize(collection.features.length, 0);
   const features = collection.features.map((feature) => featureSchema.safeParse(feature).data);
-  const columns = [
-    ...new Set(features.flatMap((feature) => Object.keys(feature?.properties ?? {}))),
-  ];
+  // The id member of a feature counts as a property, unless one has that name.
+  const propertyLists = features.map((feature): Record<string, unknown> => {
+    const id = feature?.id;
+    return id === undefined ? (feature?.properties ?? {}) : { id, ...feature?.properties };
+  });
+  const columnSet = new Set<string>();
+  for (const properties of propertyLists) {
+    for (const name in properties) assertTableSize(features.length, columnSet.add(name).size);
+  }
+  const columns = [...columnSet];
   const rows = features.map((feature, index) => ({
     label: importMessages.feature(index + 1),
-    values: columns.map((column) => formatProperty(feature?.properties?.[column])),
+    values: columns.map((column) => formatProperty(propertyLists[index]?.[column])),
     ...(feature ? readGeometry(feature) : { rejectionReason: importMessages.notAFeature }),
   }));
   return { columns, rows };

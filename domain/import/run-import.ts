@@ -1,23 +1,26 @@
+import { pickFields } from '../editor/feature-fields';
 import {
-  type FeatureImport,
   type FeatureImportRecord,
-  MAX_IMPORT_FILE_NAME_LENGTH,
+  featureImportRecordSchema,
+  featureStateSchema,
+  type UndoLogEntry,
+  undoLogSchema,
 } from '../schemas/editor';
-import type { MapFeature } from '../schemas/feature';
+import { type FeatureChange, readState } from './plan-row';
+import type { UndoPlan } from './plan-undo';
 
-/** Each write stores its features and the import's record atomically. */
-export interface ImportWriter {
-  /** Most recently changed first. */
-  listImports(): Promise<FeatureImport[]>;
-  /** Rejects rather than overwrite a feature, unless that feature's import was undone. */
-  addImportedFeatures(record: FeatureImportRecord, features: readonly MapFeature[]): Promise<void>;
+/** Documents in their stored form. The writer adds `updatedBy` and `updatedAt`, except to the log. */
+export interface ImportBatch {
+  importId: string;
+  record: object;
+  undoLog: { id: string; document: object } | null;
+  /** Each is merged into its document, whose `revision` must be one less. */
+  features: { id: string; document: { revision: number } }[];
 }
 
-export interface ImportRemover {
-  /** Returns the features of an import that are not deleted. */
-  listImportedFeatureIds(importId: string): Promise<string[]>;
-  /** Turns the features into tombstones without an `importId`, and stores `record` atomically. */
-  removeImportedFeatures(record: FeatureImportRecord, featureIds: readonly string[]): Promise<void>;
+export interface ImportWriter {
+  /** Writes all of `batch` or none. Rejects when a feature has changed since it was planned. */
+  writeImportBatch(batch: ImportBatch): Promise<void>;
 }
 
 export interface ImportProgress {
@@ -27,69 +30,96 @@ export interface ImportProgress {
 
 type ProgressListener = (progress: ImportProgress) => void;
 
-const BATCH_SIZE = 250;
+/** Keeps a batch's undo log within the 1 MiB of a Firestore document. */
+const BATCH_SIZE = 200;
 
-/** Writes at least one batch, so that the record reaches its final state even with no items. */
-async function writeInBatches<Item>(
-  items: readonly Item[],
-  writeBatch: (batch: Item[], progress: ImportProgress) => Promise<void>,
+export function countChanges(changes: readonly FeatureChange[]) {
+  const counts = { added: 0, changed: 0, removed: 0, linked: 0 };
+  for (const { kind } of changes) counts[kind] += 1;
+  return counts;
+}
+
+function encodeBatch(
+  record: FeatureImportRecord,
+  changes: readonly FeatureChange[],
+  undoLog: UndoLogEntry[] = [],
+): ImportBatch {
+  const { id: importId, ...storedRecord } = featureImportRecordSchema.encode(record);
+  return {
+    importId,
+    record: storedRecord,
+    undoLog:
+      undoLog.length > 0
+        ? {
+            id: String(record.batchCount),
+            document: undoLogSchema.encode({ batchNumber: record.batchCount, entries: undoLog }),
+          }
+        : null,
+    features: changes.map(({ id, before, after }) => ({
+      id,
+      document: { ...featureStateSchema.encode(after), revision: (before?.revision ?? 0) + 1 },
+    })),
+  };
+}
+
+/** An addition needs no entry, because its `importId` identifies it. */
+function createLogEntries(changes: readonly FeatureChange[]): UndoLogEntry[] {
+  return changes.flatMap(({ id, before, after }) => {
+    if (!before) return [];
+    const { deleted, importId } = after;
+    return [{ id, before: readState(before), after: { ...pickFields(after), deleted, importId } }];
+  });
+}
+
+/** Writes at least one batch, so that the record reaches its final state even with no changes. */
+async function writeInBatches(
+  changes: readonly FeatureChange[],
+  writeBatch: (batch: FeatureChange[], isLast: boolean) => Promise<void>,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const totalCount = items.length;
+  const totalCount = changes.length;
   let doneCount = 0;
   onProgress({ doneCount, totalCount });
   do {
-    const batch = items.slice(doneCount, doneCount + BATCH_SIZE);
+    const batch = changes.slice(doneCount, doneCount + BATCH_SIZE);
     doneCount += batch.length;
-    await writeBatch(batch, { doneCount, totalCount });
+    await writeBatch(batch, doneCount === totalCount);
     onProgress({ doneCount, totalCount });
   } while (doneCount < totalCount);
 }
 
-/**
- * Adds `additions` and returns the import's record. An interrupted import of the same file and type
- * is continued under its own id, so that one undo removes both parts.
- */
+/** Writes `changes` and returns the import's final record. */
 export async function runImport(
   writer: ImportWriter,
-  source: Pick<FeatureImport, 'id' | 'fileName' | 'type'>,
-  additions: readonly MapFeature[],
+  initialRecord: FeatureImportRecord,
+  changes: readonly FeatureChange[],
   onProgress: ProgressListener,
 ): Promise<FeatureImportRecord> {
-  const { type } = source;
-  const fileName = source.fileName.slice(0, MAX_IMPORT_FILE_NAME_LENGTH);
-  const interrupted = (await writer.listImports()).find(
-    (past) => past.state === 'importing' && past.fileName === fileName && past.type === type,
-  );
-  const createRecord = (doneCount: number): FeatureImportRecord => ({
-    id: interrupted?.id ?? source.id,
-    fileName,
-    type,
-    featureCount: (interrupted?.featureCount ?? 0) + doneCount,
-    state: doneCount === additions.length ? 'complete' : 'importing',
-  });
-
-  await writeInBatches(
-    additions,
-    (batch, { doneCount }) => writer.addImportedFeatures(createRecord(doneCount), batch),
-    onProgress,
-  );
-  return createRecord(additions.length);
+  let record = initialRecord;
+  function writeBatch(batch: FeatureChange[], isLast: boolean) {
+    const counts = countChanges(batch);
+    record = {
+      ...record,
+      featureCount: record.featureCount + counts.added,
+      changedCount: record.changedCount + counts.changed,
+      removedCount: record.removedCount + counts.removed,
+      batchCount: record.batchCount + 1,
+      state: isLast ? 'complete' : 'importing',
+    };
+    return writer.writeImportBatch(encodeBatch(record, batch, createLogEntries(batch)));
+  }
+  await writeInBatches(changes, writeBatch, onProgress);
+  return record;
 }
 
-/** Removes every feature that the import added. It can be run again after an interruption. */
-export async function undoImport(
-  remover: ImportRemover,
-  record: FeatureImportRecord,
+export function undoImport(
+  writer: ImportWriter,
+  { record, changes }: UndoPlan,
   onProgress: ProgressListener,
 ): Promise<void> {
-  await writeInBatches(
-    await remover.listImportedFeatureIds(record.id),
-    (batch, { doneCount, totalCount }) =>
-      remover.removeImportedFeatures(
-        { ...record, state: doneCount === totalCount ? 'undone' : 'undoing' },
-        batch,
-      ),
-    onProgress,
-  );
+  const writeBatch = (batch: FeatureChange[], isLast: boolean) =>
+    writer.writeImportBatch(
+      encodeBatch({ ...record, state: isLast ? 'undone' : 'undoing' }, batch),
+    );
+  return writeInBatches(changes, writeBatch, onProgress);
 }

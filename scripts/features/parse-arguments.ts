@@ -1,27 +1,54 @@
 import { parseArgs } from 'node:util';
 
-import type { RowFilter } from '@domain/import/filter-rows';
+import { parseExcludedWords } from '@domain/import/filter-rows';
+import type { Choice } from '@domain/import/plan-row';
+import type { RowFilter } from '@domain/schemas/editor';
 import { FEATURE_TYPES, type FeatureType, featureTypeSchema } from '@domain/schemas/feature';
 
 export interface ImportArguments {
   filePath: string;
-  type: FeatureType;
-  filter: RowFilter | null;
+  /** Only an export can be imported without a type. */
+  type: FeatureType | null;
+  filter: RowFilter;
   /** Null for a dry run. */
   projectId: string | null;
+  isPreview: boolean;
+  /** The file name of the import to update. With neither this nor `isNewList`, it is inferred. */
+  replacedFileName: string | null;
+  isNewList: boolean;
+  conflictChoice: Choice | null;
+  acceptsAddresses: boolean;
 }
 
-const USAGE =
-  'Usage: npm run features:import -- FILE --type TYPE [--where COLUMN=VALUE] (--dry-run | --project PROJECT_ID)';
+const USAGE = `Usage: npm run features:import -- FILE --type TYPE (--dry-run | --project PROJECT_ID)
+  [--where COLUMN=VALUE]... [--exclude WORDS] [--preview] [--replaces FILE_NAME | --new-list]
+  [--conflicts map|file] [--accept-addresses]`;
 
-function parseFilter(conditions: readonly string[]): RowFilter | null {
-  const [condition] = conditions;
-  if (condition === undefined) return null;
-  const separatorIndex = condition.indexOf('=');
-  if (conditions.length > 1 || separatorIndex < 1) {
-    throw new Error(`--where takes one COLUMN=VALUE, received ${conditions.join(' and ')}`);
+/** Several values of one column are alternatives, and every column must match. */
+function parseConditions(texts: readonly string[]): RowFilter['conditions'] {
+  const valuesByColumn = new Map<string, string[]>();
+  for (const text of texts) {
+    const separatorIndex = text.indexOf('=');
+    if (separatorIndex < 1) throw new Error(`--where takes one COLUMN=VALUE, received ${text}`);
+    const column = text.slice(0, separatorIndex);
+    const value = text.slice(separatorIndex + 1);
+    valuesByColumn.set(column, [...(valuesByColumn.get(column) ?? []), value]);
   }
-  return { column: condition.slice(0, separatorIndex), value: condition.slice(separatorIndex + 1) };
+  return [...valuesByColumn].map(([column, values]) => ({ column, values }));
+}
+
+function parseType(text: string | undefined): FeatureType | null {
+  if (text === undefined) return null;
+  const type = featureTypeSchema.safeParse(text).data;
+  if (!type) throw new Error(`--type must be one of ${FEATURE_TYPES.join(', ')}, received ${text}`);
+  return type;
+}
+
+function parseConflictChoice(text: string | undefined): Choice | null {
+  if (text === undefined) return null;
+  if (text === 'map') return 'keep';
+  if (text === 'file') return 'accept';
+  throw new Error(`--conflicts must be map or file, received ${text}`);
 }
 
 export function parseImportArguments(args: string[]): ImportArguments {
@@ -31,19 +58,37 @@ export function parseImportArguments(args: string[]): ImportArguments {
     options: {
       type: { type: 'string' },
       where: { type: 'string', multiple: true, default: [] },
+      exclude: { type: 'string', multiple: true, default: [] },
       project: { type: 'string' },
+      replaces: { type: 'string' },
+      conflicts: { type: 'string' },
+      preview: { type: 'boolean', default: false },
+      'new-list': { type: 'boolean', default: false },
+      'accept-addresses': { type: 'boolean', default: false },
       'dry-run': { type: 'boolean' },
     },
   });
   const [filePath] = positionals;
-  if (!filePath || positionals.length > 1 || !values.type) throw new Error(USAGE);
-  const type = featureTypeSchema.safeParse(values.type).data;
-  if (!type) {
-    throw new Error(`--type must be one of ${FEATURE_TYPES.join(', ')}, received ${values.type}`);
+  if (!filePath || positionals.length > 1) throw new Error(USAGE);
+  if (values.replaces !== undefined && values['new-list']) {
+    throw new Error('--replaces and --new-list cannot be combined.');
   }
   const projectId = values['dry-run'] ? null : values.project;
   if (projectId === undefined || projectId === '') {
     throw new Error(`--project is required unless --dry-run is given.\n${USAGE}`);
   }
-  return { filePath, type, filter: parseFilter(values.where), projectId };
+  return {
+    filePath,
+    type: parseType(values.type),
+    filter: {
+      conditions: parseConditions(values.where),
+      excludedWords: values.exclude.flatMap(parseExcludedWords),
+    },
+    projectId,
+    isPreview: values.preview,
+    replacedFileName: values.replaces ?? null,
+    isNewList: values['new-list'],
+    conflictChoice: parseConflictChoice(values.conflicts),
+    acceptsAddresses: values['accept-addresses'],
+  };
 }

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { formatPosition } from '@domain/editor/feature-form';
+import type { Coordinates } from '@domain/geometry/coordinates';
+
 import { captureState, createUser, expect, getPosition, test, TOWN_LOCK } from '../e2e/support';
 import { getButton } from '../e2e/support/controls';
 import { chooseFile, openEditor } from '../e2e/support/editor-steps';
@@ -19,14 +22,32 @@ async function openFeature(page: Page, name: string) {
   await getButton(page, new RegExp(name)).click();
 }
 
-function buildLightsFile() {
-  const rows = Array.from({ length: 640 }, (_, index) => {
-    const { lat, lon } = getPosition((index % 32) * 23 - 360, Math.floor(index / 32) * 31 - 300);
-    return `Column ${index + 1},${index % 8 ? 'Street light' : 'Bollard'},${lat},${lon}`;
-  });
+const buildLightRow = (index: number, offsetM = 0) => {
+  const { lat, lon } = getPosition(
+    (index % 32) * 23 - 360 + offsetM,
+    Math.floor(index / 32) * 31 - 300,
+  );
+  const unitType = ['Bollard', 'Subway light'][index % 8] ?? 'Street light';
+  return `SL${1000 + index},Column ${index + 1},${unitType},${lat},${lon},`;
+};
+
+/** The newer edition lacks the first 12 rows, moves the next 12 and adds 32. */
+function buildLightsFile({ isNewer = false } = {}) {
+  const rows = Array.from({ length: isNewer ? 672 : 640 }, (_, index) =>
+    buildLightRow(index, isNewer && index < 24 ? 4 : 0),
+  ).slice(isNewer ? 12 : 0);
   const { lat, lon } = getPosition(0, 0);
-  const badRows = [`Mill Lane,Street light,${lon},${lat}`, 'Quay steps,Street light,,'];
-  return ['Location,Unit type,Latitude,Longitude', ...rows, ...badRows].join('\n');
+  const badRows = [`X1,Mill Lane,Street light,${lon},${lat},`, 'X2,Quay steps,Street light,,,'];
+  return ['Asset ID,Location,Unit type,Latitude,Longitude,Notes', ...rows, ...badRows].join('\n');
+}
+
+async function moveFeature(page: Page, name: string, position: Coordinates) {
+  await openFeature(page, name);
+  await getButton(page, 'Position, phone and note').click();
+  await page.getByRole('textbox', { name: 'Latitude, longitude' }).fill(formatPosition(position));
+  await getButton(page, 'Save changes').click();
+  await expect(getButton(page, 'Save changes')).toBeHidden();
+  await getButton(page, 'Back').click();
 }
 
 test('editor map and search', async ({ openApp }) => {
@@ -86,8 +107,15 @@ test('editor form: editing', async ({ openApp }) => {
   await captureState(page, 'editor-hours');
   await getButton(page, 'Add a period').click();
   await captureState(page, 'editor-hours-invalid');
+  await page.getByRole('textbox', { name: 'Opens, period 2' }).fill('9');
+  await page.getByRole('textbox', { name: 'Closes, period 2' }).fill('5');
+  await captureState(page, 'editor-hours-ambiguous');
   await getButton(page, 'Remove period 2').click();
   await getButton(page, 'Done').click();
+  await page.getByRole('tab', { name: 'Light' }).click();
+  await getButton(page, 'Save changes').click();
+  await captureState(page, 'editor-hours-removal');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete this feature').click();
   await captureState(page, 'editor-delete');
 });
@@ -107,6 +135,45 @@ test('editor refused write', TOWN_LOCK, async ({ openApp, town }) => {
   await getButton(page, 'Save changes').click();
   await expect(page.getByText(/Another editor has deleted/)).toBeVisible();
   await captureState(page, 'editor-refused');
+});
+
+test('editor conflict on save', TOWN_LOCK, async ({ openApp, town }) => {
+  const feature = {
+    id: 'marshals',
+    type: 'guardian',
+    name: 'Taxi marshals',
+    ...getPosition(40, 40),
+  } as const;
+  await town.saveFeatures([feature]);
+  const { page } = await launchEditor(openApp);
+  await openFeature(page, 'Taxi marshals');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Night marshals');
+  await town.saveFeatures([{ ...feature, name: 'Taxi rank marshals' }]);
+  await getButton(page, 'Save changes').click();
+  await getButton(page, 'Keep theirs').waitFor();
+  await captureState(page, 'editor-conflict');
+});
+
+test('editor boundary warning and restoring', TOWN_LOCK, async ({ openApp, town: _town }) => {
+  const { page } = await launchEditor(openApp);
+  await expect(page.getByText(/tap one to edit it/)).toBeVisible();
+  await getButton(page, 'Edit the boundary').click();
+  await getButton(page, 'Start again').click();
+  for (const [index, [x, y]] of [
+    [90, 200],
+    [170, 200],
+    [130, 270],
+  ].entries()) {
+    await page.mouse.click(x, y);
+    await expect(page.getByText(new RegExp(`^${index + 1} points?$`))).toBeVisible();
+  }
+  await getButton(page, 'Save boundary').click();
+  await getButton(page, 'Save it anyway').waitFor();
+  await captureState(page, 'editor-boundary-warning');
+  await getButton(page, 'Save it anyway').click();
+  await getButton(page, 'Edit the boundary').click();
+  await getButton(page, 'Go back to the previous boundary').click();
+  await captureState(page, 'editor-boundary-restored');
 });
 
 test('editor boundary and first run', async ({ openApp }) => {
@@ -133,11 +200,11 @@ test('editor boundary and first run', async ({ openApp }) => {
   // Other tests share the town, so only this phone's copy of it is emptied.
   await app.evaluate(({ stores }) => stores.features.setState({ features: [], boundary: null }));
   await captureState(page, 'editor-first-run');
-  await getButton(page, 'Import a file').click();
-  await captureState(page, 'editor-import-no-boundary');
 });
 
 test('editor import', TOWN_LOCK, async ({ openApp, town: _town }) => {
+  // It imports twice and undoes once.
+  test.slow();
   const { page } = await launchEditor(openApp);
   await getButton(page, 'Import a file').click();
   await captureState(page, 'editor-import');
@@ -145,7 +212,10 @@ test('editor import', TOWN_LOCK, async ({ openApp, town: _town }) => {
   await captureState(page, 'editor-import-unreadable');
 
   await chooseFile(page, 'street-lights.csv', buildLightsFile());
+  await captureState(page, 'editor-import-type');
+  await getButton(page, /^Street lights/).click();
   await page.getByLabel('Rows to import').selectOption({ label: 'By Unit type' });
+  await page.getByRole('checkbox', { name: /^Subway light/ }).click();
   await getButton(page, /^Add \d+ street lights/).waitFor();
   await captureState(page, 'editor-import-preview');
   await page.getByText('Line 643').scrollIntoViewIfNeeded();
@@ -155,17 +225,36 @@ test('editor import', TOWN_LOCK, async ({ openApp, town: _town }) => {
   let releaseBatch;
   const batchRelease = new Promise((resolve) => (releaseBatch = resolve));
   await page.route('**/documents:commit*', async (route) => {
-    if (route.request().postData()?.includes('Column 400')) await batchRelease;
+    if (route.request().postData()?.includes('Column 300"')) await batchRelease;
     await route.continue();
   });
   await getButton(page, /^Add \d+ street lights/).click();
-  await page.getByText(/^250 of/).waitFor();
+  await page.getByText(/^200 of/).waitFor();
   await captureState(page, 'editor-import-progress');
   releaseBatch();
   await page.getByText(/street lights added/).waitFor({ timeout: BULK_WRITE_TIMEOUT_MS });
   await captureState(page, 'editor-import-done');
 
-  await getButton(page, 'Undo street-lights.csv').first().click();
+  await getButton(page, 'See the map').click();
+  await moveFeature(page, 'SL1003', getPosition(-280, -290));
+  await moveFeature(page, 'SL1013', getPosition(-50, -290));
+  await getButton(page, 'Import a file').click();
+  await chooseFile(page, 'lights-march.csv', buildLightsFile({ isNewer: true }));
+  await getButton(page, /^Street lights/).click();
+  await getButton(page, '2 decisions to make').waitFor();
+  await captureState(page, 'editor-import-update');
+  await page.getByRole('radio', { name: 'Use the file’s' }).click();
+  await page.getByRole('radio', { name: 'Keep it' }).click();
+  await page.getByText('This file replaces').scrollIntoViewIfNeeded();
+  await captureState(page, 'editor-import-settings');
+  await page.getByText('To remove').scrollIntoViewIfNeeded();
+  await captureState(page, 'editor-import-changes');
+  await getButton(page, /^Apply \d+ changes/).click();
+  await getButton(page, 'Undo lights-march.csv').waitFor({ timeout: BULK_WRITE_TIMEOUT_MS });
+  await captureState(page, 'editor-import-updated');
+
+  await getButton(page, 'Undo lights-march.csv').click();
+  await getButton(page, 'Undo import').waitFor();
   await captureState(page, 'editor-import-undo');
   await getButton(page, 'Undo import').click();
   await page
@@ -173,6 +262,19 @@ test('editor import', TOWN_LOCK, async ({ openApp, town: _town }) => {
     .first()
     .waitFor({ timeout: BULK_WRITE_TIMEOUT_MS });
   await captureState(page, 'editor-import-undone');
+});
+
+test('editor import of addresses', async ({ openApp }) => {
+  const { page } = await launchEditor(openApp);
+  await getButton(page, 'Import a file').click();
+  const rows = [
+    'Lantern Café,Mikonkatu 8,24/7',
+    'Harbour Inn,"Unioninkatu 30, Helsinki",Daily 6pm-2am',
+  ];
+  await chooseFile(page, 'safe-places.csv', ['Name,Address,Hours', ...rows].join('\n'));
+  await getButton(page, /^Safe spaces/).click();
+  await getButton(page, '2 decisions to make').waitFor();
+  await captureState(page, 'editor-import-addresses');
 });
 
 test('editor accounts', async ({ openApp }) => {

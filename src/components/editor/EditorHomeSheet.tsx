@@ -4,6 +4,7 @@ import { MAX_FEATURE_COUNT } from '@domain/limits';
 import type { FeatureType } from '@domain/schemas/feature';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -61,6 +62,27 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
       {needsSetup && <SetupSteps hasBoundary={boundary !== null} />}
       {isFull && <Notice tone="warning" message={strings.limitReached} />}
       {isLoaded && boundary && !isFull && <AddFeatureButtons onAdd={onAdd} />}
+      {(!isLoaded || boundary) && (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            size="compact"
+            icon="vector-polygon"
+            label={strings.boundary}
+            aria-label={strings.editBoundary}
+            isDisabled={!isLoaded}
+            onPress={() => navigation.navigate('EditorBoundary')}
+          />
+          <Button
+            variant="secondary"
+            size="compact"
+            icon="upload"
+            label={strings.importFile}
+            isDisabled={!isLoaded}
+            onPress={() => navigation.navigate('EditorImport')}
+          />
+        </ButtonRow>
+      )}
       {isLoaded && !needsSetup && (
         <Text variant="caption" color="textSecondary" align="center">
           {strings.describeSummary(features.length)}

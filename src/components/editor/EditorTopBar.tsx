@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SosButton } from '@/components/sos/SosButton';
 import { BackButton } from '@/components/ui/BackButton';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon } from '@/components/ui/Icon';
@@ -12,23 +13,13 @@ import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
 interface EditorTopBarProps {
   /** Makes the title a search button. */
   onSearchPress?(): void;
-  actions?: ReactNode;
   /** Rendered under the bar. */
   children?: ReactNode;
   onHeightChange(height: number): void;
 }
 
-/** Below this width, the title does not fit between the buttons and the search icon. */
-const MIN_TITLE_WINDOW_WIDTH = 375;
-
-export function EditorTopBar({
-  onSearchPress,
-  actions,
-  children,
-  onHeightChange,
-}: EditorTopBarProps) {
+export function EditorTopBar({ onSearchPress, children, onHeightChange }: EditorTopBarProps) {
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
-  const isNarrow = useWindowDimensions().width < MIN_TITLE_WINDOW_WIDTH;
   return (
     <View
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
@@ -43,11 +34,13 @@ export function EditorTopBar({
           style={[styles.title, onSearchPress && styles.searchTitle]}
         >
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
-            {onSearchPress && isNarrow ? EDITOR_STRINGS.map.shortSearch : EDITOR_STRINGS.title}
+            {EDITOR_STRINGS.title}
           </Text>
           {onSearchPress && <Icon name="magnify" color="textSecondary" />}
         </FloatingSurface>
-        {actions}
+        <View style={styles.sos}>
+          <SosButton />
+        </View>
       </View>
       {children}
     </View>
@@ -66,5 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   searchTitle: { flexGrow: 1, paddingRight: SPACING.md },
+  sos: { marginLeft: 'auto', paddingLeft: SPACING.xs },
   text: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
-import type { BoundaryProblem } from '@domain/editor/boundary';
+import type { BoundaryImpact, BoundaryProblem } from '@domain/editor/boundary';
+import type { FieldName } from '@domain/editor/feature-fields';
 import type { DayMode, PeriodProblem } from '@domain/editor/week-draft';
 import { formatCount } from '@domain/import/import-messages';
 import { MAX_BOUNDARY_VERTEX_COUNT, MAX_FEATURE_COUNT } from '@domain/limits';
@@ -34,10 +35,36 @@ const PERIOD_PROBLEMS: Record<PeriodProblem, string> = {
   open_unreadable: 'Enter the opening time, like 09:00 or 1730.',
   close_unreadable: 'Enter the closing time, like 23:00 or 0200.',
   zero_length: 'The two times are the same. For 24 hours, choose “All day”.',
+  ambiguous: 'Which hours do you mean?',
+};
+
+const FIELD_LABELS: Record<FieldName, string> = {
+  type: 'Type',
+  name: 'Name',
+  position: 'Position',
+  openingHours: 'Hours',
+  phone: 'Phone',
+  active: 'Status',
+  note: 'Note',
+  assetId: 'Asset id',
 };
 
 export const formatQuantity = (count: number, noun: string) =>
   `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+function describeBoundaryImpact(impact: BoundaryImpact): string {
+  const { isOffStreetMap, distantFeatureCount, excludesMostFeatures } = impact;
+  return [
+    isOffStreetMap && 'It covers none of the town’s streets, so no route would get a safety score.',
+    !isOffStreetMap &&
+      excludesMostFeatures &&
+      'It leaves out most of the town’s features, and routes outside it get no safety score.',
+    distantFeatureCount > 0 &&
+      `${formatQuantity(distantFeatureCount, 'feature')} would be more than 2\u00A0km from it.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 export const EDITOR_STRINGS = {
   title: 'Map editor',
@@ -45,6 +72,19 @@ export const EDITOR_STRINGS = {
   typeNouns: TYPE_NOUNS,
   offline: 'You can look around, but changes can’t be saved until you’re back online.',
   notSaved: 'Not saved',
+  authors: { you: 'you', operator: 'the operator', unknown: 'an editor' },
+  fields: { labels: FIELD_LABELS, active: 'Active', inactive: 'Inactive', empty: 'none' },
+  conflict: {
+    title: 'Changed while you were editing',
+    describeFeature: (editorName: string) =>
+      `This was also changed by ${editorName}. Choose which to keep. Your other changes are saved either way.`,
+    describeBoundary: (editorName: string) =>
+      `A different boundary was saved by ${editorName}. Keep it and start from it, or replace it with yours.`,
+    theirs: 'Theirs',
+    yours: 'Yours',
+    keepTheirs: 'Keep theirs',
+    saveMine: 'Save mine',
+  },
   noAccess: {
     title: 'For editors only',
     message:
@@ -53,8 +93,8 @@ export const EDITOR_STRINGS = {
   map: {
     label: 'Map of safety features',
     search: 'Search features',
-    shortSearch: 'Search',
     editBoundary: 'Edit the boundary',
+    boundary: 'Boundary',
     importFile: 'Import a file',
     manageEditors: 'Manage editors',
     editors: 'Editors',
@@ -74,7 +114,7 @@ export const EDITOR_STRINGS = {
     addByHand: 'Or add them one at a time',
   },
   search: {
-    placeholder: 'Name or note',
+    placeholder: 'Name, note or asset id',
     describeResultCount: (count: number) => formatQuantity(count, 'feature'),
     loadFailed: 'The features couldn’t be loaded. Check your connection.',
     noMatch: { title: 'Nothing matches', message: 'Try fewer words, or switch a filter back on.' },
@@ -91,7 +131,12 @@ export const EDITOR_STRINGS = {
     type: 'Type',
     name: 'Name',
     optionalName: 'Name (optional)',
-    hours: 'Opening hours',
+    describeHoursTitle: (type: FeatureType) =>
+      type === 'guardian' ? 'Duty hours' : 'Opening hours',
+    hoursRemovalTitle: 'Remove its hours?',
+    describeHoursRemoval: (type: FeatureType, hours: string) =>
+      `A ${TYPE_NOUNS[type]} has no hours, so saving removes these: ${hours}.`,
+    hoursRemovalConfirm: 'Remove hours and save',
     hoursMissing: 'Not listed, so not counted in routes',
     active: 'Active',
     describeActive: (radiusM: number) => `Shown and counted within ${radiusM}\u00A0m`,
@@ -123,6 +168,8 @@ export const EDITOR_STRINGS = {
     opens: 'Opens',
     closes: 'Closes',
     describeTimeField: (field: string, periodNumber: number) => `${field}, period ${periodNumber}`,
+    describeReading: (hours: string, isOvernight: boolean) =>
+      isOvernight ? `${hours}, overnight` : hours,
     nextDay: 'Closes the next day',
     addPeriod: 'Add a period',
     describeRemovePeriod: (periodNumber: number) => `Remove period ${periodNumber}`,
@@ -149,6 +196,11 @@ export const EDITOR_STRINGS = {
     coverStreets: 'Cover the whole street map',
     save: 'Save boundary',
     saved: 'Boundary saved',
+    restore: 'Go back to the previous boundary',
+    impactTitle: 'Save this boundary?',
+    describeImpact: describeBoundaryImpact,
+    saveAnyway: 'Save it anyway',
+    keepEditing: 'Keep editing',
   },
   accounts: {
     title: 'Editors',

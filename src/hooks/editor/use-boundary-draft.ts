@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { findBoundaryProblem, insertVertex, listVertices } from '@domain/editor/boundary';
+import { validateBoundary, insertVertex, listVertices } from '@domain/editor/boundary';
 import type { Coordinates } from '@domain/geometry/coordinates';
 import type { Polygon } from '@domain/schemas/feature';
 
@@ -13,14 +13,17 @@ interface BoundaryStep {
 export type BoundaryDraft = ReturnType<typeof useBoundaryDraft>;
 
 export function useBoundaryDraft(savedBoundary: Polygon | null) {
-  const [initialStep] = useState<BoundaryStep>(() => ({
-    vertices: savedBoundary ? listVertices(savedBoundary) : [],
-    isDrawing: savedBoundary === null,
-  }));
+  const [base, setBase] = useState(savedBoundary);
+  const initialStep = useMemo<BoundaryStep>(
+    () => ({ vertices: base ? listVertices(base) : [], isDrawing: base === null }),
+    [base],
+  );
   const [steps, setSteps] = useState<BoundaryStep[]>([]);
+  // The map shows the whole of a boundary that replaces the draft, since it may be far away.
+  const [replacement, setReplacement] = useState<Coordinates[] | null>(null);
   const [selectedIndex, selectVertex] = useState<number | null>(null);
   const { vertices, isDrawing } = steps[steps.length - 1] ?? initialStep;
-  const problem = useMemo(() => findBoundaryProblem(vertices), [vertices]);
+  const problem = useMemo(() => validateBoundary(vertices), [vertices]);
 
   function replaceSteps(nextSteps: BoundaryStep[]) {
     setSteps(nextSteps);
@@ -32,11 +35,15 @@ export function useBoundaryDraft(savedBoundary: Polygon | null) {
   }
 
   return {
+    /** The saved boundary that the draft started from. */
+    base,
     vertices,
     isDrawing,
     problem,
     selectedIndex,
     isDirty: steps.length > 0,
+    /** The vertices that the map is fitted to. */
+    framedVertices: replacement ?? initialStep.vertices,
     selectVertex,
     addVertex: (point: Coordinates) =>
       pushStep({ vertices: isDrawing ? [...vertices, point] : insertVertex(vertices, point) }),
@@ -48,6 +55,15 @@ export function useBoundaryDraft(savedBoundary: Polygon | null) {
       pushStep({ vertices: vertices.filter((_, index) => index !== selectedIndex) }),
     replaceVertices: (nextVertices: Coordinates[]) =>
       pushStep({ vertices: nextVertices, isDrawing: nextVertices.length === 0 }),
+    restartFrom(boundary: Polygon) {
+      setBase(boundary);
+      setReplacement(null);
+      replaceSteps([]);
+    },
+    restoreBoundary(boundary: Polygon) {
+      setReplacement(listVertices(boundary));
+      pushStep({ vertices: listVertices(boundary), isDrawing: false });
+    },
     undo: () => replaceSteps(steps.slice(0, -1)),
   };
 }

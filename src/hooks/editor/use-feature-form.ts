@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
+import { copyFields } from '@domain/editor/feature-fields';
 import {
   createFeatureFormSchema,
   createFormValues,
@@ -10,6 +11,7 @@ import {
   formatPosition,
   parsePositionText,
 } from '@domain/editor/feature-form';
+import type { Edit, FeatureConflict } from '@domain/editor/plan-edit';
 import type { Coordinates } from '@domain/geometry/coordinates';
 import type { FeatureFields, Polygon } from '@domain/schemas/feature';
 
@@ -32,10 +34,12 @@ export function useFeatureForm(
   const [id] = useState(() => featureId ?? device.createId());
   const isOnMap = useAppStore('features', (state) => state.features.some((item) => item.id === id));
   const isNew = featureId === null;
+  const saved = isNew ? null : fields;
+  const [conflict, setConflict] = useState<(FeatureConflict & Edit<FeatureFields>) | null>(null);
 
   const form: UseFormReturn<FeatureFormValues, unknown, FeatureFields> = useForm({
     defaultValues: createFormValues(fields),
-    resolver: zodResolver(createFeatureFormSchema(boundary)),
+    resolver: zodResolver(createFeatureFormSchema(boundary, saved)),
   });
   const { control, setValue, formState } = form;
   const [type, active, positionText, openingHours] = useWatch({
@@ -46,9 +50,13 @@ export function useFeatureForm(
   const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
   const saving = useAction(
-    async (values: FeatureFields) => {
-      await (isNew ? editor.createFeature(id, values) : editor.updateFeature(id, values));
+    async (edit: Edit<FeatureFields>, onSaved: () => void) => {
+      setConflict(null);
+      if (isNew) await editor.createFeature(id, edit.edited);
+      const newConflict = isNew ? null : await editor.updateFeature(id, edit);
+      if (newConflict) return setConflict({ ...newConflict, ...edit });
       showToast(isNew ? EDITOR_STRINGS.feature.added : EDITOR_STRINGS.feature.saved, 'success');
+      onSaved();
     },
     { errorDisplay: 'inline' },
   );
@@ -72,12 +80,26 @@ export function useFeatureForm(
     control,
     handleSubmit: form.handleSubmit,
     values: { type, active, position, openingHours },
-    positionProblem: describePositionProblem(position, boundary),
+    positionProblem: describePositionProblem(position, boundary, saved),
     setType: (value: typeof type) => setValue('type', value, changeOptions),
     setActive: (value: boolean) => setValue('active', value, changeOptions),
     setOpeningHours: (value: typeof openingHours) => setValue('openingHours', value, changeOptions),
     setPosition: (value: Coordinates) => setValue('position', formatPosition(value), changeOptions),
-    saving,
+    saving: { isPending: saving.isPending, errorMessage: saving.errorMessage },
+    conflict,
+    dismissConflict: () => setConflict(null),
+    save: (edited: FeatureFields, onSaved: () => void) =>
+      saving.run({ base: fields, edited }, onSaved),
+    /** Saves the edit again, with the conflicting fields taken from one side. */
+    resolveConflict(side: 'mine' | 'theirs', onSaved: () => void) {
+      if (!conflict) return;
+      const { base, edited, current, fieldNames } = conflict;
+      const edit = {
+        base: copyFields(base, current, fieldNames),
+        edited: side === 'mine' ? edited : copyFields(edited, current, fieldNames),
+      };
+      void saving.run(edit, onSaved);
+    },
     deleting,
   };
 }

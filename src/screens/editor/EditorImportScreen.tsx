@@ -6,7 +6,8 @@ import type { FeatureImportRecord } from '@domain/schemas/editor';
 
 import { BoundaryRequired } from '@/components/editor/BoundaryRequired';
 import { ImportHistory } from '@/components/editor/import/ImportHistory';
-import { ImportPreview, type ImportSource } from '@/components/editor/import/ImportPreview';
+import { ImportPreview } from '@/components/editor/import/ImportPreview';
+import type { ChosenFile } from '@/components/editor/import/use-import-preview';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -24,10 +25,10 @@ const { start, result } = IMPORT_STRINGS;
 export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImport'>) {
   const { filePicker } = useServices().device;
   const boundary = useAppStore('features', (state) => state.boundary);
-  const [source, setSource] = useState<ImportSource | null>(null);
+  const [chosenFile, setChosenFile] = useState<ChosenFile | null>(null);
   const [fileProblem, setFileProblem] = useState<string | null>(null);
   const [finished, setFinished] = useState<FeatureImportRecord | null>(null);
-  const resultTitle = finished && result.describeTitle(finished.featureCount, finished.type);
+  const resultTitle = finished && IMPORT_STRINGS.describeCounts(finished);
   useAnnouncement(resultTitle);
 
   const choosing = useAction(async () => {
@@ -36,7 +37,7 @@ export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImpor
     setFileProblem(null);
     setFinished(null);
     try {
-      setSource({ fileName: file.name, table: await readImportFile(file) });
+      setChosenFile({ fileName: file.name, table: await readImportFile(file) });
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
       setFileProblem(error.message);
@@ -44,15 +45,15 @@ export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImpor
   });
 
   if (!boundary) return <BoundaryRequired title={IMPORT_STRINGS.title} />;
-  if (source) {
+  if (chosenFile) {
     return (
       <ImportPreview
-        source={source}
+        file={chosenFile}
         boundary={boundary}
-        onCancel={() => setSource(null)}
+        onCancel={() => setChosenFile(null)}
         onImported={(record) => {
           setFinished(record);
-          setSource(null);
+          setChosenFile(null);
         }}
       />
     );

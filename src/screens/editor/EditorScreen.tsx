@@ -9,17 +9,14 @@ import { EditorHomeSheet } from '@/components/editor/EditorHomeSheet';
 import { EditorTopBar } from '@/components/editor/EditorTopBar';
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { LayerChips } from '@/components/map/LayerChips';
-import { IconButton } from '@/components/ui/IconButton';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { selectIsTownLoaded } from '@/stores/map/features-store';
+import { useServices } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
 const strings = EDITOR_STRINGS.map;
 
 export function EditorScreen({ navigation }: StackScreenProps<'Editor'>) {
   const mapCentreRef = useRef(useServices().town.config.centre);
-  const isLoaded = useAppStore('features', selectIsTownLoaded);
   const [filter, setFilter] = useState(FULL_FILTER);
   const [topHeight, setTopHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -47,22 +44,6 @@ export function EditorScreen({ navigation }: StackScreenProps<'Editor'>) {
       <EditorTopBar
         onSearchPress={() => navigation.navigate('EditorSearch')}
         onHeightChange={setTopHeight}
-        actions={
-          <>
-            <IconButton
-              icon="vector-polygon"
-              label={strings.editBoundary}
-              isDisabled={!isLoaded}
-              onPress={() => navigation.navigate('EditorBoundary')}
-            />
-            <IconButton
-              icon="upload"
-              label={strings.importFile}
-              isDisabled={!isLoaded}
-              onPress={() => navigation.navigate('EditorImport')}
-            />
-          </>
-        }
       >
         <LayerChips hasInactiveChip filter={filter} onChange={setFilter} />
       </EditorTopBar>

@@ -1,46 +1,80 @@
 import {
   collection,
   doc,
+  type DocumentSnapshot,
   type Firestore,
+  getDoc,
   getDocs,
+  increment,
   orderBy,
   type Query,
   query,
+  runTransaction,
   serverTimestamp,
   setDoc,
   updateDoc,
-  where,
   writeBatch,
 } from 'firebase/firestore/lite';
 import type { z } from 'zod';
 
 import { calculateFeatureBounds } from '@domain/editor/boundary';
-import type { ImportRemover, ImportWriter } from '@domain/import/run-import';
-import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
-import { type FeatureImportRecord, featureImportSchema } from '@domain/schemas/editor';
+import { pickFields } from '@domain/editor/feature-fields';
 import {
+  type BoundaryEdit,
+  type Edit,
+  type FeatureConflict,
+  planBoundaryEdit,
+  planFeatureEdit,
+} from '@domain/editor/plan-edit';
+import type { ImportHistory } from '@domain/import/import-history';
+import type { ImportWriter } from '@domain/import/run-import';
+import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
+import {
+  type FeatureImport,
+  featureImportSchema,
+  UNDO_LOG_COLLECTION,
+  type UndoLogEntry,
+  undoLogSchema,
+} from '@domain/schemas/editor';
+import {
+  type AreaBoundary,
   areaBoundarySchema,
   type FeatureFields,
   featureFieldsSchema,
-  type Polygon,
-  type SafetyFeature,
   safetyFeatureSchema,
 } from '@domain/schemas/feature';
 import { MINUTE_MS } from '@domain/time';
 
 import { awaitRequest } from '@/services/firestore-access';
 
-/** Requests reject with a RefusalError when the rules deny them, and are never retried. */
-export interface EditorRepository extends ImportWriter, ImportRemover {
+/** Requests reject with a RefusalError when the rules deny them. */
+export interface EditorRepository extends ImportWriter {
   createFeature(featureId: string, fields: FeatureFields): Promise<void>;
-  updateFeature(featureId: string, fields: FeatureFields): Promise<void>;
+  /** Saves only what the edit changed. Resolves to null, or to the conflict that prevented it. */
+  updateFeature(featureId: string, edit: Edit<FeatureFields>): Promise<FeatureConflict | null>;
   deleteFeature(featureId: string): Promise<void>;
-  saveBoundary(polygon: Polygon): Promise<void>;
-  /** Returns every feature document, tombstones included. */
-  listFeatureDocuments(): Promise<SafetyFeature[]>;
+  readBoundary(): Promise<AreaBoundary | null>;
+  /** Resolves to null, or to the boundary that someone else has saved since the edit began. */
+  saveBoundary(edit: BoundaryEdit): Promise<AreaBoundary | null>;
+  /** Most recently changed first. */
+  listImports(): Promise<FeatureImport[]>;
+  readImportHistory(): Promise<ImportHistory>;
+  /** In the order of writing. */
+  readUndoLog(importId: string): Promise<UndoLogEntry[]>;
 }
 
 const BULK_TIMEOUT_MS = 2 * MINUTE_MS;
+
+const parseDocument = <Value>(schema: z.ZodType<Value>, snapshot: DocumentSnapshot) =>
+  schema.parse({ ...snapshot.data(), id: snapshot.id });
+
+const parseBoundary = (snapshot: DocumentSnapshot) =>
+  snapshot.exists() ? parseDocument(areaBoundarySchema, snapshot) : null;
+
+async function readDocuments<Value>(source: Query, schema: z.ZodType<Value>): Promise<Value[]> {
+  const { docs } = await awaitRequest(getDocs(source), BULK_TIMEOUT_MS);
+  return docs.map((document) => parseDocument(schema, document));
+}
 
 /**
  * Uses Firestore Lite. The full SDK applies each write to its local cache and listeners, which
@@ -52,65 +86,72 @@ export function createEditorRepository(
 ): EditorRepository {
   const features = collection(firestore, COLLECTIONS.safetyFeatures);
   const imports = collection(firestore, COLLECTIONS.featureImports);
+  const boundaryReference = doc(firestore, COLLECTIONS.areaBoundaries, BOUNDARY_ID);
+  const getUndoLog = (importId: string) => collection(imports, importId, UNDO_LOG_COLLECTION);
 
   const createStamp = () => ({ updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() });
-
-  const encodeNewFeature = (fields: FeatureFields, importId: string | null) => ({
-    ...featureFieldsSchema.encode(fields),
-    deleted: false,
-    importId,
-    ...createStamp(),
-  });
-
-  async function readDocuments<Value>(source: Query, schema: z.ZodType<Value>): Promise<Value[]> {
-    const { docs } = await awaitRequest(getDocs(source), BULK_TIMEOUT_MS);
-    return docs.map((document) => schema.parse({ ...document.data(), id: document.id }));
-  }
-
-  function createImportBatch({ id, fileName, type, featureCount, state }: FeatureImportRecord) {
-    const record = { fileName, type, featureCount, state, ...createStamp() };
-    return writeBatch(firestore).set(doc(imports, id), record);
-  }
+  const createRevision = () => ({ revision: increment(1), ...createStamp() });
+  const encodeFields = (fields: FeatureFields) => featureFieldsSchema.encode(pickFields(fields));
+  const listImports = () =>
+    readDocuments(query(imports, orderBy('updatedAt', 'desc')), featureImportSchema);
 
   return {
-    createFeature: (featureId, fields) =>
-      awaitRequest(setDoc(doc(features, featureId), encodeNewFeature(fields, null))),
-    updateFeature: (featureId, fields) =>
+    createFeature(featureId, fields) {
+      const document = { ...encodeFields(fields), deleted: false, importId: null };
+      // Merging lets a repeated save, whose response was lost, add to the stored revision.
+      return awaitRequest(
+        setDoc(doc(features, featureId), { ...document, ...createRevision() }, { merge: true }),
+      );
+    },
+    updateFeature: (featureId, edit) =>
       awaitRequest(
-        updateDoc(doc(features, featureId), {
-          ...featureFieldsSchema.encode(fields),
-          ...createStamp(),
+        runTransaction(firestore, async (transaction) => {
+          const reference = doc(features, featureId);
+          const current = parseDocument(safetyFeatureSchema, await transaction.get(reference));
+          const { conflict, fields } = planFeatureEdit(edit, current);
+          if (fields)
+            transaction.update(reference, { ...encodeFields(fields), ...createRevision() });
+          return conflict;
         }),
       ),
     deleteFeature: (featureId) =>
-      awaitRequest(updateDoc(doc(features, featureId), { deleted: true, ...createStamp() })),
-    saveBoundary: (polygon) =>
+      awaitRequest(updateDoc(doc(features, featureId), { deleted: true, ...createRevision() })),
+
+    readBoundary: async () => parseBoundary(await awaitRequest(getDoc(boundaryReference))),
+    saveBoundary: (edit) =>
       awaitRequest(
-        setDoc(doc(firestore, COLLECTIONS.areaBoundaries, BOUNDARY_ID), {
-          polygon: areaBoundarySchema.shape.polygon.encode(polygon),
-          featureBounds: calculateFeatureBounds(polygon),
-          ...createStamp(),
+        runTransaction(firestore, async (transaction) => {
+          const current = parseBoundary(await transaction.get(boundaryReference));
+          const outcome = planBoundaryEdit(edit, current);
+          if (outcome === 'save') {
+            const { polygon, previousPolygon } = areaBoundarySchema.shape;
+            transaction.set(boundaryReference, {
+              polygon: polygon.encode(edit.edited),
+              previousPolygon: previousPolygon.encode(current?.polygon ?? null),
+              featureBounds: calculateFeatureBounds(edit.edited),
+              ...createStamp(),
+            });
+          }
+          return outcome === 'conflict' ? current : null;
         }),
       ),
-    listFeatureDocuments: () => readDocuments(features, safetyFeatureSchema),
-    listImports: () =>
-      readDocuments(query(imports, orderBy('updatedAt', 'desc')), featureImportSchema),
-    async listImportedFeatureIds(importId) {
-      const imported = query(features, where('importId', '==', importId));
-      const documents = await readDocuments(imported, safetyFeatureSchema);
-      return documents.filter(({ deleted }) => !deleted).map(({ id }) => id);
+
+    listImports,
+    async readImportHistory() {
+      // Records are read last, so that every feature's import is among them.
+      const featureDocuments = await readDocuments(features, safetyFeatureSchema);
+      return { features: featureDocuments, imports: await listImports() };
     },
-    addImportedFeatures(record, additions) {
-      const batch = createImportBatch(record);
-      for (const feature of additions) {
-        batch.set(doc(features, feature.id), encodeNewFeature(feature, record.id));
-      }
-      return awaitRequest(batch.commit(), BULK_TIMEOUT_MS);
+    async readUndoLog(importId) {
+      const batches = query(getUndoLog(importId), orderBy('batchNumber'));
+      return (await readDocuments(batches, undoLogSchema)).flatMap(({ entries }) => entries);
     },
-    removeImportedFeatures(record, featureIds) {
-      const batch = createImportBatch(record);
-      for (const featureId of featureIds) {
-        batch.update(doc(features, featureId), { deleted: true, importId: null, ...createStamp() });
+    writeImportBatch({ importId, record, undoLog, features: writes }) {
+      const batch = writeBatch(firestore);
+      batch.set(doc(imports, importId), { ...record, ...createStamp() });
+      if (undoLog) batch.set(doc(getUndoLog(importId), undoLog.id), undoLog.document);
+      for (const { id, document } of writes) {
+        batch.set(doc(features, id), { ...document, ...createStamp() }, { merge: true });
       }
       return awaitRequest(batch.commit(), BULK_TIMEOUT_MS);
     },

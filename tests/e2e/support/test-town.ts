@@ -48,9 +48,10 @@ export class TestTown {
       (await listSeedFeatures()).map((feature) => [feature.id, feature]),
     );
     const restoredFeatures = parseDocuments(safetyFeatureSchema, snapshot).map(
-      (feature) => seedFeatures.get(feature.id) ?? { ...feature, deleted: true },
+      (feature) => seedFeatures.get(feature.id) ?? { ...feature, deleted: true, importId: null },
     );
     await writeFeatures(STACK_ADDRESS, restoredFeatures);
+    await firestore.recursiveDelete(firestore.collection(COLLECTIONS.featureImports));
     await writeBoundary(STACK_ADDRESS, createSampleBoundary());
   }
 }

@@ -24,7 +24,7 @@ export function BoundaryMap({ draft, padding }: BoundaryMapProps) {
   const { config } = useServices().town;
   const mapRef = useRef<MapHandle>(null);
   const [visibleBounds, setVisibleBounds] = useState<Bounds | null>(null);
-  const { vertices, selectedIndex } = draft;
+  const { vertices, framedVertices, selectedIndex } = draft;
 
   const markers = useMemo(() => {
     const allMarkers = vertices.map((vertex, index): MapMarker => ({
@@ -47,12 +47,10 @@ export function BoundaryMap({ draft, padding }: BoundaryMapProps) {
     [vertices],
   );
 
-  const [initialBounds] = useState(() =>
-    vertices.length > 0 ? calculateBounds(vertices) : config.bounds,
-  );
   useEffect(() => {
-    if (padding.top > 0 && padding.bottom > 0) mapRef.current?.fitBounds(initialBounds);
-  }, [initialBounds, padding.top, padding.bottom]);
+    const bounds = framedVertices.length > 0 ? calculateBounds(framedVertices) : config.bounds;
+    if (padding.top > 0 && padding.bottom > 0) mapRef.current?.fitBounds(bounds);
+  }, [config, framedVertices, padding.top, padding.bottom]);
 
   return (
     <FeatureMap

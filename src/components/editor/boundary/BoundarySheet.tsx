@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { createPolygon, listCorners } from '@domain/editor/boundary';
+import { listCorners } from '@domain/editor/boundary';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,11 +12,12 @@ import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
 import type { BoundaryDraft } from '@/hooks/editor/use-boundary-draft';
-import { useAction } from '@/hooks/ui/use-action';
-import { useToast } from '@/hooks/ui/use-toast';
+import { useServerData } from '@/hooks/editor/use-server-data';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
+import { ConflictDialog } from '../ConflictDialog';
 import { MAX_VERTEX_MARKER_COUNT } from './BoundaryMap';
+import { useBoundarySaving } from './use-boundary-saving';
 
 interface BoundarySheetProps {
   draft: BoundaryDraft;
@@ -27,18 +29,12 @@ const strings = EDITOR_STRINGS.boundary;
 
 export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetProps) {
   const { editor, town } = useServices();
-  const showToast = useToast();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const { vertices, isDrawing, problem, selectedIndex } = draft;
 
-  const saving = useAction(
-    async () => {
-      await editor.saveBoundary(createPolygon(vertices));
-      showToast(strings.saved, 'success');
-      onSaved();
-    },
-    { errorDisplay: 'inline' },
-  );
+  const previousPolygon = useServerData(() => editor.readBoundary()).value?.previousPolygon;
+  const saving = useBoundarySaving(draft, onSaved);
+  const { impact, conflict } = saving;
 
   function getSecondAction() {
     if (selectedIndex !== null) {
@@ -71,7 +67,7 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
           label={strings.save}
           isLoading={saving.isPending}
           isDisabled={!isOnline || !draft.isDirty || problem !== null}
-          onPress={saving.run}
+          onPress={saving.save}
         />
       }
       onHeightChange={onHeightChange}
@@ -99,6 +95,39 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
         />
         <Button variant="secondary" size="compact" {...getSecondAction()} />
       </ButtonRow>
+      {previousPolygon && (
+        <Button
+          variant="text"
+          size="compact"
+          icon="history"
+          label={strings.restore}
+          onPress={() => draft.restoreBoundary(previousPolygon)}
+        />
+      )}
+      {impact && (
+        <ConfirmDialog
+          isVisible
+          isDestructive
+          title={strings.impactTitle}
+          message={strings.describeImpact(impact)}
+          confirmLabel={strings.saveAnyway}
+          cancelLabel={strings.keepEditing}
+          onConfirm={() => saving.replaceBoundary(draft.base)}
+          onCancel={saving.dismissQuestion}
+        />
+      )}
+      {conflict && (
+        <ConflictDialog
+          editorId={conflict.updatedBy}
+          describeMessage={EDITOR_STRINGS.conflict.describeBoundary}
+          onKeepTheirs={() => {
+            draft.restartFrom(conflict.polygon);
+            saving.dismissQuestion();
+          }}
+          onSaveMine={() => saving.replaceBoundary(conflict.polygon)}
+          onClose={saving.dismissQuestion}
+        />
+      )}
     </Sheet>
   );
 }

@@ -84,7 +84,12 @@ export function FeatureEditor({ params, boundary }: FeatureEditorProps) {
       />
       <EditorTopBar onHeightChange={setTopHeight} />
       {isEditingHours ? (
-        <HoursSheet week={openingHours} onChange={form.setOpeningHours} onClose={closeHours} />
+        <HoursSheet
+          title={EDITOR_STRINGS.feature.describeHoursTitle(type)}
+          week={openingHours}
+          onChange={form.setOpeningHours}
+          onClose={closeHours}
+        />
       ) : (
         <FeatureFormSheet
           form={form}

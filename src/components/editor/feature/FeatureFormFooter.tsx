@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { canHaveHours } from '@domain/editor/feature-fields';
+
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,6 +13,10 @@ import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
 import type { FeatureForm } from '@/hooks/editor/use-feature-form';
 import { useAppStore } from '@/hooks/use-app-context';
+import { formatWeekHours } from '@/utils/format-week-hours';
+
+import { ConflictDialog } from '../ConflictDialog';
+import { FieldComparison } from '../FieldComparison';
 
 interface FeatureFormFooterProps {
   form: FeatureForm;
@@ -22,10 +28,15 @@ const strings = EDITOR_STRINGS.feature;
 export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const { saving, deleting, positionProblem } = form;
+  const [isConfirmingHoursRemoval, setIsConfirmingHoursRemoval] = useState(false);
+  const { saving, deleting, positionProblem, conflict } = form;
+  const { type, openingHours } = form.values;
+  const removesHours = openingHours !== null && !canHaveHours(type);
 
   const saveFeature = form.handleSubmit(async (fields) => {
-    if (await saving.run(fields)) onFinished();
+    const needsConfirmation = removesHours && !isConfirmingHoursRemoval;
+    setIsConfirmingHoursRemoval(needsConfirmation);
+    if (!needsConfirmation) await form.save(fields, onFinished);
   });
 
   async function deleteFeature() {
@@ -61,6 +72,32 @@ export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) 
           style={styles.saveButton}
         />
       </Stack>
+      {conflict && (
+        <ConflictDialog
+          editorId={conflict.current.updatedBy}
+          describeMessage={EDITOR_STRINGS.conflict.describeFeature}
+          onKeepTheirs={() => form.resolveConflict('theirs', onFinished)}
+          onSaveMine={() => form.resolveConflict('mine', onFinished)}
+          onClose={form.dismissConflict}
+        >
+          <FieldComparison
+            fieldNames={conflict.fieldNames}
+            versions={[
+              { label: EDITOR_STRINGS.conflict.theirs, fields: conflict.current },
+              { label: EDITOR_STRINGS.conflict.yours, fields: conflict.edited },
+            ]}
+          />
+        </ConflictDialog>
+      )}
+      <ConfirmDialog
+        isVisible={isConfirmingHoursRemoval}
+        isDestructive
+        title={strings.hoursRemovalTitle}
+        message={strings.describeHoursRemoval(type, formatWeekHours(openingHours))}
+        confirmLabel={strings.hoursRemovalConfirm}
+        onConfirm={saveFeature}
+        onCancel={() => setIsConfirmingHoursRemoval(false)}
+      />
       <ConfirmDialog
         isVisible={isConfirmingDeletion}
         isDestructive

@@ -63,10 +63,10 @@ export function FeatureFormSheet({
         autoCapitalize="words"
       />
       <ListGroup variant="outlined">
-        {type === 'safe_space' && (
+        {(type === 'safe_space' || (type === 'guardian' && openingHours)) && (
           <FormRow
             icon="clock-outline"
-            title={strings.hours}
+            title={strings.describeHoursTitle(type)}
             subtitle={openingHours ? formatWeekHours(openingHours) : strings.hoursMissing}
             onPress={onEditHours}
           />

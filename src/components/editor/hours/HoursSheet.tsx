@@ -23,6 +23,7 @@ import { formatDayHours } from '@/utils/format-week-hours';
 import { DayHoursEditor } from './DayHoursEditor';
 
 interface HoursSheetProps {
+  title: string;
   /** Null when the hours are not listed. */
   week: WeekDraft | null;
   onChange(week: WeekDraft | null): void;
@@ -31,7 +32,7 @@ interface HoursSheetProps {
 
 const strings = EDITOR_STRINGS.hours;
 
-export function HoursSheet({ week, onChange, onClose }: HoursSheetProps) {
+export function HoursSheet({ title, week, onChange, onClose }: HoursSheetProps) {
   const [selectedDayIndex, setSelectedDayIndex] = useState(0);
   const days = week ?? CLOSED_WEEK;
 
@@ -43,7 +44,7 @@ export function HoursSheet({ week, onChange, onClose }: HoursSheetProps) {
 
   return (
     <Sheet
-      title={EDITOR_STRINGS.feature.hours}
+      title={title}
       titleAccessory={
         week && (
           <Button

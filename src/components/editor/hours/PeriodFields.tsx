@@ -4,10 +4,13 @@ import { StyleSheet } from 'react-native';
 import {
   findPeriodProblem,
   isPastMidnight,
+  listPeriodReadings,
   normalizePeriod,
   type PeriodDraft,
 } from '@domain/editor/week-draft';
 
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Stack } from '@/components/ui/Stack';
@@ -15,6 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
+import { formatDayHours } from '@/utils/format-week-hours';
 
 interface PeriodFieldsProps {
   period: PeriodDraft;
@@ -28,7 +32,9 @@ const strings = EDITOR_STRINGS.hours;
 export function PeriodFields({ period, periodNumber, onChange, onRemove }: PeriodFieldsProps) {
   const [isTyping, setIsTyping] = useState(false);
   const [open, close] = period;
-  const problem = isTyping ? null : findPeriodProblem(period);
+  const readings = listPeriodReadings(period);
+  // The question shows while typing too, because a tap on Done does not always end the typing.
+  const problem = isTyping && readings.length === 0 ? null : findPeriodProblem(period);
   const timeFieldProps = {
     isLabelHidden: true,
     inputMode: 'numeric',
@@ -72,6 +78,19 @@ export function PeriodFields({ period, periodNumber, onChange, onRemove }: Perio
         error={problem && strings.problems[problem]}
         hint={isPastMidnight(period) ? strings.nextDay : undefined}
       />
+      {readings.length > 0 && (
+        <ButtonRow>
+          {readings.map((reading) => (
+            <Button
+              key={reading.join()}
+              variant="secondary"
+              size="compact"
+              label={strings.describeReading(formatDayHours([reading]), isPastMidnight(reading))}
+              onPress={() => onChange(reading)}
+            />
+          ))}
+        </ButtonRow>
+      )}
     </Stack>
   );
 }

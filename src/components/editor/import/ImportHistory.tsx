@@ -1,15 +1,18 @@
 import { useState } from 'react';
 
+import { listCurrentImports } from '@domain/import/import-history';
+import { planUndo, type UndoPlan } from '@domain/import/plan-undo';
 import { undoImport } from '@domain/import/run-import';
-import type { FeatureImport } from '@domain/schemas/editor';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
+import { useEditorNames } from '@/hooks/editor/use-editor-names';
 import { useImportTask } from '@/hooks/editor/use-import-task';
 import { useServerData } from '@/hooks/editor/use-server-data';
+import { useAction } from '@/hooks/ui/use-action';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
 
@@ -23,11 +26,21 @@ export function ImportHistory({ onUndone }: { onUndone(): void }) {
   const { editor } = useServices();
   const showToast = useToast();
   const imports = useServerData(() => editor.listImports());
-  const [importToUndo, setImportToUndo] = useState<FeatureImport | null>(null);
+  const getEditorName = useEditorNames();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [undoPlan, setUndoPlan] = useState<UndoPlan | null>(null);
 
-  const undoing = useImportTask(async (record: FeatureImport, onProgress) => {
-    setImportToUndo(null);
-    await undoImport(editor, record, onProgress).finally(imports.reload);
+  const preparing = useAction(async (importId: string) => {
+    setSelectedId(importId);
+    const history = await editor.readImportHistory();
+    const record = listCurrentImports(history.imports).find(({ id }) => id === importId);
+    if (record) return setUndoPlan(planUndo(record, await editor.readUndoLog(importId), history));
+    showToast(strings.alreadyChanged, 'info');
+    imports.reload();
+  });
+  const undoing = useImportTask(async (plan: UndoPlan, onProgress) => {
+    setUndoPlan(null);
+    await undoImport(editor, plan, onProgress).finally(imports.reload);
     showToast(strings.undone, 'success');
     onUndone();
   });
@@ -40,6 +53,7 @@ export function ImportHistory({ onUndone }: { onUndone(): void }) {
   if (imports.errorMessage)
     return <ErrorState message={imports.errorMessage} onRetry={imports.reload} />;
   if (!imports.value) return <SkeletonList rowCount={2} />;
+  const currentImports = listCurrentImports(imports.value);
 
   return (
     <>
@@ -50,25 +64,32 @@ export function ImportHistory({ onUndone }: { onUndone(): void }) {
           message={strings.undoStoppedMessage}
         />
       )}
-      {imports.value.some(({ state }) => state === 'importing') && (
+      {currentImports.some(({ state }) => state === 'importing') && (
         <Notice tone="warning" message={strings.resumeHint} />
       )}
       <PagedRows
         title={strings.title}
         items={imports.value}
         renderItem={(record) => (
-          <PastImportRow key={record.id} record={record} onUndo={() => setImportToUndo(record)} />
+          <PastImportRow
+            key={record.id}
+            record={record}
+            editorName={getEditorName(record.updatedBy)}
+            isCurrent={currentImports.includes(record)}
+            isPreparingUndo={preparing.isPending && record.id === selectedId}
+            onUndo={() => preparing.run(record.id)}
+          />
         )}
       />
-      {importToUndo && (
+      {undoPlan && (
         <ConfirmDialog
           isVisible
           isDestructive
           title={strings.undoTitle}
-          message={strings.describeUndoMessage(importToUndo)}
+          message={strings.describeUndo(undoPlan)}
           confirmLabel={strings.undoConfirm}
-          onConfirm={() => undoing.run(importToUndo)}
-          onCancel={() => setImportToUndo(null)}
+          onConfirm={() => undoing.run(undoPlan)}
+          onCancel={() => setUndoPlan(null)}
         />
       )}
     </>

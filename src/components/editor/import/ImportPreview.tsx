@@ -1,7 +1,14 @@
-import type { ImportTable } from '@domain/import/import-table';
-import { runImport } from '@domain/import/run-import';
+import { useState } from 'react';
+
+import {
+  type Choices,
+  getChoice,
+  type ImportPlan,
+  listChosenChanges,
+} from '@domain/import/plan-import';
+import { countChanges, runImport } from '@domain/import/run-import';
 import type { FeatureImportRecord } from '@domain/schemas/editor';
-import type { MapFeature, Polygon } from '@domain/schemas/feature';
+import type { Polygon } from '@domain/schemas/feature';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -9,26 +16,21 @@ import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { useImportTask } from '@/hooks/editor/use-import-task';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
-import { FeatureTypeControl } from '../FeatureTypeControl';
-import { ImportPlanSummary } from './ImportPlanSummary';
+import { ImportChangeLists } from './ImportChangeLists';
+import { ImportConflicts } from './ImportConflicts';
 import { ImportProgressCard } from './ImportProgressCard';
+import { ImportSettings, ImportTypeQuestion } from './ImportSettings';
+import { ImportTotals } from './ImportTotals';
 import { RowFilterFields } from './RowFilterFields';
-import { useImportPreview } from './use-import-preview';
-
-export interface ImportSource {
-  fileName: string;
-  table: ImportTable;
-}
+import { type ChosenFile, useImportPreview } from './use-import-preview';
 
 interface ImportPreviewProps {
-  source: ImportSource;
+  file: ChosenFile;
   boundary: Polygon;
   onImported(record: FeatureImportRecord): void;
   onCancel(): void;
@@ -36,27 +38,44 @@ interface ImportPreviewProps {
 
 const strings = IMPORT_STRINGS.preview;
 
-export function ImportPreview({ source, boundary, onImported, onCancel }: ImportPreviewProps) {
-  const { device, editor } = useServices();
-  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const { fileName, table } = source;
-  const preview = useImportPreview(table, boundary);
-  const { plan, type, documents, limitMessage } = preview;
-  const additions = plan?.additions ?? [];
+function getApplyLabel(plan: ImportPlan, choices: Choices) {
+  const undecided = plan.conflicts.filter((conflict) => getChoice(conflict, choices) === null);
+  if (undecided.length > 0)
+    return { label: strings.describeUndecided(undecided.length), isReady: false };
+  const { added, changed, removed, linked } = countChanges(listChosenChanges(plan, choices));
+  const changeCount = added + changed + removed;
+  if (changeCount === 0) {
+    return { label: linked > 0 ? strings.link : strings.nothingToChange, isReady: linked > 0 };
+  }
+  const label =
+    changeCount === added
+      ? strings.describeAdd(added, plan.record.type)
+      : strings.describeApply(changeCount);
+  return { label, isReady: true };
+}
 
-  const importing = useImportTask(async (features: MapFeature[], onProgress) => {
-    const identity = { id: device.createId(), fileName, type };
-    onImported(await runImport(editor, identity, features, onProgress));
+export function ImportPreview({ file, boundary, onImported, onCancel }: ImportPreviewProps) {
+  const { editor } = useServices();
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const preview = useImportPreview(file, boundary);
+  const { plan, type, previousImport, historyData, needsType, planErrorMessage } = preview;
+  const [choices, setChoices] = useState<Choices>({});
+  const changes = plan ? listChosenChanges(plan, choices) : [];
+
+  const importing = useImportTask(async ({ record }: ImportPlan, onProgress) => {
+    onImported(await runImport(editor, record, changes, onProgress));
   });
 
-  async function startImport() {
-    // Some batches may have been written, so the next attempt needs a new plan.
-    if (!(await importing.run(additions))) documents.reload();
+  async function applyPlan(currentPlan: ImportPlan) {
+    if (await importing.run(currentPlan)) return;
+    // Some batches may have been written, or an editor may have changed what a choice was about.
+    setChoices({});
+    historyData.reload();
   }
 
   if (importing.isPending) {
     return (
-      <Screen title={IMPORT_STRINGS.title} subtitle={fileName}>
+      <Screen title={IMPORT_STRINGS.title} subtitle={file.fileName}>
         <ImportProgressCard
           title={IMPORT_STRINGS.progress.importing}
           progress={importing.progress}
@@ -65,22 +84,22 @@ export function ImportPreview({ source, boundary, onImported, onCancel }: Import
     );
   }
 
+  const action = plan && getApplyLabel(plan, choices);
   return (
     <Screen
-      title={strings.title}
-      subtitle={fileName}
+      title={
+        needsType ? IMPORT_STRINGS.title : strings.describeTitle(type, previousImport !== null)
+      }
+      subtitle={file.fileName}
       navigationAction="back"
       onNavigateBack={onCancel}
       footer={
-        plan && (
+        action && (
           <Button
-            label={
-              additions.length > 0
-                ? strings.describeAdd(additions.length, type)
-                : strings.nothingToAdd
-            }
-            isDisabled={!isOnline || additions.length === 0}
-            onPress={startImport}
+            label={action.label}
+            isLoading={!preview.isPlanCurrent}
+            isDisabled={!isOnline || !action.isReady || !preview.isPlanCurrent}
+            onPress={() => applyPlan(plan)}
           />
         )
       }
@@ -93,17 +112,34 @@ export function ImportPreview({ source, boundary, onImported, onCancel }: Import
           message={strings.interruptedMessage}
         />
       )}
-      <Stack gap={6}>
-        <Text variant="strong">{strings.typeLabel}</Text>
-        <FeatureTypeControl value={type} onChange={preview.setType} />
-      </Stack>
-      <RowFilterFields table={table} filter={preview.filter} onChange={preview.setFilter} />
-      {documents.errorMessage && (
-        <ErrorState message={documents.errorMessage} onRetry={documents.reload} />
+      {needsType ? (
+        <ImportTypeQuestion rowCount={file.table.rows.length} onChoose={preview.setType} />
+      ) : (
+        <>
+          {historyData.errorMessage && (
+            <ErrorState message={historyData.errorMessage} onRetry={historyData.reload} />
+          )}
+          {planErrorMessage && (
+            <Notice tone="danger" title={strings.planFailedTitle} message={planErrorMessage} />
+          )}
+          {!plan && !historyData.errorMessage && !planErrorMessage && <SkeletonList rowCount={2} />}
+          {plan && <ImportTotals plan={plan} changes={changes} previousImport={previousImport} />}
+          {plan && (
+            <ImportConflicts
+              conflicts={plan.conflicts}
+              choices={choices}
+              onChoose={(newChoices) => setChoices({ ...choices, ...newChoices })}
+            />
+          )}
+          <RowFilterFields
+            table={file.table}
+            filter={preview.filter}
+            onChange={preview.setFilter}
+          />
+          <ImportSettings preview={preview} />
+          {plan && <ImportChangeLists plan={plan} />}
+        </>
       )}
-      {!documents.value && !documents.errorMessage && <SkeletonList />}
-      {limitMessage && <Notice tone="danger" title={strings.limitTitle} message={limitMessage} />}
-      {plan && <ImportPlanSummary plan={plan} />}
     </Screen>
   );
 }

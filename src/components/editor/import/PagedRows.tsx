@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -6,7 +6,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 
 interface PagedRowsProps<Item> {
-  title: string;
+  title?: string;
+  /** Rendered between the title and the rows. */
+  header?: ReactNode;
+  initialCount?: number;
   items: readonly Item[];
   renderItem(item: Item): ReactElement;
 }
@@ -14,13 +17,20 @@ interface PagedRowsProps<Item> {
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 50;
 
-/** A titled list that starts short, because a file can have thousands of rows. */
-export function PagedRows<Item>({ title, items, renderItem }: PagedRowsProps<Item>) {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+/** A list that starts short, because a file can have thousands of rows. */
+export function PagedRows<Item>({
+  title,
+  header,
+  initialCount = INITIAL_ROW_COUNT,
+  items,
+  renderItem,
+}: PagedRowsProps<Item>) {
+  const [visibleCount, setVisibleCount] = useState(initialCount);
   if (items.length === 0) return null;
   return (
     <>
-      <SectionHeader title={title} />
+      {title && <SectionHeader title={title} />}
+      {header}
       <ListGroup>
         {items.slice(0, visibleCount).map(renderItem)}
         {items.length > visibleCount && (

@@ -1,33 +1,111 @@
 import { useMemo, useState } from 'react';
 
-import type { RowFilter } from '@domain/import/filter-rows';
-import { ImportError, type ImportTable } from '@domain/import/import-table';
+import { hasAddressColumn, isExportTable } from '@domain/import/columns';
+import { NO_FILTER, restrictFilter } from '@domain/import/filter-rows';
+import { getSourceId } from '@domain/import/import-history';
+import type { ImportTable } from '@domain/import/import-table';
 import { parseFeatures } from '@domain/import/parse-features';
 import { planImport } from '@domain/import/plan-import';
+import { listUpdatableImports, suggestPreviousImport } from '@domain/import/suggest-source';
+import type { FeatureImport, RowFilter } from '@domain/schemas/editor';
 import type { FeatureType, Polygon } from '@domain/schemas/feature';
 
 import { useServerData } from '@/hooks/editor/use-server-data';
 import { useServices } from '@/hooks/use-app-context';
 
-/** Plans the import of `table` against the server's features, for the chosen type and filter. */
-export function useImportPreview(table: ImportTable, boundary: Polygon) {
-  const { editor, town } = useServices();
-  const [type, setType] = useState<FeatureType>('light');
-  const [filter, setFilter] = useState<RowFilter | null>(null);
-  const documents = useServerData(() => editor.listFeatureDocuments());
-  const features = documents.value;
-  const townBounds = town.config.bounds;
+import { useSteps } from './use-steps';
 
-  const outcome = useMemo(() => {
-    if (!features) return { plan: null, limitMessage: null };
-    try {
-      const parseResult = parseFeatures(table, { type, filter, townBounds });
-      return { plan: planImport(parseResult, { boundary, features }), limitMessage: null };
-    } catch (error) {
-      if (!(error instanceof ImportError)) throw error;
-      return { plan: null, limitMessage: error.message };
-    }
-  }, [boundary, features, filter, table, townBounds, type]);
+export interface ChosenFile {
+  fileName: string;
+  table: ImportTable;
+}
 
-  return { ...outcome, type, setType, filter, setFilter, documents };
+export type ImportPreviewState = ReturnType<typeof useImportPreview>;
+
+/** Plans the import of a file against the server's features, once the editor has chosen its type. */
+export function useImportPreview({ fileName, table }: ChosenFile, boundary: Polygon) {
+  const { device, editor, town, placeSearch } = useServices();
+  const [isExport] = useState(() => isExportTable(table));
+  const [type, setType] = useState<FeatureType | null>(null);
+  // Both are undefined until the editor overrides the suggestion.
+  const [chosenSourceId, setSourceId] = useState<string | null>();
+  const [chosenFilter, setFilter] = useState<RowFilter>();
+  const historyData = useServerData(async () => {
+    if (hasAddressColumn(table.columns)) await placeSearch.prepare();
+    return editor.readImportHistory();
+  });
+  const history = historyData.value;
+  const needsType = type === null && !isExport;
+
+  const parseOptions = useMemo(() => {
+    const { bounds, centre } = town.config;
+    const findPlace = (query: string) => placeSearch.search(query, centre)[0]?.place;
+    return { type, townBounds: bounds, findPlace };
+  }, [placeSearch, town, type]);
+
+  const suggestion = useSteps(
+    useMemo(() => {
+      if (!history || needsType) return null;
+      return function* suggestImport() {
+        if (listUpdatableImports(history, type).length === 0) return null;
+        const { parsedRows } = yield* parseFeatures(table, { ...parseOptions, filter: NO_FILTER });
+        return yield* suggestPreviousImport(parsedRows, { fileName, type, filter: null }, history);
+      };
+    }, [fileName, history, needsType, parseOptions, table, type]),
+  );
+
+  const updatableImports = useMemo(
+    () => (history ? listUpdatableImports(history, type) : []),
+    [history, type],
+  );
+  const previousImport: FeatureImport | null =
+    chosenSourceId === undefined
+      ? suggestion.value
+      : (updatableImports.find((record) => getSourceId(record) === chosenSourceId) ?? null);
+  const filter = useMemo(
+    () => chosenFilter ?? restrictFilter(previousImport?.filter ?? NO_FILTER, table),
+    [chosenFilter, previousImport, table],
+  );
+
+  const planning = useSteps(
+    useMemo(() => {
+      if (!history || !suggestion.isCurrent) return null;
+      return function* createPlan() {
+        const parseResult = yield* parseFeatures(table, { ...parseOptions, filter });
+        const request = { id: device.createId(), fileName, type, filter, previousImport };
+        return yield* planImport(parseResult, request, { ...history, boundary });
+      };
+    }, [
+      boundary,
+      device,
+      fileName,
+      filter,
+      history,
+      parseOptions,
+      previousImport,
+      suggestion.isCurrent,
+      table,
+      type,
+    ]),
+  );
+
+  return {
+    isExport,
+    needsType,
+    type,
+    setType(nextType: FeatureType) {
+      setType(nextType);
+      setSourceId(undefined);
+    },
+    updatableImports,
+    previousImport,
+    setSourceId,
+    filter,
+    setFilter,
+    historyData,
+    /** While `isPlanCurrent` is false, this is the plan for the previous settings. */
+    plan: history && planning.value,
+    isPlanCurrent: planning.isCurrent,
+    planErrorMessage: planning.errorMessage,
+  };
 }

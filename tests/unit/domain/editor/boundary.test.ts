@@ -1,4 +1,4 @@
-import { findBoundaryProblem, insertVertex } from '@domain/editor/boundary';
+import { validateBoundary, insertVertex } from '@domain/editor/boundary';
 
 import { buildPosition } from '../../../support/builders';
 
@@ -16,7 +16,7 @@ function buildCircle(vertexCount: number) {
   });
 }
 
-describe('findBoundaryProblem', () => {
+describe('validateBoundary', () => {
   it.each([
     ['a square', SQUARE, null],
     ['1,000 vertices', buildCircle(1000), null],
@@ -29,7 +29,7 @@ describe('findBoundaryProblem', () => {
       'self_crossing',
     ],
   ])('validates %s', (_shape, vertices, expected) => {
-    expect(findBoundaryProblem(vertices)).toBe(expected);
+    expect(validateBoundary(vertices)).toBe(expected);
   });
 });
 

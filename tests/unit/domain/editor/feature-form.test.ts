@@ -3,7 +3,7 @@ import { createFeatureFormSchema } from '@domain/editor/feature-form';
 
 import { BRISTOL_BOUNDS } from '../../../support/import-builders';
 
-const schema = createFeatureFormSchema(createPolygon(listCorners(BRISTOL_BOUNDS)));
+const schema = createFeatureFormSchema(createPolygon(listCorners(BRISTOL_BOUNDS)), null);
 
 const buildMonday = (open: string, close: string) => [[[open, close]], [], [], [], [], [], []];
 
@@ -30,15 +30,21 @@ describe('the feature form', () => {
   });
 
   it('writes typed times as HH:MM', () => {
-    const { data } = parseForm({ openingHours: buildMonday('930', '2') });
+    const { data } = parseForm({ openingHours: buildMonday('930', '17') });
 
-    expect(data?.openingHours).toEqual(buildMonday('09:30', '02:00'));
+    expect(data?.openingHours).toEqual(buildMonday('09:30', '17:00'));
   });
 
-  it('drops the opening hours of anything but a safe space', () => {
+  it('drops the opening hours of a light', () => {
     const { data } = parseForm({ type: 'light', openingHours: buildMonday('09:00', '17:00') });
 
     expect(data?.openingHours).toBeNull();
+  });
+
+  it('keeps the hours of a guardian', () => {
+    const { data } = parseForm({ type: 'guardian', openingHours: buildMonday('22:00', '04:00') });
+
+    expect(data?.openingHours).toEqual(buildMonday('22:00', '04:00'));
   });
 
   it.each([
@@ -50,6 +56,7 @@ describe('the feature form', () => {
       'This is 2.2 km from the town-centre boundary. Move it to within 2 km.',
     ],
     [{ openingHours: buildMonday('09:00', '25:00') }, 'Check the opening hours.'],
+    [{ openingHours: buildMonday('9', '5') }, 'Check the opening hours.'],
     [{ openingHours: buildMonday('9', '09:00') }, 'Check the opening hours.'],
   ])('refuses %j', (overrides, message) => {
     expect(parseForm(overrides).error?.issues).toMatchObject([{ message }]);

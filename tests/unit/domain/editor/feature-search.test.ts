@@ -3,7 +3,7 @@ import { createFeatureSearch, FULL_FILTER } from '@domain/editor/feature-search'
 import { buildFeature } from '../../../support/builders';
 
 const searchFeatures = createFeatureSearch([
-  buildFeature({ id: 'lamp', type: 'light', name: 'Café corner' }),
+  buildFeature({ id: 'lamp', type: 'light', name: 'Café corner', assetId: 'SL0412' }),
   buildFeature({ id: 'cafe', name: 'Night Café', note: 'Side door' }),
   buildFeature({ id: 'camera', type: 'cctv', name: 'St Mary’s Bridge', active: false }),
 ]);
@@ -22,6 +22,10 @@ describe('feature search', () => {
 
   it('ignores apostrophes, which a phone’s keyboard types in its own form', () => {
     expect(searchIds("mary's")).toEqual(['camera']);
+  });
+
+  it('finds a feature by its asset id', () => {
+    expect(searchIds('sl0412')).toEqual(['lamp']);
   });
 
   it('applies the filter', () => {

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 
 import { createPolygon } from '@domain/editor/boundary';
+import { exportFeaturesAsCsv } from '@domain/file-export/write-features';
 
 import { buildFeature, buildPosition, buildUser } from '../../../support/builders';
-import { buildFile } from '../../../support/import-builders';
+import { buildFile, createImportDriver } from '../../../support/import-builders';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
 import { fillField, pressButton, pressControl } from '../../../support/screen-actions';
 
@@ -16,22 +17,28 @@ const CORNERS = [
 ];
 const HALL = buildFeature({ id: 'hall', name: 'Hall' });
 
-function renderEditorApp({ hasTown = true } = {}) {
+const MORGAN = { id: 'morgan', displayName: 'Morgan', email: 'morgan@example.test' };
+
+function renderEditorApp({ hasTown = true, hall = HALL } = {}) {
   return renderApp({
     user: buildUser({ role: 'editor' }),
-    async arrange({ features, editor }) {
+    async arrange({ features, editor, functions }) {
+      functions.handlers.listEditors = () => ({ editors: [MORGAN] });
+      editor.editorId = MORGAN.id;
       if (!hasTown) return features.boundary.emit(null);
       features.saveBoundary(createPolygon(CORNERS));
-      features.saveFeatures([HALL]);
-      await editor.createFeature(HALL.id, HALL);
+      await editor.saveBoundary({ base: null, edited: createPolygon(CORNERS) });
+      features.saveFeatures([hall]);
+      await editor.createFeature(hall.id, hall);
       editor.writeAttemptCount = 0;
     },
   });
 }
 
-async function renderHallForm() {
-  const app = await renderEditorApp();
-  await openScreen('EditorFeature', { featureId: HALL.id, fields: HALL });
+async function renderHallForm(overrides = {}) {
+  const hall = { ...HALL, ...overrides };
+  const app = await renderEditorApp({ hall });
+  await openScreen('EditorFeature', { featureId: hall.id, fields: hall });
   return app;
 }
 
@@ -84,6 +91,18 @@ describe('the editor', () => {
     expect(getButton('Edit the boundary')).toBeDisabled();
   });
 
+  it.each([
+    ['Editor', undefined],
+    ['EditorBoundary', undefined],
+    ['EditorFeature', { featureId: HALL.id, fields: HALL }],
+  ])('has an SOS button on %s', async (screenName, params) => {
+    await renderEditorApp();
+
+    await openScreen(screenName, params);
+
+    expect(getButton('SOS')).toBeVisible();
+  });
+
   it('opens a feature from the search', async () => {
     await renderEditorApp();
     await openScreen('EditorSearch');
@@ -113,7 +132,7 @@ describe('the feature form', () => {
 
     await pressButton(/Opening hours/);
     await pressControl('Set times', 'tab');
-    await fillField('Closes, period 1', '230');
+    await fillField('Closes, period 1', '0230');
     await pressButton('Copy to Mon–Fri');
     await pressButton('Done');
     await pressButton('Save changes');
@@ -123,6 +142,74 @@ describe('the feature form', () => {
       [],
       [],
     ]);
+  });
+
+  it('asks what 9 to 5 means', async () => {
+    const { services } = await renderHallForm();
+    await pressButton(/Opening hours/);
+    await pressControl('Set times', 'tab');
+    await fillField('Opens, period 1', '9');
+    await fillField('Closes, period 1', '5');
+
+    await pressButton('Done');
+    await pressButton('09:00–17:00');
+    await pressButton('Done');
+    await pressButton('Save changes');
+
+    expect(services.editor.features.get('hall').openingHours[0]).toEqual([['09:00', '17:00']]);
+  });
+
+  it('asks before a change of type removes the hours', async () => {
+    const { services } = await renderHallForm({
+      openingHours: Array(7).fill([['09:00', '17:00']]),
+    });
+    await pressControl('Light', 'tab');
+
+    await pressButton('Save changes');
+
+    expect(screen.getByText(/saving removes these: Every day 09:00–17:00/)).toBeVisible();
+    expect(services.editor.writeAttemptCount).toBe(0);
+  });
+
+  it('deactivates a feature that the boundary has left far away', async () => {
+    const { services } = await renderHallForm(buildPosition(0, 6_000));
+
+    await pressControl('Active', 'switch');
+    await pressButton('Save changes');
+
+    expect(services.editor.features.get('hall').active).toBe(false);
+  });
+
+  it('keeps what another editor changed meanwhile', async () => {
+    const { services } = await renderHallForm();
+    await services.editor.updateFeature('hall', { base: HALL, edited: { ...HALL, active: false } });
+
+    await fillField('Name', 'Town hall');
+    await pressButton('Save changes');
+
+    expect(services.editor.features.get('hall')).toMatchObject({
+      name: 'Town hall',
+      active: false,
+    });
+  });
+
+  it.each([
+    ['Keep theirs', 'Old hall'],
+    ['Save mine', 'Town hall'],
+  ])('resolves a conflict with %s, and saves the other changes', async (label, name) => {
+    const { services } = await renderHallForm();
+    await services.editor.updateFeature('hall', {
+      base: HALL,
+      edited: { ...HALL, name: 'Old hall' },
+    });
+    await fillField('Name', 'Town hall');
+    await pressMap({ lat: 60.168, lon: 24.941 });
+    await pressButton('Save changes');
+    expect(screen.getByText(/also changed by Morgan/)).toBeVisible();
+
+    await pressButton(label);
+
+    expect(services.editor.features.get('hall')).toMatchObject({ name, lat: 60.168 });
   });
 
   it('refuses a position more than 2 km from the boundary', async () => {
@@ -137,6 +224,7 @@ describe('the feature form', () => {
   it('shows a refused write and does not retry it', async () => {
     const { services } = await renderHallForm();
     services.editor.isRefusing = true;
+    await fillField('Name', 'Town hall');
 
     await pressButton('Save changes');
     await updateApp(undefined, 60_000);
@@ -185,7 +273,7 @@ describe('drawing the boundary', () => {
 
     await pressButton('Save boundary');
 
-    expect(services.editor.boundary).toEqual(createPolygon(CORNERS));
+    expect(services.editor.boundary.polygon).toEqual(createPolygon(CORNERS));
   });
 
   it('refuses a polygon that crosses itself', async () => {
@@ -196,20 +284,134 @@ describe('drawing the boundary', () => {
   });
 });
 
+describe('editing the boundary', () => {
+  const DISTANT_CORNERS = [
+    buildPosition(6_000, 0),
+    buildPosition(6_500, 0),
+    buildPosition(6_000, 500),
+  ];
+  const OTHER_BOUNDARY = createPolygon(CORNERS.slice(0, 3));
+
+  async function saveBoundary(editor, edited) {
+    await editor.saveBoundary({ base: editor.boundary.polygon, edited });
+  }
+
+  it('warns before saving one that is 6 km from the town', async () => {
+    const { services } = await renderEditorApp();
+    await openScreen('EditorBoundary');
+    await pressButton('Start again');
+    for (const vertex of DISTANT_CORNERS) await pressMap(vertex);
+
+    await pressButton('Save boundary');
+    await updateApp(undefined, 100);
+
+    expect(screen.getByText(/covers none of the town’s streets.*1 feature would be/)).toBeVisible();
+    expect(services.editor.writeAttemptCount).toBe(0);
+  });
+
+  it('restores the previous one', async () => {
+    const { services } = await renderEditorApp();
+    await saveBoundary(services.editor, createPolygon(DISTANT_CORNERS));
+    await updateApp(() => services.features.saveBoundary(createPolygon(DISTANT_CORNERS)));
+    await openScreen('EditorBoundary');
+
+    await pressButton('Go back to the previous boundary');
+    await pressButton('Save boundary');
+    await updateApp(undefined, 100);
+
+    expect(services.editor.boundary.polygon).toEqual(createPolygon(CORNERS));
+  });
+
+  it('does not overwrite one that another editor saved meanwhile', async () => {
+    const { services } = await renderEditorApp();
+    await openScreen('EditorBoundary');
+    await pressMap(buildPosition(0, 600));
+    await saveBoundary(services.editor, OTHER_BOUNDARY);
+
+    await pressButton('Save boundary');
+    await updateApp(undefined, 100);
+
+    expect(screen.getByText(/A different boundary was saved by Morgan/)).toBeVisible();
+    expect(services.editor.boundary.polygon).toEqual(OTHER_BOUNDARY);
+  });
+});
+
 describe('importing', () => {
   const { lat, lon } = buildPosition(50, 50);
   const LIGHTS = `name,lat,lon\nCorner,${lat},${lon}\nLost,,`;
 
-  async function chooseFile(text: string) {
+  const waitForPlan = async () => {
+    await updateApp(undefined, 100);
+    await updateApp(undefined, 100);
+  };
+
+  async function chooseFile(text: string, arrange = async (_driver) => {}) {
     const app = await renderEditorApp();
+    await arrange(createImportDriver(app.services.editor, createPolygon(CORNERS)));
     app.device.filePicker.file = buildFile(text);
     await openScreen('EditorImport');
     await pressButton('Choose a file');
     return app;
   }
 
-  it('previews a rejected row with its reason', async () => {
+  async function previewLights(...args: Parameters<typeof chooseFile>) {
+    const app = await chooseFile(...args);
+    await pressButton(/^Street lights/);
+    await waitForPlan();
+    return app;
+  }
+
+  it('asks for the type before it offers to add anything', async () => {
     await chooseFile(LIGHTS);
+    await waitForPlan();
+
+    expect(screen.getByText('What does this file list?')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Add/ })).toBeNull();
+  });
+
+  it('needs no type for an export, and finds nothing to change', async () => {
+    await chooseFile(exportFeaturesAsCsv([HALL]));
+    await waitForPlan();
+
+    expect(getButton('Nothing to change')).toBeDisabled();
+  });
+
+  it('leaves out names with an excluded word', async () => {
+    await previewLights(`${LIGHTS}\nLift,${lat},${lon}`);
+
+    await fillField('Leave out names with these words', 'lift');
+    await waitForPlan();
+
+    expect(getButton('Add 1 street light')).toBeEnabled();
+  });
+
+  it('applies a newer file only after the editor has decided', async () => {
+    const { services } = await previewLights(LIGHTS, async (town) => {
+      await town.importText(`${LIGHTS}\nQuay,${lat},${lon}`, { type: 'light' });
+      await town.editFeature('Quay', buildPosition(80, 80));
+    });
+    expect(screen.getByText('Moved by Morgan, and now gone from the file')).toBeVisible();
+    expect(getButton('1 decision to make')).toBeDisabled();
+
+    await pressControl('Remove it', 'radio');
+    await pressButton('Apply 1 change');
+
+    expect(services.editor.listLiveFeatures()).toMatchObject([
+      { name: 'Hall' },
+      { name: 'Corner' },
+    ]);
+  });
+
+  it('shows who made a past import', async () => {
+    await previewLights(LIGHTS);
+
+    await pressButton('Add 1 street light');
+
+    expect(screen.getByText(/Imported by Morgan/)).toBeVisible();
+  });
+
+  it('previews a rejected row with its reason', async () => {
+    await previewLights(LIGHTS);
 
     expect(screen.getByText('Line 3')).toBeVisible();
     expect(screen.getByText('It has no position.')).toBeVisible();
@@ -222,17 +424,18 @@ describe('importing', () => {
   });
 
   it('offers the remaining rows after an interruption', async () => {
-    const { services } = await chooseFile(LIGHTS);
+    const { services } = await previewLights(LIGHTS);
     services.editor.maxWriteCount = 0;
 
     await pressButton('Add 1 street light');
+    await waitForPlan();
 
     expect(screen.getByText('The import stopped')).toBeVisible();
     expect(getButton('Add 1 street light')).toBeEnabled();
   });
 
   it('undoes an import from the list of past imports', async () => {
-    const { services } = await chooseFile(LIGHTS);
+    const { services } = await previewLights(LIGHTS);
     await pressButton('Add 1 street light');
 
     await pressButton('Undo lights.csv');
@@ -245,7 +448,6 @@ describe('importing', () => {
 
 it('grants the editor role by e-mail', async () => {
   const { services } = await renderEditorApp();
-  services.functions.handlers.listEditors = () => ({ editors: [] });
   await openScreen('EditorAccounts');
 
   await fillField('E-mail', ' Sam@Example.test');

@@ -48,6 +48,7 @@ it('restores every field and the cursor', async () => {
       lat: 60.1671234,
       lon: 24.9401234,
       phone: '020 7946 0101',
+      assetId: 'SS12',
       note: 'Ring the bell.',
       openingHours: Array(7).fill([['18:00', '04:00']]),
     }),

@@ -5,20 +5,24 @@ import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
 import type { MapFeature } from '@domain/schemas/feature';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
-import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { RADIUS } from '@/constants/theme';
 import type { MapHandle, MapMarker } from '@/types/map';
+
+interface PositionsMapProps {
+  label: string;
+  features: readonly MapFeature[];
+}
 
 const MAX_MARKER_COUNT = 120;
 const MARGIN_M = 60;
 const NO_FEATURE_TYPES = [] as const;
 
-/** Shows an even sample of `additions`, which is enough to see that they land in the right streets. */
-export function AdditionsMap({ additions }: { additions: readonly MapFeature[] }) {
+/** Shows an even sample of `features`, which is enough to see that they land in the right streets. */
+export function PositionsMap({ label, features }: PositionsMapProps) {
   const mapRef = useRef<MapHandle>(null);
   const markers = useMemo(() => {
-    const step = Math.ceil(additions.length / MAX_MARKER_COUNT);
-    return additions
+    const step = Math.ceil(features.length / MAX_MARKER_COUNT);
+    return features
       .filter((_, index) => index % step === 0)
       .map(({ id, lat, lon, type, name }): MapMarker => ({
         id,
@@ -27,17 +31,17 @@ export function AdditionsMap({ additions }: { additions: readonly MapFeature[] }
         icon: type,
         accessibilityLabel: name,
       }));
-  }, [additions]);
+  }, [features]);
 
   useEffect(() => {
-    mapRef.current?.fitBounds(expandBounds(calculateBounds(additions), MARGIN_M));
-  }, [additions]);
+    mapRef.current?.fitBounds(expandBounds(calculateBounds(features), MARGIN_M));
+  }, [features]);
 
   return (
     <View style={styles.frame}>
       <FeatureMap
         ref={mapRef}
-        accessibilityLabel={IMPORT_STRINGS.preview.mapLabel}
+        accessibilityLabel={label}
         isInteractive={false}
         featureTypes={NO_FEATURE_TYPES}
         extraMarkers={markers}

@@ -1,0 +1,40 @@
+import type { FeatureCollection, Point } from 'geojson';
+
+import { writeWeekHours } from '../hours/write-week-hours';
+import type { MapFeature } from '../schemas/feature';
+import { type CsvValue, writeCsv } from './write-csv';
+
+/** Marks a file as an export. Its rows are matched by this id, and their text is read verbatim. */
+export const FEATURE_ID_COLUMN = 'waylight_id';
+
+const PROPERTY_READERS: Record<string, (feature: MapFeature) => CsvValue> = {
+  [FEATURE_ID_COLUMN]: ({ id }) => id,
+  type: ({ type }) => type,
+  name: ({ name }) => name,
+  asset_id: ({ assetId }) => assetId ?? null,
+  active: ({ active }) => active,
+  opening_hours: ({ openingHours }) => openingHours && writeWeekHours(openingHours),
+  phone: ({ phone }) => phone,
+  note: ({ note }) => note,
+};
+
+export function exportFeaturesAsCsv(features: readonly MapFeature[]): string {
+  const readers = Object.values(PROPERTY_READERS);
+  return writeCsv(
+    [...Object.keys(PROPERTY_READERS), 'latitude', 'longitude'],
+    features.map((feature) => [...readers.map((read) => read(feature)), feature.lat, feature.lon]),
+  );
+}
+
+export function exportFeaturesAsGeoJson(features: readonly MapFeature[]): string {
+  const readers = Object.entries(PROPERTY_READERS);
+  const collection: FeatureCollection<Point> = {
+    type: 'FeatureCollection',
+    features: features.map((feature) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [feature.lon, feature.lat] },
+      properties: Object.fromEntries(readers.map(([name, read]) => [name, read(feature)])),
+    })),
+  };
+  return JSON.stringify(collection);
+}
