@@ -74,8 +74,11 @@ const SUITES: Record<string, () => Promise<TestCounts>> = {
     runEmulatorSuite('rules', (address) => startEmulators(address, ['auth', 'firestore'])),
   // The Tasks emulator starts only with the Functions emulator.
   functions: () => runEmulatorSuite('functions', startBackend),
+  // The phone's run has its own model of the server, so it needs no emulator.
   faults: () =>
-    runEmulatorSuite('faults', (address) => startEmulators(address, ['auth', 'firestore'])),
+    runnerArguments[0] === 'phone'
+      ? runJest(['faults'], ['faults/phone', ...runnerArguments.slice(1)])
+      : runEmulatorSuite('faults', (address) => startEmulators(address, ['auth', 'firestore'])),
   e2e: async () => runPlaywright('e2e', runnerArguments, await prepareBrowserStack()),
   screenshots: async () =>
     runPlaywright('screenshots', runnerArguments, await prepareBrowserStack()),

@@ -25,12 +25,12 @@ export interface CheckStatus {
   isCommandUnsent: boolean;
   /** A start that got no response may be running, because its cancel is unacknowledged. */
   isStartCancellationPending: boolean;
-  /** The server holds, or may hold, a running check. */
+  /** The server holds, or may hold, a running check, so the phone must keep running when locked. */
   isInProgress: boolean;
 }
 
 export function getCheckStatus(
-  { latestCheck, submittedAt }: PhoneCheckState,
+  { isStarting, latestCheck, submittedAt }: PhoneCheckState,
   context: CheckContext,
 ): CheckStatus {
   const { queuedCommands } = context;
@@ -49,6 +49,6 @@ export function getCheckStatus(
     pendingAction,
     isCommandUnsent: pendingAction !== null && isDelayed,
     isStartCancellationPending,
-    isInProgress: runningCheck !== null || isStartCancellationPending,
+    isInProgress: runningCheck !== null || isStarting || isStartCancellationPending,
   };
 }

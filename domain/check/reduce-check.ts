@@ -16,6 +16,8 @@ export interface PhoneCheckState {
   isRestored: boolean;
   /** The newest report of the newest check, which may have ended. */
   latestCheck: SecurityCheck | null;
+  /** True while a `startCheck` awaits its response. */
+  isStarting: boolean;
   /** The phone time of the walker's last command in this launch. */
   submittedAt: number | null;
   /** How the last running check ended, until it is dismissed. */
@@ -29,6 +31,7 @@ export interface PhoneCheckState {
 export const INITIAL_CHECK_STATE: PhoneCheckState = {
   isRestored: false,
   latestCheck: null,
+  isStarting: false,
   submittedAt: null,
   outcome: null,
   lateCommandSosId: null,
@@ -37,7 +40,8 @@ export const INITIAL_CHECK_STATE: PhoneCheckState = {
 
 export type PhoneCheckEvent =
   | { type: 'restored'; check: SecurityCheck | null }
-  | { type: 'check_received' | 'command_acknowledged'; check: SecurityCheck }
+  | { type: 'check_received' | 'response_received'; check: SecurityCheck }
+  | { type: 'start_requested' | 'start_settled' }
   /** `startCheck` got no response. */
   | { type: 'start_unconfirmed'; checkId: string }
   | { type: 'command_submitted'; action: CheckAction; commandId: string; deviceNow: number }
@@ -66,8 +70,12 @@ export function reduceCheck(state: PhoneCheckState, event: PhoneCheckEvent): Che
       return receiveCheck({ ...state, isRestored: true }, event.check);
     case 'check_received':
       return receiveCheck(state, event.check);
-    case 'command_acknowledged':
+    case 'response_received':
       return receiveCheck({ ...state, lateCommandSosId: event.check.sosId }, event.check);
+    case 'start_requested':
+      return update({ isStarting: true });
+    case 'start_settled':
+      return update({ isStarting: false });
     case 'start_unconfirmed': {
       // The request may have arrived, and a check that the walker cannot see would expire.
       const command = { id: event.checkId, action: 'cancel' } as const;

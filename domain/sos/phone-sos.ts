@@ -1,4 +1,5 @@
 // The types of `reduceSos` and `getSosStatus`.
+import type { RefusalReason } from '../refusal';
 import type { ContactLink } from '../schemas/contact';
 import type { AlertDelivery, SosEvent, SosStatus } from '../schemas/sos';
 import type { SosCommand } from './sos-commands';
@@ -51,7 +52,7 @@ export type PhoneSosEvent =
   | { type: 'end_requested'; intent: 'cancel' | 'resolve' }
   | { type: 'screen_opened' | 'screen_dismissed' }
   | { type: 'command_acknowledged'; command: SosCommand; status: SosStatus }
-  | { type: 'command_refused'; command: SosCommand }
+  | { type: 'command_refused'; command: SosCommand; reason: RefusalReason }
   | { type: 'events_received'; events: SosEvent[] }
   | { type: 'deliveries_received'; deliveries: AlertDelivery[] }
   | { type: 'restored'; sos: TrackedSos | null; report: SosReport | null }

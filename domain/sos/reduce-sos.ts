@@ -77,7 +77,7 @@ function applyEvent(state: PhoneSosState, event: PhoneSosEvent, context: SosCont
       return { ...state, endedSosIds, sos: sos && applyAcknowledgement(sos, command, status) };
     }
     case 'command_refused':
-      return { ...state, sos: sos && applyRefusal(sos, event.command) };
+      return { ...state, sos: sos && applyRefusal(sos, event.command, event.reason) };
     case 'events_received':
       return applySnapshot({ ...state, recentEvents: event.events }, context);
     case 'deliveries_received':

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { RefusalReason } from '../refusal';
 import { idSchema } from '../schemas/fields';
 import { SOS_CANCEL_WINDOW_MS, type SosStatus } from '../schemas/sos';
 import { isPractice } from './event-transitions';
@@ -64,9 +65,13 @@ export function applyAcknowledgement(
 }
 
 /** A refused cancel or resolve gives null: the server holds no SOS for this account to end. */
-export function applyRefusal(sos: TrackedSos, command: SosCommand): TrackedSos | null {
+export function applyRefusal(
+  sos: TrackedSos,
+  command: SosCommand,
+  refusalReason: RefusalReason,
+): TrackedSos | null {
   if (!isCommandOf(sos, command)) return sos;
   if (command.kind === 'cancel' || command.kind === 'resolve') return null;
   if (sos.serverState === 'active') return { ...sos, unconfirmedPress: null };
-  return { ...sos, rejection: 'press_refused' };
+  return { ...sos, rejection: 'press_refused', refusalReason };
 }

@@ -1,3 +1,4 @@
+import type { RefusalReason } from '../refusal';
 import type { ContactLink } from '../schemas/contact';
 import type { SosEvent } from '../schemas/sos';
 import {
@@ -30,6 +31,7 @@ export interface PhoneSosStatus {
   unconfirmedPress: DevicePress | null;
   /** Why the SOS is active when the walker may not expect it. */
   cause: 'cancel_too_late' | 'newer_trigger' | 'missed_check' | null;
+  refusalReason: RefusalReason | null;
   event: SosEvent | null;
   /** Null while the contacts are unknown. */
   recipients: ContactLink[] | null;
@@ -47,6 +49,7 @@ export const NO_SOS_STATUS: PhoneSosStatus = {
   hasOpenedComposer: false,
   unconfirmedPress: null,
   cause: null,
+  refusalReason: null,
   event: null,
   recipients: null,
   progress: [],
@@ -78,6 +81,7 @@ export function getSosStatus(state: PhoneSosState, context: SosContext): PhoneSo
     hasOpenedComposer: sos.hasOpenedComposer,
     unconfirmedPress: sos.unconfirmedPress,
     cause: getCause(sos, event),
+    refusalReason: sos.refusalReason,
     event,
     recipients,
     progress: isListening ? progress : markAttemptsUnconfirmed(progress),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { refusalReasonSchema } from '../refusal';
 import { idSchema } from '../schemas/fields';
 import {
   SOS_CANCEL_WINDOW_MS,
@@ -36,6 +37,8 @@ export const trackedSosSchema = z.object({
   firstSentAt: z.number().nullable().default(null),
   /** Why the walker's last action did not take effect. */
   rejection: z.enum(['cancel_too_late', 'newer_trigger', 'press_refused']).nullable(),
+  /** The server's reason for `press_refused`. */
+  refusalReason: refusalReasonSchema.nullable().catch(null),
   hasOpenedComposer: z.boolean(),
   /** The walker left the screen while a cancel or resolve was unacknowledged. */
   isDismissed: z.boolean(),
@@ -46,6 +49,7 @@ const INITIAL_FIELDS = {
   intent: 'alert',
   firstSentAt: null,
   rejection: null,
+  refusalReason: null,
   hasOpenedComposer: false,
   isDismissed: false,
 } as const;

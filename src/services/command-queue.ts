@@ -14,8 +14,8 @@ export interface CommandQueueOptions<Command, Response> {
   storedCommands: StoredValue<Command[]>;
   /** While it resolves to false, `command` stays queued and is not attempted. */
   canSend(command: Command): Promise<boolean>;
-  /** Must be idempotent: attempts overlap, and one that timed out may still have arrived. */
-  send(command: Command): Promise<Response>;
+  /** Must be idempotent: attempts overlap, and one that was aborted may still have arrived. */
+  send(command: Command, signal: AbortSignal): Promise<Response>;
   /** Called once, after `command` has left the queue. A replaced command gets no callback. */
   onAcknowledged(command: Command, response: Response): void;
   onRefused(command: Command, error: RefusalError): void;
@@ -34,8 +34,7 @@ export interface CommandQueue<Command> {
   clear(): void;
 }
 
-/** Short, because stalled attempts overlap and Android allows only five requests to one host. */
-export const COMMAND_TIMEOUT_MS = 8 * SECOND_MS;
+export const COMMAND_TIMEOUT_MS = 10 * SECOND_MS;
 const RETRY_INTERVAL_MS = 3 * SECOND_MS;
 const STORAGE_TIMEOUT_MS = SECOND_MS / 2;
 
@@ -51,6 +50,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
 ): CommandQueue<Command> {
   const { name, clock, storedCommands } = options;
   const entries = new Map<string, Entry<Command>>();
+  const openRequests = new Set<{ id: string; aborter: AbortController }>();
   const storageMutex = new Mutex();
 
   const restoration = storageMutex.runExclusive(async () => {
@@ -86,6 +86,24 @@ export function createCommandQueue<Command extends { id: string }, Response>(
     void attemptEntry(entry);
   }
 
+  /**
+   * A stalled request holds one of the few connections that a phone opens to a host. The newest
+   * command keeps its first until the timeout, so that a slow network can finish it.
+   */
+  function abortEarlierRequests(command: Command) {
+    const keptCount = command === getCommands().at(-1) ? 1 : 0;
+    const earlierRequests = [...openRequests].filter(({ id }) => id === command.id);
+    earlierRequests.slice(keptCount).forEach(({ aborter }) => aborter.abort());
+  }
+
+  function sendRequest(command: Command): Promise<Response> {
+    const request = { id: command.id, aborter: new AbortController() };
+    openRequests.add(request);
+    return options
+      .send(command, request.aborter.signal)
+      .finally(() => openRequests.delete(request));
+  }
+
   async function sendEntry(entry: Entry<Command>) {
     const { command } = entry;
     const isCurrent = () => entries.get(command.id) === entry;
@@ -95,7 +113,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
     }
     if (!(await options.canSend(command)) || !isCurrent()) return;
     try {
-      const response = await options.send(command);
+      const response = await sendRequest(command);
       if (!isCurrent()) return;
       setEntry(command.id, null);
       options.onAcknowledged(command, response);
@@ -111,6 +129,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
   function attemptEntry(entry: Entry<Command>): Promise<void> {
     clearTimeout(entry.retryTimer);
     entry.retryTimer = setTimeout(() => void attemptEntry(entry), RETRY_INTERVAL_MS);
+    abortEarlierRequests(entry.command);
     const completion: Promise<void> = sendEntry(entry)
       .catch(reportFailure(`send${name}Command`))
       .finally(() => {

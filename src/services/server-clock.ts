@@ -25,6 +25,7 @@ export function createServerClock(
   const storedOffset = createStoredClockOffset(device.storage);
   const storedSyncTime = createStoredClockSyncTime(device.storage);
   const correctionListeners: (() => void)[] = [];
+  let measurementAborter: AbortController | undefined;
   let offsetMs = 0;
   let syncedAt = -Infinity;
   const restoration = Promise.all([storedOffset.load(), storedSyncTime.load()]).then((stored) => {
@@ -33,8 +34,12 @@ export function createServerClock(
   });
 
   async function measureOffset(): Promise<number> {
+    // Stalled measurements would otherwise take the connections that an SOS needs.
+    measurementAborter?.abort();
+    measurementAborter = new AbortController();
+    const { signal } = measurementAborter;
     const sentAt = device.clock.now();
-    const { serverTime } = await functions.call('getServerTime', {});
+    const { serverTime } = await functions.call('getServerTime', {}, undefined, signal);
     const receivedAt = device.clock.now();
     // A token refresh or a cold start delays the request but not the response, so the server read
     // its clock close to `receivedAt`, and at the earliest at `sentAt`.

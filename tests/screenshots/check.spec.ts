@@ -55,13 +55,13 @@ test('check: from set-up to confirmed', async ({ openApp, server }) => {
 });
 
 test('check: warnings, the maximum and expiry', async ({ openApp, server }) => {
-  const app = await openApp(await createUser('Robin'), { backgroundPermission: 'blocked' });
+  const app = await openApp(await createUser('Robin'), { locationPermission: 'blocked' });
   const { page } = app;
   await openTab(page, 'Check');
   await expect(page.getByRole('button', { name: 'Add contact' })).toBeVisible();
   await captureState(page, 'check-no-contacts');
 
-  await app.updateSettings({ connection: 'offline', backgroundPermission: 'granted' });
+  await app.updateSettings({ connection: 'offline', locationPermission: 'granted' });
   await captureState(page, 'check-offline');
 
   await app.goOnline();

@@ -10,7 +10,7 @@ import type { ArrivalCheck } from '@/hooks/check/use-arrival-check';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
 import { selectHasNoContacts } from '@/stores/contacts/contacts-store';
-import { canLocateInBackground } from '@/stores/permissions-store';
+import { canLocate } from '@/stores/permissions-store';
 
 const strings = CHECK_STRINGS.arrival;
 
@@ -19,12 +19,12 @@ export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalChec
   const formatTime = useClockTime();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
-  const hasBackgroundLocation = useAppStore('permissions', canLocateInBackground);
+  const hasLocation = useAppStore('permissions', canLocate);
 
   function getWarning() {
     if (!isOnline) return strings.offlineHint;
     if (hasNoContacts) return strings.noContactsHint;
-    return hasBackgroundLocation ? null : CHECK_STRINGS.warnings.noBackgroundLocation.message;
+    return hasLocation ? null : CHECK_STRINGS.warnings.noLocation.message;
   }
 
   const warning = getWarning();

@@ -2,7 +2,7 @@ import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAppStore } from '@/hooks/use-app-context';
-import { canLocate, canLocateInBackground, type PermissionName } from '@/stores/permissions-store';
+import { canLocate, type PermissionName } from '@/stores/permissions-store';
 
 const strings = CHECK_STRINGS.warnings;
 
@@ -22,9 +22,6 @@ export function CheckPermissionNotices() {
   return (
     <>
       {!canLocate(permissions) && renderNotice(strings.noLocation, 'location')}
-      {canLocate(permissions) &&
-        !canLocateInBackground(permissions) &&
-        renderNotice(strings.noBackgroundLocation, 'backgroundLocation')}
       {permissions.notifications !== 'granted' &&
         renderNotice(strings.noNotifications, 'notifications')}
     </>

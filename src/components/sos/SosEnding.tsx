@@ -12,7 +12,7 @@ import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useAppStore } from '@/hooks/use-app-context';
 import { getPhones } from '@/services/sos/sos-text';
 import { selectDisplayName } from '@/stores/account/session-selectors';
-import { canLocateInBackground } from '@/stores/permissions-store';
+import { canLocate } from '@/stores/permissions-store';
 
 import { ContactProgressList } from './ContactProgressList';
 import { SosLayout } from './SosLayout';
@@ -46,7 +46,7 @@ export function SosEnding({ view }: { view: SosView }) {
   const { composeText } = useMessaging();
   const dismiss = useAppStore('sos', (state) => state.dismiss);
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
+  const canRunInBackground = useAppStore('permissions', canLocate) && !isPractice;
   const walkerName = useAppStore('session', selectDisplayName);
   const { contacts, ending, sms } = SOS_STRINGS;
 

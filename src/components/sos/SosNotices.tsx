@@ -6,7 +6,7 @@ import { SOS_STRINGS } from '@/constants/strings/sos';
 import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
+import { canLocate } from '@/stores/permissions-store';
 
 /** Why the SOS is active when the walker may not expect it, and what limits it. */
 export function SosNotices({ view }: { view: SosView }) {
@@ -35,9 +35,8 @@ export function SosNotices({ view }: { view: SosView }) {
 
 function LocationPermissionNotice() {
   const permissions = useAppStore('permissions', (state) => state);
-  const { denied, allow, foregroundOnly } = SOS_STRINGS.location;
-  if (!permissions.isLoaded || canLocateInBackground(permissions)) return null;
-  if (canLocate(permissions)) return <Notice tone="info" icon="cellphone" {...foregroundOnly} />;
+  const { denied, allow } = SOS_STRINGS.location;
+  if (!permissions.isLoaded || canLocate(permissions)) return null;
   return (
     <Notice
       tone="warning"

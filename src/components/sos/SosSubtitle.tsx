@@ -1,5 +1,6 @@
 import { getLocationStatus } from '@domain/sos/location-status';
 
+import { ERROR_STRINGS } from '@/constants/strings/errors';
 import { SESSION_STRINGS } from '@/constants/strings/session';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import type { SosView } from '@/hooks/sos/use-sos-view';
@@ -7,13 +8,17 @@ import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
 import { selectIsExpired, selectIsOtherPhonePublishing } from '@/stores/account/session-selectors';
-import { canLocateInBackground } from '@/stores/permissions-store';
+import { canLocate } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
 
 /** The line under the title: why the SOS is unsent, or whether the position is getting through. */
-export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view: SosView }) {
+export function SosSubtitle({
+  view: { phase, isPractice, recipients, refusalReason },
+}: {
+  view: SosView;
+}) {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const canRunInBackground = useAppStore('permissions', canLocateInBackground) && !isPractice;
+  const canRunInBackground = useAppStore('permissions', canLocate) && !isPractice;
   const isSessionExpired = useAppStore('session', selectIsExpired);
   const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
   const hasFix = useAppStore('position', (state) => state.fix !== null);
@@ -27,6 +32,8 @@ export function SosSubtitle({ view: { phase, isPractice, recipients } }: { view:
       : null,
   );
 
+  if (phase === 'refused' && isPractice && refusalReason)
+    return ERROR_STRINGS.refusals[refusalReason];
   if (phase === 'sending' || phase === 'refused' || phase === 'unconfirmed')
     return subtitles[phase];
   // Without the background location task, a locked phone suspends the app and its retries.

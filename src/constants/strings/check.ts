@@ -31,10 +31,6 @@ export const CHECK_STRINGS = {
       title: 'Location is off',
       message: 'If you miss the check, your contacts won’t be told where you are.',
     },
-    noBackgroundLocation: {
-      title: 'Allow location all the time',
-      message: 'Without it, your contacts may be sent an old position.',
-    },
     noNotifications: {
       title: 'Reminders are off',
       message: 'We can remind you only while Waylight is open.',

@@ -62,12 +62,11 @@ export const SOS_STRINGS = {
     unavailable: 'Location unavailable · we’ll keep trying',
     map: 'Map of your position',
     describeStreet: (street: string) => `You’re near ${street}`,
-    denied: { title: 'Location is off', message: 'No one can see where you are.' },
-    allow: 'Turn on',
-    foregroundOnly: {
-      title: 'Keep Waylight open',
-      message: 'Sharing pauses when you close the app or lock your phone.',
+    denied: {
+      title: 'Location is off',
+      message: 'Your contacts may see an old position, or none.',
     },
+    allow: 'Turn on',
   },
   notices: {
     cancel_too_late: {

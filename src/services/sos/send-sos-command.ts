@@ -12,12 +12,14 @@ export function sendSosCommand(
   { device, functions }: Pick<Services, 'device' | 'functions'>,
   command: SosCommand,
   { fix, deviceId }: { fix: LocationFix | null; deviceId: string | null },
+  signal: AbortSignal,
 ): Promise<SosStatus> {
   const sosId = command.id;
-  if (command.kind === 'cancel') return functions.call('cancelSos', { sosId }, COMMAND_TIMEOUT_MS);
+  if (command.kind === 'cancel')
+    return functions.call('cancelSos', { sosId }, COMMAND_TIMEOUT_MS, signal);
   if (command.kind === 'resolve') {
     const { lastTriggerId } = command;
-    return functions.call('resolveSos', { sosId, lastTriggerId }, COMMAND_TIMEOUT_MS);
+    return functions.call('resolveSos', { sosId, lastTriggerId }, COMMAND_TIMEOUT_MS, signal);
   }
   const request = {
     sosId,
@@ -31,5 +33,6 @@ export function sendSosCommand(
     command.kind === 'start' ? 'startSos' : 'activateSos',
     request,
     COMMAND_TIMEOUT_MS,
+    signal,
   );
 }

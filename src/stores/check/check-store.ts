@@ -57,8 +57,12 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     clock: device.clock,
     storedCommands: createStoredCheckCommands(device.storage),
     canSend: () => canSendCommands(stores.session),
-    send: (command: CheckCommand) => sendCheckCommand(functions, command),
-    onAcknowledged: (_command, { check }) => dispatch({ type: 'command_acknowledged', check }),
+    // The response to a command that has since been replaced still reports the check.
+    async send(command: CheckCommand, signal) {
+      const { check } = await sendCheckCommand(functions, command, signal);
+      if (check.userId === getUserId()) dispatch({ type: 'response_received', check });
+    },
+    onAcknowledged: publishStatus,
     onRefused: publishStatus,
   });
 
@@ -118,11 +122,12 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
   async function startCheck(request: StartRequest) {
     // Otherwise the server could respond with an earlier check that a queued command then ends.
     await queue.flush();
-    if (queue.getCommands().length > 0) {
-      throw new ConnectionError('An earlier check command is still queued');
+    if (state.isStarting || queue.getCommands().length > 0) {
+      throw new ConnectionError('An earlier check request is still unacknowledged');
     }
     const checkId = device.createId();
     const { deviceId } = stores.session.getState();
+    dispatch({ type: 'start_requested' });
     try {
       const { check } = await functions.call('startCheck', { ...request, checkId, deviceId });
       if (check.userId === getUserId()) dispatch({ type: 'check_received', check });
@@ -131,6 +136,8 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
       if (state.latestCheck?.id === checkId) return true;
       if (isConnectionFailure(error)) dispatch({ type: 'start_unconfirmed', checkId });
       throw error;
+    } finally {
+      dispatch({ type: 'start_settled' });
     }
   }
 

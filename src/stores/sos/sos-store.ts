@@ -63,13 +63,18 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     clock: device.clock,
     storedCommands: createStoredSosCommands(device.storage),
     canSend,
-    send(command: SosCommand) {
+    send(command: SosCommand, signal) {
       const { deviceId } = stores.session.getState();
-      return sendSosCommand(services, command, { deviceId, fix: stores.position.getState().fix });
+      return sendSosCommand(
+        services,
+        command,
+        { deviceId, fix: stores.position.getState().fix },
+        signal,
+      );
     },
     onAcknowledged: (command, status) =>
       dispatch({ type: 'command_acknowledged', command, status }),
-    onRefused: (command) => dispatch({ type: 'command_refused', command }),
+    onRefused: (command, { reason }) => dispatch({ type: 'command_refused', command, reason }),
   });
   const restoration = Promise.all([storage.load(), queue.waitForRestore()]).then(([stored]) =>
     dispatch({ type: 'restored', ...stored }),

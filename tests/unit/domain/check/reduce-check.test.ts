@@ -59,7 +59,7 @@ describe('reduceCheck', () => {
     const expiredCheck = buildCheck({ state: 'expired', sosId: 'sos-1' });
 
     const { state } = reduceCheck(RUNNING_STATE, {
-      type: 'command_acknowledged',
+      type: 'response_received',
       check: expiredCheck,
     });
 

@@ -45,12 +45,12 @@ describe('before a check', () => {
     ).toBeVisible();
   });
 
-  it('warns when there is no position in the background', async () => {
+  it('warns when location is denied', async () => {
     await renderCheckTab({
-      arrange: ({ device }) => void (device.location.permissions.background = 'blocked'),
+      arrange: ({ device }) => void (device.location.permissions.foreground = 'blocked'),
     });
 
-    expect(screen.getByText('Allow location all the time')).toBeVisible();
+    expect(screen.getByText('Location is off')).toBeVisible();
   });
 
   it('offers a retry when the contacts fail to load', async () => {

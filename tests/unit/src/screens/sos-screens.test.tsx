@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
+import { RefusalError } from '@domain/refusal';
+
 import { ActiveSosNotice } from '@/components/route/ActiveSosNotice';
 import { AppContext } from '@/hooks/use-app-context';
 import { navigationRef } from '@/navigation/stack';
@@ -261,7 +263,7 @@ describe('an unsent SOS', () => {
 
   it('asks the walker to keep the app open when it cannot retry in the background', async () => {
     const { device, stores } = await renderUnsentSos();
-    device.location.permissions.background = 'blocked';
+    device.location.permissions.foreground = 'blocked';
 
     await updateApp(() => stores.permissions.getState().refresh());
 
@@ -294,6 +296,18 @@ describe('a practice', () => {
 
     expect(getHeading('Test SOS is active')).toBeVisible();
     expect(getHeading('Alerting 1 contact…')).toBeVisible();
+  });
+
+  it('says why the server refused it', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { services, stores } = await renderSosApp();
+    services.functions.handlers.startSos = () => {
+      throw new RefusalError('practice_limit_reached', 'The daily limit is reached');
+    };
+
+    await updateApp(() => stores.sos.getState().startPractice([PRIYA.id]), 5_000);
+
+    expect(screen.getByText(/^You can practise 5 times a day/)).toBeVisible();
   });
 
   it('leaves a real SOS one tap away', async () => {

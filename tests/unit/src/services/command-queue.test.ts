@@ -32,6 +32,8 @@ function createQueue(respond: () => Promise<string>, storage = new FakeStorage()
   return { ...options, storage, queue: createCommandQueue(options) };
 }
 
+const listSentCommands = (send: jest.Mock) => send.mock.calls.map(([command]) => command);
+
 afterEach(() => jest.restoreAllMocks());
 
 it('stores a command before sending it', async () => {
@@ -82,7 +84,7 @@ it('retries only the latest command of an id', async () => {
 
   await advanceTime(3_000);
 
-  expect(send.mock.calls).toEqual([[CANCEL], [CANCEL]]);
+  expect(listSentCommands(send)).toEqual([CANCEL, CANCEL]);
 });
 
 it('sends a replacement while the earlier attempt is pending', async () => {
@@ -93,7 +95,7 @@ it('sends a replacement while the earlier attempt is pending', async () => {
   queue.enqueue(CANCEL);
   await advanceTime();
 
-  expect(send.mock.calls).toEqual([[START], [CANCEL]]);
+  expect(listSentCommands(send)).toEqual([START, CANCEL]);
 });
 
 it('keeps a replacement when the replaced command is acknowledged late', async () => {
@@ -154,6 +156,15 @@ it('retries 3 s after an attempt that a flush started', async () => {
   expect(send).toHaveBeenCalledTimes(3);
 });
 
+it('keeps only the oldest and the newest stalled attempt open', async () => {
+  const { queue, send } = createQueue(neverRespond);
+
+  queue.enqueue(START);
+  await advanceTime(9_000);
+
+  expect(send.mock.calls.map(([, signal]) => signal.aborted)).toEqual([false, true, true, false]);
+});
+
 it('drops a refused command and reports the refusal', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const refusal = new RefusalError('not_found', 'unknown id');
@@ -173,7 +184,7 @@ it('sends when storage fails', async () => {
   queue.enqueue(START);
   await advanceTime();
 
-  expect(send).toHaveBeenCalledWith(START);
+  expect(listSentCommands(send)).toEqual([START]);
 });
 
 it('sends after half a second when storage never responds', async () => {
@@ -183,7 +194,7 @@ it('sends after half a second when storage never responds', async () => {
   queue.enqueue(START);
   await advanceTime(500);
 
-  expect(send).toHaveBeenCalledWith(START);
+  expect(listSentCommands(send)).toEqual([START]);
 });
 
 describe('after a relaunch', () => {
@@ -200,7 +211,7 @@ describe('after a relaunch', () => {
 
     await advanceTime();
 
-    expect(send.mock.calls).toEqual([[START]]);
+    expect(listSentCommands(send)).toEqual([START]);
   });
 
   it('keeps stored commands when another is enqueued before they have loaded', async () => {

@@ -19,7 +19,25 @@ describe('starting a check', () => {
     expect(getCheckState(app).runningCheck).toBeNull();
   });
 
-  it('runs once the server has answered', async () => {
+  it('is in progress while it awaits the response, so that a locked phone can still cancel it', async () => {
+    const app = await launchApp();
+    app.services.functions.handlers.startCheck = () => new Promise(() => undefined);
+
+    void getCheckState(app).start(startRequest);
+    await advanceTime();
+
+    expect(getCheckState(app).isInProgress).toBe(true);
+  });
+
+  it('sends no second start while the first awaits its response', async () => {
+    const app = await launchApp();
+    app.services.functions.handlers.startCheck = () => new Promise(() => undefined);
+    void getCheckState(app).start(startRequest);
+
+    await expect(getCheckState(app).start(startRequest)).rejects.toThrow('unacknowledged');
+  });
+
+  it('runs once the server has responded', async () => {
     const app = await launchApp();
     app.services.functions.handlers.startCheck = ({ checkId }) => ({
       check: buildCheck({ id: checkId }),
@@ -37,7 +55,7 @@ describe('starting a check', () => {
     expect(await getCheckState(app).start(startRequest)).toBe(false);
   });
 
-  it('withdraws a start that got no answer, in case it arrived', async () => {
+  it('cancels a start that got no response, in case it arrived', async () => {
     const app = await launchApp();
 
     await getCheckState(app)
@@ -49,7 +67,7 @@ describe('starting a check', () => {
     expect(app.services.functions.getRequests('cancelCheck')).toEqual([{ checkId }]);
   });
 
-  it('does not withdraw a start that was refused', async () => {
+  it('does not cancel a start that was refused', async () => {
     const app = await launchApp();
     app.services.functions.handlers.startCheck = () =>
       Promise.reject(new RefusalError('check_time_in_past', 'dueAt has passed'));
@@ -62,7 +80,7 @@ describe('starting a check', () => {
     expect(app.services.functions.getRequests('cancelCheck')).toEqual([]);
   });
 
-  it('sends no new start while an earlier one is still being withdrawn', async () => {
+  it('sends no new start while an earlier one is still being cancelled', async () => {
     const app = await launchApp();
     await getCheckState(app)
       .start(startRequest)
@@ -122,7 +140,21 @@ describe('a running check', () => {
   });
 });
 
-describe('an answer with no connection', () => {
+it('takes the outcome from the response to a command that has been replaced', async () => {
+  const app = await launchWithCheck();
+  app.services.functions.handlers.confirmCheck = () =>
+    new Promise((resolve) =>
+      setTimeout(resolve, 1_000, { check: { ...check, state: 'confirmed' } }),
+    );
+  await submitCheckCommand(app, 'confirm');
+  await submitCheckCommand(app, 'cancel');
+
+  await advanceTime(1_000);
+
+  expect(getCheckState(app).outcome).toBe('confirmed');
+});
+
+describe('a command with no connection', () => {
   it('leaves the check running and is shown as unsent', async () => {
     const app = await launchWithCheck();
 

@@ -1,0 +1,147 @@
+import {
+  applyExtension,
+  createEndedCheck,
+  createRunningCheck,
+  isCheckOverdue,
+} from '@domain/check/check-transitions';
+import type { SecurityCheck } from '@domain/schemas/check';
+import { SOS_CANCEL_WINDOW_MS } from '@domain/schemas/sos';
+import type { DeliveryRecord, SosRecord } from '@domain/schemas/sos-record';
+import { applyOutcome, createDelivery } from '@domain/sos/delivery-transitions';
+import {
+  applyCancel,
+  applyResolve,
+  createPendingSos,
+  isSosOpen,
+} from '@domain/sos/event-transitions';
+import { applyTrigger } from '@domain/sos/trigger-transitions';
+import { DAY_MS } from '@domain/time';
+
+import { MUM } from '../../support/sos-builders';
+
+const userId = 'walker';
+
+/** One walker's server in memory. Its rules are the transitions in domain/ that functions/ uses. */
+export class ModelServer {
+  readonly events = new Map<string, SosRecord>();
+  readonly checks = new Map<string, SecurityCheck>();
+  /** Mum's alert, by `sosId`. */
+  readonly deliveries = new Map<string, DeliveryRecord>();
+  /** The presses that have arrived in a `startSos` or `activateSos`. */
+  readonly receivedPressIds = new Set<string>();
+  private readonly joinedSosIds = new Map<string, string>();
+
+  /** Returns the event that `triggerId` started or joined. */
+  findEvent(triggerId: string): SosRecord | undefined {
+    const sosId = this.joinedSosIds.get(triggerId);
+    return sosId ? this.findEvent(sosId) : this.events.get(triggerId);
+  }
+
+  findActiveEvent() {
+    return [...this.events.values()].find(({ state }) => state === 'active');
+  }
+
+  findRunningCheck() {
+    return [...this.checks.values()].find(({ state }) => state === 'running');
+  }
+
+  handleCall(name: string, request) {
+    const now = Date.now();
+    const { sosId, checkId } = request;
+    switch (name) {
+      case 'startSos':
+      case 'activateSos':
+        return this.handlePress(request, name === 'activateSos');
+      case 'cancelSos':
+        return this.handleEnd(sosId, (event) => applyCancel(event, now));
+      case 'resolveSos':
+        return this.handleEnd(sosId, (event) => applyResolve(event, request.lastTriggerId, now));
+      case 'startCheck': {
+        const details = { id: checkId, userId, note: null, isArrivalCheck: false };
+        return this.changeCheck(
+          checkId,
+          () => this.findRunningCheck() ?? createRunningCheck(details, request.deadline, now),
+        );
+      }
+      case 'confirmCheck':
+      case 'cancelCheck': {
+        const state = name === 'confirmCheck' ? 'confirmed' : 'cancelled';
+        return this.changeCheck(checkId, (check) =>
+          check ? { ...check, state } : createEndedCheck({ id: checkId, userId, state }, now),
+        );
+      }
+      case 'extendCheck':
+        return this.changeCheck(checkId, (check) => applyExtension(check, request.extensionId));
+      case 'getServerTime':
+        return { serverTime: now };
+      default:
+        return {};
+    }
+  }
+
+  processDueWork() {
+    const now = Date.now();
+    for (const [sosId, delivery] of this.deliveries) {
+      if (delivery.state !== 'queued') continue;
+      this.deliveries.set(sosId, applyOutcome({ ...delivery, attempts: 1 }, 'email', 'sent', now));
+    }
+    for (const event of this.events.values()) {
+      if (event.state === 'pending' && event.dueAt <= now) this.trigger(event, true);
+    }
+    const check = this.findRunningCheck();
+    if (!check || !isCheckOverdue(check, now)) return;
+    const fields = { id: `sos-of-${check.id}`, userId, startedAt: now, lastTriggerId: check.id };
+    const event = this.trigger(createPendingSos({ ...fields, trigger: 'check' }), true);
+    this.checks.set(check.id, { ...check, state: 'expired', sosId: event.id });
+  }
+
+  private handlePress({ sosId, trigger, elapsedMs }, isActivation: boolean) {
+    this.receivedPressIds.add(sosId);
+    const knownEvent = this.findEvent(sosId);
+    if (knownEvent && knownEvent.state !== 'pending') return getStatus(knownEvent);
+    const startedAt = Date.now() - Math.min(elapsedMs, DAY_MS);
+    const candidate = knownEvent ?? createPendingSos({ id: sosId, userId, trigger, startedAt });
+    return getStatus(this.trigger(candidate, isActivation || elapsedMs >= SOS_CANCEL_WINDOW_MS));
+  }
+
+  private trigger(candidate: SosRecord, shouldActivate: boolean): SosRecord {
+    const openEvents = [...this.events.values()].filter(isSosOpen);
+    const { event, joinedIds = [] } = applyTrigger(
+      openEvents,
+      candidate,
+      shouldActivate,
+      Date.now(),
+    );
+    for (const id of joinedIds) {
+      this.events.delete(id);
+      this.joinedSosIds.set(id, event.id);
+    }
+    this.events.set(event.id, event);
+    if (event.state === 'active' && !this.deliveries.has(event.id)) {
+      const ids = { id: `alert-${event.id}`, userId, sosId: event.id, contactLinkId: MUM.id };
+      const fields = { ...ids, kind: 'alert', alertRound: 1, channel: 'email' } as const;
+      this.deliveries.set(event.id, createDelivery(fields, Date.now()));
+    }
+    return event;
+  }
+
+  private handleEnd(id: string, endEvent: (event: SosRecord) => SosRecord) {
+    const event = endEvent(
+      this.findEvent(id) ??
+        createPendingSos({ id, userId, trigger: 'button', startedAt: Date.now() }),
+    );
+    this.events.set(event.id, event);
+    return getStatus(event);
+  }
+
+  private changeCheck(checkId: string, decideCheck: (check?: SecurityCheck) => SecurityCheck) {
+    const previous = this.checks.get(checkId);
+    const check = previous && previous.state !== 'running' ? previous : decideCheck(previous);
+    this.checks.set(check.id, check);
+    return { check };
+  }
+}
+
+function getStatus({ id, state, lastTriggerId }: SosRecord) {
+  return { sosId: id, state, lastTriggerId };
+}
