@@ -15,13 +15,14 @@ import {
   SHAPE_INTERVAL_M,
 } from './route-shape';
 import { countTurns } from './route-turns';
-import { calculateMeanPoints, calculateUtility, type RouteMeasures } from './route-utility';
-import type { SafetyNetwork } from './safety-network';
+import { calculateUtility } from './route-utility';
+import { assessSample, type SafetyNetwork } from './safety-network';
 import {
   calculateRouteScore,
   compareRoutes,
   rankRoutes,
   type RouteSample,
+  SAMPLE_INTERVAL_M,
   sampleRoute,
 } from './scoring';
 
@@ -36,7 +37,7 @@ export interface ScoredRoute extends TracedRoute {
   samples: RouteSample[];
   score: number;
   distanceM: number;
-  measures: RouteMeasures;
+  isolatedM: number;
   utility: number;
 }
 
@@ -76,7 +77,7 @@ function scoreRoute(
   const measures = {
     lengthM: path.lengthM,
     pointMetres: sumOverLegs(legs, network.getEdgePoints),
-    isolatedM: sumOverLegs(legs, network.getIsolatedRatio),
+    isolatedM: sumOverLegs(legs, network.getEdgeIsolation),
     turnCount: countTurns(line, offsetsM),
   };
   return {
@@ -84,7 +85,7 @@ function scoreRoute(
     shape,
     hasArc,
     samples,
-    measures,
+    isolatedM: measures.isolatedM,
     score: calculateRouteScore(samples),
     distanceM: Math.round(path.lengthM),
     utility: calculateUtility(measures, shortestM),
@@ -114,8 +115,19 @@ function traceDistinctRoute(
   return others.every(({ shape }) => isDistinctShape(route.shape, shape, minRatio)) ? route : null;
 }
 
-function isLessIsolated(isolatedM: number, { measures }: ScoredRoute): boolean {
-  return isolatedM <= measures.isolatedM - MIN_ISOLATION_DIFFERENCE_M;
+function isLessIsolated(isolatedM: number, other: ScoredRoute): boolean {
+  return isolatedM <= other.isolatedM - MIN_ISOLATION_DIFFERENCE_M;
+}
+
+/** Returns the score that `route` earns from the features that can see it. */
+function calculateVisibleScore({ traced: { legs }, samples }: ScoredRoute): number {
+  let legIndex = 0;
+  const visibleSamples = samples.map((sample, index) => {
+    while (legIndex < legs.length - 1 && legs[legIndex]!.endM < index * SAMPLE_INTERVAL_M)
+      legIndex++;
+    return { ...sample, points: assessSample(legs[legIndex]!.edge, sample).points };
+  });
+  return calculateRouteScore(visibleSamples);
 }
 
 /**
@@ -124,12 +136,13 @@ function isLessIsolated(isolatedM: number, { measures }: ScoredRoute): boolean {
  */
 function omitOverratedRoutes(routes: readonly ScoredRoute[], shortest: ScoredRoute): ScoredRoute[] {
   const best = routes.reduce((first, second) => (second.utility > first.utility ? second : first));
-  const isShortestOverrated =
-    isLessIsolated(best.measures.isolatedM, shortest) &&
-    calculateMeanPoints(shortest.measures) < calculateMeanPoints(best.measures);
-  return routes.filter(
-    (route) => compareRoutes(route, best) >= 0 || (route === shortest && !isShortestOverrated),
-  );
+  return routes.filter((route) => {
+    if (compareRoutes(route, best) >= 0) return true;
+    if (route !== shortest) return false;
+    if (!isLessIsolated(best.isolatedM, shortest)) return true;
+    const visibleScore = calculateVisibleScore(shortest);
+    return visibleScore === shortest.score || visibleScore > calculateVisibleScore(best);
+  });
 }
 
 /** Returns up to three of `shortestPath` and `candidates` that clearly differ, safest first. */
@@ -148,7 +161,7 @@ export function selectRoutes(
   function getMinDistinctRatio(path: StreetPath): number {
     if (selected.some((route) => route !== shortest)) return MIN_THIRD_ROUTE_DISTINCT_RATIO;
     // The way round an underpass is worth offering, however little else differs.
-    const isolatedM = sumOverLegs(listPathLegs(graph, path), network.getIsolatedRatio);
+    const isolatedM = sumOverLegs(listPathLegs(graph, path), network.getEdgeIsolation);
     return isLessIsolated(isolatedM, shortest) ? 0 : MIN_SECOND_ROUTE_DISTINCT_RATIO;
   }
 

@@ -16,8 +16,8 @@ export interface SafetyNetwork {
   area: ScoringArea;
   /** Returns the mean points, from 0 to 10, of the features that can see an edge. */
   getEdgePoints(edgeIndex: number): number;
-  /** Returns the share of an edge that is out of other people's sight. */
-  getIsolatedRatio(edgeIndex: number): number;
+  /** Returns the share of an edge that is out of other people's sight. A tunnel counts 3 times. */
+  getEdgeIsolation(edgeIndex: number): number;
   /** Returns the search's cost for a metre of an edge, which falls as its points rise. */
   getEdgeWeight(edgeIndex: number): number;
 }
@@ -26,13 +26,15 @@ const EDGE_SAMPLE_INTERVAL_M = 10;
 /** A metre costs `exp(-0.45 × points)`. A linear cost would barely move a route off the shortest. */
 const WEIGHT_DECAY_PER_POINT = 0.45;
 const ISOLATION_SURCHARGE = 0.5;
+/** A tunnel is worse than other isolated ways, because it has no way out to the side. */
+const TUNNEL_ISOLATION = 3;
 const UNSCORED = -1;
 
 /**
  * Features score through walls, hedges and the ground. Only a camera, and a light with it, is taken to
  * see an isolated way in the open air, which is not isolated where it has both.
  */
-function assessSample({ isTunnel, isolation }: Edge, { points, types }: RouteSample) {
+export function assessSample({ isTunnel, isolation }: Edge, { points, types }: RouteSample) {
   if (!isTunnel && !isolation) return { points, isIsolated: false };
   const isWatched = !isTunnel && isolation !== 'passage' && types.includes('cctv');
   if (!isWatched) return { points: 0, isIsolated: true };
@@ -41,6 +43,7 @@ function assessSample({ isTunnel, isolation }: Edge, { points, types }: RouteSam
 }
 
 function measureEdge(area: ScoringArea, edge: Edge) {
+  if (edge.isTunnel) return { points: 0, isolation: TUNNEL_ISOLATION };
   const locatePoint = createLineLocator(edge.line);
   const sampleCount = Math.max(1, Math.round(edge.lengthM / EDGE_SAMPLE_INTERVAL_M));
   let totalPoints = 0;
@@ -51,7 +54,7 @@ function measureEdge(area: ScoringArea, edge: Edge) {
     totalPoints += points;
     isolatedCount += Number(isIsolated);
   }
-  return { points: totalPoints / sampleCount, isolatedRatio: isolatedCount / sampleCount };
+  return { points: totalPoints / sampleCount, isolation: isolatedCount / sampleCount };
 }
 
 /** Edges are scored on first use, so a route after an edit pays only for the streets near it. */
@@ -62,16 +65,15 @@ export function createSafetyNetwork(
 ): SafetyNetwork {
   const area = createScoringArea(features, boundary);
   const points = new Float64Array(graph.edges.length);
-  const isolatedRatios = new Float64Array(graph.edges.length);
+  const isolations = new Float64Array(graph.edges.length);
   const weights = new Float64Array(graph.edges.length).fill(UNSCORED);
 
   function scoreEdge(edgeIndex: number) {
     const edge = measureEdge(area, getEdge(graph, edgeIndex));
     points[edgeIndex] = edge.points;
-    isolatedRatios[edgeIndex] = edge.isolatedRatio;
+    isolations[edgeIndex] = edge.isolation;
     weights[edgeIndex] =
-      Math.exp(-WEIGHT_DECAY_PER_POINT * edge.points) *
-      (1 + ISOLATION_SURCHARGE * edge.isolatedRatio);
+      Math.exp(-WEIGHT_DECAY_PER_POINT * edge.points) * (1 + ISOLATION_SURCHARGE * edge.isolation);
   }
   const createGetter = (values: Float64Array) => (edgeIndex: number) => {
     if (weights[edgeIndex] === UNSCORED) scoreEdge(edgeIndex);
@@ -81,7 +83,7 @@ export function createSafetyNetwork(
     graph,
     area,
     getEdgePoints: createGetter(points),
-    getIsolatedRatio: createGetter(isolatedRatios),
+    getEdgeIsolation: createGetter(isolations),
     getEdgeWeight: createGetter(weights),
   };
 }

@@ -3,7 +3,7 @@ import type { StreetPosition } from '../streets/street-graph';
 import type { StreetPath } from '../streets/street-path';
 import {
   getDistanceToArcEndM,
-  searchStreets,
+  searchStreetsInSteps,
   type SearchTree,
   traceArcs,
 } from '../streets/street-search';
@@ -54,7 +54,7 @@ function accumulateMeasures(network: SafetyNetwork, tree: SearchTree) {
     const isFirst = edgeIndex === start.edge.index;
     const arcM = isFirst ? lengthsM[junction]! : topology.lengthsM[edgeIndex]!;
     pointMetres[junction] = network.getEdgePoints(edgeIndex) * arcM;
-    isolatedM[junction] = network.getIsolatedRatio(edgeIndex) * arcM;
+    isolatedM[junction] = network.getEdgeIsolation(edgeIndex) * arcM;
     if (isFirst) continue;
     const parent = getStartJunction(topology, arc);
     pointMetres[junction]! += pointMetres[parent]!;
@@ -116,7 +116,7 @@ function listViaArcs(
       const measures = {
         lengthM,
         pointMetres: head.pointMetres[junction]! + network.getEdgePoints(edgeIndex) * arcM,
-        isolatedM: head.isolatedM[junction]! + network.getIsolatedRatio(edgeIndex) * arcM,
+        isolatedM: head.isolatedM[junction]! + network.getEdgeIsolation(edgeIndex) * arcM,
         turnCount:
           head.turnCounts[junction]! + Number(isTurn(topology, forward.lastArcs[junction]!, arc)),
       };
@@ -165,12 +165,11 @@ export function* findViaPathsInSteps(
     turnCost: TURN_COST,
     maxLengthM: MAX_LENGTH_RATIO * shortestM,
   };
-  const forward = searchStreets(topology, start, {
+  const forward = yield* searchStreetsInSteps(topology, start, {
     ...options,
     getRemainingM: (junction) => TYPICAL_DETOUR_RATIO * estimateDistanceM(topology, junction, end),
   });
-  yield;
-  const backward = searchStreets(topology, end, {
+  const backward = yield* searchStreetsInSteps(topology, end, {
     ...options,
     getRemainingM: (junction) => forward.lengthsM[junction]!,
   });

@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
 
+import { runAllSteps, type Steps } from '../incremental-task';
 import type { StreetPosition } from './street-graph';
 import {
   type Arc,
@@ -35,6 +36,7 @@ export interface SearchOptions {
 }
 
 const NO_ARC = -1;
+const JUNCTIONS_PER_STEP = 500;
 
 /** Returns the distance from `position` to the end of `arc`, which lies on the position's edge. */
 export function getDistanceToArcEndM(position: StreetPosition, arc: Arc): number {
@@ -42,17 +44,16 @@ export function getDistanceToArcEndM(position: StreetPosition, arc: Arc): number
 }
 
 /** Runs Dijkstra's algorithm from `start`. A turn is judged from the cheapest arc into a junction. */
-export function searchStreets(
+export function* searchStreetsInSteps(
   topology: Topology,
   start: StreetPosition,
   options: SearchOptions = {},
-): SearchTree {
+): Steps<SearchTree> {
   const { getEdgeWeight, turnCost = 0, getRemainingM, maxLengthM = Infinity, goal } = options;
   const { junctionCount, arcOffsets, outgoingArcs, endJunctions, isEdgeClosed } = topology;
   const lastArcs = new Int32Array(junctionCount).fill(NO_ARC);
   const lengthsM = new Float64Array(junctionCount).fill(Infinity);
-  // An element is left over from an earlier search until its junction has a last arc.
-  const costs = topology.searchCosts;
+  const costs = new Float64Array(junctionCount);
   // By junction: 1 when no arc into it needs relaxing, because it is settled or a dead end.
   const isFinal = topology.isDeadEnd.slice();
   const settledJunctions: number[] = [];
@@ -76,9 +77,8 @@ export function searchStreets(
     relaxArc(arc, getDistanceToArcEndM(start, arc), 0, 0);
   }
   let goalLengthM = Infinity;
-  while (queue.length > 0 && queue.peekValue()! < goalLengthM) {
-    const junction = queue.pop()!;
-    if (isFinal[junction]) continue;
+
+  function settleJunction(junction: number) {
     isFinal[junction] = 1;
     settledJunctions.push(junction);
 
@@ -99,7 +99,18 @@ export function searchStreets(
       relaxArc(arc, topology.lengthsM[edgeIndex]!, lengthM, cost + arcTurnCost);
     }
   }
+
+  while (queue.length > 0 && queue.peekValue()! < goalLengthM) {
+    const junction = queue.pop()!;
+    if (isFinal[junction]) continue;
+    settleJunction(junction);
+    if (settledJunctions.length % JUNCTIONS_PER_STEP === 0) yield;
+  }
   return { start, lastArcs, lengthsM, settledJunctions };
+}
+
+export function searchStreets(...args: Parameters<typeof searchStreetsInSteps>): SearchTree {
+  return runAllSteps(searchStreetsInSteps(...args));
 }
 
 /** Returns the arcs from the tree's start to `junction`, which the search must have reached. */

@@ -39,8 +39,6 @@ export interface Topology {
   isDeadEnd: Uint8Array;
   lats: Float64Array;
   lons: Float64Array;
-  /** By junction: working memory of the running search, shared to save an allocation per search. */
-  searchCosts: Float64Array;
   /** The smallest value in the town, so that planar distances never overestimate. */
   metresPerLon: number;
 }
@@ -86,7 +84,6 @@ export function createTopology(junctionCount: number, edges: readonly TopologyEd
     isDeadEnd: Uint8Array.from(arcsByJunction, ({ length }) => Number(length === 1)),
     lats,
     lons,
-    searchCosts: new Float64Array(junctionCount),
     metresPerLon: METRES_PER_DEGREE * Math.cos(maxAbsoluteLat * RADIANS_PER_DEGREE),
   };
 }

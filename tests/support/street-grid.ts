@@ -6,6 +6,7 @@ import {
 import { decodePolyline } from '@domain/geometry/polyline';
 import { createSafetyNetwork } from '@domain/routing/safety-network';
 import type { ScoringFeature } from '@domain/routing/scoring';
+import { createTownPlanner } from '@domain/routing/town-planner';
 import type { FeatureType, Polygon } from '@domain/schemas/feature';
 import type { RouteCandidate } from '@domain/schemas/route';
 import { parseStreetGraph } from '@domain/streets/street-graph';
@@ -40,6 +41,9 @@ export function buildRectangle(
   return { type: 'Polygon', coordinates: [ring] };
 }
 
+export const FRIDAY_NIGHT = Date.parse('2027-01-15T23:00Z');
+export const FRIDAY_NOON = Date.parse('2027-01-15T12:00Z');
+
 export const WIDE_BOUNDARY = buildRectangle(-5_000, -5_000, 5_000, 5_000);
 
 /**
@@ -71,16 +75,23 @@ export function createGrid(
       });
     }),
   );
-  Object.entries(ways).forEach(([letters, tags], id) => {
+  function addWay(letters: string, tags: Tags) {
     const refs = [...letters].map((letter) => letter.charCodeAt(0));
-    addElement(extract, { type: 'way', id, refs, tags: { highway: 'residential', ...tags } });
-  });
+    addElement(extract, { type: 'way', id: extract.ways.size, refs, tags });
+  }
+  for (const [letters, tags] of Object.entries(ways)) {
+    addWay(letters, { highway: 'residential', ...tags });
+  }
 
   const getGraph = () => parseStreetGraph(buildStreets(extract));
   return {
     extract,
     nodes,
+    /** Adds a way that is no street, such as a building or a railway. */
+    addWay,
     getGraph,
+    getPlanner: () =>
+      createTownPlanner({ config: { timeZone: 'Europe/London' }, getStreetGraph: getGraph }),
     getNetwork: (boundary = WIDE_BOUNDARY) => createSafetyNetwork(getGraph(), features, boundary),
     /** Returns the letters of the nodes that the route passes, in order. */
     describeRoute: ({ polyline }: RouteCandidate) =>

@@ -213,3 +213,12 @@ it('refuses a caller who is signed out', async () => {
     code: 'unauthenticated',
   });
 });
+
+it('scores a route to a destination outside the boundary when asked to go through the centre', async () => {
+  await Promise.all([saveBoundary(buildRectangle(-10, -100, 570, 10)), saveFeatures(CAMERAS)]);
+
+  const plan = await planRoute({ ...REQUEST, preferences: { isThroughCentre: true } });
+
+  expect(plan.unscoredReason).toBeNull();
+  expect(plan.candidates.map(grid.describeRoute)).toEqual(['abdecz', 'abcz']);
+});

@@ -1,6 +1,6 @@
 import { planRoutes } from '@domain/routing/route-planner';
 
-import { buildRectangle, createGrid } from '../../../support/street-grid';
+import { buildRectangle, createGrid, getPoint } from '../../../support/street-grid';
 
 function planGrid(drawing, ways, boundary?) {
   const grid = createGrid(drawing, ways);
@@ -84,6 +84,17 @@ it('does not count cameras above a tunnel as a reason to use it', () => {
   expect(routes).toEqual(['abcz']);
 });
 
+it('does not walk up one side of a road and back down the other', () => {
+  const drawing = `
+    a-b-------------------------c-z
+      |                         |
+      d--@---@--fi--@---@---@---e
+                @@
+                gh`;
+
+  expect(planGrid(drawing, { abcz: {}, bdfghiec: {} }).routes).toEqual(['abcz']);
+});
+
 it('does not raise the mean by leaving the boundary', () => {
   const drawing = `
     a@b--@----------------------c@z
@@ -110,4 +121,78 @@ it('scores a route from an origin outside the boundary', () => {
   const plan = planGrid(WATCHED_DETOUR, TWO_WAYS, buildRectangle(20, -100, 700, 10));
 
   expect(plan).toMatchObject({ routes: ['abdecz', 'abcz'], unscoredReason: null });
+});
+
+describe('a lit shortcut beside a lit street', () => {
+  const DRAWING = `
+    a*b*************************c*z
+      *                         *
+      d*************************e`;
+  const STREETS = { ab: {}, cz: {}, bdec: {} };
+
+  it('is the safest route when it is a footpath', () => {
+    expect(planGrid(DRAWING, { ...STREETS, bc: { highway: 'footway' } }).routes[0]).toBe('abcz');
+  });
+
+  it.each([
+    { highway: 'footway', tunnel: 'yes', layer: '-1', lit: 'no' },
+    { highway: 'footway', location: 'underground' },
+    { highway: 'footway', tunnel: 'building_passage' },
+    { highway: 'footway', lit: 'no' },
+    { highway: 'service' },
+  ])('is not offered when tagged %j', (tags) => {
+    expect(planGrid(DRAWING, { ...STREETS, bc: tags }).routes).toEqual(['abdecz']);
+  });
+
+  it('stays on offer as an underpass when it ranks below the street', () => {
+    const drawing = DRAWING.replace(/b\*+c/, `b${'-'.repeat(25)}c`);
+
+    const { candidates } = planGrid(drawing, { ...STREETS, bc: { tunnel: 'yes' } });
+
+    expect(candidates.map(({ warnings }) => warnings)).toEqual([
+      [],
+      [{ kind: 'underpass', startM: 40, endM: 560 }],
+    ]);
+  });
+});
+
+it('offers the way round a short underpass, although little else differs', () => {
+  const drawing = `
+    a*******************b*c*******************z
+                        d*e`;
+
+  const { routes } = planGrid(drawing, { ab: {}, bc: { tunnel: 'yes' }, cz: {}, bdec: {} });
+
+  expect(routes[0]).toBe('abdecz');
+});
+
+it('prefers a service road that has five cameras', () => {
+  expect(planGrid(WATCHED_DETOUR, { abcz: {}, bdec: { highway: 'service' } }).routes[0]).toBe(
+    'abdecz',
+  );
+});
+
+describe('a destination outside the boundary', () => {
+  const grid = createGrid(WATCHED_DETOUR, TWO_WAYS);
+  const network = grid.getNetwork(buildRectangle(-10, -100, 570, 10));
+
+  it('can be planned through the centre when the walk starts inside', () => {
+    expect(planRoutes(network, grid.nodes.a, grid.nodes.z).canPlanThroughCentre).toBe(true);
+  });
+
+  it('cannot be planned through the centre when the walk stays outside', () => {
+    expect(planRoutes(network, getPoint(580), grid.nodes.z).canPlanThroughCentre).toBe(false);
+  });
+
+  it('gets the safest way through the centre on request', () => {
+    const { candidates } = planRoutes(network, grid.nodes.a, grid.nodes.z, true);
+
+    expect(candidates.map(grid.describeRoute)).toEqual(['abdecz', 'abcz']);
+  });
+
+  it('has the part outside as an unscored stretch', () => {
+    const [safest] = planRoutes(network, grid.nodes.a, grid.nodes.z, true).candidates;
+
+    expect(safest.stretches.at(-1)).toEqual({ kind: 'unscored', startM: 730, endM: 760 });
+  });
 });

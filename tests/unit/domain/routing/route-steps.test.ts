@@ -75,3 +75,32 @@ it('gives the side of each turn where the route changes pavement', () => {
     '180 arrive path',
   ]);
 });
+
+it('gives a turn beyond a crossing at the far kerb', () => {
+  const { getGraph, nodes } = createGrid('a----bc\n      z', {
+    ab: FOOTWAY,
+    bc: CROSSING,
+    cz: { name: 'Mill Lane' },
+  });
+
+  expect(planShortestRoute(getGraph(), nodes.a, nodes.z).steps[1]).toMatchObject({
+    maneuver: 'right',
+    streetName: 'Mill Lane',
+    offsetM: 120,
+    isAfterCrossing: true,
+  });
+});
+
+it('gives no prompt at a crossing that is straight ahead', () => {
+  expect(listPrompts('a----bc----z', { ab: FOOTWAY, bc: CROSSING, cz: FOOTWAY })).toHaveLength(2);
+});
+
+it('gives a slight turn where a path forks', () => {
+  expect(listPrompts('a----b--c\n       z', { abz: FOOTWAY, bc: FOOTWAY })[1]).toBe(
+    '100 slight_right path',
+  );
+});
+
+it('gives no slight turn where the other path is at a right angle', () => {
+  expect(listPrompts('     c\na----b\n       z', { abz: FOOTWAY, bc: FOOTWAY })).toHaveLength(2);
+});

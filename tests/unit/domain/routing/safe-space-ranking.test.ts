@@ -1,7 +1,8 @@
 import { createSafeSpaceMeasurer, rankSafeSpaces } from '@domain/routing/safe-space-ranking';
+import { selectOpenStreets } from '@domain/streets/open-streets';
 
 import { buildFeature } from '../../../support/builders';
-import { createGrid, getPoint } from '../../../support/street-grid';
+import { createGrid, FRIDAY_NIGHT, getPoint } from '../../../support/street-grid';
 
 // A river separates a from d.
 const { nodes, getGraph } = createGrid(
@@ -73,4 +74,18 @@ it('orders by name when there is no position', () => {
     ['Library', null, false],
     ['Theatre', null, false],
   ]);
+});
+
+it('measures round a path that is closed', () => {
+  const grid = createGrid('a---------b\nd---------c', {
+    abcd: {},
+    ad: { opening_hours: '08:00-18:00' },
+  });
+  const graph = selectOpenStreets(grid.getGraph(), { atMs: FRIDAY_NIGHT, timeZone: 'UTC' });
+
+  const [library] = createSafeSpaceMeasurer(graph, [buildSafeSpace('Library', grid.nodes.d)])(
+    grid.nodes.a,
+  );
+
+  expect(library.distanceM).toBe(440);
 });

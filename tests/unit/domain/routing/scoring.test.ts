@@ -3,6 +3,7 @@ import {
   calculateCoverage,
   calculateRouteScore,
   createScoringArea,
+  listScoreParts,
   rankRoutes,
   sampleRoute,
   scoreSample,
@@ -119,6 +120,19 @@ describe('coverage', () => {
   it('reports no gap longer than the route', () => {
     expect(getCoverage([]).maxUncoveredDistanceM).toBe(190);
   });
+});
+
+it('splits a score into whole parts that add up to it', () => {
+  const coverage = { litRatio: 0.99, cctvRatio: 0.32, guardianRatio: 0.28, safeSpaceRatio: 0.36 };
+
+  expect(
+    listScoreParts(coverage).map(({ type, points, maxPoints }) => [type, points, maxPoints]),
+  ).toEqual([
+    ['light', 20, 20],
+    ['cctv', 9, 30],
+    ['guardian', 6, 20],
+    ['safe_space', 11, 30],
+  ]);
 });
 
 describe('ranking', () => {

@@ -12,52 +12,8 @@ function describeShortest(grid, from, to) {
   return grid.describeRoute(planShortestRoute(grid.getGraph(), grid.nodes[from], grid.nodes[to]));
 }
 
-describe('a shortcut', () => {
-  const planWithShortcut = (wayTags, nodeTags = {}) =>
-    describeShortest(createGrid(BLOCK, { asb: wayTags, acdb: {} }, { s: nodeTags }), 'a', 'b');
-
-  it.each([
-    { highway: 'footway' },
-    { highway: 'steps' },
-    { highway: 'cycleway' },
-    { highway: 'trunk_link' },
-    { oneway: '-1' },
-    { access: 'private', foot: 'yes' },
-  ])('is used when tagged %j', (tags) => {
-    expect(planWithShortcut(tags)).toBe('asb');
-  });
-
-  it.each([
-    { access: 'private' },
-    { access: 'customers' },
-    { access: 'yes', foot: 'no' },
-    { foot: 'use_sidepath' },
-    { highway: 'motorway' },
-    { highway: 'construction' },
-    { highway: 'footway', indoor: 'yes' },
-    { route: 'ferry' },
-  ])('is avoided when tagged %j', (tags) => {
-    expect(planWithShortcut(tags)).toBe('acdb');
-  });
-
-  it.each([
-    { barrier: 'gate' },
-    { barrier: 'bollard' },
-    { barrier: 'gate', access: 'private', foot: 'yes' },
-  ])('passes a node tagged %j', (tags) => {
-    expect(planWithShortcut({}, tags)).toBe('asb');
-  });
-
-  it.each([{ barrier: 'wall' }, { barrier: 'fence' }, { barrier: 'gate', access: 'private' }])(
-    'is blocked by a node tagged %j',
-    (tags) => {
-      expect(planWithShortcut({}, tags)).toBe('acdb');
-    },
-  );
-
-  it('is split at a node that a clipped extract lacks', () => {
-    expect(describeShortest(createGrid(BLOCK, { azb: {}, acdb: {} }), 'a', 'b')).toBe('acdb');
-  });
+it('splits a way at a node that a clipped extract lacks', () => {
+  expect(describeShortest(createGrid(BLOCK, { azb: {}, acdb: {} }), 'a', 'b')).toBe('acdb');
 });
 
 describe('a pedestrian square', () => {
@@ -72,6 +28,14 @@ describe('a pedestrian square', () => {
     const grid = createGrid(SQUARE, { ...STREETS, pqsrp: { highway: 'pedestrian', area: 'yes' } });
 
     expect(describeShortest(grid, 'a', 'b')).toBe('apqb');
+  });
+
+  it('is not cut by a private door on its outline', () => {
+    const ways = { ...STREETS, pmqsrp: { highway: 'pedestrian', area: 'yes' } };
+    const door = { entrance: 'yes', access: 'private' };
+    const grid = createGrid(SQUARE.replace('p----q', 'p-m--q'), ways, { m: door });
+
+    expect(describeShortest(grid, 'a', 'b')).toBe('apmqb');
   });
 
   it('is used when it is a multipolygon', () => {

@@ -1,3 +1,4 @@
+import { createTownPlanner } from '@domain/routing/town-planner';
 import { destinationSchema } from '@domain/schemas/route';
 import { createWalkedDistanceCalculator } from '@domain/streets/walked-distances';
 import { createTown } from '@domain/town/town';
@@ -38,6 +39,25 @@ it('names the nearest street from an unnamed path', () => {
 
 it('names no street from far away', () => {
   expect(createGridTown().town.findNearestStreetName(getPoint(0, 200))).toBeNull();
+});
+
+it('plans a route in a town of format version 1', () => {
+  const town = createTown({
+    config: { ...bundledTown.config, formatVersion: 1 },
+    loadStreets: () => ({
+      junctionCount: 2,
+      names: ['High Street'],
+      edges: [[0, 1, 0, 'street', false, '_hgcaB~qa}C?_|B']],
+    }),
+    loadPlaces: () => [],
+  });
+
+  const route = createTownPlanner(town).planShortestRoute(
+    { origin: getPoint(0), destination: getPoint(100) },
+    0,
+  );
+
+  expect(route).toMatchObject({ distanceM: 100, mainStreet: 'High Street' });
 });
 
 describe('the bundled town', () => {

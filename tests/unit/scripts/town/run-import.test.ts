@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -164,4 +164,14 @@ it.each([
   [[...SETTINGS, 'second.osm'], 'Expected one FILE, received 2'],
 ])('refuses the options %j', async (settings, message) => {
   await expect(importFile('town.osm', XML, settings)).rejects.toThrow(message);
+});
+
+it.each([
+  ['town.osm.pbf', 16, 'is 16 MB, and the limit is 15 MB'],
+  ['town.osm', 251, 'is 251 MB, and the limit is 250 MB'],
+])('refuses a %s of %d MB before parsing it', async (fileName, sizeMb, message) => {
+  await writeFile(join(directory, fileName), '');
+  await truncate(join(directory, fileName), sizeMb * 1024 * 1024);
+
+  await expect(importFile(fileName, null)).rejects.toThrow(message);
 });

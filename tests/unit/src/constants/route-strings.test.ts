@@ -12,3 +12,19 @@ it.each([
 
   expect(FOLLOWING_STRINGS.composeInstruction(step, 'Market Hall')).toBe(expected);
 });
+
+it.each([
+  [{ maneuver: 'right', isAfterCrossing: true }, 'Cross the road, then turn right'],
+  [
+    { maneuver: 'left', streetName: 'Mill Lane', isSameWay: true },
+    'Turn left to stay on Mill Lane',
+  ],
+  [{ maneuver: 'slight_left', wayKind: 'path', isSameWay: true }, 'Bear left'],
+  [{ maneuver: 'straight', streetName: 'Mill Lane' }, 'Continue along Mill Lane'],
+  [{ maneuver: 'straight', wayKind: 'steps' }, 'Take the steps ahead'],
+  [{ maneuver: 'depart', streetName: 'Mill Lane' }, 'Set off along Mill Lane'],
+])('describes %j as "%s"', (fields, expected) => {
+  const step = { streetName: null, wayKind: 'street', offsetM: 0, ...fields };
+
+  expect(FOLLOWING_STRINGS.composeInstruction(step, 'Market Hall')).toBe(expected);
+});
