@@ -6,10 +6,13 @@ import {
   getPosition,
   listUserDocuments,
   test,
+  type TestApp,
   TOWN_LOCK,
 } from './support';
 import { fillField, getButton } from './support/controls';
+import { findDestination, openRoute } from './support/route-destinations';
 import { choosePlace, openSearch, startWalking } from './support/route-steps';
+import { pressSos } from './support/sos-steps';
 
 const START = getPosition(330, 60);
 
@@ -74,3 +77,99 @@ test(
     await expect(page.getByLabel('Destination: The Corn Exchange')).toBeAttached();
   },
 );
+
+const getWalk = (app: TestApp) => app.evaluate(({ stores }) => stores.walk.getState().walk);
+
+async function openRouteWithChoices(app: TestApp) {
+  const isFastestLast = ({ candidates: [safest, fastest, third] }) =>
+    fastest?.distanceM < safest?.distanceM && !third;
+  await openRoute(app, await findDestination(START, isFastestLast));
+}
+
+test('a pull on the sheet shows the turns', TOWN_LOCK, async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex'), { position: START });
+  const { page } = app;
+  await openRouteWithChoices(app);
+  await page.getByRole('radio').first().hover();
+
+  await page.mouse.down();
+  await page.mouse.move(200, 100, { steps: 10 });
+  await page.mouse.up();
+
+  await page.getByText(/^Set off/).click({ trial: true });
+  await expect(page.getByText(/^Set off/)).toBeInViewport();
+});
+
+test('a walk planned from the saved map reroutes offline', TOWN_LOCK, async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex'), { position: START });
+  const { page } = app;
+  await expect.poll(() => app.evaluate(({ stores }) => stores.features.getState().isLoaded)).toBe(true);
+  await app.goOffline();
+  await openRouteWithChoices(app);
+  await getButton(page, 'Plan from the saved map').click();
+  await page.getByRole('radio', { name: /^Fastest/ }).click();
+  await startWalking(page);
+  const { polyline } = (await getWalk(app)).route;
+
+  await app.setPosition(getPosition(330, 260));
+
+  await expect.poll(async () => (await getWalk(app)).route.polyline).not.toBe(polyline);
+  expect(await getWalk(app)).toMatchObject({ priority: 'fastest', route: { score: expect.any(Number) } });
+});
+
+test('the step-free option outlasts a relaunch and avoids steps', TOWN_LOCK, async ({ openApp }) => {
+  const destination = await findDestination(START, ({ candidates: [route] }) =>
+    route?.warnings.some(({ kind, startM, endM }) => kind === 'steps' && startM > 100 && endM < route.distanceM - 100),
+  );
+  const app = await openApp(await createUser('Alex'), { position: START });
+  const { page } = app;
+  await openRoute(app, destination);
+  await expect(page.getByRole('radio').first()).toHaveAccessibleName(/Steps/);
+  await getButton(page, 'Route options').click();
+  await page.getByRole('switch', { name: 'Step-free routes' }).click();
+
+  await app.launch();
+  await openRoute(app, destination);
+
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Steps/ })).toHaveCount(0);
+});
+
+test('a destination outside the boundary can be reached by the safest way through the centre', TOWN_LOCK, async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex'), { position: START });
+  await openRoute(app, await findDestination(START, (outcome) => outcome.canPlanThroughCentre));
+
+  await getButton(app.page, 'Safest way through the centre').click();
+
+  await expect(app.page.getByRole('radio', { name: /^Safest.*Safety score/ })).toBeChecked();
+});
+
+test('an arrival made offline is recorded after a relaunch', TOWN_LOCK, async ({ openApp }) => {
+  const alex = await createUser('Alex');
+  const app = await openApp(alex, { position: START });
+  const listPlans = () => listUserDocuments('routePlans', alex);
+  await openRouteWithChoices(app);
+  await startWalking(app.page);
+  await expect.poll(listPlans).toMatchObject([{ state: 'active' }]);
+  await app.goOffline();
+  await app.walkRoute();
+  await expect(app.page.getByRole('heading', { name: 'You’ve arrived' })).toBeVisible();
+
+  await app.launch();
+  await app.goOnline();
+
+  await expect.poll(listPlans).toMatchObject([{ state: 'arrived' }]);
+});
+
+test('a walk during an SOS ends with the arrival at the safe space', TOWN_LOCK, async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex'), { position: START });
+  const { page } = app;
+  await pressSos(page);
+  await getButton(page, 'Walk there').click();
+  await startWalking(page);
+
+  await app.walkRoute();
+
+  await expect(page.getByText(/^You’ve reached/)).toBeVisible();
+  await expect(getButton(page, 'Walk there')).toHaveCount(0);
+});

@@ -17,8 +17,11 @@ test('following: weak GPS, off the route and ending', async ({ openApp }) => {
   await app.updateSettings({ accuracyM: 70 });
   await captureWhenShown(page, 'Weak GPS signal', 'following-weak-gps');
 
-  await app.updateSettings({ accuracyM: 8, connection: 'offline', position: getPosition(60, 20) });
-  await captureWhenShown(page, /Head back to the line/, 'following-off-route');
+  await app.evaluate(({ services }) => {
+    services.routeProvider.planRoute = () => new Promise(() => {});
+  });
+  await app.updateSettings({ accuracyM: 8, position: getPosition(60, 20) });
+  await captureWhenShown(page, 'You’re off the route', 'following-off-route');
 
   await getButton(page, 'End walk').click();
   await captureWhenShown(page, 'End this walk?', 'following-end');
