@@ -4,13 +4,13 @@ import { sampleLine } from '../geometry/polyline';
 import { FEATURE_RADIUS_M, SAMPLE_INTERVAL_M } from '../routing/scoring';
 import type { FeatureType, MapFeature } from '../schemas/feature';
 
-/** Returns the features of `types` that are within scoring range of any of `lines`. */
+/** Returns the features of `types` that are within scoring range of `line`. */
 export function selectFeaturesAlong(
   features: readonly MapFeature[],
-  lines: readonly (readonly Coordinates[])[],
+  line: readonly Coordinates[],
   types: readonly FeatureType[],
 ): MapFeature[] {
-  const samples = lines.flatMap((line) => sampleLine(line, SAMPLE_INTERVAL_M));
+  const samples = sampleLine(line, SAMPLE_INTERVAL_M);
   return types.flatMap((type) => {
     const index = createPointIndex(samples, FEATURE_RADIUS_M[type]);
     return features.filter((feature) => feature.type === type && index.hasPointInRange(feature));

@@ -103,7 +103,9 @@ test('a pull on the sheet shows the turns', TOWN_LOCK, async ({ openApp }) => {
 test('a walk planned from the saved map reroutes offline', TOWN_LOCK, async ({ openApp }) => {
   const app = await openApp(await createUser('Alex'), { position: START });
   const { page } = app;
-  await expect.poll(() => app.evaluate(({ stores }) => stores.features.getState().isLoaded)).toBe(true);
+  await expect
+    .poll(() => app.evaluate(({ stores }) => stores.features.getState().isLoaded))
+    .toBe(true);
   await app.goOffline();
   await openRouteWithChoices(app);
   await getButton(page, 'Plan from the saved map').click();
@@ -114,35 +116,49 @@ test('a walk planned from the saved map reroutes offline', TOWN_LOCK, async ({ o
   await app.setPosition(getPosition(330, 260));
 
   await expect.poll(async () => (await getWalk(app)).route.polyline).not.toBe(polyline);
-  expect(await getWalk(app)).toMatchObject({ priority: 'fastest', route: { score: expect.any(Number) } });
+  expect(await getWalk(app)).toMatchObject({
+    priority: 'fastest',
+    route: { score: expect.any(Number) },
+  });
 });
 
-test('the step-free option outlasts a relaunch and avoids steps', TOWN_LOCK, async ({ openApp }) => {
-  const destination = await findDestination(START, ({ candidates: [route] }) =>
-    route?.warnings.some(({ kind, startM, endM }) => kind === 'steps' && startM > 100 && endM < route.distanceM - 100),
-  );
-  const app = await openApp(await createUser('Alex'), { position: START });
-  const { page } = app;
-  await openRoute(app, destination);
-  await expect(page.getByRole('radio').first()).toHaveAccessibleName(/Steps/);
-  await getButton(page, 'Route options').click();
-  await page.getByRole('switch', { name: 'Step-free routes' }).click();
+test(
+  'the step-free option outlasts a relaunch and avoids steps',
+  TOWN_LOCK,
+  async ({ openApp }) => {
+    const destination = await findDestination(START, ({ candidates: [route] }) =>
+      route?.warnings.some(
+        ({ kind, startM, endM }) =>
+          kind === 'steps' && startM > 100 && endM < route.distanceM - 100,
+      ),
+    );
+    const app = await openApp(await createUser('Alex'), { position: START });
+    const { page } = app;
+    await openRoute(app, destination);
+    await expect(page.getByRole('radio').first()).toHaveAccessibleName(/Steps/);
+    await getButton(page, 'Route options').click();
+    await page.getByRole('switch', { name: 'Step-free routes' }).click();
 
-  await app.launch();
-  await openRoute(app, destination);
+    await app.launch();
+    await openRoute(app, destination);
 
-  await expect(page.getByRole('radio').first()).toBeVisible();
-  await expect(page.getByRole('radio', { name: /Steps/ })).toHaveCount(0);
-});
+    await expect(page.getByRole('radio').first()).toBeVisible();
+    await expect(page.getByRole('radio', { name: /Steps/ })).toHaveCount(0);
+  },
+);
 
-test('a destination outside the boundary can be reached by the safest way through the centre', TOWN_LOCK, async ({ openApp }) => {
-  const app = await openApp(await createUser('Alex'), { position: START });
-  await openRoute(app, await findDestination(START, (outcome) => outcome.canPlanThroughCentre));
+test(
+  'a destination outside the boundary can be reached by the safest way through the centre',
+  TOWN_LOCK,
+  async ({ openApp }) => {
+    const app = await openApp(await createUser('Alex'), { position: START });
+    await openRoute(app, await findDestination(START, (outcome) => outcome.canPlanThroughCentre));
 
-  await getButton(app.page, 'Safest way through the centre').click();
+    await getButton(app.page, 'Safest way through the centre').click();
 
-  await expect(app.page.getByRole('radio', { name: /^Safest.*Safety score/ })).toBeChecked();
-});
+    await expect(app.page.getByRole('radio', { name: /^Safest.*Safety score/ })).toBeChecked();
+  },
+);
 
 test('an arrival made offline is recorded after a relaunch', TOWN_LOCK, async ({ openApp }) => {
   const alex = await createUser('Alex');
@@ -161,15 +177,19 @@ test('an arrival made offline is recorded after a relaunch', TOWN_LOCK, async ({
   await expect.poll(listPlans).toMatchObject([{ state: 'arrived' }]);
 });
 
-test('a walk during an SOS ends with the arrival at the safe space', TOWN_LOCK, async ({ openApp }) => {
-  const app = await openApp(await createUser('Alex'), { position: START });
-  const { page } = app;
-  await pressSos(page);
-  await getButton(page, 'Walk there').click();
-  await startWalking(page);
+test(
+  'a walk during an SOS ends with the arrival at the safe space',
+  TOWN_LOCK,
+  async ({ openApp }) => {
+    const app = await openApp(await createUser('Alex'), { position: START });
+    const { page } = app;
+    await pressSos(page);
+    await getButton(page, 'Walk there').click();
+    await startWalking(page);
 
-  await app.walkRoute();
+    await app.walkRoute();
 
-  await expect(page.getByText(/^You’ve reached/)).toBeVisible();
-  await expect(getButton(page, 'Walk there')).toHaveCount(0);
-});
+    await expect(page.getByText(/^You’ve reached/)).toBeVisible();
+    await expect(getButton(page, 'Walk there')).toHaveCount(0);
+  },
+);

@@ -7,7 +7,11 @@ import { createInventedFeatures } from '../../dev/seed/sample-town';
 import { captureWhenShown } from './capture-steps';
 
 const START = findSamplePosition(330, 60);
-const [openSpace, closedSpace] = createInventedFeatures().map(({ name, lat, lon }) => ({ label: name, lat, lon }));
+const [openSpace, closedSpace] = createInventedFeatures().map(({ name, lat, lon }) => ({
+  label: name,
+  lat,
+  lon,
+}));
 
 const findLongGap = ({ stretches }) =>
   stretches.find(({ kind, startM, endM }) => kind === 'gap' && startM > 100 && endM - startM >= 80);
@@ -39,15 +43,26 @@ test('route options: warnings, the score, the turns and a gap ahead', async ({ o
 });
 
 test('route options: through the centre, the saved map and step-free', async ({ openApp }) => {
-  const outside = await findDestination(START, (outcome) => outcome.canPlanThroughCentre);
-  const upSteps = await findDestination(START, ({ refusal }) => refusal === 'no_step_free_route', { isStepFree: true });
+  const outside = await findDestination(
+    START,
+    ({ candidates: [route] }) =>
+      route?.score &&
+      route.stretches.some(
+        ({ kind, startM, endM }) =>
+          kind === 'unscored' && endM === route.distanceM && endM - startM > 120,
+      ),
+    { isThroughCentre: true },
+  );
+  const upSteps = await findDestination(START, ({ refusal }) => refusal === 'no_step_free_route', {
+    isStepFree: true,
+  });
   const app = await openApp(await createUser('Alex'), { position: START });
   const { page } = app;
   await openRoute(app, outside);
   await captureWhenShown(page, /unscored outside area/, 'route-outside-area');
 
   await getButton(page, 'Safest way through the centre').click();
-  await captureWhenShown(page, /^The hollow part/, 'route-through-centre');
+  await captureWhenShown(page, /^The hollow line/, 'route-through-centre');
 
   await getButton(page, 'Route options').click();
   await page.getByRole('switch', { name: 'Step-free routes' }).click();
@@ -67,7 +82,10 @@ test('route options: through the centre, the saved map and step-free', async ({ 
 });
 
 test('route options: a doubtful start and an end that is out of reach', async ({ openApp }) => {
-  const remote = await findDestination(START, ({ candidates }) => candidates[0]?.shortfallM > 90 && candidates[0].distanceM < 1_500);
+  const remote = await findDestination(
+    START,
+    ({ candidates }) => candidates[0]?.shortfallM > 90 && candidates[0].distanceM < 1_500,
+  );
   const app = await openApp(await createUser('Alex'), { position: START, accuracyM: 1_500 });
   const { page } = app;
   await openRoute(app, openSpace);

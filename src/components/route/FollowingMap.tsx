@@ -82,12 +82,11 @@ export function FollowingMap(props: FollowingMapProps) {
   const lines = useMemo(
     (): MapLine[] => [
       { id: 'walked', kind: 'walked', points: offsetM > 0 ? sliceLine(line, 0, offsetM) : [] },
-      ...buildRouteLines(route, line, destination, offsetM),
+      ...buildRouteLines(route, line, destination, { fromM: offsetM }),
     ],
     [route, line, destination, offsetM],
   );
-  const paths = useMemo(() => [line], [line]);
-  const features = useRouteFeatures(paths, destination);
+  const features = useRouteFeatures(line, destination);
   const markers = useMemo(() => [buildDestinationMarker(destination)], [destination]);
   const linePosition: MapPosition = fix
     ? { ...linePoint, headingDeg, accuracyM: fix.accuracyM }

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { findCandidateIndex } from '@domain/navigation/walk';
 
 import { Button } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -21,16 +23,35 @@ interface RouteChoicesProps {
   onPlanThroughCentre(): void;
 }
 
+/** One line, which leaves the cards in view. */
+function Note({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Stack direction="row" gap={SPACING.sm} style={styles.note}>
+      <Icon name={icon} size={18} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" style={styles.noteText}>
+        {text}
+      </Text>
+    </Stack>
+  );
+}
+
 export function RouteChoices(props: RouteChoicesProps) {
   const { options, chosenIndex, onChoose, onPlanThroughCentre } = props;
   const { planId, candidates, unscoredReason, canPlanThroughCentre } = options;
   const fastestIndex = findCandidateIndex(candidates, 'fastest');
   const [isExplaining, setIsExplaining] = useState(false);
   const chosenRoute = candidates[chosenIndex];
+  const leavesArea = chosenRoute?.stretches.some(({ kind }) => kind === 'unscored');
   useAnnouncement(ROUTE_STRINGS.describeRouteCount(candidates.length));
 
   return (
     <Stack gap={SPACING.sm}>
+      {!unscoredReason && !planId && (
+        <Note icon="cloud-off-outline" text={ROUTE_STRINGS.savedMap} />
+      )}
+      {!unscoredReason && leavesArea && (
+        <Note icon="vector-polygon" text={ROUTE_STRINGS.unscoredStretch} />
+      )}
       <Stack role="radiogroup" aria-label={ROUTE_STRINGS.routesLabel} gap={SPACING.sm}>
         {candidates.map((route, index) => (
           <RouteCard
@@ -45,13 +66,6 @@ export function RouteChoices(props: RouteChoicesProps) {
         ))}
       </Stack>
       {unscoredReason && <Notice tone="info" {...ROUTE_STRINGS.unscored[unscoredReason]} />}
-      {!unscoredReason && !planId && <Notice tone="offline" {...ROUTE_STRINGS.savedMap} />}
-      {chosenRoute?.score !== null &&
-        chosenRoute?.stretches.some(({ kind }) => kind === 'unscored') && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {ROUTE_STRINGS.unscoredStretch}
-          </Text>
-        )}
       {unscoredReason && canPlanThroughCentre && (
         <Button
           variant="secondary"
@@ -67,3 +81,8 @@ export function RouteChoices(props: RouteChoicesProps) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACING.xs },
+  noteText: { flex: 1 },
+});

@@ -22,21 +22,28 @@ interface RoutePreviewMapProps extends Pick<RouteParams, 'destination' | 'origin
   onChoose(index: number): void;
 }
 
-const PLACE_FEATURE_TYPES: readonly FeatureType[] = ['safe_space', 'guardian'];
-const NO_FEATURE_TYPES: readonly FeatureType[] = [];
+interface DetailLevel {
+  minZoom: number;
+  featureTypes: readonly FeatureType[];
+  /** A shorter gap has no room for its dots, and would be a blot on the line. */
+  minGapLengthM: number;
+}
+
+const OVERVIEW_LEVEL: DetailLevel = { minZoom: 0, featureTypes: [], minGapLengthM: 100 };
+/** From further out, a pin would hide whole streets of the line. */
+const DETAIL_LEVELS: DetailLevel[] = [
+  { minZoom: 17, featureTypes: ROUTE_FEATURE_TYPES, minGapLengthM: 0 },
+  { minZoom: 16, featureTypes: ['safe_space', 'guardian'], minGapLengthM: 0 },
+  { minZoom: 14.5, featureTypes: ['safe_space'], minGapLengthM: 50 },
+];
 /** Keeps a very short route from filling the screen. */
 const FIT_MARGIN_M = 10;
-
-/** A camera stands on the line, so from further out its pin would hide a whole street of it. */
-function selectFeatureTypes(zoom: number): readonly FeatureType[] {
-  if (zoom >= 17) return ROUTE_FEATURE_TYPES;
-  return zoom >= 14 ? PLACE_FEATURE_TYPES : NO_FEATURE_TYPES;
-}
 
 /** Shows every candidate, with the chosen one in colour, in the space above the sheet. */
 export function RoutePreviewMap(props: RoutePreviewMapProps) {
   const { destination, origin, candidates, chosenIndex, padding, onChoose } = props;
   const mapRef = useRef<MapHandle>(null);
+  const [detail, setDetail] = useState(OVERVIEW_LEVEL);
   const paths = useMemo(
     () => candidates?.map(({ polyline }) => decodePolyline(polyline)) ?? [],
     [candidates],
@@ -45,13 +52,12 @@ export function RoutePreviewMap(props: RoutePreviewMapProps) {
     () =>
       paths.flatMap((points, index): MapLine[] => {
         const route = index === chosenIndex && candidates?.[index];
-        if (route) return buildRouteLines(route, points, destination);
+        if (route) return buildRouteLines(route, points, destination, detail);
         return [{ id: String(index), points, kind: 'alternative' }];
       }),
-    [candidates, paths, chosenIndex, destination],
+    [candidates, paths, chosenIndex, destination, detail],
   );
-  const features = useRouteFeatures(paths, destination);
-  const [featureTypes, setFeatureTypes] = useState(NO_FEATURE_TYPES);
+  const features = useRouteFeatures(paths[chosenIndex], destination);
   const markers = useMemo(
     () => [buildDestinationMarker(destination), ...(origin ? [buildOriginMarker(origin)] : [])],
     [destination, origin],
@@ -69,12 +75,14 @@ export function RoutePreviewMap(props: RoutePreviewMapProps) {
       ref={mapRef}
       showsUserPosition
       features={features}
-      featureTypes={featureTypes}
+      featureTypes={detail.featureTypes}
       initialCamera={{ centre: destination, zoom: STREET_ZOOM }}
       padding={padding}
       lines={lines}
       extraMarkers={markers}
-      onViewportChange={({ zoom }) => setFeatureTypes(selectFeatureTypes(zoom))}
+      onViewportChange={({ zoom }) =>
+        setDetail(DETAIL_LEVELS.find(({ minZoom }) => zoom >= minZoom) ?? OVERVIEW_LEVEL)
+      }
       onLinePress={(lineId) => onChoose(Number(lineId))}
     />
   );

@@ -15,12 +15,13 @@ export function buildRouteLines(
   route: RouteCandidate,
   line: readonly Coordinates[],
   destination: Coordinates,
-  fromM = 0,
+  { fromM = 0, minGapLengthM = 0 },
 ): MapLine[] {
   // A route with no score has nothing to set its stretches apart from.
   const stretches = (route.score === null ? [] : route.stretches).flatMap(
     ({ kind, startM, endM }): MapLine[] => {
       if (kind === 'covered' || endM <= fromM) return [];
+      if (kind === 'gap' && endM - startM < minGapLengthM) return [];
       const points = sliceLine(line, Math.max(startM, fromM), endM);
       return [{ id: `${kind}:${startM}`, kind, points }];
     },

@@ -11,18 +11,18 @@ import { useAppStore } from '@/hooks/use-app-context';
 /** Lamps have no pins on a route's map, because the line itself shows where it is covered. */
 export const ROUTE_FEATURE_TYPES: readonly FeatureType[] = ['safe_space', 'guardian', 'cctv'];
 
-/** Returns the features along `lines`, less the safe space that the destination's pin stands on. */
+/** Returns the features along `line`, less the safe space that the destination's pin stands on. */
 export function useRouteFeatures(
-  lines: readonly (readonly Coordinates[])[],
+  line: readonly Coordinates[] | undefined,
   destination: Destination,
 ): MapFeature[] {
   const features = useAppStore('features', (state) => state.features);
   const target = useAppStore('features', (state) => findSafeSpace(state.safeSpaces, destination));
   return useMemo(
     () =>
-      selectFeaturesAlong(features, lines, ROUTE_FEATURE_TYPES).filter(
+      (line ? selectFeaturesAlong(features, line, ROUTE_FEATURE_TYPES) : []).filter(
         ({ id }) => id !== target?.id,
       ),
-    [features, lines, target],
+    [features, line, target],
   );
 }

@@ -32,7 +32,7 @@ export const ROUTE_STRINGS = {
     explain: 'How this score is made',
     describeTitle: (score: number) => `Why this route scores ${score}`,
     introduction:
-      'The score is for comparing routes. To reach 100, every step would need all four of these at once, so a well-lit route often scores under 50.',
+      'Use the score to compare routes. Only a route with all four of these at every step reaches 100, so even a well-lit one may score under 50.',
     describeCoverage: {
       light: (percent: number) => `${percent}% lit`,
       cctv: (percent: number) => `${percent}% on CCTV`,
@@ -58,9 +58,9 @@ export const ROUTE_STRINGS = {
   },
   allowSteps: 'Show routes with steps',
   planThroughCentre: 'Safest way through the centre',
-  unscoredStretch: 'The hollow part of the line is outside the centre, and unscored.',
+  unscoredStretch: 'The hollow line is outside the centre, and unscored.',
   planFromSavedMap: 'Plan from the saved map',
-  savedMap: { title: 'Planned from the saved map', message: 'Recent changes may be missing.' },
+  savedMap: 'From the saved map. Recent changes may be missing.',
   shortfall: {
     describeTitle: (distance: string) => `This route stops ${distance} short`,
     message: 'We know of no public way for the last part.',

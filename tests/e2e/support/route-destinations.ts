@@ -17,14 +17,19 @@ import { getPosition } from './test-town';
 type Outcome = PlannedRoutes & { refusal?: RefusalReason };
 
 const MIN_DISTANCE_M = 500;
-const PIN_INTERVAL_M = 60;
-const PINS_PER_SIDE = 40;
+/** Keeps the sample to about 200 places, because each one is planned. */
+const PLACE_INTERVAL = Math.ceil(bundledTown.getPlaces().length / 200);
+const PIN_INTERVAL_M = 100;
+const PINS_PER_SIDE = 24;
 
-/** Returns every tenth of the town's places, nearest first, and then a grid of dropped pins. */
+/** Returns a sample of the town's places, nearest first, and then a grid of dropped pins. */
 function listDestinations(origin: Coordinates): Destination[] {
   const places = bundledTown
     .getPlaces()
-    .filter((place, index) => index % 10 === 0 && calculateDistanceM(origin, place) >= MIN_DISTANCE_M)
+    .filter(
+      (place, index) =>
+        index % PLACE_INTERVAL === 0 && calculateDistanceM(origin, place) >= MIN_DISTANCE_M,
+    )
     .sort((first, second) => calculateDistanceM(origin, first) - calculateDistanceM(origin, second))
     .map(({ name, lat, lon }) => ({ label: name, lat, lon }));
   const offsetsM = Array.from(

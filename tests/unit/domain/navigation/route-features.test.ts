@@ -11,5 +11,5 @@ it.each([
   const near = buildFeature({ id: 'near', type, ...buildPosition(-nearM, 100) });
   const far = buildFeature({ id: 'far', type, ...buildPosition(-farM, 100) });
 
-  expect(selectFeaturesAlong([near, far], [CORNER_LINE], [type])).toEqual([near]);
+  expect(selectFeaturesAlong([near, far], CORNER_LINE, [type])).toEqual([near]);
 });
