@@ -1,6 +1,6 @@
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
 import type { RouteCandidate } from '../schemas/route';
-import { ARRIVAL_RADIUS_M } from './route-progress';
+import { ARRIVAL_RADIUS_M, MAX_ACCURACY_M } from './route-progress';
 
 /** A start that the walker chose has an `accuracyM` of 0. */
 export interface RouteOrigin extends Coordinates {
@@ -18,13 +18,21 @@ export function isCoarseOrigin({ accuracyM }: RouteOrigin): boolean {
 }
 
 /** Returns whether routes that were planned from `origin` are wrong for a walker at `position`. */
-export function shouldReplaceOrigin(origin: RouteOrigin, position: RouteOrigin): boolean {
+export function shouldReplaceOrigin(
+  origin: RouteOrigin,
+  position: RouteOrigin,
+  destination: Coordinates,
+): boolean {
   if (isCoarseOrigin(position)) return false;
+  if (isAtDestination(origin, destination)) return !isAtDestination(position, destination);
   return isCoarseOrigin(origin) || calculateDistanceM(origin, position) > REPLAN_DISTANCE_M;
 }
 
 export function isAtDestination(origin: RouteOrigin, destination: Coordinates): boolean {
-  return !isCoarseOrigin(origin) && calculateDistanceM(origin, destination) <= ARRIVAL_RADIUS_M;
+  return (
+    origin.accuracyM <= MAX_ACCURACY_M &&
+    calculateDistanceM(origin, destination) <= ARRIVAL_RADIUS_M
+  );
 }
 
 /** Both ends of such a route snapped to the same part of a street. */

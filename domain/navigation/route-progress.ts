@@ -32,7 +32,7 @@ export interface Course {
   destination: Coordinates;
 }
 
-const MAX_ACCURACY_M = 50;
+export const MAX_ACCURACY_M = 50;
 const MAX_FIX_AGE_MS = 20 * SECOND_MS;
 const MIN_TOLERANCE_M = 30;
 

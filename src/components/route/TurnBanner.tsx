@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useStyles } from '@/hooks/ui/use-theme';
 import { formatDistance } from '@/utils/format-distance';
 import { formatHazard, formatRouteEnd } from '@/utils/format-guidance';
@@ -110,6 +111,7 @@ function HazardWarning({ hazard, offsetM }: { hazard: Hazard; offsetM: number })
 /** Shows the next maneuver and any hazard ahead, or why there is none away from the line. */
 export function TurnBanner({ walk, guidance }: { walk: ActiveWalk; guidance: Guidance }) {
   const { status, offsetM } = walk.progress;
+  useAnnouncement(status === 'approaching' ? FOLLOWING_STRINGS.approaching.title : null);
   if (status === 'approaching') {
     return <Banner icon="map-marker-path" {...FOLLOWING_STRINGS.approaching} />;
   }

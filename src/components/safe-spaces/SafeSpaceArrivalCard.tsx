@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { isLocationStale } from '@domain/location/ping-policy';
 import { isAtDestination } from '@domain/navigation/route-origin';
 import { findSafeSpace } from '@domain/navigation/safe-space-closure';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
@@ -13,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
-import { useAppStore } from '@/hooks/use-app-context';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 import { OpeningStatusText } from './OpeningStatusText';
 
@@ -25,8 +26,11 @@ export function useReachedSafeSpace(safeSpaces: readonly RankedSafeSpace[] | nul
   const walkedTo = useAppStore('walk', ({ arrival }) =>
     arrival ? findSafeSpace(features, arrival.destination) : undefined,
   );
+  const { serverClock } = useServices();
   const nearby = useAppStore('position', ({ fix }) =>
-    fix ? features.find((feature) => isAtDestination(fix, feature)) : undefined,
+    fix && !isLocationStale(fix.recordedAt, serverClock.now())
+      ? features.find((feature) => isAtDestination(fix, feature))
+      : undefined,
   );
   return safeSpaces?.find(({ feature }) => feature === (walkedTo ?? nearby));
 }

@@ -33,7 +33,9 @@ export function useRouteOrigin(params: RouteParams): RouteOrigin | null {
     function updateOrigin() {
       const next = findOrigin(context, params);
       setOrigin((current) =>
-        next && (!current || shouldReplaceOrigin(current, next)) ? next : current,
+        next && (!current || shouldReplaceOrigin(current, next, params.destination))
+          ? next
+          : current,
       );
     }
     updateOrigin();

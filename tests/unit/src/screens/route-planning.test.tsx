@@ -101,6 +101,16 @@ describe('the start', () => {
     expect(screen.getByText('You’re already there')).toBeOnTheScreen();
   });
 
+  it('gives a route once the walker is no longer at the destination', async () => {
+    const { device } = await renderTown();
+    await openScreen('Route', { destination: { label: 'Here', ...buildPosition(5, 5) } });
+
+    await updateApp(undefined, 90_000);
+    await updateApp(() => device.location.emitPosition(buildPosition(60, 0)));
+
+    expect(screen.getByRole('button', { name: 'Start walking' })).toBeOnTheScreen();
+  });
+
   it('gives no route when no street leads any closer', async () => {
     await renderCandidate({ distanceM: 0 });
 

@@ -157,3 +157,13 @@ describe('the arrow of a walker who heads east', () => {
     expect(getRotation()).toBe(90);
   });
 });
+
+it('gives the dots of a gap their length in the unit that the platform reads', async () => {
+  renderMap({ lines: [{ id: 'gap', kind: 'gap', points: [CENTRE, { lat: 51.46, lon: -2.58 }] }] });
+
+  await sendNativeEvent('mapReady');
+
+  // A dot is 5.5 points: 4.1 m at zoom 17 in Bristol, or 11 pixels at Jest's pixel ratio of 2.
+  const [dotLength] = screen.UNSAFE_getAllByType(Polyline).at(-1).props.lineDashPattern;
+  expect(dotLength).toBeCloseTo(Platform.OS === 'ios' ? 4.1 : 11, 1);
+});
