@@ -62,7 +62,8 @@ function createPool({ url, sender }: SmtpSettings) {
     url,
     pool: true,
     maxConnections: MAX_CONNECTION_COUNT,
-    requireTLS: true,
+    // An option overrides the URL's own, which is how a server with no certificate opts out.
+    requireTLS: new URL(url).searchParams.get('requireTLS') !== 'false',
   });
   const connections = new Semaphore(MAX_CONNECTION_COUNT);
   let connectionLimit = MAX_CONNECTION_COUNT;

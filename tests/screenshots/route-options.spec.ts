@@ -1,9 +1,9 @@
+import { createInventedFeatures } from '../../dev/seed/sample-town';
 import { captureState, createUser, findSamplePosition, test } from '../e2e/support';
 import { getButton } from '../e2e/support/controls';
 import { findDestination, openRoute, returnToMap } from '../e2e/support/route-destinations';
 import { startWalking } from '../e2e/support/route-steps';
 import { pressSos } from '../e2e/support/sos-steps';
-import { createInventedFeatures } from '../../dev/seed/sample-town';
 import { captureWhenShown } from './capture-steps';
 
 const START = findSamplePosition(330, 60);
