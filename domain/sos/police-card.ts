@@ -78,10 +78,13 @@ export function buildPoliceCard(town: CardTown, input: PoliceCardInput, now: num
   if (profile?.birthYear)
     parts.push(`, aged about ${new Date(now).getUTCFullYear() - profile.birthYear},`);
   const cause = trigger === 'check' ? 'missed a safety check-in' : 'raised an alarm';
-  parts.push(` ${cause} at ${formatTime(triggeredAt)}`);
+  const triggerTime = formatTime(triggeredAt);
+  parts.push(` ${cause} at ${triggerTime}`);
 
   if (fix) {
-    parts.push(isLive ? ' and is now ' : `. At ${formatTime(fix.recordedAt)} they were `);
+    const fixTime = formatTime(fix.recordedAt);
+    if (isLive) parts.push(' and is now ');
+    else parts.push(fixTime === triggerTime ? ' and was then ' : `. At ${fixTime} they were `);
     parts.push(...describeLocation(town, fix));
     parts.push(bearingDeg === null ? '.' : `${describeDirection(bearingDeg)}.`);
   } else {
@@ -91,7 +94,9 @@ export function buildPoliceCard(town: CardTown, input: PoliceCardInput, now: num
   const destination = destinationLabel && `They were walking to ${destinationLabel}`;
   for (const text of [destination, profile?.description, profile?.medicalNote])
     if (text) parts.push(` ${formatSentence(text)}`);
-  if (walkerPhone) parts.push(' Their number is ', emphasiseText(walkerPhone), '.');
+  // No-break spaces keep the number on one line.
+  if (walkerPhone)
+    parts.push(' Their number is ', emphasiseText(walkerPhone.replaceAll(' ', '\u00A0')), '.');
 
   return {
     title: `Read this to ${town.config.emergencyNumber}`,

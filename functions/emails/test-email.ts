@@ -18,7 +18,7 @@ export async function buildTestEmail(
     subject: `Test: this is how ${name}’s alerts arrive`,
     tone: 'practice',
     title: 'This is only a test',
-    subtitle: `${name} has not raised an SOS`,
+    subtitle: 'You asked us to send it',
     blocks: [
       {
         kind: 'paragraph',

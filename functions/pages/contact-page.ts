@@ -152,7 +152,7 @@ function buildExpiredCard({ town }: FunctionDependencies, grant: TokenGrant): Ca
 function buildMailStoppedCard({ walker }: TokenGrant): CardOptions {
   const name = formatName(walker);
   return {
-    title: `No more e-mail from ${name}`,
+    title: `You won’t hear from ${name}`,
     subtitle: `You won’t be told if ${name} raises an SOS, and they can see that.`,
     emblem: renderIcon(mdiEmailOffOutline),
     content: renderResponseButton('allow_mail', 'Allow e-mail again'),

@@ -123,7 +123,11 @@ addEventListener('click', async (event) => {
 });
 
 messageElement.addEventListener('click', () => showMessage(null));
-addEventListener('offline', () => setConnected(false));
+addEventListener('offline', () => {
+  setConnected(false);
+  // This supersedes a request in flight, whose response would show the page as connected.
+  refreshPage();
+});
 addEventListener('online', refreshPage);
 // Opening a second link in the same tab changes only the fragment.
 addEventListener('hashchange', () => location.reload());

@@ -104,6 +104,7 @@ const SOS_STYLES = `
 .note { padding: 10px 14px; border-radius: 14px; background: var(--surfaceVariant); white-space: pre-line }
 .stack > div[data-region]:not(:has(*)) { display: none }
 body:not(.disconnected) .when-disconnected, .disconnected .when-connected { display: none }
+@media (max-width: 359px) { .contents .button .icon { display: none } }
 @media (min-width: 800px) {
   .sos-page { display: grid; grid-template: auto 1fr / 400px 1fr; max-width: 1200px; min-height: min(100vh - 48px, 800px); margin: 24px auto; overflow: hidden; border-radius: 28px; box-shadow: 0 4px 28px #0000001f }
   .banner { padding: 32px 24px; border-radius: 0 }

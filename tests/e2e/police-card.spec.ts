@@ -14,7 +14,7 @@ import { addContactOnTheWay, setEmergencyProfile, walkNorth } from './support/so
 import { pressSos } from './support/sos-steps';
 
 const LIVE_CARD_PATTERN =
-  /^Alex Reed, aged about 24, raised an alarm at \d\d:\d\d and is now near .+, Helsinki, moving north\. Short dark hair, green coat\. Has asthma\. Their number is 07700 900456\.$/;
+  /^Alex Reed, aged about 24, raised an alarm at \d\d:\d\d and is now near .+, Helsinki, moving north\. Short dark hair, green coat\. Has asthma\. Their number is 07700\s900456\.$/;
 
 test('the profile that the walker saves reaches only an accepted contact', async ({ openApp }) => {
   const alex = await createUser('Alex');

@@ -96,7 +96,7 @@ test('invitation', async ({ server, openPage }) => {
   await page.getByRole('button', { name: 'Stop following' }).click();
   await page.getByText('Don’t want e-mail').click();
   await page.getByRole('button', { name: 'Stop all e-mail' }).click();
-  await expect(page.getByRole('heading', { name: 'No more e-mail' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You won’t hear' })).toBeVisible();
   await capturePage(page, 'page-mail-stopped');
 
   await server.callAs(alex, 'removeContact', link);
@@ -139,6 +139,7 @@ test('SOS for an accepted contact', async ({ server, openPage }) => {
   await capturePage(page, 'page-sos-on-my-way');
 
   await page.context().setOffline(true);
+  await page.getByRole('main').getByText('No connection').waitFor();
   await capturePage(page, 'page-sos-disconnected');
   await page.context().setOffline(false);
 

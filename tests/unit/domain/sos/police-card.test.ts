@@ -41,13 +41,19 @@ it('says who, when, where, which way, to where, and the profile', () => {
   const details = { ...NO_DETAILS, profile, bearingDeg: 0, destinationLabel: 'the station' };
 
   expect(buildText({ details, walkerPhone: '07700 900456' })).toBe(
-    'Alex Reed, aged about 24, raised an alarm at 21:58 and is now near 12 Bridge Street, Millford, moving north. They were walking to the station. Short dark hair, green coat. Has asthma. Their number is 07700 900456.',
+    'Alex Reed, aged about 24, raised an alarm at 21:58 and is now near 12 Bridge Street, Millford, moving north. They were walking to the station. Short dark hair, green coat. Has asthma. Their number is 07700\u00A0900456.',
   );
 });
 
 it('gives the time of a position that is not live', () => {
   expect(buildText({ isLive: false, fix: buildFix({ recordedAt: START_TIME - 60_000 }) })).toBe(
     'Alex raised an alarm at 21:58. At 21:59 they were near 12 Bridge Street, Millford.',
+  );
+});
+
+it('does not repeat a time that the alarm and the position share', () => {
+  expect(buildText({ isLive: false, triggeredAt: START_TIME })).toBe(
+    'Alex raised an alarm at 22:00 and was then near 12 Bridge Street, Millford.',
   );
 });
 
