@@ -1,6 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
-import { logger } from 'firebase-functions/logger';
 
 import { FUNCTIONS_REGION } from '@domain/schemas/callables';
 import { COLLECTIONS } from '@domain/schemas/collections';
@@ -13,6 +12,7 @@ import {
 import { SECOND_MS } from '@domain/time';
 
 import { logCrash } from '../common/crash-log';
+import { parseDocuments } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
 
 const MAX_AGE_MS = PUBLIC_SAFE_SPACES_MAX_AGE_S * SECOND_MS;
@@ -26,12 +26,9 @@ async function readActiveSafeSpaces(firestore: Firestore): Promise<PublicSafeSpa
     .where('active', '==', true)
     .where('deleted', '==', false)
     .get();
-  return snapshot.docs.flatMap((document) => {
-    const feature = safetyFeatureSchema.safeParse({ ...document.data(), id: document.id });
-    if (feature.success) return publicSafeSpaceSchema.parse(feature.data);
-    logger.warn(`Skipped the invalid safe space ${document.id}`);
-    return [];
-  });
+  return parseDocuments(safetyFeatureSchema, snapshot).map((feature) =>
+    publicSafeSpaceSchema.parse(feature),
+  );
 }
 
 /** Returns the endpoint that gives the active safe spaces to anyone, with no sign-in. */

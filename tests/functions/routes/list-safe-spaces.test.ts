@@ -9,6 +9,7 @@ import { MINUTE_MS } from '@domain/time';
 
 import { encodeDocument } from '../../../functions/common/documents';
 import { buildFeature } from '../../support/builders';
+import { muteLogger } from '../support/mute-logger';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -53,6 +54,7 @@ it('gives only the name, position and hours', async () => {
 });
 
 it('skips an invalid document', async () => {
+  muteLogger();
   await Promise.all([saveFeature({ id: 'valid' }), saveFeature({ id: 'invalid' })]);
   await getReference('invalid').update({ lat: 'north' });
 
@@ -84,6 +86,7 @@ it('lets HTTP caches keep the list for a minute', async () => {
 });
 
 it('does not cache a failed query', async () => {
+  muteLogger();
   jest.spyOn(Query.prototype, 'get').mockRejectedValueOnce(new Error('Firestore is unavailable'));
 
   const statuses = [(await requestList()).status, (await requestList()).status];
