@@ -12,16 +12,17 @@ const DAY_PATTERNS = [
 export const DAY_INDEXES = DAY_PATTERNS.map((_, dayIndex) => dayIndex);
 export const DAY_NAME_PATTERN = `(?:${DAY_PATTERNS.join('|')})`;
 
-function findDayIndex(name: string): number {
-  return DAY_PATTERNS.findIndex((pattern) => new RegExp(`^(${pattern})$`).test(name));
-}
+/** The first two letters of a day's name identify it. */
+const DAY_PREFIXES = DAY_PATTERNS.map((pattern) => pattern.slice(0, 2));
+
+const findDayIndex = (name: string) => DAY_PREFIXES.indexOf(name.slice(0, 2));
 
 /** Returns the indexes of the days from `firstName` to `lastName`. The range may pass Sunday. */
 export function listDaysInRange(firstName: string, lastName = firstName): number[] {
   const dayCount = DAY_PATTERNS.length;
   const first = findDayIndex(firstName);
   const length = ((findDayIndex(lastName) - first + dayCount) % dayCount) + 1;
-  return Array.from({ length }, (_, offset) => (first + offset) % dayCount);
+  return DAY_INDEXES.slice(0, length).map((offset) => (first + offset) % dayCount);
 }
 
 /** Rewrites "weekdays" and the like in lower-case `text` as ranges such as "mo-fr". */

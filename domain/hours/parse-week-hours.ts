@@ -78,8 +78,7 @@ function splitRules(text: string): HoursRule[] {
 }
 
 function listDayIndexes(dayList: string): number[] {
-  return dayList
-    .split(DAY_SEPARATOR_PATTERN)
+  return [...new Set(dayList.split(DAY_SEPARATOR_PATTERN))]
     .filter((range) => !range.includes(HOLIDAY))
     .flatMap((range) => {
       const [firstName = '', lastName] = range.split('-');

@@ -10,7 +10,7 @@ const EXPANSIONS: readonly [RegExp, string][] = [
   [/\bo\/s\b/gi, 'outside'],
   [/\br\/o\b/gi, 'rear of'],
   [/\bs\/o\b/gi, 'side of'],
-  [/\b(j\/o|jnc?t? of|jnc?t?)\b\.?/gi, 'junction of'],
+  [/\b(j\/?o|jnc?t? of|jnc?t?)\b\.?/gi, 'junction of'],
   [/\bopp?\b\.?/gi, 'opposite'],
   [/\badj\b\.?( to\b)?/gi, 'next to'],
   [/\bnr\b\.?/gi, 'near'],
