@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppContext } from '@/hooks/use-app-context';
-import { logFailure } from '@/utils/log-failure';
+import { reportFailure } from '@/utils/log-failure';
 
 /** Calls `listener` each time a real SOS begins while the caller is mounted. */
 export function useSosStart(listener: () => void): void {
@@ -11,7 +11,7 @@ export function useSosStart(listener: () => void): void {
     try {
       listener();
     } catch (error) {
-      logFailure('An SOS start listener')(error);
+      reportFailure('handleSosStart')(error);
     }
   });
 

@@ -6,7 +6,7 @@ import {
 } from '@domain/voice/phrase-detection';
 
 import type { Device, SpeechFailure, Unsubscribe } from '@/services/device';
-import { logFailure } from '@/utils/log-failure';
+import { reportFailure } from '@/utils/log-failure';
 
 /** `interrupted` and `unavailable` are retried. `permission_denied` is final. */
 export type ListeningStatus = 'listening' | SpeechFailure;
@@ -69,7 +69,7 @@ export function listenForPhrase(
         },
       });
     } catch (error) {
-      logFailure('Starting speech recognition')(error);
+      reportFailure('startSpeechRecognition')(error);
       return scheduleRestart('unavailable', 0);
     }
     if (isStopped) return stopSession();

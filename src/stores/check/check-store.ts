@@ -10,6 +10,7 @@ import {
   type PhoneCheckState,
   reduceCheck,
 } from '@domain/check/reduce-check';
+import { RefusalError } from '@domain/refusal';
 import type { CallableInput } from '@domain/schemas/callables';
 import { SECOND_MS } from '@domain/time';
 
@@ -135,6 +136,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     } catch (error) {
       if (state.latestCheck?.id === checkId) return true;
       if (isConnectionFailure(error)) dispatch({ type: 'start_unconfirmed', checkId });
+      else if (!(error instanceof RefusalError)) reportFailure('startCheck')(error);
       throw error;
     } finally {
       dispatch({ type: 'start_settled' });

@@ -67,6 +67,17 @@ describe('starting a check', () => {
     expect(app.services.functions.getRequests('cancelCheck')).toEqual([{ checkId }]);
   });
 
+  it('reports an unexpected failure', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const app = await launchApp();
+    app.services.functions.handlers.startCheck = () =>
+      Promise.reject(new TypeError('bad response'));
+
+    await Promise.allSettled([getCheckState(app).start(startRequest)]);
+
+    expect(app.services.crashReporter.failedOperations).toEqual(['startCheck']);
+  });
+
   it('does not cancel a start that was refused', async () => {
     const app = await launchApp();
     app.services.functions.handlers.startCheck = () =>
