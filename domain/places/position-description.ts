@@ -24,6 +24,8 @@ interface PrecisionLevel extends Pick<PositionDescription, 'precision' | 'prepos
   maxDistanceM: number;
   /** The default is every category. */
   category?: PlaceCategory;
+  /** Places of these categories count as this much nearer. */
+  preferenceM?: Partial<Record<PlaceCategory, number>>;
   /** Returns null for a place that does not describe a position at this level. */
   getName(place: Place): string | null;
 }
@@ -40,12 +42,9 @@ const IMPRECISE_CATEGORIES: PlaceCategory[] = [
   'cash_machine',
   'toilets',
 ];
-/** A venue and its address share a position, and the address is the one that is unique. */
-const ADDRESS_PREFERENCE_M = 10;
 
-function getPlaceName({ category, name, address }: Place): string | null {
-  if (IMPRECISE_CATEGORIES.includes(category)) return null;
-  return address && address !== name ? `${name}, ${address}` : name;
+function getPlaceName({ category, name }: Place): string | null {
+  return IMPRECISE_CATEGORIES.includes(category) ? null : name;
 }
 
 function getStreetName({ category, name, address }: Place): string | null {
@@ -54,21 +53,27 @@ function getStreetName({ category, name, address }: Place): string | null {
   return address && (splitAddress(address)?.street ?? address);
 }
 
+const STREET_LEVEL: PrecisionLevel = {
+  precision: 'street',
+  preposition: 'near',
+  maxAccuracyM: 100,
+  maxDistanceM: 150,
+  // A building's address can be on the street behind it.
+  preferenceM: { street: 20 },
+  getName: getStreetName,
+};
+
 const PRECISION_LEVELS: PrecisionLevel[] = [
   {
     precision: 'place',
     preposition: 'near',
     maxAccuracyM: 30,
     maxDistanceM: 40,
+    // A venue and its address share a position, and the address is the one that is unique.
+    preferenceM: { address: 10 },
     getName: getPlaceName,
   },
-  {
-    precision: 'street',
-    preposition: 'near',
-    maxAccuracyM: 100,
-    maxDistanceM: 150,
-    getName: getStreetName,
-  },
+  STREET_LEVEL,
   {
     precision: 'area',
     preposition: 'in',
@@ -79,17 +84,17 @@ const PRECISION_LEVELS: PrecisionLevel[] = [
   },
 ];
 
-function findNearestName(places: PlaceList, position: MeasuredPosition, level: PrecisionLevel) {
+function findNearest(places: PlaceList, position: MeasuredPosition, level: PrecisionLevel) {
   const bounds = expandBounds(calculateBounds([position]), level.maxDistanceM);
-  let nearest = { name: null as string | null, costM: Infinity };
+  let nearest: { name: string; category: PlaceCategory; costM: number } | undefined;
   for (const place of places.findWithinBounds(bounds, level.category)) {
     const distanceM = calculatePlanarDistanceM(position, place);
-    const costM = distanceM - (place.category === 'address' ? ADDRESS_PREFERENCE_M : 0);
-    if (distanceM > level.maxDistanceM || costM >= nearest.costM) continue;
+    const costM = distanceM - (level.preferenceM?.[place.category] ?? 0);
+    if (distanceM > level.maxDistanceM || (nearest && costM >= nearest.costM)) continue;
     const name = level.getName(place);
-    if (name) nearest = { name, costM };
+    if (name) nearest = { name, category: place.category, costM };
   }
-  return nearest.name;
+  return nearest;
 }
 
 /** Returns the most precise description that `position.accuracyM` supports, or null if none does. */
@@ -103,8 +108,13 @@ export function describePosition(
     if (position.accuracyM > maxAccuracyM) continue;
     // Beyond the map the nearest area is unknown.
     if (precision === 'area' && !isWithinBounds(position, town.bounds)) continue;
-    const name = findNearestName(places, position, level);
-    if (name) return { precision, preposition, name, townName: town.name };
+    const nearest = findNearest(places, position, level);
+    if (!nearest) continue;
+    // A venue can face several streets, so it is given with the one that the position is on.
+    const isVenue = precision === 'place' && nearest.category !== 'address';
+    const street = isVenue ? findNearest(places, position, STREET_LEVEL)?.name : undefined;
+    const name = street && street !== nearest.name ? `${nearest.name}, ${street}` : nearest.name;
+    return { precision, preposition, name, townName: town.name };
   }
   return null;
 }

@@ -33,7 +33,7 @@ import { SafeSpaceOffer, type Whereabouts } from './SafeSpaceOffer';
 const NO_FEATURES: MapFeature[] = [];
 const FRAME_MARGIN_M = 60;
 const MAX_ACCURACY_M = 200;
-const MAX_SHEET_HEIGHT_RATIO = 0.75;
+const MAX_SHEET_HEIGHT_RATIO = 0.8;
 
 function getWhereabouts(fix: LocationFix | null, town: TownConfig): Whereabouts {
   if (!fix) return 'unknown';
@@ -118,6 +118,7 @@ export function HelpOverview({ list, rankedSafeSpaces }: HelpOverviewProps) {
             whereabouts={whereabouts}
           />
         )}
+        <TextSomeoneButton />
         {savedAt !== null && (
           <Notice
             tone="offline"
@@ -127,7 +128,6 @@ export function HelpOverview({ list, rankedSafeSpaces }: HelpOverviewProps) {
             )}
           />
         )}
-        <TextSomeoneButton />
       </Sheet>
     </View>
   );

@@ -25,7 +25,7 @@ export function SearchHeader({ label, placeholder, text, onChangeText }: SearchH
         label={label}
         isLabelHidden
         shape="pill"
-        icon="magnify"
+        icon={text === '' ? 'magnify' : undefined}
         placeholder={placeholder}
         value={text}
         onChangeText={onChangeText}

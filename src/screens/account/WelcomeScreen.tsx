@@ -10,7 +10,9 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { FONTS, RADIUS, SPACING, THEMES, applyAlpha } from '@/constants/theme';
+import { HELP_STRINGS } from '@/constants/strings/help';
+import { FONTS, RADIUS, SCREEN_MARGIN, SPACING, THEMES, applyAlpha } from '@/constants/theme';
+import { usePublicSafeSpaces } from '@/hooks/help/use-public-safe-spaces';
 import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
 import { ColorSchemeContext } from '@/hooks/ui/use-theme';
 import type { StackScreenProps } from '@/types/navigation';
@@ -22,6 +24,8 @@ const MIN_MAP_HEIGHT = 100;
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useHomeBarInset();
+  // The list is saved now, so that help opens at once and works if the connection is then lost.
+  usePublicSafeSpaces();
   return (
     <ColorSchemeContext value="dark">
       <FocusedStatusBar style="light" />
@@ -59,6 +63,15 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
           </Stack>
         </Stack>
       </ScrollView>
+      {/* It floats, so that it is in view without scrolling at any text size. */}
+      <Button
+        variant="danger"
+        size="compact"
+        icon="lifebuoy"
+        label={HELP_STRINGS.open}
+        onPress={() => navigation.navigate('Help')}
+        style={[styles.helpButton, { top: top + SPACING.sm }]}
+      />
     </ColorSchemeContext>
   );
 }
@@ -71,5 +84,12 @@ const styles = StyleSheet.create({
   logoGlow: { borderRadius: RADIUS.card, boxShadow: `0 0 36px ${applyAlpha(colors.primary, 0.4)}` },
   wordmark: { fontSize: 36, lineHeight: 44 },
   tagline: { fontFamily: FONTS.medium },
+  helpButton: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    maxWidth: '90%',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
+  },
   actions: { marginTop: SPACING.sm },
 });

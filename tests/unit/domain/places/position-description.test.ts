@@ -18,7 +18,7 @@ const { extract } = createGrid(
       'addr:housenumber': '12',
       'addr:street': 'Bridge Street',
     },
-    v: { amenity: 'theatre', name: 'The Lantern' },
+    v: { amenity: 'theatre', name: 'The Lantern', 'addr:street': 'Back Lane' },
     n: { place: 'neighbourhood', name: 'Old Market' },
   },
 );
@@ -47,8 +47,8 @@ it.each([
   expect(describePoint(20, -20, accuracyM)).toBe(expected);
 });
 
-it('names a venue with its street', () => {
-  expect(describePoint(220, -20, 5)).toBe('Near The Lantern, Bridge Street, Millford');
+it('names a venue with the street that the position is on', () => {
+  expect(describePoint(220, -10, 5)).toBe('Near The Lantern, Bridge Street, Millford');
 });
 
 it('names only the street when no address or venue is near', () => {
