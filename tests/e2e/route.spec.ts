@@ -74,7 +74,7 @@ test(
     await app.launch();
 
     await expect(getButton(page, 'End walk')).toBeVisible();
-    await expect(page.getByLabel('Destination: The Corn Exchange')).toBeAttached();
+    await expect(getButton(page, 'Destination: The Corn Exchange')).toBeAttached();
   },
 );
 

@@ -19,8 +19,6 @@ export interface FeatureMarkerOptions {
   showsInactive?: boolean;
   /** Draws the streets that the lights cover, and each lamp only when zoomed in on a street. */
   showsLitStreets?: boolean;
-  /** Hides every feature at a lower zoom level, where pins would cover a route. */
-  minFeatureZoomLevel?: number;
   /** Leaves out one feature, such as the one that an extra marker stands in for. */
   hiddenFeatureId?: string | null;
   /** Drawn in addition to the features. The array must keep its identity between renders. */
@@ -58,15 +56,14 @@ function buildMarker(cluster: FeatureCluster, isClosed: boolean): MapMarker {
 }
 
 function selectMarkerTypes({ zoomLevel }: MarkerArea, options: FeatureMarkerOptions) {
-  const { featureTypes = FEATURE_TYPES, minFeatureZoomLevel = 0, showsLitStreets } = options;
-  if (zoomLevel < minFeatureZoomLevel) return [];
+  const { featureTypes = FEATURE_TYPES, showsLitStreets } = options;
   const hidesLamps = showsLitStreets && zoomLevel < MIN_LAMP_ZOOM_LEVEL;
   return featureTypes.filter((type) => type !== 'light' || !hidesLamps);
 }
 
 /** Returns the markers to mount in `area`, and the cluster behind each feature marker's id. */
 export function useFeatureMarkers(area: MarkerArea | null, options: FeatureMarkerOptions) {
-  const { featureTypes, minFeatureZoomLevel, showsLitStreets, showsInactive = false } = options;
+  const { featureTypes, showsLitStreets, showsInactive = false } = options;
   const { hiddenFeatureId, extraMarkers = NO_MARKERS } = options;
   const { timeZone } = useServices().town.config;
   const features = useAppStore('features', (state) => options.features ?? state.features);
@@ -83,21 +80,12 @@ export function useFeatureMarkers(area: MarkerArea | null, options: FeatureMarke
 
   const clusters = useMemo(() => {
     if (!area) return [];
-    const types = selectMarkerTypes(area, { featureTypes, minFeatureZoomLevel, showsLitStreets });
+    const types = selectMarkerTypes(area, { featureTypes, showsLitStreets });
     const query = { ...area, types, includesInactive: showsInactive, maxCount };
     return selectFeatureClusters(features, query).filter(
       ({ feature, members }) => members.length > 1 || feature.id !== hiddenFeatureId,
     );
-  }, [
-    area,
-    features,
-    featureTypes,
-    minFeatureZoomLevel,
-    showsLitStreets,
-    showsInactive,
-    maxCount,
-    hiddenFeatureId,
-  ]);
+  }, [area, features, featureTypes, showsLitStreets, showsInactive, maxCount, hiddenFeatureId]);
 
   return useMemo(() => {
     const isClosed = ({ type, openingHours }: MapFeature) =>

@@ -43,7 +43,7 @@ export function ScoreDialog({ route, onClose }: { route: RouteCandidate; onClose
         );
       })}
       <Text variant="caption" color="textSecondary">
-        {strings.caveat}
+        {strings.describeOpenSafeSpaces(coverage.openSafeSpaceCount)} {strings.caveat}
       </Text>
       <Button variant="secondary" label={COMMON_STRINGS.done} onPress={onClose} />
     </Dialog>

@@ -27,12 +27,9 @@ export function listWarningBadges({ warnings }: Pick<RouteCandidate, 'warnings'>
 }
 
 /** The gap is the longest dotted stretch of the line. */
-export function listCoverageBadges({ coverage, stretches }: RouteCandidate): RouteBadge[] {
+export function listCoverageBadges({ coverage }: RouteCandidate): RouteBadge[] {
   if (!coverage) return [];
-  const gapLengthsM = stretches.map(({ kind, startM, endM }) =>
-    kind === 'gap' ? endM - startM : 0,
-  );
-  const gapM = Math.max(0, ...gapLengthsM);
+  const gapM = coverage.maxUncoveredDistanceM;
   const gapLabel = ROUTE_STRINGS.describeGap(formatDistance(gapM));
   return [
     {

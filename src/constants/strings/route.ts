@@ -40,6 +40,8 @@ export const ROUTE_STRINGS = {
       safe_space: (percent: number) => `${percent}% near a safe space`,
     },
     describePoints: (points: number, maxPoints: number) => `${points} of ${maxPoints}`,
+    describeOpenSafeSpaces: (count: number) =>
+      `It passes ${count || 'no'} open safe ${count === 1 ? 'space' : 'spaces'}.`,
     caveat:
       'The line is dotted where no light or camera is mapped. Scores describe what’s mapped. They can’t promise safety.',
   },

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { calculateDistanceM, type Coordinates } from '@domain/geometry/coordinates';
-import { RefusalError, type RefusalReason } from '@domain/refusal';
+import { RefusalError } from '@domain/refusal';
 import type { PlannedRoutes } from '@domain/routing/route-planner';
 import { createTownPlanner } from '@domain/routing/town-planner';
 import type { Destination } from '@domain/schemas/route';
@@ -12,58 +12,41 @@ import { listSeedFeatures } from '../../../dev/seed/seed-town';
 import { getButton } from './controls';
 import { openSearch } from './route-steps';
 import type { TestApp } from './test-app';
-import { getPosition } from './test-town';
-
-type Outcome = PlannedRoutes & { refusal?: RefusalReason };
 
 const MIN_DISTANCE_M = 500;
-/** Keeps the sample to about 200 places, because each one is planned. */
-const PLACE_INTERVAL = Math.ceil(bundledTown.getPlaces().length / 200);
-const PIN_INTERVAL_M = 100;
-const PINS_PER_SIDE = 24;
+const SAMPLE_SIZE = 200;
 
-/** Returns a sample of the town's places, nearest first, and then a grid of dropped pins. */
+/** Returns a sample of the town's places, nearest to `origin` first. */
 function listDestinations(origin: Coordinates): Destination[] {
-  const places = bundledTown
-    .getPlaces()
+  const places = bundledTown.getPlaces();
+  const interval = Math.ceil(places.length / SAMPLE_SIZE);
+  return places
     .filter(
       (place, index) =>
-        index % PLACE_INTERVAL === 0 && calculateDistanceM(origin, place) >= MIN_DISTANCE_M,
+        index % interval === 0 && calculateDistanceM(origin, place) >= MIN_DISTANCE_M,
     )
     .sort((first, second) => calculateDistanceM(origin, first) - calculateDistanceM(origin, second))
     .map(({ name, lat, lon }) => ({ label: name, lat, lon }));
-  const offsetsM = Array.from(
-    { length: PINS_PER_SIDE },
-    (_, index) => (index - PINS_PER_SIDE / 2) * PIN_INTERVAL_M,
-  );
-  const pins = offsetsM.flatMap((eastM) =>
-    offsetsM.map((northM) => ({ label: 'Dropped pin', ...getPosition(eastM, northM) })),
-  );
-  return [...places, ...pins];
 }
 
 /** Returns a destination whose plan in the seeded town satisfies `isMatch`, whichever town that is. */
 export async function findDestination(
   origin: Coordinates,
-  isMatch: (outcome: Outcome) => boolean,
+  isMatch: (routes: PlannedRoutes) => boolean,
   preferences = {},
 ) {
   const planner = createTownPlanner(bundledTown);
   const features = (await listSeedFeatures()).map((feature) => ({ active: true, ...feature }));
   const safetyMap = { features, boundary: createSampleBoundary() };
-
-  function planOutcome(destination: Destination): Outcome {
+  for (const destination of listDestinations(origin)) {
     try {
-      return planner.planRoutes(safetyMap, { origin, destination, preferences }, Date.now());
+      const request = { origin, destination, preferences };
+      if (isMatch(planner.planRoutes(safetyMap, request, Date.now()))) return destination;
     } catch (error) {
       if (!(error instanceof RefusalError)) throw error;
-      return { candidates: [], refusal: error.reason };
     }
   }
-
-  const destination = listDestinations(origin).find((item) => isMatch(planOutcome(item)));
-  if (!destination) throw new Error(`No destination satisfies ${isMatch}`);
-  return destination;
+  throw new Error(`No destination satisfies ${isMatch}`);
 }
 
 /** Opens Route from the Map, through the recent destinations. */

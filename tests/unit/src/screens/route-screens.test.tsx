@@ -27,7 +27,7 @@ describe('Route', () => {
     await renderRoute();
 
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
-      'Safest, Safety score 78 out of 100, 4 min, 300 m, By High Street, 1 turn, 92% lit, 61% CCTV',
+      'Safest, Safety score 78 out of 100, 4 min, 300 m, By High Street, 1 turn, 92% lit, 61% CCTV, 40 m gap',
     );
   });
 
