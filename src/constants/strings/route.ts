@@ -142,7 +142,7 @@ export const FOLLOWING_STRINGS = {
   otherSafeSpace: {
     describeNext: (name: string, distance: string) => `Next: ${name}, ${distance}`,
     notification: 'Open Waylight to find another safe space.',
-    go: 'Go there',
+    go: 'Switch',
     none: 'Stay somewhere bright and busy.',
     seeList: 'See the list',
   },

@@ -187,7 +187,7 @@ describe('a safe space', () => {
     await pressButton('Start walking');
     await updateApp(() => services.features.saveFeatures([buildVenue({ active: false })]), 1_000);
 
-    await pressButton('Go there');
+    await pressButton('Switch');
 
     expect(services.routeProvider.requests.at(-1).destination).toMatchObject(buildPosition(80, 0));
   });
