@@ -7,6 +7,19 @@ export function runAllSteps<Result>(steps: Steps<Result>): Result {
   return step.value;
 }
 
+const STEP_ITEM_COUNT = 200;
+
+/** Calls `visit` for each item, and yields often enough for the phone to handle touches. */
+export function* iterateInSteps<Item>(
+  items: readonly Item[],
+  visit: (item: Item) => void,
+): Steps<void> {
+  for (let index = 0; index < items.length; index += STEP_ITEM_COUNT) {
+    items.slice(index, index + STEP_ITEM_COUNT).forEach((item) => visit(item));
+    yield;
+  }
+}
+
 function waitForNextTurn(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve));
 }

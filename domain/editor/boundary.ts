@@ -9,8 +9,7 @@ import {
 } from '../geometry/coordinates';
 import { calculateDistanceToPolygonM, convertRingToCoordinates } from '../geometry/polygon';
 import { projectOntoLine } from '../geometry/polyline';
-import { iterateInSteps } from '../import/import-table';
-import type { Steps } from '../incremental-task';
+import { iterateInSteps, type Steps } from '../incremental-task';
 import { MAX_BOUNDARY_VERTEX_COUNT, MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M } from '../limits';
 import type { Polygon } from '../schemas/feature';
 

@@ -1,9 +1,8 @@
 import { pickFields } from '../editor/feature-fields';
-import type { Steps } from '../incremental-task';
+import { iterateInSteps, type Steps } from '../incremental-task';
 import type { FeatureImport } from '../schemas/editor';
 import { type FeatureFields, featureFieldsSchema, type SafetyFeature } from '../schemas/feature';
 import { createJsonCodec } from '../schemas/json-codec';
-import { iterateInSteps } from './import-table';
 
 /** What the server holds when an import or an undo is planned. */
 export interface ImportHistory {

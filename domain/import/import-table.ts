@@ -1,4 +1,3 @@
-import type { Steps } from '../incremental-task';
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, MAX_IMPORT_VALUE_COUNT } from '../limits';
 import { importMessages } from './import-messages';
 
@@ -30,19 +29,6 @@ export function assertTableSize(rowCount: number, columnCount: number): void {
   if (columnCount > MAX_IMPORT_COLUMN_COUNT) throw new ImportError(importMessages.tooManyColumns);
   if (rowCount > MAX_IMPORT_ROW_COUNT || rowCount * columnCount > MAX_IMPORT_VALUE_COUNT) {
     throw new ImportError(importMessages.tooManyRows);
-  }
-}
-
-const STEP_ITEM_COUNT = 200;
-
-/** Calls `visit` for each item, and yields often enough for the phone to handle touches. */
-export function* iterateInSteps<Item>(
-  items: readonly Item[],
-  visit: (item: Item) => void,
-): Steps<void> {
-  for (let index = 0; index < items.length; index += STEP_ITEM_COUNT) {
-    items.slice(index, index + STEP_ITEM_COUNT).forEach((item) => visit(item));
-    yield;
   }
 }
 

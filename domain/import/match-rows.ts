@@ -3,13 +3,12 @@ import {
   type Coordinates,
   METRES_PER_DEGREE,
 } from '../geometry/coordinates';
-import type { Steps } from '../incremental-task';
+import { iterateInSteps, type Steps } from '../incremental-task';
 import { appendToGroup } from '../places/groups';
 import type { FeatureFields } from '../schemas/feature';
 import { createValueKey } from './filter-rows';
 import type { TrackedFeature } from './import-history';
 import { DEFAULT_FEATURE_NAMES } from './import-messages';
-import { iterateInSteps } from './import-table';
 import type { ParsedRow } from './parse-features';
 
 /** Covers coordinates that were saved with four decimal places. */

@@ -1,5 +1,5 @@
 import { type Bounds, type Coordinates, expandBounds } from '../geometry/coordinates';
-import type { Steps } from '../incremental-task';
+import { iterateInSteps, type Steps } from '../incremental-task';
 import { MAX_ASSET_ID_LENGTH, MAX_IMPORT_ADDRESS_COUNT } from '../limits';
 import type { Place } from '../places/place';
 import type { RowFilter } from '../schemas/editor';
@@ -8,14 +8,7 @@ import { idSchema } from '../schemas/fields';
 import { type ColumnMapping, mapColumns } from './columns';
 import { filterRows } from './filter-rows';
 import { DEFAULT_FEATURE_NAMES, importMessages } from './import-messages';
-import {
-  getValue,
-  ImportError,
-  type ImportRow,
-  type ImportTable,
-  iterateInSteps,
-  readText,
-} from './import-table';
+import { getValue, ImportError, type ImportRow, type ImportTable, readText } from './import-table';
 import { parseDetails, parseExportedType, readVerbatim } from './parse-details';
 import { parseName, shortenName } from './parse-name';
 import { parsePosition } from './parse-position';

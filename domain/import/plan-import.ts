@@ -1,7 +1,7 @@
 import { createPositionCheck } from '../editor/boundary';
 import { listChangedFields } from '../editor/feature-fields';
 import { createPointIndex } from '../geometry/point-index';
-import type { Steps } from '../incremental-task';
+import { iterateInSteps, type Steps } from '../incremental-task';
 import { MAX_FEATURE_COUNT } from '../limits';
 import {
   type FeatureImport,
@@ -17,7 +17,7 @@ import {
   trackFeatures,
 } from './import-history';
 import { DEFAULT_FEATURE_NAMES, importMessages } from './import-messages';
-import { ImportError, iterateInSteps } from './import-table';
+import { ImportError } from './import-table';
 import { createRowKey, MATCH_RADIUS_M, matchRows } from './match-rows';
 import type { ParsedRow, ParseResult, RejectedRow } from './parse-features';
 import {

@@ -24,6 +24,7 @@ export type Choice = 'keep' | 'accept';
 
 /** A row or a feature for which the editor chooses between the map (`keep`) and the file. */
 export interface ImportConflict {
+  /** Includes `kind`, so that a choice does not carry over to another question about the feature. */
   id: string;
   /**
    * `edited`: an editor and the file changed the same field. `gone`: an edited feature has left the
@@ -69,7 +70,7 @@ export function planNewRow(
   const addition: FeatureChange = { kind: 'added', id, before: null, after };
   if (!lookUp) return addition;
   return {
-    id,
+    id: `located ${id}`,
     kind: 'located',
     mapFields: feature,
     fileFields: feature,
@@ -114,11 +115,12 @@ export function planMatchedRow(
     const change = createChange(stored, { ...changes, ...link });
     return change.kind === 'linked' && isLinked ? null : change;
   }
-  const conflict = { id: stored.id, mapFields: stored, fileFields, editorId, defaultChoice: null };
+  const conflict = { mapFields: stored, fileFields, editorId, defaultChoice: null };
 
   if (stored.deleted) {
     return {
       ...conflict,
+      id: `deleted ${stored.id}`,
       kind: 'deleted',
       fieldNames: [],
       defaultChoice: isRowUnchanged || !lastRow || isExported ? 'keep' : null,
@@ -139,6 +141,7 @@ export function planMatchedRow(
   if (fieldNames.length === 0) return createUpdate(fields);
   return {
     ...conflict,
+    id: `edited ${stored.id}`,
     kind: 'edited',
     fieldNames,
     lookUp: row.lookUp,
@@ -160,7 +163,7 @@ export function planGoneFeature(feature: TrackedFeature): RowOutcome {
   const removal = createChange(stored, { deleted: true, importId: null });
   if (!isEdited(feature)) return removal;
   return {
-    id: stored.id,
+    id: `gone ${stored.id}`,
     kind: 'gone',
     mapFields: stored,
     fileFields: identity,
