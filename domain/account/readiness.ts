@@ -1,3 +1,4 @@
+import { isReachable } from '../contacts/recipients';
 import type { ContactLink } from '../schemas/contact';
 
 /** In the order in which they are worth fixing. */
@@ -16,6 +17,7 @@ export type ReadinessProblem =
   | 'location_switched_off'
   | 'location_approximate'
   | 'no_contacts'
+  | 'no_reachable_contact'
   | 'no_accepted_contact'
   | 'microphone_denied'
   | 'voice_unavailable'
@@ -31,7 +33,7 @@ export interface ReadinessInput {
     isServiceEnabled: boolean;
   };
   hasNotificationPermission: boolean;
-  contacts: readonly Pick<ContactLink, 'status'>[];
+  contacts: readonly Pick<ContactLink, 'status' | 'emailProblem'>[];
   isEmailVerified: boolean;
   /** Null while Voice SOS is switched off. */
   voice: { hasPermission: boolean; isAvailable: boolean } | null;
@@ -54,7 +56,11 @@ function findLocationProblem({ location }: ReadinessInput): ReadinessProblem | n
 
 function findContactProblem({ contacts }: ReadinessInput): ReadinessProblem | null {
   if (contacts.length === 0) return 'no_contacts';
-  return contacts.some(({ status }) => status === 'accepted') ? null : 'no_accepted_contact';
+  const reachableContacts = contacts.filter(isReachable);
+  if (reachableContacts.length === 0) return 'no_reachable_contact';
+  return reachableContacts.some(({ status }) => status === 'accepted')
+    ? null
+    : 'no_accepted_contact';
 }
 
 function findVoiceProblem({ voice }: ReadinessInput): ReadinessProblem | null {

@@ -5,6 +5,11 @@ export function isReachable({ emailProblem }: Pick<ContactLink, 'emailProblem'>)
   return emailProblem === null;
 }
 
+/** True when an SOS would alert no one. False while the contacts are unknown. */
+export function hasNoReachableContact(contacts: readonly ContactLink[] | null): boolean {
+  return contacts !== null && !contacts.some(isReachable);
+}
+
 /** A practice skips people who have declined. */
 export function canReceivePractice({ status }: Pick<ContactLink, 'status'>): boolean {
   return status !== 'declined';

@@ -1,17 +1,25 @@
 import type { ContactLink } from '../schemas/contact';
 import type { AlertDelivery, SosEvent } from '../schemas/sos';
 import { MINUTE_MS } from '../time';
+import { needsReminder } from './reminders';
 import type { SosPhase } from './sos-phase';
 import type { TrackedSos } from './tracked-sos';
 
 const UNSEEN_ALERT_TIMEOUT_MS = MINUTE_MS;
 
-/** `waiting`: the SOS is still on the phone. `not_alerted`: the contact was added after the alert. */
+/**
+ * `waiting`: the SOS is still on the phone. `spaced`: a daily limit delays the e-mail. `failed` is
+ * still retried, and `undelivered` is not. `not_alerted`: the contact was added after the alert.
+ */
 export type DeliveryStatus =
   | 'waiting'
   | 'sending'
+  | 'spaced'
   | 'retrying'
   | 'failed'
+  | 'undelivered'
+  | 'unknown_address'
+  | 'stopped'
   | 'push_sent'
   | 'email_sent'
   | 'seen'
@@ -22,6 +30,8 @@ export type DeliveryStatus =
 export interface ContactProgress {
   contact: ContactLink;
   status: DeliveryStatus;
+  /** When the spaced e-mail goes or, once an alert is sent, the next reminder. */
+  nextEmailAt?: number;
 }
 
 /** Returns everyone for a real SOS, and the picked contacts for a practice. */
@@ -36,7 +46,11 @@ function getDeliveryStatus(delivery: AlertDelivery): DeliveryStatus {
   const { state, channel, attempts, failureCount, seenAt } = delivery;
   if (state === 'viewed' || seenAt !== null) return 'seen';
   if (state === 'sent') return channel === 'push' ? 'push_sent' : 'email_sent';
-  if (state === 'failed') return 'failed';
+  if (state === 'failed') {
+    if (delivery.nextAttemptAt !== null) return 'failed';
+    return delivery.timedOutCount > 0 ? 'unconfirmed' : 'undelivered';
+  }
+  if (delivery.isSpaced && attempts === 0) return 'spaced';
   // `attempts` counts the attempt in flight.
   return failureCount > 0 || attempts > 1 ? 'retrying' : 'sending';
 }
@@ -51,16 +65,29 @@ function findDelivery(
   );
 }
 
-function getAlertStatus(
+function getContactProgress(
   contact: ContactLink,
   deliveries: AlertDelivery[],
   event: SosEvent | null,
-): DeliveryStatus {
+): ContactProgress {
   const alert = findDelivery(deliveries, contact, 'alert');
-  if (alert) return alert.acknowledgedAt === null ? getDeliveryStatus(alert) : 'on_the_way';
-  // A round's deliveries are created in one transaction, so none at all means not yet loaded.
-  const isAddedLater = deliveries.length > 0 || contact.createdAt > (event?.alertedAt ?? Infinity);
-  return isAddedLater ? 'not_alerted' : 'sending';
+  if (!alert) {
+    if (contact.emailProblem === 'stopped') return { contact, status: 'stopped' };
+    // A round's deliveries are created in one transaction, so none at all means not yet loaded.
+    const isAddedLater =
+      deliveries.length > 0 || contact.createdAt > (event?.alertedAt ?? Infinity);
+    return { contact, status: isAddedLater ? 'not_alerted' : 'sending' };
+  }
+  if (alert.acknowledgedAt !== null) return { contact, status: 'on_the_way' };
+
+  const status = getDeliveryStatus(alert);
+  if (status === 'undelivered') return { contact, status: contact.emailProblem ?? status };
+  if (status === 'spaced')
+    return { contact, status, nextEmailAt: alert.nextAttemptAt ?? undefined };
+  const hasReminder = alert.state === 'sent' && needsReminder(alert, contact, deliveries);
+  return hasReminder && event?.nextReminderAt
+    ? { contact, status, nextEmailAt: event.nextReminderAt }
+    : { contact, status };
 }
 
 /** Returns how far the latest alert has got to each recipient. */
@@ -74,7 +101,7 @@ export function getAlertProgress(
     if (phase === 'unsent') return { contact, status: 'waiting' };
     if (phase === 'refused') return { contact, status: 'not_alerted' };
     if (phase === 'unconfirmed') return { contact, status: 'unconfirmed' };
-    return { contact, status: getAlertStatus(contact, deliveries, event) };
+    return getContactProgress(contact, deliveries, event);
   });
 }
 
@@ -82,7 +109,8 @@ export function getAlertProgress(
 export function markAttemptsUnconfirmed(progress: ContactProgress[]): ContactProgress[] {
   return progress.map(({ contact, status }) => ({
     contact,
-    status: status === 'sending' || status === 'retrying' ? 'unconfirmed' : status,
+    status:
+      status === 'sending' || status === 'retrying' || status === 'spaced' ? 'unconfirmed' : status,
   }));
 }
 
@@ -99,6 +127,11 @@ export function getResolutionProgress(
 
 function hasSeen({ status }: ContactProgress): boolean {
   return status === 'seen' || status === 'on_the_way';
+}
+
+/** True while the server is attempting at least one of the messages. */
+export function isAnyAttempted(progress: ContactProgress[]): boolean {
+  return progress.some(({ status }) => ['sending', 'retrying', 'failed'].includes(status));
 }
 
 /** Counts only the contacts whose message a channel has accepted. */

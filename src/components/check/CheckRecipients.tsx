@@ -1,3 +1,5 @@
+import { hasNoReachableContact, isReachable } from '@domain/contacts/recipients';
+
 import { NoContactsNotice } from '@/components/contacts/NoContactsNotice';
 import { RecipientsLoadingState } from '@/components/contacts/RecipientsLoadingState';
 import { AvatarStack } from '@/components/ui/AvatarStack';
@@ -10,9 +12,9 @@ import { formatNameList } from '@/utils/format-names';
 export function CheckRecipients() {
   const contacts = useAppStore('contacts', (state) => state.contacts);
   if (!contacts) return <RecipientsLoadingState />;
-  if (contacts.length === 0) return <NoContactsNotice offersAdd />;
+  if (hasNoReachableContact(contacts)) return <NoContactsNotice offersAdd />;
 
-  const names = contacts.map(({ name }) => name);
+  const names = contacts.filter(isReachable).map(({ name }) => name);
   return (
     <Card isPadded={false}>
       <ListRow

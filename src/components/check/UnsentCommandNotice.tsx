@@ -1,3 +1,4 @@
+import { hasNoReachableContact } from '@domain/contacts/recipients';
 import type { SecurityCheck } from '@domain/schemas/check';
 
 import { Notice } from '@/components/ui/Notice';
@@ -25,7 +26,7 @@ export function UnsentCommandNotice({ check }: { check: SecurityCheck }) {
 
   function describeRisk() {
     if (isOverdue) return strings.describeMissedTime(dueTime);
-    return contacts?.length === 0
+    return hasNoReachableContact(contacts)
       ? strings.describeRiskWithoutContacts(dueTime)
       : strings.describeRisk(dueTime);
   }

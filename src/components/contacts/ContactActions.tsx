@@ -14,6 +14,7 @@ const BUTTON_STYLE = { variant: 'secondary', size: 'compact' } as const;
 
 export function ContactActions({ contact }: { contact: ContactLink }) {
   const { id, name, phone, status } = contact;
+  const acceptsEmail = contact.emailProblem !== 'stopped';
   const { functions } = useServices();
   const { callPhone, composeText } = useMessaging();
   const showToast = useToast();
@@ -22,6 +23,7 @@ export function ContactActions({ contact }: { contact: ContactLink }) {
     await functions.call('resendInvitation', { contactLinkId: id });
     showToast(CONTACT_STRINGS.describeInviting(name), 'info');
   });
+  if (!phone && !acceptsEmail) return null;
 
   return (
     <ButtonRow>
@@ -43,15 +45,17 @@ export function ContactActions({ contact }: { contact: ContactLink }) {
           />
         </>
       )}
-      <Button
-        {...BUTTON_STYLE}
-        icon="map-marker"
-        label={strings.sendLocation}
-        aria-label={strings.describeSendLocation(name)}
-        isLoading={locationMessage.isPending}
-        onPress={() => locationMessage.run([contact], null)}
-      />
-      {status !== 'accepted' && (
+      {acceptsEmail && (
+        <Button
+          {...BUTTON_STYLE}
+          icon="map-marker"
+          label={strings.sendLocation}
+          aria-label={strings.describeSendLocation(name)}
+          isLoading={locationMessage.isPending}
+          onPress={() => locationMessage.run([contact], null)}
+        />
+      )}
+      {acceptsEmail && status !== 'accepted' && (
         <Button
           {...BUTTON_STYLE}
           icon="email-outline"

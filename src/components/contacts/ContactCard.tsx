@@ -23,14 +23,21 @@ const TONE_BY_STATUS: Record<ContactStatus, Tone> = {
   removed: 'neutral',
 };
 
-function describeStatus({ status, invitationState }: ContactLink): { label: string; tone: Tone } {
+function describeStatus({ status, invitationState, emailProblem }: ContactLink): {
+  label: string;
+  tone: Tone;
+} {
+  if (emailProblem)
+    return { label: CONTACT_STRINGS.emailProblems[emailProblem].label, tone: 'danger' };
   if (status === 'invited' && invitationState === 'failed')
     return { label: CONTACT_STRINGS.undeliveredStatus, tone: 'danger' };
   return { label: CONTACT_STRINGS.statuses[status], tone: TONE_BY_STATUS[status] };
 }
 
-function describeAccess({ status, invitationState, contactUserId, shareLocation }: ContactLink) {
-  const { access } = CONTACT_STRINGS;
+function describeAccess(contact: ContactLink) {
+  const { status, invitationState, emailProblem, contactUserId, shareLocation } = contact;
+  const { access, emailProblems } = CONTACT_STRINGS;
+  if (emailProblem) return emailProblems[emailProblem].access;
   if (status === 'invited') {
     return {
       queued: access.invitationQueued,

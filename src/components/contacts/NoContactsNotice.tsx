@@ -5,7 +5,7 @@ import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { selectHasNoContacts } from '@/stores/contacts/contacts-store';
 
-/** Renders only when the user is known to have no contacts. */
+/** Renders only when the user is known to have no contact whom an SOS would reach. */
 export function NoContactsNotice({ offersAdd = false }: { offersAdd?: boolean }) {
   const navigation = useNavigation();
   const { emergencyNumber, emergencyAdvice } = useServices().town.config;

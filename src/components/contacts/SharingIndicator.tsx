@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { hasNoReachableContact } from '@domain/contacts/recipients';
 import { hasRealActiveSos, selectWatchers } from '@domain/location/watch-status';
 import type { ContactLink } from '@domain/schemas/contact';
 
@@ -23,7 +24,7 @@ export function SharingIndicator() {
   const followedWalkers = useAppStore('contacts', (state) => state.followedWalkers);
   const walkersInSos = followedWalkers?.filter(hasRealActiveSos) ?? [];
   // Below "Alex needs help", "No one will be alerted" would seem to describe Alex's SOS.
-  const hidesWarning = walkersInSos.length > 0 && contacts?.length === 0;
+  const hidesWarning = walkersInSos.length > 0 && hasNoReachableContact(contacts);
   return (
     <>
       {walkersInSos.map(({ id, ownerName }) => (
@@ -52,7 +53,7 @@ function WatcherChips({ contacts }: { contacts: ContactLink[] }) {
   const names = selectWatchers(contacts).map(({ name }) => name);
   const nameList = formatNameList(names, names.length);
 
-  if (contacts.length === 0)
+  if (names.length === 0 && hasNoReachableContact(contacts))
     return (
       <Chip icon="alert" tone="danger" label={CONTACT_STRINGS.noContacts.title} onPress={onPress} />
     );

@@ -15,7 +15,10 @@ const RING_SIZE = 56;
 
 function describeReadiness({ firstProblem, items, readyCount }: Readiness) {
   if (!firstProblem) return { title: strings.ready, subtitle: strings.readySubtitle };
-  const isAlmostReady = readyCount >= items.length - 2 && firstProblem !== 'no_contacts';
+  const isAlmostReady =
+    readyCount >= items.length - 2 &&
+    firstProblem !== 'no_contacts' &&
+    firstProblem !== 'no_reachable_contact';
   return {
     title: isAlmostReady ? strings.almostReady : strings.notReady,
     subtitle: strings.problems[firstProblem].advice,

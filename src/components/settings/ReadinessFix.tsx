@@ -33,6 +33,7 @@ export function ReadinessFix({ problem }: { problem: ReadinessProblem }) {
         return systemLinks.openAppSettings();
       case 'no_contacts':
         return navigation.navigate('ContactForm');
+      case 'no_reachable_contact':
       case 'no_accepted_contact':
         return navigation.navigate(
           'Tabs',

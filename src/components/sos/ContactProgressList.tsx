@@ -9,12 +9,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { DELIVERY_STRINGS } from '@/constants/strings/delivery';
 import { MESSAGING_STRINGS } from '@/constants/strings/messaging';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import type { Tone } from '@/constants/theme';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useAction } from '@/hooks/ui/use-action';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useNow } from '@/hooks/ui/use-now';
+import { formatDuration } from '@/utils/format-time';
 
 /** On a narrower screen, the status needs the avatar's space to stay on one line. */
 const MIN_WIDTH_WITH_AVATAR = 350;
@@ -22,8 +25,12 @@ const MIN_WIDTH_WITH_AVATAR = 350;
 const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { icon: IconName; tone: Tone }> = {
   waiting: { icon: 'cloud-off-outline', tone: 'neutral' },
   sending: { icon: 'clock-outline', tone: 'neutral' },
+  spaced: { icon: 'timer-sand', tone: 'accent' },
   retrying: { icon: 'refresh', tone: 'accent' },
   failed: { icon: 'alert-circle', tone: 'danger' },
+  undelivered: { icon: 'alert-circle', tone: 'danger' },
+  unknown_address: { icon: 'email-remove', tone: 'danger' },
+  stopped: { icon: 'email-off', tone: 'danger' },
   push_sent: { icon: 'check', tone: 'info' },
   email_sent: { icon: 'check', tone: 'info' },
   seen: { icon: 'check-all', tone: 'success' },
@@ -56,7 +63,13 @@ export function ContactProgressList({ title, progress, ...textProps }: ContactPr
   );
 }
 
-function ContactProgressRow({ contact, status, textBody, getLiveLink }: ContactProgressRowProps) {
+function ContactProgressRow({
+  contact,
+  status,
+  nextEmailAt,
+  textBody,
+  getLiveLink,
+}: ContactProgressRowProps) {
   const { callPhone, composeText } = useMessaging();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
@@ -65,7 +78,7 @@ function ContactProgressRow({ contact, status, textBody, getLiveLink }: ContactP
     const url = await getLiveLink?.(contact.id);
     composeText([number], url ? MESSAGING_STRINGS.appendLiveLink(textBody, url) : textBody);
   });
-  const statusLabel = SOS_STRINGS.deliveryStatuses[status];
+  const statusLabel = DELIVERY_STRINGS.statuses[status];
   // The screen's title already announces these two.
   const isInitialStatus = status === 'waiting' || status === 'sending';
   useAnnouncement(isInitialStatus ? null : `${name}: ${statusLabel}`);
@@ -75,7 +88,11 @@ function ContactProgressRow({ contact, status, textBody, getLiveLink }: ContactP
       title={name}
       leading={hasRoomForAvatar ? <Avatar name={name} size={40} /> : undefined}
       subtitle={
-        <Badge label={statusLabel} {...APPEARANCE_BY_STATUS[status]} style={styles.badge} />
+        nextEmailAt ? (
+          <NextEmailBadge status={status} nextEmailAt={nextEmailAt} />
+        ) : (
+          <Badge label={statusLabel} {...APPEARANCE_BY_STATUS[status]} style={styles.badge} />
+        )
       }
       trailing={
         phone && (
@@ -96,6 +113,20 @@ function ContactProgressRow({ contact, status, textBody, getLiveLink }: ContactP
         )
       }
     />
+  );
+}
+
+function NextEmailBadge({ status, nextEmailAt }: { status: DeliveryStatus; nextEmailAt: number }) {
+  const duration = formatDuration(nextEmailAt - useNow());
+  const { describeReminder, describeSpacedEmail } = DELIVERY_STRINGS;
+  return status === 'spaced' ? (
+    <Badge
+      label={describeSpacedEmail(duration)}
+      {...APPEARANCE_BY_STATUS.spaced}
+      style={styles.badge}
+    />
+  ) : (
+    <Badge label={describeReminder(duration)} icon="refresh" tone="accent" style={styles.badge} />
   );
 }
 

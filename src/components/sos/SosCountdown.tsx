@@ -2,6 +2,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { hasNoReachableContact, isReachable } from '@domain/contacts/recipients';
+
 import { Button } from '@/components/ui/Button';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Stack } from '@/components/ui/Stack';
@@ -26,9 +28,10 @@ function useOutcomeText({ recipients, isPractice }: SosView): string {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const strings = SOS_STRINGS.countdown;
   if (recipients?.length === 0) return strings.noRecipients;
+  if (hasNoReachableContact(recipients)) return strings.noReachableRecipients;
   if (!isOnline) return strings.offline;
   if (!recipients) return strings.unknownRecipients;
-  const names = formatContactNames(recipients);
+  const names = formatContactNames(recipients.filter(isReachable));
   if (isPractice) return SOS_STRINGS.practice.describeRecipients(names);
   return hasFix
     ? strings.describeRecipients(names)

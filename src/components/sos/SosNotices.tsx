@@ -1,3 +1,5 @@
+import { hasNoReachableContact } from '@domain/contacts/recipients';
+
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { OtherPhoneNotice } from '@/components/contacts/OtherPhoneNotice';
 import { Notice } from '@/components/ui/Notice';
@@ -12,6 +14,7 @@ import { canLocate } from '@/stores/permissions-store';
 export function SosNotices({ view }: { view: SosView }) {
   const { emergencyNumber } = useServices().town.config;
   const { notices } = SOS_STRINGS;
+  const { describeMessage, describeUnreachable } = notices.noContacts;
   const cause = view.cause && notices[view.cause];
   useAnnouncement(cause?.title);
 
@@ -19,11 +22,15 @@ export function SosNotices({ view }: { view: SosView }) {
     <>
       <SignedOutNotice />
       {cause && <Notice tone="warning" {...cause} />}
-      {view.recipients?.length === 0 && (
+      {hasNoReachableContact(view.recipients) && (
         <Notice
           tone="danger"
           title={notices.noContacts.title}
-          message={notices.noContacts.describeMessage(emergencyNumber)}
+          message={
+            view.recipients?.length === 0
+              ? describeMessage(emergencyNumber)
+              : describeUnreachable(emergencyNumber)
+          }
         />
       )}
       {view.phase === 'active' && !view.isPractice && <OtherPhoneNotice />}

@@ -1,13 +1,15 @@
-import { countReached, isAlertUnseen } from '@domain/sos/delivery-progress';
+import { countReached, isAlertUnseen, isAnyAttempted } from '@domain/sos/delivery-progress';
 import { isUnsent } from '@domain/sos/sos-phase';
 
 import { Notice } from '@/components/ui/Notice';
+import { DELIVERY_STRINGS } from '@/constants/strings/delivery';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useLiveLinks } from '@/hooks/sos/use-live-links';
 import { useSosText } from '@/hooks/sos/use-sos-text';
 import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useNow } from '@/hooks/ui/use-now';
+import { formatDuration } from '@/utils/format-time';
 
 import { ContactProgressList } from './ContactProgressList';
 import { TextEveryoneButton } from './TextEveryoneButton';
@@ -23,16 +25,32 @@ export function SosRecipients({ view }: { view: SosView }) {
 
   const reachedCount = countReached(progress);
   const { name, phone } = recipients?.find((contact) => contact.phone) ?? {};
+  const spacedUntil = progress.find(({ status }) => status === 'spaced')?.nextEmailAt;
 
   function getTitle() {
     if (reachedCount > 0) return strings.describeAlertedCount(reachedCount, progress.length);
     if (progress.some(({ status }) => status === 'unconfirmed')) return strings.unconfirmed;
-    return isUnsent(phase) ? strings.waiting : strings.describeAlerting(progress.length);
+    if (isUnsent(phase)) return strings.waiting;
+    if (spacedUntil) return DELIVERY_STRINGS.spacedTitle;
+    return isAnyAttempted(progress)
+      ? strings.describeAlerting(progress.length)
+      : DELIVERY_STRINGS.noneReachedTitle;
   }
 
   return (
     <>
-      {isAlertUnseen(progress, event, now) && (
+      {spacedUntil && (
+        <>
+          <Notice
+            tone="warning"
+            icon="timer-sand"
+            title={DELIVERY_STRINGS.spacedNotice.describeTitle(formatDuration(spacedUntil - now))}
+            message={DELIVERY_STRINGS.spacedNotice.message}
+          />
+          <TextEveryoneButton view={view} />
+        </>
+      )}
+      {!spacedUntil && isAlertUnseen(progress, event, now) && (
         <Notice
           tone="danger"
           icon="phone-alert"
@@ -52,7 +70,7 @@ export function SosRecipients({ view }: { view: SosView }) {
         getLiveLink={getLiveLink}
       />
       {/* While the SOS is unsent, TextFallbackCard offers this. */}
-      {!isUnsent(phase) && <TextEveryoneButton view={view} />}
+      {!isUnsent(phase) && !spacedUntil && <TextEveryoneButton view={view} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { hasNoReachableContact } from '@domain/contacts/recipients';
 import { getLocationStatus } from '@domain/sos/location-status';
 
 import { ERROR_STRINGS } from '@/constants/strings/errors';
@@ -40,7 +41,7 @@ export function SosSubtitle({
   if (phase === 'unsent' && !canRunInBackground) return subtitles.keepOpen;
   if (phase === 'unsent') return isOnline ? subtitles.unreachable : subtitles.offline;
   if (isPractice) return SOS_STRINGS.practice.subtitle;
-  if (recipients?.length === 0) return subtitles.noContacts;
+  if (hasNoReachableContact(recipients)) return subtitles.noContacts;
   if (isSessionExpired) return SESSION_STRINGS.expired.sosSubtitle;
   if (isOtherPhonePublishing) return SESSION_STRINGS.otherPhone.sosSubtitle;
   if (!isOnline) return SOS_STRINGS.location.offline;

@@ -119,7 +119,7 @@ export const CHECK_STRINGS = {
     describeRunningCheck: (time: string) => `Your security check already runs until ${time}`,
     enabledHint: 'Starts a check for the walking time plus a margin',
     offlineHint: 'Needs a connection',
-    noContactsHint: 'No one will be alerted: you have no contacts',
+    noContactsHint: 'No one will be alerted: you have no contacts we can reach',
     composeNote: (destination: string) => `Walking to ${destination}`,
     startFailed: 'The check didn’t start. Try again, or switch it off to walk without one.',
   },

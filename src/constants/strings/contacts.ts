@@ -1,8 +1,13 @@
+function describeAlerted(count: number, reachableCount: number): string {
+  if (reachableCount === count) return count === 1 ? 'alerted' : 'all are alerted';
+  return reachableCount === 0 ? 'no one is alerted' : `only ${reachableCount} alerted`;
+}
+
 export const CONTACT_STRINGS = {
   title: 'Contacts',
   emptySubtitle: 'People who hear from you in an SOS',
-  describeCount: (count: number, maxCount: number) =>
-    `${count} of ${maxCount} · ${count === 1 ? 'alerted' : 'all are alerted'} in an SOS`,
+  describeCount: (count: number, maxCount: number, reachableCount: number) =>
+    `${count} of ${maxCount} · ${describeAlerted(count, reachableCount)} in an SOS`,
   watchingSubtitle: 'People who chose you as a contact',
   sections: { label: 'Contact lists', mine: 'My contacts', watching: 'Watching' },
   add: 'Add contact',
@@ -25,6 +30,13 @@ export const CONTACT_STRINGS = {
 
   statuses: { invited: 'Invited', accepted: 'Accepted', declined: 'Declined', removed: 'Removed' },
   undeliveredStatus: 'Not sent',
+  emailProblems: {
+    stopped: { label: 'Stopped', access: 'Stopped all your e-mails. Won’t be alerted in an SOS.' },
+    unknown_address: {
+      label: 'No such address',
+      access: 'Won’t get your SOS e-mail. Tap to correct the address.',
+    },
+  },
   access: {
     always: 'Can see you all the time',
     sosOnly: 'Sees you only in an SOS',

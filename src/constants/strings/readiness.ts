@@ -33,6 +33,11 @@ const PROBLEMS: Record<ReadinessProblem, { advice: string; consequence: string; 
     consequence: 'No one will be alerted.',
     fix: 'Add contact',
   },
+  no_reachable_contact: {
+    advice: 'Check your contacts',
+    consequence: 'No one will be alerted, because your e-mails reach none of them.',
+    fix: 'See contacts',
+  },
   no_accepted_contact: {
     advice: 'Ask a contact to accept',
     consequence: 'They get your SOS by e-mail, but can’t follow you until they accept.',

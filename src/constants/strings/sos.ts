@@ -1,4 +1,3 @@
-import type { DeliveryStatus } from '@domain/sos/delivery-progress';
 import type { SosPhase } from '@domain/sos/sos-phase';
 
 import { preventLineBreaks } from '@/utils/prevent-line-breaks';
@@ -37,6 +36,8 @@ export const SOS_STRINGS = {
     offline: 'No signal. Your contacts can’t be alerted until you reconnect.',
     unknownRecipients: 'Your contacts will be alerted.',
     noRecipients: 'No one will be alerted, because you have no contacts.',
+    noReachableRecipients:
+      'No one will be alerted, because your e-mails reach none of your contacts.',
     describeSecondsLeft: (count: number) =>
       count === 1 ? '1 second left' : `${count} seconds left`,
     describeAnnouncement: (title: string) => `${title}. You have 5 seconds to cancel.`,
@@ -85,6 +86,8 @@ export const SOS_STRINGS = {
       title: 'No one will be alerted',
       describeMessage: (number: string) =>
         `You have no contacts. If you’re in danger, call ${number}.`,
+      describeUnreachable: (number: string) =>
+        `Your e-mails reach none of your contacts. Text them, or call ${number}.`,
     },
     unseen: {
       title: 'No one has seen it yet',
@@ -107,18 +110,6 @@ export const SOS_STRINGS = {
     alertAgain: 'Alert everyone again',
     alertingAgain: 'New alert not sent yet',
   },
-  deliveryStatuses: {
-    waiting: 'Waiting',
-    sending: 'Sending',
-    retrying: 'Retrying',
-    failed: 'Failed, retrying',
-    push_sent: 'Sent to app',
-    email_sent: 'E-mail sent',
-    seen: 'Seen',
-    on_the_way: 'On the way',
-    not_alerted: 'Not alerted',
-    unconfirmed: 'Not confirmed',
-  } satisfies Record<DeliveryStatus, string>,
   textCard: {
     title: 'Send a text instead',
     subtitle: 'Texts often get through when data can’t.',
@@ -197,6 +188,7 @@ export const SOS_STRINGS = {
       location: { title: 'No location is shared', subtitle: 'And no one calls the police' },
     },
     pickTitle: 'Who should get the test?',
+    declinedNote: 'People who have declined don’t get tests.',
     start: 'Start the test',
     pickFirst: 'Pick at least one contact',
     empty: {

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 
+import { isReachable } from '@domain/contacts/recipients';
 import { MAX_CONTACT_COUNT } from '@domain/limits';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
@@ -20,6 +21,10 @@ const { sections } = CONTACT_STRINGS;
 export function ContactsScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'Contacts'>) {
   const rootNavigation = useNavigation();
   const contactCount = useAppStore('contacts', (state) => state.contacts?.length ?? 0);
+  const reachableCount = useAppStore(
+    'contacts',
+    (state) => state.contacts?.filter(isReachable).length ?? 0,
+  );
   const watchingCount = useAppStore(
     'contacts',
     (state) => (state.followedWalkers?.length ?? 0) + state.invitations.length,
@@ -30,7 +35,7 @@ export function ContactsScreen({ navigation, route }: BottomTabScreenProps<TabPa
   function getSubtitle() {
     if (section === 'watching') return CONTACT_STRINGS.watchingSubtitle;
     return contactCount > 0
-      ? CONTACT_STRINGS.describeCount(contactCount, MAX_CONTACT_COUNT)
+      ? CONTACT_STRINGS.describeCount(contactCount, MAX_CONTACT_COUNT, reachableCount)
       : CONTACT_STRINGS.emptySubtitle;
   }
 

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { canReceivePractice } from '@domain/contacts/recipients';
+
 import { LinksLoadingState } from '@/components/contacts/LinksLoadingState';
 import { SelectableRow } from '@/components/sos/SelectableRow';
 import { SosButton } from '@/components/sos/SosButton';
@@ -19,12 +21,14 @@ import type { StackScreenProps } from '@/types/navigation';
 const strings = SOS_STRINGS.practice;
 
 export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'>) {
-  const contacts = useAppStore('contacts', (state) => state.contacts);
+  const allContacts = useAppStore('contacts', (state) => state.contacts);
+  const contacts = allContacts?.filter(canReceivePractice);
+  const hasDeclinedContact = allContacts?.length !== contacts?.length;
   const startPractice = useAppStore('sos', (state) => state.startPractice);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   // A contact may be removed on another phone after being picked.
   const recipientIds = pickedIds.filter((id) => contacts?.some((contact) => contact.id === id));
-  const hasContacts = contacts !== null && contacts.length > 0;
+  const hasContacts = contacts !== undefined && contacts.length > 0;
 
   function toggleContact(id: string) {
     setPickedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
@@ -83,6 +87,11 @@ export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'
             />
           ))}
         </ListGroup>
+      )}
+      {hasDeclinedContact && (
+        <Text variant="caption" color="textSecondary">
+          {strings.declinedNote}
+        </Text>
       )}
     </Screen>
   );

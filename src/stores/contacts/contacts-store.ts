@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasOutdatedProfile } from '@domain/contacts/link-profile';
+import { hasNoReachableContact } from '@domain/contacts/recipients';
 import { getAlertKey } from '@domain/location/watch-status';
 import type { ContactLink, SosSummary } from '@domain/schemas/contact';
 
@@ -122,7 +123,7 @@ export function createContactsStore(
   return store;
 }
 
-/** False while the contacts are unknown. */
+/** True when an SOS would alert no one. False while the contacts are unknown. */
 export function selectHasNoContacts({ contacts }: ContactsState): boolean {
-  return contacts?.length === 0;
+  return hasNoReachableContact(contacts);
 }

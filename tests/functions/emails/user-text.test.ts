@@ -18,14 +18,15 @@ async function exerciseEveryMessage(): Promise<string[]> {
   });
   const invitationPath = findPagePath('invitation');
   const pages = [await readPage(invitationPath)];
-  for (const response of ['accept', 'decline']) {
-    await postResponse(invitationPath, response);
-    pages.push(await readPage(invitationPath));
-  }
+  await postResponse(invitationPath, 'accept');
+  pages.push(await readPage(invitationPath));
 
   const practice = await raiseSos({ practiceContactLinkIds: [contactLinkId] });
   pages.push(await readPage(findPagePath('sos')));
   await practice.resolveSos();
+
+  await postResponse(invitationPath, 'decline');
+  pages.push(await readPage(invitationPath));
 
   const sos = await raiseSos();
   await server.firestore.doc(`sosEvents/${sos.sosId}`).update({ note: USER_TEXT });

@@ -1,5 +1,7 @@
 import { assessReadiness } from '@domain/account/readiness';
 
+import { buildContactLink } from '../../../support/builders';
+
 const LOCATION = {
   foreground: 'granted',
   background: 'granted',
@@ -9,7 +11,7 @@ const LOCATION = {
 const READY_INPUT = {
   location: LOCATION,
   hasNotificationPermission: true,
-  contacts: [{ status: 'accepted' }],
+  contacts: [buildContactLink()],
   isEmailVerified: true,
   voice: null,
 };
@@ -24,7 +26,13 @@ it.each([
   ['background_denied', { location: { ...LOCATION, background: 'blocked' } }],
   ['notifications_denied', { hasNotificationPermission: false }],
   ['no_contacts', { contacts: [] }],
-  ['no_accepted_contact', { contacts: [{ status: 'invited' }, { status: 'declined' }] }],
+  [
+    'no_accepted_contact',
+    {
+      contacts: [buildContactLink({ status: 'invited' }), buildContactLink({ status: 'declined' })],
+    },
+  ],
+  ['no_reachable_contact', { contacts: [buildContactLink({ emailProblem: 'unknown_address' })] }],
   ['email_unverified', { isEmailVerified: false }],
 ])('finds %s', (firstProblem, changes) => {
   expect(assessReadiness({ ...READY_INPUT, ...changes })).toMatchObject({

@@ -21,7 +21,9 @@ describe('getAlertProgress', () => {
     ['retrying', { state: 'queued', attempts: 2 }],
     ['retrying', { state: 'queued', attempts: 1, failureCount: 1 }],
     ['seen', { state: 'queued', alertRound: 2, seenAt: START_TIME }],
-    ['failed', { state: 'failed' }],
+    ['failed', { state: 'failed', nextAttemptAt: START_TIME }],
+    ['undelivered', { state: 'failed' }],
+    ['unconfirmed', { state: 'failed', timedOutCount: 3 }],
     ['push_sent', { state: 'sent', channel: 'push' }],
     ['email_sent', { state: 'sent', channel: 'email' }],
     ['seen', { state: 'viewed' }],
@@ -50,6 +52,28 @@ describe('getAlertProgress', () => {
   it('gives not_alerted for a first contact who was added after the alert', () => {
     const contact = { ...MUM, createdAt: START_TIME + 1 };
     expect(getAlertProgress('active', [contact], [], event)[0]?.status).toBe('not_alerted');
+  });
+});
+
+describe('the next reminder', () => {
+  const remindingEvent = buildSosEvent({ nextReminderAt: START_TIME + 120_000 });
+  const priyaOnTheWay = buildDelivery({ contactLinkId: PRIYA.id, acknowledgedAt: START_TIME });
+
+  it('is given for a sent alert that is unseen', () => {
+    expect(getAlertProgress('active', [MUM], [buildDelivery()], remindingEvent)).toEqual([
+      { contact: MUM, status: 'email_sent', nextEmailAt: START_TIME + 120_000 },
+    ]);
+  });
+
+  it.each([
+    ['the contact has seen it', MUM, [buildDelivery({ seenAt: START_TIME })]],
+    ['the contact has declined', { ...MUM, status: 'declined' as const }, [buildDelivery()]],
+    ['another contact is on the way', MUM, [buildDelivery(), priyaOnTheWay]],
+    ['the SOS is past the daily limit', MUM, [buildDelivery({ hasReminders: false })]],
+  ])('is not given when %s', (_description, contact, deliveries) => {
+    const [progress] = getAlertProgress('active', [contact], deliveries, remindingEvent);
+
+    expect(progress?.nextEmailAt).toBeUndefined();
   });
 });
 
