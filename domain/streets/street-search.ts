@@ -36,7 +36,7 @@ export interface SearchOptions {
 }
 
 const NO_ARC = -1;
-const JUNCTIONS_PER_STEP = 500;
+const JUNCTIONS_PER_STEP = 100;
 
 /** Returns the distance from `position` to the end of `arc`, which lies on the position's edge. */
 export function getDistanceToArcEndM(position: StreetPosition, arc: Arc): number {
