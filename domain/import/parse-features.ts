@@ -29,7 +29,7 @@ export interface ParsedRow {
   /** The feature that an export's row names. */
   featureId?: string;
   /** Set when the position comes from the place search, and so needs confirming. */
-  lookUp?: { address: string; placeName: string };
+  lookUp?: { address: string; placeName: string; isStreetOnly: boolean };
 }
 
 export interface RejectedRow {
@@ -72,7 +72,10 @@ function createAddressLocator(mapping: ColumnMapping, findPlace: ParseOptions['f
     const [firstPart = address] = address.split(',', 1);
     const place = findPlace(address) ?? findPlace(firstPart) ?? findPlace(name);
     if (!place) throw new ImportError(importMessages.addressNotFound(address));
-    return { position: place, lookUp: { address, placeName: place.name } };
+    return {
+      position: place,
+      lookUp: { address, placeName: place.name, isStreetOnly: place.category === 'street' },
+    };
   };
 }
 

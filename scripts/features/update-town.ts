@@ -36,7 +36,7 @@ function formatConflict({ kind, mapFields, fieldNames, lookUp }: ImportConflict)
     edited: `the map and the file differ in ${fieldNames.join(', ')}`,
     gone: 'an editor changed it, and it has left the file',
     deleted: 'an editor deleted it, and its row has changed',
-    located: `${lookUp?.address} was found at ${lookUp?.placeName}`,
+    located: `${lookUp?.address} was found ${lookUp?.isStreetOnly ? 'only as the street' : 'at'} ${lookUp?.placeName}`,
   };
   return `Needs a decision: ${formatFeature(mapFields)}: ${reasons[kind]}`;
 }

@@ -36,6 +36,9 @@ function describeEdit(fieldNames: readonly FieldName[], isActive: boolean): stri
 
 function describeConflict(conflict: ImportConflict, editorName: string | null): string {
   const { kind, lookUp, fieldNames, mapFields, defaultChoice } = conflict;
+  if (lookUp?.isStreetOnly) {
+    return `For “${lookUp.address}”, only ${lookUp.placeName} was found. Move its pin after importing.`;
+  }
   if (lookUp)
     return `The row has no position. “${lookUp.address}” was found at ${lookUp.placeName}.`;
   const author = editorName ?? EDITOR_STRINGS.authors.unknown;

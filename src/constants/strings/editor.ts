@@ -72,7 +72,7 @@ export const EDITOR_STRINGS = {
   typeNouns: TYPE_NOUNS,
   offline: 'You can look around, but changes can’t be saved until you’re back online.',
   notSaved: 'Not saved',
-  authors: { you: 'you', operator: 'the operator', unknown: 'an editor' },
+  authors: { you: 'you', operator: 'the operator', unknown: 'another editor' },
   fields: { labels: FIELD_LABELS, active: 'Active', inactive: 'Inactive', empty: 'none' },
   conflict: {
     title: 'Changed while you were editing',
