@@ -54,10 +54,11 @@ test('no reachable contact', async ({ openApp, server }) => {
 
   await pressSos(page);
   await server.advanceClock(5_000);
-  await captureWhenShown(page, 'Stopped your e-mails', 'sos-unreachable');
+  await captureWhenShown(page, 'Stopped e-mails', 'sos-unreachable');
 });
 
-test('the practice limit', async ({ openApp, server }) => {
+test('the practice limit', async ({ openApp, server, consoleProblems }) => {
+  consoleProblems.allowMessage(/The daily limit for practice/);
   const alex = await createUser('Alex');
   const mum = await createContact(alex, 'Mum');
   await createContact(alex, 'Priya', { status: 'declined' });

@@ -126,7 +126,7 @@ function NextEmailBadge({ status, nextEmailAt }: { status: DeliveryStatus; nextE
       style={styles.badge}
     />
   ) : (
-    <Badge label={describeReminder(duration)} icon="refresh" tone="accent" style={styles.badge} />
+    <Badge label={describeReminder(duration)} tone="accent" style={styles.badge} />
   );
 }
 

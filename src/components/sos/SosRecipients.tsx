@@ -47,7 +47,7 @@ export function SosRecipients({ view }: { view: SosView }) {
             title={DELIVERY_STRINGS.spacedNotice.describeTitle(formatDuration(spacedUntil - now))}
             message={DELIVERY_STRINGS.spacedNotice.message}
           />
-          <TextEveryoneButton view={view} />
+          <TextEveryoneButton view={view} isPrimary />
         </>
       )}
       {!spacedUntil && isAlertUnseen(progress, event, now) && (

@@ -6,14 +6,14 @@ import type { SosView } from '@/hooks/sos/use-sos-view';
 import { getPhones } from '@/services/sos/sos-text';
 
 /** A group text holds no live link, because each link is one contact's own. */
-export function TextEveryoneButton({ view }: { view: SosView }) {
+export function TextEveryoneButton({ view, isPrimary }: { view: SosView; isPrimary?: boolean }) {
   const { composeText } = useMessaging();
   const { body } = useSosText(view.isPractice);
   const phones = getPhones(view.recipients ?? []);
   if (phones.length === 0) return null;
   return (
     <Button
-      variant="secondary"
+      variant={isPrimary ? 'primary' : 'secondary'}
       icon="message-text"
       label={MESSAGING_STRINGS.textEveryone}
       onPress={() => composeText(phones, body)}

@@ -12,7 +12,7 @@ export const DELIVERY_STRINGS = {
     failed: 'Failed, retrying',
     undelivered: 'Not delivered',
     unknown_address: 'No such address',
-    stopped: 'Stopped your e-mails',
+    stopped: 'Stopped e-mails',
     push_sent: 'Sent to app',
     email_sent: 'E-mail sent',
     seen: 'Seen',

@@ -42,7 +42,7 @@ describe('the SOS screen', () => {
     await renderDeliveries([MUM, STOPPED_PRIYA, UNKNOWN_TOM], [buildDelivery(), tomDelivery]);
 
     expect(screen.getByText('1 of 3 contacts alerted')).toBeOnTheScreen();
-    expect(screen.getByText('Stopped your e-mails')).toBeOnTheScreen();
+    expect(screen.getByText('Stopped e-mails')).toBeOnTheScreen();
     expect(screen.getByText('No such address')).toBeOnTheScreen();
   });
 
