@@ -61,9 +61,9 @@ export const CHECK_STRINGS = {
 
   unsent: {
     titles: {
-      confirm: '“I’m OK” not sent, retrying',
-      cancel: 'Not cancelled yet, retrying',
-      extend: 'Not extended yet, retrying',
+      confirm: '“I’m OK” not confirmed, retrying',
+      cancel: 'Cancel not confirmed, retrying',
+      extend: 'Extension not confirmed, retrying',
     },
     describeRisk: (time: string) =>
       `Your contacts will be alerted at ${time} unless this gets through.`,
@@ -131,7 +131,7 @@ export const CHECK_STRINGS = {
     earlyReminderTitle: 'Your security check ends soon',
     describeReminder: (time: string) =>
       `Open Waylight and answer before ${time}, or an SOS starts.`,
-    unsentTitle: 'Your answer hasn’t got through',
+    unsentTitle: 'Your answer isn’t confirmed',
     describeUnsent: (time: string) => `Find a connection before ${time}, or an SOS starts.`,
     signedOut: {
       describeReminder: (time: string) => `Sign in and answer before ${time}, or an SOS starts.`,

@@ -72,7 +72,7 @@ export const SOS_STRINGS = {
   notices: {
     cancel_too_late: {
       title: 'Your cancel didn’t get through in time',
-      message: 'Your SOS started before it reached us. If you’re safe, hold “I’m safe”.',
+      message: 'By the time it arrived, your SOS had started. If you’re safe, hold “I’m safe”.',
     },
     newer_trigger: {
       title: 'Your SOS is still active',
@@ -142,7 +142,7 @@ export const SOS_STRINGS = {
     unconfirmed: 'Not confirmed yet.',
     offline: 'No signal. We’ll keep trying.',
     cancelling: 'Until it does, your contacts may still be alerted.',
-    resolving: 'Your contacts haven’t been told yet.',
+    resolving: 'Your contacts may not have been told yet.',
     resolvingUnsent: 'If your SOS did get through, your contacts will be told that you’re safe.',
     pendingTitle: 'Waiting to get through',
     cancelled: {

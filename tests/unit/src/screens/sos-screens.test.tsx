@@ -209,13 +209,13 @@ describe('an active SOS', () => {
     expect(getHeading('SOS ended')).toBeVisible();
   });
 
-  it('says that contacts have not been told when it is ended offline', async () => {
+  it('says that contacts may not have been told when it is ended offline', async () => {
     const { services } = await renderActiveSos();
     await updateApp(() => setConnected(services, false));
 
     await endWithScreenReader();
 
-    expect(screen.getByText('Your contacts haven’t been told yet.')).toBeVisible();
+    expect(screen.getByText('Your contacts may not have been told yet.')).toBeVisible();
   });
 });
 

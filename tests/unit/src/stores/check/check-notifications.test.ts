@@ -70,11 +70,11 @@ describe('the reminder', () => {
     expect(getReminder(app)).toBeUndefined();
   });
 
-  it('says so when an answer has not got through', async () => {
+  it('says so when a command is unacknowledged', async () => {
     const app = await launchWithCheck();
 
     await submitCheckCommand(app, 'confirm');
 
-    expect(getReminder(app)).toMatchObject({ title: 'Your answer hasn’t got through' });
+    expect(getReminder(app)).toMatchObject({ title: 'Your answer isn’t confirmed' });
   });
 });
