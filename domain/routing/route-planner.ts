@@ -5,7 +5,7 @@ import { runAllSteps, type Steps } from '../incremental-task';
 import type { RoutePlan } from '../schemas/route';
 import { tracePath } from '../streets/street-path';
 import { createScoredCandidates, createUnscoredCandidate } from './route-candidate';
-import { selectRoutes } from './route-selection';
+import { selectRoutesInSteps } from './route-selection';
 import type { SafetyNetwork } from './safety-network';
 import { SAMPLE_INTERVAL_M } from './scoring';
 import { requireShortestPath, snapEndpoint } from './shortest-route';
@@ -33,7 +33,7 @@ export function* planRoutesInSteps(
     yield;
     const viaPaths = yield* findViaPathsInSteps(network, start, end, shortest.path.lengthM);
     yield;
-    const routes = selectRoutes(network, shortest, viaPaths);
+    const routes = yield* selectRoutesInSteps(network, shortest, viaPaths);
     // A destination just inside the boundary may be reached entirely along streets outside it.
     if (routes.some(({ samples }) => samples.some((sample) => sample.isInside))) {
       yield;

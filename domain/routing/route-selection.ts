@@ -1,3 +1,4 @@
+import type { Steps } from '../incremental-task';
 import type { StreetGraph } from '../streets/street-graph';
 import {
   listPathLegs,
@@ -44,6 +45,7 @@ export interface ScoredRoute extends TracedRoute {
 const MAX_ROUTE_COUNT = 3;
 /** Bounds the work spent on a pair that has few real alternatives. */
 const MAX_CANDIDATE_COUNT = 200;
+const CANDIDATES_PER_STEP = 10;
 /** The share of a route that must be away from each other one. A safer route needs less. */
 const MIN_SECOND_ROUTE_DISTINCT_RATIO = 0.1;
 const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
@@ -146,11 +148,11 @@ function omitOverratedRoutes(routes: readonly ScoredRoute[], shortest: ScoredRou
 }
 
 /** Returns up to three of `shortestPath` and `candidates` that clearly differ, safest first. */
-export function selectRoutes(
+export function* selectRoutesInSteps(
   network: SafetyNetwork,
   shortestPath: TracedPath,
   candidates: Iterable<StreetPath>,
-): ScoredRoute[] {
+): Steps<ScoredRoute[]> {
   const { graph } = network;
   const shortestM = shortestPath.path.lengthM;
   const shortest = scoreRoute(network, addShape(shortestPath), shortestM);
@@ -167,6 +169,7 @@ export function selectRoutes(
 
   for (const path of candidates) {
     if (++candidateCount > MAX_CANDIDATE_COUNT) break;
+    if (candidateCount % CANDIDATES_PER_STEP === 0) yield;
     const candidate = traceDistinctRoute(graph, path, selected, getMinDistinctRatio(path));
     if (!candidate || measureHairpinM(candidate.shape, maxHairpinM) > maxHairpinM) continue;
 
