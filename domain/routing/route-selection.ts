@@ -54,7 +54,7 @@ const UNSHARED_EDGE_MARGIN = 1.4;
 /** A smaller difference in isolated metres does not tell two routes apart. */
 const MIN_ISOLATION_DIFFERENCE_M = 20;
 /** A walker cuts a longer hairpin, unless the shortest route shows that it cannot be avoided. */
-const MAX_HAIRPIN_M = 20;
+const MAX_HAIRPIN_M = 30;
 
 function addShape(traced: TracedPath): TracedRoute {
   return { traced, shape: createRouteShape(traced.line, traced.offsetsM) };
@@ -156,7 +156,7 @@ export function* selectRoutesInSteps(
   const { graph } = network;
   const shortestM = shortestPath.path.lengthM;
   const shortest = scoreRoute(network, addShape(shortestPath), shortestM);
-  const maxHairpinM = measureHairpinM(shortest.shape, MAX_HAIRPIN_M) + SHAPE_INTERVAL_M;
+  const maxHairpinM = Math.max(MAX_HAIRPIN_M, measureHairpinM(shortest.shape) + SHAPE_INTERVAL_M);
   let selected = [shortest];
   let candidateCount = 0;
 
@@ -171,7 +171,7 @@ export function* selectRoutesInSteps(
     if (++candidateCount > MAX_CANDIDATE_COUNT) break;
     if (candidateCount % CANDIDATES_PER_STEP === 0) yield;
     const candidate = traceDistinctRoute(graph, path, selected, getMinDistinctRatio(path));
-    if (!candidate || measureHairpinM(candidate.shape, maxHairpinM) > maxHairpinM) continue;
+    if (!candidate || measureHairpinM(candidate.shape) > maxHairpinM) continue;
 
     selected = omitOverratedRoutes(
       [...selected, scoreRoute(network, candidate, shortestM)],

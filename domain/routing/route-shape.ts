@@ -8,8 +8,9 @@ export interface RouteShape {
 }
 
 export const SHAPE_INTERVAL_M = 10;
-/** Walking round three sides of a square block is 3 times the distance between its ends. */
-const HAIRPIN_LENGTH_RATIO = 4;
+/** A wider bend goes round a block or an obstacle. */
+const MAX_HAIRPIN_WIDTH_M = 40;
+const HAIRPIN_LENGTH_RATIO = 3;
 /** The two pavements of one street are within this distance, and count as the same way. */
 const SAME_WAY_DISTANCE_M = 30;
 
@@ -42,19 +43,20 @@ export function passesNear(
 }
 
 /**
- * Returns the most by which a part of the route is longer than 4 times the distance between its ends,
- * or `minExcessM` when that is greater.
+ * Among the parts of the route that end within 40 m of their start, returns the most by which one is
+ * longer than 3 times that distance.
  */
-export function measureHairpinM({ points, metresPerLon }: RouteShape, minExcessM: number): number {
-  const maxGainPerPointM = (1 + HAIRPIN_LENGTH_RATIO) * SHAPE_INTERVAL_M;
-  let maxExcessM = minExcessM;
+export function measureHairpinM({ points, metresPerLon }: RouteShape): number {
+  let maxExcessM = 0;
   points.forEach((point, startIndex) => {
-    let index = startIndex + Math.ceil(maxExcessM / SHAPE_INTERVAL_M);
+    let index = startIndex + 1;
     while (index < points.length) {
       const gapM = measureGapM(metresPerLon, point, points[index]!);
-      const excessM = (index - startIndex) * SHAPE_INTERVAL_M - HAIRPIN_LENGTH_RATIO * gapM;
-      maxExcessM = Math.max(maxExcessM, excessM);
-      index += 1 + Math.floor((maxExcessM - excessM) / maxGainPerPointM);
+      if (gapM <= MAX_HAIRPIN_WIDTH_M) {
+        const walkedM = (index - startIndex) * SHAPE_INTERVAL_M;
+        maxExcessM = Math.max(maxExcessM, walkedM - HAIRPIN_LENGTH_RATIO * gapM);
+      }
+      index += Math.max(1, Math.ceil((gapM - MAX_HAIRPIN_WIDTH_M) / SHAPE_INTERVAL_M));
     }
   });
   return maxExcessM;

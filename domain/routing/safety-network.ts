@@ -16,7 +16,7 @@ export interface SafetyNetwork {
   area: ScoringArea;
   /** Returns the mean points, from 0 to 10, of the features that can see an edge. */
   getEdgePoints(edgeIndex: number): number;
-  /** Returns the share of an edge that is out of other people's sight. A tunnel counts 3 times. */
+  /** Returns the share of an edge that is out of other people's sight. A tunnel counts twice. */
   getEdgeIsolation(edgeIndex: number): number;
   /** Returns the search's cost for a metre of an edge, which falls as its points rise. */
   getEdgeWeight(edgeIndex: number): number;
@@ -27,7 +27,7 @@ const EDGE_SAMPLE_INTERVAL_M = 10;
 const WEIGHT_DECAY_PER_POINT = 0.45;
 const ISOLATION_SURCHARGE = 0.5;
 /** A tunnel is worse than other isolated ways, because it has no way out to the side. */
-const TUNNEL_ISOLATION = 3;
+const TUNNEL_ISOLATION = 2;
 const UNSCORED = -1;
 
 /**
