@@ -62,14 +62,11 @@ function listCells({ lat, lon }: Coordinates): string[] {
   ];
 }
 
-const createContentKey = (fields: FeatureFields) => {
+/** Equal for two features only when all their fields are identical. */
+export const createContentKey = (fields: FeatureFields) => {
   const { type, name, lat, lon, openingHours, phone, active, note, assetId } = fields;
   return JSON.stringify([type, name, lat, lon, openingHours, phone, active, note, assetId ?? null]);
 };
-
-/** Equal for two rows only when they are identical. */
-export const createRowKey = ({ featureId, feature }: ParsedRow) =>
-  featureId ?? createContentKey(feature);
 
 /**
  * Pairs each row with at most one feature, and each feature with at most one row. `isOwn` tells

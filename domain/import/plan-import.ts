@@ -18,7 +18,8 @@ import {
 } from './import-history';
 import { DEFAULT_FEATURE_NAMES, importMessages } from './import-messages';
 import { ImportError } from './import-table';
-import { createRowKey, MATCH_RADIUS_M, matchRows } from './match-rows';
+import { matchDistinctRows } from './match-distinct-rows';
+import { MATCH_RADIUS_M } from './match-rows';
 import type { ParsedRow, ParseResult, RejectedRow } from './parse-features';
 import {
   type Choice,
@@ -111,7 +112,7 @@ export function* planImport(
     changes: [],
     conflicts: [],
     unchangedCount: 0,
-    rejectedRows: [...rejectedRows],
+    rejectedRows,
   };
   const isOwn = ({ sourceId }: TrackedFeature) => sourceId === record.sourceId;
   const isNearBoundary = createPositionCheck(town.boundary);
@@ -122,17 +123,9 @@ export function* planImport(
     else if (outcome) plan.changes.push(outcome);
   }
 
-  const rowsByKey = new Map<string, ParsedRow>();
-  yield* iterateInSteps(parsedRows, (row) => {
-    const key = createRowKey(row);
-    const original = rowsByKey.get(key);
-    if (!original) rowsByKey.set(key, row);
-    else
-      plan.rejectedRows.push({ label: row.label, reason: importMessages.repeated(original.label) });
-  });
-  const rows = [...rowsByKey.values()];
   const features = yield* trackFeatures(town);
-  const matches = yield* matchRows(rows, features, isOwn);
+  const { rows, matches, repeatedRows } = yield* matchDistinctRows(parsedRows, features, isOwn);
+  plan.rejectedRows = plan.rejectedRows.concat(repeatedRows);
 
   yield* iterateInSteps(rows, (row) => {
     const feature = matches.get(row);

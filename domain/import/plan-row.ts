@@ -5,7 +5,7 @@ import {
   mergeFields,
   pickFields,
 } from '../editor/feature-fields';
-import { calculatePlanarDistanceM } from '../geometry/coordinates';
+import { calculatePlanarDistanceM, type Coordinates } from '../geometry/coordinates';
 import type { FeatureState } from '../schemas/editor';
 import type { FeatureFields, SafetyFeature } from '../schemas/feature';
 import { encodeRow, type TrackedFeature } from './import-history';
@@ -45,8 +45,19 @@ export interface ImportConflict {
 /** Null when nothing needs to be written. */
 export type RowOutcome = FeatureChange | ImportConflict | null;
 
-/** A smaller move is the rounding of a file that was saved with fewer decimal places. */
 const MIN_MOVE_M = 1;
+/** Half of the fourth decimal place, and a margin for floating-point error. */
+const MAX_ROUNDING_DEGREES = 0.0000501;
+
+/** False when `to` is only `from` saved with fewer decimal places, down to four. */
+function isMove(from: Coordinates, to: Coordinates): boolean {
+  const isRounded = (['lat', 'lon'] as const).every(
+    (axis) =>
+      to[axis] === Number(to[axis].toFixed(4)) &&
+      Math.abs(to[axis] - from[axis]) <= MAX_ROUNDING_DEGREES,
+  );
+  return !isRounded && calculatePlanarDistanceM(from, to) >= MIN_MOVE_M;
+}
 
 export function readState(feature: SafetyFeature): FeatureState {
   const { deleted, importId, importedRow = null } = feature;
@@ -102,7 +113,7 @@ export function planMatchedRow(
   { importId, isOwn }: { importId: string; isOwn: boolean },
 ): RowOutcome {
   const { stored, identity, lastRow, editorId } = feature;
-  const hasMoved = calculatePlanarDistanceM(identity, row.feature) >= MIN_MOVE_M;
+  const hasMoved = isMove(identity, row.feature);
   // An export describes the map itself, so it is compared exactly and does not become the source.
   const isExported = row.featureId !== undefined && !isOwn;
   const fileFields =

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FieldName } from '@domain/editor/feature-fields';
 import { formatPosition } from '@domain/editor/feature-form';
+import { calculateDistanceM } from '@domain/geometry/coordinates';
 import type { FeatureFields } from '@domain/schemas/feature';
 
 import { Card } from '@/components/ui/Card';
@@ -10,9 +11,14 @@ import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
 import { formatWeekHours } from '@/utils/format-week-hours';
 
+interface FeatureVersion {
+  label: string;
+  fields: FeatureFields;
+}
+
 interface FieldComparisonProps {
   fieldNames: readonly FieldName[];
-  versions: readonly { label: string; fields: FeatureFields }[];
+  versions: readonly [FeatureVersion, FeatureVersion];
 }
 
 const strings = EDITOR_STRINGS.fields;
@@ -34,9 +40,12 @@ export function formatField(name: FieldName, fields: FeatureFields): string {
 
 /** Shows each field in two versions of a feature, for an editor to choose between. */
 export function FieldComparison({ fieldNames, versions }: FieldComparisonProps) {
+  const distanceM = calculateDistanceM(versions[0].fields, versions[1].fields);
   return fieldNames.map((name) => (
     <Card key={name} variant="outlined" style={styles.card}>
-      <Text variant="captionStrong">{strings.labels[name]}</Text>
+      <Text variant="captionStrong">
+        {name === 'position' ? strings.describePositions(distanceM) : strings.labels[name]}
+      </Text>
       {versions.map(({ label, fields }) => (
         <View key={label} accessible>
           <Text variant="caption" color="textSecondary">

@@ -26,7 +26,7 @@ function describeCounts({ type, featureCount, changedCount, removedCount }: Feat
       ? `${formatFeatures(featureCount, type)} added`
       : 'No changes to the map';
   }
-  return `${formatCount(featureCount)} new, ${formatCount(changedCount)} changed, ${formatCount(removedCount)} gone`;
+  return `${formatCount(featureCount)}\u00A0new, ${formatCount(changedCount)}\u00A0changed, ${formatCount(removedCount)}\u00A0gone`;
 }
 
 function describeEdit(fieldNames: readonly FieldName[], isActive: boolean): string {

@@ -73,7 +73,14 @@ export const EDITOR_STRINGS = {
   offline: 'You can look around, but changes can’t be saved until you’re back online.',
   notSaved: 'Not saved',
   authors: { you: 'you', operator: 'the operator', unknown: 'another editor' },
-  fields: { labels: FIELD_LABELS, active: 'Active', inactive: 'Inactive', empty: 'none' },
+  fields: {
+    labels: FIELD_LABELS,
+    active: 'Active',
+    inactive: 'Inactive',
+    empty: 'none',
+    describePositions: (distanceM: number) =>
+      `Positions, ${formatCount(Math.ceil(distanceM))}\u00A0m apart`,
+  },
   conflict: {
     title: 'Changed while you were editing',
     describeFeature: (editorName: string) =>

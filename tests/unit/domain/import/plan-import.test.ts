@@ -70,6 +70,20 @@ describe('a newer edition', () => {
     expect(await town.planText(buildCsv('Hall,51.45001,-2.59002'))).toMatchObject(NO_CHANGES);
   });
 
+  it('keeps the precise position when saved with four decimal places', async () => {
+    await town.importText(buildCsv('Hall,51.45004,-2.59004'));
+
+    expect(await town.planText(buildCsv('Hall,51.4500,-2.5900'))).toMatchObject(NO_CHANGES);
+  });
+
+  it('keeps two neighbours whose rows rounding has made identical', async () => {
+    await town.importText(buildCsv('Lamp,51.450011,-2.59', 'Lamp,51.450014,-2.59'));
+
+    const plan = await town.planText(buildCsv('Lamp,51.45001,-2.59', 'Lamp,51.45001,-2.59'));
+
+    expect(plan).toMatchObject({ ...NO_CHANGES, rejectedRows: [] });
+  });
+
   it('pairs neighbours of one name by distance', async () => {
     await town.importText(buildCsv('Lamp,51.450001,-2.59', 'Lamp,51.450041,-2.59'));
 

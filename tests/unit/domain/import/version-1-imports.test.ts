@@ -49,6 +49,15 @@ describe('an import written by version 1.1.0', () => {
     expect(await town.listNames()).toEqual(['Mill Lane, outside 12']);
   });
 
+  it('loses the second feature of two identical rows', async () => {
+    const id = 'light_5146000_-259000_2';
+    repository.features.set(id, { ...(await town.findFeature('o/s 12')), id });
+
+    await town.importText(buildCsv(KING_STREET_ROW, MILL_LANE_ROW, MILL_LANE_ROW), OPTIONS);
+
+    expect(await town.listFeatures()).toHaveLength(2);
+  });
+
   it('asks about a feature that an editor has moved', async () => {
     await town.editFeature('o/s 12', { lat: 51.465 });
 
