@@ -70,13 +70,7 @@ export function EmergencyProfileForm({ userId, profile }: EmergencyProfileFormPr
         autoComplete="name"
         autoCapitalize="words"
       />
-      <FormTextField
-        {...fieldProps}
-        {...strings.birthYear}
-        name="birthYear"
-        autoComplete="birthdate-year"
-        inputMode="numeric"
-      />
+      <FormTextField {...fieldProps} {...strings.birthYear} name="birthYear" inputMode="numeric" />
       <FormTextField {...fieldProps} {...strings.description} name="description" multiline />
       <FormTextField {...fieldProps} {...strings.medicalNote} name="medicalNote" multiline />
       <DiscardDialog guard={guard} />

@@ -2,22 +2,33 @@ import type { Coordinates } from '@domain/geometry/coordinates';
 import { buildMapLink } from '@domain/geometry/map-link';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
 interface OpenInMapsButtonProps {
   position: Coordinates;
-  hasIcon?: boolean;
+  content?: 'icon' | 'label' | 'both';
 }
 
-export function OpenInMapsButton({ position, hasIcon = true }: OpenInMapsButtonProps) {
+export function OpenInMapsButton({ position, content = 'both' }: OpenInMapsButtonProps) {
   const { systemLinks } = useServices().device;
   const openLink = useAction(() => systemLinks.openUrl(buildMapLink(position)));
+  if (content === 'icon') {
+    return (
+      <IconButton
+        variant="filled"
+        icon="directions"
+        label={WATCH_STRINGS.openInMaps}
+        onPress={openLink.run}
+      />
+    );
+  }
   return (
     <Button
       variant="secondary"
-      icon={hasIcon ? 'directions' : undefined}
+      icon={content === 'both' ? 'directions' : undefined}
       label={WATCH_STRINGS.openInMaps}
       onPress={openLink.run}
     />

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Coordinates } from '@domain/geometry/coordinates';
 import type { ContactLink, SosSummary } from '@domain/schemas/contact';
@@ -14,6 +14,9 @@ import { useServices } from '@/hooks/use-app-context';
 import { CallButton } from './CallButton';
 import { OpenInMapsButton } from './OpenInMapsButton';
 
+/** On a narrower screen, a third row of buttons would leave no room for the police card. */
+const MIN_WIDTH_WITH_MAPS_LABEL = 360;
+
 interface WatchSosActionsProps {
   link: ContactLink;
   sos: SosSummary;
@@ -23,6 +26,9 @@ interface WatchSosActionsProps {
 /** What a contact can do about an active SOS. A practice offers no emergency call. */
 export function WatchSosActions({ link, sos, position }: WatchSosActionsProps) {
   const { emergencyNumber } = useServices().town.config;
+  const { width, fontScale } = useWindowDimensions();
+  const hasMapsLabel =
+    width / fontScale >= MIN_WIDTH_WITH_MAPS_LABEL && sos.acknowledgedAt === null;
   return (
     <>
       <ButtonRow>
@@ -31,8 +37,10 @@ export function WatchSosActions({ link, sos, position }: WatchSosActionsProps) {
           <CallButton variant="danger" name={emergencyNumber} phone={emergencyNumber} />
         )}
       </ButtonRow>
-      <ButtonRow>
-        {position && <OpenInMapsButton position={position} hasIcon={false} />}
+      <ButtonRow style={styles.secondRow}>
+        {position && (
+          <OpenInMapsButton position={position} content={hasMapsLabel ? 'label' : 'icon'} />
+        )}
         <Acknowledgement contactLinkId={link.id} sos={sos} />
       </ButtonRow>
       {!sos.isPractice && (
@@ -61,4 +69,4 @@ function Acknowledgement({ contactLinkId, sos }: { contactLinkId: string; sos: S
   return <Button icon="walk" label={WATCH_STRINGS.onMyWay} isLoading={isPending} onPress={run} />;
 }
 
-const styles = StyleSheet.create({ notice: { width: '100%' } });
+const styles = StyleSheet.create({ secondRow: { alignItems: 'center' }, notice: { flex: 1 } });

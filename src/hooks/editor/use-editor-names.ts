@@ -2,10 +2,9 @@ import { OPERATOR_ID } from '@domain/schemas/editor';
 
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 
+import { useServerData } from '@/hooks/ui/use-server-data';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { selectAuthenticatedUserId } from '@/stores/account/session-selectors';
-
-import { useServerData } from './use-server-data';
 
 const strings = EDITOR_STRINGS.authors;
 

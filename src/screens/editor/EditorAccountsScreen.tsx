@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import { useServerData } from '@/hooks/editor/use-server-data';
+import { useServerData } from '@/hooks/ui/use-server-data';
 import { useServices } from '@/hooks/use-app-context';
 
 const strings = EDITOR_STRINGS.accounts;

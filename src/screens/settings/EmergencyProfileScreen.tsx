@@ -5,7 +5,7 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { EMERGENCY_PROFILE_STRINGS as strings } from '@/constants/strings/emergency-profile';
-import { useServerData } from '@/hooks/editor/use-server-data';
+import { useServerData } from '@/hooks/ui/use-server-data';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 export function EmergencyProfileScreen() {

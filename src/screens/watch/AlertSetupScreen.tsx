@@ -65,7 +65,7 @@ export function AlertSetupScreen({ route }: StackScreenProps<'AlertSetup'>) {
       <Card>
         {buildSilentModeSteps(walkerName)[platform].map((step, index) => (
           <View key={step} style={styles.step}>
-            <Text variant="label" color="accentText">
+            <Text isTabular variant="strong" color="accentText">
               {index + 1}
             </Text>
             <Text style={styles.stepText}>{step}</Text>

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
 import type { BoundaryDraft } from '@/hooks/editor/use-boundary-draft';
-import { useServerData } from '@/hooks/editor/use-server-data';
+import { useServerData } from '@/hooks/ui/use-server-data';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 import { ConflictDialog } from '../ConflictDialog';

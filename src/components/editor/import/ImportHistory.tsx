@@ -11,8 +11,8 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { useEditorNames } from '@/hooks/editor/use-editor-names';
 import { useImportTask } from '@/hooks/editor/use-import-task';
-import { useServerData } from '@/hooks/editor/use-server-data';
 import { useAction } from '@/hooks/ui/use-action';
+import { useServerData } from '@/hooks/ui/use-server-data';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
 

@@ -10,7 +10,7 @@ import { listUpdatableImports, suggestPreviousImport } from '@domain/import/sugg
 import type { FeatureImport, RowFilter } from '@domain/schemas/editor';
 import type { FeatureType, Polygon } from '@domain/schemas/feature';
 
-import { useServerData } from '@/hooks/editor/use-server-data';
+import { useServerData } from '@/hooks/ui/use-server-data';
 import { useServices } from '@/hooks/use-app-context';
 
 import { useSteps } from './use-steps';
