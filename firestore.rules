@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Anything not allowed here is denied. The server writes with the Admin SDK, which these rules do
-// not apply to. Field shapes mirror domain/schemas/.
+// not apply to. Field shapes mirror domain/schemas/, as tests/rules/schema-agreement.test.ts checks.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {
@@ -56,11 +56,15 @@ service cloud.firestore {
       return value is number && value >= min && value <= max;
     }
 
+    function isTime(value) {
+      return value is timestamp && value >= timestamp.value(0) && value <= timestamp.date(9999, 1, 1);
+    }
+
     function isFix(data) {
       return isBetween(data.lat, -90, 90)
         && isBetween(data.lon, -180, 180)
         && isBetween(data.accuracyM, 0, 40000000)
-        && data.recordedAt is timestamp;
+        && isTime(data.recordedAt);
     }
 
     function isId(value) {
@@ -76,9 +80,21 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      // The white space is what JavaScript's trim removes.
+      function isName(value) {
+        let space = '[\\t-\\r\\p{Z}\\x{FEFF}]';
+        return isText(value, 1, 80) && !value.matches('(?s)' + space + '.*|.*' + space);
+      }
+
+      function isProfilePhone(value) {
+        return value == null
+          || (isOptionalPhone(value) && value.matches('([^0-9]*[0-9]){3,15}([^0-9]*[^0-9 ])?'));
+      }
+
+      // A name or phone that version 1 rules allowed must not block a change to another field.
       function hasValidSettings(data) {
-        return isText(data.displayName, 1, 80)
-          && isOptionalPhone(data.phone)
+        return (data.displayName == resource.data.displayName || isName(data.displayName))
+          && (data.phone == resource.data.phone || isProfilePhone(data.phone))
           && isOptionalText(data.pushHandle, 4096)
           && data.voiceEnabled is bool
           && isText(data.voicePhrase, 1, 80)
@@ -171,7 +187,7 @@ service cloud.firestore {
         return data.chosenIndex is int
           && isBetween(data.chosenIndex, 0, data.candidates.size() - 1)
           && data.state in ['planned', 'active', 'arrived', 'cancelled']
-          && (data.startedAt == null || data.startedAt is timestamp);
+          && (data.startedAt == null || isTime(data.startedAt));
       }
 
       allow read: if isUser(resource.data.userId);
@@ -203,6 +219,7 @@ service cloud.firestore {
           && days.join(';').matches(
             '(((([01][0-9]|2[0-3]):[0-5][0-9])-(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)(,|;|$))|;){0,80}'
           )
+          && !days.join('').matches('.*;.*')
           && !days.join(';').matches('.*,(;.*)?');
       }
 
@@ -221,7 +238,7 @@ service cloud.firestore {
           && data.active is bool
           && isOptionalText(data.note, 500)
           && data.deleted is bool
-          && isOptionalText(data.importId, 200)
+          && (data.importId == null || isId(data.importId))
           && isOptionalText(data.get('assetId', null), 80)
           && isOptionalText(data.get('importedRow', null), 8000)
           && data.get('revision', 1) is int;

@@ -1,15 +1,18 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_PROFILE_TEXT_LENGTH } from '../limits';
+import { limitLength } from './fields';
 
 const MIN_BIRTH_YEAR = 1900;
 
+const profileTextSchema = z.string().min(1).check(limitLength(MAX_PROFILE_TEXT_LENGTH)).nullable();
+
 /** `emergencyProfiles/{userId}`. Contacts get it from the server, never from the document. */
 export const emergencyProfileSchema = z.object({
-  fullName: z.string().nullable(),
-  birthYear: z.number().int().nullable(),
-  description: z.string().nullable(),
-  medicalNote: z.string().nullable(),
+  fullName: z.string().min(1).check(limitLength(MAX_NAME_LENGTH)).nullable(),
+  birthYear: z.number().int().min(MIN_BIRTH_YEAR).nullable(),
+  description: profileTextSchema,
+  medicalNote: profileTextSchema,
 });
 export type EmergencyProfile = z.infer<typeof emergencyProfileSchema>;
 
@@ -26,7 +29,7 @@ function createOptionalTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use ${maxLength} characters or fewer.`)
+    .check(limitLength(maxLength))
     .transform((text) => text || null);
 }
 

@@ -4,16 +4,21 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
 
 // Forms show these messages beside the field, so they are written for users.
 
+/** Counts UTF-16 code units, as the security rules do. Zod's `max` counts code points. */
+export function limitLength(maxLength: number) {
+  return z.refine<string>(
+    (text) => text.length <= maxLength,
+    `Use ${maxLength} characters or fewer.`,
+  );
+}
+
 export const nameSchema = z
   .string()
   .trim()
   .min(1, 'Enter a name.')
-  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+  .check(limitLength(MAX_NAME_LENGTH));
 
-export const noteSchema = z
-  .string()
-  .trim()
-  .max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
+export const noteSchema = z.string().trim().check(limitLength(MAX_NOTE_LENGTH));
 
 export const emailSchema = z
   .string()

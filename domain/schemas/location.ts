@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { coordinatesSchema } from '../geometry/coordinates';
-import { emptySchema, idSchema, timestampSchema } from './fields';
+import { emptySchema, idSchema, limitLength, timestampSchema } from './fields';
 
 export const locationFixSchema = coordinatesSchema.extend({
-  accuracyM: z.number().min(0),
+  accuracyM: z.number().min(0).max(40_000_000),
   recordedAt: timestampSchema,
 });
 export type LocationFix = z.infer<typeof locationFixSchema>;
@@ -23,7 +23,7 @@ export const liveLocationSchema = locationFixSchema.extend({
   /** From 0 to 1. */
   batteryLevel: z.number().min(0).max(1).nullable(),
   /** The route being followed, as a polyline with precision 6. */
-  routePolyline: z.string().nullable(),
+  routePolyline: z.string().min(1).check(limitLength(50_000)).nullable(),
   /** When the server stored it. A document from release 1.0.0 has none. */
   receivedAt: timestampSchema.optional(),
 });

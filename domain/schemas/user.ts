@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
 import { checkDurationSchema } from './check';
-import { emptySchema, idSchema, nameSchema, optionalPhoneSchema, timestampSchema } from './fields';
+import {
+  emptySchema,
+  idSchema,
+  limitLength,
+  nameSchema,
+  optionalPhoneSchema,
+  phoneSchema,
+  timestampSchema,
+} from './fields';
 
 export const VOICE_PHRASES = [
   'red lantern',
@@ -10,21 +18,22 @@ export const VOICE_PHRASES = [
   'purple umbrella',
 ] as const;
 
-/** The fields of `users/{userId}` that its owner may write. */
+/** The fields of `users/{userId}` that its owner may write. The rules accept the same values. */
 export const userSettingsSchema = z.object({
   displayName: nameSchema,
-  phone: z.string().nullable(),
-  pushHandle: z.string().nullable(),
+  phone: phoneSchema.nullable(),
+  pushHandle: z.string().min(1).check(limitLength(4_096)).nullable(),
   voiceEnabled: z.boolean(),
-  voicePhrase: z.string(),
+  voicePhrase: z.string().min(1).check(limitLength(80)),
   defaultCheckMinutes: checkDurationSchema,
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
 export const userSchema = userSettingsSchema.extend({
   id: idSchema,
-  /** Version 1 data can hold a blank name. `sanitizeName` gives other people a fallback for it. */
+  // Version 1 data can hold a blank name, for which `sanitizeName` has a fallback, or any phone.
   displayName: z.string(),
+  phone: z.string().nullable(),
   email: z.string(),
   role: z.enum(['walker', 'editor']),
   createdAt: timestampSchema,

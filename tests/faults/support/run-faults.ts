@@ -25,7 +25,7 @@ export interface FaultRunOptions {
   seed: number;
   /** Each walker makes one SOS or check. */
   walkerCount: number;
-  /** Whether the invocations of one tick race. The emulator takes seconds to settle each conflict. */
+  /** Whether the invocations of one tick race. */
   isConcurrent: boolean;
 }
 
