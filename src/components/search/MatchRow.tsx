@@ -65,11 +65,11 @@ export function MatchRow({ match, onPress }: { match: DestinationMatch; onPress(
     return <ListRow {...rowProps} {...FEATURE_APPEARANCE.safe_space} subtitle={subtitle} />;
   }
 
-  const details = [
-    SEARCH_STRINGS.categoryNames[place.category],
-    otherName ?? place.englishName,
-    place.category === 'address' ? place.postcode : place.address,
-  ];
+  const categoryName = SEARCH_STRINGS.categoryNames[place.category];
+  const isInformative = (name?: string | null) =>
+    name && ![place.name.toLowerCase(), categoryName.toLowerCase()].includes(name.toLowerCase());
+  const address = place.category === 'address' ? place.postcode : place.address;
+  const details = [categoryName, [otherName, place.englishName, address].find(isInformative)];
   return (
     <ListRow
       {...rowProps}

@@ -197,7 +197,7 @@ describe('directions', () => {
     await pressButton('Walk there');
     await updateApp(() => (services.safeSpaceDirectory.safeSpaces = [HOTEL]), MINUTE_MS);
 
-    await pressButton('Go there');
+    await pressButton('Switch');
 
     expect(stores.walk.getState().walk.destination.label).toBe('Lantern Hotel');
   });
