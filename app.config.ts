@@ -120,6 +120,7 @@ export function createNativeConfig({
           dark: { backgroundColor: '#15140F' },
         },
       ],
+      ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-location',
         {

@@ -39,6 +39,7 @@ export function createFakeDevice() {
     network: new FakeNetworkMonitor(),
     notifier: new FakeNotifier(clock),
     pushChannel: new FakePushChannel(),
+    secureStorage: new FakeStorage(),
     speechRecognizer: new FakeSpeechRecognizer(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
     storage: new FakeStorage(),

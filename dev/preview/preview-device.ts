@@ -29,7 +29,12 @@ const browserFilePicker: FilePicker = {
 };
 
 export function createPreviewDevice() {
-  return { ...createFakeDevice(), storage: windowStorage, filePicker: browserFilePicker };
+  return {
+    ...createFakeDevice(),
+    storage: windowStorage,
+    secureStorage: windowStorage,
+    filePicker: browserFilePicker,
+  };
 }
 
 export type PreviewDevice = ReturnType<typeof createPreviewDevice>;

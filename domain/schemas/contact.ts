@@ -28,6 +28,10 @@ const sosSummarySchema = z.object({
   acknowledgedAt: timestampSchema.nullable(),
   /** The event's position while it is active, for when the call arrived and no ping does. */
   fix: locationFixSchema.nullable().default(null),
+  /** While the SOS is active: the walker has entered the duress PIN, so no one should call them. */
+  isDuress: z.boolean().default(false),
+  /** The walker's own phone must treat the SOS as resolved. */
+  isConcealed: z.boolean().default(false),
 });
 export type SosSummary = z.infer<typeof sosSummarySchema>;
 

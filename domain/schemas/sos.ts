@@ -7,8 +7,10 @@ import { callerDeviceIdSchema, locationFixSchema } from './location';
 
 export const SOS_CANCEL_WINDOW_MS = 5 * SECOND_MS;
 
-export const sosTriggerSchema = z.enum(['button', 'voice', 'check']);
+export const sosTriggerSchema = z.enum(['button', 'voice', 'check', 'duress']);
 export type SosTrigger = z.infer<typeof sosTriggerSchema>;
+
+export const pressTriggerSchema = sosTriggerSchema.extract(['button', 'voice']);
 
 export const sosStateSchema = z.enum(['pending', 'active', 'resolved', 'cancelled']);
 export type SosState = z.infer<typeof sosStateSchema>;
@@ -35,6 +37,10 @@ export const sosEventSchema = z.object({
   alertedAt: timestampSchema.nullable(),
   /** When the contacts that `needsReminder` selects are next e-mailed. Null after the last time. */
   nextReminderAt: timestampSchema.nullable().default(null),
+  /** When the walker first entered the duress PIN, in this event or in one that it replaced. */
+  duressAt: timestampSchema.nullable().default(null),
+  /** The walker's phones show the event as resolved, although it is active. */
+  isConcealed: z.boolean().default(false),
   /** The contacts picked for a practice. Null for a real SOS. */
   practiceContactLinkIds: z.array(idSchema).nullable(),
 });
@@ -73,7 +79,7 @@ export type AlertDelivery = z.infer<typeof alertDeliverySchema>;
 const sosPressSchema = z.object({
   /** Generated on the device at the press. */
   sosId: idSchema,
-  trigger: sosTriggerSchema.exclude(['check']),
+  trigger: pressTriggerSchema,
   deviceId: callerDeviceIdSchema,
   /** Time since the press. */
   elapsedMs: z.number().min(0),
@@ -87,8 +93,19 @@ const sosStatusSchema = z.object({
   sosId: idSchema,
   state: sosStateSchema,
   lastTriggerId: idSchema,
+  /** In a response, present only while the event is active and concealed. */
+  isConcealed: z.boolean().optional(),
 });
 export type SosStatus = z.infer<typeof sosStatusSchema>;
+
+export const MAX_ENDED_TRIGGER_COUNT = 20;
+
+/** The SOS that the duress PIN appears to end, with the newest triggers that the phone knows of. */
+export const duressEndingSchema = z.object({
+  sosId: idSchema,
+  triggerIds: z.array(idSchema).max(MAX_ENDED_TRIGGER_COUNT),
+});
+export type DuressEnding = z.infer<typeof duressEndingSchema>;
 
 export const sosCallables = {
   startSos: { request: sosPressSchema, response: sosStatusSchema },
@@ -99,6 +116,13 @@ export const sosCallables = {
   /** Answers `active` with the newer `lastTriggerId` when another trigger has joined since. */
   resolveSos: {
     request: z.object({ sosId: idSchema, lastTriggerId: idSchema }),
+    response: sosStatusSchema,
+  },
+  /** Keeps the walker's SOS active, or starts one, and warns every contact. */
+  reportDuress: {
+    request: sosPressSchema
+      .pick({ deviceId: true, fix: true })
+      .extend({ duressId: idSchema, ending: duressEndingSchema.nullable() }),
     response: sosStatusSchema,
   },
   /** Called by a contact: marks their delivery seen, and acknowledged when `isOnMyWay`. */

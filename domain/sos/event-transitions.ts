@@ -2,7 +2,7 @@
 import { isDue } from '../due-time';
 import { isLocationStale } from '../location/ping-policy';
 import type { LocationFix } from '../schemas/location';
-import type { SosEvent } from '../schemas/sos';
+import type { SosEvent, SosStatus } from '../schemas/sos';
 import type { SosRecord } from '../schemas/sos-record';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { calculateNextReminderAt } from './reminders';
@@ -24,6 +24,16 @@ export function isSosOpen(event: SosEvent): boolean {
   return event.state === 'pending' || event.state === 'active';
 }
 
+export function isConcealedSos({ state, isConcealed }: SosEvent): boolean {
+  return state === 'active' && isConcealed;
+}
+
+/** Returns what an SOS callable responds with. */
+export function getEventStatus(event: SosEvent): SosStatus {
+  const status = { sosId: event.id, state: event.state, lastTriggerId: event.lastTriggerId };
+  return isConcealedSos(event) ? { ...status, isConcealed: true } : status;
+}
+
 type TriggerFields = 'id' | 'userId' | 'trigger' | 'startedAt';
 type OptionalTriggerFields = 'lastTriggerId' | 'note' | 'practiceContactLinkIds';
 
@@ -42,6 +52,8 @@ export function createPendingSos(
     alertRound: 0,
     alertedAt: null,
     nextReminderAt: null,
+    duressAt: null,
+    isConcealed: false,
     practiceContactLinkIds: null,
     dueAt: fields.startedAt + SERVER_ACTIVATION_DELAY_MS,
     hasDelayedAlert: false,
@@ -108,6 +120,10 @@ function updateDueAt(event: SosRecord, now: number): SosRecord {
 /** Makes the event active and starts an alert round, or delays it until a minute after the last. */
 export function requestAlert(event: SosRecord, now: number): SosRecord {
   if (now < getEarliestAlertAt(event)) return updateDueAt({ ...event, hasDelayedAlert: true }, now);
+  return startAlertRound(event, now);
+}
+
+export function startAlertRound(event: SosRecord, now: number): SosRecord {
   const activatedAt = event.activatedAt ?? now;
   const alertedEvent: SosRecord = {
     ...event,

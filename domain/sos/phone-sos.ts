@@ -3,7 +3,7 @@ import type { RefusalReason } from '../refusal';
 import type { ContactLink } from '../schemas/contact';
 import type { AlertDelivery, SosEvent, SosStatus } from '../schemas/sos';
 import type { SosCommand } from './sos-commands';
-import type { DevicePress, TrackedSos } from './tracked-sos';
+import type { ConcealedSos, DevicePress, TrackedSos } from './tracked-sos';
 
 /** What the listeners last reported about the tracked SOS. */
 export interface SosReport {
@@ -13,6 +13,8 @@ export interface SosReport {
 
 export interface PhoneSosState {
   sos: TrackedSos | null;
+  /** The SOS that the duress PIN keeps active. `sos` shows it as resolved, or not at all. */
+  concealedSos: ConcealedSos | null;
   /** False until storage has been read. */
   isRestored: boolean;
   recentEvents: SosEvent[];
@@ -28,6 +30,7 @@ export interface PhoneSosState {
 
 export const INITIAL_SOS_STATE: PhoneSosState = {
   sos: null,
+  concealedSos: null,
   isRestored: false,
   recentEvents: [],
   deliveries: [],
@@ -50,18 +53,27 @@ export interface SosContext {
 export type PhoneSosEvent =
   | { type: 'pressed' | 'practice_started' | 'alert_repeated'; press: DevicePress }
   | { type: 'end_requested'; intent: 'cancel' | 'resolve' }
+  /** `isEndRequested`: the PIN was asked for in order to end the SOS. */
+  | { type: 'duress_entered'; duressId: string; isEndRequested: boolean }
+  | { type: 'concealed_sos_ended' }
   | { type: 'screen_opened' | 'screen_dismissed' }
   | { type: 'command_acknowledged'; command: SosCommand; status: SosStatus }
   | { type: 'command_refused'; command: SosCommand; reason: RefusalReason }
   | { type: 'events_received'; events: SosEvent[] }
   | { type: 'deliveries_received'; deliveries: AlertDelivery[] }
-  | { type: 'restored'; sos: TrackedSos | null; report: SosReport | null }
+  | {
+      type: 'restored';
+      sos: TrackedSos | null;
+      report: SosReport | null;
+      concealedSos?: ConcealedSos | null;
+    }
   | { type: 'context_changed' | 'signed_out' };
 
 export type SosEffect =
   /** `isRevocation`: the stored record asks for something that the walker no longer intends. */
   | { type: 'store_sos'; sos: TrackedSos | null; isRevocation: boolean }
   | { type: 'store_report'; report: SosReport | null }
+  | { type: 'store_concealed_sos'; concealedSos: ConcealedSos | null }
   | { type: 'enqueue_command'; command: SosCommand }
   | { type: 'open_composer'; phones: string[] }
   | { type: 'clear_queue' | 'subscribe_to_deliveries' };

@@ -10,6 +10,7 @@ export interface PoliceCardInput {
   walkerPhone: string | null;
   trigger: SosTrigger;
   triggeredAt: number;
+  isDuress?: boolean;
   fix: LocationFix | null;
   /** Whether `fix` is current when the card is read. Otherwise the card gives its time. */
   isLive: boolean;
@@ -90,6 +91,12 @@ export function buildPoliceCard(town: CardTown, input: PoliceCardInput, now: num
   } else {
     parts.push('. Their phone has not sent a position.');
   }
+
+  if (input.isDuress)
+    parts.push(
+      ' They used a secret duress code, so someone may be forcing them. ',
+      emphasiseText('Do not ring their phone.'),
+    );
 
   const destination = destinationLabel && `They were walking to ${destinationLabel}`;
   for (const text of [destination, profile?.description, profile?.medicalNote])

@@ -1,5 +1,7 @@
 import type { SosEvent } from '../schemas/sos';
+import { maskEvent, maskStatus } from './concealment';
 import { selectRecipients } from './delivery-progress';
+import { applyConcealedEvents, applyConcealedStatus, requestDuressEnd } from './duress-transitions';
 import { isPractice } from './event-transitions';
 import {
   INITIAL_SOS_STATE,
@@ -9,7 +11,13 @@ import {
   type SosEffect,
   type SosTransition,
 } from './phone-sos';
-import { applyAcknowledgement, applyRefusal, getDesiredCommand, isQueued } from './sos-commands';
+import {
+  applyAcknowledgement,
+  applyRefusal,
+  createDuressCommand,
+  getDesiredCommand,
+  isQueued,
+} from './sos-commands';
 import { getSosPhase, isUnsent, updatePress } from './sos-phase';
 import {
   addPress,
@@ -22,6 +30,7 @@ import {
   shouldOpenSosScreen,
   type TrackedSos,
   trackPress,
+  trackRevealedSos,
 } from './tracked-sos';
 
 /** Applies `event`, then whatever the time and the context call for, and lists the effects. */
@@ -67,14 +76,29 @@ function applyEvent(state: PhoneSosState, event: PhoneSosEvent, context: SosCont
       return repeatAlert(state, event.press);
     case 'end_requested':
       return sos && isAlerting(sos) ? { ...state, sos: requestEnd(sos, event.intent) } : state;
+    case 'duress_entered':
+      return { ...state, sos: requestDuressEnd(sos, event.duressId, event.isEndRequested) };
+    case 'concealed_sos_ended':
+      if (!state.concealedSos || (sos && isAlerting(sos))) return state;
+      return openScreen({ ...state, sos: trackRevealedSos(state.concealedSos) });
     case 'screen_opened':
       return openScreen(state);
     case 'screen_dismissed':
       return sos && !isAlerting(sos) ? { ...state, sos: { ...sos, isDismissed: true } } : state;
     case 'command_acknowledged': {
-      const { command, status } = event;
+      const status = maskStatus(event.status, sos);
+      const concealedSos = applyConcealedStatus(
+        state.concealedSos,
+        event.status,
+        state.recentEvents,
+      );
       const endedSosIds = [...state.endedSosIds, ...(hasEnded(status.state) ? [status.sosId] : [])];
-      return { ...state, endedSosIds, sos: sos && applyAcknowledgement(sos, command, status) };
+      return {
+        ...state,
+        concealedSos,
+        endedSosIds,
+        sos: sos && applyAcknowledgement(sos, event.command, status),
+      };
     }
     case 'command_refused':
       return { ...state, sos: sos && applyRefusal(sos, event.command, event.reason) };
@@ -83,7 +107,7 @@ function applyEvent(state: PhoneSosState, event: PhoneSosEvent, context: SosCont
     case 'deliveries_received':
       return { ...state, deliveries: event.deliveries, areDeliveriesCached: false };
     case 'restored':
-      return restore(state, event, context);
+      return restore({ ...state, concealedSos: event.concealedSos ?? null }, event, context);
     case 'signed_out':
       return { ...INITIAL_SOS_STATE, isRestored: true };
     case 'context_changed':
@@ -109,13 +133,18 @@ function applySnapshot(state: PhoneSosState, { queuedCommands }: SosContext): Ph
   if (!state.isRestored) return state;
   function isEndedByWalker({ id, state: eventState, lastTriggerId }: SosEvent): boolean {
     if (eventState !== 'active' || id === state.sos?.sosId) return false;
-    const isResolveQueued = queuedCommands.some(
-      (command) => command.kind === 'resolve' && command.lastTriggerId === lastTriggerId,
+    const isResolveQueued = queuedCommands.some((command) =>
+      command.kind === 'duress'
+        ? command.ending?.triggerIds.includes(lastTriggerId)
+        : command.kind === 'resolve' && command.lastTriggerId === lastTriggerId,
     );
     return isResolveQueued || state.endedSosIds.includes(id);
   }
-  const currentEvents = state.recentEvents.filter((event) => !isEndedByWalker(event));
-  return { ...state, sos: applyEvents(state.sos, currentEvents) };
+  const currentEvents = state.recentEvents
+    .map((event) => maskEvent(event, state.sos))
+    .filter((event) => !isEndedByWalker(event));
+  const concealedSos = applyConcealedEvents(state.concealedSos, state.recentEvents);
+  return { ...state, concealedSos, sos: applyEvents(state.sos, currentEvents) };
 }
 
 function restore(
@@ -139,12 +168,14 @@ function selectComposerPhones(sos: TrackedSos, context: SosContext): string[] {
 }
 
 function listStorageEffects(previous: PhoneSosState, state: PhoneSosState): SosEffect[] {
-  const { recentEvents, deliveries } = state;
+  const { recentEvents, deliveries, concealedSos } = state;
   const sos = state.sos && !hasEnded(state.sos.serverState) ? state.sos : null;
   const effects: SosEffect[] = [];
   if (state.sos !== previous.sos) {
     effects.push({ type: 'store_sos', sos, isRevocation: isRevoked(previous.sos, sos) });
   }
+  if (concealedSos !== previous.concealedSos)
+    effects.push({ type: 'store_concealed_sos', concealedSos });
   const hasNewReport = recentEvents !== previous.recentEvents || deliveries !== previous.deliveries;
   if (sos ? hasNewReport : state.sos !== previous.sos) {
     const event = recentEvents.find(({ id }) => id === sos?.sosId) ?? null;
@@ -158,7 +189,11 @@ function isRevoked(previous: TrackedSos | null, next: TrackedSos | null): boolea
   if (!previous || !next || (previous.intent === 'alert' && !previous.unconfirmedPress)) {
     return false;
   }
-  return previous.intent !== next.intent || isPractice(previous) !== isPractice(next);
+  return (
+    previous.intent !== next.intent ||
+    previous.duressId !== next.duressId ||
+    isPractice(previous) !== isPractice(next)
+  );
 }
 
 function listCommandEffects(
@@ -168,10 +203,13 @@ function listCommandEffects(
   context: SosContext,
 ): SosEffect[] {
   const effects: SosEffect[] = [];
+  if (event.type === 'duress_entered' && sos?.duressId !== event.duressId) {
+    effects.push({ type: 'enqueue_command', command: createDuressCommand(null, event.duressId) });
+  }
   const command = sos && getDesiredCommand(sos, context.deviceNow);
   // A press that the walker has ended or replaced may still be on its way, and must alert no one.
   const pressId = previous?.unconfirmedPress?.id;
-  const isWalkerAction = event.type === 'pressed' || event.type === 'end_requested';
+  const isWalkerAction = ['pressed', 'end_requested', 'duress_entered'].includes(event.type);
   if (isWalkerAction && pressId && ![sos?.unconfirmedPress?.id, command?.id].includes(pressId)) {
     effects.push({ type: 'enqueue_command', command: { id: pressId, kind: 'cancel' } });
   }

@@ -1,6 +1,7 @@
 import type { RefusalReason } from '../refusal';
 import type { ContactLink } from '../schemas/contact';
 import type { SosEvent } from '../schemas/sos';
+import { maskDeliveries, maskEvent } from './concealment';
 import {
   type ContactProgress,
   getAlertProgress,
@@ -60,11 +61,39 @@ function getCause({ rejection }: TrackedSos, event: SosEvent | null): PhoneSosSt
   return event?.trigger === 'check' ? 'missed_check' : null;
 }
 
+/** What is really happening. Of the screens, only the one behind the real PIN may read it. */
+export interface DuressStatus {
+  /** `unsent` while a duress report has not reached the server. */
+  duressState: 'unsent' | 'active' | null;
+  /** An SOS is in progress, shown or concealed, so the position must keep flowing. */
+  needsTracking: boolean;
+}
+
+export function getDuressStatus(
+  { sos, concealedSos, recentEvents }: PhoneSosState,
+  { queuedCommands }: Pick<SosContext, 'queuedCommands'>,
+): DuressStatus {
+  // The listener reports the commit before the response, which waits for the e-mails.
+  const isUnsent = queuedCommands.some(
+    ({ id, kind }) =>
+      kind === 'duress' && !recentEvents.some(({ lastTriggerId }) => lastTriggerId === id),
+  );
+  const duressState = isUnsent ? 'unsent' : concealedSos && 'active';
+  return {
+    duressState,
+    needsTracking: duressState !== null || (sos !== null && isInProgress(sos)),
+  };
+}
+
+/** It shows a concealed SOS as the real PIN would have left it. */
 export function getSosStatus(state: PhoneSosState, context: SosContext): PhoneSosStatus {
-  const { sos, deliveries } = state;
+  const { sos } = state;
   if (!sos) return NO_SOS_STATUS;
   const phase = getSosPhase(sos, context);
-  const event = state.recentEvents.find(({ id }) => id === sos.sosId) ?? null;
+  const reportedEvent = state.recentEvents.find(({ id }) => id === sos.sosId) ?? null;
+  const event = reportedEvent && maskEvent(reportedEvent, sos);
+  const deliveries =
+    event && event !== reportedEvent ? maskDeliveries(state.deliveries, event) : state.deliveries;
   const recipients = context.contacts && selectRecipients(sos, context.contacts);
   const progress = isAlerting(sos)
     ? getAlertProgress(phase, recipients ?? [], deliveries, event)

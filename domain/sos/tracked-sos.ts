@@ -8,13 +8,13 @@ import {
   type SosState,
   sosStateSchema,
   type SosStatus,
-  sosTriggerSchema,
+  pressTriggerSchema,
 } from '../schemas/sos';
 import { isPractice } from './event-transitions';
 
 export const devicePressSchema = z.object({
   id: idSchema,
-  trigger: sosTriggerSchema.exclude(['check']),
+  trigger: pressTriggerSchema,
   /** Phone time, because the offset to server time can change during the countdown. */
   pressedAt: z.number(),
   practiceContactLinkIds: z.array(idSchema).nullable(),
@@ -42,6 +42,10 @@ export const trackedSosSchema = z.object({
   hasOpenedComposer: z.boolean(),
   /** The walker left the screen while a cancel or resolve was unacknowledged. */
   isDismissed: z.boolean(),
+  /** The duress report that stands in for the resolve. */
+  duressId: idSchema.nullable().default(null),
+  /** The walker is ending this concealed event with the real PIN, so its true state is shown. */
+  isRevealed: z.boolean().default(false),
 });
 export type TrackedSos = z.infer<typeof trackedSosSchema>;
 
@@ -52,6 +56,8 @@ const INITIAL_FIELDS = {
   refusalReason: null,
   hasOpenedComposer: false,
   isDismissed: false,
+  duressId: null,
+  isRevealed: false,
 } as const;
 
 const STATE_ORDER: Record<SosState, number> = { pending: 0, active: 1, resolved: 2, cancelled: 2 };
@@ -98,7 +104,26 @@ export function addPress(sos: TrackedSos, press: DevicePress): TrackedSos {
 }
 
 export function requestEnd(sos: TrackedSos, intent: 'cancel' | 'resolve'): TrackedSos {
-  return { ...sos, intent, unconfirmedPress: null, rejection: null };
+  return { ...sos, intent, unconfirmedPress: null, rejection: null, duressId: null };
+}
+
+/** A concealed event, as last reported by the server. */
+export const concealedSosSchema = z.object({ sosId: idSchema, lastTriggerId: idSchema });
+export type ConcealedSos = z.infer<typeof concealedSosSchema>;
+
+/** Tracks a concealed event in order to resolve it. */
+export function trackRevealedSos({ sosId, lastTriggerId }: ConcealedSos): TrackedSos {
+  return {
+    ...INITIAL_FIELDS,
+    sosId,
+    practiceContactLinkIds: null,
+    intent: 'resolve',
+    serverState: 'active',
+    lastTriggerId,
+    knownTriggerIds: [lastTriggerId],
+    unconfirmedPress: null,
+    isRevealed: true,
+  };
 }
 
 function applyActiveStatus(sos: TrackedSos, { sosId, lastTriggerId }: SosStatus): TrackedSos {

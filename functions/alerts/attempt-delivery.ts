@@ -18,7 +18,8 @@ import { logCrash } from '../common/crash-log';
 import { parseDocument } from '../common/documents';
 import { updateEmailProblem } from '../common/email-problem';
 import { getLinkReference, getUserReference } from '../common/references';
-import { getSosReference, readLiveFix, readRealSosId } from '../common/sos-documents';
+import { getSosReference, readLiveFix, readRealSosId, readSos } from '../common/sos-documents';
+import type { Transaction } from '../common/transaction';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { buildAlertEmail } from '../emails/alert-email';
 import { buildAlertPush, buildResolvedPush } from '../emails/push-payloads';
@@ -96,6 +97,17 @@ async function sendMessage(dependencies: FunctionDependencies, message: Message)
   return dependencies.emailChannel.send({ ...(await buildEmail(dependencies, message)), id });
 }
 
+/** True when duress was reported while `message` was being sent, so the contact needs another. */
+async function isWarningMissing(
+  firestore: Firestore,
+  transaction: Transaction,
+  { delivery, event }: Message,
+): Promise<boolean> {
+  if (delivery.kind !== 'alert' || event.duressAt !== null) return false;
+  const currentEvent = await readSos(firestore, transaction, event.id);
+  return currentEvent?.state === 'active' && currentEvent.duressAt !== null;
+}
+
 async function attemptIfDue(
   dependencies: FunctionDependencies,
   delivery: DeliveryRecord,
@@ -120,7 +132,13 @@ async function attemptIfDue(
         return leasedDelivery.nextAttemptAt;
       if (channel === 'email')
         await updateEmailProblem(firestore, transaction, delivery.contactLinkId, outcome);
-      const recordedDelivery = applyOutcome(leasedDelivery, channel, outcome, clock.now());
+      let recordedDelivery = applyOutcome(leasedDelivery, channel, outcome, clock.now());
+      if (
+        outcome === 'sent' &&
+        message &&
+        (await isWarningMissing(firestore, transaction, message))
+      )
+        recordedDelivery = { ...recordedDelivery, nextAttemptAt: clock.now() };
       writeDelivery(firestore, transaction, recordedDelivery);
       return recordedDelivery.nextAttemptAt;
     },

@@ -6,7 +6,7 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema, type SosSummary } from '@domain/schemas/contact';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
-import { getEventFix } from '@domain/sos/event-transitions';
+import { getEventFix, isConcealedSos } from '@domain/sos/event-transitions';
 
 import { getLinkReference } from '../common/references';
 import type { Transaction } from '../common/transaction';
@@ -55,6 +55,8 @@ function calculateSosSummary(link: ContactLink, event: SosRecord | null): SosSum
     resolvedAt: event.resolvedAt,
     acknowledgedAt: previous?.acknowledgedAt ?? null,
     fix: event.state === 'active' ? getEventFix(event) : null,
+    isDuress: event.state === 'active' && event.duressAt !== null,
+    isConcealed: isConcealedSos(event),
   };
 }
 

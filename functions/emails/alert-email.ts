@@ -3,6 +3,7 @@ import type { ContactLink } from '@domain/schemas/contact';
 import type { LocationFix } from '@domain/schemas/location';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
+import { buildDuressWarning } from '@domain/sos/duress-warning';
 import { getEventFix, isPractice } from '@domain/sos/event-transitions';
 import { buildPoliceCard } from '@domain/sos/police-card';
 
@@ -34,8 +35,19 @@ function buildPositionBlock(
   };
 }
 
-function buildStepsBlock({ town }: FunctionDependencies, walker: User): EmailBlock {
+function buildStepsBlock(
+  { town }: FunctionDependencies,
+  walker: User,
+  isDuress: boolean,
+): EmailBlock {
   const name = formatName(walker);
+  if (isDuress) {
+    const steps = [
+      `Call ${town.config.emergencyNumber} now and read them the words below.`,
+      `Don’t call or text ${name}.`,
+    ];
+    return { kind: 'steps', title: 'What to do', steps };
+  }
   return {
     kind: 'steps',
     title: 'What to do',
@@ -58,6 +70,7 @@ async function buildCardBlock(
     walkerPhone: walker.phone,
     trigger: event.lastTrigger,
     triggeredAt: event.lastTriggeredAt,
+    isDuress: event.duressAt !== null,
     fix,
     // An e-mail can be read long after it was sent.
     isLive: false,
@@ -112,17 +125,25 @@ export async function buildAlertEmail(
 
   const fix = getEventFix(event);
   const trigger = describeTrigger(dependencies, event);
+  const isDuress = event.duressAt !== null;
+  const { emergencyNumber } = dependencies.town.config;
   const blocks = [buildPositionBlock(dependencies, name, fix)];
+  if (isDuress) {
+    const { title, message } = buildDuressWarning(name, emergencyNumber);
+    blocks.unshift({ kind: 'fact', title, detail: message });
+  }
   if (event.note) blocks.push({ kind: 'quote', text: event.note });
   blocks.push(
     { kind: 'button', label: fix ? `See where ${name} is` : 'Open the alert', url },
     ...contactBlocks,
-    buildStepsBlock(dependencies, walker),
+    buildStepsBlock(dependencies, walker, isDuress),
     await buildCardBlock(dependencies, walker, link, event),
   );
   return renderEmail({
     to: link.email,
-    subject: `SOS: ${name} ${isReminder || event.alertRound > 1 ? 'still needs' : 'needs'} help`,
+    subject: isDuress
+      ? `SOS: ${name} may be under threat. Call ${emergencyNumber}, not ${name}`
+      : `SOS: ${name} ${isReminder || event.alertRound > 1 ? 'still needs' : 'needs'} help`,
     tone: 'sos',
     title: `${name} needs help`,
     subtitle: isReminder ? `${trigger}. No one has said they’re on the way.` : trigger,

@@ -10,11 +10,13 @@ import { formatName, TRIGGER_PHRASES } from './wording';
 
 export function buildAlertPush(walker: User, link: ContactLink, event: SosRecord): PushPayload {
   const name = formatName(walker);
+  const advice =
+    event.duressAt === null ? 'Tap to see where they are.' : 'Don’t call or text them.';
   const text = isPractice(event)
     ? { title: `Test: ${name} is practising an SOS`, body: 'This is only a test.' }
     : {
         title: `SOS: ${name} needs help`,
-        body: `${TRIGGER_PHRASES[event.lastTrigger]}. Tap to see where they are.`,
+        body: `${TRIGGER_PHRASES[event.lastTrigger]}. ${advice}`,
       };
   return { kind: 'sos', contactLinkId: link.id, ...text };
 }

@@ -22,6 +22,7 @@ export const TRIGGER_PHRASES: Record<SosTrigger, string> = {
   button: 'Pressed SOS',
   voice: 'Raised an SOS by voice',
   check: 'Missed a security check',
+  duress: 'Entered their duress PIN',
 };
 
 /** Replaces line breaks and control characters, so that `text` cannot start a header or a line. */

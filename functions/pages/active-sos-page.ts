@@ -1,4 +1,5 @@
 import {
+  mdiAlert,
   mdiBattery50,
   mdiBatteryAlert,
   mdiCheckCircle,
@@ -15,6 +16,7 @@ import { isLocationStale } from '@domain/location/ping-policy';
 import { LOW_BATTERY_PERCENT } from '@domain/location/watch-status';
 import type { LiveLocation, LocationFix } from '@domain/schemas/location';
 import type { SosRecord } from '@domain/schemas/sos-record';
+import { buildDuressWarning } from '@domain/sos/duress-warning';
 import { buildPoliceCard, type PoliceCardInput } from '@domain/sos/police-card';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 
@@ -105,6 +107,11 @@ function renderPoliceCard({ town, clock }: FunctionDependencies, input: PoliceCa
   </section>`;
 }
 
+function renderDuressWarning(name: string, emergencyNumber: string): Html {
+  const { title, message } = buildDuressWarning(name, emergencyNumber);
+  return renderNotice('danger', mdiAlert, `${title} ${message}`);
+}
+
 function renderOtherContact(): Html {
   return html`<p class="helper row">
     <span class="row success">${renderIcon(mdiWalk)}</span>Another contact is on the way
@@ -150,6 +157,7 @@ export async function renderActiveSosPage(
   const { emergencyNumber } = dependencies.town.config;
   const name = formatName(walker);
   const title = `${name} needs help`;
+  const isDuress = event.duressAt !== null;
   const isLive =
     link.status === 'accepted' &&
     fix !== null &&
@@ -161,6 +169,7 @@ export async function renderActiveSosPage(
     walkerPhone: walker.phone,
     trigger: event.lastTrigger,
     triggeredAt: event.lastTriggeredAt,
+    isDuress,
     fix,
     isLive,
     details,
@@ -171,7 +180,7 @@ export async function renderActiveSosPage(
   >`;
 
   return renderPage(
-    { title, state: `${stateKey} ${map.kind}`, alert: event },
+    { title, state: `${stateKey} ${map.kind}${isDuress ? ' duress' : ''}`, alert: event },
     'sos-page',
     html`<header class="banner tone-sos" data-region="banner" data-announced>
         <h1>${title}</h1>
@@ -179,6 +188,9 @@ export async function renderActiveSosPage(
       </header>
       ${map.content}
       <section class="sheet stack">
+        <div data-region="duress" data-announced>
+          ${isDuress && renderDuressWarning(name, emergencyNumber)}
+        </div>
         ${renderPosition(dependencies, fix, isLive)} ${renderDisconnectedNotice()}
         <div data-region="notice" data-announced>
           ${fix && !isLive && renderPositionNotice(grant)}
@@ -190,13 +202,13 @@ export async function renderActiveSosPage(
           ${view.isOtherContactOnTheWay && renderOtherContact()}
         </div>
         <div class="buttons">
-          ${walker.phone && renderCallButton(walker.phone, name)}
+          ${!isDuress && walker.phone && renderCallButton(walker.phone, name)}
           ${renderCallButton(emergencyNumber, emergencyNumber, 'sos')}
         </div>
         ${renderActions(grant, view)}
         <small data-region="coordinates">
-          Call ${name} first. If there’s no answer, call ${emergencyNumber}. Waylight has not called
-          the police.
+          ${!isDuress && `Call ${name} first. If there’s no answer, call ${emergencyNumber}.`}
+          Waylight has not called the police.
           ${fix && `The position is ${formatCoordinates(fix)}, ${describeAccuracy(fix)}.`}
         </small>
         ${link.contactUserId && appLink} ${link.status !== 'accepted' && renderWithdrawal(grant)}

@@ -122,7 +122,11 @@ function buildResolvedCard(
   };
 }
 
-function buildLaterSosCard({ town }: FunctionDependencies, grant: TokenGrant): CardOptions {
+function buildLaterSosCard(
+  { town }: FunctionDependencies,
+  grant: TokenGrant,
+  event: SosRecord,
+): CardOptions {
   const { walker } = grant;
   const name = formatName(walker);
   const { emergencyNumber } = town.config;
@@ -132,7 +136,7 @@ function buildLaterSosCard({ town }: FunctionDependencies, grant: TokenGrant): C
     emblem: renderIcon(mdiAlert),
     tone: 'sos',
     content: html`<div class="buttons">
-      ${walker.phone && renderCallButton(walker.phone, name)}
+      ${event.duressAt === null && walker.phone && renderCallButton(walker.phone, name)}
       ${renderCallButton(emergencyNumber, emergencyNumber, 'sos')}
     </div>`,
     footer: renderWithdrawal(grant),
@@ -167,7 +171,7 @@ function buildCard(dependencies: FunctionDependencies, grant: TokenGrant, state:
     case 'resolved':
       return buildResolvedCard(dependencies, grant, state.event);
     case 'later_sos':
-      return buildLaterSosCard(dependencies, grant);
+      return buildLaterSosCard(dependencies, grant, state.event);
     case 'test':
       return buildTestCard(grant);
     case 'expired':

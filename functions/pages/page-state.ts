@@ -19,7 +19,8 @@ const RECENT_EVENT_COUNT = 5;
 export type PageState =
   | { kind: 'sos' | 'practice' | 'resolved'; event: SosRecord }
   /** `later_sos`: a real SOS is active, and the link is too old to show its position. */
-  | { kind: 'later_sos' | 'test' | 'idle' | 'expired' | 'mail_stopped' };
+  | { kind: 'later_sos'; event: SosRecord }
+  | { kind: 'test' | 'idle' | 'expired' | 'mail_stopped' };
 
 async function readEvent({ firestore }: FunctionDependencies, sosId: string | null) {
   if (!sosId) return null;
@@ -49,7 +50,7 @@ export async function readPageState(
   const activeEvent = await readRealSos(dependencies.firestore, walker.id);
   if (activeEvent) {
     const isCovered = activeEvent.startedAt < token.createdAt + LATER_SOS_WINDOW_MS;
-    return isCovered ? { kind: 'sos', event: activeEvent } : { kind: 'later_sos' };
+    return { kind: isCovered ? 'sos' : 'later_sos', event: activeEvent };
   }
 
   const [latestEvent, ownEvent] = await Promise.all([

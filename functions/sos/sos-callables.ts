@@ -7,10 +7,11 @@ import {
   applyFix,
   applyResolve,
   createPendingSos,
+  getEventStatus,
   isPractice,
   needsPosition,
 } from '@domain/sos/event-transitions';
-import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
+import { applyTrigger } from '@domain/sos/trigger-transitions';
 import { DAY_MS } from '@domain/time';
 
 import type { CallableHandler } from '../common/define-callable';
@@ -21,10 +22,6 @@ import { runSosTransaction } from './sos-change';
 
 /** Bounds `startedAt` when a phone's clock has jumped since the press. */
 const MAX_ELAPSED_MS = DAY_MS;
-
-function getStatus({ event }: SosChange): SosStatus {
-  return { sosId: event.id, state: event.state, lastTriggerId: event.lastTriggerId };
-}
 
 async function handlePress(
   dependencies: FunctionDependencies,
@@ -68,7 +65,7 @@ async function handlePress(
       createPendingSos({ id: sosId, userId, trigger, startedAt, practiceContactLinkIds });
     return applyTrigger(openEvents, applyFixes(candidate), shouldActivate, now);
   });
-  return getStatus(change);
+  return getEventStatus(change.event);
 }
 
 /** An end that arrives before its start is stored as an ended event, so the start does nothing. */
@@ -85,7 +82,7 @@ async function handleEnd(
       previous ?? createPendingSos({ id: sosId, userId, trigger: 'button', startedAt: now });
     return { previous, event: endEvent(event, now) };
   });
-  return getStatus(change);
+  return getEventStatus(change.event);
 }
 
 export const startSos: CallableHandler<'startSos'> = (dependencies, { user }, press) =>

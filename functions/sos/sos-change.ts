@@ -23,7 +23,7 @@ async function writeContactChanges(
   change: SosChange,
 ): Promise<void> {
   const { firestore } = dependencies;
-  const { event, endedPractice } = change;
+  const { event, replacedEvent } = change;
   const [walkerSnapshot, links] = await Promise.all([
     transaction.get(getUserReference(firestore, event.userId)),
     readContactLinks(firestore, transaction, event.userId),
@@ -34,10 +34,10 @@ async function writeContactChanges(
   for (const delivery of await planDeliveries(dependencies, transaction, change, links))
     writeDelivery(firestore, transaction, delivery);
 
-  const linksWithoutPractice = links.map((link) =>
-    endedPractice && link.sos?.sosId === endedPractice.id ? { ...link, sos: null } : link,
+  const currentLinks = links.map((link) =>
+    replacedEvent && link.sos?.sosId === replacedEvent.id ? { ...link, sos: null } : link,
   );
-  updateContactAccess(firestore, transaction, walker, linksWithoutPractice, event);
+  updateContactAccess(firestore, transaction, walker, currentLinks, event);
 }
 
 /**
@@ -50,20 +50,20 @@ export async function writeSosChange(
   change: SosChange,
 ): Promise<void> {
   const { firestore } = dependencies;
-  const { previous, event, joinedIds = [], endedPractice } = change;
+  const { previous, event, joinedIds = [], replacedEvent } = change;
   if (event === previous) return;
   // A practice is refused at its press and counted at its alert, so a cancelled one costs nothing.
   if (!previous && isPractice(event) && isSosOpen(event))
     (await readDailyLimit(dependencies, transaction, event.userId, 'practice')).assertAvailable();
   const hasNewPosition = event.state === 'active' && event.lastFixAt !== previous?.lastFixAt;
-  if (changesDeliveries(change) || hasNewPosition || endedPractice)
+  if (changesDeliveries(change) || hasNewPosition || replacedEvent)
     await writeContactChanges(dependencies, transaction, change);
 
   const writeEvent = (record: SosRecord) =>
     transaction.set(getSosReference(firestore, record.id), encodeDocument(sosRecordSchema, record));
   writeUserLock(firestore, transaction, event.userId);
   writeEvent(event);
-  if (endedPractice) writeEvent(endedPractice);
+  if (replacedEvent) writeEvent(replacedEvent);
   for (const id of joinedIds) {
     transaction.delete(getSosReference(firestore, id));
     transaction.set(getTriggerReference(firestore, id), { userId: event.userId, sosId: event.id });

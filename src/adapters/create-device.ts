@@ -16,6 +16,7 @@ import { messaging } from './messaging';
 import { microphoneMeter } from './microphone-meter';
 import { createNetworkMonitor } from './network-monitor';
 import { createNotifier } from './notifier';
+import { secureStorage } from './secure-storage';
 import { createSpeechRecognizer } from './speech-recognizer';
 import { speechSynthesizer } from './speech-synthesizer';
 import { systemLinks } from './system-links';
@@ -37,6 +38,7 @@ export function createDevice(): Device {
     network: createNetworkMonitor(),
     notifier: createNotifier(),
     pushChannel: noVendorPushChannel,
+    secureStorage,
     speechRecognizer: createSpeechRecognizer(),
     speechSynthesizer,
     storage: AsyncStorage,

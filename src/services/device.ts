@@ -128,6 +128,9 @@ export interface WakeLock {
   acquire(): Unsubscribe;
 }
 
+/** The system's keychain or keystore. */
+export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;
+
 export interface PickedFile {
   name: string;
   sizeBytes: number;
@@ -159,6 +162,7 @@ export interface Device {
   network: NetworkMonitor;
   notifier: Notifier;
   pushChannel: Pick<PushChannel, 'register'>;
+  secureStorage: SecureStorage;
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
   storage: KeyValueStorage;

@@ -16,7 +16,7 @@ import { createCoreStores } from './core-stores';
 export function createStores(services: Services) {
   const core = createCoreStores(services);
   const sos = createSosStore(services, core);
-  const check = createCheckStore(services, core);
+  const check = createCheckStore(services, { ...core, sos });
   const features = createFeaturesStore(services, core);
   const routeSettings = createRouteSettingsStore(services, core);
   const walk = createWalkStore(services, { ...core, check, features, routeSettings, sos });

@@ -12,10 +12,11 @@ export function formatSosSummary(walkerName: string, sos: SosSummary, timeZone: 
     return { title: describeTitle(walkerName), detail: WATCH_STRINGS.practiceDetail };
   }
   const time = formatClockTime(sos.resolvedAt ?? sos.triggeredAt, timeZone);
+  const trigger = WATCH_STRINGS.triggers[sos.trigger](time);
   return sos.state === 'active'
     ? {
         title: WATCH_STRINGS.describeSos(walkerName),
-        detail: WATCH_STRINGS.triggers[sos.trigger](time),
+        detail: sos.isDuress ? WATCH_STRINGS.describeDuress(trigger) : trigger,
       }
     : {
         title: WATCH_STRINGS.describeSafe(walkerName),

@@ -37,6 +37,11 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
   activateSos: buildPress({ practiceContactLinkIds: ['link-1'] }),
   cancelSos: { sosId: 'sos-1' },
   resolveSos: { sosId: 'sos-1', lastTriggerId: 'sos-1' },
+  reportDuress: {
+    duressId: 'duress-1',
+    ending: { sosId: 'sos-1', triggerIds: ['sos-1'] },
+    fix: null,
+  },
   createLiveLinks: {},
   getSosDetails: link,
   sendTestAlert: link,

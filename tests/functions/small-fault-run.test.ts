@@ -3,8 +3,8 @@ import { setUpTestServer } from './support/test-server';
 
 const server = setUpTestServer();
 
-it('violates no invariant in 18 SOS events and checks under faults', async () => {
-  const { violations } = await runFaults(server, { seed: 1, walkerCount: 18, isConcurrent: false });
+it('violates no invariant in 22 SOS events and checks under faults', async () => {
+  const { violations } = await runFaults(server, { seed: 1, walkerCount: 22, isConcurrent: false });
 
   expect(violations).toEqual([]);
 });

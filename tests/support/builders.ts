@@ -70,6 +70,8 @@ export function buildSosSummary(overrides: Partial<SosSummary> = {}): SosSummary
     resolvedAt: null,
     acknowledgedAt: null,
     fix: null,
+    isDuress: false,
+    isConcealed: false,
     ...overrides,
   };
 }

@@ -40,6 +40,8 @@ export function buildSosEvent(overrides: Partial<SosEvent> = {}): SosEvent {
     alertRound: 1,
     alertedAt: START_TIME,
     nextReminderAt: null,
+    duressAt: null,
+    isConcealed: false,
     practiceContactLinkIds: null,
     ...overrides,
   };

@@ -25,7 +25,7 @@ export function PoliceCard({ link, sos, fix, details }: PoliceCardProps) {
   const isLive = !useIsLocationStale(fix) && isOnline;
   const { title, segments } = useMemo(() => {
     const walker = { walkerName: link.ownerName, walkerPhone: link.ownerPhone };
-    const trigger = { trigger: sos.trigger, triggeredAt: sos.triggeredAt };
+    const trigger = { trigger: sos.trigger, triggeredAt: sos.triggeredAt, isDuress: sos.isDuress };
     return buildPoliceCard(
       town,
       { ...walker, ...trigger, fix, isLive, details },

@@ -14,6 +14,10 @@ export function sendSosCommand(
   { fix, deviceId }: { fix: LocationFix | null; deviceId: string | null },
   signal: AbortSignal,
 ): Promise<SosStatus> {
+  if (command.kind === 'duress') {
+    const request = { duressId: command.id, ending: command.ending, deviceId, fix };
+    return functions.call('reportDuress', request, COMMAND_TIMEOUT_MS, signal);
+  }
   const sosId = command.id;
   if (command.kind === 'cancel')
     return functions.call('cancelSos', { sosId }, COMMAND_TIMEOUT_MS, signal);

@@ -26,6 +26,7 @@ import {
 import { selectIsAccountDeleted, selectIsExpired } from '@/stores/account/session-selectors';
 import type { CoreStores } from '@/stores/core-stores';
 import { subscribeToResume } from '@/stores/device-status-store';
+import type { SosStore } from '@/stores/sos/sos-store';
 import { ConnectionError, isConnectionFailure } from '@/utils/connection-error';
 import { reportFailure } from '@/utils/log-failure';
 
@@ -47,7 +48,10 @@ export interface CheckState extends PhoneCheckState, CheckStatus {
 
 export type CheckStore = StoreApi<CheckState>;
 
-export function createCheckStore(services: Services, stores: CoreStores): CheckStore {
+export function createCheckStore(
+  services: Services,
+  stores: CoreStores & { sos: SosStore },
+): CheckStore {
   const { device, functions, serverClock } = services;
   const cache = createCheckCache(device.storage);
   let state = INITIAL_CHECK_STATE;
@@ -57,7 +61,7 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     name: 'Check',
     clock: device.clock,
     storedCommands: createStoredCheckCommands(device.storage),
-    canSend: () => canSendCommands(stores.session),
+    canSend,
     // The response to a command that has since been replaced still reports the check.
     async send(command: CheckCommand, signal) {
       const { check } = await sendCheckCommand(functions, command, signal);
@@ -82,6 +86,14 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
     setTabFocused: (isTabFocused) => set({ isTabFocused }),
     flush: queue.flush,
   }));
+
+  /** A check that is ended under duress must keep running until the server has the duress report. */
+  async function canSend(): Promise<boolean> {
+    await stores.sos.getState().waitForRestore();
+    return (
+      (await canSendCommands(stores.session)) && stores.sos.getState().duressState !== 'unsent'
+    );
+  }
 
   function getContext(): CheckContext {
     const session = stores.session.getState();
@@ -161,5 +173,8 @@ export function createCheckStore(services: Services, stores: CoreStores): CheckS
   });
   subscribeToResume(stores.deviceStatus, () => void queue.flush());
   stores.session.subscribe(publishStatus);
+  stores.sos.subscribe(({ duressState }, previous) => {
+    if (previous.duressState === 'unsent' && duressState !== 'unsent') void queue.flush();
+  });
   return store;
 }

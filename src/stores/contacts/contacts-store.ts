@@ -4,6 +4,7 @@ import { hasOutdatedProfile } from '@domain/contacts/link-profile';
 import { hasNoReachableContact } from '@domain/contacts/recipients';
 import { getAlertKey } from '@domain/location/watch-status';
 import type { ContactLink, SosSummary } from '@domain/schemas/contact';
+import { maskContactLink } from '@domain/sos/concealment';
 
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
@@ -65,7 +66,7 @@ export function createContactsStore(
     subscriptions.push(
       services.contacts.subscribeToContacts(session.user.id, {
         onValue(links) {
-          const contacts = sortByCreation(links);
+          const contacts = sortByCreation(links).map(maskContactLink);
           store.setState({ contacts, hasFailed: false });
           cache.save(contacts).catch(logFailure('Caching contacts'));
           syncLinksIfNeeded();

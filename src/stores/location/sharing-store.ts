@@ -20,7 +20,7 @@ import { createLocationDeviceClaims } from './location-device-claims';
 import { createLocationPublisher, type PublishingDevice } from './location-publisher';
 
 export interface SharingState {
-  /** Why the server needs this phone's position, or null when it does not. */
+  /** Why the server needs this phone's position, or null when it does not. It omits a concealed SOS. */
   context: PingContext | null;
   /** The `recordedAt` of the newest position that the server has confirmed. */
   confirmedFixAt: number | null;
@@ -55,7 +55,7 @@ export function createSharingStore(
 
   function readInputs(): SharingInputs {
     return {
-      isSosInProgress: sos.getState().isInProgress,
+      isSosInProgress: sos.getState().needsTracking,
       isCheckInProgress: check.getState().isInProgress,
       isFollowingRoute: walk.getState().routePolyline !== null,
       hasWatchers: contacts.getState().contacts?.some((link) => link.canWatch) ?? false,
@@ -72,7 +72,8 @@ export function createSharingStore(
   function applyPlan(phone: PublishingDevice) {
     const inputs = readInputs();
     const { context, fixIntervalMs, liveLocation } = calculateSharingPlan(inputs);
-    setContext(context);
+    const shownInputs = { ...inputs, isSosInProgress: sos.getState().isInProgress };
+    setContext(calculateSharingPlan(shownInputs).context);
 
     const shouldStop = stopDelay.update(fixIntervalMs === null);
     if (fixIntervalMs !== null || shouldStop) setFixInterval(fixIntervalMs);

@@ -10,7 +10,13 @@ import {
 import { reduceSos } from '@domain/sos/reduce-sos';
 import { isCommandBlocked, type SosCommand } from '@domain/sos/sos-commands';
 import { getPhaseChangeDelayMs } from '@domain/sos/sos-phase';
-import { getSosStatus, NO_SOS_STATUS, type PhoneSosStatus } from '@domain/sos/sos-status';
+import {
+  type DuressStatus,
+  getDuressStatus,
+  getSosStatus,
+  NO_SOS_STATUS,
+  type PhoneSosStatus,
+} from '@domain/sos/sos-status';
 import type { DevicePress } from '@domain/sos/tracked-sos';
 
 import { createCommandQueue } from '@/services/command-queue';
@@ -34,13 +40,18 @@ import { subscribeToResume } from '@/stores/device-status-store';
 import { reportFailure } from '@/utils/log-failure';
 
 /** Screens read only the fields of `PhoneSosStatus`. */
-export interface SosStoreState extends PhoneSosState, PhoneSosStatus {
+export interface SosStoreState extends PhoneSosState, PhoneSosStatus, DuressStatus {
   /** Starts the countdown. During an SOS it opens the screen, and the voice phrase alerts again. */
   press(trigger: DevicePress['trigger']): void;
   startPractice(contactLinkIds: string[]): void;
   alertAgain(): void;
   cancel(): void;
+  /** Screens end an SOS through the PIN store, which calls this or `reportDuress`. */
   resolve(): void;
+  /** With `isEndRequested`, the phone then shows what `resolve` would have shown. */
+  reportDuress(isEndRequested: boolean): void;
+  endConcealedSos(): void;
+  waitForRestore(): Promise<void>;
   /** Opens the SOS screen, even if the walker has left it. */
   open(): void;
   /** Leaves an SOS that has ended, or whose cancel or resolve is still being retried. */
@@ -83,6 +94,7 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
   const store = createStore<SosStoreState>(() => ({
     ...state,
     ...NO_SOS_STATUS,
+    ...getDuressStatus(state, { queuedCommands: [] }),
     press(trigger) {
       if (stores.session.getState().status === 'signed_out') return;
       dispatch({ type: 'pressed', press: createPress(trigger, null) });
@@ -92,6 +104,10 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     alertAgain: () => dispatch({ type: 'alert_repeated', press: createPress('button', null) }),
     cancel: () => dispatch({ type: 'end_requested', intent: 'cancel' }),
     resolve: () => dispatch({ type: 'end_requested', intent: 'resolve' }),
+    reportDuress: (isEndRequested) =>
+      dispatch({ type: 'duress_entered', duressId: device.createId(), isEndRequested }),
+    endConcealedSos: () => dispatch({ type: 'concealed_sos_ended' }),
+    waitForRestore: () => restoration,
     open: () => dispatch({ type: 'screen_opened' }),
     dismiss: () => dispatch({ type: 'screen_dismissed' }),
     flush,
@@ -121,7 +137,8 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     const delayMs = state.sos && getPhaseChangeDelayMs(state.sos, context.deviceNow);
     clearTimeout(phaseTimer);
     if (delayMs !== null) phaseTimer = setTimeout(handleContextChange, delayMs);
-    store.setState({ ...state, ...getSosStatus(state, context) });
+    const duressStatus = getDuressStatus(state, { queuedCommands: queue.getCommands() });
+    store.setState({ ...state, ...getSosStatus(state, context), ...duressStatus });
   }
 
   function runEffect(effect: SosEffect) {
@@ -130,6 +147,8 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
         return storage.saveSos(effect.sos, effect.isRevocation);
       case 'store_report':
         return storage.saveReport(effect.report);
+      case 'store_concealed_sos':
+        return storage.saveConcealedSos(effect.concealedSos);
       case 'enqueue_command':
         return queue.enqueue(effect.command);
       case 'clear_queue':

@@ -21,6 +21,8 @@ export class InvariantChecker {
   private app: LaunchedApp;
   /** The walker's latest press, until they end it. */
   private openPress: Intent | null = null;
+  /** The walker's latest duress report, until they end an SOS with the real PIN. */
+  private openDuress: Intent | null = null;
   private checkEnd: Intent | null = null;
   private readonly allowedPressIds = new Set<string>();
   /** The events and checks whose end the phone has been told of. */
@@ -51,6 +53,7 @@ export class InvariantChecker {
 
     // A new process knows only what was stored.
     if (this.openPress?.isStored === false) this.openPress = null;
+    if (this.openDuress?.isStored === false) this.openDuress = null;
     if (this.checkEnd?.isStored === false) this.checkEnd = null;
     this.isStorageStale = this.hasFailedWrite;
     if (this.isStorageStale) this.reportedEndIds.clear();
@@ -70,6 +73,14 @@ export class InvariantChecker {
   recordSosEnd() {
     this.allowedPressIds.clear();
     this.openPress = null;
+  }
+
+  recordDuress(duressId: string) {
+    this.openDuress = { id: duressId, isStored: !this.app.device.storage.isWriteFailing };
+  }
+
+  recordRealResolve() {
+    this.openDuress = null;
   }
 
   recordCheckCommand(checkId: string, action: string) {
@@ -127,7 +138,17 @@ export class InvariantChecker {
     const { server, openPress, checkEnd } = this;
     const sos = this.app.stores.sos.getState();
     const { runningCheck } = this.app.stores.check.getState();
-    const activeEvent = server.findActiveEvent();
+    const anyActiveEvent = server.findActiveEvent();
+    const activeEvent = anyActiveEvent?.isConcealed ? undefined : anyActiveEvent;
+    this.require(
+      !this.openDuress ||
+        (server.findEvent(this.openDuress.id) && Boolean(anyActiveEvent?.duressAt)),
+      'lost: the duress report has no active SOS on the server',
+    );
+    this.require(
+      !anyActiveEvent || this.app.device.location.isBackgroundRunning,
+      'lost: the position is not tracked during an SOS',
+    );
     this.require(
       !openPress || server.findEvent(openPress.id)?.state === 'active',
       'lost: the latest press is not active on the server',
@@ -159,7 +180,7 @@ export class InvariantChecker {
       refused: isUnsent,
       active: wasActivated && !this.reportedEndIds.has(sos.sosId),
       cancelled: event?.state === 'cancelled' && !wasActivated,
-      resolved: ENDED_STATES.includes(event?.state),
+      resolved: ENDED_STATES.includes(event?.state) || event?.isConcealed === true,
     };
     this.require(
       isTrueByPhase[phase] ?? true,

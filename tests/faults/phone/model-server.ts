@@ -12,9 +12,10 @@ import {
   applyCancel,
   applyResolve,
   createPendingSos,
+  getEventStatus,
   isSosOpen,
 } from '@domain/sos/event-transitions';
-import { applyTrigger } from '@domain/sos/trigger-transitions';
+import { applyDuress, applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
 import { DAY_MS } from '@domain/time';
 
 import { MUM } from '../../support/sos-builders';
@@ -56,6 +57,8 @@ export class ModelServer {
         return this.handleEnd(sosId, (event) => applyCancel(event, now));
       case 'resolveSos':
         return this.handleEnd(sosId, (event) => applyResolve(event, request.lastTriggerId, now));
+      case 'reportDuress':
+        return this.handleDuress(request);
       case 'startCheck': {
         const details = { id: checkId, userId, note: null, isArrivalCheck: false };
         return this.changeCheck(
@@ -98,20 +101,37 @@ export class ModelServer {
   private handlePress({ sosId, trigger, elapsedMs }, isActivation: boolean) {
     this.receivedPressIds.add(sosId);
     const knownEvent = this.findEvent(sosId);
-    if (knownEvent && knownEvent.state !== 'pending') return getStatus(knownEvent);
+    if (knownEvent && knownEvent.state !== 'pending') return getEventStatus(knownEvent);
     const startedAt = Date.now() - Math.min(elapsedMs, DAY_MS);
     const candidate = knownEvent ?? createPendingSos({ id: sosId, userId, trigger, startedAt });
-    return getStatus(this.trigger(candidate, isActivation || elapsedMs >= SOS_CANCEL_WINDOW_MS));
+    return getEventStatus(
+      this.trigger(candidate, isActivation || elapsedMs >= SOS_CANCEL_WINDOW_MS),
+    );
+  }
+
+  private handleDuress({ duressId, ending }) {
+    const knownEvent = this.findEvent(duressId);
+    if (knownEvent) return getEventStatus(knownEvent);
+    const id = ending && !this.findEvent(ending.sosId) ? ending.sosId : duressId;
+    const fields = { id, userId, startedAt: Date.now(), lastTriggerId: duressId };
+    const candidate = createPendingSos({ ...fields, trigger: 'duress' });
+    return getEventStatus(
+      this.storeChange(applyDuress(this.listOpenEvents(), candidate, ending, Date.now())),
+    );
+  }
+
+  private listOpenEvents() {
+    return [...this.events.values()].filter(isSosOpen);
   }
 
   private trigger(candidate: SosRecord, shouldActivate: boolean): SosRecord {
-    const openEvents = [...this.events.values()].filter(isSosOpen);
-    const { event, joinedIds = [] } = applyTrigger(
-      openEvents,
-      candidate,
-      shouldActivate,
-      Date.now(),
+    return this.storeChange(
+      applyTrigger(this.listOpenEvents(), candidate, shouldActivate, Date.now()),
     );
+  }
+
+  private storeChange({ event, joinedIds = [], replacedEvent }: SosChange): SosRecord {
+    if (replacedEvent) this.events.set(replacedEvent.id, replacedEvent);
     for (const id of joinedIds) {
       this.events.delete(id);
       this.joinedSosIds.set(id, event.id);
@@ -131,7 +151,7 @@ export class ModelServer {
         createPendingSos({ id, userId, trigger: 'button', startedAt: Date.now() }),
     );
     this.events.set(event.id, event);
-    return getStatus(event);
+    return getEventStatus(event);
   }
 
   private changeCheck(checkId: string, decideCheck: (check?: SecurityCheck) => SecurityCheck) {
@@ -140,8 +160,4 @@ export class ModelServer {
     this.checks.set(check.id, check);
     return { check };
   }
-}
-
-function getStatus({ id, state, lastTriggerId }: SosRecord) {
-  return { sosId: id, state, lastTriggerId };
 }

@@ -33,7 +33,25 @@ function endSos(simulation: Simulation) {
   const { sos } = openApp(simulation);
   if (!sos.isAlerting) return sos.dismiss();
   simulation.checker.recordSosEnd();
-  return sos.phase === 'countdown' ? sos.cancel() : sos.resolve();
+  if (sos.phase === 'countdown') return sos.cancel();
+  simulation.checker.recordRealResolve();
+  sos.resolve();
+}
+
+/** As the PIN store does for the duress PIN, on the SOS screen or anywhere else. */
+function enterDuressPin(simulation: Simulation) {
+  const { sos } = openApp(simulation);
+  if (sos.phase === 'countdown') return;
+  if (sos.isAlerting) simulation.checker.recordSosEnd();
+  sos.reportDuress(sos.isAlerting);
+  simulation.checker.recordDuress(simulation.getLatestId());
+}
+
+function endConcealedSos(simulation: Simulation) {
+  const { sos } = openApp(simulation);
+  if (sos.duressState !== 'active' || sos.isAlerting) return;
+  simulation.checker.recordRealResolve();
+  sos.endConcealedSos();
 }
 
 function operateCheck(simulation: Simulation, random: Random) {
@@ -78,6 +96,8 @@ const ACTIONS: [name: string, weight: number, run: Action][] = [
   ['press', 5, (simulation) => pressSos(simulation, 'button')],
   ['say the phrase', 1, (simulation) => pressSos(simulation, 'voice')],
   ['cancel, resolve or dismiss', 6, endSos],
+  ['duress PIN', 2, enterDuressPin],
+  ['end a concealed SOS', 1, endConcealedSos],
   ['check command', 4, operateCheck],
   ['wait for the due time', 1, waitForDueTime],
   ['relaunch', 3, (simulation) => simulation.launch()],
@@ -145,6 +165,7 @@ export async function runPhoneFaults(firstSeed: number, sequenceCount: number) {
   const counts = {
     sequences: sequenceCount,
     sosEvents: 0,
+    duressEvents: 0,
     checks: 0,
     expiredChecks: 0,
     maxDepartureDelayMs: 0,
@@ -156,6 +177,7 @@ export async function runPhoneFaults(firstSeed: number, sequenceCount: number) {
     if (checker.violations.size > 0)
       failures.push({ seed, violations: [...checker.violations], trace });
     counts.sosEvents += server.events.size;
+    counts.duressEvents += [...server.events.values()].filter(({ duressAt }) => duressAt).length;
     counts.checks += server.checks.size;
     counts.expiredChecks += [...server.checks.values()].filter(({ sosId }) => sosId).length;
     counts.maxDepartureDelayMs = Math.max(counts.maxDepartureDelayMs, checker.maxDepartureDelayMs);

@@ -45,6 +45,10 @@ export class Simulation {
     this.setSignInRevoked(this.isSignInRevoked);
   }
 
+  getLatestId() {
+    return `id-${this.idCount}`;
+  }
+
   setNetworkMode(mode: NetworkMode) {
     if (mode !== this.network.mode) this.delayListeners();
     this.network.mode = mode;

@@ -28,6 +28,7 @@ export interface AcceptedMessage {
   kind: 'alert' | 'reminder' | 'resolved';
   /** Undefined for a push. */
   emailId?: string;
+  hasDuressWarning: boolean;
   acceptedAt: number;
   instance: { hasCrashed: boolean };
 }
@@ -84,7 +85,7 @@ export class FaultyPlatform {
     }
     const sendMessage = (
       fault: Fault,
-      message: Pick<AcceptedMessage, 'recipient' | 'kind' | 'emailId'>,
+      message: Pick<AcceptedMessage, 'recipient' | 'kind' | 'emailId' | 'hasDuressWarning'>,
     ) =>
       runOperation(() => {
         if (this.drawFault(fault, message.recipient)) throw new Error(`Injected fault: ${fault}`);
@@ -110,10 +111,11 @@ export class FaultyPlatform {
         schedule: (work, dueAt) => runOperation(() => this.enqueueTask(work, dueAt)),
       },
       pushChannel: {
-        send: (_handle, { contactLinkId, kind }) =>
+        send: (_handle, { contactLinkId, kind, body }) =>
           sendMessage('failedPushes', {
             recipient: contactLinkId,
             kind: kind === 'resolved' ? 'resolved' : 'alert',
+            hasDuressWarning: body.includes('Don’t call'),
           }),
       },
       emailChannel: {
@@ -122,6 +124,7 @@ export class FaultyPlatform {
             recipient: email.to.replace('@example.test', ''),
             kind: getEmailKind(email),
             emailId: email.id,
+            hasDuressWarning: email.text.includes('Don’t call'),
           }),
       },
     };

@@ -19,8 +19,13 @@ function selectMessages({ messages }: WalkerResult, linkId: string, kind: Accept
   return messages.filter((message) => message.recipient === linkId && message.kind === kind);
 }
 
+function isDuressScript({ script }: Walker): boolean {
+  return script === 'sos_duress' || script === 'check_duress';
+}
+
 /** A cancel or confirm must win when it arrives in time. A late one must answer truthfully. */
 function isEndedBeforeAlert({ walker, checks: [check] }: WalkerResult): boolean {
+  if (isDuressScript(walker)) return false;
   return walker.answers.some(({ name, state, answeredAt }) => {
     if (name === 'cancelSos')
       return state === 'cancelled' || answeredAt < walker.startedAt + 10 * SECOND_MS;
@@ -60,8 +65,24 @@ function* findFalseAlerts(result: WalkerResult) {
   const durationMs = (walker.script === 'check_extended' ? 20 : 5) * MINUTE_MS;
   if (check?.state === 'expired' && check.dueAt !== check.startedAt + durationMs)
     yield `false due time: durationMin is ${check.durationMin}`;
-  if (check && messages.some(({ acceptedAt }) => acceptedAt < check.dueAt))
+  if (
+    check &&
+    !isDuressScript(walker) &&
+    messages.some(({ acceptedAt }) => acceptedAt < check.dueAt)
+  )
     yield 'false alert: before dueAt';
+}
+
+function* findDuressViolations({ walker, events: [event], messages }: WalkerResult) {
+  if (!isDuressScript(walker)) {
+    if (messages.some(({ hasDuressWarning }) => hasDuressWarning)) yield 'false duress warning';
+    return;
+  }
+  if (!event?.isConcealed) yield 'the event is not concealed';
+  for (const linkId of walker.linkIds) {
+    if (!messages.findLast(({ recipient }) => recipient === linkId)?.hasDuressWarning)
+      yield `lost duress warning: the last message to ${linkId} has none`;
+  }
 }
 
 const REMINDER_OFFSETS_MS = [2, 5, 10, 20].map((minutes) => minutes * MINUTE_MS);
@@ -105,7 +126,7 @@ function* findFalseReminders(result: WalkerResult) {
 function* findExtraEvents({ walker, events, checks }: WalkerResult) {
   if (events.length > 1 || checks.length > 1)
     yield `${events.length} events and ${checks.length} checks`;
-  const triggerCount = walker.script === 'sos_pressed_twice' ? 2 : 1;
+  const triggerCount = ['sos_pressed_twice', 'sos_duress'].includes(walker.script) ? 2 : 1;
   if (events.some(({ alertRound }) => alertRound > triggerCount))
     yield 'more alert rounds than triggers';
 }
@@ -162,6 +183,7 @@ export function findViolations(result: WalkerResult): string[] {
   return [
     ...findLostAlerts(result),
     ...findFalseAlerts(result),
+    ...findDuressViolations(result),
     ...findLostReminders(result),
     ...findFalseReminders(result),
     ...findExtraEvents(result),

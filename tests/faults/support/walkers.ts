@@ -18,9 +18,11 @@ export const SCRIPT_NAMES = [
   'check_expired',
   'check_confirmed',
   'check_extended',
+  'sos_duress',
+  'check_duress',
 ] as const;
 
-type SosCallName = 'startSos' | 'activateSos' | 'cancelSos' | 'resolveSos';
+type SosCallName = 'startSos' | 'activateSos' | 'cancelSos' | 'resolveSos' | 'reportDuress';
 type CheckCallName = 'startCheck' | 'confirmCheck' | 'extendCheck';
 
 export interface Call {
@@ -56,6 +58,11 @@ function buildCalls(id: string, script: Walker['script'], random: Random): Call[
     request: buildCheckRequest({ checkId, deviceId }),
     offsetS: 0,
   };
+  const buildDuress = (ending: object | null, offsetS: number): Call => ({
+    name: 'reportDuress',
+    request: { duressId: `duress-${id}`, ending, deviceId, fix: null },
+    offsetS,
+  });
 
   switch (script) {
     case 'sos_activated':
@@ -86,6 +93,20 @@ function buildCalls(id: string, script: Walker['script'], random: Random): Call[
           offsetS: drawOffsetS(90, 400),
         },
       ];
+    case 'sos_duress':
+      return [
+        start,
+        buildActivation(sosId, 5),
+        buildDuress({ sosId, triggerIds: [sosId] }, drawOffsetS(6, 150)),
+      ];
+    case 'check_duress': {
+      const offsetS = drawOffsetS(0, 120);
+      return [
+        startCheck,
+        buildDuress(null, offsetS),
+        { name: 'confirmCheck', request: { checkId }, offsetS },
+      ];
+    }
     case 'check_expired':
       return [startCheck];
     case 'check_confirmed':

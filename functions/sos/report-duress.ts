@@ -1,0 +1,43 @@
+import { applyFix, createPendingSos, getEventStatus } from '@domain/sos/event-transitions';
+import { applyDuress } from '@domain/sos/trigger-transitions';
+
+import type { CallableHandler } from '../common/define-callable';
+import { readLiveFix, readOpenSosEvents, readOwnSos } from '../common/sos-documents';
+import { switchLocationDevice } from '../location/location-device';
+import { runSosTransaction } from './sos-change';
+
+export const reportDuress: CallableHandler<'reportDuress'> = async (
+  dependencies,
+  { user },
+  { duressId, ending, deviceId, fix },
+) => {
+  const { firestore, clock } = dependencies;
+  const userId = user.id;
+  await switchLocationDevice(firestore, user, deviceId, {
+    reason: 'sos_activated',
+    sosId: duressId,
+  });
+
+  const change = await runSosTransaction(dependencies, async (transaction) => {
+    const [knownEvent, endedEvent, openEvents, liveFix] = await Promise.all([
+      readOwnSos(firestore, transaction, userId, duressId),
+      ending && readOwnSos(firestore, transaction, userId, ending.sosId),
+      readOpenSosEvents(firestore, transaction, userId),
+      readLiveFix(dependencies, userId),
+    ]);
+    if (knownEvent) return { previous: knownEvent, event: knownEvent };
+
+    const now = clock.now();
+    const candidate = createPendingSos({
+      // Taking the id of a press that has not arrived makes that press do nothing when it does.
+      id: ending && !endedEvent ? ending.sosId : duressId,
+      userId,
+      trigger: 'duress',
+      startedAt: now,
+      lastTriggerId: duressId,
+    });
+    const locatedCandidate = applyFix(applyFix(candidate, liveFix, now), fix, now);
+    return applyDuress(openEvents, locatedCandidate, ending, now);
+  });
+  return getEventStatus(change.event);
+};
