@@ -99,12 +99,13 @@ service cloud.firestore {
           && data.voiceEnabled is bool
           && isText(data.voicePhrase, 1, 80)
           && data.defaultCheckMinutes is int
-          && isBetween(data.defaultCheckMinutes, 5, 240);
+          && isBetween(data.defaultCheckMinutes, 5, 240)
+          && (data.get('pinId', null) == null || (data.pinId is string && isId(data.pinId)));
       }
 
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['displayName', 'phone', 'pushHandle', 'voiceEnabled', 'voicePhrase', 'defaultCheckMinutes'])
+        && changesOnly(['displayName', 'phone', 'pushHandle', 'voiceEnabled', 'voicePhrase', 'defaultCheckMinutes', 'pinId'])
         && hasValidSettings(request.resource.data);
     }
 

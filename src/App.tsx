@@ -4,6 +4,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PinGate } from '@/components/pin/PinGate';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { ColorSchemeContext } from '@/hooks/ui/use-theme';
@@ -36,12 +37,14 @@ function AppContent() {
   if (!useIsLaunched()) return null;
   return (
     <ToastProvider>
-      <ErrorBoundary
-        onError={(error) => crashReporter.report(error, false)}
-        renderFallback={(reset) => <CrashNavigator onReopen={reset} />}
-      >
-        <RootNavigator />
-      </ErrorBoundary>
+      <PinGate>
+        <ErrorBoundary
+          onError={(error) => crashReporter.report(error, false)}
+          renderFallback={(reset) => <CrashNavigator onReopen={reset} />}
+        >
+          <RootNavigator />
+        </ErrorBoundary>
+      </PinGate>
     </ToastProvider>
   );
 }

@@ -26,6 +26,8 @@ export const userSettingsSchema = z.object({
   voiceEnabled: z.boolean(),
   voicePhrase: z.string().min(1).check(limitLength(80)),
   defaultCheckMinutes: checkDurationSchema,
+  /** A random id while a PIN is switched on. It tells the account's other phones to ask too. */
+  pinId: idSchema.nullable().optional(),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 

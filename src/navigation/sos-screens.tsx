@@ -1,3 +1,4 @@
+import { PinScreen } from '@/screens/sos/PinScreen';
 import { PracticeSosScreen } from '@/screens/sos/PracticeSosScreen';
 import { SosScreen } from '@/screens/sos/SosScreen';
 import { VoiceSettingsScreen } from '@/screens/sos/VoiceSettingsScreen';
@@ -12,6 +13,7 @@ export const sosScreens = (
       component={SosScreen}
       options={{ animation: 'none', gestureEnabled: false }}
     />
+    <Stack.Screen name="Pin" component={PinScreen} />
     <Stack.Screen name="PracticeSos" component={PracticeSosScreen} />
     <Stack.Screen name="VoiceSettings" component={VoiceSettingsScreen} />
   </Stack.Group>

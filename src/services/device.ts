@@ -2,7 +2,7 @@ import type { PushChannel } from '@domain/push-channel';
 import type { LocationFix } from '@domain/schemas/location';
 import type { Clock } from '@domain/time';
 
-import type { KeyValueStorage } from '@/storage/stored-value';
+import type { KeyValueStorage, SecureStorage } from '@/storage/stored-value';
 
 export type Unsubscribe = () => void;
 
@@ -127,9 +127,6 @@ export interface WakeLock {
   /** Keeps the screen on until the returned function is called. */
   acquire(): Unsubscribe;
 }
-
-/** The system's keychain or keystore. */
-export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;
 
 export interface PickedFile {
   name: string;

@@ -9,6 +9,9 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
 }
 
+/** The system's keychain or keystore. */
+export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;
+
 export interface StoredValue<Value> {
   /** Resolves to null when nothing readable is stored. */
   load(): Promise<Value | null>;

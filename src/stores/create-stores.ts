@@ -5,6 +5,7 @@ import { createCheckStore } from '@/stores/check/check-store';
 import { createSharingStore } from '@/stores/location/sharing-store';
 import { createFeaturesStore } from '@/stores/map/features-store';
 import { startNotifications } from '@/stores/notifications/start-notifications';
+import { createPinStore } from '@/stores/pin/pin-store';
 import { createRouteSettingsStore } from '@/stores/route/route-settings-store';
 import { createWalkStore } from '@/stores/route/walk-store';
 import { createSosStore } from '@/stores/sos/sos-store';
@@ -17,15 +18,27 @@ export function createStores(services: Services) {
   const core = createCoreStores(services);
   const sos = createSosStore(services, core);
   const check = createCheckStore(services, { ...core, sos });
+  const pin = createPinStore(services, { ...core, check, sos });
   const features = createFeaturesStore(services, core);
   const routeSettings = createRouteSettingsStore(services, core);
   const walk = createWalkStore(services, { ...core, check, features, routeSettings, sos });
   const voice = createVoiceStore(services, { ...core, sos });
-  const sharing = createSharingStore(services, { ...core, check, sos, walk });
+  const sharing = createSharingStore(services, { ...core, check, pin, sos, walk });
   const permissionIntro = createPermissionIntroStore(services, core);
   startClockSync(services, { ...core, check, sos });
   startNotifications(services, { ...core, check, sos, walk });
-  return { ...core, check, features, permissionIntro, routeSettings, sharing, sos, voice, walk };
+  return {
+    ...core,
+    check,
+    features,
+    permissionIntro,
+    pin,
+    routeSettings,
+    sharing,
+    sos,
+    voice,
+    walk,
+  };
 }
 
 export type Stores = ReturnType<typeof createStores>;

@@ -1,5 +1,6 @@
 export type SosScreenParams = {
   Sos: undefined;
+  Pin: undefined;
   PracticeSos: undefined;
   VoiceSettings: undefined;
 };

@@ -12,7 +12,8 @@ import { useAppStore } from '@/hooks/use-app-context';
 /** Starts, reports and ends an SOS without the SOS screen, which may be what failed. */
 export function CrashSosControls() {
   const view = useSosView();
-  const { cancel, resolve } = useAppStore('sos', (state) => state);
+  const cancel = useAppStore('sos', (state) => state.cancel);
+  const endSos = useAppStore('pin', (state) => state.endSos);
   const isAlertOn = view?.isAlerting === true;
   const isCountingDown = view?.phase === 'countdown';
   const hasNoRecipients = isAlertOn && view.recipients?.length === 0;
@@ -34,7 +35,7 @@ export function CrashSosControls() {
           onPress={cancel}
         />
       )}
-      {isAlertOn && !isCountingDown && <HoldToEndButton onComplete={resolve} />}
+      {isAlertOn && !isCountingDown && <HoldToEndButton onComplete={endSos} />}
       {(!isAlertOn || view.isPractice) && (
         <View style={styles.button}>
           <SosButton size="large" />

@@ -10,7 +10,9 @@ const strings = SESSION_STRINGS.expired;
 
 /** Ends an expired session, after a warning that its unsent commands are lost. */
 export function UseAnotherAccountButton() {
-  const signOutAction = useAction(useAppStore('session', (state) => state.signOut));
+  const authorize = useAppStore('pin', (state) => state.authorize);
+  const signOut = useAppStore('session', (state) => state.signOut);
+  const signOutAction = useAction(async () => (await authorize('account')) && signOut());
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

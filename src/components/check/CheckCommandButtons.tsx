@@ -20,7 +20,7 @@ export function CheckCommandButtons({
   check: SecurityCheck;
   children: ReactNode;
 }) {
-  const submitCommand = useAppStore('check', (state) => state.submitCommand);
+  const submitCommand = useAppStore('pin', (state) => state.submitCheckCommand);
   const pendingAction = useAppStore('check', (state) => state.pendingAction);
   const extensionMin = getExtensionMinutes(check);
 

@@ -29,7 +29,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
   const formatTime = useClockTime();
   const phase = useAppStore('check', (state) => state.phase ?? 'running');
   const pendingAction = useAppStore('check', (state) => state.pendingAction);
-  const submitCommand = useAppStore('check', (state) => state.submitCommand);
+  const submitCommand = useAppStore('pin', (state) => state.submitCheckCommand);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const subtitle = {
@@ -77,7 +77,7 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
         cancelLabel={strings.cancelDialog.cancel}
         onConfirm={() => {
           setIsConfirming(false);
-          submitCommand('cancel');
+          void submitCommand('cancel');
         }}
         onCancel={() => setIsConfirming(false)}
       />

@@ -97,7 +97,10 @@ export function HoldToEndButton({ onComplete }: { onComplete(): void }) {
         message={strings.confirmMessage}
         confirmLabel={strings.confirm}
         cancelLabel={strings.keep}
-        onConfirm={onComplete}
+        onConfirm={() => {
+          setIsConfirming(false);
+          onComplete();
+        }}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -27,7 +27,7 @@ import { TextFallbackCard } from './TextFallbackCard';
 /** The screen from the end of the countdown until the walker holds "I'm safe". */
 export function SosAlerting({ view }: { view: SosView }) {
   const { phase, isPractice, recipients } = view;
-  const resolve = useAppStore('sos', (state) => state.resolve);
+  const endSos = useAppStore('pin', (state) => state.endSos);
   const hasRecipients = recipients !== null && recipients.length > 0;
 
   return (
@@ -39,7 +39,7 @@ export function SosAlerting({ view }: { view: SosView }) {
       footer={
         <>
           <EmergencyCall isPractice={isPractice} />
-          <HoldToEndButton onComplete={resolve} />
+          <HoldToEndButton onComplete={endSos} />
         </>
       }
     >

@@ -45,10 +45,12 @@ function OpenDialog({ title, onClose, children }: Omit<DialogProps, 'isVisible'>
   const isFocused = useIsFocused();
   const isInScreen = use(NavigationRouteContext) !== undefined;
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
+  const isPinRequested = useAppStore('pin', (state) => state.purpose !== null);
   const scrimPressHandlers = usePressGuard(onClose);
   useSosStart(onClose);
 
-  if (isInScreen ? !isFocused : isSosInProgress) return null;
+  // A Modal would cover the PIN prompt.
+  if (isPinRequested || (isInScreen ? !isFocused : isSosInProgress)) return null;
 
   const content = (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -32,7 +32,9 @@ export function WatchSosActions({ link, sos, position }: WatchSosActionsProps) {
   return (
     <>
       <ButtonRow>
-        {link.ownerPhone && <CallButton name={link.ownerName} phone={link.ownerPhone} />}
+        {link.ownerPhone && !sos.isDuress && (
+          <CallButton name={link.ownerName} phone={link.ownerPhone} />
+        )}
         {!sos.isPractice && (
           <CallButton variant="danger" name={emergencyNumber} phone={emergencyNumber} />
         )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasRealActiveSos, isSosCurrent, selectCurrentSos } from '@domain/location/watch-status';
 import type { ContactLink } from '@domain/schemas/contact';
+import { buildDuressWarning } from '@domain/sos/duress-warning';
 import { MINUTE_MS } from '@domain/time';
 
 import { MapTopBar } from '@/components/map/MapTopBar';
@@ -11,12 +12,14 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconHalo } from '@/components/ui/IconHalo';
+import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/ui/use-now';
+import { useServices } from '@/hooks/use-app-context';
 import { useLiveLocation } from '@/hooks/watch/use-live-location';
 
 import { EarlierSosNotice } from './EarlierSosNotice';
@@ -34,6 +37,7 @@ const TOP_PADDING = 120;
 const SOS_SHEET_HEIGHT_RATIO = 0.66;
 
 export function WatchView({ link }: { link: ContactLink }) {
+  const { emergencyNumber } = useServices().town.config;
   const live = useLiveLocation(link);
   const recentSos = selectCurrentSos(link, useNow(MINUTE_MS));
   const sos = recentSos && isSosCurrent(recentSos, live.location) ? recentSos : null;
@@ -82,6 +86,9 @@ export function WatchView({ link }: { link: ContactLink }) {
         onHeightChange={setSheetHeight}
       >
         <OfflineNotice message={WATCH_STRINGS.offline} />
+        {isSosActive && sos.isDuress && (
+          <Notice tone="danger" {...buildDuressWarning(link.ownerName, emergencyNumber)} />
+        )}
         <WalkerPosition link={link} live={live} />
         {isSosActive && sos.note && (
           <Card variant="muted" style={styles.note}>

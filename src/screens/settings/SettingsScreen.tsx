@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { DefaultCheckRow } from '@/components/check/DefaultCheckRow';
+import { PinSettingsRow } from '@/components/pin/PinSettingsRow';
 import { ReadinessCard } from '@/components/settings/ReadinessCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { SosButton } from '@/components/sos/SosButton';
@@ -40,6 +41,7 @@ export function SettingsScreen() {
       <SectionHeader title={strings.sections.safety} />
       <ListGroup>
         <VoiceSettingsRow />
+        <PinSettingsRow />
         <DefaultCheckRow />
         <ListRow
           icon="card-account-details"

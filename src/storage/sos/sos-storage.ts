@@ -27,6 +27,10 @@ export function createStoredSosCommands(storage: KeyValueStorage) {
   return createStoredValue(storage, 'personal.sosCommands', z.array(sosCommandSchema));
 }
 
+export function createStoredDuressCommands(storage: KeyValueStorage) {
+  return createStoredValue(storage, 'personal.duressCommands', z.array(sosCommandSchema));
+}
+
 /** Keeps the tracked SOS and its last report across launches. A failed write is only reported. */
 export function createSosStorage(storage: KeyValueStorage) {
   const storedSos = createStoredSos(storage);

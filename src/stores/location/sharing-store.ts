@@ -11,6 +11,7 @@ import {
 import type { CheckStore } from '@/stores/check/check-store';
 import type { CoreStores } from '@/stores/core-stores';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
+import type { PinStore } from '@/stores/pin/pin-store';
 import type { WalkStore } from '@/stores/route/walk-store';
 import type { SosStore } from '@/stores/sos/sos-store';
 
@@ -35,7 +36,7 @@ export type SharingStore = StoreApi<SharingState>;
 /** Carries out `calculateSharingPlan` whenever one of its inputs, or the position, changes. */
 export function createSharingStore(
   services: Services,
-  stores: CoreStores & { check: CheckStore; sos: SosStore; walk: WalkStore },
+  stores: CoreStores & { check: CheckStore; pin: PinStore; sos: SosStore; walk: WalkStore },
 ): SharingStore {
   const { check, contacts, deviceStatus, permissions, position, session, sos, walk } = stores;
   const setFixInterval = createBackgroundUpdates(services, deviceStatus);
@@ -50,7 +51,9 @@ export function createSharingStore(
     context: null,
     confirmedFixAt: null,
     waitForPing: publisher.waitForWrites,
-    switchToThisPhone: claims.replaceOtherPhone,
+    async switchToThisPhone() {
+      if (await stores.pin.getState().authorize('sharing')) await claims.replaceOtherPhone();
+    },
   }));
 
   function readInputs(): SharingInputs {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { SosStatus } from '@domain/schemas/sos';
 import {
   INITIAL_SOS_STATE,
   type PhoneSosEvent,
@@ -19,12 +20,16 @@ import {
 } from '@domain/sos/sos-status';
 import type { DevicePress } from '@domain/sos/tracked-sos';
 
-import { createCommandQueue } from '@/services/command-queue';
+import { type CommandQueueOptions, createCommandQueue } from '@/services/command-queue';
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
 import { sendSosCommand } from '@/services/sos/send-sos-command';
 import { composeSosText } from '@/services/sos/sos-text';
-import { createSosStorage, createStoredSosCommands } from '@/storage/sos/sos-storage';
+import {
+  createSosStorage,
+  createStoredDuressCommands,
+  createStoredSosCommands,
+} from '@/storage/sos/sos-storage';
 import {
   canSendCommands,
   runWhileAuthenticated,
@@ -69,10 +74,11 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
   let phaseTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFromDeliveries: Unsubscribe | undefined;
 
-  const queue = createCommandQueue({
-    name: 'Sos',
+  const queueOptions: Omit<
+    CommandQueueOptions<SosCommand, SosStatus>,
+    'name' | 'storedCommands'
+  > = {
     clock: device.clock,
-    storedCommands: createStoredSosCommands(device.storage),
     canSend,
     send(command: SosCommand, signal) {
       const { deviceId } = stores.session.getState();
@@ -86,10 +92,23 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     onAcknowledged: (command, status) =>
       dispatch({ type: 'command_acknowledged', command, status }),
     onRefused: (command, { reason }) => dispatch({ type: 'command_refused', command, reason }),
+  };
+  const queue = createCommandQueue({
+    ...queueOptions,
+    name: 'Sos',
+    storedCommands: createStoredSosCommands(device.storage),
   });
-  const restoration = Promise.all([storage.load(), queue.waitForRestore()]).then(([stored]) =>
-    dispatch({ type: 'restored', ...stored }),
-  );
+  // A queue whose write fails removes all that it has stored, which must not include a duress report.
+  const duressQueue = createCommandQueue({
+    ...queueOptions,
+    name: 'Duress',
+    storedCommands: createStoredDuressCommands(device.storage),
+  });
+  const restoration = Promise.all([
+    storage.load(),
+    queue.waitForRestore(),
+    duressQueue.waitForRestore(),
+  ]).then(([stored]) => dispatch({ type: 'restored', ...stored }));
 
   const store = createStore<SosStoreState>(() => ({
     ...state,
@@ -118,13 +137,17 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     return { id: device.createId(), pressedAt, trigger, practiceContactLinkIds };
   }
 
+  function getQueuedCommands(): SosCommand[] {
+    return [...duressQueue.getCommands(), ...queue.getCommands()];
+  }
+
   function getContext(): SosContext {
     return {
       ...stores.deviceStatus.getState(),
       deviceNow: device.clock.now(),
       isSessionExpired: selectIsExpired(stores.session.getState()),
       contacts: stores.contacts.getState().contacts,
-      queuedCommands: queue.getCommands(),
+      queuedCommands: getQueuedCommands(),
     };
   }
 
@@ -137,7 +160,7 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
     const delayMs = state.sos && getPhaseChangeDelayMs(state.sos, context.deviceNow);
     clearTimeout(phaseTimer);
     if (delayMs !== null) phaseTimer = setTimeout(handleContextChange, delayMs);
-    const duressStatus = getDuressStatus(state, { queuedCommands: queue.getCommands() });
+    const duressStatus = getDuressStatus(state, { queuedCommands: getQueuedCommands() });
     store.setState({ ...state, ...getSosStatus(state, context), ...duressStatus });
   }
 
@@ -150,8 +173,9 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
       case 'store_concealed_sos':
         return storage.saveConcealedSos(effect.concealedSos);
       case 'enqueue_command':
-        return queue.enqueue(effect.command);
+        return (effect.command.kind === 'duress' ? duressQueue : queue).enqueue(effect.command);
       case 'clear_queue':
+        duressQueue.clear();
         return queue.clear();
       case 'subscribe_to_deliveries':
         return subscribeToDeliveries();
@@ -179,7 +203,7 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
   async function canSend(command: SosCommand): Promise<boolean> {
     // The restored record may replace a stored command.
     const [isAllowed] = await Promise.all([canSendCommands(stores.session), restoration]);
-    return isAllowed && !isCommandBlocked(command, queue.getCommands());
+    return isAllowed && !isCommandBlocked(command, getQueuedCommands());
   }
 
   function handleContextChange() {
@@ -189,7 +213,7 @@ export function createSosStore(services: Services, stores: CoreStores): SosStore
   async function flush() {
     await restoration;
     handleContextChange();
-    await queue.flush();
+    await Promise.all([duressQueue.flush(), queue.flush()]);
   }
 
   runWhileSignedIn(stores.session, () => () => dispatch({ type: 'signed_out' }));
