@@ -100,6 +100,18 @@ test('a pull on the sheet shows the turns', TOWN_LOCK, async ({ openApp }) => {
   await expect(page.getByText(/^Set off/)).toBeInViewport();
 });
 
+test('the turns button shows the turns on a small phone', TOWN_LOCK, async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex'), { position: START });
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await openRouteWithChoices(app);
+
+  await getButton(app.page, 'Show or hide the turns').click();
+
+  await expect
+    .poll(async () => (await app.page.getByText(/^Set off/).boundingBox()).y)
+    .toBeLessThan(250);
+});
+
 test('a walk planned from the saved map reroutes offline', TOWN_LOCK, async ({ openApp }) => {
   const app = await openApp(await createUser('Alex'), { position: START });
   const { page } = app;

@@ -36,36 +36,38 @@ export function RouteHeader(props: RouteHeaderProps) {
   const accessibilityLabel = isStepFree ? strings.stepFreeLabel : strings.title;
 
   return (
-    <Stack direction="row" gap={SPACING.sm}>
+    <Stack direction="row" gap={SPACING.sm} isWrapping>
       <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
         {ROUTE_STRINGS.describeTitle(destinationLabel)}
       </Text>
-      {onToggleTurns && (
-        <IconButton
-          variant="filled"
-          icon="format-list-bulleted"
-          label={ROUTE_STRINGS.turns.toggle}
-          onPress={onToggleTurns}
-        />
-      )}
-      {width / fontScale >= MIN_WIDTH_WITH_LABEL ? (
-        <Button
-          variant="secondary"
-          size="compact"
-          icon={icon}
-          label={isStepFree ? strings.stepFreeShort : strings.short}
-          aria-label={accessibilityLabel}
-          onPress={() => setIsOpen(true)}
-          style={styles.button}
-        />
-      ) : (
-        <IconButton
-          variant="filled"
-          icon={icon}
-          label={accessibilityLabel}
-          onPress={() => setIsOpen(true)}
-        />
-      )}
+      <Stack direction="row" gap={SPACING.sm}>
+        {onToggleTurns && (
+          <IconButton
+            variant="filled"
+            icon="format-list-bulleted"
+            label={ROUTE_STRINGS.turns.toggle}
+            onPress={onToggleTurns}
+          />
+        )}
+        {width / fontScale >= MIN_WIDTH_WITH_LABEL ? (
+          <Button
+            variant="secondary"
+            size="compact"
+            icon={icon}
+            label={isStepFree ? strings.stepFreeShort : strings.short}
+            aria-label={accessibilityLabel}
+            onPress={() => setIsOpen(true)}
+            style={styles.button}
+          />
+        ) : (
+          <IconButton
+            variant="filled"
+            icon={icon}
+            label={accessibilityLabel}
+            onPress={() => setIsOpen(true)}
+          />
+        )}
+      </Stack>
       <Dialog isVisible={isOpen} title={strings.title} onClose={() => setIsOpen(false)}>
         <ListRow
           isPadded={false}
@@ -89,6 +91,6 @@ export function RouteHeader(props: RouteHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, paddingLeft: SPACING.xs },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingLeft: SPACING.xs },
   button: { borderRadius: RADIUS.pill },
 });

@@ -1,6 +1,7 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   type ReactNode,
@@ -43,6 +44,7 @@ interface SheetProps {
 }
 
 const HANDLE_HEIGHT = 20;
+const MIN_DETAILS_HEIGHT = 120;
 /** The strip under the status bar that holds the back and SOS buttons. */
 const TOP_CONTROLS_HEIGHT = 72;
 
@@ -79,9 +81,24 @@ export function Sheet({
 
   const sheetRef = useRef<BottomSheet>(null);
   const snapIndexRef = useRef(0);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const isToggledRef = useRef(false);
   useImperativeHandle(ref, () => ({
-    toggleDetails: () => sheetRef.current?.snapToIndex(snapIndexRef.current === 0 ? 1 : 0),
+    toggleDetails() {
+      isToggledRef.current = true;
+      sheetRef.current?.snapToIndex(snapIndexRef.current === 0 ? 1 : 0);
+    },
   }));
+
+  // On a small screen the content alone fills the raised sheet, which scrolls only once it is raised.
+  function handleSnap(index: number) {
+    const hiddenHeight = fullHeight + MIN_DETAILS_HEIGHT - availableHeight;
+    if (index === 0 && snapIndexRef.current === 1) scrollRef.current?.scrollTo({ y: 0 });
+    if (index === 1 && isToggledRef.current && hiddenHeight > 0)
+      scrollRef.current?.scrollTo({ y: contentHeight });
+    snapIndexRef.current = index;
+    isToggledRef.current = false;
+  }
   const snapPoints = details && isMeasured ? [height, availableHeight] : undefined;
 
   const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
@@ -99,7 +116,7 @@ export function Sheet({
           ref={sheetRef}
           snapPoints={snapPoints}
           enableDynamicSizing={!snapPoints}
-          onChange={(index) => (snapIndexRef.current = index)}
+          onChange={handleSnap}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
@@ -110,7 +127,7 @@ export function Sheet({
           backgroundComponent={SheetBackground}
           backgroundStyle={[styles.background, { backgroundColor }]}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <View
               onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
               style={styles.content}

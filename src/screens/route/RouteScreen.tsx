@@ -60,8 +60,8 @@ function RoutePlanner({ params }: { params: RouteParams }) {
   const arrivalCheck = useArrivalCheck();
   const sheetRef = useRef<SheetHandle>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  // The top bar's buttons cover only the corners, so the route may reach up between them.
-  const paddingTop = useSafeAreaInsets().top + SPACING.lg;
+  // With the map's own margin, this keeps the line below the top bar. A pin may reach up into it.
+  const paddingTop = useSafeAreaInsets().top + SPACING.xxxl;
   const chooseStart = () => navigation.navigate('Search', { startFor: params });
 
   const starting = useAction(async () => {
