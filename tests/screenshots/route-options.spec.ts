@@ -97,7 +97,7 @@ test('route options: a doubtful start and an end that is out of reach', async ({
 
   await startWalking(page);
   await app.walkRoute();
-  await captureWhenShown(page, /to go$/, 'following-past-end');
+  await captureWhenShown(page, /^The route ends here/, 'following-past-end');
 });
 
 test('route options: a closed safe space, and an arrival during an SOS', async ({ openApp }) => {

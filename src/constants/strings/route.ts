@@ -134,8 +134,9 @@ export const FOLLOWING_STRINGS = {
   },
   routeEnd: 'the end of the route',
   pastEnd: {
-    describeTitle: (distance: string) => `${distance} to go`,
-    describeMessage: (destination: string) => `The route ends here, short of ${destination}`,
+    describeTitle: (distance: string) => `${distance} away`,
+    describeMessage: (destination: string) =>
+      `The route ends here. We know of no way on to ${destination}.`,
   },
   describeClosure: (closure: SafeSpaceClosure, name: string) =>
     `${name} ${CLOSURE_PHRASES[closure]}`,
