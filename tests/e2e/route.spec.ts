@@ -81,9 +81,9 @@ test(
 const getWalk = (app: TestApp) => app.evaluate(({ stores }) => stores.walk.getState().walk);
 
 async function openRouteWithChoices(app: TestApp) {
-  const isFastestLast = ({ candidates: [safest, fastest, third] }) =>
-    fastest?.distanceM < safest?.distanceM && !third;
-  await openRoute(app, await findDestination(START, isFastestLast));
+  const hasShorterAlternative = ({ candidates }) =>
+    candidates.some(({ distanceM }) => distanceM < candidates[0].distanceM);
+  await openRoute(app, await findDestination(START, hasShorterAlternative));
 }
 
 test('a pull on the sheet shows the turns', TOWN_LOCK, async ({ openApp }) => {
