@@ -9,7 +9,6 @@ const NON_NAME_PATTERN = /^([\d\s.,;:()[\]°+/?*_−–-]*|point ?z? ?\(.*)$/i;
 const EXPANSIONS: readonly [RegExp, string][] = [
   [/\bo\/s\b/gi, 'outside'],
   [/\br\/o\b/gi, 'rear of'],
-  [/\bs\/o\b/gi, 'side of'],
   [/\b(j\/?o|jnc?t? of|jnc?t?)\b\.?/gi, 'junction of'],
   [/\bopp?\b\.?/gi, 'opposite'],
   [/\badj\b\.?( to\b)?/gi, 'next to'],
