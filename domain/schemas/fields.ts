@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
+import { isPossiblePhoneNumber, normalizePhoneNumber } from '../phone-number';
 
 // Forms show these messages beside the field, so they are written for users.
 
@@ -20,12 +21,19 @@ export const nameSchema = z
 
 export const noteSchema = z.string().trim().check(limitLength(MAX_NOTE_LENGTH));
 
+/** RFC 5322's unquoted form, in any script. Zod's default refuses `&`, `=` and accented letters. */
+const EMAIL_PATTERN =
+  /^[\p{L}\p{M}\d!#$%&'*+/=?^_`{|}~-]+(\.[\p{L}\p{M}\d!#$%&'*+/=?^_`{|}~-]+)*@([\p{L}\p{M}\d-]+\.)+[\p{L}\p{M}\d-]{2,}$/u;
+
 export const emailSchema = z
   .string()
+  .overwrite((text) => text.replace(/\p{Cf}/gu, ''))
   .trim()
   .toLowerCase()
   .max(254, 'That e-mail address is too long.')
-  .pipe(z.email('Enter an e-mail address, like name@example.org.'));
+  .pipe(
+    z.email({ pattern: EMAIL_PATTERN, error: 'Enter an e-mail address, like name@example.org.' }),
+  );
 
 const PHONE_PATTERN = /^(?=(?:\D*\d){3,15}\D*$)[+(\d][\d ()+.-]{2,29}$/;
 
@@ -37,10 +45,12 @@ export const phoneSchema = z
 /** Accepts a blank form field or null, and gives null for both. */
 export const optionalPhoneSchema = z
   .string()
-  .trim()
+  .overwrite(normalizePhoneNumber)
   .nullable()
   .transform((phone) => phone || null)
-  .pipe(phoneSchema.nullable());
+  .pipe(
+    phoneSchema.refine(isPossiblePhoneNumber, 'That number is too short or too long.').nullable(),
+  );
 
 /** A value that is safe to use as a Firestore document id. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
