@@ -4,6 +4,8 @@ export type AuthFailure =
   | 'weak_password'
   | 'too_many_attempts'
   | 'account_disabled'
+  /** The sign-up was interrupted before the profile was stored. */
+  | 'profile_missing'
   /** The session's account was deleted, and its e-mail address now has a new one. */
   | 'account_replaced';
 

@@ -1,3 +1,4 @@
+import { CompleteSignUpScreen } from '@/screens/account/CompleteSignUpScreen';
 import { CreateAccountScreen } from '@/screens/account/CreateAccountScreen';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
@@ -18,6 +19,7 @@ export const signedOutScreens = (
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
     <Stack.Screen name="Help" component={HelpScreen} />
     <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+    <Stack.Screen name="CompleteSignUp" component={CompleteSignUpScreen} />
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
   </Stack.Group>

@@ -2,6 +2,7 @@ export type AccountScreenParams = {
   Welcome: undefined;
   Help: undefined;
   CreateAccount: undefined;
+  CompleteSignUp: undefined;
   SignIn: undefined;
   SignInAgain: undefined;
   ResetPassword: { email: string };

@@ -22,6 +22,12 @@ export const ACCOUNT_STRINGS = {
   },
   slowRequest: 'This is taking longer than usual. We’re still trying.',
   needsConnection: 'You need a connection for this.',
+  completeSignUp: {
+    title: 'Finish setting up',
+    explanation:
+      'Your account was created, but your details weren’t saved. Please enter them again.',
+    submit: 'Finish',
+  },
   resetPassword: {
     title: 'Reset password',
     explanation: 'Enter your e-mail and we’ll send you a link to choose a new password.',

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+import { AuthError } from '@domain/auth-error';
 import { signInFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
@@ -11,12 +12,20 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { useAction } from '@/hooks/ui/use-action';
-import { useAppStore } from '@/hooks/use-app-context';
+import { useAppContext } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
+  const { session } = useAppContext().stores;
   const signIn = useAction(
-    useAppStore('session', (state) => state.signIn),
+    async (email: string, password: string) => {
+      try {
+        await session.getState().signIn(email, password);
+      } catch (error) {
+        if (!(error instanceof AuthError && error.failure === 'profile_missing')) throw error;
+        navigation.navigate('CompleteSignUp');
+      }
+    },
     { errorDisplay: 'inline' },
   );
   const { control, getValues, handleSubmit, setFocus } = useForm({

@@ -22,6 +22,7 @@ import { useAction } from '@/hooks/ui/use-action';
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectChangedFields } from '@/utils/select-changed-fields';
 
 const strings = SETTINGS_STRINGS.profile;
 
@@ -32,10 +33,11 @@ export function ProfileScreen() {
     resolver: zodResolver(profileInputSchema),
     defaultValues: { displayName: session?.user.displayName, phone: session?.user.phone ?? '' },
   });
-  const guard = useDiscardGuard(formState.isDirty);
+  const { dirtyFields, isDirty } = formState;
+  const guard = useDiscardGuard(isDirty);
   const save = useAction(
     async (profile: z.output<typeof profileInputSchema>) => {
-      await updateProfile(profile);
+      if (isDirty) await updateProfile(selectChangedFields(profile, dirtyFields));
       showToast(strings.saved);
       guard.leave();
     },

@@ -23,7 +23,10 @@ export interface SessionState {
   session: Session | null;
   waitForRestore(): Promise<void>;
   createAccount(email: string, password: string, profile: ProfileInput): Promise<void>;
+  /** Rejects with the AuthError `profile_missing` after an interrupted sign-up. */
   signIn(email: string, password: string): Promise<void>;
+  /** Creates the profile that `signIn` found missing. */
+  completeSignUp(profile: ProfileInput): Promise<void>;
   /** Renews an expired session. */
   signInAgain(password: string): Promise<void>;
   signOut(): Promise<void>;
@@ -32,7 +35,7 @@ export interface SessionState {
   /** Takes effect on this phone at once, offline too, and reaches the server when it can. */
   updateSettings(settings: Partial<UserSettings>): Promise<void>;
   /** Needs the server, because contacts read the name and phone. A failed change is not retried. */
-  updateProfile(profile: ProfileInput): Promise<void>;
+  updateProfile(changes: Partial<ProfileInput>): Promise<void>;
 }
 
 export type SessionStore = StoreApi<SessionState>;

@@ -8,7 +8,6 @@ import type { User } from '@domain/schemas/user';
 import { SECOND_MS } from '@domain/time';
 
 import type { Account } from '@/services/account/auth-service';
-import { getOrCreateUser } from '@/services/account/get-or-create-user';
 import type { Services } from '@/services/create-services';
 import { createSessionCache, type Session } from '@/storage/account/session-cache';
 import { loadOrCreateDeviceId } from '@/storage/location/device-id';
@@ -46,15 +45,14 @@ export function createSessionStore(services: Services): SessionStore {
     deviceId: null,
     session: null,
     waitForRestore: () => restoration,
-    async createAccount(email, password, profile) {
-      await openSession(() => auth.createAccount(email, password), profile);
-      auth.sendVerificationEmail().catch(logFailure('Sending the verification e-mail'));
-    },
-    async signIn(email, password) {
-      // The profile is used only when an interrupted sign-up left the account without one.
-      const profile = { displayName: email.slice(0, email.indexOf('@')), phone: null };
-      await openSession(() => auth.signIn(email, password), profile);
-    },
+    createAccount: (email, password, profile) =>
+      signInMutex.runExclusive(async () =>
+        createProfile(await auth.createAccount(email, password), profile),
+      ),
+    signIn: (email, password) =>
+      signInMutex.runExclusive(async () => openSession(await auth.signIn(email, password))),
+    completeSignUp: (profile) =>
+      signInMutex.runExclusive(async () => createProfile(await auth.refreshAccount(), profile)),
     async signInAgain(password) {
       const user = store.getState().session?.user;
       if (!user) return;
@@ -96,10 +94,10 @@ export function createSessionStore(services: Services): SessionStore {
       });
       sendPendingSettings();
     },
-    async updateProfile(profile) {
+    async updateProfile(changes) {
       const user = store.getState().session?.user;
       if (!user) return;
-      await users.updateSettings(user.id, profile);
+      await users.updateSettings(user.id, changes);
       // The contacts store repeats this call until the links are current.
       functions.call('syncContactLinks', {}).catch(logFailure('syncContactLinks'));
     },
@@ -129,12 +127,17 @@ export function createSessionStore(services: Services): SessionStore {
       .catch(reportFailure('sendSettings'));
   }
 
-  function openSession(authenticate: () => Promise<Account>, profile: ProfileInput) {
-    return signInMutex.runExclusive(async () => {
-      const account = await authenticate();
-      const user = await getOrCreateUser(services, account.id, profile);
-      saveSession({ user, ...getAuthenticatedFields(account) });
-    });
+  async function createProfile(account: Account, profile: ProfileInput) {
+    // Sent first, because the profile may be created and the response lost.
+      auth.sendVerificationEmail().catch(logFailure('Sending the verification e-mail'));
+    await functions.call('createProfile', profile);
+    await openSession(account);
+  }
+
+  async function openSession(account: Account) {
+    const user = await users.getUser(account.id);
+    if (!user) throw new AuthError('profile_missing');
+    saveSession({ user, ...getAuthenticatedFields(account) });
   }
 
   async function closeSession() {

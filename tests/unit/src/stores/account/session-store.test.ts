@@ -53,12 +53,32 @@ describe('sign-up and sign-in', () => {
     expect(app.services.auth.verificationEmailCount).toBe(1);
   });
 
-  it('completes an interrupted sign-up at the next sign-in', async () => {
+  it('does not invent a profile at a sign-in after an interrupted sign-up', async () => {
     const app = await launchWithoutProfile();
 
-    await getState(app).signIn('sam@example.test', 'password');
+    const signIn = getState(app).signIn('sam@example.test', 'password');
 
-    expect(getState(app).session.user.displayName).toBe('sam');
+    await expect(signIn).rejects.toMatchObject({ failure: 'profile_missing' });
+  });
+
+  it('completes an interrupted sign-up with the entered name', async () => {
+    const app = await launchWithoutProfile();
+
+    await getState(app).completeSignUp({ displayName: 'Sam', phone: null });
+
+    expect(getState(app).session.user.displayName).toBe('Sam');
+  });
+
+  it('sends the verification e-mail when createProfile receives no response', async () => {
+    const app = await launchWithoutProfile();
+    app.services.functions.handlers.createProfile = () =>
+      Promise.reject(new ConnectionError('offline'));
+
+    await getState(app)
+      .createAccount('sam@example.test', 'password', { displayName: 'Sam', phone: null })
+      .catch(() => undefined);
+
+    expect(app.services.auth.verificationEmailCount).toBe(1);
   });
 
   it('stays signed out when the profile cannot be read', async () => {
