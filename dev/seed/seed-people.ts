@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { User } from '@domain/schemas/user';
 
 import { DEFAULT_SANDBOX_ID, type StackAddress } from '../stack-address';
@@ -26,7 +28,13 @@ export async function seedPeople(address: StackAddress) {
     { displayName, email, phone }: Person,
     shareLocation = false,
   ) {
-    return callAs(owner, 'addContact', { name: displayName, email, phone, shareLocation });
+    return callAs(owner, 'addContact', {
+      requestId: randomUUID(),
+      name: displayName,
+      email,
+      phone,
+      shareLocation,
+    });
   }
 
   async function linkContact(owner: User, contact: User, answer: 'share' | 'accept' | 'decline') {

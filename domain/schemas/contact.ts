@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { coordinatesSchema } from '../geometry/coordinates';
 import { MAX_CONTACT_COUNT } from '../limits';
 import {
   emailSchema,
@@ -77,11 +78,25 @@ export const contactInputSchema = z.object({
 
 const linkRequestSchema = z.object({ contactLinkId: idSchema });
 
+const locationMessageSchema = z.object({
+  fix: locationFixSchema.nullable(),
+  /** The safe space that the walker is going to, for "Tell contacts". */
+  safeSpace: coordinatesSchema.extend({ name: nameSchema }).nullable(),
+});
+export type LocationMessage = z.infer<typeof locationMessageSchema>;
+
 export const contactCallables = {
-  addContact: { request: contactInputSchema, response: linkRequestSchema },
-  /** A changed `email` makes a new invitation. */
+  /** A repeated `requestId` changes the contact that it added. */
+  addContact: {
+    request: contactInputSchema.extend({ requestId: idSchema }),
+    response: linkRequestSchema,
+  },
+  /** Changes only the fields that the request has. A changed `email` makes a new invitation. */
   updateContact: {
-    request: contactInputSchema.extend(linkRequestSchema.shape),
+    request: contactInputSchema
+      .omit({ shareLocation: true })
+      .partial()
+      .extend(linkRequestSchema.shape),
     response: emptySchema,
   },
   setContactSharing: {
@@ -101,12 +116,9 @@ export const contactCallables = {
    */
   syncContactLinks: { request: emptySchema, response: emptySchema },
   sendLocationMessage: {
-    request: z.object({
-      contactLinkIds: z.array(idSchema).min(1).max(MAX_CONTACT_COUNT),
-      fix: locationFixSchema,
-      /** The safe space that the walker is going to, for "Tell contacts". */
-      safeSpaceName: nameSchema.nullable(),
-    }),
+    request: locationMessageSchema
+      .extend({ contactLinkIds: z.array(idSchema).min(1).max(MAX_CONTACT_COUNT) })
+      .refine(({ fix, safeSpace }) => fix ?? safeSpace, 'fix and safeSpace are both null'),
     /** Only the links whose message a channel accepted. */
     response: z.object({ sentContactLinkIds: z.array(idSchema) }),
   },

@@ -1,20 +1,14 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import { RefusalError } from '@domain/refusal';
-import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
+import type { ContactLink } from '@domain/schemas/contact';
 
 import type { CallableHandler } from '../common/define-callable';
-import { parseDocument } from '../common/documents';
-import { getLinkReference } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
-import { createLinkNotFoundError, runLinkTransaction } from './link-documents';
+import { createLinkNotFoundError, readLink, runLinkTransaction } from './link-documents';
 
 export function getVerifiedEmail(token: DecodedIdToken): string | null {
   return token.email_verified && token.email ? token.email.toLowerCase() : null;
-}
-
-async function readLink({ firestore }: FunctionDependencies, contactLinkId: string) {
-  return parseDocument(contactLinkSchema, await getLinkReference(firestore, contactLinkId).get());
 }
 
 /**
@@ -58,10 +52,12 @@ export const answerInvitation: CallableHandler<'answerInvitation'> = async (
 
 export const stopFollowing: CallableHandler<'stopFollowing'> = async (
   dependencies,
-  { user },
+  { user, token },
   { contactLinkId },
 ) => {
   const link = await readLink(dependencies, contactLinkId);
+  // After a lost response, the link is declined and no longer names the caller's id.
+  if (link?.status === 'declined' && link.email === getVerifiedEmail(token)) return {};
   if (link?.contactUserId !== user.id) throw createLinkNotFoundError(contactLinkId);
   await recordAnswer(dependencies, link, { isAccepted: false, contactUserId: null });
   return {};

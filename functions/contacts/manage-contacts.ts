@@ -1,8 +1,9 @@
 // The callables through which a walker changes their own contacts.
+import { createHash } from 'node:crypto';
+
 import { MAX_CONTACT_COUNT } from '@domain/limits';
 import { RefusalError } from '@domain/refusal';
 import { sanitizeName } from '@domain/sanitize-name';
-import { COLLECTIONS } from '@domain/schemas/collections';
 import type { ContactLink } from '@domain/schemas/contact';
 import { isPractice } from '@domain/sos/event-transitions';
 import { DAY_MS } from '@domain/time';
@@ -16,15 +17,30 @@ import type { Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { deleteLinkTokens } from '../emails/link-tokens';
 import { readIsOptedOut } from './email-opt-out';
-import { type LinkTransaction, runLinkTransaction } from './link-documents';
+import {
+  createLinkNotFoundError,
+  type LinkTransaction,
+  readLink,
+  runLinkTransaction,
+} from './link-documents';
 import { processOutgoingMessage, queueInvitation } from './outgoing-messages';
 
-type NewContact = Pick<ContactLink, 'name' | 'email' | 'phone' | 'shareLocation' | 'createdAt'>;
+type NewContact = Pick<
+  ContactLink,
+  'id' | 'name' | 'email' | 'phone' | 'shareLocation' | 'createdAt'
+>;
+type ContactChanges = Partial<Pick<ContactLink, 'name' | 'email' | 'phone'>>;
 
-interface QueuedMessages {
+interface LinkChange {
   contactLinkId: string;
   /** The alert for a contact who is added during an SOS. */
-  deliveryId: string | null;
+  deliveryId?: string | null;
+  replacedLinkId?: string;
+}
+
+/** A link's id follows from the request or the link that it replaces, so a retry finds it again. */
+function deriveLinkId(ownerId: string, sourceId: string): string {
+  return createHash('sha256').update(`${ownerId}/${sourceId}`).digest('hex').slice(0, 32);
 }
 
 /** Counts one invitation to `email`, or throws a RefusalError. */
@@ -44,7 +60,7 @@ async function inviteContact(
   dependencies: FunctionDependencies,
   { transaction, walker, links, activeSos, saveLink }: LinkTransaction,
   contact: NewContact,
-): Promise<QueuedMessages> {
+): Promise<LinkChange> {
   const { firestore, clock } = dependencies;
   if (contact.email === walker.email) {
     throw new RefusalError('contact_is_self', 'email is the caller’s own address');
@@ -56,7 +72,6 @@ async function inviteContact(
 
   const link: ContactLink = {
     ...contact,
-    id: firestore.collection(COLLECTIONS.contactLinks).doc().id,
     ownerId: walker.id,
     contactUserId: null,
     status: 'invited',
@@ -76,13 +91,15 @@ async function inviteContact(
   return { contactLinkId: link.id, deliveryId };
 }
 
-async function attemptMessages(
+/** Sends the link's messages that are due, and revokes the tokens of the link that it replaced. */
+async function completeChange(
   dependencies: FunctionDependencies,
-  { contactLinkId, deliveryId }: QueuedMessages,
+  { contactLinkId, deliveryId, replacedLinkId }: LinkChange,
 ): Promise<void> {
   await Promise.all([
     processOutgoingMessage(dependencies, contactLinkId),
     deliveryId && attemptDelivery(dependencies, deliveryId),
+    replacedLinkId && deleteLinkTokens(dependencies, replacedLinkId),
   ]);
 }
 
@@ -96,46 +113,69 @@ function removeLink(
   transaction.update(getLinkReference(firestore, link.id), { expiresAt });
 }
 
-export const addContact: CallableHandler<'addContact'> = async (dependencies, { user }, input) => {
-  const messages = await runLinkTransaction(dependencies, user.id, (context) => {
+/**
+ * A changed address replaces the link with a new one. It may be another person's, so it inherits no
+ * sharing, no tokens and no delivery state.
+ */
+async function changeLink(
+  dependencies: FunctionDependencies,
+  context: LinkTransaction,
+  link: ContactLink,
+  { name = link.name, email = link.email, phone = link.phone }: ContactChanges,
+): Promise<LinkChange> {
+  if (email === link.email) {
+    context.saveLink({ ...link, name, phone });
+    return { contactLinkId: link.id };
+  }
+  const id = deriveLinkId(link.ownerId, link.id);
+  const contact = { id, name, email, phone, shareLocation: false, createdAt: link.createdAt };
+  const change = await inviteContact(dependencies, context, contact);
+  removeLink(dependencies, context, link);
+  return { ...change, replacedLinkId: link.id };
+}
+
+/** Returns the link with `id`, or the one that replaced it in an attempt whose response was lost. */
+function findCurrentLink({ links, walker }: LinkTransaction, id: string): ContactLink | undefined {
+  return links.find((link) => [id, deriveLinkId(walker.id, id)].includes(link.id));
+}
+
+export const addContact: CallableHandler<'addContact'> = async (
+  dependencies,
+  { user },
+  { requestId, ...input },
+) => {
+  const id = deriveLinkId(user.id, requestId);
+  const change = await runLinkTransaction(dependencies, user.id, (context) => {
+    // The walker may have edited the form before trying again.
+    const link = findCurrentLink(context, id);
+    if (link) {
+      const { shareLocation } = input;
+      return changeLink(dependencies, context, { ...link, shareLocation }, input);
+    }
     if (context.links.length >= MAX_CONTACT_COUNT) {
       throw new RefusalError(
         'contact_limit_reached',
         `A user can have at most ${MAX_CONTACT_COUNT} contacts`,
       );
     }
-    return inviteContact(dependencies, context, { ...input, createdAt: dependencies.clock.now() });
+    const createdAt = dependencies.clock.now();
+    return inviteContact(dependencies, context, { ...input, id, createdAt });
   });
-  await attemptMessages(dependencies, messages);
-  return { contactLinkId: messages.contactLinkId };
+  await completeChange(dependencies, change);
+  return { contactLinkId: change.contactLinkId };
 };
 
-/**
- * A changed address replaces the link with a new one. It may be another person's, so it inherits no
- * sharing, no tokens and no delivery state.
- */
 export const updateContact: CallableHandler<'updateContact'> = async (
   dependencies,
   { user },
-  { contactLinkId, ...input },
+  { contactLinkId, ...changes },
 ) => {
-  const messages = await runLinkTransaction(dependencies, user.id, async (context) => {
-    const link = context.getLink(contactLinkId);
-    if (input.email === link.email) {
-      context.saveLink({ ...link, ...input });
-      return null;
-    }
-    const contact = { ...input, shareLocation: false, createdAt: link.createdAt };
-    const queuedMessages = await inviteContact(dependencies, context, contact);
-    removeLink(dependencies, context, link);
-    return queuedMessages;
+  const change = await runLinkTransaction(dependencies, user.id, (context) => {
+    const link = findCurrentLink(context, contactLinkId);
+    if (!link) throw createLinkNotFoundError(contactLinkId);
+    return changeLink(dependencies, context, link, changes);
   });
-  if (messages) {
-    await Promise.all([
-      attemptMessages(dependencies, messages),
-      deleteLinkTokens(dependencies, contactLinkId),
-    ]);
-  }
+  await completeChange(dependencies, change);
   return {};
 };
 
@@ -155,9 +195,13 @@ export const removeContact: CallableHandler<'removeContact'> = async (
   { user },
   { contactLinkId },
 ) => {
-  await runLinkTransaction(dependencies, user.id, (context) =>
-    removeLink(dependencies, context, context.getLink(contactLinkId)),
-  );
+  const link = await readLink(dependencies, contactLinkId);
+  if (link?.ownerId !== user.id) throw createLinkNotFoundError(contactLinkId);
+  await runLinkTransaction(dependencies, user.id, (context) => {
+    // After a lost response, the link has been removed already.
+    const currentLink = context.links.find(({ id }) => id === contactLinkId);
+    if (currentLink) removeLink(dependencies, context, currentLink);
+  });
   await deleteLinkTokens(dependencies, contactLinkId);
   return {};
 };

@@ -1,7 +1,6 @@
 import { buildMapLink } from '@domain/geometry/map-link';
 import { sanitizeName } from '@domain/sanitize-name';
-import type { ContactLink } from '@domain/schemas/contact';
-import type { LocationFix } from '@domain/schemas/location';
+import type { ContactLink, LocationMessage } from '@domain/schemas/contact';
 import type { User } from '@domain/schemas/user';
 
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
@@ -14,20 +13,23 @@ export async function buildLocationEmail(
   dependencies: FunctionDependencies,
   walker: User,
   link: ContactLink,
-  { fix, safeSpaceName }: { fix: LocationFix; safeSpaceName: string | null },
+  { fix, safeSpace }: LocationMessage,
 ): Promise<EmailMessage> {
   const name = formatName(walker);
-  const title = safeSpaceName
-    ? `${name} is going to a safe space`
-    : `${name} sent you their location`;
-  const blocks: EmailBlock[] = [
-    {
-      kind: 'fact',
-      title: describePlace(dependencies.town, fix),
-      detail: describeFix(dependencies, fix),
-    },
-    { kind: 'button', label: 'Open in Maps', url: buildMapLink(fix) },
-  ];
+  const title = safeSpace ? `${name} is going to a safe space` : `${name} sent you their location`;
+  const blocks: EmailBlock[] = fix
+    ? [
+        {
+          kind: 'fact',
+          title: describePlace(dependencies.town, fix),
+          detail: describeFix(dependencies, fix),
+        },
+        { kind: 'button', label: 'Open in Maps', url: buildMapLink(fix) },
+      ]
+    : [{ kind: 'paragraph', text: `${name}’s phone couldn’t say where they are now.` }];
+  if (safeSpace) {
+    blocks.push({ kind: 'button', label: 'Show the safe space', url: buildMapLink(safeSpace) });
+  }
   if (walker.phone) {
     blocks.push({ kind: 'paragraph', text: `You can call ${name} on ${walker.phone}.` });
   }
@@ -36,7 +38,7 @@ export async function buildLocationEmail(
     subject: title,
     tone: 'primary',
     title,
-    subtitle: safeSpaceName ? sanitizeName(safeSpaceName) : 'This is not an SOS.',
+    subtitle: safeSpace ? sanitizeName(safeSpace.name) : 'This is not an SOS.',
     blocks,
     footer: `This position does not update. You’re getting this because ${name} named you as a contact.`,
     optOutUrl: await createOptOutUrl(dependencies, link),

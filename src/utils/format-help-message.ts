@@ -9,7 +9,7 @@ import { formatClockTime } from './format-time';
 
 const strings = HELP_STRINGS.message;
 
-function formatWhereabouts(town: Town, fix: LocationFix): string {
+export function formatWhereabouts(town: Town, fix: LocationFix): string {
   const time = formatClockTime(fix.recordedAt, town.config.timeZone);
   const description = town.describePosition(fix);
   if (!description) return strings.describePoint(time, formatDistance(fix.accuracyM));

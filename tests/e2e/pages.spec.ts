@@ -48,7 +48,10 @@ test('a contact accepts an invitation on the page that its e-mail links to', asy
 }) => {
   const email = createEmailAddress('Mum');
   const input = { name: 'Mum', email, phone: null, shareLocation: false };
-  const { contactLinkId } = await server.callAs(await createUser('Alex'), 'addContact', input);
+  const { contactLinkId } = await server.callAs(await createUser('Alex'), 'addContact', {
+    ...input,
+    requestId: randomUUID(),
+  });
   const page = await openPage(findLink(await waitForEmail(email)));
 
   await page.getByRole('button', { name: 'Accept' }).click();
@@ -206,6 +209,7 @@ test('the walker’s Readiness shows that a contact opened their own test', asyn
 }) => {
   const [alex, email] = [await createUser('Alex'), createEmailAddress('Mum')];
   await server.callAs(alex, 'addContact', {
+    requestId: randomUUID(),
     name: 'Mum',
     email,
     phone: null,

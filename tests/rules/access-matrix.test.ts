@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 // Who can perform each operation on a walker's documents. The real functions create the links and
 // the SOS, so these tests also cover how updateContactAccess and the rules fit together.
 import {
@@ -65,7 +67,10 @@ async function listAllowedActors(
 async function createContact(name: (typeof CONTACTS)[number]) {
   const contact = await server.createUser({ id: name });
   const input = { name, email: contact.email, phone: null, shareLocation: name !== 'accepted' };
-  const link = await server.callFunction(owner, 'addContact', input);
+  const link = await server.callFunction(owner, 'addContact', {
+    ...input,
+    requestId: randomUUID(),
+  });
   linkIds[name] = link.contactLinkId;
   if (name === 'invited') return;
   await server.callFunction(contact, 'answerInvitation', {

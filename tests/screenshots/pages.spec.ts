@@ -68,6 +68,7 @@ test('invitation', async ({ server, openPage }) => {
     await openPage(),
   ];
   const link = await server.callAs(alex, 'addContact', {
+    requestId: randomUUID(),
     name: 'Mum',
     email,
     phone: null,
@@ -107,6 +108,7 @@ test('invitation', async ({ server, openPage }) => {
 test('declined invitation, and no connection', async ({ server, openPage }) => {
   const [alex, email] = [await createUser('Alex'), createEmailAddress('Mum')];
   await server.callAs(alex, 'addContact', {
+    requestId: randomUUID(),
     name: 'Mum',
     email,
     phone: null,
@@ -216,7 +218,7 @@ test('location message', async ({ server, openPage }) => {
   await server.callAs(alex, 'sendLocationMessage', {
     contactLinkIds: [mum.id],
     fix: createFix(),
-    safeSpaceName: 'The Corn Exchange',
+    safeSpace: { name: 'The Corn Exchange', lat: 60.17, lon: 24.94 },
   });
 
   await captureEmail(await openPage(), 'location', mum.email, 'safe space');

@@ -3,11 +3,12 @@ import type { ContactLink } from '@domain/schemas/contact';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
-import { useLocationMessage } from '@/hooks/contacts/use-location-message';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useAction } from '@/hooks/ui/use-action';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
+
+import { LocationMessageButton } from './LocationMessageButton';
 
 const strings = CONTACT_STRINGS.actions;
 const BUTTON_STYLE = { variant: 'secondary', size: 'compact' } as const;
@@ -18,7 +19,6 @@ export function ContactActions({ contact }: { contact: ContactLink }) {
   const { functions } = useServices();
   const { callPhone, composeText } = useMessaging();
   const showToast = useToast();
-  const locationMessage = useLocationMessage();
   const invitation = useAction(async () => {
     await functions.call('resendInvitation', { contactLinkId: id });
     showToast(CONTACT_STRINGS.describeInviting(name), 'info');
@@ -46,13 +46,12 @@ export function ContactActions({ contact }: { contact: ContactLink }) {
         </>
       )}
       {acceptsEmail && (
-        <Button
+        <LocationMessageButton
           {...BUTTON_STYLE}
           icon="map-marker"
           label={strings.sendLocation}
           aria-label={strings.describeSendLocation(name)}
-          isLoading={locationMessage.isPending}
-          onPress={() => locationMessage.run([contact], null)}
+          contacts={[contact]}
         />
       )}
       {acceptsEmail && status !== 'accepted' && (

@@ -50,6 +50,16 @@ function describeAccess(contact: ContactLink) {
   return shareLocation ? access.always : access.sosOnly;
 }
 
+/** An invited person may still accept in the app. */
+function canWatchInApp({ status, contactUserId }: ContactLink): boolean {
+  return status === 'invited' || contactUserId !== null;
+}
+
+function describeSharingLimit({ status, contactUserId }: ContactLink): string | undefined {
+  if (status === 'invited') return CONTACT_STRINGS.sharingLimits.invited;
+  if (status === 'accepted' && !contactUserId) return CONTACT_STRINGS.sharingLimits.withoutApp;
+}
+
 export function ContactCard({ contact }: { contact: ContactLink }) {
   const navigation = useNavigation();
   const { functions } = useServices();
@@ -75,11 +85,16 @@ export function ContactCard({ contact }: { contact: ContactLink }) {
         subtitle={accessText}
         aria-label={CONTACT_STRINGS.actions.describeEdit(contact.name, status.label, accessText)}
         onPress={() => navigation.navigate('ContactForm', { contactLinkId: contact.id })}
+      />
+      <ListRow
+        isPadded={false}
+        title={CONTACT_STRINGS.form.share}
+        subtitle={describeSharingLimit(contact)}
         trailing={
           <Switch
             label={CONTACT_STRINGS.actions.describeSharing(contact.name)}
             value={contact.shareLocation}
-            isDisabled={sharing.isPending || contact.status === 'declined'}
+            isDisabled={sharing.isPending || !(contact.shareLocation || canWatchInApp(contact))}
             onChange={sharing.run}
           />
         }

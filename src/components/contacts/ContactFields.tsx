@@ -23,7 +23,6 @@ export function ContactFields({ control, setFocus, contact }: ContactFieldsProps
   const [name, email] = useWatch({ control, name: ['name', 'email'] });
   const { field: sharing } = useController({ control, name: 'shareLocation' });
   const isEmailChanged = contact !== null && email.trim().toLowerCase() !== contact.email;
-  const shareOnText = contact?.contactUserId ? strings.shareOn : strings.shareOnWithoutApp;
 
   return (
     <>
@@ -57,13 +56,13 @@ export function ContactFields({ control, setFocus, contact }: ContactFieldsProps
         inputMode="tel"
         autoComplete="off"
       />
-      {!isEmailChanged && contact?.status !== 'declined' && (
+      {!contact && (
         <Card isPadded={false}>
           <ListRow
             icon="eye-outline"
             tone="info"
             title={strings.share}
-            subtitle={sharing.value ? shareOnText : strings.shareOff}
+            subtitle={sharing.value ? strings.shareOn : strings.shareOff}
             trailing={
               <Switch label={strings.share} value={sharing.value} onChange={sharing.onChange} />
             }

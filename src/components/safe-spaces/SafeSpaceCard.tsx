@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 import type { MapFeature } from '@domain/schemas/feature';
 
+import { LocationMessageButton } from '@/components/contacts/LocationMessageButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +14,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SIZES, SPACING } from '@/constants/theme';
-import { useLocationMessage } from '@/hooks/contacts/use-location-message';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
 import { useAppStore } from '@/hooks/use-app-context';
@@ -73,9 +73,8 @@ export function SafeSpaceCard({
 function SafeSpaceActions({ feature, isClosed }: { feature: MapFeature; isClosed: boolean }) {
   const contacts = useAppStore('contacts', (state) => state.contacts);
   const walkToSafeSpace = useWalkToSafeSpace();
-  const locationMessage = useLocationMessage();
   const { callPhone } = useMessaging();
-  const { name, phone } = feature;
+  const { name, lat, lon, phone } = feature;
   // A muted card has the colour of a secondary button.
   const variant = isClosed ? 'text' : 'secondary';
 
@@ -96,13 +95,13 @@ function SafeSpaceActions({ feature, isClosed }: { feature: MapFeature; isClosed
             onPress={() => callPhone(phone)}
           />
         )}
-        <Button
+        <LocationMessageButton
           variant={variant}
           size="compact"
           icon="send"
           label={SAFE_SPACE_STRINGS.tellContacts}
-          isLoading={locationMessage.isPending}
-          onPress={() => locationMessage.run(contacts ?? [], name)}
+          contacts={contacts ?? []}
+          safeSpace={{ name, lat, lon }}
         />
       </ButtonRow>
     </Stack>

@@ -39,13 +39,17 @@ export const CONTACT_STRINGS = {
   },
   access: {
     always: 'Can see you all the time',
-    sosOnly: 'Sees you only in an SOS',
-    withoutApp: 'SOS alerts only: not using the app',
+    sosOnly: 'Sees an SOS, or a walk that you share',
+    withoutApp: 'Gets a link for an SOS, or a walk that you share',
     invited: 'Can’t see you until they accept',
     invitationQueued: 'Sending the invitation…',
     invitationFailed: 'The invitation failed. Check the address.',
     declined: 'Can’t see you. Still gets your SOS e-mails.',
     saving: 'Saving…',
+  },
+  sharingLimits: {
+    invited: 'Starts once they accept in the app',
+    withoutApp: 'They need the app for this',
   },
   actions: {
     call: 'Call',
@@ -71,9 +75,8 @@ export const CONTACT_STRINGS = {
     phoneHint: 'So you can call or text them, even with no data.',
     emailChanged: 'A new address gets a new invitation, and sharing switches off.',
     share: 'Share all the time',
-    shareOn: 'On: they can see you in their app',
-    shareOnWithoutApp: 'On: they see you once they accept in the app',
-    shareOff: 'Off: they see you only in an SOS',
+    shareOn: 'On: they see you once they accept in the app',
+    shareOff: 'Off: they see only an SOS, or a walk that you share',
     describeDelivery: (name: string) =>
       `Alerts arrive by e-mail. Ask ${name || 'them'} to turn on e-mail notifications.`,
     offline: 'What you’ve typed stays here. Save it when you reconnect.',
@@ -91,21 +94,19 @@ export const CONTACT_STRINGS = {
     noPosition: 'We don’t know where you are yet, so nothing was sent.',
     noContacts: 'You have no contacts to tell yet.',
     describeSent: (names: string) => `Location sent to ${names}.`,
-    describeNotSent: (names: string) => `Not sent to ${names}. Try a call or a text.`,
-    composeText: (details: {
-      name: string;
-      street: string | null;
-      time: string;
-      safeSpaceName: string | null;
-      link: string;
-    }) =>
-      [
-        `It’s ${details.name}. I’m ${details.street ? `near ${details.street}` : 'here'} (${details.time}).`,
-        details.safeSpaceName && `I’m going to ${details.safeSpaceName}, a safe space.`,
-        details.link,
-      ]
-        .filter(Boolean)
-        .join(' '),
+    describeNotSent: (names: string) => `Not sent to ${names}`,
+    unconfirmed: 'This may not have been sent',
+    textAdvice: 'Texts often get through when data can’t.',
+    describeNoNumber: (names: string) =>
+      `A text can’t reach ${names}: you have no number for them.`,
+    describeTextAction: (names: string) => `Text ${names}`,
+    describeStalePosition: (age: string) => `Your last position is from ${age}`,
+    stalePosition: {
+      message: 'You may have moved since. The message will say when you were there.',
+      confirmLabel: 'Send it anyway',
+    },
+    describeSender: (name: string) => `It’s ${name}.`,
+    describeDestination: (name: string) => `I’m going to ${name}, a safe space.`,
   },
 
   sharing: {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -12,6 +13,7 @@ import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
 import { formatError } from '@/utils/format-error';
+import { selectChangedFields } from '@/utils/select-changed-fields';
 
 function isEmailRefusal(error: unknown): boolean {
   return (
@@ -21,7 +23,8 @@ function isEmailRefusal(error: unknown): boolean {
 
 /** Edits `contact`, or adds one when it is null. */
 export function useContactForm(contact: ContactLink | null) {
-  const { functions } = useServices();
+  const { device, functions } = useServices();
+  const [requestId] = useState(device.createId);
   const showToast = useToast();
   const form = useForm({
     resolver: zodResolver(contactInputSchema),
@@ -29,15 +32,17 @@ export function useContactForm(contact: ContactLink | null) {
       name: contact?.name ?? '',
       email: contact?.email ?? '',
       phone: contact?.phone ?? '',
-      shareLocation: contact?.shareLocation ?? false,
+      shareLocation: false,
     },
   });
-  const guard = useDiscardGuard(form.formState.isDirty);
+  const { dirtyFields, isDirty } = form.formState;
+  const guard = useDiscardGuard(isDirty);
 
   async function saveContact(input: z.output<typeof contactInputSchema>) {
+    const changes = selectChangedFields(input, dirtyFields);
     try {
-      if (contact) await functions.call('updateContact', { ...input, contactLinkId: contact.id });
-      else await functions.call('addContact', input);
+      if (contact) await functions.call('updateContact', { ...changes, contactLinkId: contact.id });
+      else await functions.call('addContact', { ...input, requestId });
     } catch (error) {
       if (!isEmailRefusal(error)) throw error;
       return form.setError('email', { message: formatError(error) }, { shouldFocus: true });

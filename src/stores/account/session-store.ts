@@ -129,7 +129,7 @@ export function createSessionStore(services: Services): SessionStore {
 
   async function createProfile(account: Account, profile: ProfileInput) {
     // Sent first, because the profile may be created and the response lost.
-      auth.sendVerificationEmail().catch(logFailure('Sending the verification e-mail'));
+    auth.sendVerificationEmail().catch(logFailure('Sending the verification e-mail'));
     await functions.call('createProfile', profile);
     await openSession(account);
   }

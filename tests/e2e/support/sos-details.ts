@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { type Coordinates, offsetCoordinates } from '@domain/geometry/coordinates';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import type { User } from '@domain/schemas/user';
@@ -42,7 +44,7 @@ export async function walkNorth(walker: User, end: Coordinates): Promise<void> {
 export async function addContactOnTheWay(server: TestServer, walker: User, sosId: string) {
   const priya = await createUser('Priya');
   const input = { name: 'Priya', email: priya.email, phone: null, shareLocation: false };
-  const link = await server.callAs(walker, 'addContact', input);
+  const link = await server.callAs(walker, 'addContact', { ...input, requestId: randomUUID() });
   await server.callAs(priya, 'answerInvitation', { ...link, isAccepted: true });
   await server.callAs(priya, 'markAlertSeen', { ...link, sosId, isOnMyWay: true });
 }

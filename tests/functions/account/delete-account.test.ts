@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { COLLECTIONS } from '@domain/schemas/collections';
 
 import { buildFix } from '../../support/builders';
@@ -29,6 +31,7 @@ async function findDocumentsContaining(text) {
 
 async function linkUsers(walker, contact) {
   const { contactLinkId } = await server.callFunction(walker, 'addContact', {
+    requestId: randomUUID(),
     name: 'Contact',
     email: contact.email,
     phone: null,

@@ -42,7 +42,7 @@ describe('a person who has stopped all mail', () => {
   });
 
   it('gets no location message', async () => {
-    const request = { contactLinkIds: [contactLinkId], fix: buildFix(), safeSpaceName: null };
+    const request = { contactLinkIds: [contactLinkId], fix: buildFix(), safeSpace: null };
 
     const response = await server.callFunction(walker, 'sendLocationMessage', request);
 

@@ -8,7 +8,7 @@ function sendLocation(contactLinkIds: string[], caller = walker) {
   return server.callFunction(caller, 'sendLocationMessage', {
     contactLinkIds,
     fix: buildFix(),
-    safeSpaceName: null,
+    safeSpace: null,
   });
 }
 
@@ -55,4 +55,17 @@ it('refuses the 101st message of a day', async () => {
   expect(
     getSubjects().filter((subject) => subject === 'Alex sent you their location'),
   ).toHaveLength(100);
+});
+
+it('links to the safe space when the walker has no position', async () => {
+  const contactLinkIds = [await inviteContact()];
+  const safeSpace = { name: 'Library', lat: 60.17, lon: 24.94 };
+
+  await server.callFunction(walker, 'sendLocationMessage', {
+    contactLinkIds,
+    fix: null,
+    safeSpace,
+  });
+
+  expect(server.emailChannel.sentMessages.at(-1).text).toMatch(/Show the safe space.*60\.17/s);
 });

@@ -14,7 +14,7 @@ async function exerciseEveryMessage(): Promise<string[]> {
   await server.callFunction(walker, 'sendLocationMessage', {
     contactLinkIds: [contactLinkId],
     fix: buildFix(),
-    safeSpaceName: USER_TEXT,
+    safeSpace: { name: USER_TEXT, lat: 60.17, lon: 24.94 },
   });
   const invitationPath = findPagePath('invitation');
   const pages = [await readPage(invitationPath)];

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { MINUTE_MS } from '@domain/time';
@@ -21,7 +23,9 @@ async function connectSmtpServer(options = {}, timeoutMs?: number) {
 
 async function inviteSam() {
   const input = { ...MUM_INPUT, email: 'sam@example.test' };
-  return (await server.callFunction(sos.walker, 'addContact', input)).contactLinkId;
+  return (
+    await server.callFunction(sos.walker, 'addContact', { ...input, requestId: randomUUID() })
+  ).contactLinkId;
 }
 
 /** A declined contact gets no reminders, so every message to them is an attempt at one alert. */

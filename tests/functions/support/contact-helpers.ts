@@ -12,6 +12,7 @@ import { muteLogger } from './mute-logger';
 import { PAGES_URL, setUpTestServer, type TestUser } from './test-server';
 
 export const MUM_INPUT = {
+  requestId: 'request-mum',
   name: 'Mum',
   email: 'mum@example.test',
   phone: null,
@@ -35,8 +36,13 @@ export function setUpWalker() {
   const getCollection = (name: keyof typeof COLLECTIONS) => server.firestore.collection(name);
 
   async function inviteContact(input: Partial<CallableInput<'addContact'>> = {}) {
-    return (await server.callFunction(walker, 'addContact', { ...MUM_INPUT, ...input }))
-      .contactLinkId;
+    return (
+      await server.callFunction(walker, 'addContact', {
+        ...MUM_INPUT,
+        requestId: randomUUID(),
+        ...input,
+      })
+    ).contactLinkId;
   }
 
   /** Adds a contact who has an account, and accepts as them. */
