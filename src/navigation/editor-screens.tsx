@@ -5,11 +5,13 @@ import { EditorFeatureScreen } from '@/screens/editor/EditorFeatureScreen';
 import { EditorImportScreen } from '@/screens/editor/EditorImportScreen';
 import { EditorScreen } from '@/screens/editor/EditorScreen';
 import { EditorSearchScreen } from '@/screens/editor/EditorSearchScreen';
+import { PartnershipScreen } from '@/screens/partnership/PartnershipScreen';
 
 import { Stack } from './stack';
 
 export const editorScreens = (
   <Stack.Group screenLayout={({ children }) => <EditorGate>{children}</EditorGate>}>
+    <Stack.Screen name="Partnership" component={PartnershipScreen} />
     <Stack.Screen name="Editor" component={EditorScreen} />
     <Stack.Screen name="EditorSearch" component={EditorSearchScreen} />
     <Stack.Screen name="EditorImport" component={EditorImportScreen} />

@@ -1,9 +1,9 @@
 export const SETTINGS_STRINGS = {
   title: 'Settings',
   describeSubtitle: (name: string) => `Signed in as ${name}`,
-  sections: { safety: 'Safety', partnership: 'Partnership', account: 'Account', about: 'About' },
+  sections: { safety: 'Safety', partnership: 'For editors', account: 'Account', about: 'About' },
   practice: { title: 'Practise an SOS', subtitle: 'Clearly marked as a test' },
-  editor: { title: 'Map editor', subtitle: 'Safety features and the boundary' },
+  partnership: { title: 'Partnership', subtitle: 'The map editor and your town’s details' },
   version: 'Version',
   offline: 'Changing a setting needs a connection.',
   profile: {

@@ -58,10 +58,10 @@ export function SettingsScreen() {
           <SectionHeader title={strings.sections.partnership} />
           <ListGroup>
             <ListRow
-              icon="map-marker-plus"
+              icon="account-group"
               tone="guardian"
-              {...strings.editor}
-              onPress={() => navigate('Editor')}
+              {...strings.partnership}
+              onPress={() => navigate('Partnership')}
             />
           </ListGroup>
         </>

@@ -2,8 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { getButton, openSettings } from './controls';
 
-export async function openEditor(page: Page): Promise<void> {
+export async function openPartnership(page: Page): Promise<void> {
   await openSettings(page);
+  await getButton(page, /^Partnership/).click();
+}
+
+export async function openEditor(page: Page): Promise<void> {
+  await openPartnership(page);
   await getButton(page, /Map editor/).click();
   await getButton(page, 'Manage editors').waitFor();
 }

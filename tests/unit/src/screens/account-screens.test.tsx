@@ -99,7 +99,7 @@ describe('Settings', () => {
   ])('shows a %s %d editor entries', async (role, expectedCount) => {
     await openSettings({ user: buildUser({ role }) });
 
-    expect(screen.queryAllByText('Map editor')).toHaveLength(expectedCount);
+    expect(screen.queryAllByText('Partnership')).toHaveLength(expectedCount);
   });
 
   it('becomes ready once the missing permission is granted', async () => {
