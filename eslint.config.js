@@ -21,6 +21,7 @@ const FUNCTION_LAYERS = [
   'account',
   'editors',
   'routes',
+  'walks',
   'checks',
   'sos',
   'contacts',

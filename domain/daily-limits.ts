@@ -11,4 +11,10 @@ export const DAILY_LIMITS = {
   route: { maxCount: 1_000, reason: 'route_limit_reached' },
 } as const satisfies Record<string, { maxCount: number; reason: RefusalReason }>;
 
+/**
+ * Counts each follower's first e-mail about a walk. Past it, the walk is shared with no e-mail and is
+ * not refused, because the same command may be stopping another follower.
+ */
+export const MAX_WALK_MESSAGES_PER_DAY = 100;
+
 export type DailyLimitKind = keyof typeof DAILY_LIMITS;

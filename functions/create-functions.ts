@@ -8,6 +8,7 @@ import { createLocationFunctions } from './location';
 import { createPageFunctions } from './pages';
 import { createRouteFunctions } from './routes';
 import { createSosFunctions } from './sos';
+import { createWalkFunctions } from './walks';
 import { createWatchFunctions } from './watch';
 
 /** Returns every Cloud Function by its deployed name. It performs no I/O. */
@@ -22,6 +23,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createPageFunctions(dependencies),
     ...createRouteFunctions(dependencies),
     ...createSosFunctions(dependencies),
+    ...createWalkFunctions(dependencies),
     ...createWatchFunctions(dependencies),
   };
 }

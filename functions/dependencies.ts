@@ -23,7 +23,7 @@ export interface EmailChannel {
 
 /** Identifies a document whose due time `processDueWork` acts on. */
 export interface DueWork {
-  kind: 'sos' | 'delivery' | 'check' | 'message';
+  kind: 'sos' | 'delivery' | 'check' | 'message' | 'walk';
   id: string;
 }
 

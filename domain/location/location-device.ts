@@ -1,6 +1,11 @@
 /** Why a phone asks to publish the account's position in place of another. */
 export type TakeoverReason =
-  'app_opened' | 'sos_pressed' | 'sos_activated' | 'check_started' | 'chosen_by_walker';
+  | 'app_opened'
+  | 'sos_pressed'
+  | 'sos_activated'
+  | 'check_started'
+  | 'walk_started'
+  | 'chosen_by_walker';
 
 export interface TakeoverState {
   isSosActive: boolean;

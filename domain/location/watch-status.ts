@@ -1,3 +1,4 @@
+import { isFollowingWalk } from '../followed-walk/walk-transitions';
 import type { ContactLink, SosSummary } from '../schemas/contact';
 import type { LiveLocation, LocationFix } from '../schemas/location';
 import { HOUR_MS } from '../time';
@@ -25,9 +26,11 @@ export function isSosCurrent({ resolvedAt }: SosSummary, location: LocationFix |
   return resolvedAt === null || location === null || location.recordedAt <= resolvedAt;
 }
 
-/** Returns who can see the walker: contacts in the app and, during an SOS, those on its web page. */
+/** Returns who can see the walker: contacts in the app and, during an SOS or a walk, those on its page. */
 export function selectWatchers(contacts: readonly ContactLink[]): ContactLink[] {
-  return contacts.filter((link) => link.canWatch || hasRealActiveSos(link));
+  return contacts.filter(
+    (link) => link.canWatch || isFollowingWalk(link) || hasRealActiveSos(link),
+  );
 }
 
 /** Returns the newer of the live location and the position that came with the walker's SOS. */

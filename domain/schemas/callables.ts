@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { checkCallables } from './check';
 import { contactCallables } from './contact';
 import { editorCallables } from './editor';
+import { followedWalkCallables } from './followed-walk';
 import { locationCallables } from './location';
 import { routeCallables } from './route';
 import { sosCallables } from './sos';
@@ -17,6 +18,7 @@ export const CALLABLES = {
   ...checkCallables,
   ...contactCallables,
   ...editorCallables,
+  ...followedWalkCallables,
   ...locationCallables,
   ...routeCallables,
   ...sosCallables,

@@ -7,6 +7,7 @@ export const COLLECTIONS = {
   locationPings: 'locationPings',
   liveLocations: 'liveLocations',
   routePlans: 'routePlans',
+  followedWalks: 'followedWalks',
   sosEvents: 'sosEvents',
   sosTriggers: 'sosTriggers',
   alertDeliveries: 'alertDeliveries',

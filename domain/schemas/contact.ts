@@ -10,6 +10,7 @@ import {
   optionalPhoneSchema,
   timestampSchema,
 } from './fields';
+import { walkSummarySchema } from './followed-walk';
 import { locationFixSchema } from './location';
 import { sosTriggerSchema } from './sos';
 
@@ -66,6 +67,7 @@ export const contactLinkSchema = z.object({
   /** Whether the contact can see the live location in the app. False without `contactUserId`. */
   canWatch: z.boolean(),
   sos: sosSummarySchema.nullable(),
+  walk: walkSummarySchema.nullish(),
 });
 export type ContactLink = z.infer<typeof contactLinkSchema>;
 

@@ -27,6 +27,7 @@ const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECT
     outgoingMessages: 'userId',
     locationPings: 'userId',
     routePlans: 'userId',
+    followedWalks: 'userId',
     alertDeliveries: 'userId',
     sosEvents: 'userId',
     sosTriggers: 'userId',

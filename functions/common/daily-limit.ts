@@ -11,13 +11,13 @@ import type { FunctionDependencies } from '../dependencies';
 import { encodeDocument } from './documents';
 import { runTransaction, type Transaction } from './transaction';
 
-const countSchema = z.object({ count: z.number().int().default(0) });
+export const countSchema = z.object({ count: z.number().int().default(0) });
 
 /** Reads a user's counter for the town's current day. `schema` must give each field a default. */
 export async function readDailyCounter<Schema extends z.ZodObject>(
   { firestore, clock, town }: FunctionDependencies,
   transaction: Transaction,
-  { userId, kind }: { userId: string; kind: DailyLimitKind | 'sos' },
+  { userId, kind }: { userId: string; kind: DailyLimitKind | 'sos' | 'walk' },
   schema: Schema,
 ) {
   const date = format(clock.now(), 'yyyy-MM-dd', { in: tz(town.config.timeZone) });

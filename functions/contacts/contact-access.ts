@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { isFollowingWalk } from '@domain/followed-walk/walk-transitions';
 import { hasRealActiveSos } from '@domain/location/watch-status';
 import { sanitizeName } from '@domain/sanitize-name';
 import { COLLECTIONS } from '@domain/schemas/collections';
@@ -17,6 +18,7 @@ const accessFieldsSchema = contactLinkSchema.pick({
   ownerPhone: true,
   canWatch: true,
   sos: true,
+  walk: true,
 });
 
 /** Returns the links of `ownerId` that are not removed. */
@@ -63,14 +65,16 @@ function calculateSosSummary(link: ContactLink, event: SosRecord | null): SosSum
 function calculateAccessFields(walker: User, link: ContactLink, event: SosRecord | null) {
   const ownerName = sanitizeName(walker.displayName);
   if (link.status !== 'accepted') {
-    return { ownerName, ownerPhone: null, canWatch: false, sos: null };
+    return { ownerName, ownerPhone: null, canWatch: false, sos: null, walk: null };
   }
   const sos = calculateSosSummary(link, event);
+  const hasAccess = link.shareLocation || isFollowingWalk(link) || hasRealActiveSos({ sos });
   return {
     ownerName,
     ownerPhone: walker.phone,
-    canWatch: link.contactUserId !== null && (link.shareLocation || hasRealActiveSos({ sos })),
+    canWatch: link.contactUserId !== null && hasAccess,
     sos,
+    walk: link.walk ?? null,
   };
 }
 

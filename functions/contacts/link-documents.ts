@@ -1,3 +1,4 @@
+import { isFollowingWalk } from '@domain/followed-walk/walk-transitions';
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
@@ -75,10 +76,11 @@ export function runLinkTransaction<Result>(
     // A phone that is closed or offline when a check, an SOS or sharing ends leaves its last
     // position behind. The first new watcher must not see it.
     const wasPositionNeeded =
-      links.some(({ canWatch }) => canWatch) ||
+      links.some((link) => link.canWatch || isFollowingWalk(link)) ||
       runningCheck !== null ||
       (activeSos !== null && !isPractice(activeSos));
-    if (watcherIds.length > 0 && !wasPositionNeeded)
+    const hasWatchers = watcherIds.length > 0 || changedLinks.some(isFollowingWalk);
+    if (hasWatchers && !wasPositionNeeded)
       transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(walkerId));
     return result;
   });

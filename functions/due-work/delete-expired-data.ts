@@ -23,6 +23,7 @@ const PAGE_SIZE = 500;
 const EXPIRING_COLLECTIONS = [
   COLLECTIONS.linkTokens,
   COLLECTIONS.outgoingMessages,
+  COLLECTIONS.followedWalks,
   COLLECTIONS.rateCounters,
   COLLECTIONS.contactLinks,
 ];
@@ -122,6 +123,9 @@ export async function deleteExpiredData({ firestore, clock }: FunctionDependenci
       firestore.collection(COLLECTIONS.contactLinks).where('sos.fix.recordedAt', '<', sosCutoff),
       { 'sos.fix': null },
     ),
+    clearFields(firestore.collection(COLLECTIONS.contactLinks).where('walk.endedAt', '<', cutoff), {
+      walk: null,
+    }),
     deleteDocuments(firestore.collection(COLLECTIONS.routePlans).where('createdAt', '<', cutoff)),
     ...EXPIRING_COLLECTIONS.map((name) =>
       deleteDocuments(firestore.collection(name).where('expiresAt', '<=', new Date(now))),

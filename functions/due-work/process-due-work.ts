@@ -9,12 +9,13 @@ import { logCrash } from '../common/crash-log';
 import { processOutgoingMessage } from '../contacts/outgoing-messages';
 import type { DueWork, FunctionDependencies } from '../dependencies';
 import { processDueSos } from '../sos/process-due-sos';
+import { expireWalkIfOverdue } from '../walks/expire-walk';
 
 /** Bounds one run. The oldest come first, and the next run takes the remainder. */
 const MAX_OVERDUE_COUNT_PER_KIND = 500;
 
 export const dueWorkSchema = z.object({
-  kind: z.enum(['sos', 'delivery', 'check', 'message']),
+  kind: z.enum(['sos', 'delivery', 'check', 'message', 'walk']),
   id: idSchema,
 });
 
@@ -23,6 +24,7 @@ const PROCESSORS = {
   delivery: attemptDelivery,
   check: expireCheckIfOverdue,
   message: processOutgoingMessage,
+  walk: expireWalkIfOverdue,
 };
 
 /** Does nothing unless `work` is due and not yet done, so a late or duplicate call is harmless. */
@@ -45,6 +47,7 @@ export async function processOverdueWork(dependencies: FunctionDependencies): Pr
       .where('state', '==', 'running')
       .where('dueAt', '<=', now),
     message: firestore.collection(COLLECTIONS.outgoingMessages).where('nextAttemptAt', '<=', now),
+    walk: firestore.collection(COLLECTIONS.followedWalks).where('dueAt', '<=', now),
   };
 
   async function processKind(kind: DueWork['kind']) {

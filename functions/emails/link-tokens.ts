@@ -24,6 +24,8 @@ const linkTokenSchema = z.object({
   contactLinkId: idSchema,
   /** The SOS or practice that the message was about, if any. */
   sosId: idSchema.nullable(),
+  /** The followed walk that the message was about, if any. */
+  walkId: idSchema.nullable().default(null),
   /** The message was a test that the contact asked for. */
   isTest: z.boolean(),
   createdAt: timestampSchema,
@@ -48,12 +50,17 @@ function getTokenReference({ firestore }: FunctionDependencies, token: string) {
 export async function createPageUrl(
   dependencies: FunctionDependencies,
   link: ContactLink,
-  { sosId = null, isTest = false }: Partial<Pick<LinkToken, 'sosId' | 'isTest'>> = {},
+  {
+    sosId = null,
+    walkId = null,
+    isTest = false,
+  }: Partial<Pick<LinkToken, 'sosId' | 'walkId' | 'isTest'>> = {},
 ): Promise<string> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
   await getTokenReference(dependencies, token).create(
     encodeDocument(linkTokenSchema, {
       sosId,
+      walkId,
       isTest,
       userId: link.ownerId,
       contactLinkId: link.id,

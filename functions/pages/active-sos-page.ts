@@ -44,16 +44,16 @@ import {
   renderPage,
   renderResponseButton,
 } from './page-layout';
-import { renderSosMap } from './sos-map';
+import { renderWalkerMap } from './walker-map';
 
-function formatAge(fix: LocationFix, now: number): string {
+export function formatAge(fix: LocationFix, now: number): string {
   const ageMs = Math.max(0, now - fix.recordedAt);
   return ageMs < MINUTE_MS
     ? `${Math.round(ageMs / SECOND_MS)} s`
     : formatDistanceStrict(fix.recordedAt, now, { roundingMethod: 'floor' });
 }
 
-function renderBattery(batteryLevel: number): Html {
+export function renderBattery(batteryLevel: number): Html {
   const percent = Math.round(batteryLevel * 100);
   const isLow = percent <= LOW_BATTERY_PERCENT;
   return html`<span
@@ -163,7 +163,7 @@ export async function renderActiveSosPage(
     fix !== null &&
     !isLocationStale(fix.recordedAt, dependencies.clock.now());
   const trail = details?.trail ?? [];
-  const map = await renderSosMap(dependencies, { name, fix, isLive, trail, knownMapKey });
+  const map = await renderWalkerMap(dependencies, { name, fix, isLive, trail, knownMapKey });
   const policeCard = renderPoliceCard(dependencies, {
     walkerName: name,
     walkerPhone: walker.phone,

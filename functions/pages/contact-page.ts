@@ -35,6 +35,7 @@ import {
   renderResponseButton,
 } from './page-layout';
 import type { PageState } from './page-state';
+import { buildEndedWalkCard, renderWalkPage } from './walk-page';
 
 const TEST_LOOK = { emblem: renderIcon(mdiFlaskOutline), tone: 'practice' } as const;
 
@@ -172,6 +173,8 @@ function buildCard(dependencies: FunctionDependencies, grant: TokenGrant, state:
       return buildResolvedCard(dependencies, grant, state.event);
     case 'later_sos':
       return buildLaterSosCard(dependencies, grant, state.event);
+    case 'walk_ended':
+      return buildEndedWalkCard(dependencies, grant, state.walk);
     case 'test':
       return buildTestCard(grant);
     case 'expired':
@@ -190,7 +193,10 @@ export async function renderContactPage(
   knownMapKey: string | undefined,
 ): Promise<Html> {
   const eventKey = 'event' in state ? `${state.event.id} ${state.event.state}` : '';
-  const stateKey = `${state.kind} ${grant.link.status} ${eventKey}`;
+  const walkKey = 'walk' in state ? state.walk?.state : '';
+  const stateKey = `${state.kind} ${grant.link.status} ${eventKey}${walkKey}`;
+  if (state.kind === 'walk')
+    return renderWalkPage(dependencies, grant, state, { stateKey, knownMapKey });
   if (state.kind === 'sos')
     return renderActiveSosPage(dependencies, grant, state.event, { stateKey, knownMapKey });
   const card = await buildCard(dependencies, grant, state);

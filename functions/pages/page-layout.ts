@@ -109,21 +109,22 @@ export interface CardOptions extends PageOptions {
   footer?: Html;
 }
 
+export function renderBrand(): Html {
+  const viewBox = `0 0 ${LANTERN.canvasSize} ${LANTERN.canvasSize}`;
+  return html`<p class="brand row">
+    <svg class="tone-primary" viewBox="${viewBox}" aria-hidden="true">
+      <path d="${LANTERN.path}" />
+    </svg>
+    Waylight
+  </p>`;
+}
+
 export function renderCardPage(options: CardOptions): Html {
   const { emblem, tone, subtitle, content, footer, ...page } = options;
   return renderPage(
     page,
     'card-page',
-    html`<p class="brand row">
-        <svg
-          class="tone-primary"
-          viewBox="0 0 ${LANTERN.canvasSize} ${LANTERN.canvasSize}"
-          aria-hidden="true"
-        >
-          <path d="${LANTERN.path}" />
-        </svg>
-        Waylight
-      </p>
+    html`${renderBrand()}
       <div class="card stack">
         <div class="emblem ${tone && `tone-${tone}`}" aria-hidden="true">${emblem}</div>
         <h1>${page.title}</h1>

@@ -114,6 +114,34 @@ body:not(.disconnected) .when-disconnected, .disconnected .when-connected { disp
 }
 `;
 
+const WALK_STYLES = `
+.walk-page { position: relative; display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh }
+.walk-page .brand { position: absolute; z-index: 1; top: 16px; left: 16px; padding: 6px 16px 6px 6px; border-radius: 99px; background: var(--surface); font-size: 1.0625rem; box-shadow: 0 2px 12px #0000001f }
+.walk-page .brand svg { width: 32px; height: 32px; border-radius: 50% }
+.walk-page .map { min-height: 400px; margin-top: 0 }
+.walk-page .emblem { color: var(--textSecondary) }
+.walk-page h1 { font-size: 1.125rem; letter-spacing: -0.01em }
+.walk-page .position { gap: 8px 10px }
+.walk-page .accuracy, .walk-page .halo { fill: ${TONES.walker.fill} }
+.walker { display: grid; flex: none; place-items: center; width: 44px; height: 44px; border-radius: 50%; font-size: 18px; font-weight: 800 }
+.estimate { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 12px }
+.estimate b { font-size: 1.75rem; font-weight: 800; letter-spacing: -0.02em }
+progress { appearance: none; width: 100%; height: 6px; overflow: hidden; border: 0; border-radius: 3px; background: var(--surfaceVariant) }
+progress::-webkit-progress-bar { background: none }
+progress::-webkit-progress-value { background: ${TONES.primary.fill} }
+progress::-moz-progress-bar { background: ${TONES.primary.fill} }
+.route { fill: none; stroke: #F58B00; stroke-width: 6; stroke-linecap: round; stroke-linejoin: round }
+.route-casing { stroke: #7A3E00; stroke-width: 9 }
+.destination { fill: #FFFFFF }
+.destination .pin { fill: #1A1914; stroke: #FFFFFF; stroke-width: 2 }
+@media (min-width: 800px) {
+  .walk-page { display: grid; grid-template: 1fr / 400px 1fr; max-width: 1200px; min-height: min(100vh - 48px, 800px); margin: 24px auto; overflow: hidden; border-radius: 28px; box-shadow: 0 4px 28px #0000001f }
+  .walk-page .brand { z-index: 2; top: 18px; left: 24px; box-shadow: none }
+  .walk-page .map { grid-area: 1 / 2 }
+  .walk-page .sheet { grid-area: 1 / 1; padding-top: 88px }
+}
+`;
+
 const MAP_STYLES = `
 .park { fill: var(--park) }
 .water { fill: var(--water) }
@@ -127,6 +155,11 @@ const MAP_STYLES = `
 .major-road { stroke-width: 14 }
 .road.casing { stroke: var(--casing); stroke-width: 11 }
 .major-road.casing { stroke: var(--casing); stroke-width: 16 }
+.overview .footpath .named { stroke-width: 2 }
+.overview .road { stroke-width: 4 }
+.overview .major-road { stroke-width: 7 }
+.overview .road.casing { stroke-width: 5.5 }
+.overview .major-road.casing { stroke-width: 8.5 }
 .light { fill: ${TONES.primary.fill}; stroke: ${TONES.primary.fill}38; stroke-width: 8 }
 .map text { text-anchor: middle; dominant-baseline: central }
 .street-name { fill: var(--textSecondary); stroke: var(--land); stroke-width: 3; stroke-linejoin: round; paint-order: stroke; font-size: 12px; font-weight: 600 }
@@ -143,4 +176,11 @@ g:not(.live) > .halo, .disconnected .halo { display: none }
 @keyframes pulse { from { opacity: 0.4; scale: 0.55 } to { opacity: 0; scale: 1.3 } }
 `;
 
-export const PAGE_STYLES = [BASE_STYLES, CARD_STYLES, SOS_STYLES, MAP_STYLES, TONE_STYLES].join('');
+export const PAGE_STYLES = [
+  BASE_STYLES,
+  CARD_STYLES,
+  SOS_STYLES,
+  WALK_STYLES,
+  MAP_STYLES,
+  TONE_STYLES,
+].join('');

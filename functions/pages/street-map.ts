@@ -5,7 +5,7 @@ import { type Bounds, calculateBounds } from '@domain/geometry/coordinates';
 import type { MapFeature } from '@domain/schemas/feature';
 import type { Basemap, BasemapProperties } from '@domain/town/basemap';
 
-import type { MapProjection, Point } from './map-projection';
+import { type MapProjection, type Point, STREET_SCALE } from './map-projection';
 import { placeStreetLabels } from './street-labels';
 
 type ShapeKind = BasemapProperties['kind'];
@@ -28,7 +28,10 @@ const LAYERS: [className: string, kind: ShapeKind][] = [
 ];
 
 /** A teardrop whose tip is at (0, 0). */
-const PIN_PATH = 'M0 0C-4-5-14-12-14-21a14 14 0 0 1 28 0C14-12 4-5 0 0Z';
+export const PIN_PATH = 'M0 0C-4-5-14-12-14-21a14 14 0 0 1 28 0C14-12 4-5 0 0Z';
+
+/** Below this scale, buildings and footpaths would only add to the page's size. */
+const MIN_DETAIL_SCALE = 0.7;
 
 function doBoundsOverlap(first: Bounds, second: Bounds): boolean {
   return (
@@ -39,8 +42,13 @@ function doBoundsOverlap(first: Bounds, second: Bounds): boolean {
   );
 }
 
-function projectShapes(basemap: Basemap, { bounds, projectPosition }: MapProjection): Shape[] {
+function projectShapes(
+  basemap: Basemap,
+  { bounds, pixelsPerMetre, projectPosition }: MapProjection,
+): Shape[] {
   return basemap.features.flatMap(({ geometry, properties }) => {
+    const isDetail = properties.kind === 'building' || properties.kind === 'path';
+    if (isDetail && pixelsPerMetre < MIN_DETAIL_SCALE) return [];
     const rings = geometry.type === 'Polygon' ? geometry.coordinates : [geometry.coordinates];
     const lines = rings.map((ring) => ring.map(([lon = 0, lat = 0]) => ({ lat, lon })));
     if (!doBoundsOverlap(calculateBounds(lines.flat()), bounds)) return [];
@@ -99,5 +107,7 @@ export function renderStreetMap(
   const safeSpaces = features
     .filter((feature) => feature.type === 'safe_space')
     .map((feature) => renderSafeSpace(projection.projectPosition(feature), feature.name));
-  return html`${renderLayers(shapes)}${lights}${renderLabels(shapes)}${safeSpaces}`;
+  const className = projection.pixelsPerMetre < STREET_SCALE && 'overview';
+  return html`<g class="${className}">${renderLayers(shapes)}</g
+    >${lights}${renderLabels(shapes)}${safeSpaces}`;
 }

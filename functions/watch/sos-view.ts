@@ -33,7 +33,7 @@ export async function readRealSos(firestore: Firestore, userId: string): Promise
   return event?.state === 'active' ? event : null;
 }
 
-async function readLiveLocation(
+export async function readLiveLocation(
   dependencies: FunctionDependencies,
   userId: string,
 ): Promise<LiveLocation | null> {
@@ -41,8 +41,9 @@ async function readLiveLocation(
     readLiveFix(dependencies, userId),
     dependencies.firestore.collection(COLLECTIONS.liveLocations).doc(userId).get(),
   ]);
-  const batteryLevel = liveLocationSchema.safeParse(snapshot.data()).data?.batteryLevel ?? null;
-  return fix && { ...fix, batteryLevel, routePolyline: null };
+  const { batteryLevel = null, routePolyline = null } =
+    liveLocationSchema.safeParse(snapshot.data()).data ?? {};
+  return fix && { ...fix, batteryLevel, routePolyline };
 }
 
 /** A contact whom the walker has removed since no longer counts. */

@@ -28,5 +28,6 @@ it('declares the SMTP secret on exactly the functions that can send e-mail', () 
     'startCheck',
     'startSos',
     'updateContact',
+    'updateFollowedWalk',
   ]);
 });

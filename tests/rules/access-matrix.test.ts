@@ -100,6 +100,7 @@ const DOCUMENTS = [
   ['sosEvents/sample', OWNED, { state: 'resolved' }, ['get', 'list']],
   ['alertDeliveries/sample', OWNED, { state: 'viewed' }, ['get', 'list']],
   ['securityChecks/sample', OWNED, { state: 'confirmed' }, ['get', 'list']],
+  ['followedWalks/sample', OWNED, { state: 'active' }, []],
   ['sosTriggers/sample', OWNED, { sosId: 'other' }, []],
   ['userLocks/sample', OWNED, { updatedAt: null }, []],
   ['linkTokens/sample', OWNED, { sosId: 'other' }, []],

@@ -1,4 +1,4 @@
-import { mdiMapMarkerOff, mdiMapMarkerRadius } from '@mdi/js';
+import { mdiFlagCheckered, mdiMapMarkerOff, mdiMapMarkerRadius } from '@mdi/js';
 import { html } from 'hono/html';
 
 import { type Coordinates, isWithinBounds } from '@domain/geometry/coordinates';
@@ -6,24 +6,38 @@ import type { LocationFix } from '@domain/schemas/location';
 
 import type { FunctionDependencies } from '../dependencies';
 import { formatCoordinates } from '../emails/wording';
-import { createMapProjection, MAP_RADIUS_PX, PIXELS_PER_METRE, type Point } from './map-projection';
+import {
+  createMapProjection,
+  createRouteProjection,
+  MAP_RADIUS_PX,
+  type MapProjection,
+  type Point,
+  STREET_SCALE,
+} from './map-projection';
 import { readNearbyFeatures } from './nearby-features';
 import { getInitial, type Html, renderIcon } from './page-layout';
-import { renderStreetMap } from './street-map';
+import { PIN_PATH, renderStreetMap } from './street-map';
 
 const VIEW_BOX = `${-MAP_RADIUS_PX} ${-MAP_RADIUS_PX} ${2 * MAP_RADIUS_PX} ${2 * MAP_RADIUS_PX}`;
 
-export interface SosMap {
+export interface WalkerMap {
   /** Maps of the same kind have the same regions. */
   kind: 'streets' | 'outside' | 'unavailable';
   content: Html;
 }
 
-interface SosMapOptions {
+interface WalkRoute {
+  line: readonly Coordinates[];
+  destination: Coordinates;
+}
+
+interface WalkerMapOptions {
   name: string;
   fix: LocationFix | null;
   isLive: boolean;
   trail: readonly Coordinates[];
+  /** Given for a followed walk. */
+  route?: WalkRoute;
   /** The key of the streets that the browser already shows, which are then not sent again. */
   knownMapKey: string | undefined;
 }
@@ -38,8 +52,16 @@ function renderMapMessage(icon: string, title: string, detail: string): Html {
   </div>`;
 }
 
-function renderMarker({ x, y }: Point, accuracyM: number, name: string, isLive: boolean): Html {
-  const accuracyPx = Math.round(Math.min(accuracyM * PIXELS_PER_METRE, 2 * MAP_RADIUS_PX));
+function renderMarker(
+  projection: MapProjection,
+  fix: LocationFix,
+  name: string,
+  isLive: boolean,
+): Html {
+  const { x, y } = projection.projectPosition(fix);
+  const accuracyPx = Math.round(
+    Math.min(fix.accuracyM * projection.pixelsPerMetre, 2 * MAP_RADIUS_PX),
+  );
   return html`<g data-region="marker" class="${isLive && 'live'}" transform="translate(${x} ${y})">
     <circle class="accuracy" r="${accuracyPx}" />
     <circle class="halo pulse" r="46" />
@@ -49,15 +71,31 @@ function renderMarker({ x, y }: Point, accuracyM: number, name: string, isLive: 
   </g>`;
 }
 
-function renderTrail(points: Point[]): Html {
-  const pointList = points.map(({ x, y }) => `${x},${y}`).join(' ');
-  return html`<polyline data-region="trail" class="trail" points="${pointList}" />`;
+function formatPoints(points: Point[]): string {
+  return points.map(({ x, y }) => `${x},${y}`).join(' ');
 }
 
-export async function renderSosMap(
+function renderTrail(points: Point[]): Html {
+  return html`<polyline data-region="trail" class="trail" points="${formatPoints(points)}" />`;
+}
+
+function renderRoute({ projectPosition }: MapProjection, { line, destination }: WalkRoute): Html {
+  const points = formatPoints(line.map(projectPosition));
+  const { x, y } = projectPosition(destination);
+  return html`<g data-region="route">
+    <polyline class="route route-casing" points="${points}" />
+    <polyline class="route" points="${points}" />
+    <g class="destination" transform="translate(${x} ${y})">
+      <path class="pin" d="${PIN_PATH}" />
+      <path d="${mdiFlagCheckered}" transform="translate(-9 -30) scale(0.75)" />
+    </g>
+  </g>`;
+}
+
+export async function renderWalkerMap(
   dependencies: FunctionDependencies,
-  { name, fix, isLive, trail, knownMapKey }: SosMapOptions,
-): Promise<SosMap> {
+  { name, fix, isLive, trail, route, knownMapKey }: WalkerMapOptions,
+): Promise<WalkerMap> {
   const { town } = dependencies;
   if (!fix) {
     const detail = `The map appears here as soon as ${name}’s phone sends one.`;
@@ -67,20 +105,24 @@ export async function renderSosMap(
     };
   }
   if (!isWithinBounds(fix, town.config.bounds)) {
-    const detail = `Our map doesn’t reach this far. Use “Open in Maps” to see where ${name} is.`;
+    const detail = `Our map doesn’t reach this far. ${route ? `${name} is at these coordinates.` : `Use “Open in Maps” to see where ${name} is.`}`;
     return {
       kind: 'outside',
       content: renderMapMessage(mdiMapMarkerRadius, formatCoordinates(fix), detail),
     };
   }
 
-  const projection = createMapProjection(fix);
+  const projection = route
+    ? createRouteProjection(fix, [...route.line, route.destination])
+    : createMapProjection(fix);
   const isUnchanged = projection.key === knownMapKey;
   const streets =
     !isUnchanged &&
     renderStreetMap(
       dependencies.loadBasemap(),
-      await readNearbyFeatures(dependencies, projection.bounds),
+      projection.pixelsPerMetre < STREET_SCALE
+        ? []
+        : await readNearbyFeatures(dependencies, projection.bounds),
       projection,
     );
   const trailPoints = [...trail, fix].map(projection.projectPosition);
@@ -89,8 +131,8 @@ export async function renderSosMap(
       <g data-region="streets" data-map-key="${projection.key}" ${isUnchanged && 'data-unchanged'}>
         ${streets}
       </g>
-      ${renderTrail(trailPoints)}
-      ${renderMarker(projection.projectPosition(fix), fix.accuracyM, name, isLive)}
+      ${route ? renderRoute(projection, route) : renderTrail(trailPoints)}
+      ${renderMarker(projection, fix, name, isLive)}
     </svg>
     <small class="map-credit">${town.config.credit}</small>
   </div>`;
