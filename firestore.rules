@@ -224,17 +224,25 @@ service cloud.firestore {
           && !days.join(';').matches('.*,(;.*)?');
       }
 
+      function isHoursExceptions(value) {
+        let date = '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
+        let period = '([01][0-9]|2[0-3]):[0-5][0-9]-(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)';
+        return value == null
+          || (isText(value, 1, 2600) && (value + '; ').matches('(' + date + ' (off|' + period + '(,' + period + ')*); )+'));
+      }
+
       function isFeature(data) {
         return hasFields(
             data,
             ['type', 'name', 'lat', 'lon', 'openingHours', 'phone', 'active', 'note', 'deleted', 'importId', 'updatedBy', 'updatedAt'],
-            ['assetId', 'importedRow', 'revision']
+            ['assetId', 'hoursExceptions', 'importedRow', 'revision']
           )
           && isFeatureType(data.type)
           && isText(data.name, 1, 80)
           && isBetween(data.lat, -90, 90)
           && isBetween(data.lon, -180, 180)
           && (data.openingHours == null || isOpeningHours(data.openingHours))
+          && isHoursExceptions(data.get('hoursExceptions', null))
           && isOptionalPhone(data.phone)
           && data.active is bool
           && isOptionalText(data.note, 500)
@@ -268,6 +276,30 @@ service cloud.firestore {
       allow update: if isStampedByEditor(request.resource.data)
         && isFeature(request.resource.data)
         && isAllowedUpdate(resource.data, request.resource.data);
+    }
+
+    match /streetClosures/{closureId} {
+      function isClosure(data) {
+        return hasExactly(data, ['polyline', 'streetName', 'reason', 'expiresAt', 'updatedBy', 'updatedAt'])
+          && isText(data.polyline, 4, 10000)
+          && data.polyline.matches('[?-~]+')
+          && isOptionalText(data.streetName, 255)
+          && isText(data.reason, 1, 80)
+          && data.expiresAt > request.time
+          && data.expiresAt <= request.time + duration.value(400, 'd');
+      }
+
+      allow read: if isSignedIn();
+      allow create, update: if isId(closureId)
+        && isStampedByEditor(request.resource.data)
+        && isClosure(request.resource.data);
+      allow delete: if isEditor();
+    }
+
+    // The server creates a report, and stores nothing about its author.
+    match /walkerReports/{reportId} {
+      allow read: if isEditor();
+      allow update: if isEditor() && changesOnly(['isOpen']) && request.resource.data.isOpen is bool;
     }
 
     match /featureImports/{importId} {

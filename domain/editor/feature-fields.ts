@@ -8,6 +8,7 @@ export const FIELD_NAMES = [
   'name',
   'position',
   'openingHours',
+  'hoursExceptions',
   'phone',
   'active',
   'note',
@@ -25,11 +26,15 @@ export function canHaveHours(type: FeatureType): boolean {
 /** Returns only the fields of `feature`, with no `undefined`, which Firestore refuses. */
 export function pickFields(feature: FeatureFields): FeatureFields {
   const { type, name, lat, lon, openingHours, phone, active, note, assetId = null } = feature;
-  return { type, name, lat, lon, openingHours, phone, active, note, assetId };
+  const { hoursExceptions = null } = feature;
+  return { type, name, lat, lon, openingHours, hoursExceptions, phone, active, note, assetId };
 }
 
 const createHoursKey = (hours: OpeningHours | null) =>
   hours?.map((periods) => periods.map(String).sort().join()).join(';');
+
+const createExceptionsKey = ({ hoursExceptions }: FeatureFields) =>
+  hoursExceptions?.map(({ date, periods }) => [date, periods]).join(';');
 
 const createTextKey = (text?: string | null) => normalizeWhitespace(text ?? '').normalize('NFC');
 
@@ -39,6 +44,8 @@ function isFieldEqual(name: FieldName, first: FeatureFields, second: FeatureFiel
       return calculatePlanarDistanceM(first, second) <= POSITION_TOLERANCE_M;
     case 'openingHours':
       return createHoursKey(first.openingHours) === createHoursKey(second.openingHours);
+    case 'hoursExceptions':
+      return createExceptionsKey(first) === createExceptionsKey(second);
     case 'type':
     case 'active':
       return first[name] === second[name];

@@ -13,7 +13,7 @@ import {
 import { nameSchema, noteSchema, optionalPhoneSchema } from '../schemas/fields';
 import { createPositionCheck } from './boundary';
 import { canHaveHours, listChangedFields } from './feature-fields';
-import { weekDraftSchema } from './week-draft';
+import { exceptionsDraftSchema, weekDraftSchema } from './week-draft';
 
 // The form shows these messages beside the field, so they are written for users.
 
@@ -77,6 +77,7 @@ export function createFeatureFormSchema(boundary: Polygon, saved: FeatureFields 
         .pipe(nameSchema.nullable()),
       position: createPositionSchema(boundary, saved),
       openingHours: weekDraftSchema.nullable(),
+      hoursExceptions: exceptionsDraftSchema,
       phone: optionalPhoneSchema,
       active: z.boolean(),
       note: noteSchema,
@@ -90,6 +91,10 @@ export function createFeatureFormSchema(boundary: Polygon, saved: FeatureFields 
       ...position,
       name: fields.name ?? DEFAULT_FEATURE_NAMES[fields.type],
       openingHours: canHaveHours(fields.type) ? fields.openingHours : null,
+      hoursExceptions:
+        canHaveHours(fields.type) && fields.openingHours && fields.hoursExceptions.length > 0
+          ? fields.hoursExceptions
+          : null,
       note: fields.note || null,
       assetId: saved?.assetId ?? null,
     }));
@@ -104,6 +109,7 @@ export function createFormValues(feature: FeatureFields): FeatureFormValues {
     name,
     openingHours,
     active,
+    hoursExceptions: feature.hoursExceptions ?? [],
     position: formatPosition(feature),
     phone: feature.phone ?? '',
     note: feature.note ?? '',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { listTimeReadings, parseTimeOfDay } from '../hours/parse-day-hours';
-import { type OpeningHours, openingHoursSchema } from '../schemas/feature';
+import { type HoursException, type OpeningHours, openingHoursSchema } from '../schemas/feature';
 
 /** Opening hours as they are being typed: the shape of OpeningHours, with any text as a time. */
 export type WeekDraft = OpeningHours;
@@ -90,3 +90,17 @@ export const weekDraftSchema = z
   .refine((week) => findInvalidDayIndex(week) < 0, 'Check the opening hours.')
   .transform(normalizeWeek)
   .pipe(openingHoursSchema);
+
+/** Returns the first exception with a time that is unreadable or unclear. */
+export function findInvalidException(
+  exceptions: readonly HoursException[],
+): HoursException | undefined {
+  return exceptions[findInvalidDayIndex(exceptions.map(({ periods }) => periods))];
+}
+
+export const exceptionsDraftSchema = z
+  .array(z.object({ date: z.string(), periods: z.array(z.tuple([z.string(), z.string()])) }))
+  .refine((exceptions) => !findInvalidException(exceptions), 'Check the special dates.')
+  .transform((exceptions) =>
+    exceptions.map(({ date, periods }) => ({ date, periods: periods.map(normalizePeriod) })),
+  );

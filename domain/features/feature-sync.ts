@@ -43,7 +43,7 @@ export function parseFeatureChange(document: FeatureDocument): FeatureChange {
 
   const { id, type, name, lat, lon, openingHours, phone, active, note, assetId } = result.data;
   const feature = { id, type, name, lat, lon, openingHours, phone, active, note, assetId };
-  return { cursor, feature };
+  return { cursor, feature: { ...feature, hoursExceptions: result.data.hoursExceptions } };
 }
 
 /** `changes` must be in cursor order. With none, it returns `replica` itself. */

@@ -1,7 +1,7 @@
 import type { FeatureCollection, Point } from 'geojson';
 
 import { writeWeekHours } from '../hours/write-week-hours';
-import type { MapFeature } from '../schemas/feature';
+import { hoursExceptionsTextSchema, type MapFeature } from '../schemas/feature';
 import { type CsvValue, writeCsv } from './write-csv';
 
 /** Marks a file as an export. Its rows are matched by this id, and their text is read verbatim. */
@@ -14,6 +14,8 @@ const PROPERTY_READERS: Record<string, (feature: MapFeature) => CsvValue> = {
   asset_id: ({ assetId }) => assetId ?? null,
   active: ({ active }) => active,
   opening_hours: ({ openingHours }) => openingHours && writeWeekHours(openingHours),
+  special_dates: ({ hoursExceptions }) =>
+    hoursExceptions ? hoursExceptionsTextSchema.encode(hoursExceptions) : null,
   phone: ({ phone }) => phone,
   note: ({ note }) => note,
 };

@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 
-import type { OpeningHours } from '../schemas/feature';
+import type { FeatureFields, HoursException, OpeningHours } from '../schemas/feature';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
 const CLOSES_SOON_MS = 30 * MINUTE_MS;
@@ -44,12 +44,19 @@ function parseClockTime(time: string): number {
 }
 
 /** Returns the periods that start from yesterday to 8 days ahead, sorted by start. */
-function listPeriods(hours: OpeningHours, wallNow: number): Period[] {
+function listPeriods(
+  hours: OpeningHours,
+  exceptions: readonly HoursException[],
+  wallNow: number,
+): Period[] {
   const today = Math.floor(wallNow / DAY_MS);
+  const exceptionByDay = new Map(
+    exceptions.map(({ date, periods }) => [Date.parse(date) / DAY_MS, periods]),
+  );
   const periods: Period[] = [];
   for (let day = today - 1; day <= today + 8; day++) {
     // Day 0 of the epoch is a Thursday, which has index 3.
-    for (const [open, close] of hours[(day + 3) % 7] ?? []) {
+    for (const [open, close] of exceptionByDay.get(day) ?? hours[(day + 3) % 7] ?? []) {
       const start = day * DAY_MS + parseClockTime(open);
       const end = day * DAY_MS + parseClockTime(close);
       periods.push({ start, end: end > start ? end : end + DAY_MS });
@@ -62,12 +69,13 @@ export function getOpeningStatus(
   hours: OpeningHours | null,
   atMs: number,
   timeZone: string,
+  exceptions: readonly HoursException[] = [],
 ): OpeningStatus {
   if (!hours) return { state: 'not_listed' };
 
   const offsetMs = getOffsetMs(timeZone, atMs);
   const wallNow = atMs + offsetMs;
-  const periods = listPeriods(hours, wallNow).filter(({ end }) => end > wallNow);
+  const periods = listPeriods(hours, exceptions, wallNow).filter(({ end }) => end > wallNow);
   const [next] = periods;
   if (!next) return { state: 'closed', opensAt: null };
   if (next.start > wallNow) {
@@ -81,6 +89,20 @@ export function getOpeningStatus(
   if (wallClose - wallNow > WEEK_MS) return { state: 'open', closesAt: null };
   const closesAt = convertToEpochMs(wallClose, offsetMs, timeZone);
   return { state: closesAt - atMs <= CLOSES_SOON_MS ? 'closes_soon' : 'open', closesAt };
+}
+
+/** A guardian with no hours is always on duty. */
+export function getFeatureStatus(
+  {
+    type,
+    openingHours,
+    hoursExceptions,
+  }: Pick<FeatureFields, 'type' | 'openingHours' | 'hoursExceptions'>,
+  atMs: number,
+  timeZone: string,
+): OpeningStatus {
+  if (type === 'guardian' && !openingHours) return { state: 'open', closesAt: null };
+  return getOpeningStatus(openingHours, atMs, timeZone, hoursExceptions ?? undefined);
 }
 
 export function isOpenStatus({ state }: OpeningStatus): boolean {

@@ -34,6 +34,7 @@ export interface ColumnMapping {
   phone: number[];
   note: number[];
   weekHours: number[];
+  hoursExceptions: number[];
   /** Monday first. A day has one column of periods, or pairs of opening and closing times. */
   dayHours: number[][];
 }
@@ -135,6 +136,7 @@ export function mapColumns(columns: readonly string[]): ColumnMapping {
     phone: findColumns(headers, PHONE_PATTERNS),
     note: findColumns(headers, NOTE_PATTERNS),
     weekHours: findColumns(headers, WEEK_HOURS_PATTERNS),
+    hoursExceptions: findColumns(headers, [/^special dates$/]),
     dayHours: DAY_INDEXES.map((dayIndex) =>
       daysByColumn.flatMap((days, columnIndex) => (days.includes(dayIndex) ? [columnIndex] : [])),
     ),

@@ -65,7 +65,8 @@ function listCells({ lat, lon }: Coordinates): string[] {
 /** Equal for two features only when all their fields are identical. */
 export const createContentKey = (fields: FeatureFields) => {
   const { type, name, lat, lon, openingHours, phone, active, note, assetId } = fields;
-  return JSON.stringify([type, name, lat, lon, openingHours, phone, active, note, assetId ?? null]);
+  const values = [type, name, lat, lon, openingHours, phone, active, note, assetId ?? null];
+  return JSON.stringify(fields.hoursExceptions ? [...values, fields.hoursExceptions] : values);
 };
 
 /**

@@ -1,5 +1,5 @@
 import { calculateDistanceM } from '../geometry/coordinates';
-import { getOpeningStatus } from '../hours/opening-hours';
+import { getFeatureStatus } from '../hours/opening-hours';
 import type { MapFeature } from '../schemas/feature';
 import type { Destination } from '../schemas/route';
 
@@ -30,7 +30,7 @@ export function getSafeSpaceClosure(
 ): SafeSpaceClosure | null {
   if (!safeSpace) return 'unlisted';
   const isClosedAt = (atMs: number) =>
-    getOpeningStatus(safeSpace.openingHours, atMs, timeZone).state === 'closed';
+    getFeatureStatus(safeSpace, atMs, timeZone).state === 'closed';
   if (!isClosedAt(arrivalAt)) return null;
   return isClosedAt(now) ? 'closed' : 'closes_before_arrival';
 }

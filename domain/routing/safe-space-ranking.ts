@@ -1,5 +1,5 @@
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
-import { getOpeningStatus, type OpeningStatus } from '../hours/opening-hours';
+import { getFeatureStatus, type OpeningStatus } from '../hours/opening-hours';
 import type { MapFeature } from '../schemas/feature';
 import type { StreetGraph } from '../streets/street-graph';
 import { createWalkedDistanceCalculator } from '../streets/walked-distances';
@@ -51,7 +51,7 @@ export function rankSafeSpaces(
       feature,
       distanceM,
       isStraightLine,
-      status: getOpeningStatus(feature.openingHours, atMs, timeZone),
+      status: getFeatureStatus(feature, atMs, timeZone),
     }))
     .sort(
       (first, second) =>

@@ -1,8 +1,9 @@
+import { canHaveHours } from '../editor/feature-fields';
 import type { Coordinates } from '../geometry/coordinates';
 import { createPointIndex, type PointIndex } from '../geometry/point-index';
 import { isInsidePolygon } from '../geometry/polygon';
 import { sampleLine } from '../geometry/polyline';
-import { getOpeningStatus, isOpenStatus } from '../hours/opening-hours';
+import { getFeatureStatus, isOpenStatus } from '../hours/opening-hours';
 import { FEATURE_TYPES, type FeatureType, type MapFeature, type Polygon } from '../schemas/feature';
 import type { RouteCandidate, RouteStretch } from '../schemas/route';
 
@@ -51,16 +52,16 @@ export interface RouteSample {
   points: number;
 }
 
-/** Returns the active features, less the safe spaces that are not known to be open at `atMs`. */
+/** Returns the active features, less the guardians off duty and the safe spaces not known to be open. */
 export function selectScoringFeatures(
   features: Iterable<MapFeature>,
   atMs: number,
   timeZone: string,
 ): MapFeature[] {
   return [...features].filter(
-    ({ active, type, openingHours }) =>
-      active &&
-      (type !== 'safe_space' || isOpenStatus(getOpeningStatus(openingHours, atMs, timeZone))),
+    (feature) =>
+      feature.active &&
+      (!canHaveHours(feature.type) || isOpenStatus(getFeatureStatus(feature, atMs, timeZone))),
   );
 }
 

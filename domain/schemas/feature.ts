@@ -26,15 +26,38 @@ export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
 export const MAX_PERIODS_PER_DAY = 6;
 
+type DayHours = OpeningHours[number];
+
+const decodeDay = (text: string): DayHours =>
+  text === '' ? [] : text.split(',').map((period) => [period.slice(0, 5), period.slice(6)]);
+const encodeDay = (periods: DayHours) => periods.map((period) => period.join('-')).join(',');
+
 /** Firestore forbids nested arrays, so it stores a day as "09:00-12:00,18:00-02:00". */
 const storedOpeningHoursSchema = z.codec(z.array(z.string()), openingHoursSchema, {
-  decode: (days) =>
-    days.map((day) =>
-      day === ''
-        ? []
-        : day.split(',').map((period): [string, string] => [period.slice(0, 5), period.slice(6)]),
-    ),
-  encode: (days) => days.map((periods) => periods.map((period) => period.join('-')).join(',')),
+  decode: (days) => days.map(decodeDay),
+  encode: (days) => days.map(encodeDay),
+});
+
+export const MAX_HOURS_EXCEPTION_COUNT = 30;
+
+/** Each replaces the periods that begin on its date, in the town's time zone. */
+export const hoursExceptionsSchema = z.array(
+  z.object({
+    date: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/),
+    periods: openingHoursSchema.element,
+  }),
+);
+export type HoursException = z.infer<typeof hoursExceptionsSchema>[number];
+
+/** Firestore and an export hold them as "2027-12-24 09:00-13:00; 2027-12-25 off". */
+export const hoursExceptionsTextSchema = z.codec(z.string(), hoursExceptionsSchema, {
+  decode: (text) =>
+    text.split('; ').map((entry) => ({
+      date: entry.slice(0, 10),
+      periods: entry.slice(10) === ' off' ? [] : decodeDay(entry.slice(11) || entry),
+    })),
+  encode: (exceptions) =>
+    exceptions.map(({ date, periods }) => `${date} ${encodeDay(periods) || 'off'}`).join('; '),
 });
 
 /** `parse` reads a Firestore document, and `encode` gives one. */
@@ -43,6 +66,8 @@ export const safetyFeatureSchema = coordinatesSchema.extend({
   type: featureTypeSchema,
   name: z.string(),
   openingHours: storedOpeningHoursSchema.nullable(),
+  /** Never empty. They apply only together with `openingHours`. */
+  hoursExceptions: hoursExceptionsTextSchema.nullish(),
   phone: z.string().nullable(),
   active: z.boolean(),
   note: z.string().nullable(),

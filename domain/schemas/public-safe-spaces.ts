@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { coordinatesSchema } from '../geometry/coordinates';
-import { openingHoursSchema } from './feature';
+import { hoursExceptionsSchema, openingHoursSchema } from './feature';
 import { idSchema } from './fields';
 
 /** Anyone can read this, so it leaves out the phone number and the editors' note. */
@@ -9,6 +9,7 @@ export const publicSafeSpaceSchema = coordinatesSchema.extend({
   id: idSchema,
   name: z.string(),
   openingHours: openingHoursSchema.nullable(),
+  hoursExceptions: hoursExceptionsSchema.nullish(),
 });
 export type PublicSafeSpace = z.infer<typeof publicSafeSpaceSchema>;
 

@@ -2,7 +2,7 @@ import { logger } from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
 
 import type { Bounds } from '@domain/geometry/coordinates';
-import { getOpeningStatus } from '@domain/hours/opening-hours';
+import { getFeatureStatus } from '@domain/hours/opening-hours';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type MapFeature, safetyFeatureSchema } from '@domain/schemas/feature';
 import { SECOND_MS } from '@domain/time';
@@ -14,8 +14,8 @@ const MAX_DRAWN_FEATURE_COUNT = 2_000;
 const QUERY_TIMEOUT_MS = 2 * SECOND_MS;
 
 /**
- * Returns the active features within `bounds`, without closed safe spaces. A failed or slow query
- * gives none, because the walker's position must not wait for them.
+ * Returns the active features within `bounds`, without those that are closed or off duty. A failed or
+ * slow query gives none, because the walker's position must not wait for them.
  */
 export async function readNearbyFeatures(
   { firestore, clock, town }: FunctionDependencies,
@@ -31,10 +31,10 @@ export async function readNearbyFeatures(
   try {
     const snapshot = await pTimeout(query.get(), { milliseconds: QUERY_TIMEOUT_MS });
     return parseDocuments(safetyFeatureSchema, snapshot).filter(
-      ({ active, deleted, openingHours }) =>
-        active &&
-        !deleted &&
-        getOpeningStatus(openingHours, clock.now(), town.config.timeZone).state !== 'closed',
+      (feature) =>
+        feature.active &&
+        !feature.deleted &&
+        getFeatureStatus(feature, clock.now(), town.config.timeZone).state !== 'closed',
     );
   } catch (error) {
     logger.warn('Reading the features for the SOS page failed', error);

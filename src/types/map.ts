@@ -8,6 +8,9 @@ export type MapMarkerIcon =
   | FeatureType
   | `${FeatureType}_inactive`
   | 'safe_space_closed'
+  | 'guardian_closed'
+  | 'closure'
+  | 'report'
   | 'destination'
   | 'origin'
   | 'vertex';
@@ -43,6 +46,7 @@ export interface MapLine {
     | 'alternative'
     | 'walked'
     | 'trail'
+    | 'closure'
     | 'boundary'
     | 'lit';
 }

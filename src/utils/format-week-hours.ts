@@ -1,4 +1,7 @@
-import type { OpeningHours } from '@domain/schemas/feature';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { HoursException, OpeningHours } from '@domain/schemas/feature';
 
 import { HOURS_STRINGS } from '@/constants/strings/hours';
 
@@ -36,4 +39,16 @@ export function formatWeekHours(hours: OpeningHours | null): string {
   });
   const summary = ranges.map((range) => `${formatDayRange(range)} ${range.text}`).join(' · ');
   return summary || HOURS_STRINGS.closedAllWeek;
+}
+
+/** Returns "Sat 25 Dec" for "2027-12-25". */
+export function formatDate(date: string): string {
+  return format(parseISO(date), 'EEE d MMM');
+}
+
+/** Returns one line such as "Fri 24 Dec: 09:00–13:00 · Sat 25 Dec: Closed". */
+export function formatExceptions(exceptions: readonly HoursException[]): string {
+  return exceptions
+    .map(({ date, periods }) => `${formatDate(date)}: ${formatDayHours(periods)}`)
+    .join(' · ');
 }

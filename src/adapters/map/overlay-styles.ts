@@ -55,6 +55,11 @@ export function getLineStrokes(kind: MapLine['kind'], { colors, map }: Theme): L
       return [{ color: map.road, width: 4, zIndex: 7 }];
     case 'connector':
       return [{ color: colors.textSecondary, width: 4, zIndex: 8, pattern: 'dotted' }];
+    case 'closure':
+      return [
+        { color: FILLS.sos, width: 8, zIndex: 9 },
+        { color: '#FFFFFF', width: 3, zIndex: 10, pattern: 'dashed' },
+      ];
     case 'trail':
       return [{ color: colors.guardian, width: 5, zIndex: 8, pattern: 'dotted' }];
   }

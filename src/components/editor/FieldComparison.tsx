@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SPACING } from '@/constants/theme';
-import { formatWeekHours } from '@/utils/format-week-hours';
+import { formatExceptions, formatWeekHours } from '@/utils/format-week-hours';
 
 interface FeatureVersion {
   label: string;
@@ -31,6 +31,8 @@ export function formatField(name: FieldName, fields: FeatureFields): string {
       return formatPosition(fields);
     case 'openingHours':
       return formatWeekHours(fields.openingHours);
+    case 'hoursExceptions':
+      return formatExceptions(fields.hoursExceptions ?? []) || strings.empty;
     case 'active':
       return fields.active ? strings.active : strings.inactive;
     default:

@@ -1,3 +1,4 @@
+import { canHaveHours } from '@domain/editor/feature-fields';
 import type { MapFeature } from '@domain/schemas/feature';
 
 import { Button } from '@/components/ui/Button';
@@ -12,9 +13,12 @@ import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
-import { formatWeekHours } from '@/utils/format-week-hours';
+import { useTownDate } from '@/hooks/ui/use-town-date';
+import { formatExceptions, formatWeekHours } from '@/utils/format-week-hours';
 
-import { SafeSpaceCaption } from './SafeSpaceCaption';
+import { FeatureStatusCaption } from './FeatureStatusCaption';
+
+const MAX_SHOWN_EXCEPTION_COUNT = 3;
 
 export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onClose(): void }) {
   const { type, name, note, phone, openingHours } = feature;
@@ -22,6 +26,10 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
   const { callPhone } = useMessaging();
   const isSafeSpace = type === 'safe_space';
   const typeName = MAP_STRINGS.typeNames[type];
+  const today = useTownDate();
+  const nextExceptions = (feature.hoursExceptions ?? [])
+    .filter(({ date }) => date >= today)
+    .slice(0, MAX_SHOWN_EXCEPTION_COUNT);
   useAnnouncement(MAP_STRINGS.describeFeature(name, type, 'active'));
 
   function walkToFeature() {
@@ -36,7 +44,11 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
         isPadded={false}
         title={name}
         subtitle={
-          isSafeSpace ? <SafeSpaceCaption safeSpace={feature} /> : name !== typeName && typeName
+          canHaveHours(type) ? (
+            <FeatureStatusCaption feature={feature} />
+          ) : (
+            name !== typeName && typeName
+          )
         }
         trailing={
           <IconButton
@@ -52,6 +64,19 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
         <Text variant="caption" color="textSecondary">
           {formatWeekHours(openingHours)}
         </Text>
+      )}
+      {nextExceptions.length > 0 && (
+        <Text variant="captionStrong" color="accentText">
+          {formatExceptions(nextExceptions)}
+        </Text>
+      )}
+      {type === 'guardian' && phone && (
+        <Button
+          size="compact"
+          icon="phone"
+          label={MAP_STRINGS.callGuardian}
+          onPress={() => callPhone(phone)}
+        />
       )}
       {isSafeSpace && (
         <ButtonRow>

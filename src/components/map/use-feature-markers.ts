@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { isWithinBounds } from '@domain/geometry/coordinates';
-import { getOpeningStatus } from '@domain/hours/opening-hours';
+import { getFeatureStatus } from '@domain/hours/opening-hours';
 import { FEATURE_TYPES, type FeatureType, type MapFeature } from '@domain/schemas/feature';
 import { MINUTE_MS } from '@domain/time';
 
@@ -39,7 +39,7 @@ function buildMarker(cluster: FeatureCluster, isClosed: boolean): MapMarker {
   const state = active ? (isClosed ? 'closed' : 'active') : 'inactive';
   const icons = {
     active: type,
-    closed: 'safe_space_closed',
+    closed: type === 'guardian' ? 'guardian_closed' : 'safe_space_closed',
     inactive: `${type}_inactive`,
   } as const;
   return {
@@ -88,8 +88,8 @@ export function useFeatureMarkers(area: MarkerArea | null, options: FeatureMarke
   }, [area, features, featureTypes, showsLitStreets, showsInactive, maxCount, hiddenFeatureId]);
 
   return useMemo(() => {
-    const isClosed = ({ type, openingHours }: MapFeature) =>
-      type === 'safe_space' && getOpeningStatus(openingHours, now, timeZone).state === 'closed';
+    const isClosed = (feature: MapFeature) =>
+      getFeatureStatus(feature, now, timeZone).state === 'closed';
     const markers = clusters.map((cluster) =>
       buildMarker(cluster, cluster.members.every(isClosed)),
     );

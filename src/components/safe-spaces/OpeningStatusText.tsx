@@ -1,10 +1,11 @@
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
-import type { OpeningStatus } from '@domain/hours/opening-hours';
+import { isOpenStatus, type OpeningStatus } from '@domain/hours/opening-hours';
 import { HOUR_MS } from '@domain/time';
 
 import { Text } from '@/components/ui/Text';
+import { HOURS_STRINGS } from '@/constants/strings/hours';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useServices } from '@/hooks/use-app-context';
 
@@ -20,6 +21,8 @@ const COLOR_BY_STATE = {
 
 interface OpeningStatusTextProps {
   status: OpeningStatus;
+  /** Words the status as a guardian's duty. */
+  isDuty?: boolean;
   /** Replaces the closing or opening time. */
   detail?: string;
   maxFontSizeMultiplier?: number;
@@ -27,6 +30,7 @@ interface OpeningStatusTextProps {
 
 export function OpeningStatusText({
   status,
+  isDuty,
   detail,
   maxFontSizeMultiplier = 2,
 }: OpeningStatusTextProps) {
@@ -54,6 +58,15 @@ export function OpeningStatusText({
     }
   }
 
+  function describeDutyTime() {
+    const { describeUntil, describeNext } = HOURS_STRINGS.duty;
+    if ('closesAt' in status && status.closesAt) return describeUntil(formatTime(status.closesAt));
+    return 'opensAt' in status && status.opensAt ? describeNext(formatTime(status.opensAt)) : '';
+  }
+
+  const dutyLabel = isOpenStatus(status) ? HOURS_STRINGS.duty.on : HOURS_STRINGS.duty.off;
+  const time = isDuty ? describeDutyTime() : describeTime();
+
   return (
     <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
       <Text
@@ -61,9 +74,9 @@ export function OpeningStatusText({
         color={COLOR_BY_STATE[status.state]}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
       >
-        {SAFE_SPACE_STRINGS.states[status.state]}
+        {isDuty ? dutyLabel : SAFE_SPACE_STRINGS.states[status.state]}
       </Text>
-      {detail ? ` · ${detail}` : describeTime()}
+      {detail ? ` · ${detail}` : time}
     </Text>
   );
 }

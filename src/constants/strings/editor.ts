@@ -43,6 +43,7 @@ const FIELD_LABELS: Record<FieldName, string> = {
   name: 'Name',
   position: 'Position',
   openingHours: 'Hours',
+  hoursExceptions: 'Special dates',
   phone: 'Phone',
   active: 'Status',
   note: 'Note',
@@ -144,7 +145,8 @@ export const EDITOR_STRINGS = {
     describeHoursRemoval: (type: FeatureType, hours: string) =>
       `A ${TYPE_NOUNS[type]} has no hours, so saving removes these: ${hours}.`,
     hoursRemovalConfirm: 'Remove hours and save',
-    hoursMissing: 'Not listed, so not counted in routes',
+    describeMissingHours: (type: FeatureType) =>
+      type === 'guardian' ? 'Not set, so always on duty' : 'Not listed, so not counted in routes',
     active: 'Active',
     describeActive: (radiusM: number) => `Shown and counted within ${radiusM}\u00A0m`,
     activeOff: 'Hidden from walkers and not counted',
@@ -187,6 +189,15 @@ export const EDITOR_STRINGS = {
     notSet: 'Not set',
     invalid: 'Check the times',
   },
+  exceptions: {
+    title: 'Special dates',
+    none: 'None, such as a bank holiday',
+    hint: 'A special date replaces the hours that begin on that day.',
+    add: 'Add this date',
+    remove: 'Remove this date',
+    describeLimit: (count: number) => `There can be up to ${count} special dates.`,
+  },
+  date: { day: 'Day', month: 'Month' },
   boundary: {
     mapLabel: 'Map of the town-centre boundary',
     problems: BOUNDARY_PROBLEMS,

@@ -6,4 +6,10 @@ export const HOURS_STRINGS = {
   closed: 'Closed',
   allDay: '24 hours',
   everyDay: 'Every day',
+  duty: {
+    on: 'On duty',
+    off: 'Off duty',
+    describeUntil: (time: string) => ` until ${time}`,
+    describeNext: (time: string) => ` · next on duty ${time}`,
+  },
 };

@@ -37,7 +37,9 @@ export const MAP_STRINGS = {
   layerNames: LAYER_NAMES,
   typeDescriptions: TYPE_DESCRIPTIONS,
   describeFeature: (name: string, type: FeatureType, state: 'active' | 'closed' | 'inactive') =>
-    `${name}, ${state === 'active' ? '' : `${state} `}${SINGULAR_NOUNS[type]}`,
+    type === 'guardian' && state === 'closed'
+      ? `${name}, off-duty guardian`
+      : `${name}, ${state === 'active' ? '' : `${state} `}${SINGULAR_NOUNS[type]}`,
   describeCluster: (count: number, type: FeatureType) =>
     `${count} ${SINGULAR_NOUNS[type]}s. Zoom in`,
   searchPrompt: 'Where are you walking to?',
@@ -45,9 +47,10 @@ export const MAP_STRINGS = {
   layerDescriptions: {
     cctv: 'Cameras may not be watched live',
     light: 'Lit streets glow amber',
-    guardian: 'People you can ask for help',
+    guardian: 'People you can ask for help. Grey is off duty',
     safe_space: 'A grey pin is closed now',
   } satisfies TextByType,
+  callGuardian: 'Call',
   inactive: 'Inactive',
   showPosition: 'Show where I am',
   showTownCentre: 'Show the town centre',

@@ -42,9 +42,9 @@ export function useFeatureForm(
     resolver: zodResolver(createFeatureFormSchema(boundary, saved)),
   });
   const { control, setValue, formState } = form;
-  const [type, active, positionText, openingHours] = useWatch({
+  const [type, active, positionText, openingHours, hoursExceptions] = useWatch({
     control,
-    name: ['type', 'active', 'position', 'openingHours'],
+    name: ['type', 'active', 'position', 'openingHours', 'hoursExceptions'],
   });
   const position = parsePositionText(positionText) ?? fields;
   const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
@@ -79,11 +79,13 @@ export function useFeatureForm(
     ),
     control,
     handleSubmit: form.handleSubmit,
-    values: { type, active, position, openingHours },
+    values: { type, active, position, openingHours, hoursExceptions },
     positionProblem: describePositionProblem(position, boundary, saved),
     setType: (value: typeof type) => setValue('type', value, changeOptions),
     setActive: (value: boolean) => setValue('active', value, changeOptions),
     setOpeningHours: (value: typeof openingHours) => setValue('openingHours', value, changeOptions),
+    setHoursExceptions: (value: typeof hoursExceptions) =>
+      setValue('hoursExceptions', value, changeOptions),
     setPosition: (value: Coordinates) => setValue('position', formatPosition(value), changeOptions),
     saving: { isPending: saving.isPending, errorMessage: saving.errorMessage },
     conflict,

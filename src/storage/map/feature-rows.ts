@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { type FeatureType, type MapFeature, openingHoursSchema } from '@domain/schemas/feature';
+import {
+  type FeatureType,
+  hoursExceptionsSchema,
+  type MapFeature,
+  openingHoursSchema,
+} from '@domain/schemas/feature';
 
 /** Coordinates are stored as integers with a resolution of about 1 cm. */
 const UNITS_PER_DEGREE = 1e7;
@@ -16,6 +21,7 @@ const detailsSchema = z.object({
   note: z.string().optional(),
   phone: z.string().optional(),
   openingHours: openingHoursSchema.optional(),
+  hoursExceptions: hoursExceptionsSchema.optional(),
   assetId: z.string().optional(),
 });
 
@@ -45,6 +51,7 @@ function encodeRow(feature: MapFeature): FeatureRow {
     note: note ?? undefined,
     phone: phone ?? undefined,
     openingHours: openingHours ?? undefined,
+    hoursExceptions: feature.hoursExceptions ?? undefined,
     assetId: assetId ?? undefined,
   };
   return [id, typeCode, name, lat, lon, details];
@@ -61,6 +68,7 @@ export function decodeRow([id, typeCode, name, lat, lon, details]: FeatureRow): 
     note: details?.note ?? null,
     phone: details?.phone ?? null,
     openingHours: details?.openingHours ?? null,
+    hoursExceptions: details?.hoursExceptions,
     assetId: details?.assetId,
   };
 }

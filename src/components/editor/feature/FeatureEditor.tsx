@@ -2,7 +2,11 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findInvalidDayIndex, normalizeWeek } from '@domain/editor/week-draft';
+import {
+  exceptionsDraftSchema,
+  findInvalidDayIndex,
+  normalizeWeek,
+} from '@domain/editor/week-draft';
 import { FEATURE_RADIUS_M } from '@domain/routing/scoring';
 import type { FeatureType, Polygon } from '@domain/schemas/feature';
 
@@ -18,6 +22,7 @@ import type { EditorScreenParams } from '@/types/editor-navigation';
 import type { MapHandle, MapMarker } from '@/types/map';
 
 import { EditorTopBar } from '../EditorTopBar';
+import { ExceptionsSheet } from '../hours/ExceptionsSheet';
 import { HoursSheet } from '../hours/HoursSheet';
 import { FeatureFormSheet } from './FeatureFormSheet';
 
@@ -39,19 +44,26 @@ export function FeatureEditor({ params, boundary }: FeatureEditorProps) {
   const mapRef = useRef<MapHandle>(null);
   const [topHeight, setTopHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const [isEditingHours, setIsEditingHours] = useState(false);
+  const [sheet, setSheet] = useState<'form' | 'hours' | 'exceptions'>('form');
   const form = useFeatureForm(params, boundary);
-  const guard = useDiscardGuard(form.isDirty && !isEditingHours);
-  const { type, active, openingHours } = form.values;
+  const guard = useDiscardGuard(form.isDirty && sheet === 'form');
+  const { type, active, openingHours, hoursExceptions } = form.values;
   const { lat, lon } = form.values.position;
   const camera = { centre: { lat, lon }, zoom: ZOOM_BY_TYPE[type] };
 
   function closeHours() {
     if (openingHours && findInvalidDayIndex(openingHours) >= 0) return;
     form.setOpeningHours(openingHours && normalizeWeek(openingHours));
-    setIsEditingHours(false);
+    setSheet('form');
   }
-  usePreventRemove(isEditingHours, closeHours);
+
+  function closeExceptions() {
+    const exceptions = exceptionsDraftSchema.safeParse(hoursExceptions).data;
+    if (!exceptions) return;
+    form.setHoursExceptions(exceptions);
+    setSheet('form');
+  }
+  usePreventRemove(sheet !== 'form', sheet === 'hours' ? closeHours : closeExceptions);
 
   const markers = useMemo<MapMarker[]>(
     () => [
@@ -83,17 +95,26 @@ export function FeatureEditor({ params, boundary }: FeatureEditorProps) {
         onMarkerDragEnd={(_markerId, position) => form.setPosition(position)}
       />
       <EditorTopBar onHeightChange={setTopHeight} />
-      {isEditingHours ? (
+      {sheet === 'hours' && (
         <HoursSheet
           title={EDITOR_STRINGS.feature.describeHoursTitle(type)}
           week={openingHours}
           onChange={form.setOpeningHours}
           onClose={closeHours}
         />
-      ) : (
+      )}
+      {sheet === 'exceptions' && (
+        <ExceptionsSheet
+          exceptions={hoursExceptions}
+          onChange={form.setHoursExceptions}
+          onClose={closeExceptions}
+        />
+      )}
+      {sheet === 'form' && (
         <FeatureFormSheet
           form={form}
-          onEditHours={() => setIsEditingHours(true)}
+          onEditHours={() => setSheet('hours')}
+          onEditExceptions={() => setSheet('exceptions')}
           onPositionEntered={() => mapRef.current?.moveCamera(camera)}
           onFinished={guard.leave}
           onHeightChange={setSheetHeight}

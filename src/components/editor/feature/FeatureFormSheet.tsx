@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { canHaveHours } from '@domain/editor/feature-fields';
 import { isNameRequired } from '@domain/editor/feature-form';
 import { FEATURE_RADIUS_M } from '@domain/routing/scoring';
 
@@ -13,7 +14,7 @@ import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import type { FeatureForm } from '@/hooks/editor/use-feature-form';
-import { formatWeekHours } from '@/utils/format-week-hours';
+import { formatExceptions, formatWeekHours } from '@/utils/format-week-hours';
 
 import { FeatureTypeControl } from '../FeatureTypeControl';
 import { FeatureDetailFields } from './FeatureDetailFields';
@@ -22,6 +23,7 @@ import { FeatureFormFooter } from './FeatureFormFooter';
 interface FeatureFormSheetProps {
   form: FeatureForm;
   onEditHours(): void;
+  onEditExceptions(): void;
   onPositionEntered(): void;
   /** Called after a successful save or deletion. */
   onFinished(): void;
@@ -33,12 +35,13 @@ const strings = EDITOR_STRINGS.feature;
 export function FeatureFormSheet({
   form,
   onEditHours,
+  onEditExceptions,
   onPositionEntered,
   onFinished,
   onHeightChange,
 }: FeatureFormSheetProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { type, active, openingHours } = form.values;
+  const { type, active, openingHours, hoursExceptions } = form.values;
   const showsDetails = isExpanded || form.hasDetailError;
 
   return (
@@ -63,12 +66,22 @@ export function FeatureFormSheet({
         autoCapitalize="words"
       />
       <ListGroup variant="outlined">
-        {(type === 'safe_space' || (type === 'guardian' && openingHours)) && (
+        {canHaveHours(type) && (
           <FormRow
             icon="clock-outline"
             title={strings.describeHoursTitle(type)}
-            subtitle={openingHours ? formatWeekHours(openingHours) : strings.hoursMissing}
+            subtitle={
+              openingHours ? formatWeekHours(openingHours) : strings.describeMissingHours(type)
+            }
             onPress={onEditHours}
+          />
+        )}
+        {canHaveHours(type) && openingHours && (
+          <FormRow
+            icon="calendar-star"
+            title={EDITOR_STRINGS.exceptions.title}
+            subtitle={formatExceptions(hoursExceptions) || EDITOR_STRINGS.exceptions.none}
+            onPress={onEditExceptions}
           />
         )}
         <FormRow

@@ -16,7 +16,8 @@ interface DayHoursEditorProps {
   dayName: string;
   periods: DayDraft;
   onChange(periods: DayDraft): void;
-  onCopy(dayIndexes: number[]): void;
+  /** Offers to copy the periods to other days of the week. */
+  onCopy?(dayIndexes: number[]): void;
 }
 
 const strings = EDITOR_STRINGS.hours;
@@ -62,21 +63,25 @@ export function DayHoursEditor({ dayName, periods, onChange, onCopy }: DayHoursE
           style={styles.addButton}
         />
       )}
-      <Text variant="captionStrong" color="textSecondary">
-        {strings.copyTo}
-      </Text>
-      <ButtonRow>
-        {COPY_TARGETS.map(({ label, dayIndexes }) => (
-          <Button
-            key={label}
-            variant="secondary"
-            size="compact"
-            label={label}
-            aria-label={strings.describeCopyLabel(label)}
-            onPress={() => onCopy(dayIndexes)}
-          />
-        ))}
-      </ButtonRow>
+      {onCopy && (
+        <>
+          <Text variant="captionStrong" color="textSecondary">
+            {strings.copyTo}
+          </Text>
+          <ButtonRow>
+            {COPY_TARGETS.map(({ label, dayIndexes }) => (
+              <Button
+                key={label}
+                variant="secondary"
+                size="compact"
+                label={label}
+                aria-label={strings.describeCopyLabel(label)}
+                onPress={() => onCopy(dayIndexes)}
+              />
+            ))}
+          </ButtonRow>
+        </>
+      )}
     </View>
   );
 }

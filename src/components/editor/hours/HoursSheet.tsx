@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   CLOSED_WEEK,
   findInvalidDayIndex,
-  normalizePeriod,
   setDays,
   type WeekDraft,
 } from '@domain/editor/week-draft';
@@ -12,15 +10,12 @@ import {
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { HOURS_STRINGS } from '@/constants/strings/hours';
-import { SIZES, SPACING } from '@/constants/theme';
-import { formatDayHours } from '@/utils/format-week-hours';
 
 import { DayHoursEditor } from './DayHoursEditor';
+import { DayRow } from './DayRow';
 
 interface HoursSheetProps {
   title: string;
@@ -61,53 +56,24 @@ export function HoursSheet({ title, week, onChange, onClose }: HoursSheetProps) 
       <ListGroup variant="outlined">
         {days.map((periods, dayIndex) => {
           const dayName = HOURS_STRINGS.dayNames[dayIndex] ?? '';
-          const isSelected = dayIndex === selectedDayIndex;
-          const isInvalid = findInvalidDayIndex([periods]) === 0;
-          const summary = week ? formatDayHours(periods.map(normalizePeriod)) : strings.notSet;
           return (
-            <View key={dayName}>
-              <Touchable
-                aria-expanded={isSelected}
-                onPress={() => setSelectedDayIndex(dayIndex)}
-                style={styles.day}
-              >
-                <Text variant="label" color={isSelected ? 'accentText' : 'text'}>
-                  {dayName}
-                </Text>
-                <Text
-                  isTabular
-                  color={isInvalid ? 'danger' : 'textSecondary'}
-                  style={styles.summary}
-                >
-                  {isInvalid ? strings.invalid : summary}
-                </Text>
-              </Touchable>
-              {isSelected && (
-                <DayHoursEditor
-                  dayName={dayName}
-                  periods={periods}
-                  onChange={(nextPeriods) => onChange(setDays(days, [dayIndex], nextPeriods))}
-                  onCopy={(dayIndexes) => onChange(setDays(days, dayIndexes, periods))}
-                />
-              )}
-            </View>
+            <DayRow
+              key={dayName}
+              dayName={dayName}
+              periods={week && periods}
+              isSelected={dayIndex === selectedDayIndex}
+              onSelect={() => setSelectedDayIndex(dayIndex)}
+            >
+              <DayHoursEditor
+                dayName={dayName}
+                periods={periods}
+                onChange={(nextPeriods) => onChange(setDays(days, [dayIndex], nextPeriods))}
+                onCopy={(dayIndexes) => onChange(setDays(days, dayIndexes, periods))}
+              />
+            </DayRow>
           );
         })}
       </ListGroup>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  day: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.md,
-  },
-  summary: { flexShrink: 1 },
-});

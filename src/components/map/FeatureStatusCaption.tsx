@@ -1,4 +1,4 @@
-import { getOpeningStatus } from '@domain/hours/opening-hours';
+import { getFeatureStatus } from '@domain/hours/opening-hours';
 import type { MapFeature } from '@domain/schemas/feature';
 import { MINUTE_MS } from '@domain/time';
 
@@ -8,12 +8,13 @@ import { MAP_STRINGS } from '@/constants/strings/map';
 import { useNow } from '@/hooks/ui/use-now';
 import { useServices } from '@/hooks/use-app-context';
 
-export function SafeSpaceCaption({ safeSpace }: { safeSpace: MapFeature }) {
+export function FeatureStatusCaption({ feature }: { feature: MapFeature }) {
   const { timeZone } = useServices().town.config;
-  const status = getOpeningStatus(safeSpace.openingHours, useNow(MINUTE_MS), timeZone);
+  const status = getFeatureStatus(feature, useNow(MINUTE_MS), timeZone);
   return (
     <Text variant="caption" color="textSecondary">
-      {MAP_STRINGS.typeNames.safe_space} · <OpeningStatusText status={status} />
+      {MAP_STRINGS.typeNames[feature.type]} ·{' '}
+      <OpeningStatusText status={status} isDuty={feature.type === 'guardian'} />
     </Text>
   );
 }
