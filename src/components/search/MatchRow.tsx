@@ -1,7 +1,7 @@
 import type { DestinationMatch } from '@domain/navigation/destination-matches';
 import type { PlaceCategory } from '@domain/places/place';
 
-import { SafeSpaceCaption } from '@/components/map/SafeSpaceCaption';
+import { FeatureStatusCaption } from '@/components/map/FeatureStatusCaption';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
@@ -61,7 +61,7 @@ export function MatchRow({ match, onPress }: { match: DestinationMatch; onPress(
     onPress,
   };
   if (safeSpace) {
-    const subtitle = <SafeSpaceCaption safeSpace={safeSpace} />;
+    const subtitle = <FeatureStatusCaption feature={safeSpace} />;
     return <ListRow {...rowProps} {...FEATURE_APPEARANCE.safe_space} subtitle={subtitle} />;
   }
 

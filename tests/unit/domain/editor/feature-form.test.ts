@@ -13,6 +13,7 @@ function parseForm(overrides = {}) {
     name: 'Hall',
     position: '51.45, -2.59',
     openingHours: null,
+    hoursExceptions: [],
     phone: '',
     active: true,
     note: '',

@@ -23,6 +23,10 @@ const weekArbitrary = fc.array(fc.array(periodArbitrary, { maxLength: 6 }), {
   minLength: 7,
   maxLength: 7,
 });
+const exceptionArbitrary = fc.record({
+  date: fc.constantFrom('2027-12-25', '2028-01-01'),
+  periods: fc.array(periodArbitrary, { maxLength: 6 }),
+});
 const featureArbitrary = fc
   .record({
     type: fc.constantFrom('cctv', 'light', 'guardian', 'safe_space'),
@@ -30,13 +34,16 @@ const featureArbitrary = fc
     lat: fc.double({ min: 51.44, max: 51.47, noNaN: true }),
     lon: fc.double({ min: -2.62, max: -2.57, noNaN: true }),
     openingHours: fc.option(weekArbitrary),
+    hoursExceptions: fc.option(fc.array(exceptionArbitrary, { minLength: 1, maxLength: 2 })),
     phone: fc.constantFrom(null, '0117 496 0000', '+447700900123'),
     active: fc.boolean(),
     note: fc.option(textArbitrary),
     assetId: fc.option(textArbitrary),
   })
   .map((fields) =>
-    ['cctv', 'light'].includes(fields.type) ? { ...fields, openingHours: null } : fields,
+    ['cctv', 'light'].includes(fields.type) || !fields.openingHours
+      ? { ...fields, openingHours: null, hoursExceptions: null }
+      : fields,
   );
 const featuresArbitrary = fc
   .array(featureArbitrary, { minLength: 1, maxLength: 5 })
