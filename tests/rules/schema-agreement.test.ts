@@ -71,7 +71,7 @@ const createDocument = (collectionName: string, fields: object) =>
 const WALKER_WRITES = {
   users: {
     schema: userSettingsSchema,
-    fields: userSettingsSchema.parse(PROFILE),
+    fields: userSettingsSchema.parse({ ...PROFILE, pinId: 'pin-1' }),
     write: (fields) => sendWrite('users/owner', { ...PROFILE, role: 'editor', ...fields }),
   },
   emergencyProfiles: {

@@ -52,6 +52,7 @@ describe('a profile', () => {
       voiceEnabled: true,
       voicePhrase: 'help me now',
       defaultCheckMinutes: 240,
+      pinId: 'pin-1',
     };
 
     await assertSucceeds(updateDoc(getReference('users/owner'), settings));
@@ -70,6 +71,9 @@ describe('a profile', () => {
     ['an oversized push handle', { pushHandle: 'x'.repeat(4097) }],
     ['a voice switch as text', { voiceEnabled: 'yes' }],
     ['an empty voice phrase', { voicePhrase: '' }],
+    ['a PIN id that is a number', { pinId: 1234 }],
+    ['an empty PIN id', { pinId: '' }],
+    ['a hash of the PIN', { pinHash: 'abc' }],
     ['a check of 4 minutes', { defaultCheckMinutes: 4 }],
     ['a check of 241 minutes', { defaultCheckMinutes: 241 }],
     ['a check of 7.5 minutes', { defaultCheckMinutes: 7.5 }],

@@ -1,4 +1,5 @@
-import { countReached, isAlertUnseen, isAnyAttempted } from '@domain/sos/delivery-progress';
+import { countReached, isAnyAttempted } from '@domain/sos/delivery-progress';
+import { selectAlertClaim } from '@domain/sos/sos-claims';
 import { isUnsent } from '@domain/sos/sos-phase';
 
 import { Notice } from '@/components/ui/Notice';
@@ -9,6 +10,7 @@ import { useLiveLinks } from '@/hooks/sos/use-live-links';
 import { useSosText } from '@/hooks/sos/use-sos-text';
 import type { SosView } from '@/hooks/sos/use-sos-view';
 import { useNow } from '@/hooks/ui/use-now';
+import { useAppStore } from '@/hooks/use-app-context';
 import { formatDuration } from '@/utils/format-time';
 
 import { ContactProgressList } from './ContactProgressList';
@@ -16,7 +18,7 @@ import { TextEveryoneButton } from './TextEveryoneButton';
 
 /** Who has been reached, and what the walker can do about those who have not. */
 export function SosRecipients({ view }: { view: SosView }) {
-  const { phase, recipients, progress, event } = view;
+  const { phase, recipients, progress } = view;
   const { callPhone } = useMessaging();
   const now = useNow();
   const text = useSosText(view.isPractice);
@@ -25,13 +27,14 @@ export function SosRecipients({ view }: { view: SosView }) {
 
   const reachedCount = countReached(progress);
   const { name, phone } = recipients?.find((contact) => contact.phone) ?? {};
-  const spacedUntil = progress.find(({ status }) => status === 'spaced')?.nextEmailAt;
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const claim = selectAlertClaim(view, isOnline, now);
 
   function getTitle() {
     if (reachedCount > 0) return strings.describeAlertedCount(reachedCount, progress.length);
     if (progress.some(({ status }) => status === 'unconfirmed')) return strings.unconfirmed;
     if (isUnsent(phase)) return strings.waiting;
-    if (spacedUntil) return DELIVERY_STRINGS.spacedTitle;
+    if (claim?.state === 'spaced') return DELIVERY_STRINGS.spacedTitle;
     return isAnyAttempted(progress)
       ? strings.describeAlerting(progress.length)
       : DELIVERY_STRINGS.noneReachedTitle;
@@ -39,23 +42,22 @@ export function SosRecipients({ view }: { view: SosView }) {
 
   return (
     <>
-      {spacedUntil && (
+      {claim?.state === 'spaced' && (
         <>
           <Notice
             tone="warning"
             icon="timer-sand"
-            title={DELIVERY_STRINGS.spacedNotice.describeTitle(formatDuration(spacedUntil - now))}
+            title={DELIVERY_STRINGS.spacedNotice.describeTitle(formatDuration(claim.until - now))}
             message={DELIVERY_STRINGS.spacedNotice.message}
           />
           <TextEveryoneButton view={view} isPrimary />
         </>
       )}
-      {!spacedUntil && isAlertUnseen(progress, event, now) && (
+      {claim && claim.state !== 'spaced' && (
         <Notice
           tone="danger"
           icon="phone-alert"
-          title={SOS_STRINGS.notices.unseen.title}
-          message={SOS_STRINGS.notices.unseen.message}
+          {...SOS_STRINGS.notices[claim.state]}
           action={
             name && phone
               ? { label: strings.describePhone(name), onPress: () => callPhone(phone) }
@@ -69,8 +71,6 @@ export function SosRecipients({ view }: { view: SosView }) {
         textBody={text.body}
         getLiveLink={getLiveLink}
       />
-      {/* While the SOS is unsent, TextFallbackCard offers this. */}
-      {!isUnsent(phase) && !spacedUntil && <TextEveryoneButton view={view} />}
     </>
   );
 }

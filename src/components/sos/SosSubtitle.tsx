@@ -1,5 +1,4 @@
-import { hasNoReachableContact } from '@domain/contacts/recipients';
-import { getLocationStatus } from '@domain/sos/location-status';
+import { selectSharingClaim, type SharingClaim } from '@domain/sos/sos-claims';
 
 import { ERROR_STRINGS } from '@/constants/strings/errors';
 import { SESSION_STRINGS } from '@/constants/strings/session';
@@ -11,6 +10,20 @@ import { useAppStore } from '@/hooks/use-app-context';
 import { selectIsExpired, selectIsOtherPhonePublishing } from '@/stores/account/session-selectors';
 import { canLocate } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
+
+function describeSharing(claim: SharingClaim): string {
+  const { location, subtitles } = SOS_STRINGS;
+  if ('ageMs' in claim) return location[claim.state](formatAge(claim.ageMs));
+  return {
+    no_contacts: subtitles.noContacts,
+    session_expired: SESSION_STRINGS.expired.sosSubtitle,
+    other_phone: SESSION_STRINGS.otherPhone.sosSubtitle,
+    offline: location.offline,
+    unavailable: location.unavailable,
+    not_shared: subtitles.notShared,
+    connecting: location.connecting,
+  }[claim.state];
+}
 
 /** The line under the title: why the SOS is unsent, or whether the position is getting through. */
 export function SosSubtitle({
@@ -24,9 +37,10 @@ export function SosSubtitle({
   const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
   const hasFix = useAppStore('position', (state) => state.fix !== null);
   const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);
-  const location = getLocationStatus(hasFix, confirmedFixAt, useNow());
+  const facts = { isOnline, isSessionExpired, isOtherPhonePublishing, hasFix, confirmedFixAt };
+  const claim = selectSharingClaim({ recipients }, facts, useNow());
   const { subtitles } = SOS_STRINGS;
-  const isInterrupted = !isOnline || location.state === 'stale';
+  const isInterrupted = claim.state === 'offline' || claim.state === 'stale';
   useAnnouncement(
     phase === 'active' && !isPractice && isInterrupted
       ? SOS_STRINGS.location.staleAnnouncement
@@ -41,12 +55,5 @@ export function SosSubtitle({
   if (phase === 'unsent' && !canRunInBackground) return subtitles.keepOpen;
   if (phase === 'unsent') return isOnline ? subtitles.unreachable : subtitles.offline;
   if (isPractice) return SOS_STRINGS.practice.subtitle;
-  if (hasNoReachableContact(recipients)) return subtitles.noContacts;
-  if (isSessionExpired) return SESSION_STRINGS.expired.sosSubtitle;
-  if (isOtherPhonePublishing) return SESSION_STRINGS.otherPhone.sosSubtitle;
-  if (!isOnline) return SOS_STRINGS.location.offline;
-  if (location.state === 'unavailable') return SOS_STRINGS.location.unavailable;
-  if (recipients?.every(({ status }) => status !== 'accepted')) return subtitles.notShared;
-  if (location.state === 'connecting') return SOS_STRINGS.location.connecting;
-  return SOS_STRINGS.location[location.state](formatAge(location.ageMs));
+  return describeSharing(claim);
 }

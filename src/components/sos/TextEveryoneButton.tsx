@@ -14,6 +14,7 @@ export function TextEveryoneButton({ view, isPrimary }: { view: SosView; isPrima
   return (
     <Button
       variant={isPrimary ? 'primary' : 'secondary'}
+      size={isPrimary ? 'regular' : 'compact'}
       icon="message-text"
       label={MESSAGING_STRINGS.textEveryone}
       onPress={() => composeText(phones, body)}

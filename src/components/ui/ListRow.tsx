@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.55 },
   texts: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   value: { maxWidth: '40%' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '50%' },
 });

@@ -16,6 +16,11 @@ export const PRIVACY_STRINGS = {
     subtitle:
       'Only contacts who have accepted see it, and only during a real SOS. The alert e-mail that holds it stays in their mailbox.',
   },
+  pin: {
+    title: 'Your PIN',
+    subtitle:
+      'It never leaves this phone, and our server knows only that you have one. If a duress PIN is entered, every contact is told.',
+  },
   links: {
     title: 'Links in e-mails and texts',
     subtitle:

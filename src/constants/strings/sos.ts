@@ -61,8 +61,7 @@ export const SOS_STRINGS = {
     offline: 'No signal. Your location isn’t updating.',
     connecting: 'Sending your location…',
     unavailable: 'Location unavailable · we’ll keep trying',
-    map: 'Map of your position',
-    describeStreet: (street: string) => `You’re near ${street}`,
+    describeEarlier: (townName: string, time: string) => `${townName} · where you were at ${time}`,
     denied: {
       title: 'Location is off',
       message: 'Your contacts may see an old position, or none.',
@@ -91,6 +90,10 @@ export const SOS_STRINGS = {
     },
     unseen: {
       title: 'No one has seen it yet',
+      message: 'A phone call is harder to miss.',
+    },
+    unknown: {
+      title: 'We can’t tell if anyone has seen it',
       message: 'A phone call is harder to miss.',
     },
     offline: 'What you see here may be out of date.',
@@ -137,6 +140,11 @@ export const SOS_STRINGS = {
     confirmMessage: 'Only end it if you’re safe.',
     confirm: 'Yes, I’m safe',
     keep: 'Keep it active',
+  },
+  hiding: {
+    hide: 'Hide screen',
+    instruction: 'Your SOS stays on. To see it again, hold anywhere for 2 seconds.',
+    show: 'Show screen',
   },
   ending: {
     unconfirmed: 'Not confirmed yet.',

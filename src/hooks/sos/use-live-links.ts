@@ -5,7 +5,7 @@ import type { CallableResponse } from '@domain/schemas/callables';
 import { SECOND_MS } from '@domain/time';
 
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { logFailure } from '@/utils/log-failure';
+import { reportFailure } from '@/utils/log-failure';
 
 import type { SosView } from './use-sos-view';
 
@@ -30,7 +30,7 @@ export function useLiveLinks({ phase, isPractice, event, recipients }: SosView) 
   function loadLinks() {
     if (!isOnline || contactLinkIds.length === 0) return requestRef.current;
     requestRef.current ??= functions.call('createLiveLinks', {}).catch((error: unknown) => {
-      logFailure('createLiveLinks')(error);
+      reportFailure('createLiveLinks')(error);
       requestRef.current = null;
       return null;
     });

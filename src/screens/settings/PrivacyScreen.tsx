@@ -13,6 +13,7 @@ export function PrivacyScreen() {
         <ListRow icon="eye" tone="info" {...strings.sharing} />
         <ListRow icon="bell-ring" tone="danger" {...strings.sos} />
         <ListRow icon="card-account-details" tone="danger" {...strings.emergencyProfile} />
+        <ListRow icon="lock" tone="guardian" {...strings.pin} />
         <ListRow icon="link-variant" tone="info" {...strings.links} />
         <ListRow icon="eye-off" tone="guardian" {...strings.editors} />
         <ListRow icon="microphone" {...strings.voice} />

@@ -1,0 +1,47 @@
+// What the SOS screen may claim from `PhoneSosStatus` together with the time and the other stores.
+import { hasNoReachableContact } from '../contacts/recipients';
+import { isAlertUnseen } from './delivery-progress';
+import { getLocationStatus, type LocationStatus } from './location-status';
+import type { PhoneSosStatus } from './sos-status';
+
+export interface SharingFacts {
+  isOnline: boolean;
+  isSessionExpired: boolean;
+  isOtherPhonePublishing: boolean;
+  hasFix: boolean;
+  confirmedFixAt: number | null;
+}
+
+export type SharingClaim =
+  | LocationStatus
+  | { state: 'no_contacts' | 'session_expired' | 'other_phone' | 'offline' | 'not_shared' };
+
+/** Says whether contacts are getting the walker's position during an active SOS, or why not. */
+export function selectSharingClaim(
+  { recipients }: Pick<PhoneSosStatus, 'recipients'>,
+  facts: SharingFacts,
+  now: number,
+): SharingClaim {
+  if (hasNoReachableContact(recipients)) return { state: 'no_contacts' };
+  if (facts.isSessionExpired) return { state: 'session_expired' };
+  if (facts.isOtherPhonePublishing) return { state: 'other_phone' };
+  if (!facts.isOnline) return { state: 'offline' };
+  const location = getLocationStatus(facts.hasFix, facts.confirmedFixAt, now);
+  const hasNoFollower = recipients?.every(({ status }) => status !== 'accepted');
+  return hasNoFollower && location.state !== 'unavailable' ? { state: 'not_shared' } : location;
+}
+
+/** `unknown`: no one had seen the alert when the phone last heard from the server. */
+export type AlertClaim = { state: 'spaced'; until: number } | { state: 'unseen' | 'unknown' };
+
+/** Says why the walker should reach a contact themselves, or returns null. */
+export function selectAlertClaim(
+  { progress, event }: Pick<PhoneSosStatus, 'progress' | 'event'>,
+  isOnline: boolean,
+  now: number,
+): AlertClaim | null {
+  const until = progress.find(({ status }) => status === 'spaced')?.nextEmailAt;
+  if (until) return { state: 'spaced', until };
+  if (!isAlertUnseen(progress, event, now)) return null;
+  return { state: isOnline ? 'unseen' : 'unknown' };
+}
