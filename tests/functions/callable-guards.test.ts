@@ -132,8 +132,8 @@ describe('every callable refuses, and stores nothing, for', () => {
   ])('%s', async (_description, value) => {
     await expectRefusals(await server.createUser(), 'invalid-argument', (name) => {
       // By design, an invalid fix is ignored and the SOS goes ahead.
-      const isSosPress = name === 'startSos' || name === 'activateSos';
-      return replaceEachField(VALID_REQUESTS[name], value, isSosPress ? 'fix' : undefined);
+      const isSosTrigger = ['startSos', 'activateSos', 'reportDuress'].includes(name);
+      return replaceEachField(VALID_REQUESTS[name], value, isSosTrigger ? 'fix' : undefined);
     });
   });
 });

@@ -48,7 +48,8 @@ test('the prompt', async ({ openApp }) => {
   await holdUntilPinPrompt(page);
   await typePin(page, '12');
   await captureState(page, 'pin-prompt');
-  await getButton(page, 'Delete').dblclick();
+  await clickButton(page, 'Delete');
+  await clickButton(page, 'Delete');
   await typePin(page, '0000');
   await captureWhenShown(page, 'Wrong PIN. Try again.', 'pin-wrong');
   for (let guess = 0; guess < 4; guess += 1) await typePin(page, '0000');
@@ -79,7 +80,7 @@ test('duress', async ({ openApp, openPage }) => {
 test('ten contacts and the hidden screen', async ({ openApp }) => {
   const alex = await createUser('Alex');
   const names = [
-    'Bartholomew-Maximiliansson-Featherstonehaugh',
+    'Maximilianssonfeatherstonehaugh',
     ...'ABCDEFGHI'.split('').map((letter) => `Friend ${letter}`),
   ];
   for (const name of names) await createContact(alex, name, { phone: '07700 900123' });

@@ -12,7 +12,7 @@ import { Switch } from '@/components/ui/Switch';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { SPACING, type Tone } from '@/constants/theme';
 import { useAction } from '@/hooks/ui/use-action';
-import { useServices } from '@/hooks/use-app-context';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 import { ContactActions } from './ContactActions';
 
@@ -63,9 +63,12 @@ function describeSharingLimit({ status, contactUserId }: ContactLink): string | 
 export function ContactCard({ contact }: { contact: ContactLink }) {
   const navigation = useNavigation();
   const { functions } = useServices();
+  const authorize = useAppStore('pin', (state) => state.authorize);
   // The switch moves only when the server has the change, so it never shows access that is not so.
-  const sharing = useAction((shareLocation: boolean) =>
-    functions.call('setContactSharing', { contactLinkId: contact.id, shareLocation }),
+  const sharing = useAction(
+    async (shareLocation: boolean) =>
+      (await authorize('sharing')) &&
+      functions.call('setContactSharing', { contactLinkId: contact.id, shareLocation }),
   );
 
   const status = describeStatus(contact);

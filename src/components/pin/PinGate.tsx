@@ -55,7 +55,9 @@ function PinPrompt({ purpose }: { purpose: PinPurpose }) {
 
   return (
     <KeyboardAvoidingView
+      role="dialog"
       aria-modal
+      aria-label={PIN_STRINGS.title}
       behavior="padding"
       onAccessibilityEscape={cancelPrompt}
       style={styles.prompt}

@@ -11,7 +11,7 @@ import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 import { useAction } from '@/hooks/ui/use-action';
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
 import { useToast } from '@/hooks/ui/use-toast';
-import { useServices } from '@/hooks/use-app-context';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { formatError } from '@/utils/format-error';
 import { selectChangedFields } from '@/utils/select-changed-fields';
 
@@ -25,6 +25,7 @@ function isEmailRefusal(error: unknown): boolean {
 export function useContactForm(contact: ContactLink | null) {
   const { device, functions } = useServices();
   const [requestId] = useState(device.createId);
+  const authorize = useAppStore('pin', (state) => state.authorize);
   const showToast = useToast();
   const form = useForm({
     resolver: zodResolver(contactInputSchema),
@@ -39,6 +40,7 @@ export function useContactForm(contact: ContactLink | null) {
   const guard = useDiscardGuard(isDirty);
 
   async function saveContact(input: z.output<typeof contactInputSchema>) {
+    if (!(await authorize('contacts'))) return;
     const changes = selectChangedFields(input, dirtyFields);
     try {
       if (contact) await functions.call('updateContact', { ...changes, contactLinkId: contact.id });
@@ -55,6 +57,7 @@ export function useContactForm(contact: ContactLink | null) {
 
   const removal = useAction(
     async ({ id, name }: ContactLink) => {
+      if (!(await authorize('contacts'))) return;
       await functions.call('removeContact', { contactLinkId: id });
       showToast(CONTACT_STRINGS.form.describeRemoved(name), 'success');
       guard.leave();

@@ -4,7 +4,11 @@ import { userSchema, userSettingsSchema } from '@domain/schemas/user';
 import { DAY_MS } from '@domain/time';
 
 import { createCheckCache, createStoredCheckCommands } from '@/storage/check/check-storage';
-import { createStoredSos, createStoredSosCommands } from '@/storage/sos/sos-storage';
+import {
+  createStoredDuressCommands,
+  createStoredSos,
+  createStoredSosCommands,
+} from '@/storage/sos/sos-storage';
 import {
   createStoredValue,
   type KeyValueStorage,
@@ -33,13 +37,14 @@ export function createSessionCache(storage: KeyValueStorage) {
 }
 
 async function hasUnfinishedWork(storage: KeyValueStorage): Promise<boolean> {
-  const [sos, sosCommands, check, checkCommands] = await Promise.all([
+  const [sos, check, ...queues] = await Promise.all([
     createStoredSos(storage).load(),
-    createStoredSosCommands(storage).load(),
     createCheckCache(storage).load(),
+    createStoredSosCommands(storage).load(),
+    createStoredDuressCommands(storage).load(),
     createStoredCheckCommands(storage).load(),
   ]);
-  const isCommandQueued = sosCommands !== null || checkCommands !== null;
+  const isCommandQueued = queues.some((commands) => commands !== null);
   return isCommandQueued || sos !== null || check?.state === 'running';
 }
 
