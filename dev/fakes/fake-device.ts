@@ -1,6 +1,7 @@
 import type { Device } from '@/services/device';
 
 import { version } from '../../package.json';
+import { timeZone } from '../../town/town.json';
 import { FakeClock } from './fake-clock';
 import { FakeAppLifecycle, FakeNetworkMonitor } from './fake-device-status';
 import {
@@ -32,6 +33,7 @@ export function createFakeDevice() {
     clock,
     createId: (): string => crypto.randomUUID(),
     filePicker: new FakeFilePicker(),
+    getTimeZone: (): string => timeZone,
     haptics: new FakeHaptics(),
     location: new FakeLocationProvider(clock),
     messaging: new FakeMessaging(),

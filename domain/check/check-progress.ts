@@ -2,7 +2,7 @@ import { CHECK_REMINDER_LEAD_MS, MAX_CHECK_MINUTES, type SecurityCheck } from '.
 
 export type CheckPhase = 'running' | 'due_soon' | 'overdue';
 
-const MIN_ARRIVAL_MARGIN_MIN = 10;
+export const MIN_ARRIVAL_MARGIN_MIN = 10;
 const ARRIVAL_MARGIN_RATIO = 0.3;
 
 export function getCheckPhase({ dueAt }: SecurityCheck, now: number): CheckPhase {
@@ -17,7 +17,9 @@ export function selectNewerCheck(
 ): SecurityCheck | null {
   if (current?.id === incoming.id) {
     if (current.state !== 'running') return current;
-    return incoming.state !== 'running' || incoming.dueAt > current.dueAt ? incoming : current;
+    return incoming.state !== 'running' || incoming.revision > current.revision
+      ? incoming
+      : current;
   }
   // A check with no duration only records an answer that arrived before its start.
   if (incoming.durationMin === 0) return current;

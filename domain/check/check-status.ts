@@ -23,6 +23,12 @@ export interface CheckStatus {
   pendingAction: CheckAction | null;
   /** True once `pendingAction` has waited long enough that the walker must be told. */
   isCommandUnsent: boolean;
+  /** When "Still OK?" runs out, or null when the walker is not being asked. */
+  promptDueAt: number | null;
+  /** The earliest time at which the server may start an SOS, given what it has not acknowledged. */
+  earliestDueAt: number | null;
+  /** The check will end once the walker has stayed at the destination. */
+  isEndingOnArrival: boolean;
   /** A start that got no response may be running, because its cancel is unacknowledged. */
   isStartCancellationPending: boolean;
   /** The server holds, or may hold, a running check, so the phone must keep running when locked. */
@@ -30,14 +36,19 @@ export interface CheckStatus {
 }
 
 export function getCheckStatus(
-  { isStarting, latestCheck, submittedAt }: PhoneCheckState,
+  { isStarting, latestCheck, submittedAt, monitor }: PhoneCheckState,
   context: CheckContext,
 ): CheckStatus {
-  const { queuedCommands } = context;
+  const queuedCommands = context.queuedCommands.filter((command) => command.action !== 'move');
   // The server deletes an account's checks with it.
   const runningCheck =
     latestCheck?.state === 'running' && !context.isAccountDeleted ? latestCheck : null;
-  const pendingAction = queuedCommands.find(({ id }) => id === runningCheck?.id)?.action ?? null;
+  const queuedAction = queuedCommands.find(({ id }) => id === runningCheck?.id)?.action ?? null;
+  const promptDueAt = monitor?.move.promptDueAt ?? null;
+  const withdrawnDueAt = monitor?.withdrawnDueAt ?? null;
+  const isResuming = runningCheck !== null && withdrawnDueAt !== null && promptDueAt === null;
+  const pendingAction = queuedAction ?? (isResuming ? 'resume' : null);
+  const isEnding = queuedAction === 'confirm' || queuedAction === 'cancel';
   const isRecent =
     submittedAt !== null && Math.abs(context.deviceNow - submittedAt) < UNSENT_DELAY_MS;
   const isDelayed = !context.isOnline || context.isSessionExpired || !isRecent;
@@ -48,6 +59,11 @@ export function getCheckStatus(
     phase: runningCheck && getCheckPhase(runningCheck, context.serverNow),
     pendingAction,
     isCommandUnsent: pendingAction !== null && isDelayed,
+    promptDueAt: runningCheck && !isEnding ? promptDueAt : null,
+    earliestDueAt:
+      runningCheck &&
+      Math.min(runningCheck.dueAt, promptDueAt ?? Infinity, withdrawnDueAt ?? Infinity),
+    isEndingOnArrival: runningCheck !== null && monitor?.walk?.hasArrived === true,
     isStartCancellationPending,
     isInProgress: runningCheck !== null || isStarting || isStartCancellationPending,
   };

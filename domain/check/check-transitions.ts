@@ -1,9 +1,19 @@
 import { RefusalError } from '../refusal';
-import { MAX_CHECK_MINUTES, MIN_CHECK_MINUTES, type SecurityCheck } from '../schemas/check';
+import {
+  type DeadlineMove,
+  MAX_CHECK_MINUTES,
+  MIN_CHECK_MINUTES,
+  type SecurityCheck,
+} from '../schemas/check';
 import { MINUTE_MS } from '../time';
+import { MIN_ARRIVAL_MARGIN_MIN } from './check-progress';
 import { type CheckDeadline, getExtensionMinutes, resolveDeadline } from './deadline';
 
 type CheckDetails = Pick<SecurityCheck, 'id' | 'userId' | 'note' | 'isArrivalCheck'>;
+
+const UNMOVED_DEADLINE = { revision: 0, walkDeadline: null, extendedDueAt: null };
+/** A prompt that arrives late still leaves time for the retries of the move that withdraws it. */
+const MIN_PROMPT_NOTICE_MS = MINUTE_MS;
 
 export function createRunningCheck(
   details: CheckDetails,
@@ -20,6 +30,7 @@ export function createRunningCheck(
   const { dueAt, durationMin } = result;
   return {
     ...details,
+    ...UNMOVED_DEADLINE,
     durationMin,
     startedAt: now,
     dueAt,
@@ -36,6 +47,7 @@ export function createEndedCheck(
 ): SecurityCheck {
   return {
     ...fields,
+    ...UNMOVED_DEADLINE,
     durationMin: 0,
     startedAt: now,
     dueAt: now,
@@ -52,11 +64,43 @@ export function applyExtension(check: SecurityCheck, extensionId: string): Secur
   const extensionMin = getExtensionMinutes(check);
   if (extensionMin === 0)
     throw new RefusalError('check_at_maximum', `durationMin is already ${MAX_CHECK_MINUTES}`);
+  const { walkDeadline } = check;
+  const plannedDueAt = getPlannedDueAt(check) + extensionMin * MINUTE_MS;
   return {
     ...check,
+    revision: check.revision + 1,
     durationMin: check.durationMin + extensionMin,
-    dueAt: check.dueAt + extensionMin * MINUTE_MS,
+    dueAt: Math.min(plannedDueAt, walkDeadline?.promptDueAt ?? Infinity),
+    walkDeadline: walkDeadline && { ...walkDeadline, plannedDueAt },
+    extendedDueAt: plannedDueAt,
     extensionIds: [...check.extensionIds, extensionId],
+  };
+}
+
+function getPlannedDueAt({ walkDeadline, dueAt }: SecurityCheck): number {
+  return walkDeadline?.plannedDueAt ?? dueAt;
+}
+
+/** Returns `check` itself when it is no arrival check, or when `move` is not the newest. */
+export function applyMove(check: SecurityCheck, move: DeadlineMove, now: number): SecurityCheck {
+  const { sequence, note } = move;
+  if (!check.isArrivalCheck || sequence <= (check.walkDeadline?.sequence ?? 0)) return check;
+
+  // A delayed move may describe a walk that should be over by now.
+  const earliestDueAt = Math.min(getPlannedDueAt(check), now + MIN_ARRIVAL_MARGIN_MIN * MINUTE_MS);
+  const plannedDueAt = Math.min(
+    Math.max(move.plannedDueAt, earliestDueAt, check.extendedDueAt ?? 0),
+    check.startedAt + MAX_CHECK_MINUTES * MINUTE_MS,
+  );
+  const promptDueAt =
+    move.promptDueAt === null ? null : Math.max(move.promptDueAt, now + MIN_PROMPT_NOTICE_MS);
+  return {
+    ...check,
+    note,
+    revision: check.revision + 1,
+    durationMin: Math.ceil((plannedDueAt - check.startedAt) / MINUTE_MS),
+    dueAt: Math.min(plannedDueAt, promptDueAt ?? Infinity),
+    walkDeadline: { sequence, plannedDueAt, promptDueAt },
   };
 }
 

@@ -34,10 +34,13 @@ export function resolveDeadline(deadline: CheckDeadline, now: number): DeadlineR
   return { isValid: true, dueAt: deadline.dueAt, durationMin: Math.ceil(remainingMin) };
 }
 
+/** A clock time that was shown longer ago than this means its next occurrence. */
+const RECENT_PAST_MS = 2 * HOUR_MS;
+
 /**
- * Returns the instant within 12 hours of `now` at which clocks in `timeZone` show `hour`:`minute`,
- * so 00:30 chosen at 23:50 is tomorrow and 23:40 is in the past. When the clocks go back and show
- * it twice, the result is the first that is still to come.
+ * Returns the instant at which clocks in `timeZone` show `hour`:`minute`, so 00:30 and 12:30 chosen
+ * at 23:50 are tomorrow and 23:40 is in the past. When the clocks go back and show it twice, the
+ * result is the first that is still to come.
  */
 export function resolveClockTime(
   { hour, minute }: { hour: number; minute: number },
@@ -47,7 +50,8 @@ export function resolveClockTime(
   const getOffsetMs = (time: number) => tzOffset(timeZone, new Date(time)) * MINUTE_MS;
   const findNearestInstant = (offsetMs: number) => {
     const instantOnEpochDay = hour * HOUR_MS + minute * MINUTE_MS - offsetMs;
-    return instantOnEpochDay + Math.round((now - instantOnEpochDay) / DAY_MS) * DAY_MS;
+    const dayCount = Math.ceil((now - RECENT_PAST_MS - instantOnEpochDay) / DAY_MS);
+    return instantOnEpochDay + dayCount * DAY_MS;
   };
 
   const currentOffsetMs = getOffsetMs(now);

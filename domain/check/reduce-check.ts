@@ -1,15 +1,37 @@
 import { z } from 'zod';
 
-import type { SecurityCheck } from '../schemas/check';
+import { isWeakFix } from '../navigation/route-progress';
+import type { ActiveWalk } from '../navigation/walk';
+import type { WalkOutcome } from '../navigation/walk-events';
+import { deadlineMoveSchema, type SecurityCheck } from '../schemas/check';
+import type { LocationFix } from '../schemas/location';
 import { selectNewerCheck } from './check-progress';
+import {
+  attachWalk,
+  type MonitoredWalk,
+  observeFix,
+  reconcileMonitor,
+  resumeWalk,
+  type WalkMonitor,
+} from './walk-monitor';
 
-/** `id` is the check's id, so a later command replaces an earlier one. */
+/**
+ * A later command replaces an earlier one with the same `id`. That is the check's id, except for a
+ * move, which the phone makes by itself and which must not replace what the walker asked for.
+ */
 export const checkCommandSchema = z.discriminatedUnion('action', [
   z.object({ id: z.string(), action: z.enum(['confirm', 'cancel']) }),
   z.object({ id: z.string(), action: z.literal('extend'), extensionId: z.string() }),
+  z.object({
+    id: z.string(),
+    action: z.literal('move'),
+    checkId: z.string(),
+    move: deadlineMoveSchema,
+  }),
 ]);
 export type CheckCommand = z.infer<typeof checkCommandSchema>;
-export type CheckAction = CheckCommand['action'];
+/** What the walker can do. `resume` responds to "Still OK?", and is sent as a move. */
+export type CheckAction = 'confirm' | 'cancel' | 'extend' | 'resume';
 
 export interface PhoneCheckState {
   /** False until storage has been read. */
@@ -26,6 +48,10 @@ export interface PhoneCheckState {
   lateCommandSosId: string | null;
   /** True from the end of a walk until the walker responds to the prompt or dismisses it. */
   isArrivalPromptOpen: boolean;
+  /** Null unless `latestCheck` is a running arrival check. */
+  monitor: WalkMonitor | null;
+  /** The note for the walk that is about to start and take the arrival check. */
+  nextWalkNote: string | null;
 }
 
 export const INITIAL_CHECK_STATE: PhoneCheckState = {
@@ -36,19 +62,31 @@ export const INITIAL_CHECK_STATE: PhoneCheckState = {
   outcome: null,
   lateCommandSosId: null,
   isArrivalPromptOpen: false,
+  monitor: null,
+  nextWalkNote: null,
 };
 
+interface EventTime {
+  deviceNow: number;
+  serverNow: number;
+}
+
 export type PhoneCheckEvent =
-  | { type: 'restored'; check: SecurityCheck | null }
+  | { type: 'restored'; check: SecurityCheck | null; monitor: WalkMonitor | null }
   | { type: 'check_received' | 'response_received'; check: SecurityCheck }
   | { type: 'start_requested' | 'start_settled' }
   /** `startCheck` got no response. */
   | { type: 'start_unconfirmed'; checkId: string }
-  | { type: 'command_submitted'; action: CheckAction; commandId: string; deviceNow: number }
-  | { type: 'walk_ended' | 'arrival_prompt_closed' | 'outcome_dismissed' | 'signed_out' };
+  | ({ type: 'command_submitted'; action: CheckAction; commandId: string } & EventTime)
+  | { type: 'walk_expected'; note: string }
+  | ({ type: 'walk_started'; walk: ActiveWalk } & EventTime)
+  | ({ type: 'fix_received'; fix: LocationFix; walk: ActiveWalk | null } & EventTime)
+  | { type: 'walk_ended'; outcome: WalkOutcome }
+  | { type: 'arrival_prompt_closed' | 'outcome_dismissed' | 'signed_out' };
 
 export type CheckEffect =
   | { type: 'store_check'; check: SecurityCheck }
+  | { type: 'store_monitor'; monitor: WalkMonitor | null }
   | { type: 'enqueue_command'; command: CheckCommand }
   | { type: 'clear_queue' };
 
@@ -58,7 +96,7 @@ interface CheckTransition {
 }
 
 export function reduceCheck(state: PhoneCheckState, event: PhoneCheckEvent): CheckTransition {
-  const runningCheck = state.latestCheck?.state === 'running' ? state.latestCheck : null;
+  const { monitor } = state;
   const update = (changes: Partial<PhoneCheckState>, ...effects: CheckEffect[]) => ({
     state: { ...state, ...changes },
     effects,
@@ -66,8 +104,7 @@ export function reduceCheck(state: PhoneCheckState, event: PhoneCheckEvent): Che
 
   switch (event.type) {
     case 'restored':
-      if (!event.check) return update({ isRestored: true });
-      return receiveCheck({ ...state, isRestored: true }, event.check);
+      return restoreCheck(state, event.check, event.monitor);
     case 'check_received':
       return receiveCheck(state, event.check);
     case 'response_received':
@@ -81,18 +118,21 @@ export function reduceCheck(state: PhoneCheckState, event: PhoneCheckEvent): Che
       const command = { id: event.checkId, action: 'cancel' } as const;
       return update({}, { type: 'enqueue_command', command });
     }
-    case 'command_submitted': {
-      if (!runningCheck) return update({});
-      const { id } = runningCheck;
-      const { action, commandId, deviceNow } = event;
-      const command = action === 'extend' ? { id, action, extensionId: commandId } : { id, action };
-      const changes = { submittedAt: deviceNow, isArrivalPromptOpen: false };
-      return update(changes, { type: 'enqueue_command', command });
+    case 'command_submitted':
+      return submitCommand(state, event.action, event.commandId, event);
+    case 'walk_expected':
+      return update({ nextWalkNote: monitor ? event.note : null });
+    case 'walk_started':
+      return startWalk(state, event.walk, event);
+    case 'fix_received':
+      return receiveFix(state, event.fix, event.walk, event);
+    case 'walk_ended': {
+      if (!monitor?.walk) return update({});
+      const changes = event.outcome === 'arrived' ? { hasArrived: true } : null;
+      return updateWalk({ ...state, isArrivalPromptOpen: true }, changes);
     }
-    case 'walk_ended':
-      return update({ isArrivalPromptOpen: runningCheck?.isArrivalCheck === true });
     case 'arrival_prompt_closed':
-      return update({ isArrivalPromptOpen: false });
+      return updateWalk({ ...state, isArrivalPromptOpen: false }, { stayStart: null });
     case 'outcome_dismissed':
       return update({ outcome: null });
     case 'signed_out':
@@ -104,9 +144,117 @@ function receiveCheck(state: PhoneCheckState, check: SecurityCheck): CheckTransi
   if (selectNewerCheck(state.latestCheck, check) === state.latestCheck) {
     return { state, effects: [] };
   }
-  const next = { ...state, latestCheck: check };
+  const next = { ...state, latestCheck: check, monitor: reconcileMonitor(state.monitor, check) };
   if (check.state === 'running') next.outcome = null;
   else if (check.id === state.latestCheck?.id) next.outcome = check.state;
   next.isArrivalPromptOpen &&= check.state === 'running';
-  return { state: next, effects: [{ type: 'store_check', check }] };
+  const effects: CheckEffect[] = [{ type: 'store_check', check }];
+  if (state.isRestored && state.monitor)
+    effects.push({ type: 'store_monitor', monitor: next.monitor });
+  return { state: next, effects };
+}
+
+function createMoveEffect({ checkId, move }: WalkMonitor): CheckEffect {
+  const command = { id: `move-${checkId}`, action: 'move', checkId, move } as const;
+  return { type: 'enqueue_command', command };
+}
+
+function restoreCheck(
+  state: PhoneCheckState,
+  check: SecurityCheck | null,
+  storedMonitor: WalkMonitor | null,
+): CheckTransition {
+  const { state: next, effects } = check ? receiveCheck(state, check) : { state, effects: [] };
+  const monitor = reconcileMonitor(storedMonitor, next.latestCheck);
+  // The process may have ended between storing the monitor and storing its move.
+  const isUnacknowledged =
+    monitor && monitor.move.sequence > (next.latestCheck?.walkDeadline?.sequence ?? 0);
+  return {
+    state: { ...next, isRestored: true, monitor },
+    effects: isUnacknowledged ? [...effects, createMoveEffect(monitor)] : effects,
+  };
+}
+
+/** Stores `monitor`, and sends its move if that is new. */
+function setMonitor(
+  state: PhoneCheckState,
+  monitor: WalkMonitor,
+  time: EventTime,
+): CheckTransition {
+  const effects: CheckEffect[] = [{ type: 'store_monitor', monitor }];
+  if (monitor.move === state.monitor?.move) return { state: { ...state, monitor }, effects };
+  const submittedAt = state.monitor?.move.promptDueAt ? time.deviceNow : state.submittedAt;
+  return {
+    state: { ...state, monitor, submittedAt },
+    effects: [...effects, createMoveEffect(monitor)],
+  };
+}
+
+/** With null for `changes`, the check stops following the walk and keeps its deadline. */
+function updateWalk(
+  state: PhoneCheckState,
+  changes: Partial<MonitoredWalk> | null,
+): CheckTransition {
+  if (!state.monitor?.walk) return { state, effects: [] };
+  const monitor = { ...state.monitor, walk: changes && { ...state.monitor.walk, ...changes } };
+  return { state: { ...state, monitor }, effects: [{ type: 'store_monitor', monitor }] };
+}
+
+function submitCommand(
+  state: PhoneCheckState,
+  action: CheckAction,
+  extensionId: string,
+  time: EventTime,
+): CheckTransition {
+  if (state.latestCheck?.state !== 'running') return { state, effects: [] };
+  const { id } = state.latestCheck;
+  const next = { ...state, submittedAt: time.deviceNow, isArrivalPromptOpen: false };
+  switch (action) {
+    case 'resume':
+      if (!next.monitor) return { state, effects: [] };
+      return setMonitor(next, resumeWalk(next.monitor, time.serverNow), time);
+    case 'extend': {
+      const command = { id, action, extensionId };
+      return { state: next, effects: [{ type: 'enqueue_command', command }] };
+    }
+    default:
+      return endCheck(next, { id, action });
+  }
+}
+
+function endCheck(state: PhoneCheckState, command: CheckCommand): CheckTransition {
+  const { state: next, effects } = updateWalk(state, null);
+  return { state: next, effects: [{ type: 'enqueue_command', command }, ...effects] };
+}
+
+function startWalk(state: PhoneCheckState, walk: ActiveWalk, time: EventTime): CheckTransition {
+  const { monitor, nextWalkNote } = state;
+  const { startedAt, destination, route } = walk;
+  if (!monitor) return { state, effects: [] };
+  const next = { ...state, nextWalkNote: null, isArrivalPromptOpen: false };
+  if (nextWalkNote === null) return updateWalk(next, null);
+  const trip = { startedAt, destination, remainingDistanceM: route.distanceM + route.shortfallM };
+  return setMonitor(next, attachWalk(monitor, trip, nextWalkNote, time.serverNow), time);
+}
+
+function receiveFix(
+  state: PhoneCheckState,
+  fix: LocationFix,
+  walk: ActiveWalk | null,
+  time: EventTime,
+): CheckTransition {
+  if (!state.monitor?.walk || isWeakFix(fix, time.serverNow)) return { state, effects: [] };
+  const route =
+    walk?.startedAt === state.monitor.walk.startedAt
+      ? { lengthM: walk.route.distanceM, offsetM: walk.progress.offsetM }
+      : null;
+  const { monitor, hasStayed } = observeFix(state.monitor, fix, route, time.serverNow);
+  if (hasStayed) {
+    const next = { ...state, submittedAt: time.deviceNow, isArrivalPromptOpen: false };
+    return endCheck(next, { id: monitor.checkId, action: 'confirm' });
+  }
+  const isSampleComplete = monitor.walk?.progress.pendingFixes.length === 0;
+  return isSampleComplete
+    ? setMonitor(state, monitor, time)
+    : { state: { ...state, monitor }, effects: [] };
 }

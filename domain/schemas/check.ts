@@ -12,6 +12,18 @@ export const CHECK_REMINDER_LEAD_MS = 2 * MINUTE_MS;
 
 export const checkDurationSchema = z.number().int().min(MIN_CHECK_MINUTES).max(MAX_CHECK_MINUTES);
 
+/** The whole deadline that a walk asks for, so that the newest move replaces every earlier one. */
+export const deadlineMoveSchema = z.object({
+  /** The server time of the phone's decision, and always above that of the move before it. */
+  sequence: timestampSchema,
+  /** The expected arrival plus a margin. */
+  plannedDueAt: timestampSchema,
+  /** The earlier deadline that holds while "Still OK?" is unanswered. */
+  promptDueAt: timestampSchema.nullable(),
+  note: noteSchema.nullable(),
+});
+export type DeadlineMove = z.infer<typeof deadlineMoveSchema>;
+
 export const securityCheckSchema = z.object({
   id: idSchema,
   userId: idSchema,
@@ -26,6 +38,12 @@ export const securityCheckSchema = z.object({
   extensionIds: z.array(idSchema),
   /** Started by "Alert my contacts if I don't arrive". */
   isArrivalCheck: z.boolean(),
+  /** Increases with each change of `dueAt`, which can move either way. */
+  revision: z.number().int().default(0),
+  /** The newest move, as it was applied. `dueAt` is the earlier of its two times. */
+  walkDeadline: deadlineMoveSchema.omit({ note: true }).nullable().default(null),
+  /** The deadline that the latest extension gave. Progress never brings `plannedDueAt` before it. */
+  extendedDueAt: timestampSchema.nullable().default(null),
 });
 export type SecurityCheck = z.infer<typeof securityCheckSchema>;
 
@@ -46,11 +64,15 @@ export const checkCallables = {
     }),
     response: checkResponseSchema,
   },
-  // After `dueAt`, each of these three answers with the expired check and its `sosId`.
+  // After `dueAt`, each of these four answers with the expired check and its `sosId`.
   confirmCheck: { request: checkRequestSchema, response: checkResponseSchema },
   cancelCheck: { request: checkRequestSchema, response: checkResponseSchema },
   extendCheck: {
     request: checkRequestSchema.extend({ extensionId: idSchema }),
+    response: checkResponseSchema,
+  },
+  moveCheckDeadline: {
+    request: checkRequestSchema.extend({ move: deadlineMoveSchema }),
     response: checkResponseSchema,
   },
   /** Lets the app correct its countdown for a wrong phone clock. */

@@ -1,5 +1,6 @@
 import {
   applyExtension,
+  applyMove,
   createEndedCheck,
   createRunningCheck,
 } from '@domain/check/check-transitions';
@@ -58,6 +59,18 @@ export const extendCheck: CallableHandler<'extendCheck'> = async (
   const check = await runCheckTransaction(dependencies, { userId: user.id, checkId }, (running) => {
     if (!running) throw new RefusalError('not_found', `checkId ${checkId} does not exist`);
     return applyExtension(running, extensionId);
+  });
+  return { check };
+};
+
+export const moveCheckDeadline: CallableHandler<'moveCheckDeadline'> = async (
+  dependencies,
+  { user },
+  { checkId, move },
+) => {
+  const check = await runCheckTransaction(dependencies, { userId: user.id, checkId }, (running) => {
+    if (!running) throw new RefusalError('not_found', `checkId ${checkId} does not exist`);
+    return applyMove(running, move, dependencies.clock.now());
   });
   return { check };
 };

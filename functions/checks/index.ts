@@ -6,6 +6,7 @@ import {
   confirmCheck,
   extendCheck,
   getServerTime,
+  moveCheckDeadline,
   startCheck,
 } from './check-callables';
 
@@ -16,6 +17,12 @@ export function createCheckFunctions(dependencies: FunctionDependencies) {
     confirmCheck: defineCallable(dependencies, 'confirmCheck', confirmCheck, TIME_CRITICAL_OPTIONS),
     cancelCheck: defineCallable(dependencies, 'cancelCheck', cancelCheck, TIME_CRITICAL_OPTIONS),
     extendCheck: defineCallable(dependencies, 'extendCheck', extendCheck, TIME_CRITICAL_OPTIONS),
+    moveCheckDeadline: defineCallable(
+      dependencies,
+      'moveCheckDeadline',
+      moveCheckDeadline,
+      TIME_CRITICAL_OPTIONS,
+    ),
     getServerTime: defineAccountCallable(dependencies, 'getServerTime', getServerTime),
   };
 }

@@ -10,6 +10,7 @@ import { buildPoliceCard } from '@domain/sos/police-card';
 import { readSosDetails } from '../common/sos-details';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { createPageUrl } from './link-tokens';
+import { buildPhoneStatusBlock } from './phone-status';
 import { type EmailBlock, renderEmail } from './render-email';
 import {
   describeFix,
@@ -132,6 +133,9 @@ export async function buildAlertEmail(
     const { title, message } = buildDuressWarning(name, emergencyNumber);
     blocks.unshift({ kind: 'fact', title, detail: message });
   }
+  const phoneStatus =
+    event.lastTrigger === 'check' && (await buildPhoneStatusBlock(dependencies, walker.id));
+  if (phoneStatus) blocks.push(phoneStatus);
   if (event.note) blocks.push({ kind: 'quote', text: event.note });
   blocks.push(
     { kind: 'button', label: fix ? `See where ${name} is` : 'Open the alert', url },

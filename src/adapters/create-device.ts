@@ -31,6 +31,7 @@ export function createDevice(): Device {
     clock: systemClock,
     createId: randomUUID,
     filePicker,
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     haptics,
     location: locationProvider,
     messaging,

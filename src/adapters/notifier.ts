@@ -9,6 +9,7 @@ import type { Notifier } from '@/services/device';
 import { convertPermission } from './permission-status';
 
 const ALERT_CHANNEL_ID = 'alerts';
+const URGENT_CHANNEL_ID = 'urgent';
 const SILENT_CHANNEL_ID = 'silent';
 const ANDROID_12_API_LEVEL = 31;
 
@@ -21,6 +22,15 @@ async function createChannels() {
       name: SYSTEM_STRINGS.alertChannelName,
       importance,
       enableVibrate: true,
+    }),
+    // Android honours `bypassDnd` only for an app that may change Do Not Disturb, but lets an
+    // alarm through by default.
+    Notifications.setNotificationChannelAsync(URGENT_CHANNEL_ID, {
+      name: SYSTEM_STRINGS.urgentChannelName,
+      importance,
+      enableVibrate: true,
+      bypassDnd: true,
+      audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
     }),
     Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, {
       name: SYSTEM_STRINGS.silentChannelName,
@@ -61,9 +71,10 @@ export function createNotifier(): Notifier {
       return convertPermission(await Notifications.requestPermissionsAsync());
     },
 
-    async schedule({ id, title, body, path, isSilent = false }, delayMs) {
+    async schedule({ id, title, body, path, isSilent = false, isUrgent }, delayMs) {
       await createChannels();
-      const channelId = isSilent ? SILENT_CHANNEL_ID : ALERT_CHANNEL_ID;
+      const audibleChannelId = isUrgent ? URGENT_CHANNEL_ID : ALERT_CHANNEL_ID;
+      const channelId = isSilent ? SILENT_CHANNEL_ID : audibleChannelId;
       const seconds = Math.floor(delayMs / SECOND_MS);
       await Notifications.scheduleNotificationAsync({
         identifier: id,

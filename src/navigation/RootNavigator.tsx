@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CheckPrompt } from '@/components/check/CheckPrompt';
+import { ExactAlarmRequest } from '@/components/check/ExactAlarmRequest';
 import { WalkerAlertBanner } from '@/components/contacts/WalkerAlertBanner';
 import { useAppStore } from '@/hooks/use-app-context';
 import { selectIsExpired } from '@/stores/account/session-selectors';
@@ -57,6 +58,7 @@ export function RootNavigator() {
           <SessionRedirect />
           <WalkerAlertBanner />
           <CheckPrompt />
+          <ExactAlarmRequest />
         </>
       )}
     </NavigationContainer>

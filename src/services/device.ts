@@ -84,6 +84,8 @@ export interface LocalNotification {
   path: string;
   /** An SOS makes no sound on the walker's own phone. */
   isSilent?: boolean;
+  /** It sounds through Do Not Disturb, unless it is silent. */
+  isUrgent?: boolean;
 }
 
 export interface Notifier {
@@ -152,6 +154,8 @@ export interface Device {
   clock: Clock;
   createId(): string;
   filePicker: FilePicker;
+  /** The IANA name of the zone that the phone's clock shows. */
+  getTimeZone(): string;
   haptics: Haptics;
   location: LocationProvider;
   messaging: Messaging;

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { Clock } from '@domain/time';
+import { type Clock, SECOND_MS } from '@domain/time';
 
 import { reportFailure } from '@/utils/log-failure';
 
@@ -10,6 +10,8 @@ import type { Device, LocalNotification } from './device';
 export interface PlannedNotification extends Omit<LocalNotification, 'isSilent'> {
   /** The server time of a scheduled notification. */
   showAt?: number;
+  /** The system may show it late, so a location fix near `showAt` posts it in the system's place. */
+  shouldPostOnFix?: boolean;
   /** One without `showAt` is shown when its `id` or `revision` is new and `shouldShow` is true. */
   revision?: string | number;
   shouldShow?: boolean;
@@ -25,6 +27,9 @@ export interface NotificationPlan {
   retainedIdPrefix?: string;
 }
 
+/** More than the interval between fixes, so that one comes before the system's own alarm. */
+const POST_ON_FIX_LEAD_MS = 6 * SECOND_MS;
+
 /** Makes the system's notifications, an earlier launch's included, match the latest plan. */
 export function createNotificationService(
   { haptics, notifier }: Pick<Device, 'haptics' | 'notifier'>,
@@ -32,6 +37,8 @@ export function createNotificationService(
 ) {
   const mutex = new Mutex();
   let plan: NotificationPlan | null = null;
+  /** The `showAt` of each scheduled notification that a fix has posted, by id. */
+  const postedShowTimes = new Map<string, number>();
 
   function enqueueChange(applyChange: () => Promise<void>) {
     mutex.runExclusive(applyChange).catch(reportFailure('updateNotifications'));
@@ -46,12 +53,16 @@ export function createNotificationService(
   }
 
   // `isSilent` is read at the last moment, because an SOS can start while a change waits its turn.
-  function post({ id, title, body, path }: PlannedNotification, delayMs: number) {
-    return notifier.schedule({ id, title, body, path, isSilent: plan?.isSilent }, delayMs);
+  function post({ id, title, body, path, isUrgent }: PlannedNotification, delayMs: number) {
+    return notifier.schedule(
+      { id, title, body, path, isUrgent, isSilent: plan?.isSilent },
+      delayMs,
+    );
   }
 
   async function schedule(notification: PlannedNotification, showAt: number, hasMoved: boolean) {
-    const delayMs = showAt - serverClock.now();
+    const isPosted = postedShowTimes.get(notification.id) === showAt;
+    const delayMs = isPosted ? 0 : showAt - serverClock.now();
     // One that is already due stays: it is on the lock screen, or Android is late with it. A late
     // one cannot be silenced, so an SOS removes it.
     if (delayMs > 0 || hasMoved || plan?.isSilent) await notifier.cancel(notification.id);
@@ -76,8 +87,19 @@ export function createNotificationService(
     enqueueChange(() => removeUnplanned(next));
   }
 
+  function postDueNotifications() {
+    for (const notification of plan?.notifications ?? []) {
+      const { id, showAt, shouldPostOnFix } = notification;
+      if (!shouldPostOnFix || showAt === undefined || postedShowTimes.get(id) === showAt) continue;
+      if (showAt - serverClock.now() > POST_ON_FIX_LEAD_MS) continue;
+      postedShowTimes.set(id, showAt);
+      enqueueChange(() => notifier.cancel(id).then(() => post(notification, 0)));
+    }
+  }
+
   return {
     applyPlan,
+    postDueNotifications,
     /** For when the clock or a permission may have changed. */
     reschedule: () => plan && applyPlan(plan, true),
   };

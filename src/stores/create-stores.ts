@@ -1,6 +1,7 @@
 import type { Services } from '@/services/create-services';
 
 import { createPermissionIntroStore } from '@/stores/account/permission-intro-store';
+import { createBatteryStore } from '@/stores/check/battery-store';
 import { createCheckStore } from '@/stores/check/check-store';
 import { createSharingStore } from '@/stores/location/sharing-store';
 import { createFeaturesStore } from '@/stores/map/features-store';
@@ -24,11 +25,13 @@ export function createStores(services: Services) {
   const walk = createWalkStore(services, { ...core, check, features, routeSettings, sos });
   const voice = createVoiceStore(services, { ...core, sos });
   const sharing = createSharingStore(services, { ...core, check, pin, sos, walk });
+  const battery = createBatteryStore(services, { ...core, check });
   const permissionIntro = createPermissionIntroStore(services, core);
   startClockSync(services, { ...core, check, sos });
-  startNotifications(services, { ...core, check, sos, walk });
+  startNotifications(services, { ...core, battery, check, sos, walk });
   return {
     ...core,
+    battery,
     check,
     features,
     permissionIntro,

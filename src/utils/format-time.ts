@@ -1,4 +1,4 @@
-import { tz } from '@date-fns/tz';
+import { tz, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/time';
@@ -25,6 +25,14 @@ export function formatCountdown(remainingMs: number): string {
 
 export function formatClockTime(epochMs: number, timeZone: string): string {
   return format(epochMs, 'HH:mm', { in: tz(timeZone) });
+}
+
+/** Returns "23:20" on the phone's clock, or "23:20 GMT+1" when the town's clocks differ from it. */
+export function formatDueTime(epochMs: number, phoneZone: string, townZone: string): string {
+  const date = new Date(epochMs);
+  if (tzOffset(phoneZone, date) === tzOffset(townZone, date))
+    return formatClockTime(epochMs, townZone);
+  return format(epochMs, 'HH:mm O', { in: tz(phoneZone) }).replace('GMT+0', 'GMT');
 }
 
 export function formatAge(ageMs: number): string {

@@ -88,6 +88,9 @@ export function buildCheck(overrides: Partial<SecurityCheck> = {}): SecurityChec
     sosId: null,
     extensionIds: [],
     isArrivalCheck: false,
+    revision: 0,
+    walkDeadline: null,
+    extendedDueAt: null,
     ...overrides,
   };
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { ArrivalCheck } from '@/hooks/check/use-arrival-check';
-import { useClockTime } from '@/hooks/ui/use-clock-time';
+import { useDueTime } from '@/hooks/check/use-due-time';
 import { useAppStore } from '@/hooks/use-app-context';
 import { selectHasNoContacts } from '@/stores/contacts/contacts-store';
 import { canLocate } from '@/stores/permissions-store';
@@ -15,8 +15,8 @@ import { canLocate } from '@/stores/permissions-store';
 const strings = CHECK_STRINGS.arrival;
 
 export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalCheck }) {
-  const { coveringCheck, isEnabled, setEnabled } = arrivalCheck;
-  const formatTime = useClockTime();
+  const { coveringCheck, hasEarlierCheck, isEnabled, setEnabled } = arrivalCheck;
+  const formatTime = useDueTime();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
   const hasLocation = useAppStore('permissions', canLocate);
@@ -27,7 +27,13 @@ export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalChec
     return hasLocation ? null : CHECK_STRINGS.warnings.noLocation.message;
   }
 
-  const warning = getWarning();
+  function getHint() {
+    if (!isEnabled) return hasEarlierCheck ? strings.cancelHint : null;
+    return hasEarlierCheck ? strings.takeOverHint : strings.enabledHint;
+  }
+
+  const warning = isEnabled ? getWarning() : null;
+  const caption = warning ?? getHint();
   return (
     <Stack direction="row" style={styles.row}>
       <Icon name="timer-outline" color="accentText" />
@@ -37,9 +43,9 @@ export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalChec
             ? strings.describeRunningCheck(formatTime(coveringCheck.dueAt))
             : strings.label}
         </Text>
-        {isEnabled && !coveringCheck && (
+        {caption && !coveringCheck && (
           <Text variant="caption" color={warning ? 'danger' : 'textSecondary'}>
-            {warning ?? strings.enabledHint}
+            {caption}
           </Text>
         )}
       </Stack>

@@ -12,7 +12,7 @@ import { useAppStore } from '@/hooks/use-app-context';
 
 const strings = CHECK_STRINGS.running;
 
-/** "I'm OK" and "Extend", with `children` as the third button. */
+/** "I'm OK" and "Extend", or the two responses to "Still OK?", with `children` as the third button. */
 export function CheckCommandButtons({
   check,
   children,
@@ -22,7 +22,30 @@ export function CheckCommandButtons({
 }) {
   const submitCommand = useAppStore('pin', (state) => state.submitCheckCommand);
   const pendingAction = useAppStore('check', (state) => state.pendingAction);
+  const isPrompting = useAppStore('check', (state) => state.promptDueAt !== null);
   const extensionMin = getExtensionMinutes(check);
+
+  if (isPrompting) {
+    return (
+      <Stack gap={SPACING.sm}>
+        <Button
+          variant="success"
+          size="large"
+          icon="check"
+          label={CHECK_STRINGS.stillOk.resume}
+          onPress={() => submitCommand('resume')}
+        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={CHECK_STRINGS.stillOk.end}
+            onPress={() => submitCommand('confirm')}
+          />
+          {children}
+        </ButtonRow>
+      </Stack>
+    );
+  }
 
   return (
     <Stack gap={SPACING.sm}>

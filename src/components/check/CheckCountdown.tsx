@@ -7,7 +7,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SPACING } from '@/constants/theme';
-import { useClockTime } from '@/hooks/ui/use-clock-time';
+import { useDueTime } from '@/hooks/check/use-due-time';
 import { useNow } from '@/hooks/ui/use-now';
 import { formatCountdown, formatDuration } from '@/utils/format-time';
 
@@ -20,7 +20,7 @@ const TICK_INTERVAL_MS = 250;
 
 export function CheckCountdown({ check, isUrgent }: { check: SecurityCheck; isUrgent: boolean }) {
   const { height } = useWindowDimensions();
-  const dueTime = useClockTime()(check.dueAt);
+  const dueTime = useDueTime()(check.dueAt);
   const totalMs = check.dueAt - check.startedAt;
   const remainingMs = Math.min(totalMs, check.dueAt - useNow(TICK_INTERVAL_MS));
   const size = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO));

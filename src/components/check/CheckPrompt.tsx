@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 import { SosButton } from '@/components/sos/SosButton';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { useClockTime } from '@/hooks/ui/use-clock-time';
+import { useDueTime } from '@/hooks/check/use-due-time';
+import { useAppStore } from '@/hooks/use-app-context';
 
 import { CheckCommandButtons } from './CheckCommandButtons';
 import { UnsentCommandNotice } from './UnsentCommandNotice';
@@ -18,13 +20,23 @@ const strings = CHECK_STRINGS.prompt;
 /** Asks for an answer over any screen. It does not depend on a notification arriving. */
 export function CheckPrompt() {
   const prompt = useCheckPrompt();
-  const formatTime = useClockTime();
-  if (!prompt) return null;
+  const formatTime = useDueTime();
+  const earliestDueAt = useAppStore('check', (state) => state.earliestDueAt);
+  const isEndingOnArrival = useAppStore('check', (state) => state.isEndingOnArrival);
+  if (!prompt || earliestDueAt === null) return null;
 
   const { check, reason, dismiss } = prompt;
-  const dueTime = formatTime(check.dueAt);
+  const { stillOk } = CHECK_STRINGS;
+  const dueTime = formatTime(earliestDueAt);
+  const describeArrival = isEndingOnArrival
+    ? strings.describeAutomaticEnd
+    : strings.describeArrival;
   const text = {
-    arrival: { title: strings.arrivalTitle, message: strings.describeArrival(dueTime) },
+    arrival: { title: strings.arrivalTitle, message: describeArrival(dueTime) },
+    still_ok: {
+      title: stillOk.title,
+      message: `${stillOk.reason} ${stillOk.describeDueTime(dueTime)}`,
+    },
     due_soon: {
       title: CHECK_STRINGS.running.titles.due_soon,
       message: CHECK_STRINGS.running.describeDueTime(dueTime),
@@ -35,6 +47,9 @@ export function CheckPrompt() {
   return (
     <Dialog isVisible title={text.title} onClose={dismiss}>
       {text.message && <Text color="textSecondary">{text.message}</Text>}
+      {reason === 'still_ok' && earliestDueAt < check.dueAt && (
+        <OfflineNotice message={stillOk.describeOffline(formatTime(check.dueAt))} />
+      )}
       <UnsentCommandNotice check={check} />
       <CheckCommandButtons check={check}>
         <Button

@@ -4,7 +4,7 @@ import type { SecurityCheck } from '@domain/schemas/check';
 
 import { Chip } from '@/components/ui/Chip';
 import { CHECK_STRINGS } from '@/constants/strings/check';
-import { useClockTime } from '@/hooks/ui/use-clock-time';
+import { useDueTime } from '@/hooks/check/use-due-time';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
 import { formatDuration } from '@/utils/format-time';
@@ -21,17 +21,20 @@ function RunningCheckPill({ check }: { check: SecurityCheck }) {
   const navigation = useNavigation();
   const phase = useAppStore('check', (state) => state.phase);
   const isCommandUnsent = useAppStore('check', (state) => state.isCommandUnsent);
-  const dueTime = useClockTime()(check.dueAt);
+  const isPrompting = useAppStore('check', (state) => state.promptDueAt !== null);
+  const earliestDueAt = useAppStore('check', (state) => state.earliestDueAt ?? check.dueAt);
+  const formatTime = useDueTime();
   const remainingMs = check.dueAt - useNow();
 
   function getLabel() {
     if (isCommandUnsent) return strings.unsent;
-    return phase === 'overdue'
-      ? strings.overdue
-      : strings.describeEnd(dueTime, formatDuration(remainingMs));
+    if (phase === 'overdue') return strings.overdue;
+    return isPrompting
+      ? strings.describePrompt(formatTime(earliestDueAt))
+      : strings.describeEnd(formatTime(check.dueAt), formatDuration(remainingMs));
   }
 
-  const isUrgent = isCommandUnsent || phase !== 'running';
+  const isUrgent = isCommandUnsent || isPrompting || phase !== 'running';
   return (
     <Chip
       icon={isUrgent ? 'timer-alert-outline' : 'timer-outline'}

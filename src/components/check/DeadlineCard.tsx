@@ -10,14 +10,14 @@ import { CHECK_STRINGS } from '@/constants/strings/check';
 import { ERROR_STRINGS } from '@/constants/strings/errors';
 import { SPACING } from '@/constants/theme';
 import type { CheckForm } from '@/hooks/check/use-check-form';
-import { useClockTime } from '@/hooks/ui/use-clock-time';
+import { useDueTime } from '@/hooks/check/use-due-time';
 import { formatDuration, padTwoDigits } from '@/utils/format-time';
 
 import { ClockTimeChooser } from './ClockTimeChooser';
 import { DurationChooser } from './DurationChooser';
 
 export function DeadlineCard({ form }: { form: CheckForm }) {
-  const formatTime = useClockTime();
+  const formatTime = useDueTime();
   const { mode, durationMin, clockTime, result } = form;
 
   function describeDeadline() {

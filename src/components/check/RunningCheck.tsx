@@ -13,31 +13,42 @@ import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { CHECK_STRINGS } from '@/constants/strings/check';
+import { useDueTime } from '@/hooks/check/use-due-time';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
-import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
 
 import { CheckCommandButtons } from './CheckCommandButtons';
 import { CheckCountdown } from './CheckCountdown';
 import { CheckPermissionNotices } from './CheckPermissionNotices';
 import { CheckRecipients } from './CheckRecipients';
+import { LowBatteryNotice } from './LowBatteryNotice';
 import { UnsentCommandNotice } from './UnsentCommandNotice';
 
 const strings = CHECK_STRINGS.running;
 
 export function RunningCheck({ check }: { check: SecurityCheck }) {
-  const formatTime = useClockTime();
+  const formatTime = useDueTime();
   const phase = useAppStore('check', (state) => state.phase ?? 'running');
   const pendingAction = useAppStore('check', (state) => state.pendingAction);
   const submitCommand = useAppStore('pin', (state) => state.submitCheckCommand);
   const [isConfirming, setIsConfirming] = useState(false);
+  const isPrompting =
+    useAppStore('check', (state) => state.promptDueAt !== null) && phase !== 'overdue';
+  const earliestDueAt = useAppStore('check', (state) => state.earliestDueAt ?? check.dueAt);
+  const isFollowingWalk = useAppStore('check', (state) => Boolean(state.monitor?.walk));
 
-  const subtitle = {
-    running: strings.describeReminder(formatTime(check.dueAt - CHECK_REMINDER_LEAD_MS)),
+  const phaseSubtitle = {
+    running: isFollowingWalk
+      ? strings.followsWalk
+      : strings.describeReminder(formatTime(check.dueAt - CHECK_REMINDER_LEAD_MS)),
     due_soon: strings.describeDueTime(formatTime(check.dueAt)),
     overdue: strings.overdue,
   }[phase];
-  useAnnouncement(`${strings.titles[phase]} ${subtitle}`);
+  const title = isPrompting ? CHECK_STRINGS.stillOk.title : strings.titles[phase];
+  const subtitle = isPrompting
+    ? CHECK_STRINGS.stillOk.describeDueTime(formatTime(earliestDueAt))
+    : phaseSubtitle;
+  useAnnouncement(`${title} ${subtitle}`);
 
   const footer = (
     <CheckCommandButtons check={check}>
@@ -51,16 +62,12 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
   );
 
   return (
-    <Screen
-      title={strings.titles[phase]}
-      subtitle={subtitle}
-      trailing={<SosButton />}
-      footer={footer}
-    >
+    <Screen title={title} subtitle={subtitle} trailing={<SosButton />} footer={footer}>
       <UnsentCommandNotice check={check} />
       {!pendingAction && <OfflineNotice message={strings.offline} />}
+      <LowBatteryNotice />
       <OtherPhoneNotice />
-      <CheckCountdown check={check} isUrgent={phase !== 'running'} />
+      <CheckCountdown check={check} isUrgent={isPrompting || phase !== 'running'} />
       {getExtensionMinutes(check) === 0 && <Notice message={strings.atMaximum} />}
       {check.note && (
         <Card isPadded={false}>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
+import { useDueTime } from '@/hooks/check/use-due-time';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
-import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
 
 const strings = CHECK_STRINGS.stillRunning;
@@ -11,7 +11,7 @@ const strings = CHECK_STRINGS.stillRunning;
 /** Ending an SOS does not end a running check, which would start another SOS if it were forgotten. */
 export function RunningCheckNotice({ onCheckOpened }: { onCheckOpened(): void }) {
   const navigation = useNavigation();
-  const formatTime = useClockTime();
+  const formatTime = useDueTime();
   const check = useAppStore('check', (state) => state.runningCheck);
   useAnnouncement(check && strings.title);
   if (!check) return null;

@@ -3,8 +3,8 @@ import type { SecurityCheck } from '@domain/schemas/check';
 
 import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
+import { useDueTime } from '@/hooks/check/use-due-time';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
-import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore } from '@/hooks/use-app-context';
 import { getPhones } from '@/services/sos/sos-text';
 import { selectDisplayName, selectIsExpired } from '@/stores/account/session-selectors';
@@ -20,11 +20,13 @@ export function UnsentCommandNotice({ check }: { check: SecurityCheck }) {
   const contacts = useAppStore('contacts', (state) => state.contacts);
   const walkerName = useAppStore('session', selectDisplayName);
   const isSessionExpired = useAppStore('session', selectIsExpired);
-  const dueTime = useClockTime()(check.dueAt);
+  const earliestDueAt = useAppStore('check', (state) => state.earliestDueAt ?? check.dueAt);
+  const dueTime = useDueTime()(earliestDueAt);
   const { composeText } = useMessaging();
   if (!action) return null;
 
   function describeRisk() {
+    if (earliestDueAt < check.dueAt) return strings.describePossibleRisk(dueTime);
     if (isOverdue) return strings.describeMissedTime(dueTime);
     return hasNoReachableContact(contacts)
       ? strings.describeRiskWithoutContacts(dueTime)

@@ -19,6 +19,8 @@ export const PIN_STRINGS = {
       confirm: { subtitle: 'to say that you’re OK', cancel: KEEP_CHECK },
       cancel: { subtitle: 'to cancel the check', cancel: KEEP_CHECK },
       extend: { subtitle: 'to extend the check', cancel: 'Don’t extend it' },
+      resume: { subtitle: 'to say that you’re still OK', cancel: 'Go back' },
+      walk: { subtitle: 'to change the walk that your check is for', cancel: NO_CHANGE },
       contacts: { subtitle: 'to change your contacts', cancel: NO_CHANGE },
       sharing: { subtitle: 'to change who sees you', cancel: NO_CHANGE },
       account: { subtitle: 'to remove this account', cancel: NO_CHANGE },

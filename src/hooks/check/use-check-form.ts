@@ -29,7 +29,7 @@ function roundUpToClockTime(epochMs: number, timeZone: string): ClockTime {
 }
 
 export function useCheckForm() {
-  const { timeZone } = useServices().town.config;
+  const timeZone = useServices().device.getTimeZone();
   const now = useNow();
   const showToast = useToast();
   const startCheck = useAppStore('check', (state) => state.start);

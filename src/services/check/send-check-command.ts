@@ -14,6 +14,13 @@ export function sendCheckCommand(
       return functions.call('confirmCheck', { checkId }, COMMAND_TIMEOUT_MS, signal);
     case 'cancel':
       return functions.call('cancelCheck', { checkId }, COMMAND_TIMEOUT_MS, signal);
+    case 'move':
+      return functions.call(
+        'moveCheckDeadline',
+        { checkId: command.checkId, move: command.move },
+        COMMAND_TIMEOUT_MS,
+        signal,
+      );
     case 'extend':
       return functions.call(
         'extendCheck',

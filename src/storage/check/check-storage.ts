@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { checkCommandSchema } from '@domain/check/reduce-check';
+import { walkMonitorSchema } from '@domain/check/walk-monitor';
 import { securityCheckSchema } from '@domain/schemas/check';
 
 import { createStoredValue, type KeyValueStorage } from '@/storage/stored-value';
@@ -11,4 +12,12 @@ export function createStoredCheckCommands(storage: KeyValueStorage) {
 
 export function createCheckCache(storage: KeyValueStorage) {
   return createStoredValue(storage, 'personal.check', securityCheckSchema);
+}
+
+export function createStoredWalkMonitor(storage: KeyValueStorage) {
+  return createStoredValue(storage, 'personal.walkMonitor', walkMonitorSchema);
+}
+
+export function createStoredExactAlarmRequest(storage: KeyValueStorage) {
+  return createStoredValue(storage, 'device.hasRequestedExactAlarms', z.boolean());
 }

@@ -10,14 +10,21 @@ import {
   type PhoneCheckState,
   reduceCheck,
 } from '@domain/check/reduce-check';
+import type { ActiveWalk } from '@domain/navigation/walk';
+import type { WalkOutcome } from '@domain/navigation/walk-events';
 import { RefusalError } from '@domain/refusal';
 import type { CallableInput } from '@domain/schemas/callables';
+import type { LocationFix } from '@domain/schemas/location';
 import { SECOND_MS } from '@domain/time';
 
 import { sendCheckCommand } from '@/services/check/send-check-command';
 import { createCommandQueue } from '@/services/command-queue';
 import type { Services } from '@/services/create-services';
-import { createCheckCache, createStoredCheckCommands } from '@/storage/check/check-storage';
+import {
+  createCheckCache,
+  createStoredCheckCommands,
+  createStoredWalkMonitor,
+} from '@/storage/check/check-storage';
 import {
   canSendCommands,
   runWhileAuthenticated,
@@ -39,7 +46,12 @@ export interface CheckState extends PhoneCheckState, CheckStatus {
   start(request: StartRequest): Promise<boolean>;
   submitCommand(action: CheckAction): void;
   dismissOutcome(): void;
-  promptForArrival(): void;
+  /** The next walk that starts takes the running arrival check, with `note` for the contacts. */
+  expectWalk(note: string): void;
+  reportWalkStart(walk: ActiveWalk): void;
+  /** `walk` has already followed `fix`. It is null after the arrival. */
+  reportFix(fix: LocationFix, walk: ActiveWalk | null): void;
+  reportWalkEnd(outcome: WalkOutcome): void;
   closeArrivalPrompt(): void;
   setTabFocused(isTabFocused: boolean): void;
   /** Attempts what is queued. The background task calls it, because timers stop there. */
@@ -54,6 +66,7 @@ export function createCheckStore(
 ): CheckStore {
   const { device, functions, serverClock } = services;
   const cache = createCheckCache(device.storage);
+  const storedMonitor = createStoredWalkMonitor(device.storage);
   let state = INITIAL_CHECK_STATE;
   let statusTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -65,7 +78,8 @@ export function createCheckStore(
     // The response to a command that has since been replaced still reports the check.
     async send(command: CheckCommand, signal) {
       const { check } = await sendCheckCommand(functions, command, signal);
-      if (check.userId === getUserId()) dispatch({ type: 'response_received', check });
+      const type = command.action === 'move' ? 'check_received' : 'response_received';
+      if (check.userId === getUserId()) dispatch({ type, check });
     },
     onAcknowledged: publishStatus,
     onRefused: publishStatus,
@@ -76,12 +90,17 @@ export function createCheckStore(
     ...getCheckStatus(state, getContext()),
     isTabFocused: false,
     start: startCheck,
-    submitCommand(action) {
-      const deviceNow = device.clock.now();
-      dispatch({ type: 'command_submitted', action, commandId: device.createId(), deviceNow });
-    },
+    submitCommand: (action) =>
+      dispatch({ type: 'command_submitted', action, commandId: device.createId(), ...getTime() }),
     dismissOutcome: () => dispatch({ type: 'outcome_dismissed' }),
-    promptForArrival: () => dispatch({ type: 'walk_ended' }),
+    expectWalk: (note) => dispatch({ type: 'walk_expected', note }),
+    reportWalkStart: (walk) => dispatch({ type: 'walk_started', walk, ...getTime() }),
+    reportFix(fix, walk) {
+      // A walker in an SOS may be hiding, and must not be asked why they have stopped.
+      if (state.monitor && !stores.sos.getState().isInProgress)
+        dispatch({ type: 'fix_received', fix, walk, ...getTime() });
+    },
+    reportWalkEnd: (outcome) => dispatch({ type: 'walk_ended', outcome }),
     closeArrivalPrompt: () => dispatch({ type: 'arrival_prompt_closed' }),
     setTabFocused: (isTabFocused) => set({ isTabFocused }),
     flush: queue.flush,
@@ -95,11 +114,14 @@ export function createCheckStore(
     );
   }
 
+  function getTime() {
+    return { deviceNow: device.clock.now(), serverNow: serverClock.now() };
+  }
+
   function getContext(): CheckContext {
     const session = stores.session.getState();
     return {
-      deviceNow: device.clock.now(),
-      serverNow: serverClock.now(),
+      ...getTime(),
       isOnline: stores.deviceStatus.getState().isOnline,
       isSessionExpired: selectIsExpired(session),
       isAccountDeleted: selectIsAccountDeleted(session),
@@ -118,6 +140,10 @@ export function createCheckStore(
     switch (effect.type) {
       case 'store_check':
         return void cache.save(effect.check).catch(reportFailure('storeCheck'));
+      case 'store_monitor': {
+        const write = effect.monitor ? storedMonitor.save(effect.monitor) : storedMonitor.remove();
+        return void write.catch(reportFailure('storeWalkMonitor'));
+      }
       case 'enqueue_command':
         return queue.enqueue(effect.command);
       case 'clear_queue':
@@ -160,8 +186,13 @@ export function createCheckStore(
   }
 
   runWhileSignedIn(stores.session, () => {
-    void Promise.all([cache.load(), queue.waitForRestore()]).then(([check]) =>
-      dispatch({ type: 'restored', check: check?.userId === getUserId() ? check : null }),
+    void Promise.all([cache.load(), storedMonitor.load(), queue.waitForRestore()]).then(
+      ([check, monitor]) =>
+        dispatch({
+          type: 'restored',
+          check: check?.userId === getUserId() ? check : null,
+          monitor,
+        }),
     );
     return () => dispatch({ type: 'signed_out' });
   });

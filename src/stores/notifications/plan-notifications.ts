@@ -1,10 +1,7 @@
-import type { CheckStatus } from '@domain/check/check-status';
 import { getAlertKey } from '@domain/location/watch-status';
 import type { ActiveWalk } from '@domain/navigation/walk';
-import { CHECK_REMINDER_LEAD_MS } from '@domain/schemas/check';
 import type { ContactLink } from '@domain/schemas/contact';
 import { hasEnded } from '@domain/sos/tracked-sos';
-import { MINUTE_MS } from '@domain/time';
 
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
@@ -13,11 +10,8 @@ import type { Services } from '@/services/create-services';
 import type { PlannedNotification } from '@/services/notification-service';
 import type { SosStoreState } from '@/stores/sos/sos-store';
 import { formatSosSummary } from '@/utils/format-sos-summary';
-import { formatClockTime } from '@/utils/format-time';
 
 export const WALKER_ID_PREFIX = 'walker-';
-/** Without the exact-alarm setting, Android may hold a notification back for about this long. */
-const EARLY_REMINDER_LEAD_MS = 10 * MINUTE_MS;
 
 const checkStrings = CHECK_STRINGS.notifications;
 
@@ -35,35 +29,6 @@ export function planClosure(walk: ActiveWalk | null, isForeground: boolean): Pla
   const title = FOLLOWING_STRINGS.describeClosure(walk.closure, walk.destination.label);
   const body = FOLLOWING_STRINGS.otherSafeSpace.notification;
   return [{ id: 'safe-space-closure', title, body, path: '', shouldShow: !isForeground }];
-}
-
-export function planCheckReminders(
-  { device, town }: Services,
-  { runningCheck, pendingAction }: CheckStatus,
-  isSessionExpired: boolean,
-): PlannedNotification[] {
-  if (!runningCheck) return [];
-  const { dueAt } = runningCheck;
-  const { describeUnsent, describeReminder } = isSessionExpired
-    ? checkStrings.signedOut
-    : checkStrings;
-  const describeBody = pendingAction ? describeUnsent : describeReminder;
-  const body = describeBody(formatClockTime(dueAt, town.config.timeZone));
-  const createReminder = (id: string, title: string, leadMs: number) => ({
-    id,
-    title: pendingAction ? checkStrings.unsentTitle : title,
-    body,
-    path: 'check',
-    showAt: dueAt - leadMs,
-  });
-
-  const { reminderTitle, earlyReminderTitle } = checkStrings;
-  const reminder = createReminder('check-reminder', reminderTitle, CHECK_REMINDER_LEAD_MS);
-  if (!device.notifier.hasExactAlarmSetting) return [reminder];
-  return [
-    reminder,
-    createReminder('check-early-reminder', earlyReminderTitle, EARLY_REMINDER_LEAD_MS),
-  ];
 }
 
 /** It holds until the SOS that the expired check started has ended. */

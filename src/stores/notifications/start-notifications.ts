@@ -4,6 +4,7 @@ import { SESSION_STRINGS } from '@/constants/strings/session';
 import type { Services } from '@/services/create-services';
 import { createNotificationService } from '@/services/notification-service';
 import { selectIsExpired } from '@/stores/account/session-selectors';
+import type { BatteryStore } from '@/stores/check/battery-store';
 import type { CheckStore } from '@/stores/check/check-store';
 import type { CoreStores } from '@/stores/core-stores';
 import { subscribeToResume } from '@/stores/device-status-store';
@@ -11,7 +12,12 @@ import type { WalkStore } from '@/stores/route/walk-store';
 import type { SosStore } from '@/stores/sos/sos-store';
 
 import {
+  planArrival,
   planCheckReminders,
+  planLowBattery,
+  planWalkPrompt,
+} from './plan-check-notifications';
+import {
   planClosure,
   planLateCommand,
   planOwnSos,
@@ -22,7 +28,7 @@ import {
 /** Plans every local notification from the stores' state. No other module posts one. */
 export function startNotifications(
   services: Services,
-  stores: CoreStores & { check: CheckStore; sos: SosStore; walk: WalkStore },
+  stores: CoreStores & { battery: BatteryStore; check: CheckStore; sos: SosStore; walk: WalkStore },
 ): void {
   const service = createNotificationService(services.device, services.serverClock);
   let previous = { wasAuthenticated: false, walkers: [] as ContactLink[] };
@@ -45,6 +51,9 @@ export function startNotifications(
     const notifications = [
       ...planOwnSos(sos, isForeground),
       ...planCheckReminders(services, check, isExpired),
+      ...planWalkPrompt(services, check, isForeground),
+      ...planArrival(stores.walk.getState().arrival, check, isForeground),
+      ...planLowBattery(services, stores.battery.getState(), check),
       ...lateCommand,
       ...planClosure(stores.walk.getState().walk, isForeground),
       ...planWalkerAlerts(services, walkers, previous.walkers),
@@ -64,11 +73,14 @@ export function startNotifications(
     });
   }
 
-  const { check, contacts, session, sos } = stores;
-  for (const source of [check, contacts, session, sos]) source.subscribe(updateNotifications);
-  stores.walk.subscribe(({ walk }, previousState) => {
-    if (walk?.closure !== previousState.walk?.closure) updateNotifications();
+  const { battery, check, contacts, session, sos } = stores;
+  for (const source of [battery, check, contacts, session, sos])
+    source.subscribe(updateNotifications);
+  stores.walk.subscribe(({ walk, arrival }, previousState) => {
+    if (walk?.closure !== previousState.walk?.closure || arrival !== previousState.arrival)
+      updateNotifications();
   });
+  stores.position.subscribe(service.postDueNotifications);
   services.serverClock.subscribeToCorrections(service.reschedule);
   subscribeToResume(stores.deviceStatus, service.reschedule);
 }

@@ -11,7 +11,7 @@ import type { SosStore } from '@/stores/sos/sos-store';
 
 import { createPinVault, type PinChoice } from './pin-vault';
 
-export type GuardedChange = 'contacts' | 'sharing' | 'account';
+export type GuardedChange = 'contacts' | 'sharing' | 'account' | 'walk';
 export type PinPurpose = 'end_sos' | CheckAction | GuardedChange | 'settings';
 
 export interface PinState {

@@ -62,6 +62,8 @@ export function createWalkStore(
     prompt: null,
     start(target, offer, chosenIndex) {
       dispatch({ type: 'started', target, offer, chosenIndex });
+      const { walk } = store.getState();
+      if (walk) stores.check.getState().reportWalkStart(walk);
       checkDestination();
     },
     cancel: () => dispatch({ type: 'ended', outcome: 'cancelled' }),
@@ -102,7 +104,7 @@ export function createWalkStore(
       case 'stop_speech':
         return cuePlayer.stopSpeech();
       case 'report_end':
-        return stores.check.getState().promptForArrival();
+        return stores.check.getState().reportWalkEnd(effect.outcome);
     }
   }
 
@@ -134,7 +136,10 @@ export function createWalkStore(
   stores.position.subscribe(({ fix }) => {
     // A walker far from town chose their start, and steps through the route with `skipStep`.
     const isUsable = fix && (!store.getState().walk || isNearTown(fix, town.config));
-    if (isUsable) dispatch({ type: 'fix_received', fix });
+    if (isUsable) {
+      dispatch({ type: 'fix_received', fix });
+      stores.check.getState().reportFix(fix, store.getState().walk);
+    }
     checkDestination();
   });
   runWhileSignedIn(stores.session, () => {

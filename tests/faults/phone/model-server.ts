@@ -1,5 +1,6 @@
 import {
   applyExtension,
+  applyMove,
   createEndedCheck,
   createRunningCheck,
   isCheckOverdue,
@@ -60,7 +61,8 @@ export class ModelServer {
       case 'reportDuress':
         return this.handleDuress(request);
       case 'startCheck': {
-        const details = { id: checkId, userId, note: null, isArrivalCheck: false };
+        const { note, isArrivalCheck } = request;
+        const details = { id: checkId, userId, note, isArrivalCheck };
         return this.changeCheck(
           checkId,
           () => this.findRunningCheck() ?? createRunningCheck(details, request.deadline, now),
@@ -75,6 +77,8 @@ export class ModelServer {
       }
       case 'extendCheck':
         return this.changeCheck(checkId, (check) => applyExtension(check, request.extensionId));
+      case 'moveCheckDeadline':
+        return this.changeCheck(checkId, (check) => applyMove(check, request.move, now));
       case 'getServerTime':
         return { serverTime: now };
       default:

@@ -12,7 +12,7 @@ describe('selectNewerCheck', () => {
   });
 
   it('does not let a late snapshot undo an extension', () => {
-    const extended = buildCheck({ dueAt: running.dueAt + 900_000 });
+    const extended = buildCheck({ revision: 1, dueAt: running.dueAt + 900_000 });
 
     expect(selectNewerCheck(extended, running)).toBe(extended);
   });

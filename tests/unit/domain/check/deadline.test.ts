@@ -44,6 +44,7 @@ describe('resolveClockTime in London', () => {
   it.each([
     ['later today', '2027-01-15T20:00Z', 21, 30, '2027-01-15T21:30Z'],
     ['after midnight', '2027-01-15T23:50Z', 0, 30, '2027-01-16T00:30Z'],
+    ['11 hours ago as tomorrow', '2027-01-15T23:45Z', 12, 30, '2027-01-16T12:30Z'],
     ['10 minutes ago', '2027-01-15T23:50Z', 23, 40, '2027-01-15T23:40Z'],
     ['before the previous midnight', '2027-01-16T00:10Z', 23, 55, '2027-01-15T23:55Z'],
     ['in summer time', '2027-07-01T20:00Z', 22, 0, '2027-07-01T21:00Z'],

@@ -27,7 +27,11 @@ describe('reduceCheck', () => {
   });
 
   it('gives no outcome for a check that ended before the launch', () => {
-    const event = { type: 'restored', check: buildCheck({ state: 'confirmed' }) } as const;
+    const event = {
+      type: 'restored',
+      check: buildCheck({ state: 'confirmed' }),
+      monitor: null,
+    } as const;
 
     expect(reduceCheck(INITIAL_CHECK_STATE, event).state.outcome).toBeNull();
   });

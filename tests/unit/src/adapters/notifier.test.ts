@@ -4,6 +4,7 @@ import { createNotifier } from '@/adapters/notifier';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  AndroidAudioUsage: { ALARM: 4 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -38,6 +39,18 @@ it('shows at once when the delay is under a second', async () => {
 
   expect(getScheduledRequest().trigger).toEqual({ channelId: 'alerts' });
 });
+
+it.each([
+  ['urgent', false],
+  ['silent', true],
+])(
+  'posts an urgent notification on the %s channel when isSilent is %s',
+  async (channelId, isSilent) => {
+    await createNotifier().schedule({ ...reminder, isUrgent: true, isSilent }, 0);
+
+    expect(getScheduledRequest().trigger).toEqual({ channelId });
+  },
+);
 
 it('makes no sound for a silent notification', async () => {
   await createNotifier().schedule({ ...reminder, isSilent: true }, 0);

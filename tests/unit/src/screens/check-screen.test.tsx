@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ConnectionError } from '@/utils/connection-error';
 
@@ -15,6 +15,8 @@ import { buildPlan, STATION } from '../../../support/route-builders';
 import { pressButton, pressControl } from '../../../support/screen-actions';
 
 const MINUTE_MS = 60_000;
+
+const IN_LONDON = { arrange: ({ device }) => void (device.getTimeZone = () => 'Europe/London') };
 
 async function renderCheckTab(options = {}) {
   const app = await renderApp({ contacts: [buildContactLink()], ...options });
@@ -35,6 +37,42 @@ describe('before a check', () => {
     expect(services.functions.getRequests('startCheck')).toMatchObject([
       { deadline: { durationMin: 45 } },
     ]);
+  });
+
+  it('does not extend the check at a double tap on "Start check"', async () => {
+    const { services } = await renderCheckTab({
+      arrange({ functions }) {
+        functions.handlers.startCheck = ({ checkId }) => ({ check: buildCheck({ id: checkId }) });
+      },
+    });
+
+    for (const name of ['Start check', 'Extend +15 min']) {
+      const button = screen.getByRole('button', { name });
+      await updateApp(() => {
+        fireEvent(button, 'pressIn', { nativeEvent: { pageX: 100, pageY: 700 } });
+        fireEvent.press(button);
+      }, 200);
+    }
+
+    expect(services.functions.getRequests('extendCheck')).toEqual([]);
+  });
+
+  it('takes a clock time in the phone’s time zone', async () => {
+    const { services } = await renderCheckTab(IN_LONDON);
+    await pressControl('Until a time', 'tab');
+    await updateApp(() => fireEvent(screen.getByLabelText('Hour'), 'valueChange', 21));
+
+    await pressButton('Start check');
+
+    expect(services.functions.getRequests('startCheck')).toMatchObject([
+      { deadline: { dueAt: Date.parse('2027-01-15T21:30Z') } },
+    ]);
+  });
+
+  it('names the phone’s time zone when the town’s differs', async () => {
+    await renderCheckTab(IN_LONDON);
+
+    expect(screen.getByText(/^Ends at 20:30 GMT/)).toBeVisible();
   });
 
   it('warns that no one will be alerted, with the emergency number', async () => {
@@ -102,6 +140,12 @@ describe('the arrival check', () => {
     return app;
   }
 
+  async function startSecondWalk({ stores }) {
+    await updateApp(stores.walk.getState().dismissArrival);
+    await openScreen('Route', { destination: { ...STATION, label: 'Home' } });
+    await pressButton('Start walking');
+  }
+
   it('starts with the walk, for the walking time plus a margin', async () => {
     const { services } = await startWalkWithCheck();
 
@@ -125,6 +169,37 @@ describe('the arrival check', () => {
     await pressButton('I’m OK');
 
     expect(app.services.functions.getRequests('confirmCheck')).toHaveLength(1);
+  });
+
+  it('asks again at the next arrival after "Not yet"', async () => {
+    const app = await startWalkWithCheck();
+    await walkTo(app, 300);
+    await pressButton('Not yet');
+    await startSecondWalk(app);
+
+    await updateApp(app.stores.walk.getState().confirmArrival);
+
+    expect(screen.getByRole('heading', { name: 'Are you safely there?' })).toBeOnTheScreen();
+  });
+
+  it('moves to a second walk, with its destination', async () => {
+    const app = await startWalkWithCheck();
+
+    await startSecondWalk(app);
+
+    expect(app.services.functions.getRequests('moveCheckDeadline')).toMatchObject([
+      { move: { note: 'Walking to Home' } },
+    ]);
+  });
+
+  it('is cancelled by a second walk with the switch off', async () => {
+    const app = await startWalkWithCheck();
+    await openScreen('Route', { destination: { ...STATION, label: 'Home' } });
+    await pressControl('Alert my contacts if I don’t arrive', 'switch');
+
+    await pressButton('Start walking');
+
+    expect(app.services.functions.getRequests('cancelCheck')).toHaveLength(1);
   });
 
   it('is offered while "I’m OK" is queued for the running check', async () => {
@@ -160,6 +235,34 @@ describe('the time-left pill', () => {
     await pressButton(/^Check ends at/);
 
     expect(screen.getByRole('heading', { name: 'Check running' })).toBeVisible();
+  });
+});
+
+describe('the exact-alarm request', () => {
+  const ON_ANDROID = {
+    arrange({ checks, device }) {
+      device.notifier.hasExactAlarmSetting = true;
+      checks.recentChecks.emit([buildCheck()]);
+    },
+  };
+
+  it('opens the system’s setting at the first check', async () => {
+    const { device } = await renderApp(ON_ANDROID);
+    const openSettings = jest.spyOn(device.systemLinks, 'openExactAlarmSettings');
+
+    await pressButton('Open settings');
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not repeated after a relaunch', async () => {
+    const { device } = await renderApp(ON_ANDROID);
+    await pressButton('Not now');
+    screen.unmount();
+
+    await renderApp({ ...ON_ANDROID, storedItems: device.storage.items });
+
+    expect(screen.queryByText('Get your reminder on time')).toBeNull();
   });
 });
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@domain/time';
 
-import { buildCheck, START_TIME } from '../../../../support/builders';
+import { buildCheck, buildPosition, START_TIME } from '../../../../support/builders';
 import { submitCheckCommand, getReminder, launchWithCheck } from '../../../../support/check-app';
 import { advanceTime } from '../../../../support/launch-app';
 
@@ -36,10 +36,27 @@ describe('the reminder', () => {
     });
   });
 
+  it('is posted by a background fix where Android may delay it', async () => {
+    const app = await launchWithCheck(
+      check,
+      ({ device }) => void (device.notifier.hasExactAlarmSetting = true),
+    );
+    app.device.appLifecycle.setForeground(false);
+    const schedule = jest.spyOn(app.device.notifier, 'schedule');
+
+    for (const timeMs of [28 * MINUTE_MS - 2_000, 28 * MINUTE_MS + 3_000]) {
+      jest.setSystemTime(START_TIME + timeMs);
+      await app.device.location.emitPosition(buildPosition());
+      await advanceTime();
+    }
+
+    expect(schedule.mock.calls).toMatchObject([[{ id: 'check-reminder', isUrgent: true }, 0]]);
+  });
+
   it('moves when the check is extended', async () => {
     const app = await launchWithCheck();
     app.services.functions.handlers.extendCheck = () => ({
-      check: { ...check, dueAt: START_TIME + 45 * MINUTE_MS },
+      check: { ...check, revision: 1, dueAt: START_TIME + 45 * MINUTE_MS },
     });
 
     await submitCheckCommand(app, 'extend');
@@ -76,5 +93,27 @@ describe('the reminder', () => {
     await submitCheckCommand(app, 'confirm');
 
     expect(getReminder(app)).toMatchObject({ title: 'Your answer isn’t confirmed' });
+  });
+});
+
+describe('the battery warning', () => {
+  async function launchWithBattery(level: number) {
+    const app = await launchWithCheck();
+    app.device.appLifecycle.setForeground(false);
+    app.device.battery.level = level;
+    jest.setSystemTime(START_TIME + MINUTE_MS);
+    await app.device.location.emitPosition(buildPosition());
+    await advanceTime();
+    return app.device.notifier.notifications;
+  }
+
+  it('says at 10% what will happen, on a locked phone', async () => {
+    expect((await launchWithBattery(0.1)).get('low-battery')?.body).toMatch(
+      'If your phone dies, an SOS starts at 22:30',
+    );
+  });
+
+  it('is not shown at 11%', async () => {
+    expect((await launchWithBattery(0.11)).has('low-battery')).toBe(false);
   });
 });
