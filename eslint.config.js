@@ -19,6 +19,7 @@ const FUNCTION_LAYERS = [
   'pages',
   'watch',
   'account',
+  'partnership',
   'editors',
   'routes',
   'walks',

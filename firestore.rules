@@ -339,6 +339,40 @@ service cloud.firestore {
       }
     }
 
+    // Someone who is signed out gets the details from the getPartnership function.
+    match /partnership/details {
+      function isOptionalEmail(value) {
+        return value == null || (isText(value, 3, 254) && value.matches("[A-Za-z0-9_'+.-]+@[A-Za-z0-9.-]+"));
+      }
+
+      function isDetails(data) {
+        return hasExactly(data, ['name', 'email', 'phone', 'privacyEmail', 'updatedBy', 'updatedAt'])
+          && isText(data.name, 1, 80)
+          && isOptionalEmail(data.email)
+          && isOptionalPhone(data.phone)
+          && isOptionalEmail(data.privacyEmail);
+      }
+
+      allow get: if isSignedIn();
+      allow create, update: if isStampedByEditor(request.resource.data) && isDetails(request.resource.data);
+    }
+
+    match /dailyCounts/{date} {
+      allow read: if isEditor();
+    }
+
+    match /editorChanges/{changeId} {
+      function isEditorChange(data) {
+        return hasExactly(data, ['action', 'subject', 'name', 'updatedBy', 'updatedAt'])
+          && isText(data.action, 1, 20)
+          && isText(data.subject, 1, 20)
+          && isOptionalText(data.name, 80);
+      }
+
+      allow read: if isEditor();
+      allow create: if isStampedByEditor(request.resource.data) && isEditorChange(request.resource.data);
+    }
+
     match /areaBoundaries/{boundaryId} {
       function isBoundary(data) {
         return hasFields(data, ['polygon', 'featureBounds', 'updatedBy', 'updatedAt'], ['previousPolygon'])

@@ -12,6 +12,7 @@ import {
   type MarkerImage,
   Z_INDEX,
 } from '@/adapters/map/marker-images';
+import { RankBadge } from '@/adapters/map/RankBadge';
 import { WalkerBadge } from '@/adapters/map/WalkerBadge';
 import type { ColorScheme } from '@/constants/theme';
 import type { MapMarker, MapPosition, MapViewProps } from '@/types/map';
@@ -78,6 +79,7 @@ type PreviewMarkerProps = MapMarker &
 export const PreviewMarker = memo(function PreviewMarker(props: PreviewMarkerProps) {
   const { id, map, lat, lon, isDraggable, onMarkerPress, onMarkerDragEnd } = props;
   const image = getMarkerImage(props, props.scheme);
+  const buttonProps = { role: 'button', onClick: () => onMarkerPress?.(id) };
   return (
     <MapAnchor
       map={map}
@@ -86,12 +88,13 @@ export const PreviewMarker = memo(function PreviewMarker(props: PreviewMarkerPro
       zIndex={isDraggable ? Z_INDEX.position : image.zIndex}
       onDragEnd={isDraggable ? (coordinates) => onMarkerDragEnd?.(id, coordinates) : undefined}
     >
-      <img
-        {...getImageProps(image)}
-        alt={props.accessibilityLabel}
-        role="button"
-        onClick={() => onMarkerPress?.(id)}
-      />
+      {props.rank ? (
+        <div {...buttonProps} className="preview-map-badge" aria-label={props.accessibilityLabel}>
+          <RankBadge rank={props.rank} scheme={props.scheme} />
+        </div>
+      ) : (
+        <img {...getImageProps(image)} {...buttonProps} alt={props.accessibilityLabel} />
+      )}
     </MapAnchor>
   );
 });

@@ -70,7 +70,8 @@ function followRoute(
     state: { walk, arrival: null },
     effects: [
       ...buildPlanEffects(previous?.planId ?? null, { state: 'cancelled' }),
-      ...buildPlanEffects(planId, { state: 'active', chosenIndex, startedAt: now }),
+      // Each plan of a rerouted walk has the walk's `startedAt`, so that it is counted once.
+      ...buildPlanEffects(planId, { state: 'active', chosenIndex, startedAt: trip.startedAt }),
       { type: 'save_walk', walk, progress },
       ...buildCueEffects(walk, listCues({ ...walk, closure: null })),
     ],

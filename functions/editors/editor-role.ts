@@ -5,6 +5,7 @@ import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type User, userSchema } from '@domain/schemas/user';
 
+import type { Caller } from '../common/define-callable';
 import { parseDocuments } from '../common/documents';
 import { getUserReference } from '../common/references';
 
@@ -18,6 +19,13 @@ interface RoleChange {
   isEditor: boolean;
   /** The editor who asks, or null for the operator's command. */
   callerId: string | null;
+}
+
+/** The claim outlives a revocation by up to an hour, so the profile must agree with it. */
+export function requireEditor({ user, token }: Caller): void {
+  if (token.role !== 'editor' || user.role !== 'editor') {
+    throw new RefusalError('permission_denied', `users/${user.id} is not an editor`);
+  }
 }
 
 /** Reading them in `transaction` serialises concurrent changes to the set of editors. */

@@ -1,15 +1,6 @@
-import { RefusalError } from '@domain/refusal';
-
-import { type CallableHandler, type Caller, defineCallable } from '../common/define-callable';
+import { type CallableHandler, defineCallable } from '../common/define-callable';
 import type { FunctionDependencies } from '../dependencies';
-import { changeEditorRole, readEditors } from './editor-role';
-
-/** The claim outlives a revocation by up to an hour, so the profile must agree with it. */
-function requireEditor({ user, token }: Caller): void {
-  if (token.role !== 'editor' || user.role !== 'editor') {
-    throw new RefusalError('permission_denied', `users/${user.id} is not an editor`);
-  }
-}
+import { changeEditorRole, readEditors, requireEditor } from './editor-role';
 
 const listEditors: CallableHandler<'listEditors'> = async ({ firestore }, caller) => {
   requireEditor(caller);

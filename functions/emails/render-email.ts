@@ -56,6 +56,7 @@ const STYLES = {
   inset: `${BLOCK};${INSET};padding:12px 16px;border-radius:14px`,
   insetTitle: `margin:0 0 4px;font-size:14px;font-weight:700;color:${LIGHT_COLORS.textSecondary}`,
   steps: `${BLOCK};padding-left:1.4em`,
+  lastLine: `max-width:480px;margin:16px auto 0;font-size:13px;text-align:center;overflow-wrap:break-word;color:${LIGHT_COLORS.textSecondary}`,
   footer: `margin:0;font-size:13px;color:${LIGHT_COLORS.textSecondary}`,
 };
 
@@ -161,5 +162,16 @@ export function renderEmail(content: EmailContent): EmailMessage {
     subject: formatSingleLine(subject),
     text: paragraphs.join('\n\n'),
     html: String(renderHtml(content)),
+  };
+}
+
+/** Adds `line` below the content of both parts of a rendered message. */
+export function appendFooter(message: EmailMessage, line: string): EmailMessage {
+  const paragraph = html`<p class="secondary" style="${STYLES.lastLine}">${line}</p>`;
+  return {
+    ...message,
+    text: `${message.text}\n\n${line}`,
+    // A replacement function keeps a `$` in `line` from being read as a pattern.
+    html: message.html.replace('</body>', (closingTag) => `${paragraph}${closingTag}`),
   };
 }

@@ -6,6 +6,7 @@ import { isLocationStale } from '@domain/location/ping-policy';
 import { formatPositionHeading } from '@domain/places/position-description';
 import { sanitizeName } from '@domain/sanitize-name';
 import type { LocationFix } from '@domain/schemas/location';
+import type { PartnershipDetails } from '@domain/schemas/partnership';
 import type { SosTrigger } from '@domain/schemas/sos';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { User } from '@domain/schemas/user';
@@ -65,4 +66,20 @@ export function describeFix(dependencies: TownAndClock, fix: LocationFix): strin
 
 export function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
+/** It may stand under an alert, so it says that the partnership's contacts are no way to get help. */
+export function describePartnership({
+  name,
+  email,
+  phone,
+  privacyEmail,
+}: PartnershipDetails): string {
+  const contacts = [email, phone].filter(Boolean).join(', ');
+  const sentences = [
+    `Waylight is run by ${name}, which is not told about alerts.`,
+    contacts && `Questions, not emergencies: ${contacts}.`,
+    privacyEmail && `Privacy: ${privacyEmail}.`,
+  ];
+  return formatSingleLine(sentences.filter(Boolean).join(' '));
 }

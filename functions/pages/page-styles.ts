@@ -42,6 +42,9 @@ h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.15; letter-spacing: -0
 h2, strong { display: block; font-size: 1.0625rem; font-weight: 700 }
 small { display: block; font-size: 0.8125rem; color: var(--textSecondary) }
 :focus-visible { outline: 3px solid var(--info); outline-offset: 2px }
+.partnership { text-align: center }
+.partnership:empty { display: none }
+.card-page > .partnership { margin-top: 16px }
 .secondary { color: var(--textSecondary) }
 .icon { flex: none; width: 1.375rem; height: 1.375rem; fill: currentColor }
 .stack { display: grid; gap: 12px; grid-template-columns: minmax(0, 1fr) }

@@ -21,6 +21,8 @@ export interface MapMarker extends Coordinates {
   accessibilityLabel: string;
   /** Set on a cluster: the number of features that it stands for. */
   count?: number;
+  /** Drawn in place of `icon`. */
+  rank?: number;
   isDraggable?: boolean;
 }
 
@@ -48,6 +50,7 @@ export interface MapLine {
     | 'trail'
     | 'closure'
     | 'boundary'
+    | 'unlit'
     | 'lit';
 }
 

@@ -15,11 +15,13 @@ import {
   type MarkerImage,
   Z_INDEX,
 } from './marker-images';
+import { RankBadge } from './RankBadge';
 import { WalkerBadge } from './WalkerBadge';
 
 type MarkerHandlers = Pick<MapViewProps, 'onMarkerPress' | 'onMarkerDragEnd'>;
 type GoogleMarkerProps = MapMarker & MarkerHandlers & { scheme: ColorScheme };
 
+const RANK_PROPS = { anchor: { x: 0.5, y: 0.5 }, zIndex: Z_INDEX.selected };
 const PULSE_FRAME_MS = 125;
 const PULSE_FRAME_COUNT = 16;
 
@@ -31,10 +33,11 @@ function getImageProps({ source, anchor, zIndex }: MarkerImage) {
 
 /** Its props are primitives, so a marker that stays in view is not rendered again after a pan. */
 const GoogleMarker = memo(function GoogleMarker(props: GoogleMarkerProps) {
-  const { id, onMarkerPress, onMarkerDragEnd } = props;
+  const { id, rank, scheme, onMarkerPress, onMarkerDragEnd } = props;
+  const appearance = rank ? RANK_PROPS : getImageProps(getMarkerImage(props, scheme));
   return (
     <Marker
-      {...getImageProps(getMarkerImage(props, props.scheme))}
+      {...appearance}
       identifier={id}
       accessibilityLabel={props.accessibilityLabel}
       coordinate={convertToLatLng(props)}
@@ -44,7 +47,9 @@ const GoogleMarker = memo(function GoogleMarker(props: GoogleMarkerProps) {
       onDragEnd={({ nativeEvent }) =>
         onMarkerDragEnd?.(id, convertFromLatLng(nativeEvent.coordinate))
       }
-    />
+    >
+      {rank ? <RankBadge rank={rank} scheme={scheme} /> : null}
+    </Marker>
   );
 });
 

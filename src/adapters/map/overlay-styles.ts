@@ -29,6 +29,11 @@ export function getLineStrokes(kind: MapLine['kind'], { colors, map }: Theme): L
         { color: map.lampGlow, width: 9, zIndex: -2 },
         { color: map.litStreet, width: 2, zIndex: -1 },
       ];
+    case 'unlit':
+      return [
+        { color: map.land, width: 9, zIndex: 4 },
+        { color: colors.danger, width: 6, zIndex: 5 },
+      ];
     case 'boundary':
       return [
         { color: applyAlpha(colors.accentText, 0.7), width: 2, zIndex: 1, pattern: 'dashed' },

@@ -1,9 +1,7 @@
-import pTimeout from 'p-timeout';
-
 import { type PublicSafeSpace, publicSafeSpacesSchema } from '@domain/schemas/public-safe-spaces';
 import { SECOND_MS } from '@domain/time';
 
-import { ConnectionError } from '@/utils/connection-error';
+import { fetchJson } from '@/services/fetch-json';
 
 /** The safe spaces, for someone who is not signed in. */
 export interface SafeSpaceDirectory {
@@ -17,20 +15,8 @@ export function createSafeSpaceDirectory(
   endpointUrl: string,
   timeoutMs = TIMEOUT_MS,
 ): SafeSpaceDirectory {
-  async function requestSafeSpaces(signal: AbortSignal) {
-    const response = await fetch(endpointUrl, { signal });
-    return publicSafeSpacesSchema.parse(await response.json()).safeSpaces;
-  }
-
   return {
-    fetchSafeSpaces() {
-      const aborter = new AbortController();
-      return pTimeout(requestSafeSpaces(aborter.signal), { milliseconds: timeoutMs }).catch(
-        (cause: unknown) => {
-          aborter.abort();
-          throw new ConnectionError('listSafeSpaces gave no valid response', { cause });
-        },
-      );
-    },
+    fetchSafeSpaces: async () =>
+      (await fetchJson(endpointUrl, publicSafeSpacesSchema, timeoutMs)).safeSpaces,
   };
 }
