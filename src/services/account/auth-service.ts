@@ -103,8 +103,11 @@ export function createAuthService(auth: Auth): AuthService {
     },
     subscribe: (listener) =>
       onIdTokenChanged(auth, (user) => {
-        if (user) readAccount(user).then(listener, logFailure('Reading the ID token'));
-        else listener(null);
+        if (!user) return listener(null);
+        readAccount(user).then((account) => {
+          // A token refresh can outlast a sign-out and the next user's sign-in.
+          if (auth.currentUser?.uid === account.id) listener(account);
+        }, logFailure('Reading the ID token'));
       }),
     async createAccount(email, password) {
       // An earlier attempt may have created the account and then timed out.

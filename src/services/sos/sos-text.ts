@@ -32,6 +32,7 @@ export function composeSosText(
     const summary = strings.composeWithoutPosition(walkerName, time);
     return { summary, body: summary };
   }
-  const summary = strings.composeWithPosition(walkerName, town.findNearestStreetName(fix), time);
+  const placeName = town.describePosition(fix)?.name ?? null;
+  const summary = strings.composeWithPosition(walkerName, placeName, time);
   return { summary, body: `${summary} ${buildMapLink(fix)}` };
 }

@@ -78,6 +78,14 @@ describe('TLS', () => {
     expect(onAuth).not.toHaveBeenCalled();
   });
 
+  it('sends to a server without STARTTLS when the URL has requireTLS=false', async () => {
+    const smtp = await startSmtpServer({ disabledCommands: ['STARTTLS'], allowInsecureAuth: true });
+
+    await createChannel(`${smtp.url}&requireTLS=false`).send(MESSAGE);
+
+    expect(smtp.messages).toMatchObject([{ isSecure: false }]);
+  });
+
   it('refuses a certificate that is not trusted', async () => {
     const smtp = await startSmtpServer();
 

@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
+  onIdTokenChanged,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
@@ -9,6 +10,7 @@ import { createAuthService } from '@/services/account/auth-service';
 
 jest.mock('firebase/auth', () => ({
   createUserWithEmailAndPassword: jest.fn(),
+  onIdTokenChanged: jest.fn(),
   sendPasswordResetEmail: jest.fn(),
   signInWithEmailAndPassword: jest.fn(),
 }));
@@ -47,7 +49,7 @@ it.each([
   await expect(service.signIn('alex@example.test', 'password')).rejects.toMatchObject(expected);
 });
 
-it('rejects a sign-in that gets no answer in 15 s', async () => {
+it('rejects a sign-in that gets no response in 15 s', async () => {
   jest.useFakeTimers();
   signInWithEmailAndPassword.mockReturnValue(new Promise(() => undefined));
 
@@ -73,4 +75,19 @@ it('does not reveal that a password reset named an unknown address', async () =>
   sendPasswordResetEmail.mockRejectedValue(new FirebaseError('auth/user-not-found', ''));
 
   await expect(service.sendPasswordResetEmail('nobody@example.test')).resolves.toBeUndefined();
+});
+
+it('does not report a user whose ID token arrives after another user has signed in', async () => {
+  jest.useFakeTimers();
+  const auth = { currentUser: AUTH_USER };
+  const listener = jest.fn();
+  createAuthService(auth).subscribe(listener);
+  const [, notifyListener] = onIdTokenChanged.mock.lastCall;
+
+  notifyListener(auth.currentUser);
+  auth.currentUser = { ...AUTH_USER, uid: 'next-user' };
+  notifyListener(auth.currentUser);
+  await jest.runAllTimersAsync();
+
+  expect(listener.mock.calls).toMatchObject([[{ id: 'next-user' }]]);
 });

@@ -43,8 +43,20 @@ describe('with no connection', () => {
     ]);
   });
 
-  it('opens the composer once, with the street, the time and a map link', async () => {
-    jest.spyOn(bundledTown, 'findNearestStreetName').mockReturnValue('Bridge Street');
+  it('composes the text without the street graph, which blocks the thread while it loads', async () => {
+    const findNearestStreetName = jest.spyOn(bundledTown, 'findNearestStreetName');
+    const app = await launchOffline();
+    await app.device.location.emitFixes([buildFix()]);
+
+    await pressSos(app, 5_000);
+
+    expect(app.device.messaging.composedTexts).toHaveLength(1);
+    expect(findNearestStreetName).not.toHaveBeenCalled();
+  });
+
+  it('opens the composer once, with the address, the time and a map link', async () => {
+    const description = { preposition: 'near', name: '12 Bridge Street' };
+    jest.spyOn(bundledTown, 'describePosition').mockReturnValue(description);
     const app = await launchOffline();
     await app.device.location.emitFixes([buildFix({ lat: 60.17, lon: 24.94 })]);
 
@@ -53,7 +65,7 @@ describe('with no connection', () => {
     expect(app.device.messaging.composedTexts).toEqual([
       {
         phones: ['07700 900123', '07700 900789'],
-        body: "SOS from Alex. I need help. I'm near Bridge Street (22:00). https://www.google.com/maps/search/?api=1&query=60.17000%2C24.94000",
+        body: "SOS from Alex. I need help. I'm near 12 Bridge Street (22:00). https://www.google.com/maps/search/?api=1&query=60.17000%2C24.94000",
       },
     ]);
   });
