@@ -11,7 +11,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 import type { FunctionDependencies } from '../dependencies';
 import { parseDocument, parseDocuments } from './documents';
 import type { Transaction } from './transaction';
-import { readUnderUserLock } from './user-lock';
+import { readUnderUserLock, readUserLock } from './user-lock';
 
 export function getSosReference(firestore: Firestore, sosId: string) {
   return firestore.collection(COLLECTIONS.sosEvents).doc(sosId);
@@ -36,10 +36,12 @@ export async function readOwnSos(
   userId: string,
   triggerId: string,
 ): Promise<SosRecord | null> {
-  const joinedTrigger = parseDocument(
-    joinedTriggerSchema,
-    await transaction.get(getTriggerReference(firestore, triggerId)),
-  );
+  // A concurrent press may create the trigger document, which only the lock would detect.
+  const [triggerSnapshot] = await Promise.all([
+    transaction.get(getTriggerReference(firestore, triggerId)),
+    readUserLock(firestore, transaction, userId),
+  ]);
+  const joinedTrigger = parseDocument(joinedTriggerSchema, triggerSnapshot);
   const event = await readSos(firestore, transaction, joinedTrigger?.sosId ?? triggerId);
   if (event && event.userId !== userId)
     throw new RefusalError('permission_denied', `sosId ${triggerId} belongs to another user`);

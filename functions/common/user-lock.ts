@@ -14,6 +14,15 @@ function getLockReference(firestore: Firestore, userId: string) {
   return firestore.collection(COLLECTIONS.userLocks).doc(userId);
 }
 
+/** Makes a later `writeUserLock` fail if another transaction has written the lock since. */
+export async function readUserLock(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await transaction.get(getLockReference(firestore, userId));
+}
+
 /**
  * Returns the results of a query on one user's documents. Every transaction that changes which
  * documents match `query`, or whose writes depend on the results, must call `writeUserLock`.
@@ -26,7 +35,7 @@ export async function readUnderUserLock<Value>(
 ): Promise<Value[]> {
   const [snapshot] = await Promise.all([
     transaction.get(query),
-    transaction.get(getLockReference(query.firestore, userId)),
+    readUserLock(query.firestore, transaction, userId),
   ]);
   return parseDocuments(schema, snapshot);
 }

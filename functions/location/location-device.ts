@@ -15,6 +15,7 @@ import { parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
 import { readActiveSos, readLiveFix, readOwnSos } from '../common/sos-documents';
 import { runTransaction, type Transaction } from '../common/transaction';
+import { writeUserLock } from '../common/user-lock';
 
 interface Takeover {
   deviceId: string;
@@ -55,6 +56,7 @@ async function storeLocationDevice(firestore: Firestore, userId: string, takeove
     const user = parseDocument(userSchema, await transaction.get(userReference));
     if (!user || user.locationDeviceId === takeover.deviceId) return;
     transaction.update(userReference, { locationDeviceId: takeover.deviceId });
+    writeUserLock(firestore, transaction, userId);
     // The previous phone's position must not pass for the walker's.
     if (user.locationDeviceId)
       transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(userId));

@@ -1,6 +1,6 @@
 import { Transaction } from 'firebase-admin/firestore';
 
-import { ALERT_SUBJECT, setUpSosScenario } from '../support/sos-scenario';
+import { ALERT_SUBJECT, runBeforeNextCommit, setUpSosScenario } from '../support/sos-scenario';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -22,4 +22,13 @@ it('has no transaction aborted by a deadlock when a walker’s calls overlap', a
   await sendOverlappingCalls();
 
   expect(rollBack).not.toHaveBeenCalled();
+});
+
+it('does not confirm the cancel of a press that concurrently alerts the contacts', async () => {
+  await sos.startSos();
+  runBeforeNextCommit(() => sos.activateSos({ sosId: 'sos-2' }));
+
+  const status = await sos.cancelSos('sos-2');
+
+  expect(status).toMatchObject({ sosId: 'sos-1', state: 'active' });
 });

@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '@domain/schemas/collections';
 
 import { buildFix, START_TIME } from '../../support/builders';
-import { setUpSosScenario } from '../support/sos-scenario';
+import { runBeforeNextCommit, setUpSosScenario } from '../support/sos-scenario';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
@@ -39,6 +39,15 @@ describe('the phone that publishes the position', () => {
     await claimLocationDevice('phone');
 
     expect(await readLocationDeviceId()).toBe('phone');
+  });
+
+  it('stays when its SOS activates concurrently with the claim of another', async () => {
+    await server.advanceTime(2 * 60_000 + 1_000);
+    runBeforeNextCommit(() => scenario.activateSos({ deviceId: 'tablet' }));
+
+    await claimLocationDevice('phone');
+
+    expect(await readLocationDeviceId()).toBe('tablet');
   });
 
   it('stays when another is opened during a check', async () => {

@@ -1,3 +1,5 @@
+import { WriteBatch } from 'firebase-admin/firestore';
+
 import type { CallableInput } from '@domain/schemas/callables';
 import { securityCheckSchema } from '@domain/schemas/check';
 import { COLLECTIONS } from '@domain/schemas/collections';
@@ -45,6 +47,16 @@ export function createGate() {
     open = resolve;
   });
   return { promise, open };
+}
+
+/** Runs `concurrentCall` between the reads and the commit of the next transaction that writes. */
+export function runBeforeNextCommit(concurrentCall: () => Promise<unknown>) {
+  const commitSpy = jest.spyOn(WriteBatch.prototype, 'commit');
+  commitSpy.mockImplementationOnce(async function (this: WriteBatch) {
+    commitSpy.mockRestore();
+    await concurrentCall();
+    return this.commit();
+  });
 }
 
 function createScenario(server: TestServer, walker: TestUser) {
