@@ -48,8 +48,9 @@ async function recordReceipt(
     await getLinkReference(dependencies.firestore, link.id).update({ testOpenedAt });
     return STORED;
   }
-  if (!('event' in state) || state.event.state !== 'active' || state.event.id !== sosId)
-    return OUTDATED;
+  // A receipt stops reminders, so a link that is too old to show the SOS cannot give one.
+  if (state.kind !== 'sos' && state.kind !== 'practice') return OUTDATED;
+  if (state.event.state !== 'active' || state.event.id !== sosId) return OUTDATED;
   return (await markDeliverySeen(dependencies, { link, sosId, isOnMyWay })) ? STORED : OUTDATED;
 }
 

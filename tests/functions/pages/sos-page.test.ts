@@ -111,6 +111,18 @@ describe('for an accepted contact', () => {
     expect(page).not.toContain('60.17');
   });
 
+  it('refuses "I’m on my way" from a link that is too old to show the position', async () => {
+    const earlierPath = findPagePath('sos');
+    await resolveSos();
+    server.clock.advance(DAY_MS + 60_000);
+    const laterSos = await raiseSos();
+
+    const fields = { response: 'on_my_way', sosId: laterSos.sosId };
+    const response = await postFields(earlierPath, 'response', fields);
+
+    expect(response.status).toBe(409);
+  });
+
   it('says how the SOS ended on the invitation’s link', async () => {
     await resolveSos();
 
