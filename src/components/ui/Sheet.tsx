@@ -152,10 +152,10 @@ export function Sheet({
             style={[
               styles.footer,
               fullHeight > maxHeight && styles.dividedFooter,
-              { backgroundColor, paddingBottom },
+              { backgroundColor },
             ]}
           >
-            {footer}
+            <View style={[styles.footerContent, { paddingBottom }]}>{footer}</View>
           </View>
         )}
       </View>
@@ -217,11 +217,11 @@ const createStyles = ({ colors, shadows }: Theme) =>
       left: 0,
       right: 0,
       bottom: 0,
-      gap: SPACING.sm,
       paddingTop: SPACING.md - 1,
       paddingHorizontal: SCREEN_MARGIN,
       borderTopWidth: 1,
       borderTopColor: 'transparent',
     },
+    footerContent: { gap: SPACING.sm },
     dividedFooter: { borderTopColor: colors.border },
   });
