@@ -2,11 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useAppStore } from '@/hooks/use-app-context';
+import { FirstContactScreen } from '@/screens/account/FirstContactScreen';
 import { PermissionScreen } from '@/screens/account/PermissionScreen';
 import { CheckScreen } from '@/screens/check/CheckScreen';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { isFirstContactStepOpen } from '@/stores/account/permission-intro-store';
 import type { TabParams } from '@/types/navigation';
 
 import { TabBar } from './TabBar';
@@ -21,10 +24,13 @@ const ICON_BY_TAB: Record<keyof TabParams, IconName> = {
   Settings: 'cog',
 };
 
-/** A permission's explanation takes the place of the tabs, so the SOS screen opens above it. */
+/** A new walker's step takes the place of the tabs, so the SOS screen opens above it. */
 export function TabNavigator() {
   const permissionName = usePermissionToExplain();
+  const isFirstContactOffered = useAppStore('permissionIntro', isFirstContactStepOpen);
+  const hasNoContacts = useAppStore('contacts', ({ contacts }) => contacts?.length === 0);
   if (permissionName) return <PermissionScreen key={permissionName} name={permissionName} />;
+  if (isFirstContactOffered && hasNoContacts) return <FirstContactScreen />;
 
   return (
     <Tab.Navigator

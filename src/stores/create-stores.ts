@@ -9,6 +9,7 @@ import { startNotifications } from '@/stores/notifications/start-notifications';
 import { createPinStore } from '@/stores/pin/pin-store';
 import { createRouteSettingsStore } from '@/stores/route/route-settings-store';
 import { createWalkStore } from '@/stores/route/walk-store';
+import { createSavedPlacesStore } from '@/stores/search/saved-places-store';
 import { createSosStore } from '@/stores/sos/sos-store';
 import { createVoiceStore } from '@/stores/sos/voice-store';
 import { startClockSync } from './clock-sync';
@@ -37,6 +38,7 @@ export function createStores(services: Services) {
     permissionIntro,
     pin,
     routeSettings,
+    savedPlaces: createSavedPlacesStore(services, core),
     sharing,
     sos,
     voice,

@@ -1,15 +1,19 @@
 import type { Destination } from '@domain/schemas/route';
 
+import type { SavedPlaceKind } from './saved-place';
+
 export interface RouteParams {
   destination: Destination;
   /** The phone then draws the shortest path itself when offline or during an SOS. */
   isSafeSpace?: boolean;
   /** A start that the user chose. Without it, the route starts at their position. */
   origin?: Destination;
+  /** Route opens with the choices of the last walk to this place. */
+  savedPlaceKind?: SavedPlaceKind;
 }
 
-/** With `startFor`, the screen chooses the start of that route instead of a destination. */
-export type PlaceChoiceParams = { startFor: RouteParams } | undefined;
+/** The screen chooses the start of `startFor`, the place to save as `saveAs`, or a destination. */
+export type PlaceChoiceParams = { startFor?: RouteParams; saveAs?: SavedPlaceKind } | undefined;
 
 export type RouteScreenParams = {
   Search: PlaceChoiceParams;

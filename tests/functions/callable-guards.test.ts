@@ -22,7 +22,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
   getServerTime: {},
   claimLocationDevice: { deviceId: 'phone-1', reason: 'app_opened' },
   addContact: { ...contact, requestId: 'request-1' },
-  updateContact: { ...link, name: contact.name, email: contact.email, phone: contact.phone },
+  updateContact: link,
   setContactSharing: { ...link, shareLocation: true },
   removeContact: link,
   resendInvitation: link,

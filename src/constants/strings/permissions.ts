@@ -3,6 +3,11 @@ export const PERMISSION_STRINGS = {
   describeStep: (step: number, stepCount: number) => `Step ${step} of ${stepCount}`,
   allow: 'Continue',
   skip: 'Not now',
+  firstContact: {
+    step: 'Last step',
+    skip: 'Skip for now',
+    warning: 'Until you add someone, an SOS alerts no one.',
+  },
   location: {
     title: 'Let Waylight see where you are',
     message:

@@ -60,6 +60,31 @@ export const SEARCH_STRINGS = {
     mapTitle: 'Choose your start',
     confirm: 'Start here',
   },
+  home: {
+    fieldLabel: 'Home address',
+    placeholder: 'Where’s home?',
+    introTitle: 'Where do you live?',
+    mapTitle: 'Choose your home',
+    confirm: 'Save as Home',
+  },
+  work: {
+    fieldLabel: 'Work address',
+    placeholder: 'Where’s work?',
+    introTitle: 'Where do you work?',
+    mapTitle: 'Choose your work',
+    confirm: 'Save as Work',
+  },
+  savedPlaces: {
+    names: { home: 'Home', work: 'Work' },
+    walkHome: 'Walk home',
+    walkToWork: 'Walk to work',
+    unset: 'Set it once, then it’s one tap away',
+    privacy: 'It’s saved on this phone only.',
+    describeChange: (name: string) => `Change ${name}`,
+    describeRemove: (name: string) => `Remove ${name}`,
+    describeSaved: (name: string) => `${name} is saved.`,
+    describeRemoved: (name: string) => `${name} is removed.`,
+  },
   describeIntroMessage: (townName: string) =>
     `Search for an address, a postcode or a place in ${townName}.`,
   clearText: 'Clear search',
@@ -77,5 +102,5 @@ export const SEARCH_STRINGS = {
   moveMapHint: 'Move the map to put the pin in place',
   describePoint: (streetName: string | null) => streetName ?? 'Point on the map',
   describeOutsideTown: (townName: string) => `That’s outside ${townName}. Move the pin closer.`,
-  offlineMessage: 'You can still search, and walk to a safe space. Other routes need a connection.',
+  offlineMessage: 'You can still search, and plan from the saved map.',
 } as const;

@@ -12,6 +12,7 @@ import { LayerSwitches } from '@/components/map/LayerSwitches';
 import { MapControls } from '@/components/map/MapControls';
 import { MapNotice } from '@/components/map/MapNotice';
 import { MapSheet } from '@/components/map/MapSheet';
+import { SavedPlaceButtons } from '@/components/map/SavedPlaceButtons';
 import { ArrivalSummary } from '@/components/route/ArrivalSummary';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { getToneColor, SPACING } from '@/constants/theme';
@@ -66,6 +67,7 @@ export function MapScreen() {
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
         <DestinationBar />
+        {!isSheetOpen && <SavedPlaceButtons />}
         <MapNotice isHidden={isSheetOpen} />
       </View>
       {isSheetOpen ? (

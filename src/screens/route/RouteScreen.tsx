@@ -19,6 +19,7 @@ import { TurnList } from '@/components/route/TurnList';
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetHandle } from '@/components/ui/Sheet';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
+import { SEARCH_STRINGS } from '@/constants/strings/search';
 import { SPACING } from '@/constants/theme';
 import { useArrivalCheck } from '@/hooks/check/use-arrival-check';
 import { useRouteOptions } from '@/hooks/route/use-route-options';
@@ -50,7 +51,7 @@ function useRouteChoice(candidates: readonly RouteCandidate[]) {
 }
 
 function RoutePlanner({ params }: { params: RouteParams }) {
-  const { destination } = params;
+  const { destination, savedPlaceKind } = params;
   const navigation = useNavigation();
   const { planning, origin, request, isStepFree, replan } = useRouteOptions(params);
   const options = planning.status === 'ready' ? planning.options : null;
@@ -106,7 +107,9 @@ function RoutePlanner({ params }: { params: RouteParams }) {
         onHeightChange={setSheetHeight}
       >
         <RouteHeader
-          destinationLabel={destination.label}
+          destinationLabel={
+            savedPlaceKind ? SEARCH_STRINGS.savedPlaces.names[savedPlaceKind] : destination.label
+          }
           isStepFree={isStepFree}
           onStepFreeChange={() => replan({ allowsSteps: false })}
           onToggleTurns={route && (() => sheetRef.current?.toggleDetails())}

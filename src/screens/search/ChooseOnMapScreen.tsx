@@ -10,14 +10,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { STREET_ZOOM } from '@/constants/map';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
-import { usePlaceChoice } from '@/hooks/search/use-place-choice';
+import { getPlaceChoiceStrings, usePlaceChoice } from '@/hooks/search/use-place-choice';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useServices } from '@/hooks/use-app-context';
 import type { MapHandle, MapViewport } from '@/types/map';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function ChooseOnMapScreen({ route: { params } }: StackScreenProps<'ChooseOnMap'>) {
-  const strings = params ? SEARCH_STRINGS.start : SEARCH_STRINGS.destination;
+  const strings = getPlaceChoiceStrings(params);
   const { town } = useServices();
   const choosePlace = usePlaceChoice(params);
   const mapRef = useRef<MapHandle>(null);

@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 
 import { MatchRow } from '@/components/search/MatchRow';
 import { RecentDestinations } from '@/components/search/RecentDestinations';
+import { RemoveSavedPlaceRow, SavedPlaceRows } from '@/components/search/SavedPlaceRows';
 import { SearchHeader } from '@/components/search/SearchHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -11,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
-import { usePlaceChoice } from '@/hooks/search/use-place-choice';
+import { getPlaceChoiceStrings, usePlaceChoice } from '@/hooks/search/use-place-choice';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useServices } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
@@ -19,14 +20,16 @@ import { useDestinationMatches } from './use-destination-matches';
 import { useRecentDestinations } from './use-recent-destinations';
 
 export function SearchScreen({ navigation, route: { params } }: StackScreenProps<'Search'>) {
-  const strings = params ? SEARCH_STRINGS.start : SEARCH_STRINGS.destination;
+  const strings = getPlaceChoiceStrings(params);
   const townName = useServices().town.config.name;
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
   const matches = useDestinationMatches(query);
   const { recents, clearRecents } = useRecentDestinations();
   // The destination is the latest recent place, and is of no use as the start.
-  const otherRecents = recents?.filter(({ label }) => label !== params?.startFor.destination.label);
+  const otherRecents = recents?.filter(
+    ({ label }) => label !== params?.startFor?.destination.label,
+  );
   const choosePlace = usePlaceChoice(params);
   useAnnouncement(query && matches && SEARCH_STRINGS.describeResultCount(matches.length));
 
@@ -53,6 +56,10 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
       }
     >
       <OfflineNotice message={SEARCH_STRINGS.offlineMessage} />
+      {!params?.saveAs && (
+        <SavedPlaceRows query={query} onChooseStart={params?.startFor && choosePlace} />
+      )}
+      {params?.saveAs && query === '' && <RemoveSavedPlaceRow kind={params.saveAs} />}
       {/* With nothing to list, the row comes first, where the keyboard does not cover it. */}
       {matches?.length === 0 && chooseOnMapRow}
       {!matches && <SkeletonList />}
@@ -84,7 +91,11 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
         <EmptyState
           icon="map-marker-path"
           title={strings.introTitle}
-          message={SEARCH_STRINGS.describeIntroMessage(townName)}
+          message={
+            params?.saveAs
+              ? SEARCH_STRINGS.savedPlaces.privacy
+              : SEARCH_STRINGS.describeIntroMessage(townName)
+          }
         />
       )}
       {otherRecents && otherRecents.length > 0 && (

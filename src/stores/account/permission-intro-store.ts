@@ -15,12 +15,15 @@ export const PERMISSION_STEPS: readonly PermissionName[] = [
 ];
 
 export interface PermissionIntroState {
-  /** The permissions that the user has answered or skipped. Null until they have been loaded. */
+  /** The steps that the user has completed or skipped. Null until they have been loaded. */
   explainedNames: readonly string[] | null;
-  markExplained(name: PermissionName): void;
+  markExplained(name: PermissionName | 'firstContact'): void;
 }
 
-export function createPermissionIntroStore({ device }: Services, { session }: CoreStores) {
+export function createPermissionIntroStore(
+  { device }: Services,
+  { contacts, session }: CoreStores,
+) {
   const cache = createExplainedPermissionsCache(device.storage);
   const store = createStore<PermissionIntroState>((set, get) => ({
     explainedNames: null,
@@ -33,7 +36,20 @@ export function createPermissionIntroStore({ device }: Services, { session }: Co
 
   void cache.load().then((names) => store.setState({ explainedNames: names ?? [] }));
   runWhileSignedIn(session, () => () => store.setState({ explainedNames: [] }));
+
+  function completeFirstContactStep() {
+    const state = store.getState();
+    if (isFirstContactStepOpen(state) && contacts.getState().contacts?.length)
+      state.markExplained('firstContact');
+  }
+  contacts.subscribe(completeFirstContactStep);
+  store.subscribe(completeFirstContactStep);
   return store;
+}
+
+/** The offer of a first contact follows the permissions, once. */
+export function isFirstContactStepOpen({ explainedNames }: PermissionIntroState): boolean {
+  return Boolean(explainedNames?.length) && !explainedNames?.includes('firstContact');
 }
 
 /** Returns the next permission that the system can still ask for and the user has not skipped. */
