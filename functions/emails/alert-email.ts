@@ -11,6 +11,7 @@ import { readSosDetails } from '../common/sos-details';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { createPageUrl } from './link-tokens';
 import { buildPhoneStatusBlock } from './phone-status';
+import { removeLinks } from './remove-links';
 import { type EmailBlock, renderEmail } from './render-email';
 import {
   describeFix,
@@ -77,7 +78,9 @@ async function buildCardBlock(
     isLive: false,
     details: await readSosDetails(firestore, link, event, fix),
   };
-  return { kind: 'card', card: buildPoliceCard(town, input, clock.now()) };
+  const card = buildPoliceCard(town, input, clock.now());
+  const segments = card.segments.map((part) => ({ ...part, text: removeLinks(part.text) }));
+  return { kind: 'card', card: { ...card, segments } };
 }
 
 function buildContactBlocks(name: string, link: ContactLink): EmailBlock[] {
@@ -136,7 +139,7 @@ export async function buildAlertEmail(
   const phoneStatus =
     event.lastTrigger === 'check' && (await buildPhoneStatusBlock(dependencies, walker.id));
   if (phoneStatus) blocks.push(phoneStatus);
-  if (event.note) blocks.push({ kind: 'quote', text: event.note });
+  if (event.note) blocks.push({ kind: 'quote', text: removeLinks(event.note) });
   blocks.push(
     { kind: 'button', label: fix ? `See where ${name} is` : 'Open the alert', url },
     ...contactBlocks,

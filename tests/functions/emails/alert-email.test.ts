@@ -48,6 +48,13 @@ it('says who, why, when, where and what to do', async () => {
   ]);
 });
 
+it('carries no link from the note', async () => {
+  const { text, html } = await buildEmail({ note: 'Claim at https://prize.example' });
+
+  expect(text).toContain('“Claim at [link removed]”');
+  expect(html).not.toContain('prize.example');
+});
+
 it.each([
   [15 * 60_000, 'Position from 21:45 (15 minutes old)'],
   [23 * 3_600_000, 'Position from 23:00 on 14 January (23 hours old)'],

@@ -53,6 +53,15 @@ describe('an accepted contact', () => {
     expect((await getSosDetails()).details?.profile).toEqual(PROFILE);
   });
 
+  it('gets no link from the profile in the e-mail', async () => {
+    const linkFields = { description: 'https://prize.example', medicalNote: 'prize.example/claim' };
+    await server.firestore.doc(`emergencyProfiles/${walker.id}`).update(linkFields);
+
+    await raiseSos();
+
+    expect(getLatestEmail().text + getLatestEmail().html).not.toContain('prize.example');
+  });
+
   it('gets nothing before an SOS', async () => {
     expect((await getSosDetails()).details).toBeNull();
   });
