@@ -15,6 +15,12 @@ import { SAVED_PLACE_KINDS, type SavedPlaceKind } from '@/types/saved-place';
 const strings = SEARCH_STRINGS.savedPlaces;
 export const ICON_BY_SAVED_PLACE = { home: 'home', work: 'briefcase' } as const;
 
+export function matchSavedPlaces(query: string): SavedPlaceKind[] {
+  return SAVED_PLACE_KINDS.filter((kind) =>
+    strings.names[kind].toLowerCase().startsWith(query.toLowerCase()),
+  );
+}
+
 interface SavedPlaceRowsProps {
   query: string;
   /** Offers the places that are set as the start of a route, instead of as its destination. */
@@ -26,11 +32,7 @@ export function SavedPlaceRows({ query, onChooseStart }: SavedPlaceRowsProps) {
   const navigation = useNavigation();
   const places = useAppStore('savedPlaces', (state) => state.places);
   const openSavedPlace = useOpenSavedPlace();
-  const kinds = SAVED_PLACE_KINDS.filter(
-    (kind) =>
-      strings.names[kind].toLowerCase().startsWith(query.toLowerCase()) &&
-      (places[kind] || !onChooseStart),
-  );
+  const kinds = matchSavedPlaces(query).filter((kind) => places[kind] || !onChooseStart);
   if (kinds.length === 0) return null;
 
   return (

@@ -2,7 +2,11 @@ import { useDeferredValue, useState } from 'react';
 
 import { MatchRow } from '@/components/search/MatchRow';
 import { RecentDestinations } from '@/components/search/RecentDestinations';
-import { RemoveSavedPlaceRow, SavedPlaceRows } from '@/components/search/SavedPlaceRows';
+import {
+  matchSavedPlaces,
+  RemoveSavedPlaceRow,
+  SavedPlaceRows,
+} from '@/components/search/SavedPlaceRows';
 import { SearchHeader } from '@/components/search/SearchHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -79,7 +83,7 @@ export function SearchScreen({ navigation, route: { params } }: StackScreenProps
           </ListGroup>
         </>
       )}
-      {query !== '' && matches?.length === 0 && (
+      {matches?.length === 0 && matchSavedPlaces(query).length === 0 && (
         <EmptyState
           icon="map-search"
           tone="neutral"
