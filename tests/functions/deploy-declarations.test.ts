@@ -18,6 +18,7 @@ it('declares the SMTP secret on exactly the functions that can send e-mail', () 
     'cancelSos',
     'confirmCheck',
     'extendCheck',
+    'moveCheckDeadline',
     'pages',
     'processDueWork',
     'processOverdueWork',

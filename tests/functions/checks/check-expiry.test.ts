@@ -43,6 +43,17 @@ it("alerts contacts with the note and the position's age", async () => {
   expect(message?.text).toContain('5 minutes old');
 });
 
+it('tells contacts the battery level and when the phone was last heard from', async () => {
+  await scenario.setLiveLocation(buildFix());
+  await server.firestore.doc(`liveLocations/${scenario.walker.id}`).update({ batteryLevel: 0.04 });
+
+  await server.advanceTime(CHECK_DURATION_MS);
+
+  const [message] = server.emailChannel.sentMessages;
+  expect(message?.text).toContain('Phone last heard from at 22:00 (5 minutes ago)');
+  expect(message?.text).toContain('Its battery was at 4%.');
+});
+
 it.each([
   ['confirmCheck', 'confirmed'],
   ['cancelCheck', 'cancelled'],

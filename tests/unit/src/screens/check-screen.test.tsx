@@ -1,3 +1,4 @@
+import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ConnectionError } from '@/utils/connection-error';
@@ -6,6 +7,7 @@ import {
   buildCheck,
   buildContactLink,
   buildFix,
+  buildPosition,
   buildUser,
   START_TIME,
 } from '../../../support/builders';
@@ -16,6 +18,7 @@ import { pressButton, pressControl } from '../../../support/screen-actions';
 
 const MINUTE_MS = 60_000;
 
+const HOME = { label: 'Home', ...buildPosition(300, 300) };
 const IN_LONDON = { arrange: ({ device }) => void (device.getTimeZone = () => 'Europe/London') };
 
 async function renderCheckTab(options = {}) {
@@ -60,7 +63,9 @@ describe('before a check', () => {
   it('takes a clock time in the phone’s time zone', async () => {
     const { services } = await renderCheckTab(IN_LONDON);
     await pressControl('Until a time', 'tab');
-    await updateApp(() => fireEvent(screen.getByLabelText('Hour'), 'valueChange', 21));
+    await pressButton(/^Hour/);
+    await updateApp(() => screen.UNSAFE_getByType(Picker).props.onValueChange(21, 21));
+    await pressButton('Done');
 
     await pressButton('Start check');
 
@@ -131,8 +136,13 @@ describe('a start that got no answer', () => {
 describe('the arrival check', () => {
   async function startWalkWithCheck() {
     const app = await renderRoute(({ functions }) => {
-      functions.handlers.startCheck = ({ checkId }) => ({
-        check: buildCheck({ id: checkId, isArrivalCheck: true }),
+      functions.handlers.startCheck = ({ checkId, note }) => ({
+        check: buildCheck({
+          id: checkId,
+          note,
+          isArrivalCheck: true,
+          dueAt: START_TIME + 14 * MINUTE_MS,
+        }),
       });
     });
     await pressControl('Alert my contacts if I don’t arrive', 'switch');
@@ -142,7 +152,7 @@ describe('the arrival check', () => {
 
   async function startSecondWalk({ stores }) {
     await updateApp(stores.walk.getState().dismissArrival);
-    await openScreen('Route', { destination: { ...STATION, label: 'Home' } });
+    await openScreen('Route', { destination: HOME });
     await pressButton('Start walking');
   }
 
@@ -194,7 +204,7 @@ describe('the arrival check', () => {
 
   it('is cancelled by a second walk with the switch off', async () => {
     const app = await startWalkWithCheck();
-    await openScreen('Route', { destination: { ...STATION, label: 'Home' } });
+    await openScreen('Route', { destination: HOME });
     await pressControl('Alert my contacts if I don’t arrive', 'switch');
 
     await pressButton('Start walking');
