@@ -1,13 +1,14 @@
 import { getGuidance, type Guidance } from './guidance';
 import { type Hazard, listNearHazards } from './hazards';
 import type { SafeSpaceClosure } from './safe-space-closure';
-import type { ActiveWalk } from './walk';
+import type { ActiveWalk, Diversion } from './walk';
 
 /** Something to tell a walker who is not looking at the screen. */
 export type WalkCue =
   | { kind: 'turn'; guidance: Guidance }
   | { kind: 'hazard'; hazard: Hazard; offsetM: number }
   | { kind: 'closure'; closure: SafeSpaceClosure }
+  | { kind: 'diversion'; diversion: Diversion }
   | { kind: 'off_route' | 'past_end' | 'arrived' };
 
 function listProgressCues({ route, progress: { status, offsetM } }: ActiveWalk): WalkCue[] {
@@ -20,7 +21,9 @@ function listProgressCues({ route, progress: { status, offsetM } }: ActiveWalk):
 
 /** Returns every cue that holds for `walk` now. */
 export function listCues(walk: ActiveWalk): WalkCue[] {
+  const { diversion } = walk;
   const cues = listProgressCues(walk);
+  if (diversion) cues.unshift({ kind: 'diversion', diversion });
   return walk.closure ? [{ kind: 'closure', closure: walk.closure }, ...cues] : cues;
 }
 
@@ -28,6 +31,8 @@ export function listCues(walk: ActiveWalk): WalkCue[] {
 function getCueKey(cue: WalkCue): string {
   if (cue.kind === 'turn') return `turn ${cue.guidance.step.offsetM} ${cue.guidance.isImminent}`;
   if (cue.kind === 'hazard') return `${cue.hazard.kind} ${cue.hazard.startM}`;
+  if (cue.kind === 'diversion')
+    return `diversion ${cue.diversion.streetClosure.id} ${cue.diversion.isAvoided}`;
   return cue.kind;
 }
 

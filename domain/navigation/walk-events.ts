@@ -1,6 +1,7 @@
 import type { Coordinates } from '../geometry/coordinates';
 import type { LocationFix } from '../schemas/location';
 import type { RoutePlan } from '../schemas/route';
+import type { StreetClosure } from '../schemas/street-closure';
 import type { RouteProgress } from './route-progress';
 import type { SafeSpaceClosure } from './safe-space-closure';
 import type { RouteOffer, Walk, WalkTarget } from './walk';
@@ -23,6 +24,7 @@ export type WalkEvent =
   /** `offer` is null when no route was found. */
   | { type: 'reroute_settled'; startedAt: number; offer: RouteOffer | null }
   | { type: 'closure_changed'; closure: SafeSpaceClosure | null }
+  | { type: 'street_closures_checked'; closures: readonly StreetClosure[] }
   | { type: 'ended'; outcome: WalkOutcome }
   | { type: 'arrival_dismissed' }
   | { type: 'signed_out' };

@@ -8,6 +8,7 @@ import {
   routeCandidateSchema,
   routePreferencesSchema,
 } from '../schemas/route';
+import type { StreetClosure } from '../schemas/street-closure';
 import type { RouteProgress } from './route-progress';
 import type { SafeSpaceClosure } from './safe-space-closure';
 
@@ -32,6 +33,12 @@ export const walkSchema = walkTargetSchema.extend({
 });
 export type Walk = z.infer<typeof walkSchema>;
 
+/** A closed street that lies ahead on the route, or that the route was changed to avoid. */
+export interface Diversion {
+  streetClosure: StreetClosure;
+  isAvoided: boolean;
+}
+
 export interface ActiveWalk extends Walk {
   /** `route.polyline` decoded. */
   line: readonly Coordinates[];
@@ -42,6 +49,7 @@ export interface ActiveWalk extends Walk {
   nextRerouteAt: number;
   /** Why the safe space that the walk leads to will not let the walker in. */
   closure: SafeSpaceClosure | null;
+  diversion: Diversion | null;
 }
 
 export interface Arrival {

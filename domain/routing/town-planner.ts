@@ -3,6 +3,7 @@ import { runAllSteps, type Steps } from '../incremental-task';
 import { RefusalError } from '../refusal';
 import type { MapFeature, Polygon } from '../schemas/feature';
 import type { RouteCandidate, RoutePreferences } from '../schemas/route';
+import type { StreetClosure } from '../schemas/street-closure';
 import { selectOpenStreets } from '../streets/open-streets';
 import { snapToStreet, type StreetGraph } from '../streets/street-graph';
 import type { Town } from '../town/town';
@@ -15,6 +16,7 @@ import { planShortestRoute, findShortestPath, snapEndpoint } from './shortest-ro
 export interface SafetyMap {
   features: readonly MapFeature[];
   boundary: Polygon | null;
+  closures?: readonly StreetClosure[];
 }
 
 export interface PlanRequest {
@@ -27,7 +29,11 @@ export interface PlanRequest {
 export interface TownPlanner {
   planRoutes(safetyMap: SafetyMap, request: PlanRequest, atMs: number): PlannedRoutes;
   planRoutesInSteps(safetyMap: SafetyMap, request: PlanRequest, atMs: number): Steps<PlannedRoutes>;
-  planShortestRoute(request: PlanRequest, atMs: number): RouteCandidate;
+  planShortestRoute(
+    request: PlanRequest,
+    atMs: number,
+    closures?: SafetyMap['closures'],
+  ): RouteCandidate;
 }
 
 /** An end whose nearest step-free way is this much farther than its nearest way needs the steps. */
@@ -68,9 +74,13 @@ export function createTownPlanner(town: Pick<Town, 'config' | 'getStreetGraph'>)
     return cached.network;
   }
 
-  function getOpenGraph(request: PlanRequest, atMs: number): StreetGraph {
+  function getOpenGraph(
+    request: PlanRequest,
+    atMs: number,
+    closures: SafetyMap['closures'],
+  ): StreetGraph {
     const selectGraph = (isStepFree: boolean) =>
-      selectOpenStreets(town.getStreetGraph(), { atMs, timeZone, isStepFree });
+      selectOpenStreets(town.getStreetGraph(), { atMs, timeZone, isStepFree, closures });
     const graph = selectGraph(false);
     if (!request.preferences?.isStepFree) return graph;
     const stepFreeGraph = selectGraph(true);
@@ -79,13 +89,13 @@ export function createTownPlanner(town: Pick<Town, 'config' | 'getStreetGraph'>)
   }
 
   const planner: TownPlanner = {
-    *planRoutesInSteps({ features, boundary }, request, atMs) {
+    *planRoutesInSteps({ features, boundary, closures }, request, atMs) {
       if (!boundary || features.length === 0) {
-        const candidates = [planner.planShortestRoute(request, atMs)];
+        const candidates = [planner.planShortestRoute(request, atMs, closures)];
         return { candidates, unscoredReason: 'no_boundary', canPlanThroughCentre: false };
       }
       const { origin, destination, preferences } = request;
-      const graph = getOpenGraph(request, atMs);
+      const graph = getOpenGraph(request, atMs, closures);
       yield;
       const network = getNetwork(selectScoringFeatures(features, atMs, timeZone), boundary);
       yield;
@@ -97,8 +107,8 @@ export function createTownPlanner(town: Pick<Town, 'config' | 'getStreetGraph'>)
       );
     },
     planRoutes: (...args) => runAllSteps(planner.planRoutesInSteps(...args)),
-    planShortestRoute: (request, atMs) =>
-      planShortestRoute(getOpenGraph(request, atMs), request.origin, request.destination),
+    planShortestRoute: (request, atMs, closures) =>
+      planShortestRoute(getOpenGraph(request, atMs, closures), request.origin, request.destination),
   };
   return planner;
 }

@@ -1,5 +1,7 @@
 import { getOpeningStatus } from '../hours/opening-hours';
 import type { OpeningHours } from '../schemas/feature';
+import type { StreetClosure } from '../schemas/street-closure';
+import { listEdgesAlong, selectCurrentClosures } from './street-closures';
 import type { StreetGraph } from './street-graph';
 import { getEdgeIndex, getEndJunction, type Topology } from './topology';
 
@@ -8,6 +10,7 @@ export interface AccessConditions {
   atMs: number;
   timeZone: string;
   isStepFree?: boolean;
+  closures?: readonly StreetClosure[];
 }
 
 /** A cut-off part with less way than this is an enclosure, such as a locked park, not a district. */
@@ -18,14 +21,19 @@ const openGraphCaches = new WeakMap<StreetGraph, Map<string, StreetGraph>>();
 
 /** A way that closes soon counts as closed, so that no walker arrives late or is locked in. */
 function listClosedEdgeIndexes(graph: StreetGraph, conditions: AccessConditions): number[] {
-  const { atMs, timeZone, isStepFree } = conditions;
+  const { atMs, timeZone, isStepFree, closures = [] } = conditions;
   const closedWeeks = new Set<OpeningHours | null>();
   for (const hours of new Set(graph.restrictedEdges.map((edge) => edge.hours))) {
     if (hours && getOpeningStatus(hours, atMs, timeZone).state !== 'open') closedWeeks.add(hours);
   }
   return graph.restrictedEdges
     .filter(({ hours, kind }) => closedWeeks.has(hours) || (isStepFree && kind === 'steps'))
-    .map(({ index }) => index);
+    .map(({ index }) => index)
+    .concat(
+      selectCurrentClosures(closures, atMs).flatMap(({ polyline }) =>
+        listEdgesAlong(graph, polyline),
+      ),
+    );
 }
 
 /** Returns the connected components of the open edges. Each edge is listed once from each end. */

@@ -25,6 +25,8 @@ const EXPIRING_COLLECTIONS = [
   COLLECTIONS.outgoingMessages,
   COLLECTIONS.followedWalks,
   COLLECTIONS.rateCounters,
+  COLLECTIONS.streetClosures,
+  COLLECTIONS.walkerReports,
   COLLECTIONS.contactLinks,
 ];
 

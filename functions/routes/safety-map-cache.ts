@@ -15,8 +15,9 @@ import {
 import type { SafetyMap } from '@domain/routing/town-planner';
 import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
 import { areaBoundarySchema } from '@domain/schemas/feature';
+import { streetClosureSchema } from '@domain/schemas/street-closure';
 
-import { parseDocument } from '../common/documents';
+import { parseDocument, parseDocuments } from '../common/documents';
 
 export interface SafetyMapCache {
   /** Reflects every write before the call. */
@@ -40,7 +41,7 @@ async function fetchFeatureChanges(firestore: Firestore, cursor: FeatureCursor |
   return changes;
 }
 
-/** Keeps the features in memory, so that an unchanged town costs one empty query and one read. */
+/** Keeps the features in memory, so that unchanged ones cost one empty query. */
 export function createSafetyMapCache(firestore: Firestore): SafetyMapCache {
   let replica = EMPTY_FEATURE_REPLICA;
   let bulkLoad: Promise<void> | undefined;
@@ -68,12 +69,14 @@ export function createSafetyMapCache(firestore: Firestore): SafetyMapCache {
 
   return {
     async loadSafetyMap() {
-      const [features, boundarySnapshot] = await Promise.all([
+      const [features, boundarySnapshot, closuresSnapshot] = await Promise.all([
         loadFeatures(),
         firestore.collection(COLLECTIONS.areaBoundaries).doc(BOUNDARY_ID).get(),
+        firestore.collection(COLLECTIONS.streetClosures).get(),
       ]);
       const boundary = parseDocument(areaBoundarySchema, boundarySnapshot)?.polygon ?? null;
-      return { features: [...features.values()], boundary };
+      const closures = parseDocuments(streetClosureSchema, closuresSnapshot);
+      return { features: [...features.values()], boundary, closures };
     },
   };
 }

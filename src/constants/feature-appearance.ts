@@ -8,3 +8,6 @@ export const FEATURE_APPEARANCE = {
   guardian: { icon: 'shield-account', tone: 'guardian' },
   safe_space: { icon: 'home-heart', tone: 'success' },
 } as const satisfies Record<FeatureType, { icon: string; tone: Tone }>;
+
+/** For a map with no feature pins. The array keeps its identity between renders. */
+export const NO_FEATURE_TYPES: readonly FeatureType[] = [];

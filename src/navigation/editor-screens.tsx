@@ -1,6 +1,8 @@
 import { EditorGate } from '@/components/editor/EditorGate';
 import { EditorAccountsScreen } from '@/screens/editor/EditorAccountsScreen';
 import { EditorBoundaryScreen } from '@/screens/editor/EditorBoundaryScreen';
+import { EditorClosureScreen } from '@/screens/editor/EditorClosureScreen';
+import { EditorClosuresScreen } from '@/screens/editor/EditorClosuresScreen';
 import { EditorFeatureScreen } from '@/screens/editor/EditorFeatureScreen';
 import { EditorImportScreen } from '@/screens/editor/EditorImportScreen';
 import { EditorScreen } from '@/screens/editor/EditorScreen';
@@ -18,6 +20,8 @@ export const editorScreens = (
     <Stack.Screen name="EditorAccounts" component={EditorAccountsScreen} />
     <Stack.Group screenOptions={{ animation: 'fade' }}>
       <Stack.Screen name="EditorFeature" component={EditorFeatureScreen} />
+      <Stack.Screen name="EditorClosures" component={EditorClosuresScreen} />
+      <Stack.Screen name="EditorClosure" component={EditorClosureScreen} />
       <Stack.Screen name="EditorBoundary" component={EditorBoundaryScreen} />
     </Stack.Group>
   </Stack.Group>

@@ -1,4 +1,6 @@
+import type { Coordinates } from '@domain/geometry/coordinates';
 import type { FeatureFields } from '@domain/schemas/feature';
+import type { StreetClosure } from '@domain/schemas/street-closure';
 
 export type EditorScreenParams = {
   Partnership: undefined;
@@ -6,6 +8,9 @@ export type EditorScreenParams = {
   EditorSearch: undefined;
   /** `featureId` is null for a feature that has not been saved yet. */
   EditorFeature: { featureId: string | null; fields: FeatureFields };
+  EditorClosures: undefined;
+  /** Edits `closure`, or starts a new one with the map at `centre`. */
+  EditorClosure: { closure?: StreetClosure; centre?: Coordinates };
   EditorBoundary: undefined;
   EditorImport: undefined;
   EditorAccounts: undefined;

@@ -3,6 +3,7 @@ import { stopsShort } from '@domain/navigation/route-progress';
 import type { Walk } from '@domain/navigation/walk';
 import type { WalkCue } from '@domain/navigation/walk-cues';
 
+import { CLOSURE_STRINGS } from '@/constants/strings/closures';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 
 import { formatDistance } from './format-distance';
@@ -32,6 +33,11 @@ function describeCue(cue: WalkCue, walk: RoutedDestination): string {
       return formatHazard(cue.hazard, cue.offsetM);
     case 'closure':
       return FOLLOWING_STRINGS.describeClosure(cue.closure, walk.destination.label);
+    case 'diversion': {
+      const { streetClosure, isAvoided } = cue.diversion;
+      const title = CLOSURE_STRINGS.describeTitle(streetClosure);
+      return isAvoided ? `${title}. ${CLOSURE_STRINGS.diversion.avoided}` : title;
+    }
     case 'off_route':
       return FOLLOWING_STRINGS.offRoute.title;
     case 'past_end':

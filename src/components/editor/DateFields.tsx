@@ -31,6 +31,7 @@ export function DateFields({ value, onChange }: { value: string; onChange(date: 
   return (
     <Stack direction="row" gap={SPACING.sm}>
       <Picker
+        isLabelHidden
         label={EDITOR_STRINGS.date.month}
         options={months}
         value={month}
@@ -38,6 +39,7 @@ export function DateFields({ value, onChange }: { value: string; onChange(date: 
         style={styles.field}
       />
       <Picker
+        isLabelHidden
         label={EDITOR_STRINGS.date.day}
         options={days}
         value={value}

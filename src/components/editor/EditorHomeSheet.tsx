@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { CLOSURE_STRINGS } from '@/constants/strings/closures';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { MAP_STRINGS } from '@/constants/strings/map';
@@ -64,6 +65,14 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
       {isLoaded && boundary && !isFull && <AddFeatureButtons onAdd={onAdd} />}
       {(!isLoaded || boundary) && (
         <ButtonRow>
+          <Button
+            variant="secondary"
+            size="compact"
+            icon="minus-circle"
+            label={CLOSURE_STRINGS.editor.listTitle}
+            isDisabled={!isLoaded}
+            onPress={() => navigation.navigate('EditorClosures')}
+          />
           <Button
             variant="secondary"
             size="compact"

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { convertRingToCoordinates } from '@domain/geometry/polygon';
 import type { MapFeature } from '@domain/schemas/feature';
+import type { StreetClosure } from '@domain/schemas/street-closure';
 
 import { Text } from '@/components/ui/Text';
 import { STREET_ZOOM } from '@/constants/map';
@@ -13,6 +14,8 @@ import { useAppContext, useAppStore } from '@/hooks/use-app-context';
 import { selectFixNearTown } from '@/stores/location/position-store';
 import type { MapCamera, MapLine, MapPadding, MapViewProps } from '@/types/map';
 import { type MarkerArea, updateMarkerArea } from '@/utils/marker-area';
+import { StreetClosureDialog } from './StreetClosureDialog';
+import { useClosureOverlays } from './use-closure-overlays';
 import { type FeatureMarkerOptions, useFeatureMarkers } from './use-feature-markers';
 import { useLitStreets } from './use-lit-streets';
 import { useMapHandle } from './use-map-handle';
@@ -23,7 +26,10 @@ export interface FeatureMapProps
   showsBoundary?: boolean;
   /** Draws the user's own position. The parent is not rendered again for each fix. */
   showsUserPosition?: boolean;
+  hiddenClosureId?: string;
   onFeaturePress?(feature: MapFeature): void;
+  /** Replaces the dialog that gives a closure's reason and end. */
+  onClosurePress?(closure: StreetClosure): void;
 }
 
 const CLUSTER_ZOOM_STEP = 2;
@@ -36,7 +42,7 @@ function limitPadding({ top, bottom }: MapPadding, windowHeight: number): MapPad
   return { top: Math.min(top, maxTotal - limitedBottom), bottom: limitedBottom };
 }
 
-/** The town's map with its safety features and boundary. It fills its parent. */
+/** The town's map with its safety features, street closures and boundary. It fills its parent. */
 export function FeatureMap({ ref, ...props }: FeatureMapProps) {
   const { lines, showsBoundary = true, showsLitStreets, showsUserPosition } = props;
   const { MapView, services, stores } = useAppContext();
@@ -45,7 +51,13 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
   const windowHeight = useWindowDimensions().height;
   const { mapRef, markReady } = useMapHandle(ref);
   const [area, setArea] = useState<MarkerArea | null>(null);
-  const { markers, clusterById } = useFeatureMarkers(area, props);
+  const [openedClosure, setOpenedClosure] = useState<StreetClosure | null>(null);
+  const closureOverlays = useClosureOverlays(props.hiddenClosureId);
+  const extraMarkers = useMemo(
+    () => [...(props.extraMarkers ?? []), ...closureOverlays.markers],
+    [props.extraMarkers, closureOverlays],
+  );
+  const { markers, clusterById } = useFeatureMarkers(area, { ...props, extraMarkers });
   const litLines = useLitStreets(showsLitStreets ? area : null);
   const boundary = useAppStore('features', (state) => (showsBoundary ? state.boundary : null));
   const userFix = useAppStore('position', (state) => (showsUserPosition ? state.fix : null));
@@ -64,11 +76,13 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
     [boundary],
   );
   const allLines = useMemo(
-    () => [...litLines, ...boundaryLines, ...(lines ?? [])],
-    [litLines, boundaryLines, lines],
+    () => [...litLines, ...boundaryLines, ...closureOverlays.lines, ...(lines ?? [])],
+    [litLines, boundaryLines, closureOverlays, lines],
   );
 
   const handleMarkerPress = useStableCallback((markerId: string) => {
+    const closure = closureOverlays.closures.find(({ id }) => id === markerId);
+    if (closure) return (props.onClosurePress ?? setOpenedClosure)(closure);
     const cluster = clusterById.get(markerId);
     if (!cluster || !area) return props.onMarkerPress?.(markerId);
     if (cluster.members.length === 1) return props.onFeaturePress?.(cluster.feature);
@@ -112,6 +126,9 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
           {config.credit}
         </Text>
       </View>
+      {openedClosure && (
+        <StreetClosureDialog closure={openedClosure} onClose={() => setOpenedClosure(null)} />
+      )}
     </View>
   );
 }

@@ -38,11 +38,12 @@ export function useSafeSpaceRanking(
   const fullGraph = useStreetGraph();
   const atMs = useNow(HOURS_REFRESH_INTERVAL_MS);
   const isStepFree = useAppStore('routeSettings', (state) => state.isStepFree);
+  const closures = useAppStore('features', (state) => state.closures);
   const position = useAppStore('position', useShallow(selectRoundedPosition));
 
   const graph = useMemo(
-    () => fullGraph && selectOpenStreets(fullGraph, { atMs, timeZone, isStepFree }),
-    [atMs, fullGraph, isStepFree, timeZone],
+    () => fullGraph && selectOpenStreets(fullGraph, { atMs, timeZone, isStepFree, closures }),
+    [atMs, closures, fullGraph, isStepFree, timeZone],
   );
   const measureSafeSpaces = useMemo(
     () => graph && safeSpaces && createSafeSpaceMeasurer(graph, safeSpaces),

@@ -37,6 +37,7 @@ export function EditorScreen({ navigation }: StackScreenProps<'Editor'>) {
         onViewportChange={({ centre }) => {
           mapCentreRef.current = centre;
         }}
+        onClosurePress={(closure) => navigation.navigate('EditorClosure', { closure })}
         onFeaturePress={({ id, ...fields }) =>
           navigation.navigate('EditorFeature', { featureId: id, fields })
         }

@@ -8,6 +8,7 @@ import { getWalkGuidance, isNearEnd } from '@domain/navigation/walk-guidance';
 import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { ActiveSosNotice } from '@/components/route/ActiveSosNotice';
 import { ClosureNotice } from '@/components/route/ClosureNotice';
+import { DiversionNotice } from '@/components/route/DiversionNotice';
 import { FollowingMap } from '@/components/route/FollowingMap';
 import { SignalNotice } from '@/components/route/SignalNotice';
 import { TurnBanner } from '@/components/route/TurnBanner';
@@ -79,6 +80,7 @@ function Directions({ walk }: { walk: ActiveWalk }) {
         {walk.closure && (
           <ClosureNotice isFloating closure={walk.closure} destination={walk.destination} />
         )}
+        <DiversionNotice walk={walk} />
         {signalProblem && <SignalNotice problem={signalProblem} hasTurn={hasTurn} />}
       </View>
       <View style={[styles.controls, { bottom: sheetHeight + SPACING.xxxl }]}>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { featureCursorSchema, type FeatureReplica } from '@domain/features/feature-sync';
 import { type MapFeature, polygonSchema } from '@domain/schemas/feature';
+import { streetClosureSchema } from '@domain/schemas/street-closure';
 
 import { createStoredValue, type KeyValueStorage, type StorageKey } from '@/storage/stored-value';
 import { decodeRow, encodeRows, featureRowsSchema } from './feature-rows';
@@ -45,6 +46,7 @@ export function createFeaturesCache(storage: KeyValueStorage) {
   const cursor = createStoredValue(storage, 'device.featureCursor', featureCursorSchema.nullable());
 
   return {
+    closures: createStoredValue(storage, 'device.streetClosures', z.array(streetClosureSchema)),
     boundary: createStoredValue(storage, 'device.boundary', polygonSchema.nullable()),
     syncedAt: createStoredValue(storage, 'device.featuresSyncedAt', z.number()),
     loadSafeSpaces: safeSpaces.load,

@@ -8,6 +8,7 @@ import {
   type FeatureReplica,
 } from '@domain/features/feature-sync';
 import type { MapFeature, Polygon } from '@domain/schemas/feature';
+import type { StreetClosure } from '@domain/schemas/street-closure';
 
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
@@ -25,6 +26,8 @@ export interface FeaturesState {
   /** The active safe spaces. They load before `features`. */
   safeSpaces: readonly MapFeature[];
   boundary: Polygon | null;
+  /** Expired ones included. `selectCurrentClosures` leaves them out. */
+  closures: readonly StreetClosure[];
   /** False while `boundary` is the cached copy. */
   hasServerBoundary: boolean;
   /** False until the cache or the server has answered. */
@@ -59,6 +62,7 @@ export function createFeaturesStore(
   /** Outlasts a failed request, so that a download resumes at the page that failed. */
   const unappliedChanges: FeatureChange[] = [];
   let subscriptions: Unsubscribe[] = [];
+  let hasServerClosures = false;
   const mutex = new Mutex();
   let restoration: Promise<void> | undefined;
   let queuedSynchronization: Promise<void> | null = null;
@@ -67,6 +71,7 @@ export function createFeaturesStore(
     features: [],
     safeSpaces: [],
     boundary: null,
+    closures: [],
     hasServerBoundary: false,
     isLoaded: false,
     syncedAt: null,
@@ -83,12 +88,14 @@ export function createFeaturesStore(
   }
 
   async function restoreCache() {
-    const [safeSpaces, boundary, syncedAt] = await Promise.all([
+    const [safeSpaces, boundary, closures, syncedAt] = await Promise.all([
       cache.loadSafeSpaces(),
       cache.boundary.load(),
+      cache.closures.load(),
       cache.syncedAt.load(),
     ]);
     if (!store.getState().hasServerBoundary) store.setState({ boundary });
+    if (closures && !hasServerClosures) store.setState({ closures });
     if (!safeSpaces) return;
     store.setState({ safeSpaces: selectSafeSpaces(safeSpaces), syncedAt, isLoaded: true });
     publishReplica(await cache.loadReplica());
@@ -152,6 +159,16 @@ export function createFeaturesStore(
           const boundary = areaBoundary?.polygon ?? null;
           store.setState({ boundary, hasServerBoundary: true });
           cache.boundary.save(boundary).catch(logFailure('Caching the boundary'));
+        },
+        onError: handleFailure,
+      }),
+    );
+    subscriptions.push(
+      services.closures.subscribeToClosures({
+        onValue(closures) {
+          hasServerClosures = true;
+          store.setState({ closures });
+          cache.closures.save(closures).catch(logFailure('Caching the street closures'));
         },
         onError: handleFailure,
       }),

@@ -81,10 +81,12 @@ async function planOnPhone(services: Services, stores: PlanningStores, request: 
 
 function planShortestOnPhone(
   { serverClock, town }: Services,
+  { features }: PlanningStores,
   request: RouteRequest,
   unscoredReason: 'offline' | 'sos',
 ): RouteOptions {
-  const route = createTownPlanner(town).planShortestRoute(request, serverClock.now());
+  const { closures } = features.getState();
+  const route = createTownPlanner(town).planShortestRoute(request, serverClock.now(), closures);
   return { planId: null, candidates: [route], unscoredReason, canPlanThroughCentre: false };
 }
 
@@ -96,7 +98,7 @@ export async function requestRouteOptions(
 ): Promise<RouteOptions> {
   const { isSafeSpace, source } = request;
   if (isSafeSpace && stores.sos.getState().isInProgress)
-    return planShortestOnPhone(services, request, 'sos');
+    return planShortestOnPhone(services, stores, request, 'sos');
   if (source === 'saved_map') return planOnPhone(services, stores, request);
   if (source === 'server' && !isSafeSpace)
     return planOnServer(services, stores, request, PLAN_TIMEOUT_MS);
@@ -106,7 +108,7 @@ export async function requestRouteOptions(
   } catch (error) {
     if (!isServerUnavailable(error)) throw error;
     return source === 'server'
-      ? planShortestOnPhone(services, request, 'offline')
+      ? planShortestOnPhone(services, stores, request, 'offline')
       : planOnPhone(services, stores, request);
   }
 }

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { createClosureFormSchema, traceStretch } from '@domain/editor/closure-form';
+import type { Coordinates } from '@domain/geometry/coordinates';
+import { formatTownDate } from '@domain/hours/hours-exceptions';
+import { DAY_MS } from '@domain/time';
+
+import { CLOSURE_STRINGS } from '@/constants/strings/closures';
+import { useStreetGraph } from '@/hooks/map/use-street-graph';
+import { useAction } from '@/hooks/ui/use-action';
+import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
+import { useToast } from '@/hooks/ui/use-toast';
+import { useServices } from '@/hooks/use-app-context';
+import type { EditorScreenParams } from '@/types/editor-navigation';
+import { formatClockTime } from '@/utils/format-time';
+
+export type ClosureForm = ReturnType<typeof useClosureForm>;
+
+const DEFAULT_REOPENING_TIME = '06:00';
+
+export function useClosureForm({ closure }: EditorScreenParams['EditorClosure']) {
+  const { closures, device, serverClock, town } = useServices();
+  const { timeZone } = town.config;
+  const showToast = useToast();
+  const graph = useStreetGraph();
+  // A timed-out save may still arrive, so every attempt uses the same id.
+  const [id] = useState(() => closure?.id ?? device.createId());
+  const [ends, setEnds] = useState<Coordinates[]>([]);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createClosureFormSchema(timeZone, serverClock.now)),
+    defaultValues: {
+      reason: closure?.reason ?? '',
+      expiresAt: {
+        date: formatTownDate(closure?.expiresAt ?? serverClock.now() + DAY_MS, timeZone),
+        time: closure ? formatClockTime(closure.expiresAt, timeZone) : DEFAULT_REOPENING_TIME,
+      },
+    },
+  });
+  const guard = useDiscardGuard(formState.isDirty || ends.length > 0);
+
+  const traced = useMemo(
+    () => (graph && ends[0] ? traceStretch(graph, ends[0], ends[1]) : closure),
+    [closure, ends, graph],
+  );
+  const stretch = typeof traced === 'object' ? traced : null;
+  const missingProblem = formState.isSubmitted && !traced ? ('missing' as const) : null;
+
+  const saving = useAction(
+    handleSubmit(async (fields) => {
+      if (!stretch) return;
+      await closures.saveClosure({ ...stretch, ...fields, id });
+      showToast(CLOSURE_STRINGS.editor.saved, 'success');
+      guard.leave();
+    }),
+    { errorDisplay: 'inline' },
+  );
+  const reopening = useAction(async () => {
+    await closures.deleteClosure(id);
+    showToast(CLOSURE_STRINGS.editor.reopened, 'success');
+    guard.leave();
+  });
+
+  return {
+    id,
+    isNew: !closure,
+    control,
+    guard,
+    ends,
+    setEnds,
+    stretch,
+    stretchProblem: typeof traced === 'string' ? traced : missingProblem,
+    saving,
+    reopening,
+  };
+}
