@@ -41,7 +41,7 @@ export interface WalkStoreState extends WalkState {
 
 export type WalkStore = StoreApi<WalkStoreState>;
 
-const DESTINATION_CHECK_INTERVAL_MS = 30 * SECOND_MS;
+const ROUTE_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Dispatches events to `reduceWalk` and runs its effects. It needs no mounted screen. */
 export function createWalkStore(
@@ -64,7 +64,7 @@ export function createWalkStore(
       dispatch({ type: 'started', target, offer, chosenIndex });
       const { walk } = store.getState();
       if (walk) stores.check.getState().reportWalkStart(walk);
-      checkDestination();
+      checkRoute();
     },
     cancel: () => dispatch({ type: 'ended', outcome: 'cancelled' }),
     confirmArrival: () => dispatch({ type: 'ended', outcome: 'arrived' }),
@@ -132,7 +132,12 @@ export function createWalkStore(
     if (closure !== walk.closure) dispatch({ type: 'closure_changed', closure });
   }
 
-  stores.features.subscribe(checkDestination);
+  function checkRoute() {
+    checkDestination();
+    dispatch({ type: 'street_closures_checked', closures: stores.features.getState().closures });
+  }
+
+  stores.features.subscribe(checkRoute);
   stores.position.subscribe(({ fix }) => {
     // A walker far from town chose their start, and steps through the route with `skipStep`.
     const isUsable = fix && (!store.getState().walk || isNearTown(fix, town.config));
@@ -140,7 +145,7 @@ export function createWalkStore(
       dispatch({ type: 'fix_received', fix });
       stores.check.getState().reportFix(fix, store.getState().walk);
     }
-    checkDestination();
+    checkRoute();
   });
   runWhileSignedIn(stores.session, () => {
     let isSignedIn = true;
@@ -148,7 +153,7 @@ export function createWalkStore(
       if (stored && isSignedIn) dispatch({ type: 'restored', ...stored });
     });
     // Fixes drive the check while the phone is locked, and this timer while there are none.
-    const timer = setInterval(checkDestination, DESTINATION_CHECK_INTERVAL_MS);
+    const timer = setInterval(checkRoute, ROUTE_CHECK_INTERVAL_MS);
     return () => {
       isSignedIn = false;
       clearInterval(timer);
