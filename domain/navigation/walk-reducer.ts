@@ -1,6 +1,8 @@
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
-import { decodePolyline } from '../geometry/polyline';
+import { decodePolyline, getPointAtOffset, sliceLine } from '../geometry/polyline';
 import type { LocationFix } from '../schemas/location';
+import type { StreetClosure } from '../schemas/street-closure';
+import { findClosureOnLine, selectCurrentClosures } from '../streets/street-closures';
 import { HOUR_MS, SECOND_MS } from '../time';
 import { getGuidance, STEP_EXIT_DISTANCE_M } from './guidance';
 import {
@@ -32,6 +34,8 @@ export const IDLE_WALK_STATE: WalkState = { walk: null, arrival: null };
 const REROUTE_INTERVAL_MS = 15 * SECOND_MS;
 /** A request that has not settled by then was suspended with the app, and is made again. */
 const REROUTE_TIMEOUT_MS = 30 * SECOND_MS;
+/** The notice of a changed route lasts for this much of the new one. */
+const DIVERSION_NOTICE_M = 100;
 const SAVE_INTERVAL_M = 25;
 /** A stored walk with no progress for this long was abandoned, and is not resumed. */
 const RESUME_TIMEOUT_MS = 2 * HOUR_MS;
@@ -48,7 +52,7 @@ function buildCueEffects(walk: Walk, cues: WalkCue[]): WalkEffect[] {
 
 function activateWalk(walk: Walk, progress: RouteProgress): ActiveWalk {
   const line = decodePolyline(walk.route.polyline);
-  const initialState = { isRerouting: false, nextRerouteAt: 0, closure: null };
+  const initialState = { isRerouting: false, nextRerouteAt: 0, closure: null, diversion: null };
   return { ...initialState, ...walk, line, progress, savedOffsetM: progress.offsetM };
 }
 
@@ -120,14 +124,38 @@ function updateWalk(previous: ActiveWalk, next: ActiveWalk, effects: WalkEffect[
   };
 }
 
+function startReroute(previous: ActiveWalk, next: ActiveWalk, origin: Coordinates, now: number) {
+  const rerouting = { ...next, isRerouting: true, nextRerouteAt: now + REROUTE_TIMEOUT_MS };
+  return updateWalk(previous, rerouting, [{ type: 'request_reroute', walk: previous, origin }]);
+}
+
 function followFix(walk: ActiveWalk, fix: LocationFix, now: number): WalkTransition {
   const progress = advanceProgress(walk, walk.progress, fix, now);
   if (progress.status === 'arrived') return endWalk(walk, 'arrived', fix, now);
   if (progress.status !== 'off_route' || now < walk.nextRerouteAt)
     return updateWalk(walk, { ...walk, progress });
-  const request: WalkEffect = { type: 'request_reroute', walk, origin: fix };
-  const nextRerouteAt = now + REROUTE_TIMEOUT_MS;
-  return updateWalk(walk, { ...walk, progress, isRerouting: true, nextRerouteAt }, [request]);
+  return startReroute(walk, { ...walk, progress }, fix, now);
+}
+
+function checkStreetClosures(
+  walk: ActiveWalk,
+  closures: readonly StreetClosure[],
+  now: number,
+): WalkTransition | null {
+  const { line, progress, diversion } = walk;
+  const currentClosures = selectCurrentClosures(closures, now);
+  const streetClosure =
+    currentClosures.length > 0 &&
+    findClosureOnLine(sliceLine(line, progress.offsetM), currentClosures);
+  if (!streetClosure) {
+    const isUnchanged =
+      !diversion || (diversion.isAvoided && progress.offsetM < DIVERSION_NOTICE_M);
+    return isUnchanged ? null : updateWalk(walk, { ...walk, diversion: null });
+  }
+  const blocked = { ...walk, diversion: { streetClosure, isAvoided: false } };
+  // Off the route, a reroute starts from the next fix instead.
+  if (progress.status === 'off_route' || now < walk.nextRerouteAt) return updateWalk(walk, blocked);
+  return startReroute(walk, blocked, getPointAtOffset(line, progress.offsetM), now);
 }
 
 function skipStep(walk: ActiveWalk, now: number): WalkTransition {
@@ -139,10 +167,14 @@ function skipStep(walk: ActiveWalk, now: number): WalkTransition {
 
 function settleReroute(walk: ActiveWalk, offer: RouteOffer | null, now: number): WalkTransition {
   const settled = { ...walk, isRerouting: false, nextRerouteAt: now + REROUTE_INTERVAL_MS };
-  // The walker may have returned to the line while the request was in flight.
-  if (!offer || walk.progress.status !== 'off_route') return updateWalk(walk, settled);
+  const diversion =
+    walk.diversion?.isAvoided === false ? { ...walk.diversion, isAvoided: true } : null;
+  // The walker may have returned to the line, or the street reopened, while the request was in flight.
+  if (!offer || (walk.progress.status !== 'off_route' && !diversion))
+    return updateWalk(walk, settled);
   const chosenIndex = findCandidateIndex(offer.candidates, walk.priority);
-  return followRoute(walk, settled, offer, chosenIndex, now);
+  const trip = { ...settled, diversion };
+  return followRoute(walk, trip, offer, chosenIndex, now);
 }
 
 function trackArrival(arrival: Arrival, fix: LocationFix): Arrival | null {
@@ -175,6 +207,8 @@ export function reduceWalk(state: WalkState, event: WalkEvent, now: number): Wal
         : unchanged;
     case 'closure_changed':
       return walk ? updateWalk(walk, { ...walk, closure: event.closure }) : unchanged;
+    case 'street_closures_checked':
+      return (walk && checkStreetClosures(walk, event.closures, now)) ?? unchanged;
     case 'ended':
       return walk ? endWalk(walk, event.outcome, null, now) : unchanged;
     case 'arrival_dismissed':

@@ -15,6 +15,8 @@ export const COLLECTIONS = {
   safetyFeatures: 'safetyFeatures',
   featureImports: 'featureImports',
   areaBoundaries: 'areaBoundaries',
+  streetClosures: 'streetClosures',
+  walkerReports: 'walkerReports',
   linkTokens: 'linkTokens',
   outgoingMessages: 'outgoingMessages',
   emailOptOuts: 'emailOptOuts',

@@ -12,7 +12,7 @@ import type { FunctionDependencies } from '../dependencies';
 const PAGE_SIZE = 500;
 const DELETED_EDITOR_ID = 'deleted-account';
 
-type UserField = 'documentId' | 'userId' | 'ownerId' | 'updatedBy';
+type UserField = 'documentId' | 'userId' | 'ownerId' | 'updatedBy' | null;
 
 /** Where each collection holds a user's id. A new collection does not compile until it is listed. */
 const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECTIONS], UserField> =
@@ -37,6 +37,8 @@ const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECT
     safetyFeatures: 'updatedBy',
     featureImports: 'updatedBy',
     areaBoundaries: 'updatedBy',
+    streetClosures: 'updatedBy',
+    walkerReports: null,
   };
 
 /** `writeDocument` must make its document stop matching `query`. */
@@ -79,7 +81,7 @@ export async function eraseUserData(
     const collection = firestore.collection(name);
     if (field === 'documentId') {
       await collection.doc(userId).delete();
-    } else {
+    } else if (field !== null) {
       // The partnership owns what an editor wrote, so it stays.
       await drainQuery(collection.where(field, '==', userId), (batch, reference) =>
         field === 'updatedBy'

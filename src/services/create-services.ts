@@ -11,6 +11,7 @@ import { createContactRepository } from '@/services/contacts/contact-repository'
 import { createEditorRepository } from '@/services/editor/editor-repository';
 import { createSafeSpaceDirectory } from '@/services/help/safe-space-directory';
 import { createLocationRepository } from '@/services/location/location-repository';
+import { createClosureRepository } from '@/services/map/closure-repository';
 import { createFeatureRepository } from '@/services/map/feature-repository';
 import { createRouteProvider } from '@/services/route/route-provider';
 import { createPlaceSearch } from '@/services/search/place-search';
@@ -42,6 +43,11 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
     reconnectFirestore,
     auth: createAuthService(firebase.auth),
     checks: createCheckRepository(firestore),
+    closures: createClosureRepository(
+      firestore,
+      firebase.firestoreLite,
+      () => firebase.auth.currentUser?.uid,
+    ),
     contacts: createContactRepository(firestore),
     crashReporter: createCrashReporter(`${firebase.functionsUrl}/reportCrash`, device),
     editor: createEditorRepository(firebase.firestoreLite, () => firebase.auth.currentUser?.uid),

@@ -6,6 +6,7 @@ import { createServerClock } from '@/services/server-clock';
 import { bundledTown } from '../../bundled-town';
 import { FakeAuthService } from '../../dev/fakes/fake-auth-service';
 import { FakeCheckRepository } from '../../dev/fakes/fake-check-repository';
+import { FakeClosureRepository } from '../../dev/fakes/fake-closure-repository';
 import { FakeContactRepository } from '../../dev/fakes/fake-contact-repository';
 import { FakeCrashReporter } from '../../dev/fakes/fake-crash-reporter';
 import { createFakeDevice } from '../../dev/fakes/fake-device';
@@ -39,6 +40,7 @@ export function createFakeServices(user: User, storedItems: Iterable<[string, st
       hasEditorClaim: user.role === 'editor',
     }),
     checks: new FakeCheckRepository(),
+    closures: new FakeClosureRepository(),
     contacts: new FakeContactRepository(),
     crashReporter: new FakeCrashReporter(),
     editor: new FakeEditorRepository(),
