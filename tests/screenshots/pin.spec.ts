@@ -30,7 +30,7 @@ test('set-up and switching off', async ({ openApp }) => {
   await clickButton(page, 'Add a duress PIN');
   await typePin(page, DURESS_PIN);
   await typePin(page, REAL_PIN);
-  await captureWhenShown(page, 'Practice: you’re being forced', 'pin-practice');
+  await captureWhenShown(page, 'Try your duress PIN', 'pin-practice');
   await typePin(page, DURESS_PIN);
   await clickButton(page, 'Switch off');
   await captureWhenShown(page, 'Switch off your PIN?', 'pin-switch-off');

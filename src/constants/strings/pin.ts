@@ -77,10 +77,10 @@ export const PIN_STRINGS = {
     steps: {
       pin: { title: 'Choose a PIN', subtitle: 'Not the one that unlocks your phone' },
       duress_pin: { title: 'Choose a duress PIN', subtitle: 'One you’ll remember when frightened' },
-      pin_practice: { title: 'Practice: you’re safe', subtitle: 'Enter your PIN' },
+      pin_practice: { title: 'Try your PIN', subtitle: 'As you would when you’re safe' },
       duress_practice: {
-        title: 'Practice: you’re being forced',
-        subtitle: 'Enter your duress PIN. Nothing is sent.',
+        title: 'Try your duress PIN',
+        subtitle: 'It’s a practice, so nothing is sent',
       },
     },
     sameAsPin: 'That’s your PIN. Choose a different one.',

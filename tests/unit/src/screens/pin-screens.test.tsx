@@ -83,6 +83,19 @@ it('asks for the PIN before it extends a check', async () => {
   expect(screen.getByText('to extend the check')).toBeVisible();
 });
 
+it('asks for the PIN before it changes sharing during a check', async () => {
+  const app = await renderApp(
+    buildPinOptions(({ checks }) => checks.recentChecks.emit([buildCheck()])),
+  );
+  await openScreen('Tabs', { screen: 'Contacts' });
+  await updateApp(() =>
+    fireEvent(screen.getByRole('switch', { name: /Mum/ }), 'valueChange', false),
+  );
+
+  expect(screen.getByText('to change who sees you')).toBeVisible();
+  expect(app.services.functions.calls.map(({ name }) => name)).not.toContain('setContactSharing');
+});
+
 describe('the hidden screen', () => {
   beforeEach(async () => {
     await renderActiveSos();
