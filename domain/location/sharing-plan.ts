@@ -5,6 +5,8 @@ export interface SharingInputs {
   isSosInProgress: boolean;
   isCheckInProgress: boolean;
   isFollowingRoute: boolean;
+  /** Followers are waiting to hear of the end, which only a fix retries on a locked phone. */
+  isWalkEndUnsent: boolean;
   /** A contact may watch the walker. */
   hasWatchers: boolean;
   /** False when the server takes the account's position from another phone. */
@@ -47,7 +49,7 @@ function selectContext(inputs: SharingInputs): PingContext | null {
 function selectFixIntervalMs(inputs: SharingInputs, context: PingContext | null): number | null {
   if (!inputs.canLocate) return null;
   if (context === 'sos') return FIX_INTERVALS_MS.sos;
-  if (inputs.isFollowingRoute) return FIX_INTERVALS_MS.walk;
+  if (inputs.isFollowingRoute || inputs.isWalkEndUnsent) return FIX_INTERVALS_MS.walk;
   if (context === 'check') return FIX_INTERVALS_MS.check;
   return context === 'share' && inputs.canLocateInBackground ? FIX_INTERVALS_MS.share : null;
 }

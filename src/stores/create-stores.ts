@@ -7,6 +7,7 @@ import { createSharingStore } from '@/stores/location/sharing-store';
 import { createFeaturesStore } from '@/stores/map/features-store';
 import { startNotifications } from '@/stores/notifications/start-notifications';
 import { createPinStore } from '@/stores/pin/pin-store';
+import { createFollowedWalkStore } from '@/stores/route/followed-walk-store';
 import { createRouteSettingsStore } from '@/stores/route/route-settings-store';
 import { createWalkStore } from '@/stores/route/walk-store';
 import { createSavedPlacesStore } from '@/stores/search/saved-places-store';
@@ -24,8 +25,9 @@ export function createStores(services: Services) {
   const features = createFeaturesStore(services, core);
   const routeSettings = createRouteSettingsStore(services, core);
   const walk = createWalkStore(services, { ...core, check, features, routeSettings, sos });
+  const followedWalk = createFollowedWalkStore(services, { ...core, walk });
   const voice = createVoiceStore(services, { ...core, sos });
-  const sharing = createSharingStore(services, { ...core, check, pin, sos, walk });
+  const sharing = createSharingStore(services, { ...core, check, followedWalk, pin, sos, walk });
   const battery = createBatteryStore(services, { ...core, check });
   const permissionIntro = createPermissionIntroStore(services, core);
   startClockSync(services, { ...core, check, sos });
@@ -35,6 +37,7 @@ export function createStores(services: Services) {
     battery,
     check,
     features,
+    followedWalk,
     permissionIntro,
     pin,
     routeSettings,

@@ -40,7 +40,7 @@ export function ContactList() {
   return (
     <>
       <OfflineNotice message={CONTACT_STRINGS.offline} />
-      {!hasBackgroundLocation && contacts.some(({ canWatch }) => canWatch) && (
+      {!hasBackgroundLocation && contacts.some((link) => link.canWatch && link.shareLocation) && (
         <Notice
           tone="warning"
           title={paused}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Arrival } from '@domain/navigation/walk';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
+import { ArrivalMessageNotice } from '@/components/followers/ArrivalMessageNotice';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Stack } from '@/components/ui/Stack';
@@ -31,6 +32,7 @@ export function ArrivalSummary({ arrival }: { arrival: Arrival }) {
           </Text>
         </Stack>
       </Stack>
+      <ArrivalMessageNotice />
       <CheckTimePill />
       <Button label={COMMON_STRINGS.done} onPress={dismissArrival} />
     </>

@@ -14,12 +14,15 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
+import { FOLLOWER_STRINGS } from '@/constants/strings/followers';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
+import { useFollowers } from '@/hooks/followers/use-followers';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
 import { formatDistance } from '@/utils/format-distance';
+import { formatContactNames } from '@/utils/format-names';
 import { formatDuration } from '@/utils/format-time';
 
 interface WalkSummarySheetProps {
@@ -36,6 +39,11 @@ export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetP
   const cancelWalk = useAppStore('walk', (state) => state.cancel);
   const [isConfirming, setIsConfirming] = useState(false);
   const remainingMs = guidance.remainingDurationS * SECOND_MS;
+  const { chosenLinks, authorizeFollowers } = useFollowers();
+
+  async function endWalk() {
+    if (await authorizeFollowers([])) cancelWalk();
+  }
 
   return (
     <>
@@ -74,10 +82,14 @@ export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetP
       <ConfirmDialog
         isVisible={isConfirming}
         title={FOLLOWING_STRINGS.endDialog.title}
-        message={FOLLOWING_STRINGS.endDialog.message}
+        message={
+          chosenLinks.length > 0
+            ? FOLLOWER_STRINGS.describeEnding(formatContactNames(chosenLinks))
+            : FOLLOWING_STRINGS.endDialog.message
+        }
         confirmLabel={FOLLOWING_STRINGS.endWalk}
         cancelLabel={FOLLOWING_STRINGS.endDialog.cancel}
-        onConfirm={cancelWalk}
+        onConfirm={endWalk}
         onCancel={() => setIsConfirming(false)}
       />
     </>

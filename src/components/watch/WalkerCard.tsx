@@ -16,9 +16,11 @@ import { RADIUS } from '@/constants/theme';
 import { useNow } from '@/hooks/ui/use-now';
 import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
 import { useLiveLocation } from '@/hooks/watch/use-live-location';
+import { useWatchedWalk } from '@/hooks/watch/use-watched-walk';
 
 import { LocationAge } from './LocationAge';
 import { SosSummaryBanner } from './SosSummaryBanner';
+import { WalkEndNotice } from './WalkEndNotice';
 import { WalkerMap } from './WalkerMap';
 
 const SUBTITLE_BY_STATUS = {
@@ -33,6 +35,8 @@ export function WalkerCard({ link }: { link: ContactLink }) {
   const live = useLiveLocation(link);
   const isStale = useIsLocationStale(live.location);
   const sos = selectCurrentSos(link, useNow(MINUTE_MS));
+  const watchedWalk = useWatchedWalk(link);
+  const walk = sos?.state === 'active' ? null : watchedWalk;
   const openWalker = () => navigation.navigate('WatchWalker', { contactLinkId: link.id });
 
   return (
@@ -43,7 +47,7 @@ export function WalkerCard({ link }: { link: ContactLink }) {
       <ListRow
         isPadded={false}
         leading={<Avatar name={link.ownerName} />}
-        title={link.ownerName}
+        title={walk?.state === 'active' ? walk.title : link.ownerName}
         titleAccessory={
           live.status === 'located' && (
             <Badge
@@ -61,6 +65,7 @@ export function WalkerCard({ link }: { link: ContactLink }) {
         }
         onPress={openWalker}
       />
+      {walk && <WalkEndNotice walk={walk} />}
       {live.location && (
         <View style={styles.map}>
           <WalkerMap link={link} location={live.location} isInteractive={false} />

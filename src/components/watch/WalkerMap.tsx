@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useRef } from 'react';
 
-import type { Coordinates } from '@domain/geometry/coordinates';
+import { calculateBounds, type Coordinates, expandBounds } from '@domain/geometry/coordinates';
 import { decodePolyline } from '@domain/geometry/polyline';
 import { hasRealActiveSos } from '@domain/location/watch-status';
 import type { ContactLink } from '@domain/schemas/contact';
 import type { LiveLocation } from '@domain/schemas/location';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
+import { buildDestinationMarker } from '@/components/route/route-markers';
 import { getAvatarColor } from '@/components/ui/Avatar';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
@@ -14,6 +15,7 @@ import type { MapHandle, MapLine, MapPosition, MapViewProps } from '@/types/map'
 import { formatInitial } from '@/utils/format-names';
 
 const WALKER_ZOOM = 16.5;
+const ROUTE_MARGIN_M = 40;
 const VISIBLE_FEATURE_TYPES = ['light', 'guardian', 'safe_space'] as const;
 
 interface WalkerMapProps extends Pick<MapViewProps, 'padding' | 'isInteractive' | 'onUserPan'> {
@@ -21,7 +23,7 @@ interface WalkerMapProps extends Pick<MapViewProps, 'padding' | 'isInteractive' 
   location: LiveLocation;
   /** The positions since the SOS began. */
   trail?: readonly Coordinates[];
-  /** Keeps the camera on the walker. */
+  /** Keeps the camera on the walker, and on the whole route of a followed walk. */
   isFollowing?: boolean;
 }
 
@@ -61,9 +63,24 @@ export function WalkerMap({
     [lat, lon, routeLines, trail],
   );
 
+  const { destination, destinationLabel } = link.walk ?? {};
+  const markers = useMemo(
+    () =>
+      destination && destinationLabel
+        ? [buildDestinationMarker({ ...destination, label: destinationLabel })]
+        : [],
+    [destination, destinationLabel],
+  );
+
   useEffect(() => {
-    if (isFollowing) mapRef.current?.moveCamera({ centre: { lat, lon }, zoom: WALKER_ZOOM });
-  }, [isFollowing, lat, lon, mapProps.padding]);
+    if (!isFollowing) return;
+    const centre = { lat, lon };
+    if (!destination || liveTone === 'sos')
+      return mapRef.current?.moveCamera({ centre, zoom: WALKER_ZOOM });
+    const routePoints = routeLines.flatMap(({ points }) => points);
+    const bounds = calculateBounds([centre, destination, ...routePoints]);
+    mapRef.current?.fitBounds(expandBounds(bounds, ROUTE_MARGIN_M));
+  }, [destination, isFollowing, lat, liveTone, lon, mapProps.padding, routeLines]);
 
   return (
     <FeatureMap
@@ -73,6 +90,7 @@ export function WalkerMap({
       featureTypes={VISIBLE_FEATURE_TYPES}
       position={position}
       lines={lines}
+      extraMarkers={markers}
       {...mapProps}
     />
   );

@@ -21,13 +21,16 @@ import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/ui/use-now';
 import { useServices } from '@/hooks/use-app-context';
 import { useLiveLocation } from '@/hooks/watch/use-live-location';
+import { useWatchedWalk } from '@/hooks/watch/use-watched-walk';
 
 import { EarlierSosNotice } from './EarlierSosNotice';
 import { PoliceCard } from './PoliceCard';
 import { useAlertReceipt } from './use-alert-receipt';
 import { useSosDetails } from './use-sos-details';
+import { WalkEndNotice } from './WalkEndNotice';
 import { WalkerMap } from './WalkerMap';
 import { WalkerPosition } from './WalkerPosition';
+import { WalkEstimate } from './WalkEstimate';
 import { WatchActions } from './WatchActions';
 import { WatchSosActions } from './WatchSosActions';
 import { WatchSosHeader } from './WatchSosHeader';
@@ -43,6 +46,10 @@ export function WatchView({ link }: { link: ContactLink }) {
   const sos = recentSos && isSosCurrent(recentSos, live.location) ? recentSos : null;
   const { details, isOtherContactOnTheWay } = useSosDetails(link);
   const isSosActive = sos?.state === 'active';
+  const watchedWalk = useWatchedWalk(link);
+  // An arrival must not be read as the end of an SOS.
+  const walk = isSosActive ? null : watchedWalk;
+  const title = walk?.state === 'active' ? walk.title : link.ownerName;
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isFollowing, setIsFollowing] = useState(true);
   const padding = useMemo(() => ({ top: TOP_PADDING, bottom: sheetHeight }), [sheetHeight]);
@@ -75,9 +82,10 @@ export function WatchView({ link }: { link: ContactLink }) {
         </View>
       )}
       <Sheet
-        title={sos ? undefined : link.ownerName}
+        title={sos ? undefined : title}
         titleAccessory={
-          live.location?.routePolyline && (
+          live.location?.routePolyline &&
+          walk?.state !== 'active' && (
             <Badge tone="accent" icon="walk" label={WATCH_STRINGS.onRoute} />
           )
         }
@@ -89,7 +97,11 @@ export function WatchView({ link }: { link: ContactLink }) {
         {isSosActive && sos.isDuress && (
           <Notice tone="danger" {...buildDuressWarning(link.ownerName, emergencyNumber)} />
         )}
+        {walk && <WalkEndNotice walk={walk} />}
         <WalkerPosition link={link} live={live} />
+        {walk?.destination && live.location && (
+          <WalkEstimate location={live.location} destination={walk.destination} />
+        )}
         {isSosActive && sos.note && (
           <Card variant="muted" style={styles.note}>
             <Icon name="note-text-outline" color="textSecondary" />

@@ -7,6 +7,7 @@ import { findCandidateIndex, getRoutePriority, type RoutePriority } from '@domai
 import type { RouteCandidate } from '@domain/schemas/route';
 
 import { ArrivalCheckSwitch } from '@/components/check/ArrivalCheckSwitch';
+import { FollowerPicker } from '@/components/followers/FollowerPicker';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { ActiveSosNotice } from '@/components/route/ActiveSosNotice';
 import { DestinationNotices } from '@/components/route/DestinationNotices';
@@ -22,6 +23,8 @@ import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
 import { SPACING } from '@/constants/theme';
 import { useArrivalCheck } from '@/hooks/check/use-arrival-check';
+import { useFollowerChoice } from '@/hooks/followers/use-follower-choice';
+import { useFollowers } from '@/hooks/followers/use-followers';
 import { useRouteOptions } from '@/hooks/route/use-route-options';
 import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
@@ -59,6 +62,8 @@ function RoutePlanner({ params }: { params: RouteParams }) {
   const route = options?.candidates[chosenIndex];
   const startWalk = useAppStore('walk', (state) => state.start);
   const arrivalCheck = useArrivalCheck();
+  const followerChoice = useFollowerChoice();
+  const { authorizeFollowers, followedWalk } = useFollowers();
   const sheetRef = useRef<SheetHandle>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
   // With the map's own margin, this keeps the line below the top bar. A pin may reach up into it.
@@ -67,15 +72,19 @@ function RoutePlanner({ params }: { params: RouteParams }) {
 
   const starting = useAction(async () => {
     if (!request || !options || !route) return;
+    const { followerLinkIds } = followerChoice;
+    if (!(await authorizeFollowers(followerLinkIds))) return;
     const walk = { destinationLabel: destination.label, durationS: route.durationS };
     if (!(await arrivalCheck.startIfEnabled(walk))) return;
     const { isSafeSpace, preferences } = request;
     const offer = { ...options, plannedFrom: params.origin ? null : request.origin };
     startWalk({ destination, isSafeSpace, preferences }, offer, chosenIndex);
+    followedWalk.setFollowers(followerLinkIds);
   });
 
   const footer = options && (
     <>
+      <FollowerPicker choice={followerChoice} />
       {/* A route with no plan means that the server is unreachable, or that an SOS is active. */}
       {(options.planId || arrivalCheck.isEnabled) && (
         <ArrivalCheckSwitch arrivalCheck={arrivalCheck} />

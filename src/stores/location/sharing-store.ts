@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isFollowingWalk } from '@domain/followed-walk/walk-transitions';
 import { calculateSharingPlan, type SharingInputs } from '@domain/location/sharing-plan';
 import type { PingContext } from '@domain/schemas/location';
 
@@ -12,6 +13,11 @@ import type { CheckStore } from '@/stores/check/check-store';
 import type { CoreStores } from '@/stores/core-stores';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 import type { PinStore } from '@/stores/pin/pin-store';
+import {
+  type FollowedWalkStore,
+  selectHasConfirmedFollower,
+  selectIsEndUnsent,
+} from '@/stores/route/followed-walk-store';
 import type { WalkStore } from '@/stores/route/walk-store';
 import type { SosStore } from '@/stores/sos/sos-store';
 
@@ -36,7 +42,13 @@ export type SharingStore = StoreApi<SharingState>;
 /** Carries out `calculateSharingPlan` whenever one of its inputs, or the position, changes. */
 export function createSharingStore(
   services: Services,
-  stores: CoreStores & { check: CheckStore; pin: PinStore; sos: SosStore; walk: WalkStore },
+  stores: CoreStores & {
+    check: CheckStore;
+    followedWalk: FollowedWalkStore;
+    pin: PinStore;
+    sos: SosStore;
+    walk: WalkStore;
+  },
 ): SharingStore {
   const { check, contacts, deviceStatus, permissions, position, session, sos, walk } = stores;
   const setFixInterval = createBackgroundUpdates(services, deviceStatus);
@@ -57,11 +69,17 @@ export function createSharingStore(
   }));
 
   function readInputs(): SharingInputs {
+    const followedWalk = stores.followedWalk.getState();
+    // A follower's link keeps `canWatch` until the server learns that the walk has ended.
+    const hasOtherWatcher = (contacts.getState().contacts ?? []).some(
+      (link) => link.canWatch && (link.shareLocation || !isFollowingWalk(link)),
+    );
     return {
       isSosInProgress: sos.getState().needsTracking,
       isCheckInProgress: check.getState().isInProgress,
       isFollowingRoute: walk.getState().routePolyline !== null,
-      hasWatchers: contacts.getState().contacts?.some((link) => link.canWatch) ?? false,
+      hasWatchers: hasOtherWatcher || selectHasConfirmedFollower(followedWalk),
+      isWalkEndUnsent: selectIsEndUnsent(followedWalk, services.serverClock.now()),
       isPublishingDevice: !selectIsOtherPhonePublishing(session.getState()),
       canLocate: canLocate(permissions.getState()),
       canLocateInBackground: canLocateInBackground(permissions.getState()),
@@ -107,5 +125,6 @@ export function createSharingStore(
 
   for (const source of [check, contacts, deviceStatus, permissions, position, session, sos, walk])
     source.subscribe(updateSharing);
+  stores.followedWalk.subscribe(updateSharing);
   return store;
 }

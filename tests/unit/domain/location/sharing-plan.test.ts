@@ -4,6 +4,7 @@ const IDLE_INPUTS = {
   isSosInProgress: false,
   isCheckInProgress: false,
   isFollowingRoute: false,
+  isWalkEndUnsent: false,
   hasWatchers: false,
   isPublishingDevice: true,
   canLocate: true,
