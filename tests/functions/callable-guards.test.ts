@@ -19,6 +19,10 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
   confirmCheck: check,
   cancelCheck: check,
   extendCheck: { ...check, extensionId: 'extension-1' },
+  moveCheckDeadline: {
+    ...check,
+    move: { sequence: 1, plannedDueAt: 1, promptDueAt: null, note: null },
+  },
   getServerTime: {},
   claimLocationDevice: { deviceId: 'phone-1', reason: 'app_opened' },
   addContact: { ...contact, requestId: 'request-1' },
@@ -55,7 +59,6 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
     followerLinkIds: ['link-1'],
     expectedArrivalAt: 0,
     end: { state: 'arrived', endedAt: 0 },
-    deviceId: null,
   },
   getSosDetails: link,
   sendTestAlert: link,

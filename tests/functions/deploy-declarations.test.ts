@@ -22,6 +22,7 @@ it('declares the SMTP secret on exactly the functions that can send e-mail', () 
     'pages',
     'processDueWork',
     'processOverdueWork',
+    'reportDuress',
     'resendInvitation',
     'resolveSos',
     'sendLocationMessage',

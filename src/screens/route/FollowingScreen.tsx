@@ -6,6 +6,8 @@ import type { ActiveWalk } from '@domain/navigation/walk';
 import { getWalkGuidance, isNearEnd } from '@domain/navigation/walk-guidance';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
+import { LowBatteryNotice } from '@/components/check/LowBatteryNotice';
+import { FollowerChips } from '@/components/followers/FollowerChips';
 import { ActiveSosNotice } from '@/components/route/ActiveSosNotice';
 import { ClosureNotice } from '@/components/route/ClosureNotice';
 import { DiversionNotice } from '@/components/route/DiversionNotice';
@@ -77,6 +79,7 @@ function Directions({ walk }: { walk: ActiveWalk }) {
       >
         <TurnBanner walk={walk} guidance={guidance} />
         <ActiveSosNotice />
+        <LowBatteryNotice isFloating />
         {walk.closure && (
           <ClosureNotice isFloating closure={walk.closure} destination={walk.destination} />
         )}
@@ -93,6 +96,7 @@ function Directions({ walk }: { walk: ActiveWalk }) {
               onPress={() => setIsCameraFollowing(true)}
             />
           )}
+          <FollowerChips />
           <CheckTimePill />
           {canConfirmArrival && (
             <Button
