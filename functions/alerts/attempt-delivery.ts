@@ -2,14 +2,14 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { isDue } from '@domain/due-time';
 import { COLLECTIONS } from '@domain/schemas/collections';
-import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
+import type { ContactLink } from '@domain/schemas/contact';
 import {
   type DeliveryRecord,
   deliveryRecordSchema,
   type SosRecord,
   sosRecordSchema,
 } from '@domain/schemas/sos-record';
-import { type User, userSchema } from '@domain/schemas/user';
+import type { User } from '@domain/schemas/user';
 import { applyOutcome } from '@domain/sos/delivery-transitions';
 import { applyFix, isPractice } from '@domain/sos/event-transitions';
 import { needsReminder } from '@domain/sos/reminders';
@@ -17,8 +17,8 @@ import { needsReminder } from '@domain/sos/reminders';
 import { logCrash } from '../common/crash-log';
 import { parseDocument } from '../common/documents';
 import { updateEmailProblem } from '../common/email-problem';
-import { getLinkReference, getUserReference } from '../common/references';
-import { getSosReference, readLiveFix, readRealSosId, readSos } from '../common/sos-documents';
+import { readLink, readUser } from '../common/references';
+import { getSosReference, readLiveFix, readRealSos, readSos } from '../common/sos-documents';
 import type { Transaction } from '../common/transaction';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { buildAlertEmail } from '../emails/alert-email';
@@ -48,7 +48,7 @@ async function readIsObsolete(
 ): Promise<boolean> {
   if (link.status === 'removed' || link.emailProblem === 'stopped') return true;
   // A late "resolved" would say that the walker is safe during their next SOS.
-  if (delivery.kind === 'resolved') return (await readRealSosId(firestore, event.userId)) !== null;
+  if (delivery.kind === 'resolved') return (await readRealSos(firestore, event.userId)) !== null;
   if (event.state !== 'active') return true;
   if (delivery.reminderCount === 0) return false;
   return !needsReminder(delivery, link, await readDeliveries(firestore, event.id));
@@ -59,13 +59,11 @@ async function readMessage(
   firestore: Firestore,
   delivery: DeliveryRecord,
 ): Promise<Message | null> {
-  const [walkerSnapshot, linkSnapshot, eventSnapshot] = await Promise.all([
-    getUserReference(firestore, delivery.userId).get(),
-    getLinkReference(firestore, delivery.contactLinkId).get(),
+  const [walker, link, eventSnapshot] = await Promise.all([
+    readUser(firestore, delivery.userId),
+    readLink(firestore, delivery.contactLinkId),
     getSosReference(firestore, delivery.sosId).get(),
   ]);
-  const walker = parseDocument(userSchema, walkerSnapshot);
-  const link = parseDocument(contactLinkSchema, linkSnapshot);
   const event = parseDocument(sosRecordSchema, eventSnapshot);
   if (!walker || !event || !link) return null;
   if (await readIsObsolete(firestore, { delivery, link, event })) return null;

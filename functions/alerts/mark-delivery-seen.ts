@@ -5,7 +5,7 @@ import { applySeen } from '@domain/sos/delivery-transitions';
 
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
-import { getLinkReference } from '../common/references';
+import { getLinkReference, readLink } from '../common/references';
 import { runTransaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { getDeliveryReference, writeDelivery } from './delivery-documents';
@@ -48,10 +48,7 @@ export const markAlertSeen: CallableHandler<'markAlertSeen'> = async (
   { user },
   { contactLinkId, sosId, isOnMyWay },
 ) => {
-  const link = parseDocument(
-    contactLinkSchema,
-    await getLinkReference(dependencies.firestore, contactLinkId).get(),
-  );
+  const link = await readLink(dependencies.firestore, contactLinkId);
   if (link?.status !== 'accepted' || link.contactUserId !== user.id) {
     throw new RefusalError(
       'permission_denied',

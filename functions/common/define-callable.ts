@@ -15,12 +15,11 @@ import {
   FUNCTIONS_REGION,
   getCallableContract,
 } from '@domain/schemas/callables';
-import { type User, userSchema } from '@domain/schemas/user';
+import type { User } from '@domain/schemas/user';
 
 import type { FunctionDependencies } from '../dependencies';
 import { logCrash } from './crash-log';
-import { parseDocument } from './documents';
-import { getUserReference } from './references';
+import { readUser } from './references';
 
 export interface Caller {
   user: User;
@@ -91,7 +90,7 @@ export function defineCallable<Name extends CallableName>(
     token,
     request,
   ) => {
-    const user = parseDocument(userSchema, await getUserReference(firestore, token.uid).get());
+    const user = await readUser(firestore, token.uid);
     if (!user) throw new RefusalError('profile_missing', `users/${token.uid} does not exist`);
     return handleRequest(dependencies, { user, token }, request);
   };

@@ -1,6 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
+import { contactLinkSchema } from '@domain/schemas/contact';
+import { userSchema } from '@domain/schemas/user';
+
+import { parseDocument } from './documents';
 
 export function getUserReference(firestore: Firestore, userId: string) {
   return firestore.collection(COLLECTIONS.users).doc(userId);
@@ -8,4 +12,12 @@ export function getUserReference(firestore: Firestore, userId: string) {
 
 export function getLinkReference(firestore: Firestore, contactLinkId: string) {
   return firestore.collection(COLLECTIONS.contactLinks).doc(contactLinkId);
+}
+
+export async function readUser(firestore: Firestore, userId: string) {
+  return parseDocument(userSchema, await getUserReference(firestore, userId).get());
+}
+
+export async function readLink(firestore: Firestore, contactLinkId: string) {
+  return parseDocument(contactLinkSchema, await getLinkReference(firestore, contactLinkId).get());
 }

@@ -4,7 +4,6 @@ import { limitFixTime } from '@domain/location/fix-time';
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type LocationFix, locationFixSchema } from '@domain/schemas/location';
-import { sosEventSchema } from '@domain/schemas/sos';
 import { joinedTriggerSchema, type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { isPractice } from '@domain/sos/event-transitions';
 
@@ -71,14 +70,14 @@ export async function readActiveSos(
   return openEvents.find(({ state }) => state === 'active') ?? null;
 }
 
-/** Returns the id of the user's active SOS, or null when there is none or it is a practice. */
-export async function readRealSosId(firestore: Firestore, userId: string): Promise<string | null> {
+/** Returns the user's active SOS, or null when there is none or it is a practice. */
+export async function readRealSos(firestore: Firestore, userId: string): Promise<SosRecord | null> {
   const snapshot = await firestore
     .collection(COLLECTIONS.sosEvents)
     .where('userId', '==', userId)
     .where('state', '==', 'active')
     .get();
-  return parseDocuments(sosEventSchema, snapshot).find((event) => !isPractice(event))?.id ?? null;
+  return parseDocuments(sosRecordSchema, snapshot).find((event) => !isPractice(event)) ?? null;
 }
 
 /**

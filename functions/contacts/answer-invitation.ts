@@ -4,8 +4,9 @@ import { RefusalError } from '@domain/refusal';
 import type { ContactLink } from '@domain/schemas/contact';
 
 import type { CallableHandler } from '../common/define-callable';
+import { readLink } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
-import { createLinkNotFoundError, readLink, runLinkTransaction } from './link-documents';
+import { createLinkNotFoundError, runLinkTransaction } from './link-documents';
 
 export function getVerifiedEmail(token: DecodedIdToken): string | null {
   return token.email_verified && token.email ? token.email.toLowerCase() : null;
@@ -40,7 +41,7 @@ export const answerInvitation: CallableHandler<'answerInvitation'> = async (
   if (!email) {
     throw new RefusalError('email_not_verified', 'answerInvitation requires a verified e-mail');
   }
-  const link = await readLink(dependencies, contactLinkId);
+  const link = await readLink(dependencies.firestore, contactLinkId);
   if (link?.email !== email) throw createLinkNotFoundError(contactLinkId);
 
   const status = await recordAnswer(dependencies, link, { isAccepted, contactUserId: user.id });
@@ -55,7 +56,7 @@ export const stopFollowing: CallableHandler<'stopFollowing'> = async (
   { user, token },
   { contactLinkId },
 ) => {
-  const link = await readLink(dependencies, contactLinkId);
+  const link = await readLink(dependencies.firestore, contactLinkId);
   // After a lost response, the link is declined and no longer names the caller's id.
   if (link?.status === 'declined' && link.email === getVerifiedEmail(token)) return {};
   if (link?.contactUserId !== user.id) throw createLinkNotFoundError(contactLinkId);

@@ -30,10 +30,6 @@ export function createLinkNotFoundError(contactLinkId: string): RefusalError {
   return new RefusalError('not_found', `The caller has no contact link ${contactLinkId}`);
 }
 
-export async function readLink({ firestore }: FunctionDependencies, contactLinkId: string) {
-  return parseDocument(contactLinkSchema, await getLinkReference(firestore, contactLinkId).get());
-}
-
 /**
  * Runs `changeLinks` in a transaction, and then recomputes access from the changed links. Every
  * such transaction holds the user's lock, so concurrent calls cannot pass a limit or add a duplicate.

@@ -12,7 +12,7 @@ import { attemptDelivery } from '../alerts/attempt-delivery';
 import { queueAlertForNewLink } from '../alerts/delivery-documents';
 import { readDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
-import { getLinkReference } from '../common/references';
+import { getLinkReference, readLink } from '../common/references';
 import type { Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { deleteLinkTokens } from '../emails/link-tokens';
@@ -20,7 +20,6 @@ import { readIsOptedOut } from './email-opt-out';
 import {
   createLinkNotFoundError,
   type LinkTransaction,
-  readLink,
   runLinkTransaction,
 } from './link-documents';
 import { processOutgoingMessage, queueInvitation } from './outgoing-messages';
@@ -195,7 +194,7 @@ export const removeContact: CallableHandler<'removeContact'> = async (
   { user },
   { contactLinkId },
 ) => {
-  const link = await readLink(dependencies, contactLinkId);
+  const link = await readLink(dependencies.firestore, contactLinkId);
   if (link?.ownerId !== user.id) throw createLinkNotFoundError(contactLinkId);
   await runLinkTransaction(dependencies, user.id, (context) => {
     // After a lost response, the link has been removed already.

@@ -5,13 +5,12 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
 import { idSchema, timestampSchema } from '@domain/schemas/fields';
 import { type WalkSummary, walkSummarySchema } from '@domain/schemas/followed-walk';
-import { userSchema } from '@domain/schemas/user';
 import { MAX_TIMED_OUT_COUNT, type SendOutcome } from '@domain/sos/send-outcome';
 import { DAY_MS, MINUTE_MS } from '@domain/time';
 
 import { encodeDocument, parseDocument } from '../common/documents';
 import { updateEmailProblem } from '../common/email-problem';
-import { getLinkReference, getUserReference } from '../common/references';
+import { getLinkReference, readLink, readUser } from '../common/references';
 import type { Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { buildInvitationEmail } from '../emails/invitation-email';
@@ -100,12 +99,10 @@ async function sendMessage(
 ): Promise<'sent' | 'dropped'> {
   const { firestore, emailChannel } = dependencies;
   const { userId, walk, expiresAt } = message;
-  const [walkerSnapshot, linkSnapshot] = await Promise.all([
-    getUserReference(firestore, userId).get(),
-    getLinkReference(firestore, walk?.contactLinkId ?? id).get(),
+  const [walker, link] = await Promise.all([
+    readUser(firestore, userId),
+    readLink(firestore, walk?.contactLinkId ?? id),
   ]);
-  const walker = parseDocument(userSchema, walkerSnapshot);
-  const link = parseDocument(contactLinkSchema, linkSnapshot);
   if (!walker || !link || !shouldSend(link, message)) return 'dropped';
   const email = walk
     ? await buildWalkEmail(dependencies, walker, link, walk)

@@ -3,12 +3,12 @@ import { createHash, randomBytes } from 'node:crypto';
 import { z } from 'zod';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
-import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
+import type { ContactLink } from '@domain/schemas/contact';
 import { idSchema, timestampSchema } from '@domain/schemas/fields';
-import { type User, userSchema } from '@domain/schemas/user';
+import type { User } from '@domain/schemas/user';
 
 import { encodeDocument, parseDocument } from '../common/documents';
-import { getLinkReference, getUserReference } from '../common/references';
+import { readLink, readUser } from '../common/references';
 import type { FunctionDependencies } from '../dependencies';
 
 const TOKEN_BYTE_COUNT = 20;
@@ -88,12 +88,10 @@ export async function readTokenGrant(
   const stored = parseDocument(linkTokenSchema, await getTokenReference(dependencies, token).get());
   if (!stored) return null;
 
-  const [walkerSnapshot, linkSnapshot] = await Promise.all([
-    getUserReference(firestore, stored.userId).get(),
-    getLinkReference(firestore, stored.contactLinkId).get(),
+  const [walker, link] = await Promise.all([
+    readUser(firestore, stored.userId),
+    readLink(firestore, stored.contactLinkId),
   ]);
-  const walker = parseDocument(userSchema, walkerSnapshot);
-  const link = parseDocument(contactLinkSchema, linkSnapshot);
   if (!walker || !link || link.status === 'removed') return null;
   return { walker, link, token: stored };
 }

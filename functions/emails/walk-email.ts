@@ -5,7 +5,7 @@ import type { ContactLink } from '@domain/schemas/contact';
 import type { WalkSummary } from '@domain/schemas/followed-walk';
 import type { User } from '@domain/schemas/user';
 
-import { readRealSosId } from '../common/sos-documents';
+import { readRealSos } from '../common/sos-documents';
 import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { createPageUrl } from './link-tokens';
 import { type EmailBlock, renderEmail } from './render-email';
@@ -52,7 +52,7 @@ export async function buildWalkEmail(
   const footer = `You’re getting this because ${name} chose you to follow a walk.`;
 
   // An arrival, at a safe space for example, must not pass for the end of an SOS.
-  if (await readRealSosId(dependencies.firestore, walker.id)) {
+  if (await readRealSos(dependencies.firestore, walker.id)) {
     const url = await createPageUrl(dependencies, link, { walkId: walk.walkId });
     return renderEmail({
       to: link.email,

@@ -1,4 +1,3 @@
-import { logger } from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
 
 import type { Bounds } from '@domain/geometry/coordinates';
@@ -7,6 +6,7 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { type MapFeature, safetyFeatureSchema } from '@domain/schemas/feature';
 import { SECOND_MS } from '@domain/time';
 
+import { logCrash } from '../common/crash-log';
 import { parseDocuments } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
 
@@ -37,7 +37,7 @@ export async function readNearbyFeatures(
         getFeatureStatus(feature, clock.now(), town.config.timeZone).state !== 'closed',
     );
   } catch (error) {
-    logger.warn('Reading the features for the SOS page failed', error);
+    logCrash('readNearbyFeatures', error);
     return [];
   }
 }

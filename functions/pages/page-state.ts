@@ -6,10 +6,9 @@ import { isPractice } from '@domain/sos/event-transitions';
 import { DAY_MS } from '@domain/time';
 
 import { parseDocument, parseDocuments } from '../common/documents';
-import { getSosReference } from '../common/sos-documents';
+import { getSosReference, readRealSos } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
 import type { TokenGrant } from '../emails/link-tokens';
-import { readRealSos } from '../watch/sos-view';
 
 const LINK_LIFETIME_MS = 30 * DAY_MS;
 /** A link may have been forwarded, so it shows the position in a later SOS only for this long. */

@@ -1,11 +1,10 @@
 import { applyWalkCommand, isFollowingWalk } from '@domain/followed-walk/walk-transitions';
 import { RefusalError } from '@domain/refusal';
-import { contactLinkSchema } from '@domain/schemas/contact';
 import { followedWalkSchema } from '@domain/schemas/followed-walk';
 
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
-import { getLinkReference } from '../common/references';
+import { readLink } from '../common/references';
 import { createLinkNotFoundError, runLinkTransaction } from '../contacts/link-documents';
 import { processOutgoingMessage } from '../contacts/outgoing-messages';
 import { createPageUrl } from '../emails/link-tokens';
@@ -55,8 +54,7 @@ export const createWalkLink: CallableHandler<'createWalkLink'> = async (
   { user },
   { contactLinkId },
 ) => {
-  const snapshot = await getLinkReference(dependencies.firestore, contactLinkId).get();
-  const link = parseDocument(contactLinkSchema, snapshot);
+  const link = await readLink(dependencies.firestore, contactLinkId);
   if (link?.ownerId !== user.id || link.walk?.state !== 'active')
     throw createLinkNotFoundError(contactLinkId);
   return { url: await createPageUrl(dependencies, link, { walkId: link.walk.walkId }) };

@@ -5,15 +5,15 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import type { ContactLink } from '@domain/schemas/contact';
 import { type LiveLocation, liveLocationSchema } from '@domain/schemas/location';
 import { type AlertDelivery, alertDeliverySchema } from '@domain/schemas/sos';
-import { type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
+import type { SosRecord } from '@domain/schemas/sos-record';
 import type { SosDetails } from '@domain/schemas/watch';
 import { getEventFix } from '@domain/sos/event-transitions';
 
 import { getDeliveriesQuery } from '../alerts/delivery-documents';
-import { parseDocument, parseDocuments } from '../common/documents';
+import { parseDocuments } from '../common/documents';
 import { getLinkReference } from '../common/references';
 import { readSosDetails } from '../common/sos-details';
-import { getSosReference, readLiveFix, readRealSosId } from '../common/sos-documents';
+import { readLiveFix } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
 
 /** What one contact may see of a real, active SOS, on the page or in the app. */
@@ -23,14 +23,6 @@ export interface SosView {
   details: SosDetails | null;
   delivery: AlertDelivery | null;
   isOtherContactOnTheWay: boolean;
-}
-
-/** Returns the walker's active SOS, or null when there is none or it is a practice. */
-export async function readRealSos(firestore: Firestore, userId: string): Promise<SosRecord | null> {
-  const sosId = await readRealSosId(firestore, userId);
-  if (!sosId) return null;
-  const event = parseDocument(sosRecordSchema, await getSosReference(firestore, sosId).get());
-  return event?.state === 'active' ? event : null;
 }
 
 export async function readLiveLocation(

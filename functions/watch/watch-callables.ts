@@ -2,15 +2,14 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
-import { userSchema } from '@domain/schemas/user';
 
 import type { CallableHandler } from '../common/define-callable';
-import { parseDocument, parseDocuments } from '../common/documents';
-import { getLinkReference, getUserReference } from '../common/references';
-import { readRealSosId } from '../common/sos-documents';
+import { parseDocuments } from '../common/documents';
+import { readLink, readUser } from '../common/references';
+import { readRealSos } from '../common/sos-documents';
 import { createLinkNotFoundError } from '../contacts/link-documents';
 import { createPageUrl } from '../emails/link-tokens';
-import { readRealSos, readSosView } from './sos-view';
+import { readSosView } from './sos-view';
 import { sendTestEmail } from './test-alert';
 
 /** Returns the link of which `userId` is the accepted contact, or throws a RefusalError. */
@@ -19,10 +18,7 @@ async function readFollowedLink(
   userId: string,
   contactLinkId: string,
 ): Promise<ContactLink> {
-  const link = parseDocument(
-    contactLinkSchema,
-    await getLinkReference(firestore, contactLinkId).get(),
-  );
+  const link = await readLink(firestore, contactLinkId);
   if (link?.status !== 'accepted' || link.contactUserId !== userId)
     throw createLinkNotFoundError(contactLinkId);
   return link;
@@ -47,7 +43,7 @@ export const sendTestAlert: CallableHandler<'sendTestAlert'> = async (
 ) => {
   const { firestore } = dependencies;
   const link = await readFollowedLink(firestore, user.id, contactLinkId);
-  const walker = parseDocument(userSchema, await getUserReference(firestore, link.ownerId).get());
+  const walker = await readUser(firestore, link.ownerId);
   if (!walker) throw createLinkNotFoundError(contactLinkId);
   await sendTestEmail(dependencies, walker, link);
   return {};
@@ -58,8 +54,8 @@ export const createLiveLinks: CallableHandler<'createLiveLinks'> = async (
   { user },
 ) => {
   const { firestore } = dependencies;
-  const sosId = await readRealSosId(firestore, user.id);
-  if (!sosId) return { links: [] };
+  const event = await readRealSos(firestore, user.id);
+  if (!event) return { links: [] };
   const snapshot = await firestore
     .collection(COLLECTIONS.contactLinks)
     .where('ownerId', '==', user.id)
@@ -69,7 +65,7 @@ export const createLiveLinks: CallableHandler<'createLiveLinks'> = async (
   const links = await Promise.all(
     textableLinks.map(async (link) => ({
       contactLinkId: link.id,
-      url: await createPageUrl(dependencies, link, { sosId }),
+      url: await createPageUrl(dependencies, link, { sosId: event.id }),
     })),
   );
   return { links };
