@@ -9,6 +9,6 @@ export async function callFunction(url: string, data: unknown, idToken?: string)
     body: JSON.stringify({ data }),
   });
   const body = await response.text();
-  if (!response.ok) throw new Error(`POST ${url} answered ${response.status}: ${body}`);
+  if (!response.ok) throw new Error(`POST ${url} responded with ${response.status}: ${body}`);
   return body;
 }

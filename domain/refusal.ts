@@ -30,7 +30,7 @@ export const refusalReasonSchema = z.enum([
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;
 
 /**
- * A request that was understood and rejected, so a retry would get the same answer. It crosses the
+ * A request that was understood and rejected, so a retry would get the same response. It crosses the
  * network intact. `reason` selects the text for the user; `message` is for developers.
  */
 export class RefusalError extends Error {

@@ -19,7 +19,9 @@ export function createControlClient(address: StackAddress, sandboxId: string) {
       ...(body && { headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) }),
     });
     if (!response.ok) {
-      throw new Error(`${method} ${url} answered ${response.status}: ${await response.text()}`);
+      throw new Error(
+        `${method} ${url} responded with ${response.status}: ${await response.text()}`,
+      );
     }
     return sandboxSchema.parse(await response.json());
   }

@@ -16,7 +16,7 @@ export async function launchApp(address: StackAddress): Promise<void> {
   setInterval(() => {
     control.getSandbox().then(
       (sandbox) => phone.setClockOffset(sandbox.clockOffsetMs),
-      (error: unknown) => console.info('The control server did not answer', error),
+      (error: unknown) => console.info('The control server did not respond', error),
     );
   }, SECOND_MS);
 

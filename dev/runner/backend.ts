@@ -6,7 +6,7 @@ import { FUNCTION_WORKER_COUNT, startEmulators } from './emulators';
 import { forwardAuthEmails, startInbox } from './inbox';
 import { waitUntilReady } from './processes';
 
-/** Calls a callable without an ID token. Only a bundle that has loaded answers `UNAUTHENTICATED`. */
+/** Calls a callable without an ID token. Only a bundle that has loaded responds with `UNAUTHENTICATED`. */
 export async function probeFunctions(address: StackAddress) {
   const url = `${getFunctionsUrl(address, DEFAULT_SANDBOX_ID)}/createProfile`;
   await callFunction(url, {}).catch((error: unknown) => {
@@ -14,7 +14,7 @@ export async function probeFunctions(address: StackAddress) {
   });
 }
 
-/** Starts the emulators, the inbox and the control server, and resolves when the functions answer. */
+/** Starts the emulators, the inbox and the control server, and resolves when the functions respond. */
 export async function startBackend(address: StackAddress): Promise<void> {
   await buildDevFunctions(address);
   startControlServer(address);

@@ -9,7 +9,7 @@ const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
-/** Starts Metro for the Expo project in `projectDirectory`, and resolves when it answers. */
+/** Starts Metro for the Expo project in `projectDirectory`, and resolves when it responds. */
 export async function startMetro(address: StackAddress, projectDirectory: string, args: string[]) {
   const appUrl = getServerUrl(address, 'app');
   startServerProcess('expo', ['start', projectDirectory, `--port=${address.basePort}`, ...args], {

@@ -21,7 +21,7 @@ export function selectNewerCheck(
       ? incoming
       : current;
   }
-  // A check with no duration only records an answer that arrived before its start.
+  // A check with no duration only records a command that arrived before its start.
   if (incoming.durationMin === 0) return current;
   return !current || incoming.startedAt > current.startedAt ? incoming : current;
 }

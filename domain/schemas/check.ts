@@ -51,7 +51,7 @@ const checkRequestSchema = z.object({ checkId: idSchema });
 const checkResponseSchema = z.object({ check: securityCheckSchema });
 
 export const checkCallables = {
-  /** Answers with the check that is already running, if there is one, and changes nothing. */
+  /** Responds with the check that is already running, if there is one, and changes nothing. */
   startCheck: {
     request: checkRequestSchema.extend({
       deadline: z.union([

@@ -111,9 +111,9 @@ export const sosCallables = {
   startSos: { request: sosPressSchema, response: sosStatusSchema },
   /** Carries the whole press, so it works when `startSos` was lost. */
   activateSos: { request: sosPressSchema, response: sosStatusSchema },
-  /** Answers `active` when contacts have already been alerted. */
+  /** Responds with `active` when contacts have already been alerted. */
   cancelSos: { request: z.object({ sosId: idSchema }), response: sosStatusSchema },
-  /** Answers `active` with the newer `lastTriggerId` when another trigger has joined since. */
+  /** Responds with `active` with the newer `lastTriggerId` when another trigger has joined since. */
   resolveSos: {
     request: z.object({ sosId: idSchema, lastTriggerId: idSchema }),
     response: sosStatusSchema,

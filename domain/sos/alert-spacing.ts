@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { MINUTE_MS } from '../time';
 
-export const UNLIMITED_SOS_COUNT_PER_DAY = 5;
+const UNLIMITED_SOS_COUNT_PER_DAY = 5;
 /** Alert rounds of one SOS: the first alert, and each "Alert everyone again". */
 const UNLIMITED_ROUND_COUNT = 10;
 const FIRST_SPACING_MS = 5 * MINUTE_MS;

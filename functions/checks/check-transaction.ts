@@ -67,7 +67,7 @@ export async function runCheckTransaction(
   ) => SecurityCheck | Promise<SecurityCheck>,
 ): Promise<SecurityCheck> {
   const { firestore, clock } = dependencies;
-  // Taken once, so that a transaction that is retried does not make a timely answer late.
+  // Taken once, so that a transaction that is retried does not make a timely command late.
   const receivedAt = clock.now();
 
   const { check, sosChange, newDueAt } = await runTransaction<{

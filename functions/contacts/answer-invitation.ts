@@ -13,10 +13,10 @@ export function getVerifiedEmail(token: DecodedIdToken): string | null {
 }
 
 /**
- * Records the invited person's answer, and returns the link's new status. `contactUserId` is null
- * for an answer on the web page. A declined link stays declined until the walker invites again.
+ * Records the invited person's response, and returns the link's new status. `contactUserId` is null
+ * for a response on the web page. A declined link stays declined until the walker invites again.
  */
-export function recordAnswer(
+export function recordInvitationResponse(
   dependencies: FunctionDependencies,
   { id, ownerId }: ContactLink,
   { isAccepted, contactUserId }: { isAccepted: boolean; contactUserId: string | null },
@@ -44,7 +44,10 @@ export const answerInvitation: CallableHandler<'answerInvitation'> = async (
   const link = await readLink(dependencies.firestore, contactLinkId);
   if (link?.email !== email) throw createLinkNotFoundError(contactLinkId);
 
-  const status = await recordAnswer(dependencies, link, { isAccepted, contactUserId: user.id });
+  const status = await recordInvitationResponse(dependencies, link, {
+    isAccepted,
+    contactUserId: user.id,
+  });
   if (isAccepted && status === 'declined') {
     throw new RefusalError('not_found', `The invitation of link ${contactLinkId} was declined`);
   }
@@ -60,6 +63,6 @@ export const stopFollowing: CallableHandler<'stopFollowing'> = async (
   // After a lost response, the link is declined and no longer names the caller's id.
   if (link?.status === 'declined' && link.email === getVerifiedEmail(token)) return {};
   if (link?.contactUserId !== user.id) throw createLinkNotFoundError(contactLinkId);
-  await recordAnswer(dependencies, link, { isAccepted: false, contactUserId: null });
+  await recordInvitationResponse(dependencies, link, { isAccepted: false, contactUserId: null });
   return {};
 };

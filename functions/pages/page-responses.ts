@@ -4,7 +4,7 @@ import { RefusalError } from '@domain/refusal';
 
 import { markDeliverySeen } from '../alerts/mark-delivery-seen';
 import { getLinkReference } from '../common/references';
-import { recordAnswer } from '../contacts/answer-invitation';
+import { recordInvitationResponse } from '../contacts/answer-invitation';
 import { setEmailStopped } from '../contacts/email-opt-out';
 import type { FunctionDependencies } from '../dependencies';
 import type { TokenGrant } from '../emails/link-tokens';
@@ -79,10 +79,13 @@ export async function applyPageResponse(
   switch (request.response) {
     case 'accept':
       if (state.kind === 'expired') return OUTDATED;
-      await recordAnswer(dependencies, link, { isAccepted: true, contactUserId: null });
+      await recordInvitationResponse(dependencies, link, { isAccepted: true, contactUserId: null });
       return STORED;
     case 'decline':
-      await recordAnswer(dependencies, link, { isAccepted: false, contactUserId: null });
+      await recordInvitationResponse(dependencies, link, {
+        isAccepted: false,
+        contactUserId: null,
+      });
       return STORED;
     case 'stop_mail':
     case 'allow_mail':

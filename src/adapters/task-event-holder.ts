@@ -10,7 +10,7 @@ const FIRST_EVENT_HOLD_MS = 5 * MINUTE_MS;
  * On Android, expo-task-manager ties the JavaScript runtime to its unfinished events:
  *
  * - After a background launch it destroys the runtime 2 s after the last one, before the caches and
- *   subscriptions have answered. The first event is therefore held open.
+ *   subscriptions have responded. The first event is therefore held open.
  * - It runs timers while one is unfinished, but stops them for good once events have overlapped for
  *   10 minutes, as they do offline. An event that overlaps another therefore finishes at once.
  */

@@ -26,7 +26,7 @@ export type { Observer };
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 // Offline, the SDK reports its empty in-memory cache as a result, which must never replace stored
-// data. Those snapshots are skipped, and metadata changes signal that the server has answered.
+// data. Those snapshots are skipped, and metadata changes signal that the server has responded.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function parseSnapshot<Value>(schema: z.ZodType<Value>, snapshot: DocumentSnapshot): Value {

@@ -7,7 +7,7 @@ import { logFailure } from '@/utils/log-failure';
 export type PermissionName = 'location' | 'backgroundLocation' | 'notifications';
 
 export interface PermissionsState {
-  /** False until the system has first answered. */
+  /** False until the system has first responded. */
   isLoaded: boolean;
   location: LocationPermissions;
   notifications: PermissionStatus;

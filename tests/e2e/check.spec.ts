@@ -61,7 +61,9 @@ test('acceptance 10: a confirmed check starts no SOS', async ({ openApp, server 
   expect(await listEmails(mum.email)).toEqual([]);
 });
 
-test('an answer given offline ends the check when the connection returns', async ({ openApp }) => {
+test('a command submitted offline ends the check when the connection returns', async ({
+  openApp,
+}) => {
   const alex = await createUser('Alex');
   await createContact(alex, 'Mum');
   const app = await openApp(alex);

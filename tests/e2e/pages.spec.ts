@@ -104,7 +104,7 @@ test('"I’m on my way" is shown as sent only once the server has it', async ({
   expect((await readDelivery()).acknowledgedAt).not.toBeNull();
 });
 
-test('the SOS page stops saying "Live" when the server stops answering', async ({
+test('the SOS page stops saying "Live" when the server stops responding', async ({
   server,
   openPage,
 }) => {

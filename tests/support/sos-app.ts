@@ -77,7 +77,7 @@ export async function launchOfflineWithActiveSos() {
   return app;
 }
 
-/** Restores the connection, and forgets the calls that failed without it. */
+/** Restores the connection, and clears the calls that failed without it. */
 export async function reconnect(app: LaunchedApp) {
   app.services.functions.calls.length = 0;
   setConnected(app.services, true);

@@ -14,9 +14,9 @@ import { type DeviceStatusStore, subscribeToResume } from '@/stores/device-statu
 import { logFailure } from '@/utils/log-failure';
 
 export interface ContactsState {
-  /** The user's own contacts, oldest first. Null until the cache or the server has answered. */
+  /** The user's own contacts, oldest first. Null until the cache or the server has responded. */
   contacts: ContactLink[] | null;
-  /** Walkers whose invitation the user has accepted. Null until the server has answered. */
+  /** Walkers whose invitation the user has accepted. Null until the server has responded. */
   followedWalkers: ContactLink[] | null;
   invitations: ContactLink[];
   hasFailed: boolean;

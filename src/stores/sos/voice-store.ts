@@ -38,7 +38,7 @@ type Release = (() => void | Promise<void>) | void;
 /** A passed test ignores the phrase for this long, in case the walker is still saying it. */
 const PASSED_STEP_DURATION_MS = 5 * SECOND_MS;
 
-export function isVoiceTestRunning(testStep: VoiceTestStep | null): boolean {
+function isVoiceTestRunning(testStep: VoiceTestStep | null): boolean {
   return testStep !== null && testStep !== 'finished';
 }
 

@@ -7,7 +7,7 @@ import type { ModelServer } from './model-server';
 const MAX_DEPARTURE_DELAY_MS = 5 * SECOND_MS;
 const ENDED_STATES = ['resolved', 'cancelled', 'confirmed', 'expired'];
 
-/** A walker's request. With full storage, a relaunch may forget it. */
+/** A walker's request. With full storage, a relaunch may lose it. */
 interface Intent {
   id: string;
   isStored: boolean;

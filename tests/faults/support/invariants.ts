@@ -23,13 +23,13 @@ function isDuressScript({ script }: Walker): boolean {
   return script === 'sos_duress' || script === 'check_duress';
 }
 
-/** A cancel or confirm must win when it arrives in time. A late one must answer truthfully. */
+/** A cancel or confirm must win when it arrives in time. A late one must get a true response. */
 function isEndedBeforeAlert({ walker, checks: [check] }: WalkerResult): boolean {
   if (isDuressScript(walker)) return false;
-  return walker.answers.some(({ name, state, answeredAt }) => {
+  return walker.responses.some(({ name, state, respondedAt }) => {
     if (name === 'cancelSos')
-      return state === 'cancelled' || answeredAt < walker.startedAt + 10 * SECOND_MS;
-    return name === 'confirmCheck' && (state === 'confirmed' || answeredAt < (check?.dueAt ?? 0));
+      return state === 'cancelled' || respondedAt < walker.startedAt + 10 * SECOND_MS;
+    return name === 'confirmCheck' && (state === 'confirmed' || respondedAt < (check?.dueAt ?? 0));
   });
 }
 

@@ -89,21 +89,21 @@ export async function runFaults(server: TestServer, options: FaultRunOptions) {
   let pendingCalls = walkers.flatMap((walker) => planArrivals(walker, random));
   let invocationCount = 0;
 
-  /** A phone repeats a call until it has an answer. */
+  /** A phone repeats a call until it has a response. */
   async function deliverCall(pendingCall: PendingCall) {
     const { walker, call } = pendingCall;
     const { instance, functions } = platform.createInstance();
     const uid = call.callerId ?? walker.id;
     const auth = { uid, token: { uid } };
-    const answer = await functions[call.name]
+    const response = await functions[call.name]
       .run({ auth, data: call.request })
       .catch((error) => ignoreCrash(instance, error));
-    if (!answer || instance.hasCrashed) {
+    if (!response || instance.hasCrashed) {
       pendingCalls.push(pendingCall);
       return;
     }
-    const { state } = 'check' in answer ? answer.check : answer;
-    walker.answers.push({ name: call.name, state, answeredAt: clock.now() });
+    const { state } = 'check' in response ? response.check : response;
+    walker.responses.push({ name: call.name, state, respondedAt: clock.now() });
   }
 
   /** A task that crashes is not retried, so only the once-a-minute function can recover it. */

@@ -40,8 +40,8 @@ export interface Walker {
   startedAt: number;
   linkIds: string[];
   calls: Call[];
-  /** The server's answers, in the order in which the phone received them. */
-  answers: { name: Call['name']; state?: string; answeredAt: number }[];
+  /** The server's responses, in the order in which the phone received them. */
+  responses: { name: Call['name']; state?: string; respondedAt: number }[];
 }
 
 function buildCalls(id: string, script: Walker['script'], random: Random): Call[] {
@@ -131,7 +131,7 @@ export function planWalker(index: number, random: Random): Walker {
     startedAt: START_TIME + random.drawInteger('start', 0, 60) * SECOND_MS,
     linkIds: [`${id}-push`, `${id}-email`],
     calls: buildCalls(id, script, random),
-    answers: [],
+    responses: [],
   };
 }
 

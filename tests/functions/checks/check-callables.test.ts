@@ -131,7 +131,7 @@ it.each(['startCheck', 'confirmCheck', 'cancelCheck', 'extendCheck'] as const)(
   },
 );
 
-it("getServerTime answers with the server's clock", async () => {
+it("getServerTime responds with the server's clock", async () => {
   expect(await server.callFunction(scenario.walker, 'getServerTime', {})).toEqual({
     serverTime: START_TIME,
   });

@@ -70,7 +70,7 @@ describe('recipients', () => {
     ]);
   });
 
-  it('sends while the scheduler has not answered', async () => {
+  it('sends while the scheduler has not responded', async () => {
     const events: string[] = [];
     const sendStarted = createGate();
     server.emailChannel.beforeSend = async () => {

@@ -8,7 +8,7 @@ import { setUpTestServer } from '../support/test-server';
 const server = setUpTestServer();
 const sos = setUpSosScenario(server);
 
-/** Activates and resolves `count` events, and forgets their e-mails. */
+/** Activates and resolves `count` events, and clears their e-mails. */
 async function runEvents(count: number, press = {}) {
   for (let index = 0; index < count; index += 1) {
     await sos.activateSos({ ...press, sosId: `earlier-${index}` });

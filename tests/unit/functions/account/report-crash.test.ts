@@ -38,7 +38,7 @@ it.each([
   [413, 'a body over 8 KB', { ...REPORT, padding: 'x'.repeat(8_192) }, 'POST'],
   [400, 'free text as the error name', { ...REPORT, errorName: 'Alex is at 60.17' }, 'POST'],
   [400, 'a body that is not a report', 'crash', 'POST'],
-])('answers %d to %s and logs nothing', (expectedStatus, _description, body, method) => {
+])('responds with %d to %s and logs nothing', (expectedStatus, _description, body, method) => {
   expect(setUpHandler().postReport(body, method)).toBe(expectedStatus);
   expect(logger.write).not.toHaveBeenCalled();
 });

@@ -61,7 +61,7 @@ describe('a revoked sign-in', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says that an unsent check answer needs a sign-in', async () => {
+  it('says that an unsent check command needs a sign-in', async () => {
     const app = await renderApp(SOS_LAUNCH_OPTIONS);
     await updateApp(() => app.services.checks.recentChecks.emit([buildCheck()]));
     await revokeSignIn(app);

@@ -40,7 +40,7 @@ function parseStoredValue(name: 'session' | 'contacts' | 'sos' | 'check') {
   return JSON.parse(STORED_ITEMS[`waylight.personal.${name}`]).value;
 }
 
-/** Launches with a server that has not answered, so that the state comes from storage alone. */
+/** Launches with a server that has not responded, so that the state comes from storage alone. */
 async function launchFromStoredItems() {
   const services = createFakeServices(buildUser(), Object.entries(STORED_ITEMS));
   services.users.subscribeToUser = () => () => undefined;

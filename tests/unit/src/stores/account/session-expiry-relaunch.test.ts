@@ -60,7 +60,7 @@ describe('a relaunch with an expired session', () => {
     expect(listSosCalls(app)).toEqual([]);
   });
 
-  it('does not attempt a queued check answer', async () => {
+  it('does not attempt a queued check command', async () => {
     const firstLaunch = await revokeSignIn(await launchWithCheck());
     firstLaunch.stores.check.getState().submitCommand('confirm');
     await advanceTime();

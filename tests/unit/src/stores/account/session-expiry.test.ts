@@ -219,8 +219,8 @@ describe('the reminder of an unanswered check', () => {
   });
 });
 
-describe('a check answer with a revoked sign-in', () => {
-  async function launchWithRevokedAnswer() {
+describe('a check command with a revoked sign-in', () => {
+  async function launchWithRevokedCommand() {
     const app = await launchSosApp();
     app.services.checks.recentChecks.emit([buildCheck()]);
     app.services.functions.handlers.confirmCheck = () => ({
@@ -234,7 +234,7 @@ describe('a check answer with a revoked sign-in', () => {
   }
 
   it('is shown as unsent, with the check still running', async () => {
-    const app = await launchWithRevokedAnswer();
+    const app = await launchWithRevokedCommand();
 
     await advanceTime(1_000);
 
@@ -245,13 +245,13 @@ describe('a check answer with a revoked sign-in', () => {
   });
 
   it('has a reminder that asks for a sign-in', async () => {
-    const app = await launchWithRevokedAnswer();
+    const app = await launchWithRevokedCommand();
 
     expect(getReminder(app)?.body).toBe('Sign in before 22:30, or an SOS starts.');
   });
 
   it('is sent when the walker signs in again', async () => {
-    const app = await launchWithRevokedAnswer();
+    const app = await launchWithRevokedCommand();
 
     await signInAgain(app);
 

@@ -4,7 +4,7 @@ import { advanceTime, launchApp, relaunchApp, resumeApp } from '../../../../supp
 const mum = buildContactLink();
 
 describe('contacts', () => {
-  it('are unknown, not empty, until the server has answered', async () => {
+  it('are unknown, not empty, until the server has responded', async () => {
     const { stores } = await launchApp();
 
     expect(stores.contacts.getState().contacts).toBeNull();

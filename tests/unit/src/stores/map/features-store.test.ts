@@ -44,7 +44,7 @@ it('loads the features and the boundary after sign-in', async () => {
 describe('with more features than one page', () => {
   const lamps = Array.from({ length: 2_500 }, (_, index) => ({ ...lamp, id: `lamp-${index}` }));
 
-  /** Answers the first request for a page, and gives the second to `handleSecondRequest`. */
+  /** Responds to the first request for a page, and gives the second to `handleSecondRequest`. */
   const launchWithSecondPage = (handleSecondRequest) =>
     launchApp({
       arrange({ features }) {

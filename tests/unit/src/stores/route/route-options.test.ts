@@ -32,7 +32,7 @@ it('needs a connection for an ordinary destination', async () => {
   await expect(requestRoute(app, false)).rejects.toThrow(ConnectionError);
 });
 
-it('uses the server’s scored routes to a safe space when it answers', async () => {
+it('uses the server’s scored routes to a safe space when it responds', async () => {
   const options = await requestRoute(await launchConnectedApp(), true);
 
   expect(options).toMatchObject({ planId: 'plan-1', candidates: [{ score: 78 }] });

@@ -22,7 +22,7 @@ describe('cancel', () => {
     expect(getSosState(app)).toMatchObject({ phase: 'cancelled', isInProgress: false });
   });
 
-  it('shows cancelling, and opens no composer, until the server answers', async () => {
+  it('shows cancelling, and opens no composer, until the server responds', async () => {
     const app = await launchOffline();
     await pressSos(app, 2_000);
 
@@ -43,7 +43,7 @@ describe('cancel', () => {
     expect(listSosCalls(app)).toEqual(['cancelSos sos-1']);
   });
 
-  it('stays cancelled when the answer to its start arrives later', async () => {
+  it('stays cancelled when the response to its start arrives later', async () => {
     const app = await launchSosApp();
     app.services.functions.handlers.startSos = (request) =>
       new Promise((resolve) => setTimeout(resolve, 2_000, answerWith('pending')(request)));

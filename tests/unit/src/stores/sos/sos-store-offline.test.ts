@@ -115,7 +115,7 @@ describe('with no connection', () => {
     expect(getSosState(app).phase).toBe('active');
   });
 
-  it('stays unsent after the composer has answered', async () => {
+  it('stays unsent after the composer has responded', async () => {
     const app = await launchOffline();
 
     await pressSos(app, 20_000);
