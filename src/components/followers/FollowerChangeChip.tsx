@@ -11,6 +11,11 @@ export function FollowerChangeChip({ onPress }: { onPress(): void }) {
   const failed = formatContactNames(selectLinks('failed'));
   const starting = formatContactNames(selectLinks('starting'));
   const stopping = formatContactNames(selectLinks('stopping'));
+  const notEmailed = formatContactNames(
+    selectLinks('following').filter(
+      ({ walk }) => walk?.emailState === 'failed' || walk?.emailState === 'skipped',
+    ),
+  );
   const renderWarning = (label: string) => (
     <Chip icon="alert" tone="danger" label={label} onPress={onPress} />
   );
@@ -18,6 +23,7 @@ export function FollowerChangeChip({ onPress }: { onPress(): void }) {
   if (failed) return renderWarning(strings.describeFailed(failed));
   if (starting && isDelayed) return renderWarning(strings.describeDelayed(starting));
   if (stopping && isDelayed) return renderWarning(strings.describeStopDelayed(stopping));
+  if (notEmailed) return renderWarning(strings.describeNotEmailed(notEmailed));
   if (!starting) return null;
   return (
     <Chip icon="progress-clock" label={strings.describeStarting(starting)} onPress={onPress} />

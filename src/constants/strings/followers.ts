@@ -12,7 +12,8 @@ export const FOLLOWER_STRINGS = {
       `${names} ${selectVerb(count, 'is', 'are')} following`,
     describeStarting: (names: string) => `Sharing with ${names}…`,
     describeDelayed: (names: string) => `No connection: not shared with ${names} yet`,
-    describeFailed: (names: string) => `Couldn’t share this walk with ${names}`,
+    describeFailed: (names: string) => `This walk isn’t shared with ${names}`,
+    describeNotEmailed: (names: string) => `Couldn’t e-mail the link to ${names}`,
     describeStopDelayed: (names: string) => `No connection: ${names} can still see you`,
   },
 

@@ -22,8 +22,6 @@ import { logFailure, reportFailure } from '@/utils/log-failure';
 import type { WalkStore } from './walk-store';
 
 export interface FollowedWalkState extends FollowerSelection {
-  /** The newest command of the current walk, or of the one that has just ended. */
-  command: WalkCommand | null;
   /** An attempt at the pending command has failed. */
   isCommandDelayed: boolean;
   /** Makes exactly these contacts follow the current walk. */
