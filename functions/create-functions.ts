@@ -6,6 +6,7 @@ import { createDueWorkFunctions } from './due-work';
 import { createEditorFunctions } from './editors';
 import { createLocationFunctions } from './location';
 import { createPageFunctions } from './pages';
+import { createPartnershipFunctions } from './partnership';
 import { createRouteFunctions } from './routes';
 import { createSosFunctions } from './sos';
 import { createWalkFunctions } from './walks';
@@ -21,6 +22,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createEditorFunctions(dependencies),
     ...createLocationFunctions(dependencies),
     ...createPageFunctions(dependencies),
+    ...createPartnershipFunctions(dependencies),
     ...createRouteFunctions(dependencies),
     ...createSosFunctions(dependencies),
     ...createWalkFunctions(dependencies),

@@ -4,6 +4,7 @@ import { version } from '../../package.json';
 import { timeZone } from '../../town/town.json';
 import { FakeClock } from './fake-clock';
 import { FakeAppLifecycle, FakeNetworkMonitor } from './fake-device-status';
+import { FakeFileSharer } from './fake-file-sharer';
 import {
   FakeBattery,
   FakeFilePicker,
@@ -34,6 +35,7 @@ export function createFakeDevice() {
     createId: (): string => crypto.randomUUID(),
     filePicker: new FakeFilePicker(),
     getTimeZone: (): string => timeZone,
+    fileSharer: new FakeFileSharer(),
     haptics: new FakeHaptics(),
     location: new FakeLocationProvider(clock),
     messaging: new FakeMessaging(),

@@ -1,4 +1,4 @@
-import type { FilePicker } from '@/services/device';
+import type { FilePicker, FileSharer } from '@/services/device';
 import type { KeyValueStorage } from '@/storage/stored-value';
 
 import { createFakeDevice } from '../fakes/fake-device';
@@ -28,12 +28,23 @@ const browserFilePicker: FilePicker = {
     }),
 };
 
+/** A download stands in for the share sheet. */
+const browserFileSharer: FileSharer = {
+  async shareFile({ name, mimeType, text }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.download = name;
+    link.click();
+  },
+};
+
 export function createPreviewDevice() {
   return {
     ...createFakeDevice(),
     storage: windowStorage,
     secureStorage: windowStorage,
     filePicker: browserFilePicker,
+    fileSharer: browserFileSharer,
   };
 }
 

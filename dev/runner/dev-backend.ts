@@ -7,6 +7,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domain/time';
 import { createControlClient } from '../control/control-client';
 import { LOGINS, TEST_PASSWORD } from '../seed/logins';
 import { createMovingWalker } from '../seed/moving-walker';
+import { seedPartnership } from '../seed/seed-partnership';
 import { seedPeople } from '../seed/seed-people';
 import { seedTown } from '../seed/seed-town';
 import { DEFAULT_SANDBOX_ID, DEV_ADDRESS, getServerUrl, type StackAddress } from '../stack-address';
@@ -36,6 +37,7 @@ export function parseAddressOptions(): StackAddress {
 export async function startDevBackend(address: StackAddress): Promise<void> {
   await startBackend(address);
   await seedTown(address);
+  await seedPartnership(address);
   const { movingWalker } = await seedPeople(address);
   repeatInBackground(
     'Moving the walker',

@@ -5,6 +5,7 @@ import { contactCallables } from './contact';
 import { editorCallables } from './editor';
 import { followedWalkCallables } from './followed-walk';
 import { locationCallables } from './location';
+import { partnershipCallables } from './partnership';
 import { routeCallables } from './route';
 import { sosCallables } from './sos';
 import { accountCallables } from './user';
@@ -20,6 +21,7 @@ export const CALLABLES = {
   ...editorCallables,
   ...followedWalkCallables,
   ...locationCallables,
+  ...partnershipCallables,
   ...routeCallables,
   ...sosCallables,
   ...watchCallables,

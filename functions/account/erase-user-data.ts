@@ -39,6 +39,9 @@ const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECT
     areaBoundaries: 'updatedBy',
     streetClosures: 'updatedBy',
     walkerReports: null,
+    partnership: 'updatedBy',
+    editorChanges: 'updatedBy',
+    dailyCounts: null,
   };
 
 /** `writeDocument` must make its document stop matching `query`. */
@@ -78,6 +81,7 @@ export async function eraseUserData(
 ): Promise<void> {
   const { firestore } = dependencies;
   for (const [name, field] of Object.entries(USER_FIELD_BY_COLLECTION)) {
+    if (field === null) continue;
     const collection = firestore.collection(name);
     if (field === 'documentId') {
       await collection.doc(userId).delete();

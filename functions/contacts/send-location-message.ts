@@ -6,6 +6,7 @@ import { consumeDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
 import { runTransaction } from '../common/transaction';
 import { buildLocationEmail } from '../emails/location-email';
+import { sendEmail } from '../emails/send-email';
 import { readContactLinks } from './contact-access';
 
 const SEND_TIMEOUT_MS = 10 * SECOND_MS;
@@ -19,7 +20,7 @@ export const sendLocationMessage: CallableHandler<'sendLocationMessage'> = async
   { user },
   { contactLinkIds, ...message },
 ) => {
-  const { firestore, emailChannel } = dependencies;
+  const { firestore } = dependencies;
   const links = await runTransaction(firestore, (transaction) =>
     readContactLinks(firestore, transaction, user.id),
   );
@@ -34,7 +35,7 @@ export const sendLocationMessage: CallableHandler<'sendLocationMessage'> = async
   await Promise.all(
     recipients.map(async (link) => {
       const email = await buildLocationEmail(dependencies, user, link, message);
-      const sending = emailChannel.send(email).then(() => 'sent' as const);
+      const sending = sendEmail(dependencies, email).then(() => 'sent' as const);
       const outcome = await attemptSend('location', sending, SEND_TIMEOUT_MS);
       if (outcome === 'sent') sentContactLinkIds.push(link.id);
     }),

@@ -6,6 +6,7 @@ import { FUNCTIONS_REGION } from '@domain/schemas/callables';
 import { runWithCrashLog } from '../common/crash-log';
 import { EMAIL_OPTIONS, TIME_CRITICAL_OPTIONS } from '../common/deploy-parameters';
 import type { FunctionDependencies } from '../dependencies';
+import { countActivity } from '../partnership/count-activity';
 import { deleteExpiredData } from './delete-expired-data';
 import { dueWorkSchema, processDueWork, processOverdueWork } from './process-due-work';
 
@@ -25,7 +26,14 @@ export function createDueWorkFunctions(dependencies: FunctionDependencies) {
     ),
     deleteExpiredData: onSchedule(
       { region, schedule: 'every 1 hours', timeoutSeconds: 540, retryCount: 3 },
-      () => runWithCrashLog('deleteExpiredData', () => deleteExpiredData(dependencies)),
+      async () => {
+        // Walks are counted before their plans are deleted. A failed count does not delay deletion.
+        try {
+          await runWithCrashLog('countActivity', () => countActivity(dependencies));
+        } finally {
+          await runWithCrashLog('deleteExpiredData', () => deleteExpiredData(dependencies));
+        }
+      },
     ),
   };
 }

@@ -44,6 +44,7 @@ import {
   renderPage,
   renderResponseButton,
 } from './page-layout';
+import { renderPartnershipFooter } from './partnership-footer';
 import { renderWalkerMap } from './walker-map';
 
 export function formatAge(fix: LocationFix, now: number): string {
@@ -212,6 +213,7 @@ export async function renderActiveSosPage(
           ${fix && `The position is ${formatCoordinates(fix)}, ${describeAccuracy(fix)}.`}
         </small>
         ${link.contactUserId && appLink} ${link.status !== 'accepted' && renderWithdrawal(grant)}
+        ${renderPartnershipFooter(dependencies)}
       </section>`,
   );
 }

@@ -14,6 +14,7 @@ import { html } from 'hono/html';
 import type { SosRecord } from '@domain/schemas/sos-record';
 
 import { getDeliveryReference } from '../alerts/delivery-documents';
+import { loadPartnership, refreshPartnership } from '../common/partnership-cache';
 import type { FunctionDependencies } from '../dependencies';
 import type { TokenGrant } from '../emails/link-tokens';
 import { formatName, formatTownTime } from '../emails/wording';
@@ -35,6 +36,7 @@ import {
   renderResponseButton,
 } from './page-layout';
 import type { PageState } from './page-state';
+import { renderPartnershipFooter } from './partnership-footer';
 import { buildEndedWalkCard, renderWalkPage } from './walk-page';
 
 const TEST_LOOK = { emblem: renderIcon(mdiFlaskOutline), tone: 'practice' } as const;
@@ -195,10 +197,15 @@ export async function renderContactPage(
   const eventKey = 'event' in state ? `${state.event.id} ${state.event.state}` : '';
   const walkKey = 'walk' in state ? state.walk?.state : '';
   const stateKey = `${state.kind} ${grant.link.status} ${eventKey}${walkKey}`;
+  const isSosActive = state.kind === 'sos' || state.kind === 'later_sos';
+  if (isSosActive) void refreshPartnership(dependencies);
+  else await loadPartnership(dependencies);
   if (state.kind === 'walk')
     return renderWalkPage(dependencies, grant, state, { stateKey, knownMapKey });
   if (state.kind === 'sos')
     return renderActiveSosPage(dependencies, grant, state.event, { stateKey, knownMapKey });
   const card = await buildCard(dependencies, grant, state);
-  return renderCardPage({ state: stateKey, footer: renderContactOptions(grant), ...card });
+  const footer = html`${card.footer ?? renderContactOptions(grant)}
+  ${renderPartnershipFooter(dependencies)}`;
+  return renderCardPage({ state: stateKey, ...card, footer });
 }

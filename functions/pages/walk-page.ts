@@ -37,6 +37,7 @@ import {
   renderPage,
 } from './page-layout';
 import type { WalkPageState } from './page-state';
+import { renderPartnershipFooter } from './partnership-footer';
 import { renderWalkerMap } from './walker-map';
 
 const END_LOOKS: Partial<Record<WalkSummary['state'], Pick<CardOptions, 'emblem' | 'tone'>>> = {
@@ -141,7 +142,7 @@ export async function renderWalkPage(
           ${estimate && renderEstimate(dependencies, estimate, isLive)}
         </div>
         <small>${promise}</small>
-        ${renderContactButtons(grant)}
+        ${renderContactButtons(grant)} ${renderPartnershipFooter(dependencies)}
       </section>`,
   );
 }

@@ -5,7 +5,9 @@ import type { User } from '@domain/schemas/user';
 import { SECOND_MS } from '@domain/time';
 
 import { consumeDailyLimit } from '../common/daily-limit';
+import { loadPartnership } from '../common/partnership-cache';
 import type { FunctionDependencies } from '../dependencies';
+import { sendEmail } from '../emails/send-email';
 import { buildTestEmail } from '../emails/test-email';
 
 const SEND_TIMEOUT_MS = 10 * SECOND_MS;
@@ -20,8 +22,11 @@ export async function sendTestEmail(
   link: ContactLink,
 ): Promise<void> {
   await consumeDailyLimit(dependencies, walker.id, 'contactTest');
-  const email = await buildTestEmail(dependencies, walker, link);
-  await pTimeout(dependencies.emailChannel.send({ ...email, isUrgent: true }), {
+  const [email] = await Promise.all([
+    buildTestEmail(dependencies, walker, link),
+    loadPartnership(dependencies),
+  ]);
+  await pTimeout(sendEmail(dependencies, { ...email, isUrgent: true }), {
     milliseconds: SEND_TIMEOUT_MS,
   });
 }

@@ -10,6 +10,7 @@ import type { Device } from '@/services/device';
 import { appLifecycle } from './app-lifecycle';
 import { battery } from './battery';
 import { filePicker } from './file-picker';
+import { fileSharer } from './file-sharer';
 import { haptics } from './haptics';
 import { locationProvider } from './location-provider';
 import { messaging } from './messaging';
@@ -31,6 +32,7 @@ export function createDevice(): Device {
     clock: systemClock,
     createId: randomUUID,
     filePicker,
+    fileSharer,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     haptics,
     location: locationProvider,

@@ -7,6 +7,9 @@ import { EditorFeatureScreen } from '@/screens/editor/EditorFeatureScreen';
 import { EditorImportScreen } from '@/screens/editor/EditorImportScreen';
 import { EditorScreen } from '@/screens/editor/EditorScreen';
 import { EditorSearchScreen } from '@/screens/editor/EditorSearchScreen';
+import { ChangesScreen } from '@/screens/partnership/ChangesScreen';
+import { LightingGapsScreen } from '@/screens/partnership/LightingGapsScreen';
+import { PartnershipDetailsScreen } from '@/screens/partnership/PartnershipDetailsScreen';
 import { PartnershipScreen } from '@/screens/partnership/PartnershipScreen';
 
 import { Stack } from './stack';
@@ -14,6 +17,9 @@ import { Stack } from './stack';
 export const editorScreens = (
   <Stack.Group screenLayout={({ children }) => <EditorGate>{children}</EditorGate>}>
     <Stack.Screen name="Partnership" component={PartnershipScreen} />
+    <Stack.Screen name="PartnershipChanges" component={ChangesScreen} />
+    <Stack.Screen name="PartnershipDetails" component={PartnershipDetailsScreen} />
+    <Stack.Screen name="LightingGaps" component={LightingGapsScreen} />
     <Stack.Screen name="Editor" component={EditorScreen} />
     <Stack.Screen name="EditorSearch" component={EditorSearchScreen} />
     <Stack.Screen name="EditorImport" component={EditorImportScreen} />

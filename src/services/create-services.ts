@@ -13,6 +13,7 @@ import { createSafeSpaceDirectory } from '@/services/help/safe-space-directory';
 import { createLocationRepository } from '@/services/location/location-repository';
 import { createClosureRepository } from '@/services/map/closure-repository';
 import { createFeatureRepository } from '@/services/map/feature-repository';
+import { createPartnershipRepository } from '@/services/partnership/partnership-repository';
 import { createRouteProvider } from '@/services/route/route-provider';
 import { createPlaceSearch } from '@/services/search/place-search';
 import { createSosRepository } from '@/services/sos/sos-repository';
@@ -36,6 +37,7 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
   guardFirebaseRequests(firebase.auth);
   const reconnectFirestore = () => restartConnection(firestore);
   const functions = createFunctionsClient(firebase.auth, firebase.functionsUrl, reconnectFirestore);
+  const getUserId = () => firebase.auth.currentUser?.uid;
   return {
     device,
     town,
@@ -50,9 +52,14 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
     ),
     contacts: createContactRepository(firestore),
     crashReporter: createCrashReporter(`${firebase.functionsUrl}/reportCrash`, device),
-    editor: createEditorRepository(firebase.firestoreLite, () => firebase.auth.currentUser?.uid),
+    editor: createEditorRepository(firebase.firestoreLite, getUserId),
     features: createFeatureRepository(firestore, firebase.firestoreLite),
     locations: createLocationRepository(firestore, firebase.firestoreLite),
+    partnership: createPartnershipRepository(
+      firebase.firestoreLite,
+      `${firebase.functionsUrl}/getPartnership`,
+      getUserId,
+    ),
     placeSearch: createPlaceSearch(town),
     routeProvider: createRouteProvider(firestore, functions),
     safeSpaceDirectory: createSafeSpaceDirectory(`${firebase.functionsUrl}/listSafeSpaces`),

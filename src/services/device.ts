@@ -141,6 +141,17 @@ export interface FilePicker {
   pickFile(): Promise<PickedFile | null>;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface FileSharer {
+  /** Opens the share sheet. It says nothing about whether the user shared the file. */
+  shareFile(file: SharedFile): Promise<void>;
+}
+
 export interface UncaughtErrorSource {
   subscribe(listener: (error: unknown, isFatal: boolean) => void): void;
 }
@@ -154,6 +165,7 @@ export interface Device {
   clock: Clock;
   createId(): string;
   filePicker: FilePicker;
+  fileSharer: FileSharer;
   /** The IANA name of the zone that the phone's clock shows. */
   getTimeZone(): string;
   haptics: Haptics;

@@ -4,6 +4,9 @@ import type { StreetClosure } from '@domain/schemas/street-closure';
 
 export type EditorScreenParams = {
   Partnership: undefined;
+  PartnershipChanges: undefined;
+  PartnershipDetails: undefined;
+  LightingGaps: undefined;
   Editor: undefined;
   EditorSearch: undefined;
   /** `featureId` is null for a feature that has not been saved yet. */

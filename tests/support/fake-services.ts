@@ -14,6 +14,7 @@ import { FakeEditorRepository } from '../../dev/fakes/fake-editor-repository';
 import { FakeFeatureRepository } from '../../dev/fakes/fake-feature-repository';
 import { FakeFunctionsClient } from '../../dev/fakes/fake-functions-client';
 import { FakeLocationRepository } from '../../dev/fakes/fake-location-repository';
+import { FakePartnershipRepository } from '../../dev/fakes/fake-partnership-repository';
 import { FakePlaceSearch } from '../../dev/fakes/fake-place-search';
 import { FakeRouteProvider } from '../../dev/fakes/fake-route-provider';
 import { FakeSafeSpaceDirectory } from '../../dev/fakes/fake-safe-space-directory';
@@ -46,6 +47,7 @@ export function createFakeServices(user: User, storedItems: Iterable<[string, st
     editor: new FakeEditorRepository(),
     features: new FakeFeatureRepository(),
     locations: new FakeLocationRepository(),
+    partnership: new FakePartnershipRepository(),
     placeSearch: new FakePlaceSearch(),
     routeProvider: new FakeRouteProvider(),
     safeSpaceDirectory: new FakeSafeSpaceDirectory(),

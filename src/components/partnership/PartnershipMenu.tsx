@@ -11,6 +11,19 @@ export function PartnershipMenu() {
   return (
     <ListGroup>
       <ListRow icon="map" {...rows.editor} onPress={() => navigate('Editor')} />
+      <ListRow icon="lightbulb-off" {...rows.gaps} onPress={() => navigate('LightingGaps')} />
+      <ListRow
+        icon="history"
+        tone="info"
+        {...rows.changes}
+        onPress={() => navigate('PartnershipChanges')}
+      />
+      <ListRow
+        icon="card-account-details"
+        tone="guardian"
+        {...rows.details}
+        onPress={() => navigate('PartnershipDetails')}
+      />
       <ListRow
         icon="account-group"
         tone="guardian"

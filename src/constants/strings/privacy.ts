@@ -28,7 +28,13 @@ export const PRIVACY_STRINGS = {
   },
   editors: {
     title: 'Map editors',
-    subtitle: 'They can’t see your location, routes or contacts in the app.',
+    subtitle:
+      'They can’t see your location, routes or contacts in the app, only anonymous counts of walks, checks and alerts.',
+  },
+  help: {
+    title: 'Help with no account',
+    subtitle:
+      '“I need help now” works out your address and directions on the phone. Waylight isn’t sent your position or who you are.',
   },
   voice: {
     title: 'Voice SOS',

@@ -3,7 +3,7 @@ export const SETTINGS_STRINGS = {
   describeSubtitle: (name: string) => `Signed in as ${name}`,
   sections: { safety: 'Safety', partnership: 'For editors', account: 'Account', about: 'About' },
   practice: { title: 'Practise an SOS', subtitle: 'Clearly marked as a test' },
-  partnership: { title: 'Partnership', subtitle: 'The map editor and your town’s details' },
+  partnership: { title: 'Partnership', subtitle: 'Figures, the map editor and your details' },
   version: 'Version',
   offline: 'Changing a setting needs a connection.',
   profile: {
@@ -62,6 +62,7 @@ export const SETTINGS_STRINGS = {
   },
   credits: {
     title: 'Credits',
+    sources: 'Sources',
     describeStreetsTitle: (townName: string) => `Streets and places of ${townName}`,
     streetsUrl: 'https://www.openstreetmap.org/copyright',
     features: {

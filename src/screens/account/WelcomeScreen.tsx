@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NightMap } from '@/components/account/NightMap';
+import { PartnershipByline } from '@/components/partnership/PartnershipByline';
 import { Button } from '@/components/ui/Button';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { ListRow } from '@/components/ui/ListRow';
@@ -45,6 +46,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
           <Text variant="heading" style={styles.tagline}>
             {welcome.tagline}
           </Text>
+          <PartnershipByline />
           <Stack>
             <ListRow isPadded={false} icon="lightbulb-on" {...welcome.routes} />
             <ListRow isPadded={false} icon="bell-ring" tone="danger" {...welcome.sos} />

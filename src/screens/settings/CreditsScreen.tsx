@@ -1,8 +1,10 @@
+import { PartnershipSection } from '@/components/partnership/PartnershipSection';
 import { SosButton } from '@/components/sos/SosButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
@@ -14,6 +16,8 @@ export function CreditsScreen() {
   const openLicence = useAction(() => device.systemLinks.openUrl(strings.streetsUrl));
   return (
     <Screen title={strings.title} navigationAction="back" trailing={<SosButton />}>
+      <PartnershipSection />
+      <SectionHeader title={strings.sources} />
       <ListGroup>
         <ListRow
           icon="road-variant"

@@ -1,3 +1,4 @@
+import { PartnershipSection } from '@/components/partnership/PartnershipSection';
 import { SosButton } from '@/components/sos/SosButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,6 +17,7 @@ export function PrivacyScreen() {
         <ListRow icon="lock" tone="guardian" {...strings.pin} />
         <ListRow icon="link-variant" tone="info" {...strings.links} />
         <ListRow icon="eye-off" tone="guardian" {...strings.editors} />
+        <ListRow icon="lifebuoy" tone="danger" {...strings.help} />
         <ListRow icon="microphone" {...strings.voice} />
       </ListGroup>
       <SectionHeader title={strings.retention} />
@@ -25,6 +27,7 @@ export function PrivacyScreen() {
         <ListRow icon="account" tone="success" {...strings.account} />
         <ListRow icon="bug" tone="neutral" {...strings.crashes} />
       </ListGroup>
+      <PartnershipSection />
     </Screen>
   );
 }

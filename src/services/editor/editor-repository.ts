@@ -11,8 +11,6 @@ import {
   query,
   runTransaction,
   serverTimestamp,
-  setDoc,
-  updateDoc,
   writeBatch,
 } from 'firebase/firestore/lite';
 import type { z } from 'zod';
@@ -46,6 +44,8 @@ import {
 import { MINUTE_MS } from '@domain/time';
 
 import { awaitRequest } from '@/services/firestore-access';
+
+import { createChangeRecorder, describeFeatureChange, getEditAction } from './record-change';
 
 /** Requests reject with a RefusalError when the rules deny them. */
 export interface EditorRepository extends ImportWriter {
@@ -90,32 +90,46 @@ export function createEditorRepository(
   const getUndoLog = (importId: string) => collection(imports, importId, UNDO_LOG_COLLECTION);
 
   const createStamp = () => ({ updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() });
+  const recordChange = createChangeRecorder(firestore, getUserId);
   const createRevision = () => ({ revision: increment(1), ...createStamp() });
   const encodeFields = (fields: FeatureFields) => featureFieldsSchema.encode(pickFields(fields));
   const listImports = () =>
     readDocuments(query(imports, orderBy('updatedAt', 'desc')), featureImportSchema);
 
   return {
-    createFeature(featureId, fields) {
-      const document = { ...encodeFields(fields), deleted: false, importId: null };
-      // Merging lets a repeated save, whose response was lost, add to the stored revision.
-      return awaitRequest(
-        setDoc(doc(features, featureId), { ...document, ...createRevision() }, { merge: true }),
-      );
-    },
+    createFeature: (featureId, fields) =>
+      awaitRequest(
+        runTransaction(firestore, async (transaction) => {
+          const reference = doc(features, featureId);
+          const document = { ...encodeFields(fields), deleted: false, importId: null };
+          // A repeated save, whose response was lost, adds to the stored revision.
+          const isRepeat = (await transaction.get(reference)).exists();
+          transaction.set(reference, { ...document, ...createRevision() }, { merge: true });
+          if (!isRepeat) recordChange(transaction, describeFeatureChange('added', fields));
+        }),
+      ),
     updateFeature: (featureId, edit) =>
       awaitRequest(
         runTransaction(firestore, async (transaction) => {
           const reference = doc(features, featureId);
           const current = parseDocument(safetyFeatureSchema, await transaction.get(reference));
           const { conflict, fields } = planFeatureEdit(edit, current);
-          if (fields)
-            transaction.update(reference, { ...encodeFields(fields), ...createRevision() });
-          return conflict;
+          if (!fields) return conflict;
+          transaction.update(reference, { ...encodeFields(fields), ...createRevision() });
+          recordChange(transaction, describeFeatureChange(getEditAction(current, fields), fields));
+          return null;
         }),
       ),
     deleteFeature: (featureId) =>
-      awaitRequest(updateDoc(doc(features, featureId), { deleted: true, ...createRevision() })),
+      awaitRequest(
+        runTransaction(firestore, async (transaction) => {
+          const reference = doc(features, featureId);
+          const current = parseDocument(safetyFeatureSchema, await transaction.get(reference));
+          transaction.update(reference, { deleted: true, ...createRevision() });
+          if (!current.deleted)
+            recordChange(transaction, describeFeatureChange('deleted', current));
+        }),
+      ),
 
     readBoundary: async () => parseBoundary(await awaitRequest(getDoc(boundaryReference))),
     saveBoundary: (edit) =>
@@ -131,6 +145,8 @@ export function createEditorRepository(
               featureBounds: calculateFeatureBounds(edit.edited),
               ...createStamp(),
             });
+            const action = current ? 'changed' : 'added';
+            recordChange(transaction, { action, subject: 'boundary', name: null });
           }
           return outcome === 'conflict' ? current : null;
         }),

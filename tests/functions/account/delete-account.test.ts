@@ -9,7 +9,14 @@ import { buildCheckRequest } from '../support/sos-scenario';
 import { setUpTestServer } from '../support/test-server';
 
 const server = setUpTestServer();
-const PARTNERSHIP_COLLECTIONS = ['safetyFeatures', 'featureImports', 'areaBoundaries'];
+const PARTNERSHIP_COLLECTIONS = [
+  'safetyFeatures',
+  'featureImports',
+  'areaBoundaries',
+  'partnership',
+  'editorChanges',
+  'dailyCounts',
+];
 
 function deleteAccount(user, signInAgeS = 0) {
   const token = { ...user.token, auth_time: Date.now() / 1000 - signInAgeS };

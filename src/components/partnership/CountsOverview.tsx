@@ -1,0 +1,113 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '@domain/import/import-messages';
+import {
+  listIntervals,
+  type Period,
+  PERIODS,
+  summarizeCounts,
+} from '@domain/partnership/count-summary';
+import { type DailyCounts, type Metric, METRICS } from '@domain/schemas/partnership';
+
+import { Card } from '@/components/ui/Card';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useServerData } from '@/hooks/ui/use-server-data';
+import { useServices } from '@/hooks/use-app-context';
+
+import { CountsChart } from './CountsChart';
+
+const strings = PARTNERSHIP_STRINGS.overview;
+const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: strings.periods[value] }));
+
+function Figures({ days, now }: { days: readonly DailyCounts[]; now: number }) {
+  const { timeZone } = useServices().town.config;
+  const [period, setPeriod] = useState<Period>('month');
+  const [selectedMetric, setSelectedMetric] = useState<Metric>('walks');
+  const intervals = useMemo(() => listIntervals(period, now, timeZone), [period, now, timeZone]);
+  const totals = useMemo(
+    () => METRICS.map((metric) => ({ metric, summary: summarizeCounts(days, intervals, metric) })),
+    [days, intervals],
+  );
+  const selected = totals.find(({ metric }) => metric === selectedMetric);
+
+  return (
+    <>
+      <SegmentedControl<Period>
+        label={strings.period}
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={setPeriod}
+      />
+      <View role="radiogroup" aria-label={strings.chartOf} style={styles.totals}>
+        {totals.map(({ metric, summary }) => (
+          <Card
+            key={metric}
+            role="radio"
+            aria-checked={metric === selectedMetric}
+            variant={metric === selectedMetric ? 'selected' : 'raised'}
+            onPress={() => setSelectedMetric(metric)}
+            style={[styles.total, metric !== selectedMetric && styles.unselectedTotal]}
+          >
+            <Text variant="title" isTabular>
+              {formatCount(summary.total)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {strings.metrics[metric]}
+            </Text>
+          </Card>
+        ))}
+      </View>
+      {selected && <CountsChart {...selected} period={period} intervals={intervals} />}
+    </>
+  );
+}
+
+export function CountsOverview() {
+  const { partnership, serverClock, town } = useServices();
+  const [now] = useState(() => serverClock.now());
+  const {
+    value: days,
+    errorMessage,
+    reload,
+  } = useServerData(() =>
+    partnership.listDailyCounts(listIntervals('year', now, town.config.timeZone)[0]),
+  );
+
+  if (errorMessage) {
+    const action = { label: COMMON_STRINGS.retry, onPress: reload };
+    return <Notice tone="warning" title={strings.failed} message={errorMessage} action={action} />;
+  }
+  if (!days) {
+    return [46, 76, 180].map((height) => (
+      <Skeleton key={height} height={height} radius={RADIUS.card} />
+    ));
+  }
+  if (days.length > 0) return <Figures days={days} now={now} />;
+  return (
+    <ListGroup>
+      <ListRow icon="chart-bar" tone="neutral" {...strings.empty} />
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  total: {
+    flexGrow: 1,
+    minWidth: '28%',
+    gap: 0,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+  // It keeps the size of the selected card, which has a border.
+  unselectedTotal: { borderWidth: 2, borderColor: 'transparent' },
+});

@@ -1,0 +1,23 @@
+import { formatTownDate } from '@domain/partnership/daily-counts';
+
+import { type Action, useAction } from '@/hooks/ui/use-action';
+import { useServices } from '@/hooks/use-app-context';
+
+const MIME_TYPES = { csv: 'text/csv', geojson: 'application/geo+json' };
+
+/** Returns an action that offers the text of `createText` to the share sheet, as a dated file. */
+export function useExport(
+  subject: string,
+  extension: keyof typeof MIME_TYPES,
+  createText: () => string | Promise<string>,
+): Action<[]> {
+  const { device, serverClock, town } = useServices();
+  return useAction(async () => {
+    const date = formatTownDate(serverClock.now(), town.config.timeZone);
+    await device.fileSharer.shareFile({
+      name: `waylight-${subject}-${date}.${extension}`,
+      mimeType: MIME_TYPES[extension],
+      text: await createText(),
+    });
+  });
+}

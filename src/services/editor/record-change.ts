@@ -1,0 +1,34 @@
+import {
+  collection,
+  doc,
+  type Firestore,
+  serverTimestamp,
+  type Transaction,
+} from 'firebase/firestore/lite';
+
+import { COLLECTIONS } from '@domain/schemas/collections';
+import type { FeatureFields } from '@domain/schemas/feature';
+import type { EditorChange } from '@domain/schemas/partnership';
+
+type Change = Pick<EditorChange, 'action' | 'subject' | 'name'>;
+
+export function getEditAction(before: FeatureFields, after: FeatureFields): Change['action'] {
+  if (before.active === after.active) return 'changed';
+  return after.active ? 'activated' : 'deactivated';
+}
+
+export function describeFeatureChange(
+  action: Change['action'],
+  { type, name }: FeatureFields,
+): Change {
+  return { action, subject: type, name };
+}
+
+/** Returns a function that adds a save to Recent changes, in the transaction that makes it. */
+export function createChangeRecorder(firestore: Firestore, getUserId: () => string | undefined) {
+  const changes = collection(firestore, COLLECTIONS.editorChanges);
+  return (transaction: Transaction, change: Change) => {
+    const stamp = { updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() };
+    transaction.set(doc(changes), { ...change, ...stamp });
+  };
+}

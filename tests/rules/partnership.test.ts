@@ -1,0 +1,121 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+} from 'firebase/firestore';
+
+import { createEmptyCounts } from '@domain/partnership/daily-counts';
+import { EMPTY_DETAILS } from '@domain/partnership/details-edit';
+import { COLLECTIONS } from '@domain/schemas/collections';
+
+import { createTestServer } from '../functions/support/test-server';
+import { setUpRulesEnvironment } from './support/rules-environment';
+
+const server = createTestServer();
+const rules = setUpRulesEnvironment(server.projectId);
+
+const DETAILS = { ...EMPTY_DETAILS, name: 'Safer Millford' };
+const CHANGE = { action: 'added', subject: 'light', name: 'Lamp' };
+const DENIED = { code: 'permission-denied' };
+
+const getEditor = () => rules.getClient('editor', { role: 'editor' });
+const createStamp = (updatedBy) => ({ updatedBy, updatedAt: serverTimestamp() });
+
+beforeAll(() =>
+  Promise.all([
+    server.createUser({ id: 'editor', role: 'editor' }),
+    server.createUser({ id: 'walker' }),
+    server.firestore.doc('dailyCounts/2027-01-09').set(createEmptyCounts('2027-01-09')),
+    server.firestore.doc('editorChanges/sample').set(CHANGE),
+  ]),
+);
+afterAll(() => server.close());
+
+describe.each(['dailyCounts/2027-01-09', 'editorChanges/sample'])('%s', (path) => {
+  const [name] = path.split('/');
+
+  it('is listed by an editor', async () => {
+    expect((await getDocs(collection(getEditor(), name))).empty).toBe(false);
+  });
+
+  it.each([
+    ['a walker', () => rules.getClient('walker')],
+    [
+      'a removed editor who still has the claim',
+      () => rules.getClient('walker', { role: 'editor' }),
+    ],
+    ['someone signed out', () => rules.getClient(null)],
+  ])('is not read by %s', async (_actor, getClient) => {
+    await expect(getDoc(doc(getClient(), path))).rejects.toMatchObject(DENIED);
+    await expect(getDocs(collection(getClient(), name))).rejects.toMatchObject(DENIED);
+  });
+
+  it('is not overwritten or deleted by an editor', async () => {
+    const reference = doc(getEditor(), path);
+
+    await expect(setDoc(reference, { ...CHANGE, ...createStamp('editor') })).rejects.toMatchObject(
+      DENIED,
+    );
+    await expect(deleteDoc(reference)).rejects.toMatchObject(DENIED);
+  });
+});
+
+it('refuses a change that is recorded under another editor’s id', async () => {
+  const write = setDoc(doc(getEditor(), 'editorChanges/new'), {
+    ...CHANGE,
+    ...createStamp('other'),
+  });
+
+  await expect(write).rejects.toMatchObject(DENIED);
+});
+
+describe('partnership/details', () => {
+  const writeDetails = (client, userId, fields = {}) =>
+    setDoc(doc(client, 'partnership/details'), { ...DETAILS, ...createStamp(userId), ...fields });
+
+  it('is written by an editor and read by a walker', async () => {
+    await writeDetails(getEditor(), 'editor');
+
+    const snapshot = await getDoc(doc(rules.getClient('walker'), 'partnership/details'));
+
+    expect(snapshot.get('name')).toBe('Safer Millford');
+  });
+
+  it('is not written by a walker', async () => {
+    await expect(writeDetails(rules.getClient('walker'), 'walker')).rejects.toMatchObject(DENIED);
+  });
+
+  it.each([{ name: '' }, { email: 'a@b.example?bcc=c' }, { phone: 'call us' }, { extra: 1 }])(
+    'refuses %j',
+    async (fields) => {
+      await expect(writeDetails(getEditor(), 'editor', fields)).rejects.toMatchObject(DENIED);
+    },
+  );
+});
+
+describe('an editor', () => {
+  /** Every other collection, including one that is added later, is about a person. */
+  const TOWN_COLLECTIONS = [
+    'safetyFeatures',
+    'featureImports',
+    'areaBoundaries',
+    'streetClosures',
+    'walkerReports',
+    'dailyCounts',
+    'editorChanges',
+  ];
+
+  it.each(Object.values(COLLECTIONS).filter((name) => !TOWN_COLLECTIONS.includes(name)))(
+    'reads nothing about a walker in %s',
+    async (name) => {
+      await server.firestore.doc(`${name}/alex`).set({ userId: 'alex', ownerId: 'alex' });
+
+      await expect(getDoc(doc(getEditor(), name, 'alex'))).rejects.toMatchObject(DENIED);
+      await expect(getDocs(collection(getEditor(), name))).rejects.toMatchObject(DENIED);
+    },
+  );
+});
