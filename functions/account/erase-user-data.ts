@@ -81,7 +81,6 @@ export async function eraseUserData(
 ): Promise<void> {
   const { firestore } = dependencies;
   for (const [name, field] of Object.entries(USER_FIELD_BY_COLLECTION)) {
-    if (field === null) continue;
     const collection = firestore.collection(name);
     if (field === 'documentId') {
       await collection.doc(userId).delete();

@@ -17,6 +17,7 @@ import { needsReminder } from '@domain/sos/reminders';
 import { logCrash } from '../common/crash-log';
 import { parseDocument } from '../common/documents';
 import { updateEmailProblem } from '../common/email-problem';
+import { refreshPartnership } from '../common/partnership-cache';
 import { readLink, readUser } from '../common/references';
 import { getSosReference, readLiveFix, readRealSos, readSos } from '../common/sos-documents';
 import type { Transaction } from '../common/transaction';
@@ -24,6 +25,7 @@ import type { EmailMessage, FunctionDependencies } from '../dependencies';
 import { buildAlertEmail } from '../emails/alert-email';
 import { buildAlertPush, buildResolvedPush } from '../emails/push-payloads';
 import { buildResolvedEmail } from '../emails/resolved-email';
+import { sendEmail } from '../emails/send-email';
 import { attemptWithLease } from '../scheduling/attempt-with-lease';
 import { scheduleWork } from '../scheduling/schedule-work';
 import {
@@ -92,7 +94,9 @@ async function sendMessage(dependencies: FunctionDependencies, message: Message)
     return dependencies.pushChannel.send(pushHandle, buildPush(walker, link, event));
   }
   const id = `${delivery.id}.${delivery.alertRound}.${delivery.reminderCount}`;
-  return dependencies.emailChannel.send({ ...(await buildEmail(dependencies, message)), id });
+  // The read runs while the e-mail is built. An alert leaves without its result if that is late.
+  void refreshPartnership(dependencies);
+  return sendEmail(dependencies, { ...(await buildEmail(dependencies, message)), id });
 }
 
 /** True when duress was reported while `message` was being sent, so the contact needs another. */

@@ -14,6 +14,7 @@ import { getLinkReference, readLink, readUser } from '../common/references';
 import type { Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { buildInvitationEmail } from '../emails/invitation-email';
+import { sendEmail } from '../emails/send-email';
 import { buildWalkEmail } from '../emails/walk-email';
 import { attemptWithLease } from '../scheduling/attempt-with-lease';
 
@@ -97,7 +98,7 @@ async function sendMessage(
   message: OutgoingMessage,
   id: string,
 ): Promise<'sent' | 'dropped'> {
-  const { firestore, emailChannel } = dependencies;
+  const { firestore } = dependencies;
   const { userId, walk, expiresAt } = message;
   const [walker, link] = await Promise.all([
     readUser(firestore, userId),
@@ -108,7 +109,7 @@ async function sendMessage(
     ? await buildWalkEmail(dependencies, walker, link, walk)
     : await buildInvitationEmail(dependencies, walker, link);
   // `expiresAt` differs for each invitation of one link.
-  await emailChannel.send({ ...email, id: `${id}.${expiresAt}` });
+  await sendEmail(dependencies, { ...email, id: `${id}.${expiresAt}` });
   return 'sent';
 }
 

@@ -39,6 +39,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
     safeSpace: { name: 'Library', lat: 60.17, lon: 24.94 },
   },
   listEditors: {},
+  listLightingGaps: {},
   setEditorRole: { email: 'sam@example.test', isEditor: true },
   planRoute: { origin: buildPosition(), destination: { ...buildPosition(200, 0), label: 'Home' } },
   startSos: buildPress({ practiceContactLinkIds: ['link-1'] }),
@@ -174,6 +175,7 @@ describe('a callable refuses, and stores nothing, for', () => {
   it('an editor’s request from a walker', async () => {
     await expectRefusals(await server.createUser(), 'permission-denied', buildValidRequests, [
       'listEditors',
+      'listLightingGaps',
       'setEditorRole',
     ]);
   });

@@ -13,6 +13,8 @@ const PARTNERSHIP_COLLECTIONS = [
   'safetyFeatures',
   'featureImports',
   'areaBoundaries',
+  'streetClosures',
+  'walkerReports',
   'partnership',
   'editorChanges',
   'dailyCounts',
