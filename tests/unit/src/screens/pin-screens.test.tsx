@@ -88,9 +88,7 @@ it('asks for the PIN before it changes sharing during a check', async () => {
     buildPinOptions(({ checks }) => checks.recentChecks.emit([buildCheck()])),
   );
   await openScreen('Tabs', { screen: 'Contacts' });
-  await updateApp(() =>
-    fireEvent(screen.getByRole('switch', { name: /Mum/ }), 'valueChange', false),
-  );
+  await updateApp(() => fireEvent.press(screen.getByRole('switch', { name: /Mum/ })));
 
   expect(screen.getByText('to change who sees you')).toBeVisible();
   expect(app.services.functions.calls.map(({ name }) => name)).not.toContain('setContactSharing');
