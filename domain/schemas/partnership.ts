@@ -65,9 +65,9 @@ export type DailyCounts = z.infer<typeof dailyCountsSchema>;
 /** One save by an editor. Imports are recorded in `featureImports`. */
 export const editorChangeSchema = z.object({
   id: idSchema,
-  action: z.enum(['added', 'changed', 'activated', 'deactivated', 'deleted']),
-  subject: z.enum([...FEATURE_TYPES, 'boundary', 'details']),
-  /** The feature's name. */
+  action: z.enum(['added', 'changed', 'activated', 'deactivated', 'deleted', 'closed', 'reopened']),
+  subject: z.enum([...FEATURE_TYPES, 'closure', 'boundary', 'details']),
+  /** The name of the feature or the street. */
   name: z.string().nullable(),
   updatedBy: z.string(),
   updatedAt: timestampSchema,

@@ -8,11 +8,20 @@ import {
   setDoc,
 } from 'firebase/firestore';
 
+import { createPolygon } from '@domain/editor/boundary';
+import { encodePolyline } from '@domain/geometry/polyline';
 import { createEmptyCounts } from '@domain/partnership/daily-counts';
 import { EMPTY_DETAILS } from '@domain/partnership/details-edit';
 import { COLLECTIONS } from '@domain/schemas/collections';
+import { DAY_MS } from '@domain/time';
+
+import { createEditorRepository } from '@/services/editor/editor-repository';
+import { createClosureRepository } from '@/services/map/closure-repository';
+import { createPartnershipRepository } from '@/services/partnership/partnership-repository';
 
 import { createTestServer } from '../functions/support/test-server';
+import { buildFeature, buildPosition } from '../support/builders';
+import { createLiteClient } from './support/lite-client';
 import { setUpRulesEnvironment } from './support/rules-environment';
 
 const server = createTestServer();
@@ -118,4 +127,59 @@ describe('an editor', () => {
       await expect(getDocs(collection(getEditor(), name))).rejects.toMatchObject(DENIED);
     },
   );
+});
+
+describe('the app’s repositories', () => {
+  const client = createLiteClient(server.projectId, 'editor', { role: 'editor' });
+  const getUserId = () => 'editor';
+  const editor = createEditorRepository(client, getUserId);
+  const partnership = createPartnershipRepository(client, '', getUserId);
+  const corners = [buildPosition(0, 0), buildPosition(500, 0), buildPosition(0, 500)];
+
+  const listActions = async (name) =>
+    (await partnership.listChanges(50))
+      .filter((change) => change.name === name)
+      .map(({ action }) => action);
+
+  beforeAll(() => editor.saveBoundary({ base: null, edited: createPolygon(corners) }));
+
+  it('record each save of a feature, newest first', async () => {
+    const hall = buildFeature({ name: 'Hall' });
+
+    await editor.createFeature('hall', hall);
+    await editor.updateFeature('hall', { base: hall, edited: { ...hall, active: false } });
+    await editor.deleteFeature('hall');
+
+    expect(await listActions('Hall')).toEqual(['deleted', 'deactivated', 'added']);
+  });
+
+  it('record a repeated save once', async () => {
+    const inn = buildFeature({ name: 'Inn' });
+
+    await editor.createFeature('inn', inn);
+    await editor.createFeature('inn', inn);
+
+    expect(await listActions('Inn')).toEqual(['added']);
+  });
+
+  it('record a closure and its reopening', async () => {
+    const closures = createClosureRepository(getEditor(), client, getUserId);
+    const fields = {
+      id: 'quay',
+      streetName: 'Quay',
+      reason: 'Flood',
+      expiresAt: Date.now() + DAY_MS,
+    };
+
+    await closures.saveClosure({ ...fields, polyline: encodePolyline(corners) });
+    await closures.deleteClosure('quay');
+
+    expect(await listActions('Quay')).toEqual(['reopened', 'closed']);
+  });
+
+  it('list the figures from the start of a month', async () => {
+    const days = await partnership.listDailyCounts('2027-01');
+
+    expect(days.map(({ date }) => date)).toEqual(['2027-01-09']);
+  });
 });

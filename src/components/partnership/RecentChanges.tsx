@@ -21,6 +21,7 @@ const strings = PARTNERSHIP_STRINGS.changes;
 const MAX_CHANGE_COUNT = 50;
 const APPEARANCE_BY_SUBJECT = {
   ...FEATURE_APPEARANCE,
+  closure: { icon: 'road-variant', tone: 'danger' },
   boundary: { icon: 'vector-polygon', tone: 'accent' },
   details: { icon: 'card-account-details', tone: 'guardian' },
 } as const;

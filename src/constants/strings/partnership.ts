@@ -21,10 +21,13 @@ const ACTION_LABELS: Record<EditorChange['action'], string> = {
   activated: 'Made active',
   deactivated: 'Made inactive',
   deleted: 'Deleted',
+  closed: 'Closed',
+  reopened: 'Reopened',
 };
 
 const SUBJECT_LABELS: Record<EditorChange['subject'], string> = {
   ...EDITOR_STRINGS.typeLabels,
+  closure: 'Unnamed way',
   boundary: 'Boundary',
   details: 'Partnership details',
 };
@@ -45,7 +48,7 @@ export const PARTNERSHIP_STRINGS = {
     action: 'Add details',
   },
   rows: {
-    editor: { title: 'Map editor', subtitle: 'Features, imports and the boundary' },
+    editor: { title: 'Map editor', subtitle: 'Features, closures and the boundary' },
     gaps: { title: 'Lighting gaps', subtitle: 'Where a lamp would help most' },
     changes: { title: 'Changes and export', subtitle: 'Who changed what, and files to share' },
     details: { title: 'Details', subtitle: 'Your name and contacts' },

@@ -6,9 +6,11 @@ import {
   type Transaction,
 } from 'firebase/firestore/lite';
 
+import { MAX_NAME_LENGTH } from '@domain/limits';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import type { FeatureFields } from '@domain/schemas/feature';
 import type { EditorChange } from '@domain/schemas/partnership';
+import type { StreetClosure } from '@domain/schemas/street-closure';
 
 type Change = Pick<EditorChange, 'action' | 'subject' | 'name'>;
 
@@ -22,6 +24,13 @@ export function describeFeatureChange(
   { type, name }: FeatureFields,
 ): Change {
   return { action, subject: type, name };
+}
+
+export function describeClosureChange(
+  action: Change['action'],
+  { streetName }: Pick<StreetClosure, 'streetName'>,
+): Change {
+  return { action, subject: 'closure', name: streetName?.slice(0, MAX_NAME_LENGTH) ?? null };
 }
 
 /** Returns a function that adds a save to Recent changes, in the transaction that makes it. */
