@@ -11,6 +11,7 @@ import {
   createWalkProgress,
   createWalkSample,
   getRemainingDistanceM,
+  isLikelyAdvancing,
   trackProgress,
   type WalkSample,
   walkProgressSchema,
@@ -39,13 +40,13 @@ export const walkMonitorSchema = z.object({
 });
 export type WalkMonitor = z.infer<typeof walkMonitorSchema>;
 
-export const STALL_DURATION_MS = 5 * MINUTE_MS;
+const STALL_DURATION_MS = 5 * MINUTE_MS;
 const PROMPT_DURATION_MS = 5 * MINUTE_MS;
 /** Below `STALL_DURATION_MS`, so that a refined time of the last progress withdraws no prompt. */
 const MAX_RESUMED_PROGRESS_AGE_MS = 4 * MINUTE_MS;
 const MAX_PROMPT_ACCURACY_M = 30;
 const MIN_DEADLINE_CHANGE_MS = 1.5 * MINUTE_MS;
-export const STAY_DURATION_MS = 2 * MINUTE_MS;
+const STAY_DURATION_MS = 2 * MINUTE_MS;
 const STAY_RADIUS_M = 50;
 const MAX_STAY_DISTANCE_M = 100;
 
@@ -136,7 +137,7 @@ function reviewDeadline(
     return decideMove(monitor, { plannedDueAt, promptDueAt: null }, now);
   }
   const isStalled = progressAgeMs >= STALL_DURATION_MS && sample.accuracyM <= MAX_PROMPT_ACCURACY_M;
-  if (isPrompting || !isStalled) return monitor;
+  if (isPrompting || !isStalled || isLikelyAdvancing(walk.progress, sample)) return monitor;
   return decideMove(monitor, { promptDueAt: Math.round(now + PROMPT_DURATION_MS) }, now);
 }
 

@@ -2,9 +2,8 @@
 import { z } from 'zod';
 
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
-import { WALKING_SPEED_M_PER_S } from '../routing/route-candidate';
 import { type LocationFix, locationFixSchema } from '../schemas/location';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS } from '../time';
 
 const walkSampleSchema = locationFixSchema.extend({
   /** The straight line to the destination. */
@@ -27,11 +26,13 @@ export type WalkProgress = z.infer<typeof walkProgressSchema>;
 /** A sample is the median of this many fixes, so that two outliers in a row change nothing. */
 const FIXES_PER_SAMPLE = 5;
 const MAX_SAMPLE_COUNT = 60;
-/** A longer interval between two fixes is a gap in the signal. */
-const MAX_INTERVAL_MS = MINUTE_MS;
-/** The walker's pace in a gap is unknown, so progress across one counts as at most this old. */
-const MAX_GAP_PROGRESS_AGE_MS = 3 * MINUTE_MS;
-const MIN_ERROR_M = 20;
+const MAX_PENDING_FIX_AGE_MS = MINUTE_MS;
+
+// A phone reports the radius that holds 68% of its fixes. These gains are multiples of the combined
+// radius of two samples.
+/** Six standard deviations, because a stop of 10 minutes offers noise thousands of pairs. */
+const CERTAIN_GAIN = { accuracyRatio: 4, minM: 40 };
+const LIKELY_GAIN = { accuracyRatio: 1.5, minM: 15 };
 
 export function createWalkProgress(progressAt: number): WalkProgress {
   return { progressAt, pendingFixes: [], samples: [] };
@@ -49,19 +50,22 @@ export function getRemainingDistanceM({ distanceM, route }: WalkSample): number 
   return Math.max(distanceM, route ? route.lengthM - route.offsetM : 0);
 }
 
-/** A phone reports the radius that holds 68% of fixes. Twice that holds 99%. */
-function getErrorM({ accuracyM }: WalkSample): number {
-  return Math.max(MIN_ERROR_M, 2 * accuracyM);
-}
-
-/** Returns how much nearer `to` is, along the route or directly, or 0 if noise could explain it. */
-function calculateGainM(from: WalkSample, to: WalkSample): number {
+/** Returns whether `to` is nearer than `from`, along the route or directly, by `threshold`. */
+function hasGained(from: WalkSample, to: WalkSample, threshold: typeof CERTAIN_GAIN): boolean {
+  // The offset can jump, as when the line is rejoined, so the position must bear it out.
   const routeGainM =
     from.route && from.route.lengthM === to.route?.lengthM
-      ? Math.min(to.route.offsetM - from.route.offsetM, 2 * calculateDistanceM(from, to))
+      ? Math.min(to.route.offsetM - from.route.offsetM, calculateDistanceM(from, to))
       : 0;
   const gainM = Math.max(routeGainM, from.distanceM - to.distanceM);
-  return gainM >= getErrorM(from) + getErrorM(to) ? gainM : 0;
+  const accuracyM = Math.hypot(from.accuracyM, to.accuracyM);
+  return gainM >= Math.max(threshold.minM, threshold.accuracyRatio * accuracyM);
+}
+
+/** Returns whether the walker seems to have set off, although that is not yet certain. */
+export function isLikelyAdvancing({ samples }: WalkProgress, sample: WalkSample): boolean {
+  const gainCount = samples.filter((earlier) => hasGained(earlier, sample, LIKELY_GAIN)).length;
+  return gainCount > samples.length / 2;
 }
 
 function selectMedian(fixes: WalkSample[]): WalkSample {
@@ -71,19 +75,13 @@ function selectMedian(fixes: WalkSample[]): WalkSample {
 }
 
 function addSample({ progressAt, samples }: WalkProgress, sample: WalkSample): WalkProgress {
-  const index = samples.findLastIndex((earlier) => calculateGainM(earlier, sample) > 0);
-  const remainingSamples = [...samples.slice(index + 1), sample].slice(-MAX_SAMPLE_COUNT);
-  const next = { progressAt, pendingFixes: [], samples: remainingSamples };
-  const from = samples[index];
-  if (!from) return next;
-
-  // The gain may have been made well before it could be told from noise.
-  const walkingMs = (calculateGainM(from, sample) / WALKING_SPEED_M_PER_S) * SECOND_MS;
-  const estimatedAt = Math.min(sample.recordedAt, from.recordedAt + walkingMs);
-  const isAcrossGap =
-    from === samples.at(-1) && sample.recordedAt - from.recordedAt > MAX_INTERVAL_MS;
-  const earliestAt = isAcrossGap ? sample.recordedAt - MAX_GAP_PROGRESS_AGE_MS : progressAt;
-  return { ...next, progressAt: Math.max(progressAt, earliestAt, estimatedAt) };
+  const index = samples.findLastIndex((earlier) => hasGained(earlier, sample, CERTAIN_GAIN));
+  const laterSamples = [...samples.slice(index + 1), sample].slice(-MAX_SAMPLE_COUNT);
+  const next = { progressAt, pendingFixes: [], samples: laterSamples };
+  if (index < 0) return next;
+  // A gain can become certain long after it was made, so it dates from the first sample at this spot.
+  const first = laterSamples.find((earlier) => !hasGained(earlier, sample, LIKELY_GAIN)) ?? sample;
+  return { ...next, progressAt: Math.max(progressAt, first.recordedAt) };
 }
 
 /** Returns the progress after `fix`, and the sample that it completes, if any. */
@@ -92,7 +90,7 @@ export function trackProgress(
   fix: WalkSample,
 ): { progress: WalkProgress; sample: WalkSample | null } {
   const pendingFixes = [...progress.pendingFixes, fix].filter(
-    ({ recordedAt }) => fix.recordedAt - recordedAt <= MAX_INTERVAL_MS,
+    ({ recordedAt }) => fix.recordedAt - recordedAt <= MAX_PENDING_FIX_AGE_MS,
   );
   if (pendingFixes.length < FIXES_PER_SAMPLE)
     return { progress: { ...progress, pendingFixes }, sample: null };

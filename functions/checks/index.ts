@@ -17,11 +17,12 @@ export function createCheckFunctions(dependencies: FunctionDependencies) {
     confirmCheck: defineCallable(dependencies, 'confirmCheck', confirmCheck, TIME_CRITICAL_OPTIONS),
     cancelCheck: defineCallable(dependencies, 'cancelCheck', cancelCheck, TIME_CRITICAL_OPTIONS),
     extendCheck: defineCallable(dependencies, 'extendCheck', extendCheck, TIME_CRITICAL_OPTIONS),
+    // It needs no warm instance: the move that brings a deadline forward starts one for the answer.
     moveCheckDeadline: defineCallable(
       dependencies,
       'moveCheckDeadline',
       moveCheckDeadline,
-      TIME_CRITICAL_OPTIONS,
+      EMAIL_OPTIONS,
     ),
     getServerTime: defineAccountCallable(dependencies, 'getServerTime', getServerTime),
   };

@@ -28,7 +28,7 @@ export function createStores(services: Services) {
   const followedWalk = createFollowedWalkStore(services, { ...core, walk });
   const voice = createVoiceStore(services, { ...core, sos });
   const sharing = createSharingStore(services, { ...core, check, followedWalk, pin, sos, walk });
-  const battery = createBatteryStore(services, { ...core, check });
+  const battery = createBatteryStore(services, { ...core, check, followedWalk });
   const permissionIntro = createPermissionIntroStore(services, core);
   startClockSync(services, { ...core, check, sos });
   startNotifications(services, { ...core, battery, check, sos, walk });

@@ -25,7 +25,8 @@ export function CheckCommandButtons({
   const isPrompting = useAppStore('check', (state) => state.promptDueAt !== null);
   const extensionMin = getExtensionMinutes(check);
 
-  if (isPrompting) {
+  // Until the server has the answer, "I'm OK" in its place would invite a tap that ends the check.
+  if (isPrompting || pendingAction === 'resume') {
     return (
       <Stack gap={SPACING.sm}>
         <Button
@@ -33,6 +34,7 @@ export function CheckCommandButtons({
           size="large"
           icon="check"
           label={CHECK_STRINGS.stillOk.resume}
+          isLoading={pendingAction === 'resume'}
           onPress={() => submitCommand('resume')}
         />
         <ButtonRow>

@@ -5,13 +5,14 @@ import { SECOND_MS } from '@domain/time';
 
 import type { Services } from '@/services/create-services';
 import type { CoreStores } from '@/stores/core-stores';
+import type { FollowedWalkStore } from '@/stores/route/followed-walk-store';
 import { logFailure } from '@/utils/log-failure';
 
 import type { CheckStore } from './check-store';
 
 export interface BatteryState {
   /** What would be affected if the phone died, while its battery is critical. Otherwise null. */
-  warning: 'check' | null;
+  warning: 'check' | 'followed_walk' | null;
 }
 
 export type BatteryStore = StoreApi<BatteryState>;
@@ -20,14 +21,19 @@ const READ_INTERVAL_MS = 30 * SECOND_MS;
 
 export function createBatteryStore(
   { device }: Services,
-  { check, position }: CoreStores & { check: CheckStore },
+  {
+    check,
+    followedWalk,
+    position,
+  }: CoreStores & { check: CheckStore; followedWalk: FollowedWalkStore },
 ): BatteryStore {
   const store = createStore<BatteryState>(() => ({ warning: null }));
   let isCritical = false;
   let readAt = -Infinity;
 
   function getActivity(): BatteryState['warning'] {
-    return check.getState().runningCheck ? 'check' : null;
+    if (check.getState().runningCheck) return 'check';
+    return followedWalk.getState().followerLinkIds.length > 0 ? 'followed_walk' : null;
   }
 
   function publishWarning() {
@@ -52,6 +58,6 @@ export function createBatteryStore(
   }
 
   // A running check publishes each second in the foreground, and fixes arrive on a locked phone.
-  for (const source of [check, position]) source.subscribe(updateWarning);
+  for (const source of [check, followedWalk, position]) source.subscribe(updateWarning);
   return store;
 }

@@ -133,7 +133,9 @@ export function createCheckStore(
     const transition = reduceCheck(state, event);
     state = transition.state;
     transition.effects.forEach(runEffect);
-    publishStatus();
+    // Most fixes only wait to become a sample, which changes nothing that is shown.
+    const isIdleFix = event.type === 'fix_received' && transition.effects.length === 0;
+    if (!isIdleFix || store.getState().pendingAction) publishStatus();
   }
 
   function runEffect(effect: CheckEffect) {

@@ -141,10 +141,8 @@ export function createWalkStore(
   stores.position.subscribe(({ fix }) => {
     // A walker far from town chose their start, and steps through the route with `skipStep`.
     const isUsable = fix && (!store.getState().walk || isNearTown(fix, town.config));
-    if (isUsable) {
-      dispatch({ type: 'fix_received', fix });
-      stores.check.getState().reportFix(fix, store.getState().walk);
-    }
+    if (isUsable) dispatch({ type: 'fix_received', fix });
+    if (fix) stores.check.getState().reportFix(fix, store.getState().walk);
     checkRoute();
   });
   runWhileSignedIn(stores.session, () => {

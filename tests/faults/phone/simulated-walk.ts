@@ -8,15 +8,18 @@ import { buildLine, buildPlan, buildRoute } from '../../support/route-builders';
 import type { Random } from '../support/random';
 import { type Point, SimulatedGps } from './simulated-gps';
 
-/** Legs of 60 to 250 m that alternate between north and, at random, east or west. */
+/** Legs of 60 to 250 m that alternate between north and east or west. They stay in the town. */
 function drawCorners({ drawChance, drawInteger }: Random): Point[] {
-  const corners: Point[] = [[0, 0]];
+  const corners: Point[] = [[0, -250]];
   const legCount = drawInteger('legs', 3, 10);
   for (let index = 0; index < legCount; index += 1) {
     const [eastM, northM] = corners[index];
     const lengthM = drawInteger('leg length', 60, 250);
     if (index % 2 === 0) corners.push([eastM, northM + lengthM]);
-    else corners.push([eastM + (drawChance('west', 0.35) ? -lengthM : lengthM), northM]);
+    else {
+      const isWest = Math.abs(eastM) > 250 ? eastM > 0 : drawChance('west', 0.5);
+      corners.push([eastM + (isWest ? -lengthM : lengthM), northM]);
+    }
   }
   return corners;
 }

@@ -248,6 +248,37 @@ describe('the time-left pill', () => {
   });
 });
 
+describe('"Still OK?"', () => {
+  const promptDueAt = START_TIME + 5 * MINUTE_MS;
+  const PROMPTED = arrangeRunningCheck({
+    isArrivalCheck: true,
+    dueAt: promptDueAt,
+    walkDeadline: { sequence: 1, plannedDueAt: START_TIME + 30 * MINUTE_MS, promptDueAt },
+  });
+
+  it('restores the deadline at an answer', async () => {
+    const { services } = await renderApp(PROMPTED);
+
+    await pressButton('I’m still OK');
+
+    expect(services.functions.getRequests('moveCheckDeadline')).toMatchObject([
+      { move: { promptDueAt: null, plannedDueAt: START_TIME + 30 * MINUTE_MS } },
+    ]);
+  });
+
+  it('asks for the PIN before it sends the answer', async () => {
+    const { services, stores } = await renderApp({
+      ...PROMPTED,
+      user: buildUser({ pinId: 'pin-1' }),
+    });
+
+    await pressButton('I’m still OK');
+
+    expect(stores.pin.getState().purpose).toBe('resume');
+    expect(services.functions.getRequests('moveCheckDeadline')).toEqual([]);
+  });
+});
+
 describe('the exact-alarm request', () => {
   const ON_ANDROID = {
     arrange({ checks, device }) {

@@ -67,7 +67,7 @@ describe('"Still OK?"', () => {
     const walk = await startWalk();
     await walk.move(0, 540, 400);
 
-    await walk.move(540, 108, 320);
+    await walk.move(540, 135, 300);
 
     expect(getMinutesLeft(walk)).toBeCloseTo(5, 0);
   });

@@ -1,8 +1,14 @@
 import { MINUTE_MS } from '@domain/time';
 
-import { buildCheck, buildPosition, START_TIME } from '../../../../support/builders';
+import {
+  buildCheck,
+  buildContactLink,
+  buildPosition,
+  START_TIME,
+} from '../../../../support/builders';
 import { submitCheckCommand, getReminder, launchWithCheck } from '../../../../support/check-app';
-import { advanceTime } from '../../../../support/launch-app';
+import { advanceTime, launchApp } from '../../../../support/launch-app';
+import { buildRoute, NO_PREFERENCES, STATION } from '../../../../support/route-builders';
 
 const check = buildCheck();
 
@@ -111,6 +117,19 @@ describe('the battery warning', () => {
     expect((await launchWithBattery(0.1)).get('low-battery')?.body).toMatch(
       'If your phone dies, an SOS starts at 22:30',
     );
+  });
+
+  it('says what followers will see, on a followed walk with no check', async () => {
+    const { device, stores } = await launchApp({ contacts: [buildContactLink()] });
+    device.battery.level = 0.1;
+    const target = { destination: STATION, isSafeSpace: false, preferences: NO_PREFERENCES };
+    const offer = { planId: null, candidates: [buildRoute()], plannedFrom: null };
+    stores.walk.getState().start(target, offer, 0);
+
+    stores.followedWalk.getState().setFollowers(['link-1']);
+    await advanceTime();
+
+    expect(device.notifier.notifications.get('low-battery')?.body).toMatch('your followers');
   });
 
   it('is not shown at 11%', async () => {
