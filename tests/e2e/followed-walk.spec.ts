@@ -1,5 +1,5 @@
 import { expect, findLink, getPosition, listEmails, test, waitForEmail } from './support';
-import { getButton } from './support/controls';
+import { clickButton, getButton } from './support/controls';
 import { chooseFollowers, createWalkerWithContacts } from './support/followed-walk';
 import { choosePlace, openSearch, startWalking } from './support/route-steps';
 import type { TestApp } from './support/test-app';
@@ -13,18 +13,36 @@ async function startFollowedWalk({ page }: TestApp, ...names: string[]) {
   await startWalking(page);
 }
 
-test('one follower in the app and one on the page see a walk until the arrival', async ({
+/** Sets the home and starts a first walk there, whose choices the next one repeats. */
+async function setUpWalkHome({ page }: TestApp, ...names: string[]) {
+  await clickButton(page, 'Walk home');
+  await choosePlace(page, 'railway square', /^Rautatientori/);
+  await clickButton(page, 'Walk home');
+  await chooseFollowers(page, ...names);
+  await startWalking(page);
+}
+
+test('a two-tap walk home is followed in the app and on the page until the arrival', async ({
   openApp,
   openPage,
 }) => {
   const { alex, priya, mum, tom } = await createWalkerWithContacts();
   const walker = await openApp(alex, START);
-  await startFollowedWalk(walker, 'Priya', 'Mum');
+  await setUpWalkHome(walker, 'Priya', 'Mum');
+  await waitForEmail(mum.email, 'Alex is walking');
+  await walker.evaluate(({ stores }) => stores.walk.getState().cancel());
+  await waitForEmail(mum.email, 'Alex ended the walk');
+  await walker.launch();
+
+  await clickButton(walker.page, 'Walk home');
+  await startWalking(walker.page);
+
   await expect(getButton(walker.page, 'Priya and Mum are following')).toBeVisible();
 
   const { page: priyaPage } = await openApp(priya);
   await getButton(priyaPage, 'Alex is walking to Rautatientori').click();
   await expect(priyaPage.getByText(/^About \d\d:\d\d/)).toBeVisible();
+  await expect.poll(() => listEmails(mum.email)).toHaveLength(3);
   const mumPage = await openPage(findLink(await waitForEmail(mum.email, 'Alex is walking')));
   await expect(mumPage.getByText(/About \d\d:\d\d/)).toBeVisible();
   await expect(mumPage.getByRole('img', { name: /^Battery/ })).toBeVisible();
@@ -38,7 +56,7 @@ test('one follower in the app and one on the page see a walk until the arrival',
   await expect(mumPage.getByRole('heading', { name: /^Alex arrived at/ })).toBeVisible();
   await expect(mumPage.locator('[data-region="marker"]')).toHaveCount(0);
   await expect(walker.page.getByText('We e-mailed Priya and Mum that you arrived.')).toBeVisible();
-  expect(await listEmails(mum.email)).toHaveLength(2);
+  expect(await listEmails(mum.email)).toHaveLength(4);
   expect(await listEmails(tom.email)).toEqual([]);
 });
 

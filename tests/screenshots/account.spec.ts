@@ -64,6 +64,7 @@ test('permission explanations', async ({ openApp }) => {
     await captureState(page, `welcome-permission-${name}`);
     await clickButton(page, 'Continue');
   }
+  await captureWhenShown(page, 'Who should we tell?', 'welcome-first-contact');
 });
 
 test('settings', async ({ openApp }) => {

@@ -26,7 +26,7 @@ export type RoutePlanning =
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; options: RouteOptions };
 
-/** What the walker has asked for on this screen. None of it is remembered. */
+/** What the walker has asked for on this screen. */
 export interface PlanChoices {
   source: RouteRequest['source'];
   isThroughCentre: boolean;
@@ -34,23 +34,21 @@ export interface PlanChoices {
   allowsSteps: boolean;
 }
 
-const INITIAL_CHOICES: PlanChoices = {
-  source: 'server',
-  isThroughCentre: false,
-  allowsSteps: false,
-};
-
 function classifyOptions(request: RouteRequest, options: RouteOptions): RoutePlanning {
   if (!options.candidates.some(isEmptyRoute)) return { status: 'ready', options };
   return { status: 'no_walk', distanceM: calculateDistanceM(request.origin, request.destination) };
 }
 
 /** Plans for `params`, and again whenever the start, the step-free setting or a choice changes. */
-export function useRouteOptions(params: RouteParams) {
+export function useRouteOptions(params: RouteParams, isThroughCentre = false) {
   const { services, stores } = useAppContext();
   const { destination, isSafeSpace = false } = params;
   const origin = useRouteOrigin(params);
-  const [choices, setChoices] = useState(INITIAL_CHOICES);
+  const [choices, setChoices] = useState<PlanChoices>({
+    source: 'server',
+    isThroughCentre,
+    allowsSteps: false,
+  });
   const [result, setResult] = useState<{ request: RouteRequest; planning: RoutePlanning }>();
   const prefersStepFree = useAppStore('routeSettings', (state) => state.isStepFree);
   const isLocationOn = useAppStore('permissions', canLocate);

@@ -31,18 +31,21 @@ import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 import type { RouteParams } from '@/types/route-navigation';
 
+import { useSavedChoices } from './use-saved-choices';
+
 export function RouteScreen({ route: { params } }: StackScreenProps<'Route'>) {
   // A new start or destination begins again with no plan and no choice.
   return <RoutePlanner key={JSON.stringify(params)} params={params} />;
 }
 
 /** When the routes are planned again, the choice of safest or fastest carries over. */
-function useRouteChoice(candidates: readonly RouteCandidate[]) {
+function useRouteChoice(candidates: readonly RouteCandidate[], priority: RoutePriority = 'safest') {
   const [choice, setChoice] = useState<{ route?: RouteCandidate; priority: RoutePriority }>({
-    priority: 'safest',
+    priority,
   });
   const index = candidates.findIndex((route) => route === choice.route);
   return {
+    priority: choice.priority,
     chosenIndex: index >= 0 ? index : findCandidateIndex(candidates, choice.priority),
     chooseRoute: (chosenIndex: number) =>
       setChoice({
@@ -56,13 +59,20 @@ function useRouteChoice(candidates: readonly RouteCandidate[]) {
 function RoutePlanner({ params }: { params: RouteParams }) {
   const { destination, savedPlaceKind } = params;
   const navigation = useNavigation();
-  const { planning, origin, request, isStepFree, replan } = useRouteOptions(params);
+  const { lastChoices, saveChoices } = useSavedChoices(savedPlaceKind);
+  const { planning, origin, request, isStepFree, replan } = useRouteOptions(
+    params,
+    lastChoices?.isThroughCentre,
+  );
   const options = planning.status === 'ready' ? planning.options : null;
-  const { chosenIndex, chooseRoute, resetChoice } = useRouteChoice(options?.candidates ?? []);
+  const { chosenIndex, priority, chooseRoute, resetChoice } = useRouteChoice(
+    options?.candidates ?? [],
+    lastChoices?.priority,
+  );
   const route = options?.candidates[chosenIndex];
   const startWalk = useAppStore('walk', (state) => state.start);
-  const arrivalCheck = useArrivalCheck();
-  const followerChoice = useFollowerChoice();
+  const arrivalCheck = useArrivalCheck(lastChoices?.hasArrivalCheck);
+  const followerChoice = useFollowerChoice(lastChoices?.followerLinkIds);
   const { authorizeFollowers, followedWalk } = useFollowers();
   const sheetRef = useRef<SheetHandle>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -80,6 +90,13 @@ function RoutePlanner({ params }: { params: RouteParams }) {
     const offer = { ...options, plannedFrom: params.origin ? null : request.origin };
     startWalk({ destination, isSafeSpace, preferences }, offer, chosenIndex);
     followedWalk.setFollowers(followerLinkIds);
+    const { isThroughCentre } = preferences;
+    saveChoices({
+      followerLinkIds,
+      hasArrivalCheck: arrivalCheck.isEnabled,
+      priority,
+      isThroughCentre,
+    });
   });
 
   const footer = options && (

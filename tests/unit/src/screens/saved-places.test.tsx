@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { stubNativeMap } from '../../../support/native-map';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
 import { renderTown } from '../../../support/render-route';
-import { fillField, pressButton } from '../../../support/screen-actions';
+import { fillField, pressButton, pressControl } from '../../../support/screen-actions';
 
 beforeEach(() => void stubNativeMap());
 
@@ -23,6 +23,18 @@ describe('saved places', () => {
     await pressButton('Walk home');
 
     expect(screen.getByText('To Home')).toBeOnTheScreen();
+  });
+
+  it('starts a repeat walk with the followers of the last one', async () => {
+    const { stores } = await renderWithHome();
+    await pressButton('Walk home');
+    await pressControl('Mum follows this walk', 'checkbox');
+    await pressButton('Start walking');
+    await updateApp(() => stores.walk.getState().cancel());
+
+    await pressButton('Walk home');
+
+    expect(screen.getByRole('checkbox', { name: 'Mum follows this walk' })).toBeChecked();
   });
 
   it('finds the home by typing "home"', async () => {
