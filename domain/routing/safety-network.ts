@@ -25,7 +25,7 @@ export interface SafetyNetwork {
 const EDGE_SAMPLE_INTERVAL_M = 10;
 /** A metre costs `exp(-0.45 × points)`. A linear cost would barely move a route off the shortest. */
 const WEIGHT_DECAY_PER_POINT = 0.45;
-const ISOLATION_SURCHARGE = 0.5;
+const ISOLATION_SURCHARGE = 0.3;
 /** A tunnel is worse than other isolated ways, because it has no way out to the side. */
 const TUNNEL_ISOLATION = 2;
 const UNSCORED = -1;

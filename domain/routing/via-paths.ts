@@ -28,7 +28,7 @@ interface ViaArc {
   utility: number;
 }
 
-const TURN_COST = 8;
+const TURN_COST = 6;
 /** Several changes of direction at the junctions of one crossing make a single turn. */
 const TURNS_PER_JUNCTION_TURN = 0.6;
 /** Streets are not straight. Assuming so keeps the forward tree out of areas too far to use. */

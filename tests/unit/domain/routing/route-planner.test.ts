@@ -166,6 +166,16 @@ it('offers the way round a short underpass, although little else differs', () =>
   expect(routes[0]).toBe('abdecz');
 });
 
+it('does not leave a lit street for more cameras beyond an unlit path', () => {
+  const drawing = `
+    a*b*******************************************************c*z
+      *                                                       *
+      d@*@*@*@*@*@*@*@*@*@*@*@*e-----------f@*@*@*@*@*@*@*@*@*g`;
+  const ways = { abcz: {}, bde: {}, ef: { highway: 'footway', lit: 'no' }, fgc: {} };
+
+  expect(planGrid(drawing, ways).routes).toEqual(['abcz']);
+});
+
 it('prefers a service road that has five cameras', () => {
   expect(planGrid(WATCHED_DETOUR, { abcz: {}, bdec: { highway: 'service' } }).routes[0]).toBe(
     'abdecz',
