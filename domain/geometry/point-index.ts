@@ -1,6 +1,11 @@
 import Flatbush from 'flatbush';
 
-import { calculatePlanarDistanceM, type Coordinates, offsetCoordinates } from './coordinates';
+import {
+  calculatePlanarDistanceM,
+  type Coordinates,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from './coordinates';
 
 /** Finds the points that are within the index's radius of `centre`. */
 export interface PointIndex<Point> {
@@ -21,11 +26,10 @@ export function createPointIndex<Point extends Coordinates>(
   if (points.length === 0) return { findInRange: () => [], hasPointInRange: () => false };
 
   const tree = new Flatbush(points.length, NODE_SIZE);
-  const extentM = radiusM * BOX_MARGIN_FACTOR;
-  for (const point of points) {
-    const min = offsetCoordinates(point, -extentM, -extentM);
-    const max = offsetCoordinates(point, extentM, extentM);
-    tree.add(min.lon, min.lat, max.lon, max.lat);
+  const latExtent = (radiusM * BOX_MARGIN_FACTOR) / METRES_PER_DEGREE;
+  for (const { lat, lon } of points) {
+    const lonExtent = latExtent / Math.cos(lat * RADIANS_PER_DEGREE);
+    tree.add(lon - lonExtent, lat - latExtent, lon + lonExtent, lat + latExtent);
   }
   tree.finish();
 

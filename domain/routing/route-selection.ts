@@ -45,7 +45,7 @@ export interface ScoredRoute extends TracedRoute {
 const MAX_ROUTE_COUNT = 3;
 /** Bounds the work spent on a pair that has few real alternatives. */
 const MAX_CANDIDATE_COUNT = 200;
-const CANDIDATES_PER_STEP = 10;
+const CANDIDATES_PER_STEP = 5;
 /** The share of a route that must be away from each other one. A safer route needs less. */
 const MIN_SECOND_ROUTE_DISTINCT_RATIO = 0.1;
 const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
@@ -173,6 +173,7 @@ export function* selectRoutesInSteps(
     const candidate = traceDistinctRoute(graph, path, selected, getMinDistinctRatio(path));
     if (!candidate || measureHairpinM(candidate.shape) > maxHairpinM) continue;
 
+    yield;
     selected = omitOverratedRoutes(
       [...selected, scoreRoute(network, candidate, shortestM)],
       shortest,
