@@ -11,7 +11,7 @@ import { calculateCoverage } from './scoring';
 
 export const WALKING_SPEED_M_PER_S = 1.35;
 /** A street with less of the route than this is too slight to name it after. */
-const MIN_MAIN_STREET_RATIO = 0.1;
+const MIN_MAIN_STREET_RATIO = 0.05;
 
 /** Returns the street with most of the route, and prefers one that is not in `usedNames`. */
 function findMainStreet({ path, legs }: TracedPath, usedNames: readonly (string | null)[]) {
