@@ -16,6 +16,13 @@ const UNNAMED_WAY_PHRASES: Record<RouteStep['wayKind'], string> = {
   crossing: ' and cross the road',
 };
 
+const DEPARTURE_INSTRUCTIONS: Record<RouteStep['wayKind'], string> = {
+  street: 'Set off along the road',
+  path: 'Set off along the path',
+  steps: 'Set off and take the steps',
+  crossing: 'Set off and cross the road',
+};
+
 const STRAIGHT_INSTRUCTIONS: Record<RouteStep['wayKind'], string> = {
   street: 'Keep straight on',
   path: 'Follow the path ahead',
@@ -32,10 +39,7 @@ function composeManeuver(
     case 'arrive':
       return `Arrive at ${destination}`;
     case 'depart':
-      if (name) return `Set off along ${name}`;
-      return wayKind === 'path'
-        ? 'Set off along the path'
-        : `Set off${UNNAMED_WAY_PHRASES[wayKind]}`;
+      return name ? `Set off along ${name}` : DEPARTURE_INSTRUCTIONS[wayKind];
     case 'straight':
       return name ? `Continue along ${name}` : STRAIGHT_INSTRUCTIONS[wayKind];
     default:

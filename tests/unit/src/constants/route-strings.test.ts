@@ -22,6 +22,7 @@ it.each([
   [{ maneuver: 'slight_left', wayKind: 'path', isSameWay: true }, 'Bear left'],
   [{ maneuver: 'straight', streetName: 'Mill Lane' }, 'Continue along Mill Lane'],
   [{ maneuver: 'straight', wayKind: 'steps' }, 'Take the steps ahead'],
+  [{ maneuver: 'depart', streetName: null, wayKind: 'street' }, 'Set off along the road'],
   [{ maneuver: 'depart', streetName: 'Mill Lane' }, 'Set off along Mill Lane'],
 ])('describes %j as "%s"', (fields, expected) => {
   const step = { streetName: null, wayKind: 'street', offsetM: 0, ...fields };
