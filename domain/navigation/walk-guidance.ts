@@ -1,5 +1,5 @@
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
-import { WALKING_SPEED_M_PER_S } from '../routing/route-candidate';
+import { measureDoorToDoor, WALKING_SPEED_M_PER_S } from '../routing/route-candidate';
 import { getGuidance, type Guidance } from './guidance';
 import type { ActiveWalk } from './walk';
 
@@ -9,7 +9,15 @@ const NEAR_END_DISTANCE_M = 100;
 export function getWalkGuidance(walk: ActiveWalk, position: Coordinates | null): Guidance {
   const { destination, route, progress } = walk;
   const guidance = getGuidance(route, progress.offsetM);
-  if (progress.status !== 'past_end') return guidance;
+  if (progress.status !== 'past_end') {
+    const { distanceM, durationS } = measureDoorToDoor({
+      distanceM: guidance.remainingDistanceM,
+      durationS: guidance.remainingDurationS,
+      approachM: progress.hasJoined ? 0 : route.approachM,
+      shortfallM: route.shortfallM,
+    });
+    return { ...guidance, remainingDistanceM: distanceM, remainingDurationS: durationS };
+  }
   const remainingDistanceM = position
     ? calculateDistanceM(position, destination)
     : route.shortfallM;

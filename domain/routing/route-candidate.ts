@@ -2,6 +2,7 @@ import { encodePolyline } from '../geometry/polyline';
 import type { RouteCandidate } from '../schemas/route';
 import type { StreetGraph, StreetPosition } from '../streets/street-graph';
 import type { TracedPath } from '../streets/street-path';
+import { calculateOffStreetDistanceM } from '../streets/walked-distances';
 import type { ScoredRoute } from './route-selection';
 import { buildRouteSteps } from './route-steps';
 import { listStretches, listWarnings } from './route-stretches';
@@ -12,6 +13,17 @@ import { calculateCoverage } from './scoring';
 export const WALKING_SPEED_M_PER_S = 1.35;
 /** A street with less of the route than this is too slight to name it after. */
 const MIN_MAIN_STREET_RATIO = 0.05;
+
+/** Adds a long way to or from the line, as a safe space's distance does. */
+export function measureDoorToDoor(
+  route: Pick<RouteCandidate, 'distanceM' | 'durationS' | 'approachM' | 'shortfallM'>,
+) {
+  const offStreetM = calculateOffStreetDistanceM(route.approachM, route.shortfallM);
+  return {
+    distanceM: route.distanceM + offStreetM,
+    durationS: route.durationS + offStreetM / WALKING_SPEED_M_PER_S,
+  };
+}
 
 /** Returns the street with most of the route, and prefers one that is not in `usedNames`. */
 function findMainStreet({ path, legs }: TracedPath, usedNames: readonly (string | null)[]) {
@@ -44,6 +56,7 @@ export function createUnscoredCandidate(
     steps: buildRouteSteps(graph, traced),
     mainStreet: findMainStreet(traced, usedNames),
     turnCount: countTurns(line, offsetsM),
+    approachM: Math.round(path.start.snapDistanceM),
     shortfallM: Math.round(end.snapDistanceM),
     stretches: [{ kind: 'unscored', startM: 0, endM: distanceM }],
     warnings: listWarnings(legs),

@@ -63,6 +63,8 @@ export const routeCandidateSchema = z.object({
   /** The street that best tells this route from the other candidates. */
   mainStreet: z.string().nullable().default(null),
   turnCount: z.number().default(0),
+  /** The straight-line distance from the origin to the start of the line. */
+  approachM: z.number().default(0),
   /** The straight-line distance from the end of the line to the destination. */
   shortfallM: z.number().default(0),
   /** In order, from the start to the end with nothing left out. */

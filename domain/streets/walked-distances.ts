@@ -1,13 +1,17 @@
 import type { Coordinates } from '../geometry/coordinates';
-import { snapToStreet, type StreetGraph, type StreetPosition } from './street-graph';
+import { snapToStreet, type StreetGraph } from './street-graph';
 import { findPathEnd } from './street-path';
 import { searchStreets } from './street-search';
 
-/** Within this distance an end is on the street, so a walked distance equals its route's length. */
+/** Within this distance an end counts as on the street. */
 const MAX_FRONTAGE_DISTANCE_M = 50;
 
-function getOffStreetDistanceM({ snapDistanceM }: StreetPosition): number {
-  return snapDistanceM > MAX_FRONTAGE_DISTANCE_M ? snapDistanceM : 0;
+/** Returns the distance that a walk has beyond its line, given each end's distance from the street. */
+export function calculateOffStreetDistanceM(...snapDistancesM: number[]): number {
+  return snapDistancesM
+    .map(Math.round)
+    .filter((distanceM) => distanceM > MAX_FRONTAGE_DISTANCE_M)
+    .reduce((sumM, distanceM) => sumM + distanceM, 0);
 }
 
 /**
@@ -27,7 +31,8 @@ export function createWalkedDistanceCalculator(
     const tree = searchStreets(graph.topology, start);
     return ends.map((end) => {
       const pathEnd = end && findPathEnd(graph.topology, tree, end);
-      return pathEnd && getOffStreetDistanceM(start) + pathEnd.lengthM + getOffStreetDistanceM(end);
+      if (!pathEnd) return null;
+      return pathEnd.lengthM + calculateOffStreetDistanceM(start.snapDistanceM, end.snapDistanceM);
     });
   };
 }

@@ -40,6 +40,7 @@ export function buildRoute(overrides: Partial<RouteCandidate> = {}, line = CORNE
     ],
     mainStreet: 'High Street',
     turnCount: 1,
+    approachM: 0,
     shortfallM: 0,
     stretches: [{ kind: 'covered', startM: 0, endM: distanceM }],
     warnings: [],

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { measureDoorToDoor } from '@domain/routing/route-candidate';
 import type { RouteCandidate } from '@domain/schemas/route';
 import { SECOND_MS } from '@domain/time';
 
@@ -53,8 +54,9 @@ function ScoreRing({ route: { score }, isSafest, isSelected }: RouteCardProps) {
 export function RouteCard(props: RouteCardProps) {
   const { route, isSafest, isFastest, isSelected, onSelect, onExplainScore } = props;
   const styles = useStyles(createStyles);
-  const duration = formatDuration(route.durationS * SECOND_MS);
-  const distance = formatDistance(route.distanceM);
+  const { distanceM, durationS } = measureDoorToDoor(route);
+  const duration = formatDuration(durationS * SECOND_MS);
+  const distance = formatDistance(distanceM);
   const street = route.mainStreet && ROUTE_STRINGS.describeMainStreet(route.mainStreet);
   const turns = isSelected && ROUTE_STRINGS.describeTurnCount(route.turnCount);
   const caption = [street, turns].filter(Boolean);

@@ -1,3 +1,4 @@
+import { roundPosition } from '@domain/navigation/safe-space-proximity';
 import { createTownPlanner } from '@domain/routing/town-planner';
 import type { MapFeature } from '@domain/schemas/feature';
 import { routePreferencesSchema } from '@domain/schemas/route';
@@ -10,8 +11,10 @@ export function useWalkWithoutAccount() {
   const { services, stores } = useAppContext();
 
   return useAction(async ({ name, lat, lon }: MapFeature) => {
-    const origin = stores.position.getState().fix;
-    if (!origin) return;
+    const { fix } = stores.position.getState();
+    if (!fix) return;
+    // The route starts where the safe space's card measured from.
+    const origin = roundPosition(fix);
     const target = {
       destination: { label: name, lat, lon },
       isSafeSpace: true,

@@ -1,4 +1,6 @@
+import { measureDoorToDoor } from '@domain/routing/route-candidate';
 import { createSafeSpaceMeasurer, rankSafeSpaces } from '@domain/routing/safe-space-ranking';
+import { planShortestRoute } from '@domain/routing/shortest-route';
 import { selectOpenStreets } from '@domain/streets/open-streets';
 
 import { buildFeature } from '../../../support/builders';
@@ -35,16 +37,20 @@ it('orders by walked distance', () => {
   ]);
 });
 
-it('equals the length of the route when both ends are beside the street', () => {
-  expect(listRanking([buildSafeSpace('Shop', getPoint(100, 30))], getPoint(0, 10))).toEqual([
-    ['Shop', 100, false],
-  ]);
-});
+it.each([
+  [10, 30, 100],
+  [60, 30, 160],
+  [10, 80, 180],
+  [60, 80, 240],
+])('agrees with its route when the ends are %d m and %d m from the street', (...distancesM) => {
+  const [originM, safeSpaceM, expectedM] = distancesM;
+  const origin = getPoint(0, originM);
+  const shop = buildSafeSpace('Shop', getPoint(100, safeSpaceM));
 
-it('adds a long distance to and from the street', () => {
-  expect(listRanking([buildSafeSpace('Set back', getPoint(100, 80))], getPoint(0, 60))).toEqual([
-    ['Set back', 240, false],
-  ]);
+  const [[, cardDistanceM]] = listRanking([shop], origin);
+  const { distanceM } = measureDoorToDoor(planShortestRoute(getGraph(), origin, shop));
+
+  expect([cardDistanceM, distanceM]).toEqual([expectedM, expectedM]);
 });
 
 it('lists open, then hours not listed, then closed', () => {

@@ -54,6 +54,12 @@ describe('a route', () => {
     expect(screen.getByText('18 of 20')).toBeOnTheScreen();
   });
 
+  it('includes a long way to and from the line in the distance on its card', async () => {
+    await renderCandidate({ approachM: 100, shortfallM: 200 });
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName(/8 min, 600.m/);
+  });
+
   it('says beforehand that it stops short', async () => {
     await renderCandidate({ shortfallM: 228 });
 
