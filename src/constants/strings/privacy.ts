@@ -6,6 +6,11 @@ export const PRIVACY_STRINGS = {
     subtitle:
       'Your live location, route and battery level, once they have accepted. Never your history.',
   },
+  followers: {
+    title: 'Contacts who follow a walk',
+    subtitle:
+      'Your live location, route, destination, arrival time and battery level, until that walk ends. We then tell them how it ended.',
+  },
   sos: {
     title: 'Contacts in an SOS',
     subtitle:

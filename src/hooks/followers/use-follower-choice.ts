@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import type { ContactLink } from '@domain/schemas/contact';
+
 import { toggleLinkId, useFollowers } from './use-followers';
 
 /**
@@ -8,9 +10,14 @@ import { toggleLinkId, useFollowers } from './use-followers';
  */
 export function useFollowerChoice(initialLinkIds: readonly string[] = []) {
   const { candidates, followedWalk } = useFollowers();
-  const [linkIds, setLinkIds] = useState([...initialLinkIds, ...followedWalk.followerLinkIds]);
+  const [preselectedIds] = useState([...initialLinkIds, ...followedWalk.followerLinkIds]);
+  const [linkIds, setLinkIds] = useState(preselectedIds);
+  const isPreselected = ({ id }: ContactLink) => Number(preselectedIds.includes(id));
   return {
-    candidates,
+    /** The preselected come first, so that none is out of view when the walk starts. */
+    candidates: [...candidates].sort(
+      (first, second) => isPreselected(second) - isPreselected(first),
+    ),
     /** Without any contact who has since been removed or has declined. */
     followerLinkIds: candidates.map(({ id }) => id).filter((id) => linkIds.includes(id)),
     toggleFollower: (linkId: string) => setLinkIds(toggleLinkId(linkIds, linkId)),

@@ -12,6 +12,7 @@ export function PrivacyScreen() {
       <SectionHeader title={strings.whoSees} />
       <ListGroup>
         <ListRow icon="eye" tone="info" {...strings.sharing} />
+        <ListRow icon="walk" tone="accent" {...strings.followers} />
         <ListRow icon="bell-ring" tone="danger" {...strings.sos} />
         <ListRow icon="card-account-details" tone="danger" {...strings.emergencyProfile} />
         <ListRow icon="lock" tone="guardian" {...strings.pin} />
