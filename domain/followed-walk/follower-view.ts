@@ -41,11 +41,6 @@ export function selectCurrentWalk({ walk }: ContactLink, now: number): WalkSumma
   return walk.endedAt === null || now - walk.endedAt < WALK_END_DISPLAY_MS ? walk : null;
 }
 
-/** Returns "home" or "to Central Station". */
-export function describeWalkDirection(destinationLabel: string): string {
-  return destinationLabel.toLowerCase() === 'home' ? 'home' : `to ${destinationLabel}`;
-}
-
 /**
  * The e-mail, the page and the app share this wording. It never says that the walker is safe, which
  * no phone can know. `formatTime` gives the town's time.
@@ -60,7 +55,7 @@ export function describeWalk(
   switch (state) {
     case 'active':
       return {
-        title: `${name} is walking ${describeWalkDirection(label)}`,
+        title: `${name} is walking to ${label}`,
         detail: `${name} chose you to follow this walk. This is not an SOS.`,
       };
     case 'arrived':

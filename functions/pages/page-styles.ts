@@ -121,7 +121,8 @@ const WALK_STYLES = `
 .walk-page { position: relative; display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh }
 .walk-page .brand { position: absolute; z-index: 1; top: 16px; left: 16px; padding: 6px 16px 6px 6px; border-radius: 99px; background: var(--surface); font-size: 1.0625rem; box-shadow: 0 2px 12px #0000001f }
 .walk-page .brand svg { width: 32px; height: 32px; border-radius: 50% }
-.walk-page .map { min-height: 400px; margin-top: 0 }
+.walk-page .map { min-height: 460px; margin-top: 0 }
+.walk-page .map > svg { top: calc(50% + 24px) }
 .walk-page .emblem { color: var(--textSecondary) }
 .walk-page h1 { font-size: 1.125rem; letter-spacing: -0.01em }
 .walk-page .position { gap: 8px 10px }

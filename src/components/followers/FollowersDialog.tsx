@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { type FollowerStatus, getFollowerStatus } from '@domain/followed-walk/follower-status';
-import { describeWalkDirection } from '@domain/followed-walk/follower-view';
 import type { ContactLink } from '@domain/schemas/contact';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -41,8 +40,8 @@ function TextLinkButton({ link }: { link: ContactLink }) {
   const { composeText } = useMessaging();
   const texting = useAction(async () => {
     const { url } = await functions.call('createWalkLink', { contactLinkId: link.id });
-    const direction = describeWalkDirection(link.walk?.destinationLabel ?? '');
-    composeText(link.phone ? [link.phone] : [], FOLLOWER_STRINGS.composeText(direction, url));
+    const label = link.walk?.destinationLabel ?? '';
+    composeText(link.phone ? [link.phone] : [], FOLLOWER_STRINGS.composeText(label, url));
   });
   return (
     <Button

@@ -17,6 +17,8 @@ import { formatInitial } from '@/utils/format-names';
 const WALKER_ZOOM = 16.5;
 const ROUTE_MARGIN_M = 40;
 const VISIBLE_FEATURE_TYPES = ['light', 'guardian', 'safe_space'] as const;
+/** Pins would cover the route at the zoom that shows all of it. */
+const ROUTE_FEATURE_TYPES = ['light'] as const;
 
 interface WalkerMapProps extends Pick<MapViewProps, 'padding' | 'isInteractive' | 'onUserPan'> {
   link: ContactLink;
@@ -72,22 +74,25 @@ export function WalkerMap({
     [destination, destinationLabel],
   );
 
+  // An SOS needs the street, and a card is too small for a route.
+  const showsWholeRoute = liveTone !== 'sos' && mapProps.isInteractive !== false;
+
   useEffect(() => {
     if (!isFollowing) return;
     const centre = { lat, lon };
-    if (!destination || liveTone === 'sos')
+    if (!destination || !showsWholeRoute)
       return mapRef.current?.moveCamera({ centre, zoom: WALKER_ZOOM });
     const routePoints = routeLines.flatMap(({ points }) => points);
     const bounds = calculateBounds([centre, destination, ...routePoints]);
     mapRef.current?.fitBounds(expandBounds(bounds, ROUTE_MARGIN_M));
-  }, [destination, isFollowing, lat, liveTone, lon, mapProps.padding, routeLines]);
+  }, [destination, isFollowing, lat, lon, mapProps.padding, routeLines, showsWholeRoute]);
 
   return (
     <FeatureMap
       ref={mapRef}
       accessibilityLabel={WATCH_STRINGS.describeMap(link.ownerName)}
       initialCamera={{ centre: location, zoom: WALKER_ZOOM }}
-      featureTypes={VISIBLE_FEATURE_TYPES}
+      featureTypes={destination && showsWholeRoute ? ROUTE_FEATURE_TYPES : VISIBLE_FEATURE_TYPES}
       position={position}
       lines={lines}
       extraMarkers={markers}

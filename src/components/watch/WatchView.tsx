@@ -37,6 +37,9 @@ import { WatchSosHeader } from './WatchSosHeader';
 
 /** The height of the header or top bar, which the camera keeps clear of. */
 const TOP_PADDING = 120;
+/** A route may reach up between the top bar's buttons. */
+const WALK_TOP_PADDING = 64;
+const WALK_SHEET_HEIGHT_RATIO = 0.5;
 const SOS_SHEET_HEIGHT_RATIO = 0.66;
 
 export function WatchView({ link }: { link: ContactLink }) {
@@ -49,10 +52,16 @@ export function WatchView({ link }: { link: ContactLink }) {
   const watchedWalk = useWatchedWalk(link);
   // An arrival must not be read as the end of an SOS.
   const walk = isSosActive ? null : watchedWalk;
-  const title = walk?.state === 'active' ? walk.title : link.ownerName;
+  const isWalking = walk?.state === 'active';
+  const title = isWalking ? walk.title : link.ownerName;
+  const topPadding = isWalking && !sos ? WALK_TOP_PADDING : TOP_PADDING;
+  const walkHeightRatio = isWalking ? WALK_SHEET_HEIGHT_RATIO : undefined;
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isFollowing, setIsFollowing] = useState(true);
-  const padding = useMemo(() => ({ top: TOP_PADDING, bottom: sheetHeight }), [sheetHeight]);
+  const padding = useMemo(
+    () => ({ top: topPadding, bottom: sheetHeight }),
+    [sheetHeight, topPadding],
+  );
   useAlertReceipt(link);
 
   return (
@@ -85,12 +94,10 @@ export function WatchView({ link }: { link: ContactLink }) {
         title={sos ? undefined : title}
         titleAccessory={
           live.location?.routePolyline &&
-          walk?.state !== 'active' && (
-            <Badge tone="accent" icon="walk" label={WATCH_STRINGS.onRoute} />
-          )
+          !isWalking && <Badge tone="accent" icon="walk" label={WATCH_STRINGS.onRoute} />
         }
         footer={isSosActive && <WatchSosActions link={link} sos={sos} position={live.location} />}
-        maxHeightRatio={isSosActive ? SOS_SHEET_HEIGHT_RATIO : undefined}
+        maxHeightRatio={isSosActive ? SOS_SHEET_HEIGHT_RATIO : walkHeightRatio}
         onHeightChange={setSheetHeight}
       >
         <OfflineNotice message={WATCH_STRINGS.offline} />

@@ -35,8 +35,8 @@ export const FOLLOWER_STRINGS = {
   },
   textLink: 'Text the link',
   describeTextLink: (name: string) => `Text the link to ${name}`,
-  composeText: (direction: string, url: string) =>
-    `I’m walking ${direction}. Follow me here: ${url}`,
+  composeText: (destinationLabel: string, url: string) =>
+    `I’m walking to ${destinationLabel}. Follow me here: ${url}`,
 
   describeEnding: (names: string) =>
     `We’ll tell ${names} that you ended it. Directions will stop. Any security check or SOS carries on.`,

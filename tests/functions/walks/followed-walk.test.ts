@@ -21,7 +21,7 @@ const {
   getSubjects,
 } = setUpFollowedWalk();
 
-const STARTED = 'Alex is walking home';
+const STARTED = 'Alex is walking to Home';
 const ARRIVED = 'Alex arrived at 22:00';
 const EXPIRED = 'We haven’t heard that Alex arrived';
 

@@ -20,7 +20,7 @@ beforeEach(async () => {
   await setLiveFix({ ...buildPosition(0, 100), routePolyline, batteryLevel: 0.34 });
 });
 
-it.each([MARKER, 'Alex is walking home', 'About 22:02', '200 m to go', 'Battery 34%'])(
+it.each([MARKER, 'Alex is walking to Home', 'About 22:02', '200 m to go', 'Battery 34%'])(
   'shows %s during the walk',
   async (text) => {
     expect(await readWalkPage()).toContain(text);
@@ -63,7 +63,7 @@ it('becomes the SOS', async () => {
 it('returns to the walk after the SOS, and says that it ended', async () => {
   await (await raiseSos()).resolveSos();
 
-  expect(await readWalkPage()).toMatch(/Alex is walking home.*Alex ended an SOS at 22:00/);
+  expect(await readWalkPage()).toMatch(/Alex is walking to Home.*Alex ended an SOS at 22:00/);
 });
 
 it('is shown by the link that the walker texts', async () => {
