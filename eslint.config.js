@@ -21,6 +21,7 @@ const FUNCTION_LAYERS = [
   'account',
   'partnership',
   'editors',
+  'reports',
   'routes',
   'walks',
   'checks',

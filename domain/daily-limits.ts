@@ -9,6 +9,7 @@ export const DAILY_LIMITS = {
   /** Test e-mails that the walker's contacts send themselves. */
   contactTest: { maxCount: 30, reason: 'test_email_limit_reached' },
   route: { maxCount: 1_000, reason: 'route_limit_reached' },
+  report: { maxCount: 10, reason: 'report_limit_reached' },
 } as const satisfies Record<string, { maxCount: number; reason: RefusalReason }>;
 
 /**

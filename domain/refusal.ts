@@ -20,6 +20,7 @@ export const refusalReasonSchema = z.enum([
   'practice_limit_reached',
   'test_email_limit_reached',
   'route_limit_reached',
+  'report_limit_reached',
   'contact_stopped_emails',
   'check_duration_out_of_range',
   'check_time_in_past',

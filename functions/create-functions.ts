@@ -7,6 +7,7 @@ import { createEditorFunctions } from './editors';
 import { createLocationFunctions } from './location';
 import { createPageFunctions } from './pages';
 import { createPartnershipFunctions } from './partnership';
+import { createReportFunctions } from './reports';
 import { createRouteFunctions } from './routes';
 import { createSosFunctions } from './sos';
 import { createWalkFunctions } from './walks';
@@ -23,6 +24,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createLocationFunctions(dependencies),
     ...createPageFunctions(dependencies),
     ...createPartnershipFunctions(dependencies),
+    ...createReportFunctions(dependencies),
     ...createRouteFunctions(dependencies),
     ...createSosFunctions(dependencies),
     ...createWalkFunctions(dependencies),

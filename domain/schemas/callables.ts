@@ -6,6 +6,7 @@ import { editorCallables } from './editor';
 import { followedWalkCallables } from './followed-walk';
 import { locationCallables } from './location';
 import { partnershipCallables } from './partnership';
+import { reportCallables } from './report';
 import { routeCallables } from './route';
 import { sosCallables } from './sos';
 import { accountCallables } from './user';
@@ -22,6 +23,7 @@ export const CALLABLES = {
   ...followedWalkCallables,
   ...locationCallables,
   ...partnershipCallables,
+  ...reportCallables,
   ...routeCallables,
   ...sosCallables,
   ...watchCallables,

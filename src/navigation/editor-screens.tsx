@@ -5,6 +5,7 @@ import { EditorClosureScreen } from '@/screens/editor/EditorClosureScreen';
 import { EditorClosuresScreen } from '@/screens/editor/EditorClosuresScreen';
 import { EditorFeatureScreen } from '@/screens/editor/EditorFeatureScreen';
 import { EditorImportScreen } from '@/screens/editor/EditorImportScreen';
+import { EditorReportsScreen } from '@/screens/editor/EditorReportsScreen';
 import { EditorScreen } from '@/screens/editor/EditorScreen';
 import { EditorSearchScreen } from '@/screens/editor/EditorSearchScreen';
 import { ChangesScreen } from '@/screens/partnership/ChangesScreen';
@@ -21,6 +22,7 @@ export const editorScreens = (
     <Stack.Screen name="PartnershipDetails" component={PartnershipDetailsScreen} />
     <Stack.Screen name="LightingGaps" component={LightingGapsScreen} />
     <Stack.Screen name="Editor" component={EditorScreen} />
+    <Stack.Screen name="EditorReports" component={EditorReportsScreen} />
     <Stack.Screen name="EditorSearch" component={EditorSearchScreen} />
     <Stack.Screen name="EditorImport" component={EditorImportScreen} />
     <Stack.Screen name="EditorAccounts" component={EditorAccountsScreen} />

@@ -1,3 +1,4 @@
+import { ReportScreen } from '@/screens/reports/ReportScreen';
 import { FollowingScreen } from '@/screens/route/FollowingScreen';
 import { RouteScreen } from '@/screens/route/RouteScreen';
 import { ChooseOnMapScreen } from '@/screens/search/ChooseOnMapScreen';
@@ -10,6 +11,7 @@ export const routeScreens = (
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="ChooseOnMap" component={ChooseOnMapScreen} />
     <Stack.Screen name="Route" component={RouteScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="Following" component={FollowingScreen} />
   </>
 );

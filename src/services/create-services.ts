@@ -9,6 +9,7 @@ import { createUserRepository } from '@/services/account/user-repository';
 import { createCheckRepository } from '@/services/check/check-repository';
 import { createContactRepository } from '@/services/contacts/contact-repository';
 import { createEditorRepository } from '@/services/editor/editor-repository';
+import { createReportRepository } from '@/services/editor/report-repository';
 import { createSafeSpaceDirectory } from '@/services/help/safe-space-directory';
 import { createLocationRepository } from '@/services/location/location-repository';
 import { createClosureRepository } from '@/services/map/closure-repository';
@@ -61,6 +62,7 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
       getUserId,
     ),
     placeSearch: createPlaceSearch(town),
+    reports: createReportRepository(firestore, firebase.firestoreLite),
     routeProvider: createRouteProvider(firestore, functions),
     safeSpaceDirectory: createSafeSpaceDirectory(`${firebase.functionsUrl}/listSafeSpaces`),
     serverClock: createServerClock(device, functions),

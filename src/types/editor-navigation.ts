@@ -12,8 +12,9 @@ export type EditorScreenParams = {
   /** `featureId` is null for a feature that has not been saved yet. */
   EditorFeature: { featureId: string | null; fields: FeatureFields };
   EditorClosures: undefined;
-  /** Edits `closure`, or starts a new one with the map at `centre`. */
-  EditorClosure: { closure?: StreetClosure; centre?: Coordinates };
+  /** Edits `closure`, or starts one with the map at `centre`, where `reportIds` say that it is blocked. */
+  EditorClosure: { closure?: StreetClosure; centre?: Coordinates; reportIds?: string[] };
+  EditorReports: undefined;
   EditorBoundary: undefined;
   EditorImport: undefined;
   EditorAccounts: undefined;

@@ -1,3 +1,4 @@
+import type { MapFeature } from '@domain/schemas/feature';
 import type { Destination } from '@domain/schemas/route';
 
 import type { SavedPlaceKind } from './saved-place';
@@ -20,4 +21,6 @@ export type RouteScreenParams = {
   ChooseOnMap: PlaceChoiceParams;
   Route: RouteParams;
   Following: undefined;
+  /** Without `feature`, the pin starts at the walker's position. */
+  Report: { feature?: MapFeature };
 };

@@ -16,6 +16,7 @@ import { FakeFunctionsClient } from '../../dev/fakes/fake-functions-client';
 import { FakeLocationRepository } from '../../dev/fakes/fake-location-repository';
 import { FakePartnershipRepository } from '../../dev/fakes/fake-partnership-repository';
 import { FakePlaceSearch } from '../../dev/fakes/fake-place-search';
+import { FakeReportRepository } from '../../dev/fakes/fake-report-repository';
 import { FakeRouteProvider } from '../../dev/fakes/fake-route-provider';
 import { FakeSafeSpaceDirectory } from '../../dev/fakes/fake-safe-space-directory';
 import { FakeSosRepository } from '../../dev/fakes/fake-sos-repository';
@@ -49,6 +50,7 @@ export function createFakeServices(user: User, storedItems: Iterable<[string, st
     locations: new FakeLocationRepository(),
     partnership: new FakePartnershipRepository(),
     placeSearch: new FakePlaceSearch(),
+    reports: new FakeReportRepository(),
     routeProvider: new FakeRouteProvider(),
     safeSpaceDirectory: new FakeSafeSpaceDirectory(),
     serverClock: createServerClock(device, functions),

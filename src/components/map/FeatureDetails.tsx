@@ -1,6 +1,7 @@
 import { canHaveHours } from '@domain/editor/feature-fields';
 import type { MapFeature } from '@domain/schemas/feature';
 
+import { ReportButton } from '@/components/reports/ReportButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -97,6 +98,7 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
           )}
         </ButtonRow>
       )}
+      <ReportButton feature={feature} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
@@ -7,6 +8,7 @@ import { SosButton } from '@/components/sos/SosButton';
 import { VoiceIndicator } from '@/components/sos/VoiceIndicator';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAP_STRINGS } from '@/constants/strings/map';
+import { REPORT_STRINGS } from '@/constants/strings/reports';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/ui/use-bottom-inset';
 
@@ -24,6 +26,7 @@ export function MapControls({
   onRecentre,
   onHeightChange,
 }: MapControlsProps) {
+  const { navigate } = useNavigation();
   const paddingBottom = useBottomInset();
   return (
     <View
@@ -39,6 +42,11 @@ export function MapControls({
         <NearestSafeSpaceChip />
       </View>
       <View style={[styles.buttonColumn, { paddingBottom }]}>
+        <IconButton
+          icon="flag-outline"
+          label={REPORT_STRINGS.title}
+          onPress={() => navigate('Report', {})}
+        />
         <IconButton icon="layers" label={MAP_STRINGS.layersLabel} onPress={onOpenLayers} />
         <IconButton
           icon={isUserInTown ? 'crosshairs-gps' : 'city-variant-outline'}

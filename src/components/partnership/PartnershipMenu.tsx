@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { ReportsRow } from '@/components/reports/ReportsRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
@@ -11,6 +12,7 @@ export function PartnershipMenu() {
   return (
     <ListGroup>
       <ListRow icon="map" {...rows.editor} onPress={() => navigate('Editor')} />
+      <ReportsRow />
       <ListRow icon="lightbulb-off" {...rows.gaps} onPress={() => navigate('LightingGaps')} />
       <ListRow
         icon="history"

@@ -4,6 +4,7 @@ import type { Arrival } from '@domain/navigation/walk';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { ArrivalMessageNotice } from '@/components/followers/ArrivalMessageNotice';
+import { ReportButton } from '@/components/reports/ReportButton';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Stack } from '@/components/ui/Stack';
@@ -35,6 +36,7 @@ export function ArrivalSummary({ arrival }: { arrival: Arrival }) {
       <ArrivalMessageNotice />
       <CheckTimePill />
       <Button label={COMMON_STRINGS.done} onPress={dismissArrival} />
+      <ReportButton />
     </>
   );
 }

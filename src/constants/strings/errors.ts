@@ -20,6 +20,7 @@ const REFUSALS: Record<RefusalReason, string> = {
   location_message_limit_reached: 'You can send 100 location messages a day. SOS still works.',
   practice_limit_reached: 'You can practise 5 times a day. A real SOS still works.',
   test_email_limit_reached: 'That’s all the test e-mails for today. Try again tomorrow.',
+  report_limit_reached: 'You can send 10 reports a day. Try again tomorrow.',
   route_limit_reached: 'You can plan 1,000 routes a day. SOS still works.',
   contact_stopped_emails: 'That person has stopped all e-mails from you, so we can’t invite them.',
   check_duration_out_of_range: 'Choose a time between 5 minutes and 4 hours.',

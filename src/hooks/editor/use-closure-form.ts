@@ -15,19 +15,25 @@ import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
 import type { EditorScreenParams } from '@/types/editor-navigation';
 import { formatClockTime } from '@/utils/format-time';
+import { logFailure } from '@/utils/log-failure';
 
 export type ClosureForm = ReturnType<typeof useClosureForm>;
 
 const DEFAULT_REOPENING_TIME = '06:00';
 
-export function useClosureForm({ closure }: EditorScreenParams['EditorClosure']) {
-  const { closures, device, serverClock, town } = useServices();
+export function useClosureForm({
+  closure,
+  centre,
+  reportIds,
+}: EditorScreenParams['EditorClosure']) {
+  const { closures, device, reports, serverClock, town } = useServices();
   const { timeZone } = town.config;
   const showToast = useToast();
   const graph = useStreetGraph();
   // A timed-out save may still arrive, so every attempt uses the same id.
   const [id] = useState(() => closure?.id ?? device.createId());
-  const [ends, setEnds] = useState<Coordinates[]>([]);
+  const [initialEnds] = useState<Coordinates[]>(centre && reportIds ? [centre] : []);
+  const [ends, setEnds] = useState(initialEnds);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createClosureFormSchema(timeZone, serverClock.now)),
     defaultValues: {
@@ -38,7 +44,7 @@ export function useClosureForm({ closure }: EditorScreenParams['EditorClosure'])
       },
     },
   });
-  const guard = useDiscardGuard(formState.isDirty || ends.length > 0);
+  const guard = useDiscardGuard(formState.isDirty || ends !== initialEnds);
 
   const traced = useMemo(
     () => (graph && ends[0] ? traceStretch(graph, ends[0], ends[1]) : closure),
@@ -51,6 +57,7 @@ export function useClosureForm({ closure }: EditorScreenParams['EditorClosure'])
     handleSubmit(async (fields) => {
       if (!stretch) return;
       await closures.saveClosure({ ...stretch, ...fields, id });
+      if (reportIds) await reports.closeReports(reportIds).catch(logFailure('Closing reports'));
       showToast(CLOSURE_STRINGS.editor.saved, 'success');
       guard.leave();
     }),

@@ -52,6 +52,8 @@ export class TestTown {
     );
     await writeFeatures(STACK_ADDRESS, restoredFeatures);
     await firestore.recursiveDelete(firestore.collection(COLLECTIONS.featureImports));
+    await firestore.recursiveDelete(firestore.collection(COLLECTIONS.streetClosures));
+    await firestore.recursiveDelete(firestore.collection(COLLECTIONS.walkerReports));
     await writeBoundary(STACK_ADDRESS, createSampleBoundary());
   }
 }

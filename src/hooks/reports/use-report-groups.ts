@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+
+import { createIncrementalTask } from '@domain/incremental-task';
+import { groupReportsInSteps, type ReportGroup } from '@domain/reports/group-reports';
+import { findNearestStreetName } from '@domain/streets/street-graph';
+
+import { useStreetGraph } from '@/hooks/map/use-street-graph';
+import { useAppStore } from '@/hooks/use-app-context';
+
+import { useOpenReports } from './use-open-reports';
+
+/** `groups` is null until the reports, the features and the streets have loaded. */
+export function useReportGroups() {
+  const { reports, hasFailed } = useOpenReports();
+  const features = useAppStore('features', (state) => (state.isLoaded ? state.features : null));
+  const graph = useStreetGraph();
+  const [groups, setGroups] = useState<ReportGroup[] | null>(null);
+
+  useEffect(() => {
+    if (!reports || !features || !graph) return;
+    let isCurrent = true;
+    const steps = groupReportsInSteps(reports, features, (position) =>
+      findNearestStreetName(graph, position),
+    );
+    void createIncrementalTask(() => steps)
+      .waitForResult()
+      .then((result) => isCurrent && setGroups(result));
+    return () => {
+      isCurrent = false;
+    };
+  }, [features, graph, reports]);
+
+  return { groups, hasFailed };
+}

@@ -1,0 +1,59 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { DAILY_LIMITS } from '@domain/daily-limits';
+import { RefusalError } from '@domain/refusal';
+import type { ReportRequest } from '@domain/schemas/report';
+
+import { COMMAND_TIMEOUT_MS, createCommandQueue } from '@/services/command-queue';
+import type { Services } from '@/services/create-services';
+import { createStoredReports } from '@/storage/reports/unsent-reports';
+import { canSendCommands, runWhileSignedIn } from '@/stores/account/session-scope';
+import type { CoreStores } from '@/stores/core-stores';
+import type { SosStore } from '@/stores/sos/sos-store';
+
+export type ReportStatus = 'queued' | 'sent' | RefusalError;
+
+export interface ReportsState {
+  statusById: Record<string, ReportStatus>;
+  /** Stores the report, and sends it when the server can be reached. */
+  submit(report: ReportRequest): void;
+}
+
+export function createReportsStore(
+  { device, functions }: Services,
+  { deviceStatus, session, sos }: Pick<CoreStores, 'deviceStatus' | 'session'> & { sos: SosStore },
+): StoreApi<ReportsState> {
+  const queue = createCommandQueue({
+    name: 'Report',
+    clock: device.clock,
+    storedCommands: createStoredReports(device.storage),
+    // An SOS needs the few connections that a phone opens to the server.
+    canSend: async () =>
+      (await canSendCommands(session)) &&
+      deviceStatus.getState().isOnline &&
+      !sos.getState().needsTracking,
+    send: (report: ReportRequest, signal) =>
+      functions.call('submitReport', report, COMMAND_TIMEOUT_MS, signal),
+    onAcknowledged: ({ id }) => setStatus(id, 'sent'),
+    onRefused: ({ id }, error) => setStatus(id, error),
+  });
+
+  const store = createStore<ReportsState>(() => ({
+    statusById: {},
+    submit(report) {
+      const { maxCount, reason } = DAILY_LIMITS.report;
+      const otherCount = queue.getCommands().filter(({ id }) => id !== report.id).length;
+      if (otherCount >= maxCount)
+        return setStatus(report.id, new RefusalError(reason, `${maxCount} reports are unsent`));
+      setStatus(report.id, 'queued');
+      queue.enqueue(report);
+    },
+  }));
+
+  function setStatus(id: string, status: ReportStatus): void {
+    store.setState(({ statusById }) => ({ statusById: { ...statusById, [id]: status } }));
+  }
+
+  runWhileSignedIn(session, () => queue.clear);
+  return store;
+}
