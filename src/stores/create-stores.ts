@@ -8,6 +8,7 @@ import { createFeaturesStore } from '@/stores/map/features-store';
 import { startNotifications } from '@/stores/notifications/start-notifications';
 import { createPinStore } from '@/stores/pin/pin-store';
 import { createFollowedWalkStore } from '@/stores/route/followed-walk-store';
+import { createReportsStore } from '@/stores/reports/reports-store';
 import { createRouteSettingsStore } from '@/stores/route/route-settings-store';
 import { createWalkStore } from '@/stores/route/walk-store';
 import { createSavedPlacesStore } from '@/stores/search/saved-places-store';
@@ -29,6 +30,7 @@ export function createStores(services: Services) {
   const voice = createVoiceStore(services, { ...core, sos });
   const sharing = createSharingStore(services, { ...core, check, followedWalk, pin, sos, walk });
   const battery = createBatteryStore(services, { ...core, check, followedWalk });
+  const reports = createReportsStore(services, { ...core, sos });
   const permissionIntro = createPermissionIntroStore(services, core);
   startClockSync(services, { ...core, check, sos });
   startNotifications(services, { ...core, battery, check, sos, walk });
