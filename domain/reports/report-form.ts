@@ -15,7 +15,7 @@ export const REPORT_KIND_BY_FEATURE_TYPE: Partial<Record<FeatureType, ReportKind
 /** The form shows these messages beside the field, so they are written for users. */
 export function createReportFormSchema(town: Pick<TownConfig, 'bounds' | 'name'>) {
   return z.object({
-    kind: z.enum(REPORT_KINDS, 'Choose what’s wrong.'),
+    kind: z.enum(REPORT_KINDS).nullable().pipe(z.enum(REPORT_KINDS, 'Choose what’s wrong.')),
     position: coordinatesSchema.refine(
       (position) => isNearTown(position, town),
       `Put the pin within ${town.name}.`,

@@ -7,8 +7,8 @@ import { createSharingStore } from '@/stores/location/sharing-store';
 import { createFeaturesStore } from '@/stores/map/features-store';
 import { startNotifications } from '@/stores/notifications/start-notifications';
 import { createPinStore } from '@/stores/pin/pin-store';
-import { createFollowedWalkStore } from '@/stores/route/followed-walk-store';
 import { createReportsStore } from '@/stores/reports/reports-store';
+import { createFollowedWalkStore } from '@/stores/route/followed-walk-store';
 import { createRouteSettingsStore } from '@/stores/route/route-settings-store';
 import { createWalkStore } from '@/stores/route/walk-store';
 import { createSavedPlacesStore } from '@/stores/search/saved-places-store';
@@ -42,6 +42,7 @@ export function createStores(services: Services) {
     followedWalk,
     permissionIntro,
     pin,
+    reports,
     routeSettings,
     savedPlaces: createSavedPlacesStore(services, core),
     sharing,

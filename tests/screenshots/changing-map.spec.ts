@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { decodePolyline, getPointAtOffset } from '@domain/geometry/polyline';
 import { traceStretch } from '@domain/editor/closure-form';
+import { decodePolyline, getPointAtOffset } from '@domain/geometry/polyline';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 
 import { bundledTown } from '../../bundled-town';

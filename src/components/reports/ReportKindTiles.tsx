@@ -11,7 +11,7 @@ import { applyAlpha, RADIUS, SPACING, type Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/ui/use-theme';
 
 interface ReportKindTilesProps {
-  value: ReportKind | undefined;
+  value: ReportKind | null;
   onChange(kind: ReportKind): void;
 }
 

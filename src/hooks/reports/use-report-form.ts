@@ -20,7 +20,7 @@ export function useReportForm(params: RouteScreenParams['Report']) {
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createReportFormSchema(config)),
     defaultValues: {
-      kind: params.feature && REPORT_KIND_BY_FEATURE_TYPE[params.feature.type],
+      kind: (params.feature && REPORT_KIND_BY_FEATURE_TYPE[params.feature.type]) ?? null,
       position: roundCoordinates(
         params.feature ?? selectFixNearTown(stores.position.getState(), config) ?? config.centre,
       ),
