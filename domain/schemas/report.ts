@@ -14,6 +14,7 @@ export const reportKindSchema = z.enum(REPORT_KINDS);
 export type ReportKind = z.infer<typeof reportKindSchema>;
 
 export const REPORT_RETENTION_MS = 90 * DAY_MS;
+export const MAX_LISTED_REPORT_COUNT = 100;
 
 export const reportRequestSchema = coordinatesSchema.extend({
   /** The phone chooses it, so that a repeated request makes one report. */

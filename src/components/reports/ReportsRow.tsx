@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { MAX_LISTED_REPORT_COUNT } from '@domain/schemas/report';
+
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { REPORT_STRINGS } from '@/constants/strings/reports';
 import { useOpenReports } from '@/hooks/reports/use-open-reports';
-import { MAX_LISTED_REPORT_COUNT } from '@/services/editor/report-repository';
 
 const strings = REPORT_STRINGS.queue;
 

@@ -2,12 +2,14 @@ import { collection, type Firestore, limit, orderBy, query, where } from 'fireba
 import { doc, type Firestore as FirestoreLite, writeBatch } from 'firebase/firestore/lite';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
-import { type WalkerReport, walkerReportSchema } from '@domain/schemas/report';
+import {
+  MAX_LISTED_REPORT_COUNT,
+  type WalkerReport,
+  walkerReportSchema,
+} from '@domain/schemas/report';
 
 import type { Unsubscribe } from '@/services/device';
 import { awaitRequest, type Observer, subscribeToQuery } from '@/services/firestore-access';
-
-export const MAX_LISTED_REPORT_COUNT = 100;
 
 /** For editors. A walker sends a report with the `submitReport` callable. */
 export interface ReportRepository {
