@@ -30,7 +30,7 @@ export interface FeaturesState {
   closures: readonly StreetClosure[];
   /** False while `boundary` is the cached copy. */
   hasServerBoundary: boolean;
-  /** False until the cache or the server has answered. */
+  /** False until the cache or the server has responded. */
   isLoaded: boolean;
   /** When the server last confirmed the data. */
   syncedAt: number | null;

@@ -77,11 +77,11 @@ it('ends in exactly one outcome when confirm and expiry race', async () => {
     return START_TIME + CHECK_DURATION_MS - 1;
   });
 
-  const answer = await scenario.confirmCheck();
+  const response = await scenario.confirmCheck();
   await expiry;
 
   const [check] = await scenario.readChecks();
-  const outcome = [answer.state, check?.state, scenario.getSubjects()];
+  const outcome = [response.state, check?.state, scenario.getSubjects()];
   expect([
     ['confirmed', 'confirmed', []],
     ['expired', 'expired', [ALERT_SUBJECT]],
@@ -153,7 +153,7 @@ it('starts a real SOS during a practice', async () => {
   });
 });
 
-it('answers "I\'m OK" after expiry with the SOS to open', async () => {
+it('responds to "I\'m OK" after expiry with the SOS to open', async () => {
   await server.advanceTime(CHECK_DURATION_MS);
 
   const check = await scenario.confirmCheck();
@@ -162,7 +162,7 @@ it('answers "I\'m OK" after expiry with the SOS to open', async () => {
   expect(await scenario.readEvents()).toMatchObject([{ id: check.sosId, state: 'active' }]);
 });
 
-it('expires on a late answer when its task has not run', async () => {
+it('expires on a late command when its task has not run', async () => {
   server.clock.advance(CHECK_DURATION_MS + 1);
 
   const check = await scenario.extendCheck();

@@ -113,7 +113,7 @@ describe('before a check', () => {
   });
 });
 
-describe('a start that got no answer', () => {
+describe('a start that got no response', () => {
   it('warns that the check may be running until its withdrawal is acknowledged', async () => {
     await renderCheckTab();
 
