@@ -168,3 +168,49 @@ it('ends the walk at sign-out', async () => {
 
   expect(listCommands(app).at(-1)?.end?.state).toBe('ended');
 });
+
+describe('on a locked phone with only the "While using" permission', () => {
+  async function launchLockedWalk() {
+    const app = await launchApp({
+      ...OPTIONS,
+      arrange(services) {
+        arrange(services);
+        services.device.location.permissions.background = 'denied';
+      },
+    });
+    await startWalk(app);
+    app.device.appLifecycle.setForeground(false);
+    return app;
+  }
+
+  async function arriveOffline(durationMs: number) {
+    const app = await launchLockedWalk();
+    app.services.functions.isReachable = false;
+    await walkToEnd(app);
+    await advanceTime(durationMs);
+    await app.device.location.emitPosition(STATION);
+    await advanceTime(MINUTE_MS);
+    return app;
+  }
+
+  it('publishes the position', async () => {
+    const app = await launchLockedWalk();
+
+    await advanceTime(30_000);
+    await app.device.location.emitPosition(buildPosition(0, 40));
+
+    expect(app.services.locations.ownLiveLocation).toMatchObject(buildPosition(0, 40));
+  });
+
+  it('keeps the location task running while the arrival is unsent', async () => {
+    const app = await arriveOffline(MINUTE_MS);
+
+    expect(app.device.location.isBackgroundRunning).toBe(true);
+  });
+
+  it('stops the task 30 minutes after an arrival that is still unsent', async () => {
+    const app = await arriveOffline(30 * MINUTE_MS);
+
+    expect(app.device.location.isBackgroundRunning).toBe(false);
+  });
+});
