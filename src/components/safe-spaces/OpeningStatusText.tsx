@@ -59,9 +59,9 @@ export function OpeningStatusText({
   }
 
   function describeDutyTime() {
-    const { describeUntil, describeNext } = HOURS_STRINGS.duty;
-    if ('closesAt' in status && status.closesAt) return describeUntil(formatTime(status.closesAt));
-    return 'opensAt' in status && status.opensAt ? describeNext(formatTime(status.opensAt)) : '';
+    if (status.state === 'not_listed') return '';
+    const changesAt = status.state === 'closed' ? status.opensAt : status.closesAt;
+    return changesAt === null ? '' : HOURS_STRINGS.duty.describeUntil(formatTime(changesAt));
   }
 
   const dutyLabel = isOpenStatus(status) ? HOURS_STRINGS.duty.on : HOURS_STRINGS.duty.off;

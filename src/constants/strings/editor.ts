@@ -191,7 +191,7 @@ export const EDITOR_STRINGS = {
   },
   exceptions: {
     title: 'Special dates',
-    none: 'None, such as a bank holiday',
+    none: 'For a bank holiday or an event',
     hint: 'A special date replaces the hours that begin on that day.',
     add: 'Add this date',
     remove: 'Remove this date',

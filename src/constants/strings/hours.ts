@@ -10,6 +10,5 @@ export const HOURS_STRINGS = {
     on: 'On duty',
     off: 'Off duty',
     describeUntil: (time: string) => ` until ${time}`,
-    describeNext: (time: string) => ` · next on duty ${time}`,
   },
 };
