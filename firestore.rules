@@ -259,11 +259,17 @@ service cloud.firestore {
           && isBetween(data.lon, bounds.minLon, bounds.maxLon);
       }
 
+      // A write can add `hoursExceptions: null` to a document that lacks the field.
+      function keepsFields(before, after) {
+        return changesOnly(['deleted', 'assetId', 'hoursExceptions', 'importId', 'importedRow', 'revision', 'updatedBy', 'updatedAt'])
+          && after.get('hoursExceptions', null) == before.get('hoursExceptions', null);
+      }
+
       // The revision refuses a write that was planned before another one, and a stale form cannot
       // edit a tombstone. A feature that a changed boundary has left far away can stay where it is.
       function isAllowedUpdate(before, after) {
         return after.get('revision', 0) == before.get('revision', 0) + 1
-          && (!after.deleted || changesOnly(['deleted', 'assetId', 'importId', 'importedRow', 'revision', 'updatedBy', 'updatedAt']))
+          && (!after.deleted || keepsFields(before, after))
           && ((after.lat == before.lat && after.lon == before.lon) || isNearBoundary(after));
       }
 

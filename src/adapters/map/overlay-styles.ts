@@ -62,8 +62,8 @@ export function getLineStrokes(kind: MapLine['kind'], { colors, map }: Theme): L
       return [{ color: colors.textSecondary, width: 4, zIndex: 8, pattern: 'dotted' }];
     case 'closure':
       return [
-        { color: FILLS.sos, width: 8, zIndex: 9 },
-        { color: '#FFFFFF', width: 3, zIndex: 10, pattern: 'dashed' },
+        { color: '#FFFFFF', width: 10, zIndex: 9 },
+        { color: FILLS.sos, width: 7, zIndex: 10 },
       ];
     case 'trail':
       return [{ color: colors.guardian, width: 5, zIndex: 8, pattern: 'dotted' }];
