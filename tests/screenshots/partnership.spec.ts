@@ -32,6 +32,7 @@ test('partnership figures and details', TOWN_LOCK, async ({ openApp }) => {
   await page.getByRole('radio', { name: /Checks/ }).click();
   await clickButton(page, 'By day');
   await page.getByRole('img', { name: /checks/ }).click();
+  await expect(page.getByText(/^Busiest/)).toBeHidden();
   await captureState(page, 'partnership-by-day');
 
   await clickButton(page, /^Details/);

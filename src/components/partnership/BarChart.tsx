@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
@@ -40,11 +40,13 @@ export function BarChart({ bars, axisLabels }: BarChartProps) {
         {selected?.description ?? (peak ? strings.describePeak(peak.description) : strings.none)}
       </Text>
       {/* The bars are too narrow to be separate touch targets. */}
-      <Pressable
+      <View
+        accessible
         role="img"
         aria-label={bars.map(({ description }) => description).join('. ')}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onPressIn={selectBar}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={selectBar}
       >
         <View style={styles.plot}>
           {bars.map(({ count, description }, index) => (
@@ -59,7 +61,7 @@ export function BarChart({ bars, axisLabels }: BarChartProps) {
             />
           ))}
         </View>
-      </Pressable>
+      </View>
       <View aria-hidden style={styles.axis}>
         {axisLabels.map((label, index) => (
           <Text key={index} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>

@@ -76,6 +76,7 @@ async function createWalkerWithHistory() {
   const position = { lat: 60.171234, lon: 24.94 };
   await Promise.all([
     server.firestore.doc('liveLocations/walker-id').set(position),
+    server.firestore.doc('followedWalks/walker-id').set({ userId: walker.id }),
     server.firestore.doc('emergencyProfiles/walker-id').set({ fullName: 'Alex Reed' }),
     server.firestore.collection('emailOptOuts').add({ userId: walker.id }),
     server.firestore.collection('locationPings').add({ userId: walker.id, ...position }),
