@@ -14,7 +14,8 @@ type Segment = readonly [Coordinates, Coordinates];
 
 /** A closure also covers the pavements, which are often mapped as ways of their own. */
 const MAX_LATERAL_DISTANCE_M = 15;
-const MIN_OVERLAP_M = 5;
+/** Below the length of a curved path's segments, and above the rounding at a shared junction. */
+const MIN_OVERLAP_M = 2;
 const MAX_SLOPE = Math.tan(30 * RADIANS_PER_DEGREE);
 
 const edgeIndexCaches = new WeakMap<StreetGraph, Map<string, number[]>>();

@@ -64,6 +64,12 @@ describe('the planner', () => {
   });
 });
 
+it('finds a closure beside a line of short segments', () => {
+  const line = [100, 103, 106].map((eastM) => getPoint(eastM, 4));
+
+  expect(findClosureOnLine(line, [CLOSURE])).toBe(CLOSURE);
+});
+
 describe('traceStretch', () => {
   const measure = (stretch) => Math.round(calculateLineLengthM(decodePolyline(stretch.polyline)));
 
