@@ -12,7 +12,7 @@ import {
   type MarkerImage,
   Z_INDEX,
 } from '@/adapters/map/marker-images';
-import { RankBadge } from '@/adapters/map/RankBadge';
+import { getRankZIndex, RankBadge } from '@/adapters/map/RankBadge';
 import { WalkerBadge } from '@/adapters/map/WalkerBadge';
 import type { ColorScheme } from '@/constants/theme';
 import type { MapMarker, MapPosition, MapViewProps } from '@/types/map';
@@ -79,13 +79,14 @@ type PreviewMarkerProps = MapMarker &
 export const PreviewMarker = memo(function PreviewMarker(props: PreviewMarkerProps) {
   const { id, map, lat, lon, isDraggable, onMarkerPress, onMarkerDragEnd } = props;
   const image = getMarkerImage(props, props.scheme);
+  const zIndex = props.rank ? getRankZIndex(props.rank) : image.zIndex;
   const buttonProps = { role: 'button', onClick: () => onMarkerPress?.(id) };
   return (
     <MapAnchor
       map={map}
       lat={lat}
       lon={lon}
-      zIndex={isDraggable ? Z_INDEX.position : image.zIndex}
+      zIndex={isDraggable ? Z_INDEX.position : zIndex}
       onDragEnd={isDraggable ? (coordinates) => onMarkerDragEnd?.(id, coordinates) : undefined}
     >
       {props.rank ? (

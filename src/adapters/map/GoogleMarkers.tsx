@@ -15,13 +15,12 @@ import {
   type MarkerImage,
   Z_INDEX,
 } from './marker-images';
-import { RankBadge } from './RankBadge';
+import { getRankZIndex, RankBadge } from './RankBadge';
 import { WalkerBadge } from './WalkerBadge';
 
 type MarkerHandlers = Pick<MapViewProps, 'onMarkerPress' | 'onMarkerDragEnd'>;
 type GoogleMarkerProps = MapMarker & MarkerHandlers & { scheme: ColorScheme };
 
-const RANK_PROPS = { anchor: { x: 0.5, y: 0.5 }, zIndex: Z_INDEX.selected };
 const PULSE_FRAME_MS = 125;
 const PULSE_FRAME_COUNT = 16;
 
@@ -34,7 +33,9 @@ function getImageProps({ source, anchor, zIndex }: MarkerImage) {
 /** Its props are primitives, so a marker that stays in view is not rendered again after a pan. */
 const GoogleMarker = memo(function GoogleMarker(props: GoogleMarkerProps) {
   const { id, rank, scheme, onMarkerPress, onMarkerDragEnd } = props;
-  const appearance = rank ? RANK_PROPS : getImageProps(getMarkerImage(props, scheme));
+  const appearance = rank
+    ? { anchor: { x: 0.5, y: 0.5 }, zIndex: getRankZIndex(rank) }
+    : getImageProps(getMarkerImage(props, scheme));
   return (
     <Marker
       {...appearance}

@@ -36,7 +36,7 @@ export function GapsMap({ gaps, selectedIndex, padding, onSelect }: GapsMapProps
   const markers = useMemo(
     () =>
       gaps.map((gap, index): MapMarker => ({
-        ...getPointAtOffset(decodePolyline(gap.polyline), 0),
+        ...getPointAtOffset(decodePolyline(gap.polyline), gap.lengthM / 2),
         id: String(index),
         icon: 'vertex',
         rank: index + 1,

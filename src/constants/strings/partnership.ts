@@ -111,7 +111,7 @@ export const PARTNERSHIP_STRINGS = {
     describeMethod: (walkCount: number) =>
       `From ${describeCount(walkCount, 'walks')} worked out on the street map, not from anyone’s journeys. A lamp that is missing from your map shows as a gap.`,
     export: 'Export as CSV',
-    noGaps: { title: 'No gaps', message: 'Your lamps cover every one of these walks.' },
+    noGaps: { title: 'No gaps', message: 'No street on these walks has a long unlit stretch.' },
     noWalks: {
       title: 'No walks to rank yet',
       message: 'In the map editor, draw a boundary that takes in some venues and stops.',
