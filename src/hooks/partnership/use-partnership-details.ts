@@ -15,7 +15,7 @@ import { logFailure } from '@/utils/log-failure';
  */
 export function usePartnershipDetails(): PartnershipDetails | null | undefined {
   const { device, partnership } = useServices();
-  const isAuthenticated = useAppStore('session', selectAuthenticatedUserId) !== null;
+  const isAuthenticated = useAppStore('session', selectAuthenticatedUserId) !== undefined;
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const isFocused = useIsFocused();
   const stored = useMemo(() => createSavedDetails(device.storage), [device]);

@@ -108,6 +108,17 @@ describe('Details', () => {
     expect(partnership.details).toMatchObject({ name: expectedName, phone: '020 7946 0101' });
   });
 
+  it('names the partnership on Welcome from the public endpoint', async () => {
+    await renderApp({
+      isSignedIn: false,
+      arrange({ partnership }) {
+        partnership.fetchPublicDetails = async () => DETAILS;
+      },
+    });
+
+    expect(screen.getByText('Run by Safer Millford')).toBeVisible();
+  });
+
   it.each(['Privacy', 'Credits'])('opens the privacy contact from %s', async (screenName) => {
     const { device } = await openAsEditor(screenName, addDetails);
 
