@@ -1,5 +1,11 @@
-import { getServerUrl, type StackAddress } from '../stack-address';
-import { startServerProcess, waitUntilReady } from './processes';
+import path from 'node:path';
+
+import { serve } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+
+import { getPort, getServerUrl, type StackAddress } from '../stack-address';
+import { runProcess, startServerProcess, waitUntilReady } from './processes';
 import { getStackPath } from './stack-directory';
 
 const EXPO_ENVIRONMENT = {
@@ -34,4 +40,21 @@ export async function warmPreviewBundle(address: StackAddress): Promise<void> {
   if (!response.ok) {
     console.warn(`The app does not bundle. See ${getStackPath(address, 'metro.log')}.`);
   }
+}
+
+/** Exports the preview with Metro, and serves it to the browser tests. */
+export async function servePreviewExport(address: StackAddress): Promise<void> {
+  const outputDirectory = getStackPath(address, 'preview');
+  const logPath = getStackPath(address, 'metro.log');
+  const exitCode = await runProcess(
+    'expo',
+    ['export', '--platform=web', '--no-minify', `--output-dir=${path.resolve(outputDirectory)}`],
+    { env: EXPO_ENVIRONMENT, cwd: 'dev', logPath },
+  );
+  if (exitCode !== 0) throw new Error(`expo export stopped with code ${exitCode}. See ${logPath}.`);
+
+  const app = new Hono();
+  app.use(serveStatic({ root: outputDirectory }));
+  app.get('*', serveStatic({ root: outputDirectory, path: 'index.html' }));
+  serve({ fetch: app.fetch, hostname: address.host, port: getPort(address, 'app') });
 }

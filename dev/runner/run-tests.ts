@@ -4,8 +4,8 @@ import { seedTown } from '../seed/seed-town';
 import { DEV_ADDRESS, getServerUrl, type StackAddress } from '../stack-address';
 import { startBackend } from './backend';
 import { startEmulators } from './emulators';
+import { servePreviewExport } from './expo';
 import { assertEmulatorsInstalled, findChromium, findFreeTestAddress } from './prerequisites';
-import { servePreviewBundle } from './preview-bundle';
 import { runCommand, stopProcessesAndExit } from './processes';
 import { sumTestCounts, type TestCounts } from './test-results';
 import { runJest, runPlaywright } from './test-runners';
@@ -45,7 +45,7 @@ async function startSeededBackend(address: StackAddress) {
 function prepareBrowserStack() {
   findChromium();
   return prepareStack((address) =>
-    Promise.all([startSeededBackend(address), servePreviewBundle(address)]),
+    Promise.all([startSeededBackend(address), servePreviewExport(address)]),
   );
 }
 
