@@ -19,7 +19,7 @@ export class FakeLocationProvider implements LocationProvider {
     isServiceEnabled: true,
   };
   /** The user's answer to each system prompt. */
-  promptAnswers: Record<'foreground' | 'background', PermissionStatus> = {
+  promptResponses: Record<'foreground' | 'background', PermissionStatus> = {
     foreground: 'granted',
     background: 'granted',
   };
@@ -44,11 +44,11 @@ export class FakeLocationProvider implements LocationProvider {
   }
 
   async requestForegroundPermission() {
-    this.permissions.foreground = this.promptAnswers.foreground;
+    this.permissions.foreground = this.promptResponses.foreground;
   }
 
   async requestBackgroundPermission() {
-    this.permissions.background = this.promptAnswers.background;
+    this.permissions.background = this.promptResponses.background;
   }
 
   async getLastKnownFix() {

@@ -7,7 +7,7 @@ import { ListenerSet } from './listener-set';
 export class FakeNotifier implements Notifier {
   hasExactAlarmSetting = false;
   permission: PermissionStatus = 'granted';
-  promptAnswer: PermissionStatus = 'granted';
+  promptResponse: PermissionStatus = 'granted';
   launchPath: string | null = null;
   /** Scheduled and shown notifications by id. One is shown once the clock has reached `showAt`. */
   readonly notifications = new Map<string, LocalNotification & { showAt: number }>();
@@ -20,7 +20,7 @@ export class FakeNotifier implements Notifier {
   }
 
   async requestPermission() {
-    this.permission = this.promptAnswer;
+    this.permission = this.promptResponse;
     return this.permission;
   }
 

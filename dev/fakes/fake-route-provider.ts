@@ -6,17 +6,17 @@ import type { RouteProvider } from '@/services/route/route-provider';
 import { ConnectionError } from '@/utils/connection-error';
 
 export class FakeRouteProvider implements RouteProvider {
-  /** The answer to every request. Null fails as it would with the server unreachable. */
-  answer: RoutePlan | Error | null = null;
+  /** The response to every request. Null fails as it would with the server unreachable. */
+  response: RoutePlan | Error | null = null;
   readonly requests: CallableInput<'planRoute'>[] = [];
   /** What has been written back to each plan, by id. */
   readonly planUpdates: Record<string, PlanUpdate> = {};
 
   async planRoute(request: CallableInput<'planRoute'>) {
     this.requests.push(request);
-    if (!this.answer) throw new ConnectionError('planRoute is unreachable');
-    if (this.answer instanceof Error) throw this.answer;
-    return this.answer;
+    if (!this.response) throw new ConnectionError('planRoute is unreachable');
+    if (this.response instanceof Error) throw this.response;
+    return this.response;
   }
 
   async updatePlan(planId: string, update: PlanUpdate) {

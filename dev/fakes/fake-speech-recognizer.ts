@@ -7,7 +7,7 @@ import type {
 
 export class FakeSpeechRecognizer implements SpeechRecognizer {
   permission: PermissionStatus = 'granted';
-  promptAnswer: PermissionStatus = 'granted';
+  promptResponse: PermissionStatus = 'granted';
   isOnDevice = true;
   sessionCount = 0;
   private listener: SpeechListener | null = null;
@@ -21,7 +21,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   }
 
   async requestPermission() {
-    this.permission = this.promptAnswer;
+    this.permission = this.promptResponse;
     return this.permission;
   }
 

@@ -61,9 +61,9 @@ export function PermissionsSection({ phone }: SectionProps) {
       ))}
       <Toggle
         label="Deny when the app asks"
-        isOn={settings.promptAnswer !== 'granted'}
+        isOn={settings.promptResponse !== 'granted'}
         onChange={(isDenied) =>
-          phone.updateSettings({ promptAnswer: isDenied ? 'denied' : 'granted' })
+          phone.updateSettings({ promptResponse: isDenied ? 'denied' : 'granted' })
         }
       />
     </Section>

@@ -26,7 +26,7 @@ const phoneSettingsSchema = z.object({
   notificationPermission: permissionSchema,
   microphonePermission: permissionSchema,
   /** What the user answers to each system permission prompt. */
-  promptAnswer: permissionStatusSchema.default('granted'),
+  promptResponse: permissionStatusSchema.default('granted'),
   isPrecise: z.boolean().default(true),
   isLocationEnabled: z.boolean().default(true),
   /** False as in production, which has no push vendor. */

@@ -62,18 +62,18 @@ export function readPermissions({ location, notifier, speechRecognizer }: Previe
 
 export function configureDevice(device: PreviewDevice, settings: PhoneSettings): void {
   const { location, network, notifier, speechRecognizer } = device;
-  const { promptAnswer } = settings;
+  const { promptResponse } = settings;
   location.permissions = {
     foreground: settings.locationPermission,
     background: settings.backgroundPermission,
     isPrecise: settings.isPrecise,
     isServiceEnabled: settings.isLocationEnabled,
   };
-  location.promptAnswers = { foreground: promptAnswer, background: promptAnswer };
+  location.promptResponses = { foreground: promptResponse, background: promptResponse };
   notifier.permission = settings.notificationPermission;
-  notifier.promptAnswer = promptAnswer;
+  notifier.promptResponse = promptResponse;
   speechRecognizer.permission = settings.microphonePermission;
-  speechRecognizer.promptAnswer = promptAnswer;
+  speechRecognizer.promptResponse = promptResponse;
   device.battery.level = settings.batteryLevel;
 
   const isOnline = settings.connection !== 'offline';

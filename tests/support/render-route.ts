@@ -20,7 +20,7 @@ export function renderTown(arrange?: (services: FakeServices) => void) {
     arrange(services) {
       services.device.location.lastKnownFix = buildFix();
       services.features.saveFeatures([hall, camera]);
-      services.routeProvider.answer = buildPlan({ candidates: [buildRoute(), fastestRoute] });
+      services.routeProvider.response = buildPlan({ candidates: [buildRoute(), fastestRoute] });
       services.placeSearch.places = [
         {
           ...STATION,

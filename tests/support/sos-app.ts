@@ -4,7 +4,7 @@ import type { FakeServices } from './fake-services';
 import { advanceTime, launchApp, type LaunchedApp, type LaunchOptions } from './launch-app';
 import { buildSosEvent, MUM, PRIYA, TOM } from './sos-builders';
 
-export function answerWith(state: SosState) {
+export function respondWith(state: SosState) {
   return ({ sosId }: { sosId: string }) => ({ sosId, state, lastTriggerId: sosId });
 }
 
@@ -12,10 +12,10 @@ export function answerWith(state: SosState) {
 export function arrangeSosServer({ device, functions }: FakeServices) {
   let pressCount = 0;
   device.createId = () => `sos-${(pressCount += 1)}`;
-  functions.handlers.startSos = answerWith('pending');
-  functions.handlers.activateSos = answerWith('active');
-  functions.handlers.cancelSos = answerWith('cancelled');
-  functions.handlers.resolveSos = answerWith('resolved');
+  functions.handlers.startSos = respondWith('pending');
+  functions.handlers.activateSos = respondWith('active');
+  functions.handlers.cancelSos = respondWith('cancelled');
+  functions.handlers.resolveSos = respondWith('resolved');
 }
 
 export const SOS_LAUNCH_OPTIONS = { contacts: [MUM, PRIYA, TOM], arrange: arrangeSosServer };

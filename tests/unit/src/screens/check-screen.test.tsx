@@ -217,7 +217,7 @@ describe('the arrival check', () => {
       arrange({ checks, device, routeProvider }) {
         checks.recentChecks.emit([buildCheck()]);
         device.location.lastKnownFix = buildFix();
-        routeProvider.answer = buildPlan();
+        routeProvider.response = buildPlan();
       },
     });
     await openScreen('Route', { destination: STATION });

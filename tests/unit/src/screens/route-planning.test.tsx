@@ -15,7 +15,7 @@ beforeEach(() => void stubNativeMap());
 
 const renderCandidate = (overrides) =>
   renderRoute(({ routeProvider }) => {
-    routeProvider.answer = buildPlan({ candidates: [buildRoute(overrides)] });
+    routeProvider.response = buildPlan({ candidates: [buildRoute(overrides)] });
   });
 
 async function switchStepFreeOn() {
@@ -139,7 +139,7 @@ describe('the step-free option', () => {
 
   it('is waived for one trip when no route is step-free', async () => {
     const { services, stores } = await renderRoute();
-    services.routeProvider.answer = new RefusalError('no_step_free_route', 'Steps');
+    services.routeProvider.response = new RefusalError('no_step_free_route', 'Steps');
     await switchStepFreeOn();
 
     await pressButton('Show routes with steps');
@@ -151,7 +151,7 @@ describe('the step-free option', () => {
 
 it('plans the safest way through the centre to a destination outside it', async () => {
   const { services } = await renderRoute(({ routeProvider }) => {
-    routeProvider.answer = buildPlan({
+    routeProvider.response = buildPlan({
       unscoredReason: 'outside_area',
       canPlanThroughCentre: true,
     });

@@ -52,7 +52,7 @@ describe('Route', () => {
 
   it('explains a refusal', async () => {
     await renderRoute(({ routeProvider }) => {
-      routeProvider.answer = new RefusalError('destination_off_street', 'Too far');
+      routeProvider.response = new RefusalError('destination_off_street', 'Too far');
     });
 
     expect(screen.getByText(/^That place is more than 300 m from a street/)).toBeOnTheScreen();
@@ -101,7 +101,7 @@ describe('Following', () => {
   it('warns before a long gap', async () => {
     const route = buildRoute({ stretches: [{ kind: 'gap', startM: 100, endM: 180 }] });
     const app = await renderRoute(({ routeProvider }) => {
-      routeProvider.answer = buildPlan({ candidates: [route] });
+      routeProvider.response = buildPlan({ candidates: [route] });
     });
     await pressButton('Start walking');
 

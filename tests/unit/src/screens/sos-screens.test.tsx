@@ -12,7 +12,7 @@ import { openScreen, updateApp } from '../../../support/render-app';
 import { renderActiveSos, renderSosApp, renderUnsentSos } from '../../../support/render-sos';
 import { pressButton, pressControl } from '../../../support/screen-actions';
 import {
-  answerWith,
+  respondWith,
   getSosState,
   launchOffline,
   launchOfflineWithActiveSos,
@@ -89,7 +89,7 @@ describe('the countdown', () => {
 
   it('says that a cancel was delivered after the activation', async () => {
     const { services } = await renderSosApp();
-    services.functions.handlers.cancelSos = answerWith('active');
+    services.functions.handlers.cancelSos = respondWith('active');
     await pressButton('SOS');
 
     await pressButton('Cancel SOS');

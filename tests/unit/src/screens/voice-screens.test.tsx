@@ -27,7 +27,7 @@ it('explains a denied microphone when it is switched on', async () => {
   await renderApp({
     arrange({ device }) {
       device.speechRecognizer.permission = 'undetermined';
-      device.speechRecognizer.promptAnswer = 'denied';
+      device.speechRecognizer.promptResponse = 'denied';
     },
   });
   await openScreen('Tabs', { screen: 'Settings' });

@@ -23,7 +23,7 @@ function requestRoute({ services, stores }: LaunchedApp, isSafeSpace: boolean, o
 }
 
 const launchConnectedApp = () =>
-  launchApp({ arrange: ({ routeProvider }) => void (routeProvider.answer = buildPlan()) });
+  launchApp({ arrange: ({ routeProvider }) => void (routeProvider.response = buildPlan()) });
 
 it('needs a connection for an ordinary destination', async () => {
   const app = await launchConnectedApp();
@@ -118,7 +118,7 @@ it('gives the way to a safe space the distance that its card shows', async () =>
 
 it('passes on a refusal', async () => {
   const app = await launchApp();
-  app.services.routeProvider.answer = new RefusalError('no_route', 'No path');
+  app.services.routeProvider.response = new RefusalError('no_route', 'No path');
 
   await expect(requestRoute(app, true)).rejects.toMatchObject({ reason: 'no_route' });
 });

@@ -108,7 +108,7 @@ describe('the end of a walk', () => {
 describe('leaving the route', () => {
   it('follows a new route from the walker’s position', async () => {
     const app = await launchWalk();
-    app.services.routeProvider.answer = buildPlan({ id: 'plan-2', candidates: [newRoute] });
+    app.services.routeProvider.response = buildPlan({ id: 'plan-2', candidates: [newRoute] });
 
     await leaveRoute(app);
 
@@ -120,7 +120,7 @@ describe('leaving the route', () => {
 
   it('cancels the previous plan and starts the new one', async () => {
     const app = await launchWalk();
-    app.services.routeProvider.answer = buildPlan({ id: 'plan-2', candidates: [newRoute] });
+    app.services.routeProvider.response = buildPlan({ id: 'plan-2', candidates: [newRoute] });
 
     await leaveRoute(app);
 
@@ -132,7 +132,7 @@ describe('leaving the route', () => {
 
   it('keeps the line and retries every 15 s while there is no route', async () => {
     const app = await launchWalk();
-    app.services.routeProvider.answer = new RefusalError('no_route', 'No path');
+    app.services.routeProvider.response = new RefusalError('no_route', 'No path');
 
     await leaveRoute(app, 30);
 

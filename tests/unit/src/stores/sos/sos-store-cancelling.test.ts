@@ -1,6 +1,6 @@
 import { advanceTime } from '../../../../support/launch-app';
 import {
-  answerWith,
+  respondWith,
   getSosState,
   launchOffline,
   launchSosApp,
@@ -46,7 +46,7 @@ describe('cancel', () => {
   it('stays cancelled when the response to its start arrives later', async () => {
     const app = await launchSosApp();
     app.services.functions.handlers.startSos = (request) =>
-      new Promise((resolve) => setTimeout(resolve, 2_000, answerWith('pending')(request)));
+      new Promise((resolve) => setTimeout(resolve, 2_000, respondWith('pending')(request)));
     await pressSos(app, 1_000);
     await runSosAction(app, 'cancel');
 
@@ -57,7 +57,7 @@ describe('cancel', () => {
 
   it('leaves the SOS active when it arrives after activation', async () => {
     const app = await launchSosApp();
-    app.services.functions.handlers.cancelSos = answerWith('active');
+    app.services.functions.handlers.cancelSos = respondWith('active');
     await pressSos(app, 2_000);
 
     await runSosAction(app, 'cancel');
@@ -70,7 +70,7 @@ describe('cancel', () => {
 
   it('reopens a dismissed screen when it proves too late', async () => {
     const app = await launchOffline();
-    app.services.functions.handlers.cancelSos = answerWith('active');
+    app.services.functions.handlers.cancelSos = respondWith('active');
     await pressSos(app, 2_000);
     await runSosAction(app, 'cancel');
     await runSosAction(app, 'dismiss');
