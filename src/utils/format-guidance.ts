@@ -6,7 +6,7 @@ import type { WalkCue } from '@domain/navigation/walk-cues';
 import { CLOSURE_STRINGS } from '@/constants/strings/closures';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 
-import { formatDistance } from './format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 type RoutedDestination = Pick<Walk, 'destination' | 'route'>;
 

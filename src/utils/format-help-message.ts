@@ -4,7 +4,7 @@ import type { Town } from '@domain/town/town';
 
 import { HELP_STRINGS } from '@/constants/strings/help';
 
-import { formatDistance } from './format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatClockTime } from './format-time';
 
 const strings = HELP_STRINGS.message;

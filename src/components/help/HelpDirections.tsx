@@ -28,7 +28,7 @@ import { useSignalProblem } from '@/hooks/route/use-signal-problem';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useHardwareBack } from '@/hooks/ui/use-hardware-back';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatDuration } from '@/utils/format-time';
 
 import { EmergencyCallButton, TextSomeoneButton } from './HelpActions';

@@ -15,7 +15,7 @@ import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { canLocate } from '@/stores/permissions-store';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 const strings = HELP_STRINGS.position;
 

@@ -18,7 +18,7 @@ import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import type { PublicSafeSpaces } from '@/hooks/help/use-public-safe-spaces';
 import { useWalkWithoutAccount } from '@/hooks/help/use-walk-without-account';
 import { useServices } from '@/hooks/use-app-context';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 const strings = HELP_STRINGS.safeSpaces;
 const MAX_LISTED_COUNT = 3;

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { selectClosure } from '@/stores/route/destination-closure';
 import type { RouteParams } from '@/types/route-navigation';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 import { ClosureNotice } from './ClosureNotice';
 

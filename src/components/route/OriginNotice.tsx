@@ -8,7 +8,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 interface OriginNoticeProps {
   origin: RouteOrigin | null;

@@ -15,7 +15,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme, applyAlpha } from '@/constants/theme';
 import { useStyles, useTheme } from '@/hooks/ui/use-theme';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatDuration } from '@/utils/format-time';
 
 import { listCoverageBadges, listWarningBadges } from './route-badges';

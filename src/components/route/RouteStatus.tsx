@@ -17,7 +17,7 @@ import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { isServerUnavailable } from '@/stores/route/route-options';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatError } from '@/utils/format-error';
 
 interface RouteStatusProps {

@@ -14,7 +14,7 @@ import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useStyles } from '@/hooks/ui/use-theme';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatHazard, formatRouteEnd } from '@/utils/format-guidance';
 
 import { ICON_BY_MANEUVER } from './maneuver-icons';

@@ -9,7 +9,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FOLLOWING_STRINGS, ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatRouteEnd } from '@/utils/format-guidance';
 
 import { ICON_BY_MANEUVER } from './maneuver-icons';

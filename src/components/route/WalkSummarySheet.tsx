@@ -21,7 +21,7 @@ import { useFollowers } from '@/hooks/followers/use-followers';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatContactNames } from '@/utils/format-names';
 import { formatDuration } from '@/utils/format-time';
 

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import type { Tone } from '@/constants/theme';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 interface RouteBadge {
   label: string;

@@ -17,7 +17,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
 import { useAppStore } from '@/hooks/use-app-context';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 import { OpeningStatusText } from './OpeningStatusText';
 

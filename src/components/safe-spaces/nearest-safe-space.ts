@@ -2,7 +2,7 @@ import { areAllDistant } from '@domain/navigation/safe-space-proximity';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 interface NearestSafeSpace {
   safeSpace: RankedSafeSpace;

@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 const ICON_BY_CATEGORY: Record<PlaceCategory, IconName> = {
   street: 'map-marker',

@@ -11,7 +11,7 @@ import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 
 const strings = HELP_STRINGS.position;
 

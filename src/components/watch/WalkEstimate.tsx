@@ -12,7 +12,7 @@ import { FOLLOWER_STRINGS } from '@/constants/strings/followers';
 import { SPACING } from '@/constants/theme';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatDuration } from '@/utils/format-time';
 
 const strings = FOLLOWER_STRINGS.watch;

@@ -4,7 +4,7 @@ import { AuthError } from '@domain/auth-error';
 import { RefusalError } from '@domain/refusal';
 
 import { ConnectionError } from '@/utils/connection-error';
-import { formatDistance } from '@/utils/format-distance';
+import { formatDistance } from '@domain/format-distance';
 import { formatError } from '@/utils/format-error';
 import { formatInitial, formatNameList } from '@/utils/format-names';
 import { formatAge, formatClockTime, formatCountdown, formatDuration } from '@/utils/format-time';
