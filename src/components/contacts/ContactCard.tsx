@@ -5,12 +5,10 @@ import type { ContactLink, ContactStatus } from '@domain/schemas/contact';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Stack } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
-import { SPACING, type Tone } from '@/constants/theme';
+import type { Tone } from '@/constants/theme';
 import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
@@ -79,12 +77,7 @@ export function ContactCard({ contact }: { contact: ContactLink }) {
         isPadded={false}
         leading={<Avatar name={contact.name} />}
         title={contact.name}
-        titleAccessory={
-          <Stack direction="row" gap={SPACING.xs}>
-            <Badge {...status} />
-            <Icon name="pencil-outline" size={16} color="textSecondary" />
-          </Stack>
-        }
+        titleAccessory={<Badge {...status} />}
         subtitle={accessText}
         aria-label={CONTACT_STRINGS.actions.describeEdit(contact.name, status.label, accessText)}
         onPress={() => navigation.navigate('ContactForm', { contactLinkId: contact.id })}
