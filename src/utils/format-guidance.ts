@@ -1,3 +1,4 @@
+import { formatDistance } from '@domain/format-distance';
 import type { Hazard } from '@domain/navigation/hazards';
 import { stopsShort } from '@domain/navigation/route-progress';
 import type { Walk } from '@domain/navigation/walk';
@@ -5,8 +6,6 @@ import type { WalkCue } from '@domain/navigation/walk-cues';
 
 import { CLOSURE_STRINGS } from '@/constants/strings/closures';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
-
-import { formatDistance } from '@domain/format-distance';
 
 type RoutedDestination = Pick<Walk, 'destination' | 'route'>;
 

@@ -1,10 +1,10 @@
+import { formatDistance } from '@domain/format-distance';
 import { buildMapLink } from '@domain/geometry/map-link';
 import type { LocationFix } from '@domain/schemas/location';
 import type { Town } from '@domain/town/town';
 
 import { HELP_STRINGS } from '@/constants/strings/help';
 
-import { formatDistance } from '@domain/format-distance';
 import { formatClockTime } from './format-time';
 
 const strings = HELP_STRINGS.message;

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatDistance } from '@domain/format-distance';
 import { findSafeSpace, getSafeSpaceClosure } from '@domain/navigation/safe-space-closure';
 import type { ActiveWalk } from '@domain/navigation/walk';
 import { getWalkGuidance } from '@domain/navigation/walk-guidance';
@@ -28,7 +29,6 @@ import { useSignalProblem } from '@/hooks/route/use-signal-problem';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useHardwareBack } from '@/hooks/ui/use-hardware-back';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { formatDistance } from '@domain/format-distance';
 import { formatDuration } from '@/utils/format-time';
 
 import { EmergencyCallButton, TextSomeoneButton } from './HelpActions';

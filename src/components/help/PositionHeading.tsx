@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDistance } from '@domain/format-distance';
 import { isLocationStale } from '@domain/location/ping-policy';
 import { isNearTown } from '@domain/navigation/town-proximity';
 import type { LocationFix } from '@domain/schemas/location';
@@ -15,7 +16,6 @@ import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { canLocate } from '@/stores/permissions-store';
-import { formatDistance } from '@domain/format-distance';
 
 const strings = HELP_STRINGS.position;
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { formatDistance } from '@domain/format-distance';
 import { isOpenStatus } from '@domain/hours/opening-hours';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 
@@ -18,7 +19,6 @@ import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import type { PublicSafeSpaces } from '@/hooks/help/use-public-safe-spaces';
 import { useWalkWithoutAccount } from '@/hooks/help/use-walk-without-account';
 import { useServices } from '@/hooks/use-app-context';
-import { formatDistance } from '@domain/format-distance';
 
 const strings = HELP_STRINGS.safeSpaces;
 const MAX_LISTED_COUNT = 3;

@@ -1,3 +1,4 @@
+import { formatDistance } from '@domain/format-distance';
 import { stopsShort } from '@domain/navigation/route-progress';
 import type { RouteCandidate } from '@domain/schemas/route';
 import { SECOND_MS } from '@domain/time';
@@ -8,7 +9,6 @@ import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { selectClosure } from '@/stores/route/destination-closure';
 import type { RouteParams } from '@/types/route-navigation';
-import { formatDistance } from '@domain/format-distance';
 
 import { ClosureNotice } from './ClosureNotice';
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { formatDistance } from '@domain/format-distance';
 import { isCoarseOrigin, type RouteOrigin } from '@domain/navigation/route-origin';
 
 import { Button } from '@/components/ui/Button';
@@ -8,7 +9,6 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
-import { formatDistance } from '@domain/format-distance';
 
 interface OriginNoticeProps {
   origin: RouteOrigin | null;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatDistance } from '@domain/format-distance';
 import { measureDoorToDoor } from '@domain/routing/route-candidate';
 import type { RouteCandidate } from '@domain/schemas/route';
 import { SECOND_MS } from '@domain/time';
@@ -15,7 +16,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme, applyAlpha } from '@/constants/theme';
 import { useStyles, useTheme } from '@/hooks/ui/use-theme';
-import { formatDistance } from '@domain/format-distance';
 import { formatDuration } from '@/utils/format-time';
 
 import { listCoverageBadges, listWarningBadges } from './route-badges';

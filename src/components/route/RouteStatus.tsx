@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { formatDistance } from '@domain/format-distance';
 import { RefusalError } from '@domain/refusal';
 
 import { Button } from '@/components/ui/Button';
@@ -17,7 +18,6 @@ import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { isServerUnavailable } from '@/stores/route/route-options';
-import { formatDistance } from '@domain/format-distance';
 import { formatError } from '@/utils/format-error';
 
 interface RouteStatusProps {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDistance } from '@domain/format-distance';
 import type { Guidance } from '@domain/navigation/guidance';
 import { findCurrentHazard, type Hazard } from '@domain/navigation/hazards';
 import type { ActiveWalk } from '@domain/navigation/walk';
@@ -14,7 +15,6 @@ import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useStyles } from '@/hooks/ui/use-theme';
-import { formatDistance } from '@domain/format-distance';
 import { formatHazard, formatRouteEnd } from '@/utils/format-guidance';
 
 import { ICON_BY_MANEUVER } from './maneuver-icons';

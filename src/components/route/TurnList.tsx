@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatDistance } from '@domain/format-distance';
 import type { Walk } from '@domain/navigation/walk';
 
 import { Badge } from '@/components/ui/Badge';
@@ -9,7 +10,6 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FOLLOWING_STRINGS, ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
-import { formatDistance } from '@domain/format-distance';
 import { formatRouteEnd } from '@/utils/format-guidance';
 
 import { ICON_BY_MANEUVER } from './maneuver-icons';

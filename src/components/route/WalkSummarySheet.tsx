@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDistance } from '@domain/format-distance';
 import type { Guidance } from '@domain/navigation/guidance';
 import { SECOND_MS } from '@domain/time';
 
@@ -21,7 +22,6 @@ import { useFollowers } from '@/hooks/followers/use-followers';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore } from '@/hooks/use-app-context';
-import { formatDistance } from '@domain/format-distance';
 import { formatContactNames } from '@/utils/format-names';
 import { formatDuration } from '@/utils/format-time';
 

@@ -1,10 +1,10 @@
+import { formatDistance } from '@domain/format-distance';
 import type { RouteCandidate } from '@domain/schemas/route';
 
 import type { IconName } from '@/components/ui/Icon';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import type { Tone } from '@/constants/theme';
-import { formatDistance } from '@domain/format-distance';
 
 interface RouteBadge {
   label: string;

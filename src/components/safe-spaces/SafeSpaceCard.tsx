@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatDistance } from '@domain/format-distance';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 import type { MapFeature } from '@domain/schemas/feature';
 
@@ -17,7 +18,6 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
 import { useAppStore } from '@/hooks/use-app-context';
-import { formatDistance } from '@domain/format-distance';
 
 import { OpeningStatusText } from './OpeningStatusText';
 

@@ -1,8 +1,8 @@
+import { formatDistance } from '@domain/format-distance';
 import { areAllDistant } from '@domain/navigation/safe-space-proximity';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
 
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
-import { formatDistance } from '@domain/format-distance';
 
 interface NearestSafeSpace {
   safeSpace: RankedSafeSpace;

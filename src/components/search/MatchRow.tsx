@@ -1,3 +1,4 @@
+import { formatDistance } from '@domain/format-distance';
 import type { DestinationMatch } from '@domain/navigation/destination-matches';
 import type { PlaceCategory } from '@domain/places/place';
 
@@ -6,7 +7,6 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
-import { formatDistance } from '@domain/format-distance';
 
 const ICON_BY_CATEGORY: Record<PlaceCategory, IconName> = {
   street: 'map-marker',

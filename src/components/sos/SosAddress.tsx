@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { formatDistance } from '@domain/format-distance';
 import { isLocationStale } from '@domain/location/ping-policy';
 import { formatPositionHeading } from '@domain/places/position-description';
 import type { LocationFix } from '@domain/schemas/location';
@@ -11,7 +12,6 @@ import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
-import { formatDistance } from '@domain/format-distance';
 
 const strings = HELP_STRINGS.position;
 

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { estimateArrival } from '@domain/followed-walk/follower-view';
+import { formatDistance } from '@domain/format-distance';
 import type { Coordinates } from '@domain/geometry/coordinates';
 import type { LiveLocation } from '@domain/schemas/location';
 
@@ -12,7 +13,6 @@ import { FOLLOWER_STRINGS } from '@/constants/strings/followers';
 import { SPACING } from '@/constants/theme';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
-import { formatDistance } from '@domain/format-distance';
 import { formatDuration } from '@/utils/format-time';
 
 const strings = FOLLOWER_STRINGS.watch;

@@ -1,10 +1,10 @@
 import { TimeoutError } from 'p-timeout';
 
 import { AuthError } from '@domain/auth-error';
+import { formatDistance } from '@domain/format-distance';
 import { RefusalError } from '@domain/refusal';
 
 import { ConnectionError } from '@/utils/connection-error';
-import { formatDistance } from '@domain/format-distance';
 import { formatError } from '@/utils/format-error';
 import { formatInitial, formatNameList } from '@/utils/format-names';
 import { formatAge, formatClockTime, formatCountdown, formatDuration } from '@/utils/format-time';
