@@ -42,6 +42,8 @@ export type WalkMonitor = z.infer<typeof walkMonitorSchema>;
 
 const STALL_DURATION_MS = 5 * MINUTE_MS;
 const PROMPT_DURATION_MS = 5 * MINUTE_MS;
+/** A prompt that waited for a good sample gives up this much, so that the alert is not delayed. */
+const MAX_PROMPT_SHORTENING_MS = MINUTE_MS / 2;
 /** Below `STALL_DURATION_MS`, so that a refined time of the last progress withdraws no prompt. */
 const MAX_RESUMED_PROGRESS_AGE_MS = 4 * MINUTE_MS;
 const MAX_PROMPT_ACCURACY_M = 30;
@@ -138,7 +140,9 @@ function reviewDeadline(
   }
   const isStalled = progressAgeMs >= STALL_DURATION_MS && sample.accuracyM <= MAX_PROMPT_ACCURACY_M;
   if (isPrompting || !isStalled || isLikelyAdvancing(walk.progress, sample)) return monitor;
-  return decideMove(monitor, { promptDueAt: Math.round(now + PROMPT_DURATION_MS) }, now);
+  const shorteningMs = Math.min(progressAgeMs - STALL_DURATION_MS, MAX_PROMPT_SHORTENING_MS);
+  const promptDueAt = Math.round(now + PROMPT_DURATION_MS - shorteningMs);
+  return decideMove(monitor, { promptDueAt }, now);
 }
 
 /** `fix` must not be weak. `hasStayed` means that the walker has settled at the destination. */

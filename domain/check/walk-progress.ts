@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
 import { type LocationFix, locationFixSchema } from '../schemas/location';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 
 const walkSampleSchema = locationFixSchema.extend({
   /** The straight line to the destination. */
@@ -33,6 +33,9 @@ const MAX_PENDING_FIX_AGE_MS = MINUTE_MS;
 /** Six standard deviations, because a stop of 10 minutes offers noise thousands of pairs. */
 const CERTAIN_GAIN = { accuracyRatio: 4, minM: 40 };
 const LIKELY_GAIN = { accuracyRatio: 1.5, minM: 15 };
+/** Below this, two samples may be of one spot, even when one of them is the noisiest of a stop. */
+const DISTINCT_GAIN = { accuracyRatio: 2.5, minM: 25 };
+const FAST_PACE_M_PER_S = 2;
 
 export function createWalkProgress(progressAt: number): WalkProgress {
   return { progressAt, pendingFixes: [], samples: [] };
@@ -50,16 +53,19 @@ export function getRemainingDistanceM({ distanceM, route }: WalkSample): number 
   return Math.max(distanceM, route ? route.lengthM - route.offsetM : 0);
 }
 
-/** Returns whether `to` is nearer than `from`, along the route or directly, by `threshold`. */
-function hasGained(from: WalkSample, to: WalkSample, threshold: typeof CERTAIN_GAIN): boolean {
+/** Returns how much nearer `to` is than `from`, along the route or directly. */
+function calculateGainM(from: WalkSample, to: WalkSample): number {
   // The offset can jump, as when the line is rejoined, so the position must bear it out.
   const routeGainM =
     from.route && from.route.lengthM === to.route?.lengthM
       ? Math.min(to.route.offsetM - from.route.offsetM, calculateDistanceM(from, to))
       : 0;
-  const gainM = Math.max(routeGainM, from.distanceM - to.distanceM);
+  return Math.max(routeGainM, from.distanceM - to.distanceM);
+}
+
+function hasGained(from: WalkSample, to: WalkSample, threshold: typeof CERTAIN_GAIN): boolean {
   const accuracyM = Math.hypot(from.accuracyM, to.accuracyM);
-  return gainM >= Math.max(threshold.minM, threshold.accuracyRatio * accuracyM);
+  return calculateGainM(from, to) >= Math.max(threshold.minM, threshold.accuracyRatio * accuracyM);
 }
 
 /** Returns whether the walker seems to have set off, although that is not yet certain. */
@@ -80,8 +86,12 @@ function addSample({ progressAt, samples }: WalkProgress, sample: WalkSample): W
   const next = { progressAt, pendingFixes: [], samples: laterSamples };
   if (index < 0) return next;
   // A gain can become certain long after it was made, so it dates from the first sample at this spot.
-  const first = laterSamples.find((earlier) => !hasGained(earlier, sample, LIKELY_GAIN)) ?? sample;
-  return { ...next, progressAt: Math.max(progressAt, first.recordedAt) };
+  const first =
+    laterSamples.find((earlier) => !hasGained(earlier, sample, DISTINCT_GAIN)) ?? sample;
+  if (first.recordedAt <= progressAt) return next;
+  const remainderMs = (calculateGainM(first, sample) / FAST_PACE_M_PER_S) * SECOND_MS;
+  const gainedAt = Math.min(sample.recordedAt, first.recordedAt + remainderMs);
+  return { ...next, progressAt: Math.max(progressAt, gainedAt) };
 }
 
 /** Returns the progress after `fix`, and the sample that it completes, if any. */
