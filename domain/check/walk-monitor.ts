@@ -139,7 +139,7 @@ function reviewDeadline(
     return decideMove(monitor, { plannedDueAt, promptDueAt: null }, now);
   }
   const isStalled = progressAgeMs >= STALL_DURATION_MS && sample.accuracyM <= MAX_PROMPT_ACCURACY_M;
-  if (isPrompting || !isStalled || isLikelyAdvancing(walk.progress, sample)) return monitor;
+  if (isPrompting || !isStalled || isLikelyAdvancing(walk.progress)) return monitor;
   const shorteningMs = Math.min(progressAgeMs - STALL_DURATION_MS, MAX_PROMPT_SHORTENING_MS);
   const promptDueAt = Math.round(now + PROMPT_DURATION_MS - shorteningMs);
   return decideMove(monitor, { promptDueAt }, now);

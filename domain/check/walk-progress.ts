@@ -8,7 +8,6 @@ import { MINUTE_MS, SECOND_MS } from '../time';
 const walkSampleSchema = locationFixSchema.extend({
   /** The straight line to the destination. */
   distanceM: z.number(),
-  /** `lengthM` identifies the route, because offsets on two routes cannot be compared. */
   route: z.object({ lengthM: z.number(), offsetM: z.number() }).nullable(),
 });
 export type WalkSample = z.infer<typeof walkSampleSchema>;
@@ -26,6 +25,8 @@ export type WalkProgress = z.infer<typeof walkProgressSchema>;
 /** A sample is the median of this many fixes, so that two outliers in a row change nothing. */
 const FIXES_PER_SAMPLE = 5;
 const MAX_SAMPLE_COUNT = 60;
+/** More than one, because noise can set a moving walker back for half a minute. */
+const RECENT_SAMPLE_COUNT = 4;
 const MAX_PENDING_FIX_AGE_MS = MINUTE_MS;
 
 // A phone reports the radius that holds 68% of its fixes. These gains are multiples of the combined
@@ -55,10 +56,13 @@ export function getRemainingDistanceM({ distanceM, route }: WalkSample): number 
 
 /** Returns how much nearer `to` is than `from`, along the route or directly. */
 function calculateGainM(from: WalkSample, to: WalkSample): number {
-  // The offset can jump, as when the line is rejoined, so the position must bear it out.
+  // The route's remainder can jump, as at a reroute, so the position must bear it out.
   const routeGainM =
-    from.route && from.route.lengthM === to.route?.lengthM
-      ? Math.min(to.route.offsetM - from.route.offsetM, calculateDistanceM(from, to))
+    from.route && to.route
+      ? Math.min(
+          getRemainingDistanceM(from) - getRemainingDistanceM(to),
+          calculateDistanceM(from, to),
+        )
       : 0;
   return Math.max(routeGainM, from.distanceM - to.distanceM);
 }
@@ -69,9 +73,11 @@ function hasGained(from: WalkSample, to: WalkSample, threshold: typeof CERTAIN_G
 }
 
 /** Returns whether the walker seems to have set off, although that is not yet certain. */
-export function isLikelyAdvancing({ samples }: WalkProgress, sample: WalkSample): boolean {
-  const gainCount = samples.filter((earlier) => hasGained(earlier, sample, LIKELY_GAIN)).length;
-  return gainCount > samples.length / 2;
+export function isLikelyAdvancing({ samples }: WalkProgress): boolean {
+  return samples.slice(-RECENT_SAMPLE_COUNT).some((recent) => {
+    const gainCount = samples.filter((earlier) => hasGained(earlier, recent, LIKELY_GAIN)).length;
+    return gainCount > samples.length / 2;
+  });
 }
 
 function selectMedian(fixes: WalkSample[]): WalkSample {
