@@ -99,15 +99,17 @@ async function sendMessage(dependencies: FunctionDependencies, message: Message)
   return sendEmail(dependencies, { ...(await buildEmail(dependencies, message)), id });
 }
 
-/** True when duress was reported while `message` was being sent, so the contact needs another. */
-async function isWarningMissing(
+/** True when a new round or duress came while `message` was being sent, so the contact needs another. */
+async function readIsOutdated(
   firestore: Firestore,
   transaction: Transaction,
   { delivery, event }: Message,
 ): Promise<boolean> {
-  if (delivery.kind !== 'alert' || event.duressAt !== null) return false;
+  if (delivery.kind !== 'alert') return false;
   const currentEvent = await readSos(firestore, transaction, event.id);
-  return currentEvent?.state === 'active' && currentEvent.duressAt !== null;
+  if (currentEvent?.state !== 'active') return false;
+  const hasNewDuress = event.duressAt === null && currentEvent.duressAt !== null;
+  return hasNewDuress || currentEvent.alertRound > event.alertRound;
 }
 
 async function attemptIfDue(
@@ -135,11 +137,7 @@ async function attemptIfDue(
       if (channel === 'email')
         await updateEmailProblem(firestore, transaction, delivery.contactLinkId, outcome);
       let recordedDelivery = applyOutcome(leasedDelivery, channel, outcome, clock.now());
-      if (
-        outcome === 'sent' &&
-        message &&
-        (await isWarningMissing(firestore, transaction, message))
-      )
+      if (outcome === 'sent' && message && (await readIsOutdated(firestore, transaction, message)))
         recordedDelivery = { ...recordedDelivery, nextAttemptAt: clock.now() };
       writeDelivery(firestore, transaction, recordedDelivery);
       return recordedDelivery.nextAttemptAt;

@@ -126,10 +126,26 @@ it('joins an active SOS and alerts again', async () => {
   await scenario.activateSos();
 
   await server.advanceTime(CHECK_DURATION_MS);
+  // A reminder is due at the same time. If it was in flight, the new round follows as a task.
+  await server.advanceTime(0);
 
   expect(await scenario.readEvents()).toMatchObject([
     { id: 'sos-1', lastTriggerId: 'check-1', note: 'Walking home by the canal' },
   ]);
+  expect(scenario.getSubjectsWithoutReminders()).toEqual([ALERT_SUBJECT, REPEATED_ALERT_SUBJECT]);
+});
+
+it('sends the new round when the check expires while a reminder is being sent', async () => {
+  await scenario.activateSos();
+  server.clock.advance(CHECK_DURATION_MS);
+  server.emailChannel.beforeSend = async () => {
+    server.emailChannel.beforeSend = async () => {};
+    await server.functions.processDueWork.run({ data: { kind: 'check', id: 'check-1' } });
+  };
+
+  await server.functions.processDueWork.run({ data: { kind: 'sos', id: 'sos-1' } });
+  await server.advanceTime(0);
+
   expect(scenario.getSubjectsWithoutReminders()).toEqual([ALERT_SUBJECT, REPEATED_ALERT_SUBJECT]);
 });
 
