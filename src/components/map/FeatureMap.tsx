@@ -24,6 +24,8 @@ import { useStableCallback } from './use-stable-callback';
 export interface FeatureMapProps
   extends FeatureMarkerOptions, Partial<Omit<MapViewProps, 'markers'>> {
   showsBoundary?: boolean;
+  /** The width of the buttons at the right edge, which the data credit keeps clear of. */
+  creditInset?: number;
   /** Draws the user's own position. The parent is not rendered again for each fix. */
   showsUserPosition?: boolean;
   hiddenClosureId?: string;
@@ -116,7 +118,12 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
         onMarkerPress={handleMarkerPress}
         onMarkerDragEnd={handleMarkerDragEnd}
       />
-      <View style={[styles.credit, { bottom: (props.padding?.bottom ?? 0) + SPACING.xs }]}>
+      <View
+        style={[
+          styles.credit,
+          { bottom: (props.padding?.bottom ?? 0) + SPACING.xs, marginRight: props.creditInset },
+        ]}
+      >
         <Text
           variant="tab"
           color="textSecondary"

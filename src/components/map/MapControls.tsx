@@ -16,6 +16,7 @@ interface MapControlsProps {
   isUserInTown: boolean;
   onOpenLayers(): void;
   onRecentre(): void;
+  /** Leaves out the column of round buttons, beside which the map is in view. */
   onHeightChange(height: number): void;
 }
 
@@ -29,17 +30,19 @@ export function MapControls({
   const { navigate } = useNavigation();
   const paddingBottom = useBottomInset();
   return (
-    <View
-      style={styles.controls}
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-    >
-      <View style={[styles.statusColumn, { paddingBottom }]}>
+    <View style={styles.controls}>
+      <View
+        style={styles.statusColumn}
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      >
         <View style={styles.pills}>
           <VoiceIndicator />
           <CheckTimePill />
           <SharingIndicator />
         </View>
-        <NearestSafeSpaceChip />
+        <View style={[styles.chip, { paddingBottom }]}>
+          <NearestSafeSpaceChip />
+        </View>
       </View>
       <View style={[styles.buttonColumn, { paddingBottom }]}>
         <IconButton
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   statusColumn: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
+  chip: { pointerEvents: 'box-none' },
   pills: { alignItems: 'flex-start', pointerEvents: 'box-none' },
   buttonColumn: { alignItems: 'flex-end', gap: SPACING.md, pointerEvents: 'box-none' },
 });

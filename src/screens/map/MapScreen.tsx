@@ -15,7 +15,7 @@ import { MapSheet } from '@/components/map/MapSheet';
 import { SavedPlaceButtons } from '@/components/map/SavedPlaceButtons';
 import { ArrivalSummary } from '@/components/route/ArrivalSummary';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
-import { getToneColor, SPACING } from '@/constants/theme';
+import { getToneColor, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { useAppStore } from '@/hooks/use-app-context';
 
@@ -57,6 +57,7 @@ export function MapScreen() {
         showsLitStreets={visibleTypes.includes('light')}
         circle={coverage}
         padding={padding}
+        creditInset={isSheetOpen ? 0 : SIZES.roundButton + SPACING.sm}
         onFeaturePress={setSelection}
         onPress={closeSheet}
         onUserPan={handleUserPan}
