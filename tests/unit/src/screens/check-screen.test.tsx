@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { ConnectionError } from '@/utils/connection-error';
 
@@ -30,6 +31,14 @@ async function renderCheckTab(options = {}) {
 const arrangeRunningCheck = (fields) => ({
   arrange: ({ checks }) => checks.recentChecks.emit([buildCheck(fields)]),
 });
+
+/** Only iOS puts its picker in a dialog. The hour's picker is the first. */
+async function chooseHour(hour) {
+  const hasDialog = Platform.OS === 'ios';
+  if (hasDialog) await pressButton(/^Hour/);
+  await updateApp(() => screen.UNSAFE_getAllByType(Picker)[0].props.onValueChange(hour, hour));
+  if (hasDialog) await pressButton('Done');
+}
 
 describe('before a check', () => {
   it('starts with the default length', async () => {
@@ -63,9 +72,7 @@ describe('before a check', () => {
   it('takes a clock time in the phone’s time zone', async () => {
     const { services } = await renderCheckTab(IN_LONDON);
     await pressControl('Until a time', 'tab');
-    await pressButton(/^Hour/);
-    await updateApp(() => screen.UNSAFE_getByType(Picker).props.onValueChange(21, 21));
-    await pressButton('Done');
+    await chooseHour(21);
 
     await pressButton('Start check');
 
