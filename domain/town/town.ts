@@ -1,4 +1,3 @@
-import type { Coordinates } from '../geometry/coordinates';
 import { createIncrementalTask } from '../incremental-task';
 import { parsePlaceList, type Place, type PlaceList } from '../places/place';
 import {
@@ -7,11 +6,7 @@ import {
   type PositionDescription,
 } from '../places/position-description';
 import { type TownConfig, townConfigSchema } from '../schemas/town';
-import {
-  findNearestStreetName,
-  parseStreetGraphInSteps,
-  type StreetGraph,
-} from '../streets/street-graph';
+import { parseStreetGraphInSteps, type StreetGraph } from '../streets/street-graph';
 
 /** The contents of `town/`. The large files are loaded on first use. */
 export interface TownFiles {
@@ -32,8 +27,6 @@ export interface Town {
   iteratePlaces(): Iterable<Place>;
   /** For an emergency call. Needs neither the street graph nor the search index. */
   describePosition(position: MeasuredPosition): PositionDescription | null;
-  /** Returns null when no named street is near. The first call loads the street graph. */
-  findNearestStreetName(position: Coordinates): string | null;
 }
 
 export function createTown(files: TownFiles): Town {
@@ -50,6 +43,5 @@ export function createTown(files: TownFiles): Town {
     getPlaces: () => (places ??= getPlaceList().getAll()),
     iteratePlaces: () => getPlaceList().iterate(),
     describePosition: (position) => describePosition(getPlaceList(), config, position),
-    findNearestStreetName: (position) => findNearestStreetName(graphTask.getResult(), position),
   };
 }

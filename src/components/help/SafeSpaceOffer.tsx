@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { formatDistance } from '@domain/format-distance';
 import { isOpenStatus } from '@domain/hours/opening-hours';
 import type { RankedSafeSpace } from '@domain/routing/safe-space-ranking';
+import { findNearestStreetName } from '@domain/streets/street-graph';
 
 import { OpeningStatusText } from '@/components/safe-spaces/OpeningStatusText';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +19,7 @@ import { HELP_STRINGS } from '@/constants/strings/help';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import type { PublicSafeSpaces } from '@/hooks/help/use-public-safe-spaces';
 import { useWalkWithoutAccount } from '@/hooks/help/use-walk-without-account';
+import { useStreetGraph } from '@/hooks/map/use-street-graph';
 import { useServices } from '@/hooks/use-app-context';
 
 const strings = HELP_STRINGS.safeSpaces;
@@ -50,8 +52,8 @@ function NearestCard({ safeSpace }: { safeSpace: RankedSafeSpace }) {
 }
 
 function AddressRow({ safeSpace: { feature, status } }: { safeSpace: RankedSafeSpace }) {
-  const { town } = useServices();
-  const street = useMemo(() => town.findNearestStreetName(feature), [feature, town]);
+  const graph = useStreetGraph();
+  const street = useMemo(() => graph && findNearestStreetName(graph, feature), [feature, graph]);
   return (
     <ListRow
       {...FEATURE_APPEARANCE.safe_space}

@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { isNearTown } from '@domain/navigation/town-proximity';
+import { findNearestStreetName } from '@domain/streets/street-graph';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
 import { MapTopBar, useMapTopBarHeight } from '@/components/map/MapTopBar';
@@ -10,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { STREET_ZOOM } from '@/constants/map';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
+import { useStreetGraph } from '@/hooks/map/use-street-graph';
 import { getPlaceChoiceStrings, usePlaceChoice } from '@/hooks/search/use-place-choice';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useServices } from '@/hooks/use-app-context';
@@ -25,11 +27,13 @@ export function ChooseOnMapScreen({ route: { params } }: StackScreenProps<'Choos
   const [sheetHeight, setSheetHeight] = useState(0);
   const padding = { top: useMapTopBarHeight(), bottom: sheetHeight };
 
+  const graph = useStreetGraph();
   const centre = viewport?.centre;
   const isOutsideTown = centre !== undefined && !isNearTown(centre, town.config);
   const label = useMemo(
-    () => SEARCH_STRINGS.describePoint(centre ? town.findNearestStreetName(centre) : null),
-    [centre, town],
+    () =>
+      SEARCH_STRINGS.describePoint(centre && graph ? findNearestStreetName(graph, centre) : null),
+    [centre, graph],
   );
   useAnnouncement(label);
 

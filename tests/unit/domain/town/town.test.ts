@@ -1,5 +1,6 @@
 import { createTownPlanner } from '@domain/routing/town-planner';
 import { destinationSchema } from '@domain/schemas/route';
+import { findNearestStreetName } from '@domain/streets/street-graph';
 import { createWalkedDistanceCalculator } from '@domain/streets/walked-distances';
 import { createTown } from '@domain/town/town';
 
@@ -34,11 +35,15 @@ it('loads the street graph once', () => {
 });
 
 it('names the nearest street from an unnamed path', () => {
-  expect(createGridTown().town.findNearestStreetName(getPoint(100, -40))).toBe('High Street');
+  expect(findNearestStreetName(createGridTown().town.getStreetGraph(), getPoint(100, -40))).toBe(
+    'High Street',
+  );
 });
 
 it('names no street from far away', () => {
-  expect(createGridTown().town.findNearestStreetName(getPoint(0, 200))).toBeNull();
+  expect(
+    findNearestStreetName(createGridTown().town.getStreetGraph(), getPoint(0, 200)),
+  ).toBeNull();
 });
 
 it('plans a route in a town of format version 1', () => {

@@ -44,14 +44,14 @@ describe('with no connection', () => {
   });
 
   it('composes the text without the street graph, which blocks the thread while it loads', async () => {
-    const findNearestStreetName = jest.spyOn(bundledTown, 'findNearestStreetName');
+    const getStreetGraph = jest.spyOn(bundledTown, 'getStreetGraph');
     const app = await launchOffline();
     await app.device.location.emitFixes([buildFix()]);
 
     await pressSos(app, 5_000);
 
     expect(app.device.messaging.composedTexts).toHaveLength(1);
-    expect(findNearestStreetName).not.toHaveBeenCalled();
+    expect(getStreetGraph).not.toHaveBeenCalled();
   });
 
   it('opens the composer once, with the address, the time and a map link', async () => {
