@@ -42,3 +42,19 @@ test('deleting the account removes the profile and the sign-in', async ({ openAp
   expect((await firestore.doc(`users/${walker.id}`).get()).exists).toBe(false);
   expect((await auth.getUsers([{ uid: walker.id }])).users).toEqual([]);
 });
+
+test('a sign-in after an interrupted sign-up asks for the name', async ({ openApp }) => {
+  const email = createEmailAddress('Robin');
+  const { uid } = await auth.createUser({ email, password: TEST_PASSWORD });
+  const { page } = await openApp(null);
+  await clickButton(page, 'Sign in');
+  await fillField(page, 'E-mail', email);
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await clickButton(page, 'Sign in');
+
+  await fillField(page, 'Name', 'Robin');
+  await clickButton(page, 'Finish');
+
+  await openSettings(page);
+  expect((await firestore.doc(`users/${uid}`).get()).get('displayName')).toBe('Robin');
+});

@@ -65,3 +65,17 @@ test('contacts: offline, loading and failed', async ({ openApp }) => {
   await interruptContacts(app, 'failed');
   await captureWhenShown(app.page, 'Try again', 'contacts-error');
 });
+
+test('contacts: a location message offline', async ({ openApp }) => {
+  const alex = await createUser('Alex');
+  await createContact(alex, 'Mum');
+  const app = await openApp(alex);
+  await openTab(app.page, 'Contacts');
+  const sendButton = app.page.getByRole('button', { name: 'Send location to Mum' });
+  await sendButton.waitFor();
+  await app.goOffline();
+
+  await sendButton.click();
+
+  await captureWhenShown(app.page, 'Not sent to Mum', 'contacts-location-offline');
+});
