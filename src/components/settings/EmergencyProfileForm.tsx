@@ -18,6 +18,7 @@ import { useAction } from '@/hooks/ui/use-action';
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
+import { selectChangedFields } from '@/utils/select-changed-fields';
 
 interface EmergencyProfileFormProps {
   userId: string;
@@ -37,10 +38,14 @@ export function EmergencyProfileForm({ userId, profile }: EmergencyProfileFormPr
       medicalNote: profile.medicalNote ?? '',
     },
   });
-  const guard = useDiscardGuard(formState.isDirty);
+  const { dirtyFields, isDirty } = formState;
+  const guard = useDiscardGuard(isDirty);
   const save = useAction(
     async (values: EmergencyProfile) => {
-      await users.saveEmergencyProfile(userId, values);
+      // Another phone may have changed the other fields since the form opened.
+      const storedProfile = await users.getEmergencyProfile(userId);
+      const changes = selectChangedFields(values, dirtyFields);
+      await users.saveEmergencyProfile(userId, { ...storedProfile, ...changes });
       showToast(strings.saved);
       guard.leave();
     },

@@ -158,6 +158,19 @@ describe('the emergency profile', () => {
     });
   });
 
+  it('keeps a field that another phone changed while the form was open', async () => {
+    const { users } = (await renderProfile()).services;
+    users.emergencyProfile = { ...users.emergencyProfile, medicalNote: 'Has asthma' };
+    await fillField('Full name (optional)', 'Alex Reed');
+
+    await pressButton('Save');
+
+    expect(users.emergencyProfile).toMatchObject({
+      fullName: 'Alex Reed',
+      medicalNote: 'Has asthma',
+    });
+  });
+
   it.each(['02', '1899', '2999', 'last'])('refuses the year %s', async (year) => {
     await renderProfile();
     await fillField('Year of birth (optional)', year);
