@@ -1,5 +1,7 @@
 export type AuthFailure =
   | 'wrong_credentials'
+  /** Replaces `wrong_credentials` when the user has entered no e-mail address. */
+  | 'wrong_password'
   | 'email_in_use'
   | 'weak_password'
   | 'too_many_attempts'
@@ -16,4 +18,10 @@ export class AuthError extends Error {
   constructor(readonly failure: AuthFailure) {
     super(`Authentication was refused: ${failure}`);
   }
+}
+
+/** Rethrows the failure of a request for which the user entered only a password. */
+export function rethrowPasswordError(error: unknown): never {
+  const isWrongPassword = error instanceof AuthError && error.failure === 'wrong_credentials';
+  throw isWrongPassword ? new AuthError('wrong_password') : error;
 }

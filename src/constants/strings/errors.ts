@@ -33,6 +33,7 @@ const REFUSALS: Record<RefusalReason, string> = {
 const AUTH_FAILURES: Record<AuthFailure, string> = {
   profile_missing: 'Your account isn’t set up yet. Try again.',
   wrong_credentials: 'That e-mail or password isn’t right. Check them and try again.',
+  wrong_password: 'That password isn’t right. Check it and try again.',
   email_in_use: 'That e-mail already has an account. Sign in instead.',
   weak_password: 'That password is too easy to guess. Choose a longer one.',
   too_many_attempts: 'Too many tries. Wait a few minutes, or reset your password.',

@@ -13,7 +13,7 @@ import {
 } from 'firebase/auth';
 import pTimeout from 'p-timeout';
 
-import { AuthError, type AuthFailure } from '@domain/auth-error';
+import { AuthError, type AuthFailure, rethrowPasswordError } from '@domain/auth-error';
 import { SECOND_MS } from '@domain/time';
 
 import type { Unsubscribe } from '@/services/device';
@@ -121,7 +121,9 @@ export function createAuthService(auth: Auth): AuthService {
     async reauthenticate(password) {
       const user = await getCurrentUser();
       const credential = EmailAuthProvider.credential(user.email ?? '', password);
-      await awaitAuthRequest(reauthenticateWithCredential(user, credential));
+      await awaitAuthRequest(reauthenticateWithCredential(user, credential)).catch(
+        rethrowPasswordError,
+      );
     },
     sendVerificationEmail: async () =>
       awaitAuthRequest(sendEmailVerification(await getCurrentUser())),

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 
-import { AuthError } from '@domain/auth-error';
+import { AuthError, rethrowPasswordError } from '@domain/auth-error';
 import { RefusalError } from '@domain/refusal';
 import type { User } from '@domain/schemas/user';
 import { SECOND_MS } from '@domain/time';
@@ -53,10 +53,10 @@ export function createSessionStore(services: Services): SessionStore {
       signInMutex.runExclusive(async () => openSession(await auth.signIn(email, password))),
     completeSignUp: (profile) =>
       signInMutex.runExclusive(async () => createProfile(await auth.refreshAccount(), profile)),
-    async signInAgain(password) {
+    async signInAgain(password): Promise<void> {
       const user = store.getState().session?.user;
       if (!user) return;
-      const account = await auth.signIn(user.email, password);
+      const account = await auth.signIn(user.email, password).catch(rethrowPasswordError);
       if (account.id === user.id) return handleAccountChange(account);
       await auth.signOut();
       throw new AuthError('account_replaced');

@@ -2,6 +2,7 @@ import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   onIdTokenChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
@@ -10,7 +11,9 @@ import { createAuthService } from '@/services/account/auth-service';
 
 jest.mock('firebase/auth', () => ({
   createUserWithEmailAndPassword: jest.fn(),
+  EmailAuthProvider: { credential: jest.fn() },
   onIdTokenChanged: jest.fn(),
+  reauthenticateWithCredential: jest.fn(),
   sendPasswordResetEmail: jest.fn(),
   signInWithEmailAndPassword: jest.fn(),
 }));
@@ -69,6 +72,15 @@ it('signs in when an earlier attempt already created the account', async () => {
 
   expect(account.id).toBe('walker');
   expect(createUserWithEmailAndPassword).not.toHaveBeenCalled();
+});
+
+it('reports only the password as wrong when reauthentication is refused', async () => {
+  reauthenticateWithCredential.mockRejectedValue(new FirebaseError('auth/invalid-credential', ''));
+  const auth = { currentUser: AUTH_USER, authStateReady: async () => {} };
+
+  const result = createAuthService(auth).reauthenticate('wrong');
+
+  await expect(result).rejects.toMatchObject({ failure: 'wrong_password' });
 });
 
 it('does not reveal that a password reset named an unknown address', async () => {
