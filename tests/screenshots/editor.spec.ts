@@ -279,7 +279,8 @@ test('editor import of addresses', async ({ openApp }) => {
 
 test('editor accounts', async ({ openApp }) => {
   const { page } = await launchEditor(openApp);
-  await getButton(page, 'Manage editors').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Editors/).click();
   await page.getByText('You', { exact: true }).waitFor();
   await captureState(page, 'editor-accounts');
   await page.getByRole('textbox', { name: 'E-mail' }).fill('nobody@example.test');
@@ -291,13 +292,14 @@ test('editor accounts', async ({ openApp }) => {
 test('editor accounts loading and offline', async ({ openApp }) => {
   const app = await launchEditor(openApp);
   const { page } = app;
+  await getButton(page, 'Back').click();
   await page.route('**/listEditors', () => {});
-  await getButton(page, 'Manage editors').click();
+  await getButton(page, /^Editors/).click();
   await captureState(page, 'editor-accounts-loading');
 
   await getButton(page, 'Back').click();
   await app.goOffline();
-  await getButton(page, 'Manage editors').click();
+  await getButton(page, /^Editors/).click();
   await getButton(page, 'Try again').waitFor();
   await captureState(page, 'editor-accounts-offline');
 });

@@ -39,16 +39,6 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
   return (
     <Sheet
       title={needsSetup ? EDITOR_STRINGS.setup.title : strings.addTitle}
-      titleAccessory={
-        <Button
-          variant="secondary"
-          size="compact"
-          icon="account-multiple"
-          label={strings.editors}
-          aria-label={strings.manageEditors}
-          onPress={() => navigation.navigate('EditorAccounts')}
-        />
-      }
       onHeightChange={onHeightChange}
     >
       <OfflineNotice message={EDITOR_STRINGS.offline} />

@@ -104,8 +104,6 @@ export const EDITOR_STRINGS = {
     editBoundary: 'Edit the boundary',
     boundary: 'Boundary',
     importFile: 'Import a file',
-    manageEditors: 'Manage editors',
-    editors: 'Editors',
     addTitle: 'Add to the map',
     describeAdd: (type: FeatureType) => `Add ${TYPE_NOUNS[type]}`,
     describeSummary: (count: number) => `${formatQuantity(count, 'feature')} · tap one to edit it`,

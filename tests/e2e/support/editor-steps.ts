@@ -10,7 +10,7 @@ export async function openPartnership(page: Page): Promise<void> {
 export async function openEditor(page: Page): Promise<void> {
   await openPartnership(page);
   await getButton(page, /Map editor/).click();
-  await getButton(page, 'Manage editors').waitFor();
+  await getButton(page, 'Search features').waitFor();
 }
 
 export async function chooseFile(page: Page, name: string, text: string): Promise<void> {
