@@ -55,12 +55,16 @@ const SAFE_SPACES: InventedFeature[] = [
 ];
 
 const GUARDIANS: InventedFeature[] = [
-  { name: 'Street pastors', note: 'Look for the blue jackets.' },
-  { name: 'Taxi marshal' },
-  { name: 'Night warden', phone: '020 7946 0107' },
-  { name: 'Door staff, The Anchor' },
-  { name: 'Town ranger' },
-  { name: 'Community patrol' },
+  {
+    name: 'Street pastors',
+    openingHours: repeatDaily(['20:00', '04:00']),
+    note: 'Look for the blue jackets.',
+  },
+  { name: 'Taxi marshal', openingHours: ALWAYS_OPEN },
+  { name: 'Night warden', openingHours: repeatDaily(['18:00', '06:00']), phone: '020 7946 0107' },
+  { name: 'Door staff, The Anchor', openingHours: repeatDaily(['19:00', '02:00']) },
+  { name: 'Town ranger', openingHours: repeatDaily(['06:00', '20:00']) },
+  { name: 'Community patrol', openingHours: ALWAYS_OPEN },
 ];
 
 /** Returns an octagon around the town's centre that leaves the outermost streets outside. */
