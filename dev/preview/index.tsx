@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { Workbench } from '../panel/Workbench';
 import { parseStackAddress } from '../stack-address';
+import { ignoreCollapsableError } from './ignore-collapsable-error';
 import { launchApp } from './launch-app';
 
 const MIN_WORKBENCH_WIDTH = 820;
@@ -12,5 +13,6 @@ const address = parseStackAddress(window.location.href);
 if (window.innerWidth >= MIN_WORKBENCH_WIDTH && window.self === window.top) {
   registerRootComponent(() => <Workbench address={address} />);
 } else {
+  ignoreCollapsableError();
   void launchApp(address);
 }

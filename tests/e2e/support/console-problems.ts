@@ -12,7 +12,6 @@ const THIRD_PARTY_MESSAGES = [
   /props\.pointerEvents is deprecated/,
   /`useNativeDriver` is not supported/,
   /Reduced motion setting is enabled/,
-  /non-boolean attribute.*collapsable/s,
   /^BackHandler is not supported on web/,
 ];
 
