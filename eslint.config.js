@@ -37,15 +37,15 @@ const FUNCTION_LAYERS = [
 const createLayerZones = (paths) =>
   paths.slice(1).map((target, index) => ({ target, from: paths.slice(0, index + 1) }));
 
-const toSourcePath = (directory) => `./src/${directory}`;
-const LAYER_PATHS = APP_LAYERS.map(toSourcePath);
+const getSourcePath = (directory) => `./src/${directory}`;
+const LAYER_PATHS = APP_LAYERS.map(getSourcePath);
 
 const importZones = [
   ...createLayerZones(LAYER_PATHS),
   ...createLayerZones(FUNCTION_LAYERS.map((directory) => `./functions/${directory}`)),
-  { target: SHARED_DIRECTORIES.map(toSourcePath), from: LAYER_PATHS },
+  { target: SHARED_DIRECTORIES.map(getSourcePath), from: LAYER_PATHS },
   {
-    target: [...LAYER_PATHS, ...SHARED_DIRECTORIES.map(toSourcePath), './src/App.tsx'],
+    target: [...LAYER_PATHS, ...SHARED_DIRECTORIES.map(getSourcePath), './src/App.tsx'],
     from: './src/adapters',
     message: 'Only an entry imports an adapter.',
   },

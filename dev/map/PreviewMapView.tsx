@@ -53,7 +53,7 @@ function getViewport(map: MapLibreMap): MapViewport {
 }
 
 /** False beneath another screen, and while the padding still belongs to a taller window. */
-function hasRoomToFit(map: MapLibreMap): boolean {
+function isLargeEnoughToFit(map: MapLibreMap): boolean {
   const { top = 0, bottom = 0 } = map.getPadding();
   return map.getContainer().clientHeight > top + bottom + FIT_MARGIN.top + FIT_MARGIN.bottom;
 }
@@ -152,7 +152,7 @@ export function PreviewMapView({ ref, hasTiles, ...props }: MapViewProps & { has
     moveCamera: (camera) =>
       map?.easeTo({ ...convertCamera(camera), duration: CAMERA_ANIMATION_MS }),
     fitBounds({ minLon, minLat, maxLon, maxLat }) {
-      if (!map || !hasRoomToFit(map)) return;
+      if (!map || !isLargeEnoughToFit(map)) return;
       map.resize().fitBounds([minLon, minLat, maxLon, maxLat], {
         padding: FIT_MARGIN,
         linear: true,

@@ -8,7 +8,7 @@ import { decodePolyline, getPointAtOffset, projectOntoLine } from '@domain/geome
 import { WALKING_SPEED_M_PER_S } from '@domain/routing/route-candidate';
 
 import { bundledTown } from '../../bundled-town';
-import { GOOD_ACCURACY_M } from '../preview/phone-settings';
+import { DEFAULT_ACCURACY_M } from '../preview/phone-settings';
 import { ActionButton, Section, Toggle } from './Controls';
 import { PositionPicker } from './PositionPicker';
 import type { SectionProps } from './section-props';
@@ -77,9 +77,9 @@ export function LocationSection({ phone }: SectionProps) {
       </div>
       <Toggle
         label="Weak GPS"
-        isOn={accuracyM > GOOD_ACCURACY_M}
+        isOn={accuracyM > DEFAULT_ACCURACY_M}
         onChange={(isWeak) =>
-          phone.updateSettings({ accuracyM: isWeak ? WEAK_ACCURACY_M : GOOD_ACCURACY_M })
+          phone.updateSettings({ accuracyM: isWeak ? WEAK_ACCURACY_M : DEFAULT_ACCURACY_M })
         }
       />
     </Section>

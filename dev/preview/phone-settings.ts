@@ -6,7 +6,7 @@ import { bundledTown } from '../../bundled-town';
 import { DEFAULT_SANDBOX_ID } from '../stack-address';
 
 export const SETTINGS_STORAGE_KEY = 'preview.settings';
-export const GOOD_ACCURACY_M = 8;
+export const DEFAULT_ACCURACY_M = 8;
 
 const permissionStatusSchema = z.enum(['undetermined', 'granted', 'denied', 'blocked']);
 const permissionSchema = permissionStatusSchema.default('undetermined');
@@ -19,7 +19,7 @@ const phoneSettingsSchema = z.object({
   sandboxId: z.string().default(DEFAULT_SANDBOX_ID),
   /** Null stops the fixes. */
   position: coordinatesSchema.nullable().default(bundledTown.config.centre),
-  accuracyM: z.number().default(GOOD_ACCURACY_M),
+  accuracyM: z.number().default(DEFAULT_ACCURACY_M),
   connection: connectionSchema.default('online'),
   locationPermission: permissionSchema,
   backgroundPermission: permissionSchema,

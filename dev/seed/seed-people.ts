@@ -8,9 +8,13 @@ import { LOGINS } from './logins';
 
 type Person = Pick<User, 'displayName' | 'email' | 'phone'>;
 
-const MUM = { displayName: 'Mum', email: 'mum@waylight.test', phone: '07700 900123' };
+const EMAIL_ONLY_CONTACT = {
+  displayName: 'Mum',
+  email: 'mum@waylight.test',
+  phone: '07700 900123',
+};
 const INVITED_FRIEND = { displayName: 'Priya', email: 'priya@waylight.test', phone: null };
-const DECLINING_FRIEND = { displayName: 'Tom', email: 'tom@waylight.test', phone: '07700 900654' };
+const DECLINING_CONTACT = { displayName: 'Tom', email: 'tom@waylight.test', phone: '07700 900654' };
 
 /** Creates the test logins, and links them through the real callables. */
 export async function seedPeople(address: StackAddress) {
@@ -37,25 +41,32 @@ export async function seedPeople(address: StackAddress) {
     });
   }
 
-  async function linkContact(owner: User, contact: User, answer: 'share' | 'accept' | 'decline') {
-    const { contactLinkId } = await inviteContact(owner, contact, answer === 'share');
-    await callAs(contact, 'answerInvitation', { contactLinkId, isAccepted: answer !== 'decline' });
+  async function linkContact(
+    owner: User,
+    contact: User,
+    invitationResponse: 'share' | 'accept' | 'decline',
+  ) {
+    const { contactLinkId } = await inviteContact(owner, contact, invitationResponse === 'share');
+    await callAs(contact, 'answerInvitation', {
+      contactLinkId,
+      isAccepted: invitationResponse !== 'decline',
+    });
   }
 
-  const [walker, contact, movingWalker, mum, decliningFriend] = await Promise.all([
+  const [walker, contact, movingWalker, emailOnlyContact, decliningContact] = await Promise.all([
     createUser(LOGINS.walker),
     createUser(LOGINS.contact),
     createUser(LOGINS.movingWalker),
-    createUser(MUM),
-    createUser(DECLINING_FRIEND),
+    createUser(EMAIL_ONLY_CONTACT),
+    createUser(DECLINING_CONTACT),
     createUser(LOGINS.newUser),
     createUser(LOGINS.editor, 'editor'),
   ]);
 
-  await linkContact(walker, mum, 'accept');
+  await linkContact(walker, emailOnlyContact, 'accept');
   await linkContact(walker, contact, 'share');
   await inviteContact(walker, INVITED_FRIEND);
-  await linkContact(walker, decliningFriend, 'decline');
+  await linkContact(walker, decliningContact, 'decline');
   await linkContact(movingWalker, walker, 'share');
   await inviteContact(contact, walker);
   return { movingWalker };

@@ -21,7 +21,7 @@ import { createInventedFeatures, createSampleBoundary } from './sample-town';
 
 const BATCH_SIZE = 500;
 /** `updatedAt` is replaced by the server's time, which the feature sync's cursor relies on. */
-const STAMP = { updatedBy: 'seed', updatedAt: 0 };
+const AUDIT_FIELDS = { updatedBy: 'seed', updatedAt: 0 };
 
 const rowSchema = z.object({ name: z.string(), lat: z.coerce.number(), lon: z.coerce.number() });
 
@@ -58,7 +58,7 @@ export async function writeFeatures(address: StackAddress, features: FeatureInpu
         note: null,
         deleted: false,
         importId: null,
-        ...STAMP,
+        ...AUDIT_FIELDS,
         ...feature,
       });
       batch.set(firestore.collection(COLLECTIONS.safetyFeatures).doc(feature.id), {
@@ -76,7 +76,7 @@ export async function writeBoundary(address: StackAddress, polygon: Polygon) {
     .firestore.collection(COLLECTIONS.areaBoundaries)
     .doc(BOUNDARY_ID)
     .set({
-      ...encodeDocument(areaBoundarySchema, { polygon, featureBounds, ...STAMP }),
+      ...encodeDocument(areaBoundarySchema, { polygon, featureBounds, ...AUDIT_FIELDS }),
       updatedAt: FieldValue.serverTimestamp(),
     });
 }

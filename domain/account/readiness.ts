@@ -12,7 +12,7 @@ const READINESS_ITEMS = [
 ] as const;
 export type ReadinessItem = (typeof READINESS_ITEMS)[number];
 
-export type ReadinessProblem =
+export type ReadinessFailure =
   | 'location_denied'
   | 'location_switched_off'
   | 'location_approximate'
@@ -43,18 +43,18 @@ export interface Readiness {
   /** The items that apply to this walker. */
   items: ReadinessItem[];
   /** Null for an item that is ready. */
-  problems: Record<ReadinessItem, ReadinessProblem | null>;
+  failures: Record<ReadinessItem, ReadinessFailure | null>;
   readyCount: number;
-  firstProblem: ReadinessProblem | null;
+  firstFailure: ReadinessFailure | null;
 }
 
-function findLocationProblem({ location }: ReadinessInput): ReadinessProblem | null {
+function findLocationFailure({ location }: ReadinessInput): ReadinessFailure | null {
   if (!location.isServiceEnabled) return 'location_switched_off';
   if (location.foreground !== 'granted') return 'location_denied';
   return location.isPrecise ? null : 'location_approximate';
 }
 
-function findContactProblem({ contacts }: ReadinessInput): ReadinessProblem | null {
+function findContactFailure({ contacts }: ReadinessInput): ReadinessFailure | null {
   if (contacts.length === 0) return 'no_contacts';
   const reachableContacts = contacts.filter(isReachable);
   if (reachableContacts.length === 0) return 'no_reachable_contact';
@@ -63,7 +63,7 @@ function findContactProblem({ contacts }: ReadinessInput): ReadinessProblem | nu
     : 'no_accepted_contact';
 }
 
-function findVoiceProblem({ voice }: ReadinessInput): ReadinessProblem | null {
+function findVoiceFailure({ voice }: ReadinessInput): ReadinessFailure | null {
   if (!voice) return null;
   if (!voice.hasPermission) return 'microphone_denied';
   return voice.isAvailable ? null : 'voice_unavailable';
@@ -72,21 +72,21 @@ function findVoiceProblem({ voice }: ReadinessInput): ReadinessProblem | null {
 /** Finds what would stop an SOS or a check from working as the walker expects. */
 export function assessReadiness(input: ReadinessInput): Readiness {
   const { foreground, background } = input.location;
-  const problems: Readiness['problems'] = {
-    location: findLocationProblem(input),
-    contact: findContactProblem(input),
-    voice: findVoiceProblem(input),
+  const failures: Readiness['failures'] = {
+    location: findLocationFailure(input),
+    contact: findContactFailure(input),
+    voice: findVoiceFailure(input),
     backgroundLocation:
       foreground === 'granted' && background === 'granted' ? null : 'background_denied',
     notifications: input.hasNotificationPermission ? null : 'notifications_denied',
     email: input.isEmailVerified ? null : 'email_unverified',
   };
   const items = READINESS_ITEMS.filter((item) => item !== 'voice' || input.voice);
-  const openProblems = items.flatMap((item) => problems[item] ?? []);
+  const openFailures = items.flatMap((item) => failures[item] ?? []);
   return {
     items,
-    problems,
-    readyCount: items.length - openProblems.length,
-    firstProblem: openProblems[0] ?? null,
+    failures,
+    readyCount: items.length - openFailures.length,
+    firstFailure: openFailures[0] ?? null,
   };
 }

@@ -109,8 +109,8 @@ export function attachWalk(
 
 /** The walker has responded to "Still OK?", and gets the time that the rest of the walk needs. */
 export function resumeWalk(monitor: WalkMonitor, now: number): WalkMonitor {
-  const neededDueAt = calculatePlannedDueAt(monitor.walk?.remainingDistanceM ?? 0, now);
-  const plannedDueAt = Math.max(monitor.move.plannedDueAt, neededDueAt);
+  const requiredDueAt = calculatePlannedDueAt(monitor.walk?.remainingDistanceM ?? 0, now);
+  const plannedDueAt = Math.max(monitor.move.plannedDueAt, requiredDueAt);
   const walk = restartStallTimer(monitor.walk, now);
   return decideMove({ ...monitor, walk }, { plannedDueAt, promptDueAt: null }, now);
 }
@@ -121,7 +121,7 @@ function findStayStart(walk: MonitoredWalk, sample: WalkSample): LocationFix | n
   return stayStart && calculateDistanceM(stayStart, sample) <= STAY_RADIUS_M ? stayStart : sample;
 }
 
-function reviewDeadline(
+function updateDeadline(
   monitor: WalkMonitor & { walk: MonitoredWalk },
   sample: WalkSample,
   hasProgressed: boolean,
@@ -164,7 +164,7 @@ export function observeFix(
   const walk = { ...previous, progress, stayStart, remainingDistanceM };
   const hasProgressed = progress.progressAt > previous.progress.progressAt;
   return {
-    monitor: reviewDeadline({ ...monitor, walk }, sample, hasProgressed, now),
+    monitor: updateDeadline({ ...monitor, walk }, sample, hasProgressed, now),
     hasStayed: stayStart !== null && sample.recordedAt - stayStart.recordedAt >= STAY_DURATION_MS,
   };
 }

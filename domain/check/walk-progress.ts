@@ -32,8 +32,8 @@ const MAX_PENDING_FIX_AGE_MS = MINUTE_MS;
 // A phone reports the radius that holds 68% of its fixes. These gains are multiples of the combined
 // radius of two samples.
 /** Six standard deviations, because a stop of 10 minutes offers noise thousands of pairs. */
-const CERTAIN_GAIN = { accuracyRatio: 4, minM: 40 };
-const LIKELY_GAIN = { accuracyRatio: 1.5, minM: 15 };
+const HIGH_CONFIDENCE_GAIN = { accuracyRatio: 4, minM: 40 };
+const LOW_CONFIDENCE_GAIN = { accuracyRatio: 1.5, minM: 15 };
 /** Below this, two samples may be of one spot, even when one of them is the noisiest of a stop. */
 const DISTINCT_GAIN = { accuracyRatio: 2.5, minM: 25 };
 const FAST_PACE_M_PER_S = 2;
@@ -67,7 +67,11 @@ function calculateGainM(from: WalkSample, to: WalkSample): number {
   return Math.max(routeGainM, from.distanceM - to.distanceM);
 }
 
-function hasGained(from: WalkSample, to: WalkSample, threshold: typeof CERTAIN_GAIN): boolean {
+function exceedsGainThreshold(
+  from: WalkSample,
+  to: WalkSample,
+  threshold: typeof HIGH_CONFIDENCE_GAIN,
+): boolean {
   const accuracyM = Math.hypot(from.accuracyM, to.accuracyM);
   return calculateGainM(from, to) >= Math.max(threshold.minM, threshold.accuracyRatio * accuracyM);
 }
@@ -75,7 +79,9 @@ function hasGained(from: WalkSample, to: WalkSample, threshold: typeof CERTAIN_G
 /** Returns whether the walker seems to have set off, although that is not yet certain. */
 export function isLikelyAdvancing({ samples }: WalkProgress): boolean {
   return samples.slice(-RECENT_SAMPLE_COUNT).some((recent) => {
-    const gainCount = samples.filter((earlier) => hasGained(earlier, recent, LIKELY_GAIN)).length;
+    const gainCount = samples.filter((earlier) =>
+      exceedsGainThreshold(earlier, recent, LOW_CONFIDENCE_GAIN),
+    ).length;
     return gainCount > samples.length / 2;
   });
 }
@@ -87,13 +93,15 @@ function selectMedian(fixes: WalkSample[]): WalkSample {
 }
 
 function addSample({ progressAt, samples }: WalkProgress, sample: WalkSample): WalkProgress {
-  const index = samples.findLastIndex((earlier) => hasGained(earlier, sample, CERTAIN_GAIN));
+  const index = samples.findLastIndex((earlier) =>
+    exceedsGainThreshold(earlier, sample, HIGH_CONFIDENCE_GAIN),
+  );
   const laterSamples = [...samples.slice(index + 1), sample].slice(-MAX_SAMPLE_COUNT);
   const next = { progressAt, pendingFixes: [], samples: laterSamples };
   if (index < 0) return next;
   // A gain can become certain long after it was made, so it dates from the first sample at this spot.
   const first =
-    laterSamples.find((earlier) => !hasGained(earlier, sample, DISTINCT_GAIN)) ?? sample;
+    laterSamples.find((earlier) => !exceedsGainThreshold(earlier, sample, DISTINCT_GAIN)) ?? sample;
   if (first.recordedAt <= progressAt) return next;
   const remainderMs = (calculateGainM(first, sample) / FAST_PACE_M_PER_S) * SECOND_MS;
   const gainedAt = Math.min(sample.recordedAt, first.recordedAt + remainderMs);

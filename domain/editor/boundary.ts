@@ -100,8 +100,10 @@ export function* assessBoundary(
     if (savedDistanceM === 0 && distanceM > 0) excludedCount += 1;
   });
   const excludesMostFeatures = 2 * excludedCount > insideCount;
-  const needsConfirmation = isOffStreetMap || distantFeatureCount > 0 || excludesMostFeatures;
-  return needsConfirmation ? { isOffStreetMap, distantFeatureCount, excludesMostFeatures } : null;
+  const requiresConfirmation = isOffStreetMap || distantFeatureCount > 0 || excludesMostFeatures;
+  return requiresConfirmation
+    ? { isOffStreetMap, distantFeatureCount, excludesMostFeatures }
+    : null;
 }
 
 export function listCorners({ minLat, minLon, maxLat, maxLon }: Bounds): Coordinates[] {

@@ -14,7 +14,7 @@ import { listPathLegs } from '../streets/street-path';
 import { isReversedArc } from '../streets/topology';
 
 export type Stretch = Pick<StreetClosure, 'polyline' | 'streetName'>;
-export type StretchProblem = 'off_street' | 'too_long';
+export type StretchErrorCode = 'off_street' | 'too_long';
 
 const MAX_TAP_DISTANCE_M = 40;
 /** A tap just past a junction does not add the next edge. */
@@ -33,7 +33,7 @@ export function traceStretch(
   graph: StreetGraph,
   from: Coordinates,
   to = from,
-): Stretch | StretchProblem {
+): Stretch | StretchErrorCode {
   const start = snapToStreet(graph, from);
   const end = snapToStreet(graph, to);
   if (!start || !end || Math.max(start.snapDistanceM, end.snapDistanceM) > MAX_TAP_DISTANCE_M)

@@ -33,7 +33,7 @@ export function parsePositionText(text: string): Coordinates | null {
  * Returns why a feature cannot stand at `position`, or null when it can. A `saved` feature can stay
  * where it is, even when a new boundary has left it far away.
  */
-export function describePositionProblem(
+export function validatePosition(
   position: Coordinates,
   boundary: Polygon,
   saved: FeatureFields | null,
@@ -57,10 +57,10 @@ export function isNameRequired(type: FeatureType): boolean {
 function createPositionSchema(boundary: Polygon, saved: FeatureFields | null) {
   return z.string().transform((text, context) => {
     const position = parsePositionText(text);
-    const problem = position
-      ? describePositionProblem(position, boundary, saved)
+    const positionError = position
+      ? validatePosition(position, boundary, saved)
       : 'Enter the latitude and longitude, like 51.4545, -2.5879.';
-    if (problem) context.addIssue({ code: 'custom', message: problem });
+    if (positionError) context.addIssue({ code: 'custom', message: positionError });
     return position ?? z.NEVER;
   });
 }

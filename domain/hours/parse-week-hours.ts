@@ -25,16 +25,16 @@ interface HoursRule {
 }
 
 const EVERY_DAY = 'mo-su';
-const HOLIDAY = 'ph';
+const HOLIDAY_TOKEN = 'ph';
 const HOLIDAY_PATTERN =
   /(public|bank) ?hol(iday)?s?( mondays?)?|(christmas|xmas|boxing|new year['’]?s) day|good friday|easter (sun|mon)day|\b(dec 2[56](-26)?|jan 0?1)\b/g;
-const DAY = `\\b(?:${DAY_NAME_PATTERN}|${HOLIDAY})\\b`;
+const DAY_TOKEN = `\\b(?:${DAY_NAME_PATTERN}|${HOLIDAY_TOKEN})\\b`;
 const DAY_SEPARATOR = '(?: ?(?:[,&/+]|and) ?| )';
 /** A list of days and ranges, such as "mon-thu, sat". */
-const DAY_LIST = `${DAY}(?:(?:-|${DAY_SEPARATOR})${DAY})*`;
+const DAY_LIST = `${DAY_TOKEN}(?:(?:-|${DAY_SEPARATOR})${DAY_TOKEN})*`;
 const DAY_LIST_PATTERN = new RegExp(`(${DAY_LIST})`);
 const DAY_SEPARATOR_PATTERN = new RegExp(DAY_SEPARATOR);
-const DAY_FULL_STOP_PATTERN = new RegExp(`(${DAY})\\.(?=-)`, 'g');
+const DAY_FULL_STOP_PATTERN = new RegExp(`(${DAY_TOKEN})\\.(?=-)`, 'g');
 const CLOSED_DAYS_PATTERN = new RegExp(
   `(?:(?:^|[,;.(]) ?closed|\\(?(?:except|excluding))(?: on)? (${DAY_LIST})(?= ?(?:[,;.)]|$))\\)?`,
   'g',
@@ -44,7 +44,7 @@ const OSM_DAY_LIST_PATTERN = /^[a-z]{2}([-,] ?[a-z]{2})*$/;
 /** Rewrites `text` in lower case, with "closed Sundays" as a rule of its own. */
 function normalizeWeekText(text: string): string {
   return expandDayGroups(normalizeHoursText(text.replace(/\s+/g, ' ')))
-    .replace(HOLIDAY_PATTERN, HOLIDAY)
+    .replace(HOLIDAY_PATTERN, HOLIDAY_TOKEN)
     .replace(DAY_FULL_STOP_PATTERN, '$1')
     .replace(CLOSED_DAYS_PATTERN, ';$1 closed;');
 }
@@ -79,7 +79,7 @@ function splitRules(text: string): HoursRule[] {
 
 function listDayIndexes(dayList: string): number[] {
   return [...new Set(dayList.split(DAY_SEPARATOR_PATTERN))]
-    .filter((range) => !range.includes(HOLIDAY))
+    .filter((range) => !range.includes(HOLIDAY_TOKEN))
     .flatMap((range) => {
       const [firstName = '', lastName] = range.split('-');
       return listDaysInRange(firstName, lastName);
@@ -128,5 +128,5 @@ export function parseWeekHours(text: string): WeekHours | null {
     }
   }
   if (week.some((periods) => periods.length > MAX_PERIODS_PER_DAY)) return null;
-  return { week, hasHolidayRule: rules.some(({ dayList }) => dayList.includes(HOLIDAY)) };
+  return { week, hasHolidayRule: rules.some(({ dayList }) => dayList.includes(HOLIDAY_TOKEN)) };
 }

@@ -40,13 +40,13 @@ const POSITION_ID_PATTERN = /_(-?\d+)_(-?\d+)_\d+$/;
  * file at once get the same ids, so the second is refused and adds no duplicates.
  */
 export function createIdGenerator(features: readonly SafetyFeature[]) {
-  const takenIds = new Set(features.map(({ id }) => id));
+  const usedIds = new Set(features.map(({ id }) => id));
   const ordinalsByPrefix = new Map<string, number>();
   return ({ type, lat, lon }: FeatureFields): string => {
     const units = [lat, lon].map((degrees) => Math.round(degrees * POSITION_ID_SCALE));
     const prefix = [type, ...units].join('_');
     let ordinal = (ordinalsByPrefix.get(prefix) ?? 0) + 1;
-    while (takenIds.has(`${prefix}_${ordinal}`)) ordinal += 1;
+    while (usedIds.has(`${prefix}_${ordinal}`)) ordinal += 1;
     ordinalsByPrefix.set(prefix, ordinal);
     return `${prefix}_${ordinal}`;
   };

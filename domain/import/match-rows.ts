@@ -28,7 +28,8 @@ interface MatchPass {
 const isUnnamed = ({ type, name }: FeatureFields) => name === DEFAULT_FEATURE_NAMES[type];
 
 /** True for a feature that left its file and that an editor kept. Its row may return. */
-const isKept = ({ sourceId, lastRow }: TrackedFeature) => sourceId === null && lastRow !== null;
+const isRetainedAfterImport = ({ sourceId, lastRow }: TrackedFeature) =>
+  sourceId === null && lastRow !== null;
 
 const createIdKey = ({ assetId }: FeatureFields) => assetId ?? null;
 const createIdAndNameKey = ({ assetId, name }: FeatureFields) =>
@@ -80,12 +81,14 @@ export function* matchRows(
 ): Steps<Map<ParsedRow, TrackedFeature>> {
   const matches = new Map<ParsedRow, TrackedFeature>();
   // A tombstone that still has a source is an editor's deletion, which a row must not reverse.
-  const freeFeatures = new Set(features.filter((item) => !item.stored.deleted || item.sourceId));
-  const listFreeRows = () => rows.filter((row) => !matches.has(row) && !row.featureId);
+  const unmatchedFeatures = new Set(
+    features.filter((item) => !item.stored.deleted || item.sourceId),
+  );
+  const listUnmatchedRows = () => rows.filter((row) => !matches.has(row) && !row.featureId);
 
   function addMatch(row: ParsedRow, feature: TrackedFeature) {
     matches.set(row, feature);
-    freeFeatures.delete(feature);
+    unmatchedFeatures.delete(feature);
   }
 
   function* matchAnywhere(
@@ -93,27 +96,27 @@ export function* matchRows(
     isCandidate: typeof isOwn,
   ): Steps<void> {
     const groups = new Map<string, TrackedFeature[]>();
-    yield* iterateInSteps([...freeFeatures].filter(isCandidate), (feature) => {
+    yield* iterateInSteps([...unmatchedFeatures].filter(isCandidate), (feature) => {
       const key = createKey(feature.identity);
       if (key !== null) appendToGroup(groups, key, feature);
     });
-    yield* iterateInSteps(groups.size > 0 ? listFreeRows() : [], (row) => {
+    yield* iterateInSteps(groups.size > 0 ? listUnmatchedRows() : [], (row) => {
       const feature = groups.get(createKey(row.feature) ?? '')?.pop();
       if (feature) addMatch(row, feature);
     });
   }
 
   function canMatch(row: FeatureFields, feature: TrackedFeature, distanceM: number): boolean {
-    if (isOwn(feature) || isKept(feature)) return distanceM <= MATCH_RADIUS_M;
+    if (isOwn(feature) || isRetainedAfterImport(feature)) return distanceM <= MATCH_RADIUS_M;
     const { assetId } = feature.identity;
     const hasOtherId = Boolean(assetId && row.assetId) && assetId !== row.assetId;
     return distanceM <= OTHER_SOURCE_RADIUS_M && !hasOtherId;
   }
 
   function* matchNearby({ createKey, isEligible }: MatchPass): Steps<void> {
-    const freeRows = listFreeRows();
+    const unmatchedRows = listUnmatchedRows();
     const cells = new Map<string, TrackedFeature[]>();
-    yield* iterateInSteps(freeRows.length > 0 ? [...freeFeatures] : [], (feature) => {
+    yield* iterateInSteps(unmatchedRows.length > 0 ? [...unmatchedFeatures] : [], (feature) => {
       const { identity } = feature;
       const key = createKey(identity);
       if (key === null) return;
@@ -121,7 +124,7 @@ export function* matchRows(
     });
 
     const pairs: { row: ParsedRow; feature: TrackedFeature; cost: number }[] = [];
-    yield* iterateInSteps(cells.size > 0 ? freeRows : [], (row) => {
+    yield* iterateInSteps(cells.size > 0 ? unmatchedRows : [], (row) => {
       const fields = row.feature;
       const key = createKey(fields);
       if (key === null) return;
@@ -136,7 +139,7 @@ export function* matchRows(
       }
     });
     for (const { row, feature } of pairs.sort((first, second) => first.cost - second.cost)) {
-      if (!matches.has(row) && freeFeatures.has(feature)) addMatch(row, feature);
+      if (!matches.has(row) && unmatchedFeatures.has(feature)) addMatch(row, feature);
     }
   }
 
@@ -148,7 +151,7 @@ export function* matchRows(
   yield* matchAnywhere(createContentKey, isOwn);
   for (const pass of NEARBY_PASSES) yield* matchNearby(pass);
   yield* matchAnywhere(createIdKey, isOwn);
-  yield* matchAnywhere(createIdAndNameKey, isKept);
+  yield* matchAnywhere(createIdAndNameKey, isRetainedAfterImport);
   yield* matchNearby(POSITION_PASS);
   return matches;
 }

@@ -95,14 +95,14 @@ export function* parseFeatures(table: ImportTable, options: ParseOptions): Steps
     const readId = mapping.isExport ? readVerbatim : readText;
     const assetId = readId(row, idColumn)?.slice(0, MAX_ASSET_ID_LENGTH) ?? null;
     identity.assetId = assetId;
-    const givenName = mapping.isExport ? readVerbatim(row, mapping.name) : parseName(row, mapping);
-    const name = shortenName(givenName ?? DEFAULT_FEATURE_NAMES[type]);
+    const parsedName = mapping.isExport ? readVerbatim(row, mapping.name) : parseName(row, mapping);
+    const name = shortenName(parsedName ?? DEFAULT_FEATURE_NAMES[type]);
     identity.name = name;
     if (row.rejectionReason) throw new ImportError(row.rejectionReason);
 
-    const givenPosition = parsePosition(row, mapping, townArea);
-    const { position, lookUp } = givenPosition
-      ? { position: givenPosition, lookUp: undefined }
+    const parsedPosition = parsePosition(row, mapping, townArea);
+    const { position, lookUp } = parsedPosition
+      ? { position: parsedPosition, lookUp: undefined }
       : locateAddress(row, name);
     identity.position = position;
     const [lat, lon] = [roundDegrees(position.lat), roundDegrees(position.lon)];

@@ -33,12 +33,13 @@ function readNamePart(row: ImportRow, columnIndexes: readonly number[]): string 
 
 /** Joins "Dean Lane" and "/Alpha Road" as "Dean Lane, at Alpha Road". */
 function describeLocation(location: string, street: string | null): string {
-  const needsStreet = street !== null && !location.toLowerCase().includes(street.toLowerCase());
+  const shouldAppendStreet =
+    street !== null && !location.toLowerCase().includes(street.toLowerCase());
   const text = EXPANSIONS.reduce(
     (expanded, [pattern, replacement]) => expanded.replace(pattern, replacement),
-    needsStreet ? location : trimPunctuation(location),
+    shouldAppendStreet ? location : trimPunctuation(location),
   );
-  return needsStreet
+  return shouldAppendStreet
     ? `${street}, ${trimPunctuation(text)}`
     : text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -30,8 +30,8 @@ function parseDegrees(text: string): number {
 /** Groups of three digits are thousands, since no British land has a grid coordinate under 1 km. */
 function parseMetres(text: string): number {
   if (text.length > MAX_POSITION_LENGTH) return NaN;
-  const [, whole, fraction = '0'] = METRES_PATTERN.exec(text) ?? [];
-  return whole ? Number(`${whole.replace(/\D/g, '')}.${fraction}`) : parseDegrees(text);
+  const [, integerPart, fraction = '0'] = METRES_PATTERN.exec(text) ?? [];
+  return integerPart ? Number(`${integerPart.replace(/\D/g, '')}.${fraction}`) : parseDegrees(text);
 }
 
 function requireNumber(text: string, parseNumber: (text: string) => number): number {

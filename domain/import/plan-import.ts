@@ -25,7 +25,7 @@ import {
   type Choice,
   type FeatureChange,
   type ImportConflict,
-  planGoneFeature,
+  planMissingFeature,
   planMatchedRow,
   planNewRow,
   type RowOutcome,
@@ -145,7 +145,7 @@ export function* planImport(
   // A file in which no row is readable says nothing about what has left it.
   yield* iterateInSteps(rows.length > 0 ? features.filter(isOwn) : [], (feature) => {
     if (!matchedFeatures.has(feature) && !mayBeRejected(feature))
-      addOutcome(planGoneFeature(feature));
+      addOutcome(planMissingFeature(feature));
   });
 
   const featureCount = town.features.filter(({ deleted }) => !deleted).length;

@@ -50,7 +50,7 @@ const MIN_MOVE_M = 1;
 const MAX_ROUNDING_DEGREES = 0.0000501;
 
 /** False when `to` is only `from` saved with fewer decimal places, down to four. */
-function isMove(from: Coordinates, to: Coordinates): boolean {
+function isPositionChanged(from: Coordinates, to: Coordinates): boolean {
   const isRounded = (['lat', 'lon'] as const).every(
     (axis) =>
       to[axis] === Number(to[axis].toFixed(4)) &&
@@ -113,7 +113,7 @@ export function planMatchedRow(
   { importId, isOwn }: { importId: string; isOwn: boolean },
 ): RowOutcome {
   const { stored, identity, lastRow, editorId } = feature;
-  const hasMoved = isMove(identity, row.feature);
+  const hasMoved = isPositionChanged(identity, row.feature);
   // An export describes the map itself, so it is compared exactly and does not become the source.
   const isExported = row.featureId !== undefined && !isOwn;
   const fileFields =
@@ -168,7 +168,7 @@ export function isEdited({ stored, lastRow }: TrackedFeature): boolean {
 }
 
 /** Plans a feature of the source that no row matches. */
-export function planGoneFeature(feature: TrackedFeature): RowOutcome {
+export function planMissingFeature(feature: TrackedFeature): RowOutcome {
   const { stored, identity, editorId } = feature;
   if (stored.deleted) return null;
   const removal = createChange(stored, { deleted: true, importId: null });

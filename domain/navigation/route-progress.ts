@@ -81,7 +81,7 @@ export function createRouteProgress(
 }
 
 /** Returns whether `route` ends too far from its destination for its end to be the arrival. */
-export function stopsShort({ shortfallM }: { shortfallM: number }): boolean {
+export function hasShortfall({ shortfallM }: { shortfallM: number }): boolean {
   return shortfallM > MAX_ARRIVAL_SHORTFALL_M;
 }
 
@@ -111,8 +111,8 @@ function findOffsetM(line: readonly Coordinates[], progress: RouteProgress, fix:
   if (nearbyOffsetM !== null || (misses?.count ?? 0) + 1 < REJOIN_MISS_COUNT) return nearbyOffsetM;
 
   const elapsedS = (fix.recordedAt - matchedAt) / SECOND_MS;
-  const reachM = Math.max(MIN_REJOIN_DISTANCE_M, elapsedS * RUNNING_SPEED_M_PER_S);
-  return matchFix(line, fix, offsetM - reachM, offsetM + reachM);
+  const maxAdvanceM = Math.max(MIN_REJOIN_DISTANCE_M, elapsedS * RUNNING_SPEED_M_PER_S);
+  return matchFix(line, fix, offsetM - maxAdvanceM, offsetM + maxAdvanceM);
 }
 
 function recordMiss(
@@ -142,7 +142,7 @@ export function moveToOffset(course: Course, offsetM: number, now: number): Rout
   const progress = { ...createRouteProgress(now), offsetM, hasJoined: true };
   if (calculateLineLengthM(course.line) - offsetM > LINE_END_DISTANCE_M) return progress;
   const shortfallM = calculateShortfallM(course);
-  return { ...progress, status: stopsShort({ shortfallM }) ? 'past_end' : 'arrived' };
+  return { ...progress, status: hasShortfall({ shortfallM }) ? 'past_end' : 'arrived' };
 }
 
 /** The walker finds their own way from the line's end, so any way towards the destination will do. */
@@ -150,7 +150,7 @@ function isPastEnd(course: Course, progress: RouteProgress, fix: LocationFix): b
   const shortfallM = calculateShortfallM(course);
   const marginM = progress.status === 'past_end' ? getToleranceM(fix) : 0;
   return (
-    stopsShort({ shortfallM }) &&
+    hasShortfall({ shortfallM }) &&
     calculateDistanceM(fix, course.destination) <= shortfallM + marginM
   );
 }
@@ -175,7 +175,7 @@ function isNearDestination(course: Course, fix: LocationFix, isOnLine: boolean):
   }
   // A walker who is nearer the destination than its door is has gone in by another.
   const shortfallM = calculateShortfallM(course);
-  const doorDistanceM = stopsShort({ shortfallM }) ? 0 : shortfallM;
+  const doorDistanceM = hasShortfall({ shortfallM }) ? 0 : shortfallM;
   return distanceM <= Math.max(ARRIVAL_RADIUS_M, doorDistanceM);
 }
 

@@ -14,12 +14,13 @@ export function findSafeSpace(
   safeSpaces: readonly MapFeature[],
   destination: Destination,
 ): MapFeature | undefined {
-  const isWithin = (feature: MapFeature, radiusM: number) =>
+  const isWithinRadius = (feature: MapFeature, radiusM: number) =>
     calculateDistanceM(feature, destination) <= radiusM;
   return (
     safeSpaces.find(
-      (feature) => feature.name === destination.label && isWithin(feature, SAME_NAME_DISTANCE_M),
-    ) ?? safeSpaces.find((feature) => isWithin(feature, SAME_POSITION_DISTANCE_M))
+      (feature) =>
+        feature.name === destination.label && isWithinRadius(feature, SAME_NAME_DISTANCE_M),
+    ) ?? safeSpaces.find((feature) => isWithinRadius(feature, SAME_POSITION_DISTANCE_M))
   );
 }
 

@@ -23,7 +23,7 @@ interface Stretch {
 const MAX_GAP_COUNT = 20;
 const MIN_GAP_LENGTH_M = 30;
 /** A stretch ends where fewer than this share of its busiest piece's walks continue. */
-const MIN_CONTINUING_SHARE = 0.5;
+const MIN_CONTINUING_RATIO = 0.5;
 
 /** Joins `pieces`, which are sorted busiest first, into stretches that keep to one street. */
 function joinStretches(pieces: readonly UnlitPiece[]): Stretch[] {
@@ -34,7 +34,7 @@ function joinStretches(pieces: readonly UnlitPiece[]): Stretch[] {
     const piece = piecesByKey
       .get(key)
       ?.find((candidate) => remainingPieces.has(candidate) && candidate.name === seed.name);
-    if (!piece || piece.walkCount < seed.walkCount * MIN_CONTINUING_SHARE)
+    if (!piece || piece.walkCount < seed.walkCount * MIN_CONTINUING_RATIO)
       return { line: [], pieces: [] };
     remainingPieces.delete(piece);
     const isForward = piece.fromKey === key;

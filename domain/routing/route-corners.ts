@@ -99,7 +99,7 @@ export function listCorners(line: readonly Coordinates[], offsetsM: number[]): C
       calculateBearingDeg(point, locatePoint(corner.offsetM + OUTLINE_WINDOW_M)),
     );
     // A tight hook or a sidestep of a few metres is described by where it leads.
-    const isMisleading = outlineDeg * Math.sign(corner.turnDeg) < MIN_OUTLINE_TURN_DEG;
-    return isMisleading ? { ...corner, turnDeg: outlineDeg } : corner;
+    const disagreesWithOutline = outlineDeg * Math.sign(corner.turnDeg) < MIN_OUTLINE_TURN_DEG;
+    return disagreesWithOutline ? { ...corner, turnDeg: outlineDeg } : corner;
   });
 }

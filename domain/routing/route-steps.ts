@@ -22,9 +22,9 @@ interface Joint {
 }
 
 /** A corner belongs to the joints and kerbs within this distance of it. */
-const CORNER_REACH_M = 8;
+const CORNER_WINDOW_M = 8;
 /** A change of name this near a turn is covered by the turn's prompt. */
-const TURN_REACH_M = 20;
+const TURN_WINDOW_M = 20;
 /** A step is named after the way that covers most of this distance after it. */
 const NAMING_WINDOW_M = 60;
 /** No prompt is given this near either end. */
@@ -88,7 +88,7 @@ function isDecision(topology: Topology, joints: readonly Joint[], corner: Corner
   if (angleDeg < SLIGHT_TURN_DEG) return false;
   return joints.some((joint) => {
     const { offsetM, arc, isChangeOfWay } = joint;
-    if (offsetM < corner.startM - CORNER_REACH_M || offsetM > corner.endM + CORNER_REACH_M)
+    if (offsetM < corner.startM - CORNER_WINDOW_M || offsetM > corner.endM + CORNER_WINDOW_M)
       return false;
     if (angleDeg < TURN_DEG) return isFork(topology, joint, angleDeg);
     return isChangeOfWay || countArcs(topology, getStartJunction(topology, arc)) > 2;
@@ -107,7 +107,7 @@ function listDecisionPoints(
   const changesOfWay = joints
     .filter(
       ({ isChangeOfWay, offsetM }) =>
-        isChangeOfWay && turns.every((turn) => Math.abs(turn.offsetM - offsetM) > TURN_REACH_M),
+        isChangeOfWay && turns.every((turn) => Math.abs(turn.offsetM - offsetM) > TURN_WINDOW_M),
     )
     .map(({ offsetM }) => ({ startM: offsetM, endM: offsetM, offsetM, turnDeg: 0 }));
   return [...turns, ...changesOfWay]
@@ -160,7 +160,7 @@ export function buildRouteSteps({ topology }: StreetGraph, traced: TracedPath): 
         turnDeg !== 0 &&
         way.wayKind !== 'crossing' &&
         previous.wayKind !== 'crossing' &&
-        isOnCrossing(startM - CORNER_REACH_M / 2),
+        isOnCrossing(startM - CORNER_WINDOW_M / 2),
       isSameWay: isSameWay(way, previous),
     };
     if (isRedundant(step, previous)) continue;

@@ -25,7 +25,7 @@ export interface SafetyNetwork {
 const EDGE_SAMPLE_INTERVAL_M = 10;
 /** A metre costs `exp(-0.45 × points)`. A linear cost would barely move a route off the shortest. */
 const WEIGHT_DECAY_PER_POINT = 0.45;
-const ISOLATION_SURCHARGE = 0.3;
+const ISOLATION_PENALTY = 0.3;
 /** A tunnel is worse than other isolated ways, because it has no way out to the side. */
 const TUNNEL_ISOLATION = 2;
 const UNSCORED = -1;
@@ -73,7 +73,7 @@ export function createSafetyNetwork(
     points[edgeIndex] = edge.points;
     isolations[edgeIndex] = edge.isolation;
     weights[edgeIndex] =
-      Math.exp(-WEIGHT_DECAY_PER_POINT * edge.points) * (1 + ISOLATION_SURCHARGE * edge.isolation);
+      Math.exp(-WEIGHT_DECAY_PER_POINT * edge.points) * (1 + ISOLATION_PENALTY * edge.isolation);
   }
   const createGetter = (values: Float64Array) => (edgeIndex: number) => {
     if (weights[edgeIndex] === UNSCORED) scoreEdge(edgeIndex);

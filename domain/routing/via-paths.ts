@@ -39,7 +39,7 @@ const TYPICAL_DETOUR_RATIO = 1.15;
  */
 const MIN_PLATEAU_RATIO = 0.01;
 /** An edge with no junction on it is in neither tree, so part of its length counts as plateau. */
-const VIA_ARC_PLATEAU_SHARE = 0.2;
+const VIA_ARC_PLATEAU_RATIO = 0.2;
 
 /** Returns, by junction, the totals along the tree's path. */
 function accumulateMeasures(network: SafetyNetwork, tree: SearchTree) {
@@ -110,7 +110,7 @@ function listViaArcs(
       const lengthM = forward.lengthsM[junction]! + arcM + (isLast ? 0 : backward.lengthsM[next]!);
       if (lengthM > MAX_LENGTH_RATIO * shortestM) continue;
       const plateauM = backward.lastArcs[junction] === reverseArc(arc) ? plateausM[junction]! : 0;
-      if (!isLast && plateauM + VIA_ARC_PLATEAU_SHARE * arcM < MIN_PLATEAU_RATIO * shortestM)
+      if (!isLast && plateauM + VIA_ARC_PLATEAU_RATIO * arcM < MIN_PLATEAU_RATIO * shortestM)
         continue;
 
       const measures = {

@@ -35,7 +35,7 @@ export const sosEventSchema = z.object({
   alertRound: z.number().int(),
   /** The time of the latest alert round. */
   alertedAt: timestampSchema.nullable(),
-  /** When the contacts that `needsReminder` selects are next e-mailed. Null after the last time. */
+  /** When the contacts that `isReminderRequired` selects are next e-mailed. Null after the last time. */
   nextReminderAt: timestampSchema.nullable().default(null),
   /** When the walker first entered the duress PIN, in this event or in one that it replaced. */
   duressAt: timestampSchema.nullable().default(null),

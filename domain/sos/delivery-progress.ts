@@ -1,7 +1,7 @@
 import type { ContactLink } from '../schemas/contact';
 import type { AlertDelivery, SosEvent } from '../schemas/sos';
 import { MINUTE_MS } from '../time';
-import { needsReminder } from './reminders';
+import { isReminderRequired } from './reminders';
 import type { SosPhase } from './sos-phase';
 import type { TrackedSos } from './tracked-sos';
 
@@ -84,7 +84,7 @@ function getContactProgress(
   if (status === 'undelivered') return { contact, status: contact.emailProblem ?? status };
   if (status === 'spaced')
     return { contact, status, nextEmailAt: alert.nextAttemptAt ?? undefined };
-  const hasReminder = alert.state === 'sent' && needsReminder(alert, contact, deliveries);
+  const hasReminder = alert.state === 'sent' && isReminderRequired(alert, contact, deliveries);
   return hasReminder && event?.nextReminderAt
     ? { contact, status, nextEmailAt: event.nextReminderAt }
     : { contact, status };
@@ -125,7 +125,7 @@ export function getResolutionProgress(
   });
 }
 
-function hasSeen({ status }: ContactProgress): boolean {
+function hasSeenAlert({ status }: ContactProgress): boolean {
   return status === 'seen' || status === 'on_the_way';
 }
 
@@ -137,7 +137,7 @@ export function isAnyAttempted(progress: ContactProgress[]): boolean {
 /** Counts only the contacts whose message a channel has accepted. */
 export function countReached(progress: ContactProgress[]): number {
   return progress.filter(
-    (entry) => hasSeen(entry) || entry.status === 'push_sent' || entry.status === 'email_sent',
+    (entry) => hasSeenAlert(entry) || entry.status === 'push_sent' || entry.status === 'email_sent',
   ).length;
 }
 
@@ -151,5 +151,5 @@ export function isAlertUnseen(
   now: number,
 ): boolean {
   if (!event?.activatedAt || progress.length === 0) return false;
-  return now - event.activatedAt >= UNSEEN_ALERT_TIMEOUT_MS && !progress.some(hasSeen);
+  return now - event.activatedAt >= UNSEEN_ALERT_TIMEOUT_MS && !progress.some(hasSeenAlert);
 }

@@ -81,21 +81,22 @@ export function dropDelivery(delivery: DeliveryRecord, now: number): DeliveryRec
 function applyFailure(delivery: DeliveryRecord, failure: SendFailure, now: number): DeliveryRecord {
   const failureCount = delivery.failureCount + 1;
   const hasRetries = failureCount <= RETRY_COUNT;
-  const fail = (retryIntervalMs: number | null): DeliveryRecord => ({
+  const createFailedDelivery = (retryIntervalMs: number | null): DeliveryRecord => ({
     ...setState(delivery, 'failed'),
     failureCount,
     nextAttemptAt: retryIntervalMs === null ? null : now + retryIntervalMs,
   });
 
   if (failure === 'unknown_address' || delivery.timedOutCount >= MAX_TIMED_OUT_COUNT)
-    return fail(null);
+    return createFailedDelivery(null);
   if (failure === 'rejected_permanently')
-    return fail(hasRetries ? PERMANENT_FAILURE_RETRY_INTERVAL_MS : null);
+    return createFailedDelivery(hasRetries ? PERMANENT_FAILURE_RETRY_INTERVAL_MS : null);
   if (hasRetries) return { ...delivery, failureCount, nextAttemptAt: now + RETRY_INTERVAL_MS };
   if (delivery.channel === 'push')
     return { ...delivery, channel: 'email', failureCount: 0, nextAttemptAt: now };
-  const isAbandoned = delivery.kind === 'resolved' && failureCount >= MAX_RESOLVED_FAILURE_COUNT;
-  return fail(isAbandoned ? null : FAILED_RETRY_INTERVAL_MS);
+  const hasExhaustedRetries =
+    delivery.kind === 'resolved' && failureCount >= MAX_RESOLVED_FAILURE_COUNT;
+  return createFailedDelivery(hasExhaustedRetries ? null : FAILED_RETRY_INTERVAL_MS);
 }
 
 /** `channel` is the one used: e-mail in place of push when the contact's handle has gone. */

@@ -94,7 +94,7 @@ export function mergeTrigger(event: SosRecord, joiningEvent: SosRecord): SosReco
 }
 
 /** True when the event has no position, or one that was already stale at its latest alert. */
-export function needsPosition({ lastFixAt, alertedAt, startedAt }: SosRecord): boolean {
+export function isPositionMissing({ lastFixAt, alertedAt, startedAt }: SosRecord): boolean {
   return lastFixAt === null || isLocationStale(lastFixAt, alertedAt ?? startedAt);
 }
 
@@ -106,7 +106,7 @@ function calculateDueAt(event: SosRecord, now: number): number | null {
   if (isPractice(event)) return now + MAX_PRACTICE_DURATION_MS;
   const dueTimes = event.hasDelayedAlert ? [getEarliestAlertAt(event)] : [];
   if (event.nextReminderAt !== null) dueTimes.push(event.nextReminderAt);
-  if (needsPosition(event)) {
+  if (isPositionMissing(event)) {
     const isRecent = now - (event.alertedAt ?? now) < FAST_POSITION_POLL_DURATION_MS;
     dueTimes.push(now + (isRecent ? FAST_POSITION_POLL_INTERVAL_MS : MINUTE_MS));
   }
@@ -168,7 +168,7 @@ export function applyActiveDueWork(
   if (event.hasDelayedAlert && now >= getEarliestAlertAt(event))
     return requestAlert(applyFix(event, liveFix, now), now);
   // A declined contact can see the event's position, so a reminder must not advance it.
-  const locatedEvent = needsPosition(event) ? applyFix(event, liveFix, now) : event;
+  const locatedEvent = isPositionMissing(event) ? applyFix(event, liveFix, now) : event;
   const nextReminderAt = isDue(event.nextReminderAt, now)
     ? calculateNextReminderAt(event.activatedAt ?? now, now)
     : event.nextReminderAt;

@@ -12,7 +12,7 @@ export function calculateNextReminderAt(activatedAt: number, now: number): numbe
 }
 
 /** `eventDeliveries` are all the deliveries of the SOS that `alert` belongs to. */
-export function needsReminder(
+export function isReminderRequired(
   alert: AlertDelivery,
   link: ContactLink,
   eventDeliveries: readonly AlertDelivery[],

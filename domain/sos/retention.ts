@@ -11,12 +11,12 @@ export function isPositionExpired(
   userEvents: readonly SosEvent[],
   now: number,
 ): boolean {
-  const isTiedToSos = userEvents.some(
+  const isWithinSosWindow = userEvents.some(
     (event) =>
       event.activatedAt !== null &&
       !isPractice(event) &&
       recordedAt >= event.startedAt &&
       recordedAt <= (event.resolvedAt ?? now),
   );
-  return now - recordedAt > (isTiedToSos ? SOS_POSITION_RETENTION_MS : POSITION_RETENTION_MS);
+  return now - recordedAt > (isWithinSosWindow ? SOS_POSITION_RETENTION_MS : POSITION_RETENTION_MS);
 }

@@ -4,7 +4,7 @@ import { isAlertUnseen } from './delivery-progress';
 import { getLocationStatus, type LocationStatus } from './location-status';
 import type { PhoneSosStatus } from './sos-status';
 
-export interface SharingFacts {
+export interface SharingClaimInputs {
   isOnline: boolean;
   isSessionExpired: boolean;
   isOtherPhonePublishing: boolean;
@@ -19,14 +19,14 @@ export type SharingClaim =
 /** Says whether contacts are getting the walker's position during an active SOS, or why not. */
 export function selectSharingClaim(
   { recipients }: Pick<PhoneSosStatus, 'recipients'>,
-  facts: SharingFacts,
+  inputs: SharingClaimInputs,
   now: number,
 ): SharingClaim {
   if (hasNoReachableContact(recipients)) return { state: 'no_contacts' };
-  if (facts.isSessionExpired) return { state: 'session_expired' };
-  if (facts.isOtherPhonePublishing) return { state: 'other_phone' };
-  if (!facts.isOnline) return { state: 'offline' };
-  const location = getLocationStatus(facts.hasFix, facts.confirmedFixAt, now);
+  if (inputs.isSessionExpired) return { state: 'session_expired' };
+  if (inputs.isOtherPhonePublishing) return { state: 'other_phone' };
+  if (!inputs.isOnline) return { state: 'offline' };
+  const location = getLocationStatus(inputs.hasFix, inputs.confirmedFixAt, now);
   const hasNoFollower = recipients?.every(({ status }) => status !== 'accepted');
   return hasNoFollower && location.state !== 'unavailable' ? { state: 'not_shared' } : location;
 }

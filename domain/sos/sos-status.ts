@@ -66,7 +66,7 @@ export interface DuressStatus {
   /** `unsent` while a duress report has not reached the server. */
   duressState: 'unsent' | 'active' | null;
   /** An SOS is in progress, shown or concealed, so the position must keep flowing. */
-  needsTracking: boolean;
+  requiresTracking: boolean;
 }
 
 export function getDuressStatus(
@@ -81,7 +81,7 @@ export function getDuressStatus(
   const duressState = isUnsent ? 'unsent' : concealedSos && 'active';
   return {
     duressState,
-    needsTracking: duressState !== null || (sos !== null && isInProgress(sos)),
+    requiresTracking: duressState !== null || (sos !== null && isInProgress(sos)),
   };
 }
 

@@ -62,16 +62,16 @@ function createClosureTest(polyline: string) {
   const closedLine = decodePolyline(polyline);
   const closedSegments = listSegments(closedLine);
   const start = closedLine[0]!;
-  const reachM = calculateLineLengthM(closedLine) + MAX_LATERAL_DISTANCE_M;
-  const isInReach = (point: Coordinates, lengthM: number) =>
-    Math.abs(point.lat - start.lat) * METRES_PER_DEGREE <= reachM + lengthM &&
-    calculatePlanarDistanceM(start, point) <= reachM + lengthM;
+  const searchRadiusM = calculateLineLengthM(closedLine) + MAX_LATERAL_DISTANCE_M;
+  const isWithinSearchRadius = (point: Coordinates, lengthM: number) =>
+    Math.abs(point.lat - start.lat) * METRES_PER_DEGREE <= searchRadiusM + lengthM &&
+    calculatePlanarDistanceM(start, point) <= searchRadiusM + lengthM;
 
   return (line: Line, lengthM: number) =>
-    isInReach(line[0]!, lengthM) &&
+    isWithinSearchRadius(line[0]!, lengthM) &&
     listSegments(line).some(
       (segment) =>
-        isInReach(segment[0], calculatePlanarDistanceM(...segment)) &&
+        isWithinSearchRadius(segment[0], calculatePlanarDistanceM(...segment)) &&
         closedSegments.some((closed) => isAlongSegment(segment, closed)),
     );
 }

@@ -12,7 +12,7 @@ import {
 import type { User } from '@domain/schemas/user';
 import { applyOutcome } from '@domain/sos/delivery-transitions';
 import { applyFix, isPractice } from '@domain/sos/event-transitions';
-import { needsReminder } from '@domain/sos/reminders';
+import { isReminderRequired } from '@domain/sos/reminders';
 
 import { logCrash } from '../common/crash-log';
 import { parseDocument } from '../common/documents';
@@ -53,7 +53,7 @@ async function readIsObsolete(
   if (delivery.kind === 'resolved') return (await readRealSos(firestore, event.userId)) !== null;
   if (event.state !== 'active') return true;
   if (delivery.reminderCount === 0) return false;
-  return !needsReminder(delivery, link, await readDeliveries(firestore, event.id));
+  return !isReminderRequired(delivery, link, await readDeliveries(firestore, event.id));
 }
 
 /** Returns null when the delivery must no longer be sent. */

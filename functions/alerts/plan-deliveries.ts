@@ -13,7 +13,7 @@ import {
   renewDelivery,
 } from '@domain/sos/delivery-transitions';
 import { isPractice } from '@domain/sos/event-transitions';
-import { needsReminder } from '@domain/sos/reminders';
+import { isReminderRequired } from '@domain/sos/reminders';
 import type { SosChange } from '@domain/sos/trigger-transitions';
 
 import { readDailyCounter, readDailyLimit } from '../common/daily-limit';
@@ -40,7 +40,7 @@ function isNewReminder({ previous, event }: SosChange): boolean {
   return event.state === 'active' && reminderAt !== null && event.nextReminderAt !== reminderAt;
 }
 
-export function changesDeliveries(change: SosChange): boolean {
+export function affectsDeliveries(change: SosChange): boolean {
   return isNewAlertRound(change) || isNewlyResolved(change) || isNewReminder(change);
 }
 
@@ -114,6 +114,6 @@ export async function planDeliveries(
   if (!isNewReminder(change)) return [];
   return alerts.flatMap((alert) => {
     const link = findLink(alert);
-    return link && needsReminder(alert, link, alerts) ? queueReminder(alert, now) : [];
+    return link && isReminderRequired(alert, link, alerts) ? queueReminder(alert, now) : [];
   });
 }

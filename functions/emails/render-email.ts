@@ -40,10 +40,10 @@ const DARK_STYLE = `@media (prefers-color-scheme: dark) {
 }`;
 
 const FONT_FAMILY = "Figtree,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
-const BLOCK = 'margin:0 0 20px';
-const LABEL = 'margin:0;font-size:17px;font-weight:700';
+const BLOCK_CSS = 'margin:0 0 20px';
+const LABEL_CSS = 'margin:0;font-size:17px;font-weight:700';
 const INSET = `background:${LIGHT_COLORS.surfaceVariant};color:${LIGHT_COLORS.text}`;
-const BUTTON = `${BLOCK};display:block;padding:15px 16px;border-radius:14px;font-size:17px;font-weight:700;text-align:center;text-decoration:none`;
+const BUTTON_CSS = `${BLOCK_CSS};display:block;padding:15px 16px;border-radius:14px;font-size:17px;font-weight:700;text-align:center;text-decoration:none`;
 const STYLES = {
   page: `margin:0;padding:16px;background:${LIGHT_COLORS.background};color:${LIGHT_COLORS.text};font:500 16px/1.4 ${FONT_FAMILY}`,
   table: 'max-width:520px;margin:0 auto;table-layout:fixed;overflow-wrap:break-word',
@@ -51,11 +51,11 @@ const STYLES = {
   header: 'padding:24px 20px;border-radius:20px 20px 0 0',
   title: 'margin:0 0 2px;font-size:28px;line-height:1.15;font-weight:800;letter-spacing:-0.5px',
   card: `padding:20px;border-radius:0 0 20px 20px;background:${LIGHT_COLORS.surface}`,
-  detail: `${BLOCK};font-size:14px;color:${LIGHT_COLORS.textSecondary}`,
-  quote: `${BLOCK};${INSET};padding:12px 16px;border-radius:14px;white-space:pre-line`,
-  inset: `${BLOCK};${INSET};padding:12px 16px;border-radius:14px`,
+  detail: `${BLOCK_CSS};font-size:14px;color:${LIGHT_COLORS.textSecondary}`,
+  quote: `${BLOCK_CSS};${INSET};padding:12px 16px;border-radius:14px;white-space:pre-line`,
+  inset: `${BLOCK_CSS};${INSET};padding:12px 16px;border-radius:14px`,
   insetTitle: `margin:0 0 4px;font-size:14px;font-weight:700;color:${LIGHT_COLORS.textSecondary}`,
-  steps: `${BLOCK};padding-left:1.4em`,
+  steps: `${BLOCK_CSS};padding-left:1.4em`,
   lastLine: `max-width:480px;margin:16px auto 0;font-size:13px;text-align:center;overflow-wrap:break-word;color:${LIGHT_COLORS.textSecondary}`,
   footer: `margin:0;font-size:13px;color:${LIGHT_COLORS.textSecondary}`,
 };
@@ -73,23 +73,23 @@ export function renderCardSegments({ segments }: PoliceCard) {
 function renderHtmlBlock(block: EmailBlock, tone: Tone) {
   switch (block.kind) {
     case 'fact':
-      return html`<p style="${LABEL}">${block.title}</p>
+      return html`<p style="${LABEL_CSS}">${block.title}</p>
         <p class="secondary" style="${STYLES.detail}">${block.detail}</p>`;
     case 'paragraph':
-      return html`<p style="${BLOCK}">${block.text}</p>`;
+      return html`<p style="${BLOCK_CSS}">${block.text}</p>`;
     case 'quote':
       return html`<p class="inset" style="${STYLES.quote}">“${block.text}”</p>`;
     case 'steps':
-      return html`<p style="${LABEL}">${block.title}</p>
+      return html`<p style="${LABEL_CSS}">${block.title}</p>
         <ol style="${STYLES.steps}">
           ${block.steps.map((step) => html`<li>${step}</li>`)}
         </ol>`;
     case 'button':
-      return html`<a href="${block.url}" style="${BUTTON};${getToneStyle(tone)}"
+      return html`<a href="${block.url}" style="${BUTTON_CSS};${getToneStyle(tone)}"
         >${block.label}</a
       >`;
     case 'link':
-      return html`<p style="${BLOCK}">
+      return html`<p style="${BLOCK_CSS}">
         <a href="${block.url}" style="color:inherit">${block.label}</a>
       </p>`;
     case 'card':

@@ -72,13 +72,13 @@ function renderPosition(
 ): Html {
   if (!location) return html`<h2>${LOCATION_UNAVAILABLE}</h2>`;
   const { town, clock } = dependencies;
-  const freshness = isLive
+  const positionAgeText = isLive
     ? `Live · updated ${formatAge(location, clock.now())} ago`
     : describeFix(dependencies, location);
   return html`<div class="position" data-region="position">
     <div>
       <h2>${describePlace(town, location)}</h2>
-      <small class="when-connected">${freshness}</small>
+      <small class="when-connected">${positionAgeText}</small>
       <small class="when-disconnected">
         Position from ${formatTownTime(dependencies, location.recordedAt)}
       </small>

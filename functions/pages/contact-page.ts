@@ -39,7 +39,7 @@ import type { PageState } from './page-state';
 import { renderPartnershipFooter } from './partnership-footer';
 import { buildEndedWalkCard, renderWalkPage } from './walk-page';
 
-const TEST_LOOK = { emblem: renderIcon(mdiFlaskOutline), tone: 'practice' } as const;
+const TEST_APPEARANCE = { emblem: renderIcon(mdiFlaskOutline), tone: 'practice' } as const;
 
 function buildIdleCard(grant: TokenGrant): CardOptions {
   const name = formatName(grant.walker);
@@ -81,7 +81,7 @@ function renderTestReceipt(name: string, isOpened: boolean): Html {
 function buildTestCard({ walker, link, token }: TokenGrant): CardOptions {
   const name = formatName(walker);
   return {
-    ...TEST_LOOK,
+    ...TEST_APPEARANCE,
     title: 'This is only a test',
     subtitle: `You asked for it. In a real alert, this page shows where ${name} is and what to do.`,
     content: renderTestReceipt(name, (link.testOpenedAt ?? 0) >= token.createdAt),
@@ -96,12 +96,12 @@ async function buildPracticeCard(
   const name = formatName(walker);
   if (event.state !== 'active') {
     const subtitle = `${name} has finished practising an SOS. There is nothing to do.`;
-    return { ...TEST_LOOK, title: 'The test is over', subtitle };
+    return { ...TEST_APPEARANCE, title: 'The test is over', subtitle };
   }
   const key = { sosId: event.id, contactLinkId: link.id, kind: 'alert' } as const;
   const delivery = await getDeliveryReference(firestore, key).get();
   return {
-    ...TEST_LOOK,
+    ...TEST_APPEARANCE,
     alert: event,
     title: 'This is only a test',
     subtitle: `${name} is practising an SOS. In a real one, this page shows where ${name} is and what to do.`,

@@ -13,7 +13,7 @@ import { PAGE_STYLES } from './page-styles';
 export type Html = ReturnType<typeof html>;
 type Accent = 'danger' | 'info' | 'success' | 'warning';
 
-interface ButtonLook {
+interface ButtonAppearance {
   tone?: Tone;
   icon?: string;
 }
@@ -51,8 +51,12 @@ export function renderCallButton(phone: string, name: string, tone?: Tone): Html
 }
 
 /** The script posts `response` when this is pressed. */
-export function renderResponseButton(response: PageResponse, label: string, look: ButtonLook = {}) {
-  const { tone, icon } = look;
+export function renderResponseButton(
+  response: PageResponse,
+  label: string,
+  appearance: ButtonAppearance = {},
+) {
+  const { tone, icon } = appearance;
   return html`<button class="button ${tone && `tone-${tone}`}" data-response="${response}">
     ${icon && renderIcon(icon)}<span>${label}</span>
   </button>`;

@@ -33,7 +33,7 @@ interface ResponseResult {
   message?: string;
 }
 
-const STORED: ResponseResult = { isStored: true };
+const STORED_RESULT: ResponseResult = { isStored: true };
 const OUTDATED: ResponseResult = { isStored: false, message: 'That’s no longer possible.' };
 
 async function recordReceipt(
@@ -46,12 +46,14 @@ async function recordReceipt(
   if (state.kind === 'test' && !isOnMyWay && !sosId) {
     const testOpenedAt = new Date(dependencies.clock.now());
     await getLinkReference(dependencies.firestore, link.id).update({ testOpenedAt });
-    return STORED;
+    return STORED_RESULT;
   }
   // A receipt stops reminders, so a link that is too old to show the SOS cannot give one.
   if (state.kind !== 'sos' && state.kind !== 'practice') return OUTDATED;
   if (state.event.state !== 'active' || state.event.id !== sosId) return OUTDATED;
-  return (await markDeliverySeen(dependencies, { link, sosId, isOnMyWay })) ? STORED : OUTDATED;
+  return (await markDeliverySeen(dependencies, { link, sosId, isOnMyWay }))
+    ? STORED_RESULT
+    : OUTDATED;
 }
 
 async function sendTest(
@@ -80,18 +82,18 @@ export async function applyPageResponse(
     case 'accept':
       if (state.kind === 'expired') return OUTDATED;
       await recordInvitationResponse(dependencies, link, { isAccepted: true, contactUserId: null });
-      return STORED;
+      return STORED_RESULT;
     case 'decline':
       await recordInvitationResponse(dependencies, link, {
         isAccepted: false,
         contactUserId: null,
       });
-      return STORED;
+      return STORED_RESULT;
     case 'stop_mail':
     case 'allow_mail':
       if (isAccepted) return OUTDATED;
       await setEmailStopped(dependencies, link, request.response === 'stop_mail');
-      return STORED;
+      return STORED_RESULT;
     case 'send_test':
       return isAccepted && state.kind !== 'expired' ? sendTest(dependencies, grant) : OUTDATED;
     case 'seen':

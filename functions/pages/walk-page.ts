@@ -40,7 +40,9 @@ import type { WalkPageState } from './page-state';
 import { renderPartnershipFooter } from './partnership-footer';
 import { renderWalkerMap } from './walker-map';
 
-const END_LOOKS: Partial<Record<WalkSummary['state'], Pick<CardOptions, 'emblem' | 'tone'>>> = {
+const APPEARANCE_BY_END_STATE: Partial<
+  Record<WalkSummary['state'], Pick<CardOptions, 'emblem' | 'tone'>>
+> = {
   arrived: { emblem: renderIcon(mdiFlagCheckered), tone: 'safe' },
   expired: { emblem: renderIcon(mdiClockAlertOutline), tone: 'primary' },
 };
@@ -161,7 +163,7 @@ export function buildEndedWalkCard(
     title,
     subtitle: `${detail} This page no longer shows a position.`,
     emblem: renderIcon(mdiEyeOffOutline),
-    ...(walk && END_LOOKS[walk.state]),
+    ...(walk && APPEARANCE_BY_END_STATE[walk.state]),
     content: renderContactButtons(grant),
   };
 }

@@ -9,7 +9,7 @@ import {
   createPendingSos,
   getEventStatus,
   isPractice,
-  needsPosition,
+  isPositionMissing,
 } from '@domain/sos/event-transitions';
 import { applyTrigger } from '@domain/sos/trigger-transitions';
 import { DAY_MS } from '@domain/time';
@@ -54,7 +54,7 @@ async function handlePress(
     const applyFixes = (event: SosRecord) => applyFix(applyFix(event, liveFix, now), fix, now);
 
     if (knownEvent && knownEvent.state !== 'pending') {
-      const shouldApplyFixes = knownEvent.state === 'active' && needsPosition(knownEvent);
+      const shouldApplyFixes = knownEvent.state === 'active' && isPositionMissing(knownEvent);
       return {
         previous: knownEvent,
         event: shouldApplyFixes ? applyFixes(knownEvent) : knownEvent,

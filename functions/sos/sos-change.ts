@@ -6,7 +6,7 @@ import type { SosChange } from '@domain/sos/trigger-transitions';
 
 import { attemptDeliveries } from '../alerts/attempt-delivery';
 import { writeDelivery } from '../alerts/delivery-documents';
-import { changesDeliveries, planDeliveries } from '../alerts/plan-deliveries';
+import { affectsDeliveries, planDeliveries } from '../alerts/plan-deliveries';
 import { readDailyLimit } from '../common/daily-limit';
 import { encodeDocument, parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
@@ -56,7 +56,7 @@ export async function writeSosChange(
   if (!previous && isPractice(event) && isSosOpen(event))
     (await readDailyLimit(dependencies, transaction, event.userId, 'practice')).assertAvailable();
   const hasNewPosition = event.state === 'active' && event.lastFixAt !== previous?.lastFixAt;
-  if (changesDeliveries(change) || hasNewPosition || replacedEvent)
+  if (affectsDeliveries(change) || hasNewPosition || replacedEvent)
     await writeContactChanges(dependencies, transaction, change);
 
   const writeEvent = (record: SosRecord) =>

@@ -5,7 +5,7 @@ import { calculateLineLengthM, projectOntoLine } from '@domain/geometry/polyline
 import { isWater, listAreas } from './areas';
 import { type Extract, splitAtMissingNodes, type Tags } from './extract';
 import type { Ring } from './rings';
-import { isSet, isTunnel } from './walking-rules';
+import { isTagSet, isTunnel } from './walking-rules';
 
 const RAILWAYS = new Set(['rail', 'light_rail', 'subway', 'narrow_gauge']);
 const WATERWAYS = new Set(['river', 'canal', 'stream']);
@@ -46,7 +46,7 @@ function omitNearStations(line: Coordinates[], stations: readonly Coordinates[])
 export function buildBarriers(extract: Extract): Coordinates[][] {
   const listLines = (isMatch: (tags: Tags) => boolean): Coordinates[][] =>
     [...extract.ways.values()]
-      .filter(({ tags }) => isMatch(tags) && !isTunnel(tags) && !isSet(tags.bridge))
+      .filter(({ tags }) => isMatch(tags) && !isTunnel(tags) && !isTagSet(tags.bridge))
       .flatMap(({ refs }) => splitAtMissingNodes(extract, refs));
   const stations = [...extract.nodes.values()].filter(
     ({ tags }) =>
@@ -55,7 +55,7 @@ export function buildBarriers(extract: Extract): Coordinates[][] {
 
   const centreLines = [
     ...listLines((tags) => WATERWAYS.has(tags.waterway ?? '')),
-    ...listLines((tags) => RAILWAYS.has(tags.railway ?? '') && !isSet(tags.embedded)).flatMap(
+    ...listLines((tags) => RAILWAYS.has(tags.railway ?? '') && !isTagSet(tags.embedded)).flatMap(
       (line) => omitNearStations(line, stations),
     ),
   ];

@@ -32,7 +32,7 @@ export interface ImportedEdge extends Surroundings {
 /** What a function of 512 MiB holds beside the greatest number of features. */
 export const MAX_STREET_POINT_COUNT = 100_000;
 /** A gate restricts this much of the way on each side of it, so the rest can be walked up to it. */
-const GATE_REACH_M = 1;
+const GATE_RADIUS_M = 1;
 
 /** Includes the outlines of pedestrian squares, which multipolygons tag on the relation. */
 function listWalkableParts(extract: Extract): WayPart[] {
@@ -61,7 +61,7 @@ function addGateNodes(nodes: readonly OsmNode[]): OsmNode[] {
     if (!isGate(node)) return [node];
     const createNodeTowards = (neighbour: OsmNode | undefined): OsmNode[] => {
       if (!neighbour) return [];
-      const fraction = Math.min(1 / 3, GATE_REACH_M / calculateDistanceM(node, neighbour));
+      const fraction = Math.min(1 / 3, GATE_RADIUS_M / calculateDistanceM(node, neighbour));
       const position = roundCoordinates(interpolateCoordinates(node, neighbour, fraction));
       return [{ id: node.id, tags: {}, ...position }];
     };

@@ -134,15 +134,15 @@ function listPostcodes(drafts: readonly PlaceDraft[]): PlaceDraft[] {
 }
 
 /** Drops the points that junctions and parallel carriageways put close together. */
-function thinPoints(points: readonly Coordinates[]): [number, number][] {
-  const kept: Coordinates[] = [];
+function downsamplePoints(points: readonly Coordinates[]): [number, number][] {
+  const retainedPoints: Coordinates[] = [];
   for (const point of points) {
-    const isClose = (other: Coordinates) =>
+    const isNearby = (other: Coordinates) =>
       calculatePlanarDistanceM(point, other) < STREET_POINT_SPACING_M / 2;
-    if (!kept.some(isClose)) kept.push(point);
+    if (!retainedPoints.some(isNearby)) retainedPoints.push(point);
   }
   // Five decimal places are about 1 m.
-  return kept.map(({ lat, lon }) => [Number(lat.toFixed(5)), Number(lon.toFixed(5))]);
+  return retainedPoints.map(({ lat, lon }) => [Number(lat.toFixed(5)), Number(lon.toFixed(5))]);
 }
 
 function createRow(draft: PlaceDraft, graph: StreetGraph): PlaceData[number] {
@@ -153,7 +153,7 @@ function createRow(draft: PlaceDraft, graph: StreetGraph): PlaceData[number] {
   const details: PlaceDetails = {
     ...(otherNames.length > 0 && { otherNames }),
     ...(postcode && { postcode }),
-    ...(points.length > 0 && { points: thinPoints(points) }),
+    ...(points.length > 0 && { points: downsamplePoints(points) }),
   };
   return Object.keys(details).length > 0
     ? [name, englishName, category, address, lat, lon, details]

@@ -29,7 +29,7 @@ export function calculateCentre(points: readonly Coordinates[]): Coordinates {
 }
 
 /** A destination's label has a length limit, so a longer name could not be routed to. */
-function cleanName(name: string | undefined): string | null {
+function normalizeName(name: string | undefined): string | null {
   return name?.replace(/\s+/g, ' ').trim().slice(0, MAX_NAME_LENGTH).trim() || null;
 }
 
@@ -37,7 +37,7 @@ function listOtherNames(tags: Tags, knownNames: (string | null)[]): string[] {
   const names = Object.entries(tags)
     .filter(([key]) => NAME_KEY_PATTERN.test(key))
     .flatMap(([, value]) => value?.split(';') ?? [])
-    .flatMap((value) => cleanName(value) ?? []);
+    .flatMap((value) => normalizeName(value) ?? []);
   if (tags.amenity === 'hospital' && tags.emergency === 'yes') names.push('A&E');
   return [...new Set(names)].filter((name) => !knownNames.includes(name));
 }
@@ -47,7 +47,7 @@ function readAddress(tags: Tags): string | null {
   const street = tags['addr:street'] ?? tags['addr:place'];
   const number = tags['addr:housenumber']?.replace(/,[^,]*[a-z]{2}.*/i, '');
   const houseNumber = number && splitAddress(`${number.replace(/ ?; ?/g, ', ')} `)?.houseNumber;
-  return street && houseNumber ? cleanName(`${houseNumber} ${street}`) : null;
+  return street && houseNumber ? normalizeName(`${houseNumber} ${street}`) : null;
 }
 
 function readPostcode(tags: Tags): string | undefined {
@@ -74,8 +74,10 @@ export function createDrafts(tags: Tags, line: readonly Coordinates[]): PlaceDra
   if (line.length === 0 || Object.keys(tags).length === 0) return [];
   const category = readCategory(tags);
   const isPublic = !['private', 'customers', 'no'].includes(tags.access ?? '');
-  const name = cleanName(tags.name ?? (category && isPublic ? DEFAULT_NAMES[category] : undefined));
-  const houseName = cleanName(tags['addr:housename']);
+  const name = normalizeName(
+    tags.name ?? (category && isPublic ? DEFAULT_NAMES[category] : undefined),
+  );
+  const houseName = normalizeName(tags['addr:housename']);
   const address = readAddress(tags);
   if (!name && !houseName && !address) return [];
 
@@ -85,7 +87,7 @@ export function createDrafts(tags: Tags, line: readonly Coordinates[]): PlaceDra
       isStreet ? getPointAtOffset(line, calculateLineLengthM(line) / 2) : calculateCentre(line),
     ),
     englishName: null,
-    address: address ?? cleanName(tags['addr:street']),
+    address: address ?? normalizeName(tags['addr:street']),
     otherNames: [],
     postcode: readPostcode(tags),
     points: [],
@@ -93,7 +95,7 @@ export function createDrafts(tags: Tags, line: readonly Coordinates[]): PlaceDra
 
   const drafts: PlaceDraft[] = [];
   if (name && category) {
-    const englishName = tags['name:en'] === name ? null : cleanName(tags['name:en']);
+    const englishName = tags['name:en'] === name ? null : normalizeName(tags['name:en']);
     const otherNames = listOtherNames(tags, [name, englishName]);
     const points = isStreet ? sampleLine(line) : [];
     drafts.push({ ...base, name, category, englishName, otherNames, points });

@@ -48,8 +48,10 @@ function parseArguments(args: string[]) {
   }
   const result = optionsSchema.safeParse({ ...values });
   if (!result.success) {
-    const problems = result.error.issues.map((issue) => `--${issue.path.join()} ${issue.message}`);
-    throw new Error([...problems, USAGE].join('\n'));
+    const optionErrors = result.error.issues.map(
+      (issue) => `--${issue.path.join()} ${issue.message}`,
+    );
+    throw new Error([...optionErrors, USAGE].join('\n'));
   }
   return { path, options: result.data };
 }

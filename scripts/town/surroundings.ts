@@ -12,7 +12,7 @@ import {
 } from './access-hours';
 import { type Area, createAreaFinder, listAreas } from './areas';
 import type { Extract, Tags } from './extract';
-import { getWayKind, isSet, isTunnel, PATH_HIGHWAYS } from './walking-rules';
+import { getWayKind, isTagSet, isTunnel, PATH_HIGHWAYS } from './walking-rules';
 
 /** What the park or building around a segment of way does to it. */
 export interface Surroundings {
@@ -44,10 +44,12 @@ function isShoppingCentre({ shop, building }: Tags): boolean {
 function isEnclosedBuilding(tags: Tags): boolean {
   const isAtStreetLevel =
     !isTunnel(tags) && !(Number(tags.layer) < 0) && !(Number(tags['building:min_level']) > 0);
-  return isSet(tags.building) && !OPEN_SIDED_BUILDINGS.has(tags.building ?? '') && isAtStreetLevel;
+  return (
+    isTagSet(tags.building) && !OPEN_SIDED_BUILDINGS.has(tags.building ?? '') && isAtStreetLevel
+  );
 }
 
-function isDeepInside(point: Coordinates, { polygon }: Area): boolean {
+function isBeyondIndoorDepth(point: Coordinates, { polygon }: Area): boolean {
   return polygon.coordinates.every(
     (ring) => projectOntoLine(point, convertRingToCoordinates(ring)).distanceM > MIN_INDOOR_DEPTH_M,
   );
@@ -56,10 +58,10 @@ function isDeepInside(point: Coordinates, { polygon }: Area): boolean {
 /** Returns whether a way within the outline of a building is in it, not under, over or through it. */
 function isIndoors(way: Tags, building: Tags, hasDoor: boolean): boolean {
   if (hasDoor || (way.level !== undefined && way.level !== '0')) return true;
-  if (isTunnel(way) || isSet(way.bridge)) return false;
+  if (isTunnel(way) || isTagSet(way.bridge)) return false;
   if (way.covered === 'arcade' || way.covered === 'colonnade') return false;
   if (isShoppingCentre(building)) return true;
-  const isPassage = isSet(way.tunnel) || (isSet(way.covered) && way.level === undefined);
+  const isPassage = isTagSet(way.tunnel) || (isTagSet(way.covered) && way.level === undefined);
   return !isPassage && !(Number(way.layer) > 0);
 }
 
@@ -89,7 +91,7 @@ export function createSurroundingsFinder(extract: Extract) {
     for (let index = 0; index < sampleCount; index++) {
       const point = interpolateCoordinates(from, to, (index + 0.5) / sampleCount);
       for (const area of findAreas(point)) {
-        if (isEnclosedBuilding(area.tags) && !isDeepInside(point, area)) continue;
+        if (isEnclosedBuilding(area.tags) && !isBeyondIndoorDepth(point, area)) continue;
         counts.set(area, (counts.get(area) ?? 0) + 1);
       }
     }

@@ -45,7 +45,7 @@ const MAX_SLOW_SPEED_KMH = 35;
 const MAX_URBAN_SPEED_KMH = 50;
 const MIN_OPEN_ROAD_SPEED_KMH = 80;
 
-export function isSet(value: string | undefined): boolean {
+export function isTagSet(value: string | undefined): boolean {
   return value !== undefined && value !== 'no';
 }
 
@@ -67,7 +67,7 @@ function isFastRoadWithoutPavement(tags: Tags): boolean {
   const speedKmh = getSpeedLimitKmh(tags);
   // Most urban roads have a pavement that nobody has mapped.
   if (pavements.length === 0) {
-    const isOpenRoad = speedKmh >= MIN_OPEN_ROAD_SPEED_KMH || isSet(tags.expressway);
+    const isOpenRoad = speedKmh >= MIN_OPEN_ROAD_SPEED_KMH || isTagSet(tags.expressway);
     return isOpenRoad && MAJOR_HIGHWAYS.includes(highway);
   }
   if (speedKmh > MAX_URBAN_SPEED_KMH) return true;
@@ -85,9 +85,9 @@ function getPassableMinutes(tags: Tags): OpenMinutes {
 export function getWayMinutes(tags: Tags): OpenMinutes {
   const isWalkable =
     WALKABLE_HIGHWAYS.has(tags.highway ?? '') &&
-    !(isSet(tags.motorroad) && tags.foot === undefined) &&
+    !(isTagSet(tags.motorroad) && tags.foot === undefined) &&
     !isFastRoadWithoutPavement(tags) &&
-    !isSet(tags.indoor) &&
+    !isTagSet(tags.indoor) &&
     tags.location !== 'indoor' &&
     tags.footway !== 'corridor' &&
     tags.route !== 'ferry';
@@ -95,13 +95,13 @@ export function getWayMinutes(tags: Tags): OpenMinutes {
 }
 
 export function isDoor(tags: Tags): boolean {
-  return isSet(tags.entrance) || isSet(tags.door);
+  return isTagSet(tags.entrance) || isTagSet(tags.door);
 }
 
 /** Returns when a walker can pass through a node of a way. */
 export function getNodeMinutes(tags: Tags): OpenMinutes {
   const barrier = tags.barrier ?? '';
-  const isGate = isSet(tags.barrier) || isDoor(tags);
+  const isGate = isTagSet(tags.barrier) || isDoor(tags);
   // The access and hours of a kiosk that stands on a way are its own.
   if (!isGate && VENUE_KEYS.some((key) => tags[key])) return ALWAYS_OPEN;
 
@@ -118,7 +118,7 @@ export function hasSteps(tags: Tags): boolean {
 /** A passage through a building is at street level, so it is not a tunnel. */
 export function isTunnel(tags: Tags): boolean {
   return (
-    (isSet(tags.tunnel) && tags.tunnel !== 'building_passage') || tags.location === 'underground'
+    (isTagSet(tags.tunnel) && tags.tunnel !== 'building_passage') || tags.location === 'underground'
   );
 }
 

@@ -3,7 +3,7 @@ import * as ExpoHaptics from 'expo-haptics';
 import type { HapticKind, Haptics } from '@/services/device';
 import { logFailure } from '@/utils/log-failure';
 
-const PLAYERS: Record<HapticKind, () => Promise<void>> = {
+const PLAYER_BY_KIND: Record<HapticKind, () => Promise<void>> = {
   selection: () => ExpoHaptics.selectionAsync(),
   tick: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Heavy),
   success: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
@@ -12,6 +12,6 @@ const PLAYERS: Record<HapticKind, () => Promise<void>> = {
 
 export const haptics: Haptics = {
   play(kind) {
-    PLAYERS[kind]().catch(logFailure('Haptic feedback'));
+    PLAYER_BY_KIND[kind]().catch(logFailure('Haptic feedback'));
   },
 };

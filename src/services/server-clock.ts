@@ -43,9 +43,9 @@ export function createServerClock(
     const receivedAt = device.clock.now();
     // A token refresh or a cold start delays the request but not the response, so the server read
     // its clock close to `receivedAt`, and at the earliest at `sentAt`.
-    const isClockRight =
+    const isWithinTolerance =
       serverTime >= sentAt - MIN_OFFSET_MS && serverTime <= receivedAt + MIN_OFFSET_MS;
-    return isClockRight ? 0 : serverTime - receivedAt;
+    return isWithinTolerance ? 0 : serverTime - receivedAt;
   }
 
   return {

@@ -20,7 +20,7 @@ export function startClockSync(
   function isTimeCritical(): boolean {
     return (
       check.getState().runningCheck !== null ||
-      sos.getState().needsTracking ||
+      sos.getState().requiresTracking ||
       (contacts.getState().followedWalkers?.some(hasRealActiveSos) ?? false)
     );
   }

@@ -30,7 +30,7 @@ const CLUSTER_RADIUS: Record<FeatureType, number> = {
   safe_space: 36,
 };
 /** The share of `maxCount` that the other types may take when lights are shown too. */
-const MAX_PIN_SHARE = 0.5;
+const MAX_PIN_RATIO = 0.5;
 /** Exceeds the number of cells across any marker area, so that a cell's key is unique in it. */
 const ROW_STRIDE = 2 ** 16;
 /** The keys of a cell and its eight neighbours, relative to its own. */
@@ -103,7 +103,7 @@ export function selectFeatureClusters(
   const pins = clusterFeatures(visibleFeatures, {
     ...query,
     types: query.types.filter((type) => type !== 'light'),
-    maxCount: showsLights ? Math.floor(query.maxCount * MAX_PIN_SHARE) : query.maxCount,
+    maxCount: showsLights ? Math.floor(query.maxCount * MAX_PIN_RATIO) : query.maxCount,
   });
   if (!showsLights) return pins;
 

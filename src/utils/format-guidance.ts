@@ -1,6 +1,6 @@
 import { formatDistance } from '@domain/format-distance';
 import type { Hazard } from '@domain/navigation/hazards';
-import { stopsShort } from '@domain/navigation/route-progress';
+import { hasShortfall } from '@domain/navigation/route-progress';
 import type { Walk } from '@domain/navigation/walk';
 import type { WalkCue } from '@domain/navigation/walk-cues';
 
@@ -11,7 +11,7 @@ type RoutedDestination = Pick<Walk, 'destination' | 'route'>;
 
 /** Returns what the last step of a route arrives at. */
 export function formatRouteEnd({ destination, route }: RoutedDestination): string {
-  return stopsShort(route) ? FOLLOWING_STRINGS.routeEnd : destination.label;
+  return hasShortfall(route) ? FOLLOWING_STRINGS.routeEnd : destination.label;
 }
 
 export function formatHazard({ kind, startM, endM }: Hazard, offsetM: number): string {

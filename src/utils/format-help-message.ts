@@ -9,7 +9,7 @@ import { formatClockTime } from './format-time';
 
 const strings = HELP_STRINGS.message;
 
-export function formatWhereabouts(town: Town, fix: LocationFix): string {
+export function formatPositionSummary(town: Town, fix: LocationFix): string {
   const time = formatClockTime(fix.recordedAt, town.config.timeZone);
   const description = town.describePosition(fix);
   if (!description) return strings.describePoint(time, formatDistance(fix.accuracyM));
@@ -24,7 +24,7 @@ export function formatHelpMessage(
 ): string {
   const parts = [
     strings.opening,
-    fix && formatWhereabouts(town, fix),
+    fix && formatPositionSummary(town, fix),
     safeSpaceName && strings.describeDestination(safeSpaceName),
     fix && buildMapLink(fix),
   ];

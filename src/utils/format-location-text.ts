@@ -4,7 +4,7 @@ import type { Town } from '@domain/town/town';
 
 import { CONTACT_STRINGS } from '@/constants/strings/contacts';
 
-import { formatWhereabouts } from './format-help-message';
+import { formatPositionSummary } from './format-help-message';
 
 const strings = CONTACT_STRINGS.locationMessage;
 
@@ -16,7 +16,7 @@ export function formatLocationText(
   const point = fix ?? safeSpace;
   const parts = [
     strings.describeSender(walkerName),
-    fix && formatWhereabouts(town, fix),
+    fix && formatPositionSummary(town, fix),
     safeSpace && strings.describeDestination(safeSpace.name),
     point && buildMapLink(point),
   ];

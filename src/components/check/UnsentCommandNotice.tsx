@@ -33,18 +33,18 @@ export function UnsentCommandNotice({ check }: { check: SecurityCheck }) {
       : strings.describeRisk(dueTime);
   }
 
-  const wording = isSessionExpired ? strings.signedOut : strings;
+  const messageStrings = isSessionExpired ? strings.signedOut : strings;
   const textableContacts = contacts?.filter(({ phone }) => phone) ?? [];
   const textAction = {
     label: strings.describeTextButton(formatContactNames(textableContacts)),
     onPress: () =>
-      composeText(getPhones(textableContacts), wording.composeText(walkerName, dueTime)),
+      composeText(getPhones(textableContacts), messageStrings.composeText(walkerName, dueTime)),
   };
   return (
     <Notice
       tone="danger"
       icon={isSessionExpired ? 'account-lock' : 'cloud-off-outline'}
-      title={wording.titles[action]}
+      title={messageStrings.titles[action]}
       message={describeRisk()}
       action={textableContacts.length > 0 ? textAction : undefined}
     />

@@ -39,7 +39,7 @@ export function LocationMessageButton(props: LocationMessageButtonProps) {
   const showToast = useToast();
   const [prompt, setPrompt] = useState<Prompt | null>(null);
 
-  function offerText(title: string, recipients: ContactLink[], message: LocationMessage) {
+  function showTextFallback(title: string, recipients: ContactLink[], message: LocationMessage) {
     const contactsWithPhone = recipients.filter(({ phone }) => phone);
     const contactsWithoutPhone = recipients.filter(({ phone }) => !phone);
     const omission =
@@ -62,10 +62,15 @@ export function LocationMessageButton(props: LocationMessageButtonProps) {
     const unsentContacts = isOnline
       ? await sendLocationMessage(services, contacts, message)
       : contacts;
-    if (unsentContacts === 'unknown') return offerText(strings.unconfirmed, contacts, message);
+    if (unsentContacts === 'unknown')
+      return showTextFallback(strings.unconfirmed, contacts, message);
     if (unsentContacts.length === 0)
       return showToast(strings.describeSent(formatContactNames(contacts)), 'success');
-    offerText(strings.describeNotSent(formatContactNames(unsentContacts)), unsentContacts, message);
+    showTextFallback(
+      strings.describeNotSent(formatContactNames(unsentContacts)),
+      unsentContacts,
+      message,
+    );
   });
 
   function handlePress() {

@@ -28,7 +28,7 @@ export function SharingIndicator() {
   const followedWalkers = useAppStore('contacts', (state) => state.followedWalkers);
   const walkersInSos = followedWalkers?.filter(hasRealActiveSos) ?? [];
   // Below "Alex needs help", "No one will be alerted" would seem to describe Alex's SOS.
-  const hidesWarning = walkersInSos.length > 0 && hasNoReachableContact(contacts);
+  const shouldHideWarning = walkersInSos.length > 0 && hasNoReachableContact(contacts);
   const walkersOnRoute =
     followedWalkers?.filter((link) => isFollowingWalk(link) && !hasRealActiveSos(link)) ?? [];
   const isWalking = useAppStore('walk', ({ walk }) => walk !== null);
@@ -51,7 +51,7 @@ export function SharingIndicator() {
         <WalkChip key={link.id} link={link} />
       ))}
       <FollowerChangeChip onPress={openSharing} />
-      {contacts && !hidesWarning && <WatcherChip contacts={contacts} onPress={openSharing} />}
+      {contacts && !shouldHideWarning && <WatcherChip contacts={contacts} onPress={openSharing} />}
     </>
   );
 }

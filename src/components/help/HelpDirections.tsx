@@ -25,7 +25,7 @@ import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useRecentFix } from '@/hooks/help/use-recent-fix';
 import { useWalkWithoutAccount } from '@/hooks/help/use-walk-without-account';
-import { useSignalProblem } from '@/hooks/route/use-signal-problem';
+import { useSignalWarning } from '@/hooks/route/use-signal-warning';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useHardwareBack } from '@/hooks/ui/use-hardware-back';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
@@ -49,7 +49,7 @@ function ClosureWarning({
 }: HelpDirectionsProps & { remainingMs: number }) {
   const { timeZone } = useServices().town.config;
   const { now } = useRecentFix();
-  const walkThere = useWalkWithoutAccount();
+  const startDirections = useWalkWithoutAccount();
   const target = findSafeSpace(safeSpaces, walk.destination);
   const closure = getSafeSpaceClosure(target, { now, arrivalAt: now + remainingMs, timeZone });
   if (!closure) return null;
@@ -67,7 +67,7 @@ function ClosureWarning({
           ? strings.describeNext(next.feature.name, formatDistance(next.distanceM ?? 0))
           : strings.none
       }
-      action={next && { label: strings.go, onPress: () => walkThere.run(next.feature) }}
+      action={next && { label: strings.go, onPress: () => startDirections.run(next.feature) }}
     />
   );
 }
@@ -78,7 +78,7 @@ export function HelpDirections(props: HelpDirectionsProps) {
   const { wakeLock } = useServices().device;
   const { top } = useSafeAreaInsets();
   const cancelWalk = useAppStore('walk', (state) => state.cancel);
-  const signalProblem = useSignalProblem();
+  const signalWarning = useSignalWarning();
   const guidance = getWalkGuidance(walk, useRecentFix().fix);
   const remainingMs = guidance.remainingDurationS * SECOND_MS;
   const [isCameraFollowing, setIsCameraFollowing] = useState(true);
@@ -108,8 +108,11 @@ export function HelpDirections(props: HelpDirectionsProps) {
         onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
       >
         <TurnBanner walk={walk} guidance={guidance} />
-        {signalProblem && (
-          <SignalNotice problem={signalProblem} hasTurn={guidance.step.maneuver !== 'arrive'} />
+        {signalWarning && (
+          <SignalNotice
+            signalWarning={signalWarning}
+            hasTurn={guidance.step.maneuver !== 'arrive'}
+          />
         )}
       </View>
       {!isCameraFollowing && (

@@ -28,14 +28,14 @@ import { formatPastDay } from '@/utils/format-day';
 
 import { EmergencyCallButton, TextSomeoneButton } from './HelpActions';
 import { PositionHeading } from './PositionHeading';
-import { SafeSpaceOffer, type Whereabouts } from './SafeSpaceOffer';
+import { SafeSpaceOffer, type TownProximity } from './SafeSpaceOffer';
 
 const NO_FEATURES: MapFeature[] = [];
 const FRAME_MARGIN_M = 60;
 const MAX_ACCURACY_M = 200;
 const MAX_SHEET_HEIGHT_RATIO = 0.8;
 
-function getWhereabouts(fix: LocationFix | null, town: TownConfig): Whereabouts {
+function getTownProximity(fix: LocationFix | null, town: TownConfig): TownProximity {
   if (!fix) return 'unknown';
   if (!isNearTown(fix, town)) return 'far_from_town';
   return fix.accuracyM <= MAX_ACCURACY_M ? 'in_town' : 'unknown';
@@ -50,7 +50,7 @@ export function HelpOverview({ list, rankedSafeSpaces }: HelpOverviewProps) {
   const { config } = useServices().town;
   const formatTime = useClockTime();
   const { fix, now } = useRecentFix();
-  const whereabouts = getWhereabouts(fix, config);
+  const townProximity = getTownProximity(fix, config);
   const arrival = useAppStore('walk', (state) => state.arrival);
 
   const mapRef = useRef<MapHandle>(null);
@@ -60,15 +60,15 @@ export function HelpOverview({ list, rankedSafeSpaces }: HelpOverviewProps) {
   const padding = useMemo(() => ({ top, bottom: sheetHeight }), [sheetHeight, top]);
   const nearest = rankedSafeSpaces?.find(({ status }) => status.state !== 'closed')?.feature;
   const frameMap = useEffectEvent(() => {
-    const destinations = whereabouts === 'in_town' && nearest ? [nearest] : [];
+    const destinations = townProximity === 'in_town' && nearest ? [nearest] : [];
     const points = fix ? [fix, ...destinations] : (list.safeSpaces ?? []);
     if (points.length === 0) return;
     const marginM = Math.max(FRAME_MARGIN_M, fix?.accuracyM ?? 0);
     mapRef.current?.fitBounds(expandBounds(calculateBounds(points), marginM));
   });
-  useEffect(() => frameMap(), [nearest?.id, padding, whereabouts]);
+  useEffect(() => frameMap(), [nearest?.id, padding, townProximity]);
 
-  const savedAt = list.isUnreachable && whereabouts !== 'far_from_town' ? list.savedAt : null;
+  const savedAt = list.isUnreachable && townProximity !== 'far_from_town' ? list.savedAt : null;
   const footer = (
     <>
       <EmergencyCallButton />
@@ -115,7 +115,7 @@ export function HelpOverview({ list, rankedSafeSpaces }: HelpOverviewProps) {
           <SafeSpaceOffer
             list={list}
             rankedSafeSpaces={rankedSafeSpaces}
-            whereabouts={whereabouts}
+            townProximity={townProximity}
           />
         )}
         <TextSomeoneButton />

@@ -26,7 +26,7 @@ const strings = HELP_STRINGS.safeSpaces;
 const MAX_LISTED_COUNT = 3;
 
 /** `unknown` also covers a position that is too old or too coarse to say which is nearest. */
-export type Whereabouts = 'in_town' | 'far_from_town' | 'unknown';
+export type TownProximity = 'in_town' | 'far_from_town' | 'unknown';
 
 function NearestCard({ safeSpace }: { safeSpace: RankedSafeSpace }) {
   const { feature, status, distanceM } = safeSpace;
@@ -67,13 +67,13 @@ interface SafeSpaceOfferProps {
   list: PublicSafeSpaces;
   /** Open and nearest first. Null until they have been ranked. */
   rankedSafeSpaces: RankedSafeSpace[] | null;
-  whereabouts: Whereabouts;
+  townProximity: TownProximity;
 }
 
 /** Offers the nearest open safe space, or says why it cannot. */
-export function SafeSpaceOffer({ list, rankedSafeSpaces, whereabouts }: SafeSpaceOfferProps) {
+export function SafeSpaceOffer({ list, rankedSafeSpaces, townProximity }: SafeSpaceOfferProps) {
   const townName = useServices().town.config.name;
-  if (whereabouts === 'far_from_town') {
+  if (townProximity === 'far_from_town') {
     return (
       <Notice
         tone="warning"
@@ -96,7 +96,7 @@ export function SafeSpaceOffer({ list, rankedSafeSpaces, whereabouts }: SafeSpac
   if (!rankedSafeSpaces) return <SkeletonList rowCount={1} />;
 
   const [first] = rankedSafeSpaces;
-  if (first && first.status.state !== 'closed' && whereabouts === 'in_town')
+  if (first && first.status.state !== 'closed' && townProximity === 'in_town')
     return <NearestCard safeSpace={first} />;
   if (!first || !isOpenStatus(first.status)) {
     const title = first ? strings.noneOpen : SAFE_SPACE_STRINGS.empty.title;

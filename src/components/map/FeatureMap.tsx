@@ -38,7 +38,7 @@ const CLUSTER_ZOOM_STEP = 2;
 /** A map cannot fit bounds into less than its margins, which large text could otherwise cause. */
 const MIN_VIEWPORT_HEIGHT = 120;
 
-function limitPadding({ top, bottom }: MapPadding, windowHeight: number): MapPadding {
+function clampPadding({ top, bottom }: MapPadding, windowHeight: number): MapPadding {
   const maxTotal = Math.max(0, windowHeight - MIN_VIEWPORT_HEIGHT);
   const limitedBottom = Math.min(bottom, maxTotal);
   return { top: Math.min(top, maxTotal - limitedBottom), bottom: limitedBottom };
@@ -103,7 +103,7 @@ export function FeatureMap({ ref, ...props }: FeatureMapProps) {
         style={StyleSheet.absoluteFill}
         accessibilityLabel={props.accessibilityLabel ?? MAP_STRINGS.describeMap(config.name)}
         initialCamera={initialCamera}
-        padding={props.padding && limitPadding(props.padding, windowHeight)}
+        padding={props.padding && clampPadding(props.padding, windowHeight)}
         markers={markers}
         lines={allLines}
         position={props.position ?? userFix}

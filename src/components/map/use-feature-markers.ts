@@ -57,8 +57,8 @@ function buildMarker(cluster: FeatureCluster, isClosed: boolean): MapMarker {
 
 function selectMarkerTypes({ zoomLevel }: MarkerArea, options: FeatureMarkerOptions) {
   const { featureTypes = FEATURE_TYPES, showsLitStreets } = options;
-  const hidesLamps = showsLitStreets && zoomLevel < MIN_LAMP_ZOOM_LEVEL;
-  return featureTypes.filter((type) => type !== 'light' || !hidesLamps);
+  const shouldHideLamps = showsLitStreets && zoomLevel < MIN_LAMP_ZOOM_LEVEL;
+  return featureTypes.filter((type) => type !== 'light' || !shouldHideLamps);
 }
 
 /** Returns the markers to mount in `area`, and the cluster behind each feature marker's id. */

@@ -28,7 +28,7 @@ import { CountsChart } from './CountsChart';
 const strings = PARTNERSHIP_STRINGS.overview;
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: strings.periods[value] }));
 
-function Figures({ days, now }: { days: readonly DailyCounts[]; now: number }) {
+function CountTotals({ days, now }: { days: readonly DailyCounts[]; now: number }) {
   const { timeZone } = useServices().town.config;
   const [period, setPeriod] = useState<Period>('month');
   const [selectedMetric, setSelectedMetric] = useState<Metric>('walks');
@@ -91,7 +91,7 @@ export function CountsOverview() {
       <Skeleton key={height} height={height} radius={RADIUS.card} />
     ));
   }
-  if (days.length > 0) return <Figures days={days} now={now} />;
+  if (days.length > 0) return <CountTotals days={days} now={now} />;
   return (
     <ListGroup>
       <ListRow icon="chart-bar" tone="neutral" {...strings.empty} />

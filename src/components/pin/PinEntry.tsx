@@ -17,14 +17,14 @@ const strings = PIN_STRINGS.prompt;
 export function PinEntry({ subtitle, onForgot }: { subtitle: string; onForgot(): void }) {
   const enterPin = useAppStore('pin', (state) => state.enterPin);
   const lockoutMs = useAppStore('pin', (state) => state.lockoutMs);
-  const [isWrong, setIsWrong] = useState(false);
+  const [isIncorrect, setIsIncorrect] = useState(false);
   const isLockedOut = lockoutMs > 0;
-  const wrongMessage = isWrong ? strings.wrong : null;
+  const wrongMessage = isIncorrect ? strings.wrong : null;
   useAnnouncement(isLockedOut ? strings.lockoutAnnouncement : wrongMessage);
 
   async function handleComplete(pin: string) {
-    setIsWrong(false);
-    setIsWrong(!(await enterPin(pin)));
+    setIsIncorrect(false);
+    setIsIncorrect(!(await enterPin(pin)));
   }
 
   return (

@@ -41,7 +41,7 @@ function PinPrompt({ purpose }: { purpose: PinPurpose }) {
   const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useHomeBarInset() };
   const hasPin = useAppStore('pin', (state) => state.status === 'on');
   const cancelPrompt = useAppStore('pin', (state) => state.cancelPrompt);
-  const [isForgotten, setIsForgotten] = useState(false);
+  const [isRecoveringPin, setIsRecoveringPin] = useState(false);
   const { subtitle, cancel } = PIN_STRINGS.prompt.purposes[purpose];
 
   useEffect(() => {
@@ -69,12 +69,12 @@ function PinPrompt({ purpose }: { purpose: PinPurpose }) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
         >
-          {hasPin && !isForgotten ? (
-            <PinEntry subtitle={subtitle} onForgot={() => setIsForgotten(true)} />
+          {hasPin && !isRecoveringPin ? (
+            <PinEntry subtitle={subtitle} onForgot={() => setIsRecoveringPin(true)} />
           ) : (
             <PasswordEntry
               subtitle={subtitle}
-              onUsePin={hasPin ? () => setIsForgotten(false) : undefined}
+              onUsePin={hasPin ? () => setIsRecoveringPin(false) : undefined}
             />
           )}
         </ScrollView>

@@ -58,7 +58,7 @@ export function PinSetup({ onSaved }: { onSaved(): void }) {
 
   if (step === 'duress_offer')
     return (
-      <DuressOffer
+      <DuressPinPrompt
         onAccept={() => openStep('duress_pin')}
         onSkip={() => openStep('pin_practice')}
       />
@@ -90,7 +90,7 @@ export function PinSetup({ onSaved }: { onSaved(): void }) {
   );
 }
 
-function DuressOffer({ onAccept, onSkip }: { onAccept(): void; onSkip(): void }) {
+function DuressPinPrompt({ onAccept, onSkip }: { onAccept(): void; onSkip(): void }) {
   const { emergencyNumber } = useServices().town.config;
   const { title, subtitle, looks, contacts, ending, add, skip } = strings.duress;
   return (

@@ -1,5 +1,5 @@
 import { formatDistance } from '@domain/format-distance';
-import { stopsShort } from '@domain/navigation/route-progress';
+import { hasShortfall } from '@domain/navigation/route-progress';
 import type { RouteCandidate } from '@domain/schemas/route';
 import { SECOND_MS } from '@domain/time';
 
@@ -28,7 +28,7 @@ export function DestinationNotices(props: { params: RouteParams; route: RouteCan
   return (
     <>
       {closure && <ClosureNotice closure={closure} destination={destination} />}
-      {stopsShort(route) && (
+      {hasShortfall(route) && (
         <Notice
           tone="warning"
           icon="map-marker-distance"

@@ -72,7 +72,7 @@ export function RouteCard(props: RouteCardProps) {
     ...badges.map(({ label }) => label),
   ];
   const badgeRow = badges.length > 0 && (
-    <Stack direction="row" gap={6} isWrapping style={styles.shrinking}>
+    <Stack direction="row" gap={6} isWrapping style={styles.shrinkable}>
       {badges.map((badge) => (
         <Badge key={badge.label} {...badge} />
       ))}
@@ -110,7 +110,7 @@ export function RouteCard(props: RouteCardProps) {
             </View>
             <View style={styles.line}>
               {caption.length > 0 && (
-                <Text variant="caption" color="textSecondary" style={styles.shrinking}>
+                <Text variant="caption" color="textSecondary" style={styles.shrinkable}>
                   {caption.join(' · ')}
                 </Text>
               )}
@@ -166,5 +166,5 @@ const createStyles = ({ colors }: Theme) =>
       columnGap: SPACING.sm,
       rowGap: 2,
     },
-    shrinking: { flexShrink: 1 },
+    shrinkable: { flexShrink: 1 },
   });

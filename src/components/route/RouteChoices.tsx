@@ -41,7 +41,7 @@ export function RouteChoices(props: RouteChoicesProps) {
   const fastestIndex = findCandidateIndex(candidates, 'fastest');
   const [isExplaining, setIsExplaining] = useState(false);
   const chosenRoute = candidates[chosenIndex];
-  const leavesArea = chosenRoute?.stretches.some(({ kind }) => kind === 'unscored');
+  const hasUnscoredStretch = chosenRoute?.stretches.some(({ kind }) => kind === 'unscored');
   useAnnouncement(ROUTE_STRINGS.describeRouteCount(candidates.length));
 
   return (
@@ -49,7 +49,7 @@ export function RouteChoices(props: RouteChoicesProps) {
       {!unscoredReason && !planId && (
         <Note icon="cloud-off-outline" text={ROUTE_STRINGS.savedMap} />
       )}
-      {!unscoredReason && leavesArea && (
+      {!unscoredReason && hasUnscoredStretch && (
         <Note icon="vector-polygon" text={ROUTE_STRINGS.unscoredStretch} />
       )}
       <Stack role="radiogroup" aria-label={ROUTE_STRINGS.routesLabel} gap={SPACING.sm}>

@@ -30,7 +30,7 @@ export function ScoreDialog({ route, onClose }: { route: RouteCandidate; onClose
         return (
           <Stack key={type} direction="row">
             <IconTile {...FEATURE_APPEARANCE[type]} />
-            <Stack gap={SPACING.xs} style={styles.growing}>
+            <Stack gap={SPACING.xs} style={styles.flexFill}>
               <Stack direction="row" gap={SPACING.sm} isWrapping style={styles.line}>
                 <Text variant="captionStrong">{description}</Text>
                 <Text variant="caption" color="textSecondary" isTabular>
@@ -51,6 +51,6 @@ export function ScoreDialog({ route, onClose }: { route: RouteCandidate; onClose
 }
 
 const styles = StyleSheet.create({
-  growing: { flex: 1 },
+  flexFill: { flex: 1 },
   line: { justifyContent: 'space-between', rowGap: 0 },
 });

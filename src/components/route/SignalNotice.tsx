@@ -1,14 +1,20 @@
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
-import type { SignalProblem } from '@/hooks/route/use-signal-problem';
+import type { SignalWarning } from '@/hooks/route/use-signal-warning';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
 
 import { WalkNotice } from './WalkNotice';
 
 /** Says that the phone cannot follow the walker, and lets them step through the turns that remain. */
-export function SignalNotice({ problem, hasTurn }: { problem: SignalProblem; hasTurn: boolean }) {
+export function SignalNotice({
+  signalWarning,
+  hasTurn,
+}: {
+  signalWarning: SignalWarning;
+  hasTurn: boolean;
+}) {
   const skipStep = useAppStore('walk', (state) => state.skipStep);
-  const { title, spokenAdvice } = FOLLOWING_STRINGS[problem];
+  const { title, spokenAdvice } = FOLLOWING_STRINGS[signalWarning];
   useAnnouncement(`${title}. ${spokenAdvice}`);
   return (
     <WalkNotice

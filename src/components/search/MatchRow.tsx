@@ -66,10 +66,10 @@ export function MatchRow({ match, onPress }: { match: DestinationMatch; onPress(
   }
 
   const categoryName = SEARCH_STRINGS.categoryNames[place.category];
-  const isInformative = (name?: string | null) =>
+  const isDistinctFromName = (name?: string | null) =>
     name && ![place.name.toLowerCase(), categoryName.toLowerCase()].includes(name.toLowerCase());
   const address = place.category === 'address' ? place.postcode : place.address;
-  const details = [categoryName, [otherName, place.englishName, address].find(isInformative)];
+  const details = [categoryName, [otherName, place.englishName, address].find(isDistinctFromName)];
   return (
     <ListRow
       {...rowProps}

@@ -24,7 +24,7 @@ export function EmailVerificationButtons() {
     <ButtonRow>
       <Button
         size="compact"
-        label={strings.problems.email_unverified.fix}
+        label={strings.failures.email_unverified.fix}
         isLoading={recheck.isPending}
         onPress={recheck.run}
       />

@@ -13,15 +13,15 @@ import { useTheme } from '@/hooks/ui/use-theme';
 
 const RING_SIZE = 56;
 
-function describeReadiness({ firstProblem, items, readyCount }: Readiness) {
-  if (!firstProblem) return { title: strings.ready, subtitle: strings.readySubtitle };
+function describeReadiness({ firstFailure, items, readyCount }: Readiness) {
+  if (!firstFailure) return { title: strings.ready, subtitle: strings.readySubtitle };
   const isAlmostReady =
     readyCount >= items.length - 2 &&
-    firstProblem !== 'no_contacts' &&
-    firstProblem !== 'no_reachable_contact';
+    firstFailure !== 'no_contacts' &&
+    firstFailure !== 'no_reachable_contact';
   return {
     title: isAlmostReady ? strings.almostReady : strings.notReady,
-    subtitle: strings.problems[firstProblem].advice,
+    subtitle: strings.failures[firstFailure].advice,
   };
 }
 
@@ -35,10 +35,10 @@ export function ReadinessCard({
   const { colors } = useTheme();
   if (!readiness) return <SkeletonList rowCount={1} />;
 
-  const { firstProblem, items, readyCount } = readiness;
+  const { firstFailure, items, readyCount } = readiness;
   const { title, subtitle } = describeReadiness(readiness);
-  const backgroundColor = firstProblem ? colors.primary : FILLS.safeSpace;
-  const color = firstProblem ? colors.onPrimary : FILLS.white;
+  const backgroundColor = firstFailure ? colors.primary : FILLS.safeSpace;
+  const color = firstFailure ? colors.onPrimary : FILLS.white;
   return (
     <Card
       aria-label={

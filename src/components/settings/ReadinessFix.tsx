@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { ReadinessProblem } from '@domain/account/readiness';
+import type { ReadinessFailure } from '@domain/account/readiness';
 
 import { Button } from '@/components/ui/Button';
 import { READINESS_STRINGS } from '@/constants/strings/readiness';
@@ -9,15 +9,15 @@ import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 import { EmailVerificationButtons } from './EmailVerificationButtons';
 
-/** The button that fixes `problem`, or leads to where it can be fixed. */
-export function ReadinessFix({ problem }: { problem: ReadinessProblem }) {
+/** The button that fixes `failure`, or leads to where it can be fixed. */
+export function ReadinessFix({ failure }: { failure: ReadinessFailure }) {
   const navigation = useNavigation();
   const { systemLinks } = useServices().device;
   const requestPermission = useAppStore('permissions', (state) => state.request);
   const requestMicrophone = useAppStore('voice', (state) => state.requestPermission);
 
-  const fixProblem = useAction(async () => {
-    switch (problem) {
+  const fixFailure = useAction(async () => {
+    switch (failure) {
       case 'location_denied':
       case 'location_switched_off':
         return requestPermission('location');
@@ -43,13 +43,13 @@ export function ReadinessFix({ problem }: { problem: ReadinessProblem }) {
     }
   });
 
-  if (problem === 'email_unverified') return <EmailVerificationButtons />;
+  if (failure === 'email_unverified') return <EmailVerificationButtons />;
   return (
     <Button
       size="compact"
-      label={READINESS_STRINGS.problems[problem].fix}
-      isLoading={fixProblem.isPending}
-      onPress={fixProblem.run}
+      label={READINESS_STRINGS.failures[failure].fix}
+      isLoading={fixFailure.isPending}
+      onPress={fixFailure.run}
     />
   );
 }

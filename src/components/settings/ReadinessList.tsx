@@ -19,26 +19,26 @@ export const ICON_BY_READINESS_ITEM: Record<ReadinessItem, IconName> = {
 };
 
 export function ReadinessList({
-  readiness: { items, problems, firstProblem },
+  readiness: { items, failures, firstFailure },
 }: {
   readiness: Readiness;
 }) {
-  const readyItems = items.filter((item) => problems[item] === null);
+  const readyItems = items.filter((item) => failures[item] === null);
   return (
     <>
-      {firstProblem && <SectionHeader title={strings.toFix} />}
+      {firstFailure && <SectionHeader title={strings.toFix} />}
       {items.map((item) => {
-        const problem = problems[item];
-        if (!problem) return null;
+        const failure = failures[item];
+        if (!failure) return null;
         return (
           <Card key={item}>
             <ListRow
               isPadded={false}
               icon={ICON_BY_READINESS_ITEM[item]}
               title={strings.items[item].title}
-              subtitle={strings.problems[problem].consequence}
+              subtitle={strings.failures[failure].consequence}
             />
-            <ReadinessFix problem={problem} />
+            <ReadinessFix failure={failure} />
           </Card>
         );
       })}

@@ -12,8 +12,8 @@ export function AlertAgainButton({ view: { unconfirmedPress, event } }: { view: 
   const now = useNow();
   const isSending = unconfirmedPress !== null;
   // The event may be unknown, and the button must still be offered.
-  const isTooSoon = now - (event?.alertedAt ?? 0) < MIN_ALERT_INTERVAL_MS;
-  if (isTooSoon && !isSending) return null;
+  const isRateLimited = now - (event?.alertedAt ?? 0) < MIN_ALERT_INTERVAL_MS;
+  if (isRateLimited && !isSending) return null;
 
   return (
     <Button

@@ -72,7 +72,7 @@ function ContactProgressRow({
 }: ContactProgressRowProps) {
   const { callPhone, composeText } = useMessaging();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
+  const shouldShowAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
   const { name, phone } = contact;
   const openText = useAction(async (number: string) => {
     const url = await getLiveLink?.(contact.id);
@@ -86,7 +86,7 @@ function ContactProgressRow({
   return (
     <ListRow
       title={name}
-      leading={hasRoomForAvatar ? <Avatar name={name} size={40} /> : undefined}
+      leading={shouldShowAvatar ? <Avatar name={name} size={40} /> : undefined}
       subtitle={
         nextEmailAt ? (
           <NextEmailBadge status={status} nextEmailAt={nextEmailAt} />

@@ -21,7 +21,7 @@ import { useServices } from '@/hooks/use-app-context';
 const HOLD_DURATION_MS = 2 * SECOND_MS;
 const HAPTIC_INTERVAL_MS = 400;
 /** A shaking hand drifts further than the default 10 points. */
-const MAX_FINGER_DRIFT = 60;
+const PRESS_RETENTION_OFFSET = 60;
 // The fill reports progress, so it also runs when motion is reduced.
 const FILL_TIMING = {
   duration: HOLD_DURATION_MS,
@@ -43,7 +43,7 @@ export function HoldToEndButton({ onComplete }: { onComplete(): void }) {
     () =>
       Gesture.LongPress()
         .minDuration(HOLD_DURATION_MS)
-        .maxDistance(MAX_FINGER_DRIFT)
+        .maxDistance(PRESS_RETENTION_OFFSET)
         .runOnJS(true)
         .onBegin(() => setIsHolding(true))
         .onStart(() => {

@@ -55,7 +55,7 @@ export function SosEnding({ view }: { view: SosView }) {
   const notifiedCount = countReached(progress);
   const phones = getPhones(view.recipients ?? []);
   const textBody = isPractice ? sms.composePractice(walkerName) : sms.composeSafe(walkerName);
-  const offersText = !isPractice && phones.length > 0 && (!isConfirmed || hasOpenedComposer);
+  const hasTextFallback = !isPractice && phones.length > 0 && (!isConfirmed || hasOpenedComposer);
 
   return (
     <SosLayout
@@ -78,7 +78,7 @@ export function SosEnding({ view }: { view: SosView }) {
         isCompact={progress.length > 0}
         tone={isConfirmed ? 'success' : 'neutral'}
         action={
-          offersText
+          hasTextFallback
             ? {
                 label: ending.textSafe,
                 icon: 'message-text',

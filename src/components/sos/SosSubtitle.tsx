@@ -37,8 +37,8 @@ export function SosSubtitle({
   const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
   const hasFix = useAppStore('position', (state) => state.fix !== null);
   const confirmedFixAt = useAppStore('sharing', (state) => state.confirmedFixAt);
-  const facts = { isOnline, isSessionExpired, isOtherPhonePublishing, hasFix, confirmedFixAt };
-  const claim = selectSharingClaim({ recipients }, facts, useNow());
+  const inputs = { isOnline, isSessionExpired, isOtherPhonePublishing, hasFix, confirmedFixAt };
+  const claim = selectSharingClaim({ recipients }, inputs, useNow());
   const { subtitles } = SOS_STRINGS;
   const isInterrupted = claim.state === 'offline' || claim.state === 'stale';
   useAnnouncement(

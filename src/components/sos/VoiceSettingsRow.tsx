@@ -11,7 +11,7 @@ export function VoiceSettingsRow() {
   const openSettings = () => navigation.navigate('VoiceSettings');
   const voiceSwitch = useVoiceSwitch(openSettings);
   const phrase = useAppStore('session', ({ session }) => session?.user.voicePhrase ?? '');
-  const problem = useAppStore('voice', ({ status }) =>
+  const failure = useAppStore('voice', ({ status }) =>
     status === 'off' || status === 'starting' || status === 'listening'
       ? null
       : VOICE_STRINGS.problems[status],
@@ -19,12 +19,12 @@ export function VoiceSettingsRow() {
   const instruction = voiceSwitch.value
     ? VOICE_STRINGS.describeInstruction(phrase)
     : VOICE_STRINGS.off;
-  const subtitle = problem ?? instruction;
+  const subtitle = failure ?? instruction;
 
   return (
     <ListRow
-      icon={problem ? 'microphone-off' : 'microphone'}
-      tone={problem ? 'danger' : 'accent'}
+      icon={failure ? 'microphone-off' : 'microphone'}
+      tone={failure ? 'danger' : 'accent'}
       title={VOICE_STRINGS.title}
       subtitle={subtitle}
       aria-label={`${VOICE_STRINGS.openSettings}. ${subtitle}`}

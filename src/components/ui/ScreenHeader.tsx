@@ -23,13 +23,13 @@ export function ScreenHeader({
   onNavigateBack,
   trailing,
 }: ScreenHeaderProps) {
-  const isCrowded = Boolean(navigationAction && trailing);
+  const hasBothAccessories = Boolean(navigationAction && trailing);
   return (
     <Stack direction="row" style={styles.header}>
       {navigationAction && <BackButton kind={navigationAction} onPress={onNavigateBack} />}
       <View style={[styles.titles, !navigationAction && styles.indented]}>
         {title && (
-          <Text role="heading" variant={isCrowded ? 'heading' : 'title'}>
+          <Text role="heading" variant={hasBothAccessories ? 'heading' : 'title'}>
             {title}
           </Text>
         )}

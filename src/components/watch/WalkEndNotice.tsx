@@ -1,7 +1,7 @@
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import type { WatchedWalk } from '@/hooks/watch/use-watched-walk';
 
-const LOOK_BY_STATE: Partial<Record<WatchedWalk['state'], NoticeProps>> = {
+const APPEARANCE_BY_STATE: Partial<Record<WatchedWalk['state'], NoticeProps>> = {
   arrived: { tone: 'success', icon: 'flag-checkered' },
   ended: { icon: 'eye-off-outline' },
   stopped: { icon: 'eye-off-outline' },
@@ -10,6 +10,6 @@ const LOOK_BY_STATE: Partial<Record<WatchedWalk['state'], NoticeProps>> = {
 
 /** Says how a followed walk ended. It renders nothing while the walk is active. */
 export function WalkEndNotice({ walk }: { walk: WatchedWalk }) {
-  const look = LOOK_BY_STATE[walk.state];
-  return look && <Notice {...look} title={walk.title} message={walk.detail} />;
+  const appearance = APPEARANCE_BY_STATE[walk.state];
+  return appearance && <Notice {...appearance} title={walk.title} message={walk.detail} />;
 }

@@ -43,7 +43,7 @@ export function WatchSosActions({ link, sos, position }: WatchSosActionsProps) {
         {position && (
           <OpenInMapsButton position={position} content={hasMapsLabel ? 'label' : 'icon'} />
         )}
-        <Acknowledgement contactLinkId={link.id} sos={sos} />
+        <AcknowledgementControl contactLinkId={link.id} sos={sos} />
       </ButtonRow>
       {!sos.isPractice && (
         <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
@@ -54,7 +54,13 @@ export function WatchSosActions({ link, sos, position }: WatchSosActionsProps) {
   );
 }
 
-function Acknowledgement({ contactLinkId, sos }: { contactLinkId: string; sos: SosSummary }) {
+function AcknowledgementControl({
+  contactLinkId,
+  sos,
+}: {
+  contactLinkId: string;
+  sos: SosSummary;
+}) {
   const { functions } = useServices();
   const { run, isPending } = useAction(() =>
     functions.call('markAlertSeen', { contactLinkId, sosId: sos.sosId, isOnMyWay: true }),

@@ -20,7 +20,7 @@ export function WatchingList() {
   if (!walkers) return <LinksLoadingState />;
 
   const { title, message, action } = WATCH_STRINGS.unverified;
-  const urgentFirst = [...walkers].sort(
+  const walkersByUrgency = [...walkers].sort(
     (first, second) => Number(hasRealActiveSos(second)) - Number(hasRealActiveSos(first)),
   );
   return (
@@ -38,7 +38,7 @@ export function WatchingList() {
       {invitations.map((link) => (
         <InvitationCard key={link.id} link={link} />
       ))}
-      {urgentFirst.map((link) => (
+      {walkersByUrgency.map((link) => (
         <WalkerCard key={link.id} link={link} />
       ))}
       {walkers.length + invitations.length === 0 && (

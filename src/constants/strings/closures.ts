@@ -1,7 +1,7 @@
-import type { Stretch, StretchProblem } from '@domain/editor/closure-form';
+import type { Stretch, StretchErrorCode } from '@domain/editor/closure-form';
 import { MAX_CLOSURE_LENGTH_M } from '@domain/schemas/street-closure';
 
-const STRETCH_PROBLEMS: Record<StretchProblem | 'missing', string> = {
+const STRETCH_ERRORS: Record<StretchErrorCode | 'missing', string> = {
   missing: 'Tap the street on the map first.',
   off_street: 'Tap closer to a street or path.',
   too_long: `A closure can be up to ${MAX_CLOSURE_LENGTH_M / 1000}\u00A0km long. Split it in two.`,
@@ -29,7 +29,7 @@ export const CLOSURE_STRINGS = {
     describeExtent: (distance: string) =>
       `${distance}, with its pavements. Tap the map to change it.`,
     describeEnd: (endNumber: number) => `End ${endNumber} of the closure`,
-    problems: STRETCH_PROBLEMS,
+    errors: STRETCH_ERRORS,
     reason: 'Reason',
     reasonPlaceholder: 'Reason, which walkers can read',
     until: 'Reopens by itself on',

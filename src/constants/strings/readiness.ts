@@ -1,6 +1,6 @@
-import type { ReadinessItem, ReadinessProblem } from '@domain/account/readiness';
+import type { ReadinessItem, ReadinessFailure } from '@domain/account/readiness';
 
-const ITEMS: Record<ReadinessItem, { title: string; readyText: string }> = {
+const ITEM_STRINGS: Record<ReadinessItem, { title: string; readyText: string }> = {
   location: { title: 'Location', readyText: 'An SOS says where you are' },
   contact: { title: 'A contact', readyText: 'Someone has accepted your invitation' },
   voice: { title: 'Voice SOS', readyText: 'Listens for your phrase while the app is open' },
@@ -12,7 +12,7 @@ const ITEMS: Record<ReadinessItem, { title: string; readyText: string }> = {
   email: { title: 'Your e-mail', readyText: 'Verified, so you can accept invitations' },
 };
 
-const PROBLEMS: Record<ReadinessProblem, { advice: string; consequence: string; fix: string }> = {
+const FAILURES: Record<ReadinessFailure, { advice: string; consequence: string; fix: string }> = {
   location_denied: {
     advice: 'Allow location',
     consequence: 'An SOS can’t say where you are.',
@@ -73,8 +73,8 @@ const PROBLEMS: Record<ReadinessProblem, { advice: string; consequence: string; 
 
 export const READINESS_STRINGS = {
   title: 'Readiness',
-  items: ITEMS,
-  problems: PROBLEMS,
+  items: ITEM_STRINGS,
+  failures: FAILURES,
   ready: 'Ready',
   readySubtitle: 'Your SOS is fully set up',
   almostReady: 'Almost ready',

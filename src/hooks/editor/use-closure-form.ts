@@ -51,7 +51,7 @@ export function useClosureForm({
     [closure, ends, graph],
   );
   const stretch = typeof traced === 'object' ? traced : null;
-  const missingProblem = formState.isSubmitted && !traced ? ('missing' as const) : null;
+  const missingErrorCode = formState.isSubmitted && !traced ? ('missing' as const) : null;
 
   const saving = useAction(
     handleSubmit(async (fields) => {
@@ -77,7 +77,7 @@ export function useClosureForm({
     ends,
     setEnds,
     stretch,
-    stretchProblem: typeof traced === 'string' ? traced : missingProblem,
+    stretchErrorCode: typeof traced === 'string' ? traced : missingErrorCode,
     saving,
     reopening,
   };

@@ -6,7 +6,7 @@ import { copyFields } from '@domain/editor/feature-fields';
 import {
   createFeatureFormSchema,
   createFormValues,
-  describePositionProblem,
+  validatePosition,
   type FeatureFormValues,
   formatPosition,
   parsePositionText,
@@ -80,7 +80,7 @@ export function useFeatureForm(
     control,
     handleSubmit: form.handleSubmit,
     values: { type, active, position, openingHours, hoursExceptions },
-    positionProblem: describePositionProblem(position, boundary, saved),
+    positionError: validatePosition(position, boundary, saved),
     setType: (value: typeof type) => setValue('type', value, changeOptions),
     setActive: (value: boolean) => setValue('active', value, changeOptions),
     setOpeningHours: (value: typeof openingHours) => setValue('openingHours', value, changeOptions),

@@ -26,7 +26,7 @@ export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImpor
   const { filePicker } = useServices().device;
   const boundary = useAppStore('features', (state) => state.boundary);
   const [chosenFile, setChosenFile] = useState<ChosenFile | null>(null);
-  const [fileProblem, setFileProblem] = useState<string | null>(null);
+  const [fileError, setFileError] = useState<string | null>(null);
   const [finished, setFinished] = useState<FeatureImportRecord | null>(null);
   const resultTitle = finished && IMPORT_STRINGS.describeCounts(finished);
   useAnnouncement(resultTitle);
@@ -34,13 +34,13 @@ export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImpor
   const choosing = useAction(async () => {
     const file = await filePicker.pickFile();
     if (!file) return;
-    setFileProblem(null);
+    setFileError(null);
     setFinished(null);
     try {
       setChosenFile({ fileName: file.name, table: await readImportFile(file) });
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
-      setFileProblem(error.message);
+      setFileError(error.message);
     }
   });
 
@@ -63,7 +63,7 @@ export function EditorImportScreen({ navigation }: StackScreenProps<'EditorImpor
   return (
     <Screen title={IMPORT_STRINGS.title} navigationAction="back">
       <OfflineNotice message={EDITOR_STRINGS.offline} />
-      {fileProblem && <Notice tone="danger" title={start.unreadable} message={fileProblem} />}
+      {fileError && <Notice tone="danger" title={start.unreadable} message={fileError} />}
       {resultTitle ? (
         <EmptyState
           icon="check"

@@ -14,7 +14,7 @@ export function HelpScreen() {
   const rankedSafeSpaces = useSafeSpaceRanking(list.safeSpaces);
 
   useEffect(() => {
-    const releaseWatch = stores.position.getState().holdWatch();
+    const releaseWatch = stores.position.getState().acquireWatch();
     return () => {
       releaseWatch();
       stores.walk.getState().cancel();

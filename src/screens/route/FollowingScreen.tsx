@@ -21,7 +21,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { useSignalProblem } from '@/hooks/route/use-signal-problem';
+import { useSignalWarning } from '@/hooks/route/use-signal-warning';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { selectFixNearTown } from '@/stores/location/position-store';
@@ -55,10 +55,10 @@ function Directions({ walk }: { walk: ActiveWalk }) {
   const { top } = useSafeAreaInsets();
   const fix = useAppStore('position', (state) => selectFixNearTown(state, town.config));
   const confirmArrival = useAppStore('walk', (state) => state.confirmArrival);
-  const signalProblem = useSignalProblem();
+  const signalWarning = useSignalWarning();
   const guidance = getWalkGuidance(walk, fix);
   const hasTurn = guidance.step.maneuver !== 'arrive';
-  const canConfirmArrival = isNearEnd(walk, fix) || (signalProblem !== null && !hasTurn);
+  const canConfirmArrival = isNearEnd(walk, fix) || (signalWarning !== null && !hasTurn);
   useAnnouncement(useAppStore('walk', (state) => state.prompt));
   const [isCameraFollowing, setIsCameraFollowing] = useState(true);
   const [bannerHeight, setBannerHeight] = useState(0);
@@ -84,7 +84,7 @@ function Directions({ walk }: { walk: ActiveWalk }) {
           <ClosureNotice isFloating closure={walk.closure} destination={walk.destination} />
         )}
         <DiversionNotice walk={walk} />
-        {signalProblem && <SignalNotice problem={signalProblem} hasTurn={hasTurn} />}
+        {signalWarning && <SignalNotice signalWarning={signalWarning} hasTurn={hasTurn} />}
       </View>
       <View style={[styles.controls, { bottom: sheetHeight + SPACING.xxxl }]}>
         <View style={styles.pills}>

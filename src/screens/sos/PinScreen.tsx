@@ -21,7 +21,7 @@ export function PinScreen({ navigation }: StackScreenProps<'Pin'>) {
   const status = useAppStore('pin', (state) => state.status);
   const access = useAppStore('pin', (state) => state.settingsAccess);
   const closeSettings = useAppStore('pin', (state) => state.closeSettings);
-  const switchOff = useAction(useAppStore('pin', (state) => state.switchOff));
+  const deactivation = useAction(useAppStore('pin', (state) => state.disablePin));
   const [isSettingUp, setIsSettingUp] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const shouldLeave = useIsFocused() && access === null;
@@ -68,7 +68,7 @@ export function PinScreen({ navigation }: StackScreenProps<'Pin'>) {
         confirmLabel={strings.switchOff}
         onConfirm={() => {
           setIsConfirming(false);
-          void switchOff.run();
+          void deactivation.run();
         }}
         onCancel={() => setIsConfirming(false)}
       />

@@ -89,9 +89,12 @@ export function createEditorRepository(
   const boundaryReference = doc(firestore, COLLECTIONS.areaBoundaries, BOUNDARY_ID);
   const getUndoLog = (importId: string) => collection(imports, importId, UNDO_LOG_COLLECTION);
 
-  const createStamp = () => ({ updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() });
+  const createAuditFields = () => ({
+    updatedBy: getUserId() ?? null,
+    updatedAt: serverTimestamp(),
+  });
   const recordChange = createChangeRecorder(firestore, getUserId);
-  const createRevision = () => ({ revision: increment(1), ...createStamp() });
+  const createRevision = () => ({ revision: increment(1), ...createAuditFields() });
   const encodeFields = (fields: FeatureFields) => featureFieldsSchema.encode(pickFields(fields));
   const listImports = () =>
     readDocuments(query(imports, orderBy('updatedAt', 'desc')), featureImportSchema);
@@ -143,7 +146,7 @@ export function createEditorRepository(
               polygon: polygon.encode(edit.edited),
               previousPolygon: previousPolygon.encode(current?.polygon ?? null),
               featureBounds: calculateFeatureBounds(edit.edited),
-              ...createStamp(),
+              ...createAuditFields(),
             });
             const action = current ? 'changed' : 'added';
             recordChange(transaction, { action, subject: 'boundary', name: null });
@@ -164,10 +167,10 @@ export function createEditorRepository(
     },
     writeImportBatch({ importId, record, undoLog, features: writes }) {
       const batch = writeBatch(firestore);
-      batch.set(doc(imports, importId), { ...record, ...createStamp() });
+      batch.set(doc(imports, importId), { ...record, ...createAuditFields() });
       if (undoLog) batch.set(doc(getUndoLog(importId), undoLog.id), undoLog.document);
       for (const { id, document } of writes) {
-        batch.set(doc(features, id), { ...document, ...createStamp() }, { merge: true });
+        batch.set(doc(features, id), { ...document, ...createAuditFields() }, { merge: true });
       }
       return awaitRequest(batch.commit(), BULK_TIMEOUT_MS);
     },

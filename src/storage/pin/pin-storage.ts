@@ -6,7 +6,7 @@ import { createJsonCodec } from '@domain/schemas/json-codec';
 import type { SecureStorage } from '@/storage/stored-value';
 import { reportFailure } from '@/utils/log-failure';
 
-const KEY = 'waylight.personal.pin';
+const STORAGE_KEY = 'waylight.personal.pin';
 const codec = createJsonCodec(pinRecordSchema);
 
 export function createPinStorage(storage: SecureStorage) {
@@ -15,7 +15,7 @@ export function createPinStorage(storage: SecureStorage) {
     /** Resolves to null when nothing readable is stored. */
     async load(): Promise<PinRecord | null> {
       try {
-        const json = await storage.getItem(KEY);
+        const json = await storage.getItem(STORAGE_KEY);
         return json === null ? null : codec.decode(json);
       } catch (error) {
         reportFailure('loadPin')(error);
@@ -24,7 +24,9 @@ export function createPinStorage(storage: SecureStorage) {
     },
     save: (record: PinRecord | null) =>
       mutex.runExclusive(() =>
-        record ? storage.setItem(KEY, codec.encode(record)) : storage.removeItem(KEY),
+        record
+          ? storage.setItem(STORAGE_KEY, codec.encode(record))
+          : storage.removeItem(STORAGE_KEY),
       ),
   };
 }

@@ -58,12 +58,13 @@ export function findPermissionToExplain(
   explainedNames: PermissionIntroState['explainedNames'],
 ): PermissionName | null {
   if (!isLoaded || !explainedNames) return null;
-  const isAskableByName: Record<PermissionName, boolean> = {
+  const isRequestableByName: Record<PermissionName, boolean> = {
     location: location.foreground === 'undetermined',
     backgroundLocation: location.foreground === 'granted' && location.background === 'undetermined',
     notifications: notifications === 'undetermined',
   };
   return (
-    PERMISSION_STEPS.find((name) => isAskableByName[name] && !explainedNames.includes(name)) ?? null
+    PERMISSION_STEPS.find((name) => isRequestableByName[name] && !explainedNames.includes(name)) ??
+    null
   );
 }

@@ -12,13 +12,13 @@ export function createLocationDeviceClaims(
   stores: Pick<CoreStores, 'deviceStatus' | 'session'>,
 ) {
   let hasRequested = false;
-  function allowRequest() {
+  function resetRequestGuard() {
     hasRequested = false;
   }
-  subscribeToResume(stores.deviceStatus, allowRequest);
+  subscribeToResume(stores.deviceStatus, resetRequestGuard);
   stores.session.subscribe((state) => {
     const isSignedOut = selectAuthenticatedUserId(state) === undefined;
-    if (isSignedOut) allowRequest();
+    if (isSignedOut) resetRequestGuard();
   });
 
   async function requestClaim(reason: CallableInput<'claimLocationDevice'>['reason']) {

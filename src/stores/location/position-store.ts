@@ -17,7 +17,7 @@ export interface PositionState {
   fix: LocationFix | null;
   receiveFixes(fixes: LocationFix[]): void;
   /** Follows the position although nobody is signed in, until the returned function is called. */
-  holdWatch(): Unsubscribe;
+  acquireWatch(): Unsubscribe;
 }
 
 export type PositionStore = StoreApi<PositionState>;
@@ -33,7 +33,7 @@ export function createPositionStore(
 
   const store = createStore<PositionState>((set) => ({
     fix: null,
-    holdWatch() {
+    acquireWatch() {
       holdCount += 1;
       updateWatch();
       return () => {

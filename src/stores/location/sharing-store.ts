@@ -75,7 +75,7 @@ export function createSharingStore(
       (link) => link.canWatch && (link.shareLocation || !isFollowingWalk(link)),
     );
     return {
-      isSosInProgress: sos.getState().needsTracking,
+      isSosInProgress: sos.getState().requiresTracking,
       isCheckInProgress: check.getState().isInProgress,
       isFollowingRoute: walk.getState().routePolyline !== null,
       hasWatchers: hasOtherWatcher || selectHasConfirmedFollower(followedWalk),
@@ -109,8 +109,9 @@ export function createSharingStore(
       publisher.publish(phone, { fix, context, routePolyline });
 
     // With a context, contacts are watching a position that can no longer be updated.
-    const isUnneeded = deletionDelay.update(context === null) && publisher.hasWritten();
-    if (liveLocation === 'delete' && (context || isUnneeded)) publisher.deleteLiveLocation(phone);
+    const isDeletionDue = deletionDelay.update(context === null) && publisher.hasWritten();
+    if (liveLocation === 'delete' && (context || isDeletionDue))
+      publisher.deleteLiveLocation(phone);
   }
 
   function updateSharing() {

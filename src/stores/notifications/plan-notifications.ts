@@ -36,7 +36,9 @@ export function planLateCommand(sosId: string | null, sos: SosStoreState): Plann
   if (sosId === null || sos.endedSosIds.includes(sosId)) return [];
   if (sos.recentEvents.some(({ id, state }) => id === sosId && hasEnded(state))) return [];
   const { lateTitle: title, lateBody: body } = checkStrings;
-  return [{ id: 'check-late-answer', title, body, path: 'sos', revision: sosId, shouldShow: true }];
+  return [
+    { id: 'check-late-command', title, body, path: 'sos', revision: sosId, shouldShow: true },
+  ];
 }
 
 /** An end is shown only to a contact whose phone knew of the SOS in `previousWalkers`. */

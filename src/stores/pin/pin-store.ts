@@ -35,7 +35,7 @@ export interface PinState {
   enterPassword(password: string): Promise<void>;
   cancelPrompt(): void;
   saveChoice(choice: PinChoice): Promise<void>;
-  switchOff(): Promise<void>;
+  disablePin(): Promise<void>;
 }
 
 export type PinStore = StoreApi<PinState>;
@@ -93,7 +93,7 @@ export function createPinStore(
       if (get().settingsAccess) set({ settingsAccess: kind });
       if (pinId !== getPinId()) await session.getState().updateSettings({ pinId });
     },
-    async switchOff() {
+    async disablePin() {
       const access = get().settingsAccess;
       if (access === 'duress')
         await vault.updateRecord((record) => ({ ...record, decoyHashes: [] }));
@@ -139,10 +139,10 @@ export function createPinStore(
   }
 
   function removeOutdatedData() {
-    const { isRestored, needsTracking } = sos.getState();
+    const { isRestored, requiresTracking } = sos.getState();
     const { record } = vault.store.getState();
     if (session.getState().status === 'signed_out') void vault.updateRecord(() => null);
-    else if (record?.decoyHashes && isRestored && !needsTracking)
+    else if (record?.decoyHashes && isRestored && !requiresTracking)
       void vault.updateRecord((current) => ({ ...current, decoyHashes: null }));
   }
 

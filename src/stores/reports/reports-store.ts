@@ -31,7 +31,7 @@ export function createReportsStore(
     canSend: async () =>
       (await canSendCommands(session)) &&
       deviceStatus.getState().isOnline &&
-      !sos.getState().needsTracking,
+      !sos.getState().requiresTracking,
     send: (report: ReportRequest, signal) =>
       functions.call('submitReport', report, COMMAND_TIMEOUT_MS, signal),
     onAcknowledged: ({ id }) => setStatus(id, 'sent'),

@@ -20,9 +20,9 @@ export function createCuePlayer(
   let canSpeak = false;
 
   function updateSpeech() {
-    const couldSpeak = canSpeak;
+    const wasSpeechAllowed = canSpeak;
     canSpeak = routeSettings.getState().isSpeechEnabled && !sos.getState().isInProgress;
-    if (canSpeak === couldSpeak) return;
+    if (canSpeak === wasSpeechAllowed) return;
     if (!canSpeak) return speechSynthesizer.stop();
     const prompt = getCurrentPrompt();
     if (prompt) speechSynthesizer.speak(prompt);

@@ -32,7 +32,7 @@ export interface VoiceState {
 export type VoiceStore = StoreApi<VoiceState>;
 
 /** Only one of these may hold the microphone at a time. */
-type MicrophoneUse = 'none' | 'denied' | 'meter' | 'test' | 'trigger';
+type MicrophoneMode = 'none' | 'denied' | 'meter' | 'test' | 'trigger';
 type Release = (() => void | Promise<void>) | void;
 
 /** A passed test ignores the phrase for this long, in case the walker is still saying it. */
@@ -47,7 +47,7 @@ export function createVoiceStore(
   stores: CoreStores & { sos: SosStore },
 ): VoiceStore {
   const { speechRecognizer } = device;
-  let current: { use: MicrophoneUse; phrase: string } = { use: 'none', phrase: '' };
+  let current: { mode: MicrophoneMode; phrase: string } = { mode: 'none', phrase: '' };
   let releaseMicrophone: Release;
   const microphoneMutex = new Mutex();
 
@@ -70,7 +70,7 @@ export function createVoiceStore(
     store.setState({ isOnDevice: await speechRecognizer.supportsOnDeviceRecognition() });
   }
 
-  function selectUse(): MicrophoneUse {
+  function selectMicrophoneMode(): MicrophoneMode {
     const { permission, testStep } = store.getState();
     const user = stores.session.getState().session?.user;
     if (!user || !permission || !stores.deviceStatus.getState().isForeground) return 'none';
@@ -87,18 +87,18 @@ export function createVoiceStore(
     store.setState(status === 'permission_denied' ? { status, permission: 'denied' } : { status });
   }
 
-  function passTest() {
+  function completeVoiceTest() {
     store.setState({ testStep: 'passed' });
     setTimeout(() => {
       if (store.getState().testStep === 'passed') store.setState({ testStep: 'finished' });
     }, PASSED_STEP_DURATION_MS);
   }
 
-  async function acquireMicrophone({ use, phrase }: typeof current): Promise<Release> {
-    if (use === 'none') return store.setState({ status: 'off' });
-    if (use === 'denied') return store.setState({ status: 'permission_denied' });
+  async function acquireMicrophone({ mode, phrase }: typeof current): Promise<Release> {
+    if (mode === 'none') return store.setState({ status: 'off' });
+    if (mode === 'denied') return store.setState({ status: 'permission_denied' });
     setStatus('starting');
-    if (use === 'meter') {
+    if (mode === 'meter') {
       return device.microphone.startMetering((inputLevel) => store.setState({ inputLevel }));
     }
     // The step is read when the phrase is heard, because releasing the microphone is asynchronous.
@@ -108,8 +108,8 @@ export function createVoiceStore(
         if (store.getState().testStep === 'phrase') store.setState({ testStep: 'heard_once' });
       },
       onTrigger() {
-        if (isVoiceTestRunning(store.getState().testStep)) passTest();
-        else if (use === 'trigger') stores.sos.getState().press('voice');
+        if (isVoiceTestRunning(store.getState().testStep)) completeVoiceTest();
+        else if (mode === 'trigger') stores.sos.getState().press('voice');
       },
     });
   }
@@ -122,8 +122,8 @@ export function createVoiceStore(
 
   function updateMicrophone() {
     const phrase = stores.session.getState().session?.user.voicePhrase ?? '';
-    const next = { use: selectUse(), phrase };
-    if (next.use === current.use && next.phrase === current.phrase) return;
+    const next = { mode: selectMicrophoneMode(), phrase };
+    if (next.mode === current.mode && next.phrase === current.phrase) return;
     current = next;
     microphoneMutex.runExclusive(stopMicrophone).catch(reportFailure('releaseMicrophone'));
     microphoneMutex

@@ -35,7 +35,7 @@ export function ClosureSheet({
   form: ClosureForm;
   onHeightChange(height: number): void;
 }) {
-  const { control, isNew, stretch, stretchProblem, saving, reopening } = form;
+  const { control, isNew, stretch, stretchErrorCode, saving, reopening } = form;
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const { field, fieldState } = useController({ control, name: 'expiresAt' });
   const lengthM = stretch && calculateLineLengthM(decodePolyline(stretch.polyline));
@@ -74,7 +74,7 @@ export function ClosureSheet({
       onHeightChange={onHeightChange}
     >
       <FieldMessage
-        error={stretchProblem && strings.problems[stretchProblem]}
+        error={stretchErrorCode && strings.errors[stretchErrorCode]}
         hint={
           lengthM === null ? strings.startHint : strings.describeExtent(formatDistance(lengthM))
         }

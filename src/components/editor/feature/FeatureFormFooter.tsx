@@ -29,14 +29,14 @@ export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) 
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [isConfirmingHoursRemoval, setIsConfirmingHoursRemoval] = useState(false);
-  const { saving, deleting, positionProblem, conflict } = form;
+  const { saving, deleting, positionError, conflict } = form;
   const { type, openingHours } = form.values;
   const removesHours = openingHours !== null && !canHaveHours(type);
 
   const saveFeature = form.handleSubmit(async (fields) => {
-    const needsConfirmation = removesHours && !isConfirmingHoursRemoval;
-    setIsConfirmingHoursRemoval(needsConfirmation);
-    if (!needsConfirmation) await form.save(fields, onFinished);
+    const requiresConfirmation = removesHours && !isConfirmingHoursRemoval;
+    setIsConfirmingHoursRemoval(requiresConfirmation);
+    if (!requiresConfirmation) await form.save(fields, onFinished);
   });
 
   async function deleteFeature() {
@@ -46,7 +46,7 @@ export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) 
   return (
     <>
       <OfflineNotice message={EDITOR_STRINGS.offline} />
-      {positionProblem && <Notice tone="danger" title={strings.tooFar} message={positionProblem} />}
+      {positionError && <Notice tone="danger" title={strings.tooFar} message={positionError} />}
       {saving.errorMessage && (
         <Notice
           tone="danger"
@@ -67,7 +67,7 @@ export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) 
         <Button
           label={form.isNew ? strings.add : strings.save}
           isLoading={saving.isPending}
-          isDisabled={!isOnline || positionProblem !== null}
+          isDisabled={!isOnline || positionError !== null}
           onPress={saveFeature}
           style={styles.saveButton}
         />

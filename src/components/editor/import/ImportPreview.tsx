@@ -58,7 +58,7 @@ export function ImportPreview({ file, boundary, onImported, onCancel }: ImportPr
   const { editor } = useServices();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const preview = useImportPreview(file, boundary);
-  const { plan, type, previousImport, historyData, needsType, planErrorMessage } = preview;
+  const { plan, type, previousImport, historyData, isTypeRequired, planErrorMessage } = preview;
   const [choices, setChoices] = useState<Choices>({});
   const changes = plan ? listChosenChanges(plan, choices) : [];
 
@@ -88,7 +88,7 @@ export function ImportPreview({ file, boundary, onImported, onCancel }: ImportPr
   return (
     <Screen
       title={
-        needsType ? IMPORT_STRINGS.title : strings.describeTitle(type, previousImport !== null)
+        isTypeRequired ? IMPORT_STRINGS.title : strings.describeTitle(type, previousImport !== null)
       }
       subtitle={file.fileName}
       navigationAction="back"
@@ -112,7 +112,7 @@ export function ImportPreview({ file, boundary, onImported, onCancel }: ImportPr
           message={strings.interruptedMessage}
         />
       )}
-      {needsType ? (
+      {isTypeRequired ? (
         <ImportTypeQuestion rowCount={file.table.rows.length} onChoose={preview.setType} />
       ) : (
         <>

@@ -35,7 +35,7 @@ export function useImportPreview({ fileName, table }: ChosenFile, boundary: Poly
     return editor.readImportHistory();
   });
   const history = historyData.value;
-  const needsType = type === null && !isExport;
+  const isTypeRequired = type === null && !isExport;
 
   const parseOptions = useMemo(() => {
     const { bounds, centre } = town.config;
@@ -45,13 +45,13 @@ export function useImportPreview({ fileName, table }: ChosenFile, boundary: Poly
 
   const suggestion = useSteps(
     useMemo(() => {
-      if (!history || needsType) return null;
+      if (!history || isTypeRequired) return null;
       return function* suggestImport() {
         if (listUpdatableImports(history, type).length === 0) return null;
         const { parsedRows } = yield* parseFeatures(table, { ...parseOptions, filter: NO_FILTER });
         return yield* suggestPreviousImport(parsedRows, { fileName, type, filter: null }, history);
       };
-    }, [fileName, history, needsType, parseOptions, table, type]),
+    }, [fileName, history, isTypeRequired, parseOptions, table, type]),
   );
 
   const updatableImports = useMemo(
@@ -91,7 +91,7 @@ export function useImportPreview({ fileName, table }: ChosenFile, boundary: Poly
 
   return {
     isExport,
-    needsType,
+    isTypeRequired,
     type,
     setType(nextType: FeatureType) {
       setType(nextType);

@@ -17,7 +17,7 @@ const READY_INPUT = {
 };
 
 it('finds no problem when everything is set up', () => {
-  expect(assessReadiness(READY_INPUT)).toMatchObject({ readyCount: 5, firstProblem: null });
+  expect(assessReadiness(READY_INPUT)).toMatchObject({ readyCount: 5, firstFailure: null });
 });
 
 it.each([
@@ -34,10 +34,10 @@ it.each([
   ],
   ['no_reachable_contact', { contacts: [buildContactLink({ emailProblem: 'unknown_address' })] }],
   ['email_unverified', { isEmailVerified: false }],
-])('finds %s', (firstProblem, changes) => {
+])('finds %s', (firstFailure, changes) => {
   expect(assessReadiness({ ...READY_INPUT, ...changes })).toMatchObject({
     readyCount: 4,
-    firstProblem,
+    firstFailure,
   });
 });
 
@@ -46,7 +46,7 @@ it('does not count background location without foreground location', () => {
 
   expect(assessReadiness({ ...READY_INPUT, location })).toMatchObject({
     readyCount: 3,
-    firstProblem: 'location_denied',
+    firstFailure: 'location_denied',
   });
 });
 
@@ -56,7 +56,7 @@ it.each([
   ['voice_unavailable', 5, { hasPermission: true, isAvailable: false }],
 ])(
   'with Voice SOS on, finds %s and counts %i items as ready',
-  (firstProblem, readyCount, voice) => {
-    expect(assessReadiness({ ...READY_INPUT, voice })).toMatchObject({ firstProblem, readyCount });
+  (firstFailure, readyCount, voice) => {
+    expect(assessReadiness({ ...READY_INPUT, voice })).toMatchObject({ firstFailure, readyCount });
   },
 );

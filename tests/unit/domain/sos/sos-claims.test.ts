@@ -20,8 +20,8 @@ it.each([
   ['offline', [MUM], { isOnline: false }],
   ['not_shared', [{ ...MUM, status: 'invited' }], {}],
   ['connecting', [MUM], { confirmedFixAt: null }],
-])('claims that sharing is %s', (state, recipients, facts) => {
-  expect(selectSharingClaim({ recipients }, { ...FACTS, ...facts }, START_TIME).state).toBe(state);
+])('claims that sharing is %s', (state, recipients, inputs) => {
+  expect(selectSharingClaim({ recipients }, { ...FACTS, ...inputs }, START_TIME).state).toBe(state);
 });
 
 it.each([

@@ -212,7 +212,7 @@ describe('a command with no connection', () => {
     });
     await advanceTime(3_000);
 
-    expect(app.device.notifier.notifications.get('check-late-answer')).toMatchObject({
+    expect(app.device.notifier.notifications.get('check-late-command')).toMatchObject({
       path: 'sos',
       isSilent: true,
     });

@@ -147,7 +147,7 @@ describe('while an SOS is concealed', () => {
 
     await reconnect(app);
 
-    expect(getSosState(app)).toMatchObject({ phase: 'resolved', needsTracking: false });
+    expect(getSosState(app)).toMatchObject({ phase: 'resolved', requiresTracking: false });
   });
 });
 

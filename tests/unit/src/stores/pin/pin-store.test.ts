@@ -177,7 +177,7 @@ describe('the settings', () => {
   it('switches the PIN off for the account', async () => {
     const app = await launchPinApp();
     await openSettings(app, REAL_PIN);
-    await getPinState(app).switchOff();
+    await getPinState(app).disablePin();
     expect(app.stores.session.getState().session.user.pinId).toBeNull();
   });
 
@@ -200,7 +200,7 @@ describe('the settings', () => {
   it('does not resolve an SOS after a switch-off under duress', async () => {
     const app = await launchPinApp();
     await openSettings(app, DURESS_PIN);
-    await getPinState(app).switchOff();
+    await getPinState(app).disablePin();
     await pressSos(app, 5_000);
 
     await getPinState(app).endSos();
@@ -213,7 +213,7 @@ describe('the settings', () => {
   it('restores real access when the real PIN is chosen again after a switch-off under duress', async () => {
     const app = await launchPinApp();
     await openSettings(app, DURESS_PIN);
-    await getPinState(app).switchOff();
+    await getPinState(app).disablePin();
     await getPinState(app).openSettings();
     await getPinState(app).saveChoice({ pin: REAL_PIN, duressPin: null });
     expect(getPinState(app)).toMatchObject({ status: 'on', settingsAccess: 'real' });
