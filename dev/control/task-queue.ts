@@ -2,7 +2,7 @@ import type { Task } from './sandbox';
 
 const RETRY_DELAY_MS = 3_000;
 
-/** Stands in for Cloud Tasks, whose emulator ignores `scheduleTime`. */
+/** A fake of Cloud Tasks, whose emulator ignores `scheduleTime`. */
 export class TaskQueue {
   private waitingTasks: Task[] = [];
   private readonly runs = new Set<Promise<void>>();

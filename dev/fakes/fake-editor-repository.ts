@@ -101,7 +101,7 @@ export class FakeEditorRepository implements EditorRepository {
     }
   }
 
-  /** Returns the write's stamp. */
+  /** Returns the write's `updatedBy` and `updatedAt`. */
   private beginWrite() {
     this.writeAttemptCount += 1;
     if (this.isRefusing) throw new RefusalError('permission_denied', 'isRefusing is set');

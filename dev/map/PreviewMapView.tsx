@@ -58,7 +58,7 @@ function isLargeEnoughToFit(map: MapLibreMap): boolean {
   return map.getContainer().clientHeight > top + bottom + FIT_MARGIN.top + FIT_MARGIN.bottom;
 }
 
-/** Stands in for GoogleMapView in a browser, drawing the bundled town with no network. */
+/** The browser implementation of MapViewComponent. It draws the bundled town with no network. */
 export function PreviewMapView({ ref, hasTiles, ...props }: MapViewProps & { hasTiles: boolean }) {
   const { markers, lines, circle, position, onMarkerPress, onMarkerDragEnd } = props;
   const { top = 0, bottom = 0 } = props.padding ?? {};

@@ -3,7 +3,7 @@ import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestor
 import { getServerUrl, type StackAddress } from '../stack-address';
 
 /**
- * Cuts the app off from the backend while the page and the control server stay reachable. Auth,
+ * Disconnects the app from the backend while the page and the control server stay reachable. Auth,
  * Functions and Firestore Lite use `fetch`; Firestore has its own switch.
  */
 export class NetworkSwitch {

@@ -14,7 +14,7 @@ const REUSE_FLAG = '--reuse-dev';
 const UNIT_PROJECTS = ['node', 'ios', 'android'];
 const EMULATOR_PROJECTS = ['rules', 'functions'];
 
-// A test run is too short to repay the CPU time of Java's optimising compiler and concurrent GC.
+// A test run is too short to amortise the CPU time of Java's optimising compiler and concurrent GC.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 const [suiteName = '', ...commandArguments] = process.argv.slice(2);
@@ -49,7 +49,7 @@ function prepareBrowserStack() {
   );
 }
 
-/** The browser tests run alone, because they wait on real time and must not be starved. */
+/** The browser tests run alone, because they wait on real time and must not compete for the CPU. */
 async function runAllSuites(): Promise<TestCounts> {
   const [address, unitCounts] = await Promise.all([
     prepareBrowserStack(),

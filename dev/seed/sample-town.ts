@@ -9,9 +9,9 @@ import type { MapFeature, OpeningHours, Polygon } from '@domain/schemas/feature'
 
 import { bundledTown } from '../../bundled-town';
 
-/** The share of the way from the town's centre to its edge that the boundary encloses. */
+/** The fraction of the distance from the town's centre to its edge that the boundary encloses. */
 const BOUNDARY_SCALE = 0.85;
-/** The share of each side that a cut corner removes. */
+/** The fraction of each side that a cut corner removes. */
 const CORNER_SCALE = 0.12;
 const SPIRAL_STEP_M = 190;
 const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));

@@ -36,7 +36,7 @@ function inventCounts(ageDays: number): DailyCounts {
   };
 }
 
-/** Writes invented details and figures. */
+/** Writes synthetic partnership details and daily counts. */
 export async function seedPartnership(address: StackAddress): Promise<void> {
   const { firestore } = getAdminClients(address);
   const batch = firestore.batch();

@@ -36,7 +36,7 @@ async function readMappedFeatures(type: FeatureType, csvPath: string): Promise<F
   return data.map((row, index) => ({ id: `${type}-${index + 1}`, type, ...rowSchema.parse(row) }));
 }
 
-/** Returns the town's real lamps and cameras, and the invented safe spaces and guardians. */
+/** Returns the town's real lamps and cameras, and the synthetic safe spaces and guardians. */
 export async function listSeedFeatures(): Promise<FeatureInput[]> {
   const mappedFeatures = [
     ...(await readMappedFeatures('light', 'town/lights.csv')),

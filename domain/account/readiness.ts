@@ -1,7 +1,7 @@
 import { isReachable } from '../contacts/recipients';
 import type { ContactLink } from '../schemas/contact';
 
-/** In the order in which they are worth fixing. */
+/** In descending order of priority. */
 const READINESS_ITEMS = [
   'location',
   'contact',

@@ -1,5 +1,5 @@
 const CRITICAL_PERCENT = 10;
-/** Above `CRITICAL_PERCENT`, so that a reading that wavers does not repeat the warning. */
+/** Above `CRITICAL_PERCENT`, so that a reading that fluctuates does not repeat the warning. */
 const RECOVERED_PERCENT = 15;
 
 /** `level` is from 0 to 1, or null when the phone does not report it. */

@@ -21,9 +21,9 @@ export interface CheckStatus {
   phase: CheckPhase | null;
   /** The command for `runningCheck` that the server has not yet acknowledged. */
   pendingAction: CheckAction | null;
-  /** True once `pendingAction` has waited long enough that the walker must be told. */
+  /** True once `pendingAction` has been unacknowledged long enough to show a warning. */
   isCommandUnsent: boolean;
-  /** When "Still OK?" runs out, or null when the walker is not being asked. */
+  /** The deadline of the "Still OK?" prompt, or null when no prompt is active. */
   promptDueAt: number | null;
   /** The earliest time at which the server may start an SOS, given what it has not acknowledged. */
   earliestDueAt: number | null;

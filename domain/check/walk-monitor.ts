@@ -1,4 +1,4 @@
-// What the phone makes of the walk that an arrival check belongs to. Fixes drive it, not timers.
+// The phone's state for the walk of an arrival check. Location fixes update it, not timers.
 import { z } from 'zod';
 
 import { calculateDistanceM, coordinatesSchema } from '../geometry/coordinates';
@@ -31,7 +31,7 @@ export type MonitoredWalk = z.infer<typeof monitoredWalkSchema>;
 
 export const walkMonitorSchema = z.object({
   checkId: z.string(),
-  /** The newest deadline that this phone has decided on or heard of. */
+  /** The newest deadline that this phone has calculated or received. */
   move: deadlineMoveSchema,
   /** A withdrawn `promptDueAt` that the server may still hold. */
   withdrawnDueAt: z.number().nullable(),
@@ -42,7 +42,10 @@ export type WalkMonitor = z.infer<typeof walkMonitorSchema>;
 
 const STALL_DURATION_MS = 5 * MINUTE_MS;
 const PROMPT_DURATION_MS = 5 * MINUTE_MS;
-/** A prompt that waited for a good sample gives up this much, so that the alert is not delayed. */
+/**
+ * A prompt that was delayed by inaccurate samples is shortened by up to this, so that the alert is
+ * not delayed.
+ */
 const MAX_PROMPT_SHORTENING_MS = MINUTE_MS / 2;
 /** Below `STALL_DURATION_MS`, so that a refined time of the last progress withdraws no prompt. */
 const MAX_RESUMED_PROGRESS_AGE_MS = 4 * MINUTE_MS;
@@ -89,7 +92,7 @@ function calculatePlannedDueAt(remainingDistanceM: number, now: number): number 
   return Math.round(now + durationMin * MINUTE_MS);
 }
 
-/** Gives the check to a walk that has just started, in place of any earlier one. */
+/** Attaches the check to a walk that has just started, replacing any earlier walk. */
 export function attachWalk(
   monitor: WalkMonitor,
   trip: Pick<MonitoredWalk, 'startedAt' | 'destination' | 'remainingDistanceM'>,
@@ -145,7 +148,7 @@ function updateDeadline(
   return decideMove(monitor, { promptDueAt }, now);
 }
 
-/** `fix` must not be weak. `hasStayed` means that the walker has settled at the destination. */
+/** `fix` must not be weak. `hasStayed` means that the walker has stayed at the destination. */
 export function observeFix(
   monitor: WalkMonitor,
   fix: LocationFix,

@@ -1,4 +1,5 @@
-// Tells walking towards a destination from standing still or heading away, in spite of GPS noise.
+// Distinguishes movement towards a destination from no movement or movement away, despite GPS
+// noise.
 import { z } from 'zod';
 
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
@@ -25,16 +26,18 @@ export type WalkProgress = z.infer<typeof walkProgressSchema>;
 /** A sample is the median of this many fixes, so that two outliers in a row change nothing. */
 const FIXES_PER_SAMPLE = 5;
 const MAX_SAMPLE_COUNT = 60;
-/** More than one, because noise can set a moving walker back for half a minute. */
+/** More than one, because noise can hide a walker's progress for 30 s. */
 const RECENT_SAMPLE_COUNT = 4;
 const MAX_PENDING_FIX_AGE_MS = MINUTE_MS;
 
 // A phone reports the radius that holds 68% of its fixes. These gains are multiples of the combined
 // radius of two samples.
-/** Six standard deviations, because a stop of 10 minutes offers noise thousands of pairs. */
+/** Six standard deviations, because a 10-minute stop gives thousands of noisy sample pairs. */
 const HIGH_CONFIDENCE_GAIN = { accuracyRatio: 4, minM: 40 };
 const LOW_CONFIDENCE_GAIN = { accuracyRatio: 1.5, minM: 15 };
-/** Below this, two samples may be of one spot, even when one of them is the noisiest of a stop. */
+/**
+ * Below this, two samples may be of one position, even when one of them is the noisiest of a stop.
+ */
 const DISTINCT_GAIN = { accuracyRatio: 2.5, minM: 25 };
 const FAST_PACE_M_PER_S = 2;
 
@@ -56,7 +59,8 @@ export function getRemainingDistanceM({ distanceM, route }: WalkSample): number 
 
 /** Returns how much nearer `to` is than `from`, along the route or directly. */
 function calculateGainM(from: WalkSample, to: WalkSample): number {
-  // The route's remainder can jump, as at a reroute, so the position must bear it out.
+  // The remaining route distance can jump, as at a reroute, so the displacement must confirm the
+  // gain.
   const routeGainM =
     from.route && to.route
       ? Math.min(
@@ -76,7 +80,7 @@ function exceedsGainThreshold(
   return calculateGainM(from, to) >= Math.max(threshold.minM, threshold.accuracyRatio * accuracyM);
 }
 
-/** Returns whether the walker seems to have set off, although that is not yet certain. */
+/** Returns whether the samples show progress at the low-confidence threshold. */
 export function isLikelyAdvancing({ samples }: WalkProgress): boolean {
   return samples.slice(-RECENT_SAMPLE_COUNT).some((recent) => {
     const gainCount = samples.filter((earlier) =>
@@ -99,7 +103,8 @@ function addSample({ progressAt, samples }: WalkProgress, sample: WalkSample): W
   const laterSamples = [...samples.slice(index + 1), sample].slice(-MAX_SAMPLE_COUNT);
   const next = { progressAt, pendingFixes: [], samples: laterSamples };
   if (index < 0) return next;
-  // A gain can become certain long after it was made, so it dates from the first sample at this spot.
+  // A gain can reach high confidence long after it occurred, so its time is that of the first
+  // sample at this position.
   const first =
     laterSamples.find((earlier) => !exceedsGainThreshold(earlier, sample, DISTINCT_GAIN)) ?? sample;
   if (first.recordedAt <= progressAt) return next;

@@ -57,7 +57,7 @@ export function calculateFeatureBounds(boundary: Polygon): Bounds {
   );
 }
 
-/** Returns the exact test of whether a feature may stand at a position. */
+/** Returns the exact test of whether a feature is allowed at a position. */
 export function createPositionCheck(boundary: Polygon): (position: Coordinates) => boolean {
   const bounds = calculateFeatureBounds(boundary);
   return (position) =>

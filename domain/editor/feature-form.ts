@@ -30,8 +30,8 @@ export function parsePositionText(text: string): Coordinates | null {
 }
 
 /**
- * Returns why a feature cannot stand at `position`, or null when it can. A `saved` feature can stay
- * where it is, even when a new boundary has left it far away.
+ * Returns why `position` is invalid for a feature, or null. A `saved` feature may keep its
+ * position, even when that is too far from a new boundary.
  */
 export function validatePosition(
   position: Coordinates,

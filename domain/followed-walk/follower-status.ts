@@ -6,7 +6,7 @@ import { isFollowingWalk } from './walk-transitions';
 export interface FollowerSelection {
   /** The newest command of the current walk, or of the one that has just ended. */
   command: WalkCommand | null;
-  /** The contacts whom the walker has picked for the current walk. */
+  /** The contacts whom the walker has selected for the current walk. */
   followerLinkIds: readonly string[];
   /** The followers in the server's latest response. */
   confirmedLinkIds: readonly string[];

@@ -20,8 +20,8 @@ export function endFollowedWalk(
 }
 
 /**
- * Returns `previous` for a repeated or overtaken command, and once the walker has ended the walk. An
- * expired walk still takes commands, because its phone may only have been offline.
+ * Returns `previous` for a repeated or superseded command, and once the walker has ended the walk.
+ * An expired walk still takes commands, because its phone may only have been offline.
  */
 export function applyWalkCommand(
   previous: FollowedWalk | null,
@@ -73,7 +73,9 @@ export interface FollowerChange {
   email: 'first' | 'follow_up' | null;
 }
 
-/** `isChosen` is whether the walker has picked `link`. Returns null when nothing changes for it. */
+/**
+ * `isChosen` is whether the walker has selected `link`. Returns null when nothing changes for it.
+ */
 export function calculateFollowerChange(
   link: ContactLink,
   walk: FollowedWalk,

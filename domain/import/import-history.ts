@@ -12,7 +12,7 @@ export interface ImportHistory {
   imports: readonly FeatureImport[];
 }
 
-/** A stored feature, with what the imports know about it. */
+/** A stored feature with its import metadata. */
 export interface TrackedFeature {
   stored: SafetyFeature;
   /** Null when no imported file lists the feature. */

@@ -35,7 +35,7 @@ export interface ParsedRow {
 export interface RejectedRow {
   label: string;
   reason: string;
-  /** What could be read of the row, so that its feature does not count as gone. */
+  /** What could be read of the row, so that its feature does not count as missing from the file. */
   identity?: { name?: string; assetId?: string | null; position?: Coordinates };
 }
 

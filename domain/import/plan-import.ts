@@ -142,7 +142,7 @@ export function* planImport(
 
   const matchedFeatures = new Set(matches.values());
   const mayBeRejected = createRejectionCheck(rejectedRows);
-  // A file in which no row is readable says nothing about what has left it.
+  // A file with no readable row cannot show which features were removed from it.
   yield* iterateInSteps(rows.length > 0 ? features.filter(isOwn) : [], (feature) => {
     if (!matchedFeatures.has(feature) && !mayBeRejected(feature))
       addOutcome(planMissingFeature(feature));

@@ -5,7 +5,7 @@ const CLOCK_TOLERANCE_MS = 30 * SECOND_MS;
 
 /**
  * Dates a fix from a phone whose clock is ahead at `receivedAt`, when the server stored it.
- * Otherwise it would stay "live" after that phone had gone silent.
+ * Otherwise it would stay "live" after that phone had stopped publishing.
  */
 export function limitFixTime<Fix extends LocationFix>(fix: Fix, receivedAt = Infinity): Fix {
   const isAhead = fix.recordedAt > receivedAt + CLOCK_TOLERANCE_MS;

@@ -15,8 +15,8 @@ export interface TakeoverState {
 }
 
 /**
- * The walker has the phone that is publishing, or that started the check or the SOS. A tablet at home
- * must not take over just because it is opened, or because its SOS button is pressed during a check.
+ * The publishing phone, or the one that started the check or the SOS, has priority. Another device
+ * must not take over when it is opened, or when its SOS button is pressed during a check.
  */
 export function canTakeOverLocation(
   reason: TakeoverReason,

@@ -5,7 +5,7 @@ export interface SharingInputs {
   isSosInProgress: boolean;
   isCheckInProgress: boolean;
   isFollowingRoute: boolean;
-  /** Followers are waiting to hear of the end, which only a fix retries on a locked phone. */
+  /** The walk's end is unacknowledged, and on a locked phone only a fix triggers its retry. */
   isWalkEndUnsent: boolean;
   /** A contact may watch the walker. */
   hasWatchers: boolean;

@@ -20,7 +20,7 @@ export function selectCurrentSos({ sos }: ContactLink, now: number): SosSummary 
 
 /**
  * Returns whether `sos` still describes the walker. "Alex is safe" was true when the SOS ended, and
- * says nothing about a position recorded since.
+ * does not apply to a position recorded since.
  */
 export function isSosCurrent({ resolvedAt }: SosSummary, location: LocationFix | null): boolean {
   return resolvedAt === null || location === null || location.recordedAt <= resolvedAt;

@@ -21,7 +21,7 @@ export interface Guidance {
 export const STEP_EXIT_DISTANCE_M = 5;
 const IMMINENT_DISTANCE_M = 25;
 
-// The heading spans a stretch of the line, so that a kerb or a crossing does not swing the camera.
+// The heading spans a stretch of the line, so that a kerb or a crossing does not rotate the camera.
 const HEADING_BEHIND_M = 10;
 const HEADING_AHEAD_M = 25;
 

@@ -40,7 +40,7 @@ const MIN_TOLERANCE_M = 30;
 const LINE_END_DISTANCE_M = 15;
 /** A walker this near the destination is at it, wherever the line is. */
 export const ARRIVAL_RADIUS_M = 20;
-/** A line that ends this near its destination ends at its door. Any other stops short of it. */
+/** A line that ends within this distance reaches its destination. A larger gap is a shortfall. */
 const MAX_ARRIVAL_SHORTFALL_M = 50;
 const OFF_LINE_ARRIVAL_DELAY_MS = 3 * SECOND_MS;
 /** Longer than it takes to walk through the arrival radius on a part of the line that passes it. */
@@ -145,7 +145,7 @@ export function moveToOffset(course: Course, offsetM: number, now: number): Rout
   return { ...progress, status: hasShortfall({ shortfallM }) ? 'past_end' : 'arrived' };
 }
 
-/** The walker finds their own way from the line's end, so any way towards the destination will do. */
+/** No route exists past the line's end, so any movement towards the destination is accepted. */
 function isPastEnd(course: Course, progress: RouteProgress, fix: LocationFix): boolean {
   const shortfallM = calculateShortfallM(course);
   const marginM = progress.status === 'past_end' ? getToleranceM(fix) : 0;
@@ -173,7 +173,7 @@ function isNearDestination(course: Course, fix: LocationFix, isOnLine: boolean):
     const hasLeftStart = calculateDistanceM(fix, course.line[0] ?? fix) > ARRIVAL_RADIUS_M;
     return hasLeftStart && distanceM <= ARRIVAL_RADIUS_M;
   }
-  // A walker who is nearer the destination than its door is has gone in by another.
+  // A fix nearer to the destination than the line's end is counts as arrival by another entrance.
   const shortfallM = calculateShortfallM(course);
   const doorDistanceM = hasShortfall({ shortfallM }) ? 0 : shortfallM;
   return distanceM <= Math.max(ARRIVAL_RADIUS_M, doorDistanceM);

@@ -3,7 +3,7 @@ import { type Hazard, listNearHazards } from './hazards';
 import type { SafeSpaceClosure } from './safe-space-closure';
 import type { ActiveWalk, Diversion } from './walk';
 
-/** Something to tell a walker who is not looking at the screen. */
+/** An event that is announced by speech or haptics. */
 export type WalkCue =
   | { kind: 'turn'; guidance: Guidance }
   | { kind: 'hazard'; hazard: Hazard; offsetM: number }
@@ -19,7 +19,7 @@ function listProgressCues({ route, progress: { status, offsetM } }: ActiveWalk):
   return [turn, ...hazards.map((hazard): WalkCue => ({ kind: 'hazard', hazard, offsetM }))];
 }
 
-/** Returns every cue that holds for `walk` now. */
+/** Returns every cue that applies to `walk` now. */
 export function listCues(walk: ActiveWalk): WalkCue[] {
   const { diversion } = walk;
   const cues = listProgressCues(walk);
@@ -36,7 +36,7 @@ function getCueKey(cue: WalkCue): string {
   return cue.kind;
 }
 
-/** Returns the cues that hold for `walk`, and did not for `previous` on the same route. */
+/** Returns the cues that apply to `walk`, and did not apply to `previous` on the same route. */
 export function listNewCues(previous: ActiveWalk, walk: ActiveWalk): WalkCue[] {
   const previousKeys = listCues(previous).map(getCueKey);
   return listCues(walk).filter((cue) => !previousKeys.includes(getCueKey(cue)));

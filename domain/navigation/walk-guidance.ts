@@ -25,7 +25,7 @@ export function getWalkGuidance(walk: ActiveWalk, position: Coordinates | null):
   return { ...guidance, remainingDistanceM, remainingDurationS };
 }
 
-/** Returns whether the walker may already be where they meant to go, such as at another door. */
+/** Returns whether the walker may already be at the destination, such as at another entrance. */
 export function isNearEnd(walk: ActiveWalk, position: Coordinates | null): boolean {
   const { destination, route, progress } = walk;
   return (

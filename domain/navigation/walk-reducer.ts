@@ -39,7 +39,7 @@ const DIVERSION_NOTICE_M = 100;
 const SAVE_INTERVAL_M = 25;
 /** A stored walk with no progress for this long was abandoned, and is not resumed. */
 const RESUME_TIMEOUT_MS = 2 * HOUR_MS;
-/** A walker this far from where they arrived has moved on. */
+/** A position this far from the arrival position dismisses the arrival. */
 const DEPARTURE_DISTANCE_M = 100;
 
 function buildPlanEffects(planId: string | null, update: PlanUpdate): WalkEffect[] {

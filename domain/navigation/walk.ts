@@ -47,7 +47,7 @@ export interface ActiveWalk extends Walk {
   savedOffsetM: number;
   isRerouting: boolean;
   nextRerouteAt: number;
-  /** Why the safe space that the walk leads to will not let the walker in. */
+  /** Why the destination safe space will be unavailable on arrival. */
   closure: SafeSpaceClosure | null;
   diversion: Diversion | null;
 }

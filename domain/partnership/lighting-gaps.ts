@@ -22,7 +22,7 @@ interface Stretch {
 
 const MAX_GAP_COUNT = 20;
 const MIN_GAP_LENGTH_M = 30;
-/** A stretch ends where fewer than this share of its busiest piece's walks continue. */
+/** A stretch ends where fewer than this fraction of its busiest piece's walks continue. */
 const MIN_CONTINUING_RATIO = 0.5;
 
 /** Joins `pieces`, which are sorted busiest first, into stretches that keep to one street. */

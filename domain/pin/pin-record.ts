@@ -21,7 +21,7 @@ export const pinRecordSchema = z.object({
    * duress PIN, and an empty list shows the PIN as off. The real PIN stays valid.
    */
   decoyHashes: z.array(z.string()).nullable(),
-  /** Wrong guesses since the last accepted PIN. */
+  /** Incorrect attempts since the last accepted PIN. */
   failureCount: z.number().int(),
   /** A flag and no time, because the phone's clock can be changed. A relaunch restarts the lockout. */
   isLockedOut: z.boolean(),
@@ -33,7 +33,7 @@ export function identifyPin(record: PinRecord, hash: string): PinKind | null {
   return (record.decoyHashes ?? [record.duressHash]).includes(hash) ? 'duress' : null;
 }
 
-/** `kind` is null for a wrong guess. */
+/** `kind` is null for an incorrect PIN. */
 export function applyGuess(record: PinRecord, kind: PinKind | null): PinRecord {
   if (kind === null) {
     const failureCount = record.failureCount + 1;

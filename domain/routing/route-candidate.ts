@@ -11,7 +11,7 @@ import type { SafetyNetwork } from './safety-network';
 import { calculateCoverage } from './scoring';
 
 export const WALKING_SPEED_M_PER_S = 1.35;
-/** A street with less of the route than this is too slight to name it after. */
+/** A street that covers less than this fraction of the route is not used as its name. */
 const MIN_MAIN_STREET_RATIO = 0.05;
 
 /** Adds a long way to or from the line, as a safe space's distance does. */

@@ -25,7 +25,7 @@ interface Bend {
   turnDeg: number;
 }
 
-/** A smaller deviation from a straight line is a kink at a kerb. */
+/** A smaller deviation from a straight line is ignored as kerb geometry. */
 const TOLERANCE_M = 2.5;
 /** Bends within this distance are walked as one movement. */
 const MAX_CORNER_LENGTH_M = 10;
@@ -98,7 +98,7 @@ export function listCorners(line: readonly Coordinates[], offsetsM: number[]): C
       calculateBearingDeg(locatePoint(corner.offsetM - OUTLINE_WINDOW_M), point),
       calculateBearingDeg(point, locatePoint(corner.offsetM + OUTLINE_WINDOW_M)),
     );
-    // A tight hook or a sidestep of a few metres is described by where it leads.
+    // A tight U-turn or a lateral offset of a few metres is classified by its net direction.
     const disagreesWithOutline = outlineDeg * Math.sign(corner.turnDeg) < MIN_OUTLINE_TURN_DEG;
     return disagreesWithOutline ? { ...corner, turnDeg: outlineDeg } : corner;
   });

@@ -46,14 +46,17 @@ const MAX_ROUTE_COUNT = 3;
 /** Bounds the work spent on a pair that has few real alternatives. */
 const MAX_CANDIDATE_COUNT = 200;
 const CANDIDATES_PER_STEP = 5;
-/** The share of a route that must be away from each other one. A safer route needs less. */
+/**
+ * The fraction of a route that must be distinct from each other route. It is lower for a safer
+ * route.
+ */
 const MIN_SECOND_ROUTE_DISTINCT_RATIO = 0.1;
 const MIN_THIRD_ROUTE_DISTINCT_RATIO = 0.2;
-/** Routes split and merge gradually, so the share on other edges must be higher than that. */
+/** Routes split and merge gradually, so the fraction on unshared edges must be higher than that. */
 const UNSHARED_EDGE_MARGIN = 1.4;
-/** A smaller difference in isolated metres does not tell two routes apart. */
+/** A smaller difference in isolated metres does not distinguish two routes. */
 const MIN_ISOLATION_DIFFERENCE_M = 20;
-/** A walker cuts a longer hairpin, unless the shortest route shows that it cannot be avoided. */
+/** A longer hairpin is rejected, unless the shortest route shows that it is unavoidable. */
 const MAX_HAIRPIN_M = 30;
 
 function addShape(traced: TracedPath): TracedRoute {
@@ -121,7 +124,7 @@ function isLessIsolated(isolatedM: number, other: ScoredRoute): boolean {
   return isolatedM <= other.isolatedM - MIN_ISOLATION_DIFFERENCE_M;
 }
 
-/** Returns the score that `route` earns from the features that can see it. */
+/** Returns the score of `route` from the features that have a line of sight to it. */
 function calculateVisibleScore({ traced: { legs }, samples }: ScoredRoute): number {
   let legIndex = 0;
   const visibleSamples = samples.map((sample, index) => {
@@ -133,8 +136,8 @@ function calculateVisibleScore({ traced: { legs }, samples }: ScoredRoute): numb
 }
 
 /**
- * Leaves out the routes that the score would rank above the route of greatest utility. The shortest
- * stays, unless it owes that rank to features that cannot see it.
+ * Omits the routes whose score would rank them above the route of greatest utility. The shortest is
+ * retained, unless its rank depends on features with no line of sight to it.
  */
 function omitOverratedRoutes(routes: readonly ScoredRoute[], shortest: ScoredRoute): ScoredRoute[] {
   const best = routes.reduce((first, second) => (second.utility > first.utility ? second : first));
@@ -162,7 +165,7 @@ export function* selectRoutesInSteps(
 
   function getMinDistinctRatio(path: StreetPath): number {
     if (selected.some((route) => route !== shortest)) return MIN_THIRD_ROUTE_DISTINCT_RATIO;
-    // The way round an underpass is worth offering, however little else differs.
+    // A route that avoids an underpass is offered even when it is otherwise not distinct.
     const isolatedM = sumOverLegs(listPathLegs(graph, path), network.getEdgeIsolation);
     return isLessIsolated(isolatedM, shortest) ? 0 : MIN_SECOND_ROUTE_DISTINCT_RATIO;
   }

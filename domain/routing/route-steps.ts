@@ -82,7 +82,7 @@ function isFork(topology: Topology, { previousArc, arc }: Joint, turnDeg: number
   });
 }
 
-/** Returns whether the walker could go wrong at `corner`, as opposed to following a bend. */
+/** Returns whether `corner` is a decision point, as opposed to a bend in a single way. */
 function isDecision(topology: Topology, joints: readonly Joint[], corner: Corner): boolean {
   const angleDeg = Math.abs(corner.turnDeg);
   if (angleDeg < SLIGHT_TURN_DEG) return false;
@@ -119,7 +119,7 @@ function isSameWay(first: Way, second: Way): boolean {
   return first.streetName === second.streetName && first.wayKind === second.wayKind;
 }
 
-/** Returns whether `step` tells the walker nothing beyond `previous`. */
+/** Returns whether `step` is redundant after `previous`. */
 function isRedundant(step: RouteStep, previous: RouteStep): boolean {
   if (step.maneuver === 'straight') {
     if (step.wayKind === 'steps') return previous.wayKind === 'steps';

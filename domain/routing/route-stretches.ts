@@ -21,7 +21,7 @@ function getStretchKind({ isInside, types }: RouteSample): RouteStretch['kind'] 
   return types.includes('light') || types.includes('cctv') ? 'covered' : 'gap';
 }
 
-/** Each sample stands for the part of the route that is nearer to it than to any other sample. */
+/** Each sample represents the part of the route that is nearer to it than to any other sample. */
 export function listStretches(samples: readonly RouteSample[], distanceM: number): RouteStretch[] {
   const stretches: RouteStretch[] = [];
   samples.forEach((sample, index) => {

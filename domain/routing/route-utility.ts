@@ -1,7 +1,7 @@
-/** What a route offers and what it costs. */
+/** The inputs of a route's quality and utility. */
 interface RouteMeasures {
   lengthM: number;
-  /** The sum of `points × metres`, over the features that can see the route. */
+  /** The sum of `points × metres`, over the features with a line of sight to the route. */
   pointMetres: number;
   isolatedM: number;
   turnCount: number;
@@ -16,8 +16,8 @@ const SATURATION_EXPONENT = 1.5;
 const ISOLATED_METRES_PER_UTILITY = 750;
 
 /**
- * Returns the mean points, discounted for length, turns and isolation. A mean rises with every detour
- * through covered streets, so a route must gain enough to pay for those.
+ * Returns the mean points, discounted for length, turns and isolation. A mean rises with every
+ * detour through covered streets, so the gain must exceed those penalties.
  */
 function calculateQuality(measures: RouteMeasures, shortestM: number): number {
   const { lengthM, pointMetres, isolatedM, turnCount } = measures;

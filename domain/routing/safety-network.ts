@@ -14,9 +14,9 @@ import {
 export interface SafetyNetwork {
   graph: StreetGraph;
   area: ScoringArea;
-  /** Returns the mean points, from 0 to 10, of the features that can see an edge. */
+  /** Returns the mean points, from 0 to 10, of the features with a line of sight to an edge. */
   getEdgePoints(edgeIndex: number): number;
-  /** Returns the share of an edge that is out of other people's sight. A tunnel counts twice. */
+  /** Returns the isolated fraction of an edge. A tunnel has twice the weight. */
   getEdgeIsolation(edgeIndex: number): number;
   /** Returns the search's cost for a metre of an edge, which falls as its points rise. */
   getEdgeWeight(edgeIndex: number): number;
@@ -31,8 +31,8 @@ const TUNNEL_ISOLATION = 2;
 const UNSCORED = -1;
 
 /**
- * Features score through walls, hedges and the ground. Only a camera, and a light with it, is taken to
- * see an isolated way in the open air, which is not isolated where it has both.
+ * Scoring ignores line of sight. Here an isolated open-air way counts only a camera, and a light
+ * together with a camera. With both, it is not isolated.
  */
 export function assessSample({ isTunnel, isolation }: Edge, { points, types }: RouteSample) {
   if (!isTunnel && !isolation) return { points, isIsolated: false };
@@ -57,7 +57,9 @@ function measureEdge(area: ScoringArea, edge: Edge) {
   return { points: totalPoints / sampleCount, isolation: isolatedCount / sampleCount };
 }
 
-/** Edges are scored on first use, so a route after an edit pays only for the streets near it. */
+/**
+ * Edges are scored on first use, so a request after an edit scores only the edges that it visits.
+ */
 export function createSafetyNetwork(
   graph: StreetGraph,
   features: readonly ScoringFeature[],

@@ -7,7 +7,7 @@ import { getFeatureStatus, isOpenStatus } from '../hours/opening-hours';
 import { FEATURE_TYPES, type FeatureType, type MapFeature, type Polygon } from '../schemas/feature';
 import type { RouteCandidate, RouteStretch } from '../schemas/route';
 
-/** A sample earns a type's points when a feature of that type is within its radius. */
+/** A sample receives a type's points when a feature of that type is within its radius. */
 export const FEATURE_RADIUS_M: Record<FeatureType, number> = {
   cctv: 30,
   light: 25,
@@ -31,7 +31,7 @@ type Coverage = NonNullable<RouteCandidate['coverage']>;
 
 export type ScoringFeature = Pick<MapFeature, 'type' | 'lat' | 'lon'>;
 
-/** The features of one type, and the points that a sample in range of one earns. */
+/** The features of one type, and the points that a sample in range of one receives. */
 interface FeatureLayer {
   type: FeatureType;
   points: number;
@@ -153,7 +153,7 @@ export function calculateCoverage(
 /** What one type of feature adds to a score out of 100. */
 export interface ScorePart {
   type: FeatureType;
-  /** The share of the route that has a feature of this type in range. */
+  /** The fraction of the route that has a feature of this type in range. */
   ratio: number;
   points: number;
   maxPoints: number;

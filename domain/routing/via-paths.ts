@@ -31,11 +31,14 @@ interface ViaArc {
 const TURN_COST = 6;
 /** Several changes of direction at the junctions of one crossing make a single turn. */
 const TURNS_PER_JUNCTION_TURN = 0.6;
-/** Streets are not straight. Assuming so keeps the forward tree out of areas too far to use. */
+/**
+ * Assumes a typical detour over the straight line, which prunes unusable areas from the forward
+ * tree.
+ */
 const TYPICAL_DETOUR_RATIO = 1.15;
 /**
  * A plateau is a stretch that both trees share. A path with a long one is the best way through its
- * area, while a path without one is another path plus a pointless detour.
+ * area, while a path without one is another path plus a redundant detour.
  */
 const MIN_PLATEAU_RATIO = 0.01;
 /** An edge with no junction on it is in neither tree, so part of its length counts as plateau. */

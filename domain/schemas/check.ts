@@ -18,7 +18,7 @@ export const deadlineMoveSchema = z.object({
   sequence: timestampSchema,
   /** The expected arrival plus a margin. */
   plannedDueAt: timestampSchema,
-  /** The earlier deadline that holds while "Still OK?" is unanswered. */
+  /** The earlier deadline that holds while "Still OK?" awaits a response. */
   promptDueAt: timestampSchema.nullable(),
   note: noteSchema.nullable(),
 });
@@ -64,7 +64,7 @@ export const checkCallables = {
     }),
     response: checkResponseSchema,
   },
-  // After `dueAt`, each of these four answers with the expired check and its `sosId`.
+  // After `dueAt`, each of these four responds with the expired check and its `sosId`.
   confirmCheck: { request: checkRequestSchema, response: checkResponseSchema },
   cancelCheck: { request: checkRequestSchema, response: checkResponseSchema },
   extendCheck: {

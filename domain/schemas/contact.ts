@@ -26,7 +26,7 @@ const sosSummarySchema = z.object({
   /** The time of the latest alert. It advances when a new trigger alerts everyone again. */
   alertedAt: timestampSchema,
   resolvedAt: timestampSchema.nullable(),
-  /** When this contact answered "I'm on my way". */
+  /** When this contact responded with "I'm on my way". */
   acknowledgedAt: timestampSchema.nullable(),
   /** The event's position while it is active, for when the call arrived and no ping does. */
   fix: locationFixSchema.nullable().default(null),

@@ -79,7 +79,7 @@ const lightingGapSchema = z.object({
   streetName: z.string().nullable(),
   isNamed: z.boolean(),
   lengthM: z.number(),
-  /** From 0 to 1: the share of the walks that use the stretch, averaged over its length. */
+  /** From 0 to 1: the fraction of the walks that use the stretch, averaged over its length. */
   walkShare: z.number(),
   /** Precision 6. */
   polyline: z.string(),

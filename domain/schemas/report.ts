@@ -31,7 +31,7 @@ export type ReportRequest = z.infer<typeof reportRequestSchema>;
 export const walkerReportSchema = reportRequestSchema.extend({
   reportedAt: timestampSchema,
   expiresAt: timestampSchema,
-  /** False once an editor has dealt with it. */
+  /** False once an editor has closed it. */
   isOpen: z.boolean(),
 });
 export type WalkerReport = z.infer<typeof walkerReportSchema>;

@@ -60,7 +60,7 @@ export const routeCandidateSchema = z.object({
     })
     .nullable(),
   steps: z.array(routeStepSchema),
-  /** The street that best tells this route from the other candidates. */
+  /** The street that best distinguishes this route from the other candidates. */
   mainStreet: z.string().nullable().default(null),
   turnCount: z.number().default(0),
   /** The straight-line distance from the origin to the start of the line. */

@@ -41,7 +41,7 @@ export const sosEventSchema = z.object({
   duressAt: timestampSchema.nullable().default(null),
   /** The walker's phones show the event as resolved, although it is active. */
   isConcealed: z.boolean().default(false),
-  /** The contacts picked for a practice. Null for a real SOS. */
+  /** The contacts selected for a practice. Null for a real SOS. */
   practiceContactLinkIds: z.array(idSchema).nullable(),
 });
 export type SosEvent = z.infer<typeof sosEventSchema>;
@@ -61,7 +61,9 @@ export const alertDeliverySchema = z.object({
   failureCount: z.number().int(),
   /** Null once nothing more will be attempted. */
   nextAttemptAt: timestampSchema.nullable(),
-  /** When the contact first saw an alert of this SOS. Unlike `viewed`, it outlasts a new round. */
+  /**
+   * When the contact first saw an alert of this SOS. Unlike `viewed`, it persists across rounds.
+   */
   seenAt: timestampSchema.nullable().default(null),
   acknowledgedAt: timestampSchema.nullable(),
   /** A daily limit delayed the first attempt of this round, until `nextAttemptAt`. */

@@ -34,7 +34,7 @@ export interface ContactProgress {
   nextEmailAt?: number;
 }
 
-/** Returns everyone for a real SOS, and the picked contacts for a practice. */
+/** Returns everyone for a real SOS, and the selected contacts for a practice. */
 export function selectRecipients(
   { practiceContactLinkIds }: Pick<TrackedSos, 'practiceContactLinkIds'>,
   contacts: readonly ContactLink[],
@@ -90,7 +90,7 @@ function getContactProgress(
     : { contact, status };
 }
 
-/** Returns how far the latest alert has got to each recipient. */
+/** Returns the delivery status of the latest alert for each recipient. */
 export function getAlertProgress(
   phase: SosPhase,
   recipients: ContactLink[],
@@ -105,7 +105,7 @@ export function getAlertProgress(
   });
 }
 
-/** For a phone that cannot learn the outcome of the attempts that were under way. */
+/** For a phone that cannot learn the outcome of the attempts that were in flight. */
 export function markAttemptsUnconfirmed(progress: ContactProgress[]): ContactProgress[] {
   return progress.map(({ contact, status }) => ({
     contact,
@@ -114,7 +114,7 @@ export function markAttemptsUnconfirmed(progress: ContactProgress[]): ContactPro
   }));
 }
 
-/** Returns how far the "resolved" message has got, for the contacts who are due one. */
+/** Returns the delivery status of the "resolved" message for each of its recipients. */
 export function getResolutionProgress(
   recipients: ContactLink[],
   deliveries: AlertDelivery[],

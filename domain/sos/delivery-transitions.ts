@@ -46,7 +46,8 @@ export function renewDelivery(previous: DeliveryRecord, next: DeliveryRecord): D
   }
   const state = previous.state === 'failed' ? 'failed' : 'queued';
   const { alertRound, updatedAt } = next;
-  // A new trigger must not wait out the interval that follows a 5xx reply, or yesterday's spacing.
+  // A new trigger bypasses the retry interval that follows a 5xx reply, and the previous day's
+  // spacing.
   const latestAttemptAt = Math.max(next.nextAttemptAt ?? 0, updatedAt + FAILED_RETRY_INTERVAL_MS);
   const nextAttemptAt = Math.min(previous.nextAttemptAt, latestAttemptAt);
   return { ...previous, state, alertRound, reminderCount: 0, nextAttemptAt, updatedAt };
@@ -99,7 +100,9 @@ function applyFailure(delivery: DeliveryRecord, failure: SendFailure, now: numbe
   return createFailedDelivery(hasExhaustedRetries ? null : FAILED_RETRY_INTERVAL_MS);
 }
 
-/** `channel` is the one used: e-mail in place of push when the contact's handle has gone. */
+/**
+ * `channel` is the one used: e-mail in place of push when the contact's handle has been removed.
+ */
 export function applyOutcome(
   delivery: DeliveryRecord,
   channel: Channel,

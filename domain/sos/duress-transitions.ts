@@ -9,7 +9,7 @@ import {
   type TrackedSos,
 } from './tracked-sos';
 
-/** The report also takes the place of an unacknowledged resolve, which must no longer succeed. */
+/** The report also replaces an unacknowledged resolve, which must no longer succeed. */
 export function requestDuressEnd(
   sos: TrackedSos | null,
   duressId: string,

@@ -6,7 +6,9 @@ const LIVE_LOCATION_MAX_AGE_MS = 30 * SECOND_MS;
 export type LocationStatus =
   { state: 'unavailable' } | { state: 'connecting' } | { state: 'live' | 'stale'; ageMs: number };
 
-/** Says whether the walker's position is reaching the server. `confirmedFixAt` is server time. */
+/**
+ * Returns whether the walker's position is reaching the server. `confirmedFixAt` is server time.
+ */
 export function getLocationStatus(
   hasFix: boolean,
   confirmedFixAt: number | null,

@@ -33,7 +33,10 @@ import {
   trackRevealedSos,
 } from './tracked-sos';
 
-/** Applies `event`, then whatever the time and the context call for, and lists the effects. */
+/**
+ * Applies `event`, then the transitions that the time and the context require, and lists the
+ * effects.
+ */
 export function reduceSos(
   previous: PhoneSosState,
   event: PhoneSosEvent,
@@ -152,7 +155,8 @@ function restore(
   { sos, report }: Extract<PhoneSosEvent, { type: 'restored' }>,
   context: SosContext,
 ): PhoneSosState {
-  // A press made while storage was being read wins. The server joins it to the stored SOS.
+  // A press made while storage was being read takes precedence. The server joins it to the stored
+  // SOS.
   if (state.sos || !sos) return applySnapshot({ ...state, isRestored: true }, context);
   const deliveries = report?.deliveries ?? [];
   const restored = { ...state, isRestored: true, sos, deliveries, areDeliveriesCached: true };
@@ -184,7 +188,7 @@ function listStorageEffects(previous: PhoneSosState, state: PhoneSosState): SosE
   return effects;
 }
 
-/** True when `previous` has an unconfirmed press or end that `next` takes back. */
+/** True when `previous` has an unconfirmed press or end that `next` revokes. */
 function isRevoked(previous: TrackedSos | null, next: TrackedSos | null): boolean {
   if (!previous || !next || (previous.intent === 'alert' && !previous.unconfirmedPress)) {
     return false;
@@ -207,7 +211,7 @@ function listCommandEffects(
     effects.push({ type: 'enqueue_command', command: createDuressCommand(null, event.duressId) });
   }
   const command = sos && getDesiredCommand(sos, context.deviceNow);
-  // A press that the walker has ended or replaced may still be on its way, and must alert no one.
+  // A press that the walker has ended or replaced may still be in flight, and must alert no one.
   const pressId = previous?.unconfirmedPress?.id;
   const isWalkerAction = ['pressed', 'end_requested', 'duress_entered'].includes(event.type);
   if (isWalkerAction && pressId && ![sos?.unconfirmedPress?.id, command?.id].includes(pressId)) {

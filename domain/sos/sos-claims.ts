@@ -16,7 +16,9 @@ export type SharingClaim =
   | LocationStatus
   | { state: 'no_contacts' | 'session_expired' | 'other_phone' | 'offline' | 'not_shared' };
 
-/** Says whether contacts are getting the walker's position during an active SOS, or why not. */
+/**
+ * Returns whether contacts are receiving the walker's position during an active SOS, or why not.
+ */
 export function selectSharingClaim(
   { recipients }: Pick<PhoneSosStatus, 'recipients'>,
   inputs: SharingClaimInputs,
@@ -31,10 +33,10 @@ export function selectSharingClaim(
   return hasNoFollower && location.state !== 'unavailable' ? { state: 'not_shared' } : location;
 }
 
-/** `unknown`: no one had seen the alert when the phone last heard from the server. */
+/** `unknown`: no one had seen the alert when the phone last received a server update. */
 export type AlertClaim = { state: 'spaced'; until: number } | { state: 'unseen' | 'unknown' };
 
-/** Says why the walker should reach a contact themselves, or returns null. */
+/** Returns why the walker should reach a contact directly, or null. */
 export function selectAlertClaim(
   { progress, event }: Pick<PhoneSosStatus, 'progress' | 'event'>,
   isOnline: boolean,

@@ -34,7 +34,7 @@ export function createDuressCommand(sos: TrackedSos | null, duressId: string): S
   return { id: duressId, kind: 'duress', ending };
 }
 
-/** Returns the command that brings the server in line with the walker's intent, if one is needed. */
+/** Returns the command that synchronises the server with the walker's intent, if one is needed. */
 export function getDesiredCommand(sos: TrackedSos, deviceNow: number): SosCommand | null {
   const { sosId, lastTriggerId, serverState, unconfirmedPress: press } = sos;
   if (hasEnded(serverState)) return null;

@@ -20,7 +20,7 @@ export interface PhoneSosStatus {
   phase: SosPhase | null;
   /** From the press until the server confirms that a real SOS has ended. False in a practice. */
   isInProgress: boolean;
-  /** The walker is asking for help, whether or not the server knows yet. */
+  /** True while the SOS is requested, whether or not the server has received it. */
   isAlerting: boolean;
   isPractice: boolean;
   /** False when there is no SOS, or the walker has left the screen of one that is ending. */
@@ -36,7 +36,10 @@ export interface PhoneSosStatus {
   event: SosEvent | null;
   /** Null while the contacts are unknown. */
   recipients: ContactLink[] | null;
-  /** How far the alert has got to each recipient or, once resolved, the message that it is over. */
+  /**
+   * The delivery status, for each recipient, of the alert or, once resolved, of the "resolved"
+   * message.
+   */
   progress: ContactProgress[];
 }
 
@@ -61,11 +64,11 @@ function getCause({ rejection }: TrackedSos, event: SosEvent | null): PhoneSosSt
   return event?.trigger === 'check' ? 'missed_check' : null;
 }
 
-/** What is really happening. Of the screens, only the one behind the real PIN may read it. */
+/** The unmasked state. Only the screen behind the real PIN may read it. */
 export interface DuressStatus {
   /** `unsent` while a duress report has not reached the server. */
   duressState: 'unsent' | 'active' | null;
-  /** An SOS is in progress, shown or concealed, so the position must keep flowing. */
+  /** An SOS is in progress, shown or concealed, so location updates must continue. */
   requiresTracking: boolean;
 }
 

@@ -33,7 +33,7 @@ export const trackedSosSchema = z.object({
   knownTriggerIds: z.array(idSchema),
   /** This phone's press, until the server confirms that it is active. */
   unconfirmedPress: devicePressSchema.nullable(),
-  /** The phone time at which `unconfirmedPress` first had a connection to leave on. */
+  /** The phone time at which `unconfirmedPress` could first be sent. */
   firstSentAt: z.number().nullable().default(null),
   /** Why the walker's last action did not take effect. */
   rejection: z.enum(['cancel_too_late', 'newer_trigger', 'press_refused']).nullable(),
@@ -42,7 +42,7 @@ export const trackedSosSchema = z.object({
   hasOpenedComposer: z.boolean(),
   /** The walker left the screen while a cancel or resolve was unacknowledged. */
   isDismissed: z.boolean(),
-  /** The duress report that stands in for the resolve. */
+  /** The duress report that replaces the resolve. */
   duressId: idSchema.nullable().default(null),
   /** The walker is ending this concealed event with the real PIN, so its true state is shown. */
   isRevealed: z.boolean().default(false),
@@ -66,7 +66,7 @@ export function hasEnded(state: SosState | null): boolean {
   return state === 'resolved' || state === 'cancelled';
 }
 
-/** True while the walker is asking for help, whether or not the server knows yet. */
+/** True while the SOS is requested, whether or not the server has received it. */
 export function isAlerting(sos: TrackedSos): boolean {
   return sos.intent === 'alert' && !hasEnded(sos.serverState);
 }

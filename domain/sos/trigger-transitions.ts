@@ -56,7 +56,7 @@ export function applyTrigger(
   );
   const event = requestAlert(laterEvents.reduce(mergeTrigger, firstEvent), now);
   if (!concealedEvent) return createChange(event, laterEvents);
-  // Joining would show the phone an SOS with a history, so the new event takes over the warning.
+  // Joining would show the phone an SOS with a history, so the new event inherits the warning.
   return {
     ...createChange({ ...event, duressAt: concealedEvent.duressAt }, laterEvents),
     replacedEvent: endSos(concealedEvent, now),

@@ -13,7 +13,10 @@ export interface AccessConditions {
   closures?: readonly StreetClosure[];
 }
 
-/** A cut-off part with less way than this is an enclosure, such as a locked park, not a district. */
+/**
+ * A disconnected component shorter than this is an enclosure, such as a locked park, not a
+ * district.
+ */
 const MIN_DISTRICT_LENGTH_M = 10_000;
 const MAX_CACHED_GRAPH_COUNT = 4;
 

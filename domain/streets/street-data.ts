@@ -6,7 +6,7 @@ import { routeStepSchema } from '../schemas/route';
 export const wayKindSchema = routeStepSchema.shape.wayKind;
 export type WayKind = z.infer<typeof wayKindSchema>;
 
-/** Why a way above ground is out of other people's sight. A `passage` leads through a building. */
+/** Why a way above ground is isolated. A `passage` leads through a building. */
 const isolationSchema = z.enum(['park', 'passage', 'service_road', 'unlit']);
 export type Isolation = z.infer<typeof isolationSchema>;
 

@@ -25,7 +25,7 @@ function assertRecentSignIn(token: DecodedIdToken): void {
   );
 }
 
-/** Once the profile is gone, the rules and the other callables refuse the account's ID token. */
+/** Once the profile is deleted, the rules and the other callables refuse the account's ID token. */
 function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<void> {
   const reference = getUserReference(firestore, token.uid);
 

@@ -131,7 +131,7 @@ async function attemptIfDue(
       return 'sent';
     },
     async recordOutcome(transaction, leasedDelivery, outcome) {
-      // What was obsolete was a reminder, and a new round has taken its place since.
+      // The obsolete message was a reminder, and a new round has since replaced it.
       if (outcome === 'dropped' && leasedDelivery.alertRound !== delivery.alertRound)
         return leasedDelivery.nextAttemptAt;
       if (channel === 'email')

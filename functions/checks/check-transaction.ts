@@ -55,8 +55,8 @@ export async function expireCheckIfOverdue(
 }
 
 /**
- * Stores and returns what `decideCheck` makes of the user's running check, or of null when `checkId`
- * is unknown. A check that has ended is returned as it is, and an overdue one expires.
+ * Stores and returns the result of `decideCheck` for the user's running check, or for null when
+ * `checkId` is unknown. A check that has ended is returned as it is, and an overdue one expires.
  */
 export async function runCheckTransaction(
   dependencies: FunctionDependencies,

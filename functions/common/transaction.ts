@@ -14,7 +14,10 @@ import {
   type WriteBatch,
 } from 'firebase-admin/firestore';
 
-/** Each conflict means that another transaction committed, so this bounds only a flood of calls. */
+/**
+ * Each conflict means that another transaction committed, so this limits only a burst of concurrent
+ * calls.
+ */
 const MAX_ATTEMPT_COUNT = 30;
 const CONFLICT_CODES: unknown[] = [
   GrpcStatus.FAILED_PRECONDITION,

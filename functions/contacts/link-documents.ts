@@ -70,7 +70,7 @@ export function runLinkTransaction<Result>(
     const watcherIds = updateContactAccess(firestore, transaction, walker, changedLinks, activeSos);
 
     // A phone that is closed or offline when a check, an SOS or sharing ends leaves its last
-    // position behind. The first new watcher must not see it.
+    // position stored. The first new watcher must not see it.
     const wasPositionNeeded =
       links.some((link) => link.canWatch || isFollowingWalk(link)) ||
       runningCheck !== null ||

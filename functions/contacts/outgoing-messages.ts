@@ -87,7 +87,10 @@ function isWalkCurrent({ walk }: ContactLink, { walkId, state }: WalkSummary): b
   return walk?.walkId === walkId && walk.state === state;
 }
 
-/** An arrival stays true when the next walk starts. Any other news is dropped once it is outdated. */
+/**
+ * An arrival stays true when the next walk starts. Any other message is dropped once it is
+ * outdated.
+ */
 function shouldSend(link: ContactLink, { walk }: OutgoingMessage): boolean {
   if (!walk) return link.status === 'invited';
   return link.status === 'accepted' && (walk.state === 'arrived' || isWalkCurrent(link, walk));

@@ -108,7 +108,7 @@ export async function deleteExpiredData({ firestore, clock }: FunctionDependenci
           now,
         ),
     ),
-    // During an SOS the last position stays, because the walker's phone may have died there.
+    // During an SOS the last position stays, because the walker's phone may have lost power there.
     deleteDocuments(
       firestore.collection(COLLECTIONS.liveLocations).where('recordedAt', '<', cutoff),
       (document) =>

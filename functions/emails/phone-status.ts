@@ -9,7 +9,7 @@ import type { FunctionDependencies } from '../dependencies';
 import type { EmailBlock } from './render-email';
 import { formatTownTime } from './wording';
 
-/** Helps a contact to tell a missed check from a phone that has died. */
+/** Helps a contact to distinguish a missed check from an empty battery. */
 export async function buildPhoneStatusBlock(
   dependencies: FunctionDependencies,
   userId: string,

@@ -51,7 +51,7 @@ export async function buildWalkEmail(
   );
   const footer = `You’re getting this because ${name} chose you to follow a walk.`;
 
-  // An arrival, at a safe space for example, must not pass for the end of an SOS.
+  // An arrival, at a safe space for example, must not be mistaken for the end of an SOS.
   if (await readRealSos(dependencies.firestore, walker.id)) {
     const url = await createPageUrl(dependencies, link, { walkId: walk.walkId });
     return renderEmail({

@@ -68,7 +68,10 @@ export function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
-/** It may stand under an alert, so it says that the partnership's contacts are no way to get help. */
+/**
+ * It may follow an alert, so it states that the partnership's contacts are not an emergency
+ * service.
+ */
 export function describePartnership({
   name,
   email,

@@ -57,7 +57,7 @@ async function storeLocationDevice(firestore: Firestore, userId: string, takeove
     if (!user || user.locationDeviceId === takeover.deviceId) return;
     transaction.update(userReference, { locationDeviceId: takeover.deviceId });
     writeUserLock(firestore, transaction, userId);
-    // The previous phone's position must not pass for the walker's.
+    // The previous phone's position must not be mistaken for the walker's.
     if (user.locationDeviceId)
       transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(userId));
   });

@@ -69,7 +69,7 @@ async function sendTest(
   }
 }
 
-/** An expired link can still withdraw, but it can gain nothing. */
+/** An expired link can still withdraw consent, but cannot grant it. */
 export async function applyPageResponse(
   dependencies: FunctionDependencies,
   grant: TokenGrant,

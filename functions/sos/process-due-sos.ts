@@ -6,7 +6,10 @@ import { readLiveFix, readOpenSosEvents, readSos } from '../common/sos-documents
 import type { FunctionDependencies } from '../dependencies';
 import { runSosTransaction } from './sos-change';
 
-/** Activates a pending event whose phone has gone silent, or does an active event's due work. */
+/**
+ * Activates a pending event whose phone has stopped sending requests, or does an active event's due
+ * work.
+ */
 export async function processDueSos(
   dependencies: FunctionDependencies,
   sosId: string,

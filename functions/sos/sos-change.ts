@@ -52,7 +52,8 @@ export async function writeSosChange(
   const { firestore } = dependencies;
   const { previous, event, joinedIds = [], replacedEvent } = change;
   if (event === previous) return;
-  // A practice is refused at its press and counted at its alert, so a cancelled one costs nothing.
+  // A practice is refused at its press and counted at its alert, so a cancelled one does not use
+  // the daily limit.
   if (!previous && isPractice(event) && isSosOpen(event))
     (await readDailyLimit(dependencies, transaction, event.userId, 'practice')).assertAvailable();
   const hasNewPosition = event.state === 'active' && event.lastFixAt !== previous?.lastFixAt;

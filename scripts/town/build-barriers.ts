@@ -9,7 +9,7 @@ import { isTagSet, isTunnel } from './walking-rules';
 
 const RAILWAYS = new Set(['rail', 'light_rail', 'subway', 'narrow_gauge']);
 const WATERWAYS = new Set(['river', 'canal', 'stream']);
-/** A walker simply goes round a fountain or a pond with a shorter shore. */
+/** A fountain or a pond with a shorter shoreline is not a barrier. */
 const MIN_SHORE_LENGTH_M = 100;
 /** A station is mapped among its tracks, which must not cut it off from the streets. */
 const STATION_RADIUS_M = 50;

@@ -4,7 +4,7 @@ import type { Tags } from './extract';
 
 /** A category, a tag key, and the accepted values; without values, any. The first match wins. */
 const CATEGORY_RULES: [PlaceCategory, string, string?][] = [
-  // A heritage railway takes nobody home.
+  // A heritage railway is not public transport.
   ['culture', 'usage', 'tourism'],
   ['metro', 'station', 'subway light_rail'],
   ['station', 'railway', 'station halt'],

@@ -14,7 +14,7 @@ import { type Area, createAreaFinder, listAreas } from './areas';
 import type { Extract, Tags } from './extract';
 import { getWayKind, isTagSet, isTunnel, PATH_HIGHWAYS } from './walking-rules';
 
-/** What the park or building around a segment of way does to it. */
+/** The effect of the surrounding park or building on a segment of way. */
 export interface Surroundings {
   isolation: Isolation | null;
   openMinutes: OpenMinutes;

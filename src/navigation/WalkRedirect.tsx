@@ -32,7 +32,7 @@ function closeFollowing(state: NavigationState) {
   if (routes.length === 1) navigationRef.navigate('Tabs', { screen: 'Map' });
 }
 
-/** Keeps the Following screen in step with the walk, wherever the walk starts or ends. */
+/** Keeps the Following screen synchronised with the walk, wherever the walk starts or ends. */
 export function WalkRedirect() {
   const startedAt = useAppStore('walk', ({ walk }) => walk?.startedAt);
 

@@ -7,7 +7,7 @@ import { Stack } from './stack';
 
 export const sosScreens = (
   <Stack.Group>
-    {/* No transition spends the countdown's time, and no swipe dismisses an SOS. */}
+    {/* A transition would consume countdown time, and a swipe must not dismiss an SOS. */}
     <Stack.Screen
       name="Sos"
       component={SosScreen}

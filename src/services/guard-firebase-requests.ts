@@ -4,7 +4,9 @@ import { SECOND_MS } from '@domain/time';
 
 import { REQUEST_TIMEOUT_MS } from './firestore-access';
 
-/** An SOS waits for these requests at launch. After a timeout, Auth goes on with its stored user. */
+/**
+ * An SOS waits for these requests at launch. After a timeout, Auth continues with its stored user.
+ */
 const LAUNCH_TIMEOUT_MS = 2 * SECOND_MS;
 /** A larger commit is an editor's import, which may take minutes. */
 const MAX_SMALL_COMMIT_LENGTH = 64_000;

@@ -10,7 +10,7 @@ import type { Device, LocalNotification } from './device';
 export interface PlannedNotification extends Omit<LocalNotification, 'isSilent'> {
   /** The server time of a scheduled notification. */
   showAt?: number;
-  /** The system may show it late, so a location fix near `showAt` posts it in the system's place. */
+  /** The system may show it late, so a location fix near `showAt` posts it instead. */
   shouldPostOnFix?: boolean;
   /** One without `showAt` is shown when its `id` or `revision` is new and `shouldShow` is true. */
   revision?: string | number;
@@ -52,7 +52,7 @@ export function createNotificationService(
     }
   }
 
-  // `isSilent` is read at the last moment, because an SOS can start while a change waits its turn.
+  // `isSilent` is read at the last moment, because an SOS can start while a change is queued.
   function post({ id, title, body, path, isUrgent }: PlannedNotification, delayMs: number) {
     return notifier.schedule(
       { id, title, body, path, isUrgent, isSilent: plan?.isSilent },

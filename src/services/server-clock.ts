@@ -9,13 +9,15 @@ import type { FunctionsClient } from './functions-client';
 export interface ServerClock extends Clock {
   /** Converts a time read from the phone's clock. */
   convertDeviceTime(deviceTime: number): number;
-  /** Measures the offset, unless the phone's clock was found right within the last `maxAgeMs`. */
+  /**
+   * Measures the offset, unless the phone's clock was found accurate within the last `maxAgeMs`.
+   */
   synchronize(maxAgeMs: number): Promise<void>;
   /** Calls `listener` after each synchronisation that changed the correction. */
   subscribeToCorrections(listener: () => void): void;
 }
 
-/** An offset within the measurement error means that the phone's clock is right. */
+/** An offset within the measurement error means that the phone's clock is accurate. */
 const MIN_OFFSET_MS = SECOND_MS;
 
 export function createServerClock(

@@ -19,7 +19,7 @@ export interface MapMarker extends Coordinates {
   id: string;
   icon: MapMarkerIcon;
   accessibilityLabel: string;
-  /** Set on a cluster: the number of features that it stands for. */
+  /** Set on a cluster: the number of features that it represents. */
   count?: number;
   /** Drawn in place of `icon`. */
   rank?: number;

@@ -1,9 +1,9 @@
 import { type Bounds, isWithinBounds, RADIANS_PER_DEGREE } from '@domain/geometry/coordinates';
 import type { FeatureType, MapFeature } from '@domain/schemas/feature';
 
-/** One marker's worth of features of a single type. */
+/** The features of a single type that one marker represents. */
 export interface FeatureCluster {
-  /** The member that the marker stands on, because a centroid may be inside a building. */
+  /** The member that the marker is positioned at, because a centroid may be inside a building. */
   feature: MapFeature;
   members: MapFeature[];
 }
@@ -29,7 +29,7 @@ const CLUSTER_RADIUS: Record<FeatureType, number> = {
   guardian: 36,
   safe_space: 36,
 };
-/** The share of `maxCount` that the other types may take when lights are shown too. */
+/** The fraction of `maxCount` that the other types may take when lights are shown too. */
 const MAX_PIN_RATIO = 0.5;
 /** Exceeds the number of cells across any marker area, so that a cell's key is unique in it. */
 const ROW_STRIDE = 2 ** 16;

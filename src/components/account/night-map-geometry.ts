@@ -4,7 +4,7 @@ const STREET_XS = [-90, -22, 44, 112, 172, 226, 296, 362, 430, 490];
 const STREET_YS = [-70, -8, 50, 112, 168, 232, 310, 372, 436, 500];
 const PAVEMENT_WIDTH = 6;
 const LAMP_SPACING = 13;
-/** Where successive blocks are divided into two buildings, as a share of the block's width. */
+/** Where successive blocks are divided into two buildings, as a fraction of the block's width. */
 const BLOCK_SPLIT_RATIOS = [0.38, 0.62, 0.5, 0.3, 0.7, 0.45, 0.56];
 
 type Segment = [x1: number, y1: number, x2: number, y2: number];

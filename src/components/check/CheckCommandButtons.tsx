@@ -25,7 +25,8 @@ export function CheckCommandButtons({
   const isPrompting = useAppStore('check', (state) => state.promptDueAt !== null);
   const extensionMin = getExtensionMinutes(check);
 
-  // Until the server has the answer, "I'm OK" in its place would invite a tap that ends the check.
+  // Until the server acknowledges the response, "I'm OK" in the same position would risk a tap that
+  // ends the check.
   if (isPrompting || pendingAction === 'resume') {
     return (
       <Stack gap={SPACING.sm}>

@@ -14,7 +14,7 @@ import { formatCountdown, formatDuration } from '@/utils/format-time';
 const MAX_RING_SIZE = 296;
 const MIN_RING_SIZE = 200;
 const RING_HEIGHT_RATIO = 0.32;
-/** Font sizes as a share of the ring's size, for "18:24" and for the wider "1:18:24". */
+/** Font sizes as a fraction of the ring's size, for "18:24" and for the wider "1:18:24". */
 const FONT_SIZE_RATIOS = { minutes: 0.21, hours: 0.18 };
 const TICK_INTERVAL_MS = 250;
 

@@ -17,7 +17,7 @@ import { useCheckPrompt } from './use-check-prompt';
 
 const strings = CHECK_STRINGS.prompt;
 
-/** Asks for an answer over any screen. It does not depend on a notification arriving. */
+/** Prompts for a response over any screen. It does not depend on a notification arriving. */
 export function CheckPrompt() {
   const prompt = useCheckPrompt();
   const formatTime = useDueTime();

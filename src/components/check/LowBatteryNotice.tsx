@@ -10,7 +10,10 @@ import { useAppStore } from '@/hooks/use-app-context';
 
 const strings = CHECK_STRINGS.lowBattery;
 
-/** Says what will happen if the phone dies. With `isFloating`, it is drawn for a map, and can be closed. */
+/**
+ * States what will happen if the battery empties. With `isFloating`, it is drawn for a map, and can
+ * be closed.
+ */
 export function LowBatteryNotice({ isFloating = false }: { isFloating?: boolean }) {
   const formatTime = useDueTime();
   const warning = useAppStore('battery', (state) => state.warning);

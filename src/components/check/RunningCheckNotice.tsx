@@ -8,7 +8,7 @@ import { useAppStore } from '@/hooks/use-app-context';
 
 const strings = CHECK_STRINGS.stillRunning;
 
-/** Ending an SOS does not end a running check, which would start another SOS if it were forgotten. */
+/** Ending an SOS does not end a running check, which would start another SOS when it expires. */
 export function RunningCheckNotice({ onCheckOpened }: { onCheckOpened(): void }) {
   const navigation = useNavigation();
   const formatTime = useDueTime();

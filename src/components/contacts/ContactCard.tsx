@@ -62,7 +62,7 @@ export function ContactCard({ contact }: { contact: ContactLink }) {
   const navigation = useNavigation();
   const { functions } = useServices();
   const authorize = useAppStore('pin', (state) => state.authorize);
-  // The switch moves only when the server has the change, so it never shows access that is not so.
+  // The switch moves only when the server has the change, so it never shows unconfirmed access.
   const sharing = useAction(
     async (shareLocation: boolean) =>
       (await authorize('sharing')) &&

@@ -31,7 +31,10 @@ interface Prompt {
   onConfirm(): void;
 }
 
-/** Sends the walker's position or safe space by e-mail, and offers a text for whoever that misses. */
+/**
+ * Sends the walker's position or safe space by e-mail, and offers a text for the contacts that it
+ * does not reach.
+ */
 export function LocationMessageButton(props: LocationMessageButtonProps) {
   const { contacts, safeSpace = null, ...buttonProps } = props;
   const { services, stores } = useAppContext();

@@ -6,7 +6,7 @@ import { EDITOR_STRINGS } from '@/constants/strings/editor';
 
 const strings = EDITOR_STRINGS.feature;
 
-/** Stands in for a screen that cannot work until the town has a boundary. */
+/** Replaces a screen that cannot work until the town has a boundary. */
 export function BoundaryRequired({ title }: { title: string }) {
   const navigation = useNavigation();
   return (

@@ -40,7 +40,7 @@ interface HelpDirectionsProps {
   rankedSafeSpaces: RankedSafeSpace[];
 }
 
-/** Warns when the safe space will not let the walker in, and offers the next one. */
+/** Warns when the safe space will be unavailable on arrival, and offers the next one. */
 function ClosureWarning({
   walk,
   safeSpaces,
@@ -72,7 +72,7 @@ function ClosureWarning({
   );
 }
 
-/** Following for someone with no account: a call and a text take the place of the SOS button. */
+/** Following for someone with no account: a call and a text replace the SOS button. */
 export function HelpDirections(props: HelpDirectionsProps) {
   const { walk } = props;
   const { wakeLock } = useServices().device;

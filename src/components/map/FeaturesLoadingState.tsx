@@ -4,7 +4,7 @@ import { useHasFirstDownloadFailed } from '@/hooks/map/use-has-first-download-fa
 import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore } from '@/hooks/use-app-context';
 
-/** Stands in for a list of features until the cache or the server has responded. */
+/** Replaces a list of features until the cache or the server has responded. */
 export function FeaturesLoadingState({ errorMessage }: { errorMessage: string }) {
   const hasFailed = useHasFirstDownloadFailed();
   const retry = useAction(useAppStore('features', (state) => state.synchronize));

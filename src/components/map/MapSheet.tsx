@@ -13,7 +13,7 @@ interface MapSheetProps {
   children: ReactNode;
 }
 
-/** A sheet on the Map. It takes the place of the controls, so it carries the SOS button above it. */
+/** A sheet on the Map. It replaces the controls, so it carries the SOS button above it. */
 export function MapSheet({ height, onHeightChange, onClose, children }: MapSheetProps) {
   useHardwareBack(onClose);
 

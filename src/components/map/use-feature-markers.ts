@@ -19,7 +19,7 @@ export interface FeatureMarkerOptions {
   showsInactive?: boolean;
   /** Draws the streets that the lights cover, and each lamp only when zoomed in on a street. */
   showsLitStreets?: boolean;
-  /** Leaves out one feature, such as the one that an extra marker stands in for. */
+  /** Leaves out one feature, such as the one that an extra marker replaces. */
   hiddenFeatureId?: string | null;
   /** Drawn in addition to the features. The array must keep its identity between renders. */
   extraMarkers?: readonly MapMarker[];

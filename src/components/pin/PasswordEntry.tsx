@@ -36,7 +36,7 @@ export function PasswordEntry({ subtitle, onUsePin }: { subtitle: string; onUseP
           control={control}
           name="password"
           {...FIELD_PROPS.currentPassword}
-          // Autofill would hand the password to whoever holds the unlocked phone.
+          // Autofill would expose the password to whoever holds the unlocked phone.
           autoComplete="off"
           textContentType="none"
           hint={onUsePin ? strings.forgotHint : strings.missingHint}

@@ -20,7 +20,10 @@ interface ClosureNoticeProps {
 
 const strings = FOLLOWING_STRINGS.otherSafeSpace;
 
-/** Says that the safe space at `destination` will not let the walker in, and offers the next one. */
+/**
+ * Says that the safe space at `destination` will be unavailable on arrival, and offers the next
+ * one.
+ */
 export function ClosureNotice({ closure, destination, isFloating }: ClosureNoticeProps) {
   const navigation = useNavigation();
   const walkToSafeSpace = useWalkToSafeSpace();

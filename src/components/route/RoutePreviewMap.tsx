@@ -25,7 +25,7 @@ interface RoutePreviewMapProps extends Pick<RouteParams, 'destination' | 'origin
 interface DetailLevel {
   minZoom: number;
   featureTypes: readonly FeatureType[];
-  /** A shorter gap has no room for its dots, and would be a blot on the line. */
+  /** A shorter gap is too small to render as a dotted line. */
   minGapLengthM: number;
 }
 

@@ -17,7 +17,7 @@ export function buildRouteLines(
   destination: Coordinates,
   { fromM = 0, minGapLengthM = 0 },
 ): MapLine[] {
-  // A route with no score has nothing to set its stretches apart from.
+  // An unscored route is drawn without stretches, because it has no covered part for contrast.
   const stretches = (route.score === null ? [] : route.stretches).flatMap(
     ({ kind, startM, endM }): MapLine[] => {
       if (kind === 'covered' || endM <= fromM) return [];

@@ -11,7 +11,7 @@ import { useAppStore } from '@/hooks/use-app-context';
 /** Lamps have no pins on a route's map, because the line itself shows where it is covered. */
 export const ROUTE_FEATURE_TYPES: readonly FeatureType[] = ['safe_space', 'guardian', 'cctv'];
 
-/** Returns the features along `line`, less the safe space that the destination's pin stands on. */
+/** Returns the features along `line`, less the safe space that the destination's pin marks. */
 export function useRouteFeatures(
   line: readonly Coordinates[] | undefined,
   destination: Destination,

@@ -9,7 +9,9 @@ interface NearestSafeSpace {
   distanceText: string;
 }
 
-/** Returns the safe space to offer. It is never closed, distant, or a guess without a position. */
+/**
+ * Returns the safe space to offer. It is never closed, distant, or unranked for lack of a position.
+ */
 export function selectNearestSafeSpace(safeSpaces: RankedSafeSpace[]): NearestSafeSpace | null {
   const [safeSpace] = safeSpaces;
   if (!safeSpace || safeSpace.distanceM === null) return null;

@@ -20,7 +20,7 @@ import { useServices } from '@/hooks/use-app-context';
 
 const HOLD_DURATION_MS = 2 * SECOND_MS;
 const HAPTIC_INTERVAL_MS = 400;
-/** A shaking hand drifts further than the default 10 points. */
+/** A trembling finger can move further than the default offset of 10 points. */
 const PRESS_RETENTION_OFFSET = 60;
 // The fill reports progress, so it also runs when motion is reduced.
 const FILL_TIMING = {

@@ -25,7 +25,9 @@ function describeSharing(claim: SharingClaim): string {
   }[claim.state];
 }
 
-/** The line under the title: why the SOS is unsent, or whether the position is getting through. */
+/**
+ * The line under the title: why the SOS is unsent, or whether the position is reaching the server.
+ */
 export function SosSubtitle({
   view: { phase, isPractice, recipients, refusalReason },
 }: {

@@ -38,7 +38,7 @@ interface SheetProps {
   footer?: ReactNode;
   /** Reports the height that the sheet covers, for the map's padding. */
   onHeightChange?(height: number): void;
-  /** The share of the parent's height past which the content scrolls. */
+  /** The fraction of the parent's height past which the content scrolls. */
   maxHeightRatio?: number;
   background?: 'surface' | 'background';
 }

@@ -2,7 +2,7 @@ import type { DeliveryStatus } from '@domain/sos/delivery-progress';
 
 import { preventLineBreaks } from '@/utils/prevent-line-breaks';
 
-/** How far an alert has got to each contact. */
+/** The delivery status of an alert for each contact. */
 export const DELIVERY_STRINGS = {
   statuses: {
     waiting: 'Waiting',

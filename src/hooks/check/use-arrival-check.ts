@@ -31,7 +31,7 @@ export function useArrivalCheck(isInitiallyEnabled = false): ArrivalCheck {
   const runningCheck = useAppStore('check', selectContinuingCheck);
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
   const showToast = useToast();
-  // During an SOS, no PIN prompt may stand between the walker and a route.
+  // During an SOS, no PIN prompt may block a route.
   const hasEarlierCheck = runningCheck?.isArrivalCheck === true && !isSosInProgress;
   const coveringCheck = hasEarlierCheck ? null : runningCheck;
   const isEnabled = choice ?? (isInitiallyEnabled || hasEarlierCheck);

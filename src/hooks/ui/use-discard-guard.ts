@@ -11,7 +11,7 @@ export interface DiscardGuard {
   leave(): void;
 }
 
-/** Holds back a navigation that would lose unsaved input. `DiscardDialog` asks the question. */
+/** Blocks a navigation that would lose unsaved input. `DiscardDialog` asks the question. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
   const { sos } = useAppContext().stores;

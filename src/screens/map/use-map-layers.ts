@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/use-app-context';
 import { createHiddenLayersStorage } from '@/storage/map/hidden-layers';
 import { logFailure } from '@/utils/log-failure';
 
-/** Returns the feature types that the Map shows. The choice outlasts a relaunch. */
+/** Returns the feature types that the Map shows. The choice persists across launches. */
 export function useMapLayers() {
   const { device } = useServices();
   const [storage] = useState(() => createHiddenLayersStorage(device.storage));

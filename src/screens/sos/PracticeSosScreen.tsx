@@ -26,7 +26,7 @@ export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'
   const hasDeclinedContact = allContacts?.length !== contacts?.length;
   const startPractice = useAppStore('sos', (state) => state.startPractice);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
-  // A contact may be removed on another phone after being picked.
+  // A contact may be removed on another phone after being selected.
   const recipientIds = pickedIds.filter((id) => contacts?.some((contact) => contact.id === id));
   const hasContacts = contacts !== undefined && contacts.length > 0;
 

@@ -105,7 +105,7 @@ export function createAuthService(auth: Auth): AuthService {
       onIdTokenChanged(auth, (user) => {
         if (!user) return listener(null);
         readAccount(user).then((account) => {
-          // A token refresh can outlast a sign-out and the next user's sign-in.
+          // A token refresh can complete after a sign-out and the next user's sign-in.
           if (auth.currentUser?.uid === account.id) listener(account);
         }, logFailure('Reading the ID token'));
       }),

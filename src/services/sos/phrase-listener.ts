@@ -74,7 +74,8 @@ export function listenForPhrase(
     }
     if (isStopped) return stopSession();
     if (hasEnded) return;
-    // After a failure, the session must prove that it lasts before it is reported as listening.
+    // After a failure, the session must run for MIN_HEALTHY_SESSION_MS before it is reported as
+    // listening.
     if (failureCount === 0) observer.onStatus('listening');
     else timer = setTimeout(() => observer.onStatus('listening'), MIN_HEALTHY_SESSION_MS);
   }

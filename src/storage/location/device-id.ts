@@ -3,7 +3,7 @@ import { idSchema } from '@domain/schemas/fields';
 import { createStoredValue, type KeyValueStorage } from '@/storage/stored-value';
 import { logFailure } from '@/utils/log-failure';
 
-/** A random id that tells this installation from the account's other phones. */
+/** A random id that distinguishes this installation from the account's other phones. */
 export function createStoredDeviceId(storage: KeyValueStorage) {
   return createStoredValue(storage, 'device.id', idSchema);
 }

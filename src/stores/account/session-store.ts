@@ -67,7 +67,7 @@ export function createSessionStore(services: Services): SessionStore {
       // Ending the session first stops the pings, so none follows the deletion.
       await closeSession();
       if (status !== 'authenticated') return auth.signOut();
-      // After the timeout, the clean-up goes on by itself.
+      // After the timeout, the clean-up continues in the background.
       await pTimeout(completeSignOut(session.user.id), {
         milliseconds: SIGN_OUT_TIMEOUT_MS,
         message: false,
@@ -157,7 +157,9 @@ export function createSessionStore(services: Services): SessionStore {
     await auth.signOut();
   }
 
-  /** Without a profile the server refuses an SOS, so the app must not go on looking signed in. */
+  /**
+   * Without a profile the server refuses an SOS, so the app must not continue to appear signed in.
+   */
   function handleProfileChange(user: User | null) {
     if (user) {
       updateSession({ user: { ...user, ...store.getState().session?.pendingSettings } });
@@ -176,7 +178,7 @@ export function createSessionStore(services: Services): SessionStore {
       closeSession().catch(logFailure('Closing the session'));
     } else {
       updateSession({ expiredAt: session.expiredAt ?? device.clock.now() });
-      // Otherwise a request for this session's user would go out as `account`.
+      // Otherwise a request for this session's user would be sent as `account`.
       if (account) auth.signOut().catch(logFailure('Signing out of another account'));
     }
   }

@@ -11,7 +11,9 @@ import { logFailure } from '@/utils/log-failure';
 import type { CheckStore } from './check-store';
 
 export interface BatteryState {
-  /** What would be affected if the phone died, while its battery is critical. Otherwise null. */
+  /**
+   * What would be affected if the battery emptied, while its battery is critical. Otherwise null.
+   */
   warning: 'check' | 'followed_walk' | null;
 }
 

@@ -19,7 +19,7 @@ interface Ping {
 }
 
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
-/** A write is refused when a newer one, or another phone's takeover, overtakes it. */
+/** A write is refused when a newer write, or a change of the publishing phone, commits first. */
 const MAX_EXPECTED_REFUSAL_COUNT = 2;
 
 /**

@@ -39,7 +39,7 @@ export interface SharingState {
 
 export type SharingStore = StoreApi<SharingState>;
 
-/** Carries out `calculateSharingPlan` whenever one of its inputs, or the position, changes. */
+/** Applies `calculateSharingPlan` whenever one of its inputs, or the position, changes. */
 export function createSharingStore(
   services: Services,
   stores: CoreStores & {

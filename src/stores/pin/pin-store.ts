@@ -18,20 +18,22 @@ export interface PinState {
   status: PinStatus;
   /** What the open prompt is for. */
   purpose: PinPurpose | null;
-  /** The time until the next guess is accepted. */
+  /** The time until the next attempt is accepted. */
   lockoutMs: number;
   /** The PIN that opened the PIN settings, while they are open. */
   settingsAccess: PinKind | null;
   // Each of these four asks for the PIN if one is set, and reports duress when it gets that PIN.
   endSos(): Promise<void>;
   submitCheckCommand(action: CheckAction): Promise<void>;
-  /** Resolves to whether `change` may go ahead. It asks only during an SOS or a check. */
+  /** Resolves to whether `change` may proceed. It asks only during an SOS or a check. */
   authorize(change: GuardedChange): Promise<boolean>;
   openSettings(): Promise<boolean>;
   closeSettings(): void;
-  /** Resolves to false for a wrong PIN. */
+  /** Resolves to false for an incorrect PIN. */
   enterPin(pin: string): Promise<boolean>;
-  /** Stands in for the real PIN. Rejects as `AuthService.reauthenticate` does. */
+  /**
+   * Accepts the password in place of the real PIN. Rejects as `AuthService.reauthenticate` does.
+   */
   enterPassword(password: string): Promise<void>;
   cancelPrompt(): void;
   saveChoice(choice: PinChoice): Promise<void>;

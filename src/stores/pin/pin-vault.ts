@@ -19,7 +19,7 @@ export interface PinChoice {
   duressPin: string | null;
 }
 
-/** Holds this phone's PIN record, checks guesses against it, and counts down the lockout. */
+/** Holds this phone's PIN record, verifies entered PINs against it, and counts down the lockout. */
 export function createPinVault(device: Device) {
   const storage = createPinStorage(device.secureStorage);
   const store = createStore(() => ({ record: null as PinRecord | null, lockoutMs: 0 }));
@@ -41,7 +41,7 @@ export function createPinVault(device: Device) {
       void updateRecord((record) => ({ ...record, isLockedOut: false }));
   }
 
-  /** It takes effect even when the write fails, so that full storage allows no extra guesses. */
+  /** It takes effect even when the write fails, so that full storage allows no extra attempts. */
   async function updateRecord(update: (record: PinRecord) => PinRecord | null) {
     const { record } = store.getState();
     if (!record) return;
@@ -69,7 +69,7 @@ export function createPinVault(device: Device) {
     store,
     updateRecord,
     waitForRestore: () => restoration,
-    /** The guess is counted before its result is known to anyone, so closing the app cannot undo it. */
+    /** The attempt is counted before its result is returned, so closing the app cannot undo it. */
     async checkPin(pin: string): Promise<PinKind | null> {
       const { record, lockoutMs } = store.getState();
       if (!record || lockoutMs > 0) return null;
@@ -81,7 +81,7 @@ export function createPinVault(device: Device) {
     async saveChoice(pinId: string, choice: PinChoice, access: PinKind): Promise<PinKind> {
       const hashes = await hashChoice(choice);
       const { record } = store.getState();
-      // Choosing the real PIN again is the way back from a PIN that only appears to be off.
+      // Choosing the real PIN again restores a PIN that only appears to be off.
       if (record && access === 'duress' && hashes.pinHash !== record.pinHash) {
         const decoyHashes = [hashes.pinHash, hashes.duressHash ?? hashes.pinHash];
         await saveRecord({ ...record, decoyHashes });

@@ -7,7 +7,7 @@ import type { Destination } from '@domain/schemas/route';
 
 import type { FeaturesState } from '@/stores/map/features-store';
 
-/** Returns why the safe space at `destination` will not let the walker in, or null. */
+/** Returns why the safe space at `destination` will be unavailable on arrival, or null. */
 export function selectClosure(
   { safeSpaces, isLoaded }: FeaturesState,
   destination: Destination,

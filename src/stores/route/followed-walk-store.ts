@@ -31,7 +31,7 @@ export interface FollowedWalkState extends FollowerSelection {
 
 export type FollowedWalkStore = StoreApi<FollowedWalkState>;
 
-/** The server's deadline is extended when the arrival slips by this much. */
+/** The server's deadline is extended when the arrival is delayed by this much. */
 const RENEWAL_THRESHOLD_MS = 5 * MINUTE_MS;
 
 /** The server deletes an old position as it grants access, so none is published before that. */
@@ -44,7 +44,10 @@ export function selectIsEndUnsent({ command, isCommandPending }: FollowedWalkSta
   return isCommandPending && !!command?.end && now - command.end.endedAt < WALK_GRACE_MS;
 }
 
-/** Keeps the server's copy of the walk, and so its followers' access, in step with the walk store. */
+/**
+ * Keeps the server's copy of the walk, and so its followers' access, synchronised with the walk
+ * store.
+ */
 export function createFollowedWalkStore(
   { device, functions, serverClock }: Services,
   stores: CoreStores & { walk: WalkStore },
@@ -61,7 +64,8 @@ export function createFollowedWalkStore(
     name: 'Walk',
     clock: device.clock,
     storedCommands: createStoredWalkCommands(device.storage),
-    // A start ends the previous walk on the server, so it must not overtake that walk's arrival.
+    // A start ends the previous walk on the server, so it must not be sent before that walk's
+    // arrival.
     canSend: async ({ id }): Promise<boolean> =>
       (await canSendCommands(stores.session)) && queue.getCommands()[0]?.id === id,
     send: (command: WalkCommand, signal) =>

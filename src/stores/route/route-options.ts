@@ -37,7 +37,7 @@ const PLAN_TIMEOUT_MS = 20 * SECOND_MS;
 /** For a request that the phone plans itself if the server fails. */
 const SHORT_PLAN_TIMEOUT_MS = 5 * SECOND_MS;
 
-/** Returns whether `error` says nothing about the route, so that the phone may still find one. */
+/** Returns whether `error` is unrelated to the route, so that planning on the phone may succeed. */
 export function isServerUnavailable(error: unknown): boolean {
   return error instanceof RefusalError
     ? error.reason === 'route_limit_reached'

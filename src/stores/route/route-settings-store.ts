@@ -20,10 +20,10 @@ export interface RouteSettingsState extends RouteSettings {
 
 export type RouteSettingsStore = StoreApi<RouteSettingsState>;
 
-/** Speech starts off, because a phone that talks draws attention to someone walking alone. */
+/** Speech starts off, because audible speech draws attention to someone walking alone. */
 const DEFAULT_SETTINGS: RouteSettings = { isSpeechEnabled: false, isStepFree: false };
 
-/** The walker's choices that last from one walk to the next. */
+/** The walker's choices that persist between walks. */
 export function createRouteSettingsStore(
   { device }: Services,
   stores: Pick<CoreStores, 'session'>,

@@ -32,7 +32,7 @@ export interface WalkStoreState extends WalkState {
   /** Starts to follow `offer.candidates[chosenIndex]`, in place of any current walk. */
   start(target: Omit<WalkTarget, 'priority'>, offer: RouteOffer, chosenIndex: number): void;
   cancel(): void;
-  /** Ends the walk as arrived, on the walker's word. */
+  /** Ends the walk as arrived, on the walker's confirmation. */
   confirmArrival(): void;
   /** Moves past the next maneuver, for a walker whose phone has no position. */
   skipStep(): void;

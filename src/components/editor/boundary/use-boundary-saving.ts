@@ -10,7 +10,7 @@ import { useAction } from '@/hooks/ui/use-action';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
-/** What the editor must answer before the boundary is saved. */
+/** What the editor must confirm before the boundary is saved. */
 type BoundaryQuestion = { impact: BoundaryImpact } | { conflict: AreaBoundary };
 
 export function useBoundarySaving(draft: BoundaryDraft, onSaved: () => void) {

@@ -17,7 +17,7 @@ const MAX_MARKER_COUNT = 120;
 const MARGIN_M = 60;
 const NO_FEATURE_TYPES = [] as const;
 
-/** Shows an even sample of `features`, which is enough to see that they land in the right streets. */
+/** Shows an even sample of `features`, which is enough to see that their positions are correct. */
 export function PositionsMap({ label, features }: PositionsMapProps) {
   const mapRef = useRef<MapHandle>(null);
   const markers = useMemo(() => {

@@ -102,7 +102,8 @@ interface ConditionValuesProps {
 }
 
 function ConditionValues({ table, condition: { column, values }, onChange }: ConditionValuesProps) {
-  // Values that an earlier import selected come first, so that none of them is out of sight.
+  // Values that an earlier import selected come first, so that none of them is truncated from the
+  // list.
   const [valueCounts] = useState(() => {
     const counts = countColumnValues(table, column);
     const isSelected = ({ value }: ValueCount) => values.includes(value);
