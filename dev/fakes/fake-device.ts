@@ -1,4 +1,4 @@
-import type { Device } from '@/services/device';
+import type { Device, Platform } from '@/services/device';
 
 import { version } from '../../package.json';
 import { timeZone } from '../../town/town.json';
@@ -42,6 +42,7 @@ export function createFakeDevice() {
     microphone: new FakeMicrophoneMeter(),
     network: new FakeNetworkMonitor(),
     notifier: new FakeNotifier(clock),
+    platform: 'ios' as Platform,
     pushChannel: new FakePushChannel(),
     secureStorage: new FakeStorage(),
     speechRecognizer: new FakeSpeechRecognizer(),

@@ -49,6 +49,7 @@ export class FakeLocationProvider implements LocationProvider {
 
   async requestBackgroundPermission() {
     this.permissions.background = this.promptResponses.background;
+    return true;
   }
 
   async getLastKnownFix() {

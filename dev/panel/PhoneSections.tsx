@@ -50,6 +50,12 @@ export function PermissionsSection({ phone }: SectionProps) {
   const settings = phone.getSettings();
   return (
     <Section title="Permissions">
+      <Choice
+        label="Explained as on"
+        value={settings.platform}
+        labels={{ ios: 'iPhone', android: 'Android' }}
+        onChange={(platform) => phone.updateSettings({ platform })}
+      />
       {PERMISSIONS.map(({ setting, label }) => (
         <Choice
           key={setting}

@@ -21,6 +21,7 @@ const phoneSettingsSchema = z.object({
   position: coordinatesSchema.nullable().default(bundledTown.config.centre),
   accuracyM: z.number().default(DEFAULT_ACCURACY_M),
   connection: connectionSchema.default('online'),
+  platform: z.enum(['ios', 'android']).default('ios'),
   locationPermission: permissionSchema,
   backgroundPermission: permissionSchema,
   notificationPermission: permissionSchema,

@@ -74,6 +74,7 @@ export function configureDevice(device: PreviewDevice, settings: PhoneSettings):
   notifier.promptResponse = promptResponse;
   speechRecognizer.permission = settings.microphonePermission;
   speechRecognizer.promptResponse = promptResponse;
+  device.platform = settings.platform;
   device.battery.level = settings.batteryLevel;
 
   const isOnline = settings.connection !== 'offline';

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 
 import { noVendorPushChannel } from '@domain/push-channel';
 import { systemClock } from '@domain/time';
@@ -40,6 +41,7 @@ export function createDevice(): Device {
     microphone: microphoneMeter,
     network: createNetworkMonitor(),
     notifier: createNotifier(),
+    platform: Platform.OS === 'android' ? 'android' : 'ios',
     pushChannel: noVendorPushChannel,
     secureStorage,
     speechRecognizer: createSpeechRecognizer(),

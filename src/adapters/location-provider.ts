@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 
 import type { LocationFix } from '@domain/schemas/location';
 import { SECOND_MS } from '@domain/time';
@@ -83,7 +83,7 @@ export const locationProvider: LocationProvider = {
     const { granted } = await Location.requestBackgroundPermissionsAsync().finally(() =>
       subscription.remove(),
     );
-    if (!granted && !hasPrompted) await Linking.openSettings();
+    return granted || hasPrompted;
   },
 
   async getLastKnownFix() {

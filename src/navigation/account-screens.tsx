@@ -1,6 +1,7 @@
 import { CompleteSignUpScreen } from '@/screens/account/CompleteSignUpScreen';
 import { CreateAccountScreen } from '@/screens/account/CreateAccountScreen';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
+import { LocationDisclosureScreen } from '@/screens/account/LocationDisclosureScreen';
 import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
 import { SignInAgainScreen } from '@/screens/account/SignInAgainScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
@@ -38,6 +39,7 @@ export const expiredSessionScreens = (
 
 export const settingsScreens = (
   <Stack.Group>
+    <Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
     <Stack.Screen name="Readiness" component={ReadinessScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="EmergencyProfile" component={EmergencyProfileScreen} />

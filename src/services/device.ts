@@ -23,7 +23,8 @@ export type FixListener = (fixes: LocationFix[]) => Promise<void>;
 export interface LocationProvider {
   getPermissions(): Promise<LocationPermissions>;
   requestForegroundPermission(): Promise<void>;
-  requestBackgroundPermission(): Promise<void>;
+  /** Resolves to false when the system neither prompted nor granted it. */
+  requestBackgroundPermission(): Promise<boolean>;
   getLastKnownFix(): Promise<LocationFix | null>;
   /** Delivers about one fix a second while the app is in the foreground. */
   watchFixes(listener: FixListener): Promise<Unsubscribe>;
@@ -156,6 +157,8 @@ export interface UncaughtErrorSource {
   subscribe(listener: (error: unknown, isFatal: boolean) => void): void;
 }
 
+export type Platform = 'ios' | 'android';
+
 /** Every capability that differs between a phone and the preview. The entry supplies them. */
 export interface Device {
   appLifecycle: AppLifecycle;
@@ -174,6 +177,8 @@ export interface Device {
   microphone: MicrophoneMeter;
   network: NetworkMonitor;
   notifier: Notifier;
+  /** Selects between Apple's and Google's rules for explaining a permission. */
+  platform: Platform;
   pushChannel: Pick<PushChannel, 'register'>;
   secureStorage: SecureStorage;
   speechRecognizer: SpeechRecognizer;

@@ -12,6 +12,8 @@ export interface PermissionsState {
   location: LocationPermissions;
   notifications: PermissionStatus;
   refresh(): Promise<void>;
+  /** Shows the system's prompt, if it still has one, and never leaves the app. */
+  prompt(name: PermissionName): Promise<void>;
   /** Shows the system's prompt, or its settings app when it will not ask again. */
   request(name: PermissionName): Promise<void>;
 }
@@ -19,20 +21,22 @@ export interface PermissionsState {
 export type PermissionsStore = StoreApi<PermissionsState>;
 
 export function createPermissionsStore({ device }: Services): PermissionsStore {
-  async function promptForPermission(name: PermissionName) {
+  /** Resolves to false when the system will not prompt for `name`. */
+  async function promptForPermission(name: PermissionName): Promise<boolean> {
     const { location, notifications } = store.getState();
+    if (name === 'notifications') {
+      if (notifications === 'blocked') return false;
+      await device.notifier.requestPermission();
+      return true;
+    }
     // The system offers background location only after foreground location.
-    if (name !== 'notifications' && !canLocate(store.getState())) {
-      if (location.foreground === 'blocked') return device.systemLinks.openAppSettings();
-      return device.location.requestForegroundPermission();
+    if (!canLocate(store.getState())) {
+      if (location.foreground === 'blocked') return false;
+      await device.location.requestForegroundPermission();
+      return true;
     }
-    if (name === 'backgroundLocation' && location.background !== 'blocked') {
-      return device.location.requestBackgroundPermission();
-    }
-    if (name === 'notifications' && notifications !== 'blocked') {
-      return device.notifier.requestPermission();
-    }
-    return device.systemLinks.openAppSettings();
+    if (name === 'location' || location.background === 'blocked') return false;
+    return device.location.requestBackgroundPermission();
   }
 
   const store: PermissionsStore = createStore<PermissionsState>((set, get) => ({
@@ -51,8 +55,12 @@ export function createPermissionsStore({ device }: Services): PermissionsStore {
       ]);
       set({ isLoaded: true, location, notifications });
     },
-    async request(name) {
+    async prompt(name) {
       await promptForPermission(name);
+      await get().refresh();
+    },
+    async request(name) {
+      if (!(await promptForPermission(name))) await device.systemLinks.openAppSettings();
       await get().refresh();
     },
   }));

@@ -6,6 +6,7 @@ export type AccountScreenParams = {
   SignIn: undefined;
   SignInAgain: undefined;
   ResetPassword: { email: string };
+  LocationDisclosure: { name: 'location' | 'backgroundLocation' };
   Readiness: undefined;
   Profile: undefined;
   EmergencyProfile: undefined;

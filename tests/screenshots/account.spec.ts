@@ -67,6 +67,20 @@ test('permission explanations', async ({ openApp }) => {
   await captureWhenShown(page, 'Who should we tell?', 'welcome-first-contact');
 });
 
+test('permission explanations on Android', async ({ openApp }) => {
+  const walker = await createUser('Alex');
+  const { page } = await openApp(walker, {
+    platform: 'android',
+    locationPermission: 'undetermined',
+  });
+  await captureWhenShown(page, 'Step 1 of 3', 'welcome-permission-android');
+  await clickButton(page, 'Not now');
+  await clickButton(page, 'Skip for now');
+
+  await clickButton(page, 'Turn on');
+  await captureWhenShown(page, 'Routes and SOS use your location', 'location-disclosure');
+});
+
 test('settings', async ({ openApp }) => {
   const walker = await createUser('Alex');
   await createContact(walker, 'Mum');

@@ -15,7 +15,7 @@ export function CheckPermissionNotices() {
     <Notice
       tone="warning"
       {...text}
-      action={{ label: strings.allow, onPress: () => requestPermission(name) }}
+      action={{ label: strings.turnOn, onPress: () => requestPermission(name) }}
     />
   );
 

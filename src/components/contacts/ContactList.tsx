@@ -36,7 +36,7 @@ export function ContactList() {
     );
   }
 
-  const { paused, pausedAdvice, allow } = CONTACT_STRINGS.sharing;
+  const { paused, pausedAdvice, change } = CONTACT_STRINGS.sharing;
   return (
     <>
       <OfflineNotice message={CONTACT_STRINGS.offline} />
@@ -45,7 +45,7 @@ export function ContactList() {
           tone="warning"
           title={paused}
           message={pausedAdvice}
-          action={{ label: allow, onPress: () => requestPermission('backgroundLocation') }}
+          action={{ label: change, onPress: () => requestPermission('backgroundLocation') }}
         />
       )}
       {contacts.map((contact) => (

@@ -4,6 +4,7 @@ import type { ReadinessFailure } from '@domain/account/readiness';
 
 import { Button } from '@/components/ui/Button';
 import { READINESS_STRINGS } from '@/constants/strings/readiness';
+import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAction } from '@/hooks/ui/use-action';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 
@@ -13,7 +14,7 @@ import { EmailVerificationButtons } from './EmailVerificationButtons';
 export function ReadinessFix({ failure }: { failure: ReadinessFailure }) {
   const navigation = useNavigation();
   const { systemLinks } = useServices().device;
-  const requestPermission = useAppStore('permissions', (state) => state.request);
+  const requestPermission = usePermissionRequest();
   const requestMicrophone = useAppStore('voice', (state) => state.requestPermission);
 
   const fixFailure = useAction(async () => {

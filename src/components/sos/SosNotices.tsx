@@ -40,16 +40,20 @@ export function SosNotices({ view }: { view: SosView }) {
   );
 }
 
+/** It carries Google Play's disclosure itself, so that the prompt is one tap away in an SOS. */
 function LocationPermissionNotice() {
   const permissions = useAppStore('permissions', (state) => state);
-  const { denied, allow } = SOS_STRINGS.location;
+  const { platform } = useServices().device;
+  const { denied, disclosure, turnOn } = SOS_STRINGS.location;
   if (!permissions.isLoaded || canLocate(permissions)) return null;
+  const needsDisclosure = platform === 'android' && permissions.location.foreground !== 'granted';
   return (
     <Notice
       tone="warning"
       icon="map-marker-off"
-      {...denied}
-      action={{ label: allow, onPress: () => void permissions.request('location') }}
+      title={denied.title}
+      message={needsDisclosure ? `${denied.message} ${disclosure}` : denied.message}
+      action={{ label: turnOn, onPress: () => void permissions.request('location') }}
     />
   );
 }

@@ -7,6 +7,8 @@ export const ACCOUNT_STRINGS = {
     sos: { title: 'One-tap SOS', subtitle: 'Your contacts see where you are' },
     checks: { title: 'Security checks', subtitle: 'Miss one and we alert your contacts' },
   },
+  describeAlertLimits: (emergencyNumber: string) =>
+    `An alert may not get through, and Waylight doesn’t call the police. In an emergency, call ${emergencyNumber}.`,
   createAccount: 'Create account',
   signIn: 'Sign in',
   forgotPassword: 'Forgot your password?',

@@ -35,7 +35,7 @@ export const CHECK_STRINGS = {
       title: 'Reminders are off',
       message: 'We can remind you only while Waylight is open.',
     },
-    allow: 'Allow',
+    turnOn: 'Turn on',
   },
 
   running: {

@@ -115,7 +115,7 @@ export const CONTACT_STRINGS = {
     describeNoLocation: (names: string) => `Location is off: ${names} can’t see you`,
     describeOffline: (names: string) => `Offline: your position isn’t reaching ${names}`,
     paused: 'Sharing pauses when the app is closed',
-    pausedAdvice: 'Allow location all the time to keep sharing from your pocket.',
-    allow: 'Allow',
+    pausedAdvice: 'Waylight has your location only while you’re using it.',
+    change: 'Change',
   },
 };

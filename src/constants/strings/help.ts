@@ -19,8 +19,7 @@ export const HELP_STRINGS = {
   permission: {
     undetermined: {
       title: 'Where are you?',
-      message:
-        'Allow location to see your address and the nearest safe space. We don’t receive it.',
+      message: 'Your location gives your address and the nearest safe space. We don’t receive it.',
       action: 'Show where I am',
     },
     off: {

@@ -67,8 +67,8 @@ export const MAP_STRINGS = {
     },
     backgroundOff: {
       title: 'Sharing pauses when the app is closed',
-      message: 'Allow location all the time to keep it going.',
-      action: 'Allow',
+      message: 'Waylight has your location only while in use.',
+      action: 'Change',
     },
     farFromTown: {
       describeTitle: (townName: string) => `You’re outside ${townName}`,

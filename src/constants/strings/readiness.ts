@@ -14,9 +14,9 @@ const ITEM_STRINGS: Record<ReadinessItem, { title: string; readyText: string }> 
 
 const FAILURES: Record<ReadinessFailure, { advice: string; consequence: string; fix: string }> = {
   location_denied: {
-    advice: 'Allow location',
+    advice: 'Turn on location',
     consequence: 'An SOS can’t say where you are.',
-    fix: 'Allow location',
+    fix: 'Turn on location',
   },
   location_switched_off: {
     advice: 'Switch on your phone’s location',
@@ -24,7 +24,7 @@ const FAILURES: Record<ReadinessFailure, { advice: string; consequence: string; 
     fix: 'Switch on location',
   },
   location_approximate: {
-    advice: 'Allow precise location',
+    advice: 'Turn on precise location',
     consequence: 'Your contacts would see only a rough area. Switch on precise location.',
     fix: 'Open phone settings',
   },
@@ -44,9 +44,9 @@ const FAILURES: Record<ReadinessFailure, { advice: string; consequence: string; 
     fix: 'See contacts',
   },
   microphone_denied: {
-    advice: 'Allow the microphone',
+    advice: 'Turn on the microphone',
     consequence: 'It’s switched on, but it can’t hear your phrase without the microphone.',
-    fix: 'Allow microphone',
+    fix: 'Turn on microphone',
   },
   voice_unavailable: {
     advice: 'Check Voice SOS',
@@ -54,14 +54,14 @@ const FAILURES: Record<ReadinessFailure, { advice: string; consequence: string; 
     fix: 'See Voice SOS',
   },
   background_denied: {
-    advice: 'Allow location all the time',
+    advice: 'Set up location sharing',
     consequence: 'Sharing pauses when the app is closed.',
-    fix: 'Allow all the time',
+    fix: 'Set up location sharing',
   },
   notifications_denied: {
-    advice: 'Allow notifications',
+    advice: 'Turn on notifications',
     consequence: 'You get no reminder before a check ends unless the app is open.',
-    fix: 'Allow notifications',
+    fix: 'Turn on notifications',
   },
   email_unverified: {
     advice: 'Verify your e-mail',

@@ -32,7 +32,7 @@ export const SAFE_SPACE_STRINGS = {
   noPosition: {
     title: 'We don’t know where you are',
     message: 'The list is in name order, with open places first.',
-    action: 'Allow location',
+    action: 'Turn on location',
   },
   offline: 'This list is saved on your phone, and “Walk there” still works.',
   notLoaded: 'Not loaded yet',

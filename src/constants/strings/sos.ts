@@ -66,7 +66,9 @@ export const SOS_STRINGS = {
       title: 'Location is off',
       message: 'Your contacts may see an old position, or none.',
     },
-    allow: 'Turn on',
+    disclosure:
+      'With it on, Waylight collects location data to enable this SOS, even when the app is closed or not in use.',
+    turnOn: 'Turn on',
   },
   notices: {
     cancel_too_late: {

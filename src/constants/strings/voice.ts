@@ -17,8 +17,8 @@ export const VOICE_STRINGS = {
   },
   denied: {
     title: 'The microphone is off',
-    message: 'Waylight can’t hear your phrase until you allow it.',
-    allow: 'Allow',
+    message: 'Waylight can’t hear your phrase without it.',
+    turnOn: 'Turn on',
     openSettings: 'Open settings',
   },
   unavailable: {

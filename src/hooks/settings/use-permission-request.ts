@@ -1,8 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useAction } from '@/hooks/ui/use-action';
-import { useAppStore } from '@/hooks/use-app-context';
+import { useAppContext } from '@/hooks/use-app-context';
 import type { PermissionName } from '@/stores/permissions-store';
 
-/** Returns a function that asks for a permission, and shows a failure in a toast. */
+/**
+ * Returns a function that requests a permission, and shows a failure in a toast. On Android, a
+ * location request opens Google Play's disclosure first. A signed-out phone collects no location.
+ */
 export function usePermissionRequest(): (name: PermissionName) => Promise<boolean> {
-  return useAction(useAppStore('permissions', (state) => state.request)).run;
+  const navigation = useNavigation();
+  const { services, stores } = useAppContext();
+
+  function needsDisclosure(name: 'location' | 'backgroundLocation'): boolean {
+    const { foreground, background } = stores.permissions.getState().location;
+    const isGranted = (name === 'location' ? foreground : background) === 'granted';
+    const isSignedIn = stores.session.getState().session !== null;
+    return services.device.platform === 'android' && isSignedIn && !isGranted;
+  }
+
+  return useAction(async (name: PermissionName) => {
+    if (name !== 'notifications' && needsDisclosure(name))
+      navigation.navigate('LocationDisclosure', { name });
+    else await stores.permissions.getState().request(name);
+  }).run;
 }

@@ -16,6 +16,7 @@ import { FONTS, RADIUS, SCREEN_MARGIN, SPACING, THEMES, applyAlpha } from '@/con
 import { usePublicSafeSpaces } from '@/hooks/help/use-public-safe-spaces';
 import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
 import { ColorSchemeContext } from '@/hooks/ui/use-theme';
+import { useServices } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
 const { welcome } = ACCOUNT_STRINGS;
@@ -25,6 +26,7 @@ const MIN_MAP_HEIGHT = 100;
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useHomeBarInset();
+  const { emergencyNumber } = useServices().town.config;
   // The list is saved now, so that help opens at once and works if the connection is then lost.
   usePublicSafeSpaces();
   return (
@@ -52,7 +54,10 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
             <ListRow isPadded={false} icon="bell-ring" tone="danger" {...welcome.sos} />
             <ListRow isPadded={false} icon="timer-outline" tone="success" {...welcome.checks} />
           </Stack>
-          <Stack gap={SPACING.sm} style={styles.actions}>
+          <Text variant="caption" color="textSecondary">
+            {ACCOUNT_STRINGS.describeAlertLimits(emergencyNumber)}
+          </Text>
+          <Stack gap={SPACING.sm}>
             <Button
               label={ACCOUNT_STRINGS.createAccount}
               onPress={() => navigation.navigate('CreateAccount')}
@@ -93,5 +98,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.pill,
   },
-  actions: { marginTop: SPACING.sm },
 });

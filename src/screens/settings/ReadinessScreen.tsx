@@ -4,17 +4,20 @@ import { ReadinessList } from '@/components/settings/ReadinessList';
 import { SosButton } from '@/components/sos/SosButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { READINESS_STRINGS as strings } from '@/constants/strings/readiness';
 import { useReadiness } from '@/hooks/settings/use-readiness';
 import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
 
 export function ReadinessScreen() {
-  const { notifier, systemLinks } = useServices().device;
+  const { device, town } = useServices();
+  const { notifier, systemLinks } = device;
   const readiness = useReadiness();
   const openAlarmSettings = useAction(() => systemLinks.openExactAlarmSettings());
 
@@ -23,6 +26,7 @@ export function ReadinessScreen() {
       <OfflineNotice message={strings.offline} />
       <ReadinessCard readiness={readiness} />
       {readiness ? <ReadinessList readiness={readiness} /> : <SkeletonList rowCount={5} />}
+      <Notice message={ACCOUNT_STRINGS.describeAlertLimits(town.config.emergencyNumber)} />
       <ContactTestList />
       {/* expo-notifications cannot read this setting, so it is offered but not counted. */}
       {notifier.hasExactAlarmSetting && (

@@ -64,7 +64,7 @@ function MicrophoneNotice() {
   const permission = useAppStore('voice', (state) => state.permission);
   const status = useAppStore('voice', (state) => state.status);
   const request = useAction(useAppStore('voice', (state) => state.requestPermission));
-  const { title, message, allow, openSettings } = VOICE_STRINGS.denied;
+  const { title, message, turnOn, openSettings } = VOICE_STRINGS.denied;
 
   if (status === 'permission_denied' || permission === 'denied' || permission === 'blocked') {
     return (
@@ -73,7 +73,7 @@ function MicrophoneNotice() {
         icon="microphone-off"
         title={title}
         message={message}
-        action={{ label: permission === 'blocked' ? openSettings : allow, onPress: request.run }}
+        action={{ label: permission === 'blocked' ? openSettings : turnOn, onPress: request.run }}
       />
     );
   }

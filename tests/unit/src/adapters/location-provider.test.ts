@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 
 import { locationProvider } from '@/adapters/location-provider';
 
@@ -56,23 +56,19 @@ it('offers to switch location on when it is permitted but off', async () => {
   expect(Location.enableNetworkProviderAsync).toHaveBeenCalled();
 });
 
-it('opens the settings app when the system shows no background prompt', async () => {
+it('resolves to false when the system shows no background prompt', async () => {
   jest.mocked(Location.requestBackgroundPermissionsAsync).mockResolvedValue(blocked);
 
-  await locationProvider.requestBackgroundPermission();
-
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(await locationProvider.requestBackgroundPermission()).toBe(false);
 });
 
-it('does not open the settings app after the user declines the background prompt', async () => {
+it('resolves to true when the user declines the background prompt', async () => {
   jest.mocked(Location.requestBackgroundPermissionsAsync).mockImplementation(async () => {
     jest.mocked(AppState.addEventListener).mock.lastCall[1]('inactive');
     return blocked;
   });
 
-  await locationProvider.requestBackgroundPermission();
-
-  expect(Linking.openSettings).not.toHaveBeenCalled();
+  expect(await locationProvider.requestBackgroundPermission()).toBe(true);
 });
 
 it('requests background fixes that neither distance nor a pause can suppress', async () => {

@@ -81,7 +81,7 @@ describe('the offer of a first contact', () => {
       contacts: [],
       arrange: ({ device }) => void (device.notifier.permission = 'undetermined'),
     });
-    await pressButton('Not now');
+    await pressButton('Continue');
   }
 
   it('follows the permissions', async () => {

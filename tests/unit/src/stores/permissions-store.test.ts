@@ -14,6 +14,15 @@ it('opens the settings app for a permission that the system will not ask for aga
   expect(device.systemLinks.openedTargets).toEqual(['app-settings']);
 });
 
+it('opens the settings app when the system shows no background prompt', async () => {
+  const { device, stores } = await launchWithLocationPermissions({ background: 'undetermined' });
+  device.location.requestBackgroundPermission = async () => false;
+
+  await stores.permissions.getState().request('backgroundLocation');
+
+  expect(device.systemLinks.openedTargets).toEqual(['app-settings']);
+});
+
 it('asks for foreground location before background location', async () => {
   const { stores } = await launchWithLocationPermissions({
     foreground: 'undetermined',
