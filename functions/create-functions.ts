@@ -1,33 +1,23 @@
-import { createAccountFunctions } from './account';
-import { createCheckFunctions } from './checks';
-import { createContactFunctions } from './contacts';
+import { defineCrashEndpoint } from './account/report-crash';
+import { defineCallableGroup } from './common/define-callable';
+import { createCallableHandlers } from './create-callable-handlers';
 import type { FunctionDependencies } from './dependencies';
 import { createDueWorkFunctions } from './due-work';
-import { createEditorFunctions } from './editors';
-import { createLocationFunctions } from './location';
-import { createPageFunctions } from './pages';
-import { createPartnershipFunctions } from './partnership';
-import { createReportFunctions } from './reports';
-import { createRouteFunctions } from './routes';
-import { createSosFunctions } from './sos';
-import { createWalkFunctions } from './walks';
-import { createWatchFunctions } from './watch';
+import { definePagesEndpoint } from './pages';
+import { definePartnershipEndpoint } from './partnership/get-partnership';
+import { defineSafeSpacesEndpoint } from './routes/list-safe-spaces';
 
 /** Returns every Cloud Function by its deployed name. It performs no I/O. */
 export function createFunctions(dependencies: FunctionDependencies) {
+  const handlers = createCallableHandlers(dependencies);
   return {
-    ...createAccountFunctions(dependencies),
-    ...createCheckFunctions(dependencies),
-    ...createContactFunctions(dependencies),
+    safety: defineCallableGroup(dependencies, 'safety', handlers),
+    routes: defineCallableGroup(dependencies, 'routes', handlers),
+    general: defineCallableGroup(dependencies, 'general', handlers),
+    pages: definePagesEndpoint(dependencies),
+    getPartnership: definePartnershipEndpoint(dependencies),
+    listSafeSpaces: defineSafeSpacesEndpoint(dependencies),
+    reportCrash: defineCrashEndpoint(dependencies),
     ...createDueWorkFunctions(dependencies),
-    ...createEditorFunctions(dependencies),
-    ...createLocationFunctions(dependencies),
-    ...createPageFunctions(dependencies),
-    ...createPartnershipFunctions(dependencies),
-    ...createReportFunctions(dependencies),
-    ...createRouteFunctions(dependencies),
-    ...createSosFunctions(dependencies),
-    ...createWalkFunctions(dependencies),
-    ...createWatchFunctions(dependencies),
   };
 }

@@ -18,8 +18,7 @@ if (!projectId) throw new Error('GCLOUD_PROJECT is not set: load this through th
 
 // The functions run as this account, and Cloud Tasks calls `processDueWork` as it too.
 const serviceAccountId = `waylight-functions@${projectId}.iam.gserviceaccount.com`;
-// Routes, alerts and pages all load the street graph, which can outgrow the default 256 MiB.
-setGlobalOptions({ serviceAccount: serviceAccountId, memory: '512MiB' });
+setGlobalOptions({ serviceAccount: serviceAccountId });
 
 const app = initializeApp({ projectId, serviceAccountId });
 

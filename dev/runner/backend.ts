@@ -1,3 +1,5 @@
+import { getCallablePath } from '@domain/callable-paths';
+
 import { callFunction } from '../call-function';
 import { startControlServer } from '../control/control-server';
 import { DEFAULT_SANDBOX_ID, getFunctionsUrl, type StackAddress } from '../stack-address';
@@ -8,7 +10,7 @@ import { waitUntilReady } from './processes';
 
 /** Calls a callable without an ID token. Only a bundle that has loaded responds with `UNAUTHENTICATED`. */
 export async function probeFunctions(address: StackAddress) {
-  const url = `${getFunctionsUrl(address, DEFAULT_SANDBOX_ID)}/createProfile`;
+  const url = getFunctionsUrl(address, DEFAULT_SANDBOX_ID) + getCallablePath('createProfile');
   await callFunction(url, {}).catch((error: unknown) => {
     if (!String(error).includes('UNAUTHENTICATED')) throw error;
   });

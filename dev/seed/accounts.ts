@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getCallablePath } from '@domain/callable-paths';
 import {
   type CallableInput,
   type CallableName,
@@ -67,7 +68,7 @@ export function createCaller(address: StackAddress, sandboxId: string) {
     name: Name,
     request: CallableInput<Name>,
   ): Promise<CallableResponse<Name>> => {
-    const url = `${getFunctionsUrl(address, sandboxId)}/${name}`;
+    const url = getFunctionsUrl(address, sandboxId) + getCallablePath(name);
     const body = await callFunction(url, request, await fetchIdToken(address, user.email));
     const { result } = callResponseSchema.parse(JSON.parse(body));
     return getCallableContract(name).response.parse(result);

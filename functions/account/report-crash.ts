@@ -1,7 +1,11 @@
+import { onRequest } from 'firebase-functions/https';
+
 import { crashReportSchema, MAX_CRASH_REPORT_BYTES } from '@domain/schemas/crash-report';
 import { type Clock, MINUTE_MS } from '@domain/time';
 
 import { logCrashReport } from '../common/crash-log';
+import { PUBLIC_ENDPOINT_OPTIONS } from '../common/define-public-endpoint';
+import type { FunctionDependencies } from '../dependencies';
 
 const MAX_REPORTS_PER_MINUTE = 60;
 
@@ -32,4 +36,11 @@ export function createCrashHandler(clock: Clock): (request: CrashRequest) => num
     logCrashReport('app', report.data);
     return 204;
   };
+}
+
+export function defineCrashEndpoint({ clock }: FunctionDependencies) {
+  const handleCrashReport = createCrashHandler(clock);
+  return onRequest(PUBLIC_ENDPOINT_OPTIONS, (request, response) => {
+    response.sendStatus(handleCrashReport(request));
+  });
 }

@@ -2,18 +2,20 @@ import { createTownPlanner } from '@domain/routing/town-planner';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type RoutePlan, routePlanSchema } from '@domain/schemas/route';
 
+import { consumeDailyLimit } from '../common/daily-limit';
 import type { CallableHandler } from '../common/define-callable';
 import { encodeDocument } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
-import { createSafetyMapCache } from './safety-map-cache';
+import type { SafetyMapCache } from './safety-map-cache';
 
 export function createPlanRouteHandler(
   dependencies: FunctionDependencies,
+  safetyMapCache: SafetyMapCache,
 ): CallableHandler<'planRoute'> {
-  const safetyMapCache = createSafetyMapCache(dependencies.firestore);
   const planner = createTownPlanner(dependencies.town);
 
   return async ({ firestore, clock }, { user }, request) => {
+    await consumeDailyLimit(dependencies, user.id, 'route');
     const routes = planner.planRoutes(await safetyMapCache.loadSafetyMap(), request, clock.now());
 
     const { destination } = request;

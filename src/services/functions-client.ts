@@ -2,6 +2,7 @@ import type { Auth } from 'firebase/auth';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
+import { getCallablePath } from '@domain/callable-paths';
 import { RefusalError, refusalReasonSchema } from '@domain/refusal';
 import {
   type CallableInput,
@@ -51,7 +52,7 @@ export function createFunctionsClient(
     await auth.authStateReady();
     // After the phone's clock is set back, Auth takes an expired ID token for a current one.
     const idToken = await auth.currentUser?.getIdToken(wasTokenRejected);
-    const response = await fetch(`${functionsUrl}/${name}`, {
+    const response = await fetch(functionsUrl + getCallablePath(name), {
       method: 'POST',
       headers: {
         'Content-Type': 'application/json',

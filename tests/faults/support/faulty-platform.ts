@@ -2,10 +2,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { SECOND_MS } from '@domain/time';
 
-import { createCheckFunctions } from '../../../functions/checks';
+import { createFunctions } from '../../../functions/create-functions';
 import type { DueWork, EmailMessage, FunctionDependencies } from '../../../functions/dependencies';
-import { createDueWorkFunctions } from '../../../functions/due-work';
-import { createSosFunctions } from '../../../functions/sos';
 import type { TestServer } from '../../functions/support/test-server';
 import type { Random } from './random';
 
@@ -128,12 +126,7 @@ export class FaultyPlatform {
           }),
       },
     };
-    const functions = {
-      ...createSosFunctions(dependencies),
-      ...createCheckFunctions(dependencies),
-      ...createDueWorkFunctions(dependencies),
-    };
-    return { instance, functions };
+    return { instance, functions: createFunctions(dependencies) };
   }
 
   takeDueWork(now: number): DueWork[] {

@@ -5,7 +5,7 @@ import { MINUTE_MS, SECOND_MS } from '@domain/time';
 
 import { parseDocuments } from '../../../functions/common/documents';
 import { muteLogger } from '../../functions/support/mute-logger';
-import type { TestServer } from '../../functions/support/test-server';
+import { runCallable, type TestServer } from '../../functions/support/test-server';
 import { START_TIME } from '../../support/builders';
 import { FaultyPlatform } from './faulty-platform';
 import { countDuplicates, findViolations, type WalkerResult } from './invariants';
@@ -95,9 +95,9 @@ export async function runFaults(server: TestServer, options: FaultRunOptions) {
     const { instance, functions } = platform.createInstance();
     const uid = call.callerId ?? walker.id;
     const auth = { uid, token: { uid } };
-    const response = await functions[call.name]
-      .run({ auth, data: call.request })
-      .catch((error) => ignoreCrash(instance, error));
+    const response = await runCallable(functions, call.name, auth, call.request).catch((error) =>
+      ignoreCrash(instance, error),
+    );
     if (!response || instance.hasCrashed) {
       pendingCalls.push(pendingCall);
       return;

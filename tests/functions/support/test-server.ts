@@ -4,6 +4,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { getCallableGroup } from '@domain/callable-paths';
 import {
   getCallableContract,
   type CallableInput,
@@ -28,6 +29,11 @@ export const PAGES_URL = 'https://pages.example.test/pages';
 export interface TestUser extends User {
   /** The claims of the user's ID token. A test may change them. */
   token: Record<string, unknown>;
+}
+
+/** Runs the deployed function that serves `name`, without HTTP. */
+export function runCallable(functions, name: CallableName, auth, data: unknown) {
+  return functions[getCallableGroup(name)].run({ auth, data, rawRequest: { path: `/${name}` } });
 }
 
 /**
@@ -89,7 +95,7 @@ export function createTestServer(overrides: Partial<FunctionDependencies> = {}) 
     request: CallableInput<Name>,
   ): Promise<CallableResponse<Name>> {
     const auth = caller ? { uid: caller.id, token: caller.token } : undefined;
-    const response = await functions[name].run({ auth, data: JSON.parse(JSON.stringify(request)) });
+    const response = await runCallable(functions, name, auth, JSON.parse(JSON.stringify(request)));
     return getCallableContract(name).response.parse(JSON.parse(JSON.stringify(response)));
   }
 

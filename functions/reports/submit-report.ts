@@ -4,12 +4,15 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { REPORT_RETENTION_MS, walkerReportSchema } from '@domain/schemas/report';
 
 import { readDailyLimit } from '../common/daily-limit';
-import { type CallableHandler, defineCallable } from '../common/define-callable';
+import type { CallableHandler } from '../common/define-callable';
 import { encodeDocument } from '../common/documents';
 import { runTransaction } from '../common/transaction';
-import type { FunctionDependencies } from '../dependencies';
 
-const submitReport: CallableHandler<'submitReport'> = async (dependencies, { user }, request) => {
+export const submitReport: CallableHandler<'submitReport'> = async (
+  dependencies,
+  { user },
+  request,
+) => {
   const { clock, firestore, town } = dependencies;
   if (!isNearTown(request, town.config))
     throw new RefusalError('invalid_request', 'lat and lon must be near the town');
@@ -31,7 +34,3 @@ const submitReport: CallableHandler<'submitReport'> = async (dependencies, { use
   });
   return {};
 };
-
-export function createReportFunctions(dependencies: FunctionDependencies) {
-  return { submitReport: defineCallable(dependencies, 'submitReport', submitReport) };
-}
