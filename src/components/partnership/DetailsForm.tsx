@@ -6,15 +6,12 @@ import type { Edit } from '@domain/editor/plan-edit';
 import { resolveDetailsConflict } from '@domain/partnership/details-edit';
 import { detailsFormSchema, type PartnershipDetails } from '@domain/schemas/partnership';
 
-import { SubmitFooter } from '@/components/account/SubmitFooter';
 import { ConflictDialog } from '@/components/editor/ConflictDialog';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { SosButton } from '@/components/sos/SosButton';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
 import { useAction } from '@/hooks/ui/use-action';
@@ -59,19 +56,17 @@ export function DetailsForm({ details }: { details: PartnershipDetails }) {
   );
 
   return (
-    <Screen
+    <FormScreen
       title={strings.title}
-      navigationAction="back"
       trailing={<SosButton />}
-      footer={
-        <SubmitFooter
-          label={strings.save}
-          action={save}
-          onPress={handleSubmit((edited) => save.run({ base: details, edited }))}
-        />
-      }
+      submitButton={{
+        label: strings.save,
+        action: save,
+        onPress: handleSubmit((edited) => save.run({ base: details, edited })),
+      }}
+      offlineMessage={EDITOR_STRINGS.offline}
+      discardGuard={guard}
     >
-      <OfflineNotice message={EDITOR_STRINGS.offline} />
       <Notice icon="earth" message={strings.introduction} />
       <FormTextField
         control={control}
@@ -118,7 +113,6 @@ export function DetailsForm({ details }: { details: PartnershipDetails }) {
           ))}
         </ConflictDialog>
       )}
-      <DiscardDialog guard={guard} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { passwordFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';

@@ -6,13 +6,10 @@ import {
   type EmergencyProfile,
 } from '@domain/schemas/emergency-profile';
 
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { SosButton } from '@/components/sos/SosButton';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { EMERGENCY_PROFILE_STRINGS as strings } from '@/constants/strings/emergency-profile';
 import { useAction } from '@/hooks/ui/use-action';
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
@@ -54,19 +51,17 @@ export function EmergencyProfileForm({ userId, profile }: EmergencyProfileFormPr
   const fieldProps = { control, isOptional: true };
 
   return (
-    <Screen
+    <FormScreen
       title={strings.title}
-      navigationAction="back"
       trailing={<SosButton />}
-      footer={
-        <SubmitFooter
-          label={strings.save}
-          action={save}
-          onPress={handleSubmit((values) => save.run(values))}
-        />
-      }
+      submitButton={{
+        label: strings.save,
+        action: save,
+        onPress: handleSubmit((values) => save.run(values)),
+      }}
+      offlineMessage={strings.offline}
+      discardGuard={guard}
     >
-      <OfflineNotice message={strings.offline} />
       <Notice icon="shield-lock" message={strings.introduction} />
       <FormTextField
         {...fieldProps}
@@ -78,7 +73,6 @@ export function EmergencyProfileForm({ userId, profile }: EmergencyProfileFormPr
       <FormTextField {...fieldProps} {...strings.birthYear} name="birthYear" inputMode="numeric" />
       <FormTextField {...fieldProps} {...strings.description} name="description" multiline />
       <FormTextField {...fieldProps} {...strings.medicalNote} name="medicalNote" multiline />
-      <DiscardDialog guard={guard} />
-    </Screen>
+    </FormScreen>
   );
 }

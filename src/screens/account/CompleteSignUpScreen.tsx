@@ -4,10 +4,8 @@ import { useForm } from 'react-hook-form';
 import { profileInputSchema } from '@domain/schemas/user';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { useAction } from '@/hooks/ui/use-action';
@@ -27,15 +25,13 @@ export function CompleteSignUpScreen() {
   const submitForm = handleSubmit((profile) => completion.run(profile));
 
   return (
-    <Screen
+    <FormScreen
       title={strings.title}
-      navigationAction="back"
-      footer={<SubmitFooter label={strings.submit} action={completion} onPress={submitForm} />}
+      submitButton={{ label: strings.submit, action: completion, onPress: submitForm }}
     >
-      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
       <Text color="textSecondary">{strings.explanation}</Text>
       <FormTextField control={control} name="displayName" {...FIELD_PROPS.name} />
       <FormTextField control={control} name="phone" {...FIELD_PROPS.phone} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -4,11 +4,8 @@ import { useForm } from 'react-hook-form';
 import { createAccountFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { useAction } from '@/hooks/ui/use-action';
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
@@ -29,18 +26,15 @@ export function CreateAccountScreen() {
   );
 
   return (
-    <Screen
+    <FormScreen
       title={ACCOUNT_STRINGS.createAccount}
-      navigationAction="back"
-      footer={
-        <SubmitFooter
-          label={ACCOUNT_STRINGS.createAccount}
-          action={createAccount}
-          onPress={submitForm}
-        />
-      }
+      submitButton={{
+        label: ACCOUNT_STRINGS.createAccount,
+        action: createAccount,
+        onPress: submitForm,
+      }}
+      discardGuard={guard}
     >
-      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
       <FormTextField
         control={control}
         name="displayName"
@@ -64,7 +58,6 @@ export function CreateAccountScreen() {
         onSubmitEditing={() => setFocus('phone')}
       />
       <FormTextField control={control} name="phone" {...FIELD_PROPS.phone} />
-      <DiscardDialog guard={guard} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -5,17 +5,14 @@ import { useForm } from 'react-hook-form';
 import { passwordFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { SosButton } from '@/components/sos/SosButton';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { useAccountBlocker } from '@/hooks/account/use-account-blocker';
 import { useAction } from '@/hooks/ui/use-action';
@@ -43,21 +40,17 @@ export function DeleteAccountScreen() {
   );
 
   return (
-    <Screen
+    <FormScreen
       title={strings.title}
-      navigationAction="back"
       trailing={<SosButton />}
-      footer={
-        <SubmitFooter
-          label={strings.title}
-          variant="danger"
-          action={deletion}
-          isDisabled={blocker !== null}
-          onPress={handleSubmit(() => setIsConfirming(true))}
-        />
-      }
+      submitButton={{
+        label: strings.title,
+        variant: 'danger',
+        action: deletion,
+        isDisabled: blocker !== null,
+        onPress: handleSubmit(() => setIsConfirming(true)),
+      }}
     >
-      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
       <Notice tone="warning" {...(blocker ?? strings.warning)} />
       {!blocker && (
         <FormTextField
@@ -83,6 +76,6 @@ export function DeleteAccountScreen() {
         onConfirm={deletion.run}
         onCancel={() => setIsConfirming(false)}
       />
-    </Screen>
+    </FormScreen>
   );
 }

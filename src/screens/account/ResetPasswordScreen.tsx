@@ -5,10 +5,9 @@ import { useForm } from 'react-hook-form';
 import { resetPasswordFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
@@ -49,12 +48,10 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
     );
   }
   return (
-    <Screen
+    <FormScreen
       title={strings.title}
-      navigationAction="back"
-      footer={<SubmitFooter label={strings.submit} action={sendLink} onPress={submitForm} />}
+      submitButton={{ label: strings.submit, action: sendLink, onPress: submitForm }}
     >
-      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
       <Text color="textSecondary">{strings.explanation}</Text>
       <FormTextField
         control={control}
@@ -63,6 +60,6 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
-    </Screen>
+    </FormScreen>
   );
 }

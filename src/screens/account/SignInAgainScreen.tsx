@@ -5,9 +5,9 @@ import { signInFormSchema } from '@domain/schemas/credentials';
 
 import { AccountDeletedNotice } from '@/components/account/AccountDeletedNotice';
 import { SignInPasswordField } from '@/components/account/SignInPasswordField';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
 import { UnfinishedWorkNotices } from '@/components/account/UnfinishedWorkNotices';
 import { UseAnotherAccountButton } from '@/components/account/UseAnotherAccountButton';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { SosButton } from '@/components/sos/SosButton';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';

@@ -6,10 +6,8 @@ import { signInFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
 import { SignInPasswordField } from '@/components/account/SignInPasswordField';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { useAction } from '@/hooks/ui/use-action';
 import { useAppContext } from '@/hooks/use-app-context';
@@ -35,12 +33,10 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const submitForm = handleSubmit(({ email, password }) => signIn.run(email, password));
 
   return (
-    <Screen
+    <FormScreen
       title={ACCOUNT_STRINGS.signIn}
-      navigationAction="back"
-      footer={<SubmitFooter label={ACCOUNT_STRINGS.signIn} action={signIn} onPress={submitForm} />}
+      submitButton={{ label: ACCOUNT_STRINGS.signIn, action: signIn, onPress: submitForm }}
     >
-      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
       <FormTextField
         control={control}
         name="email"
@@ -54,6 +50,6 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         onSubmit={submitForm}
         onForgotPassword={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
       />
-    </Screen>
+    </FormScreen>
   );
 }

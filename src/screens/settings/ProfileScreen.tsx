@@ -5,18 +5,14 @@ import type { z } from 'zod';
 import { profileInputSchema } from '@domain/schemas/user';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { EmailVerificationButtons } from '@/components/settings/EmailVerificationButtons';
 import { SosButton } from '@/components/sos/SosButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { Screen } from '@/components/ui/Screen';
-import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { useAction } from '@/hooks/ui/use-action';
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
@@ -47,19 +43,16 @@ export function ProfileScreen() {
 
   const { user, isEmailVerified } = session;
   return (
-    <Screen
+    <FormScreen
       title={strings.title}
-      navigationAction="back"
       trailing={<SosButton />}
-      footer={
-        <SubmitFooter
-          label={strings.save}
-          action={save}
-          onPress={handleSubmit((profile) => save.run(profile))}
-        />
-      }
+      submitButton={{
+        label: strings.save,
+        action: save,
+        onPress: handleSubmit((profile) => save.run(profile)),
+      }}
+      discardGuard={guard}
     >
-      <OfflineNotice message={ACCOUNT_STRINGS.needsConnection} />
       <Card>
         <ListRow
           isPadded={false}
@@ -78,7 +71,6 @@ export function ProfileScreen() {
       </Card>
       <FormTextField control={control} name="displayName" {...FIELD_PROPS.name} />
       <FormTextField control={control} name="phone" {...FIELD_PROPS.phone} />
-      <DiscardDialog guard={guard} />
-    </Screen>
+    </FormScreen>
   );
 }

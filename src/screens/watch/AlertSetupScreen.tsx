@@ -9,12 +9,10 @@ import {
   SILENT_MODE_TITLE,
 } from '@domain/contacts/silent-mode-guide';
 
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { SosButton } from '@/components/sos/SosButton';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
@@ -47,13 +45,12 @@ export function AlertSetupScreen({ route }: StackScreenProps<'AlertSetup'>) {
   );
 
   return (
-    <Screen
+    <FormScreen
       title={strings.title}
-      navigationAction="back"
       trailing={<SosButton />}
-      footer={<SubmitFooter label={strings.sendTest} action={sendTest} onPress={sendTest.run} />}
+      submitButton={{ label: strings.sendTest, action: sendTest, onPress: sendTest.run }}
+      offlineMessage={strings.offline}
     >
-      <OfflineNotice message={strings.offline} />
       <Text color="textSecondary">{SILENT_MODE_INTRODUCTION}</Text>
       {hasOpenedTest && <Notice tone="success" message={strings.describeOpened(walkerName)} />}
       <SegmentedControl<PhonePlatform>
@@ -72,7 +69,7 @@ export function AlertSetupScreen({ route }: StackScreenProps<'AlertSetup'>) {
           </View>
         ))}
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

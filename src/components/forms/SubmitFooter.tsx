@@ -4,7 +4,7 @@ import { ACCOUNT_STRINGS } from '@/constants/strings/account';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useIsSlow } from './use-is-slow';
 
-interface SubmitFooterProps extends Pick<
+export interface SubmitFooterProps extends Pick<
   ButtonProps,
   'label' | 'onPress' | 'variant' | 'isDisabled'
 > {
