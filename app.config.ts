@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { CodeGenerator, withInfoPlist, withMainApplication } from 'expo/config-plugins';
+import {
+  CodeGenerator,
+  withAppDelegate,
+  withInfoPlist,
+  withMainApplication,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -15,6 +20,28 @@ const REQUIRED_SETTINGS = [
 const AMBER = '#F7A93B';
 const MICROPHONE_PURPOSE =
   'Waylight listens for your SOS phrase while it is open, if you switch on Voice SOS.';
+
+/** What the server stores with an account, as `docs/privacy.md` lists it, in Apple's terms. */
+const ACCOUNT_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'PreciseLocation',
+  'Contacts',
+  'Health',
+  'OtherUserContent',
+  'UserID',
+  'DeviceID',
+];
+
+function describeCollectedData(type: string, isLinkedToUser: boolean) {
+  return {
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: isLinkedToUser,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  };
+}
 
 export interface NativeSettings {
   identifier?: string;
@@ -66,6 +93,27 @@ function configureHttpClient(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** iOS mutes haptics while an app records, and Voice SOS records throughout a walk. */
+function allowHapticsDuringRecording(config: ExpoConfig): ExpoConfig {
+  const insertions = [
+    { tag: 'audio-session-import', anchor: /^import React$/, newSrc: 'import AVFoundation' },
+    {
+      tag: 'audio-session',
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      newSrc:
+        '    try? AVAudioSession.sharedInstance().setAllowHapticsAndSystemSoundsDuringRecording(true)',
+    },
+  ];
+  return withAppDelegate(config, (mod) => {
+    mod.modResults.contents = insertions.reduce(
+      (src, insertion) =>
+        CodeGenerator.mergeContents({ ...insertion, src, offset: 0, comment: '//' }).contents,
+      mod.modResults.contents,
+    );
+    return mod;
+  });
+}
+
 /** The native project. A development build shares it, so that it has the same permissions. */
 export function createNativeConfig({
   identifier,
@@ -92,6 +140,14 @@ export function createNativeConfig({
       // Without the `audio` mode, iOS mutes the spoken turns of a locked phone.
       infoPlist: { LSApplicationQueriesSchemes: ['tel'], UIBackgroundModes: ['audio'] },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+      // `pod install` adds the libraries' required-reason APIs to this manifest.
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyCollectedDataTypes: [
+          ...ACCOUNT_DATA_TYPES.map((type) => describeCollectedData(type, true)),
+          describeCollectedData('CrashData', false),
+        ],
+      },
     },
     android: {
       package: identifier,
@@ -149,7 +205,8 @@ export function createNativeConfig({
         'expo-speech-recognition',
         {
           microphonePermission: MICROPHONE_PURPOSE,
-          speechRecognitionPermission: 'Waylight uses speech recognition to hear your SOS phrase.',
+          speechRecognitionPermission:
+            'Waylight recognises your SOS phrase, so that saying it twice alerts your contacts. It keeps no recording.',
         },
       ],
       ['expo-notifications', { icon: notificationIcon, color: AMBER }],
@@ -159,7 +216,7 @@ export function createNativeConfig({
       ],
     ],
   };
-  return configureHttpClient(removeBackgroundFetchMode(config));
+  return allowHapticsDuringRecording(configureHttpClient(removeBackgroundFetchMode(config)));
 }
 
 /** The release app. Without a Maps key it would build, and then crash when the map opens. */

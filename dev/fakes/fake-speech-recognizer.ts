@@ -9,6 +9,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   permission: PermissionStatus = 'granted';
   promptResponse: PermissionStatus = 'granted';
   isOnDevice = true;
+  playsTones = false;
   sessionCount = 0;
   private listener: SpeechListener | null = null;
 

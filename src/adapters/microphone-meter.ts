@@ -15,7 +15,8 @@ function calculateLevel(samples: Float32Array): number {
 export const microphoneMeter: MicrophoneMeter = {
   async startMetering(onLevel) {
     const stream = new AudioModule.AudioStream({
-      sampleRate: 16_000,
+      // iOS keeps this as the audio session's preferred rate, so a lower one would degrade playback.
+      sampleRate: 48_000,
       channels: 1,
       encoding: 'float32',
     });

@@ -3,6 +3,7 @@ import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule,
 } from 'expo-speech-recognition';
+import { Platform, Settings } from 'react-native';
 
 import type {
   SpeechFailure,
@@ -14,6 +15,7 @@ import type {
 import { convertPermission } from './permission-status';
 
 const LOCALE = 'en-GB';
+const ANDROID_13_API_LEVEL = 33;
 
 function convertErrorCode(code: ExpoSpeechRecognitionErrorCode): SpeechFailure | null {
   switch (code) {
@@ -30,13 +32,25 @@ function convertErrorCode(code: ExpoSpeechRecognitionErrorCode): SpeechFailure |
   }
 }
 
-/** Returns an English locale whose model is on the phone, or null. */
+/**
+ * iOS lists every locale as installed, and reports on-device support only for the phone's own. For
+ * another locale that lacks it, the library drops `requiresOnDeviceRecognition` with no error. The
+ * phone's own locale is certain only when its first language and the app's locale are the same.
+ */
+function isOwnIosLocale(locale: string): boolean {
+  const languages: unknown = Settings.get('AppleLanguages');
+  const appLocale = Intl.DateTimeFormat().resolvedOptions().locale;
+  return Array.isArray(languages) && languages[0] === locale && appLocale === locale;
+}
+
+/** Returns an English locale whose model is certain to be on the phone, or null. */
 async function findOnDeviceLocale(): Promise<string | null> {
   if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return null;
   // It rejects when Android's recognition service cannot list its models.
   const locales = await ExpoSpeechRecognitionModule.getSupportedLocales({}).catch(() => null);
-  const englishLocales =
-    locales?.installedLocales.filter((locale) => locale.startsWith('en')) ?? [];
+  const englishLocales = (locales?.installedLocales ?? []).filter(
+    (locale) => locale.startsWith('en') && (Platform.OS !== 'ios' || isOwnIosLocale(locale)),
+  );
   return englishLocales.includes(LOCALE) ? LOCALE : (englishLocales[0] ?? null);
 }
 
@@ -80,15 +94,17 @@ async function startSession(
 
     ExpoSpeechRecognitionModule.start({
       lang: onDeviceLocale ?? LOCALE,
-      requiresOnDeviceRecognition: onDeviceLocale !== null,
+      // iOS applies it only where it can, so audio stays on the phone whenever that is possible.
+      requiresOnDeviceRecognition: onDeviceLocale !== null || Platform.OS === 'ios',
       contextualStrings: [phrase],
       interimResults: true,
       maxAlternatives: 1,
-      // Continuous mode also silences Android's start and stop tones.
+      // From Android 13, continuous mode also silences the start and stop tones.
       continuous: true,
       iosCategory: {
         category: 'playAndRecord',
-        categoryOptions: ['defaultToSpeaker', 'allowBluetooth', 'mixWithOthers'],
+        // `allowBluetooth` would switch headphones to the hands-free profile, which has call quality.
+        categoryOptions: ['defaultToSpeaker', 'allowBluetoothA2DP', 'mixWithOthers'],
         mode: 'default',
       },
     });
@@ -100,6 +116,7 @@ export function createSpeechRecognizer(): SpeechRecognizer {
   const sessionMutex = new Mutex();
 
   return {
+    playsTones: Platform.OS === 'android' && Platform.Version < ANDROID_13_API_LEVEL,
     getPermission: async () =>
       convertPermission(await ExpoSpeechRecognitionModule.getPermissionsAsync()),
     requestPermission: async () =>

@@ -45,9 +45,11 @@ export interface SpeechListener {
 }
 
 export interface SpeechRecognizer {
+  /** True on Android 12 and earlier, which sound a tone at the start and end of each session. */
+  readonly playsTones: boolean;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** False when the phone's recogniser would send audio to its vendor. */
+  /** True only when it is certain that the recogniser sends no audio to its vendor. */
   supportsOnDeviceRecognition(): Promise<boolean>;
   /** Starts one session, biased towards `phrase`. Unsubscribing stops it without `onEnd`. */
   startListening(phrase: string, listener: SpeechListener): Promise<Unsubscribe>;

@@ -27,7 +27,7 @@ export function createStores(services: Services) {
   const routeSettings = createRouteSettingsStore(services, core);
   const walk = createWalkStore(services, { ...core, check, features, routeSettings, sos });
   const followedWalk = createFollowedWalkStore(services, { ...core, walk });
-  const voice = createVoiceStore(services, { ...core, sos });
+  const voice = createVoiceStore(services, { ...core, check, sos });
   const sharing = createSharingStore(services, { ...core, check, followedWalk, pin, sos, walk });
   const battery = createBatteryStore(services, { ...core, check, followedWalk });
   const reports = createReportsStore(services, { ...core, sos });

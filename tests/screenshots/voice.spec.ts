@@ -26,3 +26,16 @@ test('microphone denied', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Voice SOS isn’t listening' }).click();
   await captureWhenShown(page, 'The microphone is off', 'voice-denied');
 });
+
+test('a phone that sounds tones and may recognise online', async ({ openApp }) => {
+  const app = await openApp(await createUser('Alex', { voiceEnabled: true }));
+  const { page } = app;
+  await app.evaluate(({ device, stores }) => {
+    device.speechRecognizer.playsTones = true;
+    stores.voice.setState({ isOnDevice: false });
+  });
+  await page.getByRole('button', { name: 'Voice SOS is listening' }).click();
+  await captureWhenShown(page, 'This phone beeps while it listens', 'voice-tones');
+  await page.getByText('This phone may recognise speech online').scrollIntoViewIfNeeded();
+  await captureWhenShown(page, 'This phone may recognise speech online', 'voice-online');
+});

@@ -28,24 +28,30 @@ it('derives the build numbers from the version', () => {
   });
 });
 
-it("gives Android's HTTP client timeouts before React Native loads", async () => {
+/** Returns the file at `path` in Expo's template after the mod `modName` has changed it. */
+async function applyMod(platform: string, modName: string, path: string) {
   const contents = execFileSync(
     'tar',
-    [
-      '-xzOf',
-      'node_modules/expo/template.tgz',
-      'package/android/app/src/main/java/com/helloworld/MainApplication.kt',
-    ],
+    ['-xzOf', 'node_modules/expo/template.tgz', `package/${platform}/${path}`],
     { encoding: 'utf8' },
   );
   jest.replaceProperty(process, 'env', SETTINGS);
   const config = createReleaseConfig();
+  const mod = config['mods'][platform][modName];
+  const { modResults } = await mod({ ...config, modRequest: {}, modResults: { contents } });
+  return modResults.contents;
+}
 
-  const { modResults } = await config['mods'].android.mainApplication({
-    ...config,
-    modRequest: {},
-    modResults: { contents },
-  });
+it("gives Android's HTTP client timeouts before React Native loads", async () => {
+  const path = 'app/src/main/java/com/helloworld/MainApplication.kt';
 
-  expect(modResults.contents).toMatch(/super\.onCreate.*readTimeout\(70.*loadReactNative\(this\)/s);
+  expect(await applyMod('android', 'mainApplication', path)).toMatch(
+    /super\.onCreate.*readTimeout\(70.*loadReactNative\(this\)/s,
+  );
+});
+
+it('allows haptics during recording at the launch of the iOS app', async () => {
+  expect(await applyMod('ios', 'appDelegate', 'HelloWorld/AppDelegate.swift')).toMatch(
+    /import AVFoundation.*didFinishLaunching.*SoundsDuringRecording\(true\).*startReactNative/s,
+  );
 });

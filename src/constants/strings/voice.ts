@@ -11,6 +11,7 @@ export const VOICE_STRINGS = {
     notListening: 'Voice SOS isn’t listening',
   },
   problems: {
+    paused: 'Not listening until your SOS ends',
     permission_denied: 'Not listening: the microphone is off',
     unavailable: 'Not listening: speech recognition is unavailable',
     interrupted: 'Not listening: the microphone is busy',
@@ -33,9 +34,13 @@ export const VOICE_STRINGS = {
     message: 'Speech is recognised on the phone, and Waylight keeps no recording.',
   },
   offDevice: {
-    title: 'This phone recognises speech online',
+    title: 'This phone may recognise speech online',
     message:
-      'What the microphone hears goes to your phone’s speech service, so Voice SOS needs a signal. Waylight keeps no recording.',
+      'What the microphone hears may go to your phone’s speech service, so Voice SOS may need a signal. Waylight keeps no recording.',
+  },
+  tones: {
+    title: 'This phone beeps while it listens',
+    message: 'An SOS must be silent, so Voice SOS stops listening during one.',
   },
   test: {
     title: 'Test it',

@@ -15,13 +15,14 @@ import { Switch } from '@/components/ui/Switch';
 import { VOICE_STRINGS } from '@/constants/strings/voice';
 import { useVoiceSwitch } from '@/hooks/sos/use-voice-switch';
 import { useAction } from '@/hooks/ui/use-action';
-import { useAppStore } from '@/hooks/use-app-context';
+import { useAppStore, useServices } from '@/hooks/use-app-context';
 
 export function VoiceSettingsScreen() {
   const voiceSwitch = useVoiceSwitch();
   const phrase = useAppStore('session', ({ session }) => session?.user.voicePhrase ?? '');
   const updateSettings = useAppStore('session', (state) => state.updateSettings);
   const isOnDevice = useAppStore('voice', (state) => state.isOnDevice);
+  const { playsTones } = useServices().device.speechRecognizer;
   const choosePhrase = useAction((voicePhrase: string) => updateSettings({ voicePhrase }));
 
   return (
@@ -36,6 +37,7 @@ export function VoiceSettingsScreen() {
           trailing={<Switch label={VOICE_STRINGS.switchLabel} {...voiceSwitch} />}
         />
       </ListGroup>
+      {playsTones && <Notice icon="volume-high" {...VOICE_STRINGS.tones} />}
       <SectionHeader title={VOICE_STRINGS.phraseTitle} />
       <View role="radiogroup" aria-label={VOICE_STRINGS.phraseTitle}>
         <ListGroup>

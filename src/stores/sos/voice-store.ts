@@ -6,12 +6,13 @@ import { SECOND_MS } from '@domain/time';
 import type { Services } from '@/services/create-services';
 import type { PermissionStatus } from '@/services/device';
 import { type ListeningStatus, listenForPhrase } from '@/services/sos/phrase-listener';
+import type { CheckStore } from '@/stores/check/check-store';
 import type { CoreStores } from '@/stores/core-stores';
 import { reportFailure } from '@/utils/log-failure';
 
 import type { SosStore } from './sos-store';
 
-export type VoiceStatus = 'off' | 'starting' | ListeningStatus;
+export type VoiceStatus = 'off' | 'starting' | 'paused' | ListeningStatus;
 export type VoiceTestStep = 'level' | 'phrase' | 'heard_once' | 'passed' | 'finished';
 
 export interface VoiceState {
@@ -32,11 +33,13 @@ export interface VoiceState {
 export type VoiceStore = StoreApi<VoiceState>;
 
 /** Only one of these may hold the microphone at a time. */
-type MicrophoneMode = 'none' | 'denied' | 'meter' | 'test' | 'trigger';
+type MicrophoneMode = 'none' | 'denied' | 'paused' | 'meter' | 'test' | 'trigger';
 type Release = (() => void | Promise<void>) | void;
 
 /** A passed test ignores the phrase for this long, in case the walker is still saying it. */
 const PASSED_STEP_DURATION_MS = 5 * SECOND_MS;
+/** An expired check and its SOS arrive through separate listeners, at most this far apart. */
+const EXPIRED_CHECK_SOS_DELAY_MS = 15 * SECOND_MS;
 
 function isVoiceTestRunning(testStep: VoiceTestStep | null): boolean {
   return testStep !== null && testStep !== 'finished';
@@ -44,11 +47,12 @@ function isVoiceTestRunning(testStep: VoiceTestStep | null): boolean {
 
 export function createVoiceStore(
   { device }: Services,
-  stores: CoreStores & { sos: SosStore },
+  stores: CoreStores & { check: CheckStore; sos: SosStore },
 ): VoiceStore {
   const { speechRecognizer } = device;
   let current: { mode: MicrophoneMode; phrase: string } = { mode: 'none', phrase: '' };
   let releaseMicrophone: Release;
+  let isAwaitingCheckSos = false;
   const microphoneMutex = new Mutex();
 
   const store = createStore<VoiceState>((set, get) => ({
@@ -70,17 +74,28 @@ export function createVoiceStore(
     store.setState({ isOnDevice: await speechRecognizer.supportsOnDeviceRecognition() });
   }
 
+  /** True during an SOS, shown or concealed, and whenever one may be active but is not yet known. */
+  function isSilenceRequired(): boolean {
+    const sos = stores.sos.getState();
+    const check = stores.check.getState();
+    if (!sos.isRestored || !check.isRestored) return true;
+    return sos.requiresTracking || check.phase === 'overdue' || isAwaitingCheckSos;
+  }
+
   function selectMicrophoneMode(): MicrophoneMode {
     const { permission, testStep } = store.getState();
     const user = stores.session.getState().session?.user;
     if (!user || !permission || !stores.deviceStatus.getState().isForeground) return 'none';
-    // iOS mutes haptics while an app records, and they are the only sign of a voice-started SOS.
+    // Haptics are the only sign of a voice-started SOS, so they must not depend on the audio session.
     if (stores.sos.getState().phase === 'countdown' || testStep === 'passed') return 'none';
     const isTesting = isVoiceTestRunning(testStep);
     if (!isTesting && !user.voiceEnabled) return 'none';
     if (permission !== 'granted') return 'denied';
-    if (!isTesting) return 'trigger';
-    return testStep === 'level' ? 'meter' : 'test';
+    if (testStep === 'level') return 'meter';
+    // `paused` is shown to the walker, so it would reveal a concealed SOS.
+    if (speechRecognizer.playsTones && isSilenceRequired())
+      return stores.sos.getState().isInProgress ? 'paused' : 'none';
+    return isTesting ? 'test' : 'trigger';
   }
 
   function setStatus(status: VoiceStatus) {
@@ -97,6 +112,7 @@ export function createVoiceStore(
   async function acquireMicrophone({ mode, phrase }: typeof current): Promise<Release> {
     if (mode === 'none') return store.setState({ status: 'off' });
     if (mode === 'denied') return store.setState({ status: 'permission_denied' });
+    if (mode === 'paused') return store.setState({ status: 'paused' });
     setStatus('starting');
     if (mode === 'meter') {
       return device.microphone.startMetering((inputLevel) => store.setState({ inputLevel }));
@@ -140,6 +156,16 @@ export function createVoiceStore(
   store.subscribe(updateMicrophone);
   stores.session.subscribe(updateMicrophone);
   stores.sos.subscribe(updateMicrophone);
+  stores.check.subscribe(({ outcome }, previous) => {
+    if (outcome === 'expired' && previous.outcome !== 'expired') {
+      isAwaitingCheckSos = true;
+      setTimeout(() => {
+        isAwaitingCheckSos = false;
+        updateMicrophone();
+      }, EXPIRED_CHECK_SOS_DELAY_MS);
+    }
+    updateMicrophone();
+  });
   stores.deviceStatus.subscribe(({ isForeground }, previous) => {
     if (isForeground === previous.isForeground) return;
     if (isForeground) refreshPermission().catch(reportRefreshFailure);

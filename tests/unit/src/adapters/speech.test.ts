@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import { AudioModule } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { ExpoSpeechRecognitionModule as recognizerModule } from 'expo-speech-recognition';
+import { Platform, Settings } from 'react-native';
 
 import { microphoneMeter } from '@/adapters/microphone-meter';
 import { createSpeechRecognizer } from '@/adapters/speech-recognizer';
@@ -16,6 +19,7 @@ function mockAddListener(eventName, listener) {
   return { remove: () => mockListeners.delete(eventName) };
 }
 
+jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { get: jest.fn() } }));
 jest.mock('expo-speech', () => ({ speak: jest.fn() }));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
@@ -37,6 +41,8 @@ jest.mock('expo-audio', () => ({
   },
 }));
 
+afterEach(() => jest.restoreAllMocks());
+
 beforeEach(() => {
   jest.clearAllMocks();
   mockListeners.clear();
@@ -53,23 +59,116 @@ async function startListening(installedLocales = ['en-GB']) {
   return { ...listener, stopListening };
 }
 
-describe('speechRecognizer', () => {
+const getStartOptions = () => jest.mocked(recognizerModule.start).mock.lastCall[0];
+
+describe('speechRecognizer on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+
   it('recognises on the device with an installed English model', async () => {
     await startListening(['fi-FI', 'en-US']);
 
-    expect(recognizerModule.start).toHaveBeenCalledWith(
-      expect.objectContaining({ lang: 'en-US', requiresOnDeviceRecognition: true }),
-    );
+    expect(getStartOptions()).toMatchObject({ lang: 'en-US', requiresOnDeviceRecognition: true });
   });
 
   it('uses the network recogniser when no English model is installed', async () => {
     await startListening(['fi-FI']);
 
-    expect(recognizerModule.start).toHaveBeenCalledWith(
-      expect.objectContaining({ lang: 'en-GB', requiresOnDeviceRecognition: false }),
-    );
+    expect(getStartOptions()).toMatchObject({ lang: 'en-GB', requiresOnDeviceRecognition: false });
   });
 
+  it.each([
+    [32, true],
+    [33, false],
+  ])('at API level %d has playsTones %s', (apiLevel, expected) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+
+    expect(createSpeechRecognizer().playsTones).toBe(expected);
+  });
+});
+
+describe('speechRecognizer on iOS', () => {
+  // iOS lists every supported locale as installed.
+  const IOS_LOCALES = ['en-GB', 'en-US', 'pl-PL'];
+
+  function setPhoneLocale(languages: string[] | undefined, locale: string) {
+    jest.mocked(Settings.get).mockReturnValue(languages);
+    jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
+  }
+
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  it.each([
+    [['en-GB'], 'en-GB', true],
+    [['en-US'], 'en-US', true],
+    [['pl-PL'], 'pl-PL', false],
+    [['pl-GB', 'en-GB'], 'en-GB', false],
+    [['en-US'], 'en-GB', false],
+    [undefined, 'en-GB', false],
+  ])(
+    'with languages %j and locale %s reports on-device as %s',
+    async (languages, locale, expected) => {
+      setPhoneLocale(languages, locale);
+      jest
+        .mocked(recognizerModule.getSupportedLocales)
+        .mockResolvedValue({ locales: IOS_LOCALES, installedLocales: IOS_LOCALES });
+
+      expect(await speechRecognizer.supportsOnDeviceRecognition()).toBe(expected);
+    },
+  );
+
+  it('recognises in the locale whose on-device support is known', async () => {
+    setPhoneLocale(['en-US'], 'en-US');
+
+    await startListening(IOS_LOCALES);
+
+    expect(getStartOptions()).toMatchObject({ lang: 'en-US', requiresOnDeviceRecognition: true });
+  });
+
+  it('still requests on-device recognition when its support is unknown', async () => {
+    setPhoneLocale(['pl-PL'], 'pl-PL');
+
+    await startListening(IOS_LOCALES);
+
+    expect(getStartOptions()).toMatchObject({ lang: 'en-GB', requiresOnDeviceRecognition: true });
+  });
+
+  it('keeps Bluetooth audio on A2DP and mixes with other audio', async () => {
+    await startListening();
+
+    expect(getStartOptions().iosCategory.categoryOptions).toEqual([
+      'defaultToSpeaker',
+      'allowBluetoothA2DP',
+      'mixWithOthers',
+    ]);
+  });
+});
+
+// The native modules ignore an option that they do not declare.
+describe("the library's native source", () => {
+  const SWIFT_PATH = 'ios/SpeechRecognitionOptions.swift';
+  const KOTLIN_PATH =
+    'android/src/main/java/expo/modules/speechrecognition/ExpoSpeechRecognitionOptions.kt';
+
+  function listDeclaredNames(path: string) {
+    const source = readFileSync(`node_modules/expo-speech-recognition/${path}`, 'utf8');
+    return source.match(/(?<=\b(var|val|case) `?)\w+/g);
+  }
+
+  it.each([SWIFT_PATH, KOTLIN_PATH])('declares every start option in %s', async (path) => {
+    await startListening();
+
+    expect(listDeclaredNames(path)).toEqual(expect.arrayContaining(Object.keys(getStartOptions())));
+  });
+
+  it('declares every value of iosCategory', async () => {
+    await startListening();
+    const values = Object.values(getStartOptions().iosCategory).flat();
+
+    expect(listDeclaredNames(SWIFT_PATH)).toEqual(expect.arrayContaining(values));
+  });
+});
+
+describe('speechRecognizer', () => {
   it('passes on interim transcripts', async () => {
     const { onTranscript } = await startListening();
 

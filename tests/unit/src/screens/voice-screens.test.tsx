@@ -54,14 +54,22 @@ it('saves the chosen phrase', async () => {
   expect(services.users.user.value?.voicePhrase).toBe('purple umbrella');
 });
 
-it('says when speech is not recognised on the phone', async () => {
+it('says when speech may leave the phone', async () => {
   await renderApp({
     arrange: ({ device }) => void (device.speechRecognizer.isOnDevice = false),
   });
 
   await openScreen('VoiceSettings');
 
-  expect(screen.getByText('This phone recognises speech online')).toBeVisible();
+  expect(screen.getByText('This phone may recognise speech online')).toBeVisible();
+});
+
+it('says on a phone that sounds tones that it stops during an SOS', async () => {
+  await renderApp({ arrange: ({ device }) => void (device.speechRecognizer.playsTones = true) });
+
+  await openScreen('VoiceSettings');
+
+  expect(screen.getByText(/Voice SOS stops listening during one/)).toBeVisible();
 });
 
 it('passes the test', async () => {
