@@ -18,7 +18,7 @@ export class FakeLocationProvider implements LocationProvider {
     isPrecise: true,
     isServiceEnabled: true,
   };
-  /** The user's answer to each system prompt. */
+  /** The user's response to each system prompt. */
   promptResponses: Record<'foreground' | 'background', PermissionStatus> = {
     foreground: 'granted',
     background: 'granted',

@@ -10,7 +10,7 @@ export class FakeTaskScheduler implements TaskScheduler {
   }
 
   /** Removes and returns the work that is due at `now`. */
-  takeDueWork(now: number): DueWork[] {
+  dequeueDueWork(now: number): DueWork[] {
     const dueTasks = this.tasks.filter((task) => task.dueAt <= now);
     this.tasks = this.tasks.filter((task) => task.dueAt > now);
     return dueTasks.map((task) => task.work);

@@ -26,7 +26,7 @@ const phoneSettingsSchema = z.object({
   backgroundPermission: permissionSchema,
   notificationPermission: permissionSchema,
   microphonePermission: permissionSchema,
-  /** What the user answers to each system permission prompt. */
+  /** The user's response to each system permission prompt. */
   promptResponse: permissionStatusSchema.default('granted'),
   isPrecise: z.boolean().default(true),
   isLocationEnabled: z.boolean().default(true),

@@ -20,10 +20,10 @@ const repeatDaily = (...periods: [string, string][]): OpeningHours => Array(7).f
 const ALWAYS_OPEN = repeatDaily(['00:00', '24:00']);
 const NEVER_OPEN = repeatDaily();
 
-type InventedFeature = Pick<MapFeature, 'name'> & Partial<MapFeature>;
+type SyntheticFeature = Pick<MapFeature, 'name'> & Partial<MapFeature>;
 
 // The phone numbers are from Ofcom's range for drama.
-const SAFE_SPACES: InventedFeature[] = [
+const SAFE_SPACES: SyntheticFeature[] = [
   {
     name: 'The Corn Exchange',
     openingHours: ALWAYS_OPEN,
@@ -54,7 +54,7 @@ const SAFE_SPACES: InventedFeature[] = [
   { name: 'Northgate Taxi Office', openingHours: ALWAYS_OPEN, phone: '020 7946 0106' },
 ];
 
-const GUARDIANS: InventedFeature[] = [
+const GUARDIANS: SyntheticFeature[] = [
   {
     name: 'Street pastors',
     openingHours: repeatDaily(['20:00', '04:00']),
@@ -106,7 +106,7 @@ export function findSamplePosition(eastM: number, northM: number): Coordinates {
 /** Spreads `features` along a spiral from the centre, the first nearest. */
 function positionFeatures(
   type: MapFeature['type'],
-  features: InventedFeature[],
+  features: SyntheticFeature[],
   startAngleRad: number,
 ) {
   return features.map((feature, index) => {
@@ -117,7 +117,7 @@ function positionFeatures(
   });
 }
 
-export function createInventedFeatures() {
+export function createSyntheticFeatures() {
   return [
     ...positionFeatures('safe_space', SAFE_SPACES, 0.6),
     ...positionFeatures('guardian', GUARDIANS, 5.2),

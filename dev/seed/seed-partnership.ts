@@ -23,7 +23,7 @@ const WALKS_BY_HOUR = [9, 7, 5, 3, 1, 0, 0, 1, 1, 0, 0, 0, 1, 0, 1, 1, 1, 2, 3, 
 /** Sunday first. */
 const WEEKDAY_FACTORS = [1, 0.3, 0.3, 0.5, 0.7, 1.3, 1.6];
 
-function inventCounts(ageDays: number): DailyCounts {
+function generateCounts(ageDays: number): DailyCounts {
   const date = formatTownDate(Date.now() - ageDays * DAY_MS, timeZone);
   const factor =
     (WEEKDAY_FACTORS[new Date(date).getUTCDay()] ?? 1) * (1 - ageDays / (2 * DAY_COUNT));
@@ -46,7 +46,7 @@ export async function seedPartnership(address: StackAddress): Promise<void> {
     updatedAt: FieldValue.serverTimestamp(),
   });
   for (let ageDays = 0; ageDays < DAY_COUNT; ageDays++) {
-    const day = inventCounts(ageDays);
+    const day = generateCounts(ageDays);
     batch.set(firestore.collection(COLLECTIONS.dailyCounts).doc(day.date), day);
   }
   await batch.commit();

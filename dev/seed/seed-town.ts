@@ -17,7 +17,7 @@ import {
 import { encodeDocument } from '../../functions/common/documents';
 import { getAdminClients } from '../admin-clients';
 import type { StackAddress } from '../stack-address';
-import { createInventedFeatures, createSampleBoundary } from './sample-town';
+import { createSyntheticFeatures, createSampleBoundary } from './sample-town';
 
 const BATCH_SIZE = 500;
 /** `updatedAt` is replaced by the server's time, which the feature sync's cursor relies on. */
@@ -43,7 +43,7 @@ export async function listSeedFeatures(): Promise<FeatureInput[]> {
     ...(await readMappedFeatures('cctv', 'town/cameras.csv')),
   ];
   const isNearBoundary = createPositionCheck(createSampleBoundary());
-  return [...mappedFeatures.filter(isNearBoundary), ...createInventedFeatures()];
+  return [...mappedFeatures.filter(isNearBoundary), ...createSyntheticFeatures()];
 }
 
 export async function writeFeatures(address: StackAddress, features: FeatureInput[]) {

@@ -13,7 +13,7 @@ import { iterateInSteps, type Steps } from '../incremental-task';
 import { MAX_BOUNDARY_VERTEX_COUNT, MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M } from '../limits';
 import type { Polygon } from '../schemas/feature';
 
-export type BoundaryProblem = 'too_few_vertices' | 'too_many_vertices' | 'self_crossing';
+export type BoundaryErrorCode = 'too_few_vertices' | 'too_many_vertices' | 'self_crossing';
 
 const MIN_VERTEX_COUNT = 3;
 
@@ -33,7 +33,7 @@ export function createPolygon(vertices: readonly Coordinates[]): Polygon {
   return { type: 'Polygon', coordinates: [closeRing(vertices).map(({ lat, lon }) => [lon, lat])] };
 }
 
-export function validateBoundary(vertices: readonly Coordinates[]): BoundaryProblem | null {
+export function validateBoundary(vertices: readonly Coordinates[]): BoundaryErrorCode | null {
   if (vertices.length < MIN_VERTEX_COUNT) return 'too_few_vertices';
   if (vertices.length > MAX_BOUNDARY_VERTEX_COUNT) return 'too_many_vertices';
   return kinks(createPolygon(vertices)).features.length > 0 ? 'self_crossing' : null;

@@ -9,7 +9,7 @@ export type DayDraft = WeekDraft[number];
 export type PeriodDraft = DayDraft[number];
 
 export type DayMode = 'closed' | 'timed' | 'all_day';
-export type PeriodProblem = 'open_unreadable' | 'close_unreadable' | 'zero_length' | 'ambiguous';
+export type PeriodErrorCode = 'open_unreadable' | 'close_unreadable' | 'zero_length' | 'ambiguous';
 
 export const CLOSED_WEEK: WeekDraft = [[], [], [], [], [], [], []];
 
@@ -63,7 +63,7 @@ export function normalizePeriod(period: PeriodDraft): PeriodDraft {
   return [parseTimeOfDay(open)?.replace('24:00', '00:00') ?? open, parseTimeOfDay(close) ?? close];
 }
 
-export function findPeriodProblem(period: PeriodDraft): PeriodProblem | null {
+export function validatePeriod(period: PeriodDraft): PeriodErrorCode | null {
   const [open, close] = normalizePeriod(period);
   if (!parseTimeOfDay(open)) return 'open_unreadable';
   if (!parseTimeOfDay(close)) return 'close_unreadable';
@@ -73,12 +73,12 @@ export function findPeriodProblem(period: PeriodDraft): PeriodProblem | null {
 
 export function isPastMidnight(period: PeriodDraft): boolean {
   const [open, close] = normalizePeriod(period);
-  return findPeriodProblem(period) === null && close < open && close !== '00:00';
+  return validatePeriod(period) === null && close < open && close !== '00:00';
 }
 
 /** Returns -1 when every period is valid. */
 export function findInvalidDayIndex(week: WeekDraft): number {
-  return week.findIndex((periods) => periods.some((period) => findPeriodProblem(period) !== null));
+  return week.findIndex((periods) => periods.some((period) => validatePeriod(period) !== null));
 }
 
 export function normalizeWeek(week: WeekDraft): WeekDraft {

@@ -13,7 +13,7 @@ import { convertPermission } from './permission-status';
 import { createTaskEventHolder } from './task-event-holder';
 
 const BACKGROUND_TASK_NAME = 'waylight-location';
-/** Stands for an accuracy that the system did not report. */
+/** The default when the system reports no accuracy. */
 const UNKNOWN_ACCURACY_M = 1_000;
 
 // Android requires both timeInterval and distanceInterval to be met and iOS ignores timeInterval,
@@ -38,7 +38,7 @@ const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
 };
 
 function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
-  // iOS reports a negative accuracy for a position that it cannot vouch for.
+  // iOS reports a negative accuracy for an invalid position.
   const accuracyM =
     coords.accuracy !== null && coords.accuracy >= 0 ? coords.accuracy : UNKNOWN_ACCURACY_M;
   return {
@@ -114,7 +114,7 @@ export const locationProvider: LocationProvider = {
     Location.startLocationUpdatesAsync(BACKGROUND_TASK_NAME, {
       ...BACKGROUND_OPTIONS,
       timeInterval: intervalMs,
-      // This batches iOS's fixes. It is shorter, so that it never holds back one of Android's.
+      // This batches iOS's fixes. It is shorter, so that it never delays one of Android's.
       deferredUpdatesInterval: intervalMs - SECOND_MS,
     }),
 

@@ -24,7 +24,7 @@ const ICON_BY_TAB: Record<keyof TabParams, IconName> = {
   Settings: 'cog',
 };
 
-/** A new walker's step takes the place of the tabs, so the SOS screen opens above it. */
+/** A new walker's step replaces the tabs, so the SOS screen opens above it. */
 export function TabNavigator() {
   const permissionName = usePermissionToExplain();
   const isFirstContactOffered = useAppStore('permissionIntro', isFirstContactStepOpen);

@@ -50,7 +50,7 @@ export function createFunctionsClient(
 
   async function postRequest(name: CallableName, data: unknown, signal: AbortSignal) {
     await auth.authStateReady();
-    // After the phone's clock is set back, Auth takes an expired ID token for a current one.
+    // After the phone's clock is set back, Auth treats an expired ID token as valid.
     const idToken = await auth.currentUser?.getIdToken(wasTokenRejected);
     const response = await fetch(functionsUrl + getCallablePath(name), {
       method: 'POST',

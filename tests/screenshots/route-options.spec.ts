@@ -1,4 +1,4 @@
-import { createInventedFeatures } from '../../dev/seed/sample-town';
+import { createSyntheticFeatures } from '../../dev/seed/sample-town';
 import { captureState, createUser, findSamplePosition, getPosition, test } from '../e2e/support';
 import { getButton } from '../e2e/support/controls';
 import { findDestination, openRoute, returnToMap } from '../e2e/support/route-destinations';
@@ -9,7 +9,7 @@ import { captureWhenShown } from './capture-steps';
 const START = findSamplePosition(330, 60);
 const STEPS_ONLY_PIN = { label: 'Dropped pin', ...getPosition(0, 800) };
 const OFF_STREET_PIN = { label: 'Dropped pin', ...getPosition(800, 0) };
-const [openSpace, closedSpace] = createInventedFeatures().map(({ name, lat, lon }) => ({
+const [openSpace, closedSpace] = createSyntheticFeatures().map(({ name, lat, lon }) => ({
   label: name,
   lat,
   lon,

@@ -33,12 +33,12 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
   const { features, boundary, hasFailed, synchronize } = useAppStore('features', (state) => state);
   const isLoaded = useAppStore('features', selectIsTownLoaded);
   const retry = useAction(synchronize);
-  const needsSetup = isLoaded && (boundary === null || features.length === 0);
+  const isSetupRequired = isLoaded && (boundary === null || features.length === 0);
   const isFull = features.length >= MAX_FEATURE_COUNT;
 
   return (
     <Sheet
-      title={needsSetup ? EDITOR_STRINGS.setup.title : strings.addTitle}
+      title={isSetupRequired ? EDITOR_STRINGS.setup.title : strings.addTitle}
       onHeightChange={onHeightChange}
     >
       <OfflineNotice message={EDITOR_STRINGS.offline} />
@@ -50,7 +50,7 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
         />
       )}
       {!isLoaded && !hasFailed && <AddFeatureButtonsSkeleton />}
-      {needsSetup && <SetupSteps hasBoundary={boundary !== null} />}
+      {isSetupRequired && <SetupSteps hasBoundary={boundary !== null} />}
       {isFull && <Notice tone="warning" message={strings.limitReached} />}
       {isLoaded && boundary && !isFull && <AddFeatureButtons onAdd={onAdd} />}
       {(!isLoaded || boundary) && (
@@ -82,7 +82,7 @@ export function EditorHomeSheet({ onAdd, onHeightChange }: EditorHomeSheetProps)
           />
         </ButtonRow>
       )}
-      {isLoaded && !needsSetup && (
+      {isLoaded && !isSetupRequired && (
         <Text variant="caption" color="textSecondary" align="center">
           {strings.describeSummary(features.length)}
         </Text>

@@ -1,6 +1,6 @@
-import type { BoundaryImpact, BoundaryProblem } from '@domain/editor/boundary';
+import type { BoundaryImpact, BoundaryErrorCode } from '@domain/editor/boundary';
 import type { FieldName } from '@domain/editor/feature-fields';
-import type { DayMode, PeriodProblem } from '@domain/editor/week-draft';
+import type { DayMode, PeriodErrorCode } from '@domain/editor/week-draft';
 import { formatCount } from '@domain/import/import-messages';
 import { MAX_BOUNDARY_VERTEX_COUNT, MAX_FEATURE_COUNT } from '@domain/limits';
 import type { FeatureType } from '@domain/schemas/feature';
@@ -19,7 +19,7 @@ const TYPE_NOUNS: Record<FeatureType, string> = {
   safe_space: 'safe space',
 };
 
-const BOUNDARY_PROBLEMS: Record<BoundaryProblem, string> = {
+const BOUNDARY_ERRORS: Record<BoundaryErrorCode, string> = {
   too_few_vertices: 'A boundary needs at least 3 points.',
   too_many_vertices: `A boundary can have up to ${formatCount(MAX_BOUNDARY_VERTEX_COUNT)} points. Remove some.`,
   self_crossing: 'The boundary crosses itself. Move or remove a point, or undo.',
@@ -31,7 +31,7 @@ const DAY_MODES: Record<DayMode, string> = {
   all_day: 'All day',
 };
 
-const PERIOD_PROBLEMS: Record<PeriodProblem, string> = {
+const PERIOD_ERRORS: Record<PeriodErrorCode, string> = {
   open_unreadable: 'Enter the opening time, like 09:00 or 1730.',
   close_unreadable: 'Enter the closing time, like 23:00 or 0200.',
   zero_length: 'The two times are the same. For 24 hours, choose “All day”.',
@@ -171,7 +171,7 @@ export const EDITOR_STRINGS = {
   },
   hours: {
     modes: DAY_MODES,
-    problems: PERIOD_PROBLEMS,
+    errors: PERIOD_ERRORS,
     opens: 'Opens',
     closes: 'Closes',
     describeTimeField: (field: string, periodNumber: number) => `${field}, period ${periodNumber}`,
@@ -198,7 +198,7 @@ export const EDITOR_STRINGS = {
   date: { day: 'Day', month: 'Month' },
   boundary: {
     mapLabel: 'Map of the town-centre boundary',
-    problems: BOUNDARY_PROBLEMS,
+    errors: BOUNDARY_ERRORS,
     drawTitle: 'Draw the boundary',
     editTitle: 'Edit the boundary',
     drawHint: 'Tap the map at each corner, going round the town centre in order.',

@@ -23,7 +23,7 @@ export function useBoundaryDraft(savedBoundary: Polygon | null) {
   const [replacement, setReplacement] = useState<Coordinates[] | null>(null);
   const [selectedIndex, selectVertex] = useState<number | null>(null);
   const { vertices, isDrawing } = steps[steps.length - 1] ?? initialStep;
-  const problem = useMemo(() => validateBoundary(vertices), [vertices]);
+  const errorCode = useMemo(() => validateBoundary(vertices), [vertices]);
 
   function replaceSteps(nextSteps: BoundaryStep[]) {
     setSteps(nextSteps);
@@ -39,7 +39,7 @@ export function useBoundaryDraft(savedBoundary: Polygon | null) {
     base,
     vertices,
     isDrawing,
-    problem,
+    errorCode,
     selectedIndex,
     isDirty: steps.length > 0,
     /** The vertices that the map is fitted to. */

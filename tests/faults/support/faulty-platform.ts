@@ -129,7 +129,7 @@ export class FaultyPlatform {
     return { instance, functions: createFunctions(dependencies) };
   }
 
-  takeDueWork(now: number): DueWork[] {
+  dequeueDueWork(now: number): DueWork[] {
     const dueTasks = this.tasks.filter(({ runAt }) => runAt <= now);
     this.tasks = this.tasks.filter(({ runAt }) => runAt > now);
     return dueTasks.map(({ work }) => work);

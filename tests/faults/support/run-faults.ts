@@ -113,7 +113,7 @@ export async function runFaults(server: TestServer, options: FaultRunOptions) {
       .sort((left, right) => left.arrivesAt - right.arrivesAt);
     pendingCalls = pendingCalls.filter(({ arrivesAt }) => arrivesAt > now);
     const invocations = arrivedCalls.map((call) => () => deliverCall(call));
-    for (const data of platform.takeDueWork(now)) {
+    for (const data of platform.dequeueDueWork(now)) {
       invocations.push(async () => {
         const { instance, functions } = platform.createInstance();
         await functions.processDueWork.run({ data }).catch((error) => ignoreCrash(instance, error));

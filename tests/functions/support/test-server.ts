@@ -102,7 +102,7 @@ export function createTestServer(overrides: Partial<FunctionDependencies> = {}) 
   /** Advances the clock, and runs each scheduled task that is then due. */
   async function advanceTime(durationMs: number) {
     parts.clock.advance(durationMs);
-    const dueWork = parts.taskScheduler.takeDueWork(parts.clock.now());
+    const dueWork = parts.taskScheduler.dequeueDueWork(parts.clock.now());
     await Promise.all(dueWork.map((work) => functions.processDueWork.run({ data: work })));
   }
 

@@ -30,7 +30,7 @@ const strings = EDITOR_STRINGS.boundary;
 export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetProps) {
   const { editor, town } = useServices();
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const { vertices, isDrawing, problem, selectedIndex } = draft;
+  const { vertices, isDrawing, errorCode, selectedIndex } = draft;
 
   const previousPolygon = useServerData(() => editor.readBoundary()).value?.previousPolygon;
   const saving = useBoundarySaving(draft, onSaved);
@@ -52,7 +52,7 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
   }
 
   // Too few vertices is the normal start of a drawing, so it is not reported as an error then.
-  const showsProblem = problem !== null && !(isDrawing && problem === 'too_few_vertices');
+  const shouldShowError = errorCode !== null && !(isDrawing && errorCode === 'too_few_vertices');
 
   return (
     <Sheet
@@ -66,14 +66,14 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
         <Button
           label={strings.save}
           isLoading={saving.isPending}
-          isDisabled={!isOnline || !draft.isDirty || problem !== null}
+          isDisabled={!isOnline || !draft.isDirty || errorCode !== null}
           onPress={saving.save}
         />
       }
       onHeightChange={onHeightChange}
     >
-      {showsProblem ? (
-        <Notice tone="danger" message={strings.problems[problem]} />
+      {shouldShowError ? (
+        <Notice tone="danger" message={strings.errors[errorCode]} />
       ) : (
         <Text color="textSecondary" style={styles.hint}>
           {isDrawing ? strings.drawHint : strings.editHint}

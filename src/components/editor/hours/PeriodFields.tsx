@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
-  findPeriodProblem,
+  validatePeriod,
   isPastMidnight,
   listPeriodReadings,
   normalizePeriod,
@@ -34,7 +34,7 @@ export function PeriodFields({ period, periodNumber, onChange, onRemove }: Perio
   const [open, close] = period;
   const readings = listPeriodReadings(period);
   // The question shows while typing too, because a tap on Done does not always end the typing.
-  const problem = isTyping && readings.length === 0 ? null : findPeriodProblem(period);
+  const errorCode = isTyping && readings.length === 0 ? null : validatePeriod(period);
   const timeFieldProps = {
     isLabelHidden: true,
     inputMode: 'numeric',
@@ -75,7 +75,7 @@ export function PeriodFields({ period, periodNumber, onChange, onRemove }: Perio
         />
       </Stack>
       <FieldMessage
-        error={problem && strings.problems[problem]}
+        error={errorCode && strings.errors[errorCode]}
         hint={isPastMidnight(period) ? strings.nextDay : undefined}
       />
       {readings.length > 0 && (
