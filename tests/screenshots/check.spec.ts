@@ -91,3 +91,15 @@ test('check: loading and failures', async ({ openApp }) => {
   await clickButton(page, 'Start check');
   await captureWhenShown(page, 'We couldn’t confirm your check', 'check-start-unconfirmed');
 });
+
+test('check: the request for exact alarms on Android', async ({ openApp }) => {
+  const app = await openApp(null);
+  await app.evaluate(({ device }) => {
+    device.notifier.hasExactAlarmSetting = true;
+  });
+  await app.signIn(await createWalkerWithContacts());
+  await openTab(app.page, 'Check');
+  await clickButton(app.page, 'Start check');
+  await expect(app.page.getByRole('dialog')).toBeVisible();
+  await captureState(app.page, 'check-exact-alarms');
+});

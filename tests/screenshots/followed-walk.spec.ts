@@ -94,3 +94,22 @@ test('followed walk: the followers', async ({ openApp, openPage, server }) => {
   await page.setContent(email.html);
   await captureState(page, 'email-walk', { variants: ['light', 'dark'], isFullPage: true });
 });
+
+test('followed walk: stopped and ended early', async ({ openApp, openPage }) => {
+  const { alex, priya, mum } = await createWalkerWithContacts();
+  const walker = await openApp(alex, { ...START, hasMapTiles: false });
+  await planFollowedWalk(walker);
+  await startWalking(walker.page);
+  const page = await openPage(findLink(await waitForEmail(mum.email, 'is walking')));
+  const { page: watchPage } = await openApp(priya);
+  await getButton(watchPage, /^Alex is walking/).click();
+
+  await getButton(walker.page, 'Priya and Mum are following').click();
+  await walker.page.getByRole('switch', { name: 'Priya follows this walk' }).click();
+  await getButton(walker.page, 'Done').click();
+  await captureWhenShown(watchPage, 'Alex stopped sharing this walk', 'walk-watch-stopped');
+
+  await walker.evaluate(({ stores }) => stores.walk.getState().cancel());
+  await waitForEmail(mum.email, 'ended');
+  await capturePage(page, 'Alex ended the walk', 'walk-page-ended');
+});

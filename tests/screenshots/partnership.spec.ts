@@ -98,3 +98,32 @@ test('the partnership’s details for walkers', TOWN_LOCK, async ({ openApp, ser
   await page.getByText('Who runs Waylight').waitFor();
   await captureState(page, 'partnership-credits');
 });
+
+for (const outcome of ['loading', 'failed', 'offline']) {
+  test(`the Partnership screens: ${outcome}`, TOWN_LOCK, async ({ openApp }) => {
+    const app = await openApp(await createUser('Morgan', { role: 'editor' }));
+    const { page } = app;
+    await app.updateSettings({ connection: outcome === 'offline' ? 'offline' : 'unreachable' });
+    if (outcome === 'loading') {
+      await app.evaluate(({ services }) => {
+        const neverResolve = () => new Promise(() => {});
+        services.functions.call = neverResolve;
+        for (const name of ['listDailyCounts', 'listChanges', 'readDetails'])
+          services.partnership[name] = neverResolve;
+      });
+    }
+    async function captureScreen(name: string) {
+      if (outcome !== 'loading') await getButton(page, 'Try again').waitFor();
+      await captureState(page, `partnership-${name}-${outcome}`);
+    }
+
+    await openPartnership(page);
+    await captureScreen('overview');
+    const screens = { gaps: /Lighting gaps/, changes: /Changes and export/, details: /^Details/ };
+    for (const [name, row] of Object.entries(screens)) {
+      await clickButton(page, row);
+      await captureScreen(name);
+      await clickButton(page, 'Back');
+    }
+  });
+}

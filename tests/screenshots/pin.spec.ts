@@ -74,6 +74,9 @@ test('duress', async ({ openApp, openPage }) => {
   const webPage = await openPage(findLink(email));
   await expect(getHeading(webPage, 'Alex needs help')).toBeVisible();
   await captureState(webPage, 'page-duress', { isFullPage: true });
+  await webPage.goto('about:blank');
+  await webPage.setContent(email.html);
+  await captureState(webPage, 'email-duress', { isFullPage: true });
   await captureWhenShown((await openApp(sam)).page, /^Call 112\. Don’t call/, 'watch-duress');
 });
 
