@@ -56,8 +56,8 @@ function drawPin(glyph: GlyphName, color: string, drawBadge?: typeof drawCluster
 }
 
 function drawCamera(color: string, isCluster = false): string {
-  const badge = isCluster ? drawClusterBadge(27, 8, color) : '';
-  return drawImage(36, 36, drawDisc(18, 11, color, 1.75) + drawGlyph('cctv', 18, 18, 14) + badge);
+  const badge = isCluster ? drawClusterBadge(26.5, 9, color) : '';
+  return drawImage(36, 36, drawDisc(18, 9.5, color, 1.5) + drawGlyph('cctv', 18, 18, 12) + badge);
 }
 
 function drawLamp(coreColor: string, glowRadius: number, glowOpacity: number): string {
@@ -109,7 +109,8 @@ const DRAWINGS = {
   destination: drawPin('flag-checkered', COLORS.ink),
   origin: drawImage(28, 28, drawDisc(14, 8, COLORS.ink, 3)),
   vertex: drawImage(44, 44, drawDisc(22, 8, COLORS.lamp, 3)),
-  position: drawImage(48, 48, drawHalo(48, COLORS.cctv) + drawDisc(24, 9, COLORS.cctv, 3)),
+  // It is larger than a camera, which has the same colour and can surround it.
+  position: drawImage(68, 68, drawHalo(68, COLORS.cctv) + drawDisc(34, 12.5, COLORS.cctv, 4.5)),
   position_stale: drawImage(48, 48, drawDisc(24, 9, COLORS.inactive, 3)),
   position_heading: drawImage(
     68,

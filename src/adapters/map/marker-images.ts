@@ -44,7 +44,7 @@ const IMAGES = {
   destination: definePin(require('@assets/map/destination.png'), Z_INDEX.selected),
   origin: defineDisc(require('@assets/map/origin.png'), 28, Z_INDEX.selected),
   vertex: defineDisc(require('@assets/map/vertex.png'), 44, Z_INDEX.selected),
-  position: defineDisc(require('@assets/map/position.png'), 48, Z_INDEX.position),
+  position: defineDisc(require('@assets/map/position.png'), 68, Z_INDEX.position),
   position_stale: defineDisc(require('@assets/map/position-stale.png'), 48, Z_INDEX.position),
   position_heading: defineDisc(require('@assets/map/position-heading.png'), 68, Z_INDEX.position),
   pulse: defineDisc(require('@assets/map/pulse.png'), 96, Z_INDEX.pulse),
