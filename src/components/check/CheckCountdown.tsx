@@ -16,47 +16,67 @@ const MIN_RING_SIZE = 200;
 const RING_HEIGHT_RATIO = 0.32;
 /** Font sizes as a fraction of the ring's size, for "18:24" and for the wider "1:18:24". */
 const FONT_SIZE_RATIOS = { minutes: 0.21, hours: 0.18 };
+/** On a shorter screen, or with larger text, the ring would push the time under the buttons. */
+const MIN_HEIGHT_FOR_RING_AND_NOTICE = 700;
 const TICK_INTERVAL_MS = 250;
 
-export function CheckCountdown({ check, isUrgent }: { check: SecurityCheck; isUrgent: boolean }) {
-  const { height } = useWindowDimensions();
+interface CheckCountdownProps {
+  check: SecurityCheck;
+  isUrgent: boolean;
+  isBelowNotice: boolean;
+}
+
+export function CheckCountdown({ check, isUrgent, isBelowNotice }: CheckCountdownProps) {
+  const { height, fontScale } = useWindowDimensions();
   const dueTime = useDueTime()(check.dueAt);
   const totalMs = check.dueAt - check.startedAt;
   const remainingMs = Math.min(totalMs, check.dueAt - useNow(TICK_INTERVAL_MS));
   const size = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO));
   const fontSize = size * FONT_SIZE_RATIOS[remainingMs >= HOUR_MS ? 'hours' : 'minutes'];
+  const hasRing = !isBelowNotice || height / fontScale >= MIN_HEIGHT_FOR_RING_AND_NOTICE;
+
+  const time = (
+    <>
+      <Text
+        variant="display"
+        color={isUrgent ? 'danger' : 'text'}
+        isTabular
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.15 }}
+      >
+        {formatCountdown(remainingMs)}
+      </Text>
+      <Text color="textSecondary" maxFontSizeMultiplier={1.5}>
+        {CHECK_STRINGS.running.describeUntil(dueTime)}
+      </Text>
+    </>
+  );
 
   return (
     <View
       accessible
       role="timer"
       aria-label={CHECK_STRINGS.running.describeTimeLeft(formatDuration(remainingMs), dueTime)}
-      style={styles.countdown}
+      style={[styles.countdown, hasRing && styles.padded]}
     >
-      <ProgressRing
-        progress={remainingMs / totalMs}
-        size={size}
-        thickness={14}
-        color={isUrgent ? 'danger' : 'primary'}
-        trackColor="border"
-      >
-        <Text
-          variant="display"
-          color={isUrgent ? 'danger' : 'text'}
-          isTabular
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.15 }}
+      {hasRing ? (
+        <ProgressRing
+          progress={remainingMs / totalMs}
+          size={size}
+          thickness={14}
+          color={isUrgent ? 'danger' : 'primary'}
+          trackColor="border"
         >
-          {formatCountdown(remainingMs)}
-        </Text>
-        <Text color="textSecondary" maxFontSizeMultiplier={1.5}>
-          {CHECK_STRINGS.running.describeUntil(dueTime)}
-        </Text>
-      </ProgressRing>
+          {time}
+        </ProgressRing>
+      ) : (
+        time
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  countdown: { alignItems: 'center', paddingVertical: SPACING.md },
+  countdown: { alignItems: 'center' },
+  padded: { paddingVertical: SPACING.md },
 });

@@ -16,6 +16,7 @@ import { CHECK_STRINGS } from '@/constants/strings/check';
 import { useDueTime } from '@/hooks/check/use-due-time';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
+import { selectIsOtherPhonePublishing } from '@/stores/account/session-selectors';
 
 import { CheckCommandButtons } from './CheckCommandButtons';
 import { CheckCountdown } from './CheckCountdown';
@@ -36,6 +37,11 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
     useAppStore('check', (state) => state.promptDueAt !== null) && phase !== 'overdue';
   const earliestDueAt = useAppStore('check', (state) => state.earliestDueAt ?? check.dueAt);
   const isFollowingWalk = useAppStore('check', (state) => Boolean(state.monitor?.walk));
+  const isCommandUnsent = useAppStore('check', (state) => state.isCommandUnsent);
+  const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
+  const isBatteryLow = useAppStore('battery', (state) => Boolean(state.warning));
+  const isOtherPhonePublishing = useAppStore('session', selectIsOtherPhonePublishing);
+  const hasNotice = isCommandUnsent || !isOnline || isBatteryLow || isOtherPhonePublishing;
 
   const phaseSubtitle = {
     running: isFollowingWalk
@@ -67,7 +73,11 @@ export function RunningCheck({ check }: { check: SecurityCheck }) {
       {!pendingAction && <OfflineNotice message={strings.offline} />}
       <LowBatteryNotice />
       <OtherPhoneNotice />
-      <CheckCountdown check={check} isUrgent={isPrompting || phase !== 'running'} />
+      <CheckCountdown
+        check={check}
+        isUrgent={isPrompting || phase !== 'running'}
+        isBelowNotice={hasNotice}
+      />
       {getExtensionMinutes(check) === 0 && <Notice message={strings.atMaximum} />}
       {check.note && (
         <Card isPadded={false}>
