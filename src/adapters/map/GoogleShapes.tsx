@@ -2,17 +2,15 @@ import { memo } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Circle, Polyline } from 'react-native-maps';
 
-import { RADIANS_PER_DEGREE } from '@domain/geometry/coordinates';
-
 import { type Theme, applyAlpha } from '@/constants/theme';
 import type { MapCircle, MapLine, MapViewProps } from '@/types/map';
+import { calculateMetresPerPoint } from '@/utils/map-scale';
 
 import { convertToLatLng } from './lat-lng';
 import { CIRCLE_FILL_ALPHA, DOT_INTERVAL, getLineStrokes, type LineStroke } from './overlay-styles';
 
 /** Android reads these lengths as pixels and iOS as metres. They suit both at street scale. */
 const DASH_PATTERN = [18, 12];
-const EQUATOR_M_PER_POINT_AT_ZOOM_0 = 156_543;
 
 interface GoogleLineProps extends MapLine, Pick<MapViewProps, 'onLinePress'> {
   theme: Theme;
@@ -22,9 +20,8 @@ interface GoogleLineProps extends MapLine, Pick<MapViewProps, 'onLinePress'> {
 /** Dots must match their stroke's width at every zoom, in the unit that the platform reads. */
 function buildDashPattern({ pattern, width }: LineStroke, lat: number, zoom: number) {
   if (pattern !== 'dotted') return pattern && DASH_PATTERN;
-  const metresPerPoint =
-    (EQUATOR_M_PER_POINT_AT_ZOOM_0 * Math.cos(lat * RADIANS_PER_DEGREE)) / 2 ** zoom;
-  const unitsPerPoint = Platform.OS === 'ios' ? metresPerPoint : PixelRatio.get();
+  const unitsPerPoint =
+    Platform.OS === 'ios' ? calculateMetresPerPoint(lat, zoom) : PixelRatio.get();
   return [width * unitsPerPoint, width * (DOT_INTERVAL - 1) * unitsPerPoint];
 }
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { WalkNotice } from '@/components/route/WalkNotice';
 import { Notice } from '@/components/ui/Notice';
 import { CHECK_STRINGS } from '@/constants/strings/check';
-import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useDueTime } from '@/hooks/check/use-due-time';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-context';
@@ -25,11 +24,7 @@ export function LowBatteryNotice({ isFloating = false }: { isFloating?: boolean 
 
   const content = { icon: 'battery-alert-variant-outline', title: strings.title, message } as const;
   return isFloating ? (
-    <WalkNotice
-      {...content}
-      color="danger"
-      action={{ label: COMMON_STRINGS.close, onPress: () => setIsClosed(true) }}
-    />
+    <WalkNotice {...content} color="danger" onDismiss={() => setIsClosed(true)} />
   ) : (
     <Notice {...content} tone="danger" />
   );

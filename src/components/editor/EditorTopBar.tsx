@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
+import { useToastOffset } from '@/hooks/ui/use-toast-offset';
 
 interface EditorTopBarProps {
   /** Makes the title a search button. */
@@ -20,9 +21,14 @@ interface EditorTopBarProps {
 
 export function EditorTopBar({ onSearchPress, children, onHeightChange }: EditorTopBarProps) {
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
+  const [height, setHeight] = useState(0);
+  useToastOffset(height);
   return (
     <View
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setHeight(layout.height);
+        onHeightChange(layout.height);
+      }}
       style={[styles.container, { paddingTop }]}
     >
       <View style={styles.bar}>

@@ -16,33 +16,25 @@ import { FeatureMap } from '@/components/map/FeatureMap';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { selectFixNearTown } from '@/stores/location/position-store';
 import type { MapCamera, MapHandle, MapLine, MapPadding, MapPosition } from '@/types/map';
+import { calculateMetresPerPoint } from '@/utils/map-scale';
 
 import { buildRouteLines } from './route-lines';
 import { buildDestinationMarker } from './route-markers';
 import { useRouteFeatures } from './use-route-features';
+import { calculateWalkerOffset } from './walker-offset';
 
 interface FollowingMapProps {
   walk: ActiveWalk;
   padding: MapPadding;
+  /** The height above `padding.bottom` that chips cover. */
+  overlayHeight?: number;
   isCameraFollowing: boolean;
   onUserPan(): void;
 }
 
 const FOLLOWING_ZOOM = 17.25;
-/** The visible map height at which the camera centres on the walker. */
-const CENTRED_MAP_HEIGHT = 300;
-const MIN_MAP_HEIGHT = 160;
-const LOOK_AHEAD_M_PER_POINT = 0.2;
 /** Past this distance, the camera zooms out to keep both the walker and the line in view. */
 const MAX_VISIBLE_DETOUR_M = 100;
-
-/**
- * Positive on a tall map, to show more of the way. Negative on a short one, which keeps the walker
- * above the chips that float over its lower edge.
- */
-function calculateLookAheadM(visibleHeight: number): number {
-  return (Math.max(visibleHeight, MIN_MAP_HEIGHT) - CENTRED_MAP_HEIGHT) * LOOK_AHEAD_M_PER_POINT;
-}
 
 function buildCamera(position: Coordinates, headingDeg: number, lookAheadM: number): MapCamera {
   const angle = headingDeg * RADIANS_PER_DEGREE;
@@ -51,7 +43,7 @@ function buildCamera(position: Coordinates, headingDeg: number, lookAheadM: numb
 }
 
 export function FollowingMap(props: FollowingMapProps) {
-  const { walk, padding, isCameraFollowing, onUserPan } = props;
+  const { walk, padding, overlayHeight = 0, isCameraFollowing, onUserPan } = props;
   const { destination, route, line, progress } = walk;
   const { offsetM } = progress;
   const { config } = useServices().town;
@@ -63,7 +55,9 @@ export function FollowingMap(props: FollowingMapProps) {
   const headingDeg = calculateHeadingDeg(line, offsetM);
   const linePoint = useMemo(() => getPointAtOffset(line, offsetM), [line, offsetM]);
   const visibleHeight = useWindowDimensions().height - padding.top - padding.bottom;
-  const lookAheadM = calculateLookAheadM(visibleHeight);
+  const lookAheadM =
+    calculateWalkerOffset(visibleHeight, overlayHeight) *
+    calculateMetresPerPoint(config.centre.lat, FOLLOWING_ZOOM);
   const camera = detourFix
     ? buildCamera(detourFix, headingDeg, Math.min(0, lookAheadM))
     : buildCamera(linePoint, headingDeg, lookAheadM);
@@ -77,7 +71,7 @@ export function FollowingMap(props: FollowingMapProps) {
   });
   useEffect(() => {
     if (isCameraFollowing) followWalker();
-  }, [isCameraFollowing, linePoint, detourFix?.lat, detourFix?.lon, visibleHeight]);
+  }, [isCameraFollowing, linePoint, detourFix?.lat, detourFix?.lon, visibleHeight, lookAheadM]);
 
   const lines = useMemo(
     (): MapLine[] => [

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import { SPACING } from '@/constants/theme';
 
 interface WalkNoticeProps {
@@ -13,10 +15,11 @@ interface WalkNoticeProps {
   title: string;
   message?: string;
   action?: { label: string; onPress(): void };
+  onDismiss?(): void;
 }
 
 /** A notice of one row, which leaves the walker's position in view on a small screen. */
-export function WalkNotice({ icon, color, title, message, action }: WalkNoticeProps) {
+export function WalkNotice({ icon, color, title, message, action, onDismiss }: WalkNoticeProps) {
   return (
     <FloatingSurface style={styles.notice}>
       <Icon name={icon} color={color} />
@@ -31,6 +34,14 @@ export function WalkNotice({ icon, color, title, message, action }: WalkNoticePr
         )}
       </View>
       {action && <Button {...action} variant="secondary" size="compact" style={styles.action} />}
+      {onDismiss && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={COMMON_STRINGS.dismiss}
+          onPress={onDismiss}
+        />
+      )}
     </FloatingSurface>
   );
 }

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: SIZES.touchTarget,
     maxWidth: '100%',
+    paddingVertical: 3,
   },
   pill: {
     flexDirection: 'row',

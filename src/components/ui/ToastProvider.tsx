@@ -8,6 +8,7 @@ import { RADIUS, SCREEN_MARGIN, SPACING, THEMES } from '@/constants/theme';
 import { useSosStart } from '@/hooks/sos/use-sos-start';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { type ShowToast, ToastContext, type ToastTone } from '@/hooks/ui/use-toast';
+import { ToastOffsetContext } from '@/hooks/ui/use-toast-offset';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,6 +32,7 @@ const HEADER_CLEARANCE = 76;
 /** Shows one toast at a time. A toast takes no touches, and the start of an SOS removes it. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [offset, setOffset] = useState<number | null>(null);
   const showToast = useCallback<ShowToast>((message, tone = 'success') => {
     setToast({ message, tone });
     AccessibilityInfo.announceForAccessibility(message);
@@ -47,16 +49,16 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <ToastView {...toast} />}
+      <ToastOffsetContext value={setOffset}>{children}</ToastOffsetContext>
+      {toast && <ToastView {...toast} offset={offset} />}
     </ToastContext>
   );
 }
 
-function ToastView({ message, tone }: Toast) {
+function ToastView({ message, tone, offset }: Toast & { offset: number | null }) {
   const { scheme, shadows } = useTheme();
   const { colors } = THEMES[scheme === 'dark' ? 'light' : 'dark'];
-  const top = useSafeAreaInsets().top + HEADER_CLEARANCE;
+  const top = Math.max(useSafeAreaInsets().top + HEADER_CLEARANCE, (offset ?? 0) + SPACING.sm);
   return (
     <View style={[styles.layer, { top }]}>
       <View

@@ -17,6 +17,7 @@ import { ArrivalSummary } from '@/components/route/ArrivalSummary';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { getToneColor, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
+import { useToastOffset } from '@/hooks/ui/use-toast-offset';
 import { useAppStore } from '@/hooks/use-app-context';
 
 import { useHomeCamera } from './use-home-camera';
@@ -36,6 +37,7 @@ export function MapScreen() {
   const { mapRef, isUserInTown, recentreCamera, handleUserPan, handleViewportChange } =
     useHomeCamera(padding, feature);
   const isSheetOpen = selection !== null || arrival !== null;
+  useToastOffset(headerHeight);
 
   const coverage = useMemo(() => {
     if (!feature) return null;

@@ -23,6 +23,7 @@ import { FOLLOWING_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useSignalWarning } from '@/hooks/route/use-signal-warning';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useToastOffset } from '@/hooks/ui/use-toast-offset';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { selectFixNearTown } from '@/stores/location/position-store';
 
@@ -63,6 +64,8 @@ function Directions({ walk }: { walk: ActiveWalk }) {
   const [isCameraFollowing, setIsCameraFollowing] = useState(true);
   const [bannerHeight, setBannerHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [pillsHeight, setPillsHeight] = useState(0);
+  useToastOffset(bannerHeight);
   useEffect(() => wakeLock.acquire(), [wakeLock]);
 
   return (
@@ -70,6 +73,7 @@ function Directions({ walk }: { walk: ActiveWalk }) {
       <FollowingMap
         walk={walk}
         padding={{ top: bannerHeight, bottom: sheetHeight }}
+        overlayHeight={pillsHeight + SPACING.xxxl}
         isCameraFollowing={isCameraFollowing}
         onUserPan={() => setIsCameraFollowing(false)}
       />
@@ -87,7 +91,10 @@ function Directions({ walk }: { walk: ActiveWalk }) {
         {signalWarning && <SignalNotice signalWarning={signalWarning} hasTurn={hasTurn} />}
       </View>
       <View style={[styles.controls, { bottom: sheetHeight + SPACING.xxxl }]}>
-        <View style={styles.pills}>
+        <View
+          style={styles.pills}
+          onLayout={(event) => setPillsHeight(event.nativeEvent.layout.height)}
+        >
           {!isCameraFollowing && (
             <Chip
               icon="navigation"
