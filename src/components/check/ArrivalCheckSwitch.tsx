@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { ArrivalCheck } from '@/hooks/check/use-arrival-check';
@@ -38,13 +39,17 @@ export function ArrivalCheckSwitch({ arrivalCheck }: { arrivalCheck: ArrivalChec
     <Stack direction="row" style={styles.row}>
       <Icon name="timer-outline" color="accentText" />
       <Stack gap={0} style={styles.texts}>
-        <Text>
+        <Text maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
           {coveringCheck
             ? strings.describeRunningCheck(formatTime(coveringCheck.dueAt))
             : strings.label}
         </Text>
         {caption && !coveringCheck && (
-          <Text variant="caption" color={warning ? 'danger' : 'textSecondary'}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+            color={warning ? 'danger' : 'textSecondary'}
+          >
             {caption}
           </Text>
         )}

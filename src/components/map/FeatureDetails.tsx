@@ -1,5 +1,5 @@
 import { canHaveHours } from '@domain/editor/feature-fields';
-import type { MapFeature } from '@domain/schemas/feature';
+import type { MapFeature, OpeningHours } from '@domain/schemas/feature';
 
 import { ReportButton } from '@/components/reports/ReportButton';
 import { Button } from '@/components/ui/Button';
@@ -9,17 +9,23 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { HOURS_STRINGS } from '@/constants/strings/hours';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useTownDate } from '@/hooks/ui/use-town-date';
-import { formatExceptions, formatWeekHours } from '@/utils/format-week-hours';
+import { formatDayHours, formatExceptions, formatWeekHours } from '@/utils/format-week-hours';
 
 import { FeatureStatusCaption } from './FeatureStatusCaption';
 
 const MAX_SHOWN_EXCEPTION_COUNT = 3;
+
+/** The status already says so, and the hours would repeat it. */
+function isOpenAllWeek(hours: OpeningHours): boolean {
+  return hours.every((periods) => formatDayHours(periods) === HOURS_STRINGS.allDay);
+}
 
 export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onClose(): void }) {
   const { type, name, note, phone, openingHours } = feature;
@@ -61,7 +67,7 @@ export function FeatureDetails({ feature, onClose }: { feature: MapFeature; onCl
         }
       />
       <Text>{note ?? MAP_STRINGS.typeDescriptions[type]}</Text>
-      {openingHours && (
+      {openingHours && !isOpenAllWeek(openingHours) && (
         <Text variant="caption" color="textSecondary">
           {formatWeekHours(openingHours)}
         </Text>

@@ -87,5 +87,5 @@ export function MapNotice({ isHidden }: { isHidden: boolean }) {
 }
 
 // The shadow separates the notice from the map, whose colours are close to the notice's tint.
-const createStyles = ({ colors, shadows }: Theme) =>
-  StyleSheet.create({ notice: { backgroundColor: colors.surface, boxShadow: shadows.floating } });
+const createStyles = ({ shadows }: Theme) =>
+  StyleSheet.create({ notice: { boxShadow: shadows.floating } });

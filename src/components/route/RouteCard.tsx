@@ -13,6 +13,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING, type Theme, applyAlpha } from '@/constants/theme';
 import { useStyles, useTheme } from '@/hooks/ui/use-theme';
@@ -96,21 +97,36 @@ export function RouteCard(props: RouteCardProps) {
           </View>
           <View style={styles.summary}>
             <View style={styles.line}>
-              <Text color="textSecondary">
-                <Text variant={isSelected ? 'heading' : 'label'}>{duration}</Text> · {distance}
+              <Text color="textSecondary" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
+                <Text
+                  variant={isSelected ? 'heading' : 'label'}
+                  maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+                >
+                  {duration}
+                </Text>{' '}
+                · {distance}
               </Text>
               {isSafest && (
                 <Badge tone="success" icon="shield-check" label={ROUTE_STRINGS.safest} />
               )}
               {isFastest && !isSafest && (
-                <Text variant="captionStrong" color="textSecondary">
+                <Text
+                  variant="captionStrong"
+                  maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+                  color="textSecondary"
+                >
                   {ROUTE_STRINGS.fastest}
                 </Text>
               )}
             </View>
             <View style={styles.line}>
               {caption.length > 0 && (
-                <Text variant="caption" color="textSecondary" style={styles.shrinkable}>
+                <Text
+                  variant="caption"
+                  maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+                  color="textSecondary"
+                  style={styles.shrinkable}
+                >
                   {caption.join(' · ')}
                 </Text>
               )}

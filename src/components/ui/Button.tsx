@@ -1,7 +1,14 @@
 import { createContext, use } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { FILLS, RADIUS, SIZES, SPACING, type Theme } from '@/constants/theme';
+import {
+  FILLS,
+  MAX_CONTROL_TEXT_SCALE,
+  RADIUS,
+  SIZES,
+  SPACING,
+  type Theme,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';
@@ -74,6 +81,7 @@ export function Button({
         variant={size === 'compact' ? 'strong' : 'label'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         style={styles.label}
       >
         {label}

@@ -14,6 +14,7 @@ import {
   SPACING,
   type Theme,
   type Tone,
+  TYPOGRAPHY,
 } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useStyles, useTheme } from '@/hooks/ui/use-theme';
@@ -35,8 +36,10 @@ export interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** With less room than this for the text, the action moves below it. */
-const MIN_TEXT_WIDTH = 160;
+/** With less room than this for the icon and the text, the action moves below them. */
+const MIN_CONTENT_WIDTH = 200;
+/** Beside the text, the action keeps its own width. On its own line, it fills the line. */
+const CONTENT_FLEX_GROW = 1000;
 
 const APPEARANCE_BY_TONE: Record<NoticeTone, { tone: Tone; icon: IconName }> = {
   info: { tone: 'info', icon: 'information' },
@@ -68,15 +71,19 @@ export function Notice({
   return (
     <View role={isAlert ? 'alert' : undefined} style={[styles.base, style]}>
       <View style={[styles.notice, { backgroundColor: tint, borderColor: tint }]}>
-        <Icon name={icon ?? appearance.icon} color={color} />
         <View style={styles.body}>
-          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-            {title && (
-              <Text variant="strong" color={tone === 'offline' ? 'text' : color}>
-                {title}
-              </Text>
-            )}
-            {message && <Text variant={title ? 'caption' : 'body'}>{message}</Text>}
+          <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+            <View style={[styles.icon, { height: TYPOGRAPHY.body.lineHeight * fontScale }]}>
+              <Icon name={icon ?? appearance.icon} color={color} />
+            </View>
+            <View style={styles.texts}>
+              {title && (
+                <Text variant="strong" color={tone === 'offline' ? 'text' : color}>
+                  {title}
+                </Text>
+              )}
+              {message && <Text variant={title ? 'caption' : 'body'}>{message}</Text>}
+            </View>
           </View>
           {action && (
             <Button {...action} variant="secondary" size="compact" style={styles.action} />
@@ -98,13 +105,12 @@ export function Notice({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    base: { borderRadius: RADIUS.card, backgroundColor: colors.background },
+    base: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
     notice: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.md,
       padding: SPACING.md,
-      paddingLeft: SPACING.lg,
       borderWidth: 1,
       borderRadius: RADIUS.card,
     },
@@ -115,7 +121,9 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       gap: SPACING.sm,
     },
-    texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
-    action: { maxWidth: '100%', backgroundColor: colors.surfaceRaised },
-    dismiss: { margin: -SPACING.sm },
+    content: { flexGrow: CONTENT_FLEX_GROW, flexShrink: 1, flexDirection: 'row', gap: SPACING.sm },
+    icon: { justifyContent: 'center' },
+    texts: { flex: 1, gap: 1 },
+    action: { flexGrow: 1, maxWidth: '100%', backgroundColor: colors.surfaceRaised },
+    dismiss: { alignSelf: 'flex-start', margin: -SPACING.md, marginLeft: -SPACING.sm },
   });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZES, SPACING, type Theme } from '@/constants/theme';
+import { MAX_CONTROL_TEXT_SCALE, RADIUS, SIZES, SPACING, type Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/ui/use-theme';
 import { useServices } from '@/hooks/use-app-context';
 
@@ -40,7 +40,11 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant={textVariant} color={isSelected ? 'text' : 'textSecondary'}>
+              <Text
+                variant={textVariant}
+                color={isSelected ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+              >
                 {option.label}
               </Text>
               {Boolean(option.count) && <Badge label={String(option.count)} tone="accent" />}

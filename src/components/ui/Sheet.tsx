@@ -12,9 +12,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { RADIUS, SCREEN_MARGIN, SPACING, SPRING, type Theme } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/ui/use-bottom-inset';
 import { useIsKeyboardVisible } from '@/hooks/ui/use-is-keyboard-visible';
@@ -44,6 +45,8 @@ interface SheetProps {
 }
 
 const HANDLE_HEIGHT = 20;
+/** A tall footer makes the sheet grow past `maxHeightRatio` to keep this much content in view. */
+const MIN_CONTENT_HEIGHT = 200;
 const MIN_DETAILS_HEIGHT = 120;
 /** The strip under the status bar that holds the back and SOS buttons. */
 const TOP_CONTROLS_HEIGHT = 72;
@@ -70,9 +73,12 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
 
   const availableHeight = parentHeight - topInset;
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_OVERLAY_TEXT_SCALE);
+  const minUsableHeight =
+    HANDLE_HEIGHT + MIN_CONTENT_HEIGHT * textScale + (footer ? footerHeight : 0);
   const maxHeight = isKeyboardVisible
     ? availableHeight
-    : Math.min(availableHeight, parentHeight * maxHeightRatio);
+    : Math.min(availableHeight, Math.max(parentHeight * maxHeightRatio, minUsableHeight));
   const isMeasured = parentHeight > 0 && contentHeight > 0;
   const paddingBottom = isKeyboardVisible ? SPACING.md : bottomInset;
   const spacerHeight = footer ? footerHeight : paddingBottom;
