@@ -12,7 +12,7 @@ const permissionStatusSchema = z.enum(['undetermined', 'granted', 'denied', 'blo
 const permissionSchema = permissionStatusSchema.default('undetermined');
 
 /** `unreachable`: the phone reports a connection, but no request arrives. */
-export const connectionSchema = z.enum(['online', 'offline', 'unreachable']);
+const connectionSchema = z.enum(['online', 'offline', 'unreachable']);
 export type Connection = z.infer<typeof connectionSchema>;
 
 const phoneSettingsSchema = z.object({

@@ -1,17 +1,17 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { formatTownDate } from '@domain/partnership/daily-counts';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { type DailyCounts, DETAILS_ID, type PartnershipDetails } from '@domain/schemas/partnership';
 import { DAY_MS } from '@domain/time';
 
+import { formatTownDate } from '@domain/town/town-time';
 import { bundledTown } from '../../bundled-town';
 import { getAdminClients } from '../admin-clients';
 import type { StackAddress } from '../stack-address';
 
 const { name: townName, timeZone } = bundledTown.config;
 
-export const SAMPLE_DETAILS: PartnershipDetails = {
+const SAMPLE_DETAILS: PartnershipDetails = {
   name: `Safer ${townName}`,
   email: 'hello@example.org',
   phone: '020 7946 0101',

@@ -3,7 +3,7 @@ import { normalizeWhitespace } from '../import/import-table';
 import type { FeatureFields, FeatureType, OpeningHours } from '../schemas/feature';
 
 /** The units in which changes are compared and merged. `position` is `lat` and `lon` together. */
-export const FIELD_NAMES = [
+const FIELD_NAMES = [
   'type',
   'name',
   'position',

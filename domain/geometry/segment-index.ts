@@ -3,13 +3,13 @@ import Flatbush from 'flatbush';
 import { calculateBounds, calculateDistanceM, type Coordinates, expandBounds } from './coordinates';
 import { interpolateCoordinates, projectOntoSegment } from './polyline';
 
-export interface Segment<Owner> {
+interface Segment<Owner> {
   owner: Owner;
   from: Coordinates;
   to: Coordinates;
 }
 
-export interface SegmentMatch<Owner> extends Segment<Owner> {
+interface SegmentMatch<Owner> extends Segment<Owner> {
   /** The point of the segment that is nearest. */
   position: Coordinates;
   distanceM: number;

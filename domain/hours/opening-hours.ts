@@ -1,7 +1,8 @@
 import { tzOffset } from '@date-fns/tz';
 
 import type { FeatureFields, HoursException, OpeningHours } from '../schemas/feature';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { DAY_MS, MINUTE_MS } from '../time';
+import { convertTimeToMinutes } from './time-of-day';
 
 const CLOSES_SOON_MS = 30 * MINUTE_MS;
 
@@ -39,10 +40,6 @@ function convertToEpochMs(wallTime: number, currentOffsetMs: number, timeZone: s
   return isSkippedByClockChange ? estimate : wallTime - offsetMs;
 }
 
-function parseClockTime(time: string): number {
-  return Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
-}
-
 /** Returns the periods that start from yesterday to 8 days ahead, sorted by start. */
 function listPeriods(
   hours: OpeningHours,
@@ -57,8 +54,8 @@ function listPeriods(
   for (let day = today - 1; day <= today + 8; day++) {
     // Day 0 of the epoch is a Thursday, which has index 3.
     for (const [open, close] of exceptionByDay.get(day) ?? hours[(day + 3) % 7] ?? []) {
-      const start = day * DAY_MS + parseClockTime(open);
-      const end = day * DAY_MS + parseClockTime(close);
+      const start = day * DAY_MS + convertTimeToMinutes(open) * MINUTE_MS;
+      const end = day * DAY_MS + convertTimeToMinutes(close) * MINUTE_MS;
       periods.push({ start, end: end > start ? end : end + DAY_MS });
     }
   }

@@ -1,4 +1,5 @@
 import type { OpeningHours } from '../schemas/feature';
+import { convertTimeToMinutes, DAY_MINUTES, formatMinutes } from './time-of-day';
 
 export type DayHours = OpeningHours[number];
 export type Period = DayHours[number];
@@ -11,7 +12,6 @@ interface ClockTime {
   is24Hour: boolean;
 }
 
-export const DAY_MINUTES = 24 * 60;
 const HALF_DAY_MINUTES = 12 * 60;
 
 const CLOSED_PATTERN = /^(closed?|off|shut|closed all day)$/;
@@ -34,12 +34,6 @@ function parseClockTime(text: string, maxMinutes = DAY_MINUTES): ClockTime | nul
 function convertToMinutes({ hour, minute, meridiem }: ClockTime): number {
   const hourOfDay = meridiem ? (hour % 12) + (meridiem === 'pm' ? 12 : 0) : hour;
   return hourOfDay * 60 + minute;
-}
-
-export function formatMinutes(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
 }
 
 /** Reads one time typed as "9", "930", "9.30", "21:30" or "9pm", and returns it as HH:MM. */
@@ -103,8 +97,10 @@ export function createPeriod(openMinutes: number, closeMinutes: number): Period 
 
 /** The inverse of `createPeriod`. */
 export function convertPeriodToMinutes([open, close]: Period): [number, number] {
-  const convertTime = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-  return [convertTime(open), convertTime(close) + (close > open ? 0 : DAY_MINUTES)];
+  return [
+    convertTimeToMinutes(open),
+    convertTimeToMinutes(close) + (close > open ? 0 : DAY_MINUTES),
+  ];
 }
 
 /** Lower-cases `text`, and rewrites ranges with "-" and named times with digits. */

@@ -3,11 +3,11 @@ import { DAY_INDEXES, DAY_NAME_PATTERN, expandDayGroups, listDaysInRange } from 
 import {
   convertPeriodToMinutes,
   createPeriod,
-  DAY_MINUTES,
   type DayHours,
   normalizeHoursText,
   parseDayHours,
 } from './parse-day-hours';
+import { DAY_MINUTES } from './time-of-day';
 
 export const MAX_HOURS_TEXT_LENGTH = 1_000;
 

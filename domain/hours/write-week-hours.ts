@@ -1,10 +1,6 @@
 import type { OpeningHours } from '../schemas/feature';
-import {
-  convertPeriodToMinutes,
-  formatMinutes,
-  parseDayHours,
-  type Period,
-} from './parse-day-hours';
+import { convertPeriodToMinutes, parseDayHours, type Period } from './parse-day-hours';
+import { formatMinutes } from './time-of-day';
 
 const OSM_DAY_NAMES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 

@@ -9,7 +9,7 @@ import {
 /** `either` is a pair of axes whose unit only the values reveal, as with "X" and "Y". */
 export type CoordinateSystem = 'degrees' | 'grid' | 'either';
 
-export interface AxisColumns {
+interface AxisColumns {
   system: CoordinateSystem;
   x: number;
   y: number;

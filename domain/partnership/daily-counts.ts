@@ -1,15 +1,11 @@
 import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 
 import { type DailyCounts, HOURS_PER_DAY, type Metric } from '../schemas/partnership';
+import { formatTownDate } from '../town/town-time';
 
 export interface CountedEvent {
   metric: Metric;
   time: number;
-}
-
-export function formatTownDate(time: number, timeZone: string): string {
-  return format(new TZDate(time, timeZone), 'yyyy-MM-dd');
 }
 
 export function createEmptyCounts(date: string): DailyCounts {

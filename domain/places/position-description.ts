@@ -123,8 +123,3 @@ export function describePosition(
 export function formatPositionHeading({ preposition, name }: PositionDescription): string {
   return `${preposition === 'near' ? 'Near' : 'In'} ${name}`;
 }
-
-/** Returns "Near 12 Bridge Street, Millford". */
-export function formatPosition(description: PositionDescription): string {
-  return `${formatPositionHeading(description)}, ${description.townName}`;
-}

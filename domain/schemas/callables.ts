@@ -15,7 +15,7 @@ import { watchCallables } from './watch';
 export const FUNCTIONS_REGION = 'europe-west2';
 
 /** The contract between the app and the server: each callable's request and response. */
-export const CALLABLES = {
+const CALLABLES = {
   ...accountCallables,
   ...checkCallables,
   ...contactCallables,

@@ -78,7 +78,7 @@ export const contactInputSchema = z.object({
   shareLocation: z.boolean(),
 });
 
-const linkRequestSchema = z.object({ contactLinkId: idSchema });
+export const linkRequestSchema = z.object({ contactLinkId: idSchema });
 
 const locationMessageSchema = z.object({
   fix: locationFixSchema.nullable(),

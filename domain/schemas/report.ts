@@ -10,7 +10,7 @@ export const REPORT_KINDS = [
   'safe_space_shut',
   'feels_unsafe',
 ] as const;
-export const reportKindSchema = z.enum(REPORT_KINDS);
+const reportKindSchema = z.enum(REPORT_KINDS);
 export type ReportKind = z.infer<typeof reportKindSchema>;
 
 export const REPORT_RETENTION_MS = 90 * DAY_MS;

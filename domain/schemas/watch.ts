@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { coordinatesSchema } from '../geometry/coordinates';
+import { linkRequestSchema } from './contact';
 import { emergencyProfileSchema } from './emergency-profile';
-import { emptySchema, idSchema } from './fields';
+import { emptySchema } from './fields';
 
 /** What only an accepted contact sees, and only while a real SOS is active. */
 const sosDetailsSchema = z.object({
@@ -14,8 +15,6 @@ const sosDetailsSchema = z.object({
   destinationLabel: z.string().nullable(),
 });
 export type SosDetails = z.infer<typeof sosDetailsSchema>;
-
-const linkRequestSchema = z.object({ contactLinkId: idSchema });
 
 export const watchCallables = {
   /** Called by an accepted contact. `details` is null unless a real SOS is active. */

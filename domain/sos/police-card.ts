@@ -17,7 +17,7 @@ export interface PoliceCardInput {
   details: SosDetails | null;
 }
 
-export interface CardSegment {
+interface CardSegment {
   text: string;
   isEmphasised: boolean;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { openingHoursSchema } from '../schemas/feature';
 import { routeStepSchema } from '../schemas/route';
 
-export const wayKindSchema = routeStepSchema.shape.wayKind;
+const wayKindSchema = routeStepSchema.shape.wayKind;
 export type WayKind = z.infer<typeof wayKindSchema>;
 
 /** Why a way above ground is isolated. A `passage` leads through a building. */

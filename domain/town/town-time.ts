@@ -7,3 +7,8 @@ export function formatTimeWithDate(time: number, now: number, timeZone: string):
   const options = { in: tz(timeZone) };
   return format(time, isSameDay(time, now, options) ? 'HH:mm' : "HH:mm 'on' d MMMM", options);
 }
+
+/** Returns the date of `time` in `timeZone`, as "2027-12-25". */
+export function formatTownDate(time: number, timeZone: string): string {
+  return format(time, 'yyyy-MM-dd', { in: tz(timeZone) });
+}

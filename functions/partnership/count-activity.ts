@@ -1,13 +1,14 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { addEvents, type CountedEvent, formatTownDate } from '@domain/partnership/daily-counts';
+import { addEvents, type CountedEvent } from '@domain/partnership/daily-counts';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { timestampSchema } from '@domain/schemas/fields';
 import { COUNT_CURSOR_ID, dailyCountsSchema } from '@domain/schemas/partnership';
 import { POSITION_RETENTION_MS } from '@domain/sos/retention';
 import { HOUR_MS } from '@domain/time';
 
+import { formatTownDate } from '@domain/town/town-time';
 import { parseDocument, parseDocuments } from '../common/documents';
 import { runTransaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';

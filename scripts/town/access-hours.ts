@@ -1,4 +1,5 @@
 import { parseWeekHours } from '@domain/hours/parse-week-hours';
+import { convertTimeToMinutes, DAY_MINUTES, formatMinutes } from '@domain/hours/time-of-day';
 import type { OpeningHours } from '@domain/schemas/feature';
 
 import type { Tags } from './extract';
@@ -6,7 +7,6 @@ import type { Tags } from './extract';
 /** By minute of the week, from Monday 00:00: 1 when the public may pass on foot. */
 export type OpenMinutes = Uint8Array;
 
-const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 export const ALWAYS_OPEN: OpenMinutes = new Uint8Array(WEEK_MINUTES).fill(1);
 export const NEVER_OPEN: OpenMinutes = new Uint8Array(WEEK_MINUTES);
@@ -21,16 +21,6 @@ const SUNSET = '16:00';
 const CONDITIONAL_RULE_PATTERN = /([^@;]+)@\s*(?:\((.*?)\)\s*(?:;|$)|([^;]*))/g;
 const VEHICLE_CONDITION_PATTERN = /weight|length|width|height|axle/;
 
-function convertToMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
-function formatMinutes(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map((part) => `${part}`.padStart(2, '0'))
-    .join(':');
-}
-
 /** Returns the minutes that an OpenStreetMap time condition covers, or null when it is unreadable. */
 function parseMinutes(text: string): OpenMinutes | null {
   const clockText = text.replace(/sunrise|dawn/g, SUNRISE).replace(/sunset|dusk/g, SUNSET);
@@ -39,7 +29,7 @@ function parseMinutes(text: string): OpenMinutes | null {
   const minutes = NEVER_OPEN.slice();
   hours.week.forEach((periods, dayIndex) => {
     for (const [open, close] of periods) {
-      const [start, end] = [convertToMinutes(open), convertToMinutes(close)];
+      const [start, end] = [convertTimeToMinutes(open), convertTimeToMinutes(close)];
       for (let minute = start; minute < (end > start ? end : end + DAY_MINUTES); minute++) {
         minutes[(dayIndex * DAY_MINUTES + minute) % WEEK_MINUTES] = 1;
       }

@@ -30,7 +30,7 @@ export interface ImportedEdge extends Surroundings {
 }
 
 /** What a function of 512 MiB holds beside the greatest number of features. */
-export const MAX_STREET_POINT_COUNT = 100_000;
+const MAX_STREET_POINT_COUNT = 100_000;
 /** A gate restricts this much of the way on each side of it, so the rest can be walked up to it. */
 const GATE_RADIUS_M = 1;
 

@@ -25,7 +25,7 @@ export interface OsmNode extends Coordinates {
   tags: Tags;
 }
 
-export interface OsmWay {
+interface OsmWay {
   tags: Tags;
   /** Node ids. A clipped extract lacks some of the nodes. */
   refs: number[];

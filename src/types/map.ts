@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Bounds, Coordinates } from '@domain/geometry/coordinates';
 import type { FeatureType } from '@domain/schemas/feature';
 
-export type MapMarkerIcon =
+type MapMarkerIcon =
   | FeatureType
   | `${FeatureType}_inactive`
   | 'safe_space_closed'

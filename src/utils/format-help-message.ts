@@ -9,6 +9,11 @@ import { formatClockTime } from './format-time';
 
 const strings = HELP_STRINGS.message;
 
+export function formatFixCoordinates({ lat, lon, accuracyM }: LocationFix): string {
+  const coordinates = `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+  return HELP_STRINGS.position.describeCoordinates(coordinates, formatDistance(accuracyM));
+}
+
 export function formatPositionSummary(town: Town, fix: LocationFix): string {
   const time = formatClockTime(fix.recordedAt, town.config.timeZone);
   const description = town.describePosition(fix);

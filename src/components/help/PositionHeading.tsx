@@ -1,7 +1,5 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDistance } from '@domain/format-distance';
 import { isLocationStale } from '@domain/location/ping-policy';
 import { isNearTown } from '@domain/navigation/town-proximity';
 import type { LocationFix } from '@domain/schemas/location';
@@ -12,10 +10,12 @@ import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { HELP_STRINGS } from '@/constants/strings/help';
 import { SPACING } from '@/constants/theme';
 import { useRecentFix } from '@/hooks/help/use-recent-fix';
+import { usePositionDescription } from '@/hooks/map/use-position-description';
 import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { canLocate } from '@/stores/permissions-store';
+import { formatFixCoordinates } from '@/utils/format-help-message';
 
 const strings = HELP_STRINGS.position;
 
@@ -43,11 +43,8 @@ function Heading({ lead, title, detail }: { lead?: string; title: string; detail
 function FixHeading({ fix, now }: { fix: LocationFix; now: number }) {
   const { town } = useServices();
   const formatTime = useClockTime();
-  const { lat, lon, accuracyM, recordedAt } = fix;
-  const description = useMemo(
-    () => town.describePosition({ lat, lon, accuracyM }),
-    [accuracyM, lat, lon, town],
-  );
+  const { recordedAt } = fix;
+  const description = usePositionDescription(fix);
   const isStale = isLocationStale(recordedAt, now);
 
   if (!description) {
@@ -59,10 +56,7 @@ function FixHeading({ fix, now }: { fix: LocationFix; now: number }) {
         title={
           isNearTown(fix, town.config) ? strings.unnamed : strings.describeOffMap(town.config.name)
         }
-        detail={strings.describeCoordinates(
-          `${lat.toFixed(4)}, ${lon.toFixed(4)}`,
-          formatDistance(accuracyM),
-        )}
+        detail={formatFixCoordinates(fix)}
       />
     );
   }

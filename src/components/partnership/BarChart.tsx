@@ -6,7 +6,7 @@ import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
 import { SPACING, type Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/ui/use-theme';
 
-export interface Bar {
+interface Bar {
   count: number;
   /** Says what the bar counts, and how many. */
   description: string;

@@ -1,6 +1,3 @@
-import { useMemo } from 'react';
-
-import { formatDistance } from '@domain/format-distance';
 import { isLocationStale } from '@domain/location/ping-policy';
 import { formatPositionHeading } from '@domain/places/position-description';
 import type { LocationFix } from '@domain/schemas/location';
@@ -9,9 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { HELP_STRINGS } from '@/constants/strings/help';
 import { SOS_STRINGS } from '@/constants/strings/sos';
+import { usePositionDescription } from '@/hooks/map/use-position-description';
 import { useClockTime } from '@/hooks/ui/use-clock-time';
 import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { formatFixCoordinates } from '@/utils/format-help-message';
 
 const strings = HELP_STRINGS.position;
 
@@ -21,23 +20,17 @@ export function SosAddress() {
   return fix && <AddressCard fix={fix} />;
 }
 
-function AddressCard({ fix: { lat, lon, accuracyM, recordedAt } }: { fix: LocationFix }) {
+function AddressCard({ fix }: { fix: LocationFix }) {
   const { town } = useServices();
-  const time = useClockTime()(recordedAt);
-  const isStale = isLocationStale(recordedAt, useNow());
-  const description = useMemo(
-    () => town.describePosition({ lat, lon, accuracyM }),
-    [accuracyM, lat, lon, town],
-  );
+  const time = useClockTime()(fix.recordedAt);
+  const isStale = isLocationStale(fix.recordedAt, useNow());
+  const description = usePositionDescription(fix);
 
   function getText() {
     if (!description) {
       return {
         title: isStale ? strings.describeEarlierUnnamedLead(time) : strings.unnamedLead,
-        subtitle: strings.describeCoordinates(
-          `${lat.toFixed(4)}, ${lon.toFixed(4)}`,
-          formatDistance(accuracyM),
-        ),
+        subtitle: formatFixCoordinates(fix),
       };
     }
     return {

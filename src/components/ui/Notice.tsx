@@ -24,7 +24,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export type NoticeTone = 'info' | 'warning' | 'danger' | 'success' | 'offline';
+type NoticeTone = 'info' | 'warning' | 'danger' | 'success' | 'offline';
 
 export interface NoticeProps {
   tone?: NoticeTone;

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type Color, resolveColor, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 
-export type TextVariant = keyof typeof TYPOGRAPHY;
+type TextVariant = keyof typeof TYPOGRAPHY;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

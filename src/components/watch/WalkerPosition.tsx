@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { hasRealActiveSos, LOW_BATTERY_PERCENT } from '@domain/location/watch-status';
@@ -13,7 +12,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
-import { useAppStore, useServices } from '@/hooks/use-app-context';
+import { usePositionDescription } from '@/hooks/map/use-position-description';
+import { useAppStore } from '@/hooks/use-app-context';
 import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
 import type { useLiveLocation } from '@/hooks/watch/use-live-location';
 
@@ -68,8 +68,7 @@ function KnownPosition({ walkerName, location }: { walkerName: string; location:
   const isStale = useIsLocationStale(location);
   // While the watcher is offline, the age says nothing about the walker's phone.
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
-  const { town } = useServices();
-  const description = useMemo(() => town.describePosition(location), [location, town]);
+  const description = usePositionDescription(location);
   return (
     <>
       <ListRow

@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 
 import { createClosureFormSchema, traceStretch } from '@domain/editor/closure-form';
 import type { Coordinates } from '@domain/geometry/coordinates';
-import { formatTownDate } from '@domain/hours/hours-exceptions';
 import { DAY_MS } from '@domain/time';
 
+import { formatTownDate } from '@domain/town/town-time';
 import { CLOSURE_STRINGS } from '@/constants/strings/closures';
 import { useStreetGraph } from '@/hooks/map/use-street-graph';
 import { useAction } from '@/hooks/ui/use-action';

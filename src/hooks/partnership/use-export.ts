@@ -1,5 +1,4 @@
-import { formatTownDate } from '@domain/partnership/daily-counts';
-
+import { formatTownDate } from '@domain/town/town-time';
 import { type Action, useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
 

@@ -1,6 +1,6 @@
-import { formatTownDate } from '@domain/hours/hours-exceptions';
 import { MINUTE_MS } from '@domain/time';
 
+import { formatTownDate } from '@domain/town/town-time';
 import { useServices } from '@/hooks/use-app-context';
 
 import { useNow } from './use-now';

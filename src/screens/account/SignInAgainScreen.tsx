@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { signInFormSchema } from '@domain/schemas/credentials';
+import { passwordFormSchema } from '@domain/schemas/credentials';
 
 import { AccountDeletedNotice } from '@/components/account/AccountDeletedNotice';
 import { SignInPasswordField } from '@/components/account/SignInPasswordField';
@@ -21,8 +21,6 @@ import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 
 const strings = SESSION_STRINGS.expired;
-const passwordFormSchema = signInFormSchema.pick({ password: true });
-
 export function SignInAgainScreen({ navigation }: StackScreenProps<'SignInAgain'>) {
   const { session, signInAgain, status } = useAppStore('session', (state) => state);
   const email = session?.user.email ?? '';

@@ -26,7 +26,7 @@ import { createIdleDelay } from './idle-delay';
 import { createLocationDeviceClaims } from './location-device-claims';
 import { createLocationPublisher, type PublishingDevice } from './location-publisher';
 
-export interface SharingState {
+interface SharingState {
   /** Why the server needs this phone's position, or null when it does not. It omits a concealed SOS. */
   context: PingContext | null;
   /** The `recordedAt` of the newest position that the server has confirmed. */

@@ -11,10 +11,10 @@ import type { SosStore } from '@/stores/sos/sos-store';
 
 import { createPinVault, type PinChoice } from './pin-vault';
 
-export type GuardedChange = 'contacts' | 'sharing' | 'account' | 'walk';
+type GuardedChange = 'contacts' | 'sharing' | 'account' | 'walk';
 export type PinPurpose = 'end_sos' | CheckAction | GuardedChange | 'settings';
 
-export interface PinState {
+interface PinState {
   status: PinStatus;
   /** What the open prompt is for. */
   purpose: PinPurpose | null;

@@ -14,7 +14,7 @@ interface RouteSettings {
   isStepFree: boolean;
 }
 
-export interface RouteSettingsState extends RouteSettings {
+interface RouteSettingsState extends RouteSettings {
   setSetting(name: keyof RouteSettings, value: boolean): void;
 }
 

@@ -24,7 +24,7 @@ import { createPlanUpdateQueue } from './plan-update-queue';
 import { type PlanningStores, requestRouteOptions } from './route-options';
 import type { RouteSettingsStore } from './route-settings-store';
 
-export interface WalkStoreState extends WalkState {
+interface WalkStoreState extends WalkState {
   /** The line of the route being followed, or null. */
   routePolyline: string | null;
   /** The latest cues as text, for a screen reader. */

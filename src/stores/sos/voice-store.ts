@@ -12,10 +12,10 @@ import { reportFailure } from '@/utils/log-failure';
 
 import type { SosStore } from './sos-store';
 
-export type VoiceStatus = 'off' | 'starting' | 'paused' | ListeningStatus;
+type VoiceStatus = 'off' | 'starting' | 'paused' | ListeningStatus;
 export type VoiceTestStep = 'level' | 'phrase' | 'heard_once' | 'passed' | 'finished';
 
-export interface VoiceState {
+interface VoiceState {
   /** The state of the microphone's current use: the trigger or, while it runs, the test. */
   status: VoiceStatus;
   /** Null until the system has responded. */

@@ -4,6 +4,7 @@ import { closeRing } from '@domain/editor/boundary';
 import { type Bounds, calculateBounds, isWithinBounds } from '@domain/geometry/coordinates';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
+import { NO_FEATURE_TYPES } from '@/constants/feature-appearance';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import type { BoundaryDraft } from '@/hooks/editor/use-boundary-draft';
 import { useServices } from '@/hooks/use-app-context';
@@ -17,7 +18,6 @@ interface BoundaryMapProps {
 /** Native markers are slow, so a detailed boundary shows its vertices only when zoomed in. */
 export const MAX_VERTEX_MARKER_COUNT = 100;
 
-const NO_FEATURE_TYPES = [] as const;
 const strings = EDITOR_STRINGS.boundary;
 
 export function BoundaryMap({ draft, padding }: BoundaryMapProps) {

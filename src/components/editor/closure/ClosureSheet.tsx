@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 
 import { formatDistance } from '@domain/format-distance';
 import { calculateLineLengthM, decodePolyline } from '@domain/geometry/polyline';
-import { formatMinutes } from '@domain/hours/parse-day-hours';
 
+import { formatMinutes } from '@domain/hours/time-of-day';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FieldMessage } from '@/components/ui/FieldMessage';

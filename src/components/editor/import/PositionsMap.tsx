@@ -5,6 +5,7 @@ import { calculateBounds, expandBounds } from '@domain/geometry/coordinates';
 import type { MapFeature } from '@domain/schemas/feature';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
+import { NO_FEATURE_TYPES } from '@/constants/feature-appearance';
 import { RADIUS } from '@/constants/theme';
 import type { MapHandle, MapMarker } from '@/types/map';
 
@@ -15,7 +16,6 @@ interface PositionsMapProps {
 
 const MAX_MARKER_COUNT = 120;
 const MARGIN_M = 60;
-const NO_FEATURE_TYPES = [] as const;
 
 /** Shows an even sample of `features`, which is enough to see that their positions are correct. */
 export function PositionsMap({ label, features }: PositionsMapProps) {

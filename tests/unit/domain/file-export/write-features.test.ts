@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { listChangedFields } from '@domain/editor/feature-fields';
 import { writeCsv } from '@domain/file-export/write-csv';
 import { exportFeaturesAsCsv, exportFeaturesAsGeoJson } from '@domain/file-export/write-features';
-import { formatMinutes } from '@domain/hours/parse-day-hours';
 
+import { formatMinutes } from '@domain/hours/time-of-day';
 import { FakeEditorRepository } from '../../../../dev/fakes/fake-editor-repository';
 import { createImportDriver } from '../../../support/import-builders';
 

@@ -1,4 +1,4 @@
-import { formatPosition } from '@domain/places/position-description';
+import { formatPositionHeading } from '@domain/places/position-description';
 import { createTown } from '@domain/town/town';
 
 import { buildTown } from '../../../../scripts/town/build-town';
@@ -33,7 +33,7 @@ const town = createTown({ config: data.config, loadStreets, loadPlaces: () => da
 
 function describePoint(eastM, northM, accuracyM) {
   const description = town.describePosition({ ...getPoint(eastM, northM), accuracyM });
-  return description && formatPosition(description);
+  return description && `${formatPositionHeading(description)}, ${description.townName}`;
 }
 
 it.each([
