@@ -23,6 +23,7 @@ const FUNCTION_LAYERS = [
   'editors',
   'reports',
   'routes',
+  'features',
   'walks',
   'checks',
   'sos',

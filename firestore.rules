@@ -284,6 +284,15 @@ service cloud.firestore {
         && isAllowedUpdate(resource.data, request.resource.data);
     }
 
+    // The server copies into these only fields of safetyFeatures, which has the same readers.
+    match /featureSnapshots/current {
+      allow get: if isSignedIn();
+    }
+
+    match /featureChunks/{chunkId} {
+      allow get: if isSignedIn();
+    }
+
     match /streetClosures/{closureId} {
       function isClosure(data) {
         return hasExactly(data, ['polyline', 'streetName', 'reason', 'expiresAt', 'updatedBy', 'updatedAt'])

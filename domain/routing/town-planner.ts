@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geometry/coordinates';
+import { hasSameItems } from '../has-same-items';
 import { runAllSteps, type Steps } from '../incremental-task';
 import { RefusalError } from '../refusal';
 import type { MapFeature, Polygon } from '../schemas/feature';
@@ -38,10 +39,6 @@ export interface TownPlanner {
 
 /** An end whose nearest step-free way is this much farther than its nearest way needs the steps. */
 const MAX_STEP_FREE_SNAP_EXCESS_M = 30;
-
-function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
-  return first.length === second.length && first.every((item, index) => item === second[index]);
-}
 
 /** Throws the ordinary refusal when there is no route even with steps. */
 function requireStepFreeRoute(

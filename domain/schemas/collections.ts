@@ -13,6 +13,8 @@ export const COLLECTIONS = {
   alertDeliveries: 'alertDeliveries',
   securityChecks: 'securityChecks',
   safetyFeatures: 'safetyFeatures',
+  featureSnapshots: 'featureSnapshots',
+  featureChunks: 'featureChunks',
   featureImports: 'featureImports',
   areaBoundaries: 'areaBoundaries',
   streetClosures: 'streetClosures',

@@ -35,6 +35,8 @@ const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECT
     emailOptOuts: 'userId',
     rateCounters: 'userId',
     safetyFeatures: 'updatedBy',
+    featureSnapshots: null,
+    featureChunks: null,
     featureImports: 'updatedBy',
     areaBoundaries: 'updatedBy',
     streetClosures: 'updatedBy',

@@ -110,6 +110,7 @@ describe('an editor', () => {
   /** Every other collection, including one that is added later, is about a person. */
   const TOWN_COLLECTIONS = [
     'safetyFeatures',
+    'featureChunks',
     'featureImports',
     'areaBoundaries',
     'streetClosures',

@@ -11,6 +11,8 @@ import { setUpTestServer } from '../support/test-server';
 const server = setUpTestServer();
 const PARTNERSHIP_COLLECTIONS = [
   'safetyFeatures',
+  'featureSnapshots',
+  'featureChunks',
   'featureImports',
   'areaBoundaries',
   'streetClosures',
