@@ -14,9 +14,10 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FOLLOWER_STRINGS } from '@/constants/strings/followers';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
-import { toggleLinkId, useFollowers } from '@/hooks/followers/use-followers';
+import { useFollowers } from '@/hooks/followers/use-followers';
 import { useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
+import { toggleItem } from '@/utils/toggle-item';
 
 const strings = FOLLOWER_STRINGS.status;
 
@@ -63,7 +64,7 @@ export function FollowersDialog({ isVisible, onClose }: { isVisible: boolean; on
   const chosenIds = chosenLinks.map(({ id }) => id);
 
   async function toggleFollower(linkId: string) {
-    const linkIds = toggleLinkId(chosenIds, linkId);
+    const linkIds = toggleItem(chosenIds, linkId);
     if (await authorizeFollowers(linkIds)) followedWalk.setFollowers(linkIds);
   }
 

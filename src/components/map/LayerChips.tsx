@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { toggleItem } from '@/utils/toggle-item';
 
 interface LayerChipsProps {
   filter: FeatureFilter;
@@ -19,8 +20,7 @@ export function LayerChips({ filter, hasInactiveChip, onChange }: LayerChipsProp
   const { types, includesInactive } = filter;
 
   function toggleType(type: FeatureType) {
-    const otherTypes = types.filter((otherType) => otherType !== type);
-    onChange({ ...filter, types: types.includes(type) ? otherTypes : [...otherTypes, type] });
+    onChange({ ...filter, types: toggleItem(types, type) });
   }
 
   return (

@@ -27,7 +27,7 @@ interface FollowingMapProps {
   walk: ActiveWalk;
   padding: MapPadding;
   /** The height above `padding.bottom` that chips cover. */
-  overlayHeight?: number;
+  overlayHeight: number;
   isCameraFollowing: boolean;
   onUserPan(): void;
 }
@@ -43,7 +43,7 @@ function buildCamera(position: Coordinates, headingDeg: number, lookAheadM: numb
 }
 
 export function FollowingMap(props: FollowingMapProps) {
-  const { walk, padding, overlayHeight = 0, isCameraFollowing, onUserPan } = props;
+  const { walk, padding, overlayHeight, isCameraFollowing, onUserPan } = props;
   const { destination, route, line, progress } = walk;
   const { offsetM } = progress;
   const { config } = useServices().town;

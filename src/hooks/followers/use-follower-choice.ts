@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import type { ContactLink } from '@domain/schemas/contact';
 
-import { toggleLinkId, useFollowers } from './use-followers';
+import { toggleItem } from '@/utils/toggle-item';
+import { useFollowers } from './use-followers';
 
 /**
  * The Route screen's choice of followers. A walk in progress keeps its own when the destination
@@ -20,7 +21,7 @@ export function useFollowerChoice(initialLinkIds: readonly string[] = []) {
     ),
     /** Without any contact who has since been removed or has declined. */
     followerLinkIds: candidates.map(({ id }) => id).filter((id) => linkIds.includes(id)),
-    toggleFollower: (linkId: string) => setLinkIds(toggleLinkId(linkIds, linkId)),
+    toggleFollower: (linkId: string) => setLinkIds(toggleItem(linkIds, linkId)),
   };
 }
 

@@ -26,7 +26,3 @@ export function useFollowers() {
       candidates.filter((link) => getFollowerStatus(link, followedWalk) === status),
   };
 }
-
-export function toggleLinkId(linkIds: readonly string[], linkId: string): string[] {
-  return linkIds.includes(linkId) ? linkIds.filter((id) => id !== linkId) : [...linkIds, linkId];
-}

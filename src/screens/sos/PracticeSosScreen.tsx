@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { SOS_STRINGS } from '@/constants/strings/sos';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
+import { toggleItem } from '@/utils/toggle-item';
 
 const strings = SOS_STRINGS.practice;
 
@@ -31,7 +32,7 @@ export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'
   const hasContacts = contacts !== undefined && contacts.length > 0;
 
   function toggleContact(id: string) {
-    setPickedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+    setPickedIds((ids) => toggleItem(ids, id));
   }
 
   return (
