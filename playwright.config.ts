@@ -24,6 +24,9 @@ const DISABLED_FEATURES = [
 export default defineConfig<Pick<PhoneSettings, 'hasMapTiles'>>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The Firestore emulator can omit a write that commits while a listener is being registered, and a
+  // test cannot order the listeners that the app starts by itself. The report lists each retry.
+  retries: process.env.CI ? 1 : 0,
   workers: '100%',
   reporter: 'list',
   timeout: 180_000,

@@ -16,8 +16,11 @@ const jestReportSchema = z
   }));
 
 const playwrightReportSchema = z
-  .object({ stats: z.object({ expected: z.number(), unexpected: z.number() }) })
-  .transform(({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }));
+  .object({ stats: z.object({ expected: z.number(), flaky: z.number(), unexpected: z.number() }) })
+  .transform(({ stats }) => ({
+    passedCount: stats.expected + stats.flaky,
+    failedCount: stats.unexpected,
+  }));
 
 const reportSchema = z.union([jestReportSchema, playwrightReportSchema]);
 

@@ -7,6 +7,11 @@ import {
   waitForEmail,
 } from './support';
 
+async function openWatchingTab(page) {
+  await page.getByRole('tab', { name: 'Contacts' }).click();
+  await page.getByRole('tab', { name: /Watching/ }).click();
+}
+
 test('acceptance 1: a new user is warned that no one will be alerted', async ({ openApp }) => {
   const { page } = await openApp(await createUser('Robin'));
   await expect(page.getByRole('button', { name: 'No one will be alerted' })).toBeVisible();
@@ -42,17 +47,28 @@ test('acceptance 3: "Add contact" is disabled at 10 contacts', async ({ openApp 
   await expect(page.getByRole('button', { name: 'Add contact' })).toBeDisabled();
 });
 
-test('a contact who accepts in the app watches until sharing is switched off', async ({
-  openApp,
-}) => {
+test('accepting an invitation in the app makes the contact a watcher', async ({ openApp }) => {
   const [alex, sam] = await Promise.all([createUser('Alex'), createUser('Sam')]);
   await createContact(alex, sam, { status: 'invited', shareLocation: true });
   const [walker, contact] = await Promise.all([openApp(alex), openApp(sam)]);
-  await contact.page.getByRole('tab', { name: 'Contacts' }).click();
-  await contact.page.getByRole('tab', { name: /Watching/ }).click();
+  await openWatchingTab(contact.page);
+
   await contact.page.getByRole('button', { name: 'Accept' }).click();
+
   await expect(contact.page.getByRole('heading', { name: 'Alerts at night' })).toBeVisible();
-  await contact.page.getByRole('button', { name: 'Back' }).click();
+  await expect(walker.page.getByRole('button', { name: 'Sam can see you' })).toBeVisible();
+});
+
+test('switching sharing off removes the position from an open Watch Walker', async ({
+  openApp,
+}) => {
+  const [alex, sam] = await Promise.all([createUser('Alex'), createUser('Sam')]);
+  await createContact(alex, sam, { status: 'accepted', shareLocation: true });
+  const [walker, contact] = await Promise.all([openApp(alex), openApp(sam)]);
+  await expect
+    .poll(() => walker.evaluate(({ stores }) => stores.sharing.getState().confirmedFixAt))
+    .not.toBeNull();
+  await openWatchingTab(contact.page);
   await contact.page.getByRole('button', { name: 'Watch Alex' }).click();
   await expect(contact.page.getByText(/^Near /)).toBeVisible();
 

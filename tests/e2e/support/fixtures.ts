@@ -84,7 +84,10 @@ export const test = baseTest.extend<Fixtures>({
       });
       await app.launch();
       server.apps.push(app);
-      if (user) await app.signIn(user);
+      if (user) {
+        await app.signIn(user);
+        await app.waitForListeners();
+      }
       return app;
     });
   },

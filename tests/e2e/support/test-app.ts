@@ -57,6 +57,14 @@ export class TestApp {
     );
   }
 
+  /** The Firestore emulator can omit a write that commits while a listener is being registered. */
+  async waitForListeners(): Promise<void> {
+    await this.page.waitForFunction(() => {
+      const { contacts, features } = window.phone!.stores;
+      return contacts.getState().followedWalkers !== null && features.getState().hasServerBoundary;
+    });
+  }
+
   updateSettings(changes: Partial<PhoneSettings>) {
     return this.evaluate((phone, argument) => phone.updateSettings(argument), changes);
   }
