@@ -14,7 +14,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { logFailure } from '@/utils/log-failure';
 import { useIsLaunched } from './use-is-launched';
 
-SplashScreen.preventAutoHideAsync().catch(logFailure('Holding the splash screen'));
+SplashScreen.preventAutoHideAsync().catch(logFailure('preventSplashAutoHide'));
 
 export function App(dependencies: AppDependencies) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -97,7 +97,7 @@ interface CheckTransition {
 
 export function reduceCheck(state: PhoneCheckState, event: PhoneCheckEvent): CheckTransition {
   const { monitor } = state;
-  const update = (changes: Partial<PhoneCheckState>, ...effects: CheckEffect[]) => ({
+  const createTransition = (changes: Partial<PhoneCheckState>, ...effects: CheckEffect[]) => ({
     state: { ...state, ...changes },
     effects,
   });
@@ -110,33 +110,33 @@ export function reduceCheck(state: PhoneCheckState, event: PhoneCheckEvent): Che
     case 'response_received':
       return receiveCheck({ ...state, lateCommandSosId: event.check.sosId }, event.check);
     case 'start_requested':
-      return update({ isStarting: true });
+      return createTransition({ isStarting: true });
     case 'start_settled':
-      return update({ isStarting: false });
+      return createTransition({ isStarting: false });
     case 'start_unconfirmed': {
       // The request may have arrived, and a check that the walker cannot see would expire.
       const command = { id: event.checkId, action: 'cancel' } as const;
-      return update({}, { type: 'enqueue_command', command });
+      return createTransition({}, { type: 'enqueue_command', command });
     }
     case 'command_submitted':
       return submitCommand(state, event.action, event.commandId, event);
     case 'walk_expected':
-      return update({ nextWalkNote: monitor ? event.note : null });
+      return createTransition({ nextWalkNote: monitor ? event.note : null });
     case 'walk_started':
       return startWalk(state, event.walk, event);
     case 'fix_received':
       return receiveFix(state, event.fix, event.walk, event);
     case 'walk_ended': {
-      if (!monitor?.walk) return update({});
+      if (!monitor?.walk) return createTransition({});
       const changes = event.outcome === 'arrived' ? { hasArrived: true } : null;
       return updateWalk({ ...state, isArrivalPromptOpen: true }, changes);
     }
     case 'arrival_prompt_closed':
       return updateWalk({ ...state, isArrivalPromptOpen: false }, { stayStart: null });
     case 'outcome_dismissed':
-      return update({ outcome: null });
+      return createTransition({ outcome: null });
     case 'signed_out':
-      return update(INITIAL_CHECK_STATE, { type: 'clear_queue' });
+      return createTransition(INITIAL_CHECK_STATE, { type: 'clear_queue' });
   }
 }
 

@@ -8,7 +8,7 @@ export interface UndoPlan {
   record: FeatureImport;
   changes: FeatureChange[];
   /** Features that the import added, and that stay because an editor has changed them. */
-  keptCount: number;
+  retainedCount: number;
 }
 
 /** Reverses one write, except in what an editor or another import has changed since. */
@@ -64,5 +64,5 @@ export function planUndo(
   // Without `importedRow`, an edit shows only by being later than the record, which the first
   // batch rewrites. The kept features therefore go first.
   const changes = [...keptChanges, ...otherChanges.filter(hasEffect)];
-  return { record, changes, keptCount: keptChanges.length };
+  return { record, changes, retainedCount: keptChanges.length };
 }

@@ -93,9 +93,9 @@ function createKindIndex() {
   return {
     add: (place: Place) => placesByCategory.get(place.category)?.push(place),
     search({ terms, cost: queryCost }: SearchQuery, matches: MatchList) {
-      const isLongEnough = terms.join('').length >= MIN_KIND_PREFIX_LENGTH;
+      const hasMinLength = terms.join('').length >= MIN_KIND_PREFIX_LENGTH;
       phraseIndex.search(terms, matches.getMaxCost, ({ nameTerms, places }, cost) => {
-        if (nameTerms.length !== terms.length || (cost > 0 && !isLongEnough)) return;
+        if (nameTerms.length !== terms.length || (cost > 0 && !hasMinLength)) return;
         const kindCost = queryCost + (cost === 0 ? 0 : cost + INEXACT_KIND_COST);
         if (kindCost <= matches.getMaxCost())
           places.forEach((place) => matches.add(place, kindCost));

@@ -23,15 +23,15 @@ function findReportedFeature(
   report: WalkerReport,
   features: readonly MapFeature[],
 ): MapFeature | null {
-  const measure = (feature: MapFeature) => calculatePlanarDistanceM(feature, report);
+  const measureDistanceM = (feature: MapFeature) => calculatePlanarDistanceM(feature, report);
   const candidates = features.filter(
     ({ type }) => REPORT_KIND_BY_FEATURE_TYPE[type] === report.kind,
   );
   return (
     candidates.find(({ id }) => id === report.featureId) ??
     candidates
-      .filter((feature) => measure(feature) <= MAX_FEATURE_DISTANCE_M)
-      .sort((first, second) => measure(first) - measure(second))[0] ??
+      .filter((feature) => measureDistanceM(feature) <= MAX_FEATURE_DISTANCE_M)
+      .sort((first, second) => measureDistanceM(first) - measureDistanceM(second))[0] ??
     null
   );
 }

@@ -110,7 +110,7 @@ function applyEvent(state: PhoneSosState, event: PhoneSosEvent, context: SosCont
     case 'deliveries_received':
       return { ...state, deliveries: event.deliveries, areDeliveriesCached: false };
     case 'restored':
-      return restore({ ...state, concealedSos: event.concealedSos ?? null }, event, context);
+      return restoreSos({ ...state, concealedSos: event.concealedSos ?? null }, event, context);
     case 'signed_out':
       return { ...INITIAL_SOS_STATE, isRestored: true };
     case 'context_changed':
@@ -131,7 +131,7 @@ function repeatAlert(state: PhoneSosState, press: DevicePress): PhoneSosState {
   return sos.unconfirmedPress ? state : { ...state, sos: addPress(sos, press) };
 }
 
-/** A snapshot that arrives before storage has been read is applied by `restore`. */
+/** A snapshot that arrives before storage has been read is applied by `restoreSos`. */
 function applySnapshot(state: PhoneSosState, { queuedCommands }: SosContext): PhoneSosState {
   if (!state.isRestored) return state;
   function isEndedByWalker({ id, state: eventState, lastTriggerId }: SosEvent): boolean {
@@ -150,7 +150,7 @@ function applySnapshot(state: PhoneSosState, { queuedCommands }: SosContext): Ph
   return { ...state, concealedSos, sos: applyEvents(state.sos, currentEvents) };
 }
 
-function restore(
+function restoreSos(
   state: PhoneSosState,
   { sos, report }: Extract<PhoneSosEvent, { type: 'restored' }>,
   context: SosContext,

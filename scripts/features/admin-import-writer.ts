@@ -29,7 +29,7 @@ export async function readTownSnapshot(firestore: Firestore): Promise<TownSnapsh
 export function createAdminImportWriter(firestore: Firestore): ImportWriter {
   const getFeatureReference = (id: string) =>
     firestore.collection(COLLECTIONS.safetyFeatures).doc(id);
-  const stamp = { updatedBy: OPERATOR_ID, updatedAt: FieldValue.serverTimestamp() };
+  const auditFields = { updatedBy: OPERATOR_ID, updatedAt: FieldValue.serverTimestamp() };
 
   return {
     // The security rules do not apply to the Admin SDK, so a transaction checks the revisions.
@@ -46,13 +46,17 @@ export function createAdminImportWriter(firestore: Firestore): ImportWriter {
         }
 
         const importReference = firestore.collection(COLLECTIONS.featureImports).doc(importId);
-        transaction.set(importReference, { ...record, ...stamp });
+        transaction.set(importReference, { ...record, ...auditFields });
         if (undoLog) {
           const logReference = importReference.collection(UNDO_LOG_COLLECTION).doc(undoLog.id);
           transaction.create(logReference, undoLog.document);
         }
         for (const { id, document } of features) {
-          transaction.set(getFeatureReference(id), { ...document, ...stamp }, { merge: true });
+          transaction.set(
+            getFeatureReference(id),
+            { ...document, ...auditFields },
+            { merge: true },
+          );
         }
       }),
   };

@@ -12,6 +12,6 @@ const PLAYER_BY_KIND: Record<HapticKind, () => Promise<void>> = {
 
 export const haptics: Haptics = {
   play(kind) {
-    PLAYER_BY_KIND[kind]().catch(logFailure('Haptic feedback'));
+    PLAYER_BY_KIND[kind]().catch(logFailure('playHaptic'));
   },
 };

@@ -69,7 +69,7 @@ export const locationProvider: LocationProvider = {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     // Only Android grants it while location is off. The dialog rejects when the user declines.
     if (granted && !(await Location.hasServicesEnabledAsync())) {
-      await Location.enableNetworkProviderAsync().catch(logFailure('Switching location on'));
+      await Location.enableNetworkProviderAsync().catch(logFailure('enableLocationService'));
     }
   },
 

@@ -14,7 +14,7 @@ export const messaging: Messaging = {
   async openSmsComposer(phones, body) {
     if (!(await SMS.isAvailableAsync())) return false;
     const composition = SMS.sendSMSAsync(phones.map(formatDialledNumber), body);
-    composition.catch(logFailure('The SMS composer'));
+    composition.catch(logFailure('openSmsComposer'));
     return pTimeout(composition, { milliseconds: COMPOSER_FAILURE_TIMEOUT_MS }).then(
       () => true,
       (error: unknown) => error instanceof TimeoutError,

@@ -7,6 +7,6 @@ export const speechSynthesizer: SpeechSynthesizer = {
   // The app's own audio session is muted when the phone locks, and belongs to the voice trigger.
   speak: (text) => Speech.speak(text, { language: 'en-GB', useApplicationAudioSession: false }),
   stop() {
-    Speech.stop().catch(logFailure('Stopping speech'));
+    Speech.stop().catch(logFailure('stopSpeech'));
   },
 };

@@ -19,7 +19,7 @@ export function createTaskEventHolder(): (work: Promise<void>) => Promise<void> 
   let isHolding = false;
 
   return async (work) => {
-    const completion = work.catch(logFailure('Handling a background event'));
+    const completion = work.catch(logFailure('handleBackgroundEvent'));
     if (isHolding) return;
     isHolding = true;
     if (isFirstEvent) await new Promise((resolve) => setTimeout(resolve, FIRST_EVENT_HOLD_MS));

@@ -8,9 +8,9 @@ export const wakeLock: WakeLock = {
   acquire() {
     // Each holder has its own tag, so releasing one leaves the others in force.
     const tag = randomUUID();
-    activateKeepAwakeAsync(tag).catch(logFailure('Keeping the screen on'));
+    activateKeepAwakeAsync(tag).catch(logFailure('acquireWakeLock'));
     return () => {
-      deactivateKeepAwake(tag).catch(logFailure('Releasing the screen'));
+      deactivateKeepAwake(tag).catch(logFailure('releaseWakeLock'));
     };
   },
 };

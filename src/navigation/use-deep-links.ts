@@ -29,7 +29,7 @@ export function useDeepLinks(canNavigate: boolean): void {
   useEffect(() => {
     const openUrl = (url: string | null) => openPath(extractLinkPath(url));
     openPath(notifier.getLaunchPath());
-    Linking.getInitialURL().then(openUrl, logFailure('Reading the launch URL'));
+    Linking.getInitialURL().then(openUrl, logFailure('readLaunchUrl'));
     const urlSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
     const unsubscribeFromTaps = notifier.subscribeToTaps((path) => openPath(path));
     return () => {

@@ -91,9 +91,9 @@ export function createCommandQueue<Command extends { id: string }, Response>(
    * command keeps its first until the timeout, so that a slow network can finish it.
    */
   function abortEarlierRequests(command: Command) {
-    const keptCount = command === getCommands().at(-1) ? 1 : 0;
+    const retainedCount = command === getCommands().at(-1) ? 1 : 0;
     const earlierRequests = [...openRequests].filter(({ id }) => id === command.id);
-    earlierRequests.slice(keptCount).forEach(({ aborter }) => aborter.abort());
+    earlierRequests.slice(retainedCount).forEach(({ aborter }) => aborter.abort());
   }
 
   function sendRequest(command: Command): Promise<Response> {

@@ -84,7 +84,7 @@ export function subscribeToQuery<Value>(
 /** On React Native, Firestore cannot see the network return, and would back off for up to 90 s. */
 export function restartConnection(firestore: Firestore): void {
   Promise.all([disableNetwork(firestore), enableNetwork(firestore)]).catch(
-    logFailure('Reconnecting Firestore'),
+    logFailure('reconnectFirestore'),
   );
 }
 

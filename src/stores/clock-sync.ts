@@ -26,9 +26,7 @@ export function startClockSync(
   }
 
   function synchronizeClock() {
-    serverClock
-      .synchronize(isTimeCritical() ? 0 : DAY_MS)
-      .catch(logFailure('Clock synchronisation'));
+    serverClock.synchronize(isTimeCritical() ? 0 : DAY_MS).catch(logFailure('synchronizeClock'));
   }
 
   runWhileAuthenticated(session, () => {

@@ -66,7 +66,7 @@ export function createPermissionsStore({ device }: Services): PermissionsStore {
   }));
 
   function refreshPermissions() {
-    store.getState().refresh().catch(logFailure('Reading permissions'));
+    store.getState().refresh().catch(logFailure('readPermissions'));
   }
 
   refreshPermissions();

@@ -78,7 +78,7 @@ export function GoogleMapView({ ref, ...props }: MapViewProps) {
   }
 
   function handleCameraIdle() {
-    reportViewport().catch(logFailure('Reading the map viewport'));
+    reportViewport().catch(logFailure('readMapViewport'));
   }
 
   function handleReady() {

@@ -12,7 +12,7 @@ import { formatNameList } from '@/utils/format-names';
 export function CheckRecipients() {
   const contacts = useAppStore('contacts', (state) => state.contacts);
   if (!contacts) return <RecipientsLoadingState />;
-  if (hasNoReachableContact(contacts)) return <NoContactsNotice offersAdd />;
+  if (hasNoReachableContact(contacts)) return <NoContactsNotice hasAddAction />;
 
   const names = contacts.filter(isReachable).map(({ name }) => name);
   return (

@@ -28,7 +28,7 @@ export function ExactAlarmRequest() {
 
   function closeRequest() {
     setIsDue(false);
-    storedRequest.save(true).catch(logFailure('Saving the exact-alarm request'));
+    storedRequest.save(true).catch(logFailure('storeExactAlarmRequest'));
   }
 
   return (

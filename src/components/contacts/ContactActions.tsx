@@ -15,7 +15,7 @@ const BUTTON_STYLE = { variant: 'secondary', size: 'compact' } as const;
 
 export function ContactActions({ contact }: { contact: ContactLink }) {
   const { id, name, phone, status } = contact;
-  const acceptsEmail = contact.emailProblem !== 'stopped';
+  const canReceiveEmail = contact.emailProblem !== 'stopped';
   const { functions } = useServices();
   const { callPhone, composeText } = useMessaging();
   const showToast = useToast();
@@ -23,7 +23,7 @@ export function ContactActions({ contact }: { contact: ContactLink }) {
     await functions.call('resendInvitation', { contactLinkId: id });
     showToast(CONTACT_STRINGS.describeInviting(name), 'info');
   });
-  if (!phone && !acceptsEmail) return null;
+  if (!phone && !canReceiveEmail) return null;
 
   return (
     <ButtonRow>
@@ -45,7 +45,7 @@ export function ContactActions({ contact }: { contact: ContactLink }) {
           />
         </>
       )}
-      {acceptsEmail && (
+      {canReceiveEmail && (
         <LocationMessageButton
           {...BUTTON_STYLE}
           icon="map-marker"
@@ -54,7 +54,7 @@ export function ContactActions({ contact }: { contact: ContactLink }) {
           contacts={[contact]}
         />
       )}
-      {acceptsEmail && status !== 'accepted' && (
+      {canReceiveEmail && status !== 'accepted' && (
         <Button
           {...BUTTON_STYLE}
           icon="email-outline"

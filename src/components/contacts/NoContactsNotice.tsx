@@ -6,7 +6,7 @@ import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { selectHasNoContacts } from '@/stores/contacts/contacts-store';
 
 /** Renders only when the user is known to have no contact whom an SOS would reach. */
-export function NoContactsNotice({ offersAdd = false }: { offersAdd?: boolean }) {
+export function NoContactsNotice({ hasAddAction = false }: { hasAddAction?: boolean }) {
   const navigation = useNavigation();
   const { emergencyNumber, emergencyAdvice } = useServices().town.config;
   const hasNoContacts = useAppStore('contacts', selectHasNoContacts);
@@ -22,7 +22,7 @@ export function NoContactsNotice({ offersAdd = false }: { offersAdd?: boolean })
       tone="danger"
       title={title}
       message={`${describeEmergency(emergencyNumber)} ${emergencyAdvice ?? ''}`.trim()}
-      action={offersAdd ? addAction : undefined}
+      action={hasAddAction ? addAction : undefined}
     />
   );
 }

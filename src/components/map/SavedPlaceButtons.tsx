@@ -16,7 +16,7 @@ const strings = SEARCH_STRINGS.savedPlaces;
 /** "Walk home", which also sets the home, and Work once it is set. They hide during a walk. */
 export function SavedPlaceButtons() {
   const styles = useStyles(createStyles);
-  const hasWork = useAppStore('savedPlaces', ({ places }) => places.work !== undefined);
+  const hasWorkPlace = useAppStore('savedPlaces', ({ places }) => places.work !== undefined);
   const isWalking = useAppStore('walk', ({ walk }) => walk !== null);
   const openSavedPlace = useOpenSavedPlace();
   if (isWalking) return null;
@@ -34,7 +34,7 @@ export function SavedPlaceButtons() {
           {strings.walkHome}
         </Text>
       </FloatingSurface>
-      {hasWork && (
+      {hasWorkPlace && (
         <FloatingSurface
           shape="pill"
           aria-label={strings.walkToWork}

@@ -36,7 +36,7 @@ export function useLitStreets(area: MarkerArea | null): readonly MapLine[] {
             .map((points, index) => ({ id: `lit:${index}`, kind: 'lit', points })),
         );
       })
-      .catch(logFailure('Tracing the lit streets'));
+      .catch(logFailure('traceLitStreets'));
     return () => controller.abort();
   }, [town, features, bounds]);
 

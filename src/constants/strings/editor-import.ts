@@ -50,7 +50,7 @@ function describeConflict(conflict: ImportConflict, editorName: string | null): 
   return editorName ? `${edit}, and different in the file` : 'The map and the file differ';
 }
 
-function describeUndo({ record, changes, keptCount }: UndoPlan): string {
+function describeUndo({ record, changes, retainedCount }: UndoPlan): string {
   const { added, changed, removed } = countChanges(changes);
   const { type, fileName } = record;
   const effects = [
@@ -60,8 +60,8 @@ function describeUndo({ record, changes, keptCount }: UndoPlan): string {
   ].filter(Boolean);
   const summary = effects.join(', ').replace(/, (?!.*, )/, ' and ') || 'changes nothing on the map';
   const editorChanges =
-    keptCount > 0
-      ? `It keeps ${formatFeatures(keptCount, type)} that editors have changed.`
+    retainedCount > 0
+      ? `It keeps ${formatFeatures(retainedCount, type)} that editors have changed.`
       : 'Editors’ changes are kept.';
   return `Undoing ${fileName} ${summary}. ${editorChanges}`;
 }

@@ -51,7 +51,7 @@ export function useArrivalCheck(isInitiallyEnabled = false): ArrivalCheck {
       else showToast(CHECK_STRINGS.alreadyRunning, 'info');
       return true;
     } catch (error) {
-      logFailure('Starting the arrival check')(error);
+      logFailure('startArrivalCheck')(error);
       showToast(CHECK_STRINGS.arrival.startFailed, 'danger');
       return false;
     }

@@ -11,7 +11,7 @@ export function useMessaging() {
   function reportIfUnopened(opening: Promise<boolean>, failureText: string) {
     opening.then((isOpen) => {
       if (!isOpen) showToast(failureText, 'danger');
-    }, logFailure('Opening the dialler or composer'));
+    }, logFailure('openDiallerOrComposer'));
   }
 
   return {

@@ -38,16 +38,16 @@ export function usePublicSafeSpaces(): PublicSafeSpaces {
   useEffect(() => {
     if (!isVisible) return;
     // It asks offline too, because a phone can be wrong about its connection.
-    async function refresh() {
+    async function refreshSafeSpaces() {
       const safeSpaces = await safeSpaceDirectory.fetchSafeSpaces().catch(() => null);
       setHasFailed(safeSpaces === null);
       if (!safeSpaces) return;
       const fetched = { safeSpaces, savedAt: serverClock.now() };
       setList(fetched);
-      stored.save(fetched).catch(logFailure('Saving the safe spaces'));
+      stored.save(fetched).catch(logFailure('storeSafeSpaces'));
     }
-    void refresh();
-    const timer = setInterval(refresh, PUBLIC_SAFE_SPACES_MAX_AGE_S * SECOND_MS);
+    void refreshSafeSpaces();
+    const timer = setInterval(refreshSafeSpaces, PUBLIC_SAFE_SPACES_MAX_AGE_S * SECOND_MS);
     return () => clearInterval(timer);
   }, [isOnline, isVisible, retryCount, safeSpaceDirectory, serverClock, stored]);
 

@@ -10,7 +10,7 @@ export function useStreetGraph(): StreetGraph | null {
   const { town } = useServices();
   const [graph, setGraph] = useState<StreetGraph | null>(null);
   useEffect(() => {
-    town.loadStreetGraph().then(setGraph, logFailure('Loading the street graph'));
+    town.loadStreetGraph().then(setGraph, logFailure('loadStreetGraph'));
   }, [town]);
   return graph;
 }

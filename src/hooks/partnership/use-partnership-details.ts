@@ -34,7 +34,7 @@ export function usePartnershipDetails(): PartnershipDetails | null | undefined {
         return stored.save(fetched);
       })
       .catch((error: unknown) => {
-        if (!isExpectedError(error)) logFailure('Refreshing the partnership’s details')(error);
+        if (!isExpectedError(error)) logFailure('refreshPartnershipDetails')(error);
       });
   }, [isAuthenticated, isFocused, isOnline, partnership, stored]);
 

@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { createIncrementalTask } from '@domain/incremental-task';
+import { runStepsAsync } from '@domain/incremental-task';
 import { groupReportsInSteps, type ReportGroup } from '@domain/reports/group-reports';
 import { findNearestStreetName } from '@domain/streets/street-graph';
 
 import { useStreetGraph } from '@/hooks/map/use-street-graph';
 import { useAppStore } from '@/hooks/use-app-context';
 
+import { logFailure } from '@/utils/log-failure';
 import { useOpenReports } from './use-open-reports';
 
 /** `groups` is null until the reports, the features and the streets have loaded. */
@@ -18,16 +19,15 @@ export function useReportGroups() {
 
   useEffect(() => {
     if (!reports || !features || !graph) return;
-    let isCurrent = true;
+    const controller = new AbortController();
     const steps = groupReportsInSteps(reports, features, (position) =>
       findNearestStreetName(graph, position),
     );
-    void createIncrementalTask(() => steps)
-      .waitForResult()
-      .then((result) => isCurrent && setGroups(result));
-    return () => {
-      isCurrent = false;
-    };
+    runStepsAsync(steps, controller.signal).then(
+      (result) => result && setGroups(result),
+      logFailure('groupReports'),
+    );
+    return () => controller.abort();
   }, [features, graph, reports]);
 
   return { groups, hasFailed };

@@ -67,7 +67,7 @@ export function useRouteOptions(params: RouteParams, isThroughCentre = false) {
     requestRouteOptions(services, stores, request).then(
       (options) => isCurrent && setResult({ request, planning: classifyOptions(request, options) }),
       (error: unknown) => {
-        if (!isExpectedError(error)) logFailure('Planning a route')(error);
+        if (!isExpectedError(error)) logFailure('planRoute')(error);
         if (isCurrent) setResult({ request, planning: { status: 'failed', error } });
       },
     );

@@ -41,7 +41,7 @@ export function usePlaceChoice(params: PlaceChoiceParams) {
     }
     createRecentDestinations(device.storage)
       .add({ ...place, isSafeSpace, usedAt: serverClock.now() })
-      .catch(logFailure('Saving a recent destination'));
+      .catch(logFailure('storeRecentDestination'));
     navigation.navigate('Route', { destination: place, isSafeSpace });
   };
 }

@@ -31,7 +31,7 @@ export function useAction<Args extends unknown[]>(
       await operation(...args);
       return true;
     } catch (error) {
-      if (!isExpectedError(error)) logFailure('A user action')(error);
+      if (!isExpectedError(error)) logFailure('runUserAction')(error);
       setErrorMessage(formatError(error));
       if (errorDisplay === 'toast') showToast(formatError(error), 'danger');
       return false;

@@ -23,7 +23,7 @@ export function useServerData<Value>(load: () => Promise<Value>): ServerData<Val
     loadValue().then(
       (value) => isCurrent && setResult({ value, errorMessage: null }),
       (error: unknown) => {
-        if (!isExpectedError(error)) logFailure('Loading data')(error);
+        if (!isExpectedError(error)) logFailure('loadServerData')(error);
         if (isCurrent) setResult({ value: null, errorMessage: formatError(error) });
       },
     );

@@ -28,7 +28,7 @@ export function useLiveLocation({ ownerId, canWatch, sos }: ContactLink) {
   useEffect(() => {
     if (!canWatch) return;
     // A clock that is behind would show an old position as live.
-    serverClock.synchronize(MINUTE_MS).catch(logFailure('Clock synchronisation'));
+    serverClock.synchronize(MINUTE_MS).catch(logFailure('synchronizeClock'));
     const unsubscribe = locations.subscribeToLiveLocation(ownerId, {
       onValue: (location) =>
         setState(location ? { status: 'located', location } : { status: 'no_position', location }),

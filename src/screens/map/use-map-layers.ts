@@ -22,7 +22,7 @@ export function useMapLayers() {
     const otherTypes = hiddenTypes.filter((hiddenType) => hiddenType !== type);
     const nextHiddenTypes = isVisible ? otherTypes : [...otherTypes, type];
     setHiddenTypes(nextHiddenTypes);
-    storage.save(nextHiddenTypes).catch(logFailure('Saving the hidden layers'));
+    storage.save(nextHiddenTypes).catch(logFailure('storeHiddenLayers'));
   }
 
   return { visibleTypes, setLayerVisibility };

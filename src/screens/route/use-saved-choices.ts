@@ -12,7 +12,7 @@ export function useSavedChoices(kind: SavedPlaceKind | undefined) {
 
   function saveChoices(choices: WalkChoices) {
     if (!kind) return;
-    savedPlaces.getState().saveChoices(kind, choices).catch(logFailure('Saving the walk choices'));
+    savedPlaces.getState().saveChoices(kind, choices).catch(logFailure('storeWalkChoices'));
   }
 
   return { lastChoices, saveChoices };

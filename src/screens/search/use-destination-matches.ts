@@ -25,7 +25,7 @@ export function useDestinationMatches(text: string): DestinationMatch[] | null {
 
   const [isReady, setIsReady] = useState(placeSearch.isReady);
   useEffect(() => {
-    placeSearch.prepare().then(() => setIsReady(true), logFailure('Indexing the places'));
+    placeSearch.prepare().then(() => setIsReady(true), logFailure('indexPlaces'));
   }, [placeSearch]);
 
   return useMemo(() => {

@@ -26,13 +26,13 @@ export function PracticeSosScreen({ navigation }: StackScreenProps<'PracticeSos'
   const contacts = allContacts?.filter(canReceivePractice);
   const hasDeclinedContact = allContacts?.length !== contacts?.length;
   const startPractice = useAppStore('sos', (state) => state.startPractice);
-  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   // A contact may be removed on another phone after being selected.
-  const recipientIds = pickedIds.filter((id) => contacts?.some((contact) => contact.id === id));
+  const recipientIds = selectedIds.filter((id) => contacts?.some((contact) => contact.id === id));
   const hasContacts = contacts !== undefined && contacts.length > 0;
 
   function toggleContact(id: string) {
-    setPickedIds((ids) => toggleItem(ids, id));
+    setSelectedIds((ids) => toggleItem(ids, id));
   }
 
   return (

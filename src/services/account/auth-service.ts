@@ -107,7 +107,7 @@ export function createAuthService(auth: Auth): AuthService {
         readAccount(user).then((account) => {
           // A token refresh can complete after a sign-out and the next user's sign-in.
           if (auth.currentUser?.uid === account.id) listener(account);
-        }, logFailure('Reading the ID token'));
+        }, logFailure('readIdToken'));
       }),
     async createAccount(email, password) {
       // An earlier attempt may have created the account and then timed out.

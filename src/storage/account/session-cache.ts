@@ -60,6 +60,6 @@ export async function loadOrEraseSession(
   if (!session || session.expiredAt === null) return session;
   const isWithinRetention = deviceNow - session.expiredAt < EXPIRED_SESSION_RETENTION_MS;
   if (isWithinRetention || (await hasUnfinishedWork(storage))) return session;
-  await removePersonalData(storage).catch(logFailure('Erasing the expired session'));
+  await removePersonalData(storage).catch(logFailure('eraseExpiredSession'));
   return null;
 }

@@ -16,6 +16,6 @@ export async function loadOrCreateDeviceId(
   const existingId = await storedId.load();
   if (existingId) return existingId;
   const deviceId = createId();
-  storedId.save(deviceId).catch(logFailure('Storing the device id'));
+  storedId.save(deviceId).catch(logFailure('storeDeviceId'));
   return deviceId;
 }

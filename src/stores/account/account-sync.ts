@@ -25,8 +25,8 @@ export function startAccountSync(
   }
 
   function synchronizeAccount() {
-    refreshStaleClaims().catch(logFailure('Refreshing the ID token'));
-    registerPushHandle().catch(logFailure('Push registration'));
+    refreshStaleClaims().catch(logFailure('refreshIdToken'));
+    registerPushHandle().catch(logFailure('registerPushHandle'));
   }
 
   runWhileAuthenticated(stores.session, () => {
@@ -36,7 +36,7 @@ export function startAccountSync(
 
   stores.session.subscribe(({ session }, previous) => {
     if (previous.session && session?.user.role !== previous.session.user.role) {
-      refreshStaleClaims().catch(logFailure('Refreshing the ID token'));
+      refreshStaleClaims().catch(logFailure('refreshIdToken'));
     }
   });
 }

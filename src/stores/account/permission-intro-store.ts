@@ -30,7 +30,7 @@ export function createPermissionIntroStore(
     markExplained(name) {
       const explainedNames = [...(get().explainedNames ?? []), name];
       set({ explainedNames });
-      cache.save(explainedNames).catch(logFailure('Saving the explained permissions'));
+      cache.save(explainedNames).catch(logFailure('storeExplainedPermissions'));
     },
   }));
 

@@ -40,6 +40,6 @@ export async function restoreSession({ auth, device }: Services): Promise<Sessio
   if (session || !(await createSessionCache(storage).exists())) return session;
   const user = await auth.getStoredUser();
   if (user) return buildRecoveredSession(user, clock.now());
-  await removePersonalData(storage).catch(logFailure('Erasing the corrupt session'));
+  await removePersonalData(storage).catch(logFailure('eraseCorruptSession'));
   return null;
 }

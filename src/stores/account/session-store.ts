@@ -129,7 +129,7 @@ export function createSessionStore(services: Services): SessionStore {
 
   async function createProfile(account: Account, profile: ProfileInput) {
     // Sent first, because the profile may be created and the response lost.
-    auth.sendVerificationEmail().catch(logFailure('Sending the verification e-mail'));
+    auth.sendVerificationEmail().catch(logFailure('sendVerificationEmail'));
     await functions.call('createProfile', profile);
     await openSession(account);
   }
@@ -166,7 +166,7 @@ export function createSessionStore(services: Services): SessionStore {
       // A snapshot also follows each reconnection.
       sendPendingSettings();
     } else if (deletionState !== 'idle') deletionState = 'profile_deleted';
-    else handleRemoteDeletion().catch(logFailure('Closing the session'));
+    else handleRemoteDeletion().catch(logFailure('closeSession'));
   }
 
   function handleAccountChange(account: Account | null) {
@@ -175,11 +175,11 @@ export function createSessionStore(services: Services): SessionStore {
     if (account?.id === session.user.id) {
       updateSession(getAuthenticatedFields(account));
     } else if (deletionState === 'profile_deleted') {
-      closeSession().catch(logFailure('Closing the session'));
+      closeSession().catch(logFailure('closeSession'));
     } else {
       updateSession({ expiredAt: session.expiredAt ?? device.clock.now() });
       // Otherwise a request for this session's user would be sent as `account`.
-      if (account) auth.signOut().catch(logFailure('Signing out of another account'));
+      if (account) auth.signOut().catch(logFailure('signOutOtherAccount'));
     }
   }
 

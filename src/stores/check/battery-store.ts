@@ -54,7 +54,7 @@ export function createBatteryStore(
       isCritical = false;
       readAt = -Infinity;
     } else if (Math.abs(device.clock.now() - readAt) >= READ_INTERVAL_MS) {
-      readLevel().catch(logFailure('Reading the battery level'));
+      readLevel().catch(logFailure('readBatteryLevel'));
     }
     publishWarning();
   }

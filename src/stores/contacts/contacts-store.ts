@@ -68,7 +68,7 @@ export function createContactsStore(
         onValue(links) {
           const contacts = sortByCreation(links).map(maskContactLink);
           store.setState({ contacts, hasFailed: false });
-          cache.save(contacts).catch(logFailure('Caching contacts'));
+          cache.save(contacts).catch(logFailure('cacheContacts'));
           syncLinksIfNeeded();
         },
         onError: handleError,

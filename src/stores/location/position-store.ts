@@ -60,7 +60,7 @@ export function createPositionStore(
     const { receiveFixes } = store.getState();
     device.location
       .getLastKnownFix()
-      .then((fix) => fix && receiveFixes([fix]), logFailure('Reading the last known position'));
+      .then((fix) => fix && receiveFixes([fix]), logFailure('getLastKnownFix'));
     watch = device.location
       .watchFixes(async (fixes) => receiveFixes(fixes))
       .catch(reportFailure('watchPosition'));

@@ -171,7 +171,7 @@ export function createFollowedWalkStore(
     if (command.end && !store.getState().isCommandPending) return;
     const end = command.end ?? { state: 'ended', endedAt: serverClock.now() };
     sendCommand({ ...command, end, revision: command.revision + 1 }).catch(
-      logFailure('Ending the followed walk'),
+      logFailure('endFollowedWalk'),
     );
   }
 

@@ -34,11 +34,11 @@ export function createPlanUpdateQueue(
     } catch (error) {
       if (isConnectionFailure(error)) return;
       // A refusal is final: the plan has been deleted.
-      logFailure('Updating the route plan')(error);
+      logFailure('updatePlan')(error);
     }
     if (updateByPlanId.get(planId) !== update) return;
     updateByPlanId.delete(planId);
-    await saveUpdates().catch(logFailure('Saving route plan updates'));
+    await saveUpdates().catch(logFailure('storePlanUpdates'));
   }
 
   async function sendUpdates() {
@@ -59,7 +59,7 @@ export function createPlanUpdateQueue(
     enqueueUpdate(planId: string, change: PlanUpdate) {
       const update = { ...updateByPlanId.get(planId), ...change };
       updateByPlanId.set(planId, update);
-      saveUpdates().catch(logFailure('Saving route plan updates'));
+      saveUpdates().catch(logFailure('storePlanUpdates'));
       void sendUpdate(planId, update);
     },
   };

@@ -36,7 +36,7 @@ export function createRouteSettingsStore(
     ...DEFAULT_SETTINGS,
     setSetting(name, value) {
       set({ [name]: value });
-      stored[name].save(value).catch(logFailure(`Saving ${name}`));
+      stored[name].save(value).catch(logFailure(`store.${name}`));
     },
   }));
 

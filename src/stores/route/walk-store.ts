@@ -89,9 +89,9 @@ export function createWalkStore(
       case 'save_walk':
         if (!hasAccount()) return;
         // Parsing drops the fields of an active walk that are not stored.
-        return storedWalk.save(storedWalkSchema.parse(effect)).catch(logFailure('Saving the walk'));
+        return storedWalk.save(storedWalkSchema.parse(effect)).catch(logFailure('storeWalk'));
       case 'remove_walk':
-        return storedWalk.remove().catch(logFailure('Removing the walk'));
+        return storedWalk.remove().catch(logFailure('removeWalk'));
       case 'update_plan':
         return planUpdates.enqueueUpdate(effect.planId, effect.update);
       case 'request_reroute':
@@ -116,7 +116,7 @@ export function createWalkStore(
       const options = await requestRouteOptions(services, stores, request);
       offer = { ...options, plannedFrom: origin };
     } catch (error) {
-      if (!(error instanceof RefusalError)) logFailure('Rerouting')(error);
+      if (!(error instanceof RefusalError)) logFailure('requestReroute')(error);
     }
     dispatch({ type: 'reroute_settled', startedAt: walk.startedAt, offer });
   }

@@ -31,10 +31,10 @@ export function FeatureFormFooter({ form, onFinished }: FeatureFormFooterProps) 
   const [isConfirmingHoursRemoval, setIsConfirmingHoursRemoval] = useState(false);
   const { saving, deleting, positionError, conflict } = form;
   const { type, openingHours } = form.values;
-  const removesHours = openingHours !== null && !canHaveHours(type);
+  const isRemovingHours = openingHours !== null && !canHaveHours(type);
 
   const saveFeature = form.handleSubmit(async (fields) => {
-    const requiresConfirmation = removesHours && !isConfirmingHoursRemoval;
+    const requiresConfirmation = isRemovingHours && !isConfirmingHoursRemoval;
     setIsConfirmingHoursRemoval(requiresConfirmation);
     if (!requiresConfirmation) await form.save(fields, onFinished);
   });

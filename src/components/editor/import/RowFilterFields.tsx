@@ -21,6 +21,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { SIZES, SPACING } from '@/constants/theme';
 
+import { toggleItem } from '@/utils/toggle-item';
 import { PagedRows } from './PagedRows';
 
 interface RowFilterFieldsProps {
@@ -51,8 +52,9 @@ export function RowFilterFields({ table, filter, onChange }: RowFilterFieldsProp
   }
 
   function replaceCondition(changed: Condition) {
-    const replace = (other: Condition) => (other.column === changed.column ? changed : other);
-    onChange({ ...filter, conditions: conditions.map(replace) });
+    const replaceIfChanged = (other: Condition) =>
+      other.column === changed.column ? changed : other;
+    onChange({ ...filter, conditions: conditions.map(replaceIfChanged) });
   }
 
   return (
@@ -112,13 +114,12 @@ function ConditionValues({ table, condition: { column, values }, onChange }: Con
 
   function renderValue({ value, rowCount }: ValueCount) {
     const isChecked = values.includes(value);
-    const nextValues = isChecked ? values.filter((other) => other !== value) : [...values, value];
     return (
       <Touchable
         key={value}
         role="checkbox"
         aria-checked={isChecked}
-        onPress={() => onChange({ column, values: nextValues })}
+        onPress={() => onChange({ column, values: toggleItem(values, value) })}
         style={styles.row}
       >
         <Icon

@@ -27,7 +27,7 @@ export function useSteps<Value>(createSteps: (() => Steps<Value>) | null) {
         if (!controller.signal.aborted) setResult({ createSteps, value, errorMessage: null });
       },
       (error: unknown) => {
-        if (!(error instanceof ImportError)) logFailure('Previewing an import')(error);
+        if (!(error instanceof ImportError)) logFailure('previewImport')(error);
         const errorMessage = error instanceof ImportError ? error.message : formatError(error);
         if (!controller.signal.aborted) setResult({ createSteps, value: null, errorMessage });
       },

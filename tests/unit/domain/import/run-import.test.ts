@@ -131,9 +131,9 @@ describe('undoImport', () => {
     await town.editFeature('Hall', { active: false });
     await town.deleteFeature('Inn');
 
-    const { changes, keptCount } = await town.planUndoOf('import-1');
+    const { changes, retainedCount } = await town.planUndoOf('import-1');
 
-    expect([countChanges(changes).removed, keptCount]).toEqual([1, 1]);
+    expect([countChanges(changes).removed, retainedCount]).toEqual([1, 1]);
   });
 
   it('lets a row that an editor deleted be imported again', async () => {
