@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
@@ -40,10 +41,10 @@ export function SosSummaryBanner({ walkerName, sos, onPress, onDismiss }: SosSum
       <Touchable aria-label={`${title}. ${detail}`} onPress={() => onPress()} style={styles.main}>
         <Icon name={icon} size={26} color="white" />
         <View style={styles.texts}>
-          <Text variant="label" color="white">
+          <Text variant="label" color="white" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
             {title}
           </Text>
-          <Text variant="caption" color="white">
+          <Text variant="caption" color="white" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
             {detail}
           </Text>
         </View>

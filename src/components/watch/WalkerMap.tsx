@@ -92,6 +92,7 @@ export function WalkerMap({
       ref={mapRef}
       accessibilityLabel={WATCH_STRINGS.describeMap(link.ownerName)}
       initialCamera={{ centre: location, zoom: WALKER_ZOOM }}
+      showsLitStreets
       featureTypes={destination && showsWholeRoute ? ROUTE_FEATURE_TYPES : VISIBLE_FEATURE_TYPES}
       position={position}
       lines={lines}

@@ -19,43 +19,35 @@ interface WatchActionsProps {
   position: Coordinates | null;
 }
 
-/** What a contact can do while the walker has no active SOS. */
+/** The ways to reach a walker who has no active SOS. */
 export function WatchActions({ link, position }: WatchActionsProps) {
-  const navigation = useNavigation();
   const { composeText } = useMessaging();
   const { ownerName, ownerPhone } = link;
-  const openSetup = () =>
-    navigation.navigate('AlertSetup', { contactLinkId: link.id, walkerName: link.ownerName });
-
-  if (ownerPhone && isFollowingWalk(link))
-    return (
-      <ButtonRow>
-        <CallButton name={ownerName} phone={ownerPhone} />
+  return (
+    <ButtonRow>
+      {ownerPhone && <CallButton name={ownerName} phone={ownerPhone} />}
+      {ownerPhone && isFollowingWalk(link) ? (
         <Button
           variant="secondary"
           icon="message-text"
           label={FOLLOWER_STRINGS.watch.describeText(ownerName)}
           onPress={() => composeText([ownerPhone])}
         />
-      </ButtonRow>
-    );
-  return (
-    <>
-      {(link.ownerPhone || position) && (
-        <ButtonRow>
-          {link.ownerPhone && <CallButton name={link.ownerName} phone={link.ownerPhone} />}
-          {position && <OpenInMapsButton position={position} />}
-        </ButtonRow>
+      ) : (
+        position && <OpenInMapsButton position={position} />
       )}
-      <ButtonRow>
-        <Button
-          variant="text"
-          size="compact"
-          label={WATCH_STRINGS.setup.open}
-          onPress={openSetup}
-        />
-        <StopFollowingButton link={link} />
-      </ButtonRow>
-    </>
+    </ButtonRow>
+  );
+}
+
+export function WatchOptions({ link }: { link: ContactLink }) {
+  const navigation = useNavigation();
+  const openSetup = () =>
+    navigation.navigate('AlertSetup', { contactLinkId: link.id, walkerName: link.ownerName });
+  return (
+    <ButtonRow>
+      <Button variant="text" size="compact" label={WATCH_STRINGS.setup.open} onPress={openSetup} />
+      <StopFollowingButton link={link} />
+    </ButtonRow>
   );
 }

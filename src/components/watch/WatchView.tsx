@@ -31,7 +31,7 @@ import { WalkEndNotice } from './WalkEndNotice';
 import { WalkerMap } from './WalkerMap';
 import { WalkerPosition } from './WalkerPosition';
 import { WalkEstimate } from './WalkEstimate';
-import { WatchActions } from './WatchActions';
+import { WatchActions, WatchOptions } from './WatchActions';
 import { WatchSosActions } from './WatchSosActions';
 import { WatchSosHeader } from './WatchSosHeader';
 
@@ -64,6 +64,12 @@ export function WatchView({ link }: { link: ContactLink }) {
   );
   useAlertReceipt(link);
 
+  const footer = isSosActive ? (
+    <WatchSosActions link={link} sos={sos} position={live.location} />
+  ) : (
+    (link.ownerPhone || live.location) && <WatchActions link={link} position={live.location} />
+  );
+
   return (
     <View style={styles.screen}>
       {live.location ? (
@@ -77,7 +83,11 @@ export function WatchView({ link }: { link: ContactLink }) {
         />
       ) : (
         <View style={[styles.noMap, { bottom: sheetHeight }]}>
-          <IconHalo icon={link.canWatch ? 'map-marker-question' : 'eye-off-outline'} />
+          {walk?.state === 'arrived' ? (
+            <IconHalo icon="flag-checkered" tone="success" />
+          ) : (
+            <IconHalo icon={link.canWatch ? 'map-marker-question' : 'eye-off-outline'} />
+          )}
         </View>
       )}
       {sos ? <WatchSosHeader walkerName={link.ownerName} sos={sos} /> : <MapTopBar />}
@@ -96,7 +106,7 @@ export function WatchView({ link }: { link: ContactLink }) {
           live.location?.routePolyline &&
           !isWalking && <Badge tone="accent" icon="walk" label={WATCH_STRINGS.onRoute} />
         }
-        footer={isSosActive && <WatchSosActions link={link} sos={sos} position={live.location} />}
+        footer={footer}
         maxHeightRatio={isSosActive ? SOS_SHEET_HEIGHT_RATIO : walkHeightRatio}
         onHeightChange={setSheetHeight}
       >
@@ -125,7 +135,7 @@ export function WatchView({ link }: { link: ContactLink }) {
           </View>
         )}
         {recentSos && !sos && <EarlierSosNotice walkerName={link.ownerName} sos={recentSos} />}
-        {!isSosActive && <WatchActions link={link} position={live.location} />}
+        {!isSosActive && !isWalking && <WatchOptions link={link} />}
       </Sheet>
     </View>
   );

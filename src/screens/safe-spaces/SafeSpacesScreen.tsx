@@ -58,6 +58,7 @@ export function SafeSpacesScreen() {
         padding={padding}
         circle={highlight}
         showsUserPosition
+        showsLitStreets
         onFeaturePress={({ id, type }) => type === 'safe_space' && setChosenId(id)}
       />
       <MapTopBar />

@@ -42,6 +42,7 @@ export function ChooseOnMapScreen({ route: { params } }: StackScreenProps<'Choos
       <FeatureMap
         ref={mapRef}
         showsUserPosition
+        showsLitStreets
         padding={padding}
         onViewportChange={setViewport}
         onPress={(point) =>
