@@ -4,6 +4,7 @@ export const RADIUS = { control: 14, card: 20, sheet: 28, pill: 999 } as const;
 export const SIZES = { touchTarget: 44, roundButton: 48, button: 54, tabBar: 62 } as const;
 export const SPRING = { damping: 20, stiffness: 240, mass: 0.8 } as const;
 
+export const MAX_BODY_TEXT_SCALE = 2;
 /** The labels of controls grow less than body text, so that pinned buttons leave room for it. */
 export const MAX_CONTROL_TEXT_SCALE = 1.5;
 

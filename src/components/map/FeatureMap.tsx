@@ -38,10 +38,12 @@ const CLUSTER_ZOOM_STEP = 2;
 /** A map cannot fit bounds into less than its margins, which large text could otherwise cause. */
 const MIN_VIEWPORT_HEIGHT = 120;
 
+/** Reduces both sides equally, so that the camera's centre stays in the gap between them. */
 function clampPadding({ top, bottom }: MapPadding, windowHeight: number): MapPadding {
   const maxTotal = Math.max(0, windowHeight - MIN_VIEWPORT_HEIGHT);
-  const limitedBottom = Math.min(bottom, maxTotal);
-  return { top: Math.min(top, maxTotal - limitedBottom), bottom: limitedBottom };
+  const excess = Math.max(0, top + bottom - maxTotal);
+  const limitedTop = Math.min(maxTotal, Math.max(0, top - excess / 2));
+  return { top: limitedTop, bottom: Math.min(bottom, maxTotal - limitedTop) };
 }
 
 /** The town's map with its safety features, street closures and boundary. It fills its parent. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CheckTimePill } from '@/components/check/CheckTimePill';
 import { SharingIndicator } from '@/components/contacts/SharingIndicator';
@@ -9,26 +9,35 @@ import { VoiceIndicator } from '@/components/sos/VoiceIndicator';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAP_STRINGS } from '@/constants/strings/map';
 import { REPORT_STRINGS } from '@/constants/strings/reports';
-import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/ui/use-bottom-inset';
 
 interface MapControlsProps {
   isUserInTown: boolean;
+  /** The height of the search bar and notices, which no button may overlap. */
+  headerHeight: number;
   onOpenLayers(): void;
   onRecentre(): void;
   /** Leaves out the column of round buttons, beside which the map is in view. */
   onHeightChange(height: number): void;
 }
 
+const SOS_BUTTON_HEIGHT = 88;
+const ROUND_BUTTON_PITCH = SIZES.roundButton + SPACING.md;
+
 /** The Map's lower half: status pills, the nearest safe space and the SOS button. */
 export function MapControls({
   isUserInTown,
+  headerHeight,
   onOpenLayers,
   onRecentre,
   onHeightChange,
 }: MapControlsProps) {
   const { navigate } = useNavigation();
   const paddingBottom = useBottomInset();
+  const freeHeight =
+    useWindowDimensions().height - headerHeight - paddingBottom - SOS_BUTTON_HEIGHT;
+  const roundButtonCount = Math.floor(freeHeight / ROUND_BUTTON_PITCH);
   return (
     <View style={styles.controls}>
       <View
@@ -45,12 +54,16 @@ export function MapControls({
         </View>
       </View>
       <View style={[styles.buttonColumn, { paddingBottom }]}>
-        <IconButton
-          icon="flag-outline"
-          label={REPORT_STRINGS.title}
-          onPress={() => navigate('Report', {})}
-        />
-        <IconButton icon="layers" label={MAP_STRINGS.layersLabel} onPress={onOpenLayers} />
+        {roundButtonCount >= 3 && (
+          <IconButton
+            icon="flag-outline"
+            label={REPORT_STRINGS.title}
+            onPress={() => navigate('Report', {})}
+          />
+        )}
+        {roundButtonCount >= 2 && (
+          <IconButton icon="layers" label={MAP_STRINGS.layersLabel} onPress={onOpenLayers} />
+        )}
         <IconButton
           icon={isUserInTown ? 'crosshairs-gps' : 'city-variant-outline'}
           label={isUserInTown ? MAP_STRINGS.showPosition : MAP_STRINGS.showTownCentre}

@@ -1,17 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { MINUTE_MS } from '@domain/time';
 
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
-import type { Theme } from '@/constants/theme';
 import { useIsFarFromTown } from '@/hooks/map/use-is-far-from-town';
 import { usePermissionRequest } from '@/hooks/settings/use-permission-request';
 import { useAction } from '@/hooks/ui/use-action';
 import { useNow } from '@/hooks/ui/use-now';
-import { useStyles } from '@/hooks/ui/use-theme';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { canLocate, canLocateInBackground } from '@/stores/permissions-store';
 import { formatAge } from '@/utils/format-time';
@@ -71,7 +68,6 @@ function useDistanceNotice(): MapNoticeProps | null {
 
 /** Shows the most important of the Map's notices that the user has not dismissed. */
 export function MapNotice({ isHidden }: { isHidden: boolean }) {
-  const styles = useStyles(createStyles);
   const [dismissedTitles, setDismissedTitles] = useState<string[]>([]);
   const notice = [usePermissionNotice(), useDataNotice(), useDistanceNotice()].find(
     (candidate) => candidate && !dismissedTitles.includes(candidate.title),
@@ -80,12 +76,8 @@ export function MapNotice({ isHidden }: { isHidden: boolean }) {
   return (
     <Notice
       {...notice}
-      style={styles.notice}
+      isFloating
       onDismiss={() => setDismissedTitles([...dismissedTitles, notice.title])}
     />
   );
 }
-
-// The shadow separates the notice from the map, whose colours are close to the notice's tint.
-const createStyles = ({ shadows }: Theme) =>
-  StyleSheet.create({ notice: { boxShadow: shadows.floating } });

@@ -6,10 +6,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import {
   getToneColor,
   getToneTint,
+  MAX_BODY_TEXT_SCALE,
   RADIUS,
   SPACING,
   type Theme,
@@ -33,6 +35,8 @@ export interface NoticeProps {
   icon?: IconName;
   action?: { label: string; onPress(): void; isLoading?: boolean };
   onDismiss?(): void;
+  /** Over a map, it has a shadow and its text grows less. */
+  isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -56,10 +60,12 @@ export function Notice({
   icon,
   action,
   onDismiss,
+  isFloating,
   style,
 }: NoticeProps) {
   const theme = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const maxTextScale = isFloating ? MAX_OVERLAY_TEXT_SCALE : MAX_BODY_TEXT_SCALE;
+  const textScale = Math.min(useWindowDimensions().fontScale, maxTextScale);
   const styles = useStyles(createStyles);
   const appearance = APPEARANCE_BY_TONE[tone];
   const color = getToneColor(theme, appearance.tone);
@@ -69,20 +75,31 @@ export function Notice({
 
   // The opaque base keeps the tint readable over a map, and the border keeps it distinct on a card.
   return (
-    <View role={isAlert ? 'alert' : undefined} style={[styles.base, style]}>
+    <View
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.base, isFloating && styles.floating, style]}
+    >
       <View style={[styles.notice, { backgroundColor: tint, borderColor: tint }]}>
         <View style={styles.body}>
-          <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
-            <View style={[styles.icon, { height: TYPOGRAPHY.body.lineHeight * fontScale }]}>
+          <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * textScale }]}>
+            <View style={[styles.icon, { height: TYPOGRAPHY.body.lineHeight * textScale }]}>
               <Icon name={icon ?? appearance.icon} color={color} />
             </View>
             <View style={styles.texts}>
               {title && (
-                <Text variant="strong" color={tone === 'offline' ? 'text' : color}>
+                <Text
+                  variant="strong"
+                  color={tone === 'offline' ? 'text' : color}
+                  maxFontSizeMultiplier={maxTextScale}
+                >
                   {title}
                 </Text>
               )}
-              {message && <Text variant={title ? 'caption' : 'body'}>{message}</Text>}
+              {message && (
+                <Text variant={title ? 'caption' : 'body'} maxFontSizeMultiplier={maxTextScale}>
+                  {message}
+                </Text>
+              )}
             </View>
           </View>
           {action && (
@@ -103,9 +120,10 @@ export function Notice({
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
+const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
     base: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
+    floating: { boxShadow: shadows.floating },
     notice: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type Color, resolveColor, TYPOGRAPHY } from '@/constants/theme';
+import { type Color, MAX_BODY_TEXT_SCALE, resolveColor, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 type TextVariant = keyof typeof TYPOGRAPHY;
@@ -33,7 +33,7 @@ export function Text({
   const theme = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_BODY_TEXT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: resolveColor(theme, color), textAlign: align },

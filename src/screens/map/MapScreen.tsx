@@ -88,6 +88,7 @@ export function MapScreen() {
       ) : (
         <MapControls
           isUserInTown={isUserInTown}
+          headerHeight={headerHeight}
           onOpenLayers={() => setSelection('layers')}
           onRecentre={recentreCamera}
           onHeightChange={setBottomHeight}
