@@ -10,7 +10,6 @@ import type { LocationFix } from '@domain/schemas/location';
 import type { TownConfig } from '@domain/schemas/town';
 
 import { FeatureMap } from '@/components/map/FeatureMap';
-import { useMapTopBarHeight } from '@/components/map/MapTopBar';
 import { BackButton } from '@/components/ui/BackButton';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -31,6 +30,7 @@ import { PositionHeading } from './PositionHeading';
 import { SafeSpaceOffer, type TownProximity } from './SafeSpaceOffer';
 
 const NO_FEATURES: MapFeature[] = [];
+const TOWN_CENTRE_ZOOM = 14.5;
 const FRAME_MARGIN_M = 60;
 const MAX_ACCURACY_M = 200;
 const MAX_SHEET_HEIGHT_RATIO = 0.8;
@@ -54,17 +54,15 @@ export function HelpOverview({ list, rankedSafeSpaces }: HelpOverviewProps) {
   const arrival = useAppStore('walk', (state) => state.arrival);
 
   const mapRef = useRef<MapHandle>(null);
-  const buttonTop = useSafeAreaInsets().top + SPACING.sm;
-  const top = useMapTopBarHeight();
+  const top = useSafeAreaInsets().top + SPACING.sm;
   const [sheetHeight, setSheetHeight] = useState(0);
   const padding = useMemo(() => ({ top, bottom: sheetHeight }), [sheetHeight, top]);
   const nearest = rankedSafeSpaces?.find(({ status }) => status.state !== 'closed')?.feature;
   const frameMap = useEffectEvent(() => {
+    if (!fix) return mapRef.current?.moveCamera({ centre: config.centre, zoom: TOWN_CENTRE_ZOOM });
     const destinations = townProximity === 'in_town' && nearest ? [nearest] : [];
-    const points = fix ? [fix, ...destinations] : (list.safeSpaces ?? []);
-    if (points.length === 0) return;
-    const marginM = Math.max(FRAME_MARGIN_M, fix?.accuracyM ?? 0);
-    mapRef.current?.fitBounds(expandBounds(calculateBounds(points), marginM));
+    const marginM = Math.max(FRAME_MARGIN_M, fix.accuracyM);
+    mapRef.current?.fitBounds(expandBounds(calculateBounds([fix, ...destinations]), marginM));
   });
   useEffect(() => frameMap(), [nearest?.id, padding, townProximity]);
 
@@ -94,7 +92,7 @@ export function HelpOverview({ list, rankedSafeSpaces }: HelpOverviewProps) {
         padding={padding}
         position={fix}
       />
-      <View style={[styles.backButton, { top: buttonTop }]}>
+      <View style={[styles.backButton, { top }]}>
         <BackButton />
       </View>
       <Sheet

@@ -73,7 +73,7 @@ export function RouteCard(props: RouteCardProps) {
     ...badges.map(({ label }) => label),
   ];
   const badgeRow = badges.length > 0 && (
-    <Stack direction="row" gap={6} isWrapping style={styles.shrinkable}>
+    <Stack direction="row" gap={SPACING.xs} isWrapping style={styles.shrinkable}>
       {badges.map((badge) => (
         <Badge key={badge.label} {...badge} />
       ))}
@@ -91,7 +91,7 @@ export function RouteCard(props: RouteCardProps) {
         onPress={onSelect}
         style={isSelected ? styles.selectedCard : styles.card}
       >
-        <Stack direction="row">
+        <Stack direction="row" gap={SPACING.sm}>
           <View style={[styles.scoreColumn, isSelected && styles.selectedScoreColumn]}>
             <ScoreRing {...props} />
           </View>
@@ -179,7 +179,7 @@ const createStyles = ({ colors }: Theme) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
-      columnGap: SPACING.sm,
+      columnGap: SPACING.xs,
       rowGap: 2,
     },
     shrinkable: { flexShrink: 1 },

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
@@ -28,7 +29,12 @@ function Note({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Stack direction="row" gap={SPACING.sm} style={styles.note}>
       <Icon name={icon} size={18} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.noteText}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        style={styles.noteText}
+      >
         {text}
       </Text>
     </Stack>

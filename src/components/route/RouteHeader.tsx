@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -32,12 +33,19 @@ export function RouteHeader(props: RouteHeaderProps) {
   const { width, fontScale } = useWindowDimensions();
   const setSetting = useAppStore('routeSettings', (state) => state.setSetting);
   const [isOpen, setIsOpen] = useState(false);
+  const isWide = width / fontScale >= MIN_WIDTH_WITH_LABEL;
   const icon = isStepFree ? 'wheelchair-accessibility' : 'tune-variant';
   const accessibilityLabel = isStepFree ? strings.stepFreeLabel : strings.title;
 
   return (
     <Stack direction="row" gap={SPACING.sm} isWrapping>
-      <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant={isWide ? 'heading' : 'label'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        style={styles.title}
+      >
         {ROUTE_STRINGS.describeTitle(destinationLabel)}
       </Text>
       <Stack direction="row" gap={SPACING.sm}>
@@ -49,7 +57,7 @@ export function RouteHeader(props: RouteHeaderProps) {
             onPress={onToggleTurns}
           />
         )}
-        {width / fontScale >= MIN_WIDTH_WITH_LABEL ? (
+        {isWide ? (
           <Button
             variant="secondary"
             size="compact"

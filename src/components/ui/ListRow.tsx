@@ -46,9 +46,11 @@ export function ListRow({
   style,
 }: ListRowProps) {
   const mainStyle = [styles.main, isPadded && styles.paddedMain, isDisabled && styles.disabled];
+  const picture =
+    leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />);
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
+      {picture && <View style={styles.picture}>{picture}</View>}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="label" color={isDestructive ? 'danger' : 'text'} style={styles.title}>
@@ -104,6 +106,8 @@ const styles = StyleSheet.create({
   },
   paddedMain: { paddingVertical: SPACING.md },
   disabled: { opacity: 0.55 },
+  // It stays beside the title when the text runs to many lines.
+  picture: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: SIZES.touchTarget },
   texts: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexShrink: 1, maxWidth: '100%' },

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, SIZES, SPACING, type Theme } from '@/constants/theme';
-import { useBottomInset, useHomeBarInset, useIsInTab } from '@/hooks/ui/use-bottom-inset';
+import { SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/ui/use-bottom-inset';
 import { useIsKeyboardVisible } from '@/hooks/ui/use-is-keyboard-visible';
 import { useOverflow } from '@/hooks/ui/use-overflow';
-import { useStyles } from '@/hooks/ui/use-theme';
+import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { TabBarMask } from './TabBarMask';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Replaces the standard header. */
@@ -32,8 +33,7 @@ export function Screen({
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { isOverflowing, scrollViewProps } = useOverflow();
-  const isUnderTabBar = useIsInTab() && !footer && !isKeyboardVisible;
-  const tabBarMaskHeight = useHomeBarInset() + SIZES.tabBar / 2;
+  const { colors } = useTheme();
   const paddingBottom = isKeyboardVisible ? SPACING.md : bottomInset;
   const bodyStyle = [styles.body, { paddingBottom: footer ? SPACING.md : paddingBottom }];
 
@@ -59,7 +59,7 @@ export function Screen({
           {footer}
         </View>
       )}
-      {isUnderTabBar && <View style={[styles.tabBarMask, { height: tabBarMaskHeight }]} />}
+      {!footer && !isKeyboardVisible && <TabBarMask color={colors.background} />}
     </KeyboardAvoidingView>
   );
 }
@@ -73,14 +73,6 @@ const createStyles = ({ colors }: Theme) =>
       gap: SPACING.md,
       paddingHorizontal: SCREEN_MARGIN,
       paddingTop: SPACING.xs,
-    },
-    // Content scrolls behind the floating tab bar without reappearing below it.
-    tabBarMask: {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      bottom: 0,
-      backgroundColor: colors.background,
     },
     fixedBody: { flex: 1 },
     footer: {

@@ -34,7 +34,7 @@ export function ScreenHeader({
           </Text>
         )}
         {subtitle && (
-          <Text color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text color="textSecondary" numberOfLines={3} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}

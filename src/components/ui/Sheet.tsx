@@ -21,6 +21,7 @@ import { useBottomInset } from '@/hooks/ui/use-bottom-inset';
 import { useIsKeyboardVisible } from '@/hooks/ui/use-is-keyboard-visible';
 import { useStyles, useTheme } from '@/hooks/ui/use-theme';
 
+import { TabBarMask } from './TabBarMask';
 import { Text } from './Text';
 
 export interface SheetHandle {
@@ -152,6 +153,7 @@ export function Sheet({
             <View style={{ height: spacerHeight }} />
           </BottomSheetScrollView>
         </BottomSheet>
+        {!footer && <TabBarMask color={backgroundColor} />}
         {footer && (
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
