@@ -1,55 +1,34 @@
-import { randomUUID } from 'node:crypto';
-
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
 
 import { createPolygon } from '@domain/editor/boundary';
-import { runImport } from '@domain/import/run-import';
 import { featureFieldsSchema } from '@domain/schemas/feature';
 
-import { createEditorRepository } from '@/services/editor/editor-repository';
-
 import { buildFeature, buildPosition } from '../support/builders';
-import { BRISTOL_BOUNDARY, createImportDriver } from '../support/import-builders';
-import { KING_STREET_ROW, LAMP_FILE_HEADER, VERSION_1_IMPORT } from '../support/version-1-import';
-import { createLiteClient } from './support/lite-client';
-import { buildProfile, setUpRulesEnvironment } from './support/rules-environment';
+import {
+  BOUNDARY,
+  createRepository,
+  createStamp,
+  EDITOR_CLAIM,
+  getEditorClient,
+  IMPORT_RECORD,
+  LAMP,
+  REFUSAL,
+  rules,
+  seedTownData,
+} from './support/town-data';
 
-const projectId = `demo-${randomUUID().slice(0, 13)}`;
-const rules = setUpRulesEnvironment(projectId);
-
-const EDITOR_CLAIM = { role: 'editor' };
-const BOUNDARY = createPolygon([buildPosition(0, 0), buildPosition(500, 0), buildPosition(0, 500)]);
 const DISTANT_BOUNDARY = createPolygon([
   buildPosition(9000, 0),
   buildPosition(9500, 0),
   buildPosition(9000, 500),
 ]);
-const LAMP = buildFeature({ id: 'lamp', type: 'light' });
-const IMPORT_RECORD = {
-  sourceId: 'first',
-  fileName: 'a.csv',
-  type: 'light',
-  filter: '{"conditions":[],"excludedWords":[]}',
-  featureCount: 1,
-  changedCount: 0,
-  removedCount: 0,
-  batchCount: 1,
-  state: 'complete',
-};
-const UNDO_LOG = { batchNumber: 1, entries: '[]' };
 const IMPORT_BATCH = { importId: 'first', record: IMPORT_RECORD, undoLog: null, features: [] };
-const REFUSAL = { reason: 'permission_denied' };
-
-const getEditorClient = () => rules.getClient('editor', EDITOR_CLAIM);
-const createRepository = (userId = 'editor', claims: object = EDITOR_CLAIM) =>
-  createEditorRepository(createLiteClient(projectId, userId, claims), () => userId);
 
 const editLamp = (changes: object, repository = createRepository()) =>
   repository.updateFeature('lamp', { base: LAMP, edited: { ...LAMP, ...changes } });
 const moveBoundaryAway = (repository = createRepository()) =>
   repository.saveBoundary({ base: BOUNDARY, edited: DISTANT_BOUNDARY });
-const createStamp = () => ({ updatedBy: 'editor', updatedAt: serverTimestamp() });
 
 function writeRawFeature(overrides: object) {
   return setDoc(doc(getEditorClient(), 'safetyFeatures/raw'), {
@@ -61,15 +40,7 @@ function writeRawFeature(overrides: object) {
   });
 }
 
-beforeEach(async () => {
-  await rules.clearDocuments();
-  await rules.seedDocuments({
-    'users/editor': buildProfile('editor', { role: 'editor' }),
-    'users/walker': buildProfile('walker'),
-  });
-  await createRepository().saveBoundary({ base: null, edited: BOUNDARY });
-  await createRepository().createFeature('lamp', LAMP);
-});
+beforeEach(seedTownData);
 
 describe.each([
   ['a walker', 'walker', {}],
@@ -229,123 +200,3 @@ it('refuses a previous boundary that is not text', () =>
       ...createStamp(),
     }),
   ));
-
-describe('an import’s record', () => {
-  const writeRecord = (overrides: object) =>
-    setDoc(doc(getEditorClient(), 'featureImports/first'), {
-      ...IMPORT_RECORD,
-      ...createStamp(),
-      ...overrides,
-    });
-  const writeUndoLog = (overrides = {}, client = getEditorClient()) =>
-    setDoc(doc(client, 'featureImports/first/undoLog/1'), { ...UNDO_LOG, ...overrides });
-
-  it.each([{}, { type: null }, { sourceId: null, filter: null }])('can have %j', (overrides) =>
-    assertSucceeds(writeRecord(overrides)),
-  );
-
-  it.each([
-    { sourceId: 'a/b' },
-    { filter: { column: 'kind' } },
-    { changedCount: -1 },
-    { removedCount: 1.5 },
-    { batchCount: '1' },
-    { author: 'Morgan' },
-  ])('cannot have %j', (overrides) => assertFails(writeRecord(overrides)));
-
-  it.each([{ batchNumber: '1' }, { entries: [] }, { author: 'Morgan' }])(
-    'cannot have an undo log with %j',
-    (overrides) => assertFails(writeUndoLog(overrides)),
-  );
-
-  it('cannot have its undo log written by a walker', () =>
-    assertFails(writeUndoLog({}, rules.getClient('walker'))));
-
-  it('cannot have its undo log rewritten', async () => {
-    await writeUndoLog();
-
-    await assertFails(writeUndoLog({ entries: '[{}]' }));
-  });
-});
-
-describe('importing', () => {
-  const buildCsv = (...rows) => ['name,lat,lon,phone', ...rows].join('\n');
-  const FIRST_EDITION = buildCsv('Hall,51.45,-2.59,101', 'Inn,51.46,-2.59');
-  const SECOND_EDITION = buildCsv('Hall,51.45,-2.59,111', 'Pub,51.455,-2.59');
-  let town;
-
-  beforeEach(async () => {
-    await createRepository().deleteFeature('lamp');
-    await createRepository().saveBoundary({ base: BOUNDARY, edited: BRISTOL_BOUNDARY });
-    town = createImportDriver(createRepository());
-  });
-
-  it('applies a newer edition and undoes it', async () => {
-    await town.importText(FIRST_EDITION);
-    await town.importText(SECOND_EDITION);
-    expect(await town.listFeatures()).toMatchObject([{ phone: '111' }, { name: 'Pub' }]);
-
-    await town.undoImport('import-2');
-
-    expect(await town.listFeatures()).toMatchObject([{ phone: '101' }, { name: 'Inn' }]);
-  });
-
-  it('undoes an import of which an editor has deleted a feature', async () => {
-    await town.importText(FIRST_EDITION);
-    await town.deleteFeature('Hall');
-
-    await town.undoImport('import-1');
-
-    expect(await town.listNames()).toEqual([]);
-  });
-
-  it('writes a full batch of changes', async () => {
-    const buildEdition = (phone) =>
-      buildCsv(
-        ...Array.from(
-          { length: 200 },
-          (_, index) => `Hall ${index},51.45,${-2.6 + index / 1e4},${phone}`,
-        ),
-      );
-    await town.importText(buildEdition('101'));
-
-    expect(await town.importText(buildEdition('111'))).toMatchObject({ changedCount: 200 });
-  });
-
-  it('is refused when an editor has changed a feature since the preview', async () => {
-    await town.importText(FIRST_EDITION);
-    const { record, changes } = await town.planText(SECOND_EDITION);
-    await town.editFeature('Hall', { active: false });
-
-    await expect(runImport(createRepository(), record, changes, jest.fn())).rejects.toMatchObject(
-      REFUSAL,
-    );
-  });
-
-  it('is refused when another editor has imported the same file since the preview', async () => {
-    const { record, changes } = await town.planText(FIRST_EDITION);
-    await town.importText(FIRST_EDITION);
-
-    await expect(
-      runImport(createRepository(), { ...record, id: 'other' }, changes, jest.fn()),
-    ).rejects.toMatchObject(REFUSAL);
-  });
-
-  it('updates, removes and restores the documents of version 1.1.0', async () => {
-    const { record, featuresById } = VERSION_1_IMPORT;
-    await rules.seedDocuments({
-      'featureImports/january': record,
-      ...Object.fromEntries(
-        Object.entries(featuresById).map(([id, feature]) => [`safetyFeatures/${id}`, feature]),
-      ),
-    });
-    await town.importText(`${LAMP_FILE_HEADER}\n${KING_STREET_ROW}`, { type: 'light' });
-    expect(await town.listFeatures()).toMatchObject([
-      { id: 'light_5145000_-259000_1', assetId: 'SL1' },
-    ]);
-
-    await town.undoImport('import-2');
-
-    expect(await town.listNames()).toEqual(['/King Street', 'o/s 12']);
-  });
-});

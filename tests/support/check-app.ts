@@ -17,6 +17,11 @@ export function launchWithCheck(
   });
 }
 
+/** Returns launch options for a server that holds a running check with `fields`. */
+export const buildCheckOptions = (fields?: Parameters<typeof buildCheck>[0]) => ({
+  arrange: ({ checks }: FakeServices) => checks.recentChecks.emit([buildCheck(fields)]),
+});
+
 export const getCheckState = ({ stores }: LaunchedApp) => stores.check.getState();
 
 export const getReminder = ({ device }: LaunchedApp) =>

@@ -1,6 +1,8 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import type { LaunchOptions } from './launch-app';
 import { renderApp, updateApp } from './render-app';
-import { pressButton } from './screen-actions';
+import { getButton, pressButton } from './screen-actions';
 import { setConnected, SOS_LAUNCH_OPTIONS } from './sos-app';
 import { buildSosEvent } from './sos-builders';
 
@@ -19,4 +21,9 @@ export async function renderUnsentSos() {
   await pressButton('SOS');
   await updateApp(undefined, 5_000);
   return app;
+}
+
+export async function endWithScreenReader() {
+  await updateApp(() => fireEvent(getButton('I’m safe'), 'accessibilityTap'));
+  await pressButton('Yes, I’m safe');
 }

@@ -2,6 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { updateApp } from './render-app';
 
+export const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
+
+export const getHeading = (name: string | RegExp) => screen.getByRole('heading', { name });
+
 export function pressControl(name: string | RegExp, role: string) {
   return updateApp(() => fireEvent.press(screen.getByRole(role, { name })));
 }

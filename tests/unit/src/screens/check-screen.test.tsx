@@ -2,24 +2,15 @@ import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { MINUTE_MS } from '@domain/time';
+
 import { ConnectionError } from '@/utils/connection-error';
 
-import {
-  buildCheck,
-  buildContactLink,
-  buildFix,
-  buildPosition,
-  buildUser,
-  START_TIME,
-} from '../../../support/builders';
+import { buildCheck, buildContactLink, buildUser, START_TIME } from '../../../support/builders';
+import { buildCheckOptions } from '../../../support/check-app';
 import { openScreen, renderApp, updateApp } from '../../../support/render-app';
-import { renderRoute, walkTo } from '../../../support/render-route';
-import { buildPlan, STATION } from '../../../support/route-builders';
 import { pressButton, pressControl } from '../../../support/screen-actions';
 
-const MINUTE_MS = 60_000;
-
-const HOME = { label: 'Home', ...buildPosition(300, 300) };
 const IN_LONDON = { arrange: ({ device }) => void (device.getTimeZone = () => 'Europe/London') };
 
 async function renderCheckTab(options = {}) {
@@ -27,10 +18,6 @@ async function renderCheckTab(options = {}) {
   await openScreen('Tabs', { screen: 'Check' });
   return app;
 }
-
-const arrangeRunningCheck = (fields) => ({
-  arrange: ({ checks }) => checks.recentChecks.emit([buildCheck(fields)]),
-});
 
 /** Only iOS puts its picker in a dialog. The hour's picker is the first. */
 async function chooseHour(hour) {
@@ -140,106 +127,9 @@ describe('a start that got no response', () => {
   });
 });
 
-describe('the arrival check', () => {
-  async function startWalkWithCheck() {
-    const app = await renderRoute(({ functions }) => {
-      functions.handlers.startCheck = ({ checkId, note }) => ({
-        check: buildCheck({
-          id: checkId,
-          note,
-          isArrivalCheck: true,
-          dueAt: START_TIME + 14 * MINUTE_MS,
-        }),
-      });
-    });
-    await pressControl('Alert my contacts if I don’t arrive', 'switch');
-    await pressButton('Start walking');
-    return app;
-  }
-
-  async function startSecondWalk({ stores }) {
-    await updateApp(stores.walk.getState().dismissArrival);
-    await openScreen('Route', { destination: HOME });
-    await pressButton('Start walking');
-  }
-
-  it('starts with the walk, for the walking time plus a margin', async () => {
-    const { services } = await startWalkWithCheck();
-
-    expect(services.functions.getRequests('startCheck')).toMatchObject([
-      { deadline: { durationMin: 14 }, note: 'Walking to Central Station', isArrivalCheck: true },
-    ]);
-  });
-
-  it('asks for an answer on arrival', async () => {
-    const app = await startWalkWithCheck();
-
-    await walkTo(app, 300);
-
-    expect(screen.getByRole('heading', { name: 'Are you safely there?' })).toBeOnTheScreen();
-  });
-
-  it('is confirmed from its prompt', async () => {
-    const app = await startWalkWithCheck();
-    await walkTo(app, 300);
-
-    await pressButton('I’m OK');
-
-    expect(app.services.functions.getRequests('confirmCheck')).toHaveLength(1);
-  });
-
-  it('asks again at the next arrival after "Not yet"', async () => {
-    const app = await startWalkWithCheck();
-    await walkTo(app, 300);
-    await pressButton('Not yet');
-    await startSecondWalk(app);
-
-    await updateApp(app.stores.walk.getState().confirmArrival);
-
-    expect(screen.getByRole('heading', { name: 'Are you safely there?' })).toBeOnTheScreen();
-  });
-
-  it('moves to a second walk, with its destination', async () => {
-    const app = await startWalkWithCheck();
-
-    await startSecondWalk(app);
-
-    expect(app.services.functions.getRequests('moveCheckDeadline')).toMatchObject([
-      { move: { note: 'Walking to Home' } },
-    ]);
-  });
-
-  it('is cancelled by a second walk with the switch off', async () => {
-    const app = await startWalkWithCheck();
-    await openScreen('Route', { destination: HOME });
-    await pressControl('Alert my contacts if I don’t arrive', 'switch');
-
-    await pressButton('Start walking');
-
-    expect(app.services.functions.getRequests('cancelCheck')).toHaveLength(1);
-  });
-
-  it('is offered while "I’m OK" is queued for the running check', async () => {
-    const { stores } = await renderApp({
-      arrange({ checks, device, routeProvider }) {
-        checks.recentChecks.emit([buildCheck()]);
-        device.location.lastKnownFix = buildFix();
-        routeProvider.response = buildPlan();
-      },
-    });
-    await openScreen('Route', { destination: STATION });
-
-    await updateApp(() => stores.check.getState().submitCommand('confirm'));
-
-    expect(
-      screen.getByRole('switch', { name: 'Alert my contacts if I don’t arrive' }),
-    ).toBeOnTheScreen();
-  });
-});
-
 describe('the time-left pill', () => {
   it('counts down on the Map', async () => {
-    const { device } = await renderApp(arrangeRunningCheck({}));
+    const { device } = await renderApp(buildCheckOptions({}));
 
     await updateApp(() => device.clock.advance(12 * MINUTE_MS), 1_000);
 
@@ -247,42 +137,11 @@ describe('the time-left pill', () => {
   });
 
   it('opens the Check tab', async () => {
-    await renderApp(arrangeRunningCheck({}));
+    await renderApp(buildCheckOptions({}));
 
     await pressButton(/^Check ends at/);
 
     expect(screen.getByRole('heading', { name: 'Check running' })).toBeVisible();
-  });
-});
-
-describe('"Still OK?"', () => {
-  const promptDueAt = START_TIME + 5 * MINUTE_MS;
-  const PROMPTED = arrangeRunningCheck({
-    isArrivalCheck: true,
-    dueAt: promptDueAt,
-    walkDeadline: { sequence: 1, plannedDueAt: START_TIME + 30 * MINUTE_MS, promptDueAt },
-  });
-
-  it('restores the deadline at an answer', async () => {
-    const { services } = await renderApp(PROMPTED);
-
-    await pressButton('I’m still OK');
-
-    expect(services.functions.getRequests('moveCheckDeadline')).toMatchObject([
-      { move: { promptDueAt: null, plannedDueAt: START_TIME + 30 * MINUTE_MS } },
-    ]);
-  });
-
-  it('asks for the PIN before it sends the answer', async () => {
-    const { services, stores } = await renderApp({
-      ...PROMPTED,
-      user: buildUser({ pinId: 'pin-1' }),
-    });
-
-    await pressButton('I’m still OK');
-
-    expect(stores.pin.getState().purpose).toBe('resume');
-    expect(services.functions.getRequests('moveCheckDeadline')).toEqual([]);
   });
 });
 
@@ -317,14 +176,14 @@ describe('the exact-alarm request', () => {
 describe('during a check', () => {
   it('cannot be extended past 240 minutes', async () => {
     await renderCheckTab(
-      arrangeRunningCheck({ durationMin: 240, dueAt: START_TIME + 240 * MINUTE_MS }),
+      buildCheckOptions({ durationMin: 240, dueAt: START_TIME + 240 * MINUTE_MS }),
     );
 
     expect(screen.getByRole('button', { name: 'Extend +15 min' })).toBeDisabled();
   });
 
   it('offers a text to contacts when "I’m OK" cannot be sent', async () => {
-    const { device } = await renderCheckTab(arrangeRunningCheck({}));
+    const { device } = await renderCheckTab(buildCheckOptions({}));
     await updateApp(() => device.network.setOnline(false));
     await pressButton('I’m OK');
 
@@ -336,7 +195,7 @@ describe('during a check', () => {
   });
 
   it('asks on another tab 2 minutes before the due time, with no notification', async () => {
-    const { device } = await renderApp(arrangeRunningCheck({}));
+    const { device } = await renderApp(buildCheckOptions({}));
 
     await updateApp(() => device.clock.advance(28 * MINUTE_MS), 1_000);
 
@@ -344,7 +203,7 @@ describe('during a check', () => {
   });
 
   it('opens the Check tab from its reminder', async () => {
-    const { device } = await renderApp(arrangeRunningCheck({}));
+    const { device } = await renderApp(buildCheckOptions({}));
 
     await updateApp(() => device.notifier.tapNotification('check-reminder'));
 

@@ -1,52 +1,30 @@
 import type { Coordinates } from '@domain/geometry/coordinates';
-import { sampleLine, sliceLine } from '@domain/geometry/polyline';
+import { sampleLine } from '@domain/geometry/polyline';
 import { RefusalError } from '@domain/refusal';
 
 import { handleBackgroundFixes } from '@/stores/location/background-task';
-import { ConnectionError } from '@/utils/connection-error';
 
 import { buildFeature, buildFix, buildPosition, START_TIME } from '../../../../support/builders';
-import {
-  advanceTime,
-  launchApp,
-  type LaunchedApp,
-  relaunchApp,
-} from '../../../../support/launch-app';
+import { advanceTime, type LaunchedApp } from '../../../../support/launch-app';
 import {
   buildHoursUntil,
-  buildLine,
   buildPlan,
   buildRoute,
   CORNER_LINE,
   NO_PREFERENCES,
   STATION,
 } from '../../../../support/route-builders';
+import {
+  DETOUR_ROUTE,
+  emitPositions,
+  getWalkState,
+  launchWalk,
+  walkTo,
+} from '../../../../support/walk-app';
 
 const DETOUR_POSITION = buildPosition(-60, 0);
-const newRoute = buildRoute({}, buildLine([-60, 0], [-60, 200], [100, 200]));
-
-async function launchWalk({ isSafeSpace = false, arrange = undefined } = {}) {
-  const app = await launchApp({ arrange });
-  const options = { planId: 'plan-1', candidates: [newRoute, buildRoute()], plannedFrom: null };
-  const target = { destination: STATION, isSafeSpace, preferences: NO_PREFERENCES };
-  app.stores.walk.getState().start(target, options, 1);
-  await emitPositions(app, [buildPosition(0, 0)]);
-  return app;
-}
-
-async function emitPositions({ device }: LaunchedApp, positions: Coordinates[]) {
-  for (const position of positions) {
-    await advanceTime(1_000);
-    await device.location.emitPosition(position);
-  }
-  await advanceTime();
-}
-
-const walkTo = (app: LaunchedApp, offsetM: number) =>
-  emitPositions(app, sampleLine(sliceLine(CORNER_LINE, 0, offsetM), 10));
 const leaveRoute = (app: LaunchedApp, durationS = 6) =>
   emitPositions(app, Array(durationS).fill(DETOUR_POSITION));
-const getState = ({ stores }: LaunchedApp) => stores.walk.getState();
 
 describe('the route plan', () => {
   it('records the chosen route and the start', async () => {
@@ -68,7 +46,7 @@ describe('the route plan', () => {
   it('records an early end', async () => {
     const app = await launchWalk();
 
-    getState(app).cancel();
+    getWalkState(app).cancel();
 
     expect(app.services.routeProvider.planUpdates['plan-1'].state).toBe('cancelled');
   });
@@ -80,7 +58,7 @@ describe('the end of a walk', () => {
 
     await walkTo(app, 300);
 
-    expect(getState(app)).toMatchObject({
+    expect(getWalkState(app)).toMatchObject({
       walk: null,
       routePolyline: null,
       arrival: { destination: STATION },
@@ -90,10 +68,10 @@ describe('the end of a walk', () => {
   it('is reached by skipping each step when there is no position', async () => {
     const app = await launchWalk();
 
-    getState(app).skipStep();
-    getState(app).skipStep();
+    getWalkState(app).skipStep();
+    getWalkState(app).skipStep();
 
-    expect(getState(app).arrival?.destination).toEqual(STATION);
+    expect(getWalkState(app).arrival?.destination).toEqual(STATION);
   });
 
   it('follows from signing out', async () => {
@@ -101,26 +79,26 @@ describe('the end of a walk', () => {
 
     await app.stores.session.getState().signOut();
 
-    expect(getState(app).walk).toBeNull();
+    expect(getWalkState(app).walk).toBeNull();
   });
 });
 
 describe('leaving the route', () => {
   it('follows a new route from the walker’s position', async () => {
     const app = await launchWalk();
-    app.services.routeProvider.response = buildPlan({ id: 'plan-2', candidates: [newRoute] });
+    app.services.routeProvider.response = buildPlan({ id: 'plan-2', candidates: [DETOUR_ROUTE] });
 
     await leaveRoute(app);
 
     expect(app.services.routeProvider.requests).toEqual([
       { origin: DETOUR_POSITION, destination: STATION, preferences: NO_PREFERENCES },
     ]);
-    expect(getState(app).routePolyline).toBe(newRoute.polyline);
+    expect(getWalkState(app).routePolyline).toBe(DETOUR_ROUTE.polyline);
   });
 
   it('cancels the previous plan and starts the new one', async () => {
     const app = await launchWalk();
-    app.services.routeProvider.response = buildPlan({ id: 'plan-2', candidates: [newRoute] });
+    app.services.routeProvider.response = buildPlan({ id: 'plan-2', candidates: [DETOUR_ROUTE] });
 
     await leaveRoute(app);
 
@@ -137,7 +115,7 @@ describe('leaving the route', () => {
     await leaveRoute(app, 30);
 
     expect(app.services.routeProvider.requests).toHaveLength(2);
-    expect(getState(app).routePolyline).toBe(buildRoute().polyline);
+    expect(getWalkState(app).routePolyline).toBe(buildRoute().polyline);
   });
 
   it('ignores a position far from town', async () => {
@@ -146,19 +124,19 @@ describe('leaving the route', () => {
 
     await emitPositions(app, Array(10).fill(buildPosition(50_000, 0)));
 
-    expect(getState(app).walk.progress.status).toBe('on_route');
+    expect(getWalkState(app).walk.progress.status).toBe('on_route');
   });
 
   it('does not revive a walk that ended while the request was in flight', async () => {
     const app = await launchWalk();
     jest.spyOn(app.services.routeProvider, 'planRoute').mockImplementation(async () => {
-      getState(app).cancel();
+      getWalkState(app).cancel();
       return buildPlan({ id: 'plan-2' });
     });
 
     await leaveRoute(app);
 
-    expect(getState(app).walk).toBeNull();
+    expect(getWalkState(app).walk).toBeNull();
   });
 
   it('plans on the phone when the walk is to a safe space and the server is unreachable', async () => {
@@ -166,7 +144,7 @@ describe('leaving the route', () => {
 
     await leaveRoute(app, 7);
 
-    expect(getState(app).walk).toMatchObject({ planId: null, route: { score: null } });
+    expect(getWalkState(app).walk).toMatchObject({ planId: null, route: { score: null } });
   });
 });
 
@@ -206,7 +184,7 @@ describe('with the phone locked and no screen mounted', () => {
 
     await deliverBackgroundFixes(app, Array(7).fill(DETOUR_POSITION));
 
-    expect(getState(app).walk.planId).toBeNull();
+    expect(getWalkState(app).walk.planId).toBeNull();
   });
 });
 
@@ -226,7 +204,7 @@ describe('a walk to a safe space', () => {
     app.services.features.saveFeatures([{ ...hall, active: false }]);
     await advanceTime();
 
-    expect(getState(app).prompt).toBe('Central Station is no longer a safe space');
+    expect(getWalkState(app).prompt).toBe('Central Station is no longer a safe space');
   });
 
   it('notifies a locked phone when an editor deletes it', async () => {
@@ -241,88 +219,10 @@ describe('a walk to a safe space', () => {
 
   it('warns when it closes, though no fix arrives', async () => {
     const app = await launchWalkTo({ ...hall, openingHours: buildHoursUntil(10) });
-    expect(getState(app).walk.closure).toBeNull();
+    expect(getWalkState(app).walk.closure).toBeNull();
 
     await advanceTime(11 * 60_000);
 
-    expect(getState(app).walk.closure).toBe('closed');
-  });
-});
-
-describe('a relaunch', () => {
-  it('remembers the step-free option', async () => {
-    const firstApp = await launchApp();
-    firstApp.stores.routeSettings.getState().setSetting('isStepFree', true);
-
-    expect((await relaunchApp(firstApp)).stores.routeSettings.getState().isStepFree).toBe(true);
-  });
-
-  it('records an arrival that was made offline', async () => {
-    const firstApp = await launchWalk();
-    jest
-      .spyOn(firstApp.services.routeProvider, 'updatePlan')
-      .mockRejectedValue(new ConnectionError('Offline'));
-    await walkTo(firstApp, 300);
-
-    const app = await relaunchApp(firstApp);
-
-    expect(app.services.routeProvider.planUpdates).toEqual({ 'plan-1': { state: 'arrived' } });
-  });
-
-  it('does not repeat an update that the server acknowledged', async () => {
-    const firstApp = await launchWalk();
-    await walkTo(firstApp, 300);
-
-    expect((await relaunchApp(firstApp)).services.routeProvider.planUpdates).toEqual({});
-  });
-
-  it('resumes a walk that was stored without a priority, preferences or stretches', async () => {
-    const { polyline, distanceM, durationS, steps } = buildRoute();
-    const route = { polyline, distanceM, durationS, steps, score: null, coverage: null };
-    const walk = {
-      destination: STATION,
-      isSafeSpace: false,
-      planId: null,
-      route,
-      startedAt: START_TIME,
-    };
-    const progress = {
-      status: 'on_route',
-      offsetM: 50,
-      matchedAt: START_TIME,
-      hasJoined: true,
-      closestDistanceM: null,
-      misses: null,
-    };
-    const json = JSON.stringify({ formatVersion: 1, value: { walk, progress } });
-
-    const app = await launchApp({ storedItems: new Map([['waylight.personal.walk', json]]) });
-
-    expect(getState(app).walk).toMatchObject({ priority: 'safest', progress: { offsetM: 50 } });
-  });
-
-  it('resumes the walk where it was', async () => {
-    const firstApp = await launchWalk();
-    await walkTo(firstApp, 121);
-
-    const app = await relaunchApp(firstApp);
-
-    expect(getState(app).walk?.destination).toEqual(STATION);
-    expect(getState(app).walk.progress.offsetM).toBeCloseTo(120, 0);
-  });
-
-  it('does not resume a walk that has ended', async () => {
-    const firstApp = await launchWalk();
-    await walkTo(firstApp, 300);
-
-    expect(getState(await relaunchApp(firstApp)).walk).toBeNull();
-  });
-
-  it('does not resume a walk with no progress for 2 hours', async () => {
-    const firstApp = await launchWalk();
-
-    const app = await relaunchApp(firstApp, { arrange: () => advanceTime(2 * 3_600_000 + 1_000) });
-
-    expect(getState(app).walk).toBeNull();
+    expect(getWalkState(app).walk.closure).toBe('closed');
   });
 });
