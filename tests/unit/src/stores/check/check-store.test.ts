@@ -3,15 +3,17 @@ import { MINUTE_MS } from '@domain/time';
 
 import { buildCheck, buildPosition } from '../../../../support/builders';
 import { submitCheckCommand, getCheckState, launchWithCheck } from '../../../../support/check-app';
-import { advanceTime, launchApp, relaunchApp } from '../../../../support/launch-app';
+import { advanceTime, launchApp, neverSettle, relaunchApp } from '../../../../support/launch-app';
 
 const check = buildCheck();
 const startRequest = { deadline: { durationMin: 30 }, note: null, isArrivalCheck: false };
 
+const attemptStart = (app) => Promise.allSettled([getCheckState(app).start(startRequest)]);
+
 describe('starting a check', () => {
   it('is not running until the server holds it', async () => {
     const app = await launchApp();
-    app.services.functions.handlers.startCheck = () => new Promise(() => undefined);
+    app.services.functions.handlers.startCheck = neverSettle;
 
     void getCheckState(app).start(startRequest);
     await advanceTime(1_000);
@@ -21,7 +23,7 @@ describe('starting a check', () => {
 
   it('is in progress while it awaits the response, so that a locked phone can still cancel it', async () => {
     const app = await launchApp();
-    app.services.functions.handlers.startCheck = () => new Promise(() => undefined);
+    app.services.functions.handlers.startCheck = neverSettle;
 
     void getCheckState(app).start(startRequest);
     await advanceTime();
@@ -31,7 +33,7 @@ describe('starting a check', () => {
 
   it('sends no second start while the first awaits its response', async () => {
     const app = await launchApp();
-    app.services.functions.handlers.startCheck = () => new Promise(() => undefined);
+    app.services.functions.handlers.startCheck = neverSettle;
     void getCheckState(app).start(startRequest);
 
     await expect(getCheckState(app).start(startRequest)).rejects.toThrow('unacknowledged');
@@ -57,14 +59,12 @@ describe('starting a check', () => {
 
   it('cancels a start that got no response, in case it arrived', async () => {
     const app = await launchApp();
+    app.device.createId = () => 'check-1';
 
-    await getCheckState(app)
-      .start(startRequest)
-      .catch(() => undefined);
+    await attemptStart(app);
     await advanceTime();
 
-    const [{ checkId }] = app.services.functions.getRequests('startCheck');
-    expect(app.services.functions.getRequests('cancelCheck')).toEqual([{ checkId }]);
+    expect(app.services.functions.getRequests('cancelCheck')).toEqual([{ checkId: 'check-1' }]);
   });
 
   it('reports an unexpected failure', async () => {
@@ -73,7 +73,7 @@ describe('starting a check', () => {
     app.services.functions.handlers.startCheck = () =>
       Promise.reject(new TypeError('bad response'));
 
-    await Promise.allSettled([getCheckState(app).start(startRequest)]);
+    await attemptStart(app);
 
     expect(app.services.crashReporter.failedOperations).toEqual(['startCheck']);
   });
@@ -83,9 +83,7 @@ describe('starting a check', () => {
     app.services.functions.handlers.startCheck = () =>
       Promise.reject(new RefusalError('check_time_in_past', 'dueAt has passed'));
 
-    await getCheckState(app)
-      .start(startRequest)
-      .catch(() => undefined);
+    await attemptStart(app);
     await advanceTime();
 
     expect(app.services.functions.getRequests('cancelCheck')).toEqual([]);
@@ -93,13 +91,9 @@ describe('starting a check', () => {
 
   it('sends no new start while an earlier one is still being cancelled', async () => {
     const app = await launchApp();
-    await getCheckState(app)
-      .start(startRequest)
-      .catch(() => undefined);
+    await attemptStart(app);
 
-    await getCheckState(app)
-      .start(startRequest)
-      .catch(() => undefined);
+    await attemptStart(app);
 
     expect(app.services.functions.getRequests('startCheck')).toHaveLength(1);
   });
@@ -195,12 +189,16 @@ describe('a command with no connection', () => {
 
   it('retries an extension with the same extensionId', async () => {
     const app = await launchWithCheck();
+    let idCount = 0;
+    app.device.createId = () => `extension-${(idCount += 1)}`;
 
     await submitCheckCommand(app, 'extend');
     await advanceTime(3_000);
 
-    const [first, second] = app.services.functions.getRequests('extendCheck');
-    expect(second).toEqual(first);
+    expect(app.services.functions.getRequests('extendCheck')).toEqual([
+      { checkId: 'check-1', extensionId: 'extension-1' },
+      { checkId: 'check-1', extensionId: 'extension-1' },
+    ]);
   });
 
   it('notifies the walker when it arrives after expiry', async () => {
