@@ -45,7 +45,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   }
 
   /** Delivers `text` as a recogniser does: an interim result, then the final one. */
-  sayText(text: string): void {
+  emitUtterance(text: string): void {
     this.emitTranscript(text, false);
     this.emitTranscript(text, true);
   }

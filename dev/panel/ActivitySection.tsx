@@ -3,13 +3,13 @@ import type { SectionProps } from './section-props';
 
 const MAX_ENTRIES_PER_KIND = 3;
 
-interface Entry {
+interface ActivityEntry {
   heading: string;
   text: string;
   onTap?: () => void;
 }
 
-function listNotifications({ phone }: SectionProps): Entry[] {
+function listNotifications({ phone }: SectionProps): ActivityEntry[] {
   const { appLifecycle, clock, notifier } = phone.device;
   return [...notifier.notifications.values()]
     .filter(({ showAt }) => showAt <= clock.now())
@@ -23,9 +23,9 @@ function listNotifications({ phone }: SectionProps): Entry[] {
     }));
 }
 
-function listEntries(props: SectionProps): Entry[] {
+function listEntries(props: SectionProps): ActivityEntry[] {
   const { messaging, speechSynthesizer, systemLinks } = props.phone.device;
-  const entriesByKind: Entry[][] = [
+  const entriesByKind: ActivityEntry[][] = [
     listNotifications(props),
     messaging.composedTexts.map(({ phones, body }) => ({
       heading: `SMS composer: ${phones.join(', ')}`,

@@ -81,10 +81,10 @@ export function VoiceSection({ phone }: SectionProps) {
   const phrase = phone.stores.session.getState().session?.user.voicePhrase;
   const isListening = speechRecognizer.isListening || microphone.levelListeners.size > 0;
 
-  function sayText(text: string) {
+  function emitUtterance(text: string) {
     microphone.levelListeners.emit(SPOKEN_LEVEL);
     setTimeout(() => microphone.levelListeners.emit(0), SPOKEN_DURATION_MS);
-    speechRecognizer.sayText(text);
+    speechRecognizer.emitUtterance(text);
   }
 
   return (
@@ -94,12 +94,12 @@ export function VoiceSection({ phone }: SectionProps) {
         <ActionButton
           label="Say the phrase"
           isDisabled={!isListening}
-          onPress={() => sayText(`${phrase}`)}
+          onPress={() => emitUtterance(`${phrase}`)}
         />
         <ActionButton
           label="Say it twice"
           isDisabled={!isListening}
-          onPress={() => sayText(`${phrase} ${phrase}`)}
+          onPress={() => emitUtterance(`${phrase} ${phrase}`)}
         />
       </div>
     </Section>

@@ -22,7 +22,7 @@ import { matchDistinctRows } from './match-distinct-rows';
 import { MATCH_RADIUS_M } from './match-rows';
 import type { ParsedRow, ParseResult, RejectedRow } from './parse-features';
 import {
-  type Choice,
+  type ConflictChoice,
   type FeatureChange,
   type ImportConflict,
   planMissingFeature,
@@ -53,7 +53,7 @@ export interface ImportPlan {
 }
 
 /** By `ImportConflict.id`. */
-export type Choices = Readonly<Partial<Record<string, Choice>>>;
+export type ConflictChoices = Readonly<Partial<Record<string, ConflictChoice>>>;
 
 /** An interrupted import of the same file continues under its own id, so that one undo covers it. */
 function createRecord({ id, previousImport, ...settings }: ImportRequest): FeatureImportRecord {
@@ -156,11 +156,13 @@ export function* planImport(
   return plan;
 }
 
-export const getChoice = (conflict: ImportConflict, choices: Choices): Choice | null =>
-  choices[conflict.id] ?? conflict.defaultChoice;
+export const getChoice = (
+  conflict: ImportConflict,
+  choices: ConflictChoices,
+): ConflictChoice | null => choices[conflict.id] ?? conflict.defaultChoice;
 
 /** Returns what to write. A conflict without a choice is left as it is, and the next import asks again. */
-export function listChosenChanges(plan: ImportPlan, choices: Choices): FeatureChange[] {
+export function listChosenChanges(plan: ImportPlan, choices: ConflictChoices): FeatureChange[] {
   const chosenChanges = plan.conflicts.flatMap((conflict) => {
     const choice = getChoice(conflict, choices);
     return (choice && conflict.changes[choice]) ?? [];

@@ -20,7 +20,7 @@ export interface FeatureChange {
   after: FeatureState;
 }
 
-export type Choice = 'keep' | 'accept';
+export type ConflictChoice = 'keep' | 'accept';
 
 /** A row or a feature for which the editor chooses between the map (`keep`) and the file. */
 export interface ImportConflict {
@@ -38,8 +38,8 @@ export interface ImportConflict {
   editorId: string | null;
   lookUp?: ParsedRow['lookUp'];
   /** Null when the editor must choose. */
-  defaultChoice: Choice | null;
-  changes: Record<Choice, FeatureChange | null>;
+  defaultChoice: ConflictChoice | null;
+  changes: Record<ConflictChoice, FeatureChange | null>;
 }
 
 /** Null when nothing needs to be written. */

@@ -27,7 +27,7 @@ export const routeProgressSchema = z.object({
 export type RouteProgress = z.infer<typeof routeProgressSchema>;
 
 /** A route's line, and the destination that the line ends as near to as the streets allow. */
-export interface Course {
+export interface RouteGeometry {
   line: readonly Coordinates[];
   destination: Coordinates;
 }
@@ -85,7 +85,7 @@ export function hasShortfall({ shortfallM }: { shortfallM: number }): boolean {
   return shortfallM > MAX_ARRIVAL_SHORTFALL_M;
 }
 
-function calculateShortfallM({ line, destination }: Course): number {
+function calculateShortfallM({ line, destination }: RouteGeometry): number {
   return calculateDistanceM(line.at(-1) ?? destination, destination);
 }
 
@@ -138,60 +138,64 @@ function recordMiss(
 }
 
 /** Returns the progress of a walker who is known to be `offsetM` along the line at time `now`. */
-export function moveToOffset(course: Course, offsetM: number, now: number): RouteProgress {
+export function moveToOffset(geometry: RouteGeometry, offsetM: number, now: number): RouteProgress {
   const progress = { ...createRouteProgress(now), offsetM, hasJoined: true };
-  if (calculateLineLengthM(course.line) - offsetM > LINE_END_DISTANCE_M) return progress;
-  const shortfallM = calculateShortfallM(course);
+  if (calculateLineLengthM(geometry.line) - offsetM > LINE_END_DISTANCE_M) return progress;
+  const shortfallM = calculateShortfallM(geometry);
   return { ...progress, status: hasShortfall({ shortfallM }) ? 'past_end' : 'arrived' };
 }
 
 /** No route exists past the line's end, so any movement towards the destination is accepted. */
-function isPastEnd(course: Course, progress: RouteProgress, fix: LocationFix): boolean {
-  const shortfallM = calculateShortfallM(course);
+function isPastEnd(geometry: RouteGeometry, progress: RouteProgress, fix: LocationFix): boolean {
+  const shortfallM = calculateShortfallM(geometry);
   const marginM = progress.status === 'past_end' ? getToleranceM(fix) : 0;
   return (
     hasShortfall({ shortfallM }) &&
-    calculateDistanceM(fix, course.destination) <= shortfallM + marginM
+    calculateDistanceM(fix, geometry.destination) <= shortfallM + marginM
   );
 }
 
-function followLine(course: Course, progress: RouteProgress, fix: LocationFix): RouteProgress {
-  const offsetM = findOffsetM(course.line, progress, fix);
+function followLine(
+  geometry: RouteGeometry,
+  progress: RouteProgress,
+  fix: LocationFix,
+): RouteProgress {
+  const offsetM = findOffsetM(geometry.line, progress, fix);
   if (offsetM !== null) {
     const isNoise = offsetM < progress.offsetM && progress.offsetM - offsetM < MIN_BACKTRACK_M;
-    return moveToOffset(course, isNoise ? progress.offsetM : offsetM, fix.recordedAt);
+    return moveToOffset(geometry, isNoise ? progress.offsetM : offsetM, fix.recordedAt);
   }
-  return isPastEnd(course, progress, fix)
-    ? moveToOffset(course, calculateLineLengthM(course.line), fix.recordedAt)
-    : recordMiss(course.line, progress, fix);
+  return isPastEnd(geometry, progress, fix)
+    ? moveToOffset(geometry, calculateLineLengthM(geometry.line), fix.recordedAt)
+    : recordMiss(geometry.line, progress, fix);
 }
 
-function isNearDestination(course: Course, fix: LocationFix, isOnLine: boolean): boolean {
-  const distanceM = calculateDistanceM(fix, course.destination);
+function isNearDestination(geometry: RouteGeometry, fix: LocationFix, isOnLine: boolean): boolean {
+  const distanceM = calculateDistanceM(fix, geometry.destination);
   if (isOnLine) {
     // A route may start beside its destination, as across a fence, and GPS cannot tell the two apart.
-    const hasLeftStart = calculateDistanceM(fix, course.line[0] ?? fix) > ARRIVAL_RADIUS_M;
+    const hasLeftStart = calculateDistanceM(fix, geometry.line[0] ?? fix) > ARRIVAL_RADIUS_M;
     return hasLeftStart && distanceM <= ARRIVAL_RADIUS_M;
   }
   // A fix nearer to the destination than the line's end is counts as arrival by another entrance.
-  const shortfallM = calculateShortfallM(course);
+  const shortfallM = calculateShortfallM(geometry);
   const doorDistanceM = hasShortfall({ shortfallM }) ? 0 : shortfallM;
   return distanceM <= Math.max(ARRIVAL_RADIUS_M, doorDistanceM);
 }
 
-/** Returns the progress along `course` after `fix`. A weak fix changes nothing. */
+/** Returns the progress along `geometry` after `fix`. A weak fix changes nothing. */
 export function advanceProgress(
-  course: Course,
+  geometry: RouteGeometry,
   progress: RouteProgress,
   fix: LocationFix,
   now: number,
 ): RouteProgress {
   if (progress.status === 'arrived' || isWeakFix(fix, now)) return progress;
 
-  const next = followLine(course, progress, fix);
+  const next = followLine(geometry, progress, fix);
   if (next.status === 'arrived') return next;
   const isOnLine = next.status === 'on_route' && next.misses === null;
-  if (!isNearDestination(course, fix, isOnLine)) return { ...next, nearSince: null };
+  if (!isNearDestination(geometry, fix, isOnLine)) return { ...next, nearSince: null };
 
   const nearSince = progress.nearSince ?? fix.recordedAt;
   const delayMs = isOnLine ? ON_LINE_ARRIVAL_DELAY_MS : OFF_LINE_ARRIVAL_DELAY_MS;

@@ -35,7 +35,7 @@ import {
   writeDelivery,
 } from './delivery-documents';
 
-interface Message {
+interface DeliveryMessage {
   delivery: DeliveryRecord;
   walker: User;
   link: ContactLink;
@@ -46,7 +46,7 @@ interface Message {
 
 async function readIsObsolete(
   firestore: Firestore,
-  { delivery, link, event }: Pick<Message, 'delivery' | 'link' | 'event'>,
+  { delivery, link, event }: Pick<DeliveryMessage, 'delivery' | 'link' | 'event'>,
 ): Promise<boolean> {
   if (link.status === 'removed' || link.emailProblem === 'stopped') return true;
   // A late "resolved" would say that the walker is safe during their next SOS.
@@ -60,7 +60,7 @@ async function readIsObsolete(
 async function readMessage(
   firestore: Firestore,
   delivery: DeliveryRecord,
-): Promise<Message | null> {
+): Promise<DeliveryMessage | null> {
   const [walker, link, eventSnapshot] = await Promise.all([
     readUser(firestore, delivery.userId),
     readLink(firestore, delivery.contactLinkId),
@@ -76,7 +76,7 @@ async function readMessage(
 
 async function buildEmail(
   dependencies: FunctionDependencies,
-  { delivery, walker, link, event }: Message,
+  { delivery, walker, link, event }: DeliveryMessage,
 ): Promise<EmailMessage> {
   if (delivery.kind === 'resolved') return buildResolvedEmail(dependencies, walker, link, event);
   const isReminder = delivery.reminderCount > 0;
@@ -87,7 +87,10 @@ async function buildEmail(
   return { ...email, isUrgent: !isPractice(event) };
 }
 
-async function sendMessage(dependencies: FunctionDependencies, message: Message): Promise<void> {
+async function sendMessage(
+  dependencies: FunctionDependencies,
+  message: DeliveryMessage,
+): Promise<void> {
   const { delivery, walker, link, event, pushHandle } = message;
   if (pushHandle) {
     const buildPush = delivery.kind === 'alert' ? buildAlertPush : buildResolvedPush;
@@ -103,7 +106,7 @@ async function sendMessage(dependencies: FunctionDependencies, message: Message)
 async function readIsOutdated(
   firestore: Firestore,
   transaction: Transaction,
-  { delivery, event }: Message,
+  { delivery, event }: DeliveryMessage,
 ): Promise<boolean> {
   if (delivery.kind !== 'alert') return false;
   const currentEvent = await readSos(firestore, transaction, event.id);

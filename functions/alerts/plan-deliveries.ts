@@ -44,7 +44,7 @@ export function affectsDeliveries(change: SosChange): boolean {
   return isNewAlertRound(change) || isNewlyResolved(change) || isNewReminder(change);
 }
 
-/** Counts the event's new round against today's limits, and returns the terms of its alerts. */
+/** Counts the event's new round against today's limits, and returns its alerts' schedule. */
 async function recordAlertRound(
   dependencies: FunctionDependencies,
   transaction: Transaction,
@@ -100,11 +100,11 @@ export async function planDeliveries(
   }
 
   if (isNewAlertRound(change)) {
-    const terms = await recordAlertRound(dependencies, transaction, event, now);
+    const scheduleFields = await recordAlertRound(dependencies, transaction, event, now);
     return Promise.all(
       selectAlertRecipients(event.practiceContactLinkIds, links).map(async (link) => {
         const channel = (await readPushHandle(firestore, link)) ? 'push' : 'email';
-        const delivery = { ...createAlertDelivery(event, link, channel, now), ...terms };
+        const delivery = { ...createAlertDelivery(event, link, channel, now), ...scheduleFields };
         const previousDelivery = alerts.find(({ id }) => id === delivery.id);
         return previousDelivery ? renewDelivery(previousDelivery, delivery) : delivery;
       }),

@@ -16,7 +16,7 @@ import { parseDocument } from './documents';
 
 type CacheDependencies = Pick<FunctionDependencies, 'clock' | 'firestore'>;
 
-interface Cache {
+interface PartnershipCache {
   /** The result of the last successful read. */
   details: PartnershipDetails | null;
   /** Resolves to whether the read succeeded. Requests that arrive together share it. */
@@ -26,15 +26,15 @@ interface Cache {
 const MAX_AGE_MS = PARTNERSHIP_MAX_AGE_S * SECOND_MS;
 const MAX_WAIT_MS = SECOND_MS;
 
-const cacheByDatabase = new WeakMap<Firestore, Cache>();
+const cacheByDatabase = new WeakMap<Firestore, PartnershipCache>();
 
-function getCache(firestore: Firestore): Cache {
+function getCache(firestore: Firestore): PartnershipCache {
   const cache = cacheByDatabase.get(firestore) ?? { details: null, read: null };
   cacheByDatabase.set(firestore, cache);
   return cache;
 }
 
-async function readIntoCache(firestore: Firestore, cache: Cache): Promise<boolean> {
+async function readIntoCache(firestore: Firestore, cache: PartnershipCache): Promise<boolean> {
   try {
     const snapshot = await firestore.collection(COLLECTIONS.partnership).doc(DETAILS_ID).get();
     cache.details = parseDocument(partnershipDetailsSchema, snapshot);

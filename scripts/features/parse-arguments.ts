@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { parseExcludedWords } from '@domain/import/filter-rows';
-import type { Choice } from '@domain/import/plan-row';
+import type { ConflictChoice } from '@domain/import/plan-row';
 import type { RowFilter } from '@domain/schemas/editor';
 import { FEATURE_TYPES, type FeatureType, featureTypeSchema } from '@domain/schemas/feature';
 
@@ -16,7 +16,7 @@ export interface ImportArguments {
   /** The file name of the import to update. With neither this nor `isNewList`, it is inferred. */
   replacedFileName: string | null;
   isNewList: boolean;
-  conflictChoice: Choice | null;
+  conflictChoice: ConflictChoice | null;
   acceptsAddresses: boolean;
 }
 
@@ -44,7 +44,7 @@ function parseType(text: string | undefined): FeatureType | null {
   return type;
 }
 
-function parseConflictChoice(text: string | undefined): Choice | null {
+function parseConflictChoice(text: string | undefined): ConflictChoice | null {
   if (text === undefined) return null;
   if (text === 'map') return 'keep';
   if (text === 'file') return 'accept';

@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 import { listChangedFields } from '@domain/editor/feature-fields';
 import type { ParseResult, RejectedRow } from '@domain/import/parse-features';
 import {
-  type Choices,
+  type ConflictChoices,
   getChoice,
   type ImportPlan,
   listChosenChanges,
@@ -62,7 +62,7 @@ function planUpdate(parseResult: ParseResult, options: ImportArguments, town: To
   return { previousImport, plan: runAllSteps(planImport(parseResult, request, town)) };
 }
 
-function createChoices({ conflicts }: ImportPlan, options: ImportArguments): Choices {
+function createChoices({ conflicts }: ImportPlan, options: ImportArguments): ConflictChoices {
   const addressChoice = options.acceptsAddresses ? 'accept' : undefined;
   return Object.fromEntries(
     conflicts

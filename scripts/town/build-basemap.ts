@@ -7,7 +7,7 @@ import { type Extract, splitAtMissingNodes, type Tags } from './extract';
 import { convertToPosition } from './rings';
 import { isTunnel, MAJOR_HIGHWAYS, MINOR_HIGHWAYS, PATH_HIGHWAYS } from './walking-rules';
 
-type Kind = BasemapProperties['kind'];
+type BasemapKind = BasemapProperties['kind'];
 type BasemapFeature = Basemap['features'][number];
 
 const PARK_VALUES = new Set(
@@ -16,9 +16,17 @@ const PARK_VALUES = new Set(
   ),
 );
 /** Later kinds are drawn over earlier ones. */
-const DRAW_ORDER: Kind[] = ['park', 'water', 'building', 'rail', 'path', 'road', 'major_road'];
+const DRAW_ORDER: BasemapKind[] = [
+  'park',
+  'water',
+  'building',
+  'rail',
+  'path',
+  'road',
+  'major_road',
+];
 
-function getAreaKind(tags: Tags): Kind | null {
+function getAreaKind(tags: Tags): BasemapKind | null {
   if (isTunnel(tags)) return null;
   if (tags.building && tags.building !== 'no') return 'building';
   if (isWater(tags)) return 'water';
@@ -26,7 +34,7 @@ function getAreaKind(tags: Tags): Kind | null {
   return values.some((value) => PARK_VALUES.has(value ?? '')) ? 'park' : null;
 }
 
-function getLineKind(tags: Tags): Kind | null {
+function getLineKind(tags: Tags): BasemapKind | null {
   const highway = tags.highway ?? '';
   if (isTunnel(tags) || tags.area === 'yes' || tags.indoor === 'yes') return null;
   if (MAJOR_HIGHWAYS.includes(highway) || highway.startsWith('motorway')) return 'major_road';
@@ -37,7 +45,7 @@ function getLineKind(tags: Tags): Kind | null {
 
 export function buildBasemap(extract: Extract, bounds: Bounds): Basemap {
   const features: BasemapFeature[] = [];
-  function addFeature(kind: Kind, { name }: Tags, geometry: BasemapFeature['geometry']) {
+  function addFeature(kind: BasemapKind, { name }: Tags, geometry: BasemapFeature['geometry']) {
     const properties = name && kind !== 'building' && kind !== 'rail' ? { kind, name } : { kind };
     features.push({ type: 'Feature', properties, geometry });
   }

@@ -5,14 +5,14 @@ import { useAppStore } from '@/hooks/use-app-context';
 
 import { navigationRef } from './stack';
 
-type Routes = NavigationState['routes'];
+type NavigationRoutes = NavigationState['routes'];
 
 /** The screens that lead to a walk. Going back from a walk does not return to them. */
 const WALK_SCREENS = ['Search', 'ChooseOnMap', 'Route', 'SafeSpaces', 'Following'];
 
-const isWalkScreen = ({ name }: Routes[number]) => WALK_SCREENS.includes(name);
+const isWalkScreen = ({ name }: NavigationRoutes[number]) => WALK_SCREENS.includes(name);
 
-function replaceRoutes(state: NavigationState, routes: Routes) {
+function replaceRoutes(state: NavigationState, routes: NavigationRoutes) {
   navigationRef.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
 }
 

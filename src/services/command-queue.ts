@@ -38,7 +38,7 @@ export const COMMAND_TIMEOUT_MS = 10 * SECOND_MS;
 const RETRY_INTERVAL_MS = 3 * SECOND_MS;
 const STORAGE_TIMEOUT_MS = SECOND_MS / 2;
 
-interface Entry<Command> {
+interface QueueEntry<Command> {
   command: Command;
   pendingAttempt?: { startedAt: number; completion: Promise<void> };
   retryTimer?: ReturnType<typeof setTimeout>;
@@ -49,7 +49,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
   options: CommandQueueOptions<Command, Response>,
 ): CommandQueue<Command> {
   const { name, clock, storedCommands } = options;
-  const entries = new Map<string, Entry<Command>>();
+  const entries = new Map<string, QueueEntry<Command>>();
   const openRequests = new Set<{ id: string; aborter: AbortController }>();
   const storageMutex = new Mutex();
 
@@ -73,7 +73,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
   }
 
   /** Replaces the entry of `id`, or removes it when `entry` is null. */
-  function setEntry(id: string, entry: Entry<Command> | null) {
+  function setEntry(id: string, entry: QueueEntry<Command> | null) {
     clearTimeout(entries.get(id)?.retryTimer);
     entries.delete(id);
     if (entry) entries.set(id, entry);
@@ -104,7 +104,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
       .finally(() => openRequests.delete(request));
   }
 
-  async function sendEntry(entry: Entry<Command>) {
+  async function sendEntry(entry: QueueEntry<Command>) {
     const { command } = entry;
     const isCurrent = () => entries.get(command.id) === entry;
     if (storageMutex.isLocked()) {
@@ -126,7 +126,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
     }
   }
 
-  function attemptEntry(entry: Entry<Command>): Promise<void> {
+  function attemptEntry(entry: QueueEntry<Command>): Promise<void> {
     clearTimeout(entry.retryTimer);
     entry.retryTimer = setTimeout(() => void attemptEntry(entry), RETRY_INTERVAL_MS);
     abortEarlierRequests(entry.command);
@@ -140,7 +140,7 @@ export function createCommandQueue<Command extends { id: string }, Response>(
   }
 
   // The age of an attempt comes from the clock, because Android stops timers in the background.
-  function flushEntry(entry: Entry<Command>): Promise<void> {
+  function flushEntry(entry: QueueEntry<Command>): Promise<void> {
     const attempt = entry.pendingAttempt;
     const isRecent = attempt && Math.abs(clock.now() - attempt.startedAt) < RETRY_INTERVAL_MS;
     return isRecent ? attempt.completion : attemptEntry(entry);

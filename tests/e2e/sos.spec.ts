@@ -92,9 +92,9 @@ test('acceptance 8: saying the phrase twice makes the SOS pending', async ({ ope
   await expect(app.page.getByText('Voice SOS is listening')).toBeVisible();
   await server.pauseClock();
 
-  await app.sayText('red lantern');
+  await app.emitUtterance('red lantern');
   await server.advanceClock(2_000);
-  await app.sayText('red lantern');
+  await app.emitUtterance('red lantern');
 
   await expect(getHeading(app.page, 'Sending SOS')).toBeVisible();
   await expect

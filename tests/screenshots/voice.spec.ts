@@ -15,7 +15,7 @@ test('voice set-up and test', async ({ openApp }) => {
   await captureWhenShown(page, 'Step 1: say something', 'voice-test-level');
   await page.getByRole('button', { name: 'Next' }).click();
   await captureWhenShown(page, 'Listening…', 'voice-test-phrase');
-  await app.sayText('red lantern red lantern');
+  await app.emitUtterance('red lantern red lantern');
   await captureWhenShown(page, /Voice SOS is back on/, 'voice-test-passed');
 });
 

@@ -24,7 +24,7 @@ interface LocationMessageButtonProps extends Omit<ButtonProps, 'onPress'> {
   safeSpace?: LocationMessage['safeSpace'];
 }
 
-interface Prompt {
+interface TextFallbackPrompt {
   title: string;
   message: string;
   confirmLabel: string;
@@ -40,7 +40,7 @@ export function LocationMessageButton(props: LocationMessageButtonProps) {
   const { services, stores } = useAppContext();
   const { composeText } = useMessaging();
   const showToast = useToast();
-  const [prompt, setPrompt] = useState<Prompt | null>(null);
+  const [prompt, setPrompt] = useState<TextFallbackPrompt | null>(null);
 
   function showTextFallback(title: string, recipients: ContactLink[], message: LocationMessage) {
     const contactsWithPhone = recipients.filter(({ phone }) => phone);

@@ -19,13 +19,13 @@ import { PinPad } from './PinPad';
 
 const strings = PIN_STRINGS.setup;
 
-type Step = keyof typeof strings.steps | 'duress_offer';
+type PinSetupStep = keyof typeof strings.steps | 'duress_offer';
 
 /** Nothing is saved until the walker has entered each PIN again, in the practice. */
 export function PinSetup({ onSaved }: { onSaved(): void }) {
   const saveChoice = useAppStore('pin', (state) => state.saveChoice);
   const showToast = useToast();
-  const [step, setStep] = useState<Step>('pin');
+  const [step, setStep] = useState<PinSetupStep>('pin');
   const [choice, setChoice] = useState<PinChoice>({ pin: '', duressPin: null });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   useAnnouncement(errorMessage);
@@ -35,7 +35,7 @@ export function PinSetup({ onSaved }: { onSaved(): void }) {
     onSaved();
   });
 
-  function openStep(nextStep: Step, nextChoice = choice) {
+  function openStep(nextStep: PinSetupStep, nextChoice = choice) {
     setChoice(nextChoice);
     setErrorMessage(null);
     setStep(nextStep);

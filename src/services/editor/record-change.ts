@@ -12,31 +12,31 @@ import type { FeatureFields } from '@domain/schemas/feature';
 import type { EditorChange } from '@domain/schemas/partnership';
 import type { StreetClosure } from '@domain/schemas/street-closure';
 
-type Change = Pick<EditorChange, 'action' | 'subject' | 'name'>;
+type ChangeRecord = Pick<EditorChange, 'action' | 'subject' | 'name'>;
 
-export function getEditAction(before: FeatureFields, after: FeatureFields): Change['action'] {
+export function getEditAction(before: FeatureFields, after: FeatureFields): ChangeRecord['action'] {
   if (before.active === after.active) return 'changed';
   return after.active ? 'activated' : 'deactivated';
 }
 
 export function describeFeatureChange(
-  action: Change['action'],
+  action: ChangeRecord['action'],
   { type, name }: FeatureFields,
-): Change {
+): ChangeRecord {
   return { action, subject: type, name };
 }
 
 export function describeClosureChange(
-  action: Change['action'],
+  action: ChangeRecord['action'],
   { streetName }: Pick<StreetClosure, 'streetName'>,
-): Change {
+): ChangeRecord {
   return { action, subject: 'closure', name: streetName?.slice(0, MAX_NAME_LENGTH) ?? null };
 }
 
 /** Returns a function that adds a save to Recent changes, in the transaction that makes it. */
 export function createChangeRecorder(firestore: Firestore, getUserId: () => string | undefined) {
   const changes = collection(firestore, COLLECTIONS.editorChanges);
-  return (transaction: Transaction, change: Change) => {
+  return (transaction: Transaction, change: ChangeRecord) => {
     const stamp = { updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() };
     transaction.set(doc(changes), { ...change, ...stamp });
   };

@@ -3,12 +3,12 @@ import type { Unsubscribe } from '@/services/device';
 import { selectAuthenticatedUserId, selectIsExpired } from './session-selectors';
 import type { SessionState, SessionStore } from './session-state';
 
-type Start = (userId: string) => Unsubscribe;
+type StartForUser = (userId: string) => Unsubscribe;
 
 function runForUser(
   sessionStore: SessionStore,
   selectUserId: (state: SessionState) => string | undefined,
-  start: Start,
+  start: StartForUser,
 ): void {
   let currentUserId: string | undefined;
   let stop: Unsubscribe | undefined;
@@ -31,11 +31,11 @@ export async function canSendCommands(sessionStore: SessionStore): Promise<boole
 }
 
 /** Calls `start` for each signed-in user, and the function that it returns when they sign out. */
-export function runWhileSignedIn(sessionStore: SessionStore, start: Start): void {
+export function runWhileSignedIn(sessionStore: SessionStore, start: StartForUser): void {
   runForUser(sessionStore, ({ session }) => session?.user.id, start);
 }
 
 /** As `runWhileSignedIn`, for work that needs the server: it also stops while the session is expired. */
-export function runWhileAuthenticated(sessionStore: SessionStore, start: Start): void {
+export function runWhileAuthenticated(sessionStore: SessionStore, start: StartForUser): void {
   runForUser(sessionStore, selectAuthenticatedUserId, start);
 }

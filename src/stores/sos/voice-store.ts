@@ -34,7 +34,7 @@ export type VoiceStore = StoreApi<VoiceState>;
 
 /** Only one of these may hold the microphone at a time. */
 type MicrophoneMode = 'none' | 'denied' | 'paused' | 'meter' | 'test' | 'trigger';
-type Release = (() => void | Promise<void>) | void;
+type MicrophoneRelease = (() => void | Promise<void>) | void;
 
 /** A passed test ignores the phrase for this long, in case the walker is still saying it. */
 const PASSED_STEP_DURATION_MS = 5 * SECOND_MS;
@@ -51,7 +51,7 @@ export function createVoiceStore(
 ): VoiceStore {
   const { speechRecognizer } = device;
   let current: { mode: MicrophoneMode; phrase: string } = { mode: 'none', phrase: '' };
-  let releaseMicrophone: Release;
+  let releaseMicrophone: MicrophoneRelease;
   let isAwaitingCheckSos = false;
   const microphoneMutex = new Mutex();
 
@@ -109,7 +109,7 @@ export function createVoiceStore(
     }, PASSED_STEP_DURATION_MS);
   }
 
-  async function acquireMicrophone({ mode, phrase }: typeof current): Promise<Release> {
+  async function acquireMicrophone({ mode, phrase }: typeof current): Promise<MicrophoneRelease> {
     if (mode === 'none') return store.setState({ status: 'off' });
     if (mode === 'denied') return store.setState({ status: 'permission_denied' });
     if (mode === 'paused') return store.setState({ status: 'paused' });

@@ -96,8 +96,11 @@ export class TestApp {
     });
   }
 
-  sayText(text: string) {
-    return this.evaluate((phone, value) => phone.device.speechRecognizer.sayText(value), text);
+  emitUtterance(text: string) {
+    return this.evaluate(
+      (phone, value) => phone.device.speechRecognizer.emitUtterance(value),
+      text,
+    );
   }
 
   getComposedTexts() {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Choice, ImportConflict } from '@domain/import/plan-row';
+import type { ConflictChoice, ImportConflict } from '@domain/import/plan-row';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import type { IconName } from '@/components/ui/Icon';
@@ -13,8 +13,8 @@ import { FieldComparison } from '../FieldComparison';
 interface ImportConflictRowProps {
   conflict: ImportConflict;
   editorName: string | null;
-  choice: Choice | null;
-  onChoose(choice: Choice): void;
+  choice: ConflictChoice | null;
+  onChoose(choice: ConflictChoice): void;
 }
 
 const ICONS: Record<ImportConflict['kind'], IconName> = {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { type Choices, getChoice } from '@domain/import/plan-import';
-import type { Choice, ImportConflict } from '@domain/import/plan-row';
+import { type ConflictChoices, getChoice } from '@domain/import/plan-import';
+import type { ConflictChoice, ImportConflict } from '@domain/import/plan-row';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
@@ -13,8 +13,8 @@ import { PositionsMap } from './PositionsMap';
 
 interface ImportConflictsProps {
   conflicts: readonly ImportConflict[];
-  choices: Choices;
-  onChoose(choices: Choices): void;
+  choices: ConflictChoices;
+  onChoose(choices: ConflictChoices): void;
 }
 
 const MIN_BULK_CHOICE_COUNT = 3;
@@ -28,7 +28,10 @@ export function ImportConflicts({ conflicts, choices, onChoose }: ImportConflict
     [conflicts],
   );
 
-  function renderBulkChoice(group: readonly ImportConflict[], labels: Record<Choice, string>) {
+  function renderBulkChoice(
+    group: readonly ImportConflict[],
+    labels: Record<ConflictChoice, string>,
+  ) {
     if (group.length < MIN_BULK_CHOICE_COUNT) return null;
     const options = (['keep', 'accept'] as const).map((value) => ({ value, label: labels[value] }));
     const sharedChoice = options.find(({ value }) =>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import {
-  type Choices,
+  type ConflictChoices,
   getChoice,
   type ImportPlan,
   listChosenChanges,
@@ -38,7 +38,7 @@ interface ImportPreviewProps {
 
 const strings = IMPORT_STRINGS.preview;
 
-function getApplyLabel(plan: ImportPlan, choices: Choices) {
+function getApplyLabel(plan: ImportPlan, choices: ConflictChoices) {
   const undecided = plan.conflicts.filter((conflict) => getChoice(conflict, choices) === null);
   if (undecided.length > 0)
     return { label: strings.describeUndecided(undecided.length), isReady: false };
@@ -59,7 +59,7 @@ export function ImportPreview({ file, boundary, onImported, onCancel }: ImportPr
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const preview = useImportPreview(file, boundary);
   const { plan, type, previousImport, historyData, isTypeRequired, planErrorMessage } = preview;
-  const [choices, setChoices] = useState<Choices>({});
+  const [choices, setChoices] = useState<ConflictChoices>({});
   const changes = plan ? listChosenChanges(plan, choices) : [];
 
   const importing = useImportTask(async ({ record }: ImportPlan, onProgress) => {

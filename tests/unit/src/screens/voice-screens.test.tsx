@@ -78,7 +78,7 @@ it('passes the test', async () => {
   await pressButton('Start test');
   await pressButton('Next');
 
-  await updateApp(() => device.speechRecognizer.sayText('red lantern red lantern'));
+  await updateApp(() => device.speechRecognizer.emitUtterance('red lantern red lantern'));
 
   expect(screen.getByText('That would have started an SOS')).toBeVisible();
 });
@@ -89,7 +89,7 @@ it('restores the real trigger when the test is left unfinished', async () => {
   await pressButton('Start test');
   await pressButton('Back');
 
-  await updateApp(() => device.speechRecognizer.sayText('red lantern red lantern'));
+  await updateApp(() => device.speechRecognizer.emitUtterance('red lantern red lantern'));
 
   expect(screen.getByRole('heading', { name: 'Sending SOS' })).toBeVisible();
 });

@@ -18,9 +18,9 @@ async function launchWithVoice(permission: PermissionStatus = 'granted', voiceEn
 it('starts the countdown when the phrase is said twice', async () => {
   const { app, recognizer } = await launchWithVoice();
 
-  recognizer.sayText('red lantern');
+  recognizer.emitUtterance('red lantern');
   await advanceTime(2_000);
-  recognizer.sayText('red lantern');
+  recognizer.emitUtterance('red lantern');
   await advanceTime();
 
   expect(getSosState(app).phase).toBe('countdown');
@@ -46,7 +46,7 @@ it('listens again once the SOS is active', async () => {
 it('starts nothing when the phrase is said once', async () => {
   const { app, recognizer } = await launchWithVoice();
 
-  recognizer.sayText('red lantern');
+  recognizer.emitUtterance('red lantern');
 
   expect(getSosState(app).phase).toBeNull();
 });
@@ -62,7 +62,7 @@ it('listens for a newly chosen phrase', async () => {
   await app.stores.session.getState().updateSettings({ voicePhrase: 'help me now' });
   await advanceTime();
 
-  recognizer.sayText('help me now help me now');
+  recognizer.emitUtterance('help me now help me now');
 
   expect(getSosState(app).phase).toBe('countdown');
 });
@@ -207,9 +207,9 @@ describe('the test', () => {
   it('passes without starting an SOS, even if the phrase is repeated', async () => {
     const { app, recognizer, voice } = await launchAtStep('phrase');
 
-    recognizer.sayText('red lantern red lantern');
+    recognizer.emitUtterance('red lantern red lantern');
     await advanceTime(1_000);
-    recognizer.sayText('red lantern red lantern');
+    recognizer.emitUtterance('red lantern red lantern');
 
     expect(voice.getState().testStep).toBe('passed');
     expect(getSosState(app).phase).toBeNull();
@@ -217,10 +217,10 @@ describe('the test', () => {
 
   it('restores the real trigger 5 s after it has passed', async () => {
     const { app, recognizer } = await launchAtStep('phrase');
-    recognizer.sayText('red lantern red lantern');
+    recognizer.emitUtterance('red lantern red lantern');
     await advanceTime(5_000);
 
-    recognizer.sayText('red lantern red lantern');
+    recognizer.emitUtterance('red lantern red lantern');
 
     expect(getSosState(app).phase).toBe('countdown');
   });
@@ -231,7 +231,7 @@ describe('the test', () => {
     app.device.appLifecycle.setForeground(true);
     await advanceTime();
 
-    recognizer.sayText('red lantern red lantern');
+    recognizer.emitUtterance('red lantern red lantern');
 
     expect(getSosState(app).phase).toBe('countdown');
   });
