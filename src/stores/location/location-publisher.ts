@@ -36,6 +36,9 @@ export function createLocationPublisher(
   let lastAction: 'publish' | 'delete' | null = null;
   /** When to repeat `lastAction`, in phone time. Infinity once the server has responded. */
   let retryAt = Infinity;
+  /** Increases with each new ping or deletion. A retry keeps it, because any attempt completes that. */
+  let revision = 0;
+  let confirmedRevision = 0;
   let refusalCount = 0;
   let pendingWrites: Promise<unknown> = Promise.resolve();
 
@@ -44,6 +47,7 @@ export function createLocationPublisher(
   });
 
   async function sendAction(action: 'publish' | 'delete', write: () => Promise<void>) {
+    const sentRevision = revision;
     lastAction = action;
     retryAt = device.clock.now() + RETRY_INTERVAL_MS;
     try {
@@ -56,14 +60,17 @@ export function createLocationPublisher(
       // The rules refuse a position that is older than the stored one, as after the clock is set back.
       serverClock.synchronize(MINUTE_MS).catch(logFailure('Clock synchronisation'));
     }
-    if (lastAction === action) retryAt = Infinity;
+    if (sentRevision === revision) retryAt = Infinity;
   }
 
   async function writeLiveLocation({ userId, deviceId }: PublishingDevice, ping: Ping) {
     const { fix, routePolyline } = ping;
+    const sentRevision = revision;
     const batteryLevel = await device.battery.getLevel().catch(() => null);
     await locations.setLiveLocation(userId, { ...fix, batteryLevel, routePolyline }, deviceId);
-    if (lastPing) onConfirmedFixChange(fix.recordedAt);
+    if (!lastPing || sentRevision < confirmedRevision) return;
+    confirmedRevision = sentRevision;
+    onConfirmedFixChange(fix.recordedAt);
   }
 
   function isNewPingDue({ fix, context, routePolyline }: Ping): boolean {
@@ -77,7 +84,10 @@ export function createLocationPublisher(
     publish(publisher: PublishingDevice, ping: Ping) {
       const isDue = isNewPingDue(ping);
       if (!isDue && device.clock.now() < retryAt) return;
-      if (isDue) lastPing = ping;
+      if (isDue) {
+        lastPing = ping;
+        revision += 1;
+      }
       const { fix, context } = ping;
       pendingWrites = Promise.all([
         sendAction('publish', () => writeLiveLocation(publisher, ping)),
@@ -95,6 +105,7 @@ export function createLocationPublisher(
     },
     deleteLiveLocation({ userId, deviceId }: PublishingDevice) {
       if (lastAction === 'delete' && device.clock.now() < retryAt) return;
+      if (lastAction !== 'delete') revision += 1;
       pendingWrites = sendAction('delete', () => locations.deleteLiveLocation(userId, deviceId));
     },
   };

@@ -1,4 +1,6 @@
-import { buildContactLink, buildPosition } from '../../../../support/builders';
+import { RefusalError } from '@domain/refusal';
+
+import { buildContactLink, buildPosition, START_TIME } from '../../../../support/builders';
 import {
   advanceTime,
   launchApp,
@@ -144,5 +146,45 @@ describe('when location is blocked', () => {
     await blockLocation(app);
 
     expect(app.services.locations.ownLiveLocation).toMatchObject(buildPosition(0));
+  });
+});
+
+describe('a write that settles after a newer one', () => {
+  async function launchWithPendingWrite() {
+    const app = await launchSharingApp();
+    const write = { resolve: undefined, reject: undefined };
+    jest
+      .spyOn(app.services.locations, 'setLiveLocation')
+      .mockReturnValueOnce(
+        new Promise((resolve, reject) => Object.assign(write, { resolve, reject })),
+      );
+    await moveTo(app, 30);
+    return { app, write };
+  }
+
+  it.each([
+    ['completion', (write) => write.resolve()],
+    ['refusal', (write) => write.reject(new RefusalError('permission_denied', 'It is older'))],
+  ])("keeps the newer write's retry after its %s", async (_outcome, settleWrite) => {
+    const { app, write } = await launchWithPendingWrite();
+    app.services.locations.isOffline = true;
+    await moveTo(app, 60);
+    app.services.locations.isOffline = false;
+
+    settleWrite(write);
+    await advanceTime(5_000);
+    await moveTo(app, 60);
+
+    expect(app.services.locations.ownLiveLocation).toMatchObject(buildPosition(60));
+  });
+
+  it('does not move the confirmed time back', async () => {
+    const { app, write } = await launchWithPendingWrite();
+    await moveTo(app, 60);
+
+    write.resolve();
+    await advanceTime();
+
+    expect(app.stores.sharing.getState().confirmedFixAt).toBe(START_TIME + 2_000);
   });
 });
