@@ -4,6 +4,7 @@ import { reportFailure } from '@/utils/log-failure';
 
 import { createFakeDevice } from '../../../../dev/fakes/fake-device';
 
+const ENDPOINT_URL = 'https://functions.example.test/reportCrash';
 const HERMES_STACK = `TypeError: mum@example.test is at 60.16952, 24.93545
     at renderRow (address at /data/user/0/index.android.bundle:1:20456)
     at map (native)
@@ -12,7 +13,7 @@ const HERMES_STACK = `TypeError: mum@example.test is at 60.16952, 24.93545
 function setUpReporter() {
   const fetchMock = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(null));
   const device = { ...createFakeDevice(), appVersion: '1.2.3' };
-  const reporter = createCrashReporter('https://functions.example.test/reportCrash', device);
+  const reporter = createCrashReporter(ENDPOINT_URL, device);
   return {
     device,
     fetchMock,
@@ -63,16 +64,76 @@ it('posts at most 10 reports per launch', () => {
   expect(fetchMock).toHaveBeenCalledTimes(10);
 });
 
-it('drops a report when the endpoint is unreachable', async () => {
-  const { reporter, fetchMock } = setUpReporter();
-  const warn = jest.spyOn(console, 'warn');
-  fetchMock.mockRejectedValue(new TypeError('Network request failed'));
+describe('a report that was not delivered', () => {
+  const waitForPromises = () => new Promise(setImmediate);
 
-  reporter.report(new Error(), false);
-  await new Promise(setImmediate);
+  async function setUpUndeliveredReport(respond = () => Promise.reject(new TypeError('Offline'))) {
+    const setup = setUpReporter();
+    await waitForPromises();
+    setup.fetchMock.mockImplementationOnce(respond);
+    setup.reporter.report(new RangeError(), true);
+    await waitForPromises();
+    setup.fetchMock.mockClear();
+    return setup;
+  }
 
-  expect(fetchMock).toHaveBeenCalledTimes(1);
-  expect(warn).not.toHaveBeenCalled();
+  async function relaunchReporter(device) {
+    createCrashReporter(ENDPOINT_URL, device);
+    await waitForPromises();
+  }
+
+  it('is posted when the network returns', async () => {
+    const { device, getReport } = await setUpUndeliveredReport();
+
+    device.network.setOnline(true);
+    await waitForPromises();
+
+    expect(getReport()).toMatchObject({ errorName: 'RangeError', isFatal: true });
+  });
+
+  it('is posted at the next launch when the process ended during its request', async () => {
+    const { device, getReport } = await setUpUndeliveredReport(() => new Promise(() => undefined));
+
+    await relaunchReporter(device);
+
+    expect(getReport()).toMatchObject({ errorName: 'RangeError' });
+  });
+
+  it('is posted only once more', async () => {
+    const { device, fetchMock } = await setUpUndeliveredReport();
+
+    await relaunchReporter(device);
+    await relaunchReporter(device);
+
+    expect(fetchMock).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    [400, 0],
+    [429, 1],
+    [503, 1],
+  ])('after the status %d is posted %d more times', async (status, expectedCount) => {
+    const { device, fetchMock } = await setUpUndeliveredReport(
+      async () => new Response(null, { status }),
+    );
+
+    await relaunchReporter(device);
+
+    expect(fetchMock).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('is dropped when 20 newer ones are stored', async () => {
+    const { device, fetchMock } = await setUpUndeliveredReport();
+    jest.spyOn(console, 'warn').mockImplementation();
+    fetchMock.mockRejectedValue(new TypeError('Offline'));
+    for (let index = 0; index < 20; index += 1) reportFailure(`operation${index}`)(new Error());
+    await waitForPromises();
+    fetchMock.mockClear().mockResolvedValue(new Response(null));
+
+    await relaunchReporter(device);
+
+    expect(fetchMock).toHaveBeenCalledTimes(20);
+  });
 });
 
 describe('reportFailure', () => {
