@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { MINUTE_MS } from '@domain/time';
 
+import { useRefusedReportNotice } from '@/components/reports/use-refused-report-notice';
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MAP_STRINGS } from '@/constants/strings/map';
@@ -69,15 +70,18 @@ function useDistanceNotice(): MapNoticeProps | null {
 /** Shows the most important of the Map's notices that the user has not dismissed. */
 export function MapNotice({ isHidden }: { isHidden: boolean }) {
   const [dismissedTitles, setDismissedTitles] = useState<string[]>([]);
-  const notice = [usePermissionNotice(), useDataNotice(), useDistanceNotice()].find(
-    (candidate) => candidate && !dismissedTitles.includes(candidate.title),
-  );
+  const notice = [
+    usePermissionNotice(),
+    useRefusedReportNotice(),
+    useDataNotice(),
+    useDistanceNotice(),
+  ].find((candidate) => candidate && !dismissedTitles.includes(candidate.title));
   if (!notice || isHidden) return null;
   return (
     <Notice
       {...notice}
       isFloating
-      onDismiss={() => setDismissedTitles([...dismissedTitles, notice.title])}
+      onDismiss={notice.onDismiss ?? (() => setDismissedTitles([...dismissedTitles, notice.title]))}
     />
   );
 }

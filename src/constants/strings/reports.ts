@@ -20,6 +20,10 @@ export const REPORT_STRINGS = {
     `A report doesn’t call for help, and no one reads it straight away. In danger, call ${emergencyNumber}.`,
   send: 'Send report',
   notSent: 'Not sent',
+  refused: {
+    title: 'Your report wasn’t sent',
+    describeMessage: (kind: ReportKind, reason: string) => `“${KIND_LABELS[kind]}”. ${reason}`,
+  },
   sent: {
     title: 'Report sent',
     subtitle: 'Thank you. Routes change once an editor has checked it.',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { roundCoordinates } from '@domain/geometry/coordinates';
@@ -33,6 +33,8 @@ export function useReportForm(params: RouteScreenParams['Report']) {
   const feature = position.fieldState.isDirty ? undefined : params.feature;
   const isSubmitted = status === 'queued' || status === 'sent';
   const guard = useDiscardGuard(Boolean(formState.dirtyFields.note) && !isSubmitted);
+  // The form shows a refusal itself, so the Map need not repeat it.
+  useEffect(() => () => stores.reports.getState().dismissRefusal(id), [id, stores]);
 
   const submit = handleSubmit(({ position: point, ...fields }) =>
     stores.reports.getState().submit({

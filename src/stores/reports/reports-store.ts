@@ -6,23 +6,32 @@ import type { ReportRequest } from '@domain/schemas/report';
 
 import { COMMAND_TIMEOUT_MS, createCommandQueue } from '@/services/command-queue';
 import type { Services } from '@/services/create-services';
-import { createStoredReports } from '@/storage/reports/unsent-reports';
+import {
+  createStoredReportRefusals,
+  createStoredReports,
+  type ReportRefusal,
+} from '@/storage/reports/unsent-reports';
 import { canSendCommands, runWhileSignedIn } from '@/stores/account/session-scope';
 import type { CoreStores } from '@/stores/core-stores';
 import type { SosStore } from '@/stores/sos/sos-store';
+import { logFailure } from '@/utils/log-failure';
 
 export type ReportStatus = 'queued' | 'sent' | RefusalError;
 
 export interface ReportsState {
   statusById: Record<string, ReportStatus>;
+  /** The server's refusals that the walker has not yet seen, oldest first. They outlive a relaunch. */
+  refusals: ReportRefusal[];
   /** Stores the report, and sends it when the server can be reached. */
   submit(report: ReportRequest): void;
+  dismissRefusal(reportId: string): void;
 }
 
 export function createReportsStore(
   { device, functions }: Services,
   { deviceStatus, session, sos }: Pick<CoreStores, 'deviceStatus' | 'session'> & { sos: SosStore },
 ): StoreApi<ReportsState> {
+  const storedRefusals = createStoredReportRefusals(device.storage);
   const queue = createCommandQueue({
     name: 'Report',
     clock: device.clock,
@@ -35,16 +44,22 @@ export function createReportsStore(
     send: (report: ReportRequest, signal) =>
       functions.call('submitReport', report, COMMAND_TIMEOUT_MS, signal),
     onAcknowledged: ({ id }) => setStatus(id, 'sent'),
-    onRefused: ({ id }, error) => setStatus(id, error),
+    onRefused(report, error) {
+      setStatus(report.id, error);
+      setRefusals([...store.getState().refusals, { report, reason: error.reason }]);
+    },
   });
 
   const store = createStore<ReportsState>(() => ({
     statusById: {},
+    refusals: [],
+    dismissRefusal,
     submit(report) {
       const { maxCount, reason } = DAILY_LIMITS.report;
       const otherCount = queue.getCommands().filter(({ id }) => id !== report.id).length;
       if (otherCount >= maxCount)
         return setStatus(report.id, new RefusalError(reason, `${maxCount} reports are unsent`));
+      dismissRefusal(report.id);
       setStatus(report.id, 'queued');
       queue.enqueue(report);
     },
@@ -54,6 +69,23 @@ export function createReportsStore(
     store.setState(({ statusById }) => ({ statusById: { ...statusById, [id]: status } }));
   }
 
-  runWhileSignedIn(session, () => queue.clear);
+  function setRefusals(refusals: ReportRefusal[]): void {
+    store.setState({ refusals });
+    storedRefusals.save(refusals).catch(logFailure('Saving the refused reports'));
+  }
+
+  function dismissRefusal(reportId: string): void {
+    const { refusals } = store.getState();
+    const otherRefusals = refusals.filter(({ report }) => report.id !== reportId);
+    if (otherRefusals.length < refusals.length) setRefusals(otherRefusals);
+  }
+
+  void storedRefusals.load().then((stored) => {
+    if (stored) store.setState(({ refusals }) => ({ refusals: [...stored, ...refusals] }));
+  });
+  runWhileSignedIn(session, () => () => {
+    queue.clear();
+    store.setState({ refusals: [] });
+  });
   return store;
 }

@@ -43,6 +43,19 @@ it('gives the refusal of the server', async () => {
   expect(await submitReport(app)).toMatchObject({ reason: 'report_limit_reached' });
 });
 
+it('keeps a refused report across a relaunch', async () => {
+  const app = await launchApp();
+  app.services.functions.handlers.submitReport = () =>
+    Promise.reject(new RefusalError('report_limit_reached', 'The daily limit is 10'));
+  await submitReport(app);
+
+  const { stores } = await relaunchApp(app);
+
+  expect(stores.reports.getState().refusals).toEqual([
+    { report: REPORT, reason: 'report_limit_reached' },
+  ]);
+});
+
 it('refuses more unsent reports than the daily limit', async () => {
   const app = await launchApp();
   for (let index = 1; index <= 10; index++) await submitReport(app, `report-${index}`);
