@@ -1,3 +1,4 @@
+import { type ClosureEdit, planClosureEdit } from '@domain/editor/closure-edit';
 import type { StreetClosure } from '@domain/schemas/street-closure';
 
 import type { Observer } from '@/services/firestore-access';
@@ -12,8 +13,11 @@ export class FakeClosureRepository implements ClosureRepository {
     return this.closures.subscribe(observer);
   }
 
-  async saveClosure(closure: StreetClosure) {
-    this.closures.emit([...this.listOthers(closure.id), closure]);
+  async saveClosure(edit: ClosureEdit) {
+    const current = this.closures.value?.find(({ id }) => id === edit.edited.id) ?? null;
+    const { conflict, closure } = planClosureEdit(edit, current);
+    if (closure) this.closures.emit([...this.listOthers(closure.id), closure]);
+    return conflict && { ...conflict, editorId: null };
   }
 
   async deleteClosure(closureId: string) {

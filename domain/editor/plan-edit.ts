@@ -7,6 +7,29 @@ export interface Edit<Value> {
   edited: Value;
 }
 
+/** A three-way merge of the `fields` of a record whose values are primitives. */
+export function mergeEdit<Value extends object, Field extends keyof Value>(
+  { base, edited }: Edit<Value>,
+  current: Value,
+  fields: readonly Field[],
+) {
+  const changedFields = fields.filter(
+    (field) => edited[field] !== base[field] && edited[field] !== current[field],
+  );
+  const conflictingFields = changedFields.filter((field) => current[field] !== base[field]);
+  const applyChanges = (names: Field[]): Value =>
+    names.reduce((value, field) => ({ ...value, [field]: edited[field] }), current);
+  return {
+    hasChanges: changedFields.length > 0,
+    conflictingFields,
+    /** `current` with the edit applied, and the chosen version of each conflicting field. */
+    versions: {
+      mine: applyChanges(changedFields),
+      theirs: applyChanges(changedFields.filter((field) => !conflictingFields.includes(field))),
+    },
+  };
+}
+
 /** Someone else has changed the same fields since the edit began. Nothing was saved. */
 export interface FeatureConflict {
   current: SafetyFeature;

@@ -1,4 +1,4 @@
-import type { Edit } from '../editor/plan-edit';
+import { type Edit, mergeEdit } from '../editor/plan-edit';
 import { type PartnershipDetails, partnershipDetailsSchema } from '../schemas/partnership';
 
 export type DetailsField = keyof PartnershipDetails;
@@ -13,19 +13,9 @@ export const EMPTY_DETAILS: PartnershipDetails = {
 const FIELDS = partnershipDetailsSchema.keyof().options;
 
 /** Applies the edit to `current`, and lists the fields that someone else has also changed. */
-export function mergeDetails(
-  { base, edited }: Edit<PartnershipDetails>,
-  current: PartnershipDetails,
-) {
-  const changedFields = FIELDS.filter((field) => edited[field] !== base[field]);
-  const changes = Object.fromEntries(changedFields.map((field) => [field, edited[field]]));
-  return {
-    details: partnershipDetailsSchema.parse({ ...current, ...changes }),
-    hasChanges: changedFields.some((field) => current[field] !== edited[field]),
-    conflictingFields: changedFields.filter(
-      (field) => current[field] !== base[field] && current[field] !== edited[field],
-    ),
-  };
+export function mergeDetails(edit: Edit<PartnershipDetails>, current: PartnershipDetails) {
+  const { versions, ...merge } = mergeEdit(edit, current, FIELDS);
+  return { ...merge, details: partnershipDetailsSchema.parse(versions.mine) };
 }
 
 /** Returns an edit of `current` in which the conflicting fields take the chosen version. */
@@ -34,8 +24,5 @@ export function resolveDetailsConflict(
   current: PartnershipDetails,
   choice: 'mine' | 'theirs',
 ): Edit<PartnershipDetails> {
-  const { details, conflictingFields } = mergeDetails(edit, current);
-  const keptFields = choice === 'theirs' ? conflictingFields : [];
-  const keptValues = Object.fromEntries(keptFields.map((field) => [field, current[field]]));
-  return { base: current, edited: { ...details, ...keptValues } };
+  return { base: current, edited: mergeEdit(edit, current, FIELDS).versions[choice] };
 }

@@ -172,10 +172,29 @@ describe('the app’s repositories', () => {
       expiresAt: Date.now() + DAY_MS,
     };
 
-    await closures.saveClosure({ ...fields, polyline: encodePolyline(corners) });
+    await closures.saveClosure({
+      base: null,
+      edited: { ...fields, polyline: encodePolyline(corners) },
+    });
     await closures.deleteClosure('quay');
 
     expect(await listActions('Quay')).toEqual(['reopened', 'closed']);
+  });
+
+  it("return the conflict of a closure's outdated edit, with its other editor", async () => {
+    const closures = createClosureRepository(getEditor(), client, getUserId);
+    const base = {
+      id: 'pier',
+      polyline: encodePolyline(corners),
+      streetName: 'Pier',
+      reason: 'Flood',
+      expiresAt: Date.now() + DAY_MS,
+    };
+    await closures.saveClosure({ base: null, edited: { ...base, reason: 'Cordon' } });
+
+    const conflict = await closures.saveClosure({ base, edited: { ...base, reason: 'Works' } });
+
+    expect(conflict).toMatchObject({ fields: ['reason'], editorId: 'editor' });
   });
 
   it('list the figures from the start of a month', async () => {

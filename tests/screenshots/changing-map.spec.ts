@@ -62,6 +62,13 @@ test('closing a street', TOWN_LOCK, async ({ openApp, town: _town }) => {
   await captureWhenShown(page, /with its pavements/, 'closure-form');
   await saveClosure(page, 'Gas works');
   await captureWhenShown(page, /· Gas works/, 'closures-list');
+
+  await clickButton(page, /· Gas works/);
+  await fillField(page, 'Reason', 'Burst water main');
+  const [{ ref }] = (await firestore.collection('streetClosures').get()).docs;
+  await ref.update({ reason: 'Police cordon', updatedBy: 'other-editor' });
+  await clickButton(page, 'Save changes');
+  await captureWhenShown(page, 'Changed while you were editing', 'closure-conflict');
 });
 
 test('a closure on a walk', TOWN_LOCK, async ({ openApp, town: _town }) => {
@@ -100,6 +107,28 @@ test('reporting a problem', TOWN_LOCK, async ({ openApp, town: _town }) => {
   await app.goOnline();
   await captureWhenShown(page, 'Report sent', 'report-sent');
 });
+
+test(
+  'a queued report past the daily limit',
+  TOWN_LOCK,
+  async ({ openApp, server, town: _town }) => {
+    const alex = await createUser('Alex');
+    const report = { ...START_POSITION, kind: 'feels_unsafe', featureId: null, note: '' } as const;
+    for (let index = 0; index < 10; index++)
+      await server.callAs(alex, 'submitReport', {
+        ...report,
+        id: randomUUID(),
+        reportedAt: Date.now(),
+      });
+    const app = await openApp(alex, { position: START_POSITION });
+    await clickButton(app.page, 'Report a problem');
+    await app.goOffline();
+    await sendReport(app.page, 'Way is blocked', 'Fenced off');
+    await clickButton(app.page, 'Done');
+    await app.goOnline();
+    await captureWhenShown(app.page, 'Your report wasn’t sent', 'report-refused');
+  },
+);
 
 test('the queue of reports', TOWN_LOCK, async ({ openApp, server, town }) => {
   const lamp = {

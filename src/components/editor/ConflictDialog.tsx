@@ -9,8 +9,8 @@ import { SPACING } from '@/constants/theme';
 import { useEditorNames } from '@/hooks/editor/use-editor-names';
 
 interface ConflictDialogProps {
-  /** Who saved while this editor was editing. */
-  editorId: string;
+  /** Who saved while this editor was editing, or null when that is unknown. */
+  editorId: string | null;
   describeMessage(editorName: string): string;
   children?: ReactNode;
   onKeepTheirs(): void;

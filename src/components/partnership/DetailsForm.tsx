@@ -105,7 +105,7 @@ export function DetailsForm({ details }: { details: PartnershipDetails }) {
               key={field}
               isPadded={false}
               title={strings.fields[field].label}
-              subtitle={strings.describeVersions(
+              subtitle={EDITOR_STRINGS.conflict.describeVersions(
                 conflict.current[field],
                 conflict.edit.edited[field],
               )}

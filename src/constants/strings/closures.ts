@@ -39,5 +39,10 @@ export const CLOSURE_STRINGS = {
     saved: 'Routes now go round it',
     reopen: 'Reopen now',
     reopened: 'Reopened',
+    conflict: {
+      labels: { polyline: 'Stretch', reason: 'Reason', expiresAt: 'Reopens' },
+      reopened:
+        'This street has been reopened. Keep theirs to leave it open, or save yours to close it again.',
+    },
   },
 };

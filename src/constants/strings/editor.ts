@@ -88,6 +88,8 @@ export const EDITOR_STRINGS = {
       `This was also changed by ${editorName}. Choose which to keep. Your other changes are saved either way.`,
     describeBoundary: (editorName: string) =>
       `A different boundary was saved by ${editorName}. Keep it and start from it, or replace it with yours.`,
+    describeVersions: (theirs: string | null, yours: string | null) =>
+      `Theirs: ${theirs ?? 'none'}\nYours: ${yours ?? 'none'}`,
     theirs: 'Theirs',
     yours: 'Yours',
     keepTheirs: 'Keep theirs',

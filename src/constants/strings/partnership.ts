@@ -85,8 +85,6 @@ export const PARTNERSHIP_STRINGS = {
         hint: 'Who answers questions about personal data.',
       },
     },
-    describeVersions: (theirs: string | null, yours: string | null) =>
-      `Theirs: ${theirs ?? 'none'}\nYours: ${yours ?? 'none'}`,
     save: 'Save details',
     saved: 'Details saved',
   },

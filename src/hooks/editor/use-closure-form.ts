@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import type { ClosureEdit } from '@domain/editor/closure-edit';
 import { createClosureFormSchema, traceStretch } from '@domain/editor/closure-form';
 import type { Coordinates } from '@domain/geometry/coordinates';
 import { DAY_MS } from '@domain/time';
@@ -13,6 +14,7 @@ import { useAction } from '@/hooks/ui/use-action';
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-app-context';
+import type { AuthoredClosureConflict } from '@/services/map/closure-repository';
 import type { EditorScreenParams } from '@/types/editor-navigation';
 import { formatClockTime } from '@/utils/format-time';
 import { logFailure } from '@/utils/log-failure';
@@ -34,6 +36,7 @@ export function useClosureForm({
   const [id] = useState(() => closure?.id ?? device.createId());
   const [initialEnds] = useState<Coordinates[]>(centre && reportIds ? [centre] : []);
   const [ends, setEnds] = useState(initialEnds);
+  const [conflict, setConflict] = useState<AuthoredClosureConflict | null>(null);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createClosureFormSchema(timeZone, serverClock.now)),
     defaultValues: {
@@ -54,15 +57,28 @@ export function useClosureForm({
   const missingErrorCode = formState.isSubmitted && !traced ? ('missing' as const) : null;
 
   const saving = useAction(
-    handleSubmit(async (fields) => {
-      if (!stretch) return;
-      await closures.saveClosure({ ...stretch, ...fields, id });
+    async (edit: ClosureEdit) => {
+      setConflict(null);
+      const newConflict = await closures.saveClosure(edit);
+      if (newConflict) return setConflict(newConflict);
       if (reportIds) await reports.closeReports(reportIds).catch(logFailure('Closing reports'));
       showToast(CLOSURE_STRINGS.editor.saved, 'success');
       guard.leave();
-    }),
+    },
     { errorDisplay: 'inline' },
   );
+  const submit = handleSubmit(
+    (fields) =>
+      stretch && saving.run({ base: closure ?? null, edited: { ...stretch, ...fields, id } }),
+  );
+
+  function resolveConflict(choice: 'mine' | 'theirs') {
+    const edited = conflict?.versions[choice];
+    if (edited) return void saving.run({ base: conflict.current, edited });
+    setConflict(null);
+    guard.leave();
+  }
+
   const reopening = useAction(async () => {
     await closures.deleteClosure(id);
     showToast(CLOSURE_STRINGS.editor.reopened, 'success');
@@ -79,6 +95,10 @@ export function useClosureForm({
     stretch,
     stretchErrorCode: typeof traced === 'string' ? traced : missingErrorCode,
     saving,
+    submit,
+    conflict,
+    resolveConflict,
+    dismissConflict: () => setConflict(null),
     reopening,
   };
 }

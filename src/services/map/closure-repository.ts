@@ -6,17 +6,27 @@ import {
   serverTimestamp,
 } from 'firebase/firestore/lite';
 
+import {
+  type ClosureConflict,
+  type ClosureEdit,
+  planClosureEdit,
+} from '@domain/editor/closure-edit';
 import { COLLECTIONS } from '@domain/schemas/collections';
+import { idSchema } from '@domain/schemas/fields';
 import { type StreetClosure, streetClosureSchema } from '@domain/schemas/street-closure';
 
 import type { Unsubscribe } from '@/services/device';
 import { createChangeRecorder, describeClosureChange } from '@/services/editor/record-change';
 import { awaitRequest, type Observer, subscribeToQuery } from '@/services/firestore-access';
 
+/** `editorId` saved `current`. It is null when that is unknown. */
+export type AuthoredClosureConflict = ClosureConflict & { editorId: string | null };
+
 export interface ClosureRepository {
   /** Includes the expired closures that the hourly clean-up has not yet deleted. */
   subscribeToClosures(observer: Observer<StreetClosure[]>): Unsubscribe;
-  saveClosure(closure: StreetClosure): Promise<void>;
+  /** Saves only the edited fields, or resolves to the conflict. */
+  saveClosure(edit: ClosureEdit): Promise<AuthoredClosureConflict | null>;
   deleteClosure(closureId: string): Promise<void>;
 }
 
@@ -34,14 +44,22 @@ export function createClosureRepository(
         streetClosureSchema,
         observer,
       ),
-    saveClosure: (closure) =>
+    saveClosure: (edit) =>
       awaitRequest(
         runTransaction(firestoreLite, async (transaction) => {
+          const snapshot = await transaction.get(getReference(edit.edited.id));
+          const current = snapshot.exists()
+            ? streetClosureSchema.parse({ ...snapshot.data(), id: snapshot.id })
+            : null;
+          const { conflict, closure } = planClosureEdit(edit, current);
+          const editorId = idSchema.safeParse(snapshot.get('updatedBy')).data ?? null;
+          if (!closure) return conflict && { ...conflict, editorId };
+
           const { id, ...fields } = streetClosureSchema.encode(closure);
           const stamp = { updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() };
-          const action = (await transaction.get(getReference(id))).exists() ? 'changed' : 'closed';
           transaction.set(getReference(id), { ...fields, ...stamp });
-          recordChange(transaction, describeClosureChange(action, closure));
+          recordChange(transaction, describeClosureChange(current ? 'changed' : 'closed', closure));
+          return null;
         }),
       ),
     deleteClosure: (closureId) =>

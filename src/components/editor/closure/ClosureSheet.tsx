@@ -21,6 +21,7 @@ import type { ClosureForm } from '@/hooks/editor/use-closure-form';
 import { useAppStore } from '@/hooks/use-app-context';
 
 import { DateFields } from '../DateFields';
+import { ClosureConflictDialog } from './ClosureConflictDialog';
 
 const strings = CLOSURE_STRINGS.editor;
 
@@ -60,9 +61,10 @@ export function ClosureSheet({
           label={isNew ? strings.create : strings.save}
           isLoading={saving.isPending}
           isDisabled={!isOnline || reopening.isPending}
-          onPress={() => saving.run()}
+          onPress={() => form.submit()}
         />
       </ButtonRow>
+      <ClosureConflictDialog form={form} />
     </>
   );
 

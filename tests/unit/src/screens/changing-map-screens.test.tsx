@@ -55,6 +55,9 @@ async function readFeature({ services }, featureId: string) {
 }
 
 describe('a report', () => {
+  const refuseReport = () =>
+    Promise.reject(new RefusalError('report_limit_reached', 'The daily limit is 10'));
+
   async function renderReport(params = {}) {
     const app = await renderApp();
     app.services.functions.handlers.submitReport = () => ({});
@@ -88,8 +91,7 @@ describe('a report', () => {
 
   it('keeps its note when it is refused', async () => {
     const { services } = await renderReport();
-    services.functions.handlers.submitReport = () =>
-      Promise.reject(new RefusalError('report_limit_reached', 'The daily limit is 10'));
+    services.functions.handlers.submitReport = refuseReport;
     await pressControl('Feels unsafe', 'radio');
     await fillField('Note', 'Very dark');
 
@@ -97,6 +99,52 @@ describe('a report', () => {
 
     expect(screen.getByText(/10 reports a day/)).toBeVisible();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Very dark');
+  });
+
+  describe('that is refused after its screen has closed', () => {
+    async function renderRefusedReport() {
+      const app = await renderReport({ feature: LAMP });
+      await updateApp(() => app.device.network.setOnline(false));
+      await pressButton('Send report');
+      await pressButton('Done');
+      app.services.functions.handlers.submitReport = refuseReport;
+      await updateApp(() => app.device.network.setOnline(true), 3_000);
+      return app;
+    }
+
+    it('is shown on the map with the reason', async () => {
+      await renderRefusedReport();
+
+      expect(screen.getByText(/^“Light is out”.*10 reports a day/)).toBeVisible();
+    });
+
+    it('can be sent again', async () => {
+      const { services } = await renderRefusedReport();
+      const acceptReport = jest.fn(() => ({}));
+      services.functions.handlers.submitReport = acceptReport;
+
+      await pressButton('Try again');
+
+      expect(acceptReport.mock.calls[0][0]).toMatchObject({ featureId: 'lamp' });
+    });
+
+    it('can be dismissed', async () => {
+      await renderRefusedReport();
+
+      await pressButton('Dismiss');
+
+      expect(screen.queryByText('Your report wasn’t sent')).toBeNull();
+    });
+  });
+
+  it('is not shown on the map when its own screen showed the refusal', async () => {
+    const { services } = await renderReport({ feature: LAMP });
+    services.functions.handlers.submitReport = refuseReport;
+    await pressButton('Send report');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('Your report wasn’t sent')).toBeNull();
   });
 });
 
@@ -130,6 +178,53 @@ describe('an editor', () => {
     await pressButton('Save changes');
 
     expect(services.closures.closures.value).toEqual([{ ...CLOSURE, reason: 'Burst main' }]);
+  });
+
+  describe('whose closure another editor has changed', () => {
+    const LATER_EXPIRY = CLOSURE.expiresAt + DAY_MS;
+
+    async function saveReasonAfter(otherClosures) {
+      const { closures } = (await renderEditorApp()).services;
+      await openScreen('EditorClosure', { closure: CLOSURE });
+      await fillField('Reason', 'Burst main');
+      await updateApp(() => closures.closures.emit(otherClosures));
+      await pressButton('Save changes');
+      return closures.closures;
+    }
+
+    it('keeps their change to another field', async () => {
+      const closures = await saveReasonAfter([{ ...CLOSURE, expiresAt: LATER_EXPIRY }]);
+
+      expect(closures.value).toMatchObject([{ reason: 'Burst main', expiresAt: LATER_EXPIRY }]);
+    });
+
+    it('sees both versions of a field that both changed', async () => {
+      await saveReasonAfter([{ ...CLOSURE, reason: 'Cordon' }]);
+
+      expect(screen.getByText('Theirs: Cordon\nYours: Burst main')).toBeVisible();
+    });
+
+    it.each([
+      ['Keep theirs', 'Cordon'],
+      ['Save mine', 'Burst main'],
+    ])('chooses %s and stores %s', async (buttonName, reason) => {
+      const closures = await saveReasonAfter([{ ...CLOSURE, reason: 'Cordon' }]);
+
+      await pressButton(buttonName);
+
+      expect(closures.value).toEqual([{ ...CLOSURE, reason }]);
+    });
+
+    it.each([
+      ['Keep theirs', 0],
+      ['Save mine', 1],
+    ])('chooses %s after a reopening and stores %d closures', async (buttonName, expectedCount) => {
+      const closures = await saveReasonAfter([]);
+
+      await pressButton(buttonName);
+
+      expect(closures.value).toHaveLength(expectedCount);
+    });
   });
 
   it('closes a safe space for one date', async () => {
