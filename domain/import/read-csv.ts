@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { unescapeFormula } from '../file-export/write-csv';
+import { iterateInSteps, type Steps } from '../incremental-task';
 import { MAX_IMPORT_LINE_COUNT, MAX_IMPORT_ROW_LENGTH } from '../limits';
 import { hasAddressColumn, hasPositionColumns } from './columns';
 import { importMessages } from './import-messages';
@@ -60,37 +61,53 @@ function normalizeLineEnds(text: string): string {
 
 type RowListener = (cells: string[], lineNumber: number, hasInvalidQuote: boolean) => void;
 
-/** Parses in chunks, so that one row of millions of cells is refused before it fills the memory. */
-function parseRows(text: string, delimiter: string, onRow: RowListener): void {
-  let lineNumber = 1;
-  let readLength = 0;
+/** Parses each chunk only when the caller asks for it. */
+function* parseChunks(text: string, delimiter: string): Generator<Papa.ParseResult<string[]>> {
+  const pending: { result: Papa.ParseResult<string[]>; parser: Papa.Parser }[] = [];
   const config = {
     delimiter,
     newline: '\n' as const,
     chunkSize: MAX_IMPORT_ROW_LENGTH,
-    chunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
-      const invalidRowIndexes = new Set(errors.map(({ row }) => row));
-      data.forEach((cells, index) => {
-        onRow(cells, lineNumber, invalidRowIndexes.has(index));
-        lineNumber += cells.join('').split('\n').length;
-      });
-      readLength = Math.min(readLength + MAX_IMPORT_ROW_LENGTH, text.length);
-      if (readLength - meta.cursor >= MAX_IMPORT_ROW_LENGTH) {
-        throw new ImportError(importMessages.rowTooLong(lineNumber));
-      }
+    chunk(result: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+      parser.pause();
+      pending.push({ result, parser });
     },
   };
   Papa.parse<string[]>(text, config);
+  for (let chunk = pending.pop(); chunk; chunk = pending.pop()) {
+    yield chunk.result;
+    chunk.parser.resume();
+  }
 }
 
-export function readCsv(fileText: string): ImportTable {
+/** Parses in chunks, so that one row of millions of cells is refused before it fills the memory. */
+function* parseRows(text: string, delimiter: string, onRow: RowListener): Steps<void> {
+  let lineNumber = 1;
+  let readLength = 0;
+  for (const { data, errors, meta } of parseChunks(text, delimiter)) {
+    yield;
+    const invalidRowIndexes = new Set(errors.map(({ row }) => row));
+    yield* iterateInSteps(data, (cells, index) => {
+      onRow(cells, lineNumber, invalidRowIndexes.has(index));
+      lineNumber += cells.join('').split('\n').length;
+    });
+    readLength = Math.min(readLength + MAX_IMPORT_ROW_LENGTH, text.length);
+    if (readLength - meta.cursor >= MAX_IMPORT_ROW_LENGTH) {
+      throw new ImportError(importMessages.rowTooLong(lineNumber));
+    }
+  }
+}
+
+export function* readCsv(fileText: string): Steps<ImportTable> {
+  yield;
   const text = normalizeLineEnds(fileText);
+  yield;
   const { delimiter, columns, ...header } = findHeader(text);
   const headerKey = columns.join();
 
   const rows: ImportRow[] = [];
   let rowIndex = -1;
-  parseRows(text, delimiter, (cells, lineNumber, hasInvalidQuote) => {
+  yield* parseRows(text, delimiter, (cells, lineNumber, hasInvalidQuote) => {
     rowIndex += 1;
     if (rowIndex < header.rowIndex) return;
     // An unmatched quote absorbs the rows after it, so rejecting only its own row would lose them.

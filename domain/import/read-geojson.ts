@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { iterateInSteps, mapInSteps, type Steps } from '../incremental-task';
 import {
   MAX_IMPORT_JSON_CONTAINER_COUNT,
   MAX_IMPORT_JSON_DEPTH,
@@ -14,6 +15,7 @@ import {
   normalizeWhitespace,
 } from './import-table';
 
+const CHARACTERS_PER_STEP = 20_000;
 const SUPPORTED_CRS_PATTERN = /\b(CRS:?84|4326|4258|27700)$/i;
 
 const featureCollectionSchema = z.object({
@@ -39,12 +41,13 @@ const pointSchema = z.union([
 ]);
 
 /** Refuses what would exhaust the stack or the memory, before `JSON.parse` builds it. */
-function assertJsonSize(text: string): void {
+function* assertJsonSize(text: string): Steps<void> {
   let depth = 0;
   let containerCount = 0;
   let commaCount = 0;
   let isInString = false;
   for (let index = 0; index < text.length; index++) {
+    if (index % CHARACTERS_PER_STEP === 0) yield;
     const character = text[index];
     if (character === '"') isInString = !isInString;
     else if (isInString) index += character === '\\' ? 1 : 0;
@@ -63,7 +66,6 @@ function assertJsonSize(text: string): void {
 }
 
 function parseJson(text: string): unknown {
-  assertJsonSize(text);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -88,7 +90,9 @@ function readGeometry({ geometry }: Feature): Pick<ImportRow, 'point' | 'rejecti
   };
 }
 
-export function readGeoJson(text: string): ImportTable {
+export function* readGeoJson(text: string): Steps<ImportTable> {
+  yield* assertJsonSize(text);
+  yield;
   const collection = featureCollectionSchema.safeParse(parseJson(text)).data;
   if (!collection) throw new ImportError(importMessages.featureCollectionMissing);
   const crsName = collection.crs?.properties.name;
@@ -97,18 +101,21 @@ export function readGeoJson(text: string): ImportTable {
   }
 
   assertTableSize(collection.features.length, 0);
-  const features = collection.features.map((feature) => featureSchema.safeParse(feature).data);
+  const features = yield* mapInSteps(
+    collection.features,
+    (feature) => featureSchema.safeParse(feature).data,
+  );
   // The id member of a feature counts as a property, unless one has that name.
-  const propertyLists = features.map((feature): Record<string, unknown> => {
+  const propertyLists = yield* mapInSteps(features, (feature): Record<string, unknown> => {
     const id = feature?.id;
     return id === undefined ? (feature?.properties ?? {}) : { id, ...feature?.properties };
   });
   const columnSet = new Set<string>();
-  for (const properties of propertyLists) {
+  yield* iterateInSteps(propertyLists, (properties) => {
     for (const name in properties) assertTableSize(features.length, columnSet.add(name).size);
-  }
+  });
   const columns = [...columnSet];
-  const rows = features.map((feature, index) => ({
+  const rows = yield* mapInSteps(features, (feature, index) => ({
     label: importMessages.feature(index + 1),
     values: columns.map((column) => formatProperty(propertyLists[index]?.[column])),
     ...(feature ? readGeometry(feature) : { rejectionReason: importMessages.notAFeature }),

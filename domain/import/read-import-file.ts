@@ -1,3 +1,4 @@
+import { runStepsAsync } from '../incremental-task';
 import { MAX_IMPORT_FILE_BYTES } from '../limits';
 import { importMessages } from './import-messages';
 import { ImportError, type ImportTable } from './import-table';
@@ -22,7 +23,8 @@ export async function readImportFile(file: ImportFile): Promise<ImportTable> {
   // `trim` also removes a byte-order mark.
   const content = text.trim();
   if (content === '') throw new ImportError(importMessages.fileEmpty);
-  const table = /^(\[\s*)?\{/.test(content) ? readGeoJson(content) : readCsv(text);
+  const isJson = /^(\[\s*)?\{/.test(content);
+  const table = await runStepsAsync(isJson ? readGeoJson(content) : readCsv(text));
   if (table.rows.length === 0) throw new ImportError(importMessages.fileEmpty);
   return table;
 }

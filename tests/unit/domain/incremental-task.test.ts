@@ -1,9 +1,12 @@
-import { createIncrementalTask } from '@domain/incremental-task';
+import { createIncrementalTask, runStepsAsync } from '@domain/incremental-task';
 
-function createLoggingTask() {
+let elapsedMs = 0;
+
+function createLoggingTask(firstStepDurationMs = 0) {
   const log = [];
   const task = createIncrementalTask(function* () {
     log.push('first step');
+    elapsedMs += firstStepDurationMs;
     yield;
     log.push('second step');
     return 42;
@@ -11,7 +14,10 @@ function createLoggingTask() {
   return { log, task };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(performance, 'now').mockImplementation(() => elapsedMs);
+});
 
 it('runs each step once', () => {
   const { log, task } = createLoggingTask();
@@ -22,8 +28,33 @@ it('runs each step once', () => {
   expect(log).toEqual(['first step', 'second step']);
 });
 
-it('lets a timer run between two steps', async () => {
-  const { log, task } = createLoggingTask();
+it('runs short steps in one turn of the event loop', async () => {
+  const { log, task } = createLoggingTask(9);
+
+  void task.waitForResult();
+  setTimeout(() => log.push('timer'));
+  await jest.runAllTimersAsync();
+
+  expect(log).toEqual(['first step', 'second step', 'timer']);
+});
+
+it('resolves to null when the signal is aborted between two slices', async () => {
+  const controller = new AbortController();
+  function* createSteps() {
+    elapsedMs += 10;
+    yield;
+    return 42;
+  }
+
+  const result = runStepsAsync(createSteps(), controller.signal);
+  controller.abort();
+  await jest.runAllTimersAsync();
+
+  expect(await result).toBeNull();
+});
+
+it('lets a timer run once the steps have taken 10 ms', async () => {
+  const { log, task } = createLoggingTask(10);
 
   void task.waitForResult();
   setTimeout(() => log.push('timer'));
@@ -33,7 +64,7 @@ it('lets a timer run between two steps', async () => {
 });
 
 it('gives a waiting caller the result that a blocking caller completed', async () => {
-  const { task } = createLoggingTask();
+  const { task } = createLoggingTask(10);
   const result = task.waitForResult();
   await jest.advanceTimersToNextTimerAsync();
 

@@ -2,6 +2,8 @@ import { createTown } from '@domain/town/town';
 
 import { createPlaceSearch } from '@/services/search/place-search';
 
+import { simulateSlowSteps } from '../../../../support/slow-steps';
+
 const VERSION_1_CONFIG = {
   formatVersion: 1,
   name: 'Millford',
@@ -48,6 +50,7 @@ it('describes a position in a town of format version 1', () => {
 });
 
 it('lets other work run while it builds the index', async () => {
+  simulateSlowSteps();
   const places = Array.from({ length: 2_000 }, () => VERSION_1_PLACES[0]);
   const placeSearch = createPlaceSearch(createVersion1Town(places));
 
