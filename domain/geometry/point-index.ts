@@ -1,11 +1,11 @@
-import Flatbush from 'flatbush';
-
+import { appendToGroup } from '../places/groups';
 import {
   calculatePlanarDistanceM,
   type Coordinates,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from './coordinates';
+import { getCellKey } from './grid';
 
 /** Finds the points that are within the index's radius of `centre`. */
 export interface PointIndex<Point> {
@@ -14,42 +14,59 @@ export interface PointIndex<Point> {
 }
 
 /** Covers the difference in the scale of longitude across a circle. */
-const BOX_MARGIN_FACTOR = 1.001;
-/** A query for one position tests fewer boxes with this than with Flatbush's default of 16. */
-const NODE_SIZE = 4;
+const EXTENT_MARGIN_FACTOR = 1.001;
 
-/** Indexes the bounding box of the circle of `radiusM` around each point. */
+/** A cell is as wide as a circle of `radiusM`, so a query reads four cells. */
 export function createPointIndex<Point extends Coordinates>(
   points: readonly Point[],
   radiusM: number,
 ): PointIndex<Point> {
   if (points.length === 0) return { findInRange: () => [], hasPointInRange: () => false };
 
-  const tree = new Flatbush(points.length, NODE_SIZE);
-  const latExtent = (radiusM * BOX_MARGIN_FACTOR) / METRES_PER_DEGREE;
-  for (const { lat, lon } of points) {
-    const lonExtent = latExtent / Math.cos(lat * RADIANS_PER_DEGREE);
-    tree.add(lon - lonExtent, lat - latExtent, lon + lonExtent, lat + latExtent);
+  const maxAbsoluteLat = points.reduce((max, { lat }) => Math.max(max, Math.abs(lat)), 0);
+  const latExtent = (radiusM * EXTENT_MARGIN_FACTOR) / METRES_PER_DEGREE;
+  const lonExtent = latExtent / Math.cos(maxAbsoluteLat * RADIANS_PER_DEGREE);
+  const getRow = (lat: number) => Math.floor(lat / (2 * latExtent));
+  const getColumn = (lon: number) => Math.floor(lon / (2 * lonExtent));
+  const pointsByCell = new Map<number, Point[]>();
+  points.forEach((point) =>
+    appendToGroup(pointsByCell, getCellKey(getRow(point.lat), getColumn(point.lon)), point),
+  );
+
+  /** Returns the first point in range, or with `matches` appends all of them to it. */
+  function searchCells(centre: Coordinates, matches?: Point[]): Point | undefined {
+    const minLat = centre.lat - latExtent;
+    const maxLat = centre.lat + latExtent;
+    const minLon = centre.lon - lonExtent;
+    const maxLon = centre.lon + lonExtent;
+    const row = getRow(minLat);
+    const column = getColumn(minLon);
+    for (let corner = 0; corner < 4; corner++) {
+      const cell = pointsByCell.get(getCellKey(row + (corner >> 1), column + (corner & 1)));
+      for (let index = 0; cell && index < cell.length; index++) {
+        const point = cell[index]!;
+        const { lat, lon } = point;
+        if (lat < minLat || lat > maxLat || lon < minLon || lon > maxLon) continue;
+        if (calculatePlanarDistanceM(centre, point) > radiusM) continue;
+        if (!matches) return point;
+        matches.push(point);
+      }
+    }
+    return undefined;
   }
-  tree.finish();
 
-  const isInRange = (centre: Coordinates, index: number) =>
-    calculatePlanarDistanceM(centre, points[index]!) <= radiusM;
-  let lastMatchIndex: number | null = null;
-
+  let lastMatch: Point | undefined;
   return {
-    findInRange: (centre) =>
-      tree
-        .search(centre.lon, centre.lat, centre.lon, centre.lat, (index) => isInRange(centre, index))
-        .map((index) => points[index]!),
+    findInRange(centre) {
+      const matches: Point[] = [];
+      searchCells(centre, matches);
+      return matches;
+    },
     hasPointInRange(centre) {
       // Callers query along a line, so the last match is often still in range.
-      if (lastMatchIndex !== null && isInRange(centre, lastMatchIndex)) return true;
-      lastMatchIndex = null;
-      return tree.collides(centre.lon, centre.lat, centre.lon, centre.lat, (index) => {
-        if (isInRange(centre, index)) lastMatchIndex = index;
-        return lastMatchIndex !== null;
-      });
+      if (lastMatch && calculatePlanarDistanceM(centre, lastMatch) <= radiusM) return true;
+      lastMatch = searchCells(centre);
+      return lastMatch !== undefined;
     },
   };
 }

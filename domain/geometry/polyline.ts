@@ -12,7 +12,18 @@ export function encodePolyline(line: readonly Coordinates[]): string {
 }
 
 export function decodePolyline(polyline: string): Coordinates[] {
-  return decode(polyline, POLYLINE_PRECISION).map(([lat, lon]) => ({ lat, lon }));
+  return decode(polyline, POLYLINE_PRECISION).map((point) => ({ lat: point[0], lon: point[1] }));
+}
+
+/** A polyline that is decoded on first use. */
+export class LazyLine {
+  private points: Coordinates[] | null = null;
+
+  constructor(private readonly polyline: string) {}
+
+  get line(): Coordinates[] {
+    return (this.points ??= decodePolyline(this.polyline));
+  }
 }
 
 export function interpolateCoordinates(

@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geometry/coordinates';
 import { createLineLocator, sliceLine } from '../geometry/polyline';
+import { appendToGroup } from '../places/groups';
 import type { Edge } from '../streets/street-graph';
 
 /** A part of an edge. An end that is not at a junction has a key of its own. */
@@ -43,9 +44,8 @@ export function findEdgePieces(
 export function groupPiecesByKey<Piece extends EdgePiece>(pieces: readonly Piece[]) {
   const piecesByKey = new Map<EdgePiece['fromKey'], Piece[]>();
   for (const piece of pieces) {
-    for (const key of [piece.fromKey, piece.toKey]) {
-      piecesByKey.set(key, [...(piecesByKey.get(key) ?? []), piece]);
-    }
+    appendToGroup(piecesByKey, piece.fromKey, piece);
+    appendToGroup(piecesByKey, piece.toKey, piece);
   }
   return piecesByKey;
 }

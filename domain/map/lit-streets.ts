@@ -5,13 +5,11 @@ import {
   isWithinBounds,
 } from '../geometry/coordinates';
 import { createPointIndex } from '../geometry/point-index';
-import type { Steps } from '../incremental-task';
+import { iterateInSteps, type Steps } from '../incremental-task';
 import { FEATURE_RADIUS_M } from '../routing/scoring';
 import type { MapFeature } from '../schemas/feature';
 import type { StreetGraph } from '../streets/street-graph';
 import { type EdgePiece, findEdgePieces, groupPiecesByKey } from './edge-pieces';
-
-const EDGES_PER_STEP = 150;
 
 /** Returns one line for each connected group of pieces. It follows each piece out and back. */
 function joinPieces(pieces: readonly EdgePiece[]): Coordinates[][] {
@@ -57,14 +55,11 @@ export function* traceLitStreetsInSteps(
   yield;
   const lightIndex = createPointIndex(lights, FEATURE_RADIUS_M.light);
   yield;
-  const edges = graph.edges.filter(
-    ({ isTunnel, line }) => !isTunnel && line.some((point) => isWithinBounds(point, bounds)),
-  );
+  const edges = graph.segmentIndex.findCandidates(bounds);
   const pieces: EdgePiece[] = [];
-  for (const [index, edge] of edges.entries()) {
-    if (index % EDGES_PER_STEP === 0) yield;
+  yield* iterateInSteps(edges, (edge) => {
+    if (edge.isTunnel || !edge.line.some((point) => isWithinBounds(point, bounds))) return;
     pieces.push(...findEdgePieces(edge, lightIndex.hasPointInRange));
-  }
-  yield;
+  });
   return joinPieces(pieces).sort((first, second) => second.length - first.length);
 }

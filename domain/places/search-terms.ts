@@ -7,17 +7,24 @@ const PLAIN_LETTERS: Partial<Record<string, string>> = {
   ł: 'l',
 };
 
-/** Returns the words of `text` in lower case, without accents, apostrophes or punctuation. */
-export function splitIntoTerms(text: string): string[] {
+function removeAccentsAndPunctuation(text: string): string {
   return text
-    .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’`]/g, '')
     .replace(/[ßæœøł]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/&/g, ' and ')
-    .replace(/\brd\b/g, 'road')
-    .split(/[\s!-/:-@[-_{-~–—“”]+/)
-    .filter((term) => term !== '');
+    .replace(/[\s!-/:-@[-_{-~–—“”]/g, ' ');
+}
+
+/** Returns the words of `text` in lower case, without accents, apostrophes or punctuation. */
+export function splitIntoTerms(text: string): string[] {
+  const lowerCaseText = text.toLowerCase();
+  // Most names have nothing to remove, and the index of a town splits thousands of them.
+  const isPlain = /^[a-z0-9 ]*$/.test(lowerCaseText);
+  return (isPlain ? lowerCaseText : removeAccentsAndPunctuation(lowerCaseText))
+    .split(' ')
+    .filter((term) => term !== '')
+    .map((term) => (term === 'rd' ? 'road' : term));
 }
 
 export function hasDigit(term: string): boolean {

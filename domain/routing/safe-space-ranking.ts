@@ -1,8 +1,11 @@
 import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
-import { getFeatureStatus, type OpeningStatus } from '../hours/opening-hours';
+import { getFeatureStatus, isOpenStatus, type OpeningStatus } from '../hours/opening-hours';
 import type { MapFeature } from '../schemas/feature';
 import type { StreetGraph } from '../streets/street-graph';
-import { createWalkedDistanceCalculator } from '../streets/walked-distances';
+import {
+  createWalkedDistanceCalculator,
+  MAX_OMITTED_DISTANCE_M,
+} from '../streets/walked-distances';
 
 interface MeasuredSafeSpace {
   feature: MapFeature;
@@ -23,21 +26,45 @@ const RANK_BY_STATE: Record<OpeningStatus['state'], number> = {
   closed: 2,
 };
 
-/** Returns a function that gives the distance from a position to each of `safeSpaces`. */
-export function createSafeSpaceMeasurer(graph: StreetGraph, safeSpaces: readonly MapFeature[]) {
-  const calculateWalkedDistancesM = createWalkedDistanceCalculator(graph, safeSpaces);
+/** Returns a function that takes a position, and gives the distance from it to any safe space. */
+export function createSafeSpaceMeasurer(graph: StreetGraph) {
+  const calculateDistancesFrom = createWalkedDistanceCalculator(graph);
 
-  return (position: Coordinates | null): MeasuredSafeSpace[] => {
-    if (!position) {
-      return safeSpaces.map((feature) => ({ feature, distanceM: null, isStraightLine: false }));
-    }
-    const walkedDistancesM = calculateWalkedDistancesM(position);
-    return safeSpaces.map((feature, index) => {
-      const walkedDistanceM = walkedDistancesM[index] ?? null;
+  return (position: Coordinates | null) => {
+    const getWalkedDistanceM = position && calculateDistancesFrom(position);
+    return (feature: MapFeature): MeasuredSafeSpace => {
+      if (!getWalkedDistanceM) return { feature, distanceM: null, isStraightLine: false };
+      const walkedDistanceM = getWalkedDistanceM(feature);
       const distanceM = Math.round(walkedDistanceM ?? calculateDistanceM(position, feature));
       return { feature, distanceM, isStraightLine: walkedDistanceM === null };
-    });
+    };
   };
+}
+
+/**
+ * Leaves out the safe spaces that are farther than an open one, so that the search covers a few streets
+ * and not the town. Their ranking has the same first item and the same least distance as the whole one.
+ */
+export function measureLeadingSafeSpaces(
+  safeSpaces: readonly MapFeature[],
+  position: Coordinates,
+  measure: (feature: MapFeature) => MeasuredSafeSpace,
+  getStatus: (feature: MapFeature) => OpeningStatus,
+): MeasuredSafeSpace[] {
+  const candidates = safeSpaces
+    .map((feature) => ({ feature, straightM: calculateDistanceM(position, feature) }))
+    .sort((first, second) => first.straightM - second.straightM);
+  const measured: MeasuredSafeSpace[] = [];
+  let nearestOpenM = Infinity;
+  for (const { feature, straightM } of candidates) {
+    if (straightM - MAX_OMITTED_DISTANCE_M > nearestOpenM) break;
+    const safeSpace = measure(feature);
+    measured.push(safeSpace);
+    if (isOpenStatus(getStatus(feature))) {
+      nearestOpenM = Math.min(nearestOpenM, safeSpace.distanceM ?? Infinity);
+    }
+  }
+  return measured;
 }
 
 /** Orders safe spaces as open, hours not listed, then closed; by distance, or else by name. */

@@ -1,6 +1,6 @@
 import { calculatePlanarDistanceM, type Coordinates } from '../geometry/coordinates';
-import { interpolateCoordinates } from '../geometry/polyline';
-import { createSegmentIndex } from '../geometry/segment-index';
+import { interpolateCoordinates, LazyLine } from '../geometry/polyline';
+import { createSegmentIndex, type LineCells } from '../geometry/segment-index';
 
 export interface BarrierIndex {
   /**
@@ -22,9 +22,12 @@ function calculateSide(from: Coordinates, to: Coordinates, point: Coordinates): 
   );
 }
 
-/** Each of `lines` has the obstacle on its right. */
-export function createBarrierIndex(lines: readonly Coordinates[][]): BarrierIndex {
-  const index = createSegmentIndex(lines.map((line) => ({ line })));
+/** Each of `polylines` has the obstacle on its right. */
+export function createBarrierIndex(polylines: readonly string[], cells: LineCells): BarrierIndex {
+  const index = createSegmentIndex(
+    polylines.map((polyline) => new LazyLine(polyline)),
+    cells,
+  );
   return {
     isObstructed(start, end) {
       const distanceM = calculatePlanarDistanceM(start, end);

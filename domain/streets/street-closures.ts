@@ -1,7 +1,9 @@
 import {
+  calculateBounds,
   calculateOffsetM,
   calculatePlanarDistanceM,
   type Coordinates,
+  expandBounds,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../geometry/coordinates';
@@ -84,7 +86,9 @@ export function listEdgesAlong(graph: StreetGraph, polyline: string): number[] {
   if (cached) return cached;
 
   const isAlongClosure = createClosureTest(polyline);
-  const edgeIndexes = graph.edges
+  const bounds = expandBounds(calculateBounds(decodePolyline(polyline)), MAX_LATERAL_DISTANCE_M);
+  const edgeIndexes = graph.segmentIndex
+    .findCandidates(bounds)
     .filter(({ line, lengthM }) => isAlongClosure(line, lengthM))
     .map(({ index }) => index);
   cache.set(polyline, edgeIndexes);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { LineCells } from '../geometry/segment-index';
 import { openingHoursSchema } from '../schemas/feature';
 import { routeStepSchema } from '../schemas/route';
 
@@ -25,18 +26,35 @@ export const edgeRowSchema = z.tuple([
 ]);
 export type EdgeRow = z.infer<typeof edgeRowSchema>;
 
-/** Leaves each edge to `edgeRowSchema`, so that a large file can be parsed in steps. */
-export const streetFileSchema = z.object({
+/** Checks no item, because a phone would spend longer on that than on the rest of the loading. */
+const createListSchema = <List extends unknown[]>() => z.custom<List>(Array.isArray);
+
+/** What `town:import` calculates from the polylines, so that a phone need not decode them all. */
+const precomputedSchema = z.object({
+  /** By edge. */
+  lengthsM: createListSchema<number[]>(),
+  /** By arc. */
+  startBearingsDeg: createListSchema<number[]>(),
+  /** By junction. */
+  lats: createListSchema<number[]>(),
+  lons: createListSchema<number[]>(),
+  edgeCells: createListSchema<LineCells>(),
+  barrierCells: createListSchema<LineCells>(),
+});
+export type PrecomputedStreets = z.infer<typeof precomputedSchema>;
+
+export const streetDataSchema = z.object({
   junctionCount: indexSchema,
-  names: z.array(z.string()),
-  edges: z.array(z.unknown()).min(1),
+  names: createListSchema<string[]>(),
+  /** `precomputeStreetsInSteps` validates the rows. */
+  edges: createListSchema<EdgeRow[]>().refine(({ length }) => length > 0),
   /** The weeks in which ways that close are open. */
   hours: z.array(openingHoursSchema).default([]),
   /** Polylines with water or a railway on their right. */
-  barriers: z.array(z.string()).default([]),
+  barriers: createListSchema<string[]>().default([]),
+  /** Format version 1 has none, so it is calculated at each load. */
+  precomputed: precomputedSchema.optional(),
 });
 
 /** `town/streets.json`: one connected network, as the stretches of way between junctions. */
-export interface StreetData extends z.infer<typeof streetFileSchema> {
-  edges: EdgeRow[];
-}
+export type StreetData = z.infer<typeof streetDataSchema>;

@@ -1,35 +1,47 @@
 import type { Coordinates } from '../geometry/coordinates';
-import { calculateLineLengthM, decodePolyline, projectOntoLine } from '../geometry/polyline';
+import { LazyLine, projectOntoLine } from '../geometry/polyline';
 import { createSegmentIndex, type SegmentIndex } from '../geometry/segment-index';
 import { runAllSteps, type Steps } from '../incremental-task';
 import { MAX_STREET_DISTANCE_M } from '../limits';
 import type { OpeningHours } from '../schemas/feature';
 import { type BarrierIndex, createBarrierIndex } from './barrier-index';
-import {
-  type EdgeRow,
-  edgeRowSchema,
-  type Isolation,
-  streetFileSchema,
-  type WayKind,
-} from './street-data';
+import { precomputeStreetsInSteps } from './precompute-streets';
+import { type Isolation, type StreetData, streetDataSchema, type WayKind } from './street-data';
 import { createTopology, type Topology, type TopologyEdge } from './topology';
 
 /** A stretch of way between two junctions. */
-export interface Edge extends TopologyEdge {
-  index: number;
-  name: string | null;
-  kind: WayKind;
-  isTunnel: boolean;
-  isolation: Isolation | null;
+export class Edge extends LazyLine implements TopologyEdge {
+  readonly fromJunction: number;
+  readonly toJunction: number;
+  readonly name: string | null;
+  readonly kind: WayKind;
+  readonly isTunnel: boolean;
+  readonly isolation: Isolation | null;
   /** Null when the edge is always open. Edges with equal hours share one object. */
-  hours: OpeningHours | null;
+  readonly hours: OpeningHours | null;
+
+  constructor(
+    data: StreetData,
+    readonly index: number,
+    readonly lengthM: number,
+  ) {
+    // The row is read by index, because destructuring is several times slower in an interpreter.
+    const row = data.edges[index]!;
+    super(row[5]);
+    this.fromJunction = row[0];
+    this.toJunction = row[1];
+    this.name = row[2] === null ? null : (data.names[row[2]] ?? null);
+    this.kind = row[3];
+    this.isTunnel = row[4];
+    this.isolation = row[6] ?? null;
+    this.hours = typeof row[7] === 'number' ? (data.hours[row[7]] ?? null) : null;
+  }
 }
 
 export interface StreetGraph {
   edges: Edge[];
   topology: Topology;
-  /** Leaves out tunnels, because a position above one is not in it. */
-  surfaceIndex: SegmentIndex<Edge>;
+  segmentIndex: SegmentIndex<Edge>;
   barrierIndex: BarrierIndex;
   /** The edges that have hours or steps. */
   restrictedEdges: Edge[];
@@ -45,47 +57,23 @@ export interface StreetPosition extends Coordinates {
 }
 
 const MAX_NAMED_STREET_DISTANCE_M = 150;
-const EDGES_PER_STEP = 1_000;
-
-function createEdge(
-  row: EdgeRow,
-  index: number,
-  names: readonly string[],
-  weeks: readonly OpeningHours[],
-): Edge {
-  const [
-    fromJunction,
-    toJunction,
-    nameIndex,
-    kind,
-    isTunnel,
-    polyline,
-    isolation = null,
-    hoursIndex = null,
-  ] = row;
-  const name = nameIndex === null ? null : (names[nameIndex] ?? null);
-  const hours = hoursIndex === null ? null : (weeks[hoursIndex] ?? null);
-  const line = decodePolyline(polyline);
-  const lengthM = calculateLineLengthM(line);
-  return { index, fromJunction, toJunction, name, kind, isTunnel, isolation, hours, line, lengthM };
-}
 
 /** Throws when `json` is not StreetData. */
 export function* parseStreetGraphInSteps(json: unknown): Steps<StreetGraph> {
-  const { junctionCount, names, edges: rows, hours, barriers } = streetFileSchema.parse(json);
-  const edges: Edge[] = [];
-  for (const row of rows) {
-    if (edges.length % EDGES_PER_STEP === 0) yield;
-    edges.push(createEdge(edgeRowSchema.parse(row), edges.length, names, hours));
-  }
+  const data = streetDataSchema.parse(json);
   yield;
-  const topology = createTopology(junctionCount, edges);
+  const precomputed = data.precomputed ?? (yield* precomputeStreetsInSteps(data));
+  const edges = precomputed.lengthsM.map((lengthM, index) => new Edge(data, index, lengthM));
   yield;
-  const surfaceIndex = createSegmentIndex(edges.filter(({ isTunnel }) => !isTunnel));
+  const topology = createTopology(edges, precomputed);
   yield;
-  const barrierIndex = createBarrierIndex(barriers.map(decodePolyline));
-  const restrictedEdges = edges.filter((edge) => edge.hours || edge.kind === 'steps');
-  return { edges, topology, surfaceIndex, barrierIndex, restrictedEdges };
+  return {
+    edges,
+    topology,
+    segmentIndex: createSegmentIndex(edges, precomputed.edgeCells),
+    barrierIndex: createBarrierIndex(data.barriers, precomputed.barrierCells),
+    restrictedEdges: edges.filter((edge) => edge.hours || edge.kind === 'steps'),
+  };
 }
 
 /** Throws when `json` is not StreetData. */
@@ -101,13 +89,14 @@ export function getEdge({ edges }: StreetGraph, edgeIndex: number): Edge {
 
 /**
  * Returns the nearest point of an open edge that is not across water or a railway from `position`, or
- * null when there is none within MAX_STREET_DISTANCE_M.
+ * null when there is none within MAX_STREET_DISTANCE_M. A position above a tunnel is not in it.
  */
 export function snapToStreet(graph: StreetGraph, position: Coordinates): StreetPosition | null {
-  const match = graph.surfaceIndex.findNearest(
+  const match = graph.segmentIndex.findNearest(
     position,
     MAX_STREET_DISTANCE_M,
     ({ owner, position: nearest }) =>
+      !owner.isTunnel &&
       !graph.topology.isEdgeClosed[owner.index] &&
       !graph.barrierIndex.isObstructed(position, nearest),
   );
@@ -118,10 +107,10 @@ export function snapToStreet(graph: StreetGraph, position: Coordinates): StreetP
 }
 
 export function findNearestStreetName(graph: StreetGraph, position: Coordinates): string | null {
-  const match = graph.surfaceIndex.findNearest(
+  const match = graph.segmentIndex.findNearest(
     position,
     MAX_NAMED_STREET_DISTANCE_M,
-    ({ owner }) => owner.name !== null,
+    ({ owner }) => owner.name !== null && !owner.isTunnel,
   );
   return match?.owner.name ?? null;
 }

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { runAllSteps, type Steps } from '../incremental-task';
+import type { Steps } from '../incremental-task';
 import type { StreetPosition } from './street-graph';
 import {
   type Arc,
@@ -35,6 +35,15 @@ export interface SearchOptions {
   goal?: StreetPosition;
 }
 
+/** A search that goes only as far as its caller needs. */
+export interface StreetSearch {
+  tree: SearchTree;
+  /** Settles up to `count` more junctions. Returns false once the search has ended. */
+  advance(count: number): boolean;
+  /** Returns the cost below which every path is final. */
+  getFinalCost(): number;
+}
+
 const NO_ARC = -1;
 const JUNCTIONS_PER_STEP = 100;
 
@@ -43,17 +52,17 @@ export function getDistanceToArcEndM(position: StreetPosition, arc: Arc): number
   return isReversedArc(arc) ? position.offsetM : position.edge.lengthM - position.offsetM;
 }
 
-/** Runs Dijkstra's algorithm from `start`. A turn is judged from the cheapest arc into a junction. */
-export function* searchStreetsInSteps(
+/** Starts Dijkstra's algorithm from `start`. A turn is judged from the cheapest arc into a junction. */
+export function startStreetSearch(
   topology: Topology,
   start: StreetPosition,
   options: SearchOptions = {},
-): Steps<SearchTree> {
+): StreetSearch {
   const { getEdgeWeight, turnCost = 0, getRemainingM, maxLengthM = Infinity, goal } = options;
   const { junctionCount, arcOffsets, outgoingArcs, endJunctions, isEdgeClosed } = topology;
   const lastArcs = new Int32Array(junctionCount).fill(NO_ARC);
   const lengthsM = new Float64Array(junctionCount).fill(Infinity);
-  const costs = new Float64Array(junctionCount);
+  const costs = new Float64Array(junctionCount).fill(Infinity);
   // By junction: 1 when no arc into it needs relaxing, because it is settled or a dead end.
   const isFinal = topology.isDeadEnd.slice();
   const settledJunctions: number[] = [];
@@ -65,7 +74,7 @@ export function* searchStreetsInSteps(
     const remainingM = getRemainingM ? getRemainingM(junction) : 0;
     if (lengthM + remainingM > maxLengthM) return;
     const cost = previousCost + arcLengthM * (getEdgeWeight ? getEdgeWeight(getEdgeIndex(arc)) : 1);
-    if (lastArcs[junction] !== NO_ARC && cost >= costs[junction]!) return;
+    if (cost >= costs[junction]!) return;
     costs[junction] = cost;
     lengthsM[junction] = lengthM;
     lastArcs[junction] = arc;
@@ -88,29 +97,45 @@ export function* searchStreetsInSteps(
     const endOffset = arcOffsets[junction + 1]!;
     for (let offset = arcOffsets[junction]!; offset < endOffset; offset++) {
       const arc = outgoingArcs[offset]!;
-      const edgeIndex = getEdgeIndex(arc);
-      if (goal && edgeIndex === goal.edge.index) {
+      if (goal && getEdgeIndex(arc) === goal.edge.index) {
         const arcEndM = lengthM + goal.edge.lengthM;
         goalLengthM = Math.min(goalLengthM, arcEndM - getDistanceToArcEndM(goal, arc));
       }
-      if (isFinal[endJunctions[arc]!] || isEdgeClosed[edgeIndex] || edgeIndex === startEdgeIndex)
-        continue;
+      if (isFinal[endJunctions[arc]!]) continue;
+      const edgeIndex = getEdgeIndex(arc);
+      if (isEdgeClosed[edgeIndex] || edgeIndex === startEdgeIndex) continue;
       const arcTurnCost = turnCost > 0 && isTurn(topology, lastArc, arc) ? turnCost : 0;
       relaxArc(arc, topology.lengthsM[edgeIndex]!, lengthM, cost + arcTurnCost);
     }
   }
 
-  while (queue.length > 0 && queue.peekValue()! < goalLengthM) {
-    const junction = queue.pop()!;
-    if (isFinal[junction]) continue;
-    settleJunction(junction);
-    if (settledJunctions.length % JUNCTIONS_PER_STEP === 0) yield;
-  }
-  return { start, lastArcs, lengthsM, settledJunctions };
+  return {
+    tree: { start, lastArcs, lengthsM, settledJunctions },
+    advance(count) {
+      const maxSettledCount = settledJunctions.length + count;
+      while (settledJunctions.length < maxSettledCount) {
+        if (queue.length === 0 || (goal && queue.peekValue()! >= goalLengthM)) return false;
+        const junction = queue.pop()!;
+        if (!isFinal[junction]) settleJunction(junction);
+      }
+      return true;
+    },
+    getFinalCost: () => queue.peekValue() ?? Infinity,
+  };
 }
 
-export function searchStreets(...args: Parameters<typeof searchStreetsInSteps>): SearchTree {
-  return runAllSteps(searchStreetsInSteps(...args));
+export function* searchStreetsInSteps(
+  ...args: Parameters<typeof startStreetSearch>
+): Steps<SearchTree> {
+  const search = startStreetSearch(...args);
+  while (search.advance(JUNCTIONS_PER_STEP)) yield;
+  return search.tree;
+}
+
+export function searchStreets(...args: Parameters<typeof startStreetSearch>): SearchTree {
+  const search = startStreetSearch(...args);
+  search.advance(Infinity);
+  return search.tree;
 }
 
 /** Returns the arcs from the tree's start to `junction`, which the search must have reached. */

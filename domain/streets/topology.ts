@@ -1,12 +1,12 @@
 // The searches read this structure millions of times, so it is held in typed arrays. Every index
 // comes from the structure itself, which is why the reads assert that the element exists.
 import {
-  calculateBearingDeg,
   calculateTurnDeg,
   type Coordinates,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../geometry/coordinates';
+import type { PrecomputedStreets } from './street-data';
 
 /** An edge in one direction: `2 × edgeIndex` along its line, plus 1 against it. */
 export type Arc = number;
@@ -20,8 +20,6 @@ export const reverseArc = (arc: Arc): Arc => arc ^ 1;
 export interface TopologyEdge {
   fromJunction: number;
   toJunction: number;
-  line: Coordinates[];
-  lengthM: number;
 }
 
 export interface Topology {
@@ -45,45 +43,45 @@ export interface Topology {
 
 const MIN_TURN_DEG = 40;
 
-export function createTopology(junctionCount: number, edges: readonly TopologyEdge[]): Topology {
-  const arcsByJunction = Array.from({ length: junctionCount }, (): Arc[] => []);
-  const endJunctions = new Int32Array(2 * edges.length);
-  const startBearingsDeg = new Float32Array(2 * edges.length);
-  const lats = new Float64Array(junctionCount);
-  const lons = new Float64Array(junctionCount);
-
-  function addArc(arc: Arc, junction: number, [start, next]: Coordinates[]) {
-    const arcs = arcsByJunction[junction];
-    if (!arcs || !start || !next) {
-      throw new RangeError(`Edge ${getEdgeIndex(arc)} needs 2 points and junctions that exist`);
-    }
-    arcs.push(arc);
-    endJunctions[reverseArc(arc)] = junction;
-    startBearingsDeg[arc] = calculateBearingDeg(start, next);
-    lats[junction] = start.lat;
-    lons[junction] = start.lon;
-  }
-  edges.forEach(({ fromJunction, toJunction, line }, index) => {
-    addArc(getArc(index, false), fromJunction, line);
-    addArc(getArc(index, true), toJunction, line.slice(-2).reverse());
+export function createTopology(
+  edges: readonly TopologyEdge[],
+  { lengthsM, startBearingsDeg, lats, lons }: PrecomputedStreets,
+): Topology {
+  const junctionCount = lats.length;
+  const arcCount = 2 * edges.length;
+  const endJunctions = new Int32Array(arcCount);
+  const arcCounts = new Int32Array(junctionCount);
+  edges.forEach(({ fromJunction, toJunction }, index) => {
+    endJunctions[2 * index] = toJunction;
+    endJunctions[2 * index + 1] = fromJunction;
+    arcCounts[fromJunction]!++;
+    arcCounts[toJunction]!++;
   });
 
   const arcOffsets = new Int32Array(junctionCount + 1);
-  arcsByJunction.forEach(({ length }, junction) => {
-    arcOffsets[junction + 1] = arcOffsets[junction]! + length;
-  });
+  const isDeadEnd = new Uint8Array(junctionCount);
+  for (let junction = 0; junction < junctionCount; junction++) {
+    arcOffsets[junction + 1] = arcOffsets[junction]! + arcCounts[junction]!;
+    if (arcCounts[junction] === 1) isDeadEnd[junction] = 1;
+  }
+  const outgoingArcs = new Int32Array(arcCount);
+  const nextOffsets = arcOffsets.slice();
+  for (let arc = 0; arc < arcCount; arc++) {
+    outgoingArcs[nextOffsets[endJunctions[reverseArc(arc)]!]!++] = arc;
+  }
+
   const maxAbsoluteLat = lats.reduce((max, lat) => Math.max(max, Math.abs(lat)), 0);
   return {
     junctionCount,
     arcOffsets,
-    outgoingArcs: Int32Array.from(arcsByJunction.flat()),
+    outgoingArcs,
     endJunctions,
-    startBearingsDeg,
-    lengthsM: Float64Array.from(edges, ({ lengthM }) => lengthM),
+    startBearingsDeg: new Float32Array(startBearingsDeg),
+    lengthsM: new Float64Array(lengthsM),
     isEdgeClosed: new Uint8Array(edges.length),
-    isDeadEnd: Uint8Array.from(arcsByJunction, ({ length }) => Number(length === 1)),
-    lats,
-    lons,
+    isDeadEnd,
+    lats: new Float64Array(lats),
+    lons: new Float64Array(lons),
     metresPerLon: METRES_PER_DEGREE * Math.cos(maxAbsoluteLat * RADIANS_PER_DEGREE),
   };
 }

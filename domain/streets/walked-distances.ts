@@ -1,10 +1,13 @@
 import type { Coordinates } from '../geometry/coordinates';
-import { snapToStreet, type StreetGraph } from './street-graph';
+import { snapToStreet, type StreetGraph, type StreetPosition } from './street-graph';
 import { findPathEnd } from './street-path';
-import { searchStreets } from './street-search';
+import { startStreetSearch } from './street-search';
 
 /** Within this distance an end counts as on the street. */
 const MAX_FRONTAGE_DISTANCE_M = 50;
+/** A walked distance can be this much below the straight line, since it omits both frontages. */
+export const MAX_OMITTED_DISTANCE_M = 2 * (MAX_FRONTAGE_DISTANCE_M + 1);
+const JUNCTIONS_PER_ADVANCE = 50;
 
 /** Returns the distance that a walk has beyond its line, given each end's distance from the street. */
 export function calculateOffStreetDistanceM(...snapDistancesM: number[]): number {
@@ -14,25 +17,30 @@ export function calculateOffStreetDistanceM(...snapDistancesM: number[]): number
     .reduce((sumM, distanceM) => sumM + distanceM, 0);
 }
 
-/**
- * Returns a function that gives the walked distance to each destination from one search, including a long
- * distance to or from the street. An entry is null when either end is off the graph.
- */
+/** Includes a long distance to or from the street. Returns null when either end is off the graph. */
+type WalkedDistanceGetter = (destination: Coordinates) => number | null;
+
+/** An origin's destinations share one search, which goes only as far as the farthest of them. */
 export function createWalkedDistanceCalculator(
   graph: StreetGraph,
-  destinations: readonly Coordinates[],
-): (origin: Coordinates) => (number | null)[] {
-  const ends = destinations.map((destination) => snapToStreet(graph, destination));
+): (origin: Coordinates) => WalkedDistanceGetter {
+  const endByDestination = new WeakMap<Coordinates, StreetPosition | null>();
 
   return (origin) => {
     const start = snapToStreet(graph, origin);
-    if (!start || ends.length === 0) return ends.map(() => null);
+    if (!start) return () => null;
+    const search = startStreetSearch(graph.topology, start);
 
-    const tree = searchStreets(graph.topology, start);
-    return ends.map((end) => {
-      const pathEnd = end && findPathEnd(graph.topology, tree, end);
-      if (!pathEnd) return null;
-      return pathEnd.lengthM + calculateOffStreetDistanceM(start.snapDistanceM, end.snapDistanceM);
-    });
+    return (destination) => {
+      if (!endByDestination.has(destination)) {
+        endByDestination.set(destination, snapToStreet(graph, destination));
+      }
+      const end = endByDestination.get(destination);
+      if (!end) return null;
+      const getLengthM = () => findPathEnd(graph.topology, search.tree, end)?.lengthM ?? Infinity;
+      while (search.getFinalCost() < getLengthM()) search.advance(JUNCTIONS_PER_ADVANCE);
+      const offStreetM = calculateOffStreetDistanceM(start.snapDistanceM, end.snapDistanceM);
+      return getLengthM() < Infinity ? getLengthM() + offStreetM : null;
+    };
   };
 }

@@ -1,4 +1,7 @@
+import type { Coordinates } from '@domain/geometry/coordinates';
 import { calculateLineLengthM, encodePolyline } from '@domain/geometry/polyline';
+import { runAllSteps } from '@domain/incremental-task';
+import { precomputeStreetsInSteps } from '@domain/streets/precompute-streets';
 import type { StreetData } from '@domain/streets/street-data';
 
 import { convertToOpeningHours } from './access-hours';
@@ -6,6 +9,8 @@ import { buildBarriers } from './build-barriers';
 import { buildEdges, type ImportedEdge } from './build-edges';
 import type { Extract, OsmNode } from './extract';
 import { createPavementNamer } from './pavement-names';
+
+const MAX_BARRIER_SEGMENT_COUNT = 20;
 
 /** Returns the connected component with the greatest total length, in breadth-first order. */
 function selectLargestComponent(edges: readonly ImportedEdge[]): ImportedEdge[] {
@@ -38,6 +43,15 @@ function assignIndex<Key>(indexes: Map<Key, number>, key: Key): number {
   return index;
 }
 
+/** A query decodes and scans each barrier that is near, so a long shore is stored in parts. */
+function splitBarrier(line: Coordinates[]): Coordinates[][] {
+  const parts: Coordinates[][] = [];
+  for (let start = 0; start < line.length - 1; start += MAX_BARRIER_SEGMENT_COUNT) {
+    parts.push(line.slice(start, start + MAX_BARRIER_SEGMENT_COUNT + 1));
+  }
+  return parts;
+}
+
 export function buildStreets(extract: Extract): StreetData {
   const component = selectLargestComponent(buildEdges(extract));
   if (component.every((edge) => edge.isTunnel)) {
@@ -66,11 +80,12 @@ export function buildStreets(extract: Extract): StreetData {
       hoursIndex,
     ];
   });
-  return {
+  const streets = {
     junctionCount: junctionIndexes.size,
     names: [...nameIndexes.keys()],
     edges,
     hours,
-    barriers: buildBarriers(extract).map(encodePolyline),
+    barriers: buildBarriers(extract).flatMap(splitBarrier).map(encodePolyline),
   };
+  return { ...streets, precomputed: runAllSteps(precomputeStreetsInSteps(streets)) };
 }

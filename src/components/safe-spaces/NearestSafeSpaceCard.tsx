@@ -21,7 +21,7 @@ const MIN_WIDTH_WITH_INLINE_BUTTON = 350;
 export function NearestSafeSpaceCard() {
   const navigation = useNavigation();
   const walkToSafeSpace = useWalkToSafeSpace();
-  const safeSpaces = useRankedSafeSpaces();
+  const safeSpaces = useRankedSafeSpaces('leading');
   const { width, fontScale } = useWindowDimensions();
   const reached = useReachedSafeSpace(safeSpaces);
   if (!safeSpaces?.length) return null;

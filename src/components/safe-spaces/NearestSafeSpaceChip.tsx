@@ -39,7 +39,7 @@ export function NearestSafeSpaceChip() {
 }
 
 function NearestSummary() {
-  const safeSpaces = useRankedSafeSpaces();
+  const safeSpaces = useRankedSafeSpaces('leading');
   const hasFailed = useHasFirstDownloadFailed();
   if (!safeSpaces && !hasFailed) return <Skeleton width="70%" height={20} />;
 

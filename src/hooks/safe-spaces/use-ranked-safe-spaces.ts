@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { getFeatureStatus } from '@domain/hours/opening-hours';
 import { roundPosition } from '@domain/navigation/safe-space-proximity';
 import {
   createSafeSpaceMeasurer,
+  measureLeadingSafeSpaces,
   type RankedSafeSpace,
   rankSafeSpaces,
 } from '@domain/routing/safe-space-ranking';
@@ -16,6 +18,9 @@ import { useNow } from '@/hooks/ui/use-now';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import type { PositionState } from '@/stores/location/position-store';
 
+/** `leading` is far cheaper, and has only the safe spaces up to the nearest open one. */
+type RankingExtent = 'all' | 'leading';
+
 const HOURS_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
 function selectRoundedPosition({ fix }: PositionState) {
@@ -23,16 +28,17 @@ function selectRoundedPosition({ fix }: PositionState) {
 }
 
 /** Returns the town's safe spaces, open and nearest first, or null until they have loaded. */
-export function useRankedSafeSpaces(): RankedSafeSpace[] | null {
+export function useRankedSafeSpaces(extent: RankingExtent = 'all'): RankedSafeSpace[] | null {
   const safeSpaces = useAppStore('features', (state) =>
     state.isLoaded || state.safeSpaces.length > 0 ? state.safeSpaces : null,
   );
-  return useSafeSpaceRanking(safeSpaces);
+  return useSafeSpaceRanking(safeSpaces, extent);
 }
 
 /** Returns `safeSpaces`, open and nearest first, or null until they and the streets have loaded. */
 export function useSafeSpaceRanking(
   safeSpaces: readonly MapFeature[] | null,
+  extent: RankingExtent = 'all',
 ): RankedSafeSpace[] | null {
   const { timeZone } = useServices().town.config;
   const fullGraph = useStreetGraph();
@@ -45,16 +51,16 @@ export function useSafeSpaceRanking(
     () => fullGraph && selectOpenStreets(fullGraph, { atMs, timeZone, isStepFree, closures }),
     [atMs, closures, fullGraph, isStepFree, timeZone],
   );
-  const measureSafeSpaces = useMemo(
-    () => graph && safeSpaces && createSafeSpaceMeasurer(graph, safeSpaces),
-    [graph, safeSpaces],
-  );
-  const measuredSafeSpaces = useMemo(
-    () => measureSafeSpaces && measureSafeSpaces(position),
-    [measureSafeSpaces, position],
-  );
-  return useMemo(
-    () => measuredSafeSpaces && rankSafeSpaces(measuredSafeSpaces, atMs, timeZone),
-    [atMs, measuredSafeSpaces, timeZone],
-  );
+  const measureFrom = useMemo(() => graph && createSafeSpaceMeasurer(graph), [graph]);
+  const measure = useMemo(() => measureFrom && measureFrom(position), [measureFrom, position]);
+
+  return useMemo(() => {
+    if (!measure || !safeSpaces) return null;
+    const getStatus = (feature: MapFeature) => getFeatureStatus(feature, atMs, timeZone);
+    const measured =
+      extent === 'leading' && position
+        ? measureLeadingSafeSpaces(safeSpaces, position, measure, getStatus)
+        : safeSpaces.map(measure);
+    return rankSafeSpaces(measured, atMs, timeZone);
+  }, [atMs, extent, measure, position, safeSpaces, timeZone]);
 }

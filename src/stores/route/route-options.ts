@@ -1,10 +1,11 @@
 import type { Coordinates } from '@domain/geometry/coordinates';
-import { createIncrementalTask, runAllSteps, type Steps } from '@domain/incremental-task';
+import { runAllSteps, runStepsAsync, type Steps } from '@domain/incremental-task';
 import type { WalkTarget } from '@domain/navigation/walk';
 import { RefusalError } from '@domain/refusal';
-import { createTownPlanner } from '@domain/routing/town-planner';
+import { createTownPlanner, type TownPlanner } from '@domain/routing/town-planner';
 import type { RouteCandidate, RoutePlan } from '@domain/schemas/route';
 import { SECOND_MS } from '@domain/time';
+import type { Town } from '@domain/town/town';
 
 import type { Services } from '@/services/create-services';
 import type { DeviceStatusStore } from '@/stores/device-status-store';
@@ -37,6 +38,15 @@ const PLAN_TIMEOUT_MS = 20 * SECOND_MS;
 /** For a request that the phone plans itself if the server fails. */
 const SHORT_PLAN_TIMEOUT_MS = 5 * SECOND_MS;
 
+/** A planner keeps its scored streets, which makes a reroute several times faster. */
+const plannerByTown = new WeakMap<Town, TownPlanner>();
+
+function getPlanner(town: Town): TownPlanner {
+  const planner = plannerByTown.get(town) ?? createTownPlanner(town);
+  plannerByTown.set(town, planner);
+  return planner;
+}
+
 /** Returns whether `error` is unrelated to the route, so that planning on the phone may succeed. */
 export function isServerUnavailable(error: unknown): boolean {
   return error instanceof RefusalError
@@ -62,7 +72,7 @@ function* planFromSavedMap(
   { features }: PlanningStores,
   request: RouteRequest,
 ): Steps<RouteOptions> {
-  const planner = createTownPlanner(town);
+  const planner = getPlanner(town);
   const routes = yield* planner.planRoutesInSteps(features.getState(), request, serverClock.now());
   // A phone with no saved features cannot tell whether the partnership has mapped any.
   const unscoredReason =
@@ -76,7 +86,7 @@ async function planOnPhone(services: Services, stores: PlanningStores, request: 
   // In the background there are no touches to handle, and Android suspends timers.
   if (!stores.deviceStatus.getState().isForeground) return runAllSteps(steps);
   await services.town.loadStreetGraph();
-  return createIncrementalTask(() => steps).waitForResult();
+  return runStepsAsync(steps);
 }
 
 function planShortestOnPhone(
@@ -86,7 +96,7 @@ function planShortestOnPhone(
   unscoredReason: 'offline' | 'sos',
 ): RouteOptions {
   const { closures } = features.getState();
-  const route = createTownPlanner(town).planShortestRoute(request, serverClock.now(), closures);
+  const route = getPlanner(town).planShortestRoute(request, serverClock.now(), closures);
   return { planId: null, candidates: [route], unscoredReason, canPlanThroughCentre: false };
 }
 

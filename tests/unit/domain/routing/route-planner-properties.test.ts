@@ -105,10 +105,8 @@ it('reports the length of the line', () => {
 
 it('includes the shortest route that an exhaustive search finds', () => {
   assertForEachPlan((candidates, { graph, origin, destination }) => {
-    const calculateDistancesM = createWalkedDistanceCalculator(graph, [
-      snapToStreet(graph, destination),
-    ]);
-    const [shortestM] = calculateDistancesM(snapToStreet(graph, origin));
+    const getDistanceM = createWalkedDistanceCalculator(graph)(snapToStreet(graph, origin));
+    const shortestM = getDistanceM(snapToStreet(graph, destination));
     expect(
       Math.abs(Math.min(...candidates.map(({ distanceM }) => distanceM)) - shortestM),
     ).toBeLessThan(1);

@@ -1,5 +1,10 @@
+import { getFeatureStatus } from '@domain/hours/opening-hours';
 import { measureDoorToDoor } from '@domain/routing/route-candidate';
-import { createSafeSpaceMeasurer, rankSafeSpaces } from '@domain/routing/safe-space-ranking';
+import {
+  createSafeSpaceMeasurer,
+  measureLeadingSafeSpaces,
+  rankSafeSpaces,
+} from '@domain/routing/safe-space-ranking';
 import { planShortestRoute } from '@domain/routing/shortest-route';
 import { selectOpenStreets } from '@domain/streets/open-streets';
 
@@ -22,7 +27,7 @@ const buildSafeSpace = (name, point, fields = {}) =>
 
 function listRanking(features, position = nodes.a) {
   const atMs = Date.parse('2027-01-15T12:00Z');
-  const measuredSafeSpaces = createSafeSpaceMeasurer(getGraph(), features)(position);
+  const measuredSafeSpaces = features.map(createSafeSpaceMeasurer(getGraph())(position));
   return rankSafeSpaces(measuredSafeSpaces, atMs, 'Europe/London').map(
     ({ feature, distanceM, isStraightLine }) => [feature.name, distanceM, isStraightLine],
   );
@@ -89,9 +94,37 @@ it('measures round a path that is closed', () => {
   });
   const graph = selectOpenStreets(grid.getGraph(), { atMs: FRIDAY_NIGHT, timeZone: 'UTC' });
 
-  const [library] = createSafeSpaceMeasurer(graph, [buildSafeSpace('Library', grid.nodes.d)])(
-    grid.nodes.a,
-  );
+  const measure = createSafeSpaceMeasurer(graph)(grid.nodes.a);
+  const library = measure(buildSafeSpace('Library', grid.nodes.d));
 
   expect(library.distanceM).toBe(440);
+});
+
+describe('measureLeadingSafeSpaces', () => {
+  function listLeadingNames(features) {
+    const measure = createSafeSpaceMeasurer(getGraph())(nodes.a);
+    const getStatus = (feature) =>
+      getFeatureStatus(feature, Date.parse('2027-01-15T12:00Z'), 'UTC');
+    return measureLeadingSafeSpaces(features, nodes.a, measure, getStatus).map(
+      ({ feature }) => feature.name,
+    );
+  }
+
+  it('leaves out a safe space that is farther than an open one', () => {
+    const features = [buildSafeSpace('Far', nodes.c), buildSafeSpace('Near', getPoint(20))];
+
+    expect(listLeadingNames(features)).toEqual(['Near']);
+  });
+
+  it('continues past a closed safe space', () => {
+    const closed = buildSafeSpace('Closed', getPoint(20), { openingHours: CLOSED });
+
+    expect(listLeadingNames([buildSafeSpace('Far', nodes.c), closed])).toEqual(['Closed', 'Far']);
+  });
+
+  it('continues past a safe space that is near only in a straight line', () => {
+    const features = [buildSafeSpace('Same bank', nodes.b), buildSafeSpace('Other bank', nodes.d)];
+
+    expect(listLeadingNames(features)).toEqual(['Other bank', 'Same bank']);
+  });
 });

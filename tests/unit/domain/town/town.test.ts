@@ -1,11 +1,14 @@
+import { runAllSteps } from '@domain/incremental-task';
 import { createTownPlanner } from '@domain/routing/town-planner';
 import { destinationSchema } from '@domain/schemas/route';
+import { precomputeStreetsInSteps } from '@domain/streets/precompute-streets';
 import { findNearestStreetName } from '@domain/streets/street-graph';
 import { createWalkedDistanceCalculator } from '@domain/streets/walked-distances';
 import { createTown } from '@domain/town/town';
 
 import { bundledTown } from '../../../../bundled-town';
 import { buildStreets } from '../../../../scripts/town/build-streets';
+import bundledStreets from '../../../../town/streets.json';
 import { createGrid, getPoint } from '../../../support/street-grid';
 
 function createGridTown() {
@@ -68,13 +71,16 @@ it('plans a route in a town of format version 1', () => {
 describe('the bundled town', () => {
   const places = bundledTown.getPlaces();
 
-  it('has a walk from the centre to every place', () => {
-    const calculateDistancesM = createWalkedDistanceCalculator(
-      bundledTown.getStreetGraph(),
-      places,
-    );
+  it('stores the street cells that the current code calculates', () => {
+    const { edgeCells } = runAllSteps(precomputeStreetsInSteps(bundledStreets));
 
-    const distancesM = calculateDistancesM(bundledTown.config.centre);
+    expect(bundledStreets.precomputed.edgeCells).toEqual(edgeCells);
+  });
+
+  it('has a walk from the centre to every place', () => {
+    const calculateDistancesFrom = createWalkedDistanceCalculator(bundledTown.getStreetGraph());
+
+    const distancesM = places.map(calculateDistancesFrom(bundledTown.config.centre));
 
     expect(places.length).toBeGreaterThan(0);
     expect(places.filter((_place, index) => distancesM[index] === null)).toEqual([]);

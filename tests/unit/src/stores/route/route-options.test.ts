@@ -9,6 +9,7 @@ import { ConnectionError } from '@/utils/connection-error';
 import { buildFeature, buildPosition, START_TIME, TOWN_CENTRE } from '../../../../support/builders';
 import { advanceTime, launchApp, type LaunchedApp } from '../../../../support/launch-app';
 import { buildLine, buildPlan, NO_PREFERENCES, STATION } from '../../../../support/route-builders';
+import { simulateSlowSteps } from '../../../../support/slow-steps';
 
 function requestRoute({ services, stores }: LaunchedApp, isSafeSpace: boolean, overrides = {}) {
   const request = {
@@ -91,6 +92,7 @@ describe('the saved map', () => {
   );
 
   it('lets a touch be handled while it plans', async () => {
+    simulateSlowSteps();
     const app = await launchMappedApp();
     const events = [];
 
@@ -109,7 +111,7 @@ it('gives the way to a safe space the distance that its card shows', async () =>
     atMs: START_TIME,
     timeZone: app.services.town.config.timeZone,
   });
-  const [card] = createSafeSpaceMeasurer(graph, [buildFeature(STATION)])(TOWN_CENTRE);
+  const card = createSafeSpaceMeasurer(graph)(TOWN_CENTRE)(buildFeature(STATION));
 
   const { candidates } = await requestRoute(app, true);
 

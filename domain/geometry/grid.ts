@@ -1,0 +1,27 @@
+// The spatial indexes are grids, which an interpreter builds and queries several times faster than
+// an R-tree, and which `town:import` can store as JSON.
+import type { Bounds } from './coordinates';
+
+export interface CellSize {
+  latDeg: number;
+  lonDeg: number;
+}
+
+/** Keeps a key a small integer. Cells 32,768 apart share one, so callers test each item's position. */
+export function getCellKey(row: number, column: number): number {
+  return ((row & 0x7fff) << 15) | (column & 0x7fff);
+}
+
+/** Returns the keys of the cells that overlap `bounds`. */
+export function listCellKeys(bounds: Bounds, { latDeg, lonDeg }: CellSize): number[] {
+  const keys: number[] = [];
+  const firstColumn = Math.floor(bounds.minLon / lonDeg);
+  const lastColumn = Math.floor(bounds.maxLon / lonDeg);
+  const lastRow = Math.floor(bounds.maxLat / latDeg);
+  for (let row = Math.floor(bounds.minLat / latDeg); row <= lastRow; row++) {
+    for (let column = firstColumn; column <= lastColumn; column++) {
+      keys.push(getCellKey(row, column));
+    }
+  }
+  return keys;
+}
