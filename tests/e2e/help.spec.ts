@@ -1,21 +1,25 @@
-import { expect, getPosition, test, TOWN_LOCK } from './support';
+import { createTownReadLock, expect, getPosition, test } from './support';
 import { getButton } from './support/controls';
 
 const position = getPosition(330, 60);
 
-test('a visitor with no account is led to an open safe space', TOWN_LOCK, async ({ openApp }) => {
-  const app = await openApp(null, { position, locationPermission: 'undetermined' });
-  const { page } = app;
+test(
+  'a visitor with no account is led to an open safe space',
+  createTownReadLock(),
+  async ({ openApp }) => {
+    const app = await openApp(null, { position, locationPermission: 'undetermined' });
+    const { page } = app;
 
-  await getButton(page, 'I need help now').click();
-  await getButton(page, 'Show where I am').click();
-  await expect(page.getByRole('heading', { name: /^You are near .*Helsinki/ })).toBeVisible();
-  await getButton(page, 'Walk there').click();
-  await expect(getButton(page, 'Stop directions')).toBeVisible();
-  await app.walkRoute();
+    await getButton(page, 'I need help now').click();
+    await getButton(page, 'Show where I am').click();
+    await expect(page.getByRole('heading', { name: /^You are near .*Helsinki/ })).toBeVisible();
+    await getButton(page, 'Walk there').click();
+    await expect(getButton(page, 'Stop directions')).toBeVisible();
+    await app.walkRoute();
 
-  await expect(page.getByText('Go in and ask for help.')).toBeVisible();
-});
+    await expect(page.getByText('Go in and ask for help.')).toBeVisible();
+  },
+);
 
 test('a visitor texts where they are', async ({ openApp }) => {
   const app = await openApp(null, { position });
@@ -30,7 +34,7 @@ test('a visitor texts where they are', async ({ openApp }) => {
 
 test(
   'directions work offline from the list of an earlier launch',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const app = await openApp(null, { position });
     const { page } = app;
@@ -49,7 +53,7 @@ test(
 
 test(
   'a first launch offline offers a safe space once the connection returns',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const app = await openApp(null, { position, connection: 'offline' });
     const { page } = app;

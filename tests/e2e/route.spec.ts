@@ -1,13 +1,13 @@
 import {
   auth,
   createEmailAddress,
+  createTownReadLock,
   createUser,
   expect,
   getPosition,
   listUserDocuments,
   test,
   type TestApp,
-  TOWN_LOCK,
 } from './support';
 import { fillField, getButton } from './support/controls';
 import { findDestination, openRoute } from './support/route-destinations';
@@ -18,7 +18,7 @@ const START = getPosition(330, 60);
 
 test(
   'a new walker signs up, finds a place and follows the safest route to it',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const email = createEmailAddress('Robin');
     const app = await openApp(null, { position: START });
@@ -46,7 +46,7 @@ test(
 
 test(
   'acceptance 5: a destination outside the boundary gets one unscored route',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const { page } = await openApp(await createUser('Alex'), { position: START });
 
@@ -61,7 +61,7 @@ test(
 
 test(
   'an offline relaunch resumes a walk to a cached safe space',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const app = await openApp(await createUser('Alex'), { position: getPosition(200, 120) });
     const { page } = app;
@@ -86,7 +86,7 @@ async function openRouteWithChoices(app: TestApp) {
   await openRoute(app, await findDestination(START, hasShorterAlternative));
 }
 
-test('a pull on the sheet shows the turns', TOWN_LOCK, async ({ openApp }) => {
+test('a pull on the sheet shows the turns', createTownReadLock(), async ({ openApp }) => {
   const app = await openApp(await createUser('Alex'), { position: START });
   const { page } = app;
   await openRouteWithChoices(app);
@@ -100,43 +100,51 @@ test('a pull on the sheet shows the turns', TOWN_LOCK, async ({ openApp }) => {
   await expect(page.getByText(/^Set off/)).toBeInViewport();
 });
 
-test('the turns button shows the turns on a small phone', TOWN_LOCK, async ({ openApp }) => {
-  const app = await openApp(await createUser('Alex'), { position: START });
-  await app.page.setViewportSize({ width: 320, height: 568 });
-  await openRouteWithChoices(app);
+test(
+  'the turns button shows the turns on a small phone',
+  createTownReadLock(),
+  async ({ openApp }) => {
+    const app = await openApp(await createUser('Alex'), { position: START });
+    await app.page.setViewportSize({ width: 320, height: 568 });
+    await openRouteWithChoices(app);
 
-  await getButton(app.page, 'Show or hide the turns').click();
+    await getButton(app.page, 'Show or hide the turns').click();
 
-  await expect
-    .poll(async () => (await app.page.getByText(/^Set off/).boundingBox()).y)
-    .toBeLessThan(250);
-});
+    await expect
+      .poll(async () => (await app.page.getByText(/^Set off/).boundingBox()).y)
+      .toBeLessThan(250);
+  },
+);
 
-test('a walk planned from the saved map reroutes offline', TOWN_LOCK, async ({ openApp }) => {
-  const app = await openApp(await createUser('Alex'), { position: START });
-  const { page } = app;
-  await expect
-    .poll(() => app.evaluate(({ stores }) => stores.features.getState().isLoaded))
-    .toBe(true);
-  await app.goOffline();
-  await openRouteWithChoices(app);
-  await getButton(page, 'Plan from the saved map').click();
-  await page.getByRole('radio', { name: /^Fastest/ }).click();
-  await startWalking(page);
-  const { polyline } = (await getWalk(app)).route;
+test(
+  'a walk planned from the saved map reroutes offline',
+  createTownReadLock(),
+  async ({ openApp }) => {
+    const app = await openApp(await createUser('Alex'), { position: START });
+    const { page } = app;
+    await expect
+      .poll(() => app.evaluate(({ stores }) => stores.features.getState().isLoaded))
+      .toBe(true);
+    await app.goOffline();
+    await openRouteWithChoices(app);
+    await getButton(page, 'Plan from the saved map').click();
+    await page.getByRole('radio', { name: /^Fastest/ }).click();
+    await startWalking(page);
+    const { polyline } = (await getWalk(app)).route;
 
-  await app.setPosition(getPosition(330, 260));
+    await app.setPosition(getPosition(330, 260));
 
-  await expect.poll(async () => (await getWalk(app)).route.polyline).not.toBe(polyline);
-  expect(await getWalk(app)).toMatchObject({
-    priority: 'fastest',
-    route: { score: expect.any(Number) },
-  });
-});
+    await expect.poll(async () => (await getWalk(app)).route.polyline).not.toBe(polyline);
+    expect(await getWalk(app)).toMatchObject({
+      priority: 'fastest',
+      route: { score: expect.any(Number) },
+    });
+  },
+);
 
 test(
   'the step-free option outlasts a relaunch and avoids steps',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const destination = await findDestination(START, ({ candidates: [route] }) =>
       route?.warnings.some(
@@ -161,7 +169,7 @@ test(
 
 test(
   'a destination outside the boundary can be reached by the safest way through the centre',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const app = await openApp(await createUser('Alex'), { position: START });
     await openRoute(app, await findDestination(START, (outcome) => outcome.canPlanThroughCentre));
@@ -172,26 +180,30 @@ test(
   },
 );
 
-test('an arrival made offline is recorded after a relaunch', TOWN_LOCK, async ({ openApp }) => {
-  const alex = await createUser('Alex');
-  const app = await openApp(alex, { position: START });
-  const listPlans = () => listUserDocuments('routePlans', alex);
-  await openRouteWithChoices(app);
-  await startWalking(app.page);
-  await expect.poll(listPlans).toMatchObject([{ state: 'active' }]);
-  await app.goOffline();
-  await app.walkRoute();
-  await expect(app.page.getByRole('heading', { name: 'You’ve arrived' })).toBeVisible();
+test(
+  'an arrival made offline is recorded after a relaunch',
+  createTownReadLock(),
+  async ({ openApp }) => {
+    const alex = await createUser('Alex');
+    const app = await openApp(alex, { position: START });
+    const listPlans = () => listUserDocuments('routePlans', alex);
+    await openRouteWithChoices(app);
+    await startWalking(app.page);
+    await expect.poll(listPlans).toMatchObject([{ state: 'active' }]);
+    await app.goOffline();
+    await app.walkRoute();
+    await expect(app.page.getByRole('heading', { name: 'You’ve arrived' })).toBeVisible();
 
-  await app.launch();
-  await app.goOnline();
+    await app.launch();
+    await app.goOnline();
 
-  await expect.poll(listPlans).toMatchObject([{ state: 'arrived' }]);
-});
+    await expect.poll(listPlans).toMatchObject([{ state: 'arrived' }]);
+  },
+);
 
 test(
   'a walk during an SOS ends with the arrival at the safe space',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const app = await openApp(await createUser('Alex'), { position: START });
     const { page } = app;

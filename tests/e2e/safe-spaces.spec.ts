@@ -1,8 +1,8 @@
-import { createUser, expect, test, TOWN_LOCK } from './support';
+import { createTownReadLock, createUser, expect, test } from './support';
 
 test(
   'acceptance 12: a closed safe space is greyed out below the open ones',
-  TOWN_LOCK,
+  createTownReadLock(),
   async ({ openApp }) => {
     const { page } = await openApp(await createUser('Alex'));
 

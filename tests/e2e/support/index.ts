@@ -9,4 +9,4 @@ export { findLink, listEmails, waitForEmail } from './inbox';
 export { createContact, createEmailAddress, createUser, setLiveLocation } from './people';
 export { auth, firestore } from './stack';
 export type { TestApp } from './test-app';
-export { getPosition, TOWN_CENTRE, TOWN_LOCK } from './test-town';
+export { createTownReadLock, getPosition, TOWN_CENTRE, TOWN_LOCK } from './test-town';

@@ -19,8 +19,18 @@ import { firestore, STACK_ADDRESS } from './stack';
 
 export const TOWN_CENTRE = bundledTown.config.centre;
 
-/** Test details for a test that edits the features or the boundary, or asserts on what they give. */
-export const TOWN_LOCK = { lock: 'town' };
+/** Together they make a reader-writer lock: a reader holds one of them, and a writer holds all. */
+const TOWN_LOCK_NAMES = ['town-1', 'town-2', 'town-3', 'town-4'];
+let readerCount = 0;
+
+/** Test details for a test that edits the features, the boundary or the partnership. */
+export const TOWN_LOCK = { lock: TOWN_LOCK_NAMES };
+
+/** Returns test details for a test that asserts on the seeded town and does not edit it. */
+export function createTownReadLock() {
+  readerCount += 1;
+  return { lock: TOWN_LOCK_NAMES[readerCount % TOWN_LOCK_NAMES.length] };
+}
 
 export function getPosition(eastM: number, northM: number): Coordinates {
   return offsetCoordinates(TOWN_CENTRE, eastM, northM);
