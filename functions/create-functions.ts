@@ -3,6 +3,7 @@ import { defineCallableGroup } from './common/define-callable';
 import { createCallableHandlers } from './create-callable-handlers';
 import type { FunctionDependencies } from './dependencies';
 import { createDueWorkFunctions } from './due-work';
+import { defineSnapshotJob } from './features';
 import { definePagesEndpoint } from './pages';
 import { definePartnershipEndpoint } from './partnership/get-partnership';
 import { defineSafeSpacesEndpoint } from './routes/list-safe-spaces';
@@ -18,6 +19,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     getPartnership: definePartnershipEndpoint(dependencies),
     listSafeSpaces: defineSafeSpacesEndpoint(dependencies),
     reportCrash: defineCrashEndpoint(dependencies),
+    updateFeatureSnapshot: defineSnapshotJob(dependencies),
     ...createDueWorkFunctions(dependencies),
   };
 }

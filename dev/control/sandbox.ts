@@ -37,7 +37,11 @@ export const taskSchema = z.object({
 });
 export type Task = z.infer<typeof taskSchema>;
 
-export const scheduledFunctionSchema = z.enum(['processOverdueWork', 'deleteExpiredData']);
+export const scheduledFunctionSchema = z.enum([
+  'processOverdueWork',
+  'deleteExpiredData',
+  'updateFeatureSnapshot',
+]);
 export type ScheduledFunctionName = z.infer<typeof scheduledFunctionSchema>;
 
 export function createSandbox(): Sandbox {

@@ -1,3 +1,4 @@
+import { encodeChunks, type FeatureSnapshot, parseChunk } from '@domain/features/feature-snapshot';
 import {
   applyFeatureChanges,
   EMPTY_FEATURE_REPLICA,
@@ -16,12 +17,16 @@ import { FakeSubscription } from './fake-subscription';
 
 export class FakeFeatureRepository implements FeatureRepository {
   isReachable = true;
-  /** The number of documents that `fetchPage` has returned. */
+  pageSize = 150;
+  /** The number of documents that the `fetch` methods have returned. */
   readCount = 0;
   readonly boundary = new FakeSubscription<AreaBoundary | null>();
   readonly changes = new FakeSubscription<void>();
   /** Every write in order. A write's `cursor.seconds` is its index. */
   private readonly writes: FeatureChange[] = [];
+  private snapshot: FeatureSnapshot | null = null;
+  /** The documents of `featureChunks` by id. */
+  readonly chunks = new Map<string, object>();
 
   fetchPage = async (cursor: FeatureCursor | null, pageSize: number) => {
     this.assertReachable();
@@ -31,10 +36,16 @@ export class FakeFeatureRepository implements FeatureRepository {
     return page;
   };
 
-  fetchSafeSpaces = async () => {
+  fetchSnapshot = async () => {
     this.assertReachable();
-    const { features } = applyFeatureChanges(EMPTY_FEATURE_REPLICA, this.writes);
-    return [...features.values()].filter(({ type }) => type === 'safe_space');
+    if (this.snapshot) this.readCount += 1;
+    return this.snapshot;
+  };
+
+  fetchChunk = async (chunkId: string) => {
+    this.assertReachable();
+    if (this.chunks.has(chunkId)) this.readCount += 1;
+    return parseChunk(this.chunks.get(chunkId));
   };
 
   subscribeToChanges(observer: Observer<void>) {
@@ -52,6 +63,18 @@ export class FakeFeatureRepository implements FeatureRepository {
       this.writes.push({ cursor, feature: deleted ? null : feature });
     }
     if (this.isReachable) this.changes.emit();
+  }
+
+  /** Publishes a snapshot of every write so far, as the server's scheduled function does. */
+  saveSnapshot(): void {
+    const { features, cursor } = applyFeatureChanges(EMPTY_FEATURE_REPLICA, this.writes);
+    if (!cursor) return;
+    const chunkIds = encodeChunks([...features.values()]).map((chunk, index) => {
+      const chunkId = `${cursor.seconds}-${index}`;
+      this.chunks.set(chunkId, chunk);
+      return chunkId;
+    });
+    this.snapshot = { cursor, chunkIds, createdAt: 0 };
   }
 
   saveBoundary(polygon: Polygon): void {

@@ -51,6 +51,9 @@ export async function startDevBackend(address: StackAddress): Promise<void> {
   repeatInBackground('processOverdueWork', MINUTE_MS, () =>
     runScheduledFunction('processOverdueWork'),
   );
+  repeatInBackground('updateFeatureSnapshot', MINUTE_MS, () =>
+    runScheduledFunction('updateFeatureSnapshot'),
+  );
   repeatInBackground('deleteExpiredData', HOUR_MS, () => runScheduledFunction('deleteExpiredData'));
 }
 

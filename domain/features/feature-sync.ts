@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type MapFeature, safetyFeatureSchema } from '../schemas/feature';
+import { decodeRow, encodeRow } from './feature-rows';
 
 const preciseTimestampSchema = z.object({ seconds: z.number(), nanoseconds: z.number() });
 const cursorFieldsSchema = z.object({ updatedAt: preciseTimestampSchema });
@@ -11,6 +12,11 @@ const cursorFieldsSchema = z.object({ updatedAt: preciseTimestampSchema });
  */
 export const featureCursorSchema = preciseTimestampSchema.extend({ id: z.string() });
 export type FeatureCursor = z.infer<typeof featureCursorSchema>;
+
+/** Compares times only, so cursors within one batch of writes are equal. */
+export function isLaterCursor(cursor: FeatureCursor, other: FeatureCursor | null): boolean {
+  return !other || (cursor.seconds - other.seconds || cursor.nanoseconds - other.nanoseconds) > 0;
+}
 
 /** A QueryDocumentSnapshot of either Firestore SDK. */
 interface FeatureDocument {
@@ -40,10 +46,8 @@ export function parseFeatureChange(document: FeatureDocument): FeatureChange {
   const cursor = { seconds, nanoseconds, id: document.id };
   const result = safetyFeatureSchema.safeParse({ ...data, id: document.id });
   if (!result.success || result.data.deleted) return { cursor, feature: null };
-
-  const { id, type, name, lat, lon, openingHours, phone, active, note, assetId } = result.data;
-  const feature = { id, type, name, lat, lon, openingHours, phone, active, note, assetId };
-  return { cursor, feature: { ...feature, hoursExceptions: result.data.hoursExceptions } };
+  // A row rounds the position, and a feature must be the same from a document, a chunk or the cache.
+  return { cursor, feature: decodeRow(encodeRow(result.data)) };
 }
 
 /** `changes` must be in cursor order. With none, it returns `replica` itself. */

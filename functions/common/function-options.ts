@@ -32,6 +32,7 @@ export const FUNCTION_OPTIONS = {
   general: { ...EMAIL_OPTIONS, timeoutSeconds: 300, maxInstances: 2 },
   processOverdueWork: EMAIL_OPTIONS,
   deleteExpiredData: { ...DEFAULTS, timeoutSeconds: 540 },
+  updateFeatureSnapshot: { ...DEFAULTS, timeoutSeconds: 300 },
   // For each of getPartnership, listSafeSpaces and reportCrash. Their caches and rate limits are in
   // memory, so one instance bounds what callers with no account can cause.
   publicEndpoint: { ...DEFAULTS, concurrency: 250 },

@@ -1,58 +1,58 @@
 import {
   collection,
+  doc,
   documentId,
   type Firestore,
+  getDoc,
   getDocs,
   limit,
   orderBy,
   query,
-  type QueryConstraint,
   startAfter,
   Timestamp,
   where,
 } from 'firebase/firestore/lite';
 
-import {
-  type FeatureChange,
-  type FeatureCursor,
-  parseFeatureChange,
-} from '@domain/features/feature-sync';
+import type { FeatureSource } from '@domain/features/feature-download';
+import { parseChunk, parseSnapshot, SNAPSHOT_ID } from '@domain/features/feature-snapshot';
+import { parseFeatureChange } from '@domain/features/feature-sync';
 import { COLLECTIONS } from '@domain/schemas/collections';
-import type { MapFeature } from '@domain/schemas/feature';
 import { MINUTE_MS } from '@domain/time';
 
 import { awaitRequest } from '@/services/firestore-access';
 
-export interface FeatureReader {
-  /** Returns the changes after `cursor`, in cursor order. Rejects offline. */
-  fetchPage(cursor: FeatureCursor | null, pageSize: number): Promise<FeatureChange[]>;
-  /** Rejects offline. */
-  fetchSafeSpaces(): Promise<MapFeature[]>;
-}
-
-const QUERY_TIMEOUT_MS = MINUTE_MS;
+const READ_TIMEOUT_MS = MINUTE_MS;
+/** A page is parsed without yielding, and a document costs far more than a row of a chunk. */
+const PAGE_SIZE = 250;
 
 /**
  * Uses Firestore Lite. The full SDK passes each document through its local cache, which takes several
- * times the CPU, and mixes an editor's unconfirmed writes into the result.
+ * times the CPU, mixes an editor's unconfirmed writes into the result, and resolves empty offline.
  */
-export function createFeatureReader(firestoreLite: Firestore): FeatureReader {
-  async function fetchChanges(...constraints: QueryConstraint[]) {
-    const features = collection(firestoreLite, COLLECTIONS.safetyFeatures);
-    const { docs } = await awaitRequest(getDocs(query(features, ...constraints)), QUERY_TIMEOUT_MS);
-    return docs.map(parseFeatureChange);
+export function createFeatureReader(firestoreLite: Firestore): FeatureSource {
+  async function fetchData(collectionName: string, id: string) {
+    const request = getDoc(doc(firestoreLite, collectionName, id));
+    return (await awaitRequest(request, READ_TIMEOUT_MS)).data();
   }
 
   return {
-    fetchPage(cursor, pageSize) {
-      const start = cursor
-        ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)]
-        : [];
-      return fetchChanges(orderBy('updatedAt'), orderBy(documentId()), ...start, limit(pageSize));
+    pageSize: PAGE_SIZE,
+    async fetchPage(cursor, pageSize) {
+      const page = query(
+        collection(firestoreLite, COLLECTIONS.safetyFeatures),
+        // Excludes a document whose `updatedAt` is not a Timestamp, and so can give no cursor.
+        where('updatedAt', '>=', new Timestamp(0, 0)),
+        orderBy('updatedAt'),
+        orderBy(documentId()),
+        ...(cursor
+          ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)]
+          : []),
+        limit(pageSize),
+      );
+      return (await awaitRequest(getDocs(page), READ_TIMEOUT_MS)).docs.map(parseFeatureChange);
     },
-    async fetchSafeSpaces() {
-      const changes = await fetchChanges(where('type', '==', 'safe_space'));
-      return changes.flatMap(({ feature }) => feature ?? []);
-    },
+    fetchSnapshot: async () =>
+      parseSnapshot(await fetchData(COLLECTIONS.featureSnapshots, SNAPSHOT_ID)),
+    fetchChunk: async (chunkId) => parseChunk(await fetchData(COLLECTIONS.featureChunks, chunkId)),
   };
 }

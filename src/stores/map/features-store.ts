@@ -1,14 +1,10 @@
-import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import {
-  applyFeatureChanges,
-  EMPTY_FEATURE_REPLICA,
-  type FeatureChange,
-  type FeatureReplica,
-} from '@domain/features/feature-sync';
+import { createFeatureDownloader } from '@domain/features/feature-download';
+import { EMPTY_FEATURE_REPLICA, type FeatureReplica } from '@domain/features/feature-sync';
 import type { MapFeature, Polygon } from '@domain/schemas/feature';
 import type { StreetClosure } from '@domain/schemas/street-closure';
+import { serializeCalls } from '@domain/serialize-calls';
 
 import type { Services } from '@/services/create-services';
 import type { Unsubscribe } from '@/services/device';
@@ -42,8 +38,6 @@ export interface FeaturesState {
 
 export type FeaturesStore = StoreApi<FeaturesState>;
 
-const PAGE_SIZE = 2_000;
-
 /** Until this is true, an existing boundary can look like a missing one. */
 export function selectIsTownLoaded({ isLoaded, boundary, hasServerBoundary }: FeaturesState) {
   return isLoaded && (boundary !== null || hasServerBoundary);
@@ -58,14 +52,11 @@ export function createFeaturesStore(
   stores: Pick<CoreStores, 'deviceStatus' | 'session'>,
 ): FeaturesStore {
   const cache = createFeaturesCache(services.device.storage);
+  const downloader = createFeatureDownloader(services.features);
   let replica = EMPTY_FEATURE_REPLICA;
-  /** Outlasts a failed request, so that a download resumes at the page that failed. */
-  const unappliedChanges: FeatureChange[] = [];
   let subscriptions: Unsubscribe[] = [];
   let hasServerClosures = false;
-  const mutex = new Mutex();
   let restoration: Promise<void> | undefined;
-  let queuedSynchronization: Promise<void> | null = null;
 
   const store = createStore<FeaturesState>(() => ({
     features: [],
@@ -101,33 +92,24 @@ export function createFeaturesStore(
     publishReplica(await cache.loadReplica());
   }
 
-  async function downloadChanges(): Promise<FeatureChange[]> {
-    let page: FeatureChange[];
-    do {
-      const { cursor } = unappliedChanges.at(-1) ?? replica;
-      page = await services.features.fetchPage(cursor, PAGE_SIZE);
-      unappliedChanges.push(...page);
-    } while (page.length === PAGE_SIZE);
-    return unappliedChanges.splice(0);
+  /** A new user can look for a safe space while thousands of lights are still downloading. */
+  function publishFirstChunk(features: readonly MapFeature[]) {
+    if (!store.getState().isLoaded) store.setState({ safeSpaces: selectSafeSpaces(features) });
   }
 
-  async function fetchChanges() {
-    // A new user can look for a safe space while thousands of lights are still downloading.
-    if (!store.getState().isLoaded) {
-      store.setState({ safeSpaces: selectSafeSpaces(await services.features.fetchSafeSpaces()) });
-    }
-    const nextReplica = applyFeatureChanges(replica, await downloadChanges());
-    const hasChanged = nextReplica !== replica;
-    const syncedAt = services.serverClock.now();
-    if (hasChanged) publishReplica(nextReplica);
-    store.setState({ syncedAt, isLoaded: true, hasFailed: false });
-    try {
-      if (hasChanged) await cache.saveReplica(nextReplica);
-      await cache.syncedAt.save(syncedAt);
-    } catch (error) {
-      logFailure('Caching features')(error);
-    }
-  }
+  const saveCache = serializeCalls(async () => {
+    const { syncedAt } = store.getState();
+    await cache.saveReplica(replica);
+    await cache.syncedAt.save(syncedAt);
+  });
+
+  const updateFeatures = serializeCalls(async () => {
+    const nextReplica = await downloader.updateReplica(replica, publishFirstChunk);
+    if (nextReplica !== replica) publishReplica(nextReplica);
+    store.setState({ syncedAt: services.serverClock.now(), isLoaded: true, hasFailed: false });
+    // Not awaited: a large save yields through timers, which Android stops in the background.
+    saveCache().catch(logFailure('Caching features'));
+  });
 
   function handleFailure(error: unknown) {
     // The rules refuse a request that was under way when the sign-in ended.
@@ -136,15 +118,10 @@ export function createFeaturesStore(
     store.setState({ hasFailed: true });
   }
 
-  /** Runs one synchronisation at a time. Calls made during one share the next. */
-  function synchronize(): Promise<void> {
+  async function synchronize(): Promise<void> {
     if (subscriptions.length === 0) subscribeToServer();
-    queuedSynchronization ??= mutex.runExclusive(async () => {
-      await (restoration ??= restoreCache());
-      queuedSynchronization = null;
-      return fetchChanges().catch(handleFailure);
-    });
-    return queuedSynchronization;
+    await (restoration ??= restoreCache());
+    await updateFeatures().catch(handleFailure);
   }
 
   function unsubscribeFromServer() {

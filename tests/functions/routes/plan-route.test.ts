@@ -1,4 +1,4 @@
-import { FieldValue, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { calculateBounds } from '@domain/geometry/coordinates';
 import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
@@ -9,6 +9,7 @@ import { createTown } from '@domain/town/town';
 
 import { bundledTown } from '../../../bundled-town';
 import { encodeDocument, parseDocument } from '../../../functions/common/documents';
+import { updateFeatureSnapshot } from '../../../functions/features/update-snapshot';
 import { buildStreets } from '../../../scripts/town/build-streets';
 import { buildFeature } from '../../support/builders';
 import { buildRectangle, createGrid, getPoint, WIDE_BOUNDARY } from '../../support/street-grid';
@@ -81,15 +82,18 @@ const planRoute = async (request = REQUEST) =>
   (await server.callFunction(walker, 'planRoute', request)).plan;
 const planSafest = async () => grid.describeRoute((await planRoute()).candidates[0]);
 
-/** Returns the number of queries that `action` ran, and of documents that they returned. */
-async function countReads(action) {
-  const streamSpy = jest.spyOn(Query.prototype, 'stream');
+/** Returns the number of documents of `safetyFeatures` that `action` read. */
+async function countFeatureReads(action) {
   const dataSpy = jest.spyOn(QueryDocumentSnapshot.prototype, 'data');
   await action();
-  const features = dataSpy.mock.contexts.filter(
-    ({ ref }) => ref.parent.id === COLLECTIONS.safetyFeatures,
-  );
-  return { queryCount: streamSpy.mock.calls.length, documentCount: features.length };
+  return dataSpy.mock.contexts.filter(({ ref }) => ref.parent.id === COLLECTIONS.safetyFeatures)
+    .length;
+}
+
+/** The features have the emulator's time, so the server's clock cannot date the snapshot. */
+function saveSnapshot() {
+  const clock = { now: () => Date.now() + HOUR_MS };
+  return updateFeatureSnapshot({ firestore: server.firestore, clock });
 }
 
 it("stores the plan as the caller's", async () => {
@@ -141,17 +145,34 @@ it("stops counting a safe space when it closes in the town's time zone", async (
   expect(plans.map(({ candidates }) => candidates[0].coverage.openSafeSpaceCount)).toEqual([1, 0]);
 });
 
-it('runs one empty query for an unchanged town', async () => {
+it('reads no feature of an unchanged town', async () => {
   await Promise.all([saveBoundary(), saveFeatures(CAMERAS)]);
   await planRoute();
 
-  expect(await countReads(planRoute)).toEqual({ queryCount: 1, documentCount: 0 });
+  expect(await countFeatureReads(planRoute)).toBe(0);
+});
+
+it('reads only the features that changed after the snapshot on a cold instance', async () => {
+  await Promise.all([saveBoundary(), saveFeatures(CAMERAS)]);
+  await saveSnapshot();
+  await saveFeatures([DISTANT_LIGHT], { active: false });
+
+  expect(await countFeatureReads(planRoute)).toBe(1);
+});
+
+it('drops cameras deleted after the snapshot from the first route of a cold instance', async () => {
+  await Promise.all([saveBoundary(), saveFeatures(CAMERAS)]);
+  await saveSnapshot();
+
+  await saveFeatures(CAMERAS, { deleted: true });
+
+  expect(await planSafest()).toBe('abcz');
 });
 
 it('reads the features once when calls reach a cold instance together', async () => {
   await Promise.all([saveBoundary(), saveFeatures(CAMERAS)]);
 
-  const { documentCount } = await countReads(() =>
+  const documentCount = await countFeatureReads(() =>
     Promise.all([planRoute(), planRoute(), planRoute()]),
   );
 

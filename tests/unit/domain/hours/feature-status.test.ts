@@ -1,9 +1,8 @@
+import { decodeRow, encodeRow } from '@domain/features/feature-rows';
 import { exportFeaturesAsCsv, exportFeaturesAsGeoJson } from '@domain/file-export/write-features';
 import { getFeatureStatus } from '@domain/hours/opening-hours';
 import { selectScoringFeatures } from '@domain/routing/scoring';
 import { hoursExceptionsTextSchema } from '@domain/schemas/feature';
-
-import { decodeRow, encodeRows } from '@/storage/map/feature-rows';
 
 import { buildFeature } from '../../../support/builders';
 
@@ -60,9 +59,7 @@ describe('a dated exception', () => {
   });
 
   it('is kept by the cache', () => {
-    expect(encodeRows([CAFE], 10_000).map(decodeRow)[0].hoursExceptions).toEqual(
-      CAFE.hoursExceptions,
-    );
+    expect(decodeRow(encodeRow(CAFE)).hoursExceptions).toEqual(CAFE.hoursExceptions);
   });
 
   it.each([exportFeaturesAsCsv, exportFeaturesAsGeoJson])('is written by %p', (exportFeatures) => {

@@ -14,7 +14,7 @@ describe('at launch', () => {
       arrange({ device: { storage }, features, functions }) {
         const getItem = storage.getItem.bind(storage);
         storage.getItem = (key) => (/feature|safeSpaces/.test(key) ? waitForever() : getItem(key));
-        features.fetchSafeSpaces = waitForever;
+        features.fetchSnapshot = waitForever;
         features.fetchPage = waitForever;
         functions.call = waitForever;
       },

@@ -119,3 +119,82 @@ it('keeps the previous cursor when a save is interrupted', async () => {
   await expect(saving).rejects.toThrow('Disk full');
   expect((await cache.loadReplica()).cursor).toEqual(CURSOR);
 });
+
+it('writes only one shard and the cursor after an edit', async () => {
+  const { storage } = await saveFeatures([...buildLights(100), buildFeature({ id: 'hall' })]);
+  const cache = createFeaturesCache(storage);
+  const features = [...(await cache.loadReplica()).features.values()];
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  await cache.saveReplica(buildReplica(features.with(50, { ...features[50], active: false })));
+
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual([
+    expect.stringMatching(/^waylight\.device\.features\.\d+$/),
+    'waylight.device.featureCursor',
+  ]);
+});
+
+it('writes a shard again after its write has failed', async () => {
+  const { cache, storage } = await saveFeatures([]);
+  const replica = buildReplica(buildLights(1));
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+  await cache.saveReplica(replica).catch(() => undefined);
+
+  await cache.saveReplica(replica);
+
+  expect((await createFeaturesCache(storage).loadReplica()).features.size).toBe(1);
+});
+
+it.each([
+  ['an unknown type', ['lamp', 4, 'Lamp', 1, 2]],
+  ['text for a coordinate', ['lamp', 1, 'Lamp', '1', 2]],
+  ['a missing coordinate', ['lamp', 1, 'Lamp', 1]],
+  ['a number for a note', ['lamp', 1, 'Lamp', 1, 2, { note: 5 }]],
+  ['a week of one day', ['lamp', 1, 'Lamp', 1, 2, { openingHours: [[]] }]],
+])('has no cursor when a row has %s', async (_name, row) => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const { cache, storage } = await saveFeatures([]);
+
+  storage.items.set(
+    'waylight.device.features.3',
+    JSON.stringify({ formatVersion: 1, value: [row] }),
+  );
+
+  expect((await cache.loadReplica()).cursor).toBeNull();
+});
+
+it('opens the cache of release 1.1.0', async () => {
+  const storage = new FakeStorage();
+  const values = {
+    ...Object.fromEntries(Array.from({ length: 16 }, (_, index) => [`features.${index}`, '[]'])),
+    'features.7': '[["lamp",1,"Lamp",514545123,-25879456,{"active":false}]]',
+    safeSpaces: `[["hall",3,"Hall",514500000,-25800000,{"note":"Ring","phone":"0117 496 0000",
+      "openingHours":[[["18:00","04:00"]],[],[],[],[],[],[]]}]]`,
+    featureCursor: '{"seconds":100,"nanoseconds":5,"id":"last"}',
+  };
+  for (const [key, value] of Object.entries(values)) {
+    storage.items.set(`waylight.device.${key}`, `{"formatVersion":1,"value":${value}}`);
+  }
+
+  expect(await createFeaturesCache(storage).loadReplica()).toEqual(
+    buildReplica([
+      buildFeature({
+        id: 'hall',
+        name: 'Hall',
+        lat: 51.45,
+        lon: -2.58,
+        note: 'Ring',
+        phone: '0117 496 0000',
+        openingHours: [[['18:00', '04:00']], [], [], [], [], [], []],
+      }),
+      buildFeature({
+        id: 'lamp',
+        type: 'light',
+        name: 'Lamp',
+        lat: 51.4545123,
+        lon: -2.5879456,
+        active: false,
+      }),
+    ]),
+  );
+});

@@ -1,14 +1,13 @@
 import { createPolygon } from '@domain/editor/boundary';
 import { RefusalError } from '@domain/refusal';
 
-import { ConnectionError } from '@/utils/connection-error';
-
 import { buildFeature, START_TIME } from '../../../../support/builders';
 import type { FakeServices } from '../../../../support/fake-services';
 import {
   advanceTime,
   launchApp,
   type LaunchedApp,
+  neverSettle,
   relaunchApp,
 } from '../../../../support/launch-app';
 import { CORNER_LINE } from '../../../../support/route-builders';
@@ -41,48 +40,46 @@ it('loads the features and the boundary after sign-in', async () => {
   });
 });
 
-describe('with more features than one page', () => {
-  const lamps = Array.from({ length: 2_500 }, (_, index) => ({ ...lamp, id: `lamp-${index}` }));
-
-  /** Responds to the first request for a page, and gives the second to `handleSecondRequest`. */
-  const launchWithSecondPage = (handleSecondRequest) =>
+describe('while a snapshot is downloading', () => {
+  /** Responds only to the request for the first chunk. */
+  const launchWithStalledDownload = (editTown = (_features) => {}) =>
     launchApp({
       arrange({ features }) {
-        features.saveFeatures([...lamps, hall]);
-        features.fetchPage = jest
-          .fn(features.fetchPage)
-          .mockImplementationOnce(features.fetchPage)
-          .mockImplementationOnce(handleSecondRequest);
+        features.saveFeatures([lamp, hall]);
+        features.saveSnapshot();
+        editTown(features);
+        features.fetchChunk = jest.fn(neverSettle).mockImplementationOnce(features.fetchChunk);
       },
     });
 
-  it('loads every page', async () => {
-    const app = await launchApp({ arrange: ({ features }) => features.saveFeatures(lamps) });
-
-    expect(app.stores.features.getState().features).toHaveLength(2_500);
-  });
-
-  it('has the safe spaces before the download ends', async () => {
-    const app = await launchWithSecondPage(() => new Promise(() => {}));
+  it('has the safe spaces', async () => {
+    const app = await launchWithStalledDownload();
 
     expect(app.stores.features.getState()).toMatchObject({ safeSpaces: [hall], isLoaded: false });
   });
 
-  it('reads each feature once when a page fails and is retried', async () => {
-    const app = await launchWithSecondPage(() => Promise.reject(new ConnectionError('Timed out')));
+  it('leaves out a safe space that was deleted after the snapshot', async () => {
+    const cafe = buildFeature({ id: 'cafe' });
 
-    await app.stores.features.getState().synchronize();
+    const app = await launchWithStalledDownload((features) => {
+      features.saveFeatures([hall], { deleted: true });
+      features.saveFeatures([cafe]);
+    });
 
-    expect(app.services.features.readCount).toBe(2_501);
+    expect(app.stores.features.getState().safeSpaces).toEqual([cafe]);
   });
+});
 
-  it('loads every feature when a page fails and is retried', async () => {
-    const app = await launchWithSecondPage(() => Promise.reject(new ConnectionError('Timed out')));
+it('shows an edit while the cache is still being written', async () => {
+  const app = await launchApp();
+  jest.spyOn(app.device.storage, 'setItem').mockImplementation(neverSettle);
+  app.services.features.saveFeatures([hall]);
+  await advanceTime();
 
-    await app.stores.features.getState().synchronize();
+  app.services.features.saveFeatures([lamp]);
+  await advanceTime();
 
-    expect(listIds(app)).toHaveLength(2_501);
-  });
+  expect(listIds(app)).toEqual(['hall', 'lamp']);
 });
 
 it('reads nothing while signed out', async () => {
