@@ -21,7 +21,7 @@ async function startFiveMinuteCheck(page: Page, note = '') {
   await expect(page.getByRole('heading', { name: 'Check running' })).toBeVisible();
 }
 
-test('acceptance 9: an unanswered check starts an SOS while the app is closed', async ({
+test('acceptance 9: an expired check starts an SOS while the app is closed', async ({
   openApp,
   server,
 }) => {

@@ -64,7 +64,7 @@ test('the page and Watch Walker show the same card, battery and other contact', 
   await expect(webPage.locator('.trail')).toHaveAttribute('points', /^(\S+ ){5}\S+$/);
 });
 
-test('a contact’s text holds a link to the live page', async ({ openApp, openPage }) => {
+test('a contact’s text contains a link to the live page', async ({ openApp, openPage }) => {
   const alex = await createUser('Alex');
   await createContact(alex, 'Mum');
   const app = await openApp(alex);

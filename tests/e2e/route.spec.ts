@@ -143,7 +143,7 @@ test(
 );
 
 test(
-  'the step-free option outlasts a relaunch and avoids steps',
+  'the step-free option persists across a relaunch and avoids steps',
   createTownReadLock(),
   async ({ openApp }) => {
     const destination = await findDestination(START, ({ candidates: [route] }) =>

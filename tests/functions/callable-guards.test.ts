@@ -143,7 +143,7 @@ describe('every callable refuses, and stores nothing, for', () => {
     ['an oversized list', Array(10_000).fill('link-1')],
   ])('%s', async (_description, value) => {
     await expectRefusals(await server.createUser(), 'invalid-argument', (name) => {
-      // By design, an invalid fix is ignored and the SOS goes ahead.
+      // By design, an invalid fix is ignored and the SOS is still activated.
       const isSosTrigger = ['startSos', 'activateSos', 'reportDuress'].includes(name);
       return replaceEachField(VALID_REQUESTS[name], value, isSosTrigger ? 'fix' : undefined);
     });

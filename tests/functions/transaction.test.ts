@@ -21,15 +21,15 @@ it('loses none of ten concurrent increments of a new document', async () => {
 });
 
 it('commits while another transaction that has read the same document is still open', async () => {
-  const [hasRead, mayWrite] = [createGate(), createGate()];
+  const [hasRead, canWrite] = [createGate(), createGate()];
   const openTransaction = incrementCounter(() => {
     hasRead.open();
-    return mayWrite.promise;
+    return canWrite.promise;
   });
   await hasRead.promise;
 
   await incrementCounter();
-  mayWrite.open();
+  canWrite.open();
   await openTransaction;
 
   expect(await readCounter()).toEqual({ count: 2 });

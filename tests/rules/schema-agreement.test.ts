@@ -25,7 +25,7 @@ const anyValue = fc.oneof(
   fc.date({ min: new Date('0001-01-02'), max: new Date('9999-12-30'), noInvalidDate: true }),
 );
 
-/** The values on each side of a limit, which random ones would seldom hit. */
+/** The values on each side of a limit, which random values would rarely include. */
 const LIMIT_VALUES = {
   string: [
     ...['', ' ', '\u3000', ' a', 'a\n', 'a b', '(((', '999', '999 ', '1'.repeat(16), 'sos'],

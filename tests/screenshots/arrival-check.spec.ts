@@ -29,7 +29,7 @@ test('arrival check: stopped and low battery', async ({ openApp, server }) => {
 
   await app.goOffline();
   await clickButton(page, 'I’m still OK');
-  await captureWhenShown(page, /not confirmed, retrying/, 'arrival-answer-unsent');
+  await captureWhenShown(page, /not confirmed, retrying/, 'arrival-command-unsent');
 
   await app.updateSettings({ connection: 'online', batteryLevel: 0.09 });
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -19,7 +19,7 @@ export async function waitForContacts(app: TestApp) {
     .not.toBeNull();
 }
 
-/** Makes the contact subscriptions stay silent or fail, and clears what they had delivered. */
+/** Makes the contact subscriptions stall or fail, and clears what they had delivered. */
 export async function interruptContacts(app: TestApp, outcome: 'loading' | 'failed') {
   await app.evaluate(({ services, stores }, hasFailed) => {
     services.contacts.subscribeToContacts = () => () => {};

@@ -47,7 +47,7 @@ test('check: from set-up to confirmed', async ({ openApp, server }) => {
   await expect(page.getByRole('heading', { name: 'Check running' })).toBeVisible();
   await app.goOffline();
   await page.getByRole('button', { name: 'I’m OK' }).click();
-  await captureWhenShown(page, /not confirmed, retrying/, 'check-answer-unsent');
+  await captureWhenShown(page, /not confirmed, retrying/, 'check-command-unsent');
 
   await app.goOnline();
   await expect(page.getByText('Glad you’re OK')).toBeVisible();

@@ -57,7 +57,7 @@ test('editor import', TOWN_LOCK, async ({ openApp, town: _town }) => {
   await page.getByText('Line 643').scrollIntoViewIfNeeded();
   await captureState(page, 'editor-import-rejected');
 
-  // The second batch is held back until the progress has been captured.
+  // The second batch is blocked until the progress has been captured.
   let releaseBatch;
   const batchRelease = new Promise((resolve) => (releaseBatch = resolve));
   await page.route('**/documents:commit*', async (route) => {

@@ -7,7 +7,7 @@ import { captureWhenShown } from './capture-steps';
 
 const STOPPED = { status: 'declined', emailProblem: 'stopped' } as const;
 
-/** Uses up the day's five events, through the real callables. */
+/** Exhausts the daily limit of five events, through the real callables. */
 async function runFiveEvents(server, walker, practiceContactLinkIds: string[] | null) {
   for (let index = 0; index < 5; index += 1) {
     const sosId = randomUUID();

@@ -106,10 +106,10 @@ for (const outcome of ['loading', 'failed', 'offline']) {
     await app.updateSettings({ connection: outcome === 'offline' ? 'offline' : 'unreachable' });
     if (outcome === 'loading') {
       await app.evaluate(({ services }) => {
-        const neverResolve = () => new Promise(() => {});
-        services.functions.call = neverResolve;
+        const neverSettle = () => new Promise(() => {});
+        services.functions.call = neverSettle;
         for (const name of ['listDailyCounts', 'listChanges', 'readDetails'])
-          services.partnership[name] = neverResolve;
+          services.partnership[name] = neverSettle;
       });
     }
     async function captureScreen(name: string) {

@@ -52,7 +52,7 @@ test('the prompt', async ({ openApp }) => {
   await clickButton(page, 'Delete');
   await typePin(page, '0000');
   await captureWhenShown(page, 'Wrong PIN. Try again.', 'pin-wrong');
-  for (let guess = 0; guess < 4; guess += 1) await typePin(page, '0000');
+  for (let attempt = 0; attempt < 4; attempt += 1) await typePin(page, '0000');
   await captureWhenShown(page, /^Too many tries/, 'pin-locked-out');
   await clickButton(page, 'Forgot your PIN?');
   await captureWhenShown(page, 'Enter your password', 'pin-forgotten');

@@ -32,7 +32,7 @@ export async function advanceTime(durationMs = 0) {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
-/** Stands in for a request that gets no response. */
+/** Simulates a request that gets no response. */
 export const neverSettle = () => new Promise<never>(() => undefined);
 
 /** Starts the app's stores on fakes and Jest's fake timers, signed in from the cached session. */

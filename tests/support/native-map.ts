@@ -6,7 +6,7 @@ import { convertToLatLng } from '@/adapters/map/lat-lng';
 import { buildPosition } from './builders';
 import { updateApp } from './render-app';
 
-/** Answers for the native map, which Jest lacks, with a view 600 m wide around the town centre. */
+/** Stubs the native map, which Jest lacks, with a view 600 m wide around the town centre. */
 export function stubNativeMap() {
   const { prototype } = MapView;
   const center = convertToLatLng(buildPosition());

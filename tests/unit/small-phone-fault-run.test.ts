@@ -7,7 +7,7 @@ it('violates no invariant in 50 sequences on the phone', async () => {
   expect(failures).toEqual([]);
 });
 
-it('raises no false SOS in 5 walks, and alerts for each of 5 that stop for good', async () => {
+it('raises no false SOS in 5 walks, and alerts for each of 5 that stop permanently', async () => {
   const { failures } = await runWalkFaults(1, 5);
 
   expect(failures).toEqual([]);

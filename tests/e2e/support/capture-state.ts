@@ -18,7 +18,7 @@ type VariantName = keyof typeof VARIANTS;
 const PHONE_VARIANT_NAMES = Object.keys(VARIANTS).filter((name) => name !== 'desktop');
 /** Contrast differs between these two, and nothing else that axe checks differs between variants. */
 const AUDITED_VARIANT_NAMES = ['light', 'dark'];
-/** Springs give no signal when they end. */
+/** A spring animation emits no end event. */
 const SETTLE_DURATION_MS = 400;
 
 interface CaptureOptions {

@@ -1,6 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
 
-/** Messages from the browser and libraries that say nothing about our code. */
+/** Messages from the browser and libraries that indicate no fault in the app. */
 const THIRD_PARTY_MESSAGES = [
   // Chromium logs every refused or interrupted request.
   /^Failed to load resource/,

@@ -23,7 +23,7 @@ interface Fixtures {
   hasMapTiles: boolean;
   consoleProblems: ConsoleProblems;
   server: TestServer;
-  /** Asking for it restores the seeded features and boundary after the test. */
+  /** A test that requests it restores the seeded features and boundary after the test. */
   town: TestTown;
   /** Opens a browser of its own, as someone who follows an e-mail's link. */
   openPage(url?: string): Promise<Page>;

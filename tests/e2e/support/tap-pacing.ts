@@ -13,10 +13,10 @@ export function paceTaps(context: BrowserContext) {
         'click',
         ({ clientX, clientY, isTrusted }) => {
           if (!isTrusted || !window.phone) return;
-          const shield = document.createElement('div');
-          shield.style.cssText = `position: fixed; z-index: 1000000; padding: ${radius}px; left: ${clientX - radius}px; top: ${clientY - radius}px`;
-          document.body.append(shield);
-          setTimeout(() => shield.remove(), intervalMs);
+          const overlay = document.createElement('div');
+          overlay.style.cssText = `position: fixed; z-index: 1000000; padding: ${radius}px; left: ${clientX - radius}px; top: ${clientY - radius}px`;
+          document.body.append(overlay);
+          setTimeout(() => overlay.remove(), intervalMs);
         },
         true,
       ),

@@ -25,7 +25,7 @@ interface NetworkObserver {
   onResponse(response: unknown): void;
 }
 
-/** Carries the phone's calls. A request that has left arrives even if the phone has given up. */
+/** Transports the phone's calls. A request that has left arrives even if the phone has aborted it. */
 export class FaultyNetwork {
   mode: NetworkMode = 'healthy';
   private calls: Call[] = [];

@@ -25,7 +25,7 @@ export class InvariantChecker {
   private openDuress: Intent | null = null;
   private checkEnd: Intent | null = null;
   private readonly allowedPressIds = new Set<string>();
-  /** The events and checks whose end the phone has been told of. */
+  /** The events and checks whose end has been reported to the phone. */
   private readonly reportedEndIds = new Set<string>();
   private readonly waitingSince: Record<'Sos' | 'Check', number | null> = {
     Sos: null,
@@ -51,7 +51,7 @@ export class InvariantChecker {
       return setItem(key, value);
     };
 
-    // A new process knows only what was stored.
+    // A new process has only the stored state.
     if (this.openPress?.isStored === false) this.openPress = null;
     if (this.openDuress?.isStored === false) this.openDuress = null;
     if (this.checkEnd?.isStored === false) this.checkEnd = null;
@@ -64,7 +64,7 @@ export class InvariantChecker {
     this.app = app;
   }
 
-  /** `pressId` is the press that the phone took the walker's action for. */
+  /** `pressId` identifies the press to which the phone applied the walker's action. */
   recordPress(pressId: string) {
     this.allowedPressIds.add(pressId);
     this.openPress = { id: pressId, isStored: !this.app.device.storage.isWriteFailing };
@@ -133,7 +133,7 @@ export class InvariantChecker {
     }
   }
 
-  /** For when the app has been open, signed in and connected for long enough to know everything. */
+  /** Requires the app to have been open, signed in and connected for long enough to converge. */
   checkConvergence() {
     const { server, openPress, checkEnd } = this;
     const sos = this.app.stores.sos.getState();

@@ -58,7 +58,7 @@ function operateCheck(simulation: Simulation, random: Random) {
   const { check } = openApp(simulation);
   if (!check.runningCheck) {
     const request = { deadline: { durationMin: 5 }, note: null, isArrivalCheck: false };
-    // A failed start is shown to the walker, and the checker sees what it leaves behind.
+    // A failed start is shown to the walker, and the checker verifies the resulting state.
     return void Promise.allSettled([check.start(request)]);
   }
   const action = drawItem(random, 'check', ['confirm', 'cancel', 'extend'] as const);
@@ -80,7 +80,7 @@ function alertFollowedWalker({ app }: Simulation) {
   app.services.contacts.followedWalkers.emit([buildContactLink({ sos })]);
 }
 
-async function settle(simulation: Simulation) {
+async function runUntilConverged(simulation: Simulation) {
   simulation.setNetworkMode('healthy');
   simulation.setSignInRevoked(false);
   // A locked phone must send too, so the app opens only halfway.
@@ -129,7 +129,7 @@ const ACTIONS: [name: string, weight: number, run: Action][] = [
     ({ app }) => (app.device.storage.isWriteFailing = !app.device.storage.isWriteFailing),
   ],
   ['followed walker alerts', 1, alertFollowedWalker],
-  ['settle', 1, settle],
+  ['converge', 1, runUntilConverged],
 ];
 const WEIGHTED_ACTIONS = ACTIONS.flatMap((action) => Array<typeof action>(action[1]).fill(action));
 

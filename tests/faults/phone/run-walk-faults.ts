@@ -6,7 +6,7 @@ import { SimulatedWalk } from './simulated-walk';
 
 const MAX_ALERT_DELAY_MS = 11 * MINUTE_MS;
 const MAX_SHORT_STOP_MS = 4 * MINUTE_MS;
-/** Only good fixes prove a stop or a stay, so where the walker ends up, the gaps are short. */
+/** Only accurate fixes prove a stop or an arrival, so the gaps at the final position are short. */
 const MAX_FINAL_GAP_MS = 20 * SECOND_MS;
 /** A walker who stops nearer than this may count as having arrived. */
 const MIN_FINAL_STOP_DISTANCE_M = 120;
@@ -26,13 +26,13 @@ async function walkWithStops(walk: SimulatedWalk, random: Random, finalRemaining
   await walk.walkUntil(finalRemainingM);
 }
 
-async function runWalk(seed: number, stopsForGood: boolean) {
+async function runWalk(seed: number, stopsPermanently: boolean) {
   jest.clearAllTimers();
   jest.setSystemTime(START_TIME);
-  const random = createRandom(stopsForGood ? -seed : seed);
+  const random = createRandom(stopsPermanently ? -seed : seed);
   const walk = new SimulatedWalk(random);
   await walk.start();
-  const finalRemainingM = stopsForGood
+  const finalRemainingM = stopsPermanently
     ? random.drawInteger('final stop', MIN_FINAL_STOP_DISTANCE_M, walk.remainingM - 50)
     : 0;
   await walkWithStops(walk, random, finalRemainingM);
@@ -43,7 +43,7 @@ async function runWalk(seed: number, stopsForGood: boolean) {
   return { walk, wasRunning, state: walk.phone.check.state, delayMs: Date.now() - stoppedAt };
 }
 
-/** Runs two walks for each seed from `firstSeed`: one that arrives, and one that stops for good. */
+/** Runs two walks for each seed from `firstSeed`: one that arrives, and one that stops permanently. */
 export async function runWalkFaults(firstSeed: number, seedCount: number) {
   // Each network outage logs a warning.
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);

@@ -10,7 +10,7 @@ const ACCURACY_PER_DEVIATION = 1.5;
 const ERROR_CORRELATION = 0.9;
 const OUTLIER_PROBABILITY = 0.01;
 
-/** Alternates a usable signal with gaps, in which there is either no fix or a weak one. */
+/** Alternates a usable signal with gaps, in which there is either no fix or an inaccurate one. */
 export class SimulatedGps {
   gapCount = 0;
   private maxGapMs = 8 * MINUTE_MS;
@@ -32,9 +32,9 @@ export class SimulatedGps {
     if (accuracyM === null) return null;
 
     const innovationWeight = Math.sqrt(1 - ERROR_CORRELATION ** 2);
-    const drift = (error: number) =>
+    const advanceError = (error: number) =>
       error * ERROR_CORRELATION + innovationWeight * this.drawNormal();
-    this.error = [drift(this.error[0]), drift(this.error[1])];
+    this.error = [advanceError(this.error[0]), advanceError(this.error[1])];
     const isOutlier = this.random.drawChance('outlier', OUTLIER_PROBABILITY);
     const addError = (axis: 0 | 1) =>
       point[axis] +

@@ -26,7 +26,7 @@ function drawCorners({ drawChance, drawInteger }: Random): Point[] {
 
 const measureDistanceM = (from: Point, to: Point) => Math.hypot(to[0] - from[0], to[1] - from[1]);
 
-/** A walker who never takes the phone out, with the signal and the network that the phone gets. */
+/** A walker whose phone stays locked, with the signal and the network that the phone gets. */
 export class SimulatedWalk {
   readonly phone = new ArrivalApp();
   readonly gps: SimulatedGps;
@@ -87,8 +87,8 @@ export class SimulatedWalk {
   private advanceAlongPath(distanceM: number) {
     const [from, to, ...rest] = this.path;
     const ratio = distanceM / measureDistanceM(from, to);
-    const interpolate = (axis: 0 | 1) => from[axis] + (to[axis] - from[axis]) * ratio;
-    this.path = ratio < 1 ? [[interpolate(0), interpolate(1)], to, ...rest] : [to, ...rest];
+    const interpolateAxis = (axis: 0 | 1) => from[axis] + (to[axis] - from[axis]) * ratio;
+    this.path = ratio < 1 ? [[interpolateAxis(0), interpolateAxis(1)], to, ...rest] : [to, ...rest];
   }
 
   private async step() {

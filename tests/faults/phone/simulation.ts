@@ -118,7 +118,7 @@ export class Simulation {
     };
   }
 
-  /** A snapshot is one step old when it arrives, so a response can overtake it. */
+  /** A snapshot is one step old when it arrives, so a newer response can precede it. */
   private deliverSnapshot() {
     const snapshot = this.nextSnapshot;
     const isListening = this.network.mode === 'healthy' && Date.now() >= this.listenersResumeAt;

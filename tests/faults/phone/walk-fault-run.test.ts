@@ -6,7 +6,7 @@ const firstSeed = Number(process.env.FAULT_SEED ?? 1);
 const seedCount = Number(process.env.FAULT_SEQUENCE_COUNT ?? 1_000);
 
 it(
-  `raises no false SOS in ${seedCount} walks, and alerts for ${seedCount} that stop for good (from seed ${firstSeed})`,
+  `raises no false SOS in ${seedCount} walks, and alerts for ${seedCount} that stop permanently (from seed ${firstSeed})`,
   async () => {
     const { failures, counts } = await runWalkFaults(firstSeed, seedCount);
 

@@ -23,7 +23,7 @@ function isDuressScript({ script }: Walker): boolean {
   return script === 'sos_duress' || script === 'check_duress';
 }
 
-/** A cancel or confirm must win when it arrives in time. A late one must get a true response. */
+/** A cancel or confirm must take effect when it arrives in time. A late one must get the actual state. */
 function isEndedBeforeAlert({ walker, checks: [check] }: WalkerResult): boolean {
   if (isDuressScript(walker)) return false;
   return walker.responses.some(({ name, state, respondedAt }) => {

@@ -7,7 +7,7 @@ const server = setUpTestServer();
 const scenario = setUpSosScenario(server);
 
 describe('startCheck', () => {
-  it('holds the due time of a duration', async () => {
+  it('stores the due time of a duration', async () => {
     await scenario.startCheck({ deadline: { durationMin: 30 }, note: 'Walking home' });
 
     expect(await scenario.readChecks()).toMatchObject([
@@ -20,7 +20,7 @@ describe('startCheck', () => {
     ]);
   });
 
-  it('holds a clock time', async () => {
+  it('stores a clock time', async () => {
     const check = await scenario.startCheck({ deadline: { dueAt: Date.UTC(2027, 0, 15, 23, 45) } });
 
     expect(check).toMatchObject({ durationMin: 225, dueAt: Date.UTC(2027, 0, 15, 23, 45) });

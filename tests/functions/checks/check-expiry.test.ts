@@ -43,7 +43,7 @@ it("alerts contacts with the note and the position's age", async () => {
   expect(message?.text).toContain('5 minutes old');
 });
 
-it('tells contacts the battery level and when the phone was last heard from', async () => {
+it('tells contacts the battery level and the time of the phone’s last ping', async () => {
   await scenario.setLiveLocation(buildFix());
   await server.firestore.doc(`liveLocations/${scenario.walker.id}`).update({ batteryLevel: 0.04 });
 

@@ -24,7 +24,7 @@ const moveDeadline = (move, checkId = 'check-1') =>
 
 beforeEach(() => scenario.startCheck({ deadline: { durationMin: 20 }, isArrivalCheck: true }));
 
-it('starts an SOS at a deadline that came forward, with the note of the move', async () => {
+it('starts an SOS at a deadline that was moved earlier, with the note of the move', async () => {
   await moveDeadline(PROMPT_MOVE);
 
   await server.advanceTime(5 * MINUTE_MS);

@@ -78,12 +78,12 @@ describe('answerInvitation', () => {
     const [mum, contactLinkId] = [await createMum(), await inviteContact()];
     await server.callFunction(mum, 'answerInvitation', { contactLinkId, isAccepted: false });
 
-    const answer = server.callFunction(mum, 'answerInvitation', {
+    const response = server.callFunction(mum, 'answerInvitation', {
       contactLinkId,
       isAccepted: true,
     });
 
-    await expect(answer).rejects.toMatchObject(buildRefusal('not_found'));
+    await expect(response).rejects.toMatchObject(buildRefusal('not_found'));
   });
 });
 

@@ -49,7 +49,7 @@ describe('outside an SOS', () => {
 });
 
 describe('the live location, when a contact gains access', () => {
-  it('is deleted when it was left from a time when no one could watch', async () => {
+  it('is deleted when it is stale from a period with no watcher', async () => {
     await setLiveFix({});
 
     await addAcceptedContact({ shareLocation: true });

@@ -23,7 +23,7 @@ it('keeps one contact when addContact is repeated with a corrected address', asy
   expect(await listEmails()).toEqual(['mother@example.test']);
 });
 
-it('keeps the links of two walkers with one requestId apart', async () => {
+it('creates separate links for two walkers with one requestId', async () => {
   const contactLinkId = await inviteContact({ requestId: 'request-1' });
   const request = { ...MUM_INPUT, requestId: 'request-1' };
 

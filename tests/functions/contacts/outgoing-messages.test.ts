@@ -40,7 +40,7 @@ describe('an invitation that the SMTP server rejects', () => {
     expect(server.emailChannel.attemptCount).toBe(4);
   });
 
-  it('is no longer tried after 12 attempts', async () => {
+  it('is not retried after 12 attempts', async () => {
     for (let count = 0; count < 20; count++) await server.advanceTime(3_600_000);
 
     expect(server.emailChannel.attemptCount).toBe(12);

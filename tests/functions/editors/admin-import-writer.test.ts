@@ -58,7 +58,7 @@ describe('the import command', () => {
     await expect(applyPlan(outdatedPlan)).rejects.toThrow('changed during the import');
   });
 
-  it('asks for a boundary first', async () => {
+  it('requires a boundary', async () => {
     await expect(readTownSnapshot(server.firestore)).rejects.toThrow('The town has no boundary.');
   });
 });

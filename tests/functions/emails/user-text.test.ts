@@ -8,7 +8,7 @@ const USER_TEXT = '<img src=x> "A" & B\r\nBcc: x@example.test';
 const ESCAPED_TEXT = '&lt;img src=x&gt; &quot;A&quot; &amp; B';
 
 /** Sends every kind of e-mail with USER_TEXT as the name, note and safe space, and returns each page. */
-async function exerciseEveryMessage(): Promise<string[]> {
+async function sendEveryMessageKind(): Promise<string[]> {
   await server.firestore.doc(`users/${walker.id}`).update({ displayName: USER_TEXT });
   const contactLinkId = await inviteContact();
   await server.callFunction(walker, 'sendLocationMessage', {
@@ -38,7 +38,7 @@ async function exerciseEveryMessage(): Promise<string[]> {
 }
 
 it('escapes a name and a note in every page and e-mail', async () => {
-  const pages = await exerciseEveryMessage();
+  const pages = await sendEveryMessageKind();
 
   const documents = [...pages, ...server.emailChannel.sentMessages.map(({ html }) => html)];
   expect(documents).toHaveLength(13);
@@ -49,7 +49,7 @@ it('escapes a name and a note in every page and e-mail', async () => {
 });
 
 it('lets no name or note start a line of a subject or a text part', async () => {
-  await exerciseEveryMessage();
+  await sendEveryMessageKind();
 
   const texts = server.emailChannel.sentMessages.flatMap(({ subject, text }) => [subject, text]);
   expect(texts).toHaveLength(14);

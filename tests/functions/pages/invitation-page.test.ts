@@ -106,7 +106,7 @@ describe('stopping all e-mail', () => {
   });
 });
 
-describe('a test that the contact asks for', () => {
+describe('a test that the contact requests', () => {
   it('is refused before accepting', async () => {
     expect((await postResponse(path, 'send_test')).status).toBe(409);
     expect(getSubjects()).toHaveLength(1);
@@ -222,7 +222,7 @@ describe('a request', () => {
     expect((await requestPage(unknownPath)).status).toBe(404);
   });
 
-  it('is answered with headers that keep the link private', async () => {
+  it('gets response headers that keep the link private', async () => {
     const { headers } = await requestPage(path);
 
     expect(Object.fromEntries(headers)).toMatchObject({

@@ -9,7 +9,7 @@ beforeEach(async () => {
 });
 afterEach(() => phone.close());
 
-/** Less than the 60 s for which Auth waits by itself, with room for a cold emulator. */
+/** Less than the 60 s for which Auth waits by itself, with a margin for a cold emulator. */
 const SEND_TIMEOUT_MS = 30_000;
 
 function waitForSosOnServer() {

@@ -27,7 +27,7 @@ const submitReport = (overrides = {}) =>
 const readReports = async () =>
   (await server.firestore.collection(COLLECTIONS.walkerReports).get()).docs;
 
-async function reachLimit() {
+async function exhaustDailyLimit() {
   for (let index = 1; index <= 10; index++) await submitReport({ id: `report-${index}` });
 }
 
@@ -57,7 +57,7 @@ it('does not reopen a closed report when its request is repeated', async () => {
 });
 
 it('refuses the eleventh report of a day', async () => {
-  await reachLimit();
+  await exhaustDailyLimit();
 
   await expect(submitReport({ id: 'report-11' })).rejects.toMatchObject(
     buildRefusal('report_limit_reached'),
@@ -65,7 +65,7 @@ it('refuses the eleventh report of a day', async () => {
 });
 
 it('acknowledges a repeated request at the limit', async () => {
-  await reachLimit();
+  await exhaustDailyLimit();
 
   await expect(submitReport({ id: 'report-10' })).resolves.toEqual({});
 });

@@ -113,7 +113,7 @@ describe('push', () => {
     expect([earlyAttemptCount, server.pushChannel.attemptCount]).toEqual([1, 2]);
   });
 
-  it('falls back to e-mail straight after the third retry fails', async () => {
+  it('falls back to e-mail immediately after the third retry fails', async () => {
     server.pushChannel.isFailing = true;
     await scenario.activateSos();
 

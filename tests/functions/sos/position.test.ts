@@ -95,7 +95,7 @@ it('dates a live location from a phone whose clock is ahead at the time of its w
 });
 
 describe("an accepted contact's link", () => {
-  it('holds the position of the alert, for when no ping arrives', async () => {
+  it('stores the position of the alert, for when no ping arrives', async () => {
     await scenario.activateSos({ fix: newerFix });
 
     expect((await scenario.readLink('mum'))?.sos?.fix).toEqual(newerFix);
@@ -109,7 +109,7 @@ describe("an accepted contact's link", () => {
     expect((await scenario.readLink('mum'))?.sos?.fix).toEqual(newerFix);
   });
 
-  it('loses the position when the SOS is resolved', async () => {
+  it('has its position cleared when the SOS is resolved', async () => {
     await scenario.activateSos({ fix: newerFix });
 
     await scenario.resolveSos();

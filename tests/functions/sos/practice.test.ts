@@ -35,7 +35,7 @@ it('shares no location', async () => {
   expect(await scenario.readWatcherIds()).toEqual([]);
 });
 
-it('is never joined: a real press replaces it and alerts at once', async () => {
+it('is never joined: a non-practice trigger replaces it and alerts at once', async () => {
   await scenario.activateSos(PRACTICE);
 
   await scenario.activateSos();
@@ -55,7 +55,7 @@ it("removes its banner from the contact's link when a real countdown replaces it
   expect(await scenario.readLink('mum')).toMatchObject({ sos: null });
 });
 
-it('drops its waiting retry when a real SOS replaces it', async () => {
+it('drops its pending retry when a real SOS replaces it', async () => {
   server.emailChannel.isFailing = true;
   await scenario.activateSos(PRACTICE);
   server.emailChannel.isFailing = false;
@@ -77,7 +77,7 @@ it('does not start during a real SOS', async () => {
   });
 });
 
-it('ends by itself after 15 minutes', async () => {
+it('is resolved automatically after 15 minutes', async () => {
   await scenario.activateSos(PRACTICE);
 
   await server.advanceTime(15 * 60_000);

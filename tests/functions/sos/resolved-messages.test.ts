@@ -47,7 +47,7 @@ it('uses push for a contact who was alerted by push', async () => {
   ]);
 });
 
-it('drops a waiting retry, and sends nothing to a contact who was never alerted', async () => {
+it('drops a pending retry, and sends nothing to a contact who was never alerted', async () => {
   server.emailChannel.isFailing = true;
   await scenario.activateSos();
   server.emailChannel.isFailing = false;
@@ -101,7 +101,7 @@ it('retries a "resolved" message that failed', async () => {
   expect(scenario.getSubjects()).toEqual([ALERT_SUBJECT, RESOLVED_SUBJECT]);
 });
 
-it('drops a waiting "resolved" message once a new SOS is active', async () => {
+it('drops a pending "resolved" message once a new SOS is active', async () => {
   await scenario.activateSos();
   server.emailChannel.isFailing = true;
   await scenario.resolveSos();

@@ -29,7 +29,7 @@ export async function startFaultProxy(port: number, targetPort: number) {
     client.on('error', () => client.destroy());
     await connectionLimit.runExclusive(() => {
       serveClient(client);
-      // An unread socket would not notice that the client has closed it.
+      // An unread socket would not detect that the client has closed it.
       client.resume();
       return closure;
     });
@@ -39,7 +39,7 @@ export async function startFaultProxy(port: number, targetPort: number) {
 
   return {
     getConnectionCount: () => clients.size,
-    /** Drops all data. A connection that is open during the black hole stays silent for good. */
+    /** Drops all data. A connection that is open during the black hole never delivers data again. */
     startBlackHole() {
       mode = 'black_hole';
       clients.forEach((client) => client.unpipe().resume());

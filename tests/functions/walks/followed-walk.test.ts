@@ -199,7 +199,7 @@ describe('lost responses', () => {
     expect(getSubjects()).toEqual([]);
   });
 
-  it('does not restore a stopped follower for an overtaken command', async () => {
+  it('does not restore a stopped follower for a superseded command', async () => {
     await updateWalk();
     await updateWalk({ followerLinkIds: [] });
 

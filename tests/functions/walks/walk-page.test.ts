@@ -27,7 +27,7 @@ it.each([MARKER, 'Alex is walking to Home', 'About 22:02', '200 m to go', 'Batte
   },
 );
 
-it('says that the phone is quiet, with the position’s age', async () => {
+it('reports a stale position, with the position’s age', async () => {
   server.clock.advance(5 * MINUTE_MS);
 
   expect(await readWalkPage()).toMatch(/updated 5 minutes ago.*gone quiet.*Was due at 22:02/);

@@ -151,7 +151,7 @@ describe('an accepted contact', () => {
       await raiseSos({ sosId: 'sos-1' });
     });
 
-    it('learns that the other is on the way', async () => {
+    it('is shown that the other is on the way', async () => {
       await sayOnMyWay(tom);
 
       expect((await getSosDetails()).isOtherContactOnTheWay).toBe(true);

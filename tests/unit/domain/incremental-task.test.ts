@@ -63,7 +63,7 @@ it('lets a timer run once the steps have taken 10 ms', async () => {
   expect(log).toEqual(['first step', 'timer', 'second step']);
 });
 
-it('gives a waiting caller the result that a blocking caller completed', async () => {
+it('resolves an asynchronous caller with the result that a synchronous caller computed', async () => {
   const { task } = createLoggingTask(10);
   const result = task.waitForResult();
   await jest.advanceTimersToNextTimerAsync();

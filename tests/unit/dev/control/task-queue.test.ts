@@ -11,7 +11,7 @@ function createQueueWithTask(dueAt: number) {
   return { clock, dispatchWork, queue };
 }
 
-it('holds a task until its due time', async () => {
+it('defers a task until its due time', async () => {
   const { clock, dispatchWork, queue } = createQueueWithTask(1_000);
 
   clock.advance(999);

@@ -5,13 +5,13 @@ import { buildCheck, START_TIME } from '../../../support/builders';
 const running = buildCheck();
 
 describe('selectNewerCheck', () => {
-  it('does not let a late snapshot restart an ended check', () => {
+  it('does not let a stale snapshot restart an ended check', () => {
     const confirmed = buildCheck({ state: 'confirmed' });
 
     expect(selectNewerCheck(confirmed, running)).toBe(confirmed);
   });
 
-  it('does not let a late snapshot undo an extension', () => {
+  it('does not let a stale snapshot undo an extension', () => {
     const extended = buildCheck({ revision: 1, dueAt: running.dueAt + 900_000 });
 
     expect(selectNewerCheck(extended, running)).toBe(extended);
@@ -23,15 +23,15 @@ describe('selectNewerCheck', () => {
     expect(selectNewerCheck(running, next)).toBe(next);
   });
 
-  it('does not let the record of a withdrawn start hide the running check', () => {
-    const withdrawn = buildCheck({
+  it('does not let the record of a cancelled start hide the running check', () => {
+    const cancelledStart = buildCheck({
       id: 'check-2',
       state: 'cancelled',
       durationMin: 0,
       startedAt: START_TIME + 1,
     });
 
-    expect(selectNewerCheck(running, withdrawn)).toBe(running);
+    expect(selectNewerCheck(running, cancelledStart)).toBe(running);
   });
 });
 

@@ -63,7 +63,7 @@ it('does not move a check from the Check tab', () => {
   expect(applyMove(buildCheck(), buildMove(1, 60), getTime(5)).dueAt).toBe(getTime(30));
 });
 
-it('counts a deadline that came forward as the newer report', () => {
+it('counts a deadline that was moved earlier as the newer report', () => {
   const prompted = applyMove(check, buildMove(1, 30, 10), getTime(5));
 
   expect([selectNewerCheck(check, prompted), selectNewerCheck(prompted, check)]).toEqual([

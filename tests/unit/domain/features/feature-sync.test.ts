@@ -49,7 +49,7 @@ it('removes a feature on its tombstone', () => {
   expect(features.size).toBe(0);
 });
 
-it('continues past a malformed document', () => {
+it('skips a malformed document', () => {
   const replica = buildReplica(buildChange('a', 1, { lat: 'north' }), buildChange('b', 2));
 
   expect([...replica.features.keys()]).toEqual(['b']);

@@ -30,7 +30,7 @@ describe('createPointIndex', () => {
     expect(index.findInRange(ORIGIN)).toEqual([getPoint(29.9)]);
   });
 
-  it('answers each query along a line independently of the previous match', () => {
+  it('evaluates each query along a line independently of the previous match', () => {
     const index = createPointIndex([getPoint(0), getPoint(100)], 30);
 
     const results = [0, 20, 40, 80, 0].map((eastM) => index.hasPointInRange(getPoint(eastM)));

@@ -52,7 +52,7 @@ function buildCsv(edition, hasIds) {
   return ['id,name,lat,lon,phone,note', ...lines].join('\n');
 }
 
-/** The expected map: each venue's latest row under its editors' changes, which always win. */
+/** The expected map: each venue's latest row under its editors' changes, which take precedence. */
 function createModel() {
   const venues = new Map();
   let listedNames = [];
@@ -65,7 +65,7 @@ function createModel() {
       }
     },
     applyEdit({ name, changes }) {
-      // Deleting a venue that has left the file does not reject a later row for it.
+      // Deleting a venue that was removed from the file does not reject a later row for it.
       if (changes === 'delete' && !listedNames.includes(name)) return void venues.delete(name);
       const venue = venues.get(name);
       venue.edits = { ...venue.edits, ...(changes === 'delete' ? { deleted: true } : changes) };

@@ -12,7 +12,7 @@ describe('a British National Grid position', () => {
     'FEAT_EAST;FEAT_NORTH\n651409,9;313177,3',
     'x_coord,y_coord\n"651,410","313,177"',
     'lat,lon,eastings,northings\n,,651410,313177',
-  ])('in %j lands within 5 m', async (text) => {
+  ])('in %j is converted to within 5 m', async (text) => {
     const { features } = await parseText(text);
 
     expect(calculateDistanceM(features[0], CAISTER)).toBeLessThan(5);

@@ -72,7 +72,7 @@ describe('a GeoJSON file', () => {
     await expect(parsing).rejects.toThrow('The file uses the coordinate system “EPSG:29903”.');
   });
 
-  it('is refused when it is cut short', async () => {
+  it('is refused when it is truncated', async () => {
     await expect(parseText('{"features": [')).rejects.toThrow('The file is not valid GeoJSON');
   });
 });

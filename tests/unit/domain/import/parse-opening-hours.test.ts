@@ -46,7 +46,7 @@ describe('parseDayHours', () => {
     '00:00-00:00',
     '09:00',
     'by appointment',
-  ])('does not guess at %s', (text) => {
+  ])('rejects the ambiguous %s', (text) => {
     expect(parseDayHours(text)).toBeNull();
   });
 });
@@ -67,7 +67,7 @@ describe('opening hours in a file', () => {
     },
   );
 
-  it('leave out the days between two that a header only lists', async () => {
+  it('exclude the days between two that a header only lists', async () => {
     const { features } = await parseRow('Mon & Wed', '09:00-17:00');
 
     expect(features[0].openingHours).toEqual([OFFICE, [], OFFICE, [], [], [], []]);

@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 
 describe('a newer edition', () => {
-  it('counts new, changed, gone and unchanged rows', async () => {
+  it('counts added, changed, removed and unchanged rows', async () => {
     await town.importText(buildCsv(HALL, INN, 'Pub,51.455,-2.59'));
 
     const plan = await town.planText(buildCsv(EARLY_HALL, INN, 'Shop,51.456,-2.59'));
@@ -92,7 +92,7 @@ describe('a newer edition', () => {
     expect(plan).toMatchObject(NO_CHANGES);
   });
 
-  it('follows an id through a rename and a move', async () => {
+  it('matches by id after a rename and a move', async () => {
     await town.importText(buildCsvWithIds('A1,Hall,51.45,-2.59'));
 
     const { changes } = await town.planText(buildCsvWithIds('A1,Town hall,51.46,-2.59'));
@@ -132,7 +132,7 @@ describe('a newer edition', () => {
 });
 
 describe('another list', () => {
-  it('leaves the first alone, even when both number their rows from 1', async () => {
+  it('leaves the first unchanged, even when both number their rows from 1', async () => {
     await town.importText(buildCsvWithIds('1,Hall,51.45,-2.59'), { fileName: 'council.csv' });
 
     await town.importText(buildCsvWithIds('1,Inn,51.46,-2.59'), { fileName: 'pubs.csv' });
@@ -152,7 +152,7 @@ describe('another list', () => {
     expect(await town.listNames()).toEqual(['Hall', 'Inn']);
   });
 
-  it('fills in the blanks of a feature that was added by hand', async () => {
+  it('sets the empty fields of a manually added feature', async () => {
     const fields = { name: 'Hall', lat: 51.45, lon: -2.59, openingHours: null, phone: '101' };
     await repository.createFeature('by-hand', buildFeature(fields));
 
@@ -199,14 +199,14 @@ describe('a feature that an editor has changed', () => {
     expect((await town.findFeature('Hall')).openingHours).toEqual(expected);
   });
 
-  it('is not asked about again after a choice', async () => {
+  it('has no conflict after a choice', async () => {
     await town.editFeature('Hall', { openingHours: LATE_WEEK });
     await town.importText(buildCsv(EARLY_HALL, INN), { choice: 'keep' });
 
     expect(await town.planText(buildCsv(EARLY_HALL, INN))).toMatchObject(NO_CHANGES);
   });
 
-  it('needs a choice when it has left the file', async () => {
+  it('requires a choice when its row is removed from the file', async () => {
     repository.editorId = 'morgan';
     await town.editFeature('Hall', { lat: 51.455 });
 

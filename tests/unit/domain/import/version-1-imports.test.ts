@@ -43,13 +43,13 @@ describe('an import written by version 1.1.0', () => {
     ]);
   });
 
-  it('loses a row that has left the file', async () => {
+  it('removes the feature of a row that was removed from the file', async () => {
     await town.importText(buildCsv(MILL_LANE_ROW), OPTIONS);
 
     expect(await town.listNames()).toEqual(['Mill Lane, outside 12']);
   });
 
-  it('loses the second feature of two identical rows', async () => {
+  it('removes the second feature of two identical rows', async () => {
     const id = 'light_5146000_-259000_2';
     repository.features.set(id, { ...(await town.findFeature('o/s 12')), id });
 
@@ -58,7 +58,7 @@ describe('an import written by version 1.1.0', () => {
     expect(await town.listFeatures()).toHaveLength(2);
   });
 
-  it('asks about a feature that an editor has moved', async () => {
+  it('reports a conflict for a feature that an editor has moved', async () => {
     await town.editFeature('o/s 12', { lat: 51.465 });
 
     const { conflicts } = await town.planText(BOTH_LAMPS, OPTIONS);

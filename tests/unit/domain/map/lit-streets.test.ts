@@ -50,7 +50,7 @@ it('does not light a tunnel from above', () => {
   expect(listLitLengthsM(tunnel, [buildLight(160)])).toEqual([]);
 });
 
-it('leaves out a street that is outside the bounds', () => {
+it('excludes a street that is outside the bounds', () => {
   const bounds = calculateBounds([getPoint(0, 200), getPoint(300, 400)]);
 
   expect(listLitLengthsM(STREET, [buildLight(140)], bounds)).toEqual([]);

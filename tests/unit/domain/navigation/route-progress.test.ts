@@ -44,8 +44,8 @@ describe.each([
   ['west', -10, 0],
   ['north', 0, 10],
   ['south', 0, -10],
-])('fixes 10 m to the %s with one 80 m spike', (_side, biasEastM, biasNorthM) => {
-  const spikes = [20, 100, 135, 150, 180].flatMap((index) =>
+])('fixes 10 m to the %s with one 80 m outlier', (_side, biasEastM, biasNorthM) => {
+  const outliers = [20, 100, 135, 150, 180].flatMap((index) =>
     [
       [80, 0],
       [-80, 0],
@@ -53,7 +53,7 @@ describe.each([
       [0, -80],
     ].map(([eastM, northM]) => ({ index, eastM, northM })),
   );
-  const histories = spikes.map(({ index, eastM, northM }) => {
+  const histories = outliers.map(({ index, eastM, northM }) => {
     const samples = walkAlong(CORNER_LINE, biasEastM, biasNorthM);
     samples[index] = offsetCoordinates(samples[index], eastM, northM);
     return simulateWalk(CORNER_LINE, samples);
@@ -121,9 +121,9 @@ describe('leaving the line', () => {
   });
 
   it('ignores inaccurate fixes however far away they are', () => {
-    const weakFixes = repeatSample({ ...buildPosition(-300, 100), accuracyM: 90 }, 60);
+    const inaccurateFixes = repeatSample({ ...buildPosition(-300, 100), accuracyM: 90 }, 60);
 
-    const history = simulateWalk(CORNER_LINE, [...firstHundredMetres, ...weakFixes]);
+    const history = simulateWalk(CORNER_LINE, [...firstHundredMetres, ...inaccurateFixes]);
 
     expect(listStatuses(history)).toEqual(['on_route']);
   });
@@ -191,7 +191,7 @@ describe('a destination off the line', () => {
     expect(listStatuses(history)).toEqual(['approaching', 'arrived']);
   });
 
-  it('is not reached by one spike that lands on it', () => {
+  it('is not reached by one outlier at its position', () => {
     const samples = [buildPosition(0, 0), pin, ...repeatSample(buildPosition(0, 0), 9)];
 
     expect(listStatuses(simulateWalk(CORNER_LINE, samples, pin))).toEqual(['on_route']);
@@ -206,7 +206,7 @@ it('does not arrive where the line passes its destination on the other side of a
   expect(listStatuses(history)).toEqual(['on_route']);
 });
 
-describe('a line that stops 230 m short of its destination', () => {
+describe('a line with a shortfall of 230 m', () => {
   const pin = buildPosition(100, 430);
 
   it('does not arrive at the end of the line', () => {

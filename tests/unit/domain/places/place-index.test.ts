@@ -38,7 +38,7 @@ it.each([
   expect(searchIds(text)).toEqual([expectedId]);
 });
 
-it('puts the whole name first, then the nearest, then typos', () => {
+it('ranks an exact name first, then by distance, then fuzzy matches', () => {
   expect(searchIds('market')).toEqual([
     'Market 950',
     'Corner Market 400',
@@ -47,7 +47,7 @@ it('puts the whole name first, then the nearest, then typos', () => {
   ]);
 });
 
-it('finds a station by its kind, and leaves out addresses without a number', () => {
+it('finds a station by its kind, and excludes addresses without a number', () => {
   expect(searchIds('station')).toEqual(['Temple Meads 800', 'Station Road 500']);
 });
 
@@ -63,7 +63,7 @@ it('gives no distance without a position', () => {
   expect(index.search('tuom', null)).toMatchObject([{ distanceM: null }]);
 });
 
-it('puts the shortest name first without a position', () => {
+it('ranks the shortest name first without a position', () => {
   expect(index.search('mark', null).map(({ place }) => place.name)[0]).toBe('Market');
 });
 

@@ -62,8 +62,8 @@ const { places } = buildTown(extract, {
   emergencyAdvice: null,
 });
 const index = createPlaceIndex(parsePlaces(places), 'Millford');
-const search = (text) => index.search(text, getPoint(0));
-const searchNames = (text) => search(text).map(({ place }) => place.name);
+const searchPlaces = (text) => index.search(text, getPoint(0));
+const searchNames = (text) => searchPlaces(text).map(({ place }) => place.name);
 
 describe.each([
   [
@@ -175,8 +175,8 @@ describe.each([
   });
 });
 
-it('puts a shop above the nearer stop and car park that are named after it', () => {
-  expect(search('Stokmann').map(({ place }) => place.category)).toEqual([
+it('ranks a shop above the nearer stop and car park that are named after it', () => {
+  expect(searchPlaces('Stokmann').map(({ place }) => place.category)).toEqual([
     'shop',
     'bus_stop',
     'parking',
@@ -184,11 +184,13 @@ it('puts a shop above the nearer stop and car park that are named after it', () 
 });
 
 it('finds the branch on the street that is typed', () => {
-  expect(search('Harpers Bridge St').map(({ place }) => place.address)).toEqual(['Bridge Street']);
+  expect(searchPlaces('Harpers Bridge St').map(({ place }) => place.address)).toEqual([
+    'Bridge Street',
+  ]);
 });
 
 it('reports the other name that matched', () => {
-  expect(search('guild')[0].otherName).toBe('Guild Hall');
+  expect(searchPlaces('guild')[0].otherName).toBe('Guild Hall');
 });
 
 it('does not offer a heritage railway as a train station', () => {

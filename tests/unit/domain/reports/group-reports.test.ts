@@ -16,25 +16,26 @@ const buildReport = (id: string, kind: string, eastM: number, overrides = {}) =>
   reportedAt: 0,
   ...overrides,
 });
-const group = (...reports) => runAllSteps(groupReportsInSteps(reports, LAMPS, () => 'Mill Lane'));
+const groupReports = (...reports) =>
+  runAllSteps(groupReportsInSteps(reports, LAMPS, () => 'Mill Lane'));
 const listIds = (groups) => groups.map(({ reports }) => reports.map(({ id }) => id));
 
 it('assigns a dead light to the nearest lamp', () => {
-  expect(group(buildReport('a', 'light_out', 25))[0].feature.id).toBe('lamp-40');
+  expect(groupReports(buildReport('a', 'light_out', 25))[0].feature.id).toBe('lamp-40');
 });
 
 it('prefers the feature that the report names', () => {
-  expect(group(buildReport('a', 'light_out', 25, { featureId: 'lamp-0' }))[0].feature.id).toBe(
-    'lamp-0',
-  );
+  expect(
+    groupReports(buildReport('a', 'light_out', 25, { featureId: 'lamp-0' }))[0].feature.id,
+  ).toBe('lamp-0');
 });
 
 it('assigns no lamp that is over 30 m away', () => {
-  expect(group(buildReport('a', 'light_out', 80))[0].feature).toBeNull();
+  expect(groupReports(buildReport('a', 'light_out', 80))[0].feature).toBeNull();
 });
 
 it('groups the reports of one feature, newest first', () => {
-  const groups = group(
+  const groups = groupReports(
     buildReport('a', 'light_out', 2),
     buildReport('b', 'light_out', 5, { reportedAt: 1 }),
   );
@@ -43,7 +44,7 @@ it('groups the reports of one feature, newest first', () => {
 });
 
 it('groups the reports of one street by kind', () => {
-  const groups = group(
+  const groups = groupReports(
     buildReport('a', 'way_blocked', 0),
     buildReport('b', 'feels_unsafe', 0),
     buildReport('c', 'way_blocked', 60),
@@ -52,8 +53,8 @@ it('groups the reports of one street by kind', () => {
   expect(listIds(groups)).toEqual([['a', 'c'], ['b']]);
 });
 
-it('keeps distant reports on one street apart', () => {
+it('does not group distant reports on one street', () => {
   expect(
-    group(buildReport('a', 'way_blocked', 0), buildReport('b', 'way_blocked', 500)),
+    groupReports(buildReport('a', 'way_blocked', 0), buildReport('b', 'way_blocked', 500)),
   ).toHaveLength(2);
 });

@@ -25,7 +25,7 @@ it('gives one warning for two flights of steps with a landing between them', () 
   ]);
 });
 
-it('names each route after a street that tells it from the others', () => {
+it('names each route after a street that distinguishes it from the others', () => {
   const drawing = `
     a--------------b-------c-z
                    d@-@-@-@e`;
@@ -43,7 +43,7 @@ it('counts each corner as a turn', () => {
   expect(planCandidates('a----b\n     |\n     c----z', { abcz: {} })[0].turnCount).toBe(2);
 });
 
-it('gives the distance by which the line stops short of the destination', () => {
+it('gives the shortfall between the line and the destination', () => {
   expect(planCandidates('a----z', { az: {} }, getPoint(100, 228))[0].shortfallM).toBe(228);
 });
 

@@ -24,7 +24,7 @@ it('prefers a longer route with five cameras, and still offers the shortest', ()
   ]);
 });
 
-it('puts the shortest first when nothing is covered', () => {
+it('ranks the shortest first when nothing is covered', () => {
   expect(planGrid(WATCHED_DETOUR.replace(/@/g, '-'), TWO_WAYS).routes).toEqual(['abcz', 'abdecz']);
 });
 
@@ -57,7 +57,7 @@ it('does not walk into a covered dead end and back', () => {
   expect(planGrid(drawing, { abz: {}, bc: {} }).routes).toEqual(['abz']);
 });
 
-it('does not double back along a neighbouring street', () => {
+it('does not backtrack along a neighbouring street', () => {
   const drawing = `
     a--------------bc--------------z
                    @@
@@ -144,7 +144,7 @@ describe('a lit shortcut beside a lit street', () => {
     expect(planGrid(DRAWING, { ...STREETS, bc: tags }).routes).toEqual(['abdecz']);
   });
 
-  it('stays on offer as an underpass when it ranks below the street', () => {
+  it('remains a candidate as an underpass when it ranks below the street', () => {
     const drawing = DRAWING.replace(/b\*+c/, `b${'-'.repeat(25)}c`);
 
     const { candidates } = planGrid(drawing, { ...STREETS, bc: { tunnel: 'yes' } });
@@ -156,7 +156,7 @@ describe('a lit shortcut beside a lit street', () => {
   });
 });
 
-it('offers the way round a short underpass, although little else differs', () => {
+it('offers a detour around a short underpass, although the routes mostly overlap', () => {
   const drawing = `
     a*******************b*c*******************z
                         d*e`;

@@ -87,7 +87,7 @@ it('orders by name when there is no position', () => {
   ]);
 });
 
-it('measures round a path that is closed', () => {
+it('measures the detour around a closed path', () => {
   const grid = createGrid('a---------b\nd---------c', {
     abcd: {},
     ad: { opening_hours: '08:00-18:00' },
@@ -110,7 +110,7 @@ describe('measureLeadingSafeSpaces', () => {
     );
   }
 
-  it('leaves out a safe space that is farther than an open one', () => {
+  it('excludes a safe space that is farther than an open one', () => {
     const features = [buildSafeSpace('Far', nodes.c), buildSafeSpace('Near', getPoint(20))];
 
     expect(listLeadingNames(features)).toEqual(['Near']);

@@ -33,11 +33,11 @@ describe.each([
   ['guardian', 100, 2],
   ['safe_space', 150, 3],
 ])('a %s', (type, radiusM, points) => {
-  it(`earns ${points} points just within ${radiusM} m`, () => {
+  it(`scores ${points} points just within ${radiusM} m`, () => {
     expect(getPoints([buildFeatureAt(type, radiusM - 0.05)])).toBe(points);
   });
 
-  it(`earns nothing just beyond ${radiusM} m`, () => {
+  it(`scores 0 just beyond ${radiusM} m`, () => {
     expect(getPoints([buildFeatureAt(type, 0, radiusM + 0.05)])).toBe(0);
   });
 
@@ -68,7 +68,7 @@ describe('the score', () => {
     expect(getScore([buildFeatureAt('cctv', 20)], buildRectangle(-10, -10, 90, 10))).toBe(18);
   });
 
-  it('earns nothing from samples outside the boundary', () => {
+  it('gets no points from samples outside the boundary', () => {
     expect(getScore([buildFeatureAt('cctv', 160)], buildRectangle(-10, -10, 90, 10))).toBe(0);
   });
 });
@@ -141,11 +141,11 @@ describe('ranking', () => {
       ({ distanceM }) => distanceM,
     );
 
-  it('puts the highest score first', () => {
+  it('ranks the highest score first', () => {
     expect(rankDistances([40, 1000], [60, 1200])).toEqual([1200, 1000]);
   });
 
-  it('gives a tie to the shorter route', () => {
+  it('breaks a tie by the shorter distance', () => {
     expect(rankDistances([50, 1200], [50, 1000])).toEqual([1000, 1200]);
   });
 

@@ -84,7 +84,7 @@ describe('snapping', () => {
     expect(planOnBlock(getPoint(fromM, 10), getPoint(toM, 10)).distanceM).toBe(120);
   });
 
-  it('leaves an edge when the way round is shorter', () => {
+  it('leaves an edge when a detour is shorter', () => {
     const graph = createGrid('a-b\n|||\n|||\nc-d', { ab: {}, acdb: {} }).getGraph();
 
     expect(planShortestRoute(graph, getPoint(0, -10), getPoint(40, -10)).distanceM).toBe(60);

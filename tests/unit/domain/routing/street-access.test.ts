@@ -231,7 +231,7 @@ describe('a step-free route', () => {
     { way: { highway: 'steps' } },
     { way: { ...FOOTWAY, step_count: '2' } },
     { node: { barrier: 'stile' } },
-  ])('goes round %j', (block) => {
+  ])('avoids %j', (block) => {
     expect(planBlock({ ...block, isStepFree: true }).letters).toBe(DETOUR);
   });
 

@@ -71,14 +71,17 @@ it('finds a closure beside a line of short segments', () => {
 });
 
 describe('traceStretch', () => {
-  const measure = (stretch) => Math.round(calculateLineLengthM(decodePolyline(stretch.polyline)));
+  const measureLengthM = (stretch) =>
+    Math.round(calculateLineLengthM(decodePolyline(stretch.polyline)));
 
   it('extends one tap to the junctions on either side', () => {
-    expect(measure(traceStretch(grid.getGraph(), getPoint(100, 3)))).toBe(200);
+    expect(measureLengthM(traceStretch(grid.getGraph(), getPoint(100, 3)))).toBe(200);
   });
 
   it('ignores the next edge when a tap is just past a junction', () => {
-    expect(measure(traceStretch(grid.getGraph(), getPoint(100, 0), getPoint(245, 0)))).toBe(200);
+    expect(measureLengthM(traceStretch(grid.getGraph(), getPoint(100, 0), getPoint(245, 0)))).toBe(
+      200,
+    );
   });
 
   it('names the street', () => {

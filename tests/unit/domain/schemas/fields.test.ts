@@ -37,7 +37,7 @@ describe('an e-mail address', () => {
     expect(emailSchema.parse(address)).toBe(address);
   });
 
-  it('loses the invisible characters of a paste', () => {
+  it('is stripped of the invisible characters of a paste', () => {
     expect(emailSchema.parse('\u202aSam@example.org\u202c ')).toBe('sam@example.org');
   });
 

@@ -87,7 +87,7 @@ it.each([
   [44, 'north-east'],
   [200, 'south'],
   [350, 'north'],
-])('calls a bearing of %i degrees %s', (bearingDeg, expectedDirection) => {
+])('formats a bearing of %i degrees as %s', (bearingDeg, expectedDirection) => {
   expect(buildText({ details: { ...NO_DETAILS, bearingDeg } })).toContain(
     `moving ${expectedDirection}.`,
   );

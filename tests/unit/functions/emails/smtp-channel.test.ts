@@ -111,7 +111,7 @@ describe('failures', () => {
     await expect(createChannel(smtp.url).send(MESSAGE)).rejects.toMatchObject({ failure });
   });
 
-  it('does not blame the address for a 550 reply to the content', async () => {
+  it('does not classify a 550 reply to the content as an unknown address', async () => {
     const smtp = await startSmtpServer();
     smtp.beforeAcknowledge = () => Promise.reject(buildSmtpError(550, 'Refused'));
 
@@ -128,7 +128,7 @@ describe('failures', () => {
     ).rejects.toMatchObject({ failure: 'rejected_permanently', cause: { code: 'EAUTH' } });
   });
 
-  it('reports a server that never greets as rejected, because it has no copy', async () => {
+  it('reports a server that sends no greeting as rejected, because it has no copy', async () => {
     const smtp = await startSmtpServer({ onConnect: () => undefined });
 
     await expect(createChannel(smtp.url, 200).send(MESSAGE)).rejects.toMatchObject({

@@ -22,7 +22,7 @@ it('keeps the text upright on a street that is drawn from right to left', () => 
   expect(label.angleDeg).toBeCloseTo(45);
 });
 
-it('keeps the name of the walker’s street clear of the marker', () => {
+it('does not overlap the marker with the name of the walker’s street', () => {
   const [label] = placeStreetLabels([buildStreet('High Street', [0, 0], [320, 0])]);
 
   expect(label.x).toBe(104);

@@ -40,7 +40,7 @@ it.each([
   });
 });
 
-it('reports a permission that cannot be asked for again as blocked', async () => {
+it('reports a permission that cannot be requested again as blocked', async () => {
   mockPermissions(granted, blocked);
 
   expect(await locationProvider.getPermissions()).toMatchObject({ background: 'blocked' });
@@ -93,7 +93,7 @@ it('does not stop a background task that is not registered', async () => {
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
 });
 
-it('passes background locations on as fixes', async () => {
+it('forwards background locations as fixes', async () => {
   const listener = await runBackgroundTask({ data: { locations: [location] }, error: null });
 
   expect(listener).toHaveBeenCalledWith([

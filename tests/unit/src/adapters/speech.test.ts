@@ -169,7 +169,7 @@ describe("the library's native source", () => {
 });
 
 describe('speechRecognizer', () => {
-  it('passes on interim transcripts', async () => {
+  it('forwards interim transcripts', async () => {
     const { onTranscript } = await startListening();
 
     mockListeners.get('result')({ isFinal: false, results: [{ transcript: 'red' }] });

@@ -37,7 +37,7 @@ describe('deep links', () => {
     expect(getRouteName()).toBe('Contacts');
   });
 
-  it('holds a link until the user has signed in', async () => {
+  it('defers a link until the user has signed in', async () => {
     const { stores } = await renderApp({
       isSignedIn: false,
       arrange: ({ device }) => void (device.notifier.launchPath = 'check'),

@@ -48,7 +48,7 @@ describe('the arrival check', () => {
     ]);
   });
 
-  it('asks for an answer on arrival', async () => {
+  it('prompts for confirmation on arrival', async () => {
     const app = await startWalkWithCheck();
 
     await walkTo(app, 300);
@@ -65,7 +65,7 @@ describe('the arrival check', () => {
     expect(app.services.functions.getRequests('confirmCheck')).toHaveLength(1);
   });
 
-  it('asks again at the next arrival after "Not yet"', async () => {
+  it('prompts again at the next arrival after "Not yet"', async () => {
     const app = await startWalkWithCheck();
     await walkTo(app, 300);
     await pressButton('Not yet');
@@ -122,7 +122,7 @@ describe('"Still OK?"', () => {
     walkDeadline: { sequence: 1, plannedDueAt: START_TIME + 30 * MINUTE_MS, promptDueAt },
   });
 
-  it('restores the deadline at an answer', async () => {
+  it('restores the deadline at "I’m still OK"', async () => {
     const { services } = await renderApp(PROMPTED);
 
     await pressButton('I’m still OK');
@@ -132,7 +132,7 @@ describe('"Still OK?"', () => {
     ]);
   });
 
-  it('asks for the PIN before it sends the answer', async () => {
+  it('prompts for the PIN before it restores the deadline', async () => {
     const { services, stores } = await renderApp({
       ...PROMPTED,
       user: buildUser({ pinId: 'pin-1' }),

@@ -108,7 +108,7 @@ describe('before a check', () => {
 });
 
 describe('a start that got no response', () => {
-  it('warns that the check may be running until its withdrawal is acknowledged', async () => {
+  it('warns that the check may be running until its cancellation is acknowledged', async () => {
     await renderCheckTab();
 
     await pressButton('Start check');
@@ -116,7 +116,7 @@ describe('a start that got no response', () => {
     expect(screen.getByText('We couldn’t confirm your check')).toBeVisible();
   });
 
-  it('blocks sign-out, which would drop its withdrawal', async () => {
+  it('blocks sign-out, which would drop its cancellation', async () => {
     await renderCheckTab();
     await pressButton('Start check');
     await openScreen('Tabs', { screen: 'Settings' });
@@ -194,7 +194,7 @@ describe('during a check', () => {
     ]);
   });
 
-  it('asks on another tab 2 minutes before the due time, with no notification', async () => {
+  it('prompts on another tab 2 minutes before the due time, with no notification', async () => {
     const { device } = await renderApp(buildCheckOptions({}));
 
     await updateApp(() => device.clock.advance(28 * MINUTE_MS), 1_000);

@@ -13,13 +13,16 @@ async function renderHallForm(overrides = {}) {
 }
 
 describe('the editor', () => {
-  it.each(['Editor', 'EditorBoundary'] as const)('keeps a walker out of %s', async (screenName) => {
-    await renderApp();
+  it.each(['Editor', 'EditorBoundary'] as const)(
+    'denies a walker access to %s',
+    async (screenName) => {
+      await renderApp();
 
-    await openScreen(screenName);
+      await openScreen(screenName);
 
-    expect(screen.getByText('For editors only')).toBeVisible();
-  });
+      expect(screen.getByText('For editors only')).toBeVisible();
+    },
+  );
 
   it('guides a new deployment to the boundary first', async () => {
     await renderEditorApp({ hasTown: false });
@@ -105,7 +108,7 @@ describe('the feature form', () => {
     ]);
   });
 
-  it('asks what 9 to 5 means', async () => {
+  it('prompts for the meaning of the ambiguous hours 9 to 5', async () => {
     const { services } = await renderHallForm();
     await pressButton(/Opening hours/);
     await pressControl('Set times', 'tab');
@@ -120,7 +123,7 @@ describe('the feature form', () => {
     expect(services.editor.features.get('hall').openingHours[0]).toEqual([['09:00', '17:00']]);
   });
 
-  it('asks before a change of type removes the hours', async () => {
+  it('requires confirmation before a change of type removes the hours', async () => {
     const { services } = await renderHallForm({
       openingHours: Array(7).fill([['09:00', '17:00']]),
     });
@@ -202,7 +205,7 @@ describe('the feature form', () => {
     expect(getButton('Save changes')).toBeDisabled();
   });
 
-  it('asks before discarding a change', async () => {
+  it('requires confirmation before discarding a change', async () => {
     await renderHallForm();
     await fillField('Name', 'Town hall');
 

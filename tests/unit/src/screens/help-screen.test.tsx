@@ -137,7 +137,7 @@ describe('the safe space', () => {
     expect(screen.getByText('No safe space is known to be open')).toBeOnTheScreen();
   });
 
-  it('is not called the nearest from a coarse fix', async () => {
+  it('is not labelled as the nearest from a coarse fix', async () => {
     await openHelp({ fix: buildFix({ accuracyM: 1_500 }) });
 
     expect(screen.getByText('Safe spaces open now')).toBeOnTheScreen();

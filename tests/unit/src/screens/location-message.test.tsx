@@ -59,7 +59,7 @@ it('sends the safe space when there is no position', async () => {
   ]);
 });
 
-it('asks before it sends a position that is 50 minutes old', async () => {
+it('requires confirmation before it sends a position that is 50 minutes old', async () => {
   const { device } = await renderSafeSpaces(rejectAsUnreachable);
   await updateApp(() => device.clock.advance(50 * 60_000));
 

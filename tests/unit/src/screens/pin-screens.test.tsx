@@ -66,7 +66,7 @@ it('leaves PIN settings that were opened without the prompt', async () => {
   expect(screen.queryByRole('button', { name: 'Change PIN' })).toBeNull();
 });
 
-it('asks for the PIN after a screen reader confirms "I’m safe"', async () => {
+it('prompts for the PIN after a screen reader confirms "I’m safe"', async () => {
   await renderActiveSos(buildPinOptions());
   await activateWithScreenReader('I’m safe');
   await pressButton('Yes, I’m safe');
@@ -75,7 +75,7 @@ it('asks for the PIN after a screen reader confirms "I’m safe"', async () => {
   expect(screen.getByRole('heading', { name: 'SOS ended' })).toBeVisible();
 });
 
-it('asks for the PIN before it extends a check', async () => {
+it('prompts for the PIN before it extends a check', async () => {
   await renderApp(buildPinOptions(({ checks }) => checks.recentChecks.emit([buildCheck()])));
   await openScreen('Tabs', { screen: 'Check' });
   await pressButton(/15 min/);
@@ -83,7 +83,7 @@ it('asks for the PIN before it extends a check', async () => {
   expect(screen.getByText('to extend the check')).toBeVisible();
 });
 
-it('asks for the PIN before it changes sharing during a check', async () => {
+it('prompts for the PIN before it changes sharing during a check', async () => {
   const app = await renderApp(
     buildPinOptions(({ checks }) => checks.recentChecks.emit([buildCheck()])),
   );

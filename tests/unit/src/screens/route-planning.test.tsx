@@ -60,7 +60,7 @@ describe('a route', () => {
     expect(screen.getByRole('radio')).toHaveAccessibleName(/8 min, 600.m/);
   });
 
-  it('says beforehand that it stops short', async () => {
+  it('shows its shortfall before the walk starts', async () => {
     await renderCandidate({ shortfallM: 228 });
 
     expect(screen.getByText('This route stops 230 m short')).toBeOnTheScreen();
@@ -117,7 +117,7 @@ describe('the start', () => {
     expect(screen.getByRole('button', { name: 'Start walking' })).toBeOnTheScreen();
   });
 
-  it('gives no route when no street leads any closer', async () => {
+  it('gives no route when no street is closer to the destination', async () => {
     await renderCandidate({ distanceM: 0 });
 
     expect(screen.getByText('It’s 220 m away')).toBeOnTheScreen();
@@ -137,7 +137,7 @@ describe('the step-free option', () => {
     });
   });
 
-  it('is waived for one trip when no route is step-free', async () => {
+  it('is overridden for one trip when no route is step-free', async () => {
     const { services, stores } = await renderRoute();
     services.routeProvider.response = new RefusalError('no_step_free_route', 'Steps');
     await switchStepFreeOn();

@@ -110,7 +110,7 @@ describe('Following', () => {
     expect(screen.getByText('In 60 m: no lights or cameras for 80 m')).toBeOnTheScreen();
   });
 
-  it('arrives on the walker’s word near the end', async () => {
+  it('arrives when the walker confirms the arrival near the end', async () => {
     const app = await renderWalk();
     await walkTo(app, 220);
 
@@ -187,7 +187,7 @@ describe('Following', () => {
     expect(screen.getByRole('button', { name: /^Check ends at/ })).toBeOnTheScreen();
   });
 
-  it('keeps an SOS active and one tap away on the way to a safe space', async () => {
+  it('keeps an SOS active and reachable during a walk to a safe space', async () => {
     const { stores } = await renderTown();
     await pressButton('SOS');
     await updateApp(undefined, 6_000);

@@ -56,7 +56,7 @@ describe('the notice on Route and Following', () => {
     );
   }
 
-  it('does not call an unsent SOS active', async () => {
+  it('does not label an unsent SOS as active', async () => {
     const app = await launchOffline();
     await pressSos(app, 5_000);
 

@@ -35,7 +35,7 @@ describe('a practice', () => {
     expect(screen.getByText(/^You can practise 5 times a day/)).toBeVisible();
   });
 
-  it('leaves a real SOS one tap away', async () => {
+  it('keeps the SOS button available', async () => {
     await renderActivePractice();
 
     await pressButton('SOS');

@@ -64,7 +64,7 @@ it('opens the composer after 2 s when the server does not respond', async () => 
   expect(texts).toEqual([{ phones: ['07700 900123'], body: SOS_TEXT }]);
 });
 
-it('asks again at the tap when the first request failed', async () => {
+it('repeats a failed request at the tap', async () => {
   const { texts, services } = await renderActiveSos(undefined);
   services.functions.handlers.createLiveLinks = createLinks;
 

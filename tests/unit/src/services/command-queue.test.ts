@@ -16,7 +16,7 @@ const CANCEL = { id: 'a', action: 'cancel' };
 
 const acknowledge = async () => 'ok';
 const failToConnect = () => Promise.reject(new ConnectionError('unreachable'));
-const neverRespond = () => new Promise<string>(() => undefined);
+const neverSettle = () => new Promise<string>(() => undefined);
 
 function createQueue(respond: () => Promise<string>, storage = new FakeStorage()) {
   const storedCommands = createStoredValue(storage, 'personal.commands', commandsSchema);
@@ -56,7 +56,7 @@ it('removes an acknowledged command and reports the response', async () => {
   expect(await storedCommands.load()).toBeNull();
 });
 
-it('retries every 3 s without giving up', async () => {
+it('retries every 3 s with no attempt limit', async () => {
   const { queue, send } = createQueue(failToConnect);
 
   queue.enqueue(START);
@@ -88,7 +88,7 @@ it('retries only the latest command of an id', async () => {
 });
 
 it('sends a replacement while the earlier attempt is pending', async () => {
-  const { queue, send } = createQueue(neverRespond);
+  const { queue, send } = createQueue(neverSettle);
   queue.enqueue(START);
   await advanceTime();
 
@@ -99,7 +99,7 @@ it('sends a replacement while the earlier attempt is pending', async () => {
 });
 
 it('keeps a replacement when the replaced command is acknowledged late', async () => {
-  const { queue, send, onAcknowledged } = createQueue(neverRespond);
+  const { queue, send, onAcknowledged } = createQueue(neverSettle);
   send.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1_000, 'ok')));
   queue.enqueue(START);
   await advanceTime();
@@ -113,7 +113,7 @@ it('keeps a replacement when the replaced command is acknowledged late', async (
 
 it('does not let a stalled command delay another id', async () => {
   const { queue, send } = createQueue(acknowledge);
-  send.mockImplementationOnce(neverRespond);
+  send.mockImplementationOnce(neverSettle);
 
   queue.enqueue(START);
   queue.enqueue({ id: 'b', action: 'start' });
@@ -123,7 +123,7 @@ it('does not let a stalled command delay another id', async () => {
 });
 
 it('shares a recent attempt between flushes', async () => {
-  const { queue, send } = createQueue(neverRespond);
+  const { queue, send } = createQueue(neverSettle);
   queue.enqueue(START);
 
   void queue.flush();
@@ -134,7 +134,7 @@ it('shares a recent attempt between flushes', async () => {
 
 it('replaces an old stalled attempt on flush when no timer has fired', async () => {
   const { queue, send, clock } = createQueue(acknowledge);
-  send.mockImplementationOnce(neverRespond);
+  send.mockImplementationOnce(neverSettle);
   queue.enqueue(START);
   await advanceTime();
   clock.advance(3_000);
@@ -148,7 +148,7 @@ it('retries 3 s after an attempt that a flush started', async () => {
   const { queue, send } = createQueue(failToConnect);
   queue.enqueue(START);
   await advanceTime(100);
-  send.mockImplementation(neverRespond);
+  send.mockImplementation(neverSettle);
   void queue.flush();
 
   await advanceTime(3_000);
@@ -157,7 +157,7 @@ it('retries 3 s after an attempt that a flush started', async () => {
 });
 
 it('keeps only the oldest and the newest stalled attempt open', async () => {
-  const { queue, send } = createQueue(neverRespond);
+  const { queue, send } = createQueue(neverSettle);
 
   queue.enqueue(START);
   await advanceTime(9_000);

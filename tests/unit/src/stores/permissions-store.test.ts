@@ -6,7 +6,7 @@ function launchWithLocationPermissions(permissions) {
   });
 }
 
-it('opens the settings app for a permission that the system will not ask for again', async () => {
+it('opens the settings app for a blocked permission', async () => {
   const { device, stores } = await launchWithLocationPermissions({ foreground: 'blocked' });
 
   await stores.permissions.getState().request('location');
@@ -23,7 +23,7 @@ it('opens the settings app when the system shows no background prompt', async ()
   expect(device.systemLinks.openedTargets).toEqual(['app-settings']);
 });
 
-it('asks for foreground location before background location', async () => {
+it('requests foreground location before background location', async () => {
   const { stores } = await launchWithLocationPermissions({
     foreground: 'undetermined',
     background: 'undetermined',
@@ -37,7 +37,7 @@ it('asks for foreground location before background location', async () => {
   });
 });
 
-it('notices a change made in the settings app', async () => {
+it('detects a change made in the settings app', async () => {
   const { device, stores } = await launchWithLocationPermissions({ background: 'blocked' });
   device.appLifecycle.setForeground(false);
 
@@ -48,7 +48,7 @@ it('notices a change made in the settings app', async () => {
   expect(stores.permissions.getState().location.background).toBe('granted');
 });
 
-it('notices location being switched on while the app stays in the foreground', async () => {
+it('detects location being switched on while the app stays in the foreground', async () => {
   const { device, stores } = await launchWithLocationPermissions({ isServiceEnabled: false });
 
   device.location.permissions.isServiceEnabled = true;

@@ -59,11 +59,11 @@ it('shows no lights when zoomed out', () => {
   expect(listIds(buildGrid('light', 4), buildQuery({ zoomLevel: 14 }))).toEqual([]);
 });
 
-it('leaves out a feature outside the bounds', () => {
+it('excludes a feature outside the bounds', () => {
   expect(listIds([buildFeature(buildPosition(900, 0))], buildQuery())).toEqual([]);
 });
 
-it('leaves out a type that is switched off', () => {
+it('excludes a type that is switched off', () => {
   const features = [...buildGrid('cctv', 1), ...buildGrid('guardian', 1)];
 
   expect(listIds(features, buildQuery({ types: ['guardian'] }))).toEqual(['guardian-0']);

@@ -49,7 +49,7 @@ it('describes a position in a town of format version 1', () => {
   });
 });
 
-it('lets other work run while it builds the index', async () => {
+it('yields to the event loop while it builds the index', async () => {
   simulateSlowSteps();
   const places = Array.from({ length: 2_000 }, () => VERSION_1_PLACES[0]);
   const placeSearch = createPlaceSearch(createVersion1Town(places));

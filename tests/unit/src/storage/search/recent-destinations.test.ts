@@ -16,7 +16,7 @@ it('moves a repeated destination to the top', async () => {
   expect(await addDestinations(['Hall'], ['Wharf'], ['Hall'])).toEqual(['Hall', 'Wharf']);
 });
 
-it('keeps two branches with one name apart', async () => {
+it('does not merge two branches with one name', async () => {
   expect(await addDestinations(['Café', 0], ['Café', 300])).toEqual(['Café', 'Café']);
 });
 

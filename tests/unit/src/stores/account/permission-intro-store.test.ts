@@ -18,7 +18,7 @@ const findNextPermission = ({ stores }) =>
     stores.permissionIntro.getState().explainedNames,
   );
 
-it('explains nothing when every permission has been answered', async () => {
+it('explains nothing when no permission is undetermined', async () => {
   expect(findNextPermission(await launchApp())).toBeNull();
 });
 
@@ -38,7 +38,7 @@ it('omits background location when location was skipped', async () => {
   expect(findNextPermission(app)).toBe('notifications');
 });
 
-it('remembers a skipped permission across a relaunch', async () => {
+it('persists a skipped permission across a relaunch', async () => {
   const app = await launchApp(FIRST_LAUNCH);
   app.stores.permissionIntro.getState().markExplained('location');
 

@@ -131,7 +131,7 @@ describe('an SOS with a revoked sign-in', () => {
     expect(getSosState(app)).toMatchObject({ phase: 'active', sos: { sosId: 'sos-1' } });
   });
 
-  it('survives a relaunch', async () => {
+  it('persists across a relaunch', async () => {
     const firstLaunch = await launchWithRevokedUnsentSos();
     const app = await relaunchApp(firstLaunch, { arrange: arrangeSosServer });
 
@@ -190,7 +190,7 @@ it('keeps an unsent SOS on the screen when the account was deleted on another ph
   expect(getSosState(app).phase).toBe('refused');
 });
 
-describe('the reminder of an unanswered check', () => {
+describe('the reminder of a running check', () => {
   it('asks for a sign-in once the sign-in is revoked', async () => {
     const app = await launchWithCheck();
 
@@ -209,7 +209,7 @@ describe('the reminder of an unanswered check', () => {
     expect(getReminder(app)).toBeUndefined();
   });
 
-  it('asks only for an answer after the sign-in', async () => {
+  it('omits the sign-in request after the sign-in', async () => {
     const app = await launchWithCheck();
     await revokeSignIn(app);
 

@@ -115,7 +115,7 @@ describe.each([
     expect(getState(await changeSettingOffline()).session.user).toMatchObject(settings);
   });
 
-  it("outlasts a relaunch and the server's older profile", async () => {
+  it("persists across a relaunch and overrides the server's older profile", async () => {
     const app = await relaunchApp(await changeSettingOffline(), {
       arrange: ({ users }) => void (users.updateSettings = neverSettle),
     });

@@ -53,7 +53,7 @@ describe('sign-up and sign-in', () => {
     expect(app.services.auth.verificationEmailCount).toBe(1);
   });
 
-  it('does not invent a profile at a sign-in after an interrupted sign-up', async () => {
+  it('does not create a profile at a sign-in after an interrupted sign-up', async () => {
     const app = await launchWithoutProfile();
 
     const signIn = getState(app).signIn('sam@example.test', 'password');
@@ -189,7 +189,7 @@ describe('account synchronisation', () => {
     expect(getState(app).session.hasEditorClaim).toBe(true);
   });
 
-  it('notices a verified e-mail when the app returns to the foreground', async () => {
+  it('detects a verified e-mail when the app returns to the foreground', async () => {
     const app = await launchApp();
     app.services.auth.emitAccount({ ...app.services.auth.account, isEmailVerified: false });
 

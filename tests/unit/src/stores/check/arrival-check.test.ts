@@ -43,7 +43,7 @@ describe('steady progress', () => {
 });
 
 describe('"Still OK?"', () => {
-  it('is not asked in a stop of 4.5 minutes', async () => {
+  it('is not prompted in a stop of 4.5 minutes', async () => {
     const walk = await startWalk();
     await walk.move(0, 270, 200);
 
@@ -52,7 +52,7 @@ describe('"Still OK?"', () => {
     expect(walk.status.promptDueAt).toBeNull();
   });
 
-  it('brings the deadline forward after 5 minutes stopped', async () => {
+  it('moves the deadline earlier after 5 minutes stopped', async () => {
     expect(getMinutesLeft(await stopUntilPrompt())).toBeCloseTo(5, 0);
   });
 
@@ -63,7 +63,7 @@ describe('"Still OK?"', () => {
     });
   });
 
-  it('is asked after 5 minutes of heading away', async () => {
+  it('is prompted after 5 minutes of heading away', async () => {
     const walk = await startWalk();
     await walk.move(0, 540, 400);
 
@@ -72,7 +72,7 @@ describe('"Still OK?"', () => {
     expect(getMinutesLeft(walk)).toBeCloseTo(5, 0);
   });
 
-  it('is not asked on weak fixes', async () => {
+  it('is not prompted on inaccurate fixes', async () => {
     const walk = await startWalk();
     await walk.move(0, 270, 200);
 
@@ -81,7 +81,7 @@ describe('"Still OK?"', () => {
     expect(walk.status.promptDueAt).toBeNull();
   });
 
-  it('is not asked after 12 minutes of slow walking with weak fixes', async () => {
+  it('is not prompted after 12 minutes of slow walking with inaccurate fixes', async () => {
     const walk = await startWalk();
     await walk.move(0, 270, 200);
     await walk.move(270, 700, 720, 200);
@@ -91,7 +91,7 @@ describe('"Still OK?"', () => {
     expect(walk.status.promptDueAt).toBeNull();
   });
 
-  it('is not asked during an SOS', async () => {
+  it('is not prompted during an SOS', async () => {
     const walk = await startWalk();
     await walk.move(0, 270, 200);
     walk.app.stores.sos.getState().press('button');
@@ -101,7 +101,7 @@ describe('"Still OK?"', () => {
     expect(walk.status.promptDueAt).toBeNull();
   });
 
-  it('is asked on time after a relaunch during the stop', async () => {
+  it('is prompted on time after a relaunch during the stop', async () => {
     const walk = await startWalk();
     await walk.move(0, 270, 200);
     await walk.move(270, 270, 160);
@@ -112,7 +112,7 @@ describe('"Still OK?"', () => {
     expect(getMinutesLeft(walk)).toBeCloseTo(5, 0);
   });
 
-  it('starts an SOS when it is unanswered', async () => {
+  it('starts an SOS when it times out', async () => {
     const walk = await stopUntilPrompt();
 
     await walk.move(270, 270, 300);
@@ -122,7 +122,7 @@ describe('"Still OK?"', () => {
 });
 
 describe('restoring the deadline', () => {
-  it('follows an answer', async () => {
+  it('follows a response to the prompt', async () => {
     const walk = await stopUntilPrompt();
 
     await submitCheckCommand(walk.app, 'resume');
@@ -130,7 +130,7 @@ describe('restoring the deadline', () => {
     expect(getMinutesLeft(walk)).toBeGreaterThan(19);
   });
 
-  it('follows walking on', async () => {
+  it('follows resumed progress', async () => {
     const walk = await stopUntilPrompt();
 
     await walk.move(270, 351, 60);
@@ -138,7 +138,7 @@ describe('restoring the deadline', () => {
     expect(getMinutesLeft(walk)).toBeGreaterThan(18);
   });
 
-  it('is sent although the phone never heard that the prompt arrived', async () => {
+  it('is sent although the prompt’s move was never acknowledged', async () => {
     const walk = await stopUntilPrompt('lost_response');
 
     await walk.move(270, 351, 60);
@@ -165,7 +165,7 @@ describe('restoring the deadline', () => {
     expect(getNotification(walk, 'check-resume-unsent')?.body).toMatch(/before 22:13/);
   });
 
-  it('takes an answer from another phone', async () => {
+  it('adopts a deadline move from another phone', async () => {
     const walk = await stopUntilPrompt();
     const move = { ...walk.status.monitor.move, sequence: Date.now(), promptDueAt: null };
     walk.server.handleCall('moveCheckDeadline', { checkId: walk.check.id, move });
@@ -190,18 +190,18 @@ describe('restoring the deadline', () => {
 });
 
 describe('the arrival', () => {
-  async function arrive() {
+  async function walkToArrival() {
     const walk = await startWalk();
     await walk.move(0, 1_080, 800);
     return walk;
   }
 
   it('notifies at once', async () => {
-    expect(getNotification(await arrive(), 'walk-arrival')?.body).toMatch('ends by itself');
+    expect(getNotification(await walkToArrival(), 'walk-arrival')?.body).toMatch('ends by itself');
   });
 
   it('leaves the check running for 2 minutes', async () => {
-    const walk = await arrive();
+    const walk = await walkToArrival();
 
     await walk.move(1_080, 1_080, 90);
 
@@ -209,7 +209,7 @@ describe('the arrival', () => {
   });
 
   it('ends the check after 2 minutes there, and says so', async () => {
-    const walk = await arrive();
+    const walk = await walkToArrival();
 
     await walk.move(1_080, 1_080, 130);
 
@@ -217,16 +217,16 @@ describe('the arrival', () => {
     expect(getNotification(walk, 'check-ended')?.title).toBe('Your check has ended');
   });
 
-  it('does not end the check on weak fixes', async () => {
-    const walk = await arrive();
+  it('does not end the check on inaccurate fixes', async () => {
+    const walk = await walkToArrival();
 
     await walk.move(1_080, 1_080, 300, 65);
 
     expect(walk.check.state).toBe('running');
   });
 
-  it('does not end the check of a walker who carries on past it', async () => {
-    const walk = await arrive();
+  it('does not end the check of a walker who continues past it', async () => {
+    const walk = await walkToArrival();
 
     await walk.move(1_080, 1_260, 240);
 

@@ -11,7 +11,7 @@ const startRequest = { deadline: { durationMin: 30 }, note: null, isArrivalCheck
 const attemptStart = (app) => Promise.allSettled([getCheckState(app).start(startRequest)]);
 
 describe('starting a check', () => {
-  it('is not running until the server holds it', async () => {
+  it('is not running until the server has stored it', async () => {
     const app = await launchApp();
     app.services.functions.handlers.startCheck = neverSettle;
 
@@ -100,7 +100,7 @@ describe('starting a check', () => {
 });
 
 describe('a running check', () => {
-  it('survives a relaunch with no connection', async () => {
+  it('persists across a relaunch with no connection', async () => {
     const app = await relaunchApp(await launchWithCheck());
 
     expect(getCheckState(app).runningCheck).toEqual(check);

@@ -16,7 +16,7 @@ describe('contacts', () => {
     expect(stores.contacts.getState().contacts).toEqual([mum]);
   });
 
-  it('are forgotten at sign-out', async () => {
+  it('are cleared at sign-out', async () => {
     const app = await launchApp({ contacts: [mum] });
 
     await app.stores.session.getState().signOut();

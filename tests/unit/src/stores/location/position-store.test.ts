@@ -16,7 +16,7 @@ it('does not watch the position while signed out', async () => {
   expect(device.location.isWatched).toBe(false);
 });
 
-it('clears the position when permission is withdrawn', async () => {
+it('clears the position when permission is revoked', async () => {
   const { device, stores } = await launchApp();
   await device.location.emitPosition(buildPosition());
 

@@ -22,7 +22,7 @@ function getPingSeconds({ services }: LaunchedApp) {
 }
 
 describe('pings', () => {
-  it('sends none when nothing needs the position', async () => {
+  it('sends none when nothing requires tracking', async () => {
     const app = await launchApp({ contacts: [buildContactLink()] });
 
     await emitFixes(app, 40);
@@ -123,7 +123,7 @@ describe('pings', () => {
 describe('with two phones', () => {
   const tabletUser = buildUser({ locationDeviceId: 'tablet' });
 
-  it('asks once to be the publishing phone when there is none', async () => {
+  it('claims publishing once when no phone publishes', async () => {
     const app = await launchApp({ contacts: [watcher] });
 
     await emitFixes(app, 40);
@@ -133,13 +133,13 @@ describe('with two phones', () => {
     ]);
   });
 
-  it('asks to take over from an earlier installation', async () => {
+  it('claims publishing from an earlier installation', async () => {
     const app = await launchApp({ user: tabletUser });
 
     expect(app.services.functions.getRequests('claimLocationDevice')).toHaveLength(1);
   });
 
-  it('does not ask without location', async () => {
+  it('makes no claim without the location permission', async () => {
     const app = await launchApp({
       user: tabletUser,
       arrange: ({ device }) => void (device.location.permissions.foreground = 'blocked'),
@@ -148,7 +148,7 @@ describe('with two phones', () => {
     expect(app.services.functions.getRequests('claimLocationDevice')).toEqual([]);
   });
 
-  it('asks again when the app is next opened', async () => {
+  it('claims again when the app is next opened', async () => {
     const app = await launchApp({ user: tabletUser });
 
     app.device.appLifecycle.setForeground(false);
@@ -157,7 +157,7 @@ describe('with two phones', () => {
     expect(app.services.functions.getRequests('claimLocationDevice')).toHaveLength(2);
   });
 
-  it('does not ask from the background', async () => {
+  it('makes no claim from the background', async () => {
     const app = await launchApp({ user: buildUser({ locationDeviceId: 'phone-1' }) });
     app.device.appLifecycle.setForeground(false);
 
@@ -193,7 +193,7 @@ describe('with two phones', () => {
     expect(app.device.location.isBackgroundRunning).toBe(true);
   });
 
-  it('does not delete the live location after the other phone took over', async () => {
+  it('does not delete the live location after the other phone has claimed publishing', async () => {
     const app = await launchApp({ contacts: [watcher] });
     await emitFixes(app, 0);
 
@@ -233,7 +233,7 @@ describe('the background task', () => {
     expect(app.device.location.isBackgroundRunning).toBe(false);
   });
 
-  it('survives a short gap in which nothing needs the position', async () => {
+  it('keeps running through a short interval in which nothing requires tracking', async () => {
     const app = await launchApp({ contacts: [watcher] });
     app.device.appLifecycle.setForeground(false);
 
@@ -243,7 +243,7 @@ describe('the background task', () => {
     expect(app.device.location.isBackgroundRunning).toBe(true);
   });
 
-  it('stops once nothing needs the position', async () => {
+  it('stops once nothing requires tracking', async () => {
     const app = await launchApp({ contacts: [watcher] });
 
     app.services.contacts.contacts.emit([]);

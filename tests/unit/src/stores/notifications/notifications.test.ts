@@ -108,7 +108,7 @@ describe("during the walker's own SOS", () => {
     expect(getReminder(app)?.isSilent).toBe(false);
   });
 
-  it('removes a due reminder, which Android may still be holding back', async () => {
+  it('removes a due reminder, which Android may still be deferring', async () => {
     const app = await launchWithCheck(buildCheck(), arrangeSosServer);
     await advanceTime(29 * MINUTE_MS);
 
@@ -127,7 +127,7 @@ describe("during the walker's own SOS", () => {
   });
 });
 
-describe('a notification that no longer holds', () => {
+describe('an obsolete notification', () => {
   it('is removed when the contact stops following the walker', async () => {
     const app = await launchApp();
     await emitWalkerSos(app);

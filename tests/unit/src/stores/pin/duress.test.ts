@@ -91,7 +91,7 @@ describe('in place of the real PIN', () => {
     expect(app.device.location.backgroundIntervalMs).toBe(2_000);
   });
 
-  it('outlasts a later failed write of the SOS queue', async () => {
+  it('persists after a later failed write of the SOS queue', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await endSosWith(DURESS_PIN, false);
     app.device.storage.isWriteFailing = true;

@@ -34,8 +34,8 @@ const endSos = (app: LaunchedApp, pin: string) => enterPin(app, getPinState(app)
 const openSettings = (app: LaunchedApp, pin: string) =>
   enterPin(app, getPinState(app).openSettings(), pin);
 
-async function guessWrongly(app: LaunchedApp, count: number) {
-  for (let guess = 0; guess < count; guess += 1) await endSos(app, WRONG_PIN);
+async function enterWrongPins(app: LaunchedApp, count: number) {
+  for (let attempt = 0; attempt < count; attempt += 1) await endSos(app, WRONG_PIN);
 }
 
 describe('the guards', () => {
@@ -81,7 +81,7 @@ describe('the guards', () => {
     expect(await getPinState(await launchPinApp()).authorize('contacts')).toBe(true);
   });
 
-  it('asks before this phone takes over the position during a check', async () => {
+  it('prompts before this phone claims publishing during a check', async () => {
     const app = await launchWithCheck();
     void app.stores.sharing.getState().switchToThisPhone();
     await advanceTime();
@@ -107,7 +107,7 @@ describe('the guards', () => {
 describe('the lockout', () => {
   it('refuses even the right PIN for 30 s after the fifth wrong one', async () => {
     const app = await launchWithSos();
-    await guessWrongly(app, 5);
+    await enterWrongPins(app, 5);
     await advanceTime(29_000);
     expect(await endSos(app, REAL_PIN)).toBe(false);
     await advanceTime(1_000);
@@ -116,15 +116,15 @@ describe('the lockout', () => {
 
   it('doubles with each further wrong PIN', async () => {
     const app = await launchWithSos();
-    await guessWrongly(app, 5);
+    await enterWrongPins(app, 5);
     await advanceTime(30_000);
-    await guessWrongly(app, 1);
+    await enterWrongPins(app, 1);
     expect(getPinState(app).lockoutMs).toBe(60_000);
   });
 
-  it('outlasts a relaunch with the clock set forward', async () => {
+  it('persists across a relaunch with the clock set forward', async () => {
     const app = await launchWithSos();
-    await guessWrongly(app, 5);
+    await enterWrongPins(app, 5);
     const relaunched = await relaunchPinApp(app, ({ device }) => device.clock.advance(HOUR_MS));
     expect(getPinState(relaunched).lockoutMs).toBe(30_000);
   });
@@ -133,13 +133,13 @@ describe('the lockout', () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await launchWithSos();
     app.device.secureStorage.isWriteFailing = true;
-    await guessWrongly(app, 5);
+    await enterWrongPins(app, 5);
     expect(getPinState(app).lockoutMs).toBe(30_000);
   });
 
   it('ends with the password, which also ends the SOS', async () => {
     const app = await launchWithSos();
-    await guessWrongly(app, 5);
+    await enterWrongPins(app, 5);
     await getPinState(app).enterPassword('password');
     await advanceTime();
     expect([getPinState(app).lockoutMs, getSosState(app).phase]).toEqual([0, 'resolved']);
@@ -147,7 +147,7 @@ describe('the lockout', () => {
 
   it('continues after a wrong password', async () => {
     const app = await launchWithSos();
-    await guessWrongly(app, 5);
+    await enterWrongPins(app, 5);
     app.services.auth.error = new AuthError('wrong_credentials');
     await expect(getPinState(app).enterPassword('wrong')).rejects.toThrow(AuthError);
     expect([getPinState(app).lockoutMs, getSosState(app).phase]).toEqual([30_000, 'active']);

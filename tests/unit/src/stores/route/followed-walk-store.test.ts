@@ -127,7 +127,7 @@ it('does not share a new walk with the followers of an abandoned one', async () 
   expect(listCommands(relaunchedApp)).toEqual([]);
 });
 
-it('extends the deadline when the arrival slips by 5 minutes', async () => {
+it('extends the deadline when the expected arrival is 5 minutes later', async () => {
   const app = await launchWalk();
 
   await advanceTime(6 * MINUTE_MS);

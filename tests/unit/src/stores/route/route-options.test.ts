@@ -50,7 +50,7 @@ it('plans one unscored route to a safe space offline', async () => {
   });
 });
 
-it('does not ask the server for the way to a safe space during an SOS', async () => {
+it('does not request a route to a safe space during an SOS', async () => {
   const app = await launchConnectedApp();
   app.stores.sos.getState().press('button');
 
@@ -91,7 +91,7 @@ describe('the saved map', () => {
     },
   );
 
-  it('lets a touch be handled while it plans', async () => {
+  it('yields to the event loop while it plans', async () => {
     simulateSlowSteps();
     const app = await launchMappedApp();
     const events = [];
@@ -104,7 +104,7 @@ describe('the saved map', () => {
   });
 });
 
-it('gives the way to a safe space the distance that its card shows', async () => {
+it('gives the route to a safe space the distance that its card shows', async () => {
   const app = await launchApp();
   app.device.network.setOnline(false);
   const graph = selectOpenStreets(app.services.town.getStreetGraph(), {
@@ -118,7 +118,7 @@ it('gives the way to a safe space the distance that its card shows', async () =>
   expect(candidates[0].distanceM).toBe(card.distanceM);
 });
 
-it('passes on a refusal', async () => {
+it('propagates a refusal', async () => {
   const app = await launchApp();
   app.services.routeProvider.response = new RefusalError('no_route', 'No path');
 

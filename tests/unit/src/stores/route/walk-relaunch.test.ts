@@ -6,7 +6,7 @@ import { buildRoute, STATION } from '../../../../support/route-builders';
 import { getWalkState, launchWalk, walkTo } from '../../../../support/walk-app';
 
 describe('a relaunch', () => {
-  it('remembers the step-free option', async () => {
+  it('restores the step-free option', async () => {
     const firstApp = await launchApp();
     firstApp.stores.routeSettings.getState().setSetting('isStepFree', true);
 

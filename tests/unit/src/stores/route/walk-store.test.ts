@@ -127,7 +127,7 @@ describe('leaving the route', () => {
     expect(getWalkState(app).walk.progress.status).toBe('on_route');
   });
 
-  it('does not revive a walk that ended while the request was in flight', async () => {
+  it('does not restore a walk that ended while the request was in flight', async () => {
     const app = await launchWalk();
     jest.spyOn(app.services.routeProvider, 'planRoute').mockImplementation(async () => {
       getWalkState(app).cancel();

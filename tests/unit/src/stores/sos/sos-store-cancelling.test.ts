@@ -68,7 +68,7 @@ describe('cancel', () => {
     });
   });
 
-  it('reopens a dismissed screen when it proves too late', async () => {
+  it('reopens a dismissed screen when the server has already activated the SOS', async () => {
     const app = await launchOffline();
     app.services.functions.handlers.cancelSos = respondWith('active');
     await pressSos(app, 2_000);

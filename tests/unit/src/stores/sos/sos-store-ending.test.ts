@@ -72,7 +72,7 @@ describe('resolve', () => {
     expect(listSosCalls(app)).toEqual(['resolveSos sos-1']);
   });
 
-  it('withdraws a repeat alert that was never sent', async () => {
+  it('cancels a repeat alert that was never sent', async () => {
     const app = await launchWithActiveSos();
     setConnected(app.services, false);
     await runSosAction(app, 'alertAgain');
@@ -109,7 +109,7 @@ describe('resolve', () => {
     expect(listSosCalls(app)).toEqual(['activateSos sos-2']);
   });
 
-  it('is not undone by a snapshot that lags behind it', async () => {
+  it('is not undone by a stale snapshot', async () => {
     const app = await launchWithActiveSos();
     await runSosAction(app, 'resolve');
     await runSosAction(app, 'dismiss');

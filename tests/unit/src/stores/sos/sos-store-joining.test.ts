@@ -66,7 +66,7 @@ describe('an SOS that the server or another phone started', () => {
     expect(app.device.notifier.notifications.size).toBe(0);
   });
 
-  it('is still learned after the subscription has failed', async () => {
+  it('is still received after the subscription has failed', async () => {
     const app = await launchSosApp();
     app.services.sos.events.fail(new ConnectionError('listener ended'));
     await emitEvents(app, CHECK_EVENT);
@@ -125,7 +125,7 @@ describe('joining', () => {
     });
   });
 
-  it('still sends an unsent press after learning of another active event', async () => {
+  it('still sends an unsent press after receiving another active event', async () => {
     const app = await launchOffline();
     await pressSos(app, 1_000);
     await emitEvents(app, CHECK_EVENT);

@@ -37,7 +37,7 @@ describe('a practice', () => {
     expect(app.stores.sharing.getState().context).toBeNull();
   });
 
-  it('does not open the composer by itself', async () => {
+  it('does not open the composer automatically', async () => {
     const app = await launchOffline();
 
     await startPractice(app);
@@ -45,7 +45,7 @@ describe('a practice', () => {
     expect(app.device.messaging.composedTexts).toEqual([]);
   });
 
-  it('is replaced by a real press', async () => {
+  it('is replaced by a non-practice trigger', async () => {
     const app = await launchSosApp();
     await startPractice(app);
 
@@ -58,7 +58,7 @@ describe('a practice', () => {
     });
   });
 
-  it('is withdrawn by a real press when it was never sent', async () => {
+  it('is cancelled by a non-practice trigger when it was never sent', async () => {
     const app = await launchOffline();
     await startPractice(app);
     await pressSos(app, 5_000);

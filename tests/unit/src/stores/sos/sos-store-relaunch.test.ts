@@ -118,7 +118,7 @@ describe('with full storage', () => {
     expect(listSosCalls(app)).toEqual(['activateSos sos-1']);
   });
 
-  it('does not send a resolve that a newer press took back', async () => {
+  it('does not send a resolve that a newer press superseded', async () => {
     const firstLaunch = await launchWithActiveSos();
     setConnected(firstLaunch.services, false);
     await runSosAction(firstLaunch, 'resolve');

@@ -74,7 +74,7 @@ describe('a press', () => {
     expect(getSosState(app).phase).toBe('active');
   });
 
-  it('is active once the listener says so, while activateSos is still unacknowledged', async () => {
+  it('is active once the listener reports it, while activateSos is still unacknowledged', async () => {
     const app = await launchSosApp();
     app.services.functions.handlers.activateSos = neverSettle;
     await pressSos(app, 5_000);

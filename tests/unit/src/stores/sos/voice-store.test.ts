@@ -122,7 +122,7 @@ describe('when the recogniser ends', () => {
     expect(delaysMs).toEqual([500, 1_000, 2_000, 4_000, 8_000, 16_000, 30_000, 30_000]);
   });
 
-  it('reports listening after a failure only once a session has lasted', async () => {
+  it('reports listening after a failure only once a session is stable', async () => {
     const { recognizer, voice } = await launchWithVoice();
     recognizer.endSession('unavailable');
     await advanceTime(2_499);
@@ -152,7 +152,7 @@ describe('without the microphone permission', () => {
     expect(recognizer.sessionCount).toBe(0);
   });
 
-  it("opens the system's settings when it will not ask again", async () => {
+  it("opens the system's settings when the permission is blocked", async () => {
     const { app, voice } = await launchWithVoice('blocked');
 
     await voice.getState().requestPermission();
