@@ -1,7 +1,7 @@
 import type { SecurityCheck } from '../schemas/check';
 import { SECOND_MS } from '../time';
 import { type CheckPhase, getCheckPhase } from './check-progress';
-import type { CheckAction, CheckCommand, PhoneCheckState } from './reduce-check';
+import type { CheckAction, CheckCommand, PhoneCheckState } from './phone-check';
 
 const UNSENT_DELAY_MS = 4 * SECOND_MS;
 

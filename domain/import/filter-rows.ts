@@ -30,7 +30,8 @@ function findColumnIndex({ columns }: ImportTable, column: string): number {
   const columnIndex = columns.includes(column)
     ? columns.indexOf(column)
     : columns.map(normalizeHeader).indexOf(normalizeHeader(column));
-  if (columnIndex < 0) throw new ImportError(importMessages.filterColumnMissing(column, columns));
+  if (columnIndex < 0)
+    throw new ImportError(importMessages.describeMissingFilterColumn(column, columns));
   return columnIndex;
 }
 
@@ -41,7 +42,7 @@ function createConditionTest(table: ImportTable, condition: RowFilter['condition
   const presentKeys = new Set(table.rows.map(getValueKey));
   const unmatched = values.find((value) => !presentKeys.has(createValueKey(value)));
   if (unmatched !== undefined) {
-    throw new ImportError(importMessages.filterUnmatched(column, unmatched));
+    throw new ImportError(importMessages.describeUnmatchedFilter(column, unmatched));
   }
   const valueKeys = new Set(values.map(createValueKey));
   return (row: ImportRow) => valueKeys.has(getValueKey(row));

@@ -31,14 +31,14 @@ export const DEFAULT_FEATURE_NAMES: Record<FeatureType, string> = {
 
 /** Text for the person importing, shown by both the app and the command. */
 export const importMessages = {
-  line: (lineNumber: number) => `Line ${lineNumber}`,
-  feature: (featureNumber: number) => `Feature ${featureNumber}`,
+  describeLine: (lineNumber: number) => `Line ${lineNumber}`,
+  describeFeature: (featureNumber: number) => `Feature ${featureNumber}`,
 
   fileTooLarge: `The file is larger than ${MAX_IMPORT_FILE_BYTES / 1024 / 1024} MB. Split it into smaller files.`,
   tooManyLines: `The file has more than ${formatCount(MAX_IMPORT_LINE_COUNT)} lines. Remove the blank ones, or split it.`,
   tooManyRows: `A file can have ${formatCount(MAX_IMPORT_ROW_COUNT)} rows and ${formatCount(MAX_IMPORT_VALUE_COUNT)} cells. Remove the rows and columns that you don’t need.`,
   tooManyColumns: `The file has more than ${MAX_IMPORT_COLUMN_COUNT} columns or properties. Remove those that you don’t need.`,
-  rowTooLong: (lineNumber: number) =>
+  describeRowTooLong: (lineNumber: number) =>
     `Line ${lineNumber} has a quotation mark that is not closed, or is longer than ${formatCount(MAX_IMPORT_ROW_LENGTH)} characters.`,
   jsonTooDeep: `The file is nested more than ${MAX_IMPORT_JSON_DEPTH} levels deep. Export it as a FeatureCollection of points.`,
   jsonTooLarge: `The file has more than ${formatCount(MAX_IMPORT_JSON_CONTAINER_COUNT)} objects and lists. Export only its points.`,
@@ -48,49 +48,51 @@ export const importMessages = {
   fileNotUtf8: 'The file is not UTF-8 text. Save it as “CSV UTF-8” and try again.',
   headerMissing:
     'No position columns were found. The file needs headers such as “latitude” and “longitude”, “easting” and “northing”, or “address”.',
-  quoteUnmatched: (lineNumber: number) =>
+  describeUnmatchedQuote: (lineNumber: number) =>
     `Line ${lineNumber} has a quotation mark that is not closed properly. Correct it and try again.`,
-  jsonInvalid: (detail: string) => `The file is not valid GeoJSON: ${detail}`,
+  describeInvalidJson: (detail: string) => `The file is not valid GeoJSON: ${detail}`,
   featureCollectionMissing: 'The file is JSON, but not a GeoJSON FeatureCollection.',
-  coordinateSystemUnsupported: (name: string) =>
+  describeUnsupportedCoordinateSystem: (name: string) =>
     `The file uses the coordinate system ${quoteValue(name)}. Export it as WGS 84 or British National Grid.`,
-  filterColumnMissing: (column: string, columns: readonly string[]) =>
+  describeMissingFilterColumn: (column: string, columns: readonly string[]) =>
     `There is no column ${quoteValue(column)}. The columns are: ${columns.join(', ')}.`,
-  filterUnmatched: (column: string, value: string) =>
+  describeUnmatchedFilter: (column: string, value: string) =>
     `No row has ${quoteValue(value)} in the column ${quoteValue(column)}.`,
-  featureLimitExceeded: (newCount: number, existingCount: number) =>
+  describeFeatureLimit: (newCount: number, existingCount: number) =>
     `A town can have ${formatCount(MAX_FEATURE_COUNT)} features. It has ${formatCount(existingCount)}, and this would add ${formatCount(newCount)}. Filter the rows or use a smaller file.`,
 
-  tooManyValues: (valueCount: number, columnCount: number) =>
+  describeTooManyValues: (valueCount: number, columnCount: number) =>
     `It has ${valueCount} values, but there are ${columnCount} headers. Put quotation marks around any value that contains the separator.`,
   notAFeature: 'It is not a GeoJSON feature.',
-  geometryUnsupported: (type: string) => `It is a ${type}. Only single points can be imported.`,
+  describeUnsupportedGeometry: (type: string) =>
+    `It is a ${type}. Only single points can be imported.`,
   positionMissing: 'It has no position.',
-  addressNotFound: (address: string) =>
+  describeUnknownAddress: (address: string) =>
     `It has no position, and ${quoteValue(address)} was not found in the town.`,
   tooManyAddresses: `It has no position, and only ${MAX_IMPORT_ADDRESS_COUNT} addresses are looked up for each file.`,
-  repeated: (label: string) => `It repeats ${label.toLowerCase()}.`,
-  typeUnknown: (value: string) =>
+  describeRepeat: (label: string) => `It repeats ${label.toLowerCase()}.`,
+  describeUnknownType: (value: string) =>
     `Its type ${quoteValue(value)} is not one of ${FEATURE_TYPES.join(', ')}.`,
   coordinateMissing: 'One of its two coordinates is missing.',
-  coordinateUnreadable: (value: string) => `The coordinate ${quoteValue(value)} is not a number.`,
-  degreesSwapped: (lat: number, lon: number) =>
+  describeUnreadableCoordinate: (value: string) =>
+    `The coordinate ${quoteValue(value)} is not a number.`,
+  describeSwappedDegrees: (lat: number, lon: number) =>
     `Latitude and longitude look swapped: latitude is ${lat} and longitude is ${lon}.`,
-  degreesOutOfRange: (lat: number, lon: number) =>
+  describeDegreesOutOfRange: (lat: number, lon: number) =>
     `Latitude ${lat} and longitude ${lon} are not a place on Earth.`,
-  gridSwapped: (easting: number, northing: number) =>
+  describeSwappedGrid: (easting: number, northing: number) =>
     `Easting and northing look swapped: easting is ${easting} and northing is ${northing}.`,
-  gridOutOfRange: (easting: number, northing: number) =>
+  describeGridOutOfRange: (easting: number, northing: number) =>
     `Easting ${easting} and northing ${northing} are not on the British National Grid.`,
-  textNotUtf8: (value: string) =>
+  describeNonUtf8Text: (value: string) =>
     `Some letters in ${quoteValue(value)} could not be read. Check them, and save the file as “CSV UTF-8”.`,
-  phoneUnreadable: (value: string) => `${quoteValue(value)} is not a phone number.`,
+  describeUnreadablePhone: (value: string) => `${quoteValue(value)} is not a phone number.`,
   noteTooLong: `Its note is longer than ${MAX_NOTE_LENGTH} characters.`,
-  hoursUnreadable: (value: string) =>
+  describeUnreadableHours: (value: string) =>
     `The opening hours ${quoteValue(value)} could not be read. Write times like 09:00-17:30.`,
-  daysUnreadable: (value: string) =>
+  describeUnreadableDays: (value: string) =>
     `The opening hours ${quoteValue(value)} could not be read. Write them like Mon-Fri 09:00-17:30; Sat 10:00-14:00.`,
-  phoneRemark: (text: string) => `Phone: ${text}.`,
+  describePhoneRemark: (text: string) => `Phone: ${text}.`,
   holidayRemark: 'It may be closed or keep other hours on public holidays.',
   tooFarFromBoundary: `It is more than ${MAX_FEATURE_DISTANCE_FROM_BOUNDARY_M / 1000} km from the town-centre boundary.`,
 };

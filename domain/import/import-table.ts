@@ -53,7 +53,7 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 export function readText(row: ImportRow, columnIndexes: readonly number[]): string | null {
   const text = columnIndexes.map((columnIndex) => getValue(row, columnIndex)).find(Boolean);
   if (text?.includes(REPLACEMENT_CHARACTER)) {
-    throw new ImportError(importMessages.textNotUtf8(text));
+    throw new ImportError(importMessages.describeNonUtf8Text(text));
   }
   return text?.normalize('NFC') ?? null;
 }

@@ -45,6 +45,9 @@ export function* matchDistinctRows(
     matches: new Map([...matches, ...repeatMatches]),
     repeatedRows: [...originalsByRepeat]
       .filter(([row]) => !repeatMatches.has(row))
-      .map(([{ label }, original]) => ({ label, reason: importMessages.repeated(original.label) })),
+      .map(([{ label }, original]) => ({
+        label,
+        reason: importMessages.describeRepeat(original.label),
+      })),
   };
 }

@@ -30,7 +30,7 @@ export function readVerbatim(row: ImportRow, [columnIndex]: readonly number[]): 
 export function parseExportedType(row: ImportRow, mapping: ColumnMapping): FeatureType {
   const text = readVerbatim(row, mapping.type) ?? '';
   const type = featureTypeSchema.safeParse(text.toLowerCase()).data;
-  if (!type) throw new ImportError(importMessages.typeUnknown(text));
+  if (!type) throw new ImportError(importMessages.describeUnknownType(text));
   return type;
 }
 
@@ -43,7 +43,7 @@ function parseHoursExceptions(text: string): HoursException[] {
       ({ periods }) =>
         periods.length <= MAX_PERIODS_PER_DAY && periods.every(([open]) => open !== '24:00'),
     );
-  if (!isValid) throw new ImportError(importMessages.hoursUnreadable(text));
+  if (!isValid) throw new ImportError(importMessages.describeUnreadableHours(text));
   return exceptions;
 }
 

@@ -71,7 +71,7 @@ function createAddressLocator(mapping: ColumnMapping, findPlace: ParseOptions['f
     }
     const [firstPart = address] = address.split(',', 1);
     const place = findPlace(address) ?? findPlace(firstPart) ?? findPlace(name);
-    if (!place) throw new ImportError(importMessages.addressNotFound(address));
+    if (!place) throw new ImportError(importMessages.describeUnknownAddress(address));
     return {
       position: place,
       lookUp: { address, placeName: place.name, isStreetOnly: place.category === 'street' },

@@ -16,7 +16,7 @@ function joinDayValues(values: readonly string[]): string {
 function requireDayHours(text: string): OpeningHours[number] {
   const periods = text.length <= MAX_HOURS_TEXT_LENGTH ? parseDayHours(text) : null;
   if (periods && periods.length <= MAX_PERIODS_PER_DAY) return periods;
-  throw new ImportError(importMessages.hoursUnreadable(text));
+  throw new ImportError(importMessages.describeUnreadableHours(text));
 }
 
 /** Returns null when the row gives no hours, and throws an ImportError when they are unclear. */
@@ -29,6 +29,6 @@ export function parseOpeningHours(row: ImportRow, mapping: ColumnMapping): WeekH
   const weekText = mapping.weekHours.map((columnIndex) => getValue(row, columnIndex)).find(Boolean);
   if (!weekText) return null;
   const hours = parseWeekHours(weekText);
-  if (!hours) throw new ImportError(importMessages.daysUnreadable(weekText));
+  if (!hours) throw new ImportError(importMessages.describeUnreadableDays(weekText));
   return hours;
 }

@@ -19,7 +19,10 @@ export function parsePhone(text: string): ParsedPhone {
   const number = remainderIndex < 0 ? unlabelled : unlabelled.slice(0, remainderIndex);
   const phone = phoneSchema.safeParse(number).data;
   if (!phone || text.length > MAX_PHONE_TEXT_LENGTH) {
-    throw new ImportError(importMessages.phoneUnreadable(text));
+    throw new ImportError(importMessages.describeUnreadablePhone(text));
   }
-  return { phone, remark: remainderIndex < 0 ? null : importMessages.phoneRemark(unlabelled) };
+  return {
+    phone,
+    remark: remainderIndex < 0 ? null : importMessages.describePhoneRemark(unlabelled),
+  };
 }

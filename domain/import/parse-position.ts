@@ -37,7 +37,7 @@ function parseMetres(text: string): number {
 function requireNumber(text: string, parseNumber: (text: string) => number): number {
   if (text === '') throw new ImportError(importMessages.coordinateMissing);
   const value = parseNumber(text);
-  if (Number.isNaN(value)) throw new ImportError(importMessages.coordinateUnreadable(text));
+  if (Number.isNaN(value)) throw new ImportError(importMessages.describeUnreadableCoordinate(text));
   return value;
 }
 
@@ -48,10 +48,10 @@ function readDegrees({ x, y }: PositionText, townArea: Bounds): Coordinates {
 
   const swapped = { lat: lon, lon: lat };
   if (isWithinBounds(swapped, townArea) || isWithinBounds(swapped, BRITISH_ISLES)) {
-    throw new ImportError(importMessages.degreesSwapped(lat, lon));
+    throw new ImportError(importMessages.describeSwappedDegrees(lat, lon));
   }
   if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
-    throw new ImportError(importMessages.degreesOutOfRange(lat, lon));
+    throw new ImportError(importMessages.describeDegreesOutOfRange(lat, lon));
   }
   return { lat, lon };
 }
@@ -64,9 +64,9 @@ function readGridReference({ x, y }: PositionText, townArea: Bounds): Coordinate
 
   const swapped = convertGridReference(northing, easting);
   if (swapped && (!position || isWithinBounds(swapped, townArea))) {
-    throw new ImportError(importMessages.gridSwapped(easting, northing));
+    throw new ImportError(importMessages.describeSwappedGrid(easting, northing));
   }
-  if (!position) throw new ImportError(importMessages.gridOutOfRange(easting, northing));
+  if (!position) throw new ImportError(importMessages.describeGridOutOfRange(easting, northing));
   return position;
 }
 

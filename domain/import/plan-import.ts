@@ -151,7 +151,7 @@ export function* planImport(
   const featureCount = town.features.filter(({ deleted }) => !deleted).length;
   const additionCount = countAdditions(plan);
   if (additionCount > 0 && featureCount + additionCount > MAX_FEATURE_COUNT) {
-    throw new ImportError(importMessages.featureLimitExceeded(additionCount, featureCount));
+    throw new ImportError(importMessages.describeFeatureLimit(additionCount, featureCount));
   }
   return plan;
 }

@@ -45,7 +45,7 @@ export function planUndo(
   for (const entry of undoLog)
     entriesById.set(entry.id, [entry, ...(entriesById.get(entry.id) ?? [])]);
 
-  const keptChanges: FeatureChange[] = [];
+  const retainedChanges: FeatureChange[] = [];
   const otherChanges: FeatureChange[] = [];
   for (const stored of features) {
     const entries = entriesById.get(stored.id) ?? [];
@@ -56,13 +56,13 @@ export function planUndo(
     if (!isAddition) {
       otherChanges.push(createChange(stored, state));
     } else if (!state.deleted && isEdited(trackFeature(reverted))) {
-      keptChanges.push(createChange(stored, { ...state, importId: null }));
+      retainedChanges.push(createChange(stored, { ...state, importId: null }));
     } else {
       otherChanges.push(createChange(stored, { deleted: true, importId: null }));
     }
   }
   // Without `importedRow`, an edit shows only by being later than the record, which the first
   // batch rewrites. The kept features therefore go first.
-  const changes = [...keptChanges, ...otherChanges.filter(hasEffect)];
-  return { record, changes, retainedCount: keptChanges.length };
+  const changes = [...retainedChanges, ...otherChanges.filter(hasEffect)];
+  return { record, changes, retainedCount: retainedChanges.length };
 }

@@ -93,7 +93,7 @@ function* parseRows(text: string, delimiter: string, onRow: RowListener): Steps<
     });
     readLength = Math.min(readLength + MAX_IMPORT_ROW_LENGTH, text.length);
     if (readLength - meta.cursor >= MAX_IMPORT_ROW_LENGTH) {
-      throw new ImportError(importMessages.rowTooLong(lineNumber));
+      throw new ImportError(importMessages.describeRowTooLong(lineNumber));
     }
   }
 }
@@ -111,17 +111,17 @@ export function* readCsv(fileText: string): Steps<ImportTable> {
     rowIndex += 1;
     if (rowIndex < header.rowIndex) return;
     // An unmatched quote absorbs the rows after it, so rejecting only its own row would lose them.
-    if (hasInvalidQuote) throw new ImportError(importMessages.quoteUnmatched(lineNumber));
+    if (hasInvalidQuote) throw new ImportError(importMessages.describeUnmatchedQuote(lineNumber));
 
     const values = readValues(cells);
     if (values.length === 0 || values.join() === headerKey) return;
     assertTableSize(rows.length + 1, columns.length);
     rows.push({
-      label: importMessages.line(lineNumber),
+      label: importMessages.describeLine(lineNumber),
       values: values.slice(0, columns.length),
       rejectionReason:
         values.length > columns.length && cells.length > header.cellCount
-          ? importMessages.tooManyValues(values.length, columns.length)
+          ? importMessages.describeTooManyValues(values.length, columns.length)
           : undefined,
       isMisaligned: values.length > columns.length,
     });

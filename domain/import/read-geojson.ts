@@ -69,7 +69,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new ImportError(importMessages.jsonInvalid(String(error)));
+    throw new ImportError(importMessages.describeInvalidJson(String(error)));
   }
 }
 
@@ -86,7 +86,7 @@ function readGeometry({ geometry }: Feature): Pick<ImportRow, 'point' | 'rejecti
     rejectionReason:
       geometry.type === 'Point'
         ? importMessages.positionMissing
-        : importMessages.geometryUnsupported(geometry.type),
+        : importMessages.describeUnsupportedGeometry(geometry.type),
   };
 }
 
@@ -97,7 +97,7 @@ export function* readGeoJson(text: string): Steps<ImportTable> {
   if (!collection) throw new ImportError(importMessages.featureCollectionMissing);
   const crsName = collection.crs?.properties.name;
   if (crsName && !SUPPORTED_CRS_PATTERN.test(crsName)) {
-    throw new ImportError(importMessages.coordinateSystemUnsupported(crsName));
+    throw new ImportError(importMessages.describeUnsupportedCoordinateSystem(crsName));
   }
 
   assertTableSize(collection.features.length, 0);
@@ -116,7 +116,7 @@ export function* readGeoJson(text: string): Steps<ImportTable> {
   });
   const columns = [...columnSet];
   const rows = yield* mapInSteps(features, (feature, index) => ({
-    label: importMessages.feature(index + 1),
+    label: importMessages.describeFeature(index + 1),
     values: columns.map((column) => formatProperty(propertyLists[index]?.[column])),
     ...(feature ? readGeometry(feature) : { rejectionReason: importMessages.notAFeature }),
   }));

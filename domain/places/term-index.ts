@@ -51,10 +51,10 @@ export function createTermIndex(): TermIndex {
       if (!costs.has(correction) && !correction.startsWith(term)) costs.set(correction, cost);
     }
     // Early letters are rarely wrong, and each one that is kept makes the search much faster.
-    function addEdits(keptLength: number, editCount: number, cost: number) {
+    function addEdits(prefixLength: number, editCount: number, cost: number) {
       const edits = tree
-        .atPrefix(term.slice(0, keptLength))
-        .fuzzyGet(term.slice(keptLength), editCount);
+        .atPrefix(term.slice(0, prefixLength))
+        .fuzzyGet(term.slice(prefixLength), editCount);
       edits.forEach((edit) => addCorrection(edit[0], cost));
     }
 

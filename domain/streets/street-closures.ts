@@ -37,15 +37,15 @@ function listSegments(line: Line): Segment[] {
 function isAlongSegment(segment: Segment, [start, end]: Segment): boolean {
   const axis = calculateOffsetM(start, end);
   const lengthM = Math.hypot(axis.eastM, axis.northM);
-  const project = (point: Coordinates) => {
+  const projectOntoClosure = (point: Coordinates) => {
     const { eastM, northM } = calculateOffsetM(start, point);
     return {
       alongM: (eastM * axis.eastM + northM * axis.northM) / lengthM,
       lateralM: (eastM * axis.northM - northM * axis.eastM) / lengthM,
     };
   };
-  const from = project(segment[0]);
-  const to = project(segment[1]);
+  const from = projectOntoClosure(segment[0]);
+  const to = projectOntoClosure(segment[1]);
   const overlapStartM = Math.max(0, Math.min(from.alongM, to.alongM));
   const overlapEndM = Math.min(lengthM, Math.max(from.alongM, to.alongM));
   const slope = (to.lateralM - from.lateralM) / (to.alongM - from.alongM);

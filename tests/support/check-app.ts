@@ -1,4 +1,4 @@
-import type { CheckAction } from '@domain/check/reduce-check';
+import type { CheckAction } from '@domain/check/phone-check';
 
 import { buildCheck } from './builders';
 import type { FakeServices } from './fake-services';

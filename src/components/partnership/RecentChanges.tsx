@@ -3,10 +3,9 @@ import type { EditorChange } from '@domain/schemas/partnership';
 import { MINUTE_MS } from '@domain/time';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { ServerDataPlaceholder } from '@/components/ui/ServerDataPlaceholder';
 import { FEATURE_APPEARANCE } from '@/constants/feature-appearance';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
@@ -51,11 +50,7 @@ export function RecentChanges() {
   const { timeZone } = town.config;
   const now = useNow(MINUTE_MS);
   const getEditorName = useEditorNames();
-  const {
-    value: entries,
-    errorMessage,
-    reload,
-  } = useServerData(async () => {
+  const request = useServerData(async () => {
     const [changes, imports] = await Promise.all([
       partnership.listChanges(MAX_CHANGE_COUNT),
       editor.listImports(),
@@ -64,9 +59,9 @@ export function RecentChanges() {
       .sort((first, second) => second.updatedAt - first.updatedAt)
       .slice(0, MAX_CHANGE_COUNT);
   });
+  const entries = request.value;
 
-  if (errorMessage) return <ErrorState message={errorMessage} onRetry={reload} />;
-  if (!entries) return <SkeletonList rowCount={4} />;
+  if (!entries) return <ServerDataPlaceholder request={request} rowCount={4} />;
   if (entries.length === 0) return <EmptyState isCompact icon="history" {...strings.empty} />;
   return (
     <ListGroup>

@@ -61,7 +61,7 @@ export function useClosureForm({
       setConflict(null);
       const newConflict = await closures.saveClosure(edit);
       if (newConflict) return setConflict(newConflict);
-      if (reportIds) await reports.closeReports(reportIds).catch(logFailure('Closing reports'));
+      if (reportIds) await reports.closeReports(reportIds).catch(logFailure('closeReports'));
       showToast(CLOSURE_STRINGS.editor.saved, 'success');
       guard.leave();
     },

@@ -1,12 +1,11 @@
 import { AddEditorForm } from '@/components/editor/accounts/AddEditorForm';
 import { EditorAccountRow } from '@/components/editor/accounts/EditorAccountRow';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { ServerDataPlaceholder } from '@/components/ui/ServerDataPlaceholder';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
 import { useServerData } from '@/hooks/ui/use-server-data';
 import { useServices } from '@/hooks/use-app-context';
@@ -15,17 +14,16 @@ const strings = EDITOR_STRINGS.accounts;
 
 export function EditorAccountsScreen() {
   const { functions } = useServices();
-  const { value, errorMessage, reload } = useServerData(() => functions.call('listEditors', {}));
-  const editors = value?.editors;
+  const request = useServerData(() => functions.call('listEditors', {}));
+  const editors = request.value?.editors;
 
   return (
     <Screen title={strings.title} subtitle={strings.subtitle} navigationAction="back">
       <OfflineNotice message={EDITOR_STRINGS.offline} />
       <SectionHeader title={strings.addTitle} />
-      <AddEditorForm onAdded={reload} />
+      <AddEditorForm onAdded={request.reload} />
       <SectionHeader title={strings.listTitle} />
-      {errorMessage && <ErrorState message={errorMessage} onRetry={reload} />}
-      {!editors && !errorMessage && <SkeletonList rowCount={2} />}
+      <ServerDataPlaceholder request={request} rowCount={2} />
       {editors && (
         <ListGroup>
           {editors.map((account) => (
@@ -33,7 +31,7 @@ export function EditorAccountsScreen() {
               key={account.id}
               account={account}
               isRemovable={editors.length > 1}
-              onRemoved={reload}
+              onRemoved={request.reload}
             />
           ))}
         </ListGroup>

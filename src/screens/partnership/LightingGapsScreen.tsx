@@ -9,10 +9,9 @@ import { GapRow } from '@/components/partnership/GapRow';
 import { GapsMap } from '@/components/partnership/GapsMap';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ServerDataPlaceholder } from '@/components/ui/ServerDataPlaceholder';
 import { Sheet } from '@/components/ui/Sheet';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
 import { SPACING } from '@/constants/theme';
@@ -26,9 +25,8 @@ const SHEET_HEIGHT_RATIO = 0.56;
 
 export function LightingGapsScreen() {
   const { functions } = useServices();
-  const { value, errorMessage, reload } = useServerData(() =>
-    functions.call('listLightingGaps', {}),
-  );
+  const request = useServerData(() => functions.call('listLightingGaps', {}));
+  const { value } = request;
   const gaps = value?.gaps ?? NO_GAPS;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -64,8 +62,7 @@ export function LightingGapsScreen() {
         <Text variant="caption" color="textSecondary" style={styles.text}>
           {strings.subtitle}
         </Text>
-        {errorMessage && <ErrorState message={errorMessage} onRetry={reload} />}
-        {!value && !errorMessage && <SkeletonList rowCount={3} />}
+        <ServerDataPlaceholder request={request} rowCount={3} />
         {value?.walkCount === 0 && (
           <EmptyState isCompact icon="vector-polygon" {...strings.noWalks} />
         )}

@@ -2,19 +2,16 @@ import { EMPTY_DETAILS } from '@domain/partnership/details-edit';
 
 import { DetailsForm } from '@/components/partnership/DetailsForm';
 import { SosButton } from '@/components/sos/SosButton';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { ServerDataPlaceholder } from '@/components/ui/ServerDataPlaceholder';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
 import { useServerData } from '@/hooks/ui/use-server-data';
 import { useServices } from '@/hooks/use-app-context';
 
 export function PartnershipDetailsScreen() {
   const { partnership } = useServices();
-  const { value, errorMessage, reload } = useServerData(
-    async () => (await partnership.readDetails()) ?? EMPTY_DETAILS,
-  );
-  if (value) return <DetailsForm details={value} />;
+  const request = useServerData(async () => (await partnership.readDetails()) ?? EMPTY_DETAILS);
+  if (request.value) return <DetailsForm details={request.value} />;
 
   return (
     <Screen
@@ -22,11 +19,7 @@ export function PartnershipDetailsScreen() {
       navigationAction="back"
       trailing={<SosButton />}
     >
-      {errorMessage ? (
-        <ErrorState message={errorMessage} onRetry={reload} />
-      ) : (
-        <SkeletonList rowCount={4} />
-      )}
+      <ServerDataPlaceholder request={request} rowCount={4} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { EmergencyProfileForm } from '@/components/settings/EmergencyProfileForm';
 import { SosButton } from '@/components/sos/SosButton';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { ServerDataPlaceholder } from '@/components/ui/ServerDataPlaceholder';
 import { EMERGENCY_PROFILE_STRINGS as strings } from '@/constants/strings/emergency-profile';
 import { useServerData } from '@/hooks/ui/use-server-data';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
@@ -16,17 +15,13 @@ export function EmergencyProfileScreen() {
 /** The profile holds a medical note, so it is fetched each time and never stored on the phone. */
 function EmergencyProfileLoader({ userId }: { userId: string }) {
   const { users } = useServices();
-  const { value, errorMessage, reload } = useServerData(() => users.getEmergencyProfile(userId));
-  if (value) return <EmergencyProfileForm userId={userId} profile={value} />;
+  const request = useServerData(() => users.getEmergencyProfile(userId));
+  if (request.value) return <EmergencyProfileForm userId={userId} profile={request.value} />;
 
   return (
     <Screen title={strings.title} navigationAction="back" trailing={<SosButton />}>
       <OfflineNotice message={strings.offline} />
-      {errorMessage ? (
-        <ErrorState message={errorMessage} onRetry={reload} />
-      ) : (
-        <SkeletonList rowCount={4} />
-      )}
+      <ServerDataPlaceholder request={request} rowCount={4} />
     </Screen>
   );
 }

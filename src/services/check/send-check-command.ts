@@ -1,4 +1,4 @@
-import type { CheckCommand } from '@domain/check/reduce-check';
+import type { CheckCommand } from '@domain/check/phone-check';
 
 import { COMMAND_TIMEOUT_MS } from '@/services/command-queue';
 import type { FunctionsClient } from '@/services/functions-client';

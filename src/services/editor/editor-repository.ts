@@ -10,7 +10,6 @@ import {
   type Query,
   query,
   runTransaction,
-  serverTimestamp,
   writeBatch,
 } from 'firebase/firestore/lite';
 import type { z } from 'zod';
@@ -45,7 +44,12 @@ import { MINUTE_MS } from '@domain/time';
 
 import { awaitRequest } from '@/services/firestore-access';
 
-import { createChangeRecorder, describeFeatureChange, getEditAction } from './record-change';
+import {
+  createAuditFields,
+  createChangeRecorder,
+  describeFeatureChange,
+  getEditAction,
+} from './record-change';
 
 /** Requests reject with a RefusalError when the rules deny them. */
 export interface EditorRepository extends ImportWriter {
@@ -89,12 +93,8 @@ export function createEditorRepository(
   const boundaryReference = doc(firestore, COLLECTIONS.areaBoundaries, BOUNDARY_ID);
   const getUndoLog = (importId: string) => collection(imports, importId, UNDO_LOG_COLLECTION);
 
-  const createAuditFields = () => ({
-    updatedBy: getUserId() ?? null,
-    updatedAt: serverTimestamp(),
-  });
   const recordChange = createChangeRecorder(firestore, getUserId);
-  const createRevision = () => ({ revision: increment(1), ...createAuditFields() });
+  const createRevision = () => ({ revision: increment(1), ...createAuditFields(getUserId()) });
   const encodeFields = (fields: FeatureFields) => featureFieldsSchema.encode(pickFields(fields));
   const listImports = () =>
     readDocuments(query(imports, orderBy('updatedAt', 'desc')), featureImportSchema);
@@ -146,7 +146,7 @@ export function createEditorRepository(
               polygon: polygon.encode(edit.edited),
               previousPolygon: previousPolygon.encode(current?.polygon ?? null),
               featureBounds: calculateFeatureBounds(edit.edited),
-              ...createAuditFields(),
+              ...createAuditFields(getUserId()),
             });
             const action = current ? 'changed' : 'added';
             recordChange(transaction, { action, subject: 'boundary', name: null });
@@ -167,10 +167,14 @@ export function createEditorRepository(
     },
     writeImportBatch({ importId, record, undoLog, features: writes }) {
       const batch = writeBatch(firestore);
-      batch.set(doc(imports, importId), { ...record, ...createAuditFields() });
+      batch.set(doc(imports, importId), { ...record, ...createAuditFields(getUserId()) });
       if (undoLog) batch.set(doc(getUndoLog(importId), undoLog.id), undoLog.document);
       for (const { id, document } of writes) {
-        batch.set(doc(features, id), { ...document, ...createAuditFields() }, { merge: true });
+        batch.set(
+          doc(features, id),
+          { ...document, ...createAuditFields(getUserId()) },
+          { merge: true },
+        );
       }
       return awaitRequest(batch.commit(), BULK_TIMEOUT_MS);
     },

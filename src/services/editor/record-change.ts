@@ -33,11 +33,15 @@ export function describeClosureChange(
   return { action, subject: 'closure', name: streetName?.slice(0, MAX_NAME_LENGTH) ?? null };
 }
 
+/** The fields that the security rules require on each write by an editor. */
+export function createAuditFields(userId: string | undefined) {
+  return { updatedBy: userId ?? null, updatedAt: serverTimestamp() };
+}
+
 /** Returns a function that adds a save to Recent changes, in the transaction that makes it. */
 export function createChangeRecorder(firestore: Firestore, getUserId: () => string | undefined) {
   const changes = collection(firestore, COLLECTIONS.editorChanges);
   return (transaction: Transaction, change: ChangeRecord) => {
-    const stamp = { updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() };
-    transaction.set(doc(changes), { ...change, ...stamp });
+    transaction.set(doc(changes), { ...change, ...createAuditFields(getUserId()) });
   };
 }

@@ -1,10 +1,5 @@
 import { collection, type Firestore } from 'firebase/firestore';
-import {
-  doc,
-  type Firestore as FirestoreLite,
-  runTransaction,
-  serverTimestamp,
-} from 'firebase/firestore/lite';
+import { doc, type Firestore as FirestoreLite, runTransaction } from 'firebase/firestore/lite';
 
 import {
   type ClosureConflict,
@@ -16,7 +11,11 @@ import { idSchema } from '@domain/schemas/fields';
 import { type StreetClosure, streetClosureSchema } from '@domain/schemas/street-closure';
 
 import type { Unsubscribe } from '@/services/device';
-import { createChangeRecorder, describeClosureChange } from '@/services/editor/record-change';
+import {
+  createAuditFields,
+  createChangeRecorder,
+  describeClosureChange,
+} from '@/services/editor/record-change';
 import { awaitRequest, type Observer, subscribeToQuery } from '@/services/firestore-access';
 
 /** `editorId` saved `current`. It is null when that is unknown. */
@@ -56,8 +55,7 @@ export function createClosureRepository(
           if (!closure) return conflict && { ...conflict, editorId };
 
           const { id, ...fields } = streetClosureSchema.encode(closure);
-          const stamp = { updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() };
-          transaction.set(getReference(id), { ...fields, ...stamp });
+          transaction.set(getReference(id), { ...fields, ...createAuditFields(getUserId()) });
           recordChange(transaction, describeClosureChange(current ? 'changed' : 'closed', closure));
           return null;
         }),

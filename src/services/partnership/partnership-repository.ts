@@ -10,7 +10,6 @@ import {
   type Query,
   query,
   runTransaction,
-  serverTimestamp,
   where,
 } from 'firebase/firestore/lite';
 import type { z } from 'zod';
@@ -30,7 +29,7 @@ import {
   storedDetailsSchema,
 } from '@domain/schemas/partnership';
 
-import { createChangeRecorder } from '@/services/editor/record-change';
+import { createAuditFields, createChangeRecorder } from '@/services/editor/record-change';
 import { fetchJson } from '@/services/fetch-json';
 import { awaitRequest, REQUEST_TIMEOUT_MS } from '@/services/firestore-access';
 
@@ -87,8 +86,7 @@ export function createPartnershipRepository(
           if (current && conflictingFields.length > 0)
             return { current, fields: conflictingFields };
           if (!hasChanges) return null;
-          const stamp = { updatedBy: getUserId() ?? null, updatedAt: serverTimestamp() };
-          transaction.set(detailsReference, { ...details, ...stamp });
+          transaction.set(detailsReference, { ...details, ...createAuditFields(getUserId()) });
           const action = current ? 'changed' : 'added';
           recordChange(transaction, { action, subject: 'details', name: null });
           return null;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { checkCommandSchema } from '@domain/check/reduce-check';
+import { checkCommandSchema } from '@domain/check/phone-check';
 import { walkMonitorSchema } from '@domain/check/walk-monitor';
 import { securityCheckSchema } from '@domain/schemas/check';
 

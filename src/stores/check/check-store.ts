@@ -8,8 +8,8 @@ import {
   INITIAL_CHECK_STATE,
   type PhoneCheckEvent,
   type PhoneCheckState,
-  reduceCheck,
-} from '@domain/check/reduce-check';
+} from '@domain/check/phone-check';
+import { reduceCheck } from '@domain/check/reduce-check';
 import type { ActiveWalk } from '@domain/navigation/walk';
 import type { WalkOutcome } from '@domain/navigation/walk-events';
 import { RefusalError } from '@domain/refusal';

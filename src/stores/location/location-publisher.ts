@@ -58,7 +58,7 @@ export function createLocationPublisher(
       refusalCount += 1;
       if (refusalCount > MAX_EXPECTED_REFUSAL_COUNT) reportFailure(`${action}LiveLocation`)(error);
       // The rules refuse a position that is older than the stored one, as after the clock is set back.
-      serverClock.synchronize(MINUTE_MS).catch(logFailure('Clock synchronisation'));
+      serverClock.synchronize(MINUTE_MS).catch(logFailure('synchronizeClock'));
     }
     if (sentRevision === revision) retryAt = Infinity;
   }

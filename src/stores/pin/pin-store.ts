@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CheckAction } from '@domain/check/reduce-check';
+import type { CheckAction } from '@domain/check/phone-check';
 import { applyGuess, getPinStatus, type PinKind, type PinStatus } from '@domain/pin/pin-record';
 
 import type { Services } from '@/services/create-services';

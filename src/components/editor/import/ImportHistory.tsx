@@ -5,9 +5,8 @@ import { planUndo, type UndoPlan } from '@domain/import/plan-undo';
 import { undoImport } from '@domain/import/run-import';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
-import { SkeletonList } from '@/components/ui/SkeletonList';
+import { ServerDataPlaceholder } from '@/components/ui/ServerDataPlaceholder';
 import { IMPORT_STRINGS } from '@/constants/strings/editor-import';
 import { useEditorNames } from '@/hooks/editor/use-editor-names';
 import { useImportTask } from '@/hooks/editor/use-import-task';
@@ -50,9 +49,7 @@ export function ImportHistory({ onUndone }: { onUndone(): void }) {
       <ImportProgressCard title={IMPORT_STRINGS.progress.undoing} progress={undoing.progress} />
     );
   }
-  if (imports.errorMessage)
-    return <ErrorState message={imports.errorMessage} onRetry={imports.reload} />;
-  if (!imports.value) return <SkeletonList rowCount={2} />;
+  if (!imports.value) return <ServerDataPlaceholder request={imports} rowCount={2} />;
   const currentImports = listCurrentImports(imports.value);
 
   return (

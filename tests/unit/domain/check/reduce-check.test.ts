@@ -1,5 +1,6 @@
 import { type CheckContext, getCheckStatus } from '@domain/check/check-status';
-import { INITIAL_CHECK_STATE, reduceCheck } from '@domain/check/reduce-check';
+import { INITIAL_CHECK_STATE } from '@domain/check/phone-check';
+import { reduceCheck } from '@domain/check/reduce-check';
 
 import { buildCheck, START_TIME } from '../../../support/builders';
 
