@@ -1,10 +1,11 @@
 import { roundCoordinates } from '../geometry/coordinates';
 import { decodePolyline } from '../geometry/polyline';
+import type { Steps } from '../incremental-task';
 import { type DailyCounts, type LightingGap, METRICS } from '../schemas/partnership';
 import { writeCsv } from './write-csv';
 
 /** Writes a row for each hour in which something was counted. */
-export function exportCountsAsCsv(days: readonly DailyCounts[]): string {
+export function exportCountsAsCsv(days: readonly DailyCounts[]): Steps<string> {
   const rows = days.flatMap((day) =>
     day.walks.flatMap((_, hour) => {
       const counts = METRICS.map((metric) => day[metric][hour] ?? 0);
@@ -26,7 +27,7 @@ const GAP_COLUMNS = [
   'end_longitude',
 ];
 
-export function exportGapsAsCsv(gaps: readonly LightingGap[]): string {
+export function exportGapsAsCsv(gaps: readonly LightingGap[]): Steps<string> {
   const rows = gaps.map(({ streetName, isNamed, lengthM, walkShare, polyline }, index) => {
     const line = decodePolyline(polyline);
     const ends = [...line.slice(0, 1), ...line.slice(-1)].map(roundCoordinates);

@@ -1,6 +1,7 @@
-import type { FeatureCollection, Point } from 'geojson';
+import type { Feature, Point } from 'geojson';
 
 import { writeWeekHours } from '../hours/write-week-hours';
+import { mapInSteps, type Steps } from '../incremental-task';
 import { hoursExceptionsTextSchema, type MapFeature } from '../schemas/feature';
 import { type CsvValue, writeCsv } from './write-csv';
 
@@ -20,23 +21,24 @@ const PROPERTY_READERS: Record<string, (feature: MapFeature) => CsvValue> = {
   note: ({ note }) => note,
 };
 
-export function exportFeaturesAsCsv(features: readonly MapFeature[]): string {
+export function* exportFeaturesAsCsv(features: readonly MapFeature[]): Steps<string> {
   const readers = Object.values(PROPERTY_READERS);
-  return writeCsv(
-    [...Object.keys(PROPERTY_READERS), 'latitude', 'longitude'],
-    features.map((feature) => [...readers.map((read) => read(feature)), feature.lat, feature.lon]),
-  );
+  const rows = yield* mapInSteps(features, (feature) => [
+    ...readers.map((read) => read(feature)),
+    feature.lat,
+    feature.lon,
+  ]);
+  return yield* writeCsv([...Object.keys(PROPERTY_READERS), 'latitude', 'longitude'], rows);
 }
 
-export function exportFeaturesAsGeoJson(features: readonly MapFeature[]): string {
+export function* exportFeaturesAsGeoJson(features: readonly MapFeature[]): Steps<string> {
   const readers = Object.entries(PROPERTY_READERS);
-  const collection: FeatureCollection<Point> = {
-    type: 'FeatureCollection',
-    features: features.map((feature) => ({
+  const featureTexts = yield* mapInSteps(features, (feature) =>
+    JSON.stringify({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [feature.lon, feature.lat] },
       properties: Object.fromEntries(readers.map(([name, read]) => [name, read(feature)])),
-    })),
-  };
-  return JSON.stringify(collection);
+    } satisfies Feature<Point>),
+  );
+  return `{"type":"FeatureCollection","features":[${featureTexts.join()}]}`;
 }

@@ -1,3 +1,4 @@
+import { runStepsAsync, type Steps } from '@domain/incremental-task';
 import { formatTownDate } from '@domain/town/town-time';
 import { type Action, useAction } from '@/hooks/ui/use-action';
 import { useServices } from '@/hooks/use-app-context';
@@ -8,7 +9,7 @@ const MIME_TYPES = { csv: 'text/csv', geojson: 'application/geo+json' };
 export function useExport(
   subject: string,
   extension: keyof typeof MIME_TYPES,
-  createText: () => string | Promise<string>,
+  createText: () => Steps<string> | Promise<Steps<string>>,
 ): Action<[]> {
   const { device, serverClock, town } = useServices();
   return useAction(async () => {
@@ -16,7 +17,7 @@ export function useExport(
     await device.fileSharer.shareFile({
       name: `waylight-${subject}-${date}.${extension}`,
       mimeType: MIME_TYPES[extension],
-      text: await createText(),
+      text: await runStepsAsync(await createText()),
     });
   });
 }

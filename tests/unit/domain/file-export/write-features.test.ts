@@ -5,6 +5,7 @@ import { writeCsv } from '@domain/file-export/write-csv';
 import { exportFeaturesAsCsv, exportFeaturesAsGeoJson } from '@domain/file-export/write-features';
 
 import { formatMinutes } from '@domain/hours/time-of-day';
+import { runAllSteps } from '@domain/incremental-task';
 import { FakeEditorRepository } from '../../../../dev/fakes/fake-editor-repository';
 import { createImportDriver } from '../../../support/import-builders';
 
@@ -52,7 +53,9 @@ const featuresArbitrary = fc
 describe.each([
   ['CSV', exportFeaturesAsCsv],
   ['GeoJSON', exportFeaturesAsGeoJson],
-])('a %s export', (_format, exportFeatures) => {
+])('a %s export', (_format, exportInSteps) => {
+  const exportFeatures = (features) => runAllSteps(exportInSteps(features));
+
   it('imports again with no change', () =>
     fc.assert(
       fc.asyncProperty(featuresArbitrary, async (features) => {
@@ -100,7 +103,15 @@ describe.each([
 });
 
 describe('writeCsv', () => {
-  const writeCell = (value) => writeCsv(['a', 'b'], [[value, 1]]).split('\r\n')[1];
+  const writeCell = (value) => runAllSteps(writeCsv(['a', 'b'], [[value, 1]])).split('\r\n')[1];
+
+  it('writes one line for each row of a long table', () => {
+    const rows = Array.from({ length: 450 }, (_row, index) => [index]);
+
+    const text = runAllSteps(writeCsv(['a'], rows));
+
+    expect(text.split('\r\n').slice(1, -1)).toEqual(rows.map(String));
+  });
 
   it.each(['=SUM(A1)', '+44 20', '-1+1', '@name', ' =1', '\t=1', '=1\n2'])('escapes %j', (text) => {
     expect(writeCell(text)).toBe(`"'${text}",1`);

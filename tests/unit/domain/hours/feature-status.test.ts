@@ -1,6 +1,7 @@
 import { decodeRow, encodeRow } from '@domain/features/feature-rows';
 import { exportFeaturesAsCsv, exportFeaturesAsGeoJson } from '@domain/file-export/write-features';
 import { getFeatureStatus } from '@domain/hours/opening-hours';
+import { runAllSteps } from '@domain/incremental-task';
 import { selectScoringFeatures } from '@domain/routing/scoring';
 import { hoursExceptionsTextSchema } from '@domain/schemas/feature';
 
@@ -63,7 +64,7 @@ describe('a dated exception', () => {
   });
 
   it.each([exportFeaturesAsCsv, exportFeaturesAsGeoJson])('is written by %p', (exportFeatures) => {
-    expect(exportFeatures([CAFE])).toContain(EXCEPTIONS_TEXT);
+    expect(runAllSteps(exportFeatures([CAFE]))).toContain(EXCEPTIONS_TEXT);
   });
 
   it('is read from its text', () => {

@@ -1,4 +1,5 @@
 import { exportCountsAsCsv } from '@domain/file-export/write-evidence';
+import { runAllSteps } from '@domain/incremental-task';
 import { listIntervals, summarizeCounts } from '@domain/partnership/count-summary';
 import { addEvents } from '@domain/partnership/daily-counts';
 
@@ -60,7 +61,7 @@ it('sums only the days in the intervals', () => {
 });
 
 it('exports a row for each hour with a count', () => {
-  expect(exportCountsAsCsv(countWalks(['2027-01-09T22:10Z']))).toBe(
+  expect(runAllSteps(exportCountsAsCsv(countWalks(['2027-01-09T22:10Z'])))).toBe(
     '\uFEFF"date","hour","walks","checks","sos_alerts"\r\n"2027-01-09",22,1,0,0\r\n',
   );
 });

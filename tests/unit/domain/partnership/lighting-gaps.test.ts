@@ -1,4 +1,5 @@
 import { exportGapsAsCsv } from '@domain/file-export/write-evidence';
+import { runAllSteps } from '@domain/incremental-task';
 import { findLightingGaps } from '@domain/partnership/lighting-gaps';
 
 import { buildRectangle, createGrid, getPoint, WIDE_BOUNDARY } from '../../../support/street-grid';
@@ -88,5 +89,5 @@ it('finds no walks without a boundary', () => {
 it('exports a street name that is a formula as text', () => {
   const { gaps } = findGaps({ millLane: { name: '=1+1' } });
 
-  expect(exportGapsAsCsv(gaps)).toContain(`\r\n2,"'=1+1",,120,25,`);
+  expect(runAllSteps(exportGapsAsCsv(gaps))).toContain(`\r\n2,"'=1+1",,120,25,`);
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createPolygon } from '@domain/editor/boundary';
 import { exportFeaturesAsCsv } from '@domain/file-export/write-features';
+import { runAllSteps } from '@domain/incremental-task';
 
 import { buildPosition } from '../../../support/builders';
 import { buildFile, createImportDriver } from '../../../support/import-builders';
@@ -43,7 +44,7 @@ describe('importing', () => {
   });
 
   it('needs no type for an export, and finds nothing to change', async () => {
-    await chooseFile(exportFeaturesAsCsv([HALL]));
+    await chooseFile(runAllSteps(exportFeaturesAsCsv([HALL])));
     await waitForPlan();
 
     expect(getButton('Nothing to change')).toBeDisabled();
