@@ -16,7 +16,7 @@ service cloud.firestore {
       return /databases/$(database)/documents/users/$(request.auth.uid);
     }
 
-    // A deleted account's ID token stays valid for up to an hour, but its profile is gone at once.
+    // A deleted account's ID token stays valid for up to an hour, but its profile is deleted at once.
     function canWriteAs(userId) {
       return isUser(userId) && exists(getProfilePath());
     }
@@ -28,7 +28,7 @@ service cloud.firestore {
         && get(getProfilePath()).data.role == 'editor';
     }
 
-    function hasExactly(data, fields) {
+    function hasExactFields(data, fields) {
       return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
     }
 
@@ -36,7 +36,7 @@ service cloud.firestore {
       return data.keys().hasAll(requiredFields) && data.keys().hasOnly(requiredFields.concat(optionalFields));
     }
 
-    function changesOnly(fields) {
+    function changesOnlyFields(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
@@ -75,7 +75,7 @@ service cloud.firestore {
       return value in ['cctv', 'light', 'guardian', 'safe_space'];
     }
 
-    function isStampedByEditor(data) {
+    function hasAuditFields(data) {
       return isEditor() && data.updatedBy == request.auth.uid && data.updatedAt == request.time;
     }
 
@@ -105,14 +105,14 @@ service cloud.firestore {
 
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['displayName', 'phone', 'pushHandle', 'voiceEnabled', 'voicePhrase', 'defaultCheckMinutes', 'pinId'])
+        && changesOnlyFields(['displayName', 'phone', 'pushHandle', 'voiceEnabled', 'voicePhrase', 'defaultCheckMinutes', 'pinId'])
         && hasValidSettings(request.resource.data);
     }
 
     // No contact reads this. The server gives it to accepted contacts while a real SOS is active.
     match /emergencyProfiles/{userId} {
       function isEmergencyProfile(data) {
-        return hasExactly(data, ['fullName', 'birthYear', 'description', 'medicalNote'])
+        return hasExactFields(data, ['fullName', 'birthYear', 'description', 'medicalNote'])
           && isOptionalText(data.fullName, 80)
           && (data.birthYear == null
             || (data.birthYear is int && isBetween(data.birthYear, 1900, request.time.year())))
@@ -147,7 +147,7 @@ service cloud.firestore {
     match /locationPings/{pingId} {
       allow read: if isUser(resource.data.userId);
       allow create: if canWriteAs(request.resource.data.userId)
-        && hasExactly(request.resource.data, ['userId', 'lat', 'lon', 'accuracyM', 'recordedAt', 'context'])
+        && hasExactFields(request.resource.data, ['userId', 'lat', 'lon', 'accuracyM', 'recordedAt', 'context'])
         && isFix(request.resource.data)
         && request.resource.data.context in ['share', 'route', 'sos', 'check'];
     }
@@ -163,7 +163,7 @@ service cloud.firestore {
       }
 
       function isLiveLocation(data) {
-        return hasExactly(data, ['lat', 'lon', 'accuracyM', 'recordedAt', 'batteryLevel', 'routePolyline', 'deviceId', 'receivedAt'])
+        return hasExactFields(data, ['lat', 'lon', 'accuracyM', 'recordedAt', 'batteryLevel', 'routePolyline', 'deviceId', 'receivedAt'])
           && data.receivedAt == request.time
           && isPublishingDevice(data.deviceId)
           && isFix(data)
@@ -193,7 +193,7 @@ service cloud.firestore {
 
       allow read: if isUser(resource.data.userId);
       allow update: if canWriteAs(resource.data.userId)
-        && changesOnly(['chosenIndex', 'state', 'startedAt'])
+        && changesOnlyFields(['chosenIndex', 'state', 'startedAt'])
         && hasValidProgress(request.resource.data);
     }
 
@@ -260,8 +260,8 @@ service cloud.firestore {
       }
 
       // A write can add `hoursExceptions: null` to a document that lacks the field.
-      function keepsFields(before, after) {
-        return changesOnly(['deleted', 'assetId', 'hoursExceptions', 'importId', 'importedRow', 'revision', 'updatedBy', 'updatedAt'])
+      function preservesFields(before, after) {
+        return changesOnlyFields(['deleted', 'assetId', 'hoursExceptions', 'importId', 'importedRow', 'revision', 'updatedBy', 'updatedAt'])
           && after.get('hoursExceptions', null) == before.get('hoursExceptions', null);
       }
 
@@ -269,17 +269,17 @@ service cloud.firestore {
       // edit a tombstone. A feature that a changed boundary has left far away can stay where it is.
       function isAllowedUpdate(before, after) {
         return after.get('revision', 0) == before.get('revision', 0) + 1
-          && (!after.deleted || keepsFields(before, after))
+          && (!after.deleted || preservesFields(before, after))
           && ((after.lat == before.lat && after.lon == before.lon) || isNearBoundary(after));
       }
 
       allow read: if isSignedIn();
       allow create: if isId(featureId)
-        && isStampedByEditor(request.resource.data)
+        && hasAuditFields(request.resource.data)
         && isFeature(request.resource.data)
         && request.resource.data.get('revision', 1) == 1
         && isNearBoundary(request.resource.data);
-      allow update: if isStampedByEditor(request.resource.data)
+      allow update: if hasAuditFields(request.resource.data)
         && isFeature(request.resource.data)
         && isAllowedUpdate(resource.data, request.resource.data);
     }
@@ -295,7 +295,7 @@ service cloud.firestore {
 
     match /streetClosures/{closureId} {
       function isClosure(data) {
-        return hasExactly(data, ['polyline', 'streetName', 'reason', 'expiresAt', 'updatedBy', 'updatedAt'])
+        return hasExactFields(data, ['polyline', 'streetName', 'reason', 'expiresAt', 'updatedBy', 'updatedAt'])
           && isText(data.polyline, 4, 10000)
           && data.polyline.matches('[?-~]+')
           && isOptionalText(data.streetName, 255)
@@ -306,7 +306,7 @@ service cloud.firestore {
 
       allow read: if isSignedIn();
       allow create, update: if isId(closureId)
-        && isStampedByEditor(request.resource.data)
+        && hasAuditFields(request.resource.data)
         && isClosure(request.resource.data);
       allow delete: if isEditor();
     }
@@ -314,7 +314,7 @@ service cloud.firestore {
     // The server creates a report, and stores nothing about its author.
     match /walkerReports/{reportId} {
       allow read: if isEditor();
-      allow update: if isEditor() && changesOnly(['isOpen']) && request.resource.data.isOpen is bool;
+      allow update: if isEditor() && changesOnlyFields(['isOpen']) && request.resource.data.isOpen is bool;
     }
 
     match /featureImports/{importId} {
@@ -341,14 +341,14 @@ service cloud.firestore {
 
       allow read: if isEditor();
       allow create, update: if isId(importId)
-        && isStampedByEditor(request.resource.data)
+        && hasAuditFields(request.resource.data)
         && isFeatureImport(request.resource.data);
 
       match /undoLog/{batchId} {
         allow read: if isEditor();
         allow create: if isEditor()
           && isId(batchId)
-          && hasExactly(request.resource.data, ['batchNumber', 'entries'])
+          && hasExactFields(request.resource.data, ['batchNumber', 'entries'])
           && isCount(request.resource.data.batchNumber)
           && request.resource.data.entries is string;
       }
@@ -361,7 +361,7 @@ service cloud.firestore {
       }
 
       function isDetails(data) {
-        return hasExactly(data, ['name', 'email', 'phone', 'privacyEmail', 'updatedBy', 'updatedAt'])
+        return hasExactFields(data, ['name', 'email', 'phone', 'privacyEmail', 'updatedBy', 'updatedAt'])
           && isText(data.name, 1, 80)
           && isOptionalEmail(data.email)
           && isOptionalPhone(data.phone)
@@ -369,7 +369,7 @@ service cloud.firestore {
       }
 
       allow get: if isSignedIn();
-      allow create, update: if isStampedByEditor(request.resource.data) && isDetails(request.resource.data);
+      allow create, update: if hasAuditFields(request.resource.data) && isDetails(request.resource.data);
     }
 
     match /dailyCounts/{date} {
@@ -378,14 +378,14 @@ service cloud.firestore {
 
     match /editorChanges/{changeId} {
       function isEditorChange(data) {
-        return hasExactly(data, ['action', 'subject', 'name', 'updatedBy', 'updatedAt'])
+        return hasExactFields(data, ['action', 'subject', 'name', 'updatedBy', 'updatedAt'])
           && isText(data.action, 1, 20)
           && isText(data.subject, 1, 20)
           && isOptionalText(data.name, 80);
       }
 
       allow read: if isEditor();
-      allow create: if isStampedByEditor(request.resource.data) && isEditorChange(request.resource.data);
+      allow create: if hasAuditFields(request.resource.data) && isEditorChange(request.resource.data);
     }
 
     match /areaBoundaries/{boundaryId} {
@@ -393,7 +393,7 @@ service cloud.firestore {
         return hasFields(data, ['polygon', 'featureBounds', 'updatedBy', 'updatedAt'], ['previousPolygon'])
           && isText(data.polygon, 1, 60000)
           && isOptionalText(data.get('previousPolygon', null), 60000)
-          && hasExactly(data.featureBounds, ['minLat', 'minLon', 'maxLat', 'maxLon'])
+          && hasExactFields(data.featureBounds, ['minLat', 'minLon', 'maxLat', 'maxLon'])
           && isBetween(data.featureBounds.minLat, -90, data.featureBounds.maxLat)
           && isBetween(data.featureBounds.maxLat, -90, 90)
           && isBetween(data.featureBounds.minLon, -180, data.featureBounds.maxLon)
@@ -402,7 +402,7 @@ service cloud.firestore {
 
       allow read: if isSignedIn();
       allow create, update: if boundaryId == 'town'
-        && isStampedByEditor(request.resource.data)
+        && hasAuditFields(request.resource.data)
         && isBoundary(request.resource.data);
     }
   }

@@ -1,4 +1,4 @@
-import { appendToGroup } from '../places/groups';
+import { appendToGroup } from '../append-to-group';
 import {
   calculatePlanarDistanceM,
   type Coordinates,

@@ -1,5 +1,5 @@
+import { appendToGroup } from '../append-to-group';
 import { iterateInSteps, runAllSteps, type Steps } from '../incremental-task';
-import { appendToGroup } from '../places/groups';
 import {
   type Bounds,
   calculateBounds,

@@ -1,3 +1,4 @@
+import { appendToGroup } from '../append-to-group';
 import type { OpeningHours } from '../schemas/feature';
 import { convertPeriodToMinutes, parseDayHours, type Period } from './parse-day-hours';
 import { formatMinutes } from './time-of-day';
@@ -15,7 +16,7 @@ export function writeWeekHours(week: OpeningHours): string {
   const dayNamesByTimes = new Map<string, string[]>();
   OSM_DAY_NAMES.forEach((dayName, dayIndex) => {
     const times = week[dayIndex]?.map(writePeriod).join() || 'off';
-    dayNamesByTimes.set(times, [...(dayNamesByTimes.get(times) ?? []), dayName]);
+    appendToGroup(dayNamesByTimes, times, dayName);
   });
   return [...dayNamesByTimes].map(([times, dayNames]) => `${dayNames.join()} ${times}`).join('; ');
 }

@@ -1,10 +1,10 @@
+import { appendToGroup } from '../append-to-group';
 import {
   calculatePlanarDistanceM,
   type Coordinates,
   METRES_PER_DEGREE,
 } from '../geometry/coordinates';
 import { iterateInSteps, type Steps } from '../incremental-task';
-import { appendToGroup } from '../places/groups';
 import type { FeatureFields } from '../schemas/feature';
 import { createValueKey } from './filter-rows';
 import type { TrackedFeature } from './import-history';

@@ -1,6 +1,6 @@
+import { appendToGroup } from '../append-to-group';
 import type { Coordinates } from '../geometry/coordinates';
 import { createLineLocator, sliceLine } from '../geometry/polyline';
-import { appendToGroup } from '../places/groups';
 import type { Edge } from '../streets/street-graph';
 
 /** A part of an edge. An end that is not at a junction has a key of its own. */

@@ -34,7 +34,7 @@ export function identifyPin(record: PinRecord, hash: string): PinKind | null {
 }
 
 /** `kind` is null for an incorrect PIN. */
-export function applyGuess(record: PinRecord, kind: PinKind | null): PinRecord {
+export function applyPinAttempt(record: PinRecord, kind: PinKind | null): PinRecord {
   if (kind === null) {
     const failureCount = record.failureCount + 1;
     return { ...record, failureCount, isLockedOut: failureCount >= FAILURES_BEFORE_LOCKOUT };

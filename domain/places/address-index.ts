@@ -1,4 +1,4 @@
-import { appendToGroup } from './groups';
+import { appendToGroup } from '../append-to-group';
 import { listCoveredNumbers, splitAddress } from './house-numbers';
 import type { MatchList } from './match-list';
 import { createNameIndex, type NameEntry } from './name-index';

@@ -1,5 +1,5 @@
+import { appendToGroup } from '../append-to-group';
 import { getEquivalentTerms } from './abbreviations';
-import { appendToGroup } from './groups';
 import { createTermIndex, TERM_COSTS, type TermMatcher } from './term-index';
 
 export interface NameEntry {

@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { appendToGroup } from '../append-to-group';
 import { getEquivalentTerms } from './abbreviations';
-import { appendToGroup } from './groups';
 import { hasDigit } from './search-terms';
 
 /** How far an indexed term is from a typed one. Lower is better. */

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { appendToGroup } from '@domain/append-to-group';
 import { parseExcludedWords } from '@domain/import/filter-rows';
 import type { ConflictChoice } from '@domain/import/plan-row';
 import type { RowFilter } from '@domain/schemas/editor';
@@ -32,7 +33,7 @@ function parseConditions(texts: readonly string[]): RowFilter['conditions'] {
     if (separatorIndex < 1) throw new Error(`--where takes one COLUMN=VALUE, received ${text}`);
     const column = text.slice(0, separatorIndex);
     const value = text.slice(separatorIndex + 1);
-    valuesByColumn.set(column, [...(valuesByColumn.get(column) ?? []), value]);
+    appendToGroup(valuesByColumn, column, value);
   }
   return [...valuesByColumn].map(([column, values]) => ({ column, values }));
 }

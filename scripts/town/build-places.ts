@@ -1,9 +1,9 @@
+import { appendToGroup } from '@domain/append-to-group';
 import {
   calculateDistanceM,
   calculatePlanarDistanceM,
   type Coordinates,
 } from '@domain/geometry/coordinates';
-import { appendToGroup } from '@domain/places/groups';
 import { splitAddress } from '@domain/places/house-numbers';
 import type { PlaceCategory, PlaceData, PlaceDetails } from '@domain/places/place';
 import {

@@ -1,3 +1,4 @@
+import { appendToGroup } from '@domain/append-to-group';
 import type { Coordinates } from '@domain/geometry/coordinates';
 import { calculateLineLengthM, encodePolyline } from '@domain/geometry/polyline';
 import { runAllSteps } from '@domain/incremental-task';
@@ -17,7 +18,7 @@ function selectLargestComponent(edges: readonly ImportedEdge[]): ImportedEdge[] 
   const edgesByJunction = new Map<OsmNode, ImportedEdge[]>();
   for (const edge of edges) {
     for (const junction of [edge.from, edge.to]) {
-      edgesByJunction.set(junction, [...(edgesByJunction.get(junction) ?? []), edge]);
+      appendToGroup(edgesByJunction, junction, edge);
     }
   }
 

@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CheckAction } from '@domain/check/phone-check';
-import { applyGuess, getPinStatus, type PinKind, type PinStatus } from '@domain/pin/pin-record';
+import {
+  applyPinAttempt,
+  getPinStatus,
+  type PinKind,
+  type PinStatus,
+} from '@domain/pin/pin-record';
 
 import type { Services } from '@/services/create-services';
 import { selectIsExpired } from '@/stores/account/session-selectors';
@@ -83,7 +88,7 @@ export function createPinStore(
       const resolveOwnPrompt = resolvePrompt;
       if (selectIsExpired(session.getState())) await session.getState().signInAgain(password);
       else await auth.reauthenticate(password);
-      await vault.updateRecord((record) => applyGuess(record, 'real'));
+      await vault.updateRecord((record) => applyPinAttempt(record, 'real'));
       if (resolveOwnPrompt === resolvePrompt) closePrompt('real');
     },
     cancelPrompt: () => closePrompt(null),

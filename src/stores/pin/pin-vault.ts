@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { hashPin } from '@domain/pin/pin-hash';
 import {
-  applyGuess,
+  applyPinAttempt,
   calculateLockoutMs,
   identifyPin,
   type PinKind,
@@ -74,7 +74,7 @@ export function createPinVault(device: Device) {
       const { record, lockoutMs } = store.getState();
       if (!record || lockoutMs > 0) return null;
       const kind = identifyPin(record, await hashPin(pin, record.salt));
-      await updateRecord((currentRecord) => applyGuess(currentRecord, kind));
+      await updateRecord((currentRecord) => applyPinAttempt(currentRecord, kind));
       return kind;
     },
     /** Resolves to `duress` when the choice was stored only as a decoy. Rejects when the write fails. */
