@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@domain/time';
 import { setUpTestServer } from '../functions/support/test-server';
 import { runFaults } from './support/run-faults';
 
-/** Each batch has its own project, because the emulator scans a whole collection for each query. */
+/** Each batch starts on an empty project, because the emulator scans a whole collection for each query. */
 const BATCH_INDEXES = [0, 1, 2, 3, 4];
 
 const server = setUpTestServer();

@@ -8,7 +8,7 @@ import type { TestServer } from '../../functions/support/test-server';
 import { buildUser, START_TIME } from '../../support/builders';
 import type { Random } from './random';
 
-export const SCRIPT_NAMES = [
+const SCRIPT_NAMES = [
   'sos_activated',
   'sos_phone_lost',
   'sos_cancelled',

@@ -1,28 +1,29 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
-import { getApp } from 'firebase-admin/app';
+import { initializeApp } from 'firebase-admin/app';
 
 import { createCloudTasksScheduler } from '../../../functions/scheduling/cloud-tasks-scheduler';
-import { setUpTestServer } from '../support/test-server';
 
-const server = setUpTestServer();
 const taskFunction = createServer();
+let projectId: string;
 
 function createScheduler() {
   // Without this variable, the client would call the real Cloud Tasks API.
   if (!process.env.CLOUD_TASKS_EMULATOR_HOST)
     throw new Error('CLOUD_TASKS_EMULATOR_HOST must be set: use npm run test:functions');
-  return createCloudTasksScheduler(getApp(server.projectId));
+  const options = { projectId, serviceAccountId: `${projectId}@example.test` };
+  return createCloudTasksScheduler(initializeApp(options, projectId));
 }
 
 /** Registers the queue of `processDueWork` in the Tasks emulator, with `taskFunction` as its target. */
 async function createQueue() {
   await once(taskFunction.listen(0, '127.0.0.1'), 'listening');
   const { port } = taskFunction.address() as AddressInfo;
-  const path = `projects/${server.projectId}/locations/europe-west2/queues/processDueWork`;
+  const path = `projects/${projectId}/locations/europe-west2/queues/processDueWork`;
   await fetch(`http://${process.env.CLOUD_TASKS_EMULATOR_HOST}/${path}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
@@ -40,11 +41,15 @@ async function receiveTask() {
   return { body, scheduleTime: request.headers['x-cloudtasks-tasketa'] };
 }
 
+beforeEach(() => {
+  projectId = `demo-${randomUUID().slice(0, 13)}`;
+});
+
 afterEach(() => {
   taskFunction.close();
 });
 
-it("puts the work and its due time on the task function's regional queue", async () => {
+it("enqueues the work and its due time on the task function's regional queue", async () => {
   const scheduler = createScheduler();
   await createQueue();
   const task = receiveTask();

@@ -26,6 +26,9 @@ import { buildUser, START_TIME } from '../../support/builders';
 
 export const PAGES_URL = 'https://pages.example.test/pages';
 
+/** One for each test file, because a new project costs the Firestore emulator 0.25 s of CPU time. */
+const projectId = `demo-${randomUUID().slice(0, 13)}`;
+
 export interface TestUser extends User {
   /** The claims of the user's ID token. A test may change them. */
   token: Record<string, unknown>;
@@ -36,8 +39,17 @@ export function runCallable(functions, name: CallableName, auth, data: unknown) 
   return functions[getCallableGroup(name)].run({ auth, data, rawRequest: { path: `/${name}` } });
 }
 
+async function clearEmulator(host: string | undefined, resourcePath: string) {
+  const url = `http://${host}/emulator/v1/projects/${projectId}/${resourcePath}`;
+  const response = await fetch(url, {
+    method: 'DELETE',
+    headers: { Authorization: 'Bearer owner' },
+  });
+  if (!response.ok) throw new Error(`DELETE ${url} failed with status ${response.status}`);
+}
+
 /**
- * Creates the real functions in this process, on a new project in the Firestore and Auth emulators,
+ * Creates the real functions in this process, on an empty project in the Firestore and Auth emulators,
  * with fake channels and a clock that stands at START_TIME until it is advanced.
  */
 export function createTestServer(overrides: Partial<FunctionDependencies> = {}) {
@@ -46,7 +58,6 @@ export function createTestServer(overrides: Partial<FunctionDependencies> = {}) 
       'FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set: use npm run test:functions',
     );
   }
-  const projectId = `demo-${randomUUID().slice(0, 13)}`;
   const app = initializeApp(
     { projectId, serviceAccountId: `${projectId}@example.test` },
     projectId,
@@ -106,6 +117,16 @@ export function createTestServer(overrides: Partial<FunctionDependencies> = {}) 
     await Promise.all(dueWork.map((work) => functions.processDueWork.run({ data: work })));
   }
 
+  /** Terminates the client first, so that no unfinished work can write into the next test. */
+  async function close() {
+    await parts.firestore.terminate();
+    await deleteApp(app);
+    await Promise.all([
+      clearEmulator(process.env.FIRESTORE_EMULATOR_HOST, 'databases/(default)/documents'),
+      clearEmulator(process.env.FIREBASE_AUTH_EMULATOR_HOST, 'accounts'),
+    ]);
+  }
+
   return {
     ...parts,
     projectId,
@@ -114,7 +135,7 @@ export function createTestServer(overrides: Partial<FunctionDependencies> = {}) 
     createUser,
     callFunction,
     advanceTime,
-    close: () => deleteApp(app),
+    close,
   };
 }
 
