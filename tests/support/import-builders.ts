@@ -2,7 +2,7 @@ import { createPolygon, listCorners } from '@domain/editor/boundary';
 import { NO_FILTER } from '@domain/import/filter-rows';
 import { parseFeatures, type ParseOptions } from '@domain/import/parse-features';
 import { listChosenChanges, planImport } from '@domain/import/plan-import';
-import type { Choice } from '@domain/import/plan-row';
+import type { ConflictChoice } from '@domain/import/plan-row';
 import { planUndo } from '@domain/import/plan-undo';
 import { readImportFile } from '@domain/import/read-import-file';
 import { runImport, undoImport } from '@domain/import/run-import';
@@ -37,7 +37,7 @@ interface ImportOptions extends Partial<ParseOptions> {
   /** Undefined takes the suggestion. */
   previousImport?: FeatureImport | null;
   /** The choice for every conflict that needs one. */
-  choice?: Choice;
+  choice?: ConflictChoice;
   onProgress?(): void;
 }
 

@@ -73,17 +73,17 @@ describe('the next reminder', () => {
   ])('is not given when %s', (_description, contact, deliveries) => {
     const [progress] = getAlertProgress('active', [contact], deliveries, remindingEvent);
 
-    expect(progress?.nextEmailAt).toBeUndefined();
+    expect(progress.nextEmailAt).toBeUndefined();
   });
 });
 
 describe('getResolutionProgress', () => {
-  it('does not take a sent alert for a sent resolution', () => {
+  it('does not count a sent alert as a sent resolution', () => {
     const deliveries = [buildDelivery(), buildDelivery({ kind: 'resolved', state: 'queued' })];
     expect(getResolutionProgress([MUM], deliveries)).toEqual([{ contact: MUM, status: 'sending' }]);
   });
 
-  it('leaves out a contact who is due no resolution', () => {
+  it('excludes a contact who gets no resolution message', () => {
     expect(getResolutionProgress([MUM], [buildDelivery()])).toEqual([]);
   });
 });

@@ -32,7 +32,7 @@ describe('the countdown', () => {
     ).toBeVisible();
   });
 
-  it('promises no alert while offline', async () => {
+  it('does not claim that an alert will be sent while offline', async () => {
     const { services } = await renderSosApp();
     await updateApp(() => setConnected(services, false));
 
@@ -95,6 +95,16 @@ describe('an active SOS', () => {
     );
 
     expect(getHeading('1 of 3 contacts alerted')).toBeVisible();
+  });
+
+  it('shows a viewed delivery as "Seen"', async () => {
+    const { services } = await renderActiveSos();
+
+    await updateApp(() =>
+      services.sos.deliveries.emit([buildDelivery({ state: 'viewed', seenAt: START_TIME })]),
+    );
+
+    expect(screen.getByText('Seen')).toBeVisible();
   });
 
   it('announces a change of delivery state', async () => {
