@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { selectNewerCheck } from '@domain/check/check-progress';
-import { applyExtension, applyMove } from '@domain/check/check-transitions';
+import { applyExtension, applyMove, isCheckOverdue } from '@domain/check/check-transitions';
 import { MINUTE_MS } from '@domain/time';
 
 import { buildCheck, START_TIME } from '../../../support/builders';
@@ -70,4 +70,11 @@ it('counts a deadline that was moved earlier as the newer report', () => {
     prompted,
     prompted,
   ]);
+});
+
+it.each([
+  [-1, false],
+  [0, true],
+])('%i ms after dueAt, gives isCheckOverdue %s', (elapsedMs, expected) => {
+  expect(isCheckOverdue(check, check.dueAt + elapsedMs)).toBe(expected);
 });

@@ -200,6 +200,13 @@ describe('a destination outside the boundary', () => {
     expect(candidates.map(grid.describeRoute)).toEqual(['abdecz', 'abcz']);
   });
 
+  it('stays unscored on request when no route enters the boundary', () => {
+    expect(planRoutes(network, getPoint(580), grid.nodes.z, true)).toMatchObject({
+      unscoredReason: 'outside_area',
+      candidates: [{ score: null }],
+    });
+  });
+
   it('has the part outside as an unscored stretch', () => {
     const [safest] = planRoutes(network, grid.nodes.a, grid.nodes.z, true).candidates;
 

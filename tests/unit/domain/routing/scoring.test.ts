@@ -73,6 +73,12 @@ describe('the score', () => {
   });
 });
 
+it('gives a sample outside the boundary no feature types', () => {
+  const area = createScoringArea([buildFeatureAt('cctv', 160)], buildRectangle(-10, -10, 90, 10));
+
+  expect(scoreSample(area, getPoint(160))).toMatchObject({ types: [], points: 0 });
+});
+
 describe('the features that count', () => {
   const selectAtNoon = (fields) =>
     selectScoringFeatures([buildFeature(fields)], Date.parse('2027-01-15T12:00Z'), 'Europe/London');

@@ -140,6 +140,15 @@ describe('an end', () => {
     });
   });
 
+  it('revokes a stored resolve when the duress PIN follows it', () => {
+    const duress = { type: 'duress_entered', duressId: 'duress-1', isEndRequested: false } as const;
+
+    expect(applySteps(PRESS, ACTIVATION, RESOLVE, duress).effects[0]).toMatchObject({
+      type: 'store_sos',
+      isRevocation: true,
+    });
+  });
+
   it('cancels an unsent repeat alert', () => {
     const repeat = { type: 'alert_repeated', press: buildPress('sos-2') } as const;
 

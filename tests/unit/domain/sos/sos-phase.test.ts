@@ -22,6 +22,7 @@ describe('getSosPhase', () => {
     ['sending', 63_999, { firstSentAt: 60_000 }],
     ['unconfirmed', 64_000, { firstSentAt: 60_000 }],
     ['refused', 5_000, { rejection: 'press_refused' }],
+    ['unconfirmed', 5_000, { serverState: 'pending', rejection: 'press_refused' }],
     ['active', 1_000, { serverState: 'active' }],
     ['cancelling', 6_000, { intent: 'cancel', serverState: 'pending' }],
     ['cancelled', 6_000, { intent: 'cancel', serverState: 'cancelled' }],

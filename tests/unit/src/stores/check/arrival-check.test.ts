@@ -72,11 +72,11 @@ describe('"Still OK?"', () => {
     expect(getMinutesLeft(walk)).toBeCloseTo(5, 0);
   });
 
-  it('is not prompted on inaccurate fixes', async () => {
+  it.each([40, 65])('is not prompted on fixes with an accuracy of %i m', async (accuracyM) => {
     const walk = await startWalk();
     await walk.move(0, 270, 200);
 
-    await walk.move(270, 270, 600, 65);
+    await walk.move(270, 270, 600, accuracyM);
 
     expect(walk.status.promptDueAt).toBeNull();
   });

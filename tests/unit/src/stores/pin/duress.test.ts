@@ -168,3 +168,24 @@ it('sends a check’s confirm only after the duress report has arrived', async (
     null,
   ]);
 });
+
+it('authorises a change of contacts only after the duress report is acknowledged', async () => {
+  const log: string[] = [];
+  const app = await launchPinApp(({ checks }) => checks.recentChecks.emit([buildCheck()]));
+  const { handlers } = app.services.functions;
+  const respond = handlers.reportDuress;
+  handlers.reportDuress = async (request) => {
+    await new Promise((resolve) => setTimeout(resolve, 1_000));
+    log.push('acknowledged');
+    return respond(request);
+  };
+  void getPinState(app)
+    .authorize('contacts')
+    .then(() => log.push('authorised'));
+  await advanceTime();
+
+  await getPinState(app).enterPin(DURESS_PIN);
+  await advanceTime(1_000);
+
+  expect(log).toEqual(['acknowledged', 'authorised']);
+});

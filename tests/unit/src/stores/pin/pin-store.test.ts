@@ -39,6 +39,19 @@ async function enterWrongPins(app: LaunchedApp, count: number) {
 }
 
 describe('the guards', () => {
+  it('does not apply a PIN to a prompt that opened during its verification', async () => {
+    const app = await launchWithSos();
+    void getPinState(app).openSettings();
+    await advanceTime();
+    const verification = getPinState(app).enterPin(REAL_PIN);
+
+    void getPinState(app).endSos();
+    await verification;
+    await advanceTime();
+
+    expect(getPinState(app).purpose).toBe('end_sos');
+  });
+
   it('ends an SOS without a prompt when no PIN is set', async () => {
     const app = await launchWithActiveSos();
     await getPinState(app).endSos();
@@ -155,6 +168,15 @@ describe('the lockout', () => {
 });
 
 describe('the settings', () => {
+  it('revokes access when the app enters the background', async () => {
+    const app = await launchPinApp();
+    await openSettings(app, REAL_PIN);
+
+    app.device.appLifecycle.setForeground(false);
+
+    expect(getPinState(app).settingsAccess).toBeNull();
+  });
+
   it('stores a new PIN as a hash, in secure storage only', async () => {
     const app = await launchSosApp();
     await getPinState(app).openSettings();
