@@ -48,7 +48,7 @@ export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetP
   return (
     <>
       <Sheet onHeightChange={onHeightChange}>
-        <Stack direction="row" gap={SPACING.sm} isWrapping style={styles.row}>
+        <Stack direction="row" gap={SPACING.sm} isWrapping>
           <View style={styles.texts}>
             <Text variant="title" isTabular>
               {formatDuration(remainingMs)}
@@ -75,9 +75,7 @@ export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetP
             />
           </Stack>
         </Stack>
-        <View style={styles.row}>
-          <ProgressBar progress={guidance.completedRatio} label={FOLLOWING_STRINGS.progressLabel} />
-        </View>
+        <ProgressBar progress={guidance.completedRatio} label={FOLLOWING_STRINGS.progressLabel} />
       </Sheet>
       <ConfirmDialog
         isVisible={isConfirming}
@@ -97,6 +95,5 @@ export function WalkSummarySheet({ guidance, onHeightChange }: WalkSummarySheetP
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.xs },
   texts: { flexGrow: 1, flexBasis: 130 },
 });

@@ -33,6 +33,9 @@ import type { RouteParams } from '@/types/route-navigation';
 
 import { useSavedChoices } from './use-saved-choices';
 
+/** Three routes fit above the followers and the arrival check on a phone of common size. */
+const MAX_SHEET_HEIGHT_RATIO = 0.68;
+
 export function RouteScreen({ route: { params } }: StackScreenProps<'Route'>) {
   // A new start or destination begins again with no plan and no choice.
   return <RoutePlanner key={JSON.stringify(params)} params={params} />;
@@ -129,6 +132,7 @@ function RoutePlanner({ params }: { params: RouteParams }) {
       <Sheet
         ref={sheetRef}
         footer={footer}
+        maxHeightRatio={MAX_SHEET_HEIGHT_RATIO}
         details={route && <TurnList destination={destination} route={route} />}
         onHeightChange={setSheetHeight}
       >
