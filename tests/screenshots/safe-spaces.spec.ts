@@ -6,7 +6,7 @@ import { bundledTown } from '../../bundled-town';
 import { captureState, createUser, getPosition, test, type TestApp } from '../e2e/support';
 import { getButton } from '../e2e/support/controls';
 import { captureWhenShown } from './capture-steps';
-import { FAR_POSITION, unloadFeatures } from './map-steps';
+import { FAR_POSITION, unloadFeatures, waitForFeatures } from './map-steps';
 
 function buildDailyHours(opensInMin: number, closesInMin: number) {
   const period = [opensInMin, closesInMin].map((minutes) =>
@@ -15,7 +15,9 @@ function buildDailyHours(opensInMin: number, closesInMin: number) {
   return Array(7).fill([period]);
 }
 
-async function openSafeSpaces({ page }: TestApp) {
+async function openSafeSpaces(app: TestApp) {
+  const { page } = app;
+  await waitForFeatures(app);
   await getButton(page, /Nearest safe space/).click();
   await getButton(page, 'Walk there').waitFor();
 }

@@ -98,10 +98,13 @@ test('resolved while a check is running', async ({ openApp, server }) => {
 test('contacts that fail to load', async ({ openApp, server }) => {
   const app = await openApp((await createWalker()).alex);
   await waitForContacts(app);
-  await interruptContacts(app, 'failed');
+  await interruptContacts(app, 'loading');
   await pressSos(app.page);
   await server.advanceClock(5_000);
-  await captureWhenShown(app.page, 'SOS is active', 'sos-contacts-error');
+  await captureWhenShown(app.page, 'SOS is active', 'sos-contacts-loading');
+
+  await interruptContacts(app, 'failed');
+  await captureWhenShown(app.page, 'Try again', 'sos-contacts-error');
 });
 
 test('failing deliveries that nobody has seen', async ({ openApp, server }) => {

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SPACING } from '@/constants/theme';
 import { useDueTime } from '@/hooks/check/use-due-time';
+import { useIsShortScreen } from '@/hooks/ui/use-is-short-screen';
 import { useNow } from '@/hooks/ui/use-now';
 import { formatCountdown, formatDuration } from '@/utils/format-time';
 
@@ -16,8 +17,6 @@ const MIN_RING_SIZE = 200;
 const RING_HEIGHT_RATIO = 0.32;
 /** Font sizes as a fraction of the ring's size, for "18:24" and for the wider "1:18:24". */
 const FONT_SIZE_RATIOS = { minutes: 0.21, hours: 0.18 };
-/** On a shorter screen, or with larger text, the ring would push the time under the buttons. */
-const MIN_HEIGHT_FOR_RING_AND_NOTICE = 700;
 const TICK_INTERVAL_MS = 250;
 
 interface CheckCountdownProps {
@@ -27,13 +26,13 @@ interface CheckCountdownProps {
 }
 
 export function CheckCountdown({ check, isUrgent, isBelowNotice }: CheckCountdownProps) {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const dueTime = useDueTime()(check.dueAt);
   const totalMs = check.dueAt - check.startedAt;
   const remainingMs = Math.min(totalMs, check.dueAt - useNow(TICK_INTERVAL_MS));
   const size = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, height * RING_HEIGHT_RATIO));
   const fontSize = size * FONT_SIZE_RATIOS[remainingMs >= HOUR_MS ? 'hours' : 'minutes'];
-  const hasRing = !isBelowNotice || height / fontScale >= MIN_HEIGHT_FOR_RING_AND_NOTICE;
+  const hasRing = !useIsShortScreen() || !isBelowNotice;
 
   const time = (
     <>

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCount } from '@domain/import/import-messages';
 import {
@@ -19,17 +19,21 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_CONTROL_TEXT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useServerData } from '@/hooks/ui/use-server-data';
 import { useServices } from '@/hooks/use-app-context';
 
 import { CountsChart } from './CountsChart';
 
 const strings = PARTNERSHIP_STRINGS.overview;
+/** On a narrower screen, three totals fit side by side only in smaller type. */
+const MIN_WIDTH_FOR_TITLE_TYPE = 360;
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: strings.periods[value] }));
 
 function CountTotals({ days, now }: { days: readonly DailyCounts[]; now: number }) {
   const { timeZone } = useServices().town.config;
+  const { width, fontScale } = useWindowDimensions();
+  const totalVariant = width / fontScale >= MIN_WIDTH_FOR_TITLE_TYPE ? 'title' : 'heading';
   const [period, setPeriod] = useState<Period>('month');
   const [selectedMetric, setSelectedMetric] = useState<Metric>('walks');
   const intervals = useMemo(() => listIntervals(period, now, timeZone), [period, now, timeZone]);
@@ -57,10 +61,14 @@ function CountTotals({ days, now }: { days: readonly DailyCounts[]; now: number 
             onPress={() => setSelectedMetric(metric)}
             style={[styles.total, metric !== selectedMetric && styles.unselectedTotal]}
           >
-            <Text variant="title" isTabular>
+            <Text variant={totalVariant} isTabular maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
               {formatCount(summary.total)}
             </Text>
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+            >
               {strings.metrics[metric]}
             </Text>
           </Card>
@@ -105,7 +113,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '28%',
     gap: 0,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: 10,
   },
   // It keeps the size of the selected card, which has a border.

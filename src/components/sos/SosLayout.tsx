@@ -6,6 +6,7 @@ import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Text } from '@/components/ui/Text';
 import { FILLS, RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
 import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
+import { useIsShortScreen } from '@/hooks/ui/use-is-short-screen';
 import { useOverflow } from '@/hooks/ui/use-overflow';
 import { useStyles } from '@/hooks/ui/use-theme';
 
@@ -24,14 +25,15 @@ interface SosLayoutProps {
 export function SosLayout(props: SosLayoutProps) {
   const { title, subtitle, headerColor, hasSosButton, footer, children } = props;
   const styles = useStyles(createStyles);
-  const paddingTop = useSafeAreaInsets().top + SPACING.xl;
+  const spacing = useIsShortScreen() ? SPACING.md : SPACING.xl;
+  const headerPadding = { paddingTop: useSafeAreaInsets().top + spacing, paddingBottom: spacing };
   const paddingBottom = useHomeBarInset();
   const { isOverflowing, scrollViewProps } = useOverflow();
 
   return (
     <View style={styles.screen}>
       <FocusedStatusBar style="light" />
-      <View style={[styles.header, { paddingTop, backgroundColor: headerColor }]}>
+      <View style={[styles.header, headerPadding, { backgroundColor: headerColor }]}>
         <View style={styles.titles}>
           <Text role="heading" variant="title" color="white" maxFontSizeMultiplier={1.2}>
             {title}
@@ -64,7 +66,6 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       gap: SPACING.md,
       paddingHorizontal: SPACING.xl,
-      paddingBottom: SPACING.xl,
       borderBottomLeftRadius: RADIUS.sheet,
       borderBottomRightRadius: RADIUS.sheet,
     },

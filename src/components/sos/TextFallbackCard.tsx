@@ -9,6 +9,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useSosText } from '@/hooks/sos/use-sos-text';
 import type { SosView } from '@/hooks/sos/use-sos-view';
+import { useIsShortScreen } from '@/hooks/ui/use-is-short-screen';
 import { getPhones } from '@/services/sos/sos-text';
 import { formatContactNames } from '@/utils/format-names';
 
@@ -16,6 +17,7 @@ import { formatContactNames } from '@/utils/format-names';
 export function TextFallbackCard({ view }: { view: SosView }) {
   const text = useSosText(view.isPractice);
   const { composeText } = useMessaging();
+  const isShortScreen = useIsShortScreen();
   const strings = SOS_STRINGS.textCard;
   const recipients = view.recipients?.filter(({ phone }) => phone) ?? [];
   if (recipients.length === 0) return null;
@@ -26,14 +28,16 @@ export function TextFallbackCard({ view }: { view: SosView }) {
         isPadded={false}
         icon="message-text"
         title={strings.title}
-        subtitle={strings.subtitle}
+        subtitle={!isShortScreen && strings.subtitle}
       />
-      <Card variant="muted" style={styles.preview}>
-        <Text>
-          {text.summary}
-          {text.body !== text.summary && <Text color="info">{` ${strings.mapLink}`}</Text>}
-        </Text>
-      </Card>
+      {!isShortScreen && (
+        <Card variant="muted" style={styles.preview}>
+          <Text>
+            {text.summary}
+            {text.body !== text.summary && <Text color="info">{` ${strings.mapLink}`}</Text>}
+          </Text>
+        </Card>
+      )}
       <Button
         icon="send"
         label={SOS_STRINGS.contacts.describeText(formatContactNames(recipients))}

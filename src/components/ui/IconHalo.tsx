@@ -1,11 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getToneColor, RADIUS, SPACING, type Tone, applyAlpha } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/ui/use-is-short-screen';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface IconHaloProps {
   icon: IconName;
@@ -16,7 +15,7 @@ interface IconHaloProps {
 /** A large icon in two rings of light: the illustration of an empty state or an explanation. */
 export function IconHalo({ icon, tone = 'accent', isCompact }: IconHaloProps) {
   const theme = useTheme();
-  const isSmall = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
+  const isSmall = useIsShortScreen() || isCompact;
   const iconColor = getToneColor(theme, tone);
   const haloColor = tone === 'accent' ? theme.colors.primary : iconColor;
   const ringStyle = [

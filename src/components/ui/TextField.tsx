@@ -11,6 +11,7 @@ import {
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import {
   FONTS,
+  MAX_CONTROL_TEXT_SCALE,
   RADIUS,
   SIZES,
   SPACING,
@@ -82,7 +83,7 @@ export function TextField({
           aria-label={isOptional ? `${label} ${COMMON_STRINGS.optional}` : label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={1.8}
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           {...(isPassword && {
