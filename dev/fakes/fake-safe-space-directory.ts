@@ -1,4 +1,4 @@
-import type { PublicSafeSpace } from '@domain/schemas/public-safe-spaces';
+import type { PublicSafeSpace, PublicSafeSpaceList } from '@domain/schemas/public-safe-spaces';
 
 import type { SafeSpaceDirectory } from '@/services/help/safe-space-directory';
 import { ConnectionError } from '@/utils/connection-error';
@@ -6,9 +6,10 @@ import { ConnectionError } from '@/utils/connection-error';
 export class FakeSafeSpaceDirectory implements SafeSpaceDirectory {
   /** Null makes each request fail. */
   safeSpaces: PublicSafeSpace[] | null = [];
+  closures: PublicSafeSpaceList['closures'] = [];
 
   async fetchSafeSpaces() {
     if (!this.safeSpaces) throw new ConnectionError('listSafeSpaces is unreachable');
-    return this.safeSpaces;
+    return { safeSpaces: this.safeSpaces, closures: this.closures };
   }
 }

@@ -4,7 +4,9 @@ import { COLLECTIONS } from '@domain/schemas/collections';
 import { safetyFeatureSchema } from '@domain/schemas/feature';
 import {
   PUBLIC_SAFE_SPACES_MAX_AGE_S,
+  publicClosureSchema,
   type PublicSafeSpace,
+  type PublicSafeSpaceList,
   publicSafeSpaceSchema,
 } from '@domain/schemas/public-safe-spaces';
 import { SECOND_MS } from '@domain/time';
@@ -28,17 +30,25 @@ async function readActiveSafeSpaces(firestore: Firestore): Promise<PublicSafeSpa
   );
 }
 
-/** Returns the endpoint that gives the active safe spaces to anyone, with no sign-in. */
+async function readList(firestore: Firestore): Promise<PublicSafeSpaceList> {
+  const [safeSpaces, closures] = await Promise.all([
+    readActiveSafeSpaces(firestore),
+    firestore.collection(COLLECTIONS.streetClosures).get(),
+  ]);
+  return { safeSpaces, closures: parseDocuments(publicClosureSchema, closures) };
+}
+
+/** Returns the endpoint that gives the active safe spaces and the closures to anyone, with no sign-in. */
 export function defineSafeSpacesEndpoint({ clock, firestore }: FunctionDependencies) {
-  // The promise is cached, so that requests which arrive together share one query.
-  let cache: { readAt: number; safeSpaces: Promise<PublicSafeSpace[]> } | null = null;
+  // The promise is cached, so that requests which arrive together share one read.
+  let cache: { readAt: number; list: Promise<PublicSafeSpaceList> } | null = null;
 
   return definePublicEndpoint(PUBLIC_SAFE_SPACES_MAX_AGE_S, async () => {
     if (!cache || Math.abs(clock.now() - cache.readAt) >= MAX_AGE_MS) {
-      cache = { readAt: clock.now(), safeSpaces: readActiveSafeSpaces(firestore) };
+      cache = { readAt: clock.now(), list: readList(firestore) };
     }
     try {
-      return { safeSpaces: await cache.safeSpaces };
+      return await cache.list;
     } catch (error) {
       cache = null;
       logCrash('listSafeSpaces', error);

@@ -12,6 +12,7 @@ export const CLOSURE_STRINGS = {
     streetName ? `Part of ${streetName} is closed` : 'A path is closed',
   describeStretch: ({ streetName }: Stretch) => streetName ?? 'Unnamed path',
   describeUntil: (time: string) => `Until ${time}`,
+  withheldReason: 'Closed for now',
   routesAvoid: 'Routes go round it until then.',
   diversion: {
     rerouting: 'Finding a way round…',

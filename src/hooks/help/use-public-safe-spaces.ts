@@ -5,6 +5,7 @@ import type { MapFeature } from '@domain/schemas/feature';
 import { PUBLIC_SAFE_SPACES_MAX_AGE_S } from '@domain/schemas/public-safe-spaces';
 import { SECOND_MS } from '@domain/time';
 
+import { CLOSURE_STRINGS } from '@/constants/strings/closures';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
 import { createSavedSafeSpaces, type SavedSafeSpaces } from '@/storage/help/saved-safe-spaces';
 import { logFailure } from '@/utils/log-failure';
@@ -26,6 +27,7 @@ export function usePublicSafeSpaces(): PublicSafeSpaces {
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
   const isForeground = useAppStore('deviceStatus', (state) => state.isForeground);
   const isVisible = useIsFocused() && isForeground;
+  const setPublicClosures = useAppStore('features', (state) => state.setPublicClosures);
   const stored = useMemo(() => createSavedSafeSpaces(device.storage), [device]);
   const [list, setList] = useState<SavedSafeSpaces | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -39,10 +41,10 @@ export function usePublicSafeSpaces(): PublicSafeSpaces {
     if (!isVisible) return;
     // It asks offline too, because a phone can be wrong about its connection.
     async function refreshSafeSpaces() {
-      const safeSpaces = await safeSpaceDirectory.fetchSafeSpaces().catch(() => null);
-      setHasFailed(safeSpaces === null);
-      if (!safeSpaces) return;
-      const fetched = { safeSpaces, savedAt: serverClock.now() };
+      const response = await safeSpaceDirectory.fetchSafeSpaces().catch(() => null);
+      setHasFailed(response === null);
+      if (!response) return;
+      const fetched = { ...response, savedAt: serverClock.now() };
       setList(fetched);
       stored.save(fetched).catch(logFailure('storeSafeSpaces'));
     }
@@ -50,6 +52,15 @@ export function usePublicSafeSpaces(): PublicSafeSpaces {
     const timer = setInterval(refreshSafeSpaces, PUBLIC_SAFE_SPACES_MAX_AGE_S * SECOND_MS);
     return () => clearInterval(timer);
   }, [isOnline, isVisible, retryCount, safeSpaceDirectory, serverClock, stored]);
+
+  useEffect(() => {
+    if (!list) return;
+    const reason = CLOSURE_STRINGS.withheldReason;
+    setPublicClosures(
+      list.closures.map((closure) => ({ ...closure, reason })),
+      list.savedAt,
+    );
+  }, [list, setPublicClosures]);
 
   const safeSpaces = useMemo(
     () => list && list.safeSpaces.map((safeSpace) => ({ ...FEATURE_DEFAULTS, ...safeSpace })),

@@ -23,6 +23,7 @@ export function useWalkWithoutAccount() {
     const route = createTownPlanner(services.town).planShortestRoute(
       { ...target, origin },
       services.serverClock.now(),
+      stores.features.getState().closures,
     );
     stores.walk
       .getState()

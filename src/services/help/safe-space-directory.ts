@@ -1,12 +1,15 @@
-import { type PublicSafeSpace, publicSafeSpacesSchema } from '@domain/schemas/public-safe-spaces';
+import {
+  type PublicSafeSpaceList,
+  publicSafeSpacesSchema,
+} from '@domain/schemas/public-safe-spaces';
 import { SECOND_MS } from '@domain/time';
 
 import { fetchJson } from '@/services/fetch-json';
 
-/** The safe spaces, for someone who is not signed in. */
+/** The safe spaces and the street closures, for someone who is not signed in. */
 export interface SafeSpaceDirectory {
   /** Rejects with a ConnectionError when no valid list arrives in time. */
-  fetchSafeSpaces(): Promise<PublicSafeSpace[]>;
+  fetchSafeSpaces(): Promise<PublicSafeSpaceList>;
 }
 
 const TIMEOUT_MS = 10 * SECOND_MS;
@@ -16,7 +19,6 @@ export function createSafeSpaceDirectory(
   timeoutMs = TIMEOUT_MS,
 ): SafeSpaceDirectory {
   return {
-    fetchSafeSpaces: async () =>
-      (await fetchJson(endpointUrl, publicSafeSpacesSchema, timeoutMs)).safeSpaces,
+    fetchSafeSpaces: () => fetchJson(endpointUrl, publicSafeSpacesSchema, timeoutMs),
   };
 }

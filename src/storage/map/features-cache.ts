@@ -115,7 +115,7 @@ export function createFeaturesCache(storage: KeyValueStorage) {
       const groups = await runStepsAsync(groupByPartition(replica));
       let isComplete = true;
       for (const [index, partition] of partitions.entries()) {
-        if (!(await partition.save(groups?.[index] ?? []))) isComplete = false;
+        if (!(await partition.save(groups[index] ?? []))) isComplete = false;
       }
       await cursor.save(isComplete ? replica.cursor : null);
       storedReplica = replica;

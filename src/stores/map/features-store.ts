@@ -34,6 +34,8 @@ export interface FeaturesState {
   hasFailed: boolean;
   /** Fetches what has changed since the last call. A failure sets `hasFailed` and does not reject. */
   synchronize(): Promise<void>;
+  /** For a user who is not signed in. It keeps the closures of a later synchronisation. */
+  setPublicClosures(closures: StreetClosure[], fetchedAt: number): void;
 }
 
 export type FeaturesStore = StoreApi<FeaturesState>;
@@ -68,6 +70,9 @@ export function createFeaturesStore(
     syncedAt: null,
     hasFailed: false,
     synchronize,
+    setPublicClosures(closures, fetchedAt) {
+      if (fetchedAt > (store.getState().syncedAt ?? 0)) store.setState({ closures });
+    },
   }));
 
   const isAuthenticated = () => selectAuthenticatedUserId(stores.session.getState()) !== undefined;

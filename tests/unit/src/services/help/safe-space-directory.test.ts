@@ -16,11 +16,10 @@ async function startServer(handleRequest) {
 }
 
 it('returns the listed safe spaces', async () => {
-  const url = await startServer((_request, response) =>
-    response.end(JSON.stringify({ safeSpaces: [SAFE_SPACE] })),
-  );
+  const list = { safeSpaces: [SAFE_SPACE], closures: [] };
+  const url = await startServer((_request, response) => response.end(JSON.stringify(list)));
 
-  await expect(createSafeSpaceDirectory(url).fetchSafeSpaces()).resolves.toEqual([SAFE_SPACE]);
+  await expect(createSafeSpaceDirectory(url).fetchSafeSpaces()).resolves.toEqual(list);
 });
 
 it.each([
