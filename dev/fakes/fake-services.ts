@@ -52,6 +52,7 @@ export function createFakeServices(user: User, storedItems: Iterable<[string, st
     placeSearch: new FakePlaceSearch(),
     reports: new FakeReportRepository(),
     routeProvider: new FakeRouteProvider(),
+    privacyPolicyUrl: 'https://pages.example.test/privacy/policy',
     safeSpaceDirectory: new FakeSafeSpaceDirectory(),
     serverClock: createServerClock(device, functions),
     sos: new FakeSosRepository(),

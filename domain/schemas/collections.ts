@@ -23,6 +23,8 @@ export const COLLECTIONS = {
   editorChanges: 'editorChanges',
   dailyCounts: 'dailyCounts',
   linkTokens: 'linkTokens',
+  deletionTokens: 'deletionTokens',
+  deletionRequests: 'deletionRequests',
   outgoingMessages: 'outgoingMessages',
   emailOptOuts: 'emailOptOuts',
   rateCounters: 'rateCounters',

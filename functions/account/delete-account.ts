@@ -2,6 +2,7 @@ import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { RefusalError } from '@domain/refusal';
+import { COLLECTIONS } from '@domain/schemas/collections';
 import { isPractice } from '@domain/sos/event-transitions';
 import { MINUTE_MS, SECOND_MS, systemClock } from '@domain/time';
 
@@ -10,6 +11,7 @@ import type { CallableHandler } from '../common/define-callable';
 import { getUserReference } from '../common/references';
 import { readOpenSosEvents } from '../common/sos-documents';
 import { writeUserLock } from '../common/user-lock';
+import type { FunctionDependencies } from '../dependencies';
 import { readEditors } from '../editors/editor-role';
 import { eraseUserData } from './erase-user-data';
 
@@ -26,44 +28,61 @@ function assertRecentSignIn(token: DecodedIdToken): void {
 }
 
 /** Once the profile is deleted, the rules and the other callables refuse the account's ID token. */
-function deleteProfile(firestore: Firestore, token: DecodedIdToken): Promise<void> {
-  const reference = getUserReference(firestore, token.uid);
+function deleteProfile(firestore: Firestore, userId: string): Promise<void> {
+  const reference = getUserReference(firestore, userId);
 
   // Firestore's own transaction locks the editors that it reads, so two cannot both leave last.
   return firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(reference);
     // An earlier call passed these checks and then failed.
     if (!profile.exists) return;
-    assertRecentSignIn(token);
 
-    const openEvents = await readOpenSosEvents(firestore, transaction, token.uid);
+    const openEvents = await readOpenSosEvents(firestore, transaction, userId);
     const hasRealSos = openEvents.some((event) => !isPractice(event));
-    if (hasRealSos || (await readRunningCheck(firestore, transaction, token.uid))) {
+    if (hasRealSos || (await readRunningCheck(firestore, transaction, userId))) {
       throw new RefusalError(
         'sos_or_check_in_progress',
-        `users/${token.uid} has an open SOS or a running check`,
+        `users/${userId} has an open SOS or a running check`,
       );
     }
     if (
       profile.get('role') === 'editor' &&
       (await readEditors(firestore, transaction)).length === 1
     ) {
-      throw new RefusalError('last_editor', `users/${token.uid} is the only editor`);
+      throw new RefusalError('last_editor', `users/${userId} is the only editor`);
     }
     transaction.delete(reference);
-    writeUserLock(firestore, transaction, token.uid);
+    writeUserLock(firestore, transaction, userId);
   });
 }
 
-/** The sign-in is deleted last, so that the user can call this again after a failure. */
+export function getDeletionRequestReference(firestore: Firestore, userId: string) {
+  return firestore.collection(COLLECTIONS.deletionRequests).doc(userId);
+}
+
+/**
+ * Throws a RefusalError during an SOS or a check, and for the only editor. The sign-in and any request
+ * from the web page are deleted last, so that either can repeat the deletion after a failure.
+ */
+export async function eraseAccount(
+  dependencies: FunctionDependencies,
+  userId: string,
+): Promise<void> {
+  const { auth, firestore } = dependencies;
+  await deleteProfile(firestore, userId);
+  await eraseUserData(dependencies, userId);
+  const { users } = await auth.getUsers([{ uid: userId }]);
+  if (users.length > 0) await auth.deleteUser(userId);
+  await getDeletionRequestReference(firestore, userId).delete();
+}
+
 export const deleteAccount: CallableHandler<'deleteAccount', DecodedIdToken> = async (
   dependencies,
   token,
 ) => {
-  const { auth, firestore } = dependencies;
-  await deleteProfile(firestore, token);
-  await eraseUserData(dependencies, token.uid);
-  const { users } = await auth.getUsers([{ uid: token.uid }]);
-  if (users.length > 0) await auth.deleteUser(token.uid);
+  // With no profile, this call only completes a deletion that failed.
+  const profile = await getUserReference(dependencies.firestore, token.uid).get();
+  if (profile.exists) assertRecentSignIn(token);
+  await eraseAccount(dependencies, token.uid);
   return {};
 };

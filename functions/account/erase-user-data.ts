@@ -24,6 +24,9 @@ const USER_FIELD_BY_COLLECTION: Record<(typeof COLLECTIONS)[keyof typeof COLLECT
     userLocks: 'documentId',
     contactLinks: 'ownerId',
     linkTokens: 'userId',
+    deletionTokens: 'userId',
+    // `eraseAccount` deletes it last.
+    deletionRequests: null,
     outgoingMessages: 'userId',
     locationPings: 'userId',
     routePlans: 'userId',

@@ -1,10 +1,11 @@
 import { onRequest } from 'firebase-functions/https';
 
 import { crashReportSchema, MAX_CRASH_REPORT_BYTES } from '@domain/schemas/crash-report';
-import { type Clock, MINUTE_MS } from '@domain/time';
+import type { Clock } from '@domain/time';
 
 import { logCrashReport } from '../common/crash-log';
 import { PUBLIC_ENDPOINT_OPTIONS } from '../common/define-public-endpoint';
+import { createMinuteLimit } from '../common/minute-limit';
 import type { FunctionDependencies } from '../dependencies';
 
 const MAX_REPORTS_PER_MINUTE = 60;
@@ -15,12 +16,9 @@ interface CrashRequest {
   body: unknown;
 }
 
-/**
- * Returns a handler that logs a valid report and gives the HTTP status. The rate limit is shared by
- * all callers, so no address is stored, and is held in memory, so deploy it with one instance.
- */
+/** Returns a handler that logs a valid report and gives the HTTP status. */
 export function createCrashHandler(clock: Clock): (request: CrashRequest) => number {
-  let rateWindow = { minuteIndex: 0, reportCount: 0 };
+  const countReport = createMinuteLimit(clock, MAX_REPORTS_PER_MINUTE);
 
   return ({ method, rawBody, body }) => {
     if (method !== 'POST') return 405;
@@ -28,10 +26,7 @@ export function createCrashHandler(clock: Clock): (request: CrashRequest) => num
     const report = crashReportSchema.safeParse(body);
     if (!report.success) return 400;
 
-    const minuteIndex = Math.floor(clock.now() / MINUTE_MS);
-    if (minuteIndex !== rateWindow.minuteIndex) rateWindow = { minuteIndex, reportCount: 0 };
-    rateWindow.reportCount += 1;
-    if (rateWindow.reportCount > MAX_REPORTS_PER_MINUTE) return 429;
+    if (!countReport()) return 429;
 
     logCrashReport('app', report.data);
     return 204;

@@ -17,7 +17,7 @@ export const countSchema = z.object({ count: z.number().int().default(0) });
 export async function readDailyCounter<Schema extends z.ZodObject>(
   { firestore, clock, town }: FunctionDependencies,
   transaction: Transaction,
-  { userId, kind }: { userId: string; kind: DailyLimitKind | 'sos' | 'walk' },
+  { userId, kind }: { userId: string; kind: DailyLimitKind | 'sos' | 'walk' | 'deletionLink' },
   schema: Schema,
 ) {
   const date = format(clock.now(), 'yyyy-MM-dd', { in: tz(town.config.timeZone) });

@@ -22,6 +22,7 @@ const PAGE_SIZE = 500;
 /** Collections whose documents have `expiresAt`. Among contact links, only removed ones do. */
 const EXPIRING_COLLECTIONS = [
   COLLECTIONS.linkTokens,
+  COLLECTIONS.deletionTokens,
   COLLECTIONS.outgoingMessages,
   COLLECTIONS.followedWalks,
   COLLECTIONS.rateCounters,

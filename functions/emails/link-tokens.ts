@@ -1,5 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
-
 import { z } from 'zod';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
@@ -9,11 +7,8 @@ import type { User } from '@domain/schemas/user';
 
 import { encodeDocument, parseDocument } from '../common/documents';
 import { readLink, readUser } from '../common/references';
+import { createToken, hashToken, isTokenWellFormed } from '../common/tokens';
 import type { FunctionDependencies } from '../dependencies';
-
-const TOKEN_BYTE_COUNT = 20;
-/** Hexadecimal, because a messaging app drops a trailing "-" or "_" from a link. */
-const TOKEN_PATTERN = /^[0-9a-f]{40}$/;
 
 /**
  * `linkTokens/{SHA-256 of the token}`. The token itself exists only in the message. It is kept until
@@ -39,8 +34,7 @@ export interface TokenGrant {
 }
 
 function getTokenReference({ firestore }: FunctionDependencies, token: string) {
-  const tokenHash = createHash('sha256').update(token).digest('hex');
-  return firestore.collection(COLLECTIONS.linkTokens).doc(tokenHash);
+  return firestore.collection(COLLECTIONS.linkTokens).doc(hashToken(token));
 }
 
 /**
@@ -56,7 +50,7 @@ export async function createPageUrl(
     isTest = false,
   }: Partial<Pick<LinkToken, 'sosId' | 'walkId' | 'isTest'>> = {},
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
+  const token = createToken();
   await getTokenReference(dependencies, token).create(
     encodeDocument(linkTokenSchema, {
       sosId,
@@ -84,7 +78,7 @@ export async function readTokenGrant(
   token: string,
 ): Promise<TokenGrant | null> {
   const { firestore } = dependencies;
-  if (!TOKEN_PATTERN.test(token)) return null;
+  if (!isTokenWellFormed(token)) return null;
   const stored = parseDocument(linkTokenSchema, await getTokenReference(dependencies, token).get());
   if (!stored) return null;
 

@@ -6,6 +6,7 @@ import { formatDialledNumber } from '@domain/phone-number';
 import type { SosEvent } from '@domain/schemas/sos';
 
 import type { Tone } from '../emails/palette';
+import type { DeletionResponse } from './deletion-routes';
 import type { PageResponse } from './page-responses';
 import { PAGE_SCRIPT } from './page-script';
 import { PAGE_STYLES } from './page-styles';
@@ -52,7 +53,7 @@ export function renderCallButton(phone: string, name: string, tone?: Tone): Html
 
 /** The script posts `response` when this is pressed. */
 export function renderResponseButton(
-  response: PageResponse,
+  response: PageResponse | DeletionResponse,
   label: string,
   appearance: ButtonAppearance = {},
 ) {
@@ -68,11 +69,13 @@ interface PageOptions {
   state?: string;
   /** Set while the page shows an alert, which the script then refreshes often and marks seen. */
   alert?: Pick<SosEvent, 'id' | 'alertRound'>;
+  /** The content security policy must list its hash. */
+  script?: string;
 }
 
 export function renderPage(options: PageOptions, className: string, content: Html): Html {
   const { title, state, alert } = options;
-  const isShell = state === 'loading';
+  const script = state === 'loading' ? PAGE_SCRIPT : options.script;
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
@@ -93,7 +96,7 @@ export function renderPage(options: PageOptions, className: string, content: Htm
         </main>
         <p id="response-message" role="alert" hidden></p>
         <p id="announcer" class="visually-hidden" role="status"></p>
-        ${isShell && raw(`<script type="module">${PAGE_SCRIPT}</script>`)}
+        ${script && raw(`<script type="module">${script}</script>`)}
       </body>
     </html>`;
 }

@@ -1,5 +1,5 @@
 /**
- * The script of the contact's page. The server renders every state: this posts the token from the
+ * The script of a page that an e-mail links to. The server renders every state: this posts the token from the
  * URL's fragment, and replaces each `data-region` element that changed, or all of <main> when
  * `data-state` changed. No state is final, because an SOS can start at any time.
  */
@@ -133,4 +133,15 @@ addEventListener('online', refreshPage);
 addEventListener('hashchange', () => location.reload());
 document.addEventListener('visibilitychange', refreshPage);
 refreshPage();
+`;
+
+/** Shows that a form is being sent, and ignores a second submission. The form works without it. */
+export const FORM_SCRIPT = `
+const { classList } = document.body;
+addEventListener('submit', (event) => {
+  if (classList.contains('sending')) event.preventDefault();
+  classList.add('sending');
+});
+// The Back button can restore the page as it was left.
+addEventListener('pageshow', () => classList.remove('sending'));
 `;

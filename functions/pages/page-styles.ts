@@ -84,6 +84,20 @@ details .stack { padding-top: 4px; text-align: center }
 .card ul { padding: 4px 0 }
 `;
 
+const ACCOUNT_STYLES = `
+a { color: var(--accentText) }
+.partnership .app-link { display: block; padding: 14px }
+.field { text-align: left }
+.field label { display: block; margin-bottom: 6px; font-weight: 700 }
+.field input { width: 100%; min-height: 54px; padding: 8px 14px; border: 1.5px solid var(--textSecondary); border-radius: 14px; background: var(--background); color: var(--text); font: inherit; font-size: 1.0625rem }
+.field input[aria-invalid="true"] { border-color: var(--danger); outline-color: var(--danger) }
+.field p:not(:empty) { margin-top: 8px }
+body:not(.sending) .when-sending, .sending .when-idle { display: none }
+.policy-page { max-width: 680px }
+.policy-page section { text-align: left; line-height: 1.5 }
+.policy-page h3 { font-size: 1rem; font-weight: 700 }
+`;
+
 const SOS_STYLES = `
 .sos-page { display: flex; flex-direction: column; min-height: 100vh; min-height: 100dvh }
 .banner { z-index: 1; padding: 24px 20px 20px; border-radius: 0 0 28px 28px }
@@ -183,6 +197,7 @@ g:not(.live) > .halo, .disconnected .halo { display: none }
 export const PAGE_STYLES = [
   BASE_STYLES,
   CARD_STYLES,
+  ACCOUNT_STYLES,
   SOS_STYLES,
   WALK_STYLES,
   MAP_STYLES,

@@ -1,23 +1,28 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { type Context, Hono } from 'hono';
+import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { z } from 'zod';
 
+import { PRIVACY_POLICY_PATH } from '@domain/privacy-policy';
 import { idSchema } from '@domain/schemas/fields';
 
 import { logCrash } from '../common/crash-log';
 import type { FunctionDependencies } from '../dependencies';
 import { readTokenGrant } from '../emails/link-tokens';
 import { renderContactPage } from './contact-page';
+import { createDeletionRoutes } from './deletion-routes';
 import { renderErrorPage, renderInvalidLinkPage, renderShellPage } from './error-pages';
+import { loadOperator } from './operator';
 import { applyPageResponse, pageResponseSchema } from './page-responses';
-import { PAGE_SCRIPT } from './page-script';
+import { FORM_SCRIPT, PAGE_SCRIPT } from './page-script';
 import { readPageState } from './page-state';
 import { PAGE_STYLES } from './page-styles';
+import { renderPrivacyPage } from './privacy-page';
+import { readFields } from './read-fields';
 
 const MAX_BODY_BYTES = 512;
 
@@ -35,23 +40,19 @@ function createHashSource(inlineContent: string): string {
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'none'"],
-  scriptSrc: [createHashSource(PAGE_SCRIPT)],
+  scriptSrc: [PAGE_SCRIPT, FORM_SCRIPT].map(createHashSource),
   styleSrc: [createHashSource(PAGE_STYLES)],
   fontSrc: ["'self'"],
   imgSrc: ['data:'],
   connectSrc: ["'self'"],
-  formAction: ["'none'"],
+  formAction: ["'self'"],
   baseUri: ["'none'"],
   frameAncestors: ["'none'"],
 };
 
-async function readFields(context: Context): Promise<Record<string, string>> {
-  return Object.fromEntries(new URLSearchParams(await context.req.text()));
-}
-
 /**
- * The page that messages link to. A token travels only in a request's body. Mail scanners open
- * links and run their scripts, so only `/contact/response` changes anything.
+ * The public web pages. A token travels only in a request's body. Mail scanners open
+ * links and run their scripts, so a GET or a `view` request changes nothing.
  */
 export function createPagesApp(dependencies: FunctionDependencies): Hono {
   const { config } = dependencies.town;
@@ -106,6 +107,11 @@ export function createPagesApp(dependencies: FunctionDependencies): Hono {
     const result = await applyPageResponse(dependencies, grant, request);
     return context.json(result, result.isStored ? 200 : 409);
   });
+
+  app.get(PRIVACY_POLICY_PATH, async (context) =>
+    context.html(renderPrivacyPage(await loadOperator(dependencies))),
+  );
+  app.route('/', createDeletionRoutes(dependencies));
 
   return app;
 }

@@ -2,6 +2,7 @@ import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Firestore as FirestoreLite } from 'firebase/firestore/lite';
 
+import { PRIVACY_POLICY_PATH } from '@domain/privacy-policy';
 import type { Town } from '@domain/town/town';
 
 import { createAuthService } from '@/services/account/auth-service';
@@ -62,6 +63,7 @@ export function createServices(firebase: FirebaseClients, device: Device, town: 
       getUserId,
     ),
     placeSearch: createPlaceSearch(town),
+    privacyPolicyUrl: `${firebase.functionsUrl}/pages${PRIVACY_POLICY_PATH}`,
     reports: createReportRepository(firestore, firebase.firestoreLite),
     routeProvider: createRouteProvider(firestore, functions),
     safeSpaceDirectory: createSafeSpaceDirectory(`${firebase.functionsUrl}/listSafeSpaces`),

@@ -104,6 +104,8 @@ const DOCUMENTS = [
   ['sosTriggers/sample', OWNED, { sosId: 'other' }, []],
   ['userLocks/sample', OWNED, { updatedAt: null }, []],
   ['linkTokens/sample', OWNED, { sosId: 'other' }, []],
+  ['deletionTokens/sample', OWNED, { userId: 'other' }, []],
+  ['deletionRequests/sample', OWNED, { dueAt: null }, []],
   ['outgoingMessages/sample', OWNED, { attempts: 0 }, []],
   ['emailOptOuts/sample', OWNED, { userId: 'other' }, []],
   ['rateCounters/sample', OWNED, { count: 0 }, []],

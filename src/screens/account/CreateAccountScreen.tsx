@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { createAccountFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
+import { PrivacyPolicyButton } from '@/components/account/PrivacyPolicyButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ACCOUNT_STRINGS } from '@/constants/strings/account';
@@ -58,6 +59,7 @@ export function CreateAccountScreen() {
         onSubmitEditing={() => setFocus('phone')}
       />
       <FormTextField control={control} name="phone" {...FIELD_PROPS.phone} />
+      <PrivacyPolicyButton />
     </FormScreen>
   );
 }

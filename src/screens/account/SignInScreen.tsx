@@ -5,6 +5,7 @@ import { AuthError } from '@domain/auth-error';
 import { signInFormSchema } from '@domain/schemas/credentials';
 
 import { FIELD_PROPS } from '@/components/account/field-props';
+import { PrivacyPolicyButton } from '@/components/account/PrivacyPolicyButton';
 import { SignInPasswordField } from '@/components/account/SignInPasswordField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -50,6 +51,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         onSubmit={submitForm}
         onForgotPassword={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
       />
+      <PrivacyPolicyButton />
     </FormScreen>
   );
 }

@@ -1,3 +1,5 @@
+import { PRIVACY_POLICY } from '@domain/privacy-policy';
+
 import { PartnershipSection } from '@/components/partnership/PartnershipSection';
 import { SosButton } from '@/components/sos/SosButton';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -5,28 +7,37 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { PRIVACY_STRINGS as strings } from '@/constants/strings/privacy';
+import { useOpenPrivacyPolicy } from '@/hooks/account/use-open-privacy-policy';
+
+const { sharing, retention } = PRIVACY_POLICY;
 
 export function PrivacyScreen() {
+  const openPolicy = useOpenPrivacyPolicy();
   return (
     <Screen title={strings.title} navigationAction="back" trailing={<SosButton />}>
-      <SectionHeader title={strings.whoSees} />
       <ListGroup>
-        <ListRow icon="eye" tone="info" {...strings.sharing} />
-        <ListRow icon="walk" tone="accent" {...strings.followers} />
-        <ListRow icon="bell-ring" tone="danger" {...strings.sos} />
-        <ListRow icon="card-account-details" tone="danger" {...strings.emergencyProfile} />
-        <ListRow icon="lock" tone="guardian" {...strings.pin} />
-        <ListRow icon="link-variant" tone="info" {...strings.links} />
-        <ListRow icon="eye-off" tone="guardian" {...strings.editors} />
-        <ListRow icon="lifebuoy" tone="danger" {...strings.help} />
-        <ListRow icon="microphone" {...strings.voice} />
+        <ListRow icon="shield-lock" {...strings.policy} onPress={openPolicy} />
       </ListGroup>
-      <SectionHeader title={strings.retention} />
+      <SectionHeader title={sharing.title} />
       <ListGroup>
-        <ListRow icon="map-marker-path" tone="info" {...strings.locations} />
-        <ListRow icon="calendar-clock" tone="danger" {...strings.sosLocations} />
-        <ListRow icon="account" tone="success" {...strings.account} />
-        <ListRow icon="bug" tone="neutral" {...strings.crashes} />
+        <ListRow icon="eye" tone="info" {...sharing.items.sharing} />
+        <ListRow icon="walk" tone="accent" {...sharing.items.followers} />
+        <ListRow icon="bell-ring" tone="danger" {...sharing.items.sos} />
+        <ListRow icon="card-account-details" tone="danger" {...sharing.items.emergencyProfile} />
+        <ListRow icon="lock" tone="guardian" {...sharing.items.pin} />
+        <ListRow icon="link-variant" tone="info" {...sharing.items.links} />
+        <ListRow icon="eye-off" tone="guardian" {...sharing.items.editors} />
+        <ListRow icon="lifebuoy" tone="danger" {...sharing.items.help} />
+        <ListRow icon="microphone" {...sharing.items.voice} />
+      </ListGroup>
+      <SectionHeader title={retention.title} />
+      <ListGroup>
+        <ListRow icon="map-marker-path" tone="info" {...retention.items.locations} />
+        <ListRow icon="calendar-clock" tone="danger" {...retention.items.sosLocations} />
+        <ListRow icon="account" tone="success" {...retention.items.account} />
+        <ListRow icon="bug" tone="neutral" {...retention.items.crashes} />
+        <ListRow icon="flag" tone="accent" {...retention.items.reports} />
+        <ListRow icon="server" tone="neutral" {...retention.items.logs} />
       </ListGroup>
       <PartnershipSection />
     </Screen>

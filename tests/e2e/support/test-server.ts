@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createControlClient } from '../../../dev/control/control-client';
 import { createPushHandle, getSandboxTime } from '../../../dev/control/sandbox';
 import { createCaller } from '../../../dev/seed/accounts';
+import { getFunctionsUrl } from '../../../dev/stack-address';
 import { STACK_ADDRESS } from './stack';
 import type { TestApp } from './test-app';
 
@@ -10,6 +11,7 @@ import type { TestApp } from './test-app';
 export class TestServer {
   readonly sandboxId = randomUUID().slice(0, 8);
   readonly apps: TestApp[] = [];
+  readonly pagesUrl = `${getFunctionsUrl(STACK_ADDRESS, this.sandboxId)}/pages`;
   /** Calls a real callable as a user. */
   readonly callAs = createCaller(STACK_ADDRESS, this.sandboxId);
   private readonly control = createControlClient(STACK_ADDRESS, this.sandboxId);

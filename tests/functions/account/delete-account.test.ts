@@ -80,6 +80,8 @@ async function createWalkerWithHistory() {
     server.firestore.doc('liveLocations/walker-id').set(position),
     server.firestore.doc('followedWalks/walker-id').set({ userId: walker.id }),
     server.firestore.doc('emergencyProfiles/walker-id').set({ fullName: 'Alex Reed' }),
+    server.firestore.doc('deletionRequests/walker-id').set({ dueAt: new Date() }),
+    server.firestore.collection('deletionTokens').add({ userId: walker.id }),
     server.firestore.collection('emailOptOuts').add({ userId: walker.id }),
     server.firestore.collection('locationPings').add({ userId: walker.id, ...position }),
     server.firestore.collection('routePlans').add({ userId: walker.id, destLat: position.lat }),

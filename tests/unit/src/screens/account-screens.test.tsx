@@ -220,3 +220,25 @@ describe('Settings', () => {
     expect(screen.getByText(TAGLINE)).toBeOnTheScreen();
   });
 });
+
+describe('the privacy policy', () => {
+  const POLICY_URL = 'https://pages.example.test/privacy/policy';
+
+  it.each(['Create account', 'Sign in'])('opens from %s, with no account', async (name) => {
+    const { services } = await renderApp({ isSignedIn: false });
+    await pressButton(name);
+
+    await pressButton('Privacy policy');
+
+    expect(services.device.systemLinks.openedTargets).toEqual([POLICY_URL]);
+  });
+
+  it('opens from the Privacy screen', async () => {
+    const { services } = await renderApp();
+    await openScreen('Privacy');
+
+    await pressButton(/^Privacy policy/);
+
+    expect(services.device.systemLinks.openedTargets).toEqual([POLICY_URL]);
+  });
+});
