@@ -113,13 +113,13 @@ export function createFeaturesStore(
     if (nextReplica !== replica) publishReplica(nextReplica);
     store.setState({ syncedAt: services.serverClock.now(), isLoaded: true, hasFailed: false });
     // Not awaited: a large save yields through timers, which Android stops in the background.
-    saveCache().catch(logFailure('Caching features'));
+    saveCache().catch(logFailure('cacheFeatures'));
   });
 
   function handleFailure(error: unknown) {
-    // The rules refuse a request that was under way when the sign-in ended.
+    // The rules refuse a request that was in flight when the sign-in ended.
     if (!isAuthenticated()) return;
-    logFailure('Synchronising features')(error);
+    logFailure('synchronizeFeatures')(error);
     store.setState({ hasFailed: true });
   }
 
@@ -140,7 +140,7 @@ export function createFeaturesStore(
         onValue(areaBoundary) {
           const boundary = areaBoundary?.polygon ?? null;
           store.setState({ boundary, hasServerBoundary: true });
-          cache.boundary.save(boundary).catch(logFailure('Caching the boundary'));
+          cache.boundary.save(boundary).catch(logFailure('cacheBoundary'));
         },
         onError: handleFailure,
       }),
@@ -150,7 +150,7 @@ export function createFeaturesStore(
         onValue(closures) {
           hasServerClosures = true;
           store.setState({ closures });
-          cache.closures.save(closures).catch(logFailure('Caching the street closures'));
+          cache.closures.save(closures).catch(logFailure('cacheStreetClosures'));
         },
         onError: handleFailure,
       }),
