@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { CHECK_STRINGS } from '@/constants/strings/check';
 import { SPACING } from '@/constants/theme';
 import { useDueTime } from '@/hooks/check/use-due-time';
-import { useIsShortScreen } from '@/hooks/ui/use-is-short-screen';
 import { useNow } from '@/hooks/ui/use-now';
+import { useIsShortScreen } from '@/hooks/ui/use-screen-size';
 import { formatCountdown, formatDuration } from '@/utils/format-time';
 
 const MAX_RING_SIZE = 296;

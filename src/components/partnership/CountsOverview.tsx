@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@domain/import/import-messages';
 import {
@@ -20,20 +20,18 @@ import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
 import { MAX_CONTROL_TEXT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 import { useServerData } from '@/hooks/ui/use-server-data';
 import { useServices } from '@/hooks/use-app-context';
 
 import { CountsChart } from './CountsChart';
 
 const strings = PARTNERSHIP_STRINGS.overview;
-/** On a narrower screen, three totals fit side by side only in smaller type. */
-const MIN_WIDTH_FOR_TITLE_TYPE = 360;
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: strings.periods[value] }));
 
 function CountTotals({ days, now }: { days: readonly DailyCounts[]; now: number }) {
   const { timeZone } = useServices().town.config;
-  const { width, fontScale } = useWindowDimensions();
-  const totalVariant = width / fontScale >= MIN_WIDTH_FOR_TITLE_TYPE ? 'title' : 'heading';
+  const totalVariant = useIsNarrowScreen() ? 'heading' : 'title';
   const [period, setPeriod] = useState<Period>('month');
   const [selectedMetric, setSelectedMetric] = useState<Metric>('walks');
   const intervals = useMemo(() => listIntervals(period, now, timeZone), [period, now, timeZone]);

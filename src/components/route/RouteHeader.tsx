@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -12,6 +12,7 @@ import { MAX_OVERLAY_TEXT_SCALE } from '@/constants/map';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { ROUTE_STRINGS } from '@/constants/strings/route';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 import { useAppStore } from '@/hooks/use-app-context';
 
 interface RouteHeaderProps {
@@ -23,17 +24,13 @@ interface RouteHeaderProps {
   onToggleTurns?(): void;
 }
 
-/** On a narrower screen, or with larger text, the title needs the space of the button's label. */
-const MIN_WIDTH_WITH_LABEL = 360;
-
 const strings = ROUTE_STRINGS.options;
 
 export function RouteHeader(props: RouteHeaderProps) {
   const { destinationLabel, isStepFree, onStepFreeChange, onToggleTurns } = props;
-  const { width, fontScale } = useWindowDimensions();
   const setSetting = useAppStore('routeSettings', (state) => state.setSetting);
   const [isOpen, setIsOpen] = useState(false);
-  const isWide = width / fontScale >= MIN_WIDTH_WITH_LABEL;
+  const isWide = !useIsNarrowScreen();
   const icon = isStepFree ? 'wheelchair-accessibility' : 'tune-variant';
   const accessibilityLabel = isStepFree ? strings.stepFreeLabel : strings.title;
 

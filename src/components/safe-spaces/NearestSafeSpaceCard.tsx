@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,19 +10,17 @@ import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SPACING } from '@/constants/theme';
 import { useRankedSafeSpaces } from '@/hooks/safe-spaces/use-ranked-safe-spaces';
 import { useWalkToSafeSpace } from '@/hooks/safe-spaces/use-walk-to-safe-space';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 
 import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
 import { OpeningStatusText } from './OpeningStatusText';
 import { SafeSpaceArrivalCard, useReachedSafeSpace } from './SafeSpaceArrivalCard';
 
-/** On a narrower screen, or with larger text, the button moves below the name. */
-const MIN_WIDTH_WITH_INLINE_BUTTON = 350;
-
 export function NearestSafeSpaceCard() {
   const navigation = useNavigation();
   const walkToSafeSpace = useWalkToSafeSpace();
   const safeSpaces = useRankedSafeSpaces('leading');
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const reached = useReachedSafeSpace(safeSpaces);
   if (!safeSpaces?.length) return null;
   if (reached) return <SafeSpaceArrivalCard safeSpace={reached} />;
@@ -42,7 +40,7 @@ export function NearestSafeSpaceCard() {
   }
 
   const { feature, status } = nearest.safeSpace;
-  const isButtonInline = width / fontScale >= MIN_WIDTH_WITH_INLINE_BUTTON;
+  const isButtonInline = !isNarrowScreen;
   const walkButton = (
     <Button
       variant="secondary"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { IconTile } from '@/components/ui/IconTile';
@@ -11,19 +11,17 @@ import { SAFE_SPACE_STRINGS } from '@/constants/strings/safe-spaces';
 import { SPACING } from '@/constants/theme';
 import { useHasFirstDownloadFailed } from '@/hooks/map/use-has-first-download-failed';
 import { useRankedSafeSpaces } from '@/hooks/safe-spaces/use-ranked-safe-spaces';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 
 import { describeNoNearest, selectNearestSafeSpace } from './nearest-safe-space';
 import { OpeningStatusText } from './OpeningStatusText';
 
-/** On a narrower screen, or with larger text, the name needs the icon's space. */
-const MIN_WIDTH_WITH_ICON = 360;
-
 export function NearestSafeSpaceChip() {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <FloatingSurface onPress={() => navigation.navigate('SafeSpaces')} style={styles.chip}>
-      {width / fontScale >= MIN_WIDTH_WITH_ICON && <IconTile {...FEATURE_APPEARANCE.safe_space} />}
+      {!isNarrowScreen && <IconTile {...FEATURE_APPEARANCE.safe_space} />}
       <View style={styles.texts}>
         <Text
           variant="caption"

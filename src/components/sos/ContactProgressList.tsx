@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ContactProgress, DeliveryStatus } from '@domain/sos/delivery-progress';
 
@@ -17,10 +17,8 @@ import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useAction } from '@/hooks/ui/use-action';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useNow } from '@/hooks/ui/use-now';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 import { formatDuration } from '@/utils/format-time';
-
-/** On a narrower screen, the status needs the avatar's space to stay on one line. */
-const MIN_WIDTH_WITH_AVATAR = 350;
 
 const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { icon: IconName; tone: Tone }> = {
   waiting: { icon: 'cloud-off-outline', tone: 'neutral' },
@@ -71,8 +69,7 @@ function ContactProgressRow({
   getLiveLink,
 }: ContactProgressRowProps) {
   const { callPhone, composeText } = useMessaging();
-  const { width, fontScale } = useWindowDimensions();
-  const shouldShowAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR;
+  const shouldShowAvatar = !useIsNarrowScreen();
   const { name, phone } = contact;
   const openText = useAction(async (number: string) => {
     const url = await getLiveLink?.(contact.id);

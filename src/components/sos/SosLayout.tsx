@@ -6,8 +6,8 @@ import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Text } from '@/components/ui/Text';
 import { FILLS, RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
 import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
-import { useIsShortScreen } from '@/hooks/ui/use-is-short-screen';
 import { useOverflow } from '@/hooks/ui/use-overflow';
+import { useIsShortScreen } from '@/hooks/ui/use-screen-size';
 import { useStyles } from '@/hooks/ui/use-theme';
 
 import { SosButton } from './SosButton';

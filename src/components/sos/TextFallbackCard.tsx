@@ -9,7 +9,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
 import { useSosText } from '@/hooks/sos/use-sos-text';
 import type { SosView } from '@/hooks/sos/use-sos-view';
-import { useIsShortScreen } from '@/hooks/ui/use-is-short-screen';
+import { useIsShortScreen } from '@/hooks/ui/use-screen-size';
 import { getPhones } from '@/services/sos/sos-text';
 import { formatContactNames } from '@/utils/format-names';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getToneColor, RADIUS, SPACING, type Tone, applyAlpha } from '@/constants/theme';
-import { useIsShortScreen } from '@/hooks/ui/use-is-short-screen';
+import { useIsShortScreen } from '@/hooks/ui/use-screen-size';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
-import { SIZES, SPACING, type Tone } from '@/constants/theme';
+import { MAX_CONTROL_TEXT_SCALE, SIZES, SPACING, type Tone } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -48,6 +54,12 @@ export function ListRow({
   const mainStyle = [styles.main, isPadded && styles.paddedMain, isDisabled && styles.disabled];
   const picture =
     leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />);
+  const isValueBelow = useWindowDimensions().fontScale > MAX_CONTROL_TEXT_SCALE;
+  const valueText = value !== undefined && (
+    <Text color="textSecondary" numberOfLines={1} style={!isValueBelow && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {picture && <View style={styles.picture}>{picture}</View>}
@@ -65,12 +77,9 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {isValueBelow && valueText}
       </View>
-      {value !== undefined && (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isValueBelow && valueText}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );

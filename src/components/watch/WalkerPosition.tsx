@@ -13,6 +13,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { usePositionDescription } from '@/hooks/map/use-position-description';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 import { useAppStore } from '@/hooks/use-app-context';
 import { useIsLocationStale } from '@/hooks/watch/use-is-location-stale';
 import type { useLiveLocation } from '@/hooks/watch/use-live-location';
@@ -65,6 +66,7 @@ export function WalkerPosition({ link, live }: WalkerPositionProps) {
 }
 
 function KnownPosition({ walkerName, location }: { walkerName: string; location: LiveLocation }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const isStale = useIsLocationStale(location);
   // While the watcher is offline, the age says nothing about the walker's phone.
   const isOnline = useAppStore('deviceStatus', (state) => state.isOnline);
@@ -73,7 +75,7 @@ function KnownPosition({ walkerName, location }: { walkerName: string; location:
     <>
       <ListRow
         isPadded={false}
-        leading={<Avatar name={walkerName} />}
+        leading={!isNarrowScreen && <Avatar name={walkerName} />}
         title={description ? formatPositionHeading(description) : WATCH_STRINGS.unnamedPosition}
         subtitle={<LocationAge location={location} />}
         trailing={

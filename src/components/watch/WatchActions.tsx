@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { isFollowingWalk } from '@domain/followed-walk/walk-transitions';
 import type { Coordinates } from '@domain/geometry/coordinates';
@@ -9,6 +10,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FOLLOWER_STRINGS } from '@/constants/strings/followers';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useMessaging } from '@/hooks/contacts/use-messaging';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 
 import { CallButton } from './CallButton';
 import { OpenInMapsButton } from './OpenInMapsButton';
@@ -23,8 +25,9 @@ interface WatchActionsProps {
 export function WatchActions({ link, position }: WatchActionsProps) {
   const { composeText } = useMessaging();
   const { ownerName, ownerPhone } = link;
+  const mapsContent = useIsNarrowScreen() && ownerPhone ? 'icon' : 'both';
   return (
-    <ButtonRow>
+    <ButtonRow style={styles.row}>
       {ownerPhone && <CallButton name={ownerName} phone={ownerPhone} />}
       {ownerPhone && isFollowingWalk(link) ? (
         <Button
@@ -34,7 +37,7 @@ export function WatchActions({ link, position }: WatchActionsProps) {
           onPress={() => composeText([ownerPhone])}
         />
       ) : (
-        position && <OpenInMapsButton position={position} />
+        position && <OpenInMapsButton position={position} content={mapsContent} />
       )}
     </ButtonRow>
   );
@@ -51,3 +54,5 @@ export function WatchOptions({ link }: { link: ContactLink }) {
     </ButtonRow>
   );
 }
+
+const styles = StyleSheet.create({ row: { alignItems: 'center' } });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Coordinates } from '@domain/geometry/coordinates';
 import type { ContactLink, SosSummary } from '@domain/schemas/contact';
@@ -9,13 +9,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { WATCH_STRINGS } from '@/constants/strings/watch';
 import { useAction } from '@/hooks/ui/use-action';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 import { useServices } from '@/hooks/use-app-context';
 
 import { CallButton } from './CallButton';
 import { OpenInMapsButton } from './OpenInMapsButton';
-
-/** On a narrower screen, a third row of buttons would leave no room for the police card. */
-const MIN_WIDTH_WITH_MAPS_LABEL = 360;
 
 interface WatchSosActionsProps {
   link: ContactLink;
@@ -26,9 +24,8 @@ interface WatchSosActionsProps {
 /** What a contact can do about an active SOS. A practice offers no emergency call. */
 export function WatchSosActions({ link, sos, position }: WatchSosActionsProps) {
   const { emergencyNumber } = useServices().town.config;
-  const { width, fontScale } = useWindowDimensions();
-  const hasMapsLabel =
-    width / fontScale >= MIN_WIDTH_WITH_MAPS_LABEL && sos.acknowledgedAt === null;
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasMapsLabel = !isNarrowScreen && sos.acknowledgedAt === null;
   return (
     <>
       <ButtonRow>
