@@ -7,6 +7,8 @@ export interface CellSize {
   lonDeg: number;
 }
 
+const MAX_COLUMN_COUNT = 0x8000;
+
 /** Keeps a key a small integer. Cells 32,768 apart share one, so callers test each item's position. */
 export function getCellKey(row: number, column: number): number {
   return ((row & 0x7fff) << 15) | (column & 0x7fff);
@@ -16,11 +18,15 @@ export function getCellKey(row: number, column: number): number {
 export function listCellKeys(bounds: Bounds, { latDeg, lonDeg }: CellSize): number[] {
   const keys: number[] = [];
   const firstColumn = Math.floor(bounds.minLon / lonDeg);
-  const lastColumn = Math.floor(bounds.maxLon / lonDeg);
+  // At a pole a few metres span any number of columns, and the keys repeat after MAX_COLUMN_COUNT.
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.floor(bounds.maxLon / lonDeg) - firstColumn + 1,
+  );
   const lastRow = Math.floor(bounds.maxLat / latDeg);
   for (let row = Math.floor(bounds.minLat / latDeg); row <= lastRow; row++) {
-    for (let column = firstColumn; column <= lastColumn; column++) {
-      keys.push(getCellKey(row, column));
+    for (let offset = 0; offset < columnCount; offset++) {
+      keys.push(getCellKey(row, firstColumn + offset));
     }
   }
   return keys;

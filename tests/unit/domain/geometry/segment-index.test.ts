@@ -29,3 +29,12 @@ it.each([
     }),
   ),
 );
+
+it.each([90, -90])('finds nothing near the pole at latitude %d', (lat) => {
+  const line = [
+    { lat: 51.45, lon: -2.59 },
+    { lat: 51.451, lon: -2.59 },
+  ];
+
+  expect(createSegmentIndex([{ line }]).findNearest({ lat, lon: 0 }, 300)).toBeNull();
+});
