@@ -9,6 +9,8 @@ export type TakeoverReason =
 
 export interface TakeoverState {
   isSosActive: boolean;
+  /** A press is counting down. The server may activate it with no further call from its phone. */
+  isSosPending: boolean;
   isCheckRunning: boolean;
   /** The publishing phone's position is not stale. */
   isOtherPhoneLive: boolean;
@@ -20,10 +22,12 @@ export interface TakeoverState {
  */
 export function canTakeOverLocation(
   reason: TakeoverReason,
-  { isSosActive, isCheckRunning, isOtherPhoneLive }: TakeoverState,
+  { isSosActive, isSosPending, isCheckRunning, isOtherPhoneLive }: TakeoverState,
 ): boolean {
   if (reason === 'chosen_by_walker') return true;
   if (isSosActive) return false;
-  if (reason === 'app_opened') return !isCheckRunning && !isOtherPhoneLive;
-  return !isCheckRunning || reason !== 'sos_pressed';
+  if (reason === 'sos_activated') return true;
+  if (reason === 'sos_pressed') return !isCheckRunning;
+  if (isSosPending) return false;
+  return reason !== 'app_opened' || (!isCheckRunning && !isOtherPhoneLive);
 }

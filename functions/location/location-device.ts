@@ -13,12 +13,13 @@ import { logCrash } from '../common/crash-log';
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
 import { getUserReference } from '../common/references';
-import { readActiveSos, readLiveFix, readOwnSos } from '../common/sos-documents';
+import { readLiveFix, readOpenSosEvents, readOwnSos } from '../common/sos-documents';
 import { runTransaction, type Transaction } from '../common/transaction';
 import { writeUserLock } from '../common/user-lock';
 
 interface Takeover {
-  deviceId: string;
+  /** Null never takes over. */
+  deviceId: string | null;
   reason: TakeoverReason;
   /** The press, when the reason is an SOS. */
   sosId?: string;
@@ -33,45 +34,65 @@ async function isTakeoverAllowed(
   userId: string,
   { reason, sosId, isOtherPhoneLive = false }: Takeover,
 ): Promise<boolean> {
-  const [activeSos, runningCheck, pressedSos] = await Promise.all([
-    readActiveSos(firestore, transaction, userId),
+  const [openEvents, runningCheck, pressedSos] = await Promise.all([
+    readOpenSosEvents(firestore, transaction, userId),
     readRunningCheck(firestore, transaction, userId),
     sosId ? readOwnSos(firestore, transaction, userId, sosId) : null,
   ]);
+  const realEvents = openEvents.filter((event) => !isPractice(event));
   const isLateRepeat = pressedSos !== null && pressedSos.state !== 'pending';
   return (
     !isLateRepeat &&
     canTakeOverLocation(reason, {
-      isSosActive: activeSos !== null && !isPractice(activeSos),
+      isSosActive: realEvents.some(({ state }) => state === 'active'),
+      isSosPending: realEvents.some(({ state }) => state === 'pending'),
       isCheckRunning: runningCheck !== null,
       isOtherPhoneLive,
     })
   );
 }
 
-async function storeLocationDevice(firestore: Firestore, userId: string, takeover: Takeover) {
+/**
+ * Makes `takeover.deviceId` the publishing phone, if it may take over. An SOS calls it in its own
+ * transaction, so that no other phone's claim can come between the takeover and the event.
+ */
+export async function writeLocationTakeover(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+  takeover: Takeover,
+): Promise<{ isOtherPhonePublishing: boolean; hasReplacedPhone: boolean }> {
+  const { deviceId } = takeover;
   const userReference = getUserReference(firestore, userId);
-  await runTransaction(firestore, async (transaction) => {
-    if (!(await isTakeoverAllowed(firestore, transaction, userId, takeover))) return;
-    const user = parseDocument(userSchema, await transaction.get(userReference));
-    if (!user || user.locationDeviceId === takeover.deviceId) return;
-    transaction.update(userReference, { locationDeviceId: takeover.deviceId });
-    writeUserLock(firestore, transaction, userId);
-    // The previous phone's position must not be mistaken for the walker's.
-    if (user.locationDeviceId)
-      transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(userId));
-  });
+  const user = parseDocument(userSchema, await transaction.get(userReference));
+  const hasOtherPhone = (user?.locationDeviceId ?? deviceId) !== deviceId;
+  const isChange = user !== null && deviceId !== null && deviceId !== user.locationDeviceId;
+  if (!isChange || !(await isTakeoverAllowed(firestore, transaction, userId, takeover)))
+    return { isOtherPhonePublishing: hasOtherPhone, hasReplacedPhone: false };
+
+  transaction.update(userReference, { locationDeviceId: deviceId });
+  writeUserLock(firestore, transaction, userId);
+  // The previous phone's position must not pass for the walker's.
+  if (hasOtherPhone)
+    transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(userId));
+  return { isOtherPhonePublishing: false, hasReplacedPhone: hasOtherPhone };
+}
+
+function storeLocationDevice(firestore: Firestore, userId: string, takeover: Takeover) {
+  return runTransaction(firestore, (transaction) =>
+    writeLocationTakeover(firestore, transaction, userId, takeover),
+  );
 }
 
 /**
- * Lets the phone on which an SOS or a check starts publish the position. It never rejects, because a
+ * Lets the phone on which a check or a walk starts publish the position. It never rejects, because a
  * failure here must not stop either.
  */
 export async function switchLocationDevice(
   firestore: Firestore,
   user: User,
   deviceId: string | null,
-  cause: Omit<Takeover, 'deviceId'>,
+  cause: Pick<Takeover, 'reason'>,
 ): Promise<void> {
   if (deviceId === null || deviceId === user.locationDeviceId) return;
   try {

@@ -3,7 +3,7 @@ import { applyDuress } from '@domain/sos/trigger-transitions';
 
 import type { CallableHandler } from '../common/define-callable';
 import { readLiveFix, readOpenSosEvents, readOwnSos } from '../common/sos-documents';
-import { switchLocationDevice } from '../location/location-device';
+import { writeLocationTakeover } from '../location/location-device';
 import { runSosTransaction } from './sos-change';
 
 export const reportDuress: CallableHandler<'reportDuress'> = async (
@@ -13,17 +13,15 @@ export const reportDuress: CallableHandler<'reportDuress'> = async (
 ) => {
   const { firestore, clock } = dependencies;
   const userId = user.id;
-  await switchLocationDevice(firestore, user, deviceId, {
-    reason: 'sos_activated',
-    sosId: duressId,
-  });
+  const takeover = { deviceId, reason: 'sos_activated', sosId: duressId } as const;
 
   const change = await runSosTransaction(dependencies, async (transaction) => {
-    const [knownEvent, endedEvent, openEvents, liveFix] = await Promise.all([
+    const [knownEvent, endedEvent, openEvents, storedFix, publisher] = await Promise.all([
       readOwnSos(firestore, transaction, userId, duressId),
       ending && readOwnSos(firestore, transaction, userId, ending.sosId),
       readOpenSosEvents(firestore, transaction, userId),
       readLiveFix(dependencies, userId),
+      writeLocationTakeover(firestore, transaction, userId, takeover),
     ]);
     if (knownEvent) return { previous: knownEvent, event: knownEvent };
 
@@ -36,6 +34,7 @@ export const reportDuress: CallableHandler<'reportDuress'> = async (
       startedAt: now,
       lastTriggerId: duressId,
     });
+    const liveFix = publisher.hasReplacedPhone ? null : storedFix;
     const locatedCandidate = applyFix(applyFix(candidate, liveFix, now), fix, now);
     return applyDuress(openEvents, locatedCandidate, ending, now);
   });

@@ -17,7 +17,7 @@ import { DAY_MS } from '@domain/time';
 import type { CallableHandler } from '../common/define-callable';
 import { readLiveFix, readOpenSosEvents, readOwnSos } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
-import { switchLocationDevice } from '../location/location-device';
+import { writeLocationTakeover } from '../location/location-device';
 import { runSosTransaction } from './sos-change';
 
 /** Bounds `startedAt` when a phone's clock has jumped since the press. */
@@ -34,19 +34,20 @@ async function handlePress(
   const userId = user.id;
   const startedAt = clock.now() - Math.min(Math.round(elapsedMs), MAX_ELAPSED_MS);
   const reason = shouldActivate ? 'sos_activated' : 'sos_pressed';
-  // It comes first, so that the live location read below is this phone's.
-  if (!isPractice(press)) await switchLocationDevice(firestore, user, deviceId, { reason, sosId });
+  const takeover = { deviceId: isPractice(press) ? null : deviceId, reason, sosId } as const;
 
   const change = await runSosTransaction(dependencies, async (transaction) => {
-    const [knownEvent, openEvents, liveFix] = await Promise.all([
+    const [knownEvent, openEvents, storedFix, publisher] = await Promise.all([
       readOwnSos(firestore, transaction, userId, sosId),
       readOpenSosEvents(firestore, transaction, userId),
       readLiveFix(dependencies, userId),
+      writeLocationTakeover(firestore, transaction, userId, takeover),
     ]);
+    const liveFix = publisher.hasReplacedPhone ? null : storedFix;
     const now = clock.now();
     // A phone that joins another phone's SOS is not where the walker is.
     const isOtherPhone =
-      (user.locationDeviceId ?? deviceId) !== deviceId &&
+      publisher.isOtherPhonePublishing &&
       openEvents.some(
         (event) => event.id !== sosId && event.state === 'active' && !isPractice(event),
       );

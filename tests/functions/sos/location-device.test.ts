@@ -1,3 +1,5 @@
+import { WriteBatch } from 'firebase-admin/firestore';
+
 import { COLLECTIONS } from '@domain/schemas/collections';
 
 import { buildFix, START_TIME } from '../../support/builders';
@@ -48,6 +50,47 @@ describe('the phone that publishes the position', () => {
     await claimLocationDevice('phone');
 
     expect(await readLocationDeviceId()).toBe('tablet');
+  });
+
+  it.each([
+    ['activateSos', { sosId: 'sos-1', trigger: 'button', elapsedMs: 5_000 }],
+    ['reportDuress', { duressId: 'duress-1', ending: null }],
+  ])(
+    'stays when another is opened straight after the first commit of %s',
+    async (name, request) => {
+      const commitSpy = jest.spyOn(WriteBatch.prototype, 'commit');
+      commitSpy.mockImplementationOnce(async function (this: WriteBatch) {
+        commitSpy.mockRestore();
+        const results = await this.commit();
+        await claimLocationDevice('tablet');
+        return results;
+      });
+
+      await server.callFunction(scenario.walker, name, {
+        ...request,
+        practiceContactLinkIds: null,
+        deviceId: 'phone',
+        fix: null,
+      });
+
+      expect(await readLocationDeviceId()).toBe('phone');
+    },
+  );
+
+  it('stays when the claim of another commits during the activation of its SOS', async () => {
+    runBeforeNextCommit(() => claimLocationDevice('phone', 'chosen_by_walker'));
+
+    await scenario.activateSos({ deviceId: 'tablet' });
+
+    expect(await readLocationDeviceId()).toBe('tablet');
+  });
+
+  it('stays when another is opened during the countdown of its SOS', async () => {
+    await scenario.startSos({ deviceId: 'phone' });
+
+    await claimLocationDevice('tablet');
+
+    expect(await readLocationDeviceId()).toBe('phone');
   });
 
   it('stays when another is opened during a check', async () => {
