@@ -1,9 +1,17 @@
 import { RefusalError } from '@domain/refusal';
 import { MINUTE_MS } from '@domain/time';
 
+import { ConnectionError } from '@/utils/connection-error';
+
 import { buildCheck, buildPosition } from '../../../../support/builders';
 import { submitCheckCommand, getCheckState, launchWithCheck } from '../../../../support/check-app';
-import { advanceTime, launchApp, neverSettle, relaunchApp } from '../../../../support/launch-app';
+import {
+  advanceTime,
+  launchApp,
+  neverSettle,
+  relaunchApp,
+  resumeApp,
+} from '../../../../support/launch-app';
 
 const check = buildCheck();
 const startRequest = { deadline: { durationMin: 30 }, note: null, isArrivalCheck: false };
@@ -67,6 +75,16 @@ describe('starting a check', () => {
     expect(app.services.functions.getRequests('cancelCheck')).toEqual([{ checkId: 'check-1' }]);
   });
 
+  it('succeeds when the listener reports the check and the response is lost', async () => {
+    const app = await launchApp();
+    app.services.functions.handlers.startCheck = async ({ checkId }) => {
+      app.services.checks.recentChecks.emit([buildCheck({ id: checkId })]);
+      throw new ConnectionError('startCheck timed out');
+    };
+
+    expect(await getCheckState(app).start(startRequest)).toBe(true);
+  });
+
   it('reports an unexpected failure', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await launchApp();
@@ -104,6 +122,12 @@ describe('a running check', () => {
     const app = await relaunchApp(await launchWithCheck());
 
     expect(getCheckState(app).runningCheck).toEqual(check);
+  });
+
+  it('is not restored for another user', async () => {
+    const app = await relaunchApp(await launchWithCheck(buildCheck({ userId: 'other-user' })));
+
+    expect(getCheckState(app).runningCheck).toBeNull();
   });
 
   it('sends pings with the context check', async () => {
@@ -159,7 +183,28 @@ it('takes the outcome from the response to a command that has been replaced', as
   expect(getCheckState(app).outcome).toBe('confirmed');
 });
 
+it('ignores the response to a command after sign-out', async () => {
+  const app = await launchWithCheck();
+  app.services.functions.handlers.extendCheck = () =>
+    new Promise((resolve) => setTimeout(resolve, 10_000, { check }));
+  await submitCheckCommand(app, 'extend');
+  void app.stores.session.getState().signOut();
+
+  await advanceTime(10_000);
+
+  expect(getCheckState(app).runningCheck).toBeNull();
+});
+
 describe('a command with no connection', () => {
+  it('is retried immediately when the app resumes', async () => {
+    const app = await launchWithCheck();
+    await submitCheckCommand(app, 'confirm');
+
+    await resumeApp(app);
+
+    expect(app.services.functions.getRequests('confirmCheck')).toHaveLength(2);
+  });
+
   it('leaves the check running and is shown as unsent', async () => {
     const app = await launchWithCheck();
 

@@ -189,3 +189,12 @@ it('authorises a change of contacts only after the duress report is acknowledged
 
   expect(log).toEqual(['acknowledged', 'authorised']);
 });
+
+it('clears an unsent duress report at sign-out', async () => {
+  const app = await endSosWith(DURESS_PIN, false);
+
+  void app.stores.session.getState().signOut();
+  await advanceTime(5_000);
+
+  expect(getSosState(app).duressState).toBeNull();
+});
