@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 // Who can perform each operation on a walker's documents. The real functions create the links and
-// the SOS, so these tests also cover how updateContactAccess and the rules fit together.
+// the SOS, so these tests also cover the integration of updateContactAccess with the rules.
 import {
   collection,
   deleteDoc,

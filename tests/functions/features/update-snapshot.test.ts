@@ -71,7 +71,7 @@ it.each([
   ['a tombstone', { deleted: true }],
   ['a malformed document', { lat: 'north' }],
   ['a document whose updatedAt is text', { updatedAt: 'yesterday' }],
-])('leaves out %s', async (_name, storedFields) => {
+])('excludes %s', async (_name, storedFields) => {
   await saveFeatures(['a']);
   await saveFeatures(['b'], storedFields);
 

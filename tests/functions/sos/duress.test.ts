@@ -30,6 +30,11 @@ describe('in place of "I’m safe"', () => {
       lastTriggerId: 'duress-1',
       isConcealed: true,
     });
+  });
+
+  it('keeps the contact’s summary and access, marked as duress', async () => {
+    await reportDuress(ENDING);
+
     expect((await scenario.readLink('mum')).sos).toMatchObject({ state: 'active', isDuress: true });
     expect(await scenario.readWatcherIds()).toEqual(['mum']);
   });
@@ -38,6 +43,11 @@ describe('in place of "I’m safe"', () => {
     await reportDuress(ENDING);
 
     expect(scenario.getSubjects()).toEqual([ALERT_SUBJECT, DURESS_SUBJECT]);
+  });
+
+  it('replaces the instruction to call the walker with a warning', async () => {
+    await reportDuress(ENDING);
+
     const { text } = server.emailChannel.sentMessages[1];
     expect(text).toContain('Don’t call or text Alex.');
     expect(text).not.toContain('Call Alex');

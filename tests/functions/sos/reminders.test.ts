@@ -70,7 +70,7 @@ it('reminds an invited contact, and neither a declined one nor one who has seen 
   expect(sos.getRecipients()).toEqual(['invited@example.test']);
 });
 
-it('reminds no one once a contact is on the way', async () => {
+it('sends no reminder once a contact is on the way', async () => {
   await sos.addLink('sam');
   await sos.activateSos();
   await markSeen('sam', true);

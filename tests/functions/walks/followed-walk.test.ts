@@ -26,10 +26,15 @@ const ARRIVED = 'Alex arrived at 22:00';
 const EXPIRED = 'We haven’t heard that Alex arrived';
 
 describe('starting', () => {
-  it('gives the follower access and one e-mail', async () => {
+  it('grants the follower access', async () => {
     expect(await updateWalk()).toEqual({ followerLinkIds: [mum.contactLinkId] });
 
     expect(await readWatcherIds()).toEqual([mum.contact.id]);
+  });
+
+  it('sends the follower one e-mail', async () => {
+    await updateWalk();
+
     expect(getSubjects()).toEqual([STARTED]);
     expect((await readLink(mum.contactLinkId)).walk?.emailState).toBe('sent');
   });

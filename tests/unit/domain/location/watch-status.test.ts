@@ -1,8 +1,8 @@
 import { selectWatchedLocation } from '@domain/location/watch-status';
+import { HOUR_MS } from '@domain/time';
 
 import { buildFix, buildSosSummary, START_TIME } from '../../../support/builders';
 
-const HOUR_MS = 3_600_000;
 const sos = buildSosSummary({ fix: buildFix({ lat: 51.2 }) });
 
 function buildLiveLocation(fields = {}) {

@@ -1,6 +1,6 @@
-import { createTaskEventHolder } from '@/adapters/task-event-holder';
+import { MINUTE_MS } from '@domain/time';
 
-const MINUTE_MS = 60_000;
+import { createTaskEventHolder } from '@/adapters/task-event-holder';
 
 jest.useFakeTimers();
 

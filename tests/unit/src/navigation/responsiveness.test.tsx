@@ -6,17 +6,17 @@ import { listMarkers, loadMap, stubNativeMap } from '../../../support/native-map
 import { renderApp, updateApp } from '../../../support/render-app';
 import { pressButton } from '../../../support/screen-actions';
 
-const waitForever = () => new Promise(() => undefined);
+const neverSettle = () => new Promise(() => undefined);
 
 describe('at launch', () => {
   it('starts an SOS while no request and no read of the cached features has finished', async () => {
     await renderApp({
       arrange({ device: { storage }, features, functions }) {
         const getItem = storage.getItem.bind(storage);
-        storage.getItem = (key) => (/feature|safeSpaces/.test(key) ? waitForever() : getItem(key));
-        features.fetchSnapshot = waitForever;
-        features.fetchPage = waitForever;
-        functions.call = waitForever;
+        storage.getItem = (key) => (/feature|safeSpaces/.test(key) ? neverSettle() : getItem(key));
+        features.fetchSnapshot = neverSettle;
+        features.fetchPage = neverSettle;
+        functions.call = neverSettle;
       },
     });
 
@@ -28,7 +28,7 @@ describe('at launch', () => {
   it('starts an SOS while the street graph is loading', async () => {
     await renderApp({
       arrange(services) {
-        services.town = { ...bundledTown, loadStreetGraph: waitForever, getStreetGraph: undefined };
+        services.town = { ...bundledTown, loadStreetGraph: neverSettle, getStreetGraph: undefined };
         services.features.saveFeatures([buildFeature()]);
       },
     });

@@ -170,7 +170,7 @@ describe('Settings', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sasha');
   });
 
-  it('asks before discarding a typed name', async () => {
+  it('requires confirmation before discarding a typed name', async () => {
     await openSettings();
     await pressButton(/Profile/);
     await fillField('Name', 'Sasha');

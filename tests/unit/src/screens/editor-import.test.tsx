@@ -50,7 +50,7 @@ describe('importing', () => {
     expect(getButton('Nothing to change')).toBeDisabled();
   });
 
-  it('leaves out names with an excluded word', async () => {
+  it('excludes names with an excluded word', async () => {
     await previewLights(`${LIGHTS}\nLift,${lat},${lon}`);
 
     await fillField('Leave out names with these words', 'lift');

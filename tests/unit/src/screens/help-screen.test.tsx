@@ -6,7 +6,7 @@ import { bundledTown } from '../../../../bundled-town';
 import { buildFix, buildPosition, START_TIME } from '../../../support/builders';
 import { neverSettle } from '../../../support/launch-app';
 import { renderApp, updateApp } from '../../../support/render-app';
-import { pressButton } from '../../../support/screen-actions';
+import { getHeading, pressButton } from '../../../support/screen-actions';
 
 const ALWAYS_OPEN = Array(7).fill([['00:00', '24:00']]);
 const NEVER_OPEN = Array(7).fill([]);
@@ -48,8 +48,6 @@ async function openHelp({
   await pressButton('I need help now');
   return app;
 }
-
-const getHeading = (name) => screen.getByRole('heading', { name });
 
 describe('the position', () => {
   it('is given as an address with the town', async () => {

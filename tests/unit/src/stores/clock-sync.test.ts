@@ -1,4 +1,5 @@
 import { RefusalError } from '@domain/refusal';
+import { HOUR_MS } from '@domain/time';
 
 import {
   buildCheck,
@@ -15,8 +16,6 @@ import {
   resumeApp,
 } from '../../../support/launch-app';
 import { pressSos } from '../../../support/sos-app';
-
-const HOUR_MS = 3_600_000;
 
 function arrangeServerTime({ functions }: FakeServices) {
   functions.handlers.getServerTime = () => ({ serverTime: Date.now() });

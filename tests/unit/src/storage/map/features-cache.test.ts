@@ -93,7 +93,7 @@ describe('with more text than Android can store', () => {
     expect(saved.totalBytes).toBeLessThan(5_100_000);
   });
 
-  it('leaves out lights before other features', async () => {
+  it('excludes lights before other features', async () => {
     expect((await saved.cache.loadReplica()).features.has('camera')).toBe(true);
   });
 

@@ -58,7 +58,7 @@ describe('while a snapshot is downloading', () => {
     expect(app.stores.features.getState()).toMatchObject({ safeSpaces: [hall], isLoaded: false });
   });
 
-  it('leaves out a safe space that was deleted after the snapshot', async () => {
+  it('excludes a safe space that was deleted after the snapshot', async () => {
     const cafe = buildFeature({ id: 'cafe' });
 
     const app = await launchWithStalledDownload((features) => {
@@ -157,7 +157,7 @@ it('subscribes again 5 s after the server ends a subscription', async () => {
   expect(app.services.features.changes.observerCount).toBe(1);
 });
 
-it('reports no failure for a request that outlasts the sign-in', async () => {
+it('reports no failure for a request that settles after sign-out', async () => {
   const app = await launchApp({ arrange: seedTown });
   app.services.features.fetchPage = async () => {
     await app.services.auth.signOut();

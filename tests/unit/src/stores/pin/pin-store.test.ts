@@ -186,6 +186,14 @@ describe('the settings', () => {
     const { pinHash } = JSON.parse(json);
     expect(pinHash).toMatch(/^[0-9a-f]{64}$/);
     expect([...app.device.storage.items.values()].join()).not.toContain(pinHash);
+  });
+
+  it('is on once a PIN is saved', async () => {
+    const app = await launchSosApp();
+    await getPinState(app).openSettings();
+
+    await getPinState(app).saveChoice({ pin: '2468', duressPin: null });
+
     expect(getPinState(app).status).toBe('on');
   });
 
