@@ -36,7 +36,7 @@ const GROUP_BY_CALLABLE: Record<CallableName, CallableGroup> = {
   setContactSharing: 'general',
   removeContact: 'general',
   resendInvitation: 'general',
-  answerInvitation: 'general',
+  respondToInvitation: 'general',
   stopFollowing: 'general',
   syncContactLinks: 'general',
   sendTestAlert: 'general',

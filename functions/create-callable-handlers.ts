@@ -10,7 +10,7 @@ import {
   startCheck,
 } from './checks/check-callables';
 import { type CallableHandlers, requireProfile } from './common/define-callable';
-import { answerInvitation, stopFollowing } from './contacts/answer-invitation';
+import { respondToInvitation, stopFollowing } from './contacts/invitation-response';
 import {
   addContact,
   removeContact,
@@ -57,7 +57,7 @@ export function createCallableHandlers(dependencies: FunctionDependencies): Call
     setContactSharing: requireProfile(setContactSharing),
     removeContact: requireProfile(removeContact),
     resendInvitation: requireProfile(resendInvitation),
-    answerInvitation: requireProfile(answerInvitation),
+    respondToInvitation: requireProfile(respondToInvitation),
     stopFollowing: requireProfile(stopFollowing),
     syncContactLinks: requireProfile(syncContactLinks),
     sendLocationMessage: requireProfile(sendLocationMessage),

@@ -47,7 +47,7 @@ export async function seedPeople(address: StackAddress) {
     invitationResponse: 'share' | 'accept' | 'decline',
   ) {
     const { contactLinkId } = await inviteContact(owner, contact, invitationResponse === 'share');
-    await callAs(contact, 'answerInvitation', {
+    await callAs(contact, 'respondToInvitation', {
       contactLinkId,
       isAccepted: invitationResponse !== 'decline',
     });

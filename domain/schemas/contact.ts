@@ -107,7 +107,7 @@ export const contactCallables = {
   },
   removeContact: { request: linkRequestSchema, response: emptySchema },
   resendInvitation: { request: linkRequestSchema, response: emptySchema },
-  answerInvitation: {
+  respondToInvitation: {
     request: linkRequestSchema.extend({ isAccepted: z.boolean() }),
     response: emptySchema,
   },

@@ -6,7 +6,8 @@ import { applyFix, createPendingSos } from '@domain/sos/event-transitions';
 import { applyTrigger, type SosChange } from '@domain/sos/trigger-transitions';
 
 import { readCheck, writeCheck } from '../common/check-documents';
-import { readLiveFix, readOpenSosEvents } from '../common/sos-documents';
+import { readLiveFix } from '../common/live-location';
+import { readOpenSosEvents } from '../common/sos-documents';
 import { runTransaction, type Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
 import { scheduleWork } from '../scheduling/schedule-work';

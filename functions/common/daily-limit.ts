@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { z } from 'zod';
 
 import { DAILY_LIMITS, type DailyLimitKind } from '@domain/daily-limits';
@@ -7,6 +5,7 @@ import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
 import { DAY_MS } from '@domain/time';
 
+import { formatTownDate } from '@domain/town/town-time';
 import type { FunctionDependencies } from '../dependencies';
 import { encodeDocument } from './documents';
 import { runTransaction, type Transaction } from './transaction';
@@ -20,7 +19,7 @@ export async function readDailyCounter<Schema extends z.ZodObject>(
   { userId, kind }: { userId: string; kind: DailyLimitKind | 'sos' | 'walk' | 'deletionLink' },
   schema: Schema,
 ) {
-  const date = format(clock.now(), 'yyyy-MM-dd', { in: tz(town.config.timeZone) });
+  const date = formatTownDate(clock.now(), town.config.timeZone);
   const reference = firestore.collection(COLLECTIONS.rateCounters).doc(`${userId}_${kind}_${date}`);
   const snapshot = await transaction.get(reference);
   return {

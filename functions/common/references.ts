@@ -14,6 +14,10 @@ export function getLinkReference(firestore: Firestore, contactLinkId: string) {
   return firestore.collection(COLLECTIONS.contactLinks).doc(contactLinkId);
 }
 
+export function getLiveLocationReference(firestore: Firestore, userId: string) {
+  return firestore.collection(COLLECTIONS.liveLocations).doc(userId);
+}
+
 export async function readUser(firestore: Firestore, userId: string) {
   return parseDocument(userSchema, await getUserReference(firestore, userId).get());
 }

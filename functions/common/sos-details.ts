@@ -15,6 +15,7 @@ import { SECOND_MS } from '@domain/time';
 
 import { logCrash } from './crash-log';
 import { parseDocument, parseDocuments } from './documents';
+import { getLiveLocationReference } from './references';
 
 /** One hour at the SOS ping interval. */
 const MAX_TRAIL_PING_COUNT = 360;
@@ -60,7 +61,7 @@ async function readPings(firestore: Firestore, userId: string, since: number) {
 /** A plan whose walk ended offline stays active, so it must also match the published route. */
 async function readDestinationLabel(firestore: Firestore, userId: string) {
   const [liveLocation, plans] = await Promise.all([
-    firestore.collection(COLLECTIONS.liveLocations).doc(userId).get(),
+    getLiveLocationReference(firestore, userId).get(),
     firestore
       .collection(COLLECTIONS.routePlans)
       .where('userId', '==', userId)

@@ -1,13 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { limitFixTime } from '@domain/location/fix-time';
 import { RefusalError } from '@domain/refusal';
 import { COLLECTIONS } from '@domain/schemas/collections';
-import { type LocationFix, locationFixSchema } from '@domain/schemas/location';
 import { joinedTriggerSchema, type SosRecord, sosRecordSchema } from '@domain/schemas/sos-record';
 import { isPractice } from '@domain/sos/event-transitions';
 
-import type { FunctionDependencies } from '../dependencies';
 import { parseDocument, parseDocuments } from './documents';
 import type { Transaction } from './transaction';
 import { readUnderUserLock, readUserLock } from './user-lock';
@@ -78,19 +75,4 @@ export async function readRealSos(firestore: Firestore, userId: string): Promise
     .where('state', '==', 'active')
     .get();
   return parseDocuments(sosRecordSchema, snapshot).find((event) => !isPractice(event)) ?? null;
-}
-
-/**
- * Reads outside any transaction, so that pings and alerts never wait for each other. The app writes
- * this document, so an invalid one counts as no position and cannot fail an SOS.
- */
-export async function readLiveFix(
-  { firestore, clock }: FunctionDependencies,
-  userId: string,
-): Promise<LocationFix | null> {
-  const snapshot = await firestore.collection(COLLECTIONS.liveLocations).doc(userId).get();
-  const fix = locationFixSchema.safeParse(snapshot.data()).data;
-  if (!fix || !snapshot.updateTime) return null;
-  const storedForMs = snapshot.readTime.toMillis() - snapshot.updateTime.toMillis();
-  return limitFixTime(fix, clock.now() - storedForMs);
 }

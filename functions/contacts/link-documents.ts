@@ -1,6 +1,5 @@
 import { isFollowingWalk } from '@domain/followed-walk/walk-transitions';
 import { RefusalError } from '@domain/refusal';
-import { COLLECTIONS } from '@domain/schemas/collections';
 import { type ContactLink, contactLinkSchema } from '@domain/schemas/contact';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import { type User, userSchema } from '@domain/schemas/user';
@@ -8,7 +7,7 @@ import { isPractice } from '@domain/sos/event-transitions';
 
 import { readRunningCheck } from '../common/check-documents';
 import { encodeDocument, parseDocument } from '../common/documents';
-import { getLinkReference, getUserReference } from '../common/references';
+import { getLinkReference, getLiveLocationReference, getUserReference } from '../common/references';
 import { readActiveSos } from '../common/sos-documents';
 import { runTransaction, type Transaction } from '../common/transaction';
 import type { FunctionDependencies } from '../dependencies';
@@ -77,7 +76,7 @@ export function runLinkTransaction<Result>(
       (activeSos !== null && !isPractice(activeSos));
     const hasWatchers = watcherIds.length > 0 || changedLinks.some(isFollowingWalk);
     if (hasWatchers && !wasPositionNeeded)
-      transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(walkerId));
+      transaction.delete(getLiveLocationReference(firestore, walkerId));
     return result;
   });
 }

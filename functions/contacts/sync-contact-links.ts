@@ -6,7 +6,7 @@ import type { User } from '@domain/schemas/user';
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocuments } from '../common/documents';
 import type { FunctionDependencies } from '../dependencies';
-import { getVerifiedEmail } from './answer-invitation';
+import { getVerifiedEmail } from './invitation-response';
 import { runLinkTransaction } from './link-documents';
 
 /** Gives `userId` the links that `email` accepted on the web page. */

@@ -3,7 +3,6 @@ import pTimeout from 'p-timeout';
 
 import { canTakeOverLocation, type TakeoverReason } from '@domain/location/location-device';
 import { isLocationStale } from '@domain/location/ping-policy';
-import { COLLECTIONS } from '@domain/schemas/collections';
 import { type User, userSchema } from '@domain/schemas/user';
 import { isPractice } from '@domain/sos/event-transitions';
 import { SECOND_MS } from '@domain/time';
@@ -12,8 +11,9 @@ import { readRunningCheck } from '../common/check-documents';
 import { logCrash } from '../common/crash-log';
 import type { CallableHandler } from '../common/define-callable';
 import { parseDocument } from '../common/documents';
-import { getUserReference } from '../common/references';
-import { readLiveFix, readOpenSosEvents, readOwnSos } from '../common/sos-documents';
+import { readLiveFix } from '../common/live-location';
+import { getLiveLocationReference, getUserReference } from '../common/references';
+import { readOpenSosEvents, readOwnSos } from '../common/sos-documents';
 import { runTransaction, type Transaction } from '../common/transaction';
 import { writeUserLock } from '../common/user-lock';
 
@@ -72,9 +72,8 @@ export async function writeLocationTakeover(
 
   transaction.update(userReference, { locationDeviceId: deviceId });
   writeUserLock(firestore, transaction, userId);
-  // The previous phone's position must not pass for the walker's.
-  if (hasOtherPhone)
-    transaction.delete(firestore.collection(COLLECTIONS.liveLocations).doc(userId));
+  // The previous phone's position must not be mistaken for the walker's.
+  if (hasOtherPhone) transaction.delete(getLiveLocationReference(firestore, userId));
   return { isOtherPhonePublishing: false, hasReplacedPhone: hasOtherPhone };
 }
 

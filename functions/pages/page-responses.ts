@@ -4,8 +4,8 @@ import { RefusalError } from '@domain/refusal';
 
 import { markDeliverySeen } from '../alerts/mark-delivery-seen';
 import { getLinkReference } from '../common/references';
-import { recordInvitationResponse } from '../contacts/answer-invitation';
 import { setEmailStopped } from '../contacts/email-opt-out';
+import { recordInvitationResponse } from '../contacts/invitation-response';
 import type { FunctionDependencies } from '../dependencies';
 import type { TokenGrant } from '../emails/link-tokens';
 import { sendTestEmail } from '../watch/test-alert';

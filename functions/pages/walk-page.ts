@@ -20,10 +20,10 @@ import type { WalkSummary } from '@domain/schemas/followed-walk';
 import type { LiveLocation } from '@domain/schemas/location';
 import { MINUTE_MS } from '@domain/time';
 
+import { readLiveLocation } from '../common/live-location';
 import type { FunctionDependencies } from '../dependencies';
 import type { TokenGrant } from '../emails/link-tokens';
 import { describePlace, formatName, formatTownTime } from '../emails/wording';
-import { readLiveLocation } from '../watch/sos-view';
 import { formatAge, renderBattery } from './active-sos-page';
 import {
   type CardOptions,

@@ -2,7 +2,8 @@ import { isDue } from '@domain/due-time';
 import { applyActiveDueWork, applyFix, isSosOpen } from '@domain/sos/event-transitions';
 import { applyTrigger } from '@domain/sos/trigger-transitions';
 
-import { readLiveFix, readOpenSosEvents, readSos } from '../common/sos-documents';
+import { readLiveFix } from '../common/live-location';
+import { readOpenSosEvents, readSos } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
 import { runSosTransaction } from './sos-change';
 

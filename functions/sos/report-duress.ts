@@ -2,7 +2,8 @@ import { applyFix, createPendingSos, getEventStatus } from '@domain/sos/event-tr
 import { applyDuress } from '@domain/sos/trigger-transitions';
 
 import type { CallableHandler } from '../common/define-callable';
-import { readLiveFix, readOpenSosEvents, readOwnSos } from '../common/sos-documents';
+import { readLiveFix } from '../common/live-location';
+import { readOpenSosEvents, readOwnSos } from '../common/sos-documents';
 import { writeLocationTakeover } from '../location/location-device';
 import { runSosTransaction } from './sos-change';
 

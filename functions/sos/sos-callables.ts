@@ -15,7 +15,8 @@ import { applyTrigger } from '@domain/sos/trigger-transitions';
 import { DAY_MS } from '@domain/time';
 
 import type { CallableHandler } from '../common/define-callable';
-import { readLiveFix, readOpenSosEvents, readOwnSos } from '../common/sos-documents';
+import { readLiveFix } from '../common/live-location';
+import { readOpenSosEvents, readOwnSos } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
 import { writeLocationTakeover } from '../location/location-device';
 import { runSosTransaction } from './sos-change';

@@ -1,9 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { selectWatchedLocation } from '@domain/location/watch-status';
-import { COLLECTIONS } from '@domain/schemas/collections';
 import type { ContactLink } from '@domain/schemas/contact';
-import { type LiveLocation, liveLocationSchema } from '@domain/schemas/location';
+import { type LiveLocation } from '@domain/schemas/location';
 import { type AlertDelivery, alertDeliverySchema } from '@domain/schemas/sos';
 import type { SosRecord } from '@domain/schemas/sos-record';
 import type { SosDetails } from '@domain/schemas/watch';
@@ -11,9 +10,9 @@ import { getEventFix } from '@domain/sos/event-transitions';
 
 import { getDeliveriesQuery } from '../alerts/delivery-documents';
 import { parseDocuments } from '../common/documents';
+import { readLiveLocation } from '../common/live-location';
 import { getLinkReference } from '../common/references';
 import { readSosDetails } from '../common/sos-details';
-import { readLiveFix } from '../common/sos-documents';
 import type { FunctionDependencies } from '../dependencies';
 
 /** What one contact may see of a real, active SOS, on the page or in the app. */
@@ -23,19 +22,6 @@ export interface SosView {
   details: SosDetails | null;
   delivery: AlertDelivery | null;
   isOtherContactOnTheWay: boolean;
-}
-
-export async function readLiveLocation(
-  dependencies: FunctionDependencies,
-  userId: string,
-): Promise<LiveLocation | null> {
-  const [fix, snapshot] = await Promise.all([
-    readLiveFix(dependencies, userId),
-    dependencies.firestore.collection(COLLECTIONS.liveLocations).doc(userId).get(),
-  ]);
-  const { batteryLevel = null, routePolyline = null } =
-    liveLocationSchema.safeParse(snapshot.data()).data ?? {};
-  return fix && { ...fix, batteryLevel, routePolyline };
 }
 
 /** A contact whom the walker has removed since no longer counts. */

@@ -30,7 +30,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableInput<Name> } = {
   setContactSharing: { ...link, shareLocation: true },
   removeContact: link,
   resendInvitation: link,
-  answerInvitation: { ...link, isAccepted: true },
+  respondToInvitation: { ...link, isAccepted: true },
   stopFollowing: link,
   syncContactLinks: {},
   sendLocationMessage: {

@@ -73,7 +73,7 @@ async function createContact(name: (typeof CONTACTS)[number]) {
   });
   linkIds[name] = link.contactLinkId;
   if (name === 'invited') return;
-  await server.callFunction(contact, 'answerInvitation', {
+  await server.callFunction(contact, 'respondToInvitation', {
     ...link,
     isAccepted: name !== 'declined',
   });

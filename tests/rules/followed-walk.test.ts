@@ -43,7 +43,7 @@ beforeAll(async () => {
     const contact = await server.createUser({ id: name });
     const input = { name, email: contact.email, phone: null, shareLocation: false };
     const link = await server.callFunction(walker, 'addContact', { ...input, requestId: name });
-    await server.callFunction(contact, 'answerInvitation', { ...link, isAccepted: true });
+    await server.callFunction(contact, 'respondToInvitation', { ...link, isAccepted: true });
     linkIds[name] = link.contactLinkId;
   }
 });

@@ -16,13 +16,13 @@ const strings = WATCH_STRINGS.invitation;
 export function InvitationCard({ link }: { link: ContactLink }) {
   const navigation = useNavigation();
   const { functions } = useServices();
-  const answerInvitation = (isAccepted: boolean) =>
-    functions.call('answerInvitation', { contactLinkId: link.id, isAccepted });
+  const respondToInvitation = (isAccepted: boolean) =>
+    functions.call('respondToInvitation', { contactLinkId: link.id, isAccepted });
   const acceptance = useAction(async () => {
-    await answerInvitation(true);
+    await respondToInvitation(true);
     navigation.navigate('AlertSetup', { contactLinkId: link.id, walkerName: link.ownerName });
   });
-  const refusal = useAction(() => answerInvitation(false));
+  const refusal = useAction(() => respondToInvitation(false));
 
   return (
     <Card>

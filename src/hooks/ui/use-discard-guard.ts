@@ -11,7 +11,7 @@ export interface DiscardGuard {
   leave(): void;
 }
 
-/** Blocks a navigation that would lose unsaved input. `DiscardDialog` asks the question. */
+/** Blocks a navigation that would lose unsaved input. `DiscardDialog` shows the confirmation. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
   const { sos } = useAppContext().stores;

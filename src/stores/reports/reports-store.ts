@@ -20,7 +20,10 @@ export type ReportStatus = 'queued' | 'sent' | RefusalError;
 
 export interface ReportsState {
   statusById: Record<string, ReportStatus>;
-  /** The server's refusals that the walker has not yet seen, oldest first. They outlive a relaunch. */
+  /**
+   * The server's refusals that the walker has not yet seen, oldest first. They persist across
+   * launches.
+   */
   refusals: ReportRefusal[];
   /** Stores the report, and sends it when the server can be reached. */
   submit(report: ReportRequest): void;

@@ -20,7 +20,7 @@ interface RouteSettingsState extends RouteSettings {
 
 export type RouteSettingsStore = StoreApi<RouteSettingsState>;
 
-/** Speech starts off, because audible speech draws attention to someone walking alone. */
+/** Speech is off by default, because audible speech draws attention to someone walking alone. */
 const DEFAULT_SETTINGS: RouteSettings = { isSpeechEnabled: false, isStepFree: false };
 
 /** The walker's choices that persist between walks. */

@@ -45,6 +45,6 @@ export async function addContactOnTheWay(server: TestServer, walker: User, sosId
   const priya = await createUser('Priya');
   const input = { name: 'Priya', email: priya.email, phone: null, shareLocation: false };
   const link = await server.callAs(walker, 'addContact', { ...input, requestId: randomUUID() });
-  await server.callAs(priya, 'answerInvitation', { ...link, isAccepted: true });
+  await server.callAs(priya, 'respondToInvitation', { ...link, isAccepted: true });
   await server.callAs(priya, 'markAlertSeen', { ...link, sosId, isOnMyWay: true });
 }

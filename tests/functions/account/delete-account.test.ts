@@ -48,7 +48,7 @@ async function linkUsers(walker, contact) {
     phone: null,
     shareLocation: true,
   });
-  await server.callFunction(contact, 'answerInvitation', { contactLinkId, isAccepted: true });
+  await server.callFunction(contact, 'respondToInvitation', { contactLinkId, isAccepted: true });
   return contactLinkId;
 }
 

@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@domain/schemas/collections';
 
-import { readLiveFix } from '../../../functions/common/sos-documents';
+import { readLiveFix } from '../../../functions/common/live-location';
 import { buildFix, START_TIME } from '../../support/builders';
 import { setUpSosScenario } from '../support/sos-scenario';
 import { setUpTestServer } from '../support/test-server';

@@ -49,7 +49,7 @@ export function setUpWalker() {
   async function addAcceptedContact(input: Partial<CallableInput<'addContact'>> = {}) {
     const contact = await server.createUser({ email: input.email ?? MUM_INPUT.email });
     const contactLinkId = await inviteContact(input);
-    await server.callFunction(contact, 'answerInvitation', { contactLinkId, isAccepted: true });
+    await server.callFunction(contact, 'respondToInvitation', { contactLinkId, isAccepted: true });
     return { contact, contactLinkId };
   }
 

@@ -14,7 +14,7 @@ const {
 const createMum = (isEmailVerified = true) =>
   server.createUser({ email: 'mum@example.test' }, isEmailVerified);
 
-describe('answerInvitation', () => {
+describe('respondToInvitation', () => {
   it('links the contact who accepts, and shows them the walker’s phone', async () => {
     const { contact, contactLinkId } = await addAcceptedContact();
 
@@ -28,7 +28,7 @@ describe('answerInvitation', () => {
   it('does not link the contact who declines', async () => {
     const contactLinkId = await inviteContact();
 
-    await server.callFunction(await createMum(), 'answerInvitation', {
+    await server.callFunction(await createMum(), 'respondToInvitation', {
       contactLinkId,
       isAccepted: false,
     });
@@ -44,7 +44,7 @@ describe('answerInvitation', () => {
     const mum = await createMum();
     mum.token.email = 'Mum@Example.test';
 
-    await server.callFunction(mum, 'answerInvitation', { contactLinkId, isAccepted: true });
+    await server.callFunction(mum, 'respondToInvitation', { contactLinkId, isAccepted: true });
 
     expect((await readLink(contactLinkId)).status).toBe('accepted');
   });
@@ -53,14 +53,14 @@ describe('answerInvitation', () => {
     const request = { contactLinkId: await inviteContact(), isAccepted: true };
 
     await expect(
-      server.callFunction(await createMum(false), 'answerInvitation', request),
+      server.callFunction(await createMum(false), 'respondToInvitation', request),
     ).rejects.toMatchObject(buildRefusal('email_not_verified'));
   });
 
   it('refuses an account with another address', async () => {
     const request = { contactLinkId: await inviteContact(), isAccepted: true };
 
-    await expect(server.callFunction(walker, 'answerInvitation', request)).rejects.toMatchObject(
+    await expect(server.callFunction(walker, 'respondToInvitation', request)).rejects.toMatchObject(
       buildRefusal('not_found'),
     );
   });
@@ -70,15 +70,15 @@ describe('answerInvitation', () => {
     await server.callFunction(walker, 'removeContact', request);
 
     await expect(
-      server.callFunction(await createMum(), 'answerInvitation', request),
+      server.callFunction(await createMum(), 'respondToInvitation', request),
     ).rejects.toMatchObject(buildRefusal('not_found'));
   });
 
   it('needs a new invitation after a decline', async () => {
     const [mum, contactLinkId] = [await createMum(), await inviteContact()];
-    await server.callFunction(mum, 'answerInvitation', { contactLinkId, isAccepted: false });
+    await server.callFunction(mum, 'respondToInvitation', { contactLinkId, isAccepted: false });
 
-    const response = server.callFunction(mum, 'answerInvitation', {
+    const response = server.callFunction(mum, 'respondToInvitation', {
       contactLinkId,
       isAccepted: true,
     });

@@ -32,14 +32,14 @@ export function recordInvitationResponse(
   });
 }
 
-export const answerInvitation: CallableHandler<'answerInvitation'> = async (
+export const respondToInvitation: CallableHandler<'respondToInvitation'> = async (
   dependencies,
   { user, token },
   { contactLinkId, isAccepted },
 ) => {
   const email = getVerifiedEmail(token);
   if (!email) {
-    throw new RefusalError('email_not_verified', 'answerInvitation requires a verified e-mail');
+    throw new RefusalError('email_not_verified', 'respondToInvitation requires a verified e-mail');
   }
   const link = await readLink(dependencies.firestore, contactLinkId);
   if (link?.email !== email) throw createLinkNotFoundError(contactLinkId);
