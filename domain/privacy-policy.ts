@@ -23,7 +23,7 @@ export const PRIVACY_POLICY = {
       location: {
         title: 'Your precise location',
         subtitle:
-          'To plan routes, show you to the contacts you choose, and say where you are in an SOS. While you share it, or during a walk, check or SOS, we collect it even when the app is closed or not in use, with your battery level.',
+          'To plan routes, show you to the contacts you choose, and say where you are in an SOS. While you share it, or during a walk, check or SOS, Waylight uses it even when the app is closed or not in use. Your battery level is sent with it.',
       },
       contacts: {
         title: 'Your contacts',
@@ -78,7 +78,7 @@ export const PRIVACY_POLICY = {
       pin: {
         title: 'Your PIN',
         subtitle:
-          'It never leaves this phone, and our server knows only that you have one. If a duress PIN is entered, every contact is told.',
+          'It never leaves your phone, and our server knows only that you have one. If a duress PIN is entered, every contact is told.',
       },
       links: {
         title: 'Links in e-mails and texts',
@@ -139,13 +139,8 @@ export const PRIVACY_POLICY = {
         title: 'SOS locations: 30 days',
         subtitle: 'In case you need to show where you were.',
       },
-      account: {
-        title: 'The rest: until you delete it',
-        subtitle:
-          'Your profiles, contacts, and past checks and alerts go when you delete your account.',
-      },
       crashes: {
-        title: 'Crash reports',
+        title: 'Crash reports: 30 days',
         subtitle: 'They say which code failed, and nothing about you or where you are.',
       },
       reports: {
@@ -155,6 +150,11 @@ export const PRIVACY_POLICY = {
       logs: {
         title: 'Server logs: 30 days',
         subtitle: 'They hold the IP address of each request, and not your name or location.',
+      },
+      account: {
+        title: 'The rest: until you delete it',
+        subtitle:
+          'Your profiles, contacts, and past checks and alerts go when you delete your account.',
       },
     },
   },

@@ -24,7 +24,13 @@ const MAX_DAILY_LINKS = 100;
 const TOTAL_COUNTER_ID = 'all-accounts';
 
 /** `deletionTokens/{SHA-256 of the token}` */
-const deletionTokenSchema = z.object({ userId: idSchema, expiresAt: timestampSchema });
+const deletionTokenSchema = z.object({
+  userId: idSchema,
+  /** The link was used to cancel a deletion. */
+  hasCancelled: z.boolean(),
+  expiresAt: timestampSchema,
+});
+type DeletionToken = z.infer<typeof deletionTokenSchema>;
 
 function getTokenReference({ firestore }: FunctionDependencies, token: string) {
   return firestore.collection(COLLECTIONS.deletionTokens).doc(hashToken(token));
@@ -58,7 +64,7 @@ async function createDeletionUrl(dependencies: FunctionDependencies, userId: str
   const token = createToken();
   const expiresAt = dependencies.clock.now() + LINK_LIFETIME_HOURS * HOUR_MS;
   await getTokenReference(dependencies, token).create(
-    encodeDocument(deletionTokenSchema, { userId, expiresAt }),
+    encodeDocument(deletionTokenSchema, { userId, hasCancelled: false, expiresAt }),
   );
   return `${dependencies.getPagesUrl()}/deletion/#${token}`;
 }
@@ -70,7 +76,7 @@ function buildDeletionEmail(to: string, url: string) {
     subject: 'Delete your Waylight account?',
     tone: 'primary',
     title: 'Delete your account?',
-    subtitle: 'Someone asked to on our web page',
+    subtitle: 'We had a request on our web page',
     blocks: [
       {
         kind: 'paragraph',
@@ -96,13 +102,17 @@ export async function sendDeletionLink(
   );
 }
 
-/** Returns the id of the token's account, or null when `token` is malformed, unknown or expired. */
-export async function readDeletionUserId(
+/** Returns null when `token` is malformed, unknown or expired. */
+export async function readDeletionToken(
   dependencies: FunctionDependencies,
   token: string,
-): Promise<string | null> {
+): Promise<DeletionToken | null> {
   if (!isTokenWellFormed(token)) return null;
   const snapshot = await getTokenReference(dependencies, token).get();
   const stored = parseDocument(deletionTokenSchema, snapshot);
-  return stored && dependencies.clock.now() < stored.expiresAt ? stored.userId : null;
+  return stored && dependencies.clock.now() < stored.expiresAt ? stored : null;
+}
+
+export async function markTokenCancelled(dependencies: FunctionDependencies, token: string) {
+  await getTokenReference(dependencies, token).update({ hasCancelled: true });
 }

@@ -1,4 +1,5 @@
 import {
+  mdiAccountCheck,
   mdiAccountMultipleRemove,
   mdiAccountOutline,
   mdiAccountRemove,
@@ -33,7 +34,7 @@ import { FORM_SCRIPT } from './page-script';
 
 /** Every account gets this sentence, so it says nothing about any one of them. */
 const POSTPONEMENT =
-  'Deletion never ends an SOS or a security check, or removes the only map editor: it waits until that is over.';
+  'If an SOS or a security check is running then, we wait until it ends. The only map editor must add another first.';
 
 function renderOperatorFooter(operator: Operator): Html {
   return html`<small class="partnership"
@@ -58,7 +59,7 @@ function renderConsequences(operator: Operator): Html {
         ${renderListItem('info', mdiEmailOutline, 'Messages already sent', 'They stay in your contacts’ mailboxes')}
         ${renderListItem('info', mdiMapOutline, 'Records without your name', 'Street reports for 90 days. Hourly counts of walks, checks and alerts, and an editor’s changes to the map, for good')}
         ${renderListItem('info', mdiServerOutline, 'Logs and backups', 'Server logs with your IP address for 30 days, and Google’s own backups for up to 6 months')}
-        ${renderListItem('info', mdiCellphone, 'The copy on your phone', 'Remove the app to erase it')}
+        ${renderListItem('info', mdiCellphone, 'The copy on your phone', 'Sign out or remove the app to erase it')}
       </ul>
     </section>
     ${renderOperatorFooter(operator)}`;
@@ -76,27 +77,26 @@ export function renderDeletionFormPage(operator: Operator, refusal?: RefusedInpu
     emblem: renderIcon(mdiAccountRemove),
     script: FORM_SCRIPT,
     content: html`<form class="stack" method="post" action="delete" novalidate>
-        <div class="field">
-          <label for="email">Your account’s e-mail</label>
-          <input
-            id="email"
-            name="email"
-            type="email"
-            autocomplete="email"
-            maxlength="254"
-            required
-            value="${refusal?.input}"
-            aria-invalid="${String(Boolean(refusal))}"
-            aria-describedby="email-error"
-            ${refusal && 'autofocus'}
-          />
-          <p id="email-error" class="danger" role="alert">${refusal?.message}</p>
-        </div>
-        <button class="button tone-primary">
-          <span class="when-idle">E-mail me a link</span><span class="when-sending">Sending…</span>
-        </button>
-      </form>
-      <small>Still have the app? Settings, then Delete account, does it at once.</small>`,
+      <div class="field">
+        <label for="email">Your account’s e-mail</label>
+        <input
+          id="email"
+          name="email"
+          type="email"
+          autocomplete="email"
+          maxlength="254"
+          required
+          value="${refusal?.input}"
+          aria-invalid="${String(Boolean(refusal))}"
+          aria-describedby="email-error"
+          ${refusal && 'autofocus'}
+        />
+        <p id="email-error" class="danger" role="alert">${refusal?.message}</p>
+      </div>
+      <button class="button tone-primary">
+        <span class="when-idle">E-mail me a link</span><span class="when-sending">Sending…</span>
+      </button>
+    </form>`,
     footer: renderConsequences(operator),
   });
 }
@@ -137,6 +137,18 @@ export function renderScheduledPage(operator: Operator): Html {
     tone: 'primary',
     content: html`${renderNotice('info', mdiBellOff, 'Waylight works until then. After that, it can’t alert anyone for you.')}
       ${renderResponseButton('keep_account', 'Keep my account')} <small>${POSTPONEMENT}</small>`,
+    footer: renderOperatorFooter(operator),
+  });
+}
+
+export function renderCancelledPage(operator: Operator): Html {
+  return renderCardPage({
+    state: 'deletion-cancelled',
+    title: 'Your account stays',
+    subtitle:
+      'We’ve cancelled the deletion. Waylight works as before, and you can close this page.',
+    emblem: renderIcon(mdiAccountCheck),
+    tone: 'safe',
     footer: renderOperatorFooter(operator),
   });
 }

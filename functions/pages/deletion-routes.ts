@@ -6,12 +6,13 @@ import { z } from 'zod';
 import { emailSchema } from '@domain/schemas/fields';
 import { SECOND_MS } from '@domain/time';
 
-import { readDeletionUserId, sendDeletionLink } from '../account/deletion-links';
+import { markTokenCancelled, readDeletionToken, sendDeletionLink } from '../account/deletion-links';
 import { cancelDeletion, isDeletionRequested, requestDeletion } from '../account/deletion-requests';
 import { logCrash } from '../common/crash-log';
 import { createMinuteLimit } from '../common/minute-limit';
 import type { FunctionDependencies } from '../dependencies';
 import {
+  renderCancelledPage,
   renderConfirmationPage,
   renderDeletionFormPage,
   renderExpiredLinkPage,
@@ -63,30 +64,32 @@ export function createDeletionRoutes(dependencies: FunctionDependencies): Hono {
 
   routes.post('/deletion/view', async (context) => {
     const { token = '' } = await readFields(context);
-    const [userId, operator] = await Promise.all([
-      readDeletionUserId(dependencies, token),
+    const [stored, operator] = await Promise.all([
+      readDeletionToken(dependencies, token),
       loadOperator(dependencies),
     ]);
-    if (!userId) return context.html(renderExpiredLinkPage(operator), 404);
-    const isRequested = await isDeletionRequested(dependencies, userId);
+    if (!stored) return context.html(renderExpiredLinkPage(operator), 404);
+    if (await isDeletionRequested(dependencies, stored.userId))
+      return context.html(renderScheduledPage(operator));
     return context.html(
-      isRequested ? renderScheduledPage(operator) : renderConfirmationPage(operator),
+      stored.hasCancelled ? renderCancelledPage(operator) : renderConfirmationPage(operator),
     );
   });
 
   routes.post('/deletion/response', async (context) => {
-    const fields = await readFields(context);
+    const { token = '', ...fields } = await readFields(context);
     const response = responseSchema.safeParse(fields.response).data;
     if (!response) return context.json({ isStored: false }, 400);
-    const userId = await readDeletionUserId(dependencies, fields.token ?? '');
-    if (!userId) return context.json({ isStored: false }, 404);
+    const stored = await readDeletionToken(dependencies, token);
+    if (!stored) return context.json({ isStored: false }, 404);
 
     if (response === 'delete_account') {
-      await requestDeletion(dependencies, userId);
-      return context.json({ isStored: true });
+      await requestDeletion(dependencies, stored.userId);
+    } else {
+      await cancelDeletion(dependencies, stored.userId);
+      await markTokenCancelled(dependencies, token);
     }
-    await cancelDeletion(dependencies, userId);
-    return context.json({ isStored: true, message: 'Cancelled. We won’t delete your account.' });
+    return context.json({ isStored: true });
   });
 
   return routes;

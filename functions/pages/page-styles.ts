@@ -89,7 +89,7 @@ a { color: var(--accentText) }
 .partnership .app-link { display: block; padding: 14px }
 .field { text-align: left }
 .field label { display: block; margin-bottom: 6px; font-weight: 700 }
-.field input { width: 100%; min-height: 54px; padding: 8px 14px; border: 1.5px solid var(--textSecondary); border-radius: 14px; background: var(--background); color: var(--text); font: inherit; font-size: 1.0625rem }
+.field input { outline-offset: -1px; width: 100%; min-height: 54px; padding: 8px 14px; border: 1.5px solid var(--textSecondary); border-radius: 14px; background: var(--background); color: var(--text); font: inherit; font-size: 1.0625rem }
 .field input[aria-invalid="true"] { border-color: var(--danger); outline-color: var(--danger) }
 .field p:not(:empty) { margin-top: 8px }
 body:not(.sending) .when-sending, .sending .when-idle { display: none }

@@ -42,7 +42,7 @@ test('account deletion', async ({ server, openPage }) => {
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await capturePage(page, 'We’ll delete your account', 'page-deletion-confirmed');
   await page.getByRole('button', { name: 'Keep my account' }).click();
-  await capturePage(page, 'Delete your account?', 'page-deletion-cancelled');
+  await capturePage(page, 'Your account stays', 'page-deletion-cancelled');
 
   await server.advanceClock(DAY_MS);
   await page.reload();

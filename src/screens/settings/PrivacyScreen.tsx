@@ -34,10 +34,10 @@ export function PrivacyScreen() {
       <ListGroup>
         <ListRow icon="map-marker-path" tone="info" {...retention.items.locations} />
         <ListRow icon="calendar-clock" tone="danger" {...retention.items.sosLocations} />
-        <ListRow icon="account" tone="success" {...retention.items.account} />
         <ListRow icon="bug" tone="neutral" {...retention.items.crashes} />
         <ListRow icon="flag" tone="accent" {...retention.items.reports} />
         <ListRow icon="server" tone="neutral" {...retention.items.logs} />
+        <ListRow icon="account" tone="success" {...retention.items.account} />
       </ListGroup>
       <PartnershipSection />
     </Screen>

@@ -143,6 +143,14 @@ describe('the link', () => {
     expect((await respond(await createLinkToken(), 'accept')).status).toBe(400);
   });
 
+  it('says that the account stays after a cancellation', async () => {
+    const token = await confirmDeletion();
+
+    await respond(token, 'keep_account');
+
+    expect(await readText(viewLink(token))).toContain('Your account stays');
+  });
+
   it('shows the same confirmed page with and without a concealed SOS', async () => {
     const otherToken = await confirmDeletion(await server.createUser());
     await reportDuress();
