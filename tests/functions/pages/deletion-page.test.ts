@@ -47,9 +47,14 @@ describe('the form', () => {
   });
 
   it('responds while the SMTP server does not', async () => {
-    jest.spyOn(server.emailChannel, 'send').mockReturnValue(new Promise(() => undefined));
+    let finishSend;
+    const sending = new Promise((resolve) => (finishSend = resolve));
+    jest.spyOn(server.emailChannel, 'send').mockReturnValue(sending);
 
-    expect(await readText(submitForm(walker.email))).toContain('Check your e-mail');
+    const page = await readText(submitForm(walker.email));
+    finishSend();
+
+    expect(page).toContain('Check your e-mail');
   });
 
   it('keeps a malformed address, as text, beside its error', async () => {
