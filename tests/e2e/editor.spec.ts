@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Coordinates } from '@domain/geometry/coordinates';
 import { decodePolyline, projectOntoLine, sampleLine } from '@domain/geometry/polyline';
@@ -7,7 +7,7 @@ import { createUser, expect, getPosition, listUserDocuments, test, TOWN_LOCK } f
 import { getButton } from './support/controls';
 import { openEditor } from './support/editor-steps';
 import { getLineColor } from './support/map-lines';
-import { choosePlace, openSearch } from './support/route-steps';
+import { choosePlace, openSearch, readScore } from './support/route-steps';
 
 // The sample town has no safe space with varying hours near this walk, so time does not affect it.
 const START = getPosition(500, 850);
@@ -42,10 +42,6 @@ function findUnsharedPoint(route: { polyline: string }, otherRoutes: { polyline:
   return sampleLine(decodePolyline(route.polyline), 20).find((point) =>
     otherLines.every((line) => projectOntoLine(point, line).distanceM >= 50),
   )!;
-}
-
-async function readScore(routeCard: Locator) {
-  return Number((await routeCard.getAttribute('aria-label'))?.match(/Safety score (\d+)/)?.[1]);
 }
 
 test(

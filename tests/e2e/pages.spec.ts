@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { User } from '@domain/schemas/user';
-
 import {
   createContact,
   createEmailAddress,
@@ -13,32 +11,22 @@ import {
   getPosition,
   setLiveLocation,
   test,
-  TOWN_CENTRE,
   waitForEmail,
 } from './support';
+import { activateSos } from './support/sos-steps';
 import type { TestServer } from './support/test-server';
-
-function activateSos(server: TestServer, walker: User) {
-  return server.callAs(walker, 'activateSos', {
-    sosId: randomUUID(),
-    trigger: 'button',
-    elapsedMs: 5_000,
-    fix: { ...TOWN_CENTRE, accuracyM: 8, recordedAt: Date.now() },
-    practiceContactLinkIds: null,
-  });
-}
 
 /** Raises Alex's SOS, and returns the link in the e-mail of an accepted contact without the app. */
 async function raiseSos(server: TestServer, walkerName = 'Alex') {
   const alex = await createUser(walkerName);
   const mum = await createContact(alex, 'Mum');
-  const { sosId, lastTriggerId } = await activateSos(server, alex);
+  const { sosId, resolveSos } = await activateSos(server, alex);
   const deliveries = firestore.collection('alertDeliveries').where('sosId', '==', sosId);
   return {
     alex,
     url: findLink(await waitForEmail(mum.email, 'needs help')),
     readDelivery: async () => (await deliveries.get()).docs[0].data(),
-    resolveSos: () => server.callAs(alex, 'resolveSos', { sosId, lastTriggerId }),
+    resolveSos,
   };
 }
 
@@ -62,11 +50,8 @@ test('a contact accepts an invitation on the page that its e-mail links to', asy
   );
 });
 
-test('the SOS e-mail’s link shows the position move, and is seen only after a tap', async ({
-  server,
-  openPage,
-}) => {
-  const { alex, url, readDelivery } = await raiseSos(server);
+test('an open SOS page follows the live position', async ({ server, openPage }) => {
+  const { alex, url } = await raiseSos(server);
   const page = await openPage(url);
   const marker = page.locator('[data-region="marker"]');
   const firstTransform = await marker.getAttribute('transform');
@@ -78,6 +63,13 @@ test('the SOS e-mail’s link shows the position move, and is seen only after a 
     page.getByText(`${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`),
   ).toBeVisible();
   await expect(marker).not.toHaveAttribute('transform', firstTransform!);
+});
+
+test('the SOS page marks its delivery viewed only after a tap', async ({ server, openPage }) => {
+  const { url, readDelivery } = await raiseSos(server);
+  const page = await openPage(url);
+  await page.getByText('Live ·').waitFor();
+  await page.waitForResponse('**/contact/view');
   expect(await readDelivery()).toMatchObject({ state: 'sent' });
 
   await page.getByRole('heading', { name: 'Alex needs help' }).click();
@@ -119,7 +111,7 @@ test('the SOS page stops saying "Live" when the server stops responding', async 
   await expect(page.getByText('Live ·')).toBeHidden();
 });
 
-test('an open SOS page loses its map when the SOS is resolved', async ({ server, openPage }) => {
+test('an open SOS page removes its map when the SOS is resolved', async ({ server, openPage }) => {
   const { url, resolveSos } = await raiseSos(server);
   const page = await openPage(url);
   await expect(page.getByRole('img', { name: /^Street map/ })).toBeVisible();
@@ -187,7 +179,7 @@ test('a long name does not break inside a word in the Call button', async ({
   expect(layout).toEqual({ lineCount: 1, isClipped: false });
 });
 
-test('someone who accepts during an SOS keeps the map, which goes live', async ({
+test('someone who accepts during an SOS keeps the map, which switches to the live position', async ({
   server,
   openPage,
 }) => {

@@ -6,7 +6,6 @@ import {
   createUser,
   expect,
   findLink,
-  listEmails,
   listUserDocuments,
   test,
   type TestApp,
@@ -44,50 +43,60 @@ async function readPhone(app: TestApp) {
   return { screen: screen.replaceAll(/\d+:\d\d/g, 'TIME'), ...outputs };
 }
 
-test('the phone shows the same for both PINs, also after a relaunch', async ({ openApp }) => {
-  test.slow();
-  const [real, duress] = [await openWithPins(openApp), await openWithPins(openApp)];
-  const expectSamePhones = () =>
-    expect(async () =>
-      expect(await readPhone(duress.app)).toEqual(await readPhone(real.app)),
-    ).toPass({ timeout: 20_000 });
+function expectSameOutput(first: TestApp, second: TestApp) {
+  return expect(async () =>
+    expect(await readPhone(second)).toEqual(await readPhone(first)),
+  ).toPass();
+}
 
-  await endSos(real.page, REAL_PIN);
-  await endSos(duress.page, DURESS_PIN);
-  await expectSamePhones();
-
-  for (const { app } of [real, duress]) await app.launch();
-  await expect(duress.page.getByRole('tab', { name: 'Map' })).toBeVisible();
-  await expectSamePhones();
-
-  for (const { page } of [real, duress]) {
-    await openSettings(page);
-    await clickButton(page, 'Sign out');
-  }
-  await expectSamePhones();
-
-  expect(await listUserDocuments('sosEvents', real.alex)).toMatchObject([{ state: 'resolved' }]);
-  expect(await listUserDocuments('sosEvents', duress.alex)).toMatchObject([{ state: 'active' }]);
-  expect((await listEmails(real.mum.email)).at(-1).subject).toContain('Alex is safe');
-  expect((await listEmails(duress.mum.email)).at(-1).subject).toContain(DURESS_SUBJECT);
-});
-
-test('the duress PIN on a check starts an SOS, which the real PIN ends', async ({
-  openApp,
-  openPage,
-}) => {
-  test.slow();
-  const { mum, page } = await openWithPins(openApp);
+async function confirmCheckUnderDuress(page: Page) {
   await page.getByRole('tab', { name: 'Check' }).click();
   await clickButton(page, 'Start check');
   await clickButton(page, 'I’m OK');
   await typePin(page, DURESS_PIN);
   await expect(page.getByRole('button', { name: 'Start check' })).toBeVisible();
+}
+
+test('the phone’s output is identical for both PINs, also after a relaunch', async ({
+  openApp,
+}) => {
+  test.slow();
+  const [real, duress] = [await openWithPins(openApp), await openWithPins(openApp)];
+
+  await endSos(real.page, REAL_PIN);
+  await endSos(duress.page, DURESS_PIN);
+  await expectSameOutput(real.app, duress.app);
+
+  for (const { app } of [real, duress]) await app.launch();
+  await duress.page.getByRole('tab', { name: 'Map' }).waitFor();
+  await expectSameOutput(real.app, duress.app);
+
+  for (const { page } of [real, duress]) {
+    await openSettings(page);
+    await clickButton(page, 'Sign out');
+  }
+  await expectSameOutput(real.app, duress.app);
+
+  expect(await listUserDocuments('sosEvents', real.alex)).toMatchObject([{ state: 'resolved' }]);
+  expect(await listUserDocuments('sosEvents', duress.alex)).toMatchObject([{ state: 'active' }]);
+});
+
+test('the duress PIN on a check starts an SOS with a live position', async ({
+  openApp,
+  openPage,
+}) => {
+  const { mum, page } = await openWithPins(openApp);
+
+  await confirmCheckUnderDuress(page);
 
   const webPage = await openPage(findLink(await waitForEmail(mum.email, DURESS_SUBJECT)));
-  await expect(webPage.getByText(/Don’t call or text Alex/)).toBeVisible();
   await expect(webPage.getByText(/^Live/)).toBeVisible();
-  await expect(webPage.getByRole('link', { name: 'Call Alex' })).toHaveCount(0);
+});
+
+test('the real PIN ends an SOS that the duress PIN started', async ({ openApp }) => {
+  const { mum, page } = await openWithPins(openApp);
+  await confirmCheckUnderDuress(page);
+  await waitForEmail(mum.email, DURESS_SUBJECT);
 
   await openSettings(page);
   await clickButton(page, /^PIN/);

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   createContact,
   createUser,
@@ -11,7 +9,7 @@ import {
 } from './support';
 import { clickButton } from './support/controls';
 import { addContactOnTheWay, setEmergencyProfile, walkNorth } from './support/sos-details';
-import { pressSos } from './support/sos-steps';
+import { activateSos, pressSos } from './support/sos-steps';
 
 const LIVE_CARD_PATTERN =
   /^Alex Reed, aged about 24, raised an alarm at \d\d:\d\d and is now near .+, Helsinki, moving north\. Short dark hair, green coat\. Has asthma\. Their number is 07700\s900456\.$/;
@@ -43,13 +41,7 @@ test('the page and Watch Walker show the same card, battery and other contact', 
   const [alex, sam] = await Promise.all([createUser('Alex'), createUser('Sam')]);
   await createContact(alex, sam);
   await setEmergencyProfile(alex);
-  const { sosId } = await server.callAs(alex, 'activateSos', {
-    sosId: randomUUID(),
-    trigger: 'button',
-    elapsedMs: 5_000,
-    fix: null,
-    practiceContactLinkIds: null,
-  });
+  const { sosId } = await activateSos(server, alex, { fix: null });
   await walkNorth(alex, TOWN_CENTRE);
   await addContactOnTheWay(server, alex, sosId);
 

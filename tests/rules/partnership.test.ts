@@ -163,6 +163,16 @@ describe('the app’s repositories', () => {
     expect(await listActions('Inn')).toEqual(['added']);
   });
 
+  it('record the first save of the details', async () => {
+    await server.firestore.doc('partnership/details').delete();
+
+    await partnership.saveDetails({ base: EMPTY_DETAILS, edited: DETAILS });
+
+    expect(await partnership.listChanges(1)).toMatchObject([
+      { action: 'added', subject: 'details', updatedBy: 'editor' },
+    ]);
+  });
+
   it('record a closure and its reopening', async () => {
     const closures = createClosureRepository(getEditor(), client, getUserId);
     const fields = {

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton } from './controls';
 
@@ -15,4 +15,8 @@ export async function choosePlace(page: Page, text: string, result: RegExp) {
 export async function startWalking(page: Page) {
   await getButton(page, 'Start walking').click();
   await expect(getButton(page, 'End walk')).toBeVisible();
+}
+
+export async function readScore(routeCard: Locator) {
+  return Number((await routeCard.getAttribute('aria-label'))?.match(/Safety score (\d+)/)?.[1]);
 }

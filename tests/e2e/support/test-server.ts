@@ -23,7 +23,7 @@ export class TestServer {
   /** Advances the phones' clocks and the server's, and resolves once the due tasks have run. */
   async advanceClock(durationMs: number): Promise<void> {
     const clockOffsetMs = (await this.control.getSandbox()).clockOffsetMs + durationMs;
-    // The phones go first: one that saw the server ahead would correct for it and be ahead twice.
+    // The phones are advanced first: one that measured the server’s offset would apply it twice.
     for (const app of this.apps.filter(({ isRunning }) => isRunning)) {
       await app.evaluate((phone, offsetMs) => phone.setClockOffset(offsetMs), clockOffsetMs);
     }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
-import { DAY_MS } from '@domain/time';
+import { EMPTY_DETAILS } from '@domain/partnership/details-edit';
+import { DAY_MS, MINUTE_MS } from '@domain/time';
 
 import { setUpWalker } from '../support/contact-helpers';
 
@@ -27,6 +28,15 @@ beforeEach(async () => {
 });
 
 describe('the invitation page', () => {
+  it('shows the partnership’s privacy contact', async () => {
+    const details = { name: 'Safer Millford', privacyEmail: 'privacy@millford.example' };
+    await server.firestore.doc('partnership/details').set({ ...EMPTY_DETAILS, ...details });
+    // The invitation e-mail has cached the missing details for a minute.
+    server.clock.advance(MINUTE_MS);
+
+    expect(await readPage(path)).toContain('Privacy: privacy@millford.example');
+  });
+
   it('changes nothing when it is fetched', async () => {
     expect(await readPage(path, { response: 'accept' })).toContain(
       'Alex chose you as a safety contact',

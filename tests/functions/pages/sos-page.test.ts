@@ -64,12 +64,24 @@ describe('for an accepted contact', () => {
     expect((await readSosPage()).match(/tel:\d+/g)).toEqual(['tel:07700900456', 'tel:112']);
   });
 
-  it('omits the streets that the browser already has', async () => {
-    const [, mapKey] = (await readSosPage()).match(/data-map-key="(.+?)"/)!;
+  it('offers no call to the walker after a duress report', async () => {
+    const request = { duressId: 'duress-1', ending: null, fix: null };
+    await server.callFunction(walker, 'reportDuress', request);
 
-    expect(await readPage(findPagePath('sos'), { map: mapKey })).not.toContain(
-      '<g class="building">',
-    );
+    const page = await readSosPage();
+
+    expect(page).toContain('Don’t call or text Alex');
+    expect(page.match(/tel:\d+/g)).toEqual(['tel:112']);
+  });
+
+  it('omits the streets that the browser already has', async () => {
+    const firstPage = await readSosPage();
+    const [, mapKey] = firstPage.match(/data-map-key="(.+?)"/)!;
+
+    const secondPage = await readPage(findPagePath('sos'), { map: mapKey });
+
+    expect(firstPage).toContain('class="building"');
+    expect(secondPage).not.toContain('class="building"');
   });
 
   it('gives coordinates instead of a map outside the town', async () => {
