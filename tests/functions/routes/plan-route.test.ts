@@ -1,9 +1,11 @@
 import { FieldValue, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { calculateBounds } from '@domain/geometry/coordinates';
+import { encodePolyline } from '@domain/geometry/polyline';
 import { BOUNDARY_ID, COLLECTIONS } from '@domain/schemas/collections';
 import { areaBoundarySchema, safetyFeatureSchema } from '@domain/schemas/feature';
 import { routePlanSchema } from '@domain/schemas/route';
+import { streetClosureSchema } from '@domain/schemas/street-closure';
 import { HOUR_MS } from '@domain/time';
 import { createTown } from '@domain/town/town';
 
@@ -132,6 +134,26 @@ it.each([{ deleted: true }, { active: false }])(
     expect([before, await planSafest()]).toEqual(['abdecz', 'abcz']);
   },
 );
+
+it('avoids a closed street until its closure expires', async () => {
+  await saveBoundary();
+  const closure = {
+    id: 'works',
+    polyline: encodePolyline([grid.nodes.b, grid.nodes.c]),
+    streetName: null,
+    reason: 'Gas works',
+    expiresAt: server.clock.now() + HOUR_MS,
+  };
+  await server.firestore
+    .collection(COLLECTIONS.streetClosures)
+    .doc(closure.id)
+    .set(encodeDocument(streetClosureSchema, closure));
+  const before = await planSafest();
+
+  server.clock.advance(HOUR_MS);
+
+  expect([before, await planSafest()]).toEqual(['abdecz', 'abcz']);
+});
 
 it("stops counting a safe space when it closes in the town's time zone", async () => {
   server.clock.advance(Date.parse('2030-01-01T21:30+09:00') - server.clock.now());
