@@ -64,6 +64,12 @@ export function WatchView({ link }: { link: ContactLink }) {
   );
   useAlertReceipt(link);
 
+  function getPlaceholderLook() {
+    if (sos?.state === 'resolved') return { icon: 'shield-check', tone: 'success' } as const;
+    if (walk?.state === 'arrived') return { icon: 'flag-checkered', tone: 'success' } as const;
+    return { icon: link.canWatch ? 'map-marker-question' : 'eye-off-outline' } as const;
+  }
+
   const footer = isSosActive ? (
     <WatchSosActions link={link} sos={sos} position={live.location} />
   ) : (
@@ -83,11 +89,7 @@ export function WatchView({ link }: { link: ContactLink }) {
         />
       ) : (
         <View style={[styles.noMap, { bottom: sheetHeight }]}>
-          {walk?.state === 'arrived' ? (
-            <IconHalo icon="flag-checkered" tone="success" />
-          ) : (
-            <IconHalo icon={link.canWatch ? 'map-marker-question' : 'eye-off-outline'} />
-          )}
+          <IconHalo {...getPlaceholderLook()} />
         </View>
       )}
       {sos ? <WatchSosHeader walkerName={link.ownerName} sos={sos} /> : <MapTopBar />}
