@@ -110,7 +110,7 @@ function renderPoliceCard({ town, clock }: FunctionDependencies, input: PoliceCa
 
 function renderDuressWarning(name: string, emergencyNumber: string): Html {
   const { title, message } = buildDuressWarning(name, emergencyNumber);
-  return renderNotice('danger', mdiAlert, `${title} ${message}`);
+  return renderNotice('danger', mdiAlert, html`<strong>${title}</strong> ${message}`);
 }
 
 function renderOtherContact(): Html {

@@ -30,7 +30,7 @@ export function renderIcon(pathData: string): Html {
   </svg>`;
 }
 
-export function renderNotice(accent: Accent, icon: string, text: string): Html {
+export function renderNotice(accent: Accent, icon: string, text: Html | string): Html {
   return html`<div class="notice row ${accent}">
     ${renderIcon(icon)}
     <div>${text}</div>
