@@ -19,7 +19,8 @@ const MAX_QUOTED_LENGTH = 60;
 const quoteValue = (value: string) =>
   value.length > MAX_QUOTED_LENGTH ? `“${value.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${value}”`;
 
-export const formatCount = (count: number) => count.toLocaleString('en-GB');
+/** Formats an integer without Intl, which is slow to start and which messages would start at launch. */
+export const formatCount = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** The name of a feature whose row gives none. */
 export const DEFAULT_FEATURE_NAMES: Record<FeatureType, string> = {
