@@ -2,10 +2,7 @@ import { calculateDistanceM, type Coordinates } from '../geometry/coordinates';
 import { getFeatureStatus, isOpenStatus, type OpeningStatus } from '../hours/opening-hours';
 import type { MapFeature } from '../schemas/feature';
 import type { StreetGraph } from '../streets/street-graph';
-import {
-  createWalkedDistanceCalculator,
-  MAX_OMITTED_DISTANCE_M,
-} from '../streets/walked-distances';
+import { calculateWalkedDistanceM, MAX_OMITTED_DISTANCE_M } from '../streets/walked-distances';
 
 interface MeasuredSafeSpace {
   feature: MapFeature;
@@ -26,18 +23,25 @@ const RANK_BY_STATE: Record<OpeningStatus['state'], number> = {
   closed: 2,
 };
 
-/** Returns a function that takes a position, and gives the distance from it to any safe space. */
-export function createSafeSpaceMeasurer(graph: StreetGraph) {
-  const calculateDistancesFrom = createWalkedDistanceCalculator(graph);
+type StatusGetter = (feature: MapFeature) => OpeningStatus;
 
-  return (position: Coordinates | null) => {
-    const getWalkedDistanceM = position && calculateDistancesFrom(position);
-    return (feature: MapFeature): MeasuredSafeSpace => {
-      if (!getWalkedDistanceM) return { feature, distanceM: null, isStraightLine: false };
-      const walkedDistanceM = getWalkedDistanceM(feature);
-      const distanceM = Math.round(walkedDistanceM ?? calculateDistanceM(position, feature));
-      return { feature, distanceM, isStraightLine: walkedDistanceM === null };
-    };
+/** Calculates each status once, because the ranking is repeated far more often than `atMs` changes. */
+export function createStatusGetter(atMs: number, timeZone: string): StatusGetter {
+  const statusByFeature = new WeakMap<MapFeature, OpeningStatus>();
+  return (feature) => {
+    const status = statusByFeature.get(feature) ?? getFeatureStatus(feature, atMs, timeZone);
+    statusByFeature.set(feature, status);
+    return status;
+  };
+}
+
+/** Returns a function that gives the distance from `position` to a safe space. */
+export function createSafeSpaceMeasurer(graph: StreetGraph, position: Coordinates | null) {
+  return (feature: MapFeature): MeasuredSafeSpace => {
+    if (!position) return { feature, distanceM: null, isStraightLine: false };
+    const walkedDistanceM = calculateWalkedDistanceM(graph, position, feature);
+    const distanceM = Math.round(walkedDistanceM ?? calculateDistanceM(position, feature));
+    return { feature, distanceM, isStraightLine: walkedDistanceM === null };
   };
 }
 
@@ -49,7 +53,7 @@ export function measureLeadingSafeSpaces(
   safeSpaces: readonly MapFeature[],
   position: Coordinates,
   measure: (feature: MapFeature) => MeasuredSafeSpace,
-  getStatus: (feature: MapFeature) => OpeningStatus,
+  getStatus: StatusGetter,
 ): MeasuredSafeSpace[] {
   const candidates = safeSpaces
     .map((feature) => ({ feature, straightM: calculateDistanceM(position, feature) }))
@@ -70,15 +74,14 @@ export function measureLeadingSafeSpaces(
 /** Orders safe spaces as open, hours not listed, then closed; by distance, or else by name. */
 export function rankSafeSpaces(
   safeSpaces: readonly MeasuredSafeSpace[],
-  atMs: number,
-  timeZone: string,
+  getStatus: StatusGetter,
 ): RankedSafeSpace[] {
   return safeSpaces
     .map(({ feature, distanceM, isStraightLine }) => ({
       feature,
       distanceM,
       isStraightLine,
-      status: getFeatureStatus(feature, atMs, timeZone),
+      status: getStatus(feature),
     }))
     .sort(
       (first, second) =>

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { getFeatureStatus } from '@domain/hours/opening-hours';
 import { roundPosition } from '@domain/navigation/safe-space-proximity';
 import {
   createSafeSpaceMeasurer,
+  createStatusGetter,
   measureLeadingSafeSpaces,
   type RankedSafeSpace,
   rankSafeSpaces,
@@ -51,16 +51,18 @@ export function useSafeSpaceRanking(
     () => fullGraph && selectOpenStreets(fullGraph, { atMs, timeZone, isStepFree, closures }),
     [atMs, closures, fullGraph, isStepFree, timeZone],
   );
-  const measureFrom = useMemo(() => graph && createSafeSpaceMeasurer(graph), [graph]);
-  const measure = useMemo(() => measureFrom && measureFrom(position), [measureFrom, position]);
+  const measure = useMemo(
+    () => graph && createSafeSpaceMeasurer(graph, position),
+    [graph, position],
+  );
+  const getStatus = useMemo(() => createStatusGetter(atMs, timeZone), [atMs, timeZone]);
 
   return useMemo(() => {
     if (!measure || !safeSpaces) return null;
-    const getStatus = (feature: MapFeature) => getFeatureStatus(feature, atMs, timeZone);
     const measured =
       extent === 'leading' && position
         ? measureLeadingSafeSpaces(safeSpaces, position, measure, getStatus)
         : safeSpaces.map(measure);
-    return rankSafeSpaces(measured, atMs, timeZone);
-  }, [atMs, extent, measure, position, safeSpaces, timeZone]);
+    return rankSafeSpaces(measured, getStatus);
+  }, [extent, getStatus, measure, position, safeSpaces]);
 }

@@ -6,7 +6,8 @@ import { planRoutes } from '@domain/routing/route-planner';
 import { createSafetyNetwork } from '@domain/routing/safety-network';
 import { routeCandidateSchema } from '@domain/schemas/route';
 import { parseStreetGraph, snapToStreet } from '@domain/streets/street-graph';
-import { createWalkedDistanceCalculator } from '@domain/streets/walked-distances';
+import { findPathInTree } from '@domain/streets/street-path';
+import { searchStreets } from '@domain/streets/street-search';
 
 import { buildStreets } from '../../../../scripts/town/build-streets';
 import { addElement, createExtract } from '../../../../scripts/town/extract';
@@ -105,8 +106,12 @@ it('reports the length of the line', () => {
 
 it('includes the shortest route that an exhaustive search finds', () => {
   assertForEachPlan((candidates, { graph, origin, destination }) => {
-    const getDistanceM = createWalkedDistanceCalculator(graph)(snapToStreet(graph, origin));
-    const shortestM = getDistanceM(snapToStreet(graph, destination));
+    const [start, end] = [origin, destination].map((point) => snapToStreet(graph, point));
+    const { lengthM: shortestM } = findPathInTree(
+      graph.topology,
+      searchStreets(graph.topology, start),
+      end,
+    );
     expect(
       Math.abs(Math.min(...candidates.map(({ distanceM }) => distanceM)) - shortestM),
     ).toBeLessThan(1);

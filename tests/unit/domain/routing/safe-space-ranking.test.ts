@@ -1,7 +1,7 @@
-import { getFeatureStatus } from '@domain/hours/opening-hours';
 import { measureDoorToDoor } from '@domain/routing/route-candidate';
 import {
   createSafeSpaceMeasurer,
+  createStatusGetter,
   measureLeadingSafeSpaces,
   rankSafeSpaces,
 } from '@domain/routing/safe-space-ranking';
@@ -21,14 +21,14 @@ const { nodes, getGraph } = createGrid(
 );
 const OPEN = Array(7).fill([['09:00', '17:00']]);
 const CLOSED = Array(7).fill([['18:00', '23:00']]);
+const getStatus = createStatusGetter(Date.parse('2027-01-15T12:00Z'), 'Europe/London');
 
 const buildSafeSpace = (name, point, fields = {}) =>
   buildFeature({ name, ...point, openingHours: OPEN, ...fields });
 
 function listRanking(features, position = nodes.a) {
-  const atMs = Date.parse('2027-01-15T12:00Z');
-  const measuredSafeSpaces = features.map(createSafeSpaceMeasurer(getGraph())(position));
-  return rankSafeSpaces(measuredSafeSpaces, atMs, 'Europe/London').map(
+  const measuredSafeSpaces = features.map(createSafeSpaceMeasurer(getGraph(), position));
+  return rankSafeSpaces(measuredSafeSpaces, getStatus).map(
     ({ feature, distanceM, isStraightLine }) => [feature.name, distanceM, isStraightLine],
   );
 }
@@ -94,7 +94,7 @@ it('measures the detour around a closed path', () => {
   });
   const graph = selectOpenStreets(grid.getGraph(), { atMs: FRIDAY_NIGHT, timeZone: 'UTC' });
 
-  const measure = createSafeSpaceMeasurer(graph)(grid.nodes.a);
+  const measure = createSafeSpaceMeasurer(graph, grid.nodes.a);
   const library = measure(buildSafeSpace('Library', grid.nodes.d));
 
   expect(library.distanceM).toBe(440);
@@ -102,9 +102,7 @@ it('measures the detour around a closed path', () => {
 
 describe('measureLeadingSafeSpaces', () => {
   function listLeadingNames(features) {
-    const measure = createSafeSpaceMeasurer(getGraph())(nodes.a);
-    const getStatus = (feature) =>
-      getFeatureStatus(feature, Date.parse('2027-01-15T12:00Z'), 'UTC');
+    const measure = createSafeSpaceMeasurer(getGraph(), nodes.a);
     return measureLeadingSafeSpaces(features, nodes.a, measure, getStatus).map(
       ({ feature }) => feature.name,
     );
@@ -127,4 +125,15 @@ describe('measureLeadingSafeSpaces', () => {
 
     expect(listLeadingNames(features)).toEqual(['Other bank', 'Same bank']);
   });
+});
+
+it('measures from a new position after it has measured from another', () => {
+  const graph = getGraph();
+  const library = buildSafeSpace('Library', nodes.b);
+
+  const distancesM = [nodes.a, nodes.c, nodes.a].map(
+    (position) => createSafeSpaceMeasurer(graph, position)(library).distanceM,
+  );
+
+  expect(distancesM).toEqual([200, 80, 200]);
 });

@@ -3,7 +3,7 @@ import { createTownPlanner } from '@domain/routing/town-planner';
 import { destinationSchema } from '@domain/schemas/route';
 import { precomputeStreetsInSteps } from '@domain/streets/precompute-streets';
 import { findNearestStreetName } from '@domain/streets/street-graph';
-import { createWalkedDistanceCalculator } from '@domain/streets/walked-distances';
+import { calculateWalkedDistanceM } from '@domain/streets/walked-distances';
 import { createTown } from '@domain/town/town';
 
 import { bundledTown } from '../../../../bundled-town';
@@ -78,9 +78,11 @@ describe('the bundled town', () => {
   });
 
   it('has a walk from the centre to every place', () => {
-    const calculateDistancesFrom = createWalkedDistanceCalculator(bundledTown.getStreetGraph());
+    const graph = bundledTown.getStreetGraph();
 
-    const distancesM = places.map(calculateDistancesFrom(bundledTown.config.centre));
+    const distancesM = places.map((place) =>
+      calculateWalkedDistanceM(graph, bundledTown.config.centre, place),
+    );
 
     expect(places.length).toBeGreaterThan(0);
     expect(places.filter((_place, index) => distancesM[index] === null)).toEqual([]);

@@ -111,7 +111,7 @@ it('gives the route to a safe space the distance that its card shows', async () 
     atMs: START_TIME,
     timeZone: app.services.town.config.timeZone,
   });
-  const card = createSafeSpaceMeasurer(graph)(TOWN_CENTRE)(buildFeature(STATION));
+  const card = createSafeSpaceMeasurer(graph, TOWN_CENTRE)(buildFeature(STATION));
 
   const { candidates } = await requestRoute(app, true);
 
