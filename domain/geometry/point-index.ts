@@ -33,17 +33,30 @@ export function createPointIndex<Point extends Coordinates>(
     appendToGroup(pointsByCell, getCellKey(getRow(point.lat), getColumn(point.lon)), point),
   );
 
+  let cachedKey = -1;
+  let cachedCells: Point[][] = [];
+  /** Returns the occupied cells of a square of four. Queries along a line ask for the same in turn. */
+  function getCells(row: number, column: number): Point[][] {
+    if (getCellKey(row, column) === cachedKey) return cachedCells;
+    cachedKey = getCellKey(row, column);
+    cachedCells = [];
+    for (let corner = 0; corner < 4; corner++) {
+      const cell = pointsByCell.get(getCellKey(row + (corner >> 1), column + (corner & 1)));
+      if (cell) cachedCells.push(cell);
+    }
+    return cachedCells;
+  }
+
   /** Returns the first point in range, or with `matches` appends all of them to it. */
   function searchCells(centre: Coordinates, matches?: Point[]): Point | undefined {
     const minLat = centre.lat - latExtent;
     const maxLat = centre.lat + latExtent;
     const minLon = centre.lon - lonExtent;
     const maxLon = centre.lon + lonExtent;
-    const row = getRow(minLat);
-    const column = getColumn(minLon);
-    for (let corner = 0; corner < 4; corner++) {
-      const cell = pointsByCell.get(getCellKey(row + (corner >> 1), column + (corner & 1)));
-      for (let index = 0; cell && index < cell.length; index++) {
+    const cells = getCells(getRow(minLat), getColumn(minLon));
+    for (let cellIndex = 0; cellIndex < cells.length; cellIndex++) {
+      const cell = cells[cellIndex]!;
+      for (let index = 0; index < cell.length; index++) {
         const point = cell[index]!;
         const { lat, lon } = point;
         if (lat < minLat || lat > maxLat || lon < minLon || lon > maxLon) continue;

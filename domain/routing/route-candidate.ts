@@ -44,8 +44,9 @@ export function createUnscoredCandidate(
   traced: TracedPath,
   end: StreetPosition,
   usedNames: readonly (string | null)[] = [],
+  turnCount = countTurns(traced.line, traced.offsetsM),
 ): RouteCandidate {
-  const { path, legs, line, offsetsM } = traced;
+  const { path, legs, line } = traced;
   const distanceM = Math.round(path.lengthM);
   return {
     polyline: encodePolyline(line),
@@ -55,7 +56,7 @@ export function createUnscoredCandidate(
     coverage: null,
     steps: buildRouteSteps(graph, traced),
     mainStreet: findMainStreet(traced, usedNames),
-    turnCount: countTurns(line, offsetsM),
+    turnCount,
     approachM: Math.round(path.start.snapDistanceM),
     shortfallM: Math.round(end.snapDistanceM),
     stretches: [{ kind: 'unscored', startM: 0, endM: distanceM }],
@@ -69,11 +70,11 @@ export function createScoredCandidates(
   end: StreetPosition,
 ): RouteCandidate[] {
   const candidates: RouteCandidate[] = [];
-  for (const { traced, samples, score, distanceM } of routes) {
+  for (const { traced, samples, score, distanceM, turnCount } of routes) {
     const usedNames = candidates.map(({ mainStreet }) => mainStreet);
     const stretches = listStretches(samples, distanceM);
     candidates.push({
-      ...createUnscoredCandidate(graph, traced, end, usedNames),
+      ...createUnscoredCandidate(graph, traced, end, usedNames, turnCount),
       score,
       coverage: calculateCoverage(area, samples, stretches),
       stretches,

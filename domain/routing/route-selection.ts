@@ -39,6 +39,7 @@ export interface ScoredRoute extends TracedRoute {
   score: number;
   distanceM: number;
   isolatedM: number;
+  turnCount: number;
   utility: number;
 }
 
@@ -91,6 +92,7 @@ function scoreRoute(
     hasArc,
     samples,
     isolatedM: measures.isolatedM,
+    turnCount: measures.turnCount,
     score: calculateRouteScore(samples),
     distanceM: Math.round(path.lengthM),
     utility: calculateUtility(measures, shortestM),

@@ -11,6 +11,7 @@ export const SHAPE_INTERVAL_M = 10;
 /** A wider bend goes round a block or an obstacle. */
 const MAX_HAIRPIN_WIDTH_M = 40;
 const HAIRPIN_LENGTH_RATIO = 3;
+const MAX_EXCESS_PER_POINT_M = (1 + HAIRPIN_LENGTH_RATIO) * SHAPE_INTERVAL_M;
 /** The two pavements of one street are within this distance, and count as the same way. */
 const SAME_WAY_DISTANCE_M = 30;
 
@@ -48,17 +49,19 @@ export function passesNear(
  */
 export function measureHairpinM({ points, metresPerLon }: RouteShape): number {
   let maxExcessM = 0;
-  points.forEach((point, startIndex) => {
+  for (let startIndex = 0; startIndex < points.length; startIndex++) {
+    const point = points[startIndex]!;
     let index = startIndex + 1;
     while (index < points.length) {
       const gapM = measureGapM(metresPerLon, point, points[index]!);
-      if (gapM <= MAX_HAIRPIN_WIDTH_M) {
-        const walkedM = (index - startIndex) * SHAPE_INTERVAL_M;
-        maxExcessM = Math.max(maxExcessM, walkedM - HAIRPIN_LENGTH_RATIO * gapM);
-      }
-      index += Math.max(1, Math.ceil((gapM - MAX_HAIRPIN_WIDTH_M) / SHAPE_INTERVAL_M));
+      const excessM = (index - startIndex) * SHAPE_INTERVAL_M - HAIRPIN_LENGTH_RATIO * gapM;
+      if (gapM <= MAX_HAIRPIN_WIDTH_M && excessM > maxExcessM) maxExcessM = excessM;
+      // The line can neither close the gap nor exceed `maxExcessM` in fewer points than this.
+      const closingCount = (gapM - MAX_HAIRPIN_WIDTH_M) / SHAPE_INTERVAL_M;
+      const exceedingCount = (maxExcessM - excessM) / MAX_EXCESS_PER_POINT_M;
+      index += Math.max(1, Math.ceil(closingCount), Math.ceil(exceedingCount)) | 0;
     }
-  });
+  }
   return maxExcessM;
 }
 

@@ -76,10 +76,12 @@ function isFork(topology: Topology, { previousArc, arc }: Joint, turnDeg: number
   const { arcOffsets, outgoingArcs, startBearingsDeg } = topology;
   const junction = getStartJunction(topology, arc);
   const backDeg = startBearingsDeg[reverseArc(previousArc)]!;
-  return outgoingArcs.subarray(arcOffsets[junction], arcOffsets[junction + 1]).some((branch) => {
+  for (let offset = arcOffsets[junction]!; offset < arcOffsets[junction + 1]!; offset++) {
+    const branch = outgoingArcs[offset]!;
     const branchDeg = 180 - Math.abs(calculateTurnDeg(backDeg, startBearingsDeg[branch]!));
-    return branch !== arc && branchDeg < Math.abs(turnDeg) + FORK_MARGIN_DEG;
-  });
+    if (branch !== arc && branchDeg < Math.abs(turnDeg) + FORK_MARGIN_DEG) return true;
+  }
+  return false;
 }
 
 /** Returns whether `corner` is a decision point, as opposed to a bend in a single way. */

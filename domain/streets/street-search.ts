@@ -62,23 +62,25 @@ export function startStreetSearch(
   const { junctionCount, arcOffsets, outgoingArcs, endJunctions, isEdgeClosed } = topology;
   const lastArcs = new Int32Array(junctionCount).fill(NO_ARC);
   const lengthsM = new Float64Array(junctionCount).fill(Infinity);
-  const costs = new Float64Array(junctionCount).fill(Infinity);
+  const costs = getEdgeWeight || turnCost > 0 ? new Float64Array(junctionCount) : lengthsM;
   // By junction: 1 when no arc into it needs relaxing, because it is settled or a dead end.
   const isFinal = topology.isDeadEnd.slice();
+  const edgeLengthsM = topology.lengthsM;
   const settledJunctions: number[] = [];
   const queue = new FlatQueue<number>();
 
   function relaxArc(arc: Arc, arcLengthM: number, previousLengthM: number, previousCost: number) {
     const junction = endJunctions[arc]!;
     const lengthM = previousLengthM + arcLengthM;
-    const remainingM = getRemainingM ? getRemainingM(junction) : 0;
-    if (lengthM + remainingM > maxLengthM) return;
-    const cost = previousCost + arcLengthM * (getEdgeWeight ? getEdgeWeight(getEdgeIndex(arc)) : 1);
-    if (cost >= costs[junction]!) return;
+    const totalM = getRemainingM ? lengthM + getRemainingM(junction) : lengthM;
+    if (totalM > maxLengthM) return;
+    const cost =
+      previousCost + (getEdgeWeight ? arcLengthM * getEdgeWeight(getEdgeIndex(arc)) : arcLengthM);
+    if (lastArcs[junction] !== NO_ARC && cost >= costs[junction]!) return;
     costs[junction] = cost;
     lengthsM[junction] = lengthM;
     lastArcs[junction] = arc;
-    queue.push(junction, goal ? cost + remainingM : cost);
+    queue.push(junction, goal ? totalM : cost);
   }
 
   const startEdgeIndex = start.edge.index;
@@ -93,7 +95,6 @@ export function startStreetSearch(
 
     const lengthM = lengthsM[junction]!;
     const cost = costs[junction]!;
-    const lastArc = lastArcs[junction]!;
     const endOffset = arcOffsets[junction + 1]!;
     for (let offset = arcOffsets[junction]!; offset < endOffset; offset++) {
       const arc = outgoingArcs[offset]!;
@@ -104,8 +105,8 @@ export function startStreetSearch(
       if (isFinal[endJunctions[arc]!]) continue;
       const edgeIndex = getEdgeIndex(arc);
       if (isEdgeClosed[edgeIndex] || edgeIndex === startEdgeIndex) continue;
-      const arcTurnCost = turnCost > 0 && isTurn(topology, lastArc, arc) ? turnCost : 0;
-      relaxArc(arc, topology.lengthsM[edgeIndex]!, lengthM, cost + arcTurnCost);
+      const hasTurnCost = turnCost > 0 && isTurn(topology, lastArcs[junction]!, arc);
+      relaxArc(arc, edgeLengthsM[edgeIndex]!, lengthM, hasTurnCost ? cost + turnCost : cost);
     }
   }
 
