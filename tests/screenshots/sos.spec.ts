@@ -165,6 +165,9 @@ test('location unavailable', async ({ openApp, server }) => {
   await expect(getHeading(app.page, '3 contacts alerted')).toBeVisible();
   await app.updateSettings({ locationPermission: 'denied' });
   await captureWhenShown(app.page, 'Location is off', 'sos-location-unavailable');
+  await app.updateSettings({ platform: 'android' });
+  await app.evaluate(({ stores }) => stores.permissions.getState().refresh());
+  await captureWhenShown(app.page, /collects location data/, 'sos-location-disclosure');
 });
 
 test('cancel too late', async ({ openApp, server }) => {

@@ -8,7 +8,7 @@ export const ACCOUNT_STRINGS = {
     checks: { title: 'Security checks', subtitle: 'Miss one and we alert your contacts' },
   },
   describeAlertLimits: (emergencyNumber: string) =>
-    `An alert may not get through, and Waylight doesn’t call the police. In an emergency, call ${emergencyNumber}.`,
+    `An alert may not get through, and Waylight doesn’t call the police. In danger, call\u00A0${emergencyNumber}.`,
   createAccount: 'Create account',
   signIn: 'Sign in',
   forgotPassword: 'Forgot your password?',

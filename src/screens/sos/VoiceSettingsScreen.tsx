@@ -37,6 +37,9 @@ export function VoiceSettingsScreen() {
           trailing={<Switch label={VOICE_STRINGS.switchLabel} {...voiceSwitch} />}
         />
       </ListGroup>
+      {isOnDevice === false && (
+        <Notice tone="warning" icon="cloud-upload" {...VOICE_STRINGS.offDevice} />
+      )}
       {playsTones && <Notice icon="volume-high" {...VOICE_STRINGS.tones} />}
       <SectionHeader title={VOICE_STRINGS.phraseTitle} />
       <View role="radiogroup" aria-label={VOICE_STRINGS.phraseTitle}>
@@ -55,9 +58,6 @@ export function VoiceSettingsScreen() {
       <SectionHeader title={VOICE_STRINGS.test.title} />
       <VoiceTestCard phrase={phrase} />
       {isOnDevice === true && <Notice tone="success" icon="lock" {...VOICE_STRINGS.onDevice} />}
-      {isOnDevice === false && (
-        <Notice tone="warning" icon="cloud-upload" {...VOICE_STRINGS.offDevice} />
-      )}
     </Screen>
   );
 }
