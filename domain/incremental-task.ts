@@ -24,10 +24,10 @@ export function* iterateInSteps<Item>(
 
 export function* mapInSteps<Item, Result>(
   items: readonly Item[],
-  convert: (item: Item, index: number) => Result,
+  mapItem: (item: Item, index: number) => Result,
 ): Steps<Result[]> {
   const results: Result[] = [];
-  yield* iterateInSteps(items, (item, index) => results.push(convert(item, index)));
+  yield* iterateInSteps(items, (item, index) => results.push(mapItem(item, index)));
   return results;
 }
 

@@ -34,7 +34,7 @@ export interface FeatureDownloader {
 }
 
 /** The state of an unfinished update of `replica`. */
-interface Download {
+interface DownloadState {
   replica: FeatureReplica;
   /** When set, it replaces `replica` as the base of `changes`. */
   snapshot?: { cursor: FeatureCursor; chunkIds: string[]; features: Map<string, MapFeature> };
@@ -42,28 +42,28 @@ interface Download {
   changes: FeatureChange[];
 }
 
-const createDownload = (replica: FeatureReplica): Download => ({
+const createDownload = (replica: FeatureReplica): DownloadState => ({
   replica,
   chunkCount: 0,
   changes: [],
 });
 
-const getCursor = ({ replica, snapshot, changes }: Download) =>
+const getCursor = ({ replica, snapshot, changes }: DownloadState) =>
   (changes.at(-1) ?? snapshot ?? replica).cursor;
 
 /** Updates a replica from the changes since its cursor or, when they are many, from the snapshot. */
 export function createFeatureDownloader(source: FeatureSource): FeatureDownloader {
-  let unfinishedDownload: Download | undefined;
+  let unfinishedDownload: DownloadState | undefined;
   const unreadableChunkIds = new Set<string>();
 
   /** Resolves to whether the page was full, so that more changes may follow. */
-  async function downloadPage(download: Download, pageSize: number): Promise<boolean> {
+  async function downloadPage(download: DownloadState, pageSize: number): Promise<boolean> {
     const page = await source.fetchPage(getCursor(download), pageSize);
     download.changes.push(...page);
     return page.length === pageSize;
   }
 
-  async function skipToSnapshot(download: Download): Promise<void> {
+  async function skipToSnapshot(download: DownloadState): Promise<void> {
     const snapshot = await source.fetchSnapshot();
     if (!snapshot || !isLaterCursor(snapshot.cursor, getCursor(download))) return;
     if (snapshot.chunkIds.some((chunkId) => unreadableChunkIds.has(chunkId))) return;
@@ -72,7 +72,7 @@ export function createFeatureDownloader(source: FeatureSource): FeatureDownloade
     download.changes = [];
   }
 
-  async function downloadChanges(download: Download): Promise<void> {
+  async function downloadChanges(download: DownloadState): Promise<void> {
     // A replica that is nearly current needs only this query.
     if (getCursor(download) && !(await downloadPage(download, MAX_SNAPSHOT_LAG_COUNT))) return;
     do {
@@ -82,7 +82,7 @@ export function createFeatureDownloader(source: FeatureSource): FeatureDownloade
 
   /** Resolves to false when a chunk is unreadable, as it is some time after a rebuild. */
   async function downloadChunks(
-    download: Download,
+    download: DownloadState,
     onFirstChunk?: (features: MapFeature[]) => void,
   ): Promise<boolean> {
     const { snapshot, changes } = download;

@@ -33,7 +33,7 @@ import {
 import { FORM_SCRIPT } from './page-script';
 
 /** Every account gets this sentence, so it says nothing about any one of them. */
-const POSTPONEMENT =
+const POSTPONEMENT_TEXT =
   'If an SOS or a security check is running then, we wait until it ends. The only map editor must add another first.';
 
 function renderOperatorFooter(operator: Operator): Html {
@@ -136,7 +136,8 @@ export function renderScheduledPage(operator: Operator): Html {
     emblem: renderIcon(mdiCalendarClock),
     tone: 'primary',
     content: html`${renderNotice('info', mdiBellOff, 'Waylight works until then. After that, it can’t alert anyone for you.')}
-      ${renderResponseButton('keep_account', 'Keep my account')} <small>${POSTPONEMENT}</small>`,
+      ${renderResponseButton('keep_account', 'Keep my account')}
+      <small>${POSTPONEMENT_TEXT}</small>`,
     footer: renderOperatorFooter(operator),
   });
 }

@@ -32,7 +32,7 @@ export function createCrashReporter(endpointUrl: string, device: Device): CrashR
     unsentReports = reports.slice(-MAX_UNSENT_REPORT_COUNT);
     restoration
       .then(() => storedReports.save(unsentReports))
-      .catch(logFailure('Saving the crash reports'));
+      .catch(logFailure('storeCrashReports'));
   }
 
   /** Resolves to false when `crashReport` must be sent again. */

@@ -41,8 +41,8 @@ const MIN_VIEWPORT_HEIGHT = 120;
 /** Reduces both sides equally, so that the camera's centre stays in the gap between them. */
 function clampPadding({ top, bottom }: MapPadding, windowHeight: number): MapPadding {
   const maxTotal = Math.max(0, windowHeight - MIN_VIEWPORT_HEIGHT);
-  const excess = Math.max(0, top + bottom - maxTotal);
-  const limitedTop = Math.min(maxTotal, Math.max(0, top - excess / 2));
+  const excessPadding = Math.max(0, top + bottom - maxTotal);
+  const limitedTop = Math.min(maxTotal, Math.max(0, top - excessPadding / 2));
   return { top: limitedTop, bottom: Math.min(bottom, maxTotal - limitedTop) };
 }
 

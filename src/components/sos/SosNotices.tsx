@@ -46,13 +46,14 @@ function LocationPermissionNotice() {
   const { platform } = useServices().device;
   const { denied, disclosure, turnOn } = SOS_STRINGS.location;
   if (!permissions.isLoaded || canLocate(permissions)) return null;
-  const needsDisclosure = platform === 'android' && permissions.location.foreground !== 'granted';
+  const isDisclosureRequired =
+    platform === 'android' && permissions.location.foreground !== 'granted';
   return (
     <Notice
       tone="warning"
       icon="map-marker-off"
       title={denied.title}
-      message={needsDisclosure ? `${denied.message} ${disclosure}` : denied.message}
+      message={isDisclosureRequired ? `${denied.message} ${disclosure}` : denied.message}
       action={{ label: turnOn, onPress: () => void permissions.request('location') }}
     />
   );

@@ -52,7 +52,7 @@ export function ListRow({
   style,
 }: ListRowProps) {
   const mainStyle = [styles.main, isPadded && styles.paddedMain, isDisabled && styles.disabled];
-  const picture =
+  const leadingElement =
     leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />);
   const isValueBelow = useWindowDimensions().fontScale > MAX_CONTROL_TEXT_SCALE;
   const valueText = value !== undefined && (
@@ -62,7 +62,7 @@ export function ListRow({
   );
   const content = (
     <>
-      {picture && <View style={styles.picture}>{picture}</View>}
+      {leadingElement && <View style={styles.leadingElement}>{leadingElement}</View>}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="label" color={isDestructive ? 'danger' : 'text'} style={styles.title}>
@@ -116,7 +116,11 @@ const styles = StyleSheet.create({
   paddedMain: { paddingVertical: SPACING.md },
   disabled: { opacity: 0.55 },
   // It stays beside the title when the text runs to many lines.
-  picture: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: SIZES.touchTarget },
+  leadingElement: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+  },
   texts: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexShrink: 1, maxWidth: '100%' },

@@ -12,7 +12,7 @@ export function usePermissionRequest(): (name: PermissionName) => Promise<boolea
   const navigation = useNavigation();
   const { services, stores } = useAppContext();
 
-  function needsDisclosure(name: 'location' | 'backgroundLocation'): boolean {
+  function isDisclosureRequired(name: 'location' | 'backgroundLocation'): boolean {
     const { foreground, background } = stores.permissions.getState().location;
     const isGranted = (name === 'location' ? foreground : background) === 'granted';
     const isSignedIn = stores.session.getState().session !== null;
@@ -20,7 +20,7 @@ export function usePermissionRequest(): (name: PermissionName) => Promise<boolea
   }
 
   return useAction(async (name: PermissionName) => {
-    if (name !== 'notifications' && needsDisclosure(name))
+    if (name !== 'notifications' && isDisclosureRequired(name))
       navigation.navigate('LocationDisclosure', { name });
     else await stores.permissions.getState().request(name);
   }).run;

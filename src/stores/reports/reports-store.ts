@@ -74,7 +74,7 @@ export function createReportsStore(
 
   function setRefusals(refusals: ReportRefusal[]): void {
     store.setState({ refusals });
-    storedRefusals.save(refusals).catch(logFailure('Saving the refused reports'));
+    storedRefusals.save(refusals).catch(logFailure('storeReportRefusals'));
   }
 
   function dismissRefusal(reportId: string): void {
