@@ -9,6 +9,7 @@ import {
 } from '@domain/features/feature-rows';
 import {
   EMPTY_FEATURE_REPLICA,
+  type FeatureCursor,
   featureCursorSchema,
   type FeatureReplica,
 } from '@domain/features/feature-sync';
@@ -25,6 +26,13 @@ const SHARD_COUNT = 16;
 const MAX_SHARD_BYTES = 290_000;
 const MAX_SAFE_SPACE_BYTES = 400_000;
 const STEP_FEATURE_COUNT = 5_000;
+
+/**
+ * Increase it when a row gains a field. An older app drops that field from the documents that it
+ * reads, so its cursor is not used. Version 2 added `hoursExceptions` and `assetId`.
+ */
+const ROW_VERSION = 2;
+const storedCursorSchema = featureCursorSchema.extend({ rowVersion: z.number().default(1) });
 
 /**
  * A feature always maps to the same shard. After an interrupted save, each shard is therefore at
@@ -69,6 +77,18 @@ function createPartition(storage: KeyValueStorage, key: StorageKey, maxBytes: nu
   };
 }
 
+function createStoredCursor(storage: KeyValueStorage) {
+  const stored = createStoredValue(storage, 'device.featureCursor', storedCursorSchema.nullable());
+  return {
+    async load(): Promise<FeatureCursor | null> {
+      const cursor = await stored.load();
+      return cursor?.rowVersion === ROW_VERSION ? featureCursorSchema.parse(cursor) : null;
+    },
+    save: (cursor: FeatureCursor | null) =>
+      stored.save(cursor && { ...cursor, rowVersion: ROW_VERSION }),
+  };
+}
+
 /** Returns the features of each partition: the safe spaces, and then the shards. */
 function* groupByPartition(replica: FeatureReplica): Steps<MapFeature[][]> {
   const groups = Array.from({ length: 1 + SHARD_COUNT }, (): MapFeature[] => []);
@@ -86,7 +106,7 @@ export function createFeaturesCache(storage: KeyValueStorage) {
     createPartition(storage, `device.features.${shardIndex}`, MAX_SHARD_BYTES),
   );
   const partitions = [safeSpaces, ...shards];
-  const cursor = createStoredValue(storage, 'device.featureCursor', featureCursorSchema.nullable());
+  const cursor = createStoredCursor(storage);
   let storedReplica = EMPTY_FEATURE_REPLICA;
 
   return {

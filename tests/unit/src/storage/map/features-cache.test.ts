@@ -163,21 +163,26 @@ it.each([
   expect((await cache.loadReplica()).cursor).toBeNull();
 });
 
-it('opens the cache of release 1.1.0', async () => {
-  const storage = new FakeStorage();
-  const values = {
-    ...Object.fromEntries(Array.from({ length: 16 }, (_, index) => [`features.${index}`, '[]'])),
-    'features.7': '[["lamp",1,"Lamp",514545123,-25879456,{"active":false}]]',
-    safeSpaces: `[["hall",3,"Hall",514500000,-25800000,{"note":"Ring","phone":"0117 496 0000",
-      "openingHours":[[["18:00","04:00"]],[],[],[],[],[],[]]}]]`,
-    featureCursor: '{"seconds":100,"nanoseconds":5,"id":"last"}',
-  };
-  for (const [key, value] of Object.entries(values)) {
-    storage.items.set(`waylight.device.${key}`, `{"formatVersion":1,"value":${value}}`);
+describe('the cache of release 1.1.0', () => {
+  function createReleaseCache() {
+    const storage = new FakeStorage();
+    const values = {
+      ...Object.fromEntries(Array.from({ length: 16 }, (_, index) => [`features.${index}`, '[]'])),
+      'features.7': '[["lamp",1,"Lamp",514545123,-25879456,{"active":false}]]',
+      safeSpaces: `[["hall",3,"Hall",514500000,-25800000,{"note":"Ring","phone":"0117 496 0000",
+        "openingHours":[[["18:00","04:00"]],[],[],[],[],[],[]]}]]`,
+      featureCursor: '{"seconds":100,"nanoseconds":5,"id":"last"}',
+    };
+    for (const [key, value] of Object.entries(values)) {
+      storage.items.set(`waylight.device.${key}`, `{"formatVersion":1,"value":${value}}`);
+    }
+    return createFeaturesCache(storage);
   }
 
-  expect(await createFeaturesCache(storage).loadReplica()).toEqual(
-    buildReplica([
+  it('opens with every feature', async () => {
+    const { features } = await createReleaseCache().loadReplica();
+
+    expect([...features.values()]).toEqual([
       buildFeature({
         id: 'hall',
         name: 'Hall',
@@ -195,6 +200,10 @@ it('opens the cache of release 1.1.0', async () => {
         lon: -2.5879456,
         active: false,
       }),
-    ]),
-  );
+    ]);
+  });
+
+  it('has no cursor, so that the special dates which that release dropped are fetched', async () => {
+    expect((await createReleaseCache().loadReplica()).cursor).toBeNull();
+  });
 });
