@@ -68,7 +68,7 @@ export const PRIVACY_POLICY = {
       sos: {
         title: 'Contacts in an SOS',
         subtitle:
-          'Those who accepted follow you live until you’re safe, with your trail since the SOS began, your direction, destination and battery. The others are e-mailed where you were at the time.',
+          'Those who accepted follow you live until you’re safe, with your trail since the SOS began, your direction, destination and battery. The others are e-mailed where you were at the time. Everyone gets your phone number and a missed check’s note, which can name your destination.',
       },
       emergencyProfile: {
         title: 'Your emergency profile',
@@ -154,7 +154,7 @@ export const PRIVACY_POLICY = {
       account: {
         title: 'The rest: until you delete it',
         subtitle:
-          'Your profiles, contacts, and past checks and alerts go when you delete your account.',
+          'Your profiles, contacts, and past checks and alerts go when you delete your account. A check that you start with a walk keeps the name of its destination.',
       },
     },
   },
