@@ -20,7 +20,7 @@ export interface SafetyMap {
   closures?: readonly StreetClosure[];
 }
 
-export interface PlanRequest {
+interface PlanRequest {
   origin: Coordinates;
   destination: Coordinates;
   preferences?: Partial<RoutePreferences>;

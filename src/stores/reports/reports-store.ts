@@ -16,7 +16,7 @@ import type { CoreStores } from '@/stores/core-stores';
 import type { SosStore } from '@/stores/sos/sos-store';
 import { logFailure } from '@/utils/log-failure';
 
-export type ReportStatus = 'queued' | 'sent' | RefusalError;
+type ReportStatus = 'queued' | 'sent' | RefusalError;
 
 export interface ReportsState {
   statusById: Record<string, ReportStatus>;
