@@ -1,7 +1,7 @@
 import type { Coordinates } from '../geometry/coordinates';
 import { LazyLine, projectOntoLine } from '../geometry/polyline';
 import { createSegmentIndex, type SegmentIndex } from '../geometry/segment-index';
-import { runAllSteps, type Steps } from '../incremental-task';
+import { mapInSteps, runAllSteps, type Steps } from '../incremental-task';
 import { MAX_STREET_DISTANCE_M } from '../limits';
 import type { OpeningHours } from '../schemas/feature';
 import { type BarrierIndex, createBarrierIndex } from './barrier-index';
@@ -63,8 +63,10 @@ export function* parseStreetGraphInSteps(json: unknown): Steps<StreetGraph> {
   const data = streetDataSchema.parse(json);
   yield;
   const precomputed = data.precomputed ?? (yield* precomputeStreetsInSteps(data));
-  const edges = precomputed.lengthsM.map((lengthM, index) => new Edge(data, index, lengthM));
-  yield;
+  const edges = yield* mapInSteps(
+    precomputed.lengthsM,
+    (lengthM, index) => new Edge(data, index, lengthM),
+  );
   const topology = createTopology(edges, precomputed);
   yield;
   return {
