@@ -7,9 +7,14 @@ export async function openPartnership(page: Page): Promise<void> {
   await getButton(page, /^Partnership/).click();
 }
 
+/** Uses the keyboard, because the menu moves as the details and figures load, which can void a click. */
+export function selectPartnershipItem(page: Page, name: RegExp): Promise<void> {
+  return getButton(page, name).press('Enter');
+}
+
 export async function openEditor(page: Page): Promise<void> {
   await openPartnership(page);
-  await getButton(page, /Map editor/).click();
+  await selectPartnershipItem(page, /Map editor/);
   await getButton(page, 'Search features').waitFor();
 }
 
