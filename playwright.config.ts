@@ -46,6 +46,8 @@ export default defineConfig<Pick<PhoneSettings, 'hasMapTiles'>>({
         `--disable-features=${DISABLED_FEATURES.join()}`,
         '--disable-quic',
         '--disable-sync',
+        // A page runs too briefly to amortise the CPU time of V8's top-tier compiler.
+        '--js-flags=--no-turbofan',
         // The preview's map needs WebGL, also on a machine with no GPU.
         '--enable-unsafe-swiftshader',
       ],
