@@ -37,21 +37,34 @@ function reportDuress() {
   return server.callFunction(walker, 'reportDuress', { duressId: 'sos', ending: null, fix: null });
 }
 
+/** The form does not await its e-mail, so a test must, or the send would run into the next test. */
+function waitForSend(sending = Promise.resolve()) {
+  return new Promise<void>((resolve) => {
+    server.emailChannel.beforeSend = () => {
+      resolve();
+      return sending;
+    };
+  });
+}
+
 describe('the form', () => {
   it('gives the same page for an address with and without an account', async () => {
+    const sendStart = waitForSend();
+
     const [known, unknown] = await Promise.all(
       ['alex@example.test', 'noah@example.test'].map((email) => readText(submitForm(email))),
     );
+    await sendStart;
 
     expect(known).toBe(unknown.replace('noah@', 'alex@'));
   });
 
   it('responds while the SMTP server does not', async () => {
     let finishSend;
-    const sending = new Promise((resolve) => (finishSend = resolve));
-    jest.spyOn(server.emailChannel, 'send').mockReturnValue(sending);
+    const sendStart = waitForSend(new Promise((resolve) => (finishSend = resolve)));
 
     const page = await readText(submitForm(walker.email));
+    await sendStart;
     finishSend();
 
     expect(page).toContain('Check your e-mail');
@@ -65,6 +78,7 @@ describe('the form', () => {
 
   it('refuses the 31st submission in a minute', async () => {
     const app = createPagesApp(server.dependencies);
+    jest.spyOn(server.auth, 'getUsers').mockResolvedValue({ users: [], notFound: [] });
 
     const responses = await Promise.all(
       Array.from({ length: 31 }, () =>
