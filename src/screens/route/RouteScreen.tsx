@@ -27,6 +27,7 @@ import { useFollowerChoice } from '@/hooks/followers/use-follower-choice';
 import { useFollowers } from '@/hooks/followers/use-followers';
 import { useRouteOptions } from '@/hooks/route/use-route-options';
 import { useAction } from '@/hooks/ui/use-action';
+import { useIsShortScreen } from '@/hooks/ui/use-screen-size';
 import { useAppStore } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
 import type { RouteParams } from '@/types/route-navigation';
@@ -80,7 +81,7 @@ function RoutePlanner({ params }: { params: RouteParams }) {
   const sheetRef = useRef<SheetHandle>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
   // With the map's own margin, this keeps the line below the top bar. A pin may reach up into it.
-  const paddingTop = useSafeAreaInsets().top + SPACING.xxxl;
+  const paddingTop = useSafeAreaInsets().top + (useIsShortScreen() ? 0 : SPACING.xxxl);
   const chooseStart = () => navigation.navigate('Search', { startFor: params });
 
   const starting = useAction(async () => {
