@@ -6,7 +6,7 @@ import { decodePolyline, getPointAtOffset, projectOntoLine } from '@domain/geome
 import { createUser, expect, firestore, getPosition, test, TOWN_LOCK } from './support';
 import { getRoutePolyline, saveClosure, sendReport, tapMap } from './support/closure-steps';
 import { clickButton, fillField, getButton } from './support/controls';
-import { openEditor, openPartnership, selectPartnershipItem } from './support/editor-steps';
+import { openEditor, openPartnership } from './support/editor-steps';
 import { openRoute, returnToMap } from './support/route-destinations';
 import { readScore, startWalking } from './support/route-steps';
 
@@ -116,7 +116,7 @@ test(
     const { page } = await openApp(await createEditor());
 
     await openPartnership(page);
-    await selectPartnershipItem(page, /^Reports/);
+    await clickButton(page, /^Reports/);
     await page.getByText('“Fenced off”').waitFor();
     await clickButton(page, 'Close the street');
     await page.getByText(/with its pavements/).waitFor();

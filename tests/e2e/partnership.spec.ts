@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@domain/time';
 
 import { createUser, expect, test, TOWN_LOCK } from './support';
 import { clickButton, fillField } from './support/controls';
-import { chooseFile, openPartnership, selectPartnershipItem } from './support/editor-steps';
+import { chooseFile, openPartnership } from './support/editor-steps';
 import { clearPartnership } from './support/partnership-data';
 
 async function launchPartnership(openApp) {
@@ -43,11 +43,11 @@ test('saved details are shown on Welcome', TOWN_LOCK, async ({ openApp, server }
 
 test('an export of the features imports again with no change', TOWN_LOCK, async ({ openApp }) => {
   const page = await launchPartnership(openApp);
-  await selectPartnershipItem(page, /Changes and export/);
+  await clickButton(page, /Changes and export/);
   const { name, text } = await exportFile(page, /Features as CSV/);
 
   await clickButton(page, 'Back');
-  await selectPartnershipItem(page, /Map editor/);
+  await clickButton(page, /Map editor/);
   await clickButton(page, 'Import a file');
   await chooseFile(page, name, text);
 
@@ -56,7 +56,7 @@ test('an export of the features imports again with no change', TOWN_LOCK, async 
 
 test('the lighting gaps export has one row for each ranked gap', TOWN_LOCK, async ({ openApp }) => {
   const page = await launchPartnership(openApp);
-  await selectPartnershipItem(page, /Lighting gaps/);
+  await clickButton(page, /Lighting gaps/);
 
   const { text } = await exportFile(page, 'Export as CSV');
 

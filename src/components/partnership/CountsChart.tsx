@@ -89,7 +89,7 @@ export function CountsChart(props: CountsChartProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.xs },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 0, paddingTop: SPACING.xs },
   header: { justifyContent: 'space-between', marginBottom: -SPACING.sm },
   switch: { paddingHorizontal: 0 },
 });

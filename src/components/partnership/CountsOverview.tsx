@@ -11,9 +11,7 @@ import {
 import { type DailyCounts, type Metric, METRICS } from '@domain/schemas/partnership';
 
 import { Card } from '@/components/ui/Card';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -27,6 +25,9 @@ import { useServices } from '@/hooks/use-app-context';
 import { CountsChart } from './CountsChart';
 
 const strings = PARTNERSHIP_STRINGS.overview;
+const OVERVIEW_HEIGHT = 348;
+/** With their gaps, they add up to OVERVIEW_HEIGHT. */
+const SKELETON_HEIGHTS = [46, 76, 202];
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: strings.periods[value] }));
 
 function CountTotals({ days, now }: { days: readonly DailyCounts[]; now: number }) {
@@ -77,7 +78,7 @@ function CountTotals({ days, now }: { days: readonly DailyCounts[]; now: number 
   );
 }
 
-export function CountsOverview() {
+function CountsContent() {
   const { partnership, serverClock, town } = useServices();
   const [now] = useState(() => serverClock.now());
   const {
@@ -90,22 +91,42 @@ export function CountsOverview() {
 
   if (errorMessage) {
     const action = { label: COMMON_STRINGS.retry, onPress: reload };
-    return <Notice tone="warning" title={strings.failed} message={errorMessage} action={action} />;
+    return (
+      <EmptyState
+        isCompact
+        icon="alert-circle-outline"
+        tone="danger"
+        title={strings.failed}
+        message={errorMessage}
+        action={action}
+        style={styles.placeholder}
+      />
+    );
   }
   if (!days) {
-    return [46, 76, 180].map((height) => (
+    return SKELETON_HEIGHTS.map((height) => (
       <Skeleton key={height} height={height} radius={RADIUS.card} />
     ));
   }
   if (days.length > 0) return <CountTotals days={days} now={now} />;
+  const { title, subtitle } = strings.empty;
   return (
-    <ListGroup>
-      <ListRow icon="chart-bar" tone="neutral" {...strings.empty} />
-    </ListGroup>
+    <EmptyState icon="chart-bar" title={title} message={subtitle} style={styles.placeholder} />
+  );
+}
+
+/** Every state has the same height, so that the menu below does not move under a finger. */
+export function CountsOverview() {
+  return (
+    <View style={styles.overview}>
+      <CountsContent />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  overview: { minHeight: OVERVIEW_HEIGHT, gap: SPACING.md },
+  placeholder: { flexGrow: 1, justifyContent: 'center' },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   total: {
     flexGrow: 1,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { SPACING, type Tone } from '@/constants/theme';
 
@@ -19,6 +19,7 @@ interface EmptyStateProps {
   isCompact?: boolean;
   action?: ButtonProps;
   children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function EmptyState({
@@ -29,9 +30,10 @@ export function EmptyState({
   isCompact,
   action,
   children,
+  style,
 }: EmptyStateProps) {
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={[styles.card, style]}>
       <IconHalo icon={icon} tone={tone} isCompact={isCompact} />
       <Stack gap={SPACING.sm}>
         <Text role="heading" variant="heading" align="center">

@@ -12,24 +12,27 @@ const { noDetails } = strings;
 
 export function PartnershipScreen({ navigation }: StackScreenProps<'Partnership'>) {
   const details = usePartnershipDetails();
+  // As the footer, it does not move the menu when it appears.
+  const detailsNotice = details === null && (
+    <Notice
+      icon="card-account-details"
+      title={noDetails.title}
+      message={noDetails.message}
+      action={{
+        label: noDetails.action,
+        onPress: () => navigation.navigate('PartnershipDetails'),
+      }}
+    />
+  );
+
   return (
     <Screen
       title={strings.title}
       subtitle={details?.name}
       navigationAction="back"
       trailing={<SosButton />}
+      footer={detailsNotice}
     >
-      {details === null && (
-        <Notice
-          icon="card-account-details"
-          title={noDetails.title}
-          message={noDetails.message}
-          action={{
-            label: noDetails.action,
-            onPress: () => navigation.navigate('PartnershipDetails'),
-          }}
-        />
-      )}
       <CountsOverview />
       <PartnershipMenu />
       <Text variant="caption" color="textSecondary" align="center">

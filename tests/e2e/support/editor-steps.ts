@@ -1,20 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openSettings } from './controls';
+import { clickButton, getButton, openSettings } from './controls';
 
 export async function openPartnership(page: Page): Promise<void> {
   await openSettings(page);
   await getButton(page, /^Partnership/).click();
 }
 
-/** Uses the keyboard, because the menu moves as the details and figures load, which can void a click. */
-export function selectPartnershipItem(page: Page, name: RegExp): Promise<void> {
-  return getButton(page, name).press('Enter');
-}
-
 export async function openEditor(page: Page): Promise<void> {
   await openPartnership(page);
-  await selectPartnershipItem(page, /Map editor/);
+  await clickButton(page, /Map editor/);
   await getButton(page, 'Search features').waitFor();
 }
 
