@@ -37,8 +37,11 @@ test('sign in and reset password', async ({ openApp }) => {
 });
 
 test('slow sign-in', async ({ openApp }) => {
-  const { page } = await openApp(null);
-  await page.route(/signInWithPassword/, () => undefined);
+  const app = await openApp(null);
+  const { page } = app;
+  await app.evaluate(({ services }) => {
+    services.auth.signIn = () => new Promise(() => {});
+  });
   await clickButton(page, 'Sign in');
   await fillField(page, 'E-mail', 'alex@example.test');
   await fillField(page, 'Password', 'a long password');

@@ -24,6 +24,7 @@ export async function interruptContacts(app: TestApp, outcome: 'loading' | 'fail
   await app.evaluate(({ services, stores }, hasFailed) => {
     services.contacts.subscribeToContacts = () => () => {};
     services.contacts.subscribeToFollowedWalkers = () => () => {};
+    services.contacts.subscribeToInvitations = () => () => {};
     stores.contacts.getState().retry();
     stores.contacts.setState({ contacts: null, followedWalkers: null, hasFailed });
   }, outcome === 'failed');
