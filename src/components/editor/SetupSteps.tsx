@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import { SPACING } from '@/constants/theme';
 
 const strings = EDITOR_STRINGS.setup;
 
@@ -14,9 +12,7 @@ export function SetupSteps({ hasBoundary }: { hasBoundary: boolean }) {
   const navigation = useNavigation();
   return (
     <>
-      <Text color="textSecondary" style={styles.text}>
-        {strings.message}
-      </Text>
+      <Text color="textSecondary">{strings.message}</Text>
       <ListGroup variant="outlined">
         <ListRow
           icon={hasBoundary ? 'check' : 'vector-polygon'}
@@ -33,13 +29,7 @@ export function SetupSteps({ hasBoundary }: { hasBoundary: boolean }) {
           onPress={() => navigation.navigate('EditorImport')}
         />
       </ListGroup>
-      {hasBoundary && (
-        <Text variant="strong" style={styles.text}>
-          {strings.addByHand}
-        </Text>
-      )}
+      {hasBoundary && <Text variant="strong">{strings.addByHand}</Text>}
     </>
   );
 }
-
-const styles = StyleSheet.create({ text: { paddingHorizontal: SPACING.xs } });

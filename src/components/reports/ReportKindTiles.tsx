@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { REPORT_APPEARANCE } from '@/constants/report-appearance';
 import { REPORT_STRINGS } from '@/constants/strings/reports';
-import { applyAlpha, RADIUS, SPACING, type Theme } from '@/constants/theme';
+import { applyAlpha, MAX_CONTROL_TEXT_SCALE, RADIUS, SPACING, type Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/ui/use-theme';
 
 interface ReportKindTilesProps {
@@ -29,7 +29,7 @@ export function ReportKindTiles({ value, onChange }: ReportKindTilesProps) {
           style={[styles.tile, kind === value && styles.selected]}
         >
           <IconTile {...REPORT_APPEARANCE[kind]} />
-          <Text variant="strong" align="center">
+          <Text variant="strong" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} align="center">
             {REPORT_STRINGS.kinds[kind]}
           </Text>
         </Touchable>

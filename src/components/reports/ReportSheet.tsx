@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { REPORT_STRINGS as strings } from '@/constants/strings/reports';
+import { MAX_CONTROL_TEXT_SCALE } from '@/constants/theme';
 import { useStreetGraph } from '@/hooks/map/use-street-graph';
 import type { ReportForm } from '@/hooks/reports/use-report-form';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
@@ -25,7 +26,12 @@ interface ReportSheetProps {
 
 function NoHelpText() {
   return (
-    <Text variant="caption" color="textSecondary" align="center">
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+    >
       {strings.describeNoHelp(useServices().town.config.emergencyNumber)}
     </Text>
   );

@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { FONTS, type Theme } from '@/constants/theme';
+import { FONTS, MAX_CONTROL_TEXT_SCALE, type Theme } from '@/constants/theme';
 import { useSosStart } from '@/hooks/sos/use-sos-start';
 import { useStyles } from '@/hooks/ui/use-theme';
 
@@ -71,7 +71,12 @@ export function Picker<Value extends string | number>({
     <View style={fieldStyles.field}>
       {!isLabelHidden && <Text variant="strong">{label}</Text>}
       <View style={fieldStyles.box}>
-        <Text variant="label" isTabular style={styles.value}>
+        <Text
+          variant="label"
+          isTabular
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+          style={styles.value}
+        >
           {selectedLabel}
         </Text>
         <Icon name="chevron-down" color="textSecondary" />

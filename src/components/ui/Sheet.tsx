@@ -217,7 +217,6 @@ const createStyles = ({ colors, shadows }: Theme) =>
       justifyContent: 'space-between',
       columnGap: SPACING.md,
       rowGap: SPACING.xs,
-      paddingHorizontal: SPACING.xs,
     },
     title: { flexShrink: 1 },
     footer: {

@@ -76,6 +76,7 @@ export function TextField({
           { borderRadius: RADIUS[shape] },
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
+          Boolean(error) && isFocused && styles.focusedInvalid,
         ]}
       >
         {icon && <Icon name={icon} color={isFocused ? 'accentText' : 'textSecondary'} />}
@@ -124,6 +125,7 @@ const createStyles = ({ colors }: Theme) =>
       boxShadow: `0 0 0 3px ${applyAlpha(colors.primary, 0.35)}`,
     },
     invalid: { borderColor: colors.danger },
+    focusedInvalid: { boxShadow: `0 0 0 3px ${applyAlpha(colors.danger, 0.25)}` },
     input: {
       flex: 1,
       minWidth: 0,

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SECOND_MS } from '@domain/time';
 
-import { RADIUS, SCREEN_MARGIN, SPACING, THEMES } from '@/constants/theme';
+import { MAX_CONTROL_TEXT_SCALE, RADIUS, SCREEN_MARGIN, SPACING, THEMES } from '@/constants/theme';
 import { useSosStart } from '@/hooks/sos/use-sos-start';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { type ShowToast, ToastContext, type ToastTone } from '@/hooks/ui/use-toast';
@@ -66,7 +66,12 @@ function ToastView({ message, tone, offset }: Toast & { offset: number | null })
         style={[styles.toast, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}
       >
         <Icon name={ICON_BY_TONE[tone]} color={colors[tone]} />
-        <Text variant="strong" color={colors.text} style={styles.message}>
+        <Text
+          variant="strong"
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+          color={colors.text}
+          style={styles.message}
+        >
           {message}
         </Text>
       </View>

@@ -14,7 +14,6 @@ import { ServerDataPlaceholder } from '@/components/ui/ServerDataPlaceholder';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { PARTNERSHIP_STRINGS } from '@/constants/strings/partnership';
-import { SPACING } from '@/constants/theme';
 import { useExport } from '@/hooks/partnership/use-export';
 import { useServerData } from '@/hooks/ui/use-server-data';
 import { useServices } from '@/hooks/use-app-context';
@@ -59,7 +58,7 @@ export function LightingGapsScreen() {
           )
         }
       >
-        <Text variant="caption" color="textSecondary" style={styles.text}>
+        <Text variant="caption" color="textSecondary">
           {strings.subtitle}
         </Text>
         <ServerDataPlaceholder request={request} rowCount={3} />
@@ -82,7 +81,7 @@ export function LightingGapsScreen() {
                 />
               ))}
             </ListGroup>
-            <Text variant="caption" color="textSecondary" style={styles.text}>
+            <Text variant="caption" color="textSecondary">
               {strings.describeMethod(value.walkCount)}
             </Text>
           </>
@@ -92,4 +91,4 @@ export function LightingGapsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, text: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { listCorners } from '@domain/editor/boundary';
 
 import { Button } from '@/components/ui/Button';
@@ -10,7 +8,6 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_STRINGS } from '@/constants/strings/editor';
-import { SPACING } from '@/constants/theme';
 import type { BoundaryDraft } from '@/hooks/editor/use-boundary-draft';
 import { useServerData } from '@/hooks/ui/use-server-data';
 import { useAppStore, useServices } from '@/hooks/use-app-context';
@@ -75,7 +72,7 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
       {shouldShowError ? (
         <Notice tone="danger" message={strings.errors[errorCode]} />
       ) : (
-        <Text color="textSecondary" style={styles.hint}>
+        <Text color="textSecondary">
           {isDrawing ? strings.drawHint : strings.editHint}
           {vertices.length > MAX_VERTEX_MARKER_COUNT && ` ${strings.zoomHint}`}
         </Text>
@@ -131,5 +128,3 @@ export function BoundarySheet({ draft, onSaved, onHeightChange }: BoundarySheetP
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: SPACING.xs } });
