@@ -9,12 +9,15 @@ import type { TestApp } from './test-app';
 export async function tapMap(page: Page, position: Coordinates) {
   const container = page.locator('.maplibregl-map').last();
   await expect.poll(() => container.evaluate(({ map }) => map?.loaded())).toBe(true);
-  const point = await container.evaluate(({ map }, { lat, lon }) => {
+  // The click is in the same task as the projection, which a sheet's layout would otherwise change.
+  await container.evaluate(({ map }, { lat, lon }) => {
     map.jumpTo({ center: [lon, lat] });
     const { x, y } = map.project([lon, lat]);
-    return { x, y };
+    const { left, top } = map.getCanvas().getBoundingClientRect();
+    const event = { bubbles: true, clientX: left + x, clientY: top + y };
+    for (const type of ['mousedown', 'mouseup', 'click'])
+      map.getCanvas().dispatchEvent(new MouseEvent(type, event));
   }, position);
-  await container.click({ position: point });
 }
 
 export async function saveClosure(page: Page, reason: string) {
