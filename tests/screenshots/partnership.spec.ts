@@ -108,6 +108,7 @@ for (const outcome of ['loading', 'failed', 'offline']) {
       await app.evaluate(({ services }) => {
         const neverSettle = () => new Promise(() => {});
         services.functions.call = neverSettle;
+        services.editor.listImports = neverSettle;
         for (const name of ['listDailyCounts', 'listChanges', 'readDetails'])
           services.partnership[name] = neverSettle;
       });

@@ -15,6 +15,7 @@ import { RADIUS, SCREEN_MARGIN, SPACING, type Theme } from '@/constants/theme';
 import { useSosStart } from '@/hooks/sos/use-sos-start';
 import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
 import { usePressGuard } from '@/hooks/ui/use-press-guard';
+import { useIsNarrowScreen } from '@/hooks/ui/use-screen-size';
 import { useStyles } from '@/hooks/ui/use-theme';
 import { useAppStore } from '@/hooks/use-app-context';
 
@@ -42,6 +43,7 @@ function OpenDialog({ title, onClose, children }: Omit<DialogProps, 'isVisible'>
     paddingTop: useSafeAreaInsets().top + SPACING.lg,
     paddingBottom: useHomeBarInset(),
   };
+  const isNarrowScreen = useIsNarrowScreen();
   const isFocused = useIsFocused();
   const isInScreen = use(NavigationRouteContext) !== undefined;
   const isSosInProgress = useAppStore('sos', (state) => state.isInProgress);
@@ -65,7 +67,7 @@ function OpenDialog({ title, onClose, children }: Omit<DialogProps, 'isVisible'>
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, isNarrowScreen && styles.narrowContent]}
           >
             <Text role="heading" variant="heading">
               {title}
@@ -118,4 +120,5 @@ const createStyles = ({ colors, shadows }: Theme) =>
       boxShadow: shadows.floating,
     },
     content: { gap: SPACING.md, padding: SPACING.xxl },
+    narrowContent: { paddingHorizontal: SPACING.lg },
   });

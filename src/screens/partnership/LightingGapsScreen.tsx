@@ -20,7 +20,9 @@ import { useServices } from '@/hooks/use-app-context';
 
 const strings = PARTNERSHIP_STRINGS.gaps;
 const NO_GAPS: readonly LightingGap[] = [];
-const SHEET_HEIGHT_RATIO = 0.56;
+const LIST_SHEET_HEIGHT_RATIO = 0.56;
+/** With no gaps to show, the message and its button take priority over the map. */
+const MESSAGE_SHEET_HEIGHT_RATIO = 0.85;
 
 export function LightingGapsScreen() {
   const { functions } = useServices();
@@ -44,7 +46,7 @@ export function LightingGapsScreen() {
       <MapTopBar />
       <Sheet
         title={strings.title}
-        maxHeightRatio={hasGaps ? SHEET_HEIGHT_RATIO : undefined}
+        maxHeightRatio={hasGaps ? LIST_SHEET_HEIGHT_RATIO : MESSAGE_SHEET_HEIGHT_RATIO}
         onHeightChange={setSheetHeight}
         footer={
           hasGaps && (
