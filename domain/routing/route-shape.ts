@@ -56,7 +56,7 @@ export function measureHairpinM({ points, metresPerLon }: RouteShape): number {
       const gapM = measureGapM(metresPerLon, point, points[index]!);
       const excessM = (index - startIndex) * SHAPE_INTERVAL_M - HAIRPIN_LENGTH_RATIO * gapM;
       if (gapM <= MAX_HAIRPIN_WIDTH_M && excessM > maxExcessM) maxExcessM = excessM;
-      // The line can neither close the gap nor exceed `maxExcessM` in fewer points than this.
+      // Fewer points than this can neither close the gap nor exceed `maxExcessM`.
       const closingCount = (gapM - MAX_HAIRPIN_WIDTH_M) / SHAPE_INTERVAL_M;
       const exceedingCount = (maxExcessM - excessM) / MAX_EXCESS_PER_POINT_M;
       index += Math.max(1, Math.ceil(closingCount), Math.ceil(exceedingCount)) | 0;

@@ -115,7 +115,7 @@ function CountsContent() {
   );
 }
 
-/** Every state has the same height, so that the menu below does not move under a finger. */
+/** Every state has the same height, so that the menu below does not move during a tap. */
 export function CountsOverview() {
   return (
     <View style={styles.overview}>

@@ -64,7 +64,7 @@ export function WatchView({ link }: { link: ContactLink }) {
   );
   useAlertReceipt(link);
 
-  function getPlaceholderLook() {
+  function getPlaceholderAppearance() {
     if (sos?.state === 'resolved') return { icon: 'shield-check', tone: 'success' } as const;
     if (walk?.state === 'arrived') return { icon: 'flag-checkered', tone: 'success' } as const;
     return { icon: link.canWatch ? 'map-marker-question' : 'eye-off-outline' } as const;
@@ -89,7 +89,7 @@ export function WatchView({ link }: { link: ContactLink }) {
         />
       ) : (
         <View style={[styles.noMap, { bottom: sheetHeight }]}>
-          <IconHalo {...getPlaceholderLook()} />
+          <IconHalo {...getPlaceholderAppearance()} />
         </View>
       )}
       {sos ? <WatchSosHeader walkerName={link.ownerName} sos={sos} /> : <MapTopBar />}
