@@ -53,7 +53,7 @@ small { display: block; font-size: 0.8125rem; color: var(--textSecondary) }
 .button:hover { filter: brightness(0.97) }
 .button:active { filter: brightness(0.9) }
 .button span { overflow: hidden; overflow-wrap: normal; text-overflow: ellipsis }
-.sending button { opacity: 0.6; pointer-events: none }
+.sending button { opacity: 0.75; pointer-events: none }
 #response-message { position: fixed; z-index: 2; inset: 16px 16px auto; max-width: 428px; margin: 0 auto; padding: 14px 16px; border-radius: 14px; background: var(--text); color: var(--background); box-shadow: 0 4px 20px #00000040 }
 .tile { display: grid; flex: none; place-items: center; width: 44px; height: 44px; border-radius: 14px }
 .tile, .notice { background: color-mix(in srgb, currentColor 13%, transparent) }
