@@ -47,7 +47,7 @@ interface SheetProps {
 
 const HANDLE_HEIGHT = 20;
 /** A tall footer makes the sheet grow past `maxHeightRatio` to keep this much content in view. */
-const MIN_CONTENT_HEIGHT = 172;
+const MIN_CONTENT_HEIGHT = 188;
 const MIN_DETAILS_HEIGHT = 120;
 /** The strip under the status bar that holds the back and SOS buttons. */
 const TOP_CONTROLS_HEIGHT = 72;
