@@ -15,6 +15,7 @@ import { HELP_STRINGS } from '@/constants/strings/help';
 import { FONTS, RADIUS, SCREEN_MARGIN, SPACING, THEMES, applyAlpha } from '@/constants/theme';
 import { usePublicSafeSpaces } from '@/hooks/help/use-public-safe-spaces';
 import { useHomeBarInset } from '@/hooks/ui/use-bottom-inset';
+import { useIsShortScreen } from '@/hooks/ui/use-screen-size';
 import { ColorSchemeContext } from '@/hooks/ui/use-theme';
 import { useServices } from '@/hooks/use-app-context';
 import type { StackScreenProps } from '@/types/navigation';
@@ -26,6 +27,7 @@ const MIN_MAP_HEIGHT = 100;
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useHomeBarInset();
+  const isShortScreen = useIsShortScreen();
   const { emergencyNumber } = useServices().town.config;
   // The list is saved now, so that help opens at once and works if the connection is then lost.
   usePublicSafeSpaces();
@@ -36,7 +38,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
         <View style={[styles.map, { minHeight: top + MIN_MAP_HEIGHT }]}>
           <NightMap />
         </View>
-        <Stack gap={SPACING.lg} style={[styles.introduction, { paddingBottom }]}>
+        <Stack gap={isShortScreen ? SPACING.xs : SPACING.lg} style={styles.introduction}>
           <Stack direction="row">
             <View style={styles.logoGlow}>
               <Logo />
@@ -57,19 +59,19 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
           <Text variant="caption" color="textSecondary">
             {ACCOUNT_STRINGS.describeAlertLimits(emergencyNumber)}
           </Text>
-          <Stack gap={SPACING.sm}>
-            <Button
-              label={ACCOUNT_STRINGS.createAccount}
-              onPress={() => navigation.navigate('CreateAccount')}
-            />
-            <Button
-              label={ACCOUNT_STRINGS.signIn}
-              variant="secondary"
-              onPress={() => navigation.navigate('SignIn')}
-            />
-          </Stack>
         </Stack>
       </ScrollView>
+      <Stack gap={SPACING.sm} style={[styles.actions, { paddingBottom }]}>
+        <Button
+          label={ACCOUNT_STRINGS.createAccount}
+          onPress={() => navigation.navigate('CreateAccount')}
+        />
+        <Button
+          label={ACCOUNT_STRINGS.signIn}
+          variant="secondary"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </Stack>
       {/* It floats, so that it is in view without scrolling at any text size. */}
       <Button
         variant="danger"
@@ -88,6 +90,11 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   map: { flexGrow: 1, marginBottom: -SPACING.lg },
   introduction: { paddingHorizontal: SPACING.xxl },
+  actions: {
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.xxl,
+    backgroundColor: colors.background,
+  },
   logoGlow: { borderRadius: RADIUS.card, boxShadow: `0 0 36px ${applyAlpha(colors.primary, 0.4)}` },
   wordmark: { fontSize: 36, lineHeight: 44 },
   tagline: { fontFamily: FONTS.medium },
