@@ -18,6 +18,7 @@ import { createPushHandle, type Sandbox } from '../control/sandbox';
 import { createEmulatorClients } from '../emulator-clients';
 import { PreviewMapView } from '../map/PreviewMapView';
 import type { StackAddress } from '../stack-address';
+import { setFontScale } from './font-scale';
 import { NetworkSwitch } from './network-switch';
 import { type PhoneSettings, savePhoneSettings } from './phone-settings';
 import { configureDevice, createPreviewDevice, readPermissions } from './preview-device';
@@ -37,6 +38,7 @@ export class PreviewPhone {
   readonly device = createPreviewDevice();
   readonly services: Services;
   readonly stores: Stores;
+  readonly setFontScale = setFontScale;
   private readonly networkSwitch: NetworkSwitch;
   private clockOffsetMs: number;
   private currentWalk: symbol | null = null;

@@ -36,6 +36,10 @@ export async function findAccessibilityProblems(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
+function setFontScale(page: Page, fontScale: number) {
+  return page.evaluate((value) => window.phone?.setFontScale(value), fontScale);
+}
+
 async function captureVariant(
   page: Page,
   stateName: string,
@@ -45,6 +49,7 @@ async function captureVariant(
   const { width, height, colorScheme, textScale } = VARIANTS[variantName];
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
+  await setFontScale(page, textScale);
   await page.waitForTimeout(SETTLE_DURATION_MS);
   const undoTextScale =
     textScale === 1 ? null : await page.evaluateHandle(applyTextScale, textScale);
@@ -74,5 +79,6 @@ export async function captureState(page: Page, stateName: string, options: Captu
     await captureVariant(page, stateName, variantName, options.isFullPage);
   }
   await page.setViewportSize(viewport);
+  await setFontScale(page, 1);
   await page.emulateMedia({ colorScheme: 'light' });
 }
