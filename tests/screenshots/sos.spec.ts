@@ -137,7 +137,7 @@ test('offline', async ({ openApp, server }) => {
 test('connection lost during the countdown', async ({ openApp, server }) => {
   const app = await openApp((await createWalker()).alex);
   const { page } = app;
-  await waitForContacts(app);
+  await page.waitForFunction(() => window.phone.stores.features.getState().isLoaded);
   await app.updateSettings({ connection: 'unreachable' });
   await pressSos(page);
   await server.advanceClock(5_000);
