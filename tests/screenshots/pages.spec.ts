@@ -19,6 +19,7 @@ import {
   waitForEmail,
 } from '../e2e/support';
 import { addContactOnTheWay, setEmergencyProfile, walkNorth } from '../e2e/support/sos-details';
+import { activateSos } from '../e2e/support/sos-steps';
 import type { TestServer } from '../e2e/support/test-server';
 
 const POSITION = getPosition(330, 110);
@@ -45,20 +46,12 @@ function createFix() {
   return { ...POSITION, accuracyM: 8, recordedAt: Date.now() };
 }
 
-async function raiseSos(
+function raiseSos(
   server: TestServer,
   walker: User,
   press: Partial<CallableInput<'activateSos'>> = {},
 ) {
-  const { sosId, lastTriggerId } = await server.callAs(walker, 'activateSos', {
-    sosId: randomUUID(),
-    trigger: 'button',
-    elapsedMs: 5_000,
-    fix: createFix(),
-    practiceContactLinkIds: null,
-    ...press,
-  });
-  return { sosId, resolveSos: () => server.callAs(walker, 'resolveSos', { sosId, lastTriggerId }) };
+  return activateSos(server, walker, { fix: createFix(), ...press });
 }
 
 test('invitation', async ({ server, openPage }) => {

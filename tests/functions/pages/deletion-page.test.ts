@@ -11,7 +11,7 @@ const { server, walker, raiseSos, requestPage, readDocuments } = setUpWalker();
 const createPost = (fields) => ({ method: 'POST', body: new URLSearchParams(fields) });
 const submitForm = (email) => requestPage('/account/delete', createPost({ email }));
 const viewLink = (token) => requestPage('/deletion/view', createPost({ token }));
-const respond = (token, response) =>
+const submitResponse = (token, response) =>
   requestPage('/deletion/response', createPost({ token, response }));
 const readText = async (request) => (await (await request).text()).replace(/\s+/g, ' ');
 const listRecipients = () => server.emailChannel.sentMessages.map(({ to }) => to);
@@ -24,7 +24,7 @@ async function createLinkToken(user = walker) {
 
 async function confirmDeletion(user = walker) {
   const token = await createLinkToken(user);
-  await respond(token, 'delete_account');
+  await submitResponse(token, 'delete_account');
   return token;
 }
 
@@ -141,7 +141,7 @@ describe('the link', () => {
     const token = await createLinkToken();
     server.clock.advance(DAY_MS);
 
-    await respond(token, 'delete_account');
+    await submitResponse(token, 'delete_account');
 
     expect(await readDocuments('deletionRequests')).toEqual([]);
   });
@@ -155,17 +155,17 @@ describe('the link', () => {
   });
 
   it.each(['', 'a/b', 'a'.repeat(40)])('is refused with the token "%s"', async (token) => {
-    expect((await respond(token, 'delete_account')).status).toBe(404);
+    expect((await submitResponse(token, 'delete_account')).status).toBe(404);
   });
 
   it('is refused with an unknown response', async () => {
-    expect((await respond(await createLinkToken(), 'accept')).status).toBe(400);
+    expect((await submitResponse(await createLinkToken(), 'accept')).status).toBe(400);
   });
 
   it('says that the account stays after a cancellation', async () => {
     const token = await confirmDeletion();
 
-    await respond(token, 'keep_account');
+    await submitResponse(token, 'keep_account');
 
     expect(await readText(viewLink(token))).toContain('Your account stays');
   });
@@ -217,7 +217,7 @@ describe('a confirmed deletion', () => {
   it('is not delayed by a second confirmation', async () => {
     const token = await confirmDeletion();
     server.clock.advance(12 * HOUR_MS);
-    await respond(token, 'delete_account');
+    await submitResponse(token, 'delete_account');
 
     await runHourlyJobAfter(12 * HOUR_MS);
 
@@ -226,7 +226,7 @@ describe('a confirmed deletion', () => {
 
   it('can be cancelled with a later link', async () => {
     await confirmDeletion();
-    await respond(await createLinkToken(), 'keep_account');
+    await submitResponse(await createLinkToken(), 'keep_account');
 
     await runHourlyJobAfter(DAY_MS);
 
